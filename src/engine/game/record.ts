@@ -1,0 +1,101 @@
+// A game as it is stored. A change to these shapes, or to `Fact`, is a change of the saved format.
+import type { Role, Team } from '../../data/types';
+import type { Fact } from './facts';
+
+export interface HouseRules {
+  firstNightKill: boolean;
+  witchUses: 'one' | 'one-each';
+  guardSelf: boolean;
+  tannerEndsGame: boolean;
+  reveal: 'role' | 'team' | 'none';
+  callDeadRoles: boolean;
+}
+
+export const DEFAULT_HOUSE_RULES: HouseRules = {
+  firstNightKill: true,
+  witchUses: 'one',
+  guardSelf: false,
+  tannerEndsGame: true,
+  reveal: 'role',
+  callDeadRoles: true,
+};
+
+export type DealMode = 'quick' | 'scan' | 'rollCall';
+export type Phase = 'setup' | 'night' | 'dawn' | 'day' | 'over';
+
+export interface SeatSetup {
+  name: string;
+  /** Null in a roll call, until the moderator has found the card's holder. */
+  roleId: string | null;
+  photoId: string | null;
+  cardCode: string | null;
+}
+
+/** All that a game needs from outside, copied in when it begins. */
+export interface GameSetup {
+  id: string;
+  deckId: string | null;
+  deckName: string | null;
+  mode: DealMode;
+  /** The deck, one card a seat, in any order. */
+  roleIds: string[];
+  /** The card set aside for a role that learns its true one later; see `drawSpareCard`. */
+  spareRoleId: string | null;
+  /** The moderator's own roles that this game uses. */
+  customRoles: Role[];
+  rules: HouseRules;
+  /** In seat order. Everywhere in the engine a seat is an index into this list. */
+  seats: SeatSetup[];
+  seed: number;
+  startedAt: string;
+}
+
+export type EventType =
+  'wake' | 'target' | 'protect' | 'inspect' | 'eliminate' | 'revive' | 'ability' | 'note';
+
+export interface GameEvent {
+  /** The event's index in its game. */
+  seq: number;
+  /** Shared by all that one command set off. */
+  actionId: number;
+  round: number;
+  phase: Phase;
+  type: EventType;
+  actor: number | null;
+  target: number | null;
+  /** Plain JSON. */
+  fact: Fact;
+  createdAt: string;
+}
+
+/** What the moderator has tapped at the open prompt and not yet confirmed. */
+export interface Draft {
+  optionId: string | null;
+  seats: number[];
+  /** Raised hands, in a tally. */
+  hands: number;
+}
+
+export const EMPTY_DRAFT: Draft = { optionId: null, seats: [], hands: 0 };
+
+export interface GameRecord {
+  setup: GameSetup;
+  /** A command keeps the identity of every event that it leaves in place. */
+  events: readonly GameEvent[];
+  draft: Draft;
+}
+
+export type Winner = Exclude<Team, 'neutral'> | 'lovers' | 'solo' | 'nobody';
+
+/** What the events add up to, for lists and for the Game and Player rows. */
+export interface GameSummary {
+  phase: Phase;
+  round: number;
+  stepIndex: number;
+  /** Null while the game runs, and when it was ended early. */
+  winner: Winner | null;
+  /** "The village wins"; null while the game runs. */
+  headline: string | null;
+  endedAt: string | null;
+  players: { name: string; roleId: string | null; alive: boolean; statuses: string[] }[];
+}
