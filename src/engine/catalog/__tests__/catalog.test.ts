@@ -1,0 +1,58 @@
+import { offeredRoles, searchRoles } from '..';
+import { ROLES } from '../../../data/catalog';
+
+const found = (query) => searchRoles(ROLES, query).map((role) => role.id);
+
+describe('offeredRoles', () => {
+  test.each([
+    [[], 0],
+    [['base'], 14],
+    [['extreme'], 39],
+    [['base', 'extreme'], 39],
+    [['base', 'bonus'], 63],
+    [['base', 'pro'], 68],
+    [['crowdfunded'], 140],
+    [['base', 'a-set-from-the-future'], 14],
+  ])('%j holds %i roles', (sets, count) => {
+    expect(offeredRoles(sets, [])).toHaveLength(count);
+  });
+
+  test('the moderator’s own roles come with any box', () => {
+    const own = { ...ROLES[0], id: 'own', setIds: [] };
+    expect(offeredRoles(['base'], [own]).slice(14)).toEqual([own]);
+  });
+});
+
+describe('searchRoles', () => {
+  test.each([
+    ['doppel', 'doppelganger'],
+    ['doppelganger', 'doppelganger'],
+    ['DOPPELGÄNGER', 'doppelganger'],
+    ['Doppelga\u0308nger', 'doppelganger'],
+    ["frankenstein's", 'frankensteins-monster'],
+    ['Frankenstein’s monster', 'frankensteins-monster'],
+    ['frankenstein´s', 'frankensteins-monster'],
+    ['  wolf \u00a0 cub\n', 'wolf-cub'],
+    ['\ufeffwolfcub\u200b', 'wolf-cub'],
+    ['cub wolf', 'wolf-cub'],
+    ['body guard', 'bodyguard'],
+    ['one eyed', 'one-eyed-seer'],
+    ['one–eyed', 'one-eyed-seer'],
+    ['ｗｉｔｃｈ', 'witch'],
+  ])('%j finds %s', (query, id) => {
+    expect(found(query)).toEqual([id]);
+  });
+
+  test('every role comes first for its own name', () => {
+    expect(ROLES.map((role) => found(role.name)[0])).toEqual(ROLES.map((role) => role.id));
+  });
+
+  test('a blank search keeps the list as it is', () => {
+    const backwards = [...ROLES].reverse();
+    expect(searchRoles(backwards, '  ')).toEqual(backwards);
+  });
+
+  test.each(['.*', '(', '\\', 'dragon'])('%j finds nothing', (query) => {
+    expect(found(query)).toEqual([]);
+  });
+});

@@ -1,0 +1,2 @@
+export { offeredRoles } from './offered';
+export { searchRoles } from './search';
