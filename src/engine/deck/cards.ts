@@ -1,0 +1,71 @@
+import { roleOf, VILLAGER_ID, WEREWOLF_ID, type RoleIndex } from '../../data/catalog';
+import type { Role, RoleNeed, Team } from '../../data/types';
+
+export interface CardCount {
+  role: Role;
+  count: number;
+}
+
+const TEAM_ORDER: readonly Team[] = ['werewolf', 'vampire', 'neutral', 'village'];
+
+function section(role: Role): number {
+  if (role.id === WEREWOLF_ID) return -2;
+  if (role.wolf) return -1;
+  return role.id === VILLAGER_ID ? TEAM_ORDER.length : TEAM_ORDER.indexOf(role.team);
+}
+
+/** Wolves first and Villagers last; within a team, the strongest card first. */
+function byDisplayOrder({ role: a }: CardCount, { role: b }: CardCount): number {
+  return section(a) - section(b) || Math.abs(b.weight) - Math.abs(a.weight) || (a.name < b.name ? -1 : 1);
+}
+
+export function rolesOf(roleIds: readonly string[], index: RoleIndex): Role[] {
+  return roleIds.map((id) => roleOf(index, id));
+}
+
+export function countCards(roleIds: readonly string[], index: RoleIndex): CardCount[] {
+  const counts = new Map<string, number>();
+  for (const id of roleIds) counts.set(id, (counts.get(id) ?? 0) + 1);
+  return [...counts].map(([id, count]) => ({ role: roleOf(index, id), count })).sort(byDisplayOrder);
+}
+
+export function weightOf(cards: readonly Role[]): number {
+  return cards.reduce((sum, role) => sum + role.weight, 0);
+}
+
+export function deckBalance(roleIds: readonly string[], index: RoleIndex): number {
+  return weightOf(rolesOf(roleIds, index));
+}
+
+/** "+3", "0" or "−3". */
+export function signed(weight: number): string {
+  if (weight === 0) return '0';
+  return weight > 0 ? `+${weight}` : `−${-weight}`;
+}
+
+export function isPlain(role: Role): boolean {
+  return role.id === VILLAGER_ID || role.id === WEREWOLF_ID;
+}
+
+export function wolvesIn(cards: readonly Role[]): number {
+  return cards.filter((role) => role.wolf).length;
+}
+
+export function copiesIn(cards: readonly Role[], roleId: string): number {
+  return cards.filter((role) => role.id === roleId).length;
+}
+
+export function unmetNeeds(role: Role, cards: readonly Role[]): RoleNeed[] {
+  return role.needs.filter(
+    ({ roleId, count }) => (roleId === null ? wolvesIn(cards) : copiesIn(cards, roleId)) < count,
+  );
+}
+
+/** `items` less one copy for each entry of `taken`. */
+export function without<T>(items: readonly T[], taken: readonly T[]): T[] {
+  const rest = [...items];
+  for (const item of taken) {
+    if (rest.includes(item)) rest.splice(rest.lastIndexOf(item), 1);
+  }
+  return rest;
+}
