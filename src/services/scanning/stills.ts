@@ -1,0 +1,62 @@
+import type { CameraView } from 'expo-camera';
+import { ImageManipulator, SaveFormat, type ActionCrop, type ImageResult } from 'expo-image-manipulator';
+import type { ScratchPictures } from './types';
+
+export interface Size {
+  width: number;
+  height: number;
+}
+
+export interface Framing {
+  /** The preview, in points. */
+  view: Size;
+  /** The part of it to keep, around its center. */
+  guide: Size;
+  /** In pixels. */
+  maxWidth: number;
+}
+
+export interface Still {
+  uri: string;
+  base64: string;
+}
+
+/** The pixels under the guide, for a preview that the picture fills from edge to edge. */
+export function cropFor(picture: Size, { view, guide }: Framing): ActionCrop['crop'] {
+  const scale = Math.min(picture.width / view.width, picture.height / view.height);
+  const width = Math.floor(guide.width * scale);
+  const height = Math.floor(guide.height * scale);
+  const originX = Math.floor((picture.width - width) / 2);
+  const originY = Math.floor((picture.height - height) / 2);
+  return { originX, originY, width, height };
+}
+
+async function cropped(picture: Size & { uri: string }, framing: Framing): Promise<ImageResult> {
+  const crop = cropFor(picture, framing);
+  const context = ImageManipulator.manipulate(picture.uri)
+    .crop(crop)
+    .resize({ width: Math.min(crop.width, framing.maxWidth) });
+  const image = await context.renderAsync();
+  try {
+    return await image.saveAsync({ format: SaveFormat.JPEG, compress: 0.8, base64: true });
+  } finally {
+    context.release();
+    image.release();
+  }
+}
+
+/** Takes a cropped JPEG and lends it to `work`. No file outlives the call. */
+export async function withStill<T>(
+  camera: Pick<CameraView, 'takePictureAsync'>,
+  framing: Framing,
+  scratch: ScratchPictures,
+  work: (still: Still) => Promise<T>,
+): Promise<T> {
+  const picture = await camera.takePictureAsync({ imageType: 'jpg', quality: 0.85, shutterSound: false });
+  const { uri, base64 = '' } = await cropped(picture, framing).finally(() => scratch.discard(picture.uri));
+  try {
+    return await work({ uri, base64 });
+  } finally {
+    scratch.discard(uri);
+  }
+}
