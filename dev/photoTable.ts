@@ -1,0 +1,37 @@
+import { openDatabaseAsync } from 'expo-sqlite';
+import { queuedDatabase } from '../src/services/storage/sqlite/database';
+import type { PhotoStore } from '../src/services/storage/types';
+
+const database = queuedDatabase(async () => {
+  const sql = await openDatabaseAsync('faces.db');
+  await sql.execAsync(`PRAGMA secure_delete = ON;
+    CREATE TABLE IF NOT EXISTS faces (id TEXT PRIMARY KEY, jpeg BLOB NOT NULL)`);
+  return sql;
+});
+
+/** A browser has no app folder, so there the photos are rows. */
+export const photoTable: PhotoStore = {
+  async save(id, sourceUri) {
+    const jpeg = new Uint8Array(await (await fetch(sourceUri)).arrayBuffer());
+    await database((sql) => sql.runAsync('REPLACE INTO faces VALUES (?, ?)', [id, jpeg]));
+  },
+
+  async uriOf(id) {
+    const [row] = await database((sql) =>
+      sql.getAllAsync<{ jpeg: Uint8Array<ArrayBuffer> }>('SELECT jpeg FROM faces WHERE id = ?', [id]),
+    );
+    return row ? URL.createObjectURL(new Blob([row.jpeg], { type: 'image/jpeg' })) : null;
+  },
+
+  async keepOnly(ids) {
+    await database((sql) =>
+      sql.runAsync('DELETE FROM faces WHERE id NOT IN (SELECT value FROM json_each(?))', [
+        JSON.stringify(ids),
+      ]),
+    );
+  },
+};
+
+export async function countPhotoRows(): Promise<number> {
+  return (await database((sql) => sql.getAllAsync('SELECT id FROM faces', []))).length;
+}

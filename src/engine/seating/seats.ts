@@ -1,0 +1,36 @@
+import type { SeatSetup } from '../game/record';
+import { EMPTY_SEAT, type Seating } from './types';
+
+/** Somebody has been named or photographed for this seat. */
+export function isTaken(seat: SeatSetup): boolean {
+  return seat.name.trim() !== '' || seat.photoId !== null;
+}
+
+export function isEmptySeat(seat: SeatSetup): boolean {
+  return !isTaken(seat) && seat.roleId === null;
+}
+
+export function patchSeat(seating: Seating, seat: number, patch: Partial<SeatSetup>): Seating {
+  return { ...seating, seats: seating.seats.map((old, at) => (at === seat ? { ...old, ...patch } : old)) };
+}
+
+/** A scanned card moves with its holder. In Quick Play the stack keeps its order. */
+export function moveSeat(seating: Seating, from: number, to: number): Seating {
+  if (!seating.seats[from] || !seating.seats[to]) return seating;
+  const seats = [...seating.seats];
+  seats.splice(to, 0, ...seats.splice(from, 1));
+  if (seating.mode !== 'quick') return { ...seating, seats };
+  return {
+    ...seating,
+    seats: seats.map((seat, at) => ({ ...seat, roleId: seating.seats[at]?.roleId ?? null })),
+  };
+}
+
+/** Takes an entry off the list and leaves the deck alone, so an empty seat opens at the end. */
+export function vacateSeat(seating: Seating, seat: number): Seating {
+  return { ...seating, seats: [...seating.seats, EMPTY_SEAT].filter((_, at) => at !== seat) };
+}
+
+export function photoIdsOf(seats: readonly SeatSetup[]): string[] {
+  return seats.flatMap((seat) => seat.photoId ?? []);
+}

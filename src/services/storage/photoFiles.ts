@@ -1,0 +1,31 @@
+import { Directory, File, Paths } from 'expo-file-system';
+import type { PhotoStore } from './types';
+
+// Looked up on each use and never stored: iOS moves the app's folder on an update.
+function folder(): Directory {
+  return new Directory(Paths.document, 'faces');
+}
+
+/** A photo's id is its file's name. */
+export const photoFiles: PhotoStore = {
+  async save(id, sourceUri) {
+    const source = new File(sourceUri);
+    // The system may have emptied its cache since a failed try; no later try could then succeed.
+    if (!source.exists) return;
+    folder().create({ idempotent: true });
+    await source.move(new File(folder(), id), { overwrite: true });
+  },
+
+  async uriOf(id) {
+    const file = new File(folder(), id);
+    return file.exists ? file.uri : null;
+  },
+
+  async keepOnly(ids) {
+    const faces = folder();
+    if (!faces.exists) return;
+    const kept = new Set(ids);
+    const unused = kept.size === 0 ? [faces] : faces.list().filter((file) => !kept.has(file.name));
+    for (const entry of unused) entry.delete();
+  },
+};

@@ -1,0 +1,41 @@
+import * as v from 'valibot';
+import { CARD_SETS } from '../../data/catalog';
+import { HouseRulesSchema, json, whole } from './schemas';
+
+const HOUR_MS = 3_600_000;
+const clockLength = v.pipe(whole, v.minValue(1000), v.maxValue(2 * HOUR_MS));
+const off = v.fallback(v.boolean(), (): boolean => false);
+const on = v.fallback(v.boolean(), (): boolean => true);
+
+const ownedSets = v.pipe(
+  v.array(v.string()),
+  v.filterItems((id) => CARD_SETS.some((set) => set.id === id)),
+  v.nonEmpty(),
+);
+
+const SettingsSchema = v.object({
+  ownedSetIds: v.fallback(ownedSets, (): string[] => ['base']),
+  dayMs: v.fallback(clockLength, 300_000),
+  nightMs: v.fallback(clockLength, 120_000),
+  defenseMs: v.fallback(clockLength, 60_000),
+  sound: on,
+  houseRules: v.fallback(HouseRulesSchema, () => v.parse(HouseRulesSchema, {})),
+  hideAtDaybreak: off,
+  ambience: off,
+  dayShrinkMs: v.fallback(v.pipe(whole, v.minValue(0), v.maxValue(HOUR_MS)), 0),
+  clockRunsInDefense: off,
+  lockScreenAlarm: on,
+  readNames: on,
+  takeFaces: on,
+  boardLayout: v.fallback(v.picklist(['grid', 'ring']), 'grid'),
+  wildCards: off,
+});
+
+export type Settings = v.InferOutput<typeof SettingsSchema>;
+
+export const DEFAULT_SETTINGS: Settings = v.parse(SettingsSchema, {});
+
+/** A field that is missing or out of range falls back to its default, alone. */
+export function parseSettings(text: string | null): Settings {
+  return v.parse(v.fallback(json(SettingsSchema), DEFAULT_SETTINGS), text);
+}

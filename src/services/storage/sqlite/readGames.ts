@@ -1,0 +1,101 @@
+import * as v from 'valibot';
+import { EMPTY_DRAFT, type GameEvent, type GameRecord } from '../../../engine/game/record';
+import {
+  DraftSchema,
+  GameSetupSchema,
+  json,
+  optionalText,
+  PhaseSchema,
+  timestamp,
+  whole,
+  WinnerSchema,
+  type Schema,
+} from '../schemas';
+import type { GameListing, WinCounts } from '../types';
+import type { Sql } from './database';
+
+const GameRow = v.object({
+  setup: json(GameSetupSchema),
+  eventCount: whole,
+  // Taps that were never confirmed are not worth a whole game.
+  draft: v.fallback(json(DraftSchema), EMPTY_DRAFT),
+});
+
+const EventRows: Schema<GameEvent[]> = v.pipe(
+  v.array(
+    v.object({
+      seq: v.number(),
+      actionId: v.number(),
+      round: v.number(),
+      phase: PhaseSchema,
+      type: v.picklist(['wake', 'target', 'protect', 'inspect', 'eliminate', 'revive', 'ability', 'note']),
+      actor: v.nullable(v.number()),
+      target: v.nullable(v.number()),
+      // The engine checks what a fact says as it replays the game.
+      fact: json(v.custom<GameEvent['fact']>((fact) => typeof fact === 'object' && fact !== null)),
+      createdAt: v.string(),
+    }),
+  ),
+  v.everyItem((event, at) => event.seq === at),
+);
+
+/** A damaged game stays in the list, so that it can be deleted. */
+const ListingRows: Schema<GameListing[]> = v.array(
+  v.object({
+    id: v.pipe(v.unknown(), v.toString()),
+    deckName: v.fallback(optionalText, null),
+    playerCount: v.fallback(whole, 0),
+    phase: v.fallback(PhaseSchema, 'over'),
+    round: v.fallback(whole, 1),
+    winner: v.fallback(v.nullable(WinnerSchema), null),
+    headline: v.fallback(optionalText, null),
+    startedAt: v.fallback(timestamp, new Date(0).toISOString()),
+  }),
+);
+
+export async function readGame(sql: Sql, id: string): Promise<GameRecord> {
+  const [row] = await sql.getAllAsync('SELECT setup, eventCount, draft FROM games WHERE id = ?', [id]);
+  const { setup, eventCount, draft } = v.parse(GameRow, row);
+  const rows = await sql.getAllAsync(
+    `SELECT seq, actionId, round, phase, type, actor, target, fact, createdAt
+     FROM events WHERE gameId = ? ORDER BY seq`,
+    [id],
+  );
+  if (rows.length !== eventCount) throw new Error(`Game ${id} has ${rows.length} of ${eventCount} events`);
+  return { setup, events: v.parse(EventRows, rows), draft };
+}
+
+export async function runningGameId(sql: Sql): Promise<string | null> {
+  const [last] = await sql.getAllAsync<{ id: string; phase: string }>(
+    'SELECT id, phase FROM games ORDER BY playedAt DESC, rowid DESC LIMIT 1',
+    [],
+  );
+  return last && last.phase !== 'over' ? last.id : null;
+}
+
+export async function listGames(sql: Sql, limit: number): Promise<GameListing[]> {
+  const rows = await sql.getAllAsync(
+    `SELECT id, deckName, playerCount, phase, round, winner, headline, startedAt
+     FROM games ORDER BY phase = 'over', startedAt DESC LIMIT ?`,
+    [limit],
+  );
+  return v.parse(ListingRows, rows);
+}
+
+export async function countWins(sql: Sql, exceptIds: readonly string[]): Promise<WinCounts> {
+  const rows = await sql.getAllAsync<{ winner: unknown; wins: number }>(
+    'SELECT winner, count(*) AS wins FROM games WHERE id NOT IN (SELECT value FROM json_each(?)) GROUP BY winner',
+    [JSON.stringify(exceptIds)],
+  );
+  const counts: WinCounts = {};
+  for (const { winner, wins } of rows) if (v.is(WinnerSchema, winner)) counts[winner] = wins;
+  return counts;
+}
+
+export async function playersPhotos(sql: Sql): Promise<string[]> {
+  const rows = await sql.getAllAsync<{ photoUri: string }>(
+    'SELECT DISTINCT photoUri FROM players WHERE photoUri IS NOT NULL',
+    [],
+  );
+  return rows.map((row) => row.photoUri);
+}

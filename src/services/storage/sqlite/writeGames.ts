@@ -1,0 +1,113 @@
+import type { GameEvent, GameRecord } from '../../../engine/game/record';
+import { listingOf } from '../listing';
+import type { SavedGame } from '../types';
+import { putRows, type Row, type Sql } from './database';
+
+/** What the database is known to hold of a game, so that a save can write just the difference. */
+export interface StoredGame {
+  record: GameRecord;
+  players: readonly Row[];
+}
+
+function progressCells({ record, summary, playedAt }: SavedGame): Row {
+  const { phase, round, stepIndex, winner, headline, endedAt } = summary;
+  const draft = JSON.stringify(record.draft);
+  return {
+    phase,
+    round,
+    stepIndex,
+    winner,
+    headline,
+    endedAt,
+    playedAt,
+    draft,
+    eventCount: record.events.length,
+  };
+}
+
+function playerRows({ record: { setup }, summary }: SavedGame): Row[] {
+  return summary.players.map((player, seat) => ({
+    gameId: setup.id,
+    seat,
+    name: player.name,
+    photoUri: setup.seats[seat]?.photoId ?? null,
+    roleId: player.roleId,
+    cardCode: setup.seats[seat]?.cardCode ?? null,
+    alive: Number(player.alive),
+    statuses: JSON.stringify(player.statuses),
+  }));
+}
+
+function eventRow(gameId: string, event: GameEvent): Row {
+  const { seq, actionId, round, phase, type, actor, target, createdAt } = event;
+  return {
+    gameId,
+    seq,
+    actionId,
+    round,
+    phase,
+    type,
+    actor,
+    target,
+    createdAt,
+    fact: JSON.stringify(event.fact),
+  };
+}
+
+/** An event is only ever kept with all those before it, so the search can start at the end. */
+function sharedEventCount(stored: readonly GameEvent[], events: readonly GameEvent[]): number {
+  let count = Math.min(stored.length, events.length);
+  while (count > 0 && stored[count - 1] !== events[count - 1]) count -= 1;
+  return count;
+}
+
+function differs(row: Row, stored: Row | undefined): boolean {
+  return Object.keys(row).some((column) => row[column] !== stored?.[column]);
+}
+
+export async function deleteGame(sql: Sql, id: string): Promise<void> {
+  await sql.runAsync('DELETE FROM events WHERE gameId = ?', [id]);
+  await sql.runAsync('DELETE FROM players WHERE gameId = ?', [id]);
+  await sql.runAsync('DELETE FROM games WHERE id = ?', [id]);
+}
+
+async function writeGameRow(sql: Sql, game: SavedGame, exists: boolean): Promise<void> {
+  const { setup } = game.record;
+  const progress = progressCells(game);
+  if (exists) {
+    const assignments = Object.keys(progress).map((column) => `${column} = ?`);
+    await sql.runAsync(`UPDATE games SET ${assignments.join()} WHERE id = ?`, [
+      ...Object.values(progress),
+      setup.id,
+    ]);
+  } else {
+    await putRows(sql, 'games', [
+      {
+        ...listingOf(game),
+        ...progress,
+        deckId: setup.deckId,
+        mode: setup.mode,
+        setup: JSON.stringify(setup),
+      },
+    ]);
+  }
+}
+
+/** Makes the game's rows match `game`. With nothing known of them, it writes them all. */
+export async function writeGame(sql: Sql, game: SavedGame, known: StoredGame | null): Promise<StoredGame> {
+  const { setup, events } = game.record;
+  const stored = known?.record.setup === setup ? known : null;
+  await writeGameRow(sql, game, stored !== null);
+
+  const shared = sharedEventCount(stored?.record.events ?? [], events);
+  if (shared !== stored?.record.events.length) {
+    await sql.runAsync('DELETE FROM events WHERE gameId = ? AND seq >= ?', [setup.id, shared]);
+  }
+  const newEvents = events.slice(shared).map((event) => eventRow(setup.id, event));
+  await putRows(sql, 'events', newEvents);
+
+  const players = playerRows(game);
+  const changedPlayers = players.filter((row, seat) => differs(row, stored?.players[seat]));
+  await putRows(sql, 'players', changedPlayers);
+  return { record: game.record, players };
+}

@@ -1,0 +1,104 @@
+import type { Deck, Role } from '../../data/types';
+import type { GameRecord, GameSummary, Phase, Winner } from '../../engine/game/record';
+import type { Seating } from '../../engine/seating/types';
+
+export interface BoxEntry {
+  suggest: boolean;
+  /** How many cards of the role the moderator has; null for no limit. */
+  owned: number | null;
+}
+
+/** Small records that are always read whole, each kept under a key on its shelf. */
+export interface Shelves {
+  box: BoxEntry;
+  customRoles: { role: Role; retired: boolean };
+  /** A role id, under the card's code. */
+  taughtCards: string;
+  pastNames: string[];
+  seating: Seating;
+  /** The damaged rows that the moderator has been told of. */
+  reported: true;
+}
+
+export type Shelf = keyof Shelves;
+
+/** The key on a shelf that holds a single record. */
+export const ONLY = 'only';
+
+export interface Damage {
+  place: Shelf | 'decks';
+  key: string;
+}
+
+/** Everything that is read at the start. It does not grow with the number of games. */
+export interface Library {
+  /** Last changed first. */
+  decks: Deck[];
+  shelves: { [S in Shelf]: Map<string, Shelves[S]> };
+  /** The game that was played last, unless it is over. */
+  runningGameId: string | null;
+  damage: Damage[];
+}
+
+export interface SavedGame {
+  record: GameRecord;
+  summary: GameSummary;
+  playedAt: string;
+}
+
+export interface GameListing {
+  id: string;
+  deckName: string | null;
+  playerCount: number;
+  phase: Phase;
+  round: number;
+  winner: Winner | null;
+  headline: string | null;
+  startedAt: string;
+}
+
+export type WinCounts = Partial<Record<Winner, number>>;
+
+export type ShelfChange = { [S in Shelf]: { place: S; key: string; value: Shelves[S] | null } }[Shelf];
+
+/** What a record should now be; a null value deletes it. */
+export type Change =
+  | ShelfChange
+  | { place: 'decks'; key: string; value: Deck | null }
+  | { place: 'games'; key: string; value: SavedGame | null }
+  | { place: 'everything'; key: typeof ONLY; value: null };
+
+export class NewerFormatError extends Error {}
+
+export interface Repository {
+  /** Rejects with a `NewerFormatError` when a later version of the app wrote the data. */
+  open(): Promise<Library>;
+  /** Applies all the changes in order, or none. */
+  write(changes: readonly Change[]): Promise<void>;
+  /** Rejects when the game is missing or damaged. */
+  readGame(id: string): Promise<GameRecord>;
+  /** Unfinished games, then finished ones, each newest first. */
+  listGames(limit: number): Promise<GameListing[]>;
+  countWins(exceptIds: readonly string[]): Promise<WinCounts>;
+  /** The photos that a saved game or the saved set-up shows. */
+  photosInUse(): Promise<string[]>;
+}
+
+export interface SettingsStorage {
+  read(): Promise<string | null>;
+  write(json: string): Promise<void>;
+}
+
+export interface PhotoStore {
+  /** Takes over the temporary image at `sourceUri`. */
+  save(id: string, sourceUri: string): Promise<void>;
+  /** Null when the photo is gone. The address holds only until the app is closed. */
+  uriOf(id: string): Promise<string | null>;
+  keepOnly(ids: readonly string[]): Promise<void>;
+}
+
+export interface StorageServices {
+  repository: Repository;
+  settingsStorage: SettingsStorage;
+  photos: PhotoStore;
+}

@@ -1,0 +1,29 @@
+import { create } from 'zustand';
+import type { BoxEntry } from '../services/storage/types';
+import { saveChange } from './saving';
+
+export const UNLIMITED: BoxEntry = { suggest: true, owned: null };
+
+interface BoxStore {
+  /** By role id. A role that is not here is `UNLIMITED`. */
+  box: Record<string, BoxEntry>;
+  update: (roleId: string, patch: Partial<BoxEntry>) => void;
+  reset: () => void;
+}
+
+export const useBox = create<BoxStore>((set, get) => ({
+  box: {},
+
+  update(roleId, patch) {
+    const { [roleId]: old = UNLIMITED, ...others } = get().box;
+    const entry = { ...old, ...patch };
+    const limited = !entry.suggest || entry.owned !== null;
+    set({ box: limited ? { ...others, [roleId]: entry } : others });
+    saveChange({ place: 'box', key: roleId, value: limited ? entry : null });
+  },
+
+  reset() {
+    for (const roleId of Object.keys(get().box)) saveChange({ place: 'box', key: roleId, value: null });
+    set({ box: {} });
+  },
+}));

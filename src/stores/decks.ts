@@ -1,0 +1,33 @@
+import { create } from 'zustand';
+import type { Deck } from '../data/types';
+import { newId } from '../services/entropy';
+import { saveChange } from './saving';
+
+export type DeckFields = Omit<Deck, 'id' | 'createdAt' | 'updatedAt'>;
+
+interface DecksStore {
+  /** Last changed first. */
+  decks: Deck[];
+  /** Without an id, saves a new deck. */
+  save: (fields: DeckFields, id?: string) => Deck;
+  remove: (id: string) => void;
+}
+
+export const useDecks = create<DecksStore>((set, get) => ({
+  decks: [],
+
+  save(fields, id = newId()) {
+    const { decks } = get();
+    const updatedAt = new Date().toISOString();
+    const old = decks.find((deck) => deck.id === id);
+    const deck = { ...fields, id, createdAt: old?.createdAt ?? updatedAt, updatedAt };
+    set({ decks: [deck, ...decks.filter((other) => other !== old)] });
+    saveChange({ place: 'decks', key: id, value: deck });
+    return deck;
+  },
+
+  remove(id) {
+    set({ decks: get().decks.filter((deck) => deck.id !== id) });
+    saveChange({ place: 'decks', key: id, value: null });
+  },
+}));

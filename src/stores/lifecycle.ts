@@ -1,0 +1,63 @@
+import { services } from '../services';
+import { DEFAULT_SETTINGS, parseSettings } from '../services/storage/settings';
+import { emptyShelves } from '../services/storage/shelves';
+import { NewerFormatError, ONLY, type Library } from '../services/storage/types';
+import { useBox } from './box';
+import { customRolesOf, useCustomRoles } from './customRoles';
+import { reportDamage, withKnownRoles } from './damage';
+import { useDecks } from './decks';
+import { resetOtherStores } from './erasure';
+import { usePastNames } from './pastNames';
+import { usePhotoUris } from './photos';
+import { dropUnusedPhotos, forgetWaiting, saveChange, saveNow } from './saving';
+import { useSeating } from './seating';
+import { useSettings } from './settings';
+import { useTaughtCards } from './taughtCards';
+
+/** `newer`: a later version of the app wrote the data. Unless it is `ready`, nothing was changed. */
+export type OpenOutcome = 'ready' | 'newer' | 'broken';
+
+function fillStores(found: Library): void {
+  const custom = [...found.shelves.customRoles.values()];
+  const customRoles = customRolesOf(
+    custom.flatMap(({ role, retired }) => (retired ? [] : role)),
+    custom.flatMap(({ role, retired }) => (retired ? role : [])),
+  );
+  const library = withKnownRoles(found, customRoles.index);
+  const { box, taughtCards, pastNames, seating } = library.shelves;
+
+  useDecks.setState({ decks: library.decks });
+  useBox.setState({ box: Object.fromEntries(box) });
+  useTaughtCards.setState({ cards: taughtCards });
+  usePastNames.setState({ names: pastNames.get(ONLY) ?? [] });
+  useSeating.setState({ seating: seating.get(ONLY) ?? null });
+  useCustomRoles.setState(customRoles);
+  usePhotoUris.setState({}, true);
+  reportDamage(library);
+}
+
+export async function openStores(): Promise<OpenOutcome> {
+  const { repository, settingsStorage } = services();
+  try {
+    const [library, settings] = await Promise.all([
+      repository.open(),
+      settingsStorage.read().catch(() => null),
+    ]);
+    forgetWaiting();
+    useSettings.setState(parseSettings(settings));
+    fillStores(library);
+    return 'ready';
+  } catch (error) {
+    return error instanceof NewerFormatError ? 'newer' : 'broken';
+  }
+}
+
+/** Empties memory at once, and tells whether the disk has followed. */
+export function deleteAllData(): Promise<boolean> {
+  resetOtherStores();
+  fillStores({ decks: [], shelves: emptyShelves(), runningGameId: null, damage: [] });
+  useSettings.getState().update(DEFAULT_SETTINGS);
+  saveChange({ place: 'everything', key: ONLY, value: null });
+  dropUnusedPhotos();
+  return saveNow();
+}

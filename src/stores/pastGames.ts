@@ -1,0 +1,79 @@
+import { create } from 'zustand';
+import { services } from '../services';
+import { toast } from '../services/feedback/toast';
+import { addWins, compareListings, listingOf } from '../services/storage/listing';
+import type { GameListing, WinCounts } from '../services/storage/types';
+import { useLiveGame } from './liveGame';
+import { dropUnusedPhotos, isErasureWaiting, saveChange, waitingGames } from './saving';
+
+const PAGE = 40;
+
+interface History {
+  /** Unfinished games, then finished ones, each newest first. Null until they are first read. */
+  games: GameListing[] | null;
+  hasMore: boolean;
+  wins: WinCounts;
+}
+
+interface PastGamesStore extends History {
+  refresh: () => Promise<void>;
+  showMore: () => Promise<void>;
+  remove: (id: string) => Promise<void>;
+  /** Forgets the list, and any answer still on its way. */
+  unload: () => void;
+}
+
+const UNREAD: History = { games: null, hasMore: false, wins: {} };
+
+/** The database's list, corrected by what has not reached the database yet. */
+async function readHistory(count: number): Promise<History> {
+  const { repository } = services();
+  const waiting = waitingGames();
+  const [stored, storedWins] = isErasureWaiting()
+    ? [[], {}]
+    : await Promise.all([
+        repository.listGames(count + waiting.size + 1),
+        repository.countWins([...waiting.keys()]),
+      ]);
+  const unsaved = [...waiting.values()].flatMap((game) => (game ? listingOf(game) : []));
+  const games = [...unsaved, ...stored.filter(({ id }) => !waiting.has(id))].sort(compareListings);
+  return { games: games.slice(0, count), hasMore: games.length > count, wins: addWins(storedWins, unsaved) };
+}
+
+export const usePastGames = create<PastGamesStore>((set, get) => {
+  let latestRead = 0;
+
+  async function read(more: number): Promise<void> {
+    const thisRead = ++latestRead;
+    try {
+      const history = await readHistory(Math.max(PAGE, (get().games?.length ?? 0) + more));
+      if (thisRead === latestRead) set(history);
+    } catch {
+      set({ games: get().games ?? [], hasMore: false });
+      toast.error('Could not read past games');
+    }
+  }
+
+  return {
+    ...UNREAD,
+
+    refresh: () => read(0),
+
+    async showMore() {
+      if (get().hasMore) await read(PAGE);
+    },
+
+    remove(id) {
+      if (useLiveGame.getState().game?.setup.id === id) useLiveGame.setState({ game: null });
+      saveChange({ place: 'games', key: id, value: null });
+      dropUnusedPhotos();
+      set({ games: get().games?.filter((game) => game.id !== id) ?? null });
+      return read(0);
+    },
+
+    unload() {
+      latestRead += 1;
+      set(UNREAD);
+    },
+  };
+});

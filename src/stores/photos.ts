@@ -1,0 +1,36 @@
+import { useEffect } from 'react';
+import { create } from 'zustand';
+import { services } from '../services';
+import { toast } from '../services/feedback/toast';
+import { newId } from '../services/entropy';
+import { saveChore } from './saving';
+
+/** Where each photo that has been asked for can be shown from; null when it is gone. */
+export const usePhotoUris = create<Record<string, string | null>>(() => ({}));
+
+async function locate(id: string): Promise<void> {
+  const uri = await services()
+    .photos.uriOf(id)
+    .catch(() => null);
+  usePhotoUris.setState({ [id]: uri });
+  if (uri === null) toast.warning('A photo is missing', 'That player shows an initial instead.');
+}
+
+/** Gives the photo's id at once. Until it is saved, it is shown from where the camera left it. */
+export function keepPhoto(sourceUri: string): string {
+  const id = `${newId()}.jpg`;
+  usePhotoUris.setState({ [id]: sourceUri });
+  saveChore(id, async () => {
+    await services().photos.save(id, sourceUri);
+    await locate(id);
+  });
+  return id;
+}
+
+export function usePhotoUri(id: string): string | null {
+  const uri = usePhotoUris((uris) => uris[id]);
+  useEffect(() => {
+    if (uri === undefined) void locate(id);
+  }, [id, uri]);
+  return uri ?? null;
+}

@@ -1,0 +1,44 @@
+import { create } from 'zustand';
+import type { SeatSetup } from '../engine/game/record';
+import { patchSeat, photoIdsOf } from '../engine/seating/seats';
+import type { Seating } from '../engine/seating/types';
+import { ONLY } from '../services/storage/types';
+import { keepPhoto } from './photos';
+import { dropUnusedPhotos, saveChange } from './saving';
+
+interface SeatingStore {
+  /** The set-up in progress. */
+  seating: Seating | null;
+  replace: (seating: Seating | null) => void;
+  change: (edit: (seating: Seating) => Seating) => void;
+  updateSeat: (seat: number, patch: Partial<SeatSetup>) => void;
+  /** Takes over the temporary image at `imageUri`; null removes the face. */
+  setFace: (seat: number, imageUri: string | null) => void;
+  discard: () => void;
+}
+
+export const useSeating = create<SeatingStore>((set, get) => ({
+  seating: null,
+
+  replace(seating) {
+    const kept = new Set(photoIdsOf(seating?.seats ?? []));
+    if (photoIdsOf(get().seating?.seats ?? []).some((id) => !kept.has(id))) dropUnusedPhotos();
+    set({ seating });
+    saveChange({ place: 'seating', key: ONLY, value: seating });
+  },
+
+  change(edit) {
+    const { seating, replace } = get();
+    if (seating) replace(edit(seating));
+  },
+
+  updateSeat: (seat, patch) => get().change((seating) => patchSeat(seating, seat, patch)),
+
+  setFace(seat, imageUri) {
+    get().updateSeat(seat, { photoId: imageUri === null ? null : keepPhoto(imageUri) });
+    // The seat may have gone while the camera was working.
+    if (!get().seating?.seats[seat]) dropUnusedPhotos();
+  },
+
+  discard: () => get().replace(null),
+}));
