@@ -11,8 +11,8 @@ const database = queuedDatabase(async () => {
 
 /** A browser has no app folder, so there the photos are rows. */
 export const photoTable: PhotoStore = {
-  async save(id, sourceUri) {
-    const jpeg = new Uint8Array(await (await fetch(sourceUri)).arrayBuffer());
+  async save(id, jpegBase64) {
+    const jpeg = Uint8Array.from(atob(jpegBase64), (byte) => byte.charCodeAt(0));
     await database((sql) => sql.runAsync('REPLACE INTO faces VALUES (?, ?)', [id, jpeg]));
   },
 

@@ -16,12 +16,12 @@ async function locate(id: string): Promise<void> {
   if (uri === null) toast.warning('A photo is missing', 'That player shows an initial instead.');
 }
 
-/** Gives the photo's id at once. Until it is saved, it is shown from where the camera left it. */
-export function keepPhoto(sourceUri: string): string {
+/** Gives the photo's id at once. Until it is saved, it is shown from memory. */
+export function keepPhoto(jpegBase64: string): string {
   const id = `${newId()}.jpg`;
-  usePhotoUris.setState({ [id]: sourceUri });
+  usePhotoUris.setState({ [id]: `data:image/jpeg;base64,${jpegBase64}` });
   saveChore(id, async () => {
-    await services().photos.save(id, sourceUri);
+    await services().photos.save(id, jpegBase64);
     await locate(id);
   });
   return id;

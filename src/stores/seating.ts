@@ -12,8 +12,8 @@ interface SeatingStore {
   replace: (seating: Seating | null) => void;
   change: (edit: (seating: Seating) => Seating) => void;
   updateSeat: (seat: number, patch: Partial<SeatSetup>) => void;
-  /** Takes over the temporary image at `imageUri`; null removes the face. */
-  setFace: (seat: number, imageUri: string | null) => void;
+  /** Null removes the face. */
+  setFace: (seat: number, jpegBase64: string | null) => void;
   discard: () => void;
 }
 
@@ -34,8 +34,8 @@ export const useSeating = create<SeatingStore>((set, get) => ({
 
   updateSeat: (seat, patch) => get().change((seating) => patchSeat(seating, seat, patch)),
 
-  setFace(seat, imageUri) {
-    get().updateSeat(seat, { photoId: imageUri === null ? null : keepPhoto(imageUri) });
+  setFace(seat, jpegBase64) {
+    get().updateSeat(seat, { photoId: jpegBase64 === null ? null : keepPhoto(jpegBase64) });
     // The seat may have gone while the camera was working.
     if (!get().seating?.seats[seat]) dropUnusedPhotos();
   },

@@ -9,6 +9,10 @@ export interface DealtDeck {
 /** A game being set up. It always has one seat for each card. */
 export interface Seating extends DealtDeck {
   mode: DealMode;
+  /** Opened by "Play again", so the players are already known. */
+  rematch: boolean;
+  /** The deck before any player was added or dropped. */
+  firstRoleIds: string[];
   /** Names are as typed; an empty one becomes "Seat N" when the game begins. */
   seats: SeatSetup[];
   /** Draws the spare card, so that it stays the same after a restart. */

@@ -8,12 +8,9 @@ function folder(): Directory {
 
 /** A photo's id is its file's name. */
 export const photoFiles: PhotoStore = {
-  async save(id, sourceUri) {
-    const source = new File(sourceUri);
-    // The system may have emptied its cache since a failed try; no later try could then succeed.
-    if (!source.exists) return;
+  async save(id, jpegBase64) {
     folder().create({ idempotent: true });
-    await source.move(new File(folder(), id), { overwrite: true });
+    new File(folder(), id).write(jpegBase64, { encoding: 'base64' });
   },
 
   async uriOf(id) {

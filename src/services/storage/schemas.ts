@@ -82,7 +82,7 @@ export const SHELF_SCHEMAS: { [S in Shelf]: Schema<Shelves[S]> } = {
   pastNames: json(strings),
   seating: json(
     v.pipe(
-      v.object({ ...table, pulled: strings }),
+      v.object({ ...table, rematch: v.boolean(), firstRoleIds: strings, pulled: strings }),
       v.check((seating) => seating.seats.length === seating.roleIds.length),
     ),
   ),

@@ -90,8 +90,7 @@ export interface SettingsStorage {
 }
 
 export interface PhotoStore {
-  /** Takes over the temporary image at `sourceUri`. */
-  save(id: string, sourceUri: string): Promise<void>;
+  save(id: string, jpegBase64: string): Promise<void>;
   /** Null when the photo is gone. The address holds only until the app is closed. */
   uriOf(id: string): Promise<string | null>;
   keepOnly(ids: readonly string[]): Promise<void>;
