@@ -1,0 +1,11 @@
+import { registerRootComponent } from 'expo';
+import { Platform } from 'react-native';
+import { App } from '../App';
+import { provideServices } from '../src/services';
+import { AppInBrowser } from './browser/AppInBrowser';
+import { devFeedback } from './feedback';
+import { devScanning } from './scanning';
+import { devStorage } from './storage';
+
+provideServices({ ...devStorage(), ...devFeedback(), ...devScanning() });
+registerRootComponent(Platform.OS === 'web' ? AppInBrowser : App);

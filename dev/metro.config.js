@@ -1,0 +1,9 @@
+const path = require('node:path');
+const { getDefaultConfig } = require('expo/metro-config');
+
+const config = getDefaultConfig(__dirname);
+// In a browser, expo-sqlite is WebAssembly.
+config.resolver.assetExts.push('wasm');
+config.watchFolders = [path.resolve(__dirname, '..')];
+
+module.exports = config;

@@ -1,0 +1,35 @@
+const shared = {
+  roots: ['<rootDir>/src', '<rootDir>/scripts', '<rootDir>/test', '<rootDir>/dev'],
+  modulePathIgnorePatterns: ['<rootDir>/dev/(dist|public)/'],
+};
+
+/** Rules, stores and scripts need no React Native, and run much faster without it. */
+const node = {
+  ...shared,
+  displayName: 'node',
+  testMatch: ['**/*.test.ts'],
+  setupFiles: ['<rootDir>/test/jest/node.js'],
+  transform: {
+    '\\.tsx?$': [
+      'babel-jest',
+      { presets: ['@babel/preset-typescript'], plugins: ['@babel/plugin-transform-modules-commonjs'] },
+    ],
+  },
+};
+
+const phone = (platform) => ({
+  ...shared,
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch: ['**/*.test.tsx'],
+  resolver: 'react-native-worklets/jest/resolver',
+  setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/jest/phone.js'],
+  transform: {
+    '\\.[jt]sx?$': [
+      'babel-jest',
+      { presets: ['babel-preset-expo'], caller: { name: 'metro', bundler: 'jest', platform } },
+    ],
+  },
+});
+
+module.exports = { testTimeout: 60_000, projects: [node, phone('ios'), phone('android')] };

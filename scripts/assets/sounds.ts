@@ -1,0 +1,99 @@
+// Every sound in the app, synthesized as 16-bit mono WAV.
+
+const RATE = 22_050;
+const TURN = 2 * Math.PI;
+
+type Wave = (seconds: number) => number;
+type Note = readonly [startsAt: number, hertz: number, decay: number];
+
+/** Struck notes, each with overtones that die away faster than it does. */
+function chimes(notes: readonly Note[], overtones: readonly number[]): Wave {
+  return (seconds) => {
+    let sum = 0;
+    for (const [startsAt, hertz, decay] of notes) {
+      const age = seconds - startsAt;
+      if (age < 0) continue;
+      const attack = Math.min(1, age / 0.006);
+      overtones.forEach((level, index) => {
+        sum +=
+          attack *
+          level *
+          Math.exp(-age * decay * (1 + index / 3)) *
+          Math.sin(TURN * hertz * (index + 1) * age);
+      });
+    }
+    return sum;
+  };
+}
+
+const AMBIENCE_SECONDS = 12;
+
+/** Wind and crickets. Every frequency fits the loop a whole number of times, so it has no seam. */
+function night(): Wave {
+  const scatter = (n: number): number => Math.abs(Math.sin(n * 78.233) * 24634.6345) % 1;
+  const wind = Array.from({ length: 700 }, (_, index) => {
+    const hertz = Math.round(140 * 30 ** scatter(index + 1) * AMBIENCE_SECONDS) / AMBIENCE_SECONDS;
+    return { hertz, phase: TURN * scatter(index + 0.5), level: (140 / hertz) ** 0.45 };
+  });
+  const cricket = (seconds: number, hertz: number, chirps: number): number => {
+    const chirp = Math.max(0, Math.sin((TURN * chirps * seconds) / AMBIENCE_SECONDS)) ** 6;
+    return chirp * Math.sin(TURN * 14 * seconds) ** 2 * Math.sin(TURN * hertz * seconds);
+  };
+  return (seconds) => {
+    const lap = (TURN * seconds) / AMBIENCE_SECONDS;
+    const gust = 1 + 0.22 * Math.sin(2 * lap) + 0.12 * Math.sin(3 * lap + 1);
+    const air = wind.reduce(
+      (sum, { hertz, phase, level }) => sum + level * Math.sin(TURN * hertz * seconds + phase),
+      0,
+    );
+    return gust * air + 11 * cricket(seconds, 4300, 17) + 7 * cricket(seconds, 3850, 11);
+  };
+}
+
+function wav(seconds: number, peak: number, wave: Wave): Buffer {
+  const samples = Array.from({ length: Math.round(seconds * RATE) }, (_, index) => wave(index / RATE));
+  const loudest = samples.reduce((most, sample) => Math.max(most, Math.abs(sample)), 0);
+  const file = Buffer.alloc(44 + samples.length * 2);
+  file.write('RIFF', 0);
+  file.writeUInt32LE(file.length - 8, 4);
+  file.write('WAVEfmt ', 8);
+  file.writeUInt32LE(16, 16);
+  file.writeUInt16LE(1, 20); // PCM
+  file.writeUInt16LE(1, 22); // channels
+  file.writeUInt32LE(RATE, 24);
+  file.writeUInt32LE(RATE * 2, 28);
+  file.writeUInt16LE(2, 32); // bytes a frame
+  file.writeUInt16LE(16, 34); // bits a sample
+  file.write('data', 36);
+  file.writeUInt32LE(samples.length * 2, 40);
+  samples.forEach((sample, index) =>
+    file.writeInt16LE(Math.round((sample / loudest) * peak * 32_767), 44 + index * 2),
+  );
+  return file;
+}
+
+const ALARM = [0, 0.6, 1.2].flatMap((at): Note[] => [
+  [at, 1175, 7],
+  [at + 0.16, 880, 5],
+]);
+const BLIP: Note[] = [
+  [0, 1319, 36],
+  [0.06, 1760, 30],
+];
+const FANFARE: Note[] = [
+  [0, 392, 7],
+  [0.14, 523, 7],
+  [0.28, 659, 7],
+  [0.42, 784, 5],
+  [0.72, 659, 8],
+  ...[523, 659, 784, 1047].map((hertz): Note => [0.88, hertz, 3]),
+];
+
+export function synthesizeSounds(): Record<string, Buffer> {
+  return {
+    'alarm.wav': wav(2.5, 0.95, chimes(ALARM, [1, 0.5, 0.25])),
+    'blip.wav': wav(0.25, 0.6, chimes(BLIP, [1, 0.15])),
+    'fanfare.wav': wav(2.8, 0.85, chimes(FANFARE, [1, 0.6, 0.4, 0.2, 0.1])),
+    'ambience.wav': wav(AMBIENCE_SECONDS, 0.6, night()),
+  };
+}

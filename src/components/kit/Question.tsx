@@ -1,0 +1,52 @@
+import type { ReactElement } from 'react';
+import { create } from 'zustand';
+import { Button } from './Button';
+import { Sheet } from './Sheet';
+import { Text } from './Text';
+
+export interface Question {
+  title: string;
+  message?: string;
+  /** The verb: "Delete". */
+  confirmLabel: string;
+  cancelLabel?: string;
+  danger?: boolean;
+}
+
+interface OpenQuestion extends Question {
+  answer: (confirmed: boolean) => void;
+}
+
+const useQuestion = create<{ open: OpenQuestion | null }>(() => ({ open: null }));
+
+/** True when the user confirms. Closing the question, or asking another, answers no. */
+export function ask(question: Question): Promise<boolean> {
+  useQuestion.getState().open?.answer(false);
+  return new Promise((resolve) => {
+    function answer(confirmed: boolean): void {
+      useQuestion.setState({ open: null });
+      resolve(confirmed);
+    }
+    useQuestion.setState({ open: { ...question, answer } });
+  });
+}
+
+export function QuestionHost(): ReactElement | null {
+  const { open } = useQuestion();
+  if (!open) return null;
+  const { title, message, confirmLabel, cancelLabel = 'Cancel', danger, answer } = open;
+  return (
+    <Sheet
+      title={title}
+      onClose={() => answer(false)}
+      footer={
+        <>
+          <Button label={confirmLabel} tone={danger ? 'danger' : 'primary'} onPress={() => answer(true)} />
+          <Button label={cancelLabel} tone="quiet" onPress={() => answer(false)} />
+        </>
+      }
+    >
+      {message ? <Text>{message}</Text> : null}
+    </Sheet>
+  );
+}

@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
+import { colors, radius, space } from '../../theme';
+import { Icon } from './Icon';
+import { Row } from './Layout';
+import { NOTICE_LOOKS } from './Notice';
+import { RowLabel } from './Rows';
+
+const CONFIG: ToastConfig = Object.fromEntries(
+  Object.entries(NOTICE_LOOKS).map(([tone, { icon, color }]) => [
+    tone,
+    ({ text1 = '', text2, isVisible }: ToastConfigParams<unknown>) =>
+      isVisible && (
+        <Row role="alert" aria-live="assertive" gap={space.md} style={[styles.toast, { borderColor: color }]}>
+          <Icon name={icon} size={24} color={color} />
+          <RowLabel label={text1} hint={text2} style={styles.words} />
+        </Row>
+      ),
+  ]),
+);
+
+export function ToastHost(): ReactElement {
+  const { top } = useSafeAreaInsets();
+  return <Toast config={CONFIG} topOffset={top + space.sm} visibilityTime={3500} />;
+}
+
+const styles = StyleSheet.create({
+  toast: {
+    width: '92%',
+    maxWidth: 480,
+    padding: space.md,
+    borderWidth: 1.5,
+    borderRadius: radius.lg,
+    backgroundColor: colors.well,
+    boxShadow: '0 8px 24px rgba(0,0,0,0.55)',
+  },
+  words: { flex: 1 },
+});

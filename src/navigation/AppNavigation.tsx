@@ -1,0 +1,49 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { DarkTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ComponentType, ReactElement } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
+import { TabSky } from '../components/kit';
+import { colors } from '../theme';
+import { SCREENS_BY_TAB, type TabRoutes } from './routes';
+import { TabBar } from './TabBar';
+import { TAB_NAMES, TABS, type TabName } from './tabs';
+
+const Tabs = createBottomTabNavigator<TabRoutes>();
+const Stack = createNativeStackNavigator();
+
+const THEME = {
+  ...DarkTheme,
+  colors: { ...DarkTheme.colors, background: colors.night, primary: colors.orange },
+};
+
+function TabStack({ route }: { route: { name: TabName } }): ReactElement {
+  const { sky, home } = TABS[route.name];
+  const animation = useReducedMotion() ? 'none' : 'default';
+  return (
+    <TabSky value={sky}>
+      <Stack.Navigator initialRouteName={home} screenOptions={{ headerShown: false, animation }}>
+        {Object.entries(SCREENS_BY_TAB[route.name]).map(([name, screen]) => (
+          <Stack.Screen key={name} name={name} component={screen as ComponentType} />
+        ))}
+      </Stack.Navigator>
+    </TabSky>
+  );
+}
+
+export function AppNavigation({ firstTab }: { firstTab: TabName }): ReactElement {
+  return (
+    <NavigationContainer theme={THEME} documentTitle={{ enabled: false }}>
+      <Tabs.Navigator
+        initialRouteName={firstTab}
+        backBehavior="history"
+        tabBar={(props) => <TabBar {...props} />}
+        screenOptions={{ headerShown: false }}
+      >
+        {TAB_NAMES.map((name) => (
+          <Tabs.Screen key={name} name={name} component={TabStack} />
+        ))}
+      </Tabs.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,33 @@
+import { createAudioPlayer, setAudioModeAsync, type AudioPlayer } from 'expo-audio';
+import alarm from '../../assets/sounds/alarm.wav';
+import ambience from '../../assets/sounds/ambience.wav';
+import blip from '../../assets/sounds/blip.wav';
+import fanfare from '../../assets/sounds/fanfare.wav';
+import { inTurn } from './attempt';
+import type { Sound } from './types';
+
+const FILES = { alarm, ambience, blip, fanfare };
+type Name = keyof typeof FILES;
+
+export function createSound(): Sound {
+  const players: Partial<Record<Name, AudioPlayer>> = {};
+  const next = inTurn();
+
+  // The app has its own sound switch, so an alarm rings through the phone's, and over the host's music.
+  next(() => setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'mixWithOthers' }));
+
+  async function playFromStart(name: Name): Promise<void> {
+    await players[name]?.seekTo(0);
+    const player = (players[name] ??= createAudioPlayer(FILES[name]));
+    player.loop = name === 'ambience';
+    player.play();
+  }
+
+  return {
+    play: (name) => next(() => playFromStart(name)),
+    loopAmbience() {
+      next(() => playFromStart('ambience'));
+      return () => next(async () => players.ambience?.pause());
+    },
+  };
+}

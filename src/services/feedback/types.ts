@@ -1,0 +1,50 @@
+// Feedback is a courtesy: none of these calls throws, and play never waits for one.
+
+export type SoundName = 'alarm' | 'blip' | 'fanfare';
+export type Buzz = 'tap' | 'success' | 'warning' | 'alarm';
+
+/** Ends what a call began. Made to be returned from an effect. */
+export type Release = () => void;
+
+export interface Sound {
+  play(name: SoundName): void;
+  loopAmbience(): Release;
+}
+
+export interface Haptics {
+  buzz(kind: Buzz): void;
+}
+
+export interface AlarmRequest {
+  endsAt: number;
+  title: string;
+  audible: boolean;
+}
+
+/** A local notification, for a clock that reaches zero while the phone is locked. */
+export interface Alarm {
+  /** Asks the user if it must. False when notifications are refused. */
+  allow(): Promise<boolean>;
+  /** Replaces the pending alarm; null only cancels it. */
+  set(request: AlarmRequest | null): void;
+}
+
+export interface Display {
+  keepAwake(): Release;
+  hideFromAppSwitcher(): Release;
+}
+
+export interface BackButton {
+  /** The latest listener alone hears a press. */
+  listen(onPress: () => void): Release;
+}
+
+export interface FeedbackServices {
+  sound: Sound;
+  haptics: Haptics;
+  alarm: Alarm;
+  display: Display;
+  backButton: BackButton;
+  /** Starts the app afresh. */
+  restart(): void;
+}

@@ -1,0 +1,15 @@
+import { colors } from './colors';
+
+export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24, xxxl: 32, huge: 48 } as const;
+export const radius = { sm: 8, md: 12, lg: 16, xl: 20, xxl: 24, round: 999 } as const;
+
+/** The least that a thumb can hit. */
+export const TOUCH = 44;
+/** From the edge of the screen to its content. */
+export const GUTTER = 14;
+/** On a tablet, content stops growing here. */
+export const MAX_CONTENT_WIDTH = 640;
+
+export const goldRim = { borderWidth: 1.5, borderColor: colors.rim } as const;
+export const chosenRim = { borderColor: colors.orange, boxShadow: '0 0 12px rgba(255,140,0,0.5)' } as const;
+export const contentColumn = { width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' } as const;

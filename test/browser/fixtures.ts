@@ -1,0 +1,73 @@
+import path from 'node:path';
+import { test as base, expect, type BrowserContext, type Page } from '@playwright/test';
+
+export { expect };
+
+const isOffMachine = (url: URL) => /^(http|ws)/.test(url.protocol) && url.hostname !== '127.0.0.1';
+
+/** Collects console errors, uncaught errors and requests off the machine, which it also stops. */
+export async function watchForFaults(context: BrowserContext) {
+  const faults: string[] = [];
+  context.on('console', (message) => message.type() === 'error' && faults.push(`Console: ${message.text()}`));
+  context.on('weberror', (error) => faults.push(`Uncaught: ${error.error().stack ?? error.error()}`));
+  await context.route(isOffMachine, (route) => {
+    faults.push(`Request off the machine: ${route.request().url()}`);
+    return route.abort();
+  });
+  return faults;
+}
+
+export const test = base.extend<{ expectedFaults: RegExp | null; faultCheck: void }>({
+  baseURL: ({}, provide) => provide(process.env.APP_URL),
+  expectedFaults: [null, { option: true }],
+  faultCheck: [
+    async ({ context, expectedFaults }, runTest) => {
+      const faults = await watchForFaults(context);
+      await runTest();
+      expect(faults.filter((fault) => !expectedFaults?.test(fault))).toEqual([]);
+    },
+    { auto: true },
+  ],
+});
+
+/** Starts the app, or restarts it with its data kept. */
+export async function openApp(page: Page) {
+  await page.goto('/');
+  await page.getByRole('tablist').waitFor();
+}
+
+export const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
+
+export const tap = (page: Page, name: string | RegExp) => button(page, name).click();
+
+export const openTab = (page: Page, name: 'Decks' | 'Game' | 'Timer' | 'Settings') =>
+  page.getByRole('tab', { name }).click();
+
+const SIZES = {
+  phone: { width: 390, height: 844 },
+  small: { width: 320, height: 568 },
+  tablet: { width: 820, height: 1180 },
+};
+
+/** Saves `NAME-SIZE.png` in the folder that `SHOTS` names; without it, does nothing. */
+export async function shot(page: Page, name: string, sizes: (keyof typeof SIZES)[] = ['phone', 'small']) {
+  if (!process.env.SHOTS) return;
+  const before = page.viewportSize()!;
+  for (const size of sizes) {
+    await page.setViewportSize(SIZES[size]);
+    await page.waitForTimeout(300);
+    await page.screenshot({ path: path.join(process.env.SHOTS, `${name}-${size}.png`) });
+  }
+  await page.setViewportSize(before);
+}
+
+/** Fails when axe finds anything serious on the screen as it stands. */
+export async function expectAccessible(page: Page) {
+  if (!(await page.evaluate(() => 'axe' in window)))
+    await page.addScriptTag({ path: require.resolve('axe-core/axe.min.js') });
+  const { violations } = await page.evaluate<import('axe-core').AxeResults>(
+    "axe.run({ resultTypes: ['violations'] })",
+  );
+  const serious = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
+  expect(serious.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`))).toEqual([]);
+}

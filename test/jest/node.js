@@ -1,0 +1,1 @@
+jest.mock('react-native-toast-message', () => ({ __esModule: true, default: { show: jest.fn() } }));
