@@ -1,6 +1,6 @@
 import { LegendList } from '@legendapp/list/react-native';
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { TEAM_NAMES } from '../../data/catalog';
 import { TEAMS, type Role, type Team } from '../../data/types';
 import { searchRoles } from '../../engine/catalog';
@@ -13,9 +13,16 @@ interface Props {
   roles: readonly Role[];
   renderRow: (role: Role) => ReactElement;
   rowHeight?: number;
+  /** Column titles, which stay while the rows scroll. */
+  heading?: ReactNode;
   /** A further filter, which the caller has already applied to `roles`. */
   filter?: { chips: ReactNode; value: string | null; clear: () => void };
 }
+
+// In a browser Legend List is a plain div, which has no such props.
+const KEYBOARD = Platform.select({
+  native: { keyboardShouldPersistTaps: 'handled', keyboardDismissMode: 'on-drag' } as const,
+});
 
 /** A search box, team chips and the roles that pass both. It fills its parent and scrolls. */
 export function RoleList({ roles, renderRow, rowHeight = ROLE_ROW_HEIGHT, filter }: Props): ReactElement {
@@ -57,6 +64,7 @@ export function RoleList({ roles, renderRow, rowHeight = ROLE_ROW_HEIGHT, filter
         </View>
       ) : (
         <Card style={styles.card}>
+          {heading}
           <LegendList
             key={`${query}/${team}/${filter?.value}`}
             data={found}
@@ -67,8 +75,7 @@ export function RoleList({ roles, renderRow, rowHeight = ROLE_ROW_HEIGHT, filter
             estimatedItemSize={rowHeight}
             drawDistance={rowHeight * 2}
             recycleItems
-            keyboardShouldPersistTaps="handled"
-            keyboardDismissMode="on-drag"
+            {...KEYBOARD}
             style={styles.list}
             contentContainerStyle={styles.rows}
           />

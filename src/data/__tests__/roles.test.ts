@@ -1,5 +1,6 @@
-import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import GLYPHS from '@expo/vector-icons/build/vendor/react-native-vector-icons/glyphmaps/MaterialCommunityIcons.json';
 import { ROLES } from '../catalog';
+import CUSTOM_ICONS from '../customIcons.json';
 import { ABILITIES, DIFFICULTIES, TEAMS } from '../types';
 
 const failing = (holds) => ROLES.filter((role) => !holds(role)).map((role) => role.id);
@@ -9,7 +10,12 @@ test.each(['id', 'name', 'icon', 'description'])('no two roles share their %s', 
 });
 
 test('every icon is in the bundled font', () => {
-  expect(failing((role) => role.icon in MaterialCommunityIcons.glyphMap)).toEqual([]);
+  expect(failing((role) => role.icon in GLYPHS)).toEqual([]);
+  expect(Object.keys(CUSTOM_ICONS).filter((icon) => !(icon in GLYPHS))).toEqual([]);
+});
+
+test('no icon on offer for a custom role is a bundled role’s', () => {
+  expect(failing((role) => !(role.icon in CUSTOM_ICONS))).toEqual([]);
 });
 
 test('every description is one to three sentences that can be read aloud', () => {

@@ -6,3 +6,6 @@ export function offeredRoles(ownedSetIds: readonly string[], customRoles: readon
   const held = new Set(CARD_SETS.filter((set) => ownedSetIds.includes(set.id)).flatMap((set) => set.holds));
   return [...ROLES.filter((role) => role.setIds.some((id) => held.has(id))), ...customRoles];
 }
+
+/** The sets that roles belong to, without the boxes that only bundle others. */
+export const PRINTED_SETS = CARD_SETS.filter((set) => set.holds.includes(set.id));

@@ -14,6 +14,11 @@ function wordsOf(text: string): string[] {
     .filter(Boolean);
 }
 
+/** The same for two spellings of one name, whatever their case, accents and spacing. */
+export function roleKey(name: string): string {
+  return wordsOf(name).join('');
+}
+
 /** The roles whose names hold every word typed. Names that begin that way come first. */
 export function searchRoles(roles: readonly Role[], query: string): Role[] {
   const words = wordsOf(query);
@@ -21,7 +26,7 @@ export function searchRoles(roles: readonly Role[], query: string): Role[] {
   const first: Role[] = [];
   const rest: Role[] = [];
   for (const role of roles) {
-    const name = wordsOf(role.name).join('');
+    const name = roleKey(role.name);
     if (name.startsWith(opening)) first.push(role);
     else if (words.every((word) => name.includes(word))) rest.push(role);
   }

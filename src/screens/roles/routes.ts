@@ -1,14 +1,19 @@
-import { createElement, type ReactElement } from 'react';
-import { Screen } from '../../components/kit';
+import { CustomRoleScreen } from './CustomRoleScreen';
+import { CustomRolesScreen } from './CustomRolesScreen';
+import { MyBoxScreen } from './MyBoxScreen';
+import { RoleGuideScreen } from './RoleGuideScreen';
 
 export type RolesRoutes = {
   RoleGuide: undefined;
   MyBox: undefined;
-  CustomRole: undefined;
+  CustomRoles: undefined;
+  /** Without an id, a new role. */
+  CustomRole: { roleId: string } | undefined;
 };
 
 export const rolesScreens = {
-  RoleGuide: (): ReactElement => createElement(Screen, { title: 'RoleGuide', back: true }),
-  MyBox: (): ReactElement => createElement(Screen, { title: 'MyBox', back: true }),
-  CustomRole: (): ReactElement => createElement(Screen, { title: 'CustomRole', back: true }),
+  RoleGuide: RoleGuideScreen,
+  MyBox: MyBoxScreen,
+  CustomRoles: CustomRolesScreen,
+  CustomRole: CustomRoleScreen,
 };

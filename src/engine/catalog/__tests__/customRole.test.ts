@@ -1,0 +1,103 @@
+import {
+  BLANK_ROLE_FORM,
+  buildCustomRole,
+  customRoleProblems,
+  decksStoppedBy,
+  formOf,
+  withRoleReplaced,
+} from '..';
+import { indexRoles } from '../../../data/catalog';
+import { CUSTOM_POWERS, CUSTOM_WAKINGS, TEAMS } from '../../../data/types';
+
+const form = (fields) => ({ ...BLANK_ROLE_FORM, name: 'Knight', ...fields });
+const build = (fields) => buildCustomRole('own', form(fields));
+
+describe('refusals', () => {
+  test.each([
+    ['', 'Give the role a name.'],
+    [' \u200b\u00a0', 'Give the role a name.'],
+    ['x'.repeat(25), 'Keep the name to 24 characters.'],
+    [' seer ', 'There is already a role called Seer.'],
+    ['Doppelganger', 'There is already a role called Doppelgänger.'],
+    ["frankenstein's  monster", 'There is already a role called Frankenstein’s Monster.'],
+    ['KNIGHT', 'There is already a role called Knight.'],
+    ['👩‍🚒'.repeat(24), null],
+    ['预言家', null],
+    ['<b>Bob</b>; DROP TABLE', null],
+  ])('the name %j', (name, problem) => {
+    expect(customRoleProblems(form({ name }), [build()]).name).toBe(problem);
+  });
+
+  test('long words are refused only when they would be read', () => {
+    const words = 'x'.repeat(141);
+    expect(customRoleProblems(form({ words, power: 'kill' }), []).words).toMatch(/140 characters/);
+    expect(customRoleProblems(form({ words: words.slice(1), power: 'kill' }), []).words).toBeNull();
+    expect(customRoleProblems(form({ words }), []).words).toBeNull();
+  });
+});
+
+describe('the role that a form builds', () => {
+  test.each([
+    ['protect', 'every-night', 240],
+    ['kill', 'first-night', 480],
+    ['kill', 'never', 480],
+    ['inspect', 'every-night', 648],
+    ['mark', 'every-night', 760],
+    ['none', 'first-night', 760],
+    ['none', 'never', null],
+    ['revenge', 'never', null],
+  ])('%s, waking %s, is called at %s', (power, wakes, nightOrder) => {
+    expect(build({ power, wakes }).nightOrder).toBe(nightOrder);
+  });
+
+  test('only the werewolf team can hunt with the pack', () => {
+    expect(TEAMS.filter((team) => build({ team, hunts: true }).wolf)).toEqual(['werewolf']);
+    expect(build({ team: 'werewolf', hunts: false }).wolf).toBe(false);
+  });
+
+  test.each([
+    ['  Draw your\r\n sword. ', 'Draw your sword.'],
+    ['“Draw your sword.”', 'Draw your sword.'],
+    ['"Yes" or "no"', '"Yes" or "no"'],
+    [' ', 'Point to your victim.'],
+  ])('the words %j are read as %j', (words, spoken) => {
+    expect(build({ power: 'kill', words }).custom.words).toBe(spoken);
+  });
+
+  test('it describes itself', () => {
+    expect(build({ team: 'neutral', power: 'kill', wakes: 'first-night' }).description).toBe(
+      'Plays alone, and wins by being alive at the end. On the first night, may kill one player.',
+    );
+    expect(build({ team: 'werewolf', power: 'revenge' }).description).toBe(
+      'Hunts with the pack. When killed, may take any player along.',
+    );
+  });
+
+  test('opening any role and saving it changes nothing', () => {
+    for (const team of TEAMS)
+      for (const power of CUSTOM_POWERS)
+        for (const wakes of CUSTOM_WAKINGS)
+          for (const hunts of [true, false]) {
+            const role = build({ team, power, wakes, hunts });
+            expect(buildCustomRole('own', formOf(role))).toEqual(role);
+          }
+  });
+});
+
+describe('an edit and the saved decks', () => {
+  const deck = (...roleIds) => ({
+    roleIds: [...roleIds, ...Array(6).fill('villager')],
+    requiredRoleIds: roleIds,
+  });
+
+  test('only a deck that the edit itself would stop is named', () => {
+    const index = indexRoles([build({ team: 'werewolf' })]);
+    const decks = [deck('own'), deck('own', 'werewolf'), deck('seer')];
+    expect(decksStoppedBy(build({ team: 'village' }), decks, index)).toEqual([deck('own')]);
+    expect(decksStoppedBy(build({ team: 'werewolf', weight: -9 }), decks, index)).toEqual([]);
+  });
+
+  test('a deck can be moved to another copy of the role', () => {
+    expect(withRoleReplaced(deck('own', 'seer'), 'own', 'old')).toEqual(deck('old', 'seer'));
+  });
+});

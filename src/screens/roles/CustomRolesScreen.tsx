@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { Button, EmptyState, IconButton, RowsCard, Screen } from '../../components/kit';
+import { RoleRow } from '../../components/roles';
+import { signed } from '../../engine/deck';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { useCustomRoles } from '../../stores/customRoles';
+
+export function CustomRolesScreen(): ReactElement {
+  const navigation = useAppNavigation();
+  const roles = useCustomRoles((store) => store.roles);
+  return (
+    <Screen
+      title="Custom roles"
+      back
+      footer={<Button label="New role" icon="plus" onPress={() => navigation.navigate('CustomRole')} />}
+    >
+      {roles.length === 0 ? (
+        <EmptyState
+          icon="fountain-pen-tip"
+          title="No roles of your own yet"
+          message="Invent one and give it a spare card. Duskcaller calls it at night like any other."
+        />
+      ) : (
+        <RowsCard>
+          {roles.map((role) => (
+            <RoleRow key={role.id} role={role} detail={signed(role.weight)} showDescription>
+              <IconButton
+                bare
+                icon="pencil"
+                label={`Edit ${role.name}`}
+                onPress={() => navigation.navigate('CustomRole', { roleId: role.id })}
+              />
+            </RoleRow>
+          ))}
+        </RowsCard>
+      )}
+    </Screen>
+  );
+}
