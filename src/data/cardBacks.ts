@@ -1,0 +1,10 @@
+import codes from './cardBackCodes.json';
+
+export interface CardBackCode {
+  code: string;
+  roleId: string;
+  setId: string;
+}
+
+/** The codes on Duskcaller's own labels. `npm run codes` writes the table. */
+export const CARD_BACK_CODES: readonly CardBackCode[] = codes;

@@ -1,0 +1,70 @@
+import fc from 'fast-check';
+import { BUNDLED_ROLES, ROLES } from '../../../data/catalog';
+import { without } from '../../deck/cards';
+import { codeBook, lookUp } from '../codeBook';
+import { judgeLesson } from '../teaching';
+import { judgeCard, judgeFrame, makeRoomFor, unscannedRoles } from '../verdict';
+
+const taught = { v: 'villager', s: 'seer', s2: 'seer', w: 'werewolf', h: 'hunter', gone: 'no-such-role' };
+const book = codeBook(BUNDLED_ROLES, new Map(Object.entries(taught)));
+const DECK = ['werewolf', 'seer', 'villager', 'villager', 'witch'];
+const seat = (roleId, cardCode = null) => ({ name: '', photoId: null, roleId, cardCode });
+const tableAfter = (...codes) => ({
+  roleIds: DECK,
+  seats: codes.map((code) => seat(taught[code], code)),
+  displaced: [],
+  index: BUNDLED_ROLES,
+});
+
+it.each([
+  ['a card of the deck', [], ['s'], { kind: 'fits', card: { roleId: 'seer', cardCode: 's' } }],
+  ['a card shown again', ['s'], ['s'], { kind: 'duplicate', copiesLeft: false }],
+  ['a code that an unscanned copy may share', ['v'], ['v'], { kind: 'duplicate', copiesLeft: true }],
+  ['a shared code with every copy scanned', ['v', 'v'], ['v'], { kind: 'duplicate', copiesLeft: false }],
+  ['a role outside the deck', [], ['h'], { kind: 'outside' }],
+  ['a second card of a unique role', ['s'], ['s2'], { kind: 'tooMany' }],
+  ['two new cards at once', [], ['s', 'w'], { kind: 'crowded' }],
+  ['a new card beside a scanned one', ['s'], ['s', 'w'], { kind: 'fits', card: { roleId: 'werewolf' } }],
+  ['a web address', [], ['HTTPS://example.com'], { kind: 'unknown', webAddress: true }],
+  ['the name of a built-in', [], ['__proto__'], { kind: 'unknown', webAddress: false }],
+  ['a card whose role is gone', [], ['gone'], { kind: 'unknown' }],
+  ['a 2,000-character code', [], ['7'.repeat(2000)], { kind: 'oversized' }],
+])('judges %s', (_, before, frame, verdict) => {
+  expect(judgeFrame(frame, book, tableAfter(...before))).toMatchObject(verdict);
+});
+
+it('keeps codes apart that differ only after a NUL', () => {
+  expect(['a\0b', 'a\0c'].map((code) => lookUp(code, book).code)).toEqual(['a%00b', 'a%00c']);
+});
+
+it('ends with the deck that was dealt, and warns once for each card from outside', () => {
+  const box = [...DECK, 'villager', 'werewolf', ...ROLES.slice(0, 4).map((role) => role.id)];
+  fc.assert(
+    fc.property(fc.shuffledSubarray(box, { minLength: 5, maxLength: 5 }), (dealt) => {
+      let table = tableAfter();
+      let warnings = 0;
+      for (const roleId of dealt) {
+        if (judgeCard({ roleId, cardCode: null }, table).kind === 'outside') warnings += 1;
+        if (!unscannedRoles(table).includes(roleId)) table = { ...table, ...makeRoomFor(roleId, table) };
+        table = { ...table, seats: [...table.seats, seat(roleId)] };
+      }
+      expect([...table.roleIds].sort()).toEqual([...dealt].sort());
+      expect(warnings).toBe(without(dealt, DECK).length);
+    }),
+    { seed: 3 },
+  );
+});
+
+it.each([
+  ['1042', { kind: 'new', code: '1042' }],
+  ['s', { kind: 'alreadyKnown' }],
+  ['w', { kind: 'otherRole', roleId: 'werewolf' }],
+  ['www.example.com', { kind: 'webAddress' }],
+  ['7'.repeat(301), { kind: 'oversized' }],
+])('judges code %# while the Seer is taught', (code, lesson) => {
+  expect(judgeLesson(code, 'seer', book)).toMatchObject(lesson);
+});
+
+it('lets a taught role correct a label', () => {
+  expect(codeBook(BUNDLED_ROLES, new Map([['DC-6IQKNPPT', 'seer']])).get('DC-6IQKNPPT')).toBe('seer');
+});
