@@ -1,5 +1,6 @@
 import { roleOf, VILLAGER_ID, WEREWOLF_ID, type RoleIndex } from '../../data/catalog';
 import type { Role, RoleNeed, Team } from '../../data/types';
+import { counted } from '../wording';
 
 export interface CardCount {
   role: Role;
@@ -43,6 +44,11 @@ export function signed(weight: number): string {
   return weight > 0 ? `+${weight}` : `−${-weight}`;
 }
 
+/** "2 Mason cards" */
+export function cardsOf(role: Role, count: number): string {
+  return counted(count, `${role.name} card`, `${role.name} cards`);
+}
+
 export function isPlain(role: Role): boolean {
   return role.id === VILLAGER_ID || role.id === WEREWOLF_ID;
 }
@@ -52,7 +58,7 @@ export function wolvesIn(cards: readonly Role[]): number {
 }
 
 export function copiesIn(cards: readonly Role[], roleId: string): number {
-  return cards.filter((role) => role.id === roleId).length;
+  return cards.reduce((copies, role) => (role.id === roleId ? copies + 1 : copies), 0);
 }
 
 export function unmetNeeds(role: Role, cards: readonly Role[]): RoleNeed[] {

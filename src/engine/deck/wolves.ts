@@ -1,5 +1,31 @@
-/** The fewest and most wolves that the generator deals: about one in five, and one death short of a win. */
-export function wolfRange(playerCount: number): { fewest: number; most: number } {
+import type { Difficulty, GameLength } from '../../data/types';
+import type { DeckRequest } from './request';
+
+export interface WolfRange {
+  fewest: number;
+  most: number;
+}
+
+const LENGTH_LEAN: Record<GameLength, number> = { short: 0.6, medium: 0, long: -0.4 };
+const DIFFICULTY_LEAN: Record<Difficulty, number> = { easy: -0.1, medium: 0, hard: 0 };
+
+/** The fewest and most wolves that the generator deals: about one in five, and never one death from a win. */
+export function wolfRange(playerCount: number): WolfRange {
   const usual = Math.round(playerCount / 5);
   return { fewest: Math.max(1, usual - 1), most: Math.min(usual + 1, Math.floor(playerCount / 2) - 1) };
+}
+
+/** A figure such as 2.4, inside the range: both whole numbers beside it are preferred. */
+export function preferredWolves(
+  { playerCount, length, difficulty }: DeckRequest,
+  { fewest, most }: WolfRange,
+): number {
+  // Like the published decks: a little over one in five at a small table, a little under at a large one.
+  const figure = 0.4 + playerCount / 5.81 + LENGTH_LEAN[length] + DIFFICULTY_LEAN[difficulty];
+  return Math.min(Math.max(figure, fewest + 0.1), most - 0.1);
+}
+
+/** Favors the whole number nearest the preferred figure, and a pack that leaves the village room for a mistake. */
+export function packCost(wolves: number, preferred: number, playerCount: number): number {
+  return 6 * Math.abs(wolves - Math.round(preferred)) + 30 * Math.max(0, wolves - 0.3 * playerCount);
 }

@@ -1,0 +1,8 @@
+import { createInterface } from 'node:readline';
+import { answerLine } from './decks/answer';
+
+createInterface({ input: process.stdin, crlfDelay: Infinity }).on('line', (line) => {
+  // Trimming also drops the byte order mark that Windows editors write.
+  const request = line.trim();
+  if (request) process.stdout.write(`${JSON.stringify(answerLine(request))}\n`);
+});

@@ -1,0 +1,46 @@
+import { randomInt } from 'node:crypto';
+import * as v from 'valibot';
+import { BUNDLED_ROLES, CARD_SETS } from '../../src/data/catalog';
+import { DIFFICULTIES, GAME_LENGTHS } from '../../src/data/types';
+import { offeredRoles } from '../../src/engine/catalog';
+import { generateDeck, setsProblem, type Collection, type DeckAnswer } from '../../src/engine/deck';
+import { seededRandom } from '../../src/engine/random';
+
+const RequestLine = v.pipe(
+  v.string(),
+  v.parseJson(),
+  v.object({
+    playerCount: v.number(),
+    targetBalance: v.number(),
+    length: v.picklist(GAME_LENGTHS),
+    difficulty: v.picklist(DIFFICULTIES),
+    ownedSetIds: v.array(v.picklist(CARD_SETS.map((set) => set.id))),
+    requiredRoleIds: v.optional(v.array(v.string()), []),
+    wildCards: v.optional(v.boolean(), false),
+    seed: v.optional(v.pipe(v.number(), v.integer()), () => randomInt(2 ** 31)),
+  }),
+);
+
+const collections = new Map<string, Collection>();
+
+function collectionOf(ownedSetIds: readonly string[]): Collection {
+  const key = [...new Set(ownedSetIds)].sort().join();
+  const collection = collections.get(key) ?? {
+    index: BUNDLED_ROLES,
+    offered: offeredRoles(ownedSetIds, []),
+    box: {},
+  };
+  collections.set(key, collection);
+  return collection;
+}
+
+export function answerLine(line: string): DeckAnswer {
+  const parsed = v.safeParse(RequestLine, line, { abortEarly: true });
+  if (!parsed.success) {
+    const [issue] = parsed.issues;
+    return { error: `${v.getDotPath(issue) ?? 'request'}: ${issue.message}` };
+  }
+  const { ownedSetIds, seed, ...request } = parsed.output;
+  const error = setsProblem(ownedSetIds);
+  return error ? { error } : generateDeck(request, collectionOf(ownedSetIds), seededRandom(seed));
+}

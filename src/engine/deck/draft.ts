@@ -1,0 +1,49 @@
+import type { Random } from '../random';
+import { fits, type Filling, type Frame } from './frames';
+import type { Offer, Pool } from './pool';
+import type { DeckRequest } from './request';
+import { Scales } from './scales';
+
+const TRADES = 130;
+const TRADES_PER_OFFER = 8;
+/** What a point of balance costs at the first trade and at the last: taste leads, and the target takes over. */
+const FIRST_PULL = 0.4;
+const LAST_PULL = 12;
+/** How far through its trades a draft settles for any exact deck, and then turns to harder roles. */
+const SETTLES_AT = 0.5;
+const STRETCHES_AT = 0.7;
+
+/**
+ * Fills a frame as a person would: tries one random trade after another, and keeps those that do no harm.
+ * Gives null when it has not hit the target exactly, which doesn't prove that no deck can.
+ */
+export function draft(frame: Frame, pool: Pool, request: DeckRequest, random: Random): Filling | null {
+  const scales = new Scales(frame, request);
+  const suited = pool.upToLevel[scales.level] ?? [];
+  const stretched = pool.upToLevel[scales.level + 1] ?? suited;
+  const trades = Math.min(TRADES + request.playerCount, TRADES_PER_OFFER * stretched.length);
+  const growth = (LAST_PULL / FIRST_PULL) ** (1 / trades);
+  const offers: Offer[] = [];
+
+  for (let trade = 0, pull = FIRST_PULL; trade < trades; trade++, pull *= growth) {
+    if (scales.isOnTarget() && (scales.cost <= 0 || trade > trades * SETTLES_AT)) break;
+    const choices = trade > trades * STRETCHES_AT || suited.length === 0 ? stretched : suited;
+    const place = offers.length > 0 && random(3) > 0 ? random(offers.length) : offers.length;
+    const removed = offers[place];
+    const added = removed && random(6) === 0 ? undefined : choices[random(choices.length)];
+    const off = scales.balance - request.targetBalance;
+    const offAfter = off + (added?.swing ?? 0) - (removed?.swing ?? 0);
+    const affordable = scales.cost + pull * (Math.abs(off) - Math.abs(offAfter));
+    if (affordable < 0) continue;
+    if (added && offers.some((held) => held.role === added.role && held !== removed)) continue;
+    if (added && !fits(added, frame)) continue;
+
+    scales.trade(removed, added);
+    if (scales.cost > affordable) scales.trade(added, removed);
+    else if (added) offers[place] = added;
+    else offers.splice(place, 1);
+  }
+  return scales.isOnTarget()
+    ? { frame, offers, balance: scales.balance, cost: frame.cost + scales.cost }
+    : null;
+}

@@ -1,0 +1,54 @@
+import type { Random } from '../random';
+import { bestDeck } from './bestDeck';
+import { without } from './cards';
+import type { Collection } from './collection';
+import { roleIdsOf } from './frames';
+import { rankedBy } from './ranking';
+import { missWarning, shortageError } from './remedy';
+import { missOf, playerCountProblem, targetProblem, type DeckRequest } from './request';
+import { requiredProblem } from './required';
+
+export interface GeneratedDeck {
+  roleIds: string[];
+  balance: number;
+  warning: string | null;
+}
+
+export type DeckAnswer = GeneratedDeck | { error: string };
+
+const TRIES_FOR_VARIETY = 8;
+
+/**
+ * The best deck for a request. Given the decks already `seen`, latest last, it draws several that are
+ * equally good and gives the one least like them.
+ */
+export function generateDeck(
+  request: DeckRequest,
+  collection: Collection,
+  random: Random,
+  seen: readonly (readonly string[])[] = [],
+): DeckAnswer {
+  const error =
+    playerCountProblem(request.playerCount) ??
+    targetProblem(request.targetBalance) ??
+    requiredProblem(request, collection);
+  if (error) return { error };
+  const first = bestDeck(request, collection, random);
+  if (!first) return { error: shortageError(request, collection) };
+
+  const rivals = Array.from(
+    { length: seen.length > 0 ? TRIES_FOR_VARIETY : 0 },
+    () => bestDeck(request, collection, random) ?? first,
+  );
+  const [deck = first] = rankedBy(rivals, (rival) => {
+    const roleIds = roleIdsOf(rival);
+    const changes = seen.map((earlier) => without(roleIds, earlier).length);
+    return [-Math.min(...changes), changes.lastIndexOf(0), rival.cost];
+  });
+  const missed = missOf(deck.balance, request.targetBalance) > 0;
+  return {
+    roleIds: roleIdsOf(deck),
+    balance: deck.balance,
+    warning: missed ? missWarning(deck.balance, request, collection) : null,
+  };
+}

@@ -1,0 +1,41 @@
+import { CARD_SETS, MAX_PLAYERS, MIN_PLAYERS } from '../../data/catalog';
+import type { Difficulty, GameLength } from '../../data/types';
+import { signed } from './cards';
+
+export const MAX_TARGET = 10;
+/** A deck this close to its target needs no warning. */
+export const TOLERANCE = 2;
+
+export interface DeckRequest {
+  playerCount: number;
+  targetBalance: number;
+  length: GameLength;
+  difficulty: Difficulty;
+  /** An id appears once for each copy wanted. */
+  requiredRoleIds: readonly string[];
+  wildCards: boolean;
+}
+
+export function playerCountProblem(playerCount: number): string | null {
+  return Number.isInteger(playerCount) && playerCount >= MIN_PLAYERS && playerCount <= MAX_PLAYERS
+    ? null
+    : `Choose ${MIN_PLAYERS} to ${MAX_PLAYERS} players.`;
+}
+
+export function targetProblem(targetBalance: number): string | null {
+  return Number.isInteger(targetBalance) && Math.abs(targetBalance) <= MAX_TARGET
+    ? null
+    : `Choose a balance from ${signed(-MAX_TARGET)} to ${signed(MAX_TARGET)}.`;
+}
+
+export function setsProblem(ownedSetIds: readonly string[]): string | null {
+  const coreSets = CARD_SETS.filter((set) => set.core);
+  return coreSets.some((set) => ownedSetIds.includes(set.id))
+    ? null
+    : `Choose at least one core box: ${coreSets.map((set) => set.name).join(', ')}.`;
+}
+
+/** How far a balance lies beyond the tolerance around its target. */
+export function missOf(balance: number, targetBalance: number): number {
+  return Math.max(0, Math.abs(balance - targetBalance) - TOLERANCE);
+}

@@ -1,0 +1,124 @@
+import { BUNDLED_ROLES, roleOf, SEER_ID, WEREWOLF_ID } from '../../data/catalog';
+import type { Difficulty, GameLength, Role } from '../../data/types';
+import { isPlain } from './cards';
+import { isWildCard } from './collection';
+import type { DeckRequest } from './request';
+
+/** What a deck can have too much or too little of. */
+const QUALITIES = [
+  'specials',
+  'specialWolves',
+  'wildCards',
+  'calls',
+  'information',
+  'pace',
+  'haste',
+] as const;
+type Quality = (typeof QUALITIES)[number];
+
+/** What several roles should not all do in one deck. All but the first are mechanisms. */
+const JOBS = [
+  'handicap',
+  'attack',
+  'extra-kill',
+  'protect',
+  'redirect',
+  'delay',
+  'block',
+  'link',
+  'death-trigger',
+  'inspect',
+  'learn',
+  'disguise',
+  'reveal',
+  'convert',
+  'vote',
+  'silence',
+  'solo-win',
+  'timer',
+];
+const INFORMING = ['inspect', 'learn', 'reveal'];
+
+type Span = readonly [low: number, high: number];
+
+/** A good deck keeps each gauge within its span, and pays `price` for each unit outside it. */
+export interface Gauge {
+  low: number;
+  high: number;
+  price: number;
+  level: number;
+}
+
+/** What some cards add to the gauge at one place of `gaugesFor`. */
+export interface Load {
+  place: number;
+  amount: number;
+}
+
+const SPECIALS_PER_PLAYER: Record<Difficulty, Span> = {
+  easy: [0.15, 0.3],
+  medium: [0.25, 0.42],
+  hard: [0.33, 0.5],
+};
+const CALLS_AT_TWELVE: Record<Difficulty, Span> = { easy: [0, 2], medium: [2, 3.5], hard: [3.5, 5] };
+const PACE_AT_TWELVE: Record<GameLength, Span> = {
+  short: [-Infinity, -2],
+  medium: [-1, 0],
+  long: [1, Infinity],
+};
+const PACK_ORDER = roleOf(BUNDLED_ROLES, WEREWOLF_ID).nightOrder;
+
+export function informs(role: Role): boolean {
+  return role.team === 'village' && role.mechanisms.some((mechanism) => INFORMING.includes(mechanism));
+}
+
+function callsOf(role: Role): number {
+  if (role.nightOrder === null || role.nightOrder === PACK_ORDER) return 0;
+  return role.firstNightOnly ? 0.5 : 1;
+}
+
+function doesJob(role: Role, job: string): boolean {
+  if (job === 'handicap') return role.team === 'village' && role.weight < 0;
+  // The Seer's check and the pack's attack are in every game.
+  if (role.id === SEER_ID || (role.wolf && job === 'attack')) return false;
+  return role.mechanisms.includes(job);
+}
+
+export function loadsOf(role: Role, copies: number): Load[] {
+  if (isPlain(role)) return [];
+  const amounts: Record<Quality, number> = {
+    specials: role.wolf ? 0 : copies,
+    specialWolves: role.wolf ? copies : 0,
+    wildCards: isWildCard(role) ? copies : 0,
+    calls: callsOf(role),
+    information: informs(role) ? role.weight * copies : 0,
+    pace: role.lengthEffect,
+    haste: Math.max(0, -role.lengthEffect),
+  };
+  return [...QUALITIES.map((quality) => amounts[quality]), ...JOBS.map((job) => Number(doesJob(role, job)))]
+    .map((amount, place) => ({ place, amount }))
+    .filter(({ amount }) => amount !== 0);
+}
+
+function gauge([low, high]: Span, price: number, scale = 1): Gauge {
+  return { low: Math.floor(low * scale * 2) / 2, high: Math.ceil(high * scale), price, level: 0 };
+}
+
+export function gaugesFor(
+  { playerCount, length, difficulty, wildCards }: DeckRequest,
+  wolves: number,
+): Gauge[] {
+  const tableSize = (playerCount + 6) / 18;
+  const spareDeaths = playerCount - 2 * wolves - 2;
+  const gauges: Record<Quality, Gauge> = {
+    specials: gauge(SPECIALS_PER_PLAYER[difficulty], 2, playerCount),
+    specialWolves: gauge([0, SPECIALS_PER_PLAYER[difficulty][1]], 2, wolves),
+    wildCards: gauge([wildCards ? 1 + Math.floor(playerCount / 20) : 0, playerCount / 9], 8),
+    calls: gauge(CALLS_AT_TWELVE[difficulty], 2, tableSize),
+    information: gauge([2.25 * wolves, 5 + 3 * wolves], 0.75),
+    pace: gauge(PACE_AT_TWELVE[length], 1.5, tableSize),
+    haste: gauge([0, spareDeaths], 4),
+  };
+  const perJob: Span = [0, playerCount / 14];
+  return [...QUALITIES.map((quality) => gauges[quality]), ...JOBS.map(() => gauge(perJob, 2))];
+}
