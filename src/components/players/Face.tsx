@@ -1,0 +1,65 @@
+import { Image } from 'expo-image';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
+import { initialOf, seatName } from '../../engine/names';
+import { usePhotoUri } from '../../stores/photos';
+import { colors, fonts, radius } from '../../theme';
+
+interface Props {
+  name: string;
+  /** Counts from zero. */
+  seat: number;
+  photoId: string | null;
+  size: number;
+}
+
+/** Dark enough for white letters. There are eleven, so that no grid gets a column of one color. */
+const DISCS = [
+  '#94413a',
+  '#2f7078',
+  '#7a6a25',
+  '#6f3c96',
+  '#41762c',
+  '#9a3a6c',
+  '#3a5ba8',
+  '#96542a',
+  '#27755a',
+  '#5a4fb0',
+  '#5c677d',
+];
+
+function Photo({ id }: { id: string }): ReactElement | null {
+  const uri = usePhotoUri(id);
+  if (!uri) return null;
+  // A disk cache would keep a copy of the face after its game is deleted.
+  return (
+    <Image
+      source={{ uri }}
+      cachePolicy="memory"
+      recyclingKey={id}
+      accessibilityLabel=""
+      style={StyleSheet.absoluteFill}
+    />
+  );
+}
+
+/** A player's photo, or else their initial; the seat's number if they have no name. It never hints at a role. */
+export const Face = memo(function Face({ name, seat, photoId, size }: Props): ReactElement {
+  const shown = seatName(name, seat);
+  return (
+    <View
+      aria-hidden
+      style={[styles.disc, { width: size, height: size, backgroundColor: DISCS[seat % DISCS.length] }]}
+    >
+      <Text allowFontScaling={false} style={[styles.initial, { fontSize: Math.max(11, size * 0.46) }]}>
+        {shown === seatName('', seat) ? seat + 1 : initialOf(shown)}
+      </Text>
+      {photoId !== null && <Photo id={photoId} />}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  disc: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.round, overflow: 'hidden' },
+  initial: { fontFamily: fonts.display, color: colors.text },
+});
