@@ -6,6 +6,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { FONT_FILES } from './src/assets/fontFiles';
 import { OverlayHost, QuestionHost, ToastHost } from './src/components/kit';
+import { RoleSheetHost } from './src/components/roles';
 import { AppNavigation } from './src/navigation/AppNavigation';
 
 export function App(): ReactElement | null {
@@ -18,6 +19,7 @@ export function App(): ReactElement | null {
           <StatusBar style="light" />
           <OverlayHost>
             <AppNavigation firstTab="DecksTab" />
+            <RoleSheetHost />
             <QuestionHost />
           </OverlayHost>
           <ToastHost />

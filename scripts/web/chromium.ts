@@ -5,7 +5,7 @@ import type { LaunchOptions } from '@playwright/test';
 const NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'google-chrome-stable', 'chrome.exe'];
 
 function findChromium(): string {
-  const folders = (process.env.PATH ?? '').split(path.delimiter);
+  const folders: string[] = (process.env.PATH ?? '').split(path.delimiter);
   const found =
     process.env.CHROMIUM_PATH ??
     NAMES.flatMap((name) => folders.map((folder) => path.join(folder, name))).find(existsSync);

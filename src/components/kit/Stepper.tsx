@@ -53,9 +53,10 @@ export function Stepper(props: Props): ReactElement {
     props.onProblem?.(typed === null ? rangeMessage : null);
   }
 
-  function nudge(by: number): void {
+  function nudge(direction: 1 | -1): void {
+    const wholeSteps = direction > 0 ? Math.floor(value / step) : Math.ceil(value / step);
     setTyping(null);
-    props.onChange(Math.min(max, Math.max(min, value + by)));
+    props.onChange(Math.min(max, Math.max(min, (wholeSteps + direction) * step)));
     props.onProblem?.(null);
   }
 
@@ -69,7 +70,7 @@ export function Stepper(props: Props): ReactElement {
             icon="minus"
             label={`Decrease ${label}`}
             disabled={value <= min}
-            onPress={() => nudge(-step)}
+            onPress={() => nudge(-1)}
           />
           <TextField
             label={label}
@@ -88,7 +89,7 @@ export function Stepper(props: Props): ReactElement {
             icon="plus"
             label={`Increase ${label}`}
             disabled={value >= max}
-            onPress={() => nudge(step)}
+            onPress={() => nudge(1)}
           />
         </Row>
       </Row>

@@ -6,10 +6,18 @@ export interface TapProps extends Omit<PressableProps, 'style' | 'onPress'> {
   onPress: () => void;
   style?: StyleProp<ViewStyle>;
   pressedStyle?: StyleProp<ViewStyle>;
+  /** Ignores presses for a moment, without dimming. */
+  locked?: boolean;
 }
 
 /** Anything tappable. It dims while pressed and gives the same light buzz everywhere. */
-export function Tap({ onPress, style, pressedStyle = styles.pressed, ...rest }: TapProps): ReactElement {
+export function Tap({
+  onPress,
+  style,
+  pressedStyle = styles.pressed,
+  locked,
+  ...rest
+}: TapProps): ReactElement {
   return (
     <Pressable
       role="button"
@@ -19,6 +27,7 @@ export function Tap({ onPress, style, pressedStyle = styles.pressed, ...rest }: 
       }}
       style={({ pressed }) => [style, pressed && pressedStyle, rest.disabled && styles.disabled]}
       {...rest}
+      disabled={rest.disabled || locked}
     />
   );
 }

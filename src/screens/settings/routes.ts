@@ -1,10 +1,5 @@
-import { createElement, type ReactElement } from 'react';
-import { Screen } from '../../components/kit';
+import { SettingsScreen } from './SettingsScreen';
 
-export type SettingsRoutes = {
-  Settings: undefined;
-};
+export type SettingsRoutes = { Settings: undefined };
 
-export const settingsScreens = {
-  Settings: (): ReactElement => createElement(Screen, { title: 'Settings', back: true }),
-};
+export const settingsScreens = { Settings: SettingsScreen };

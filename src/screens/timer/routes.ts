@@ -1,10 +1,5 @@
-import { createElement, type ReactElement } from 'react';
-import { Screen } from '../../components/kit';
+import { TimerScreen } from './TimerScreen';
 
-export type TimerRoutes = {
-  Timer: undefined;
-};
+export type TimerRoutes = { Timer: undefined };
 
-export const timerScreens = {
-  Timer: (): ReactElement => createElement(Screen, { title: 'Timer', back: true }),
-};
+export const timerScreens = { Timer: TimerScreen };

@@ -25,10 +25,12 @@ const BUZZES: Record<Buzz, () => Promise<void>> = {
 export const haptics: Haptics = { buzz: (kind) => attempt(BUZZES[kind]) };
 
 const wakeLock = inTurn();
+let holds = 0;
 
 export function keepAwake(): Release {
-  wakeLock(() => activateKeepAwakeAsync('game'));
-  return () => wakeLock(() => deactivateKeepAwake('game'));
+  const tag = `hold-${holds++}`;
+  wakeLock(() => activateKeepAwakeAsync(tag));
+  return () => wakeLock(() => deactivateKeepAwake(tag));
 }
 
 export function restart(): void {

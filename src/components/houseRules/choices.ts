@@ -1,0 +1,77 @@
+import type { HouseRules } from '../../engine/game/record';
+import { useSettings } from '../../stores/settings';
+
+export type RuleKey = keyof HouseRules;
+
+export interface RuleChoice<Value = HouseRules[RuleKey]> {
+  label: string;
+  hint: string;
+  /** `summary` stands alone, without the rule's label. */
+  options: readonly { value: Value; label: string; summary: string }[];
+}
+
+function yesOrNo(yes: string, no: string): RuleChoice<boolean>['options'] {
+  return [
+    { value: true, label: 'Yes', summary: yes },
+    { value: false, label: 'No', summary: no },
+  ];
+}
+
+export const HOUSE_RULES: { [Key in RuleKey]: RuleChoice<HouseRules[Key]> } = {
+  firstNightKill: {
+    label: 'Attacks on night 1',
+    hint: 'When off, the pack only meets',
+    options: yesOrNo('Attacks on night 1', 'No attacks on night 1'),
+  },
+  reveal: {
+    label: 'A death reveals',
+    hint: 'What you read out to the table',
+    options: [
+      { value: 'role', label: 'Role', summary: 'Deaths reveal the role' },
+      { value: 'team', label: 'Team', summary: 'Deaths reveal the team' },
+      { value: 'none', label: 'Nothing', summary: 'Deaths reveal nothing' },
+    ],
+  },
+  callDeadRoles: {
+    label: 'Call dead roles',
+    hint: 'When off, roles known to be dead are skipped',
+    options: yesOrNo('Dead roles are called', 'Dead roles are skipped'),
+  },
+  witchUses: {
+    label: 'The Witch may',
+    hint: 'Once a game',
+    options: [
+      { value: 'one', label: 'Save or kill', summary: 'Witch saves or kills' },
+      { value: 'one-each', label: 'Save and kill', summary: 'Witch saves and kills' },
+    ],
+  },
+  guardSelf: {
+    label: 'Self-protection',
+    hint: 'A protector may pick themselves',
+    options: yesOrNo('Self-protection allowed', 'No self-protection'),
+  },
+  tannerEndsGame: {
+    label: 'Tanner’s win ends the game',
+    hint: 'When off, the others play on',
+    options: yesOrNo('Tanner ends the game', 'Play on after the Tanner'),
+  },
+};
+
+export function setHouseRule(key: RuleKey, value: HouseRules[RuleKey]): void {
+  const { houseRules, update } = useSettings.getState();
+  update({ houseRules: { ...houseRules, [key]: value } });
+}
+
+function chosenIndex(rules: HouseRules, key: RuleKey): number {
+  return HOUSE_RULES[key].options.findIndex(({ value }) => value === rules[key]);
+}
+
+export function summaryOf(rules: HouseRules, key: RuleKey): string {
+  return HOUSE_RULES[key].options[chosenIndex(rules, key)]!.summary;
+}
+
+export function cycleHouseRule(key: RuleKey): void {
+  const { options } = HOUSE_RULES[key];
+  const next = (chosenIndex(useSettings.getState().houseRules, key) + 1) % options.length;
+  setHouseRule(key, options[next]!.value);
+}

@@ -1,0 +1,2 @@
+export { cycleHouseRule, HOUSE_RULES, summaryOf } from './choices';
+export { HouseRuleRows } from './HouseRuleRows';

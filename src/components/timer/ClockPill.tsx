@@ -1,0 +1,52 @@
+import { memo, useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useTimer } from '../../stores/timer';
+import { colors, fonts, goldRim, radius, space, TOUCH } from '../../theme';
+import { Tap, Text } from '../kit';
+import { ClockSheet } from './ClockSheet';
+import { useClockFace } from './useClockFace';
+
+function Digits({ onPress }: { onPress: () => void }): ReactElement {
+  const { clock, digits, label, urgent } = useClockFace(useTimer((timer) => timer.preset));
+  return (
+    <Tap
+      aria-label={label}
+      onPress={onPress}
+      style={[styles.pill, clock.status === 'running' && styles.running]}
+    >
+      <Text
+        variant="strong"
+        color={urgent ? colors.red : colors.text}
+        maxFontSizeMultiplier={1.2}
+        style={styles.digits}
+      >
+        {digits}
+      </Text>
+    </Tap>
+  );
+}
+
+export const ClockPill = memo(function ClockPill(): ReactElement {
+  const [open, setOpen] = useState(false);
+  return (
+    <>
+      <Digits onPress={() => setOpen(true)} />
+      {open && <ClockSheet onClose={() => setOpen(false)} />}
+    </>
+  );
+});
+
+const styles = StyleSheet.create({
+  pill: {
+    ...goldRim,
+    minWidth: 60,
+    minHeight: TOUCH,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: space.sm,
+    borderRadius: radius.round,
+    backgroundColor: colors.surface,
+  },
+  running: { borderColor: colors.orange },
+  digits: { fontFamily: fonts.display, fontSize: 17, fontVariant: ['tabular-nums'] },
+});

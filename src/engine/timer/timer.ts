@@ -1,0 +1,105 @@
+import { clockAt, extended, freshClock, hold, run, type Clock } from './clock';
+
+export const PRESETS = ['day', 'night', 'defense'] as const;
+export type Preset = (typeof PRESETS)[number];
+export const PRESET_NAMES: Record<Preset, string> = { day: 'Day', night: 'Night', defense: 'Defense' };
+
+export const MIN_CLOCK_MS = 5000;
+export const MAX_CLOCK_MS = 3_600_000;
+export const MAX_SHRINK_MS = 300_000;
+/** Shrinking stops here. */
+export const SHORTEST_DAY_MS = 60_000;
+
+export interface TimerSettings {
+  dayMs: number;
+  nightMs: number;
+  defenseMs: number;
+  dayShrinkMs: number;
+  clockRunsInDefense: boolean;
+}
+
+/** As much of a running game as the clocks care about. */
+export interface GameMoment {
+  gameId: string;
+  phase: 'night' | 'day';
+  round: number;
+  inDefense: boolean;
+  dayLimitMs: number | null;
+}
+
+export interface Timer {
+  /** The clock on show. */
+  preset: Preset;
+  clocks: Record<Preset, Clock>;
+  moment: GameMoment | null;
+  /** An accusation paused the day, and the verdict will start it again. */
+  dayInterrupted: boolean;
+}
+
+export interface Conditions {
+  settings: TimerSettings;
+  now: number;
+}
+
+function eachClock(make: (preset: Preset) => Clock): Timer['clocks'] {
+  return { day: make('day'), night: make('night'), defense: make('defense') };
+}
+
+function withClock(timer: Timer, preset: Preset, clock: Clock): Timer {
+  return { ...timer, clocks: { ...timer.clocks, [preset]: clock } };
+}
+
+function wound(preset: Preset, moment: GameMoment | null, settings: TimerSettings): Clock {
+  const length = settings[`${preset}Ms`];
+  if (preset !== 'day' || !moment) return freshClock(length);
+  const shrunk = Math.max(SHORTEST_DAY_MS, length - (moment.round - 1) * settings.dayShrinkMs);
+  return freshClock(Math.min(length, shrunk, moment.dayLimitMs ?? Infinity));
+}
+
+export function newTimer(moment: GameMoment | null, settings: TimerSettings): Timer {
+  return {
+    preset: moment?.inDefense ? 'defense' : (moment?.phase ?? 'day'),
+    clocks: eachClock((preset) => wound(preset, moment, settings)),
+    moment,
+    dayInterrupted: false,
+  };
+}
+
+/** Every other change expects a timer that has been brought up to `now` by this one. */
+export function timerAt(timer: Timer, now: number): Timer {
+  return { ...timer, clocks: eachClock((preset) => clockAt(timer.clocks[preset], now)) };
+}
+
+export function resetClock(timer: Timer, preset: Preset, { settings }: Conditions): Timer {
+  return withClock(timer, preset, wound(preset, timer.moment, settings));
+}
+
+export function pauseClock(timer: Timer, preset: Preset): Timer {
+  return withClock(timer, preset, hold(timer.clocks[preset]));
+}
+
+/** One clock runs at a time, unless the day is set to run through a defense. */
+export function startClock(timer: Timer, preset: Preset, { settings, now }: Conditions): Timer {
+  const clocks = eachClock((other) => {
+    const clock = timer.clocks[other];
+    if (other === preset)
+      return run(clock.status === 'done' ? wound(preset, timer.moment, settings) : clock, now);
+    const together = settings.clockRunsInDefense && preset !== 'night' && other !== 'night';
+    return together ? clock : hold(clock);
+  });
+  return { ...timer, preset, clocks };
+}
+
+/** Time that is added at zero starts at once. */
+export function extendClock(timer: Timer, preset: Preset, conditions: Conditions): Timer {
+  const longer = withClock(timer, preset, extended(timer.clocks[preset]));
+  return timer.clocks[preset].status === 'done' ? startClock(longer, preset, conditions) : longer;
+}
+
+/** New lengths reach only the clocks that have not been started. */
+export function refitClocks(timer: Timer, { settings }: Conditions): Timer {
+  const clocks = eachClock((preset) =>
+    timer.clocks[preset].status === 'idle' ? wound(preset, timer.moment, settings) : timer.clocks[preset],
+  );
+  return { ...timer, clocks };
+}
