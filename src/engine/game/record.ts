@@ -1,6 +1,6 @@
 // A game as it is stored. A change to these shapes, or to `Fact`, is a change of the saved format.
-import type { Role, Team } from '../../data/types';
-import type { Fact } from './facts';
+import type { Role } from '../../data/types';
+import type { Fact, Winner } from './facts';
 
 export interface HouseRules {
   firstNightKill: boolean;
@@ -85,7 +85,7 @@ export interface GameRecord {
   draft: Draft;
 }
 
-export type Winner = Exclude<Team, 'neutral'> | 'lovers' | 'solo' | 'nobody';
+export type { Winner };
 
 /** What the events add up to, for lists and for the Game and Player rows. */
 export interface GameSummary {

@@ -1,5 +1,7 @@
 // What the screens draw. All text is final, with names filled in.
 import type { Role, Team } from '../../data/types';
+import type { Signal } from '../game/facts';
+import type { PromptKind } from '../game/prompts/prompt';
 import type { Phase, Winner } from '../game/record';
 
 /** A line that only the moderator may see. */
@@ -55,15 +57,7 @@ export interface OptionView {
   secret: boolean;
 }
 
-/** What to signal to the players who are awake. */
-export interface Signal {
-  value: boolean | string | number[];
-  icon: string;
-  /** "Thumbs up" */
-  gesture: string;
-  /** "Ann is a wolf." */
-  meaning: string;
-}
+export type { PromptKind, Signal };
 
 export interface TallyView {
   hands: number;
@@ -75,15 +69,6 @@ export interface TallyView {
   votesAgainst: number;
   eliminates: boolean;
 }
-
-/**
- * - `opening`: has the option `skip`.
- * - `trigger`: a choice that a death, a verdict or dusk sets off.
- * - `day`: the options `accuse`, `eliminate` and `end-day`, then any day powers.
- * - `defense`: the options `spare`, `eliminate` and `tally`, then any day powers.
- */
-export type PromptKind =
-  'opening' | 'nightfall' | 'rollCall' | 'call' | 'dawn' | 'trigger' | 'day' | 'defense';
 
 export interface PromptView {
   id: string;

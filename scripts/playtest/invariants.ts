@@ -1,0 +1,36 @@
+import { isDeepStrictEqual } from 'node:util';
+import { boardView, logOf, play, recapOf, resumeGame, type Game } from '../../src/engine';
+import { evolve } from '../../src/engine/game/evolve';
+import { beginsPhase } from '../../src/engine/game/history';
+import { PLAYED_AT } from '../tableSetup';
+
+export function insist(holds: boolean, violation: string): void {
+  if (!holds) throw new Error(violation);
+}
+
+/** Checks one action. As `before` passed the same checks, replaying from it stands for replaying from the start. */
+export function checkStep(before: Game, after: Game): void {
+  const events = after.events.slice(before.events.length);
+  if (events.length === 0) return;
+  const replayed = events.reduce((state, { fact }) => {
+    insist(fact.kind !== 'died' || state.seats[fact.seat]?.life === 'alive', 'a player died twice');
+    return evolve(state, fact);
+  }, before.state);
+  insist(isDeepStrictEqual(replayed, after.state), 'replaying the events gave another state');
+
+  const undone = play(after, { type: 'undo' }, PLAYED_AT);
+  if (undone.refusal) insist(events.some(beginsPhase), 'undo was refused within a phase');
+  else insist(isDeepStrictEqual(undone.game.state, before.state), 'undo did not restore the state');
+}
+
+/** Checks that the game reopens from its stored text, and that all of it can be told. */
+export function checkStored(game: Game): void {
+  const { setup, events, draft } = game;
+  const reopened = resumeGame(JSON.parse(JSON.stringify({ setup, events, draft })));
+  insist(
+    JSON.stringify(reopened.state) === JSON.stringify(game.state),
+    'the stored game reopened in another state',
+  );
+  const told = JSON.stringify([boardView(reopened).ending, logOf(reopened), recapOf(reopened)]);
+  insist(!/undefined|NaN|\\u001f/.test(told), 'the story has a gap in its words');
+}

@@ -1,0 +1,61 @@
+import { boardView, play, startGame, summarize, type Game } from '../../src/engine';
+import { seededRandom } from '../../src/engine/random';
+import { messageOf } from '../scenario/run';
+import { PLAYED_AT } from '../tableSetup';
+import { botAnswer, botMeddling } from './bot';
+import { dealt, randomSetup } from './deal';
+import { checkStep, checkStored, insist } from './invariants';
+
+const MOST_STEPS = 20_000;
+const STEPS_PER_MEDDLING = 40;
+const STEPS_PER_DRAWING = 10;
+
+export interface PlaytestReport {
+  games: number;
+  violations: number;
+  rolesSeen: number;
+  wins: Record<string, number>;
+}
+
+function playChecked(seed: number, deck: readonly string[] | undefined): Game {
+  const random = seededRandom(seed);
+  let game = startGame(deck ? dealt(deck, seed, random) : randomSetup(seed, random));
+  for (let step = 0; game.state.stage !== 'over'; step++) {
+    insist(step < MOST_STEPS, 'the game does not end');
+    const meddles = !deck && random(STEPS_PER_MEDDLING) === 0;
+    const played = play(game, (meddles ? botMeddling : botAnswer)(game, random), PLAYED_AT);
+    insist(meddles || !played.refusal, `a legal answer was refused: ${played.refusal}`);
+    checkStep(game, played.game);
+    game = played.game;
+    if (meddles || step % STEPS_PER_DRAWING === 0) {
+      const { prompt, ending } = boardView(game);
+      insist(!prompt !== !ending, 'the board has nothing to show');
+    }
+  }
+  checkStored(game);
+  return game;
+}
+
+/** Game N is played from `seed + N`, so `--games 1` with a printed seed repeats it. */
+export function playtest(
+  games: number,
+  seed: number,
+  deck: readonly string[] | undefined,
+  report: (violation: string) => void,
+): PlaytestReport {
+  const seen = new Set<string>();
+  const wins: Record<string, number> = { village: 0, werewolf: 0 };
+  let violations = 0;
+  for (let own = seed; own < seed + games; own++) {
+    try {
+      const game = playChecked(own, deck);
+      const winner = String(summarize(game).winner);
+      wins[winner] = (wins[winner] ?? 0) + 1;
+      for (const id of game.setup.roleIds) seen.add(id);
+    } catch (error) {
+      violations += 1;
+      report(`seed ${own}: ${messageOf(error)}`);
+    }
+  }
+  return { games, violations, rolesSeen: seen.size, wins };
+}

@@ -1,0 +1,129 @@
+import { isDeepStrictEqual } from 'node:util';
+import type { GameEvent } from '../../src/engine/game/record';
+import type { BoardView } from '../../src/engine/view/types';
+import type { Expectations } from './format';
+import type { Moderator } from './moderator';
+
+function isInOrder(wanted: readonly string[], made: readonly string[]): boolean {
+  let from = 0;
+  return wanted.every((id) => (from = made.indexOf(id, from) + 1) > 0);
+}
+
+function spoken({ prompt, ending }: BoardView): string[] {
+  return [...(prompt?.say ?? []), prompt?.sayAfter ?? '', ...(ending?.say ?? [])];
+}
+
+function hints({ prompt }: BoardView): string[] {
+  return [
+    ...(prompt?.secrets.map(({ text, outcome }) => `${text} ${outcome ?? ''}`.trim()) ?? []),
+    ...(prompt?.signals.map(({ gesture, meaning }) => `${gesture}: ${meaning}`) ?? []),
+  ];
+}
+
+/** Each expectation that a phase's boards and events do not meet. */
+export function unmet(
+  moderator: Moderator,
+  expected: Expectations,
+  boards: readonly BoardView[],
+  events: readonly GameEvent[],
+): string[] {
+  const failures: string[] = [];
+  const check = (
+    key: string,
+    wanted: unknown,
+    actual: unknown,
+    holds = isDeepStrictEqual(wanted, actual),
+  ): void => {
+    if (wanted !== undefined && !holds)
+      failures.push(`${key}: expected ${JSON.stringify(wanted)}, actual ${JSON.stringify(actual)}`);
+  };
+  const known = (names?: string[]): string[] | undefined =>
+    names && moderator.namesOf(names.map((name) => moderator.seatOf(name)));
+  const among = (key: 'pretend' | 'uncalled', ids: string[], present: boolean): void =>
+    check(
+      key,
+      expected[key],
+      ids,
+      expected[key]?.every((id) => ids.includes(id) === present),
+    );
+  const within = (
+    key: 'said' | 'unsaid' | 'hinted' | 'unhinted',
+    source: typeof spoken,
+    present: boolean,
+  ): void => {
+    const lines = [...new Set(boards.flatMap(source))];
+    check(
+      key,
+      expected[key],
+      lines,
+      expected[key]?.every((text) => lines.some((line) => line.includes(text)) === present),
+    );
+  };
+
+  const { board, game } = moderator;
+  const facts = events.map(({ fact }) => fact);
+  const opened = boards.filter(({ prompt }, index) => prompt?.id !== boards[index - 1]?.prompt?.id);
+  const promptsOf = (id: string): BoardView[] => opened.filter(({ prompt }) => prompt?.role?.id === id);
+  const calls = opened.flatMap(({ prompt }) =>
+    prompt?.kind === 'call' && prompt.role ? { ...prompt, id: prompt.role.id } : [],
+  );
+  const called = calls.map(({ id }) => id);
+
+  check(
+    'deaths',
+    known(expected.deaths),
+    moderator.namesOf(facts.flatMap((fact) => (fact.kind === 'died' ? fact.seat : []))),
+  );
+  check('calls', expected.calls, called, isInOrder(expected.calls ?? [], called));
+  among('uncalled', called, false);
+  among(
+    'pretend',
+    calls.filter(({ pretend }) => pretend).map(({ id }) => id),
+    true,
+  );
+  for (const [id, names] of Object.entries(expected.barred ?? {})) {
+    const open = promptsOf(id).flatMap(({ prompt, tiles }) =>
+      prompt?.pick && !prompt.decoy ? tiles.filter((tile) => !tile.barred) : [],
+    );
+    check(
+      `barred ${id}`,
+      known(names),
+      known(names.filter((name) => !open.some((tile) => tile.name === name))),
+    );
+  }
+  for (const [id, names] of Object.entries(expected.awake ?? {})) {
+    check(
+      `awake ${id}`,
+      known(names),
+      known(
+        promptsOf(id)[0]
+          ?.tiles.filter((tile) => tile.awake)
+          .map((tile) => tile.name),
+      ) ?? null,
+    );
+  }
+  for (const [id, answer] of Object.entries(expected.told ?? {})) {
+    const values = facts.flatMap((fact) =>
+      fact.kind === 'told' && fact.roleId === id ? [fact.signal.value] : [],
+    );
+    const answers = values.map((value) => (Array.isArray(value) ? moderator.namesOf(value) : value));
+    const single = Array.isArray(answer) ? [...answer].sort() : answer;
+    const inTurn = answers.length > 0 && isDeepStrictEqual(answers, answer);
+    check(`told ${id}`, answer, answers, inTurn || answers.some((given) => isDeepStrictEqual(given, single)));
+  }
+  for (const [name, id] of Object.entries(expected.roles ?? {}))
+    check(`roles ${name}`, id, board.tiles[moderator.seatOf(name)]?.role?.id);
+  for (const [name, team] of Object.entries(expected.teams ?? {}))
+    check(`teams ${name}`, team, board.tiles[moderator.seatOf(name)]?.team);
+  within('said', spoken, true);
+  within('unsaid', spoken, false);
+  within('hinted', hints, true);
+  within('unhinted', hints, false);
+  check('votesNeeded', expected.votesNeeded, board.day?.votesNeeded);
+  check('eliminationsLeft', expected.eliminationsLeft, board.day?.eliminationsLeft);
+  check('clockLimit', expected.clockLimit, board.day?.clockLimitMs ? board.day.clockLimitMs / 1000 : null);
+  check('over', expected.over ?? false, board.phase === 'over');
+  const winners = [...(game.state.wins ?? []), ...game.state.banked].flatMap(({ seats }) => seats);
+  check('winners', known(expected.winners), moderator.namesOf([...new Set(winners)]));
+  return failures;
+}

@@ -1,0 +1,95 @@
+import { boardView } from '../../src/engine';
+import { readChoices, type PhasePlan } from './format';
+import type { Moderator } from './moderator';
+
+/** One written choice: a name, an option, a yes or no, or an option with a name. */
+interface Entry {
+  roleId: string;
+  optionId?: string;
+  value: string | boolean;
+}
+
+function entriesOf(written: unknown): Entry[] {
+  return Object.entries(readChoices(written)).flatMap(([roleId, choices]) =>
+    choices.flatMap((choice): Entry[] =>
+      typeof choice === 'object'
+        ? Object.entries(choice).flatMap(([optionId, names]) =>
+            names.map((value) => ({ roleId, optionId, value })),
+          )
+        : [{ roleId, value: choice }],
+    ),
+  );
+}
+
+function take(entries: Entry[], fits: (entry: Entry) => boolean): Entry | undefined {
+  const index = entries.findIndex(fits);
+  return index < 0 ? undefined : entries.splice(index, 1)[0];
+}
+
+/** Answers the open prompt from its role's entries, or with no choice. */
+function answerFrom(moderator: Moderator, entries: Entry[]): void {
+  const { role, decoy, options, pick } = moderator.prompt;
+  const offered = moderator.offerIds();
+  let room = decoy ? 0 : (pick?.count ?? Math.min(1, options.length));
+  for (; room > 0; room--) {
+    const entry = take(
+      entries,
+      ({ roleId, optionId }) => roleId === role?.id && (!optionId || offered.includes(optionId)),
+    );
+    if (!entry || entry.value === false) break;
+    if (entry.optionId) moderator.choose(entry.optionId);
+    if (pick) moderator.tap(String(entry.value));
+    else moderator.choose(entry.value === true ? (options[0]?.id ?? null) : entry.value);
+  }
+  moderator.answer();
+}
+
+function answerTriggers(moderator: Moderator, entries: Entry[]): void {
+  while (moderator.board.prompt?.kind === 'trigger') answerFrom(moderator, entries);
+}
+
+function playNight(moderator: Moderator, entries: Entry[]): void {
+  while (moderator.board.prompt && moderator.prompt.kind !== 'day') answerFrom(moderator, entries);
+}
+
+function playDay(moderator: Moderator, day: NonNullable<PhasePlan['day']>, entries: Entry[]): void {
+  const act = (optionId?: string, ...names: string[]): void => {
+    moderator.answer(optionId, ...names);
+    answerTriggers(moderator, entries);
+  };
+  const onTrial = (): boolean => moderator.board.prompt?.kind === 'defense';
+
+  if (day.clock) moderator.send({ type: 'dayClockRanOut' });
+  for (const entry of [...entries]) {
+    const power = moderator.board.prompt?.options.find(({ id }) => id.split('@')[0] === entry.roleId);
+    if (power && take(entries, (other) => other === entry)) act(power.id, String(entry.value));
+  }
+  for (const name of day.accuse ?? []) {
+    act('accuse', name);
+    if (onTrial()) act('spare');
+  }
+  for (const { on, hands } of day.vote ?? []) {
+    act('accuse', on);
+    moderator.choose('tally');
+    moderator.countHands(hands.length);
+    const watched = moderator.prompt.tally?.watched.map(({ seat }) => seat);
+    act(undefined, ...hands.filter((name) => watched?.includes(moderator.seatOf(name))));
+  }
+  for (const name of day.eliminate ?? []) act('eliminate', name);
+  if (moderator.board.prompt) act('end-day');
+}
+
+/** Plays one night or day. Throws when a choice is refused, or is left over. */
+export function playPhase(moderator: Moderator, { night, day }: PhasePlan): void {
+  const { phase } = boardView(moderator.game);
+  const wanted = day ? 'day' : 'night';
+  if (phase !== wanted) throw new Error(`expected ${wanted}, actual ${phase}`);
+
+  const { clock, accuse, vote, eliminate, ...byRole } = day ?? {};
+  const entries = entriesOf(night ?? byRole);
+  if (day) playDay(moderator, { clock, accuse, vote, eliminate }, entries);
+  else playNight(moderator, entries);
+
+  const [unused] = entries;
+  if (unused) throw new Error(`no prompt took ${unused.roleId}: ${String(unused.value)}`);
+}

@@ -1,0 +1,56 @@
+import { readFileSync } from 'node:fs';
+import { parse } from 'yaml';
+import { restore } from '../../src/engine/game/history';
+import type { Rulebook } from '../../src/engine/game/powers';
+import { DEFAULT_HOUSE_RULES, EMPTY_DRAFT } from '../../src/engine/game/record';
+import { RULEBOOK } from '../../src/engine/rulebook';
+import { tableSetup } from '../tableSetup';
+import { unmet } from './expectations';
+import { readScenario, type Scenario } from './format';
+import { Moderator } from './moderator';
+import { playPhase } from './phase';
+
+/** The games in a file, each still to be checked against the format. */
+export function loadScenarios(file: string): ({ name?: unknown } | null)[] {
+  const games: unknown = parse(readFileSync(file, 'utf8'));
+  if (!Array.isArray(games)) throw new Error('expected a list of games');
+  return games;
+}
+
+export function seatScenario(
+  { seats, rules, spare }: Pick<Scenario, 'seats' | 'rules' | 'spare'>,
+  rulebook = RULEBOOK,
+): Moderator {
+  const changes = { rules: { ...DEFAULT_HOUSE_RULES, ...rules }, spareRoleId: spare ?? null };
+  const setup = tableSetup(Object.values(seats), changes, Object.keys(seats));
+  return new Moderator(restore({ setup, events: [], draft: EMPTY_DRAFT }, rulebook));
+}
+
+export function messageOf(error: unknown): string {
+  return (error instanceof Error ? error.message : String(error)).replace(/\s+/g, ' ');
+}
+
+/** Plays one game, and gives its first failure, or null. */
+export function runScenario(input: unknown, rulebook?: Rulebook): string | null {
+  let place = 'set-up';
+  try {
+    const scenario = readScenario(input);
+    const moderator = seatScenario(scenario, rulebook);
+    for (const plan of scenario.play) {
+      const { events, state } = moderator.game;
+      place = `${plan.day ? 'day' : 'night'} ${state.round}`;
+      moderator.seen.length = 0;
+      playPhase(moderator, plan);
+      const failures = unmet(
+        moderator,
+        plan.expect,
+        moderator.seen,
+        moderator.game.events.slice(events.length),
+      );
+      if (failures.length > 0) return `${place}: ${failures.join('; ')}`;
+    }
+    return null;
+  } catch (error) {
+    return `${place}: ${messageOf(error)}`;
+  }
+}

@@ -1,0 +1,87 @@
+// What can be told about roles before a game begins.
+import { BUNDLED_ROLES, WEREWOLF_ID } from '../data/catalog';
+import type { Role } from '../data/types';
+import { scriptFor, type Step } from './game/night';
+import type { Call, Power } from './game/powers';
+import { DEFAULT_HOUSE_RULES, type HouseRules } from './game/record';
+import { drawOne, type Random } from './random';
+import { RULEBOOK } from './rulebook';
+import type { NightOrderEntry, RoleScript } from './view/types';
+import { capitalized, listOf } from './wording';
+
+function stepsOf(roles: readonly Role[]): Step[] {
+  return scriptFor(roles, BUNDLED_ROLES, RULEBOOK, DEFAULT_HOUSE_RULES);
+}
+
+function powersOf(roles: readonly Role[]): Power[] {
+  return roles.flatMap((role) => RULEBOOK.powersOf(role));
+}
+
+function isFirstNightOnly({ nights }: Call): boolean {
+  return nights?.every((night) => night === 1) === true;
+}
+
+function whenUsed({ call, wakes, question, dayChoice }: Power): string[] {
+  if (call?.sharedAs) return [wakes ? 'with the pack, on some nights' : 'every night, with the pack'];
+  if (call?.nights)
+    return [`${call.nights.length > 1 ? 'nights' : 'night'} ${listOf(call.nights.map(String))} only`];
+  if (call) return ['called every night'];
+  return question || dayChoice ? ['never called; the board asks when it matters'] : [];
+}
+
+export function roleScript(role: Role): RoleScript {
+  // An heir with no call of its own has the place in the night of the role that it follows.
+  const heir = role.nightOrder !== null || role.mechanisms.includes('convert');
+  const times = [...new Set(powersOf([role]).flatMap(whenUsed))].join('; ');
+  return {
+    wakes: capitalized(times || (heir ? 'only at the call of a role that it has taken over' : 'never')),
+    calls: stepsOf([role]).map(({ title, call }) => ({
+      say: `${title}, open your eyes. ${call.say}`.trim(),
+      signal: call.hint,
+    })),
+  };
+}
+
+export function nightOrder(roles: readonly Role[]): NightOrderEntry[] {
+  return stepsOf(roles).map(({ role, title, call }) => ({
+    roleId: role.id,
+    title,
+    firstNightOnly: isFirstNightOnly(call),
+  }));
+}
+
+/** The house rules that change a game with these roles. */
+export function houseRulesFor(roles: readonly Role[]): (keyof HouseRules)[] {
+  const own = powersOf(roles).flatMap((power) => power.houseRule ?? []);
+  return ['firstNightKill', ...[...new Set(own)].sort(), 'reveal', 'callDeadRoles'];
+}
+
+/** A card still has to be worth holding when it is first seen on night 3. */
+function suitsLateStart(role: Role, deck: readonly Role[]): boolean {
+  const copies = (id: string | null): number =>
+    deck.filter((card) => (id ? card.id === id : card.wolf)).length;
+  return (
+    (role.team === 'village' || role.id === WEREWOLF_ID) &&
+    !role.custom &&
+    !role.firstNightOnly &&
+    role.automation !== 'observed' &&
+    !role.mechanisms.includes('table-rule') &&
+    copies(role.id) < role.maxCopies &&
+    role.needs.every((need) => copies(need.roleId) >= need.count)
+  );
+}
+
+/** The card to set aside for a role that learns its true one later; null when the deck has no such role. */
+export function drawSpareCard(
+  deck: readonly Role[],
+  offered: readonly Role[],
+  random: Random,
+): string | null {
+  if (!powersOf(deck).some((power) => power.usesSpareCard)) return null;
+  return (
+    drawOne(
+      offered.filter((role) => suitsLateStart(role, deck)),
+      random,
+    )?.id ?? null
+  );
+}

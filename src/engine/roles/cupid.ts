@@ -1,0 +1,19 @@
+import { lover } from '../marks/links';
+import { firstNight, role } from '../mechanisms/calls';
+import { bearers, marks } from '../mechanisms/mark';
+
+export const cupid = role(
+  'cupid',
+  firstNight({
+    say: 'Point to two players who will fall in love.',
+    hint: 'Tap both. Cupid may be one of them.',
+    choice: marks(lover, 'paired', { count: () => 2, exact: true, self: true }),
+  }),
+  firstNight({
+    title: 'Lovers',
+    say: 'You are the two whose shoulders I tap. Look at each other.',
+    hint: 'Walk the whole circle, and tap both shoulders.',
+    together: true,
+    audience: ({ table }) => bearers(table, lover),
+  }),
+);

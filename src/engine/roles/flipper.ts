@@ -1,0 +1,14 @@
+import { AMEND_ORDER, leftOut } from '../game/winning';
+import { firstNight, role } from '../mechanisms/calls';
+import { joinTeam, namesTeam } from '../mechanisms/convert';
+import { amendsEnding } from '../mechanisms/win';
+
+export const flipper = role(
+  'flipper',
+  firstNight({
+    say: 'Pick a side: thumbs up for the village, down for the werewolves.',
+    hint: 'Tap the side they pick.',
+    choice: namesTeam(['village', 'werewolf'], joinTeam),
+  }),
+  amendsEnding(AMEND_ORDER.leave, ({ self }, claims) => claims.map((claim) => leftOut(claim, self))),
+);

@@ -1,0 +1,19 @@
+import { isAlive } from '../game/seats';
+import { hated } from '../marks/claims';
+import { firstNight, role, TAP_PICKS } from '../mechanisms/calls';
+import { wolvesLess } from '../mechanisms/cards';
+import { bearers, marks } from '../mechanisms/mark';
+import { banksWin } from '../mechanisms/win';
+
+export const hoodlum = role(
+  'hoodlum',
+  firstNight({
+    say: 'Point to those you mean to outlive.',
+    hint: TAP_PICKS,
+    choice: marks(hated, 'marked', { count: wolvesLess(0) }),
+  }),
+  banksWin('outlived every mark.', ({ table }) => {
+    const rivals = bearers(table, hated);
+    return rivals.length > 0 && !rivals.some((seat) => isAlive(table, seat));
+  }),
+);

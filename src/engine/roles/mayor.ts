@@ -1,0 +1,12 @@
+import { role } from '../mechanisms/calls';
+import { reminds } from '../mechanisms/day';
+
+export const mayor = role('mayor', reminds('vote', 'counts twice, in secret. Count votes does it for you.'), {
+  ballot: {
+    watch: ({ self }) => [self],
+    recount: ({ self }, raised) => ({
+      votesFor: Number(raised.includes(self)),
+      votesAgainst: Number(!raised.includes(self)),
+    }),
+  },
+});

@@ -1,0 +1,11 @@
+import { nextNight } from '../game/time';
+import { enraged } from '../marks/pack';
+import { role } from '../mechanisms/calls';
+import { leavesBehind } from '../mechanisms/death';
+import { hunts } from '../mechanisms/pack';
+
+export const wolfCub = role(
+  'wolf-cub',
+  hunts,
+  leavesBehind(enraged, 'The pack takes two victims on the coming night.', nextNight),
+);

@@ -1,0 +1,5 @@
+import { role } from '../mechanisms/calls';
+import { readsAsWolf } from '../mechanisms/disguise';
+import { hunts } from '../mechanisms/pack';
+
+export const wolfMan = role('wolf-man', hunts, readsAsWolf(false));
