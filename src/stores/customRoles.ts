@@ -14,6 +14,8 @@ interface CustomRoles {
 interface CustomRolesStore extends CustomRoles {
   save: (role: Role) => void;
   remove: (id: string) => void;
+  /** Takes back, as retired, any of a game's own copies whose row was lost to damage. */
+  recover: (copies: readonly Role[]) => void;
 }
 
 export function customRolesOf(roles: Role[], retired: Role[]): CustomRoles {
@@ -35,6 +37,9 @@ export const useCustomRoles = create<CustomRolesStore>((set, get) => {
     remove(id) {
       const role = get().roles.find((offered) => offered.id === id);
       if (role) shelve(role, true);
+    },
+    recover(copies) {
+      for (const role of copies) if (!get().index.has(role.id)) shelve(role, true);
     },
   };
 });

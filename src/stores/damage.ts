@@ -29,8 +29,8 @@ export function withKnownRoles(library: Library, index: RoleIndex): Library {
   const taughtCards = [...library.shelves.taughtCards].filter(([code, id]) =>
     isSound('taughtCards', code, [id]),
   );
-  const seating = [...library.shelves.seating].filter(([key, { roleIds, seats }]) =>
-    isSound('seating', key, [...roleIds, ...seats.map((seat) => seat.roleId)]),
+  const seating = [...library.shelves.seating].filter(([key, { roleIds, firstRoleIds, seats }]) =>
+    isSound('seating', key, [...roleIds, ...firstRoleIds, ...seats.map((seat) => seat.roleId)]),
   );
   const shelves = { ...library.shelves, taughtCards: new Map(taughtCards), seating: new Map(seating) };
   return { ...library, decks, shelves, damage };

@@ -7,9 +7,11 @@ import { customRolesOf, useCustomRoles } from './customRoles';
 import { reportDamage, withKnownRoles } from './damage';
 import { useDecks } from './decks';
 import { resetOtherStores } from './erasure';
+import { useLiveGame } from './liveGame';
+import { usePastGames } from './pastGames';
 import { usePastNames } from './pastNames';
 import { usePhotoUris } from './photos';
-import { dropUnusedPhotos, forgetWaiting, saveChange, saveNow } from './saving';
+import { dropUnusedPhotos, forgetWaiting, saveChange, saveChore, saveNow } from './saving';
 import { useSeating } from './seating';
 import { useSettings } from './settings';
 import { useTaughtCards } from './taughtCards';
@@ -26,6 +28,8 @@ function fillStores(found: Library): void {
   const library = withKnownRoles(found, customRoles.index);
   const { box, taughtCards, pastNames, seating } = library.shelves;
 
+  useLiveGame.setState({ game: null });
+  usePastGames.getState().unload();
   useDecks.setState({ decks: library.decks });
   useBox.setState({ box: Object.fromEntries(box) });
   useTaughtCards.setState({ cards: taughtCards });
@@ -46,6 +50,7 @@ export async function openStores(): Promise<OpenOutcome> {
     forgetWaiting();
     useSettings.setState(parseSettings(settings));
     fillStores(library);
+    if (library.runningGameId !== null) await useLiveGame.getState().open(library.runningGameId);
     return 'ready';
   } catch (error) {
     return error instanceof NewerFormatError ? 'newer' : 'broken';
@@ -58,6 +63,7 @@ export function deleteAllData(): Promise<boolean> {
   fillStores({ decks: [], shelves: emptyShelves(), runningGameId: null, damage: [] });
   useSettings.getState().update(DEFAULT_SETTINGS);
   saveChange({ place: 'everything', key: ONLY, value: null });
+  saveChore('scratchPictures', async () => services().scratchPictures.discardAll());
   dropUnusedPhotos();
   return saveNow();
 }

@@ -1,5 +1,5 @@
 import { create } from 'zustand';
-import { play, resumeGame, startGame, summarize, type Game } from '../engine';
+import { boardView, play, resumeGame, startGame, summarize, type Game } from '../engine';
 import type { Command } from '../engine/game/commands';
 import type { GameSetup } from '../engine/game/record';
 import { services } from '../services';
@@ -43,7 +43,10 @@ export const useLiveGame = create<LiveGameStore>((set, get) => {
       if (get().game?.setup.id === id) return true;
       try {
         const record = waitingGames().get(id)?.record ?? (await services().repository.readGame(id));
-        set({ game: resumeGame(record) });
+        const game = resumeGame(record);
+        // Damage that only shows when the game is drawn must surface here, not at every start.
+        boardView(game);
+        set({ game });
         return true;
       } catch {
         toast.error('A saved game is damaged', 'It could not be opened. Everything else is fine.');

@@ -34,3 +34,12 @@ export function vacateSeat(seating: Seating, seat: number): Seating {
 export function photoIdsOf(seats: readonly SeatSetup[]): string[] {
   return seats.flatMap((seat) => seat.photoId ?? []);
 }
+
+/** Gives each seat the name and face of the same place in `players`, and leaves the cards where they are. */
+export function seatPlayers(seating: Seating, players: readonly SeatSetup[]): Seating {
+  const seats = seating.seats.map((seat, at) => {
+    const { name, photoId } = players[at] ?? EMPTY_SEAT;
+    return { ...seat, name, photoId };
+  });
+  return { ...seating, seats };
+}

@@ -1,10 +1,7 @@
-import { createElement, type ReactElement } from 'react';
-import { Screen } from '../../components/kit';
+import { GameHomeScreen } from './GameHomeScreen';
 
 export type GamesRoutes = {
   GameHome: undefined;
 };
 
-export const gamesScreens = {
-  GameHome: (): ReactElement => createElement(Screen, { title: 'GameHome', back: true }),
-};
+export const gamesScreens = { GameHome: GameHomeScreen };

@@ -1,10 +1,7 @@
-import { createElement, type ReactElement } from 'react';
-import { Screen } from '../../components/kit';
+import { ArrangeScreen } from './ArrangeScreen';
 
 export type SeatingRoutes = {
   Arrange: undefined;
 };
 
-export const seatingScreens = {
-  Arrange: (): ReactElement => createElement(Screen, { title: 'Arrange', back: true }),
-};
+export const seatingScreens = { Arrange: ArrangeScreen };

@@ -1,0 +1,45 @@
+// Handles on the running app, for browser tests and for a developer at the console.
+import type { Command } from '../src/engine/game/commands';
+import type { GameSetup } from '../src/engine/game/record';
+import type { Seating } from '../src/engine/seating/types';
+import { services } from '../src/services';
+import type { Settings } from '../src/services/storage/settings';
+import type { Change, SavedGame } from '../src/services/storage/types';
+import { useLiveGame } from '../src/stores/liveGame';
+import { keepPhoto } from '../src/stores/photos';
+import { saveNow } from '../src/stores/saving';
+import { useSeating } from '../src/stores/seating';
+import { useSettings } from '../src/stores/settings';
+import { countPhotoRows } from './photoTable';
+import { disk } from './storage';
+
+const HOUR_MS = 3_600_000;
+
+function copyOf(game: SavedGame, at: number): Change {
+  const id = `sample-game-${at}`;
+  const startedAt = new Date(Date.now() - (at + 1) * HOUR_MS).toISOString();
+  const record = { ...game.record, setup: { ...game.record.setup, id, startedAt } };
+  return { place: 'games', key: id, value: { ...game, record, playedAt: startedAt } };
+}
+
+const workbench = {
+  disk,
+  saveNow,
+  keepPhoto,
+  countPhotos: countPhotoRows,
+  hasGame: (): boolean => useLiveGame.getState().game !== null,
+  begin: (setup: GameSetup): void => useLiveGame.getState().begin(setup),
+  send: (command: Command): string | null => useLiveGame.getState().send(command),
+  seat: (seating: Seating): void => useSeating.getState().replace(seating),
+  setSettings: (patch: Partial<Settings>): void => useSettings.getState().update(patch),
+  /** Goes straight to the database, so the app sees it after a restart. */
+  store: (changes: Change[]): Promise<void> => services().repository.write(changes),
+  storeCopies: (games: SavedGame[], count: number): Promise<void> =>
+    workbench.store(Array.from({ length: count }, (_, at) => copyOf(games[at % games.length]!, at))),
+};
+
+export type Workbench = typeof workbench;
+
+export function exposeWorkbench(): void {
+  Object.assign(globalThis, { workbench });
+}

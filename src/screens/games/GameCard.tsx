@@ -1,0 +1,65 @@
+import type { ReactElement } from 'react';
+import { ask } from '../../components/kit';
+import { capitalized } from '../../engine/wording';
+import type { GameListing } from '../../services/storage/types';
+import { usePastGames } from '../../stores/pastGames';
+import { colors } from '../../theme';
+import { tableCaption } from '../seating';
+import { EntryCard } from './EntryCard';
+import { useOpenGame } from './useOpenGame';
+import { WINNERS, type Emblem } from './winners';
+
+const PHASE_ICONS = {
+  setup: 'cards',
+  night: 'weather-night',
+  dawn: 'weather-sunset-up',
+  day: 'white-balance-sunny',
+};
+
+let startFormat: Intl.DateTimeFormat | undefined;
+
+function startTime(startedAt: string): string {
+  // Made on first use, as it is slow to make and would delay the app's start.
+  startFormat ??= new Intl.DateTimeFormat(undefined, {
+    year: 'numeric',
+    month: 'short',
+    day: 'numeric',
+    hour: 'numeric',
+    minute: '2-digit',
+  });
+  return startFormat.format(new Date(startedAt));
+}
+
+function emblemOf({ phase, round, winner, headline }: GameListing): Emblem {
+  if (phase === 'over') {
+    const look = winner ? WINNERS[winner] : { icon: 'flag-checkered', color: colors.muted };
+    return { ...look, label: headline ?? 'Game over' };
+  }
+  const label = phase === 'setup' ? 'Before night 1' : `${capitalized(phase)} ${round}`;
+  return { label, icon: PHASE_ICONS[phase], color: colors.cream };
+}
+
+async function deleteGame({ id, phase }: GameListing): Promise<void> {
+  const sure = await ask({
+    title: phase === 'over' ? 'Delete this game?' : 'Delete this unfinished game?',
+    message: 'Its log and photos go with it. This can’t be undone.',
+    confirmLabel: 'Delete',
+    danger: true,
+  });
+  if (sure) await usePastGames.getState().remove(id);
+}
+
+export function GameCard({ game, next }: { game: GameListing; next: boolean }): ReactElement {
+  const openGame = useOpenGame();
+  const started = startTime(game.startedAt);
+  return (
+    <EntryCard
+      emblem={emblemOf(game)}
+      details={[tableCaption(game.deckName, game.playerCount), started]}
+      next={next}
+      deleteLabel={`Delete game of ${started}`}
+      onOpen={() => openGame(game.id)}
+      onDelete={() => deleteGame(game)}
+    />
+  );
+}

@@ -1,0 +1,57 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState, type ReactElement } from 'react';
+import { EmptyState, IconButton, Pill, Screen } from '../../components/kit';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import type { GameListing } from '../../services/storage/types';
+import { usePastGames } from '../../stores/pastGames';
+import { useSeating } from '../../stores/seating';
+import { GameList } from './GameList';
+import { NextStep } from './NextStep';
+
+/** Read whenever the screen comes into view, and null until it first does: a board opened over it pays nothing. */
+function useGamesInView(): GameListing[] | null {
+  const [seen, setSeen] = useState(false);
+  useFocusEffect(
+    useCallback(() => {
+      void usePastGames
+        .getState()
+        .refresh()
+        .then(() => setSeen(true));
+    }, []),
+  );
+  return usePastGames((store) => (seen ? store.games : null));
+}
+
+export function GameHomeScreen(): ReactElement {
+  const navigation = useAppNavigation();
+  const games = useGamesInView();
+  const settingUp = useSeating((store) => store.seating !== null);
+
+  if (!games) return <Screen title="Game" />;
+  const empty = games.length === 0 && !settingUp;
+  const help = {
+    label: 'How to moderate',
+    icon: 'help-circle-outline',
+    onPress: () => navigation.navigate('HowToModerate'),
+  };
+  return (
+    <Screen
+      title="Game"
+      scroll={empty}
+      actions={!empty && <IconButton {...help} />}
+      footer={<NextStep games={games} />}
+    >
+      {empty ? (
+        <EmptyState
+          icon="weather-night"
+          title="No games yet"
+          message="Deal a deck, and Duskcaller guides you through every night and day."
+        >
+          <Pill {...help} />
+        </EmptyState>
+      ) : (
+        <GameList games={games} settingUp={settingUp} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,64 @@
+import { LegendList } from '@legendapp/list/react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Section } from '../../components/kit';
+import type { GameListing } from '../../services/storage/types';
+import { usePastGames } from '../../stores/pastGames';
+import { GUTTER, space } from '../../theme';
+import { GameCard } from './GameCard';
+import { SetUpCard } from './SetUpCard';
+import { useGameToResume } from './useGameToResume';
+import { WinsCard } from './WinsCard';
+
+type Entry = GameListing | 'In progress' | 'Past games';
+
+const CARD_HEIGHT = 90;
+
+function entriesOf(games: readonly GameListing[], settingUp: boolean): Entry[] {
+  const unfinished: Entry[] = games.filter((game) => game.phase !== 'over');
+  const finished: Entry[] = games.slice(unfinished.length);
+  if (settingUp || unfinished.length > 0) unfinished.unshift('In progress');
+  if (finished.length > 0) finished.unshift('Past games');
+  return [...unfinished, ...finished];
+}
+
+export function GameList({
+  games,
+  settingUp,
+}: {
+  games: readonly GameListing[];
+  settingUp: boolean;
+}): ReactElement {
+  const resumeId = useGameToResume(games);
+  const showMore = usePastGames((store) => store.showMore);
+
+  function contentOf(entry: Entry): ReactElement {
+    if (typeof entry !== 'string') return <GameCard game={entry} next={entry.id === resumeId} />;
+    return (
+      <Section title={entry}>
+        {entry === 'Past games' ? <WinsCard /> : <SetUpCard next={resumeId === undefined} />}
+      </Section>
+    );
+  }
+
+  return (
+    <LegendList
+      data={entriesOf(games, settingUp)}
+      extraData={resumeId}
+      keyExtractor={(entry) => (typeof entry === 'string' ? entry : entry.id)}
+      getItemType={(entry) => (typeof entry === 'string' ? entry : 'game')}
+      renderItem={({ item }) => <View style={styles.entry}>{contentOf(item)}</View>}
+      estimatedItemSize={CARD_HEIGHT}
+      drawDistance={CARD_HEIGHT}
+      recycleItems
+      onEndReached={showMore}
+      onEndReachedThreshold={1.5}
+      style={styles.list}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { flex: 1, marginLeft: -GUTTER, marginRight: -GUTTER },
+  entry: { paddingHorizontal: GUTTER, paddingVertical: space.xs },
+});

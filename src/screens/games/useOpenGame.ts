@@ -1,0 +1,9 @@
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { useLiveGame } from '../../stores/liveGame';
+
+export function useOpenGame(): (id: string) => Promise<void> {
+  const navigation = useAppNavigation();
+  return async (id) => {
+    if (await useLiveGame.getState().open(id)) navigation.navigate('Board');
+  };
+}

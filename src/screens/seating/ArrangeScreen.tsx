@@ -1,0 +1,83 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { EmptyState, IconButton, Notice, Screen } from '../../components/kit';
+import { deckChange } from '../../engine/seating/players';
+import type { Seating } from '../../engine/seating/types';
+import { useRoleIndex } from '../../stores/customRoles';
+import { useSeating } from '../../stores/seating';
+import { GUTTER, space } from '../../theme';
+import { BeginBar } from './BeginBar';
+import { DEALS, tableCaption } from './deals';
+import { DealSteps } from './DealSteps';
+import { LastPlayersButton } from './LastPlayersButton';
+import { NameSuggestions } from './NameSuggestions';
+import { PlayersSheet } from './PlayersSheet';
+import { PullListSheet } from './PullListSheet';
+import { SeatList } from './SeatList';
+import { SpareCardNote } from './SpareCardNote';
+import { useNameEntry } from './useNameEntry';
+
+/** Room above the keyboard for the field's error, or for the next seat. */
+const KEYBOARD_CLEARANCE = 76;
+
+function Table({ seating }: { seating: Seating }): ReactElement {
+  const index = useRoleIndex();
+  const entry = useNameEntry();
+  return (
+    <>
+      <NameSuggestions seats={seating.seats} entry={entry} />
+      <KeyboardAwareScrollView
+        bottomOffset={KEYBOARD_CLEARANCE}
+        keyboardShouldPersistTaps="handled"
+        indicatorStyle="white"
+        style={styles.scroller}
+        contentContainerStyle={styles.scrolled}
+      >
+        <DealSteps stacked={seating.mode === 'quick'} />
+        <Notice tone="warning" text={deckChange(seating, index)} />
+        <SpareCardNote roleIds={seating.roleIds} seed={seating.seed} />
+        <LastPlayersButton />
+        <SeatList seats={seating.seats} entry={entry} />
+      </KeyboardAwareScrollView>
+    </>
+  );
+}
+
+/** Quick Play and the roll call. All of it is saved as it is entered, so leaving loses nothing. */
+export function ArrangeScreen(): ReactElement {
+  const seating = useSeating((store) => store.seating);
+  const [sheet, setSheet] = useState<'pullList' | 'players' | null>(null);
+
+  if (!seating) {
+    return (
+      <Screen title="New game" back>
+        <EmptyState icon="cards" title="Nothing to deal" message="Choose a deck in the Decks tab." />
+      </Screen>
+    );
+  }
+  return (
+    <Screen
+      back
+      scroll={false}
+      title={DEALS[seating.mode].label}
+      subtitle={tableCaption(seating.deckName, seating.seats.length)}
+      actions={
+        <>
+          <IconButton icon="format-list-checks" label="Pull list" onPress={() => setSheet('pullList')} />
+          <IconButton icon="account-multiple-plus" label="Players" onPress={() => setSheet('players')} />
+        </>
+      }
+      footer={<BeginBar />}
+    >
+      <Table seating={seating} />
+      {sheet === 'pullList' && <PullListSheet onClose={() => setSheet(null)} />}
+      {sheet === 'players' && <PlayersSheet onClose={() => setSheet(null)} />}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  scroller: { flex: 1, marginHorizontal: -GUTTER },
+  scrolled: { gap: space.sm, paddingHorizontal: GUTTER, paddingBottom: space.sm },
+});

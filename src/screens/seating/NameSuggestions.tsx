@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import { ask } from '../../components/kit';
+import { MAX_PLAYERS } from '../../data/catalog';
+import type { SeatSetup } from '../../engine/game/record';
+import { seatForName } from '../../engine/seating/naming';
+import { addPlayer } from '../../engine/seating/players';
+import { newSeed } from '../../services/entropy';
+import { toast } from '../../services/feedback/toast';
+import { useCollection } from '../../stores/collection';
+import { useSeating } from '../../stores/seating';
+import { PastNameChips } from './PastNameChips';
+import type { NameEntry } from './useNameEntry';
+
+interface Props {
+  seats: readonly SeatSetup[];
+  entry: NameEntry;
+}
+
+/** A chip names the next free seat. With none free, it offers that player a new one. */
+export function NameSuggestions({ seats, entry: { current, fill } }: Props): ReactElement {
+  const collection = useCollection();
+
+  async function offerSeat(name: string): Promise<void> {
+    const message = `Every seat is taken, so the deck will grow to ${seats.length + 1} cards.`;
+    if (!(await ask({ title: `Add ${name}?`, message, confirmLabel: 'Add' }))) return;
+    useSeating.getState().change((seating) => addPlayer(seating, name, collection, newSeed()));
+  }
+
+  function pick(name: string): void {
+    const seat = seatForName(seats, current, name);
+    if (seat !== null) fill(seat, name);
+    else if (seats.length < MAX_PLAYERS) void offerSeat(name);
+    else toast.info('Every seat is taken');
+  }
+
+  return <PastNameChips typed={seats[current]?.name ?? ''} onPick={pick} />;
+}

@@ -1,0 +1,44 @@
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import type { ScrollView } from 'react-native';
+import { IconButton, Pill } from '../../components/kit';
+import { suggestNames } from '../../engine/seating/naming';
+import { usePastNames } from '../../stores/pastNames';
+import { useSeating } from '../../stores/seating';
+import { ChipStrip } from './ChipStrip';
+import { PastNamesSheet } from './PastNamesSheet';
+
+interface Props {
+  /** Names that start this way come first. */
+  typed: string;
+  onPick: (name: string) => void;
+}
+
+/** Typing a letter or two brings up any of the rest. */
+const MOST_CHIPS = 20;
+
+/** Names from earlier games that nobody in this set-up has. */
+export function PastNameChips({ typed, onPick }: Props): ReactElement {
+  const pastNames = usePastNames((store) => store.names);
+  const seats = useSeating((store) => store.seating?.seats);
+  const [forgetting, setForgetting] = useState(false);
+  const strip = useRef<ScrollView>(null);
+  const names = suggestNames(pastNames, seats ?? [], typed).slice(0, MOST_CHIPS);
+
+  useEffect(() => {
+    strip.current?.scrollTo({ x: 0, animated: false });
+  }, [typed]);
+
+  return (
+    <>
+      {names.length > 0 && (
+        <ChipStrip label="Past names" ref={strip}>
+          <IconButton bare icon="account-edit" label="Edit past names" onPress={() => setForgetting(true)} />
+          {names.map((name) => (
+            <Pill key={name} label={name} onPress={() => onPick(name)} />
+          ))}
+        </ChipStrip>
+      )}
+      {forgetting && <PastNamesSheet onClose={() => setForgetting(false)} />}
+    </>
+  );
+}

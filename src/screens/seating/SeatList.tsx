@@ -1,0 +1,41 @@
+import { useDeferredValue, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Card } from '../../components/kit';
+import type { SeatSetup } from '../../engine/game/record';
+import { nameProblems } from '../../engine/seating/begin';
+import { useRoleIndex } from '../../stores/customRoles';
+import { SeatRow } from './SeatRow';
+import type { NameEntry } from './useNameEntry';
+
+interface Props {
+  seats: readonly SeatSetup[];
+  entry: NameEntry;
+}
+
+const FIRST_SCREENFUL = 9;
+
+/** Every field stays mounted, so Return can always reach the next. Those below the fold are drawn after the rest. */
+export function SeatList({ seats, entry: { lastTyped, fields } }: Props): ReactElement {
+  const index = useRoleIndex();
+  const drawn = useDeferredValue(seats.length, FIRST_SCREENFUL);
+  const problems = nameProblems(seats, lastTyped?.report === null ? lastTyped.seat : null);
+  return (
+    <Card style={styles.card}>
+      {seats.slice(0, drawn).map(({ name, photoId, roleId }, seat) => (
+        <SeatRow
+          key={seat}
+          seat={seat}
+          name={name}
+          photoId={photoId}
+          role={roleId === null ? undefined : index.get(roleId)}
+          last={seat === seats.length - 1}
+          problem={problems[seat] ?? null}
+          report={lastTyped?.seat === seat ? lastTyped.report : null}
+          fields={fields}
+        />
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ card: { gap: 0, paddingVertical: 5, paddingHorizontal: 10 } });

@@ -1,0 +1,33 @@
+import { LegendList } from '@legendapp/list/react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Divider } from '../../components/kit';
+
+export const SHEET_ROW_HEIGHT = 52;
+
+interface Props<Item> {
+  items: readonly Item[];
+  keyOf: (item: Item, at: number) => string;
+  renderRow: (item: Item, at: number) => ReactElement;
+  footer?: ReactElement | null;
+}
+
+/** The rows of a full-height sheet. Only those in view are drawn. */
+export function SheetList<Item>({ items, keyOf, renderRow, footer }: Props<Item>): ReactElement {
+  return (
+    <LegendList
+      data={items}
+      extraData={renderRow}
+      keyExtractor={keyOf}
+      renderItem={({ item, index }) => renderRow(item, index)}
+      ItemSeparatorComponent={Divider}
+      ListFooterComponent={footer}
+      estimatedItemSize={SHEET_ROW_HEIGHT}
+      drawDistance={SHEET_ROW_HEIGHT * 2}
+      recycleItems
+      style={styles.list}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ list: { flex: 1 } });

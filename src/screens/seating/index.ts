@@ -1,0 +1,11 @@
+export { BeginBar } from './BeginBar';
+export { DEAL_MODES, DEALS, tableCaption } from './deals';
+export { DealSwitch } from './DealSwitch';
+export { discardSetUp } from './discardSetUp';
+export { LastPlayersButton } from './LastPlayersButton';
+export { PastNameChips } from './PastNameChips';
+export { PlayersSheet } from './PlayersSheet';
+export { PullListSheet } from './PullListSheet';
+export { SpareCardNote } from './SpareCardNote';
+export { useGameTab } from './useGameTab';
+export { useStartDeal } from './useStartDeal';

@@ -1,0 +1,50 @@
+import { useMemo, useRef, useState } from 'react';
+import { Keyboard, type TextInput } from 'react-native';
+import { enterName } from '../../engine/seating/naming';
+import { useSeating } from '../../stores/seating';
+import type { NameFields } from './SeatRow';
+
+export interface NameEntry {
+  /** The seat whose field had the cursor last. */
+  current: number;
+  lastTyped: { seat: number; report: string | null } | null;
+  /** The same object for good, so that a keystroke redraws one row. */
+  fields: NameFields;
+  /** Names a seat without typing, and takes the cursor along if the keyboard is up. */
+  fill: (seat: number, name: string) => void;
+}
+
+export function useNameEntry(): NameEntry {
+  const inputs = useRef<(TextInput | null)[]>([]);
+  const [current, setCurrent] = useState(0);
+  const [lastTyped, setLastTyped] = useState<NameEntry['lastTyped']>(null);
+
+  const fields = useMemo<NameFields>(
+    () => ({
+      attach(seat, field) {
+        inputs.current[seat] = field;
+      },
+      enter: setCurrent,
+      type(seat, text) {
+        const { seating, replace } = useSeating.getState();
+        if (!seating) return;
+        const entry = enterName(seating, seat, text);
+        replace(entry.seating);
+        setLastTyped({ seat, report: entry.report });
+      },
+      moveOn(seat) {
+        const next = inputs.current[seat + 1];
+        if (next) next.focus();
+        else Keyboard.dismiss();
+      },
+    }),
+    [],
+  );
+
+  function fill(seat: number, name: string): void {
+    useSeating.getState().updateSeat(seat, { name });
+    if (Keyboard.isVisible()) fields.moveOn(seat);
+  }
+
+  return { current, lastTyped, fields, fill };
+}

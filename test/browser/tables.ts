@@ -1,0 +1,123 @@
+// Shortcuts to a prepared table, through the workbench that the dev entry exposes.
+import type { Page } from '@playwright/test';
+import type { Workbench } from '../../dev/workbench';
+import { play, startGame, type Command, type Game } from '../../src/engine';
+import type { GameSetup } from '../../src/engine/game/record';
+import { newSeating } from '../../src/engine/seating/deal';
+import type { Settings } from '../../src/services/storage/settings';
+import {
+  deckChange,
+  gameChange,
+  plainRoles,
+  sampleDeck,
+  savedGame,
+  setupFor,
+  type Table,
+} from '../storage/samples';
+import { openApp, openTab, tap } from './fixtures';
+
+declare const workbench: Workbench;
+
+interface PreparedTable extends Table {
+  /** How many players, from the first seat on, have a photo. */
+  faces?: number;
+  settings?: Partial<Settings>;
+}
+
+export const setSettings = (page: Page, patch: Partial<Settings>) =>
+  page.evaluate((it) => workbench.setSettings(it), patch);
+
+/** Plays a command on the open game, as a tap would, and gives the refusal. */
+export const sendCommand = (page: Page, command: Command) =>
+  page.evaluate((it) => workbench.send(it), command);
+
+export const failWrites = (page: Page, full: boolean) =>
+  page.evaluate((it) => void (workbench.disk.full = it), full);
+
+export const photoCount = (page: Page) =>
+  page.evaluate(() => workbench.saveNow().then(workbench.countPhotos));
+
+/** Lets the last tap reach the disk, then starts the app afresh. */
+export async function restart(page: Page) {
+  await page.evaluate(() => workbench.saveNow());
+  await openApp(page);
+}
+
+function drawFaces(page: Page, count: number): Promise<string[]> {
+  return page.evaluate(
+    (length) =>
+      Array.from({ length }, (_, seat) => {
+        const canvas = Object.assign(document.createElement('canvas'), { width: 128, height: 128 });
+        const pen = canvas.getContext('2d')!;
+        const discs = [
+          [64, 128, `hsl(${seat * 47} 45% 70%)`],
+          [150, 62, '#334'],
+          [56, 30, '#d9a57b'],
+        ] as const;
+        for (const [y, size, color] of discs) {
+          pen.fillStyle = color;
+          pen.beginPath();
+          pen.arc(64, y, size, 0, 2 * Math.PI);
+          pen.fill();
+        }
+        return workbench.keepPhoto(canvas.toDataURL('image/jpeg').split(',')[1]!);
+      }),
+    count,
+  );
+}
+
+async function prepare(
+  page: Page,
+  { faces = 0, settings = {}, ...table }: PreparedTable,
+): Promise<GameSetup> {
+  await openApp(page);
+  await setSettings(page, settings);
+  return setupFor({ ...table, photoIds: await drawFaces(page, faces) });
+}
+
+/** Starts the app, and lands on the board of a new game with these roles in these seats. */
+export async function startGameWith(page: Page, table: PreparedTable) {
+  const setup = await prepare(page, table);
+  const onBoard = await page.evaluate(() => workbench.hasGame());
+  await page.evaluate((it) => workbench.begin(it), setup);
+  if (onBoard) return restart(page);
+  await openTab(page, 'Game');
+  await tap(page, 'Resume game');
+}
+
+/** Starts an app that has no running game, and lands on the set-up of this deck, shuffled. */
+export async function startSetUpWith(page: Page, table: PreparedTable) {
+  const setup = await prepare(page, table);
+  const players = setup.seats.map((seat, at) => ({ ...seat, name: table.names?.[at] ?? '' }));
+  await page.evaluate((it) => workbench.seat(it), newSeating(setup, setup.mode, setup.seed, players));
+  await openTab(page, 'Game');
+  await tap(page, 'Continue setup');
+}
+
+/** Stores a game that was played in Node as the latest one, and restarts: onto its board, unless it is over. */
+export async function storeGame(page: Page, game: Game) {
+  await page.evaluate(
+    (json) => workbench.store([JSON.parse(json)]),
+    JSON.stringify(gameChange(game, new Date().toISOString())),
+  );
+  await restart(page);
+}
+
+function finishedGame(seed: number): Game {
+  let game = startGame(setupFor({ roles: plainRoles(5) }));
+  for (const seat of seed % 2 ? [0] : [1, 2, 3])
+    game = play(game, { type: 'eliminate', seat, quietly: true }, game.setup.startedAt).game;
+  return game;
+}
+
+/** Fills the open app's database with saved decks and finished games, and restarts. */
+export async function seedSamples(page: Page, { decks = 0, games = 0 }) {
+  const changes = Array.from({ length: decks }, (_, at) => deckChange(sampleDeck(at + 1)));
+  await page.evaluate((it) => workbench.store(it), changes);
+  const originals = JSON.stringify([1, 2, 3, 4, 5].map((seed) => savedGame(finishedGame(seed))));
+  await page.evaluate(([json, count]) => workbench.storeCopies(JSON.parse(json), count), [
+    originals,
+    games,
+  ] as const);
+  await restart(page);
+}

@@ -1,0 +1,100 @@
+import { BUNDLED_ROLES } from '../../src/data/catalog';
+import type { Deck, Role } from '../../src/data/types';
+import { summarize, type Game } from '../../src/engine';
+import { deckBalance } from '../../src/engine/deck';
+import {
+  DEFAULT_HOUSE_RULES,
+  type DealMode,
+  type GameRecord,
+  type GameSetup,
+  type HouseRules,
+} from '../../src/engine/game/record';
+import { seatName } from '../../src/engine/names';
+import type { Change, SavedGame } from '../../src/services/storage/types';
+
+export const SEVEN_ROLES = ['werewolf', 'seer', 'bodyguard', 'villager', 'villager', 'villager', 'villager'];
+export const SEVEN_NAMES = ['Ada', 'Ben', 'Cy', 'Di', 'Ed', 'Fay', 'Gus'];
+
+export interface Table {
+  /** Role ids, in seat order. */
+  roles: string[];
+  names?: string[];
+  photoIds?: string[];
+  rules?: Partial<HouseRules>;
+  mode?: DealMode;
+  spareRoleId?: string;
+  customRoles?: Role[];
+  deckName?: string;
+  id?: string;
+  startedAt?: string;
+}
+
+let gamesMade = 0;
+
+export function setupFor({
+  roles,
+  names = [],
+  photoIds = [],
+  rules,
+  mode = 'quick',
+  ...rest
+}: Table): GameSetup {
+  return {
+    id: `game-${++gamesMade}`,
+    deckId: null,
+    deckName: null,
+    spareRoleId: null,
+    customRoles: [],
+    seed: 1,
+    startedAt: new Date().toISOString(),
+    ...rest,
+    mode,
+    roleIds: roles,
+    rules: { ...DEFAULT_HOUSE_RULES, ...rules },
+    seats: roles.map((roleId, seat) => ({
+      name: seatName(names[seat] ?? '', seat),
+      roleId: mode === 'rollCall' ? null : roleId,
+      photoId: photoIds[seat] ?? null,
+      cardCode: null,
+    })),
+  };
+}
+
+/** A Seer, a wolf for every five players, and Villagers. */
+export function plainRoles(playerCount: number): string[] {
+  return Array.from({ length: playerCount }, (_, seat) =>
+    seat === 1 ? 'seer' : seat % 5 === 0 ? 'werewolf' : 'villager',
+  );
+}
+
+export function sampleDeck(number: number, fields: Partial<Deck> = {}): Deck {
+  const { roleIds = plainRoles(7 + (number % 20)) } = fields;
+  const createdAt = new Date(Date.UTC(2026, 0, 1, 0, number)).toISOString();
+  return {
+    id: `sample-deck-${number}`,
+    name: `Deck ${number}`,
+    playerCount: roleIds.length,
+    targetBalance: 0,
+    length: 'medium',
+    difficulty: 'easy',
+    showRoleInfo: false,
+    requiredRoleIds: [],
+    roleIds,
+    balance: fields.balance ?? deckBalance(roleIds, BUNDLED_ROLES),
+    createdAt,
+    updatedAt: createdAt,
+    ...fields,
+  };
+}
+
+export const recordOf = ({ setup, events, draft }: GameRecord): GameRecord => ({ setup, events, draft });
+
+export function savedGame(game: Game, playedAt = game.setup.startedAt): SavedGame {
+  return { record: recordOf(game), summary: summarize(game), playedAt };
+}
+
+export const deckChange = (deck: Deck): Change => ({ place: 'decks', key: deck.id, value: deck });
+
+export function gameChange(game: Game, playedAt?: string): Change {
+  return { place: 'games', key: game.setup.id, value: savedGame(game, playedAt) };
+}
