@@ -1,7 +1,8 @@
 // Shortcuts to a prepared table, through the workbench that the dev entry exposes.
 import type { Page } from '@playwright/test';
 import type { Workbench } from '../../dev/workbench';
-import { play, startGame, type Command, type Game } from '../../src/engine';
+import { playBotGame } from '../../scripts/playtest/bot';
+import type { Command, Game } from '../../src/engine';
 import type { GameSetup } from '../../src/engine/game/record';
 import { newSeating } from '../../src/engine/seating/deal';
 import type { Settings } from '../../src/services/storage/settings';
@@ -103,18 +104,13 @@ export async function storeGame(page: Page, game: Game) {
   await restart(page);
 }
 
-function finishedGame(seed: number): Game {
-  let game = startGame(setupFor({ roles: plainRoles(5) }));
-  for (const seat of seed % 2 ? [0] : [1, 2, 3])
-    game = play(game, { type: 'eliminate', seat, quietly: true }, game.setup.startedAt).game;
-  return game;
-}
-
 /** Fills the open app's database with saved decks and finished games, and restarts. */
 export async function seedSamples(page: Page, { decks = 0, games = 0 }) {
   const changes = Array.from({ length: decks }, (_, at) => deckChange(sampleDeck(at + 1)));
   await page.evaluate((it) => workbench.store(it), changes);
-  const originals = JSON.stringify([1, 2, 3, 4, 5].map((seed) => savedGame(finishedGame(seed))));
+  const originals = JSON.stringify(
+    [1, 2, 3, 4, 5].map((seed) => savedGame(playBotGame({ roleIds: plainRoles(8), seed }))),
+  );
   await page.evaluate(([json, count]) => workbench.storeCopies(JSON.parse(json), count), [
     originals,
     games,

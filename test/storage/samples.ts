@@ -1,3 +1,4 @@
+import { tableSetup } from '../../scripts/tableSetup';
 import { BUNDLED_ROLES } from '../../src/data/catalog';
 import type { Deck, Role } from '../../src/data/types';
 import { summarize, type Game } from '../../src/engine';
@@ -9,7 +10,6 @@ import {
   type GameSetup,
   type HouseRules,
 } from '../../src/engine/game/record';
-import { seatName } from '../../src/engine/names';
 import type { Change, SavedGame } from '../../src/services/storage/types';
 
 export const SEVEN_ROLES = ['werewolf', 'seer', 'bodyguard', 'villager', 'villager', 'villager', 'villager'];
@@ -31,33 +31,10 @@ export interface Table {
 
 let gamesMade = 0;
 
-export function setupFor({
-  roles,
-  names = [],
-  photoIds = [],
-  rules,
-  mode = 'quick',
-  ...rest
-}: Table): GameSetup {
-  return {
-    id: `game-${++gamesMade}`,
-    deckId: null,
-    deckName: null,
-    spareRoleId: null,
-    customRoles: [],
-    seed: 1,
-    startedAt: new Date().toISOString(),
-    ...rest,
-    mode,
-    roleIds: roles,
-    rules: { ...DEFAULT_HOUSE_RULES, ...rules },
-    seats: roles.map((roleId, seat) => ({
-      name: seatName(names[seat] ?? '', seat),
-      roleId: mode === 'rollCall' ? null : roleId,
-      photoId: photoIds[seat] ?? null,
-      cardCode: null,
-    })),
-  };
+export function setupFor({ roles, names, photoIds = [], rules, ...rest }: Table): GameSetup {
+  const own = { id: `game-${++gamesMade}`, startedAt: new Date().toISOString(), ...rest };
+  const setup = tableSetup(roles, { ...own, rules: { ...DEFAULT_HOUSE_RULES, ...rules } }, names);
+  return { ...setup, seats: setup.seats.map((seat, at) => ({ ...seat, photoId: photoIds[at] ?? null })) };
 }
 
 /** A Seer, a wolf for every five players, and Villagers. */

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { Button, Row } from '../../components/kit';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import type { GameListing } from '../../services/storage/types';
-import { useDecks } from '../../stores/decks';
 import { useLiveGame } from '../../stores/liveGame';
 import { useSeating } from '../../stores/seating';
 import { DEALS, useStartDeal } from '../seating';
@@ -16,16 +15,9 @@ export function NextStep({ games }: { games: readonly GameListing[] }): ReactEle
   const { playAgain } = useStartDeal();
   const resumeId = useGameToResume(games);
   const mode = useSeating((store) => store.seating?.mode);
-  const hasDecks = useDecks((store) => store.decks.length > 0);
   const lastFinished = games.find((game) => game.phase === 'over');
 
-  function chooseDeck(): void {
-    navigation.navigate('DecksTab', {
-      screen: hasDecks ? 'DeckList' : 'DeckBuilder',
-      initial: false,
-      pop: true,
-    });
-  }
+  const chooseDeck = (): void => navigation.navigate('DecksTab');
 
   async function replay(id: string): Promise<void> {
     if (await useLiveGame.getState().open(id)) playAgain();
@@ -33,8 +25,7 @@ export function NextStep({ games }: { games: readonly GameListing[] }): ReactEle
 
   if (resumeId !== undefined) return <Button label="Resume game" onPress={() => openGame(resumeId)} />;
   if (mode) return <Button label="Continue setup" onPress={() => navigation.navigate(DEALS[mode].screen)} />;
-  if (!lastFinished)
-    return <Button label={hasDecks ? 'Choose a deck' : 'Build a deck'} onPress={chooseDeck} />;
+  if (!lastFinished) return <Button label="Choose a deck" onPress={chooseDeck} />;
   return (
     <Row>
       <Button label="New game" tone="quiet" flex={1} onPress={chooseDeck} />

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
-import { json, SHELF_SCHEMAS } from '../schemas';
+import { json, SHELF_SCHEMAS, type Schema } from '../schemas';
 import { emptyShelves } from '../shelves';
-import type { Damage, Library, Shelf, ShelfChange } from '../types';
+import type { Damage, Library, Shelf, ShelfChange, Shelves } from '../types';
 import { putRows, type Sql } from './database';
 
 interface ShelfRow<S extends Shelf> {
@@ -15,7 +15,7 @@ const KeySchema = json(v.string());
 
 function shelve<S extends Shelf>(shelves: Library['shelves'], row: ShelfRow<S>): boolean {
   const key = v.safeParse(KeySchema, row.key);
-  const value = v.safeParse(SHELF_SCHEMAS[row.shelf], row.value);
+  const value = v.safeParse<Schema<Shelves[S]>>(SHELF_SCHEMAS[row.shelf], row.value);
   if (!key.success || !value.success) return false;
   shelves[row.shelf].set(key.output, value.output);
   return true;
