@@ -1,30 +1,32 @@
 import { useFonts } from 'expo-font';
-import { StatusBar } from 'expo-status-bar';
-import type { ReactElement } from 'react';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { KeyboardProvider } from 'react-native-keyboard-controller';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
+import * as SplashScreen from 'expo-splash-screen';
+import { useEffect, useState, type ReactElement } from 'react';
 import { FONT_FILES } from './src/assets/fontFiles';
-import { OverlayHost, QuestionHost, ToastHost } from './src/components/kit';
-import { RoleSheetHost } from './src/components/roles';
-import { AppNavigation } from './src/navigation/AppNavigation';
+import { KitProvider } from './src/components/kit';
+import { GuardedApp } from './src/navigation/GuardedApp';
+import { UnopenedScreen } from './src/screens/recovery/UnopenedScreen';
+import { openStores, type OpenOutcome } from './src/stores/lifecycle';
 
-export function App(): ReactElement | null {
-  const [fontsLoaded] = useFonts(FONT_FILES);
-  if (!fontsLoaded) return null;
+void SplashScreen.preventAutoHideAsync();
+
+/** Null while the splash screen should stay up. */
+function useStartUp(): OpenOutcome | null {
+  const [fontsLoaded, fontError] = useFonts(FONT_FILES);
+  const [opened, setOpened] = useState<OpenOutcome | null>(null);
+  const outcome = fontsLoaded || fontError ? opened : null;
+
+  useEffect(() => void openStores().then(setOpened), []);
+  useEffect(() => {
+    if (outcome) SplashScreen.hide();
+  }, [outcome]);
+  return outcome;
+}
+
+export function App(): ReactElement {
+  const outcome = useStartUp();
   return (
-    <GestureHandlerRootView>
-      <SafeAreaProvider>
-        <KeyboardProvider>
-          <StatusBar style="light" />
-          <OverlayHost>
-            <AppNavigation firstTab="DecksTab" />
-            <RoleSheetHost />
-            <QuestionHost />
-          </OverlayHost>
-          <ToastHost />
-        </KeyboardProvider>
-      </SafeAreaProvider>
-    </GestureHandlerRootView>
+    <KitProvider>
+      {outcome && (outcome === 'ready' ? <GuardedApp /> : <UnopenedScreen reason={outcome} />)}
+    </KitProvider>
   );
 }

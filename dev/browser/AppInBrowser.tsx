@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { App } from '../../App';
 import { colors } from '../../src/theme';
+import { OneTabOnly } from './OneTabOnly';
 
 const DESKTOP_WIDTH = 900;
 
@@ -12,7 +13,9 @@ export function AppInBrowser(): ReactElement {
   return (
     <View style={styles.desk}>
       <View style={desktop ? styles.phone : StyleSheet.absoluteFill}>
-        <App />
+        <OneTabOnly>
+          <App />
+        </OneTabOnly>
       </View>
     </View>
   );

@@ -16,6 +16,11 @@ function findChromium(): string {
 export function chromiumOptions(): LaunchOptions {
   return {
     executablePath: findChromium(),
-    args: ['--disable-quic', '--disable-gpu', '--use-fake-device-for-media-stream'],
+    args: [
+      '--disable-quic',
+      '--disable-gpu',
+      '--font-render-hinting=none',
+      '--use-fake-device-for-media-stream',
+    ],
   };
 }

@@ -31,11 +31,18 @@ function TabStack({ route }: { route: { name: TabName } }): ReactElement {
   );
 }
 
-export function AppNavigation({ firstTab }: { firstTab: TabName }): ReactElement {
+const ON_THE_BOARD = {
+  routes: [{ name: 'GameTab', state: { index: 1, routes: [{ name: 'GameHome' }, { name: 'Board' }] } }],
+};
+
+export function AppNavigation({ openOnBoard }: { openOnBoard: boolean }): ReactElement {
   return (
-    <NavigationContainer theme={THEME} documentTitle={{ enabled: false }}>
+    <NavigationContainer
+      theme={THEME}
+      initialState={openOnBoard ? ON_THE_BOARD : undefined}
+      documentTitle={{ enabled: false }}
+    >
       <Tabs.Navigator
-        initialRouteName={firstTab}
         backBehavior="history"
         tabBar={(props) => <TabBar {...props} />}
         screenOptions={{ headerShown: false }}

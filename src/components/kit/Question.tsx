@@ -3,6 +3,7 @@ import { create } from 'zustand';
 import { Button } from './Button';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
+import { useJustOpened } from './useJustOpened';
 
 export interface Question {
   title: string;
@@ -31,22 +32,32 @@ export function ask(question: Question): Promise<boolean> {
   });
 }
 
+function Answers({ confirmLabel, cancelLabel = 'Cancel', danger, answer }: OpenQuestion): ReactElement {
+  const locked = useJustOpened();
+  return (
+    <>
+      <Button
+        locked={locked}
+        label={confirmLabel}
+        tone={danger ? 'danger' : 'primary'}
+        onPress={() => answer(true)}
+      />
+      <Button locked={locked} label={cancelLabel} tone="quiet" onPress={() => answer(false)} />
+    </>
+  );
+}
+
 export function QuestionHost(): ReactElement | null {
   const { open } = useQuestion();
   if (!open) return null;
-  const { title, message, confirmLabel, cancelLabel = 'Cancel', danger, answer } = open;
   return (
     <Sheet
-      title={title}
-      onClose={() => answer(false)}
-      footer={
-        <>
-          <Button label={confirmLabel} tone={danger ? 'danger' : 'primary'} onPress={() => answer(true)} />
-          <Button label={cancelLabel} tone="quiet" onPress={() => answer(false)} />
-        </>
-      }
+      key={open.title}
+      title={open.title}
+      onClose={() => open.answer(false)}
+      footer={<Answers {...open} />}
     >
-      {message ? <Text>{message}</Text> : null}
+      {open.message ? <Text>{open.message}</Text> : null}
     </Sheet>
   );
 }

@@ -13,6 +13,8 @@ interface Props extends Partial<HeaderProps> {
   sky?: SkyName;
   /** False for a body that fills the screen or holds its own list. */
   scroll?: boolean;
+  /** For a screen with no tab bar under it. */
+  aboveHomeBar?: boolean;
   /** Pinned under the body. */
   footer?: ReactNode;
   children?: ReactNode;
@@ -27,13 +29,14 @@ export function Screen({
   onBack,
   sky,
   scroll = true,
+  aboveHomeBar,
   footer,
   children,
   ...header
 }: Props): ReactElement {
   const tabSky = use(TabSky);
   const navigation = use(NavigationContext);
-  const { top, left, right } = useSafeAreaInsets();
+  const { top, left, right, bottom } = useSafeAreaInsets();
   return (
     <View style={[styles.screen, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
       <Sky name={sky ?? tabSky} />
@@ -54,6 +57,7 @@ export function Screen({
         <View style={styles.fixed}>{children}</View>
       )}
       {footer ? <View style={styles.footer}>{footer}</View> : null}
+      {aboveHomeBar && <View style={{ height: bottom }} />}
     </View>
   );
 }

@@ -8,6 +8,7 @@ import { IconButton } from './IconButton';
 import { Row } from './Layout';
 import { Overlay } from './Overlay';
 import { Text } from './Text';
+import { useJustOpened } from './useJustOpened';
 
 interface PanelProps {
   title: string;
@@ -32,6 +33,15 @@ export function Sheet({ open = true, ...panel }: PanelProps & { open?: boolean }
   );
 }
 
+function Scrim({ onPress }: { onPress: () => void }): ReactElement {
+  const justOpened = useJustOpened();
+  return (
+    <Appear motion="fade" style={StyleSheet.absoluteFill}>
+      <Pressable aria-hidden tabIndex={-1} onPress={() => justOpened || onPress()} style={styles.scrim} />
+    </Appear>
+  );
+}
+
 function Panel({
   title,
   subtitle,
@@ -49,9 +59,7 @@ function Panel({
       keyboardVerticalOffset={-bottom}
       style={[styles.stage, { paddingTop: top + space.xxl }]}
     >
-      <Appear motion="fade" style={StyleSheet.absoluteFill}>
-        <Pressable aria-hidden tabIndex={-1} onPress={() => onClose()} style={styles.scrim} />
-      </Appear>
+      <Scrim onPress={onClose} />
       <Appear
         motion="slide"
         role="dialog"

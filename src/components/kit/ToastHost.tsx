@@ -23,11 +23,13 @@ const CONFIG: ToastConfig = Object.fromEntries(
 
 export function ToastHost(): ReactElement {
   const { top } = useSafeAreaInsets();
-  return <Toast config={CONFIG} topOffset={top + space.sm} visibilityTime={3500} />;
+  return <Toast config={CONFIG} topOffset={top + space.sm} swipeable={false} visibilityTime={3500} />;
 }
 
 const styles = StyleSheet.create({
   toast: {
+    // It lies over the header, whose buttons must go on working.
+    pointerEvents: 'none',
     width: '92%',
     maxWidth: 480,
     padding: space.md,

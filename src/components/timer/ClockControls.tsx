@@ -16,7 +16,7 @@ export function ClockControls({ preset }: { preset: Preset }): ReactElement {
           flex={1}
           tone="quiet"
           label="+30 s"
-          aria-label="Add 30 seconds"
+          aria-label="+30 s, add 30 seconds"
           onPress={() => extend(preset)}
         />
       </Row>

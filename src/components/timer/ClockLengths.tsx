@@ -32,8 +32,8 @@ export function ClockLengths(): ReactElement {
       ))}
       <Stepper
         {...AS_TIME}
-        label="Daily cut"
-        hint={`Days get shorter, down to ${formatClock(SHORTEST_DAY_MS)}`}
+        label="Day shrinks by"
+        hint={`Down to ${formatClock(SHORTEST_DAY_MS)}`}
         min={0}
         max={MAX_SHRINK_MS}
         step={STEP_MS}

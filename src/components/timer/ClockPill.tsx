@@ -48,5 +48,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
   },
   running: { borderColor: colors.orange },
-  digits: { fontFamily: fonts.display, fontSize: 17, fontVariant: ['tabular-nums'] },
+  digits: { fontFamily: fonts.display, fontSize: 17 },
 });

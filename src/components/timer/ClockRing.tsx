@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CountdownCircleTimer } from 'react-native-countdown-circle-timer';
-import { colors, fonts, radius } from '../../theme';
+import { colors, radius } from '../../theme';
 import type { Preset } from '../../engine/timer/timer';
 import { Text, useSize } from '../kit';
 import { useClockFace } from './useClockFace';
@@ -10,9 +10,27 @@ import { useClockFace } from './useClockFace';
 const ROOMY = 140;
 const STATUS_WORDS = { idle: '', running: '', paused: 'Paused', done: 'Time’s up' };
 
+/** Each digit has a cell of its own, as the typeface's differ in width and would jiggle. */
+function Digits({ digits, fontSize }: { digits: string; fontSize: number }): ReactElement {
+  return (
+    <View style={styles.digits}>
+      {[...digits].map((digit, place) => (
+        <Text
+          key={place}
+          variant="display"
+          center
+          allowFontScaling={false}
+          style={{ fontSize, lineHeight: fontSize * 1.2, minWidth: digit === ':' ? 0 : fontSize * 0.58 }}
+        >
+          {digit}
+        </Text>
+      ))}
+    </View>
+  );
+}
+
 export function ClockRing({ preset, size }: { preset: Preset; size: number }): ReactElement {
   const { clock, digits, label, urgent } = useClockFace(preset);
-  const fontSize = size * (digits.length > 4 ? 0.25 : 0.3);
   return (
     <View accessible role="timer" aria-label={label} style={[styles.dial, { width: size, height: size }]}>
       <View aria-hidden style={StyleSheet.absoluteFill}>
@@ -22,18 +40,13 @@ export function ClockRing({ preset, size }: { preset: Preset; size: number }): R
           duration={clock.totalMs / 1000}
           initialRemainingTime={clock.remainingMs / 1000}
           size={size}
+          strokeLinecap="butt"
           strokeWidth={Math.max(4, size * 0.052)}
           colors={urgent ? colors.red : colors.orange}
           trailColor={clock.status === 'done' ? colors.red : colors.line}
         />
       </View>
-      <Text
-        allowFontScaling={false}
-        color={colors.text}
-        style={[styles.digits, { fontSize, lineHeight: fontSize * 1.2 }]}
-      >
-        {digits}
-      </Text>
+      <Digits digits={digits} fontSize={size * (digits.length > 4 ? 0.26 : 0.32)} />
       {size >= ROOMY && (
         <Text variant="eyebrow" allowFontScaling={false} style={styles.status}>
           {STATUS_WORDS[clock.status]}
@@ -59,7 +72,7 @@ const center = { alignItems: 'center', justifyContent: 'center' } as const;
 
 const styles = StyleSheet.create({
   dial: { ...center, borderRadius: radius.round, backgroundColor: colors.well },
-  digits: { fontFamily: fonts.display, fontVariant: ['tabular-nums'] },
+  digits: { flexDirection: 'row' },
   status: { position: 'absolute', top: '68%' },
   room: { flexGrow: 1, minHeight: ROOMY },
   centered: { ...center, position: 'absolute', inset: 0 },

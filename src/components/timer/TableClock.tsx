@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { StyleSheet, View } from 'react-native';
 import { PRESET_NAMES } from '../../engine/timer/timer';
 import { useTimer } from '../../stores/timer';
-import { MAX_CONTENT_WIDTH, skies } from '../../theme';
+import { MAX_CONTENT_WIDTH } from '../../theme';
 import { IconButton, Overlay, Screen } from '../kit';
 import { ClockControls } from './ClockControls';
 import { FittedClockRing } from './ClockRing';
@@ -11,16 +10,11 @@ import { FittedClockRing } from './ClockRing';
 /** The clock alone, covering every secret, to turn to the table. */
 export function TableClock({ onClose }: { onClose: () => void }): ReactElement {
   const preset = useTimer((timer) => timer.preset);
-  const { bottom } = useSafeAreaInsets();
   return (
     <Overlay onClose={onClose}>
-      <View
-        role="dialog"
-        aria-modal
-        aria-label="Full-screen clock"
-        style={{ flex: 1, paddingBottom: bottom, backgroundColor: skies.timer[2] }}
-      >
+      <View role="dialog" aria-modal aria-label="Full-screen clock" style={StyleSheet.absoluteFill}>
         <Screen
+          aboveHomeBar
           sky="timer"
           title={PRESET_NAMES[preset]}
           scroll={false}

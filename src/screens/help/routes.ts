@@ -1,12 +1,11 @@
-import { createElement, type ReactElement } from 'react';
-import { Screen } from '../../components/kit';
+import { AboutScreen } from './AboutScreen';
+import { HowToModerateScreen } from './HowToModerateScreen';
+import { LicensesScreen } from './LicensesScreen';
 
-export type HelpRoutes = {
-  HowToModerate: undefined;
-  About: undefined;
-};
+export type HelpRoutes = { HowToModerate: undefined; About: undefined; Licenses: undefined };
 
 export const helpScreens = {
-  HowToModerate: (): ReactElement => createElement(Screen, { title: 'HowToModerate', back: true }),
-  About: (): ReactElement => createElement(Screen, { title: 'About', back: true }),
+  HowToModerate: HowToModerateScreen,
+  About: AboutScreen,
+  Licenses: LicensesScreen,
 };

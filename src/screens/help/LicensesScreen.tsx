@@ -1,0 +1,30 @@
+import { LegendList } from '@legendapp/list/react-native';
+import { useState, type ReactElement } from 'react';
+import licenses from '../../assets/licenses/licenses.json';
+import { Divider, LinkRow, Screen, Sheet, Text } from '../../components/kit';
+
+type Library = (typeof licenses.packages)[number];
+
+export function LicensesScreen(): ReactElement {
+  const [shown, setShown] = useState<Library | null>(null);
+  return (
+    <Screen back title="Licenses" subtitle="The work that Duskcaller is built on" scroll={false}>
+      <LegendList
+        data={licenses.packages}
+        keyExtractor={({ name }) => name}
+        estimatedItemSize={55}
+        recycleItems
+        ItemSeparatorComponent={Divider}
+        renderItem={({ item }) => (
+          <LinkRow label={item.name} hint={item.license} onPress={() => setShown(item)} />
+        )}
+      />
+      {shown && (
+        <Sheet title={shown.name} subtitle={shown.license} onClose={() => setShown(null)}>
+          {shown.copyright ? <Text variant="label">{shown.copyright}</Text> : null}
+          <Text variant="caption">{licenses.texts[shown.text]}</Text>
+        </Sheet>
+      )}
+    </Screen>
+  );
+}
