@@ -6,6 +6,8 @@ import { AppInBrowser } from './browser/AppInBrowser';
 import { devFeedback } from './feedback';
 import { devScanning } from './scanning';
 import { devStorage } from './storage';
+import { exposeWorkbench } from './workbench';
 
 provideServices({ ...devStorage(), ...devFeedback(), ...devScanning() });
+exposeWorkbench();
 registerRootComponent(Platform.OS === 'web' ? AppInBrowser : App);
