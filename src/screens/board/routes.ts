@@ -1,10 +1,7 @@
-import { createElement, type ReactElement } from 'react';
-import { Screen } from '../../components/kit';
+import { BoardScreen } from './BoardScreen';
 
 export type BoardRoutes = {
   Board: undefined;
 };
 
-export const boardScreens = {
-  Board: (): ReactElement => createElement(Screen, { title: 'Board', back: true }),
-};
+export const boardScreens = { Board: BoardScreen };

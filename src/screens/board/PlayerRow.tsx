@@ -1,0 +1,68 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Icon, Tag, Tap, Text } from '../../components/kit';
+import { Face } from '../../components/players/Face';
+import { TEAM_NAMES } from '../../data/catalog';
+import type { TileView } from '../../engine/view/types';
+import { colors, space } from '../../theme';
+import { tintOf } from './StoryLine';
+import { LIFE_NAMES } from './table/tileLabel';
+
+export const PLAYER_ROW_HEIGHT = 60;
+
+interface Props {
+  tile: TileView;
+  /** Under the role: links and spent powers. */
+  note?: string;
+  won?: boolean;
+  onPress: () => void;
+}
+
+export function PlayerRow({ tile, note, won, onPress }: Props): ReactElement {
+  const { seat, name, role, team, life } = tile;
+  const standing = [
+    role?.name,
+    team && team !== role?.team && `Side: ${TEAM_NAMES[team]}`,
+    life !== 'alive' && LIFE_NAMES[life],
+  ].filter(Boolean);
+  return (
+    <Tap
+      aria-label={[name, `seat ${seat + 1}`, ...standing, won && 'won', note].filter(Boolean).join(', ')}
+      onPress={onPress}
+      style={styles.row}
+    >
+      <Text variant="caption" center style={styles.seat}>
+        {seat + 1}
+      </Text>
+      <View style={life !== 'alive' && styles.faded}>
+        <Face name={name} seat={seat} photoId={tile.photoId} size={38} />
+      </View>
+      <View style={styles.words}>
+        <Text variant="strong" color={life === 'alive' ? undefined : colors.muted}>
+          {name}
+        </Text>
+        {standing.length > 0 && (
+          <Text variant="label" color={team ? tintOf(team) : colors.muted}>
+            {standing.join(' · ')}
+          </Text>
+        )}
+        {note ? <Text variant="caption">{note}</Text> : null}
+      </View>
+      {won && <Tag icon="trophy" label="Won" color={colors.cream} />}
+      {role && <Icon name={role.icon} size={24} color={tintOf(team)} />}
+    </Tap>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: PLAYER_ROW_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    paddingVertical: space.sm,
+  },
+  seat: { minWidth: 16 },
+  faded: { opacity: 0.5 },
+  words: { flex: 1 },
+});

@@ -1,0 +1,22 @@
+import type { ReactElement } from 'react';
+import { IconButton } from '../../components/kit';
+import { hideSecrets, useBoard } from '../../stores/board';
+
+const HOLD_MS = 300;
+
+/** A tap hides or shows the secrets. Holding it shows them only until the thumb lifts. */
+export function SecretsButton(): ReactElement {
+  const hidden = useBoard((board) => board.hidden);
+  return (
+    <IconButton
+      icon={hidden ? 'eye-lock' : 'eye-off-outline'}
+      label={hidden ? 'Show secrets' : 'Hide secrets'}
+      accessibilityHint={hidden ? 'Hold to peek' : undefined}
+      active={hidden}
+      delayLongPress={HOLD_MS}
+      onPress={() => hideSecrets(!hidden)}
+      onLongPress={hidden ? () => useBoard.setState({ peeking: true }) : undefined}
+      onPressOut={() => useBoard.setState({ peeking: false })}
+    />
+  );
+}

@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Icon, Row, Text } from '../../components/kit';
+import type { Team } from '../../data/types';
+import type { SecretLine } from '../../engine/view/types';
+import { colors, fonts, teamColors } from '../../theme';
+
+export function tintOf(team: Team | null): string {
+  return team ? teamColors[team] : colors.cream;
+}
+
+export function LineText({ line, small }: { line: SecretLine; small?: boolean }): ReactElement {
+  const size = small && styles.small;
+  return (
+    <Text style={[styles.text, size]}>
+      {line.text}
+      {line.outcome ? <Text style={[styles.outcome, size]}> {line.outcome}</Text> : null}
+    </Text>
+  );
+}
+
+export function StoryLine({ line }: { line: SecretLine }): ReactElement {
+  return (
+    <Row gap={10} style={styles.row}>
+      <Icon name={line.icon} color={tintOf(line.team)} />
+      <LineText line={line} />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { alignItems: 'flex-start' },
+  text: { flexShrink: 1 },
+  small: { fontSize: 14, lineHeight: 18 },
+  outcome: { fontFamily: fonts.strong, color: colors.text },
+});

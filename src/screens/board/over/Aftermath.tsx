@@ -1,0 +1,90 @@
+import { LegendList } from '@legendapp/list/react-native';
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Card, Icon, Row, Segmented, Text } from '../../../components/kit';
+import { recapOf } from '../../../engine';
+import type { RecapChapter, TileView } from '../../../engine/view/types';
+import { openSheet } from '../../../stores/board';
+import { colors, goldRim, radius, space } from '../../../theme';
+import { lookOf } from '../phases';
+import { PLAYER_ROW_HEIGHT, PlayerRow } from '../PlayerRow';
+import type { GameProps } from '../sheets/types';
+import { StoryLine } from '../StoryLine';
+
+const PAGES = [
+  { value: 'roles', label: 'Every role' },
+  { value: 'recap', label: 'Recap' },
+] as const;
+
+type Item = { tile: TileView; won: boolean } | RecapChapter;
+
+/** Every role, or the game told night by night, under its children. */
+export function Aftermath({
+  game,
+  board: { tiles, ending },
+  children,
+}: GameProps & { children: ReactNode }): ReactElement {
+  const [page, setPage] = useState<(typeof PAGES)[number]['value']>('roles');
+  const items = useMemo((): Item[] => {
+    if (!ending) return [];
+    if (page === 'recap') return recapOf(game);
+    return tiles.map((tile) => ({ tile, won: ending.wins.some(({ seats }) => seats.includes(tile.seat)) }));
+  }, [game, tiles, ending, page]);
+  return (
+    <LegendList
+      data={items}
+      keyExtractor={(item) => ('tile' in item ? String(item.tile.seat) : item.title)}
+      renderItem={({ item }) => ('tile' in item ? <Player {...item} /> : <Chapter {...item} />)}
+      estimatedItemSize={PLAYER_ROW_HEIGHT + space.sm}
+      drawDistance={PLAYER_ROW_HEIGHT}
+      recycleItems
+      ListHeaderComponent={
+        <View style={styles.header}>
+          {children}
+          {ending && (
+            <Segmented label="Afterwards" hideLabel options={PAGES} value={page} onChange={setPage} />
+          )}
+        </View>
+      }
+      ListEmptyComponent={ending && <Text center>The game ended before anything happened.</Text>}
+      style={styles.list}
+    />
+  );
+}
+
+function Player({ tile, won }: { tile: TileView; won: boolean }): ReactElement {
+  return (
+    <View style={styles.player}>
+      <PlayerRow tile={tile} won={won} onPress={() => openSheet({ kind: 'player', seat: tile.seat })} />
+    </View>
+  );
+}
+
+function Chapter({ title, phase, lines }: RecapChapter): ReactElement {
+  return (
+    <Card style={styles.chapter}>
+      <Row gap={10}>
+        <Icon name={lookOf(phase).icon} color={colors.cream} />
+        <Text variant="eyebrow" role="heading" aria-level={3}>
+          {title}
+        </Text>
+      </Row>
+      {lines.map((line, index) => (
+        <StoryLine key={index} line={line} />
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { flex: 1 },
+  header: { gap: space.md, paddingBottom: space.md },
+  player: {
+    ...goldRim,
+    marginBottom: 6,
+    paddingHorizontal: space.md,
+    borderRadius: radius.lg,
+    backgroundColor: colors.surface,
+  },
+  chapter: { marginBottom: space.sm },
+});

@@ -1,0 +1,66 @@
+import { useState, type ReactElement } from 'react';
+import { Row, Screen } from '../../../components/kit';
+import { counted } from '../../../engine/wording';
+import { useAppNavigation } from '../../../navigation/useAppNavigation';
+import { services } from '../../../services';
+import { hideSecrets, settle, useBoard } from '../../../stores/board';
+import { chime } from '../../../stores/chime';
+import { useSaving } from '../../../stores/saving';
+import { useStartDeal } from '../../seating';
+import { LogButton } from '../Banner';
+import { SecretsButton } from '../SecretsButton';
+import type { GameProps } from '../sheets/types';
+import { SteadyButton, UndoButton } from '../SteadyButton';
+import { Aftermath } from './Aftermath';
+import { Confetti } from './Confetti';
+import { Verdict } from './Verdict';
+
+/** It opens in silence, since a wrong tap may have caused it. */
+export function GameOver({ game, board }: GameProps): ReactElement {
+  const navigation = useAppNavigation();
+  const { playAgain } = useStartDeal();
+  const announced = useBoard((state) => state.announced);
+  const unsaved = useSaving((saving) => saving.unsaved);
+  const [celebrating, setCelebrating] = useState(false);
+  const awaitsFanfare = !announced && board.ending?.winner !== null;
+
+  function announce(): void {
+    useBoard.setState({ announced: true });
+    hideSecrets(false);
+    settle();
+    setCelebrating(true);
+    chime('fanfare');
+    services().haptics.buzz('success');
+  }
+
+  const again = { label: 'Play again', onPress: () => playAgain() };
+  return (
+    <>
+      <Screen
+        sky="dawn"
+        title="Game Over"
+        subtitle={unsaved ? 'Unsaved' : `${board.tiles.length} players · ${counted(board.round, 'night')}`}
+        scroll={false}
+        onBack={() => navigation.popTo('GameHome')}
+        actions={
+          <>
+            <SecretsButton />
+            <LogButton />
+          </>
+        }
+        footer={
+          <Row role="group" aria-label="Next step">
+            <UndoButton enabled={board.canUndo} />
+            <SteadyButton flex={1} {...(awaitsFanfare ? { label: 'Announce', onPress: announce } : again)} />
+          </Row>
+        }
+      >
+        <Aftermath game={game} board={board}>
+          <Verdict ending={board.ending} />
+          {awaitsFanfare && <SteadyButton small tone="quiet" icon="refresh" {...again} />}
+        </Aftermath>
+      </Screen>
+      {celebrating && <Confetti />}
+    </>
+  );
+}

@@ -1,0 +1,55 @@
+import { memo, type ReactElement } from 'react';
+import { TableClock } from '../../../components/timer';
+import { closeSheets, useBoard, type BoardSheet } from '../../../stores/board';
+import { EndDaySheet, RewindSheet } from './ConfirmSheet';
+import { LogSheet } from './LogSheet';
+import { MenuSheet } from './MenuSheet';
+import { PlayerSheet } from './PlayerSheet';
+import { ChangeRoleSheet } from './ChangeRoleSheet';
+import { SwapSheet, WhosWhoSheet } from './RosterSheet';
+import { RulingSheet } from './RulingSheet';
+import { NoteSheet, RenameSheet } from './TextSheet';
+import type { GameProps } from './types';
+
+const ABOUT_A_PLAYER = {
+  player: PlayerSheet,
+  rename: RenameSheet,
+  changeRole: ChangeRoleSheet,
+  swapRoles: SwapSheet,
+};
+
+const OpenSheet = memo(function OpenSheet({
+  sheet,
+  ...shown
+}: GameProps & { sheet: BoardSheet }): ReactElement | null {
+  const { tiles, prompt } = shown.board;
+  switch (sheet.kind) {
+    case 'menu':
+      return <MenuSheet {...shown} />;
+    case 'log':
+      return <LogSheet {...shown} />;
+    case 'whosWho':
+      return <WhosWhoSheet tiles={tiles} />;
+    case 'clock':
+      return <TableClock onClose={closeSheets} />;
+    case 'endDay':
+      return prompt && <EndDaySheet prompt={prompt} />;
+    case 'note':
+      return <NoteSheet tile={tiles.find(({ seat }) => seat === sheet.seat)} />;
+    case 'ruling':
+      return <RulingSheet {...shown} ruling={sheet.ruling} />;
+    case 'rewind':
+      return <RewindSheet {...sheet} />;
+    default: {
+      const About = ABOUT_A_PLAYER[sheet.kind];
+      const tile = tiles[sheet.seat];
+      return tile ? <About {...shown} tile={tile} /> : null;
+    }
+  }
+});
+
+export function BoardSheets(shown: GameProps): ReactElement[] {
+  return useBoard(({ sheets }) => sheets).map((sheet) => (
+    <OpenSheet key={sheet.kind} sheet={sheet} {...shown} />
+  ));
+}

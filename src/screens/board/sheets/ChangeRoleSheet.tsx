@@ -1,0 +1,31 @@
+import { useMemo, type ReactElement } from 'react';
+import { Sheet } from '../../../components/kit';
+import { RolePicker } from '../../../components/roles';
+import { offeredRoles } from '../../../engine/catalog';
+import { countCards } from '../../../engine/deck';
+import { closeSheet, openSheet } from '../../../stores/board';
+import { useSettings } from '../../../stores/settings';
+import type { PlayerProps } from './types';
+
+export function ChangeRoleSheet({ game: { setup, roles }, tile }: PlayerProps): ReactElement {
+  const ownedSetIds = useSettings((settings) => settings.ownedSetIds);
+  const deckFirst = useMemo(
+    () => [
+      ...countCards(setup.roleIds, roles).map(({ role }) => role),
+      ...offeredRoles(ownedSetIds, setup.customRoles).filter(({ id }) => !setup.roleIds.includes(id)),
+    ],
+    [setup, roles, ownedSetIds],
+  );
+  return (
+    <Sheet fill title="Change role" subtitle={`Which card does ${tile.name} hold?`} onClose={closeSheet}>
+      <RolePicker
+        roles={deckFirst}
+        selectedId={tile.role?.id}
+        detailOf={({ id }) => (setup.roleIds.includes(id) ? 'In deck' : undefined)}
+        onPick={({ id }) =>
+          openSheet({ kind: 'ruling', ruling: { type: 'changeRole', seat: tile.seat, roleId: id } })
+        }
+      />
+    </Sheet>
+  );
+}

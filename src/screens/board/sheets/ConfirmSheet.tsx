@@ -1,0 +1,74 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Sheet, Text } from '../../../components/kit';
+import type { Command } from '../../../engine';
+import type { PromptView } from '../../../engine/view/types';
+import { act, closeSheet, closeSheets, type BoardSheet } from '../../../stores/board';
+import { SteadyButton } from '../SteadyButton';
+
+interface Props {
+  title: string;
+  confirmLabel: string;
+  command: Command;
+  danger?: boolean;
+  disabled?: boolean;
+  children: ReactNode;
+}
+
+/** Asks before a command. Its buttons open under the thumb, so they too wait out a double tap. */
+export function ConfirmSheet({
+  title,
+  confirmLabel,
+  command,
+  danger,
+  disabled,
+  children,
+}: Props): ReactElement {
+  function confirm(): void {
+    closeSheets();
+    act(command);
+  }
+
+  return (
+    <Sheet
+      title={title}
+      onClose={closeSheet}
+      footer={
+        <>
+          <SteadyButton
+            label={confirmLabel}
+            tone={danger ? 'danger' : 'primary'}
+            disabled={disabled}
+            onPress={confirm}
+          />
+          <SteadyButton label="Cancel" tone="quiet" onPress={closeSheet} />
+        </>
+      }
+    >
+      {children}
+    </Sheet>
+  );
+}
+
+export function EndDaySheet({ prompt }: { prompt: PromptView }): ReactElement {
+  return (
+    <ConfirmSheet
+      title="End the day?"
+      confirmLabel="End day"
+      command={{ type: 'answer', promptId: prompt.id, optionId: 'end-day' }}
+    >
+      <Text>Nobody has been voted out today.</Text>
+    </ConfirmSheet>
+  );
+}
+
+export function RewindSheet({
+  actionId,
+  title,
+  message,
+}: Extract<BoardSheet, { kind: 'rewind' }>): ReactElement {
+  return (
+    <ConfirmSheet danger title={title} confirmLabel="Rewind" command={{ type: 'rewind', actionId }}>
+      <Text>{message}</Text>
+    </ConfirmSheet>
+  );
+}

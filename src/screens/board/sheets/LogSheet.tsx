@@ -1,0 +1,96 @@
+import { LegendList } from '@legendapp/list/react-native';
+import { useMemo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Icon, Pill, Row, Sheet, Tap, Text } from '../../../components/kit';
+import { logOf } from '../../../engine';
+import type { LogEntry } from '../../../engine/view/types';
+import { closeSheet } from '../../../stores/board';
+import { colors, space, TOUCH } from '../../../theme';
+import { StoryLine } from '../StoryLine';
+import { veilLog } from '../veil';
+import { askToRewind, phaseBefore } from './rewinding';
+import type { GameProps } from './types';
+
+const ROW_HEIGHT = 56;
+
+/** The latest phase first, each still told in order. */
+function latestFirst(log: readonly LogEntry[]): LogEntry[] {
+  const phases: LogEntry[][] = [];
+  for (const entry of log) {
+    if (entry.heading) phases.push([]);
+    phases.at(-1)?.push(entry);
+  }
+  return phases.reverse().flat();
+}
+
+export function LogSheet({ game, board: { veiled } }: GameProps): ReactElement {
+  const entries = useMemo(
+    () => latestFirst(veiled ? veilLog(game, logOf(game)) : logOf(game)),
+    [game, veiled],
+  );
+  return (
+    <Sheet
+      fill
+      title="Game log"
+      subtitle={veiled ? 'Secrets are hidden' : 'Tap a line to rewind to it'}
+      onClose={closeSheet}
+    >
+      <LegendList
+        data={entries}
+        keyExtractor={({ seq }) => String(seq)}
+        getItemType={({ heading }) => (heading ? 'heading' : 'line')}
+        renderItem={({ item }) => (item.heading ? <PhaseRow entry={item} /> : <EventRow entry={item} />)}
+        estimatedItemSize={ROW_HEIGHT}
+        drawDistance={ROW_HEIGHT}
+        recycleItems
+        ListFooterComponent={entries.length === 1 ? <Text>Nothing to tell yet.</Text> : null}
+        style={styles.fill}
+      />
+    </Sheet>
+  );
+}
+
+function PhaseRow({ entry }: { entry: LogEntry }): ReactElement {
+  return (
+    <Row wrap style={styles.phase}>
+      <Icon name={entry.icon} color={colors.cream} />
+      <Text variant="heading" role="heading" aria-level={3} style={styles.title}>
+        {entry.text}
+      </Text>
+      {entry.actionId !== null && (
+        <Pill label={`Back to ${phaseBefore(entry)}`} onPress={() => askToRewind(entry)} />
+      )}
+    </Row>
+  );
+}
+
+function EventRow({ entry }: { entry: LogEntry }): ReactElement {
+  return (
+    <Tap
+      aria-label={`${entry.text} ${entry.outcome ?? ''}`.trim()}
+      accessibilityHint="Rewinds to just before this"
+      onPress={() => askToRewind(entry)}
+      style={styles.event}
+    >
+      <View style={styles.fill}>
+        <StoryLine line={entry} />
+      </View>
+      <Icon name="history" size={18} color={colors.secretLine} />
+    </Tap>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  phase: { paddingTop: space.md, paddingBottom: space.sm },
+  title: { flexGrow: 1 },
+  event: {
+    minHeight: TOUCH,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingVertical: space.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.line,
+  },
+});

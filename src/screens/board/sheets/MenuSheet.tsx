@@ -1,0 +1,82 @@
+import type { ReactElement } from 'react';
+import { LinkRow, RowsCard, Segmented, Sheet, SwitchRow } from '../../../components/kit';
+import { useAppNavigation } from '../../../navigation/useAppNavigation';
+import { closeSheet, closeSheets, openSheet, type BoardSheet } from '../../../stores/board';
+import { saveNow, useSaving } from '../../../stores/saving';
+import { useSettings } from '../../../stores/settings';
+import { colors } from '../../../theme';
+import { MOST_IN_RING } from '../table/ring';
+import type { GameProps } from './types';
+
+const LAYOUTS = [
+  { value: 'grid', label: 'Grid' },
+  { value: 'ring', label: 'Ring' },
+] as const;
+
+function swapFor(sheet: BoardSheet): void {
+  closeSheets();
+  openSheet(sheet);
+}
+
+export function MenuSheet({ game, board }: GameProps): ReactElement {
+  const navigation = useAppNavigation();
+  const { boardLayout, hideAtDaybreak, update } = useSettings();
+  const unsaved = useSaving((saving) => saving.unsaved);
+
+  function closeAnd(go: () => void): void {
+    closeSheet();
+    go();
+  }
+
+  return (
+    <Sheet
+      title="Game menu"
+      subtitle={board.veiled ? undefined : (game.setup.deckName ?? undefined)}
+      onClose={closeSheet}
+    >
+      {board.tiles.length <= MOST_IN_RING && (
+        <Segmented
+          label="Seats"
+          hideLabel
+          options={LAYOUTS}
+          value={boardLayout}
+          onChange={(value) => closeAnd(() => update({ boardLayout: value }))}
+        />
+      )}
+      <RowsCard>
+        {unsaved && (
+          <LinkRow icon="content-save-alert" label="Try saving again" color={colors.red} onPress={saveNow} />
+        )}
+        <LinkRow icon="card-account-details" label="Who’s who" onPress={() => swapFor({ kind: 'whosWho' })} />
+        <LinkRow icon="script-text" label="Game log" onPress={() => swapFor({ kind: 'log' })} />
+        <LinkRow icon="note-plus" label="Add a note" onPress={() => swapFor({ kind: 'note', seat: null })} />
+        <LinkRow icon="fullscreen" label="Full-screen clock" onPress={() => swapFor({ kind: 'clock' })} />
+        <LinkRow
+          icon="book-open-variant"
+          label="Role guide"
+          onPress={() => closeAnd(() => navigation.navigate('RoleGuide'))}
+        />
+        <SwitchRow
+          icon="eye-lock"
+          label="Hide secrets at daybreak"
+          value={hideAtDaybreak}
+          onChange={(value) => update({ hideAtDaybreak: value })}
+        />
+      </RowsCard>
+      <RowsCard>
+        <LinkRow
+          icon="view-list"
+          label="All games"
+          hint="This one stays saved"
+          onPress={() => closeAnd(() => navigation.popTo('GameHome'))}
+        />
+        <LinkRow
+          icon="flag-checkered"
+          label="End game early"
+          color={colors.red}
+          onPress={() => swapFor({ kind: 'ruling', ruling: { type: 'endEarly' } })}
+        />
+      </RowsCard>
+    </Sheet>
+  );
+}

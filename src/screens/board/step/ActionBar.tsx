@@ -1,0 +1,49 @@
+import type { ComponentProps, ReactElement } from 'react';
+import { Row } from '../../../components/kit';
+import { hideSecrets, settle } from '../../../stores/board';
+import { SteadyButton, UndoButton } from '../SteadyButton';
+import { answerWith, endDay, standingOption, type StepProps } from './options';
+import { useDiscussion } from './useDiscussion';
+
+type Action = ComponentProps<typeof SteadyButton>;
+
+function showStep(): void {
+  hideSecrets(false);
+  settle();
+}
+
+/** The big button, then any that stands beside it. */
+function actionsOf({ board, prompt }: StepProps, discussion: Action | null): [Action, Action?] {
+  if (board.withheld === 'all') return [{ label: 'Show this step', onPress: showStep }];
+  const undecided = !prompt.options.some(({ chosen }) => chosen);
+  if (undecided && prompt.kind === 'day') {
+    return [discussion ?? { label: prompt.confirmLabel, onPress: () => endDay({ board, prompt }) }];
+  }
+  if (undecided && prompt.kind === 'defense') {
+    return [
+      { label: 'Eliminate', tone: 'danger', onPress: () => answerWith(prompt, 'eliminate') },
+      { label: 'Spare', tone: 'quiet', onPress: () => answerWith(prompt, 'spare') },
+    ];
+  }
+  const lethal = standingOption(prompt, 'eliminate')?.chosen || prompt.tally?.eliminates;
+  return [
+    {
+      label: prompt.confirmLabel,
+      tone: lethal ? 'danger' : 'primary',
+      disabled: prompt.unfinished !== null,
+      accessibilityHint: prompt.unfinished ?? undefined,
+      onPress: () => answerWith(prompt),
+    },
+  ];
+}
+
+export function ActionBar(props: StepProps): ReactElement {
+  const [main, second] = actionsOf(props, useDiscussion(props.board));
+  return (
+    <Row role="group" aria-label="Next step">
+      <UndoButton enabled={props.board.canUndo} />
+      {second && <SteadyButton flex={2} {...second} />}
+      <SteadyButton flex={3} {...main} />
+    </Row>
+  );
+}

@@ -1,0 +1,66 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Row } from '../../../components/kit';
+import type { OptionView } from '../../../engine/view/types';
+import { settle } from '../../../stores/board';
+import { askToLeavePhase } from '../sheets/rewinding';
+import { SteadyButton } from '../SteadyButton';
+import { answerWith, endDay, isDaytime, standingOption, toggleOption, type StepProps } from './options';
+import { RoleChoices } from './RoleChoices';
+import { useDiscussion } from './useDiscussion';
+
+interface Props extends StepProps {
+  chosen: OptionView | undefined;
+}
+
+interface Action {
+  label: string;
+  icon?: string;
+  disabled?: boolean;
+  onPress: () => void;
+}
+
+function dayActions({ board, prompt, chosen }: Props, discussing: boolean): Action[] {
+  function toggle(option: OptionView): void {
+    toggleOption(prompt, option);
+    // Other buttons take this one's place.
+    settle();
+  }
+
+  if (chosen) return [{ label: 'Cancel', onPress: () => toggle(chosen) }];
+  const defense = prompt.kind === 'defense';
+  const options = (defense ? (['tally'] as const) : (['accuse', 'eliminate'] as const)).flatMap(
+    (id) => standingOption(prompt, id) ?? [],
+  );
+  return [
+    ...options.map((option) => ({
+      label: option.label,
+      disabled: option.barred !== null,
+      onPress: () => toggle(option),
+    })),
+    ...(defense || discussing ? [{ label: 'End day', onPress: () => endDay({ board, prompt }) }] : []),
+  ];
+}
+
+function eveningActions({ board, prompt }: Props): Action[] {
+  const skip = standingOption(prompt, 'skip');
+  if (skip) return [{ label: skip.label, icon: 'skip-next', onPress: () => answerWith(prompt, 'skip') }];
+  if (prompt.kind !== 'nightfall' || board.round === 1) return [];
+  return [{ label: `Back to Day ${board.round - 1}`, icon: 'history', onPress: askToLeavePhase }];
+}
+
+/** The lesser buttons, pinned at the foot of the step card. */
+export function CardActions(props: Props): ReactElement {
+  const discussing = useDiscussion(props.board) !== null;
+  const actions = isDaytime(props.prompt) ? dayActions(props, discussing) : eveningActions(props);
+  if (actions.length === 0) return <RoleChoices prompt={props.prompt} />;
+  return (
+    <Row gap={6}>
+      {actions.map((action, index) => (
+        <SteadyButton key={index} small tone="quiet" style={styles.action} {...action} />
+      ))}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ action: { flexGrow: 1, flexShrink: 1 } });

@@ -1,0 +1,75 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Notice, Row, Text } from '../../../components/kit';
+import { ClockRing } from '../../../components/timer';
+import type { OptionView, PromptView } from '../../../engine/view/types';
+import { counted } from '../../../engine/wording';
+import { space } from '../../../theme';
+import type { StepProps } from './options';
+import { LaterSpeech, PrivateNotes, Signals, Speech } from './parts';
+import { RoleChoices } from './RoleChoices';
+import { Tally } from './Tally';
+
+interface Props extends StepProps {
+  chosen: OptionView | undefined;
+  compact: boolean;
+}
+
+export function DayScript({ board, prompt, chosen, compact }: Props): ReactElement {
+  const notes = <PrivateNotes lines={prompt.secrets} withheld={board.withheld} />;
+  if (chosen) {
+    return (
+      <>
+        {prompt.tally ? (
+          <Tally board={board} prompt={prompt} tally={prompt.tally} />
+        ) : (
+          <Instruction prompt={prompt} chosen={chosen} />
+        )}
+        <Signals signals={prompt.signals} />
+        {notes}
+      </>
+    );
+  }
+  return (
+    <>
+      {prompt.kind === 'defense' ? (
+        <Defense prompt={prompt} />
+      ) : (
+        <Speech words={prompt.say.join(' ')} compact={compact} />
+      )}
+      <LaterSpeech words={prompt.sayAfter} />
+      <Notice tone="info" text={board.day?.notices.join(' ')} />
+      {notes}
+      <RoleChoices prompt={prompt} />
+    </>
+  );
+}
+
+function Defense({ prompt }: { prompt: PromptView }): ReactElement {
+  return (
+    <Row gap={space.md}>
+      <ClockRing preset="defense" size={52} />
+      <View style={styles.fill}>
+        <Text variant="eyebrow" role="heading" aria-level={2}>
+          {prompt.title}
+        </Text>
+        <Speech words={prompt.say.join(' ')} compact />
+      </View>
+    </Row>
+  );
+}
+
+function Instruction({ prompt: { pick }, chosen }: { prompt: PromptView; chosen: OptionView }): ReactElement {
+  const left = pick ? pick.count - pick.picked : 0;
+  const more = pick?.picked ? counted(left, 'more player') : left > 1 ? `${left} players` : 'a player';
+  return (
+    <View>
+      <Text variant="heading" role="heading" aria-level={2}>
+        {chosen.label}
+      </Text>
+      <Text aria-live="polite">{left > 0 ? `Tap ${more}.` : 'Confirm below.'}</Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -1,0 +1,87 @@
+// The pieces that a step's script is made of, by night and by day.
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Icon, Row, SecretCard, Text } from '../../../components/kit';
+import type { SecretLine, Signal } from '../../../engine/view/types';
+import { colors, fonts, radius, space } from '../../../theme';
+import { LineText } from '../StoryLine';
+import type { ShownBoard } from '../veil';
+
+/** A speech longer than this is set small, wherever it is. */
+const LONG_SPEECH = 130;
+
+export function Speech({ words, compact }: { words: string; compact: boolean }): ReactElement | null {
+  if (words === '') return null;
+  return (
+    <Text variant="speech" style={(compact || words.length > LONG_SPEECH) && styles.smallSpeech}>
+      “{words}”
+    </Text>
+  );
+}
+
+/** Words whose turn has not come yet. */
+export function LaterSpeech({ words }: { words: string | null }): ReactElement | null {
+  if (!words) return null;
+  return (
+    <Text variant="caption">
+      Then <Text style={styles.later}>“{words}”</Text>
+    </Text>
+  );
+}
+
+export function PrivateNotes({
+  lines,
+  withheld,
+}: {
+  lines: readonly SecretLine[];
+  withheld: ShownBoard['withheld'];
+}): ReactElement | null {
+  if (withheld !== 'none') {
+    return (
+      <Text variant="caption">{withheld === 'some' && 'There is more for you. '}Hold the eye to peek.</Text>
+    );
+  }
+  if (lines.length === 0) return null;
+  return (
+    <SecretCard compact style={styles.notes}>
+      {lines.map((line, index) => (
+        <LineText key={index} small line={line} />
+      ))}
+    </SecretCard>
+  );
+}
+
+/** Every answer has the same color and size: a lit face would tell the table which it was. */
+export function Signals({ signals }: { signals: readonly Signal[] }): ReactElement[] {
+  return signals.map(({ icon, gesture, meaning }, index) => (
+    <Row key={index} role="status" aria-live="polite" gap={space.md} style={styles.signal}>
+      <Icon name={icon} size={38} color={colors.cream} />
+      <View style={styles.fill}>
+        <Text variant="title" color={colors.cream} style={styles.gesture}>
+          {gesture}
+        </Text>
+        <Text variant="label" color={colors.soft}>
+          {meaning}
+        </Text>
+      </View>
+      <Icon name="lock" size={16} color={colors.soft} />
+    </Row>
+  ));
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  smallSpeech: { fontSize: 18, lineHeight: 22 },
+  later: { fontFamily: fonts.speech, fontSize: 15, lineHeight: 19 },
+  notes: { paddingVertical: 6 },
+  signal: {
+    paddingHorizontal: space.md,
+    paddingVertical: 6,
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    borderColor: colors.cream,
+    borderRadius: radius.md,
+    backgroundColor: colors.secret,
+  },
+  gesture: { fontSize: 23, lineHeight: 27 },
+});

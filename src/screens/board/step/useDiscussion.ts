@@ -1,0 +1,26 @@
+import { settle } from '../../../stores/board';
+import { useTimer } from '../../../stores/timer';
+import type { ShownBoard } from '../veil';
+
+const LABELS = { idle: 'Start discussion', running: 'Pause discussion', paused: 'Resume discussion' };
+
+interface DiscussionButton {
+  label: string;
+  tone: 'primary' | 'quiet';
+  onPress: () => void;
+}
+
+/** The day clock's button, until the vote or the clock has ended the talking. */
+export function useDiscussion({ day }: ShownBoard): DiscussionButton | null {
+  const status = useTimer(({ clocks }) => clocks.day.status);
+  if (status === 'done' || day?.eliminations !== 0) return null;
+  const running = status === 'running';
+  return {
+    label: LABELS[status],
+    tone: running ? 'quiet' : 'primary',
+    onPress() {
+      useTimer.getState()[running ? 'pause' : 'start']('day');
+      settle();
+    },
+  };
+}

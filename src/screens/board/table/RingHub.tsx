@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Icon, IconButton, Row, Text } from '../../../components/kit';
+import type { TileView } from '../../../engine/view/types';
+import { useBoard } from '../../../stores/board';
+import { colors, space } from '../../../theme';
+import type { TableLayout } from './geometry';
+
+interface Props {
+  tiles: readonly TileView[];
+  foot: number;
+  direction: number;
+  layout: TableLayout;
+}
+
+/** The middle of the ring, which turns it to match the room. */
+export function RingHub({ tiles, foot, direction, layout }: Props): ReactElement {
+  const turn = (by: number): void =>
+    useBoard.setState({ standingAt: (foot + by + tiles.length) % tiles.length });
+  const { width, height } = layout.tile;
+  return (
+    <View style={[styles.hub, { left: width, right: width, top: height, bottom: height }]}>
+      <Row gap={space.xs}>
+        <IconButton icon="rotate-left" label="Turn the ring left" onPress={() => turn(direction)} />
+        <IconButton
+          bare
+          icon="flip-horizontal"
+          label="Mirror the ring"
+          onPress={() => useBoard.setState({ clockwise: direction < 0 })}
+        />
+        <IconButton icon="rotate-right" label="Turn the ring right" onPress={() => turn(-direction)} />
+      </Row>
+      <Text variant="caption" center numberOfLines={1} maxFontSizeMultiplier={1.2}>
+        You’re behind {tiles[foot]?.name}
+      </Text>
+      <Icon name="menu-down" size={20} color={colors.cream} style={styles.pointer} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  hub: { position: 'absolute', alignItems: 'center', justifyContent: 'center', gap: space.xs },
+  pointer: { position: 'absolute', bottom: -4 },
+});

@@ -1,0 +1,96 @@
+// How the board is being looked at. None of it is saved.
+import { create } from 'zustand';
+import { boardView, type Command, type Correction } from '../engine';
+import { useLiveGame } from './liveGame';
+import { useSettings } from './settings';
+
+/** A correction that changes the game, and so is forecast before it is made. */
+export type Ruling = Exclude<Correction, { type: 'rename' | 'note' }>;
+
+export type BoardSheet =
+  | { kind: 'menu' | 'log' | 'whosWho' | 'clock' | 'endDay' }
+  | { kind: 'player' | 'rename' | 'changeRole' | 'swapRoles'; seat: number }
+  | { kind: 'note'; seat: number | null }
+  | { kind: 'ruling'; ruling: Ruling }
+  | { kind: 'rewind'; actionId: number; title: string; message: string };
+
+interface BoardStore {
+  hidden: boolean;
+  peeking: boolean;
+  /** The buttons that move the game on are waiting out a double tap. */
+  settling: boolean;
+  /** Why the last tap did nothing. */
+  refusal: string | null;
+  /** In the order they opened. */
+  sheets: readonly BoardSheet[];
+  announced: boolean;
+  /** The seat at the foot of the ring, where the moderator stands. */
+  standingAt: number;
+  clockwise: boolean;
+}
+
+const NO_SHEETS: readonly BoardSheet[] = [];
+
+export const useBoard = create<BoardStore>(() => ({
+  hidden: false,
+  peeking: false,
+  settling: false,
+  refusal: null,
+  sheets: NO_SHEETS,
+  announced: false,
+  standingAt: 0,
+  clockwise: true,
+}));
+
+/** A little over the 300 ms in which phones take two taps for a double tap. */
+const DOUBLE_TAP_MS = 350;
+let settled: ReturnType<typeof setTimeout> | undefined;
+
+export function settle(): void {
+  clearTimeout(settled);
+  settled = setTimeout(() => useBoard.setState({ settling: false }), DOUBLE_TAP_MS);
+  useBoard.setState({ settling: true });
+}
+
+export function act(command: Command): void {
+  const refusal = useLiveGame.getState().send(command);
+  useBoard.setState({ refusal });
+  // A tap that lands elsewhere shows that the next one is meant, however soon it comes.
+  if (command.type === 'tapSeat' || command.type === 'countHands' || command.type === 'chooseOption') {
+    useBoard.setState({ settling: false });
+  } else if (refusal === null) settle();
+}
+
+export function hideSecrets(hidden: boolean): void {
+  useBoard.setState({ hidden, peeking: false, refusal: null });
+}
+
+export function openSheet(sheet: BoardSheet): void {
+  useBoard.setState(({ sheets }) => ({
+    sheets: [...sheets.filter(({ kind }) => kind !== sheet.kind), sheet],
+  }));
+  settle();
+}
+
+export function closeSheet(): void {
+  useBoard.setState(({ sheets }) => ({ sheets: sheets.slice(0, -1) }));
+  settle();
+}
+
+export function closeSheets(): void {
+  useBoard.setState({ sheets: NO_SHEETS });
+}
+
+useLiveGame.subscribe(({ game }, { game: before }) => {
+  if (!game) return closeSheets();
+  const { phase } = boardView(game);
+  const { hideAtDaybreak } = useSettings.getState();
+  if (game.setup.id !== before?.setup.id) {
+    useBoard.setState({ announced: phase === 'over', sheets: NO_SHEETS });
+    hideSecrets(hideAtDaybreak && phase === 'day');
+    settle();
+  } else if (phase !== boardView(before).phase) {
+    useBoard.setState({ announced: false });
+    if (hideAtDaybreak && phase !== 'over') hideSecrets(phase === 'day');
+  }
+});
