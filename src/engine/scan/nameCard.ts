@@ -16,15 +16,14 @@ export interface NameReading {
   /** The name to offer. */
   shown: string | null;
   latest: string | null;
-  misses: number;
 }
 
-export const NO_READING: NameReading = { shown: null, latest: null, misses: 0 };
+export const NO_READING: NameReading = { shown: null, latest: null };
 
 /** The first name is offered at once. Another must be read twice running, or it could change under a thumb. */
 export function afterRead(reading: NameReading, line: string | null): NameReading {
   const latest = nameOnCard(line);
-  if (latest === null) return { ...reading, latest, misses: reading.misses + 1 };
+  if (latest === null) return { ...reading, latest };
   const trusted = reading.shown === null || latest === reading.latest;
-  return { shown: trusted ? latest : reading.shown, latest, misses: 0 };
+  return { shown: trusted ? latest : reading.shown, latest };
 }

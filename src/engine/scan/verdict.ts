@@ -72,3 +72,8 @@ export function makeRoomFor(roleId: string, table: Table): { roleIds: string[]; 
     displaced: [...without(table.displaced, [roleId]), ...leaving],
   };
 }
+
+/** Scanning waits for the answer, or the next card to pass the camera would take this player's seat. */
+export function needsAnswer(objection: Objection | null): boolean {
+  return objection !== null && ['unknown', 'outside', 'tooMany'].includes(objection.kind);
+}

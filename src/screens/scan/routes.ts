@@ -1,14 +1,18 @@
-import { createElement, type ReactElement } from 'react';
-import { Screen } from '../../components/kit';
+import { LabelsScreen } from './labels/LabelsScreen';
+import { ScanSetupScreen } from './setup/ScanSetupScreen';
+import { TeachCardsScreen } from './teach/TeachCardsScreen';
+import { TeachRoleScreen } from './teach/TeachRoleScreen';
 
 export type ScanRoutes = {
   ScanSetup: undefined;
   TeachCards: undefined;
-  Labels: undefined;
+  TeachRole: { roleId: string };
+  Labels: { deckId: string | null } | undefined;
 };
 
 export const scanScreens = {
-  ScanSetup: (): ReactElement => createElement(Screen, { title: 'ScanSetup', back: true }),
-  TeachCards: (): ReactElement => createElement(Screen, { title: 'TeachCards', back: true }),
-  Labels: (): ReactElement => createElement(Screen, { title: 'Labels', back: true }),
+  ScanSetup: ScanSetupScreen,
+  TeachCards: TeachCardsScreen,
+  TeachRole: TeachRoleScreen,
+  Labels: LabelsScreen,
 };

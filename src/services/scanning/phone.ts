@@ -25,7 +25,7 @@ const printer: Printer = {
     const width = Math.round(widthMm * POINTS_PER_MM);
     const height = Math.round(heightMm * POINTS_PER_MM);
     await printAsync({ html, width, height }).catch((error: { code?: string }) => {
-      // iOS reports a cancelled dialog as an error.
+      // iOS reports a canceled dialog as an error.
       if (error.code !== 'ERR_PRINT_INCOMPLETE') throw error;
     });
   },

@@ -1,5 +1,6 @@
 import type { CameraView } from 'expo-camera';
 import { ImageManipulator, SaveFormat, type ActionCrop, type ImageResult } from 'expo-image-manipulator';
+import pLimit from 'p-limit';
 import type { ScratchPictures } from './types';
 
 export interface Size {
@@ -45,18 +46,31 @@ async function cropped(picture: Size & { uri: string }, framing: Framing): Promi
   }
 }
 
-/** Takes a cropped JPEG and lends it to `work`. No file outlives the call. */
+type Camera = Pick<CameraView, 'takePictureAsync'>;
+
+/** iOS refuses a picture while the same camera is taking another. */
+const queues = new WeakMap<Camera, pLimit.Limit>();
+
+async function takeStill(camera: Camera, framing: Framing, scratch: ScratchPictures): Promise<Still> {
+  const inTurn = queues.get(camera) ?? pLimit(1);
+  queues.set(camera, inTurn);
+  const picture = await inTurn(() =>
+    camera.takePictureAsync({ imageType: 'jpg', quality: 0.85, shutterSound: false }),
+  );
+  const { uri, base64 = '' } = await cropped(picture, framing).finally(() => scratch.discard(picture.uri));
+  return { uri, base64 };
+}
+
+/**
+ * Takes a cropped JPEG and lends it to `work`; no file outlives the call. Null when no picture could be taken,
+ * as while the camera starts or with the disk full.
+ */
 export async function withStill<T>(
-  camera: Pick<CameraView, 'takePictureAsync'>,
+  camera: Camera,
   framing: Framing,
   scratch: ScratchPictures,
   work: (still: Still) => Promise<T>,
-): Promise<T> {
-  const picture = await camera.takePictureAsync({ imageType: 'jpg', quality: 0.85, shutterSound: false });
-  const { uri, base64 = '' } = await cropped(picture, framing).finally(() => scratch.discard(picture.uri));
-  try {
-    return await work({ uri, base64 });
-  } finally {
-    scratch.discard(uri);
-  }
+): Promise<T | null> {
+  const still = await takeStill(camera, framing, scratch).catch(() => null);
+  return still && work(still).finally(() => scratch.discard(still.uri));
 }

@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react';
+import { Sheet } from '../../components/kit';
+import { RolePicker } from '../../components/roles';
+import { useCollection } from '../../stores/collection';
+
+interface Props {
+  title: string;
+  onPick: (roleId: string) => void;
+  onClose: () => void;
+}
+
+export function AnyRoleSheet({ title, onPick, onClose }: Props): ReactElement {
+  const { offered } = useCollection();
+  return (
+    <Sheet fill title={title} subtitle="From the sets that you own" onClose={onClose}>
+      <RolePicker
+        roles={offered}
+        onPick={(role) => {
+          onClose();
+          onPick(role.id);
+        }}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,79 @@
+import { CameraView, type BarcodeSettings } from 'expo-camera';
+import { useEffect, useImperativeHandle, useRef, useState, type ReactElement, type Ref } from 'react';
+import { StyleSheet } from 'react-native';
+import { IconButton } from '../../../components/kit';
+import type { Step } from '../../../engine/scan/turn';
+import { services } from '../../../services';
+import { withStill, type Size, type Still } from '../../../services/scanning/stills';
+import { space } from '../../../theme';
+import { framingFor, Guide } from './Guide';
+import { useSightings, type CodesHandler } from './useSightings';
+
+export interface Lens {
+  /** Lends `work` a picture of what is inside the guide. Null when the camera can't take one. */
+  capture<T>(work: (still: Still) => Promise<T>): Promise<T | null>;
+}
+
+export interface LiveCameraProps {
+  subject: Step;
+  view: Size;
+  /** Null while cards should pass unnoticed. */
+  onCodes: CodesHandler | null;
+  onCameraFailure: () => void;
+  onDecoderFailure: () => void;
+  ref?: Ref<Lens>;
+}
+
+const QR_ONLY: BarcodeSettings = { barcodeTypes: ['qr'] };
+
+export function LiveCamera({
+  subject,
+  view,
+  onCodes,
+  onCameraFailure,
+  onDecoderFailure,
+  ref,
+}: LiveCameraProps): ReactElement {
+  const { CodeDecoder, scratchPictures, display } = services();
+  const camera = useRef<CameraView>(null);
+  const [torch, setTorch] = useState(false);
+  const report = useSightings(onCodes);
+
+  const capture: Lens['capture'] = async (work) =>
+    camera.current && withStill(camera.current, framingFor(subject, view), scratchPictures, work);
+  useImperativeHandle(ref, () => ({ capture }));
+  useEffect(() => display.keepAwake(), [display]);
+
+  return (
+    <>
+      <CodeDecoder
+        active={subject === 'card'}
+        takeStill={() => capture(async ({ base64 }) => base64)}
+        onCode={(code) => report(code, 'still')}
+        onFailure={onDecoderFailure}
+      />
+      <CameraView
+        ref={camera}
+        style={StyleSheet.absoluteFill}
+        // A full-size picture takes seconds to process.
+        pictureSize="1920x1080"
+        animateShutter={false}
+        enableTorch={torch}
+        barcodeScannerSettings={QR_ONLY}
+        // Always on, since Android restarts the camera whenever this comes or goes.
+        onBarcodeScanned={({ data }) => report(data, 'live')}
+        onMountError={onCameraFailure}
+      />
+      <Guide subject={subject} view={view} />
+      <IconButton
+        icon="flashlight"
+        label={torch ? 'Turn the light off' : 'Turn the light on'}
+        active={torch}
+        onPress={() => setTorch(!torch)}
+        style={styles.torch}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ torch: { position: 'absolute', right: space.sm, bottom: space.sm } });

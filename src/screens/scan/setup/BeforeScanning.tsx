@@ -1,0 +1,18 @@
+import type { ReactElement } from 'react';
+import { Notice } from '../../../components/kit';
+import { DealSwitch, LastPlayersButton } from '../../seating';
+
+export function BeforeScanning({ hasCamera }: { hasCamera: boolean }): ReactElement {
+  return (
+    <>
+      {hasCamera && (
+        <Notice
+          tone="info"
+          text="The publisher’s card codes are not public. Pick a card’s role once, and Duskcaller knows it for good."
+        />
+      )}
+      <LastPlayersButton />
+      <DealSwitch />
+    </>
+  );
+}

@@ -1,0 +1,54 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Pill, Row } from '../../../components/kit';
+import { countCards } from '../../../engine/deck';
+import { unscannedRoles } from '../../../engine/scan/verdict';
+import type { Seating } from '../../../engine/seating/types';
+import { useRoleIndex } from '../../../stores/customRoles';
+import { colors, radius, teamColors } from '../../../theme';
+import { AnyRoleSheet } from '../AnyRoleSheet';
+import { cardsLabel } from './cardsLabel';
+
+interface Props {
+  seating: Seating;
+  onPick: (roleId: string) => void;
+}
+
+export function RolesLeft({ seating, onPick }: Props): ReactElement {
+  const index = useRoleIndex();
+  const [searching, setSearching] = useState(false);
+  return (
+    <Row wrap role="group" aria-label="Roles left" style={styles.grid}>
+      {countCards(unscannedRoles(seating), index).map((cards) => (
+        <Pill
+          key={cards.role.id}
+          label={cardsLabel(cards)}
+          icon={cards.role.icon}
+          iconColor={teamColors[cards.role.team]}
+          onPress={() => onPick(cards.role.id)}
+          style={styles.choice}
+        />
+      ))}
+      <Pill
+        label="Another role"
+        icon="magnify"
+        iconColor={colors.muted}
+        onPress={() => setSearching(true)}
+        style={[styles.choice, styles.another]}
+      />
+      {searching && <AnyRoleSheet title="Another role" onPick={onPick} onClose={() => setSearching(false)} />}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { alignItems: 'stretch' },
+  choice: {
+    flexGrow: 1,
+    minWidth: '45%',
+    minHeight: 50,
+    justifyContent: 'flex-start',
+    borderRadius: radius.lg,
+  },
+  another: { backgroundColor: colors.secret },
+});

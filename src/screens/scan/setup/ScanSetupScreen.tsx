@@ -1,0 +1,96 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
+import { IconButton, Notice, Screen } from '../../../components/kit';
+import { seatName } from '../../../engine/names';
+import { scannedCount, type Turn } from '../../../engine/scan/turn';
+import { needsAnswer } from '../../../engine/scan/verdict';
+import { deckChange } from '../../../engine/seating/players';
+import type { Seating } from '../../../engine/seating/types';
+import { useRoleIndex } from '../../../stores/customRoles';
+import { useScan, useTurn } from '../../../stores/scan';
+import { useSeating } from '../../../stores/seating';
+import { BeginBar } from '../../seating';
+import type { Lens } from '../camera/LiveCamera';
+import { useCameraAccess } from '../camera/useCameraAccess';
+import { Viewfinder } from '../camera/Viewfinder';
+import { BeforeScanning } from './BeforeScanning';
+import { ManualPick } from './ManualPick';
+import { PlayerList } from './PlayerList';
+import { SetupSheets, type OpenSheet } from './SetupSheets';
+import { TurnButtons } from './TurnButtons';
+import { TurnPrompt } from './TurnPrompt';
+
+export function ScanSetupScreen(): ReactElement {
+  const seating = useSeating((store) => store.seating);
+  // The set-up is gone a moment before the screen is.
+  if (!seating) return <Screen title="Scan Setup" back />;
+  return <ScanSetup key={seating.seed} seating={seating} />;
+}
+
+function scanFrame(turn: Turn, codes: string[]): boolean {
+  useScan.getState().scan(turn, codes);
+  return useScan.getState().objection?.kind !== 'crowded';
+}
+
+function ScanSetup({ seating }: { seating: Seating }): ReactElement {
+  const access = useCameraAccess();
+  const hasCamera = access.state !== 'unavailable';
+  const turn = useTurn(hasCamera);
+  const index = useRoleIndex();
+  const { objection, lastSeat, show, reset } = useScan();
+  const [sheet, setSheet] = useState<OpenSheet | null>(null);
+  const lens = useRef<Lens>(null);
+  const openSeat = useCallback((seat: number) => setSheet({ kind: 'seat', seat }), []);
+
+  useEffect(() => reset, [reset]);
+  useFocusEffect(useCallback(() => () => show(null), [show]));
+
+  const scanned = scannedCount(seating);
+  const wantsCard = turn?.step === 'card' && sheet === null && !needsAnswer(objection);
+  return (
+    <Screen
+      title="Scan Setup"
+      subtitle={`${scanned} of ${seating.seats.length} players`}
+      back
+      actions={
+        <IconButton icon="tune-variant" label="Scan options" onPress={() => setSheet({ kind: 'options' })} />
+      }
+      footer={
+        turn ? (
+          <TurnButtons
+            turn={turn}
+            lens={lens}
+            hasCamera={hasCamera}
+            onPickRole={(cardCode) => setSheet({ kind: 'pick', turn, cardCode })}
+          />
+        ) : (
+          <BeginBar />
+        )
+      }
+    >
+      {scanned === 0 && <Notice tone="warning" text={deckChange(seating, index)} />}
+      {turn && hasCamera && (
+        <>
+          <Viewfinder
+            ref={lens}
+            access={access}
+            subject={turn.step}
+            onCodes={wantsCard ? (codes) => scanFrame(turn, codes) : null}
+            confirmation={
+              lastSeat === null
+                ? null
+                : `${seatName(seating.seats[lastSeat]?.name ?? '', lastSeat)}: card scanned`
+            }
+          />
+          <TurnPrompt key={`${turn.seat} ${turn.step}`} turn={turn} lens={lens} />
+        </>
+      )}
+      {turn && !hasCamera && <ManualPick turn={turn} seating={seating} />}
+      {(hasCamera || scanned > 0) && (
+        <PlayerList seating={seating} currentSeat={turn?.seat ?? null} onOpen={openSeat} />
+      )}
+      {scanned === 0 && <BeforeScanning hasCamera={hasCamera} />}
+      {sheet && <SetupSheets sheet={sheet} seating={seating} hasCamera={hasCamera} onChange={setSheet} />}
+    </Screen>
+  );
+}

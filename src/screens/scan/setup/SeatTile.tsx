@@ -1,0 +1,94 @@
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Icon, Tap, Text } from '../../../components/kit';
+import { Face } from '../../../components/players/Face';
+import type { Role } from '../../../data/types';
+import type { SeatSetup } from '../../../engine/game/record';
+import { seatName } from '../../../engine/names';
+import { chosenRim, colors, goldRim, radius, space, teamColors } from '../../../theme';
+
+export const TILE_MARGIN = 3;
+
+const TICK = { name: 'check-circle', color: colors.green };
+const ALERT = { name: 'alert', color: colors.red };
+
+interface Props {
+  seat: number;
+  player: SeatSetup;
+  /** Only while the moderator has asked to see roles. */
+  role: Role | null;
+  badName: boolean;
+  current: boolean;
+  onOpen: (seat: number) => void;
+}
+
+export const SeatTile = memo(function SeatTile({
+  seat,
+  player,
+  role,
+  badName,
+  current,
+  onOpen,
+}: Props): ReactElement {
+  const name = seatName(player.name, seat);
+  const scanned = player.roleId !== null;
+  return (
+    <View style={styles.cell}>
+      <Tap
+        aria-label={`${seat + 1}. ${name}, ${role?.name ?? (scanned ? 'scanned' : 'not scanned')}`}
+        accessibilityHint={badName ? 'This name needs changing' : undefined}
+        onPress={() => onOpen(seat)}
+        style={[styles.tile, !scanned && styles.waiting, current && chosenRim]}
+      >
+        <Face name={player.name} seat={seat} photoId={player.photoId} size={42} />
+        <Text
+          variant="label"
+          color={badName ? colors.red : undefined}
+          center
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.3}
+        >
+          {name}
+        </Text>
+        {role && (
+          <Text
+            variant="tiny"
+            center
+            color={teamColors[role.team]}
+            maxFontSizeMultiplier={1.3}
+            style={styles.role}
+          >
+            {role.name}
+          </Text>
+        )}
+        <Text variant="tiny" maxFontSizeMultiplier={1.3} style={styles.number}>
+          {seat + 1}
+        </Text>
+        {(scanned || badName) && (
+          <View style={styles.tick}>
+            <Icon {...(badName ? ALERT : TICK)} size={14} />
+          </View>
+        )}
+      </Tap>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  cell: { width: '25%', padding: TILE_MARGIN },
+  tile: {
+    ...goldRim,
+    flexGrow: 1,
+    alignItems: 'center',
+    gap: 2,
+    paddingTop: space.md,
+    paddingBottom: 6,
+    paddingHorizontal: 2,
+    borderRadius: radius.lg,
+    backgroundColor: colors.surface,
+  },
+  waiting: { backgroundColor: colors.secret },
+  role: { maxWidth: '100%' },
+  number: { position: 'absolute', top: space.xs, left: 7 },
+  tick: { position: 'absolute', top: space.xs, right: space.xs },
+});

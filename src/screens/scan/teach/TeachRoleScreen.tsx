@@ -1,0 +1,66 @@
+import { useState, type ReactElement } from 'react';
+import { Button, Screen } from '../../../components/kit';
+import { RoleIcon } from '../../../components/roles';
+import { roleOf } from '../../../data/catalog';
+import type { ScreenProps } from '../../../navigation/useAppNavigation';
+import { useRoleIndex } from '../../../stores/customRoles';
+import { useTaughtCards } from '../../../stores/taughtCards';
+import { AnyRoleSheet } from '../AnyRoleSheet';
+import { NoCamera } from '../camera/NoCamera';
+import { useCameraAccess } from '../camera/useCameraAccess';
+import { Viewfinder } from '../camera/Viewfinder';
+import { OneTap } from '../OneTap';
+import { LessonAlert } from './LessonAlert';
+import { TaughtCardList } from './TaughtCardList';
+import { useLessons } from './useLessons';
+import { useTeachableRoles } from './useTeachableRoles';
+
+export function TeachRoleScreen({ route, navigation }: ScreenProps<'TeachRole'>): ReactElement {
+  const role = roleOf(useRoleIndex(), route.params.roleId);
+  const roles = useTeachableRoles();
+  const next = roles[roles.indexOf(role) + 1];
+  const access = useCameraAccess();
+  const { lesson, confirmation, see, teachAnyway, clear } = useLessons(role.id);
+  const { teach, forget } = useTaughtCards();
+  const [correcting, setCorrecting] = useState<string | null>(null);
+
+  function goOn(): void {
+    clear();
+    if (next) navigation.setParams({ roleId: next.id });
+    else navigation.goBack();
+  }
+
+  return (
+    <Screen
+      title={role.name}
+      subtitle={next ? `Next: ${next.name}` : 'The last role'}
+      icon={<RoleIcon role={role} size={30} />}
+      back
+      footer={
+        <OneTap key={role.id}>
+          <Button label={next ? 'Next role' : 'Done'} onPress={goOn} />
+        </OneTap>
+      }
+    >
+      {access.state === 'unavailable' ? (
+        <NoCamera />
+      ) : (
+        <Viewfinder
+          access={access}
+          subject="card"
+          onCodes={correcting === null ? see : null}
+          confirmation={confirmation}
+        />
+      )}
+      {lesson && <LessonAlert lesson={lesson} role={role} onTeach={teachAnyway} />}
+      <TaughtCardList role={role} onCorrect={setCorrecting} onForget={forget} />
+      {correcting !== null && (
+        <AnyRoleSheet
+          title="Which role is it?"
+          onPick={(roleId) => teach(correcting, roleId)}
+          onClose={() => setCorrecting(null)}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,49 @@
+import { useState } from 'react';
+import { codeBook } from '../../../engine/scan/codeBook';
+import { codesTaughtAs, judgeLesson, type Lesson } from '../../../engine/scan/teaching';
+import { services } from '../../../services';
+import { useRoleIndex } from '../../../stores/customRoles';
+import { signalCardTaken } from '../../../stores/scan';
+import { useTaughtCards } from '../../../stores/taughtCards';
+import type { CodesHandler } from '../camera/useSightings';
+
+interface Lessons {
+  /** What came of the last card shown. */
+  lesson: Lesson | null;
+  confirmation: string | null;
+  see: CodesHandler;
+  teachAnyway: (code: string) => void;
+  clear: () => void;
+}
+
+function confirmationOf(lesson: Lesson | null, codes: readonly string[]): string | null {
+  if (lesson?.kind === 'alreadyKnown') return 'Already known';
+  if (lesson?.kind !== 'new' || !codes.includes(lesson.code)) return null;
+  return `Card ${codes.indexOf(lesson.code) + 1} taught`;
+}
+
+/** Teaches every new card that passes the camera as this role. */
+export function useLessons(roleId: string): Lessons {
+  const index = useRoleIndex();
+  const { cards, teach } = useTaughtCards();
+  const [lesson, setLesson] = useState<Lesson | null>(null);
+
+  function learn(next: Lesson): void {
+    if (next.kind === 'new') teach(next.code, roleId);
+    if (next.kind === 'new' || next.kind === 'alreadyKnown') signalCardTaken();
+    else services().haptics.buzz('warning');
+    setLesson(next);
+  }
+
+  return {
+    lesson,
+    confirmation: confirmationOf(lesson, codesTaughtAs(roleId, cards)),
+    see(codes) {
+      const book = codeBook(index, cards);
+      for (const code of codes) learn(judgeLesson(code, roleId, book));
+      return true;
+    },
+    teachAnyway: (code) => learn({ kind: 'new', code }),
+    clear: () => setLesson(null),
+  };
+}
