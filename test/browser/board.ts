@@ -1,0 +1,108 @@
+// The Game Board as a moderator uses it: by what is on the screen, and nothing else.
+import type { Locator, Page } from '@playwright/test';
+
+const literal = (text: string) => text.replace(/[.*+?^${}()|[\]\\]/g, '\\$&');
+
+export class Board {
+  constructor(readonly page: Page) {}
+
+  /** "Night 2", "Dawn 2", "Day 2" or "Game Over". */
+  get banner() {
+    return this.page.getByRole('heading', { level: 1, name: /^((Night|Dawn|Day) \d+|Game Over)$/ });
+  }
+
+  /** The card with the words to read. Its heading names the call. */
+  get step() {
+    return this.page.getByRole('region', { name: 'Step' });
+  }
+
+  get secrets() {
+    return this.step.getByRole('group', { name: 'Only for you' });
+  }
+
+  /** A role's options and the day powers. A label holds ", barred: " when it can't be chosen. */
+  get choices() {
+    return this.step.getByRole('group', { name: 'Choices' }).getByRole('checkbox');
+  }
+
+  /** Each is named "Ann, seat 1, Seer", then any of "dead", "gone home", marks, "accused", "awake", "picked", "barred: …". */
+  get tiles() {
+    return this.page.getByRole('group', { name: 'Players' }).getByRole('button', { name: /, seat \d+/ });
+  }
+
+  get bigButton() {
+    return this.page.getByRole('group', { name: 'Next step' }).getByRole('button').last();
+  }
+
+  /** The top sheet. */
+  get sheet() {
+    return this.page.getByRole('dialog');
+  }
+
+  /** A player's tile, or their row in the top sheet or on Game Over. */
+  tile(name: string) {
+    return this.page.getByRole('button', { name: new RegExp(`^${literal(name)}, seat \\d+`) });
+  }
+
+  button(name: string | RegExp) {
+    return this.page.getByRole('button', { name, exact: true });
+  }
+
+  /** Taps as soon as the double-tap guard lifts, which is sooner than Playwright's own retries. */
+  async press(target: string | RegExp | Locator) {
+    const button = typeof target === 'string' || target instanceof RegExp ? this.button(target) : target;
+    await button.evaluate(async (element) => {
+      for (let frames = 0; frames < 30 && element.ariaDisabled === 'true'; frames++)
+        await new Promise(requestAnimationFrame);
+    });
+    await button.click();
+  }
+
+  next() {
+    return this.press(this.bigButton);
+  }
+
+  /** Answers a prompt: taps these players, then the big button. */
+  async pick(...names: string[]) {
+    for (const name of names) await this.tile(name).click();
+    await this.next();
+  }
+
+  /** From the welcome to the first call, or to the roll call. */
+  async skipOpening() {
+    await this.press('Skip opening');
+    await this.next();
+  }
+
+  /** Makes no choice at every step until the banner reads `phase`. */
+  async passUntil(phase: string) {
+    while ((await this.banner.textContent()) !== phase) await this.press(/^(Next|No choice|Confirm)$/);
+  }
+
+  async accuse(name: string) {
+    await this.press('Accuse');
+    await this.pick(name);
+  }
+
+  async eliminate(name: string) {
+    await this.press('Eliminate');
+    await this.pick(name);
+  }
+
+  /** Also answers the question that follows a day with no elimination. */
+  async endDay() {
+    await this.press('End day');
+    if (await this.sheet.isVisible()) await this.press('End day');
+  }
+
+  async menu(item: string) {
+    await this.press('Game menu');
+    await this.press(item);
+  }
+
+  /** Works at any step; by day a tap on the tile does the same. */
+  async openPlayer(name: string) {
+    await this.menu('Who’s who');
+    await this.tile(name).click();
+  }
+}
