@@ -25,7 +25,13 @@ const KEYBOARD = Platform.select({
 });
 
 /** A search box, team chips and the roles that pass both. It fills its parent and scrolls. */
-export function RoleList({ roles, renderRow, rowHeight = ROLE_ROW_HEIGHT, filter }: Props): ReactElement {
+export function RoleList({
+  roles,
+  renderRow,
+  rowHeight = ROLE_ROW_HEIGHT,
+  heading,
+  filter,
+}: Props): ReactElement {
   const [query, setQuery] = useState('');
   const [team, setTeam] = useState<Team | null>(null);
   const found = useMemo(
