@@ -1,4 +1,4 @@
-import type { Random } from '../random';
+import { seededRandom, type Random } from '../random';
 import { bestDeck } from './bestDeck';
 import { without } from './cards';
 import type { Collection } from './collection';
@@ -51,4 +51,15 @@ export function generateDeck(
     balance: deck.balance,
     warning: missed ? missWarning(deck.balance, request, collection) : null,
   };
+}
+
+/** What generating would have to say, for a form to show beforehand. */
+export function checkRequest(
+  request: DeckRequest,
+  collection: Collection,
+): { error: string | null; warning: string | null } {
+  const answer = generateDeck(request, collection, seededRandom(0));
+  return 'error' in answer
+    ? { error: answer.error, warning: null }
+    : { error: null, warning: answer.warning };
 }

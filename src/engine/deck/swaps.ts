@@ -1,32 +1,22 @@
 import type { Role } from '../../data/types';
-import { copiesIn, rolesOf, unmetNeeds, weightOf, without } from './cards';
+import { copiesIn, rolesOf, unmetNeeds, weightOf } from './cards';
 import { copiesToSuggest, isWildCard, type Collection } from './collection';
 import { rankedBy } from './ranking';
 import { contestProblem } from './startProblem';
 
-export interface CardChoice {
-  role: Role;
-  /** The deck's balance with this card in it. */
-  balance: number;
-}
-
-/** The cards that could join a deck, in place of one `leavingId` card or of none: best first. */
+/** The roles that could join the `keptIds` cards, best first: the nearest to the target, if it leaves a game. */
 export function rankChoices(
-  roleIds: readonly string[],
-  leavingId: string | null,
+  keptIds: readonly string[],
   targetBalance: number,
   { index, offered, box }: Collection,
-): CardChoice[] {
-  const kept = rolesOf(leavingId === null ? roleIds : without(roleIds, [leavingId]), index);
-  const keptBalance = weightOf(kept);
-  const choices = offered
-    .filter((role) => role.id !== leavingId && copiesIn(kept, role.id) < role.maxCopies)
-    .map((role) => ({ role, balance: keptBalance + role.weight }));
-  return rankedBy(choices, ({ role, balance }) => {
+): Role[] {
+  const kept = rolesOf(keptIds, index);
+  const choices = offered.filter((role) => copiesIn(kept, role.id) < role.maxCopies);
+  return rankedBy(choices, (role) => {
     const cards = [...kept, role];
     return [
       contestProblem(cards) !== null,
-      Math.abs(balance - targetBalance),
+      Math.abs(weightOf(cards) - targetBalance),
       copiesIn(cards, role.id) > copiesToSuggest(role, box),
       unmetNeeds(role, cards).length,
       isWildCard(role),

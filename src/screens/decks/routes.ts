@@ -1,10 +1,18 @@
-import { createElement, type ReactElement } from 'react';
-import { Screen } from '../../components/kit';
+import { DeckBuilderScreen } from './builder/DeckBuilderScreen';
+import { DeckDetailScreen } from './detail/DeckDetailScreen';
+import { DeckListScreen } from './list/DeckListScreen';
+import { DeckResultScreen } from './result/DeckResultScreen';
 
 export type DecksRoutes = {
   DeckList: undefined;
+  DeckBuilder: undefined;
+  DeckResult: undefined;
+  DeckDetail: { deckId: string };
 };
 
 export const decksScreens = {
-  DeckList: (): ReactElement => createElement(Screen, { title: 'DeckList', back: true }),
+  DeckList: DeckListScreen,
+  DeckBuilder: DeckBuilderScreen,
+  DeckResult: DeckResultScreen,
+  DeckDetail: DeckDetailScreen,
 };

@@ -1,0 +1,54 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { LinkRow, Notice, Pill, Row, RowLabel, RowsCard } from '../../../components/kit';
+import { CARD_SETS } from '../../../data/catalog';
+import { setsProblem, without } from '../../../engine/deck';
+import { counted } from '../../../engine/wording';
+import { useAppNavigation } from '../../../navigation/useAppNavigation';
+import { useBox } from '../../../stores/box';
+import { useSettings } from '../../../stores/settings';
+import { space } from '../../../theme';
+
+export function CardSetsField(): ReactElement {
+  const navigation = useAppNavigation();
+  const { ownedSetIds, update } = useSettings();
+  const limits = useBox((store) => Object.keys(store.box).length);
+  const [refusal, setRefusal] = useState<string | null>(null);
+
+  function toggle(setId: string): void {
+    const chosen = ownedSetIds.includes(setId) ? without(ownedSetIds, [setId]) : [...ownedSetIds, setId];
+    const problem = setsProblem(chosen);
+    setRefusal(problem);
+    if (!problem) update({ ownedSetIds: chosen });
+  }
+
+  return (
+    <RowsCard>
+      <View role="group" aria-label="Card sets" style={styles.sets}>
+        <RowLabel label="Card sets" />
+        <Row wrap>
+          {CARD_SETS.map(({ id, name }) => {
+            const owned = ownedSetIds.includes(id);
+            return (
+              <Pill
+                key={id}
+                label={name}
+                icon={owned ? 'check-bold' : 'plus'}
+                selected={owned}
+                onPress={() => toggle(id)}
+              />
+            );
+          })}
+        </Row>
+        <Notice text={refusal} />
+      </View>
+      <LinkRow
+        label="My box"
+        value={limits > 0 ? counted(limits, 'limit') : 'No limits'}
+        onPress={() => navigation.navigate('MyBox')}
+      />
+    </RowsCard>
+  );
+}
+
+const styles = StyleSheet.create({ sets: { gap: space.sm, paddingVertical: space.md } });

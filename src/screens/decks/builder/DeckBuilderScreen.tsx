@@ -1,0 +1,91 @@
+import { useMemo, useState, type ReactElement } from 'react';
+import { Button, Pill, Row, RowsCard, Screen, Stepper, useLeaveGuard } from '../../../components/kit';
+import { MAX_PLAYERS, MIN_PLAYERS } from '../../../data/catalog';
+import { checkRequest, MAX_TARGET, signed } from '../../../engine/deck';
+import { useAppNavigation } from '../../../navigation/useAppNavigation';
+import { useBuilder } from '../../../stores/builder';
+import { useCollection } from '../../../stores/collection';
+import { useDeckRequest } from '../useDeckRequest';
+import { CardSetsField } from './CardSetsField';
+import { RequiredRolesField } from './RequiredRolesField';
+import { StarterSheet } from './StarterSheet';
+import { StyleFields, SwitchFields } from './StyleFields';
+
+function leaning(targetBalance: number): string {
+  if (targetBalance === 0) return 'An even game';
+  return targetBalance > 0 ? 'Favors the village' : 'Favors the wolves';
+}
+
+export function DeckBuilderScreen(): ReactElement {
+  const navigation = useAppNavigation();
+  const { draft, deckId, progress, change, generate } = useBuilder();
+  const collection = useCollection();
+  const request = useDeckRequest(collection);
+  const { error, warning } = useMemo(() => checkRequest(request, collection), [request, collection]);
+  const [playersProblem, setPlayersProblem] = useState<string | null>(null);
+  const [targetProblem, setTargetProblem] = useState<string | null>(null);
+  const [showStarters, setShowStarters] = useState(false);
+  const hasBadField = !!(playersProblem ?? targetProblem);
+  useLeaveGuard(
+    progress === 'changed',
+    deckId ? {} : { title: 'Discard this deck?', message: 'It has not been saved.' },
+  );
+
+  const showCards = (): void => navigation.navigate('DeckResult');
+
+  return (
+    <Screen
+      back
+      title={deckId ? 'Edit deck' : 'New deck'}
+      subtitle={draft.name}
+      actions={<Pill icon="star-four-points" label="Starters" onPress={() => setShowStarters(true)} />}
+      footer={
+        <Row>
+          {draft.roleIds.length > 0 && (
+            <Button flex={1} tone="quiet" label="Keep cards" disabled={hasBadField} onPress={showCards} />
+          )}
+          <Button
+            flex={1}
+            label="Generate"
+            disabled={hasBadField || error !== null}
+            onPress={() => {
+              generate(request, collection);
+              showCards();
+            }}
+          />
+        </Row>
+      }
+    >
+      <RowsCard>
+        <Stepper
+          label="Players"
+          value={draft.playerCount}
+          min={MIN_PLAYERS}
+          max={MAX_PLAYERS}
+          onChange={(playerCount) => change({ playerCount })}
+          onProblem={setPlayersProblem}
+        />
+        <Stepper
+          label="Target balance"
+          hint={leaning(draft.targetBalance)}
+          value={draft.targetBalance}
+          min={-MAX_TARGET}
+          max={MAX_TARGET}
+          format={signed}
+          onChange={(targetBalance) => change({ targetBalance })}
+          onProblem={setTargetProblem}
+        />
+        <RequiredRolesField
+          roleIds={request.requiredRoleIds}
+          collection={collection}
+          error={error}
+          warning={warning}
+        />
+      </RowsCard>
+      <StyleFields />
+      <CardSetsField />
+      <SwitchFields />
+      {showStarters && <StarterSheet onClose={() => setShowStarters(false)} onChosen={showCards} />}
+    </Screen>
+  );
+}

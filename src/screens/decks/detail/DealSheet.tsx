@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { LinkRow, RowsCard, Sheet } from '../../../components/kit';
+import type { Deck } from '../../../data/types';
+import { DEAL_MODES, useStartDeal } from '../../seating';
+
+interface Props {
+  deck: Deck;
+  onClose: () => void;
+}
+
+export function DealSheet({ deck, onClose }: Props): ReactElement {
+  const { start } = useStartDeal();
+  return (
+    <Sheet title="How will you deal?" onClose={onClose}>
+      <RowsCard>
+        {DEAL_MODES.map(({ mode, label, hint, icon }) => (
+          <LinkRow
+            key={mode}
+            icon={icon}
+            label={label}
+            hint={hint}
+            onPress={() => {
+              onClose();
+              start({ deckId: deck.id, deckName: deck.name, roleIds: deck.roleIds }, mode);
+            }}
+          />
+        ))}
+      </RowsCard>
+    </Sheet>
+  );
+}

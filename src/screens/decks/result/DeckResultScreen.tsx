@@ -1,0 +1,53 @@
+import { useState, type ReactElement } from 'react';
+import { Pill, Screen, toast } from '../../../components/kit';
+import type { Role } from '../../../data/types';
+import { without } from '../../../engine/deck';
+import { useBuilder } from '../../../stores/builder';
+import { useCollection } from '../../../stores/collection';
+import { deckFacts } from '../deckFacts';
+import { BalanceCard } from '../summary/BalanceCard';
+import { CardRows } from '../summary/CardRows';
+import { NightOrder } from '../summary/NightOrder';
+import { useBackToList } from '../useBackToList';
+import { useDeckRequest } from '../useDeckRequest';
+import { CardControls } from './CardControls';
+import { ResultFooter } from './ResultFooter';
+import { SwapSheet } from './SwapSheet';
+
+export function DeckResultScreen(): ReactElement {
+  const { draft, warning, progress, generate } = useBuilder();
+  const collection = useCollection();
+  const request = useDeckRequest(collection);
+  const [swap, setSwap] = useState<{ leaving: Role | null } | null>(null);
+  useBackToList(progress === 'saved' || draft.roleIds.length === 0);
+
+  function generateAgain(): void {
+    const answer = generate(request, collection);
+    if ('error' in answer) toast.error('No deck fits', answer.error);
+    else if (
+      answer.roleIds.length === draft.roleIds.length &&
+      without(answer.roleIds, draft.roleIds).length === 0
+    ) {
+      toast.info('No other deck fits as well', 'Change the target, the card sets or the pins.');
+    }
+  }
+
+  return (
+    <Screen
+      back
+      title="Your deck"
+      subtitle={deckFacts(draft)}
+      actions={<Pill icon="dice-5" label="Again" aria-label="Generate again" onPress={generateAgain} />}
+      footer={<ResultFooter collection={collection} />}
+    >
+      <BalanceCard deck={draft} collection={collection} warning={warning} />
+      <CardRows
+        deck={draft}
+        renderControls={(card) => <CardControls card={card} onSwap={() => setSwap({ leaving: card.role })} />}
+      />
+      <Pill icon="plus" label="Add a card" onPress={() => setSwap({ leaving: null })} />
+      <NightOrder roleIds={draft.roleIds} />
+      {swap && <SwapSheet leaving={swap.leaving} collection={collection} onClose={() => setSwap(null)} />}
+    </Screen>
+  );
+}

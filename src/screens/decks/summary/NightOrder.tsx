@@ -1,0 +1,36 @@
+import { useDeferredValue, type ReactElement } from 'react';
+import { Pill, Row, Section } from '../../../components/kit';
+import { showRole } from '../../../components/roles';
+import { roleOf } from '../../../data/catalog';
+import { nightOrder } from '../../../engine';
+import { rolesOf } from '../../../engine/deck';
+import { counted } from '../../../engine/wording';
+import { useRoleIndex } from '../../../stores/customRoles';
+import { teamColors } from '../../../theme';
+
+export function NightOrder({ roleIds }: { roleIds: readonly string[] }): ReactElement | null {
+  const index = useRoleIndex();
+  const calls = nightOrder(rolesOf(useDeferredValue(roleIds, []), index));
+  if (calls.length === 0) return null;
+  const later = calls.filter((call) => !call.firstNightOnly).length;
+  const nights = later === calls.length ? 'a night' : `on night 1, then ${later}`;
+  return (
+    <Section title="Night order" hint={`${counted(calls.length, 'call')} ${nights}`}>
+      <Row wrap gap={6}>
+        {calls.map(({ roleId, title, firstNightOnly }, place) => {
+          const role = roleOf(index, roleId);
+          const label = `${place + 1}. ${title}${firstNightOnly ? ' (night 1)' : ''}`;
+          return (
+            <Pill
+              key={label}
+              label={label}
+              icon={role.icon}
+              iconColor={teamColors[role.team]}
+              onPress={() => showRole(role)}
+            />
+          );
+        })}
+      </Row>
+    </Section>
+  );
+}
