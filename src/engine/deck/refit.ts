@@ -21,8 +21,7 @@ function rankChange(changed: Role, cards: readonly Role[], balance: number): Ran
     Math.max(fewest - hunters, hunters - most, 0),
     !isPlain(changed),
     changed.id === SEER_ID,
-    Math.abs(weightOf(cards) - balance),
-    DIFFICULTIES.indexOf(changed.difficulty),
+    Math.abs(weightOf(cards) - balance) + (cards.includes(changed) ? DIFFICULTIES.indexOf(changed.difficulty) : 0),
   ];
 }
 

@@ -52,7 +52,7 @@ function CountRemedies({ collection }: { collection: Collection }): ReactElement
       <Button
         flex={1}
         label={`Fit to ${draft.playerCount}`}
-        onPress={() => setCards(refitDeck(draft.roleIds, draft.playerCount, collection))}
+        onPress={() => setCards(refitDeck(draft.roleIds, draft.playerCount, collection).roleIds)}
       />
     </Row>
   );

@@ -1,0 +1,35 @@
+import { indexRoles } from '../../../data/catalog';
+import { offeredRoles } from '../../catalog';
+import { seededRandom } from '../../random';
+import { generateDeck } from '../generate';
+
+export const owning = (setIds, box = {}, customRoles = []) => ({
+  index: indexRoles(customRoles),
+  offered: offeredRoles(setIds, customRoles),
+  box,
+});
+
+export const BASE = owning(['base']);
+export const EXTREME = owning(['extreme']);
+export const EVERYTHING = owning(['crowdfunded']);
+
+export const asking = (changes) => ({
+  playerCount: 12,
+  targetBalance: 0,
+  length: 'medium',
+  difficulty: 'medium',
+  requiredRoleIds: [],
+  wildCards: false,
+  ...changes,
+});
+
+export const generate = (changes, collection = BASE, seed = 1, seen = []) =>
+  generateDeck(asking(changes), collection, seededRandom(seed), seen);
+
+/** "werewolf*2 seer" as role ids. */
+export const cards = (text) =>
+  text.split(' ').flatMap((part) => Array(Number(part.split('*')[1] ?? 1)).fill(part.split('*')[0]));
+
+export const times = (count, make) => Array.from({ length: count }, (_, place) => make(place));
+
+export const mean = (numbers) => numbers.reduce((sum, number) => sum + number, 0) / numbers.length;
