@@ -1,11 +1,12 @@
 import type { Random } from '../random';
-import { fits, type Filling, type Frame } from './frames';
+import { fits, specialsNeeded, type Filling, type Frame } from './frames';
 import type { Offer, Pool } from './pool';
 import type { DeckRequest } from './request';
 import { Scales } from './scales';
 
 const TRADES = 130;
 const TRADES_PER_OFFER = 8;
+const TRADES_PER_MISSING_CARD = 30;
 /** What a point of balance costs at the first trade and at the last: taste leads, and the target takes over. */
 const FIRST_PULL = 0.4;
 const LAST_PULL = 12;
@@ -21,7 +22,8 @@ export function draft(frame: Frame, pool: Pool, request: DeckRequest, random: Ra
   const scales = new Scales(frame, request);
   const suited = pool.upToLevel[scales.level] ?? [];
   const stretched = pool.upToLevel[scales.level + 1] ?? suited;
-  const trades = Math.min(TRADES + request.playerCount, TRADES_PER_OFFER * stretched.length);
+  const shortfall = specialsNeeded(frame.pack) + specialsNeeded(frame.rest);
+  const trades = Math.min(TRADES + request.playerCount, TRADES_PER_OFFER * stretched.length) + TRADES_PER_MISSING_CARD * shortfall;
   const growth = (LAST_PULL / FIRST_PULL) ** (1 / trades);
   const offers: Offer[] = [];
 

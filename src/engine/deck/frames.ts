@@ -94,6 +94,11 @@ function sideOf(slots: number, plain: Role, fixed: readonly Role[], box: Box): S
   return { slots, plain, plainSupply: Math.max(0, copiesToSuggest(plain, box) - copiesIn(fixed, plain.id)) };
 }
 
+/** The slots that the box has no plain card for. */
+export function specialsNeeded({ slots, plainSupply }: Side): number {
+  return Math.max(0, slots - plainSupply);
+}
+
 export function fits({ role, copies, supply }: Offer, { fixed, wolves }: Frame): boolean {
   const total = copies + copiesIn(fixed, role.id);
   if (total > supply) return false;

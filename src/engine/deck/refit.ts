@@ -1,5 +1,5 @@
 import { roleOf, SEER_ID, VILLAGER_ID } from '../../data/catalog';
-import { DIFFICULTIES, type Role } from '../../data/types';
+import type { Role } from '../../data/types';
 import { copiesIn, isPlain, rolesOf, unmetNeeds, weightOf, without, wolvesIn } from './cards';
 import { copiesToSuggest, isWildCard, type Collection } from './collection';
 import { rankedBy, type Rank } from './ranking';
@@ -12,6 +12,9 @@ export interface Refit {
   remove: string[];
 }
 
+/** In points of balance: a special card changes the game more than its weight says. */
+const SPECIAL_CARD_PRICE = 2;
+
 function rankChange(changed: Role, cards: readonly Role[], balance: number): Rank {
   const { fewest, most } = wolfRange(cards.length);
   const hunters = wolvesIn(cards) || cards.filter((role) => role.team === 'vampire').length;
@@ -19,9 +22,8 @@ function rankChange(changed: Role, cards: readonly Role[], balance: number): Ran
     contestProblem(cards) !== null,
     cards.filter((role) => unmetNeeds(role, cards).length > 0).length,
     Math.max(fewest - hunters, hunters - most, 0),
-    !isPlain(changed),
     changed.id === SEER_ID,
-    Math.abs(weightOf(cards) - balance) + (cards.includes(changed) ? DIFFICULTIES.indexOf(changed.difficulty) : 0),
+    Math.abs(weightOf(cards) - balance) + (isPlain(changed) ? 0 : SPECIAL_CARD_PRICE),
   ];
 }
 
@@ -29,7 +31,8 @@ function spareCards(cards: readonly Role[], { offered, box }: Collection): Role[
   const spare = offered.filter(
     (role) => !isWildCard(role) && copiesIn(cards, role.id) < copiesToSuggest(role, box),
   );
-  return spare.some((role) => role.id === VILLAGER_ID) ? spare.filter(isPlain) : spare;
+  const simplestFirst = [spare.filter(isPlain), spare.filter((role) => role.difficulty === 'easy')];
+  return simplestFirst.find((roles) => roles.some((role) => !role.wolf)) ?? spare;
 }
 
 /** Fits a deck to a new number of players: one card in or out for each, plain cards first. */

@@ -1,6 +1,6 @@
 import { DIFFICULTIES } from '../../data/types';
 import { copiesIn } from './cards';
-import { plainBalance, type Frame, type Side } from './frames';
+import { plainBalance, specialsNeeded, type Frame, type Side } from './frames';
 import { misfitOf, type Offer } from './pool';
 import type { DeckRequest } from './request';
 import { gaugesFor, loadsOf, type Gauge, type Load } from './taste';
@@ -12,8 +12,8 @@ function costOf({ low, high, price, level }: Gauge): number {
   return level > high ? (level - high) * price : 0;
 }
 
-function seatGauge({ slots, plainSupply }: Side): Gauge {
-  return { low: slots - plainSupply, high: slots, price: ILLEGAL, level: 0 };
+function seatGauge(side: Side): Gauge {
+  return { low: specialsNeeded(side), high: side.slots, price: ILLEGAL, level: 0 };
 }
 
 /** The running balance and cost of a deck, kept so that trying a card takes a few additions. */

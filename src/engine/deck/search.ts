@@ -1,6 +1,6 @@
 import { DIFFICULTIES } from '../../data/types';
 import type { Random } from '../random';
-import { fits, plainBalance, type Filling, type Frame, type Side } from './frames';
+import { fits, plainBalance, specialsNeeded, type Filling, type Frame, type Side } from './frames';
 import { misfitOf, type Offer, type Pool } from './pool';
 import type { DeckRequest } from './request';
 
@@ -15,30 +15,40 @@ interface Hand {
 /** The cheapest hand for each swing. */
 type Hands = Map<number, Hand>;
 
-function keepCheaper(hands: Hands, hand: Hand): void {
-  if (hand.cost < (hands.get(hand.swing)?.cost ?? Infinity)) hands.set(hand.swing, hand);
+function beats(hands: Hands, swing: number, cost: number): boolean {
+  return cost < (hands.get(swing)?.cost ?? Infinity);
+}
+
+function grow(hands: Hands, offer: Offer, price: number, grown: Hands): void {
+  for (const before of hands.values()) {
+    const swing = before.swing + offer.swing;
+    const cost = before.cost + price;
+    if (beats(grown, swing, cost)) grown.set(swing, { swing, cost, offer, before });
+  }
 }
 
 /** A knapsack over the number of cards and their swing: it misses nothing that a side can add up to. */
 function handsFor(side: Side, offersByRole: readonly Offer[][], costOf: (offer: Offer) => number): Hand[] {
+  const fewest = specialsNeeded(side);
   const bySize: (Hands | undefined)[] = [new Map([[0, { swing: 0, cost: 0, offer: null, before: null }]])];
+  let cardsToCome = offersByRole.reduce((sum, offers) => sum + (offers.at(-1)?.copies ?? 0), 0);
   for (const offers of offersByRole) {
-    const priced = offers.map((offer) => ({ offer, cost: costOf(offer) }));
+    const priced = offers.map((offer) => ({ offer, price: costOf(offer) }));
     // The largest hands grow first, so that none takes the same role twice.
-    for (let size = bySize.length - 1; size >= 0; size--) {
-      for (const { offer, cost } of priced) {
-        if (size + offer.copies > side.slots) continue;
-        const grown = (bySize[size + offer.copies] ??= new Map());
-        for (const before of bySize[size]?.values() ?? []) {
-          keepCheaper(grown, { swing: before.swing + offer.swing, cost: before.cost + cost, offer, before });
-        }
+    for (let size = bySize.length - 1; size >= Math.max(0, fewest - cardsToCome); size--) {
+      const hands = bySize[size];
+      for (const { offer, price } of priced) {
+        if (hands && size + offer.copies <= side.slots) grow(hands, offer, price, (bySize[size + offer.copies] ??= new Map()));
       }
     }
+    cardsToCome -= offers.at(-1)?.copies ?? 0;
   }
 
   const cheapest: Hands = new Map();
-  for (const hands of bySize.slice(Math.max(0, side.slots - side.plainSupply))) {
-    for (const hand of hands?.values() ?? []) keepCheaper(cheapest, hand);
+  for (const hands of bySize.slice(fewest)) {
+    for (const hand of hands?.values() ?? []) {
+      if (beats(cheapest, hand.swing, hand.cost)) cheapest.set(hand.swing, hand);
+    }
   }
   return [...cheapest.values()];
 }
@@ -62,7 +72,7 @@ export function search(
     const isOpen = (offer: Offer): boolean => offer.role.wolf === side.plain.wolf && fits(offer, frame);
     return handsFor(
       side,
-      pool.byRole.map((offers) => offers.filter(isOpen)),
+      pool.byRole.map((offers) => offers.filter(isOpen)).filter((offers) => offers.length > 0),
       costOf,
     );
   };
@@ -70,6 +80,8 @@ export function search(
   let best: Filling | null = null;
   let bestOff = Infinity;
   for (const frame of frames) {
+    // A later frame with the same wolves only drops an anchor, which is worth it for nothing but the target.
+    if (bestOff === 0 && best?.frame.wolves === frame.wolves) continue;
     const start = plainBalance(frame);
     const rests = handsOf(frame, frame.rest);
     for (const pack of handsOf(frame, frame.pack)) {

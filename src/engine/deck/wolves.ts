@@ -21,7 +21,8 @@ export function preferredWolves(
   { fewest, most }: WolfRange,
 ): number {
   // Like the published decks: a little over one in five at a small table, a little under at a large one.
-  const figure = 0.4 + playerCount / 5.81 + LENGTH_LEAN[length] + DIFFICULTY_LEAN[difficulty];
+  const usual = Math.max(0.4 + playerCount / 5.81, fewest + 0.3);
+  const figure = usual + LENGTH_LEAN[length] + DIFFICULTY_LEAN[difficulty];
   return Math.min(Math.max(figure, fewest + 0.1), most - 0.1);
 }
 
