@@ -8,7 +8,7 @@ import type { DeckRequest } from './request';
 const QUALITIES = [
   'specials',
   'specialWolves',
-  'wildCards',
+  'wildCards', 'champions',
   'calls',
   'information',
   'pace',
@@ -38,6 +38,8 @@ const JOBS = [
   'timer',
 ];
 const INFORMING = ['inspect', 'learn', 'reveal'];
+/** A village card of this weight has a power that is fun to hold. */
+const CHAMPION_WEIGHT = 3;
 
 type Span = readonly [low: number, high: number];
 
@@ -77,6 +79,10 @@ function callsOf(role: Role): number {
   return role.firstNightOnly ? 0.5 : 1;
 }
 
+function votesAgainstVillage({ wolf, team }: Role): boolean {
+  return !wolf && (team === 'werewolf' || team === 'vampire');
+}
+
 function doesJob(role: Role, job: string): boolean {
   if (job === 'handicap') return role.team === 'village' && role.weight < 0;
   // The Seer's check and the pack's attack are in every game.
@@ -90,10 +96,12 @@ export function loadsOf(role: Role, copies: number): Load[] {
     specials: role.wolf ? 0 : copies,
     specialWolves: role.wolf ? copies : 0,
     wildCards: isWildCard(role) ? copies : 0,
+    champions: Number(role.team === 'village' && role.weight >= CHAMPION_WEIGHT),
     calls: callsOf(role),
     information: informs(role) ? role.weight * copies : 0,
     pace: role.lengthEffect,
-    haste: Math.max(0, -role.lengthEffect),
+    // A vote for the other side is worth two deaths.
+    haste: Math.max(0, -role.lengthEffect) + (votesAgainstVillage(role) ? 2 * copies : 0),
   };
   return [...QUALITIES.map((quality) => amounts[quality]), ...JOBS.map((job) => Number(doesJob(role, job)))]
     .map((amount, place) => ({ place, amount }))
@@ -109,16 +117,17 @@ export function gaugesFor(
   wolves: number,
 ): Gauge[] {
   const tableSize = (playerCount + 6) / 18;
-  const spareDeaths = playerCount - 2 * wolves - 2;
+  const spareDeaths = Math.max(0, playerCount - 2 * wolves - 3);
   const gauges: Record<Quality, Gauge> = {
     specials: gauge(SPECIALS_PER_PLAYER[difficulty], 2, playerCount),
     specialWolves: gauge([0, SPECIALS_PER_PLAYER[difficulty][1]], 2, wolves),
     wildCards: gauge([wildCards ? 1 + Math.floor(playerCount / 20) : 0, playerCount / 9], 8),
+    champions: gauge([1 + Math.floor(playerCount / 9), Infinity], 3),
     calls: gauge(CALLS_AT_TWELVE[difficulty], 2, tableSize),
     information: gauge([2.25 * wolves, 5 + 3 * wolves], 0.75),
     pace: gauge(PACE_AT_TWELVE[length], 1.5, tableSize),
-    haste: gauge([0, spareDeaths], 4),
+    haste: gauge([0, spareDeaths], 6),
   };
   const perJob: Span = [0, playerCount / 14];
-  return [...QUALITIES.map((quality) => gauges[quality]), ...JOBS.map(() => gauge(perJob, 2))];
+  return [...QUALITIES.map((quality) => gauges[quality]), ...JOBS.map(() => gauge(perJob, 3))];
 }

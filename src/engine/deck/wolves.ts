@@ -8,6 +8,8 @@ export interface WolfRange {
 
 const LENGTH_LEAN: Record<GameLength, number> = { short: 0.6, medium: 0, long: -0.4 };
 const DIFFICULTY_LEAN: Record<Difficulty, number> = { easy: -0.1, medium: 0, hard: 0 };
+/** From this many players a single wolf makes a poor game: one lucky vote ends it. */
+const TABLE_FOR_A_PACK = 9;
 
 /** The fewest and most wolves that the generator deals: about one in five, and never one death from a win. */
 export function wolfRange(playerCount: number): WolfRange {
@@ -23,7 +25,9 @@ export function preferredWolves(
   // Like the published decks: a little over one in five at a small table, a little under at a large one.
   const usual = Math.max(0.4 + playerCount / 5.81, fewest + 0.3);
   const figure = usual + LENGTH_LEAN[length] + DIFFICULTY_LEAN[difficulty];
-  return Math.min(Math.max(figure, fewest + 0.1), most - 0.1);
+  const low = Math.max(fewest, playerCount >= TABLE_FOR_A_PACK ? 2 : 1);
+  const high = Math.max(fewest, Math.min(most, Math.floor(playerCount / 3)));
+  return Math.min(Math.max(figure, low + 0.1), high - 0.1);
 }
 
 /** Favors the whole number nearest the preferred figure, and a pack that leaves the village room for a mistake. */
