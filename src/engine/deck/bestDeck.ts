@@ -8,6 +8,9 @@ import { poolOf, type Pool } from './pool';
 import { missOf, type DeckRequest } from './request';
 import { search } from './search';
 
+/** The least saving that is worth another draft. */
+const WORTH_A_DRAFT = 3;
+
 /** Frames in order of priority: the preferred number of wolves first, and then a Seer. */
 function tiersOf(frames: readonly Frame[]): Frame[][] {
   const tiers: Frame[][] = [[], [], [], []];
@@ -22,7 +25,8 @@ function tiersOf(frames: readonly Frame[]): Frame[][] {
 function bestDraft(tier: readonly Frame[], pool: Pool, request: DeckRequest, random: Random): Filling | null {
   let best: Filling | null = null;
   for (const [place, frame] of tier.entries()) {
-    if (frame.wolves === tier[place - 1]?.wolves || (best && best.cost <= frame.cost)) continue;
+    if (frame.wolves === tier[place - 1]?.wolves || (best && best.cost <= frame.cost + WORTH_A_DRAFT))
+      continue;
     const filling = draft(frame, pool, request, random);
     if (filling && (!best || filling.cost < best.cost)) best = filling;
   }

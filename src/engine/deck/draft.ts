@@ -23,7 +23,9 @@ export function draft(frame: Frame, pool: Pool, request: DeckRequest, random: Ra
   const suited = pool.upToLevel[scales.level] ?? [];
   const stretched = pool.upToLevel[scales.level + 1] ?? suited;
   const shortfall = specialsNeeded(frame.pack) + specialsNeeded(frame.rest);
-  const trades = Math.min(TRADES + request.playerCount, TRADES_PER_OFFER * stretched.length) + TRADES_PER_MISSING_CARD * shortfall;
+  const trades =
+    Math.min(TRADES + request.playerCount, TRADES_PER_OFFER * stretched.length) +
+    TRADES_PER_MISSING_CARD * shortfall;
   const growth = (LAST_PULL / FIRST_PULL) ** (1 / trades);
   const offers: Offer[] = [];
 

@@ -1,19 +1,15 @@
 import type { Role } from '../../data/types';
+import { newTimer, type TimerSettings } from '../timer/timer';
 import { wolvesIn } from './cards';
 
-export interface Clocks {
-  dayMs: number;
-  nightMs: number;
-  defenseMs: number;
-}
-
-export interface Duration {
+interface Duration {
   days: number;
   minutes: number;
 }
 
-/** How much one point of a role's length effect slows the dying, fitted to the playtest bot's games. */
-const SLOWING_PER_POINT = 0.05;
+/** The share of a game that one point of length effect takes or adds, fitted to the playtest bot's games. */
+const SHORTENING = 0.05;
+const LENGTHENING = 0.025;
 const MINUTE_MS = 60_000;
 const ROUNDED_TO_MINUTES = 5;
 
@@ -35,12 +31,31 @@ function plainRounds(wolves: number, players: number): number {
 
 export function expectedRounds(cards: readonly Role[]): number {
   const hunters = wolvesIn(cards) + cards.filter((role) => role.team === 'vampire').length;
-  const lengthEffect = [...new Set(cards)].reduce((sum, role) => sum + role.lengthEffect, 0);
-  return Math.max(1, plainRounds(hunters, cards.length) * Math.exp(SLOWING_PER_POINT * lengthEffect));
+  const stretch = [...new Set(cards)].reduce(
+    (sum, { lengthEffect }) => sum + lengthEffect * (lengthEffect < 0 ? SHORTENING : LENGTHENING),
+    0,
+  );
+  return Math.max(1, plainRounds(hunters, cards.length) * Math.exp(stretch));
 }
 
-export function expectedDuration(cards: readonly Role[], { dayMs, nightMs, defenseMs }: Clocks): Duration {
+/** A night, a day and one defense. */
+function roundMs(round: number, settings: TimerSettings): number {
+  const { clocks } = newTimer(
+    { gameId: '', phase: 'day', round, inDefense: false, dayLimitMs: null },
+    settings,
+  );
+  return (
+    clocks.night.totalMs + clocks.day.totalMs + (settings.clockRunsInDefense ? 0 : clocks.defense.totalMs)
+  );
+}
+
+export function expectedDuration(cards: readonly Role[], settings: TimerSettings): Duration {
   const rounds = expectedRounds(cards);
-  const minutes = (rounds * (nightMs + dayMs + defenseMs)) / MINUTE_MS;
-  return { days: Math.round(rounds), minutes: Math.ceil(minutes / ROUNDED_TO_MINUTES) * ROUNDED_TO_MINUTES };
+  let totalMs = 0;
+  for (let played = 0; played < rounds; played++)
+    totalMs += Math.min(1, rounds - played) * roundMs(played + 1, settings);
+  return {
+    days: Math.round(rounds),
+    minutes: Math.ceil(totalMs / MINUTE_MS / ROUNDED_TO_MINUTES) * ROUNDED_TO_MINUTES,
+  };
 }

@@ -3,6 +3,9 @@ import type { Random } from '../random';
 import { fits, plainBalance, specialsNeeded, type Filling, type Frame, type Side } from './frames';
 import { misfitOf, type Offer, type Pool } from './pool';
 import type { DeckRequest } from './request';
+import { isHandicap } from './taste';
+
+const HANDICAP_PRICE = 2;
 
 /** Some offers for one side, as a chain: the last one, and the hand that it joined. */
 interface Hand {
@@ -38,7 +41,8 @@ function handsFor(side: Side, offersByRole: readonly Offer[][], costOf: (offer: 
     for (let size = bySize.length - 1; size >= Math.max(0, fewest - cardsToCome); size--) {
       const hands = bySize[size];
       for (const { offer, price } of priced) {
-        if (hands && size + offer.copies <= side.slots) grow(hands, offer, price, (bySize[size + offer.copies] ??= new Map()));
+        if (hands && size + offer.copies <= side.slots)
+          grow(hands, offer, price, (bySize[size + offer.copies] ??= new Map()));
       }
     }
     cardsToCome -= offers.at(-1)?.copies ?? 0;
@@ -67,7 +71,9 @@ export function search(
   const level = DIFFICULTIES.indexOf(request.difficulty);
   // The dice part offers that suit alike, and now and then make one worth having for its own sake.
   const costOf = (offer: Offer): number =>
-    misfitOf(offer, level, request.playerCount) + (random(100) - 20) / 50;
+    misfitOf(offer, level, request.playerCount) +
+    (isHandicap(offer.role) ? HANDICAP_PRICE : 0) +
+    (random(100) - 20) / 50;
   const handsOf = (frame: Frame, side: Side): Hand[] => {
     const isOpen = (offer: Offer): boolean => offer.role.wolf === side.plain.wolf && fits(offer, frame);
     return handsFor(

@@ -8,7 +8,8 @@ import type { DeckRequest } from './request';
 const QUALITIES = [
   'specials',
   'specialWolves',
-  'wildCards', 'champions',
+  'wildCards',
+  'champions',
   'calls',
   'information',
   'pace',
@@ -64,14 +65,19 @@ const SPECIALS_PER_PLAYER: Record<Difficulty, Span> = {
 };
 const CALLS_AT_TWELVE: Record<Difficulty, Span> = { easy: [0, 2], medium: [2, 3.5], hard: [3.5, 5] };
 const PACE_AT_TWELVE: Record<GameLength, Span> = {
-  short: [-Infinity, -2],
-  medium: [-1, 0],
+  short: [-Infinity, -2.5],
+  medium: [-1, -1],
   long: [1, Infinity],
 };
 const PACK_ORDER = roleOf(BUNDLED_ROLES, WEREWOLF_ID).nightOrder;
 
 export function informs(role: Role): boolean {
   return role.team === 'village' && role.mechanisms.some((mechanism) => INFORMING.includes(mechanism));
+}
+
+/** A villager whose card harms the village. */
+export function isHandicap(role: Role): boolean {
+  return role.team === 'village' && role.weight < 0;
 }
 
 function callsOf(role: Role): number {
@@ -84,7 +90,7 @@ function votesAgainstVillage({ wolf, team }: Role): boolean {
 }
 
 function doesJob(role: Role, job: string): boolean {
-  if (job === 'handicap') return role.team === 'village' && role.weight < 0;
+  if (job === 'handicap') return isHandicap(role);
   // The Seer's check and the pack's attack are in every game.
   if (role.id === SEER_ID || (role.wolf && job === 'attack')) return false;
   return role.mechanisms.includes(job);
@@ -125,7 +131,7 @@ export function gaugesFor(
     champions: gauge([1 + Math.floor(playerCount / 9), Infinity], 3),
     calls: gauge(CALLS_AT_TWELVE[difficulty], 2, tableSize),
     information: gauge([2.25 * wolves, 5 + 3 * wolves], 0.75),
-    pace: gauge(PACE_AT_TWELVE[length], 1.5, tableSize),
+    pace: gauge(PACE_AT_TWELVE[length], 2.5, tableSize),
     haste: gauge([0, spareDeaths], 6),
   };
   const perJob: Span = [0, playerCount / 14];

@@ -32,5 +32,5 @@ export function preferredWolves(
 
 /** Favors the whole number nearest the preferred figure, and a pack that leaves the village room for a mistake. */
 export function packCost(wolves: number, preferred: number, playerCount: number): number {
-  return 6 * Math.abs(wolves - Math.round(preferred)) + 30 * Math.max(0, wolves - 0.3 * playerCount);
+  return 12 * Math.abs(wolves - preferred) + 30 * Math.max(0, wolves - 0.3 * playerCount);
 }

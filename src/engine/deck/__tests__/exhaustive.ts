@@ -2,11 +2,14 @@
 
 const ZERO = 1000;
 const count = (cards, id) => cards.filter((card) => (id === null ? card.wolf : card.id === id)).length;
-const isFree = (role, wildCards) => wildCards || role.team === 'village' || (role.wolf && role.team === 'werewolf');
+const isFree = (role, wildCards) =>
+  wildCards || role.team === 'village' || (role.wolf && role.team === 'werewolf');
 
 function copyRange(role, { requiredRoleIds, wildCards }, { index, box }) {
   const asked = requiredRoleIds.filter((id) => id === role.id).length;
-  const needed = requiredRoleIds.flatMap((id) => index.get(id).needs).filter((need) => need.roleId === role.id);
+  const needed = requiredRoleIds
+    .flatMap((id) => index.get(id).needs)
+    .filter((need) => need.roleId === role.id);
   const least = Math.max(asked, ...needed.map((need) => need.count));
   const owned = Math.min(role.maxCopies, box[role.id]?.owned ?? Infinity);
   const suggested = isFree(role, wildCards) && box[role.id]?.suggest !== false;
@@ -52,8 +55,16 @@ export function reachableBalances(request, collection) {
           return need.roleId === role.id ? copies >= need.count : present.includes(need.roleId);
         });
       };
-      const packs = sums(collection.offered.filter((role) => role.wolf), wolves, allowed);
-      const others = sums(collection.offered.filter((role) => !role.wolf), request.playerCount - wolves, allowed);
+      const packs = sums(
+        collection.offered.filter((role) => role.wolf),
+        wolves,
+        allowed,
+      );
+      const others = sums(
+        collection.offered.filter((role) => !role.wolf),
+        request.playerCount - wolves,
+        allowed,
+      );
       for (const pack of packs) for (const other of others) balances.add(pack + other);
     }
   }

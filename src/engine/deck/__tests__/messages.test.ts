@@ -12,26 +12,86 @@ test.each([
   [{ requiredRoleIds: ['cupid'] }, BASE, 'Cupid is not in your card sets.'],
   [{ requiredRoleIds: ['constructor'] }, BASE, 'There is no role "constructor".'],
   [{ requiredRoleIds: cards('seer*2') }, BASE, 'A deck holds at most 1 Seer card.'],
-  [{ playerCount: 5, requiredRoleIds: cards('seer witch hunter bodyguard tanner werewolf') }, BASE, '6 required roles are too many for 5 players. Drop 1 role, or play with 6.'],
-  [{ playerCount: 68, requiredRoleIds: cards('villager*69') }, BASE, '69 required roles are too many for 68 players.'],
-  [{ playerCount: 68, requiredRoleIds: cards('villager*60') }, BASE, 'The deck needs 13 wolves, and the required roles leave no room. Drop 5 roles.'],
-  [{ playerCount: 5, requiredRoleIds: cards('seer witch hunter mason') }, BASE, 'The deck needs 1 wolf and 2 Mason cards, and the required roles leave no room. Drop 1 role, or play with 6.'],
-  [{ playerCount: 8, requiredRoleIds: cards('werewolf*4') }, BASE, '4 wolves among 8 players would win at the deal. Drop 1 wolf, or play with 9.'],
-  [{ playerCount: 5, requiredRoleIds: ['wolf-cub'] }, BASE, 'Wolf Cub needs 2 wolves in the deck, too many for 5 players. Drop Wolf Cub, or play with 6.'],
-  [{ requiredRoleIds: ['mason'] }, owning(['base'], { mason: only(1) }), 'This deck needs 2 Mason cards, and My box has 1. Change that, or drop Mason.'],
-  [{ requiredRoleIds: ['sorceress'] }, owning(['base'], { seer: NEVER }), 'Sorceress needs 1 Seer card, which My box never suggests. Change that, or drop Sorceress.'],
-  [{ playerCount: 30 }, owning(['base'], { villager: only(5) }), 'There are too few cards for 30 players. My box has 5 Villager cards: 13 would do.'],
-  [{}, owning(['base'], { werewolf: NEVER }), 'There are too few cards for 12 players. My box never suggests Werewolf: allowing it would do.'],
-  [{ playerCount: 30 }, owning(['base'], { werewolf: NEVER, villager: NEVER }), 'There are too few cards for 30 players. The limits in My box are the cause: lift some of them.'],
+  [
+    { playerCount: 5, requiredRoleIds: cards('seer witch hunter bodyguard tanner werewolf') },
+    BASE,
+    '6 required roles are too many for 5 players. Drop 1 role, or play with 6.',
+  ],
+  [
+    { playerCount: 68, requiredRoleIds: cards('villager*69') },
+    BASE,
+    '69 required roles are too many for 68 players.',
+  ],
+  [
+    { playerCount: 68, requiredRoleIds: cards('villager*60') },
+    BASE,
+    'The deck needs 13 wolves, and the required roles leave no room. Drop 5 roles.',
+  ],
+  [
+    { playerCount: 5, requiredRoleIds: cards('seer witch hunter mason') },
+    BASE,
+    'The deck needs 1 wolf and 2 Mason cards, and the required roles leave no room. Drop 1 role, or play with 6.',
+  ],
+  [
+    { playerCount: 8, requiredRoleIds: cards('werewolf*4') },
+    BASE,
+    '4 wolves among 8 players would win at the deal. Drop 1 wolf, or play with 9.',
+  ],
+  [
+    { playerCount: 5, requiredRoleIds: ['wolf-cub'] },
+    BASE,
+    'Wolf Cub needs 2 wolves in the deck, too many for 5 players. Drop Wolf Cub, or play with 6.',
+  ],
+  [
+    { requiredRoleIds: ['mason'] },
+    owning(['base'], { mason: only(1) }),
+    'This deck needs 2 Mason cards, and My box has 1. Change that, or drop Mason.',
+  ],
+  [
+    { requiredRoleIds: ['sorceress'] },
+    owning(['base'], { seer: NEVER }),
+    'Sorceress needs 1 Seer card, which My box never suggests. Change that, or drop Sorceress.',
+  ],
+  [
+    { playerCount: 30 },
+    owning(['base'], { villager: only(5) }),
+    'There are too few cards for 30 players. My box has 5 Villager cards: 13 would do.',
+  ],
+  [
+    {},
+    owning(['base'], { werewolf: NEVER }),
+    'There are too few cards for 12 players. My box never suggests Werewolf: allowing it would do.',
+  ],
+  [
+    { playerCount: 30 },
+    owning(['base'], { werewolf: NEVER, villager: NEVER }),
+    'There are too few cards for 30 players. The limits in My box are the cause: lift some of them.',
+  ],
 ])('refuses %j', (request, collection, error) => {
   expect(generate(request, collection)).toEqual({ error });
 });
 
 test.each([
-  [{ playerCount: 68 }, BASE, 'No deck comes within ±2 of 0; the nearest is −4. Add a card set, or aim for −2.'],
-  [{ playerCount: 10, targetBalance: -10 }, owning(['base'], { werewolf: only(1) }), 'No deck comes within ±2 of −10; the nearest is −6. My box has 1 Werewolf card: 2 would do.'],
-  [{ playerCount: 60 }, owning(['base'], { seer: NEVER, spellcaster: NEVER }), 'No deck comes within ±2 of 0; the nearest is −4. My box never suggests Seer: allowing it would do.'],
-  [{ playerCount: 5, requiredRoleIds: cards('hunter seer') }, BASE, 'No deck comes within ±2 of 0; the nearest is +6. Dropping a required Seer would do.'],
+  [
+    { playerCount: 68 },
+    BASE,
+    'No deck comes within ±2 of 0; the nearest is −4. Add a card set, or aim for −2.',
+  ],
+  [
+    { playerCount: 10, targetBalance: -10 },
+    owning(['base'], { werewolf: only(1) }),
+    'No deck comes within ±2 of −10; the nearest is −6. My box has 1 Werewolf card: 2 would do.',
+  ],
+  [
+    { playerCount: 60 },
+    owning(['base'], { seer: NEVER, spellcaster: NEVER }),
+    'No deck comes within ±2 of 0; the nearest is −4. My box never suggests Seer: allowing it would do.',
+  ],
+  [
+    { playerCount: 5, requiredRoleIds: cards('hunter seer') },
+    BASE,
+    'No deck comes within ±2 of 0; the nearest is +6. Dropping a required Seer would do.',
+  ],
 ])('warns of %j', (request, collection, warning) => {
   expect(generate(request, collection).warning).toBe(warning);
 });

@@ -1,11 +1,25 @@
 import { BUNDLED_ROLES } from '../../../data/catalog';
 import { SMALLEST_TABLES, STARTER_DECKS } from '../../../data/decks';
-import { copyName, countCards, deckBalance, deckNameProblem, deckNotes, rankChoices, refitDeck, startProblem } from '..';
+import {
+  copyName,
+  countCards,
+  deckBalance,
+  deckNameProblem,
+  deckNotes,
+  rankChoices,
+  refitDeck,
+  startProblem,
+} from '..';
 import { BASE, cards, EVERYTHING, EXTREME, generate, owning, times } from './helpers';
 
 test('cards are shown wolves first and Villagers last', () => {
-  const counts = countCards(cards('villager*2 hunter tanner seer wolf-cub sorceress werewolf'), BUNDLED_ROLES);
-  expect(counts.map(({ role, count }) => `${role.id}*${count}`).join(' ')).toBe('werewolf*1 wolf-cub*1 sorceress*1 tanner*1 seer*1 hunter*1 villager*2');
+  const counts = countCards(
+    cards('villager*2 hunter tanner seer wolf-cub sorceress werewolf'),
+    BUNDLED_ROLES,
+  );
+  expect(counts.map(({ role, count }) => `${role.id}*${count}`).join(' ')).toBe(
+    'werewolf*1 wolf-cub*1 sorceress*1 tanner*1 seer*1 hunter*1 villager*2',
+  );
 });
 
 test.each([
@@ -19,7 +33,12 @@ test.each([
   expect(startProblem(cards(deck), BUNDLED_ROLES, players)).toMatch(reason);
 });
 
-test.each(['werewolf*3 minion villager*4', 'vampire villager*4', 'werewolf*3 vampire villager*2', 'werewolf mason villager*3'])('%s can start', (deck) => {
+test.each([
+  'werewolf*3 minion villager*4',
+  'vampire villager*4',
+  'werewolf*3 vampire villager*2',
+  'werewolf mason villager*3',
+])('%s can start', (deck) => {
   expect(startProblem(cards(deck), BUNDLED_ROLES)).toBeNull();
 });
 
@@ -38,10 +57,12 @@ test.each([
 });
 
 test('notes name the cards that the moderator lacks', () => {
-  expect(deckNotes(cards('werewolf seer prince villager*4'), owning(['base'], { villager: { suggest: true, owned: 3 } }))).toEqual([
-    'Prince is not in your card sets.',
-    'This deck takes 4 Villager cards, and My box has 3.',
-  ]);
+  expect(
+    deckNotes(
+      cards('werewolf seer prince villager*4'),
+      owning(['base'], { villager: { suggest: true, owned: 3 } }),
+    ),
+  ).toEqual(['Prince is not in your card sets.', 'This deck takes 4 Villager cards, and My box has 3.']);
 });
 
 test('swaps are ranked by the balance that they give, after those that leave no game', () => {
@@ -60,11 +81,18 @@ test.each([
   ['werewolf seer mason*2 hunter witch', 5, '', 'hunter'],
 ])('%s refits to %i', (deck, players, add, remove) => {
   const refit = refitDeck(cards(deck), players, BASE);
-  expect({ add: refit.add.sort(), remove: refit.remove }).toEqual({ add: add ? cards(add) : [], remove: remove ? cards(remove) : [] });
+  expect({ add: refit.add.sort(), remove: refit.remove }).toEqual({
+    add: add ? cards(add) : [],
+    remove: remove ? cards(remove) : [],
+  });
 });
 
 test('a refit adds no card that the box lacks', () => {
-  const { add } = refitDeck(cards('werewolf seer villager*4'), 7, owning(['base'], { villager: { suggest: true, owned: 4 } }));
+  const { add } = refitDeck(
+    cards('werewolf seer villager*4'),
+    7,
+    owning(['base'], { villager: { suggest: true, owned: 4 } }),
+  );
   expect(add).toEqual(['village-idiot']);
 });
 
@@ -77,7 +105,9 @@ test('a deck refitted to any size can start', () => {
 
 test('the starter decks run from 6 to 15 players, with the published sums and no trouble', () => {
   expect(STARTER_DECKS.map((deck) => deck.length)).toEqual(times(10, (step) => 6 + step));
-  expect(STARTER_DECKS.map((deck) => deckBalance(deck, BUNDLED_ROLES))).toEqual([5, 6, 7, 1, 2, 3, -3, -2, -1, 0]);
+  expect(STARTER_DECKS.map((deck) => deckBalance(deck, BUNDLED_ROLES))).toEqual([
+    5, 6, 7, 1, 2, 3, -3, -2, -1, 0,
+  ]);
   expect(STARTER_DECKS.flatMap((deck) => deckNotes(deck, BASE))).toEqual([]);
 });
 

@@ -14,7 +14,9 @@ test('every deck is legal, within ±2 whenever one can be, and nearly always exa
     const collection = owning(setIds);
     const offs = PLAYER_COUNTS.flatMap((playerCount) => {
       const balances = reachableBalances(asking({ playerCount }), collection);
-      const requests = STYLES.flatMap((style) => times(21, (step) => asking({ ...style, playerCount, targetBalance: step - 10 })));
+      const requests = STYLES.flatMap((style) =>
+        times(21, (step) => asking({ ...style, playerCount, targetBalance: step - 10 })),
+      );
       return requests.map((request, seed) => {
         const answer = generate(request, collection, seed);
         const faults = faultsOf(answer, request, collection, balances);
@@ -39,8 +41,13 @@ test('the same holds with required roles, My box, wild cards and custom roles', 
     const setIds = drawOne([['base'], ...SETS], random);
     const ids = owning(setIds, {}, customRoles).offered.map((role) => role.id);
     const anyId = () => drawOne(random(3) === 0 ? ['villager', 'werewolf', 'seer', 'mason'] : ids, random);
-    const limit = () => (random(2) === 0 ? { suggest: false, owned: null } : { suggest: true, owned: random(6) });
-    const collection = owning(setIds, Object.fromEntries(times(random(5), () => [anyId(), limit()])), customRoles);
+    const limit = () =>
+      random(2) === 0 ? { suggest: false, owned: null } : { suggest: true, owned: random(6) };
+    const collection = owning(
+      setIds,
+      Object.fromEntries(times(random(5), () => [anyId(), limit()])),
+      customRoles,
+    );
     const request = asking({
       ...drawOne(STYLES, random),
       playerCount: 5 + random(random(8) === 0 ? 64 : 12),
@@ -50,7 +57,8 @@ test('the same holds with required roles, My box, wild cards and custom roles', 
     });
     const answer = generate(request, collection, seed);
     const faults = faultsOf(answer, request, collection, reachableBalances(request, collection));
-    if (faults.length > 0) throw new Error(JSON.stringify({ faults, setIds, box: collection.box, request, answer }));
+    if (faults.length > 0)
+      throw new Error(JSON.stringify({ faults, setIds, box: collection.box, request, answer }));
     return answer.error ? 'refused' : answer.warning ? 'warned' : 'met';
   });
   expect(new Set(outcomes)).toEqual(new Set(['refused', 'warned', 'met']));

@@ -10,17 +10,21 @@ import { BASE, cards, EVERYTHING, EXTREME, generate, mean, times } from './helpe
 const decks = (changes, collection, count = 40) =>
   times(count, (seed) => rolesOf(generate(changes, collection, seed).roleIds, BUNDLED_ROLES));
 const share = (deck, test) => deck.filter(test).length / deck.length;
-const botRounds = (deck, seed) => summarize(playBotGame({ roleIds: deck.map((role) => role.id), seed })).round;
+const botRounds = (deck, seed) =>
+  summarize(playBotGame({ roleIds: deck.map((role) => role.id), seed })).round;
 const key = (roleIds) => [...roleIds].sort().join();
 
 test('one seed gives one deck', () => {
   expect(generate({}, EVERYTHING, 5)).toEqual(generate({}, EVERYTHING, 5));
 });
 
-test.each(['easy', 'medium', 'hard'])('20 seeds give at least 15 %s decks for 12 with Extreme', (difficulty) => {
-  const different = new Set(times(20, (seed) => key(generate({ difficulty }, EXTREME, seed).roleIds)));
-  expect(different.size).toBeGreaterThanOrEqual(15);
-});
+test.each(['easy', 'medium', 'hard'])(
+  '20 seeds give at least 15 %s decks for 12 with Extreme',
+  (difficulty) => {
+    const different = new Set(times(20, (seed) => key(generate({ difficulty }, EXTREME, seed).roleIds)));
+    expect(different.size).toBeGreaterThanOrEqual(15);
+  },
+);
 
 test('generating again avoids the decks already seen', () => {
   const seen = [];
@@ -37,24 +41,33 @@ test.each([8, 12, 20, 40, 68])('decks for %i have a Seer and a sound share of Vi
 });
 
 test('information grows with the pack', () => {
-  const informers = (playerCount) => mean(decks({ playerCount }, EVERYTHING).map((deck) => deck.filter(informs).length));
+  const informers = (playerCount) =>
+    mean(decks({ playerCount }, EVERYTHING).map((deck) => deck.filter(informs).length));
   expect(informers(8)).toBeLessThan(2);
   expect(informers(40)).toBeGreaterThan(3);
 });
 
 test('wild cards come in when asked for, and only a few', () => {
-  const counts = decks({ playerCount: 15, wildCards: true }, EVERYTHING).map((deck) => deck.filter(isWildCard).length);
+  const counts = decks({ playerCount: 15, wildCards: true }, EVERYTHING).map(
+    (deck) => deck.filter(isWildCard).length,
+  );
   expect(Math.min(...counts)).toBe(1);
   expect(Math.max(...counts)).toBe(2);
 });
 
 test('an easy deck holds easy roles when they can reach the target', () => {
-  const levels = decks({ playerCount: 15, difficulty: 'easy' }, EVERYTHING).flatMap((deck) => deck.map((role) => role.difficulty));
+  const levels = decks({ playerCount: 15, difficulty: 'easy' }, EVERYTHING).flatMap((deck) =>
+    deck.map((role) => role.difficulty),
+  );
   expect(new Set(levels)).toEqual(new Set(['easy']));
 });
 
-test.each([['base', BASE], ['Extreme', EXTREME]])('easy %s decks have fewer night calls than hard ones', (_, collection) => {
-  const calls = (difficulty) => mean(decks({ playerCount: 14, difficulty }, collection).map((deck) => nightOrder(deck).length));
+test.each([
+  ['base', BASE],
+  ['Extreme', EXTREME],
+])('easy %s decks have fewer night calls than hard ones', (_, collection) => {
+  const calls = (difficulty) =>
+    mean(decks({ playerCount: 14, difficulty }, collection).map((deck) => nightOrder(deck).length));
   expect(calls('easy') + 0.5).toBeLessThan(calls('hard'));
 });
 
@@ -73,5 +86,8 @@ test('a plain deck lasts as long as chance says, by the moderator’s clocks', (
   // Day 1 has four voters, so three times in four the wolf gets a second night.
   expect(expectedRounds(rolesOf(cards('werewolf villager*4'), BUNDLED_ROLES))).toBeCloseTo(1.75);
   const clocks = { dayMs: 300_000, nightMs: 120_000, defenseMs: 60_000, dayShrinkMs: 0 };
-  expect(expectedDuration(rolesOf(cards('werewolf villager*4'), BUNDLED_ROLES), clocks)).toEqual({ days: 2, minutes: 15 });
+  expect(expectedDuration(rolesOf(cards('werewolf villager*4'), BUNDLED_ROLES), clocks)).toEqual({
+    days: 2,
+    minutes: 15,
+  });
 });

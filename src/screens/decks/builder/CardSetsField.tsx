@@ -1,26 +1,17 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { LinkRow, Notice, Pill, Row, RowLabel, RowsCard } from '../../../components/kit';
 import { CARD_SETS } from '../../../data/catalog';
-import { setsProblem, without } from '../../../engine/deck';
 import { counted } from '../../../engine/wording';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { useBox } from '../../../stores/box';
-import { useSettings } from '../../../stores/settings';
+import { useOwnedSets } from '../../../stores/ownedSets';
 import { space } from '../../../theme';
 
 export function CardSetsField(): ReactElement {
   const navigation = useAppNavigation();
-  const { ownedSetIds, update } = useSettings();
+  const { ownedSetIds, refusal, setOwned } = useOwnedSets();
   const limits = useBox((store) => Object.keys(store.box).length);
-  const [refusal, setRefusal] = useState<string | null>(null);
-
-  function toggle(setId: string): void {
-    const chosen = ownedSetIds.includes(setId) ? without(ownedSetIds, [setId]) : [...ownedSetIds, setId];
-    const problem = setsProblem(chosen);
-    setRefusal(problem);
-    if (!problem) update({ ownedSetIds: chosen });
-  }
 
   return (
     <RowsCard>
@@ -35,7 +26,7 @@ export function CardSetsField(): ReactElement {
                 label={name}
                 icon={owned ? 'check-bold' : 'plus'}
                 selected={owned}
-                onPress={() => toggle(id)}
+                onPress={() => setOwned(id, !owned)}
               />
             );
           })}
