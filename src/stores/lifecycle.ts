@@ -60,6 +60,7 @@ export async function openStores(): Promise<OpenOutcome> {
 /** Empties memory at once, and tells whether the disk has followed. */
 export function deleteAllData(): Promise<boolean> {
   resetOtherStores();
+  forgetWaiting();
   fillStores({ decks: [], shelves: emptyShelves(), runningGameId: null, damage: [] });
   useSettings.getState().update(DEFAULT_SETTINGS);
   saveChange({ place: 'everything', key: ONLY, value: null });

@@ -65,7 +65,6 @@ export function saveNow(): Promise<boolean> {
 }
 
 export function saveChange(change: Change): void {
-  if (change.place === 'everything') changes.clear();
   changes.set(`${change.place}/${change.key}`, change);
   saveSoon();
 }
@@ -88,7 +87,7 @@ export function waitingGames(): Map<string, SavedGame | null> {
   return new Map(games.map((change) => [change.key, change.value]));
 }
 
-/** For when memory is about to be read afresh from the disk. */
+/** For when memory is about to be emptied, or read afresh from the disk. */
 export function forgetWaiting(): void {
   changes.clear();
   chores.clear();

@@ -2,6 +2,7 @@ import { tableSetup } from '../../scripts/tableSetup';
 import { BUNDLED_ROLES } from '../../src/data/catalog';
 import type { Deck, Role } from '../../src/data/types';
 import { summarize, type Game } from '../../src/engine';
+import { buildCustomRole } from '../../src/engine/catalog';
 import { deckBalance } from '../../src/engine/deck';
 import {
   DEFAULT_HOUSE_RULES,
@@ -14,6 +15,17 @@ import type { Change, SavedGame } from '../../src/services/storage/types';
 
 export const SEVEN_ROLES = ['werewolf', 'seer', 'bodyguard', 'villager', 'villager', 'villager', 'villager'];
 export const SEVEN_NAMES = ['Ada', 'Ben', 'Cy', 'Di', 'Ed', 'Fay', 'Gus'];
+
+export const OWL = buildCustomRole('custom-owl', {
+  name: 'Night Owl',
+  icon: 'owl',
+  team: 'village',
+  hunts: false,
+  weight: 3,
+  power: 'inspect',
+  wakes: 'every-night',
+  words: 'Point to one player.',
+});
 
 export interface Table {
   /** Role ids, in seat order. */

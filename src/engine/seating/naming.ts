@@ -92,7 +92,13 @@ export function suggestNames(
 }
 
 /** Where a suggested name goes: the current seat if it completes what is there, else the next unnamed one. */
-export function seatForName(seats: readonly SeatSetup[], current: number, name: string): number | null {
-  const typed = seats[current]?.name;
-  return typed !== undefined && completes(name, typed) ? current : (unnamedSeats(seats, current)[0] ?? null);
+export function seatForName(
+  seats: readonly SeatSetup[],
+  current: number | null,
+  name: string,
+): number | null {
+  const typed = current === null ? undefined : seats[current]?.name;
+  return typed !== undefined && completes(name, typed)
+    ? current
+    : (unnamedSeats(seats, current ?? 0)[0] ?? null);
 }

@@ -33,5 +33,5 @@ export function NameSuggestions({ seats, entry: { current, fill } }: Props): Rea
     else toast.info('Every seat is taken');
   }
 
-  return <PastNameChips typed={seats[current]?.name ?? ''} onPick={pick} />;
+  return <PastNameChips typed={current === null ? '' : (seats[current]?.name ?? '')} onPick={pick} />;
 }

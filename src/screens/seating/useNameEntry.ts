@@ -5,8 +5,8 @@ import { useSeating } from '../../stores/seating';
 import type { NameFields } from './SeatRow';
 
 export interface NameEntry {
-  /** The seat whose field had the cursor last. */
-  current: number;
+  /** The seat whose field had the cursor last, until its name is done. */
+  current: number | null;
   lastTyped: { seat: number; report: string | null } | null;
   /** The same object for good, so that a keystroke redraws one row. */
   fields: NameFields;
@@ -16,7 +16,7 @@ export interface NameEntry {
 
 export function useNameEntry(): NameEntry {
   const inputs = useRef<(TextInput | null)[]>([]);
-  const [current, setCurrent] = useState(0);
+  const [current, setCurrent] = useState<number | null>(null);
   const [lastTyped, setLastTyped] = useState<NameEntry['lastTyped']>(null);
 
   const fields = useMemo<NameFields>(
@@ -33,6 +33,7 @@ export function useNameEntry(): NameEntry {
         setLastTyped({ seat, report: entry.report });
       },
       moveOn(seat) {
+        setCurrent(null);
         const next = inputs.current[seat + 1];
         if (next) next.focus();
         else Keyboard.dismiss();
@@ -44,6 +45,7 @@ export function useNameEntry(): NameEntry {
   function fill(seat: number, name: string): void {
     useSeating.getState().updateSeat(seat, { name });
     if (Keyboard.isVisible()) fields.moveOn(seat);
+    else setCurrent(null);
   }
 
   return { current, lastTyped, fields, fill };

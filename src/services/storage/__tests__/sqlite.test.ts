@@ -1,0 +1,139 @@
+import Sqlite from 'better-sqlite3';
+import { nodeRepository, nodeSql } from '../../../../test/storage/nodeSql';
+import { deckChange, gameChange, plainRoles, sampleDeck, setupFor } from '../../../../test/storage/samples';
+import { play, resumeGame, startGame } from '../../../engine';
+import { migrate, MIGRATIONS } from '../sqlite/migrations';
+import { ONLY } from '../types';
+
+const NOW = '2027-01-01T20:00:00.000Z';
+
+async function withBigGame() {
+  const file = new Sqlite();
+  const statements: [source: string, params: unknown[]][] = [];
+  const repository = nodeRepository(file, (...statement) => statements.push(statement));
+  const game = startGame(
+    setupFor({ id: 'g', roles: plainRoles(68), names: ['Zebedee'], photoIds: ['z.jpg'] }),
+  );
+  await repository.open();
+  await repository.write([gameChange(game), deckChange(sampleDeck(1))]);
+  statements.length = 0;
+  const rowsWritten = () => file.prepare('SELECT total_changes()').pluck().get() as number;
+  return { file, repository, game, statements, rowsWritten };
+}
+
+it('saves a death with three statements, and writes only the rows that changed', async () => {
+  const { repository, game, statements, rowsWritten } = await withBigGame();
+  const after = play(game, { type: 'eliminate', seat: 2, quietly: true }, NOW).game;
+  const before = rowsWritten();
+  await repository.write([gameChange(after)]);
+  expect(statements.map(([source]) => source.split(' ')[0])).toEqual([
+    'BEGIN',
+    'UPDATE',
+    'REPLACE',
+    'REPLACE',
+    'COMMIT',
+  ]);
+  expect(rowsWritten() - before).toBe(after.events.length + 2);
+});
+
+it('does not write the events of a resumed game again', async () => {
+  const { repository, game, statements } = await withBigGame();
+  await repository.write([gameChange(play(game, { type: 'note', seat: 2, text: 'Shifty' }, NOW).game)]);
+  const resumed = resumeGame(await repository.readGame('g'));
+  statements.length = 0;
+  await repository.write([gameChange(resumed)]);
+  expect(statements.filter(([source]) => / events /.test(source))).toEqual([]);
+});
+
+it('has the Game, Player and GameEvent records with their fields', async () => {
+  const { file, repository, game } = await withBigGame();
+  await repository.write([gameChange(play(game, { type: 'eliminate', seat: 0, quietly: true }, NOW).game)]);
+  expect(file.prepare('SELECT * FROM games').get()).toMatchObject({
+    id: 'g',
+    deckId: null,
+    mode: 'quick',
+    phase: expect.any(String),
+    round: 1,
+    stepIndex: 0,
+    winner: null,
+    startedAt: game.setup.startedAt,
+    endedAt: null,
+  });
+  expect(file.prepare('SELECT * FROM players WHERE seat = 0').get()).toEqual({
+    id: 'g/0',
+    gameId: 'g',
+    seat: 0,
+    name: 'Zebedee',
+    photoUri: 'z.jpg',
+    roleId: 'werewolf',
+    cardCode: null,
+    alive: 0,
+    statuses: '[]',
+  });
+  expect(file.prepare("SELECT * FROM events WHERE type = 'eliminate'").get()).toMatchObject({
+    id: expect.stringMatching(/^g#\d+$/),
+    gameId: 'g',
+    round: 1,
+    actorPlayerId: null,
+    targetPlayerId: 'g/0',
+    createdAt: NOW,
+  });
+});
+
+it('neither scans nor sorts the games to start, or to list a page of them', async () => {
+  const { file, repository, statements } = await withBigGame();
+  await repository.open();
+  await repository.readGame('g');
+  await repository.listGames(40);
+  const steps = statements
+    .filter(([source]) => /FROM (games|events|players)/.test(source))
+    .flatMap(([source, params]) =>
+      file.prepare<unknown[], { detail: string }>(`EXPLAIN QUERY PLAN ${source}`).all(params),
+    );
+  expect(steps.map((step) => step.detail)).toEqual(
+    Array(4).fill(expect.stringMatching(/USING (INDEX|PRIMARY KEY)/)),
+  );
+});
+
+it.each([
+  { place: 'games', key: 'g', value: null },
+  { place: 'everything', key: ONLY, value: null },
+] as const)('leaves no trace of a name in the file after deleting $place', async (deletion) => {
+  const { file, repository } = await withBigGame();
+  expect(file.serialize().includes('Zebedee')).toBe(true);
+  await repository.write([deletion]);
+  expect(file.serialize().includes('Zebedee')).toBe(false);
+});
+
+it('takes overlapping writes in turn, and loses only the bad one', async () => {
+  const { repository } = await withBigGame();
+  const decks = [sampleDeck(2), sampleDeck(3, { name: undefined }), sampleDeck(4)];
+  const outcomes = await Promise.allSettled(decks.map((deck) => repository.write([deckChange(deck)])));
+  expect(outcomes.map(({ status }) => status)).toEqual(['fulfilled', 'rejected', 'fulfilled']);
+  expect((await repository.open()).decks.map((deck) => deck.name)).toEqual(['Deck 4', 'Deck 2', 'Deck 1']);
+});
+
+describe('a migration', () => {
+  const steps = [
+    ...MIGRATIONS,
+    'ALTER TABLE decks RENAME COLUMN name TO title;',
+    "UPDATE decks SET title = 'New';",
+  ];
+
+  it('runs only the steps that are missing', async () => {
+    const { file } = await withBigGame();
+    await migrate(nodeSql(file), steps);
+    expect(file.pragma('user_version', { simple: true })).toBe(steps.length);
+    expect(file.prepare('SELECT title FROM decks').pluck().all()).toEqual(['New']);
+  });
+
+  it('leaves the old data whole when it is interrupted', async () => {
+    const { file } = await withBigGame();
+    const before = file.serialize();
+    await expect(migrate(nodeSql(file), [...steps, 'SELECT power FROM cut;'])).rejects.toMatchObject({
+      code: 'SQLITE_ERROR',
+    });
+    expect(file.serialize().equals(before)).toBe(true);
+    expect((await nodeRepository(file).open()).decks).toEqual([sampleDeck(1)]);
+  });
+});

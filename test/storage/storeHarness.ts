@@ -1,0 +1,52 @@
+import Sqlite from 'better-sqlite3';
+import Toast from 'react-native-toast-message';
+import { botAnswer } from '../../scripts/playtest/bot';
+import { summarize } from '../../src/engine';
+import type { Random } from '../../src/engine/random';
+import { provideServices, type Services } from '../../src/services';
+import { openStores } from '../../src/stores/lifecycle';
+import { useLiveGame } from '../../src/stores/liveGame';
+import { saveNow } from '../../src/stores/saving';
+import { fakeStorage } from './fakeStorage';
+import { nodeRepository } from './nodeSql';
+
+jest.mock('expo-crypto', () => ({ getRandomValues: (bytes: Uint8Array) => crypto.getRandomValues(bytes) }));
+
+/** Opens the app's stores on real SQL. `disk.beforeStatement` can throw, to fail a statement. */
+export async function openOnSql(file = new Sqlite()) {
+  const { faults, photoFolder, ...storage } = fakeStorage();
+  const disk = { beforeStatement(_source: string, _params: unknown[]) {} };
+  const repository = nodeRepository(file, (source, params) => {
+    if (faults.records && source === 'COMMIT') throw new Error('The disk is full');
+    disk.beforeStatement(source, params);
+  });
+  const scratchPictures = { discard: jest.fn(), discardAll: jest.fn() };
+  provideServices({ ...storage, repository, scratchPictures } as unknown as Services);
+  jest.mocked(Toast.show).mockClear();
+  return { file, disk, faults, photoFolder, scratchPictures, outcome: await openStores() };
+}
+
+export async function restartStores() {
+  await saveNow();
+  return openStores();
+}
+
+/** The toasts shown since this was last asked, each as "title: detail". */
+export function takeToasts(): string[] {
+  const shown = jest.mocked(Toast.show).mock.calls.map(([{ text1, text2 }]) => `${text1}: ${text2}`);
+  jest.mocked(Toast.show).mockClear();
+  return shown;
+}
+
+export const liveGame = () => useLiveGame.getState().game!;
+
+export const isOver = () => summarize(liveGame()).phase === 'over';
+
+export function answerPrompt(random: Random): void {
+  const refusal = useLiveGame.getState().send(botAnswer(liveGame(), random));
+  if (refusal) throw new Error(refusal);
+}
+
+export function playToEnd(random: Random): void {
+  while (!isOver()) answerPrompt(random);
+}
