@@ -1,7 +1,7 @@
 import { parseArgs } from 'node:util';
 import { BUNDLED_ROLES, MAX_PLAYERS, roleOf } from '../src/data/catalog';
 import { startProblem } from '../src/engine/deck';
-import { playtest } from './playtest/run';
+import { playOnAllCores } from './playtest/parallel';
 import { messageOf } from './scenario/run';
 
 function wholeNumber(text: string, what: string, most: number): number {
@@ -21,7 +21,7 @@ function readDeck(text: string): string[] {
   return deck;
 }
 
-try {
+async function main(): Promise<void> {
   const { values } = parseArgs({
     options: {
       games: { type: 'string', default: '1000' },
@@ -29,15 +29,23 @@ try {
       deck: { type: 'string' },
     },
   });
-  const report = playtest(
-    wholeNumber(values.games, '--games', 10_000_000),
-    wholeNumber(values.seed, '--seed', 2 ** 32),
-    values.deck === undefined ? undefined : readDeck(values.deck),
-    console.log,
-  );
-  console.log(JSON.stringify(report));
-  process.exitCode = report.violations > 0 ? 1 : 0;
-} catch (error) {
+  const games = wholeNumber(values.games, '--games', 10_000_000);
+  const results = await playOnAllCores({
+    games,
+    seed: wholeNumber(values.seed, '--seed', Number.MAX_SAFE_INTEGER - games),
+    deck: values.deck === undefined ? undefined : readDeck(values.deck),
+  });
+  const violations = results.flatMap((result) => result.violations);
+  const rolesSeen = new Set(results.flatMap((result) => result.rolesSeen)).size;
+  const wins: Record<string, number> = { village: 0, werewolf: 0 };
+  for (const winner of results.flatMap((result) => result.winners)) wins[winner] = (wins[winner] ?? 0) + 1;
+
+  for (const violation of violations) console.log(violation);
+  console.log(JSON.stringify({ games, violations: violations.length, rolesSeen, wins }));
+  process.exitCode = violations.length > 0 ? 1 : 0;
+}
+
+main().catch((error: unknown) => {
   console.error(messageOf(error));
   process.exitCode = 1;
-}
+});

@@ -10,11 +10,17 @@ const MOST_STEPS = 20_000;
 const STEPS_PER_MEDDLING = 40;
 const STEPS_PER_DRAWING = 10;
 
-export interface PlaytestReport {
+export interface Batch {
   games: number;
-  violations: number;
-  rolesSeen: number;
-  wins: Record<string, number>;
+  seed: number;
+  deck?: readonly string[];
+}
+
+export interface BatchResult {
+  violations: string[];
+  rolesSeen: string[];
+  /** One for each game that ended. */
+  winners: string[];
 }
 
 function playChecked(seed: number, deck: readonly string[] | undefined): Game {
@@ -37,25 +43,18 @@ function playChecked(seed: number, deck: readonly string[] | undefined): Game {
 }
 
 /** Game N is played from `seed + N`, so `--games 1` with a printed seed repeats it. */
-export function playtest(
-  games: number,
-  seed: number,
-  deck: readonly string[] | undefined,
-  report: (violation: string) => void,
-): PlaytestReport {
+export function playBatch({ games, seed, deck }: Batch): BatchResult {
   const seen = new Set<string>();
-  const wins: Record<string, number> = { village: 0, werewolf: 0 };
-  let violations = 0;
+  const winners: string[] = [];
+  const violations: string[] = [];
   for (let own = seed; own < seed + games; own++) {
     try {
       const game = playChecked(own, deck);
-      const winner = String(summarize(game).winner);
-      wins[winner] = (wins[winner] ?? 0) + 1;
+      winners.push(String(summarize(game).winner));
       for (const id of game.setup.roleIds) seen.add(id);
     } catch (error) {
-      violations += 1;
-      report(`seed ${own}: ${messageOf(error)}`);
+      violations.push(`seed ${own}: ${messageOf(error)}`);
     }
   }
-  return { games, violations, rolesSeen: seen.size, wins };
+  return { violations, rolesSeen: [...seen], winners };
 }

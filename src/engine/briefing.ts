@@ -21,20 +21,23 @@ function isFirstNightOnly({ nights }: Call): boolean {
   return nights?.every((night) => night === 1) === true;
 }
 
-function whenUsed({ call, wakes, question, dayChoice }: Power): string[] {
+function whenUsed({ call, wakes }: Power): string[] {
   if (call?.sharedAs) return [wakes ? 'with the pack, on some nights' : 'every night, with the pack'];
   if (call?.nights)
     return [`${call.nights.length > 1 ? 'nights' : 'night'} ${listOf(call.nights.map(String))} only`];
-  if (call) return ['called every night'];
-  return question || dayChoice ? ['never called; the board asks when it matters'] : [];
+  return call ? ['called every night'] : [];
+}
+
+function whenUncalled(role: Role): string {
+  if (powersOf([role]).some((power) => power.question ?? power.dayChoice))
+    return 'never called; the board asks when it matters';
+  return role.mechanisms.includes('convert') ? 'only at the call of a role that it has taken over' : 'never';
 }
 
 export function roleScript(role: Role): RoleScript {
-  // An heir with no call of its own has the place in the night of the role that it follows.
-  const heir = role.nightOrder !== null || role.mechanisms.includes('convert');
   const times = [...new Set(powersOf([role]).flatMap(whenUsed))].join('; ');
   return {
-    wakes: capitalized(times || (heir ? 'only at the call of a role that it has taken over' : 'never')),
+    wakes: capitalized(times || whenUncalled(role)),
     calls: stepsOf([role]).map(({ title, call }) => ({
       say: `${title}, open your eyes. ${call.say}`.trim(),
       signal: call.hint,

@@ -8,7 +8,7 @@ import type { Prompt } from './prompts/prompt';
 import { triggerPrompt } from './prompts/trigger';
 import { undealt } from './seats';
 import { beginDawn, beginNight, enter } from './stages';
-import type { GameState } from './state';
+import { seatIn, type GameState } from './state';
 import { checkWins } from './winning';
 
 /** What the game waits for; null once it is over. */
@@ -25,18 +25,21 @@ export function promptId({ state }: Table, prompt: Prompt): string {
   return [state.answers, prompt.kind, ...prompt.steps].join(' ');
 }
 
-function sidesChanged(before: GameState, after: GameState): boolean {
-  return before.seats.some(({ life, team, wolf }, seat) => {
-    const now = after.seats[seat];
-    return life !== now?.life || team !== now.team || wolf !== now.wolf;
+/** At night a correction is judged at once; a change of side waits for any attack in the air. */
+function callsForWinCheck(before: GameState, after: GameState): boolean {
+  return before.seats.some(({ life, dealtRoleId, team, wolf }, seat) => {
+    const now = seatIn(after, seat);
+    return (
+      life !== now.life ||
+      dealtRoleId !== now.dealtRoleId ||
+      (after.attacks.length === 0 && (team !== now.team || wolf !== now.wolf))
+    );
   });
 }
 
 function advanceNight(table: Table, before: GameState): void {
-  const { attacks, tasks } = table.state;
-  // With an attack in the air, the check waits for dawn.
-  const settled = attacks.length === 0 && tasks.length === 0 && undealt(table).length === 0;
-  if (settled && sidesChanged(before, table.state)) checkWins(table);
+  const settled = table.state.tasks.length === 0 && undealt(table).length === 0;
+  if (settled && callsForWinCheck(before, table.state)) checkWins(table);
   if (table.state.stage === 'calls' && !nextStep(table) && !eveningPrompt(table)) {
     beginDawn(table);
     settleAttacks(table);

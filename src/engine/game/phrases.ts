@@ -28,7 +28,8 @@ export function withNames(state: GameState, text: string): string {
 
 /** "the Seer", "a Villager" */
 export function theRole(role: Role): string {
-  return `${role.maxCopies > 1 ? 'a' : 'the'} ${bareName(role)}`;
+  if (role.properName) return role.name;
+  return `${role.maxCopies > 1 && !role.custom ? 'a' : 'the'} ${bareName(role)}`;
 }
 
 /** The name without an article of its own. */

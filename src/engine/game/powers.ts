@@ -63,6 +63,8 @@ export interface Call {
   sharedAs?: string;
   /** Who is addressed; the role's name when left out. */
   title?: string;
+  /** Read while eyes are still closed. */
+  lead?: string;
   /** Read aloud. Fixed text, so that it can't give anything away. */
   say: string;
   /** Read instead on a first night without killing, when every choice is lethal. */

@@ -25,6 +25,10 @@ export function innate(power: Power): Power {
   return { ...power, innate: true };
 }
 
+export function deadOrAlive(power: Power): Power {
+  return { ...power, posthumous: true };
+}
+
 export const TAP_PICK = 'Tap the player they point to.';
 export const TAP_PICKS = 'Tap each player they point to.';
 export const TAP_OR_PASS = 'Tap the player they point to. They may pass.';

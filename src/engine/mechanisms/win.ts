@@ -1,7 +1,8 @@
-import { bareName, who } from '../game/phrases';
+import { theRole, who } from '../game/phrases';
 import type { Claim, MarkRule, Power, Turn } from '../game/powers';
 import { living } from '../game/seats';
 import { AMEND_ORDER, WIN_RANK } from '../game/winning';
+import { capitalized } from '../wording';
 import { bearers } from './mark';
 
 /** `feat` follows the player's name: "outlived everyone." */
@@ -9,7 +10,7 @@ export function soloClaim({ self, role }: Turn, feat: string, rank: number = WIN
   return {
     winner: 'solo',
     roleId: role.id,
-    title: `The ${bareName(role)} wins`,
+    title: `${capitalized(theRole(role))} wins`,
     reason: `${who(self)} ${feat}`,
     seats: [self],
     rank,
@@ -23,10 +24,6 @@ export function winsAlone(feat: string, when: (turn: Turn) => boolean, rank?: nu
 /** A win that lets play go on. */
 export function banksWin(feat: string, when: (turn: Turn) => boolean): Power {
   return winsAlone(feat, when, WIN_RANK.banked);
-}
-
-export function deadOrAlive(power: Power): Power {
-  return { ...power, posthumous: true };
 }
 
 export const winsAsSoleSurvivor: Power = {

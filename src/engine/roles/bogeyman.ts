@@ -3,8 +3,8 @@ import { marksOf } from '../game/marking';
 import { living, roleAt } from '../game/seats';
 import { undecided } from '../marks/pack';
 import { kills } from '../mechanisms/attack';
-import { everyNight, role, TAP_PICK } from '../mechanisms/calls';
-import { banksWin, deadOrAlive } from '../mechanisms/win';
+import { deadOrAlive, everyNight, role, TAP_PICK } from '../mechanisms/calls';
+import { banksWin } from '../mechanisms/win';
 
 function actsAtNight({ nightOrder, firstNightOnly }: Role): boolean {
   return nightOrder !== null && !firstNightOnly;

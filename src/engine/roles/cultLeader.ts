@@ -1,8 +1,8 @@
 import { recruited } from '../marks/claims';
-import { everyNight, innate, role, TAP_PICKS } from '../mechanisms/calls';
+import { deadOrAlive, everyNight, innate, role, TAP_PICKS } from '../mechanisms/calls';
 import { wolvesLess } from '../mechanisms/cards';
 import { marks, notYet } from '../mechanisms/mark';
-import { deadOrAlive, winsByClaimingAll } from '../mechanisms/win';
+import { winsByClaimingAll } from '../mechanisms/win';
 
 export const cultLeader = role(
   'cult-leader',

@@ -11,7 +11,8 @@ export const cupid = role(
   }),
   firstNight({
     title: 'Lovers',
-    say: 'You are the two whose shoulders I tap. Look at each other.',
+    lead: 'I will tap the two lovers.',
+    say: 'Look at each other.',
     hint: 'Walk the whole circle, and tap both shoulders.',
     together: true,
     audience: ({ table }) => bearers(table, lover),

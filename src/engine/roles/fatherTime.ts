@@ -1,6 +1,6 @@
-import { innate, role } from '../mechanisms/calls';
+import { deadOrAlive, innate, role } from '../mechanisms/calls';
 import { reminds } from '../mechanisms/day';
-import { banksWin, deadOrAlive } from '../mechanisms/win';
+import { banksWin } from '../mechanisms/win';
 
 const CLOCKS_TO_WIN = 3;
 

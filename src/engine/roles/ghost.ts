@@ -1,8 +1,7 @@
 import { ownSeat } from '../game/seats';
-import { innate, role } from '../mechanisms/calls';
+import { deadOrAlive, innate, role } from '../mechanisms/calls';
 import { reminds } from '../mechanisms/day';
 import { diesOnSchedule } from '../mechanisms/death';
-import { deadOrAlive } from '../mechanisms/win';
 
 export const ghost = role(
   'ghost',

@@ -1,8 +1,7 @@
 import { actor } from '../game/phrases';
 import type { Turn, VoteCount } from '../game/powers';
 import { ownSeat } from '../game/seats';
-import { role } from '../mechanisms/calls';
-import { deadOrAlive } from '../mechanisms/win';
+import { deadOrAlive, role } from '../mechanisms/calls';
 
 function extraVote(turn: Turn): VoteCount {
   const { life } = ownSeat(turn);

@@ -3,10 +3,9 @@ import { who } from '../game/phrases';
 import { nextNight } from '../game/time';
 import { doomed } from '../marks/fates';
 import { each } from '../mechanisms/attack';
-import { innate, role } from '../mechanisms/calls';
+import { deadOrAlive, innate, role } from '../mechanisms/calls';
 import { meets } from '../mechanisms/learn';
 import { notYet } from '../mechanisms/mark';
-import { deadOrAlive } from '../mechanisms/win';
 
 export const mason = role(
   'mason',

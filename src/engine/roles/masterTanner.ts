@@ -1,8 +1,8 @@
 import { ownSeat } from '../game/seats';
 import { dayTick } from '../game/time';
-import { role } from '../mechanisms/calls';
+import { deadOrAlive, role } from '../mechanisms/calls';
 import { wolvesDealt } from '../mechanisms/cards';
-import { banksWin, deadOrAlive } from '../mechanisms/win';
+import { banksWin } from '../mechanisms/win';
 
 export const masterTanner = role(
   'master-tanner',

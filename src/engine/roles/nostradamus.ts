@@ -4,10 +4,10 @@ import { addMark } from '../game/marking';
 import { actor } from '../game/phrases';
 import type { Turn } from '../game/powers';
 import { pledged } from '../marks/claims';
-import { firstNight, role } from '../mechanisms/calls';
+import { deadOrAlive, firstNight, role } from '../mechanisms/calls';
 import { namesTeam } from '../mechanisms/convert';
 import { pledgeOf } from '../mechanisms/mark';
-import { deadOrAlive, winsAlongside } from '../mechanisms/win';
+import { winsAlongside } from '../mechanisms/win';
 
 function foretell(turn: Turn, team: Team): void {
   addMark(turn, pledged, turn.self, {

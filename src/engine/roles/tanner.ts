@@ -1,7 +1,7 @@
 import { ownSeat } from '../game/seats';
 import { WIN_RANK } from '../game/winning';
-import { innate, role } from '../mechanisms/calls';
-import { deadOrAlive, soloClaim } from '../mechanisms/win';
+import { deadOrAlive, innate, role } from '../mechanisms/calls';
+import { soloClaim } from '../mechanisms/win';
 
 export const tanner = role(
   'tanner',

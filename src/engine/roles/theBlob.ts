@@ -2,11 +2,11 @@ import { addMark } from '../game/marking';
 import type { Turn } from '../game/powers';
 import { livingAround } from '../game/seats';
 import { absorbed, pledged } from '../marks/claims';
-import { firstNight, innate, role } from '../mechanisms/calls';
+import { deadOrAlive, firstNight, innate, role } from '../mechanisms/calls';
 import { wolvesLess } from '../mechanisms/cards';
 import { bearers, markAll, pledgeOf } from '../mechanisms/mark';
 import { eitherWay } from '../mechanisms/seating';
-import { deadOrAlive, winsByClaimingAll } from '../mechanisms/win';
+import { winsByClaimingAll } from '../mechanisms/win';
 
 function spread(turn: Turn): void {
   const { table, self } = turn;

@@ -13,7 +13,7 @@ export const witch = role(
   { houseRule: 'witchUses' },
   everyNight({
     under: (rules) => !oneEach(rules),
-    say: 'If you will use your potion, point to a victim to save, or to anyone else to poison.',
+    say: 'Here is who was attacked. To use your potion, point: a victim is saved, anyone else is poisoned.',
     hint: TAP_OR_PASS,
     show: showVictims,
     choice: [
@@ -23,14 +23,14 @@ export const witch = role(
   }),
   everyNight({
     under: oneEach,
-    say: 'If you will use your cure, point to the victim to save.',
+    say: 'Here is who was attacked. To use your cure, point to them.',
     hint: TAP_OR_PASS,
     show: showVictims,
     choice: { ...saves, once: 'cure' },
   }),
   everyNight({
     under: oneEach,
-    say: 'If you will use your poison, point to its victim.',
+    say: 'To use your poison, point to its victim.',
     hint: TAP_OR_PASS,
     choice: { ...poisons, once: 'poison' },
   }),

@@ -123,7 +123,7 @@ export function callPrompt(table: Table): Prompt | null {
     title,
     icon: role.icon,
     progress: { step: index + 1, of: steps.length },
-    say: continues ? [] : [...opener, words].filter(Boolean),
+    say: continues ? [] : [call.lead ?? '', ...opener, words].filter(Boolean),
     ...(!staysAwake && { sayAfter: `${title}, close your eyes.` }),
     notes: call.sharedAs ? [...notes, ...reminders(table, 'hunt')] : notes,
     awake,

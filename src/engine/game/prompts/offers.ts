@@ -1,7 +1,7 @@
 import { addMark, hasSpent, spent } from '../marking';
 import { who } from '../phrases';
 import type { Choice, Table, Targets, Turn } from '../powers';
-import { absentees, isAlive, living } from '../seats';
+import { absentees, isAlive } from '../seats';
 import type { Offer, SeatPick } from './prompt';
 
 /** A pick among the players who are at the table. */
@@ -21,7 +21,7 @@ export function presentPick(table: Table, count: number, exact: boolean, bar?: S
 export function hasTarget(table: Table, pick: SeatPick, picked: readonly number[]): boolean {
   return (
     picked.length < pick.count &&
-    living(table).some((seat) => !picked.includes(seat) && !pick.barred(seat, picked))
+    table.state.seats.some((_, seat) => !picked.includes(seat) && !pick.barred(seat, picked))
   );
 }
 

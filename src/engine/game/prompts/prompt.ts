@@ -2,7 +2,7 @@ import type { Role } from '../../../data/types';
 import type { Line } from '../facts';
 
 /**
- * - `opening`: its first card has the option `skip`.
+ * - `opening`: its first card has the option `skip`, its second `explain`.
  * - `trigger`: a choice that a death, a verdict or dusk sets off.
  * - `day`: the options `accuse`, `eliminate` and `end-day`, then any day powers.
  * - `defense`: the options `spare`, `eliminate`, `tally` and `end-day`, then any day powers.

@@ -1,0 +1,60 @@
+import { drawSpareCard, houseRulesFor, nightOrder, roleScript } from '..';
+import { BUNDLED_ROLES, ROLES } from '../../data/catalog';
+import { seededRandom } from '../random';
+
+const roles = (ids) => ids.split(' ').map((id) => BUNDLED_ROLES.get(id));
+
+test('the night order has one call for the pack, and none for a role that sleeps', () => {
+  expect(nightOrder(roles('seer wolf-cub hunter werewolf mason'))).toEqual([
+    { roleId: 'mason', title: 'Masons', firstNightOnly: true },
+    { roleId: 'werewolf', title: 'Werewolves', firstNightOnly: false },
+    { roleId: 'seer', title: 'Seer', firstNightOnly: false },
+  ]);
+});
+
+test('the catalog and the role files agree on who wakes, and when', () => {
+  for (const role of ROLES.filter(({ id }) => id !== 'apprentice-seer')) {
+    const calls = nightOrder([role]);
+    expect([role.id, calls.length > 0]).toEqual([role.id, role.nightOrder !== null]);
+    expect([role.id, calls.length > 0 && calls.every((call) => call.firstNightOnly)]).toEqual([
+      role.id,
+      role.firstNightOnly,
+    ]);
+  }
+});
+
+test.each([
+  ['villager', 'Never'],
+  ['seer', 'Called every night'],
+  ['dire-wolf', 'Every night, with the pack; night 1 only'],
+  ['mystery-wolf', 'Every night, with the pack; nights 2 and 3 only'],
+  ['dreamwolf', 'With the pack, on some nights'],
+  ['hunter', 'Never called; the board asks when it matters'],
+  ['assassin', 'Never called; the board asks when it matters'],
+  ['mason', 'Night 1 only'],
+  ['apprentice-seer', 'Only at the call of a role that it has taken over'],
+])('the guide says when the %s wakes', (id, wakes) => {
+  expect(roleScript(BUNDLED_ROLES.get(id)).wakes).toBe(wakes);
+});
+
+test('only the house rules that a deck can feel are listed', () => {
+  expect(houseRulesFor(roles('werewolf seer'))).toEqual(['firstNightKill', 'reveal', 'callDeadRoles']);
+  expect(houseRulesFor(roles('werewolf witch tanner bodyguard'))).toEqual([
+    'firstNightKill',
+    'guardSelf',
+    'tannerEndsGame',
+    'witchUses',
+    'reveal',
+    'callDeadRoles',
+  ]);
+});
+
+test('the spare card comes from outside the deck, and is still of use on night 3', () => {
+  const offered = roles('werewolf villager seer hunter cupid ghost tanner minion mayor lycan mad-destroyer');
+  const drawn = Array.from({ length: 60 }, (_, seed) =>
+    drawSpareCard(roles('werewolf drunk seer'), offered, seededRandom(seed)),
+  );
+  expect([...new Set(drawn)].sort()).toEqual(['hunter', 'lycan', 'villager', 'werewolf']);
+  expect(drawSpareCard(roles('werewolf seer'), offered, seededRandom(1))).toBeNull();
+  expect(drawSpareCard(roles('werewolf drunk'), [], seededRandom(1))).toBeNull();
+});

@@ -1,0 +1,57 @@
+import { characterCount, cleanText, initialOf, nameKey, nameProblem, seatName } from '../names';
+import { capitalized, counted, listOf } from '../wording';
+
+test.each([
+  ['  Mary \t Ann\n', 'Mary Ann'],
+  ['Mary\u00a0\u3000Ann', 'Mary Ann'],
+  ['\ufeff\u202aSam\u200b\u202c', 'Sam'],
+  ['Zoe\u0308', 'Zoë'],
+  ['a\u001f3\u001fb', 'a 3 b'],
+  ['👩‍👩‍👧', '👩‍👩‍👧'],
+  ['علی\u200cرضا', 'علی\u200cرضا'],
+])('%j is cleaned to %j', (raw, clean) => {
+  expect(cleanText(raw)).toBe(clean);
+});
+
+test.each(['', '   ', '\u200b', '\u200d \u200d', '\u3164', '\u2800', '\ufe0f'])(
+  'the unseen name %j becomes its seat',
+  (raw) => {
+    expect(seatName(raw, 2)).toBe('Seat 3');
+  },
+);
+
+test.each([
+  ['sam', 'Sam '],
+  ['Ｓａｍ', 'Sam'],
+  ['S\u200dam', 'Sam'],
+  ['O’Neil', "o'neil"],
+  ['STRASSE', 'Straße'],
+])('%j clashes with %j', (name, other) => {
+  expect(nameProblem(name, ['Ann', other])).toBe(`${other} is already at the table.`);
+});
+
+test('an accent or an apostrophe makes a different name', () => {
+  expect(nameProblem('René', ['Rene'])).toBeNull();
+  expect(nameKey('D’Arcy')).toBe("d'arcy");
+});
+
+test('length is counted as a person sees it', () => {
+  expect(characterCount('👩‍👩‍👧a')).toBe(2);
+  expect(nameProblem('👩‍👩‍👧'.repeat(20), [])).toBeNull();
+  expect(nameProblem('a'.repeat(21), [])).toBe('Use 20 characters or fewer.');
+  expect(nameProblem(`a${'\u0301'.repeat(400)}`, [])).toBe('Use 20 characters or fewer.');
+});
+
+test('an initial is one whole character', () => {
+  expect(['ann', '👩‍👩‍👧 Bo', ''].map(initialOf)).toEqual(['A', '👩‍👩‍👧', '']);
+});
+
+test('lists and counts read as English', () => {
+  expect([[], ['a'], ['a', 'b'], ['a', 'b', 'c']].map(listOf)).toEqual(['', 'a', 'a and b', 'a, b and c']);
+  expect([counted(1, 'vote'), counted(0, 'vote'), counted(2, 'wolf', 'wolves')]).toEqual([
+    '1 vote',
+    '0 votes',
+    '2 wolves',
+  ]);
+  expect(capitalized('the Seer')).toBe('The Seer');
+});

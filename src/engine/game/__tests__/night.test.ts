@@ -1,0 +1,114 @@
+import { gameOf } from '../../../../test/games';
+import { summarize } from '../..';
+
+function callsOf(game) {
+  const titles = [];
+  for (game.upTo('nightfall').pick(); game.prompt.kind === 'call'; game.pick())
+    titles.push(game.prompt.title);
+  return titles;
+}
+
+test('the opening names the roles, explains them when asked, and can be skipped', () => {
+  const game = gameOf('werewolf seer drunk', { spareRoleId: 'hunter' }).pick();
+  expect(game.prompt.say).toEqual([
+    'In play: Drunk, Hunter, Seer, Villager (5 cards) and Werewolf.',
+    'One of these cards is set aside for now.',
+  ]);
+  game.answer('explain');
+  expect(game.prompt).toMatchObject({ kind: 'opening', title: 'What each does', options: [] });
+  expect(game.prompt.say[2]).toBe(`Seer: ${game.tile('Bo').role.description}`);
+  expect(game.pick().prompt.kind).toBe('nightfall');
+
+  const skipped = gameOf('werewolf');
+  skipped.answer('skip');
+  expect(skipped.prompt.kind).toBe('nightfall');
+});
+
+test('a roll call finds every card before anyone acts', () => {
+  const game = gameOf('werewolf werewolf seer hunter lycan', { mode: 'rollCall' }).upTo('rollCall');
+  expect(game.prompt).toMatchObject({
+    say: ['Keep your eyes closed. If you hold the Hunter card, raise your hand.'],
+    sayAfter: 'Thank you. Hands down.',
+    progress: { step: 1, of: 4 },
+    secrets: [{ text: 'Tap the player with this card.' }],
+    unfinished: 'Tap the player with this card.',
+    confirmLabel: 'Next',
+  });
+  expect([game.tile('Ann').role, game.tile('Ann').team, summarize(game.game).players[0].roleId]).toEqual([
+    null,
+    null,
+    null,
+  ]);
+  expect(game.refusalOf({ type: 'sendHome', seat: 0, quietly: true })).toBe('Finish the roll call first.');
+  game.pick('Hal');
+  expect(() => game.tap('Hal')).toThrow('Hal is already the Hunter.');
+  game.pick('Gus').pick('Ann');
+  expect([game.prompt.unfinished, game.tile('Bo').role]).toEqual(['Tap the 2 players with this card.', null]);
+  game.tap('Di');
+  expect(game.prompt.unfinished).toBe('Pick 1 more player.');
+  game.tap('Ed');
+  expect(game.secrets.slice(1)).toEqual(['Di is a Werewolf.', 'Ed is a Werewolf.']);
+  game.pick().upTo('seer').tap('Gus');
+  expect([game.prompt.signals[0].value, game.tile('Bo').role.id]).toEqual([true, 'villager']);
+});
+
+test.each([
+  [{}, ['Werewolves', 'Seer']],
+  [{ callDeadRoles: false }, ['Werewolves']],
+  [{ callDeadRoles: false, reveal: 'team' }, ['Werewolves', 'Seer']],
+])('under %j, the calls after the Seer’s death are %j', (rules, calls) => {
+  expect(callsOf(gameOf('werewolf seer', { rules }).night({ werewolf: 'Bo' }).day())).toEqual(calls);
+});
+
+test('skipping dead roles never drops a call that the table can’t rule out', () => {
+  const game = gameOf('werewolf drunk blind-mary seer cursed vampire', {
+    players: 10,
+    spareRoleId: 'witch',
+    rules: { callDeadRoles: false },
+  });
+  game.night({ werewolf: 'Cy' }).day({ eliminate: 'Ann' });
+  game.send({ type: 'eliminate', seat: 3, quietly: true });
+  expect(callsOf(game)).toEqual(['Cursed', 'Werewolves', 'Vampires', 'Blind Mary', 'Witch', 'Seer']);
+});
+
+test('two heirs wake at one call, and the table hears it once', () => {
+  const game = gameOf('werewolf seer apprentice-seer doppelganger')
+    .night({ doppelganger: 'Bo', werewolf: 'Bo' })
+    .day();
+  expect(game.secrets).toEqual([
+    'Tap Cy and show that they are now the Seer.',
+    'Tap Di and show that they are now the Seer.',
+  ]);
+  expect(game.upTo('seer').prompt).toMatchObject({ say: { length: 2 }, sayAfter: null });
+  expect(game.secrets[0]).toMatch('Cy and Di wake. It is Cy’s turn.');
+  expect(game.pick('Ann').prompt).toMatchObject({ say: [], sayAfter: 'Seer, close your eyes.' });
+  expect(game.secrets[0]).toMatch('It is Di’s turn.');
+});
+
+test.each([
+  ['role', ['Bo was the Seer.', 'Cy was the Spoiler.']],
+  ['team', ['Bo sided with the village.', 'Cy played alone.']],
+  ['none', []],
+])('with reveal: %s, dawn reads the dead in seat order', (reveal, shown) => {
+  const game = gameOf('werewolf seer spoiler huntress', { rules: { reveal } })
+    .upTo('werewolf')
+    .pick('Cy')
+    .pick('Bo')
+    .upTo('dawn');
+  expect(game.prompt.say).toEqual([
+    'The sun rises. Everyone, open your eyes.',
+    'Bo and Cy did not live through the night.',
+    ...shown,
+  ]);
+});
+
+test('a dead Reanimator’s line is still read while roles stay hidden', () => {
+  const game = gameOf('werewolf reanimator', { rules: { reveal: 'none' } }).night({ werewolf: 'Bo' });
+  game.answer('eliminate', 'Cy');
+  expect(game.prompt).toMatchObject({
+    say: ['Cy is at death’s door. Show no card yet.'],
+    options: [],
+    confirmLabel: 'Next',
+  });
+  expect(game.secrets).toEqual(['The Reanimator can’t help here. Move on.']);
+});

@@ -1,0 +1,131 @@
+import { PLAYED_AT } from '../../../../scripts/tableSetup';
+import { gameOf } from '../../../../test/games';
+import { boardView, logOf, playerView, recapOf, storyOf, summarize } from '../..';
+
+const texts = (lines) => lines.map(({ text, outcome }) => [text, outcome].filter(Boolean).join(' '));
+
+function shortGame() {
+  const game = gameOf('werewolf bodyguard').night({ bodyguard: 'Cy', werewolf: 'Cy' });
+  game.send({ type: 'note', seat: 2, text: 'Lucky' });
+  return game.day({ accuse: 'Di', eliminate: 'Ann' });
+}
+
+test('the log has every step under its phase, and knows what the table has heard', () => {
+  const log = logOf(shortGame().game);
+  expect(
+    texts(log).map((text, index) => `${log[index].heading ? '#' : log[index].secret ? '-' : '+'} ${text}`),
+  ).toEqual([
+    '# Night 1',
+    '- Bodyguard: Bo woke.',
+    '- Bo, the Bodyguard, guarded Cy.',
+    '- Werewolves: Ann woke.',
+    '- The werewolves attacked Cy.',
+    '# Dawn 1',
+    '- The werewolves attacked Cy. Bo, the Bodyguard, stood guard. Cy lives.',
+    '+ Nobody died.',
+    '# Day 1',
+    '- Cy: Lucky',
+    '+ Di was accused.',
+    '+ Di was spared.',
+    '+ The village voted Ann out. Ann dies.',
+    '- The village wins.',
+  ]);
+  expect(new Set(log.map(({ seq }) => seq)).size).toBe(log.length);
+  expect([log[0].actionId, logOf(gameOf('werewolf').game)]).toMatchObject([
+    0,
+    [{ actionId: null, phase: 'night' }],
+  ]);
+});
+
+test('the recap tells results night by night, without notes', () => {
+  expect(recapOf(shortGame().game).map(({ title, phase, lines }) => [title, phase, ...texts(lines)])).toEqual(
+    [
+      [
+        'Night 1',
+        'night',
+        'Bo, the Bodyguard, guarded Cy.',
+        'The werewolves attacked Cy. Bo, the Bodyguard, stood guard. Cy lives.',
+        'Nobody died.',
+      ],
+      ['Day 1', 'day', 'Di was accused.', 'Di was spared.', 'The village voted Ann out. Ann dies.'],
+    ],
+  );
+});
+
+test('a player’s story has the lines that name them', () => {
+  expect(texts(storyOf(shortGame().game, 3))).toEqual(['Di was accused.', 'Di was spared.']);
+  expect(texts(storyOf(shortGame().game, 2))).toContain('Cy: Lucky');
+});
+
+test('a finished game has its ending and its summary', () => {
+  const { game, board } = shortGame();
+  expect(board).toMatchObject({ phase: 'over', alive: 7, prompt: null, day: null });
+  expect(board.ending).toMatchObject({
+    winner: 'village',
+    say: [
+      'Ann is out of the game. Ann was a Werewolf.',
+      'The village wins! Nothing is left to hunt them at night.',
+    ],
+    wins: [{ team: 'village', seats: [1, 2, 3, 4, 5, 6, 7] }],
+  });
+  expect(summarize(game)).toMatchObject({
+    phase: 'over',
+    round: 1,
+    winner: 'village',
+    headline: 'The village wins',
+    endedAt: PLAYED_AT,
+  });
+  expect(summarize(game).players.slice(0, 2)).toEqual([
+    { name: 'Ann', roleId: 'werewolf', alive: false, statuses: [] },
+    { name: 'Bo', roleId: 'bodyguard', alive: true, statuses: [] },
+  ]);
+});
+
+test('statuses show through the night and clear at dawn', () => {
+  const game = gameOf('werewolf bodyguard seer').upTo('bodyguard').pick('Di').pick('Di');
+  const statuses = () => summarize(game.game).players[3].statuses;
+  expect(statuses()).toEqual(['targeted', 'protected']);
+  expect(game.tile('Di').badges).toMatchObject([
+    { kind: 'targeted', team: 'werewolf', secret: true },
+    { kind: 'protected', team: 'village', secret: true },
+  ]);
+  game.night().answer('accuse', 'Di');
+  expect([statuses(), game.tile('Di').badges]).toEqual([['accused'], []]);
+});
+
+test('two attacks share one badge, and dawn explains both', () => {
+  const game = gameOf('werewolf huntress seer').upTo('werewolf').pick('Di').pick('Di');
+  expect(game.tile('Di').badges).toMatchObject([
+    { explanation: 'The werewolves attacked Di. Bo, the Huntress, shot Di.' },
+  ]);
+  expect(game.pick().secrets).toEqual(['The werewolves attacked Di. Di dies.', 'Bo, the Huntress, shot Di.']);
+  expect([game.tile('Di').unannounced, game.pick().tile('Di').unannounced]).toEqual([true, false]);
+});
+
+test('a silence is public, and takes a vote away', () => {
+  const game = gameOf('werewolf spellcaster').night({ spellcaster: 'Cy' });
+  expect(game.tile('Cy').badges).toMatchObject([{ label: 'Silenced', team: null, secret: false }]);
+  expect(game.board.day).toMatchObject({
+    votesNeeded: 4,
+    notices: ['Cy may not speak, accuse or vote today.'],
+  });
+});
+
+test('a tap leaves the other tiles as the same objects', () => {
+  const game = gameOf('werewolf').upTo('werewolf');
+  const before = game.board;
+  expect(boardView(game.game)).toBe(before);
+  game.tap('Cy');
+  expect(game.board.tiles.filter((tile) => !before.tiles.includes(tile)).map(({ name }) => name)).toEqual([
+    'Cy',
+  ]);
+});
+
+test('a player’s sheet has the dealt card and gained abilities', () => {
+  const { game } = gameOf('werewolf seer apprentice-seer frankensteins-monster').night({ werewolf: 'Bo' });
+  expect(playerView(game, 2)).toMatchObject({
+    tile: { role: { id: 'seer' } },
+    dealtRole: { id: 'apprentice-seer' },
+  });
+  expect(playerView(game, 3)).toMatchObject({ dealtRole: null, gainedRoles: [{ id: 'seer' }] });
+});
