@@ -136,3 +136,4 @@ export * from './witch';
 export * from './wolfCub';
 export * from './wolfMan';
 export * from './wolverine';
+export * from './zombie';

@@ -6,6 +6,7 @@ import type { Table } from '../game/powers';
 import { diedTonight } from '../game/prompts/dawn';
 import type { Prompt } from '../game/prompts/prompt';
 import type { GameSetup } from '../game/record';
+import { now } from '../game/time';
 import type { Badge, TileView } from './types';
 
 function badgesBySeat(table: Table): Badge[][] {
@@ -33,7 +34,8 @@ function badgesBySeat(table: Table): Badge[][] {
       team: badge.open ? null : role.team,
       label: badge.label,
       explanation: withNames(state, badge.explain({ table, self: mark.by, role, mark })),
-      secret: !badge.open,
+      // Even a public mark is a secret until the dawn that announces it.
+      secret: !badge.open || mark.made === now(table),
     });
   }
   return badges.map(mergeAlike);
@@ -53,10 +55,14 @@ function mergeAlike(badges: Badge[]): Badge[] {
   return [...byKind.values()];
 }
 
+function isSameBadge(a: Badge, b: Badge | undefined): boolean {
+  return a.explanation === b?.explanation && a.secret === b.secret;
+}
+
 function isSameTile(a: TileView, b: TileView): boolean {
   const sameBadges =
     a.badges.length === b.badges.length &&
-    a.badges.every((badge, index) => badge.explanation === b.badges[index]?.explanation);
+    a.badges.every((badge, index) => isSameBadge(badge, b.badges[index]));
   return (
     sameBadges && (Object.keys(a) as (keyof TileView)[]).every((key) => key === 'badges' || a[key] === b[key])
   );

@@ -131,6 +131,7 @@ test('events carry their type, actor, target, round and phase', () => {
     'night 1 target 0 3',
     'night 1 wake 2 null',
     'night 1 inspect 2 0',
+    'night 1 ability 2 0',
     'dawn 1 note null null',
     'dawn 1 eliminate 0 3',
     'dawn 1 ability 3 3',

@@ -103,8 +103,9 @@ test('two attacks share one badge, and dawn explains both', () => {
 });
 
 test('a silence is public, and takes a vote away', () => {
-  const game = gameOf('werewolf spellcaster').night({ spellcaster: 'Cy' });
-  expect(game.tile('Cy').badges).toMatchObject([{ label: 'Silenced', team: null, secret: false }]);
+  const game = gameOf('werewolf spellcaster').upTo('spellcaster').pick('Cy');
+  expect(game.tile('Cy').badges).toMatchObject([{ secret: true }]);
+  expect(game.pick().tile('Cy').badges).toMatchObject([{ label: 'Silenced', team: null, secret: false }]);
   expect(game.board.day).toMatchObject({
     votesNeeded: 4,
     notices: ['Cy may not speak, accuse or vote today.'],
