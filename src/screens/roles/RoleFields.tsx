@@ -65,7 +65,7 @@ export function SideFields({ editor: { form, change, setWeightProblem } }: Props
       {form.team === 'werewolf' && (
         <SwitchRow
           label="Hunts with the pack"
-          hint={form.hunts ? 'A wolf, to the Seer and for the win' : 'An ally, not a wolf'}
+          hint={form.hunts ? 'Counts as a wolf' : 'An ally, not a wolf'}
           value={form.hunts}
           onChange={(hunts) => change({ hunts })}
         />
