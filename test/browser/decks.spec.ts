@@ -70,7 +70,7 @@ test('Acceptance 2: a generated deck for 10 has a werewolf, and saves as "Friday
   await field(page, 'Deck name').fill(' Friday ');
   await page.keyboard.press('Enter');
   await expect(deckRow(page, 'Friday')).toHaveAccessibleName(
-    'Friday, 10 players · Medium · Medium, balance 0',
+    'Friday, 10 players · Medium · Medium, 0 balance',
   );
 });
 
@@ -105,6 +105,7 @@ test('Acceptance 4: a deck deleted by a swipe is still gone after a restart', as
   await openApp(page);
   await seedSamples(page, { decks: 3 });
   await shot(page, 'decks-list');
+  await expectAccessible(page);
   await swipeLeft(page, 'Deck 1');
   await tap(page, 'Cancel');
   await swipeLeft(page, 'Deck 2');

@@ -17,6 +17,7 @@ export function CardSetsField(): ReactElement {
     <RowsCard>
       <View role="group" aria-label="Card sets" style={styles.sets}>
         <RowLabel label="Card sets" />
+        <Notice text={refusal} />
         <Row wrap>
           {CARD_SETS.map(({ id, name }) => {
             const owned = ownedSetIds.includes(id);
@@ -31,7 +32,6 @@ export function CardSetsField(): ReactElement {
             );
           })}
         </Row>
-        <Notice text={refusal} />
       </View>
       <LinkRow
         label="My box"

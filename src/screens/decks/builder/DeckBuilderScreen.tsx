@@ -42,10 +42,10 @@ export function DeckBuilderScreen(): ReactElement {
       footer={
         <Row>
           {draft.roleIds.length > 0 && (
-            <Button flex={1} tone="quiet" label="Keep cards" disabled={hasBadField} onPress={showCards} />
+            <Button flex={5} tone="quiet" label="Keep cards" disabled={hasBadField} onPress={showCards} />
           )}
           <Button
-            flex={1}
+            flex={4}
             label="Generate"
             disabled={hasBadField || error !== null}
             onPress={() => {

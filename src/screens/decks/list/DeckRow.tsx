@@ -1,9 +1,10 @@
 import { useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
-import { Appear, Card, Icon, IconButton, Tap, Text } from '../../../components/kit';
+import { Appear, Card, Icon, IconButton, Row, Tap, Text } from '../../../components/kit';
 import type { Deck } from '../../../data/types';
 import { deckBalance, signed } from '../../../engine/deck';
+import { capitalized } from '../../../engine/wording';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { useRoleIndex } from '../../../stores/customRoles';
 import { colors, radius, space } from '../../../theme';
@@ -41,15 +42,19 @@ export function DeckRow({ deck, order }: Props): ReactElement {
       >
         <Card style={styles.card}>
           <Tap
-            aria-label={`${deck.name}, ${deckFacts(deck)}, balance ${signed(balance)}`}
+            aria-label={`${deck.name}, ${deckFacts(deck)}, ${signed(balance)} balance`}
             onPress={() => swiped.current || navigation.navigate('DeckDetail', { deckId: deck.id })}
             style={styles.opener}
           >
-            <BalanceBadge balance={balance} />
             <View style={styles.words}>
               <Text variant="heading">{deck.name}</Text>
-              <Text variant="caption">{deckFacts(deck)}</Text>
+              <Row wrap style={styles.facts}>
+                <Text variant="caption">{deck.playerCount} players</Text>
+                <Fact icon="timer-sand" text={capitalized(deck.length)} />
+                <Fact icon="school" text={capitalized(deck.difficulty)} />
+              </Row>
             </View>
+            <BalanceBadge balance={balance} />
           </Tap>
           <IconButton
             bare
@@ -60,6 +65,15 @@ export function DeckRow({ deck, order }: Props): ReactElement {
         </Card>
       </Swipeable>
     </Appear>
+  );
+}
+
+function Fact({ icon, text }: { icon: string; text: string }): ReactElement {
+  return (
+    <Row gap={3}>
+      <Icon name={icon} size={14} color={colors.muted} />
+      <Text variant="caption">{text}</Text>
+    </Row>
   );
 }
 
@@ -89,13 +103,15 @@ const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', gap: 0, padding: 0, paddingRight: space.xs },
   opener: {
     flex: 1,
-    flexDirection: 'row',
+    // The name is read first, and the badge is seen first.
+    flexDirection: 'row-reverse',
     alignItems: 'center',
     gap: space.md,
     padding: space.md,
     paddingRight: 0,
   },
   words: { flex: 1 },
+  facts: { rowGap: 0 },
   badge: {
     minWidth: 46,
     minHeight: 52,

@@ -41,7 +41,7 @@ export function SwapSheet({ leaving, collection, onClose }: Props): ReactElement
     >
       <RolePicker
         roles={choices}
-        detailOf={(role) => `= ${signed(keptBalance + role.weight)}`}
+        detailOf={(role) => `deck ${signed(keptBalance + role.weight)}`}
         onPick={(role) => finish([...kept, role.id])}
       />
     </Sheet>

@@ -13,7 +13,7 @@ export function NightOrder({ roleIds }: { roleIds: readonly string[] }): ReactEl
   const calls = nightOrder(rolesOf(useDeferredValue(roleIds, []), index));
   if (calls.length === 0) return null;
   const later = calls.filter((call) => !call.firstNightOnly).length;
-  const nights = later === calls.length ? 'a night' : `on night 1, then ${later}`;
+  const nights = later === calls.length ? 'a night' : `on night 1, ${later} after that`;
   return (
     <Section title="Night order" hint={`${counted(calls.length, 'call')} ${nights}`}>
       <Row wrap gap={6}>
