@@ -62,7 +62,10 @@ export const useBuilder = create<BuilderStore>((set, get) => ({
 
   setCards(roleIds) {
     const { requiredRoleIds } = get().draft;
-    get().change({ roleIds, requiredRoleIds: without(requiredRoleIds, without(requiredRoleIds, roleIds)) });
+    const gone = without(requiredRoleIds, roleIds);
+    get().change(
+      gone.length > 0 ? { roleIds, requiredRoleIds: without(requiredRoleIds, gone) } : { roleIds },
+    );
   },
 
   pin(roleId, copies) {
@@ -71,10 +74,10 @@ export const useBuilder = create<BuilderStore>((set, get) => ({
   },
 
   generate(request, collection) {
-    const { seen, change } = get();
+    const { seen, setCards } = get();
     const answer = generateDeck(request, collection, seededRandom(newSeed()), seen);
     if ('error' in answer) return answer;
-    change({ roleIds: answer.roleIds, requiredRoleIds: [...request.requiredRoleIds] });
+    setCards(answer.roleIds);
     set({ warning: answer.warning, seen: [...seen, answer.roleIds].slice(-DECKS_REMEMBERED) });
     return answer;
   },

@@ -134,7 +134,7 @@ test('a saved deck edited from 9 players to 8 can’t start until it holds 8 rol
   await tap(page, 'Edit');
   await tap(page, 'Decrease Players');
   await shot(page, 'decks-edit');
-  await tap(page, 'Keep cards');
+  await tap(page, 'Cards');
   await expect(page.getByText('8 players need 8 cards, and this deck has 9.')).toBeVisible();
   await expect(button(page, 'Quick Play')).toHaveCount(0);
   await shot(page, 'decks-mismatch');

@@ -1,4 +1,5 @@
 import { useMemo } from 'react';
+import { useShallow } from 'zustand/react/shallow';
 import type { Collection, DeckRequest } from '../../engine/deck';
 import { useBuilder } from '../../stores/builder';
 import { useSettings } from '../../stores/settings';
@@ -6,7 +7,7 @@ import { useSettings } from '../../stores/settings';
 /** What the builder's form asks for. Required roles from sets that aren't owned are left out. */
 export function useDeckRequest({ offered }: Collection): DeckRequest {
   const { playerCount, targetBalance, length, difficulty, requiredRoleIds } = useBuilder(
-    (builder) => builder.draft,
+    useShallow(({ draft: { roleIds, ...form } }) => form),
   );
   const wildCards = useSettings((settings) => settings.wildCards);
   return useMemo(

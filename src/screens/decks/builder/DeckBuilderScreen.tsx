@@ -1,11 +1,12 @@
 import { useMemo, useState, type ReactElement } from 'react';
-import { Button, Pill, Row, RowsCard, Screen, Stepper, useLeaveGuard } from '../../../components/kit';
+import { Pill, RowsCard, Screen, Stepper } from '../../../components/kit';
 import { MAX_PLAYERS, MIN_PLAYERS } from '../../../data/catalog';
 import { checkRequest, MAX_TARGET, signed } from '../../../engine/deck';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { useBuilder } from '../../../stores/builder';
 import { useCollection } from '../../../stores/collection';
 import { useDeckRequest } from '../useDeckRequest';
+import { BuilderFooter } from './BuilderFooter';
 import { CardSetsField } from './CardSetsField';
 import { RequiredRolesField } from './RequiredRolesField';
 import { StarterSheet } from './StarterSheet';
@@ -18,7 +19,8 @@ function leaning(targetBalance: number): string {
 
 export function DeckBuilderScreen(): ReactElement {
   const navigation = useAppNavigation();
-  const { draft, deckId, progress, change, generate } = useBuilder();
+  const { change, generate } = useBuilder.getState();
+  const savedName = useBuilder((builder) => builder.draft.name);
   const collection = useCollection();
   const request = useDeckRequest(collection);
   const { error, warning } = useMemo(() => checkRequest(request, collection), [request, collection]);
@@ -26,40 +28,31 @@ export function DeckBuilderScreen(): ReactElement {
   const [targetProblem, setTargetProblem] = useState<string | null>(null);
   const [showStarters, setShowStarters] = useState(false);
   const hasBadField = !!(playersProblem ?? targetProblem);
-  useLeaveGuard(
-    progress === 'changed',
-    deckId ? {} : { title: 'Discard this deck?', message: 'It has not been saved.' },
-  );
 
   const showCards = (): void => navigation.navigate('DeckResult');
 
   return (
     <Screen
       back
-      title={deckId ? 'Edit deck' : 'New deck'}
-      subtitle={draft.name}
+      title={savedName ? 'Edit deck' : 'New deck'}
+      subtitle={savedName}
       actions={<Pill icon="star-four-points" label="Starters" onPress={() => setShowStarters(true)} />}
       footer={
-        <Row>
-          {draft.roleIds.length > 0 && (
-            <Button flex={5} tone="quiet" label="Keep cards" disabled={hasBadField} onPress={showCards} />
-          )}
-          <Button
-            flex={4}
-            label="Generate"
-            disabled={hasBadField || error !== null}
-            onPress={() => {
-              generate(request, collection);
-              showCards();
-            }}
-          />
-        </Row>
+        <BuilderFooter
+          canKeep={!hasBadField}
+          canGenerate={!hasBadField && error === null}
+          onKeep={showCards}
+          onGenerate={() => {
+            generate(request, collection);
+            showCards();
+          }}
+        />
       }
     >
       <RowsCard>
         <Stepper
           label="Players"
-          value={draft.playerCount}
+          value={request.playerCount}
           min={MIN_PLAYERS}
           max={MAX_PLAYERS}
           onChange={(playerCount) => change({ playerCount })}
@@ -67,8 +60,8 @@ export function DeckBuilderScreen(): ReactElement {
         />
         <Stepper
           label="Target balance"
-          hint={leaning(draft.targetBalance)}
-          value={draft.targetBalance}
+          hint={leaning(request.targetBalance)}
+          value={request.targetBalance}
           min={-MAX_TARGET}
           max={MAX_TARGET}
           format={signed}

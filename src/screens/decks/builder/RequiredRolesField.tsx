@@ -15,7 +15,8 @@ interface Props {
 }
 
 export function RequiredRolesField({ roleIds, collection, error, warning }: Props): ReactElement {
-  const { draft, change, pin } = useBuilder();
+  const { change, pin } = useBuilder.getState();
+  const playerCount = useBuilder((builder) => builder.draft.playerCount);
   const [picking, setPicking] = useState(false);
   const cards = countCards(roleIds, collection.index);
   const close = (): void => setPicking(false);
@@ -32,7 +33,7 @@ export function RequiredRolesField({ roleIds, collection, error, warning }: Prop
         fill
         open={picking}
         title="Required roles"
-        subtitle={`${roleIds.length} chosen for ${draft.playerCount} players`}
+        subtitle={`${roleIds.length} chosen for ${playerCount} players`}
         onClose={close}
         actions={cards.length > 0 && <Pill label="Clear" onPress={() => change({ requiredRoleIds: [] })} />}
         footer={

@@ -10,27 +10,30 @@ function optionsOf<Value extends string>(values: readonly Value[]): { value: Val
 }
 
 export function StyleFields(): ReactElement {
-  const { draft, change } = useBuilder();
+  const { change } = useBuilder.getState();
+  const length = useBuilder((builder) => builder.draft.length);
+  const difficulty = useBuilder((builder) => builder.draft.difficulty);
   return (
     <RowsCard>
       <Segmented
         label="Length"
         options={optionsOf(GAME_LENGTHS)}
-        value={draft.length}
-        onChange={(length) => change({ length })}
+        value={length}
+        onChange={(value) => change({ length: value })}
       />
       <Segmented
         label="Difficulty"
         options={optionsOf(DIFFICULTIES)}
-        value={draft.difficulty}
-        onChange={(difficulty) => change({ difficulty })}
+        value={difficulty}
+        onChange={(value) => change({ difficulty: value })}
       />
     </RowsCard>
   );
 }
 
 export function SwitchFields(): ReactElement {
-  const { draft, change } = useBuilder();
+  const { change } = useBuilder.getState();
+  const showRoleInfo = useBuilder((builder) => builder.draft.showRoleInfo);
   const { wildCards, update } = useSettings();
   return (
     <RowsCard>
@@ -43,8 +46,8 @@ export function SwitchFields(): ReactElement {
       <SwitchRow
         label="Show role info"
         hint="What each card in the deck does"
-        value={draft.showRoleInfo}
-        onChange={(showRoleInfo) => change({ showRoleInfo })}
+        value={showRoleInfo}
+        onChange={(value) => change({ showRoleInfo: value })}
       />
     </RowsCard>
   );

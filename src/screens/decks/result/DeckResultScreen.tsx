@@ -1,7 +1,7 @@
-import { useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { Pill, Screen, toast } from '../../../components/kit';
 import type { Role } from '../../../data/types';
-import { without } from '../../../engine/deck';
+import { without, type CardCount } from '../../../engine/deck';
 import { useBuilder } from '../../../stores/builder';
 import { useCollection } from '../../../stores/collection';
 import { deckFacts } from '../deckFacts';
@@ -19,6 +19,10 @@ export function DeckResultScreen(): ReactElement {
   const collection = useCollection();
   const request = useDeckRequest(collection);
   const [swap, setSwap] = useState<{ leaving: Role | null } | null>(null);
+  const renderControls = useCallback(
+    (card: CardCount) => <CardControls card={card} onSwap={() => setSwap({ leaving: card.role })} />,
+    [],
+  );
   useBackToList(progress === 'saved' || draft.roleIds.length === 0);
 
   function generateAgain(): void {
@@ -41,10 +45,7 @@ export function DeckResultScreen(): ReactElement {
       footer={<ResultFooter collection={collection} />}
     >
       <BalanceCard deck={draft} collection={collection} warning={warning} />
-      <CardRows
-        deck={draft}
-        renderControls={(card) => <CardControls card={card} onSwap={() => setSwap({ leaving: card.role })} />}
-      />
+      <CardRows deck={draft} renderControls={renderControls} />
       <Pill icon="plus" label="Add a card" onPress={() => setSwap({ leaving: null })} />
       <NightOrder roleIds={draft.roleIds} />
       {swap && <SwapSheet leaving={swap.leaving} collection={collection} onClose={() => setSwap(null)} />}

@@ -1,43 +1,65 @@
-import { useDeferredValue, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Appear, RowsCard, Text } from '../../../components/kit';
+import { memo, useDeferredValue, useMemo, type ReactElement, type ReactNode } from 'react';
+import { PixelRatio, StyleSheet, View } from 'react-native';
+import { Appear, Row, RowsCard, Text } from '../../../components/kit';
 import { RoleRow } from '../../../components/roles';
 import { countCards, signed, type CardCount } from '../../../engine/deck';
 import type { DeckDraft } from '../../../stores/builder';
 import { useRoleIndex } from '../../../stores/customRoles';
 import { space } from '../../../theme';
 
+type RenderControls = (card: CardCount) => ReactNode;
+
 interface Props {
   deck: DeckDraft;
-  renderControls?: (card: CardCount) => ReactNode;
+  renderControls?: RenderControls;
 }
 
-const ROWS_ABOVE_THE_FOLD = 9;
+const FIRST_ROWS = 10;
 
-export function CardRows({ deck, renderControls }: Props): ReactElement {
-  const cards = countCards(deck.roleIds, useRoleIndex());
-  // A deck for 68 can have 40 rows. Those out of sight follow the first paint.
-  const rows = useDeferredValue(Infinity, ROWS_ABOVE_THE_FOLD);
+export function CardRows({ deck: { roleIds, showRoleInfo }, renderControls }: Props): ReactElement {
+  const index = useRoleIndex();
+  const cards = useMemo(() => countCards(roleIds, index), [roleIds, index]);
+  const first = cards.slice(0, FIRST_ROWS);
+  // A deck for 68 can have 40 rows. Those below the fold follow a moment later, so that no tap waits for them.
+  const later = useDeferredValue(cards, []).slice(FIRST_ROWS, cards.length);
+  const rows = [...first, ...later.filter(({ role }) => first.every((card) => card.role !== role))];
   return (
-    <View role="group" aria-label="Cards">
+    <Appear role="group" aria-label="Cards">
       <RowsCard>
-        {cards.slice(0, rows).map((card, order) => (
-          <Appear key={card.role.id} order={order}>
-            <RoleRow role={card.role} count={card.count} detail={signed(card.role.weight * card.count)}>
-              {renderControls?.(card)}
-            </RoleRow>
-            {deck.showRoleInfo && (
-              <Text variant="caption" style={styles.description}>
-                {card.role.description}
-              </Text>
-            )}
-          </Appear>
+        {rows.map((card) => (
+          <CardRow key={card.role.id} {...card} showRoleInfo={showRoleInfo} renderControls={renderControls} />
         ))}
       </RowsCard>
-    </View>
+    </Appear>
   );
 }
 
+interface RowProps extends CardCount {
+  showRoleInfo: boolean;
+  renderControls?: RenderControls;
+}
+
+const CardRow = memo(function CardRow({ role, count, showRoleInfo, renderControls }: RowProps): ReactElement {
+  return (
+    <>
+      <Row wrap gap={space.xs} style={styles.row}>
+        <View style={styles.role}>
+          <RoleRow role={role} count={count} detail={signed(role.weight * count)} />
+        </View>
+        {renderControls?.({ role, count })}
+      </Row>
+      {showRoleInfo && (
+        <Text variant="caption" style={styles.description}>
+          {role.description}
+        </Text>
+      )}
+    </>
+  );
+});
+
 const styles = StyleSheet.create({
+  row: { justifyContent: 'flex-end' },
+  // With large text the controls wrap under the name.
+  role: { flexGrow: 1, flexShrink: 1, flexBasis: 170 * PixelRatio.getFontScale() },
   description: { marginTop: -space.sm, paddingLeft: 36, paddingBottom: space.md },
 });

@@ -1,4 +1,4 @@
-import { useDeferredValue, type ReactElement } from 'react';
+import { memo, useDeferredValue, type ReactElement } from 'react';
 import { Pill, Row, Section } from '../../../components/kit';
 import { showRole } from '../../../components/roles';
 import { roleOf } from '../../../data/catalog';
@@ -8,9 +8,18 @@ import { counted } from '../../../engine/wording';
 import { useRoleIndex } from '../../../stores/customRoles';
 import { teamColors } from '../../../theme';
 
-export function NightOrder({ roleIds }: { roleIds: readonly string[] }): ReactElement | null {
+interface Props {
+  roleIds: readonly string[];
+}
+
+/** It sits under the cards, so it is drawn after them. */
+export function NightOrder({ roleIds }: Props): ReactElement {
+  return <Calls roleIds={useDeferredValue(roleIds, [])} />;
+}
+
+const Calls = memo(function Calls({ roleIds }: Props): ReactElement | null {
   const index = useRoleIndex();
-  const calls = nightOrder(rolesOf(useDeferredValue(roleIds, []), index));
+  const calls = nightOrder(rolesOf(roleIds, index));
   if (calls.length === 0) return null;
   const later = calls.filter((call) => !call.firstNightOnly).length;
   const nights = later === calls.length ? 'a night' : `on night 1, ${later} after that`;
@@ -33,4 +42,4 @@ export function NightOrder({ roleIds }: { roleIds: readonly string[] }): ReactEl
       </Row>
     </Section>
   );
-}
+});
