@@ -8,7 +8,7 @@ const node = {
   ...shared,
   displayName: 'node',
   testMatch: ['**/*.test.ts'],
-  setupFiles: ['<rootDir>/test/jest/node.js'],
+  setupFiles: ['<rootDir>/test/jest/crypto.js', '<rootDir>/test/jest/node.js'],
   transform: {
     '\\.tsx?$': [
       'babel-jest',
@@ -23,7 +23,11 @@ const phone = (platform) => ({
   preset: `jest-expo/${platform}`,
   testMatch: ['**/*.test.tsx'],
   resolver: 'react-native-worklets/jest/resolver',
-  setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/jest/phone.js'],
+  setupFiles: [
+    'react-native-gesture-handler/jestSetup',
+    '<rootDir>/test/jest/crypto.js',
+    '<rootDir>/test/jest/phone.js',
+  ],
   transform: {
     '\\.[jt]sx?$': [
       'babel-jest',

@@ -7,7 +7,7 @@ test.beforeEach(async ({ page }) => {
 });
 
 test('settings survive a restart, and bad ones are refused beside their field', async ({ page }) => {
-  const set = (name: string) => page.getByRole('checkbox', { name, exact: true });
+  const set = (name: string) => page.getByRole('checkbox', { name: `${name},` });
   const length = (name: string) => page.getByRole('textbox', { name, exact: true });
 
   await set('Pro').click();

@@ -1,13 +1,15 @@
 import type { ReactElement } from 'react';
+import type { RuleChoice } from '../../data/houseRules';
+import { HOUSE_RULES, type RuleKey, type RuleValue } from '../../engine/houseRules';
+import { setHouseRule } from '../../stores/houseRules';
 import { useSettings } from '../../stores/settings';
 import { RowsCard, Segmented, SwitchRow } from '../kit';
-import { HOUSE_RULES, setHouseRule, type RuleChoice, type RuleKey } from './choices';
 
 const ALL_RULES = Object.keys(HOUSE_RULES) as RuleKey[];
 
 function RuleRow({ rule }: { rule: RuleKey }): ReactElement {
   const value = useSettings((settings) => settings.houseRules[rule]);
-  const { options, ...words }: RuleChoice = HOUSE_RULES[rule];
+  const { options, ...words }: RuleChoice<RuleValue> = HOUSE_RULES[rule];
   return typeof value === 'boolean' ? (
     <SwitchRow {...words} value={value} onChange={(next) => setHouseRule(rule, next)} />
   ) : (

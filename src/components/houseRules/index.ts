@@ -1,2 +1,3 @@
-export { cycleHouseRule, HOUSE_RULES, summaryOf } from './choices';
+export { summaryOf } from '../../engine/houseRules';
+export { cycleHouseRule } from '../../stores/houseRules';
 export { HouseRuleRows } from './HouseRuleRows';

@@ -14,11 +14,14 @@ interface Props extends Omit<TapProps, 'children'> {
   /** Shows the icon alone; the label is still read out. */
   iconOnly?: boolean;
   small?: boolean;
+  /** Shrinks a long label to fit, so that the button never grows. */
+  oneLine?: boolean;
   /** Its share of a row. */
   flex?: number;
 }
 
 const HEIGHT = 52;
+const ONE_LINE = { numberOfLines: 1, adjustsFontSizeToFit: true, minimumFontScale: 0.7 };
 const SPRING = {
   transitionProperty: 'transform',
   transitionDuration: 180,
@@ -31,6 +34,7 @@ export function Button({
   icon,
   iconOnly,
   small,
+  oneLine,
   flex,
   style,
   ...rest
@@ -60,6 +64,7 @@ export function Button({
                 color={ink}
                 center
                 maxFontSizeMultiplier={1.4}
+                {...(oneLine && ONE_LINE)}
                 style={[styles.label, small && styles.smallLabel]}
               >
                 {label}

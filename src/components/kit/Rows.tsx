@@ -33,13 +33,23 @@ interface RowProps extends LabelProps {
   disabled?: boolean;
 }
 
-type TapRowProps = RowProps & Omit<TapProps, 'children'> & { children: ReactNode };
+type TapRowProps = RowProps & Omit<TapProps, 'children'> & { value?: string; children: ReactNode };
 
-function TapRow({ label, hint, color, icon, iconColor, children, ...rest }: TapRowProps): ReactElement {
+function TapRow({
+  label,
+  hint,
+  color,
+  icon,
+  iconColor,
+  value,
+  children,
+  ...rest
+}: TapRowProps): ReactElement {
   return (
-    <Tap aria-label={label} accessibilityHint={hint} style={styles.row} {...rest}>
+    <Tap aria-label={[label, hint, value].filter(Boolean).join(', ')} style={styles.row} {...rest}>
       {icon && <Icon name={icon} color={iconColor ?? color ?? colors.cream} />}
       <RowLabel label={label} hint={hint} color={color} style={styles.fill} />
+      {value ? <Text variant="caption">{value}</Text> : null}
       {children}
     </Tap>
   );
@@ -77,10 +87,9 @@ export function CheckMark({ checked }: { checked: boolean }): ReactElement {
   );
 }
 
-export function LinkRow({ value, ...row }: RowProps & { value?: string; onPress: () => void }): ReactElement {
+export function LinkRow(row: RowProps & { value?: string; onPress: () => void }): ReactElement {
   return (
     <TapRow {...row}>
-      {value ? <Text variant="caption">{value}</Text> : null}
       <Icon name="chevron-right" color={colors.muted} />
     </TapRow>
   );

@@ -1,9 +1,4 @@
-import type { HouseRules } from '../../engine/game/record';
-import { useSettings } from '../../stores/settings';
-
-export type RuleKey = keyof HouseRules;
-
-export interface RuleChoice<Value = HouseRules[RuleKey]> {
+export interface RuleChoice<Value> {
   label: string;
   hint: string;
   /** `summary` stands alone, without the rule's label. */
@@ -17,7 +12,7 @@ function yesOrNo(yes: string, no: string): RuleChoice<boolean>['options'] {
   ];
 }
 
-export const HOUSE_RULES: { [Key in RuleKey]: RuleChoice<HouseRules[Key]> } = {
+export const HOUSE_RULE_WORDS = {
   firstNightKill: {
     label: 'Attacks on night 1',
     hint: 'When off, the pack only meets',
@@ -55,23 +50,4 @@ export const HOUSE_RULES: { [Key in RuleKey]: RuleChoice<HouseRules[Key]> } = {
     hint: 'When off, the others play on',
     options: yesOrNo('Tanner ends the game', 'Play on after the Tanner'),
   },
-};
-
-export function setHouseRule(key: RuleKey, value: HouseRules[RuleKey]): void {
-  const { houseRules, update } = useSettings.getState();
-  update({ houseRules: { ...houseRules, [key]: value } });
-}
-
-function chosenIndex(rules: HouseRules, key: RuleKey): number {
-  return HOUSE_RULES[key].options.findIndex(({ value }) => value === rules[key]);
-}
-
-export function summaryOf(rules: HouseRules, key: RuleKey): string {
-  return HOUSE_RULES[key].options[chosenIndex(rules, key)]!.summary;
-}
-
-export function cycleHouseRule(key: RuleKey): void {
-  const { options } = HOUSE_RULES[key];
-  const next = (chosenIndex(useSettings.getState().houseRules, key) + 1) % options.length;
-  setHouseRule(key, options[next]!.value);
-}
+} as const;

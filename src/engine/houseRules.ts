@@ -1,0 +1,20 @@
+import { HOUSE_RULE_WORDS, type RuleChoice } from '../data/houseRules';
+import type { HouseRules } from './game/record';
+
+export type RuleKey = keyof HouseRules;
+export type RuleValue = HouseRules[RuleKey];
+
+export const HOUSE_RULES: { [Key in RuleKey]: RuleChoice<HouseRules[Key]> } = HOUSE_RULE_WORDS;
+
+function chosenIndex(rules: HouseRules, key: RuleKey): number {
+  return HOUSE_RULES[key].options.findIndex(({ value }) => value === rules[key]);
+}
+
+export function summaryOf(rules: HouseRules, key: RuleKey): string {
+  return HOUSE_RULES[key].options[chosenIndex(rules, key)]!.summary;
+}
+
+export function nextValueOf(rules: HouseRules, key: RuleKey): RuleValue {
+  const { options } = HOUSE_RULES[key];
+  return options[(chosenIndex(rules, key) + 1) % options.length]!.value;
+}
