@@ -1,6 +1,6 @@
 import { TEAM_NAMES } from '../../data/catalog';
 import type { Attack, Cause, Telling } from './facts';
-import { listeners, signalSeat } from './listeners';
+import { listeners, signalSeat, thwartsOf } from './listeners';
 import { theRole, who } from './phrases';
 import type { Table, Turn } from './powers';
 import { isAlive, roleAt, seatAt } from './seats';
@@ -100,10 +100,11 @@ function resolve(table: Table, attack: Attack): void {
   const { id, target, text, roleId } = attack;
   const [defender] = listeners(table, 'defense')
     .filter(
-      ({ hook, turn }) =>
+      ({ hook, turn, power }) =>
         (attack.kind !== 'fate' || hook.rank >= DEFENSE_RANK.substitute) &&
         !attack.asked.includes(holderKey(turn.role.id, turn.self)) &&
-        hook.applies(turn, attack),
+        hook.applies(turn, attack) &&
+        (!power || power.innate || thwartsOf(turn).length === 0),
     )
     .sort((a, b) => a.hook.rank - b.hook.rank);
   if (defender?.hook.stop)

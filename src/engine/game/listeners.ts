@@ -2,7 +2,7 @@ import { roleOf } from '../../data/catalog';
 import type { Role } from '../../data/types';
 import { remembered } from '../memo';
 import type { Line } from './facts';
-import type { Amount, Hooks, Moment, Occasion, Power, SeatMoment, Table, Turn } from './powers';
+import type { Amount, Hooks, Moment, Occasion, Power, SeatMoment, Table, Thwart, Turn } from './powers';
 import type { Seat } from './state';
 
 export interface Holding {
@@ -54,13 +54,15 @@ function findHoldings({ state, roles, rulebook }: Table, part: keyof Power): Hol
 interface Listener<K extends keyof Hooks<Turn>> {
   hook: NonNullable<Hooks<Turn>[K]>;
   turn: Turn;
+  /** Absent for a mark. */
+  power?: Power;
 }
 
 /** The powers, then the marks, that have this hook. */
 export function listeners<K extends keyof Hooks<Turn>>(table: Table, name: K): Listener<K>[] {
-  const found: { hook: unknown; turn: Turn }[] = [];
+  const found: { hook: unknown; turn: Turn; power?: Power }[] = [];
   for (const { self, role, power, active } of holdings(table, name)) {
-    if (active) found.push({ hook: power[name], turn: { table, self, role } });
+    if (active) found.push({ hook: power[name], turn: { table, self, role }, power });
   }
   for (const mark of table.state.marks) {
     const hook = table.rulebook.marks.get(mark.kind)?.[name];
@@ -82,6 +84,11 @@ export function signalSeat(table: Table, moment: SeatMoment, seat: number): void
 
 export function amountOf(table: Table, amount: Amount, usual: number): number {
   return listeners(table, amount).reduce((soFar, { hook, turn }) => hook(turn, soFar), usual);
+}
+
+/** Whatever keeps this player's power from working tonight. */
+export function thwartsOf(actor: Turn): Thwart[] {
+  return listeners(actor.table, 'thwart').flatMap(({ hook, turn }) => hook(turn, actor) ?? []);
 }
 
 export function reminders(table: Table, occasion: Occasion): Line[] {

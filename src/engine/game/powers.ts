@@ -109,6 +109,12 @@ export interface Claim extends Win {
   rank: number;
 }
 
+/** Why another role's power comes to nothing. If the table knows, its call takes no choice at all. */
+export interface Thwart {
+  why: string;
+  known: boolean;
+}
+
 export interface VoteCount {
   votesFor: number;
   votesAgainst: number;
@@ -126,8 +132,7 @@ export type Hooks<T> = { [K in Moment]?: (turn: T) => void } & {
   defense?: Defense<T>;
   /** `layer` is from `DISGUISE_LAYER`. */
   disguise?: { layer: number; looksWolf(turn: T, target: number, soFar: boolean): boolean };
-  /** Why another role's call comes to nothing. If the table knows, no choice is taken at all. */
-  thwart?(turn: T, actor: Turn): { why: string; known: boolean } | null;
+  thwart?(turn: T, actor: Turn): Thwart | null;
   /** For the moderator alone. */
   reminder?(turn: T, occasion: Occasion): string | null;
   /** For the table, at dawn and through the day. */

@@ -50,7 +50,7 @@ export const hexed: MarkRule = {
   kind: 'hexed',
   badge: {
     label: 'Hex',
-    explain: ({ self }) => `No village call works on the night after ${who(self)}’s death.`,
+    explain: ({ self }) => `No village power works on the night after ${who(self)}’s death.`,
   },
   thwart: (turn, actor) =>
     isDue(turn) && ownSeat(actor).team === 'village'

@@ -15,7 +15,10 @@ export const bogeyman = role(
   everyNight({
     say: 'Point to your victim, in case the pack was too slow.',
     hint: `${TAP_PICK} It counts only if the pack made no choice.`,
-    choice: kills('crept up on', { only: ({ table }) => marksOf(table, undecided).length > 0 }),
+    choice: kills('set the slow pack on', {
+      kind: 'pack',
+      only: ({ table }) => marksOf(table, undecided).length > 0,
+    }),
   }),
   deadOrAlive(
     banksWin(

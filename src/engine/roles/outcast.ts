@@ -5,5 +5,5 @@ import { leavesBehind } from '../mechanisms/death';
 
 export const outcast = role(
   'outcast',
-  leavesBehind(hexed, 'No village call works on the coming night.', nextNight),
+  leavesBehind(hexed, 'No village power works on the coming night.', nextNight),
 );

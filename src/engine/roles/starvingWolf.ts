@@ -1,7 +1,13 @@
+import type { Turn } from '../game/powers';
 import { now } from '../game/time';
 import { kills } from '../mechanisms/attack';
 import { everyNight, role, TAP_OR_PASS } from '../mechanisms/calls';
 import { besidePackVictim, hunts, withoutPackVictim } from '../mechanisms/pack';
+
+function isHungry({ table }: Turn): boolean {
+  const { round, seats } = table.state;
+  return round > 1 && !seats.some(({ death }) => death?.kind === 'vote' && death.tick === now(table) - 1);
+}
 
 export const starvingWolf = role(
   'starving-wolf',
@@ -9,10 +15,7 @@ export const starvingWolf = role(
   everyNight({
     say: 'If nobody was voted out yesterday, you may point to a neighbor of the pack’s victim.',
     hint: TAP_OR_PASS,
-    idle: (turn) =>
-      turn.table.state.seats.some(({ death }) => death?.kind === 'vote' && death.tick === now(turn.table) - 1)
-        ? 'Someone was voted out yesterday.'
-        : withoutPackVictim(turn),
+    idle: (turn) => (isHungry(turn) ? withoutPackVictim(turn) : 'It takes a day with nobody voted out.'),
     choice: kills('also attacked', { kind: 'pack', bar: besidePackVictim }),
   }),
 );

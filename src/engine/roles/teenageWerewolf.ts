@@ -1,5 +1,6 @@
 import { ask } from '../game/attacks';
 import { actor } from '../game/phrases';
+import type { Turn } from '../game/powers';
 import { absentees } from '../game/seats';
 import { silenced } from '../marks/day';
 import { attack } from '../mechanisms/attack';
@@ -8,14 +9,17 @@ import { reminds } from '../mechanisms/day';
 import { bearers } from '../mechanisms/mark';
 import { hunts } from '../mechanisms/pack';
 
+function canSpeak({ table, self }: Turn): boolean {
+  return ![...bearers(table, silenced), ...absentees(table)].includes(self);
+}
+
 export const teenageWerewolf = role(
   'teenage-werewolf',
   hunts,
-  innate(reminds('day', 'must say “wolf” or “werewolf” today. Listen for it.')),
+  innate(reminds('day', 'must say “wolf” or “werewolf” today. Listen for it.', canSpeak)),
   innate({
     dusk(turn) {
-      const excused = [...bearers(turn.table, silenced), ...absentees(turn.table)];
-      if (!excused.includes(turn.self)) ask(turn, turn.self);
+      if (canSpeak(turn)) ask(turn, turn.self);
     },
     question: {
       say: () => null,

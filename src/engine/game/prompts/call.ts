@@ -1,6 +1,6 @@
 import { seededRandom } from '../../random';
 import type { Line } from '../facts';
-import { listeners, reminders } from '../listeners';
+import { reminders, thwartsOf } from '../listeners';
 import { holdersOf, stepsLeft, tonightsSteps, wakersOf, type Step } from '../night';
 import { who, whoAll } from '../phrases';
 import type { Call, Table, Turn } from '../powers';
@@ -24,9 +24,7 @@ interface Standing {
 function standingOf(table: Table, { call, role }: Step, self: number): Standing {
   const turn = { table, self, role };
   const offers = (call.choices ?? []).map((choice) => offerOf(turn, choice));
-  const thwarts = call.certain
-    ? []
-    : listeners(table, 'thwart').flatMap((listener) => listener.hook(listener.turn, turn) ?? []);
+  const thwarts = call.certain ? [] : thwartsOf(turn);
   const allBarred = offers.every((offer) => offer.barred) ? offers[0]?.barred : null;
   const idle = call.idle?.(turn) ?? allBarred ?? thwarts.find((thwart) => thwart.known)?.why ?? null;
   return { turn, offers, idle, futile: thwarts[0]?.why ?? null };

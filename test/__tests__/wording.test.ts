@@ -1,0 +1,77 @@
+import { readdirSync } from 'node:fs';
+import { join } from 'node:path';
+import { readScenario } from '../../scripts/scenario/format';
+import { playPhase } from '../../scripts/scenario/phase';
+import { loadScenarios, seatScenario } from '../../scripts/scenario/run';
+import { ROLES } from '../../src/data/catalog';
+import { logOf, roleScript } from '../../src/engine';
+import { bareName } from '../../src/engine/game/phrases';
+
+const folder = join(__dirname, '../scenarios');
+const roleNames = new RegExp(
+  `(?:(?:the|a) )?\\b(?:${ROLES.map(bareName)
+    .sort((a, b) => b.length - a.length)
+    .join('|')})\\b`,
+  'g',
+);
+const roleIcons = new Set(ROLES.map(({ icon }) => icon));
+
+const drawn = (icon) => (roleIcons.has(icon) ? '' : `[${icon}] `);
+const line = ({ icon, text, outcome }) => `${drawn(icon)}${text} ${outcome ?? ''}`;
+
+function wordsOn({ prompt, tiles, ending }) {
+  const badges = tiles
+    .flatMap((tile) => tile.badges)
+    .map(({ icon, label, explanation }) => `badge: ${drawn(icon)}${label}: ${explanation}`);
+  if (ending)
+    return [
+      ...ending.say.map((text) => `aloud: ${text}`),
+      ...ending.wins.map(({ icon, team }) => `win: ${drawn(icon)}${ending.winner}, ${team}`),
+    ];
+  return [
+    ...badges,
+    `title: ${prompt.kind}: ${drawn(prompt.icon)}${prompt.title}`,
+    `button: ${prompt.kind}: ${prompt.confirmLabel}`,
+    ...[...prompt.say, prompt.sayAfter]
+      .filter((text) => text && !text.startsWith('In play'))
+      .map((text) => `aloud: ${text}`),
+    ...prompt.secrets.map((secret) => `private: ${line(secret)}`),
+    ...prompt.signals.map(({ icon, gesture, meaning }) => `signal: ${drawn(icon)}${gesture}: ${meaning}`),
+    ...prompt.options.map(
+      ({ icon, label, secret }) => `option: ${icon ? drawn(icon) : ''}${label}${secret ? ' (secret)' : ''}`,
+    ),
+  ];
+}
+
+function wordsOf(input) {
+  const scenario = readScenario(input);
+  const moderator = seatScenario(scenario);
+  for (const plan of scenario.play) playPhase(moderator, plan);
+  const name = `\\b(?:${Object.keys(scenario.seats).join('|')})\\b`;
+  const players = new RegExp(`${name}(?:(?:, | and )${name})*`, 'g');
+  const log = logOf(moderator.game).map((entry) => `${entry.secret ? 'private' : 'log'}: ${line(entry)}`);
+  return [...new Set([...moderator.seen.flatMap(wordsOn), ...log])].map((text) =>
+    text
+      .replace(players, (names) => (names.includes(' ') ? 'THEY' : 'P'))
+      .replace(roleNames, 'ROLE')
+      .replace(/\d+/g, 'N')
+      .trim(),
+  );
+}
+
+// The snapshots are the script as a proofreader wants it: each sentence once, marked with who may know it.
+test('the words that the scenarios put on the screen', () => {
+  const words = readdirSync(folder)
+    .flatMap((file) => loadScenarios(join(folder, file)))
+    .flatMap(wordsOf);
+  expect([...new Set(words)].sort().join('\n')).toMatchSnapshot();
+});
+
+test('the words of the role guide', () => {
+  const scripts = ROLES.map((role) => ({ name: role.name, ...roleScript(role) }));
+  const lines = scripts.flatMap(({ name, wakes, calls }) => [
+    `${name}: ${wakes}`,
+    ...calls.map(({ say, signal }) => `  “${say}” ${signal}`),
+  ]);
+  expect([...new Set(lines)].join('\n')).toMatchSnapshot();
+});
