@@ -9,6 +9,6 @@ export const direWolf = role(
   firstNight({
     say: 'Point to your companion. If they die, so do you.',
     hint: TAP_PICK,
-    choice: marks(companion, 'took as companion'),
+    choice: marks(companion, 'chose a companion:'),
   }),
 );

@@ -9,6 +9,6 @@ export const petWolf = role(
   firstNight({
     say: 'Point to your owner. If you die, so do they.',
     hint: TAP_PICK,
-    choice: marks(tethered, 'took as owner'),
+    choice: marks(tethered, 'chose an owner:'),
   }),
 );

@@ -62,7 +62,7 @@ function decoyPlay(turn: Turn, call: Call, why: string): Play {
 
 function futilePlay({ turn, offers }: Standing, title: string, why: string): Play {
   const act = (seats: readonly number[]): void => {
-    const text = `${title} chose ${whoAll(seats)} in vain. ${why}`;
+    const text = `${title} ${seats.length > 0 ? `chose ${whoAll(seats)}` : 'acted'} in vain. ${why}`;
     turn.table.record({ kind: 'remark', seat: turn.self, roleId: turn.role.id, text, aside: true });
   };
   return {

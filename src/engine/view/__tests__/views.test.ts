@@ -112,6 +112,14 @@ test('a silence is public, and takes a vote away', () => {
   });
 });
 
+test('a spent power shows on its holder', () => {
+  expect(
+    gameOf('werewolf witch')
+      .night({ witch: { kill: 'Cy' } })
+      .tile('Bo').badges,
+  ).toMatchObject([{ label: 'Spent', explanation: 'Bo has used the Witch’s potion.', secret: true }]);
+});
+
 test('a tap leaves the other tiles as the same objects', () => {
   const game = gameOf('werewolf').upTo('werewolf');
   const before = game.board;
