@@ -1,7 +1,7 @@
 import { NavigationContext } from '@react-navigation/native';
-import { use, type ReactElement, type ReactNode } from 'react';
+import { use, type ReactElement, type ReactNode, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { KeyboardAwareScrollView, type KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, contentColumn, GUTTER, space, type SkyName } from '../../theme';
 import { Header, type HeaderProps } from './Header';
@@ -13,6 +13,7 @@ interface Props extends Partial<HeaderProps> {
   sky?: SkyName;
   /** False for a body that fills the screen or holds its own list. */
   scroll?: boolean;
+  scrollRef?: Ref<KeyboardAwareScrollViewRef>;
   /** For a screen with no tab bar under it. */
   aboveHomeBar?: boolean;
   /** Pinned under the body. */
@@ -29,6 +30,7 @@ export function Screen({
   onBack,
   sky,
   scroll = true,
+  scrollRef,
   aboveHomeBar,
   footer,
   children,
@@ -45,6 +47,7 @@ export function Screen({
       )}
       {scroll ? (
         <KeyboardAwareScrollView
+          ref={scrollRef}
           bottomOffset={KEYBOARD_CLEARANCE}
           keyboardShouldPersistTaps="handled"
           indicatorStyle="white"

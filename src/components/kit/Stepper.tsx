@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View, type KeyboardTypeOptions } from 'react-native';
+import { PixelRatio, StyleSheet, View, type KeyboardTypeOptions } from 'react-native';
 import { fonts, space } from '../../theme';
 import { IconButton } from './IconButton';
 import { Row } from './Layout';
@@ -100,7 +100,7 @@ export function Stepper(props: Props): ReactElement {
 
 const styles = StyleSheet.create({
   stepper: { gap: 6, paddingVertical: space.sm },
-  label: { flexGrow: 1, flexBasis: 80 },
+  label: { flexGrow: 1, flexBasis: 80 * PixelRatio.getFontScale() },
   field: { width: 72 },
   number: { paddingHorizontal: 0, textAlign: 'center', fontFamily: fonts.display, fontSize: 21 },
 });

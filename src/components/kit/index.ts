@@ -22,5 +22,6 @@ export { Stepper } from './Stepper';
 export { Tap } from './Tap';
 export { Text } from './Text';
 export { SearchBox, TextField } from './TextField';
+export { useJustOpened } from './useJustOpened';
 export { useLeaveGuard } from './useLeaveGuard';
 export { useSize } from './useSize';
