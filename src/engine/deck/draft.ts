@@ -1,4 +1,4 @@
-import type { Random } from '../random';
+import { drawOne, type Random } from '../random';
 import { fits, specialsNeeded, type Filling, type Frame } from './frames';
 import type { Offer, Pool } from './pool';
 import type { DeckRequest } from './request';
@@ -13,6 +13,24 @@ const LAST_PULL = 12;
 /** How far through its trades a draft settles for any exact deck, and then turns to harder roles. */
 const SETTLES_AT = 0.5;
 const STRETCHES_AT = 0.7;
+const OPENING_DRAWS = 5;
+const OPENING_OFFERS = 3;
+/** Decks that cost no more than this are all as good, which leaves room for variety. */
+const GOOD_ENOUGH = 3;
+
+/** A few cards drawn with no thought for the balance. Building around them makes each deck different. */
+function openingOffers(choices: readonly Offer[], frame: Frame, scales: Scales, random: Random): Offer[] {
+  const offers: Offer[] = [];
+  for (let draw = 0; draw < OPENING_DRAWS && offers.length < OPENING_OFFERS; draw++) {
+    const offer = drawOne(choices, random);
+    if (!offer || !fits(offer, frame) || offers.some((held) => held.role === offer.role)) continue;
+    const affordable = scales.cost + GOOD_ENOUGH;
+    scales.trade(undefined, offer);
+    if (scales.cost < affordable) offers.push(offer);
+    else scales.trade(offer, undefined);
+  }
+  return offers;
+}
 
 /**
  * Fills a frame as a person would: tries one random trade after another, and keeps those that do no harm.
@@ -27,17 +45,20 @@ export function draft(frame: Frame, pool: Pool, request: DeckRequest, random: Ra
     Math.min(TRADES + request.playerCount, TRADES_PER_OFFER * stretched.length) +
     TRADES_PER_MISSING_CARD * shortfall;
   const growth = (LAST_PULL / FIRST_PULL) ** (1 / trades);
-  const offers: Offer[] = [];
+  const offers = openingOffers(suited, frame, scales, random);
+  const opened = offers.length;
 
   for (let trade = 0, pull = FIRST_PULL; trade < trades; trade++, pull *= growth) {
-    if (scales.isOnTarget() && (scales.cost <= 0 || trade > trades * SETTLES_AT)) break;
+    const settling = trade > trades * SETTLES_AT;
+    if (scales.isOnTarget() && (scales.cost <= GOOD_ENOUGH || settling)) break;
     const choices = trade > trades * STRETCHES_AT || suited.length === 0 ? stretched : suited;
-    const place = offers.length > 0 && random(3) > 0 ? random(offers.length) : offers.length;
+    const kept = settling ? 0 : opened;
+    const place = offers.length > kept && random(3) > 0 ? kept + random(offers.length - kept) : offers.length;
     const removed = offers[place];
     const added = removed && random(6) === 0 ? undefined : choices[random(choices.length)];
     const off = scales.balance - request.targetBalance;
     const offAfter = off + (added?.swing ?? 0) - (removed?.swing ?? 0);
-    const affordable = scales.cost + pull * (Math.abs(off) - Math.abs(offAfter));
+    const affordable = Math.max(scales.cost, GOOD_ENOUGH) + pull * (Math.abs(off) - Math.abs(offAfter));
     if (affordable < 0) continue;
     if (added && offers.some((held) => held.role === added.role && held !== removed)) continue;
     if (added && !fits(added, frame)) continue;

@@ -59,7 +59,7 @@ export interface Load {
 }
 
 const SPECIALS_PER_PLAYER: Record<Difficulty, Span> = {
-  easy: [0.15, 0.3],
+  easy: [0.2, 0.34],
   medium: [0.25, 0.42],
   hard: [0.33, 0.5],
 };
