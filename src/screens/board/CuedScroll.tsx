@@ -1,3 +1,4 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Icon, Text } from '../../components/kit';
@@ -6,6 +7,8 @@ import { colors, radius, space } from '../../theme';
 interface Props {
   /** The cue's words. */
   more: string;
+  /** The color behind the content, as #rrggbb, for its last line to fade into. */
+  fadeTo?: string;
   /** A new page starts at the top. */
   page?: string;
   contentStyle?: StyleProp<ViewStyle>;
@@ -16,7 +19,7 @@ interface Props {
 const SLACK = 8;
 
 /** Scrolls, and says so for as long as there is more below. */
-export function CuedScroll({ more, page, contentStyle, children }: Props): ReactElement {
+export function CuedScroll({ more, fadeTo, page, contentStyle, children }: Props): ReactElement {
   const measures = useRef({ frame: Infinity, content: 0, offset: 0 });
   const [cued, setCued] = useState(false);
   const scroller = useRef<ScrollView>(null);
@@ -44,6 +47,7 @@ export function CuedScroll({ more, page, contentStyle, children }: Props): React
       >
         {children}
       </ScrollView>
+      {cued && fadeTo && <LinearGradient colors={[`${fadeTo}00`, fadeTo]} style={styles.fade} />}
       {cued && (
         <View aria-hidden style={styles.cue}>
           <Text variant="tiny" color={colors.cream} maxFontSizeMultiplier={1.2}>
@@ -58,10 +62,11 @@ export function CuedScroll({ more, page, contentStyle, children }: Props): React
 
 const styles = StyleSheet.create({
   frame: { flexGrow: 1, flexShrink: 1 },
+  fade: { position: 'absolute', left: 0, right: 0, bottom: 0, height: 20, pointerEvents: 'none' },
   cue: {
     position: 'absolute',
     bottom: 0,
-    alignSelf: 'center',
+    right: space.md,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 2,

@@ -4,7 +4,7 @@ import { act, useBoard } from '../../stores/board';
 
 /** A button that the second half of a double tap can't press. */
 export function SteadyButton(props: ComponentProps<typeof Button>): ReactElement {
-  return <Button locked={useBoard((board) => board.settling)} {...props} />;
+  return <Button oneLine locked={useBoard((board) => board.settling)} {...props} />;
 }
 
 export const UndoButton = memo(function UndoButton({ enabled }: { enabled: boolean }): ReactElement {

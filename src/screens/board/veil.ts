@@ -82,11 +82,12 @@ function blankPrompt({ id }: PromptView): PromptView {
 function veilPrompt(prompt: PromptView | null, harmless: Filter): Pick<ShownBoard, 'prompt' | 'withheld'> {
   if (!prompt) return { prompt, withheld: 'none' };
   if (isWhollySecret(prompt, harmless)) return { prompt: blankPrompt(prompt), withheld: 'all' };
-  const say = prompt.say.filter(harmless);
+  const sentences = prompt.say.flatMap((line) => line.split(/(?<=[.!?]) /));
+  const say = sentences.filter(harmless);
   const options = prompt.options.filter(({ secret }) => !secret);
   return {
     prompt: { ...prompt, say, options, secrets: [], signals: [] },
-    withheld: say.length < prompt.say.length || prompt.secrets.length > 0 ? 'some' : 'none',
+    withheld: say.length < sentences.length || prompt.secrets.length > 0 ? 'some' : 'none',
   };
 }
 

@@ -43,8 +43,8 @@ function dayActions({ board, prompt, chosen }: Props, discussing: boolean): Acti
 }
 
 function eveningActions({ board, prompt }: Props): Action[] {
-  const skip = standingOption(prompt, 'skip');
-  if (skip) return [{ label: skip.label, icon: 'skip-next', onPress: () => answerWith(prompt, 'skip') }];
+  if (prompt.kind === 'opening')
+    return prompt.options.map(({ id, label }) => ({ label, onPress: () => answerWith(prompt, id) }));
   if (prompt.kind !== 'nightfall' || board.round === 1) return [];
   return [{ label: `Back to Day ${board.round - 1}`, icon: 'history', onPress: askToLeavePhase }];
 }

@@ -4,7 +4,7 @@ import { Notice, Row, Text } from '../../../components/kit';
 import { ClockRing } from '../../../components/timer';
 import type { OptionView, PromptView } from '../../../engine/view/types';
 import { counted } from '../../../engine/wording';
-import { space } from '../../../theme';
+import { colors, space } from '../../../theme';
 import type { StepProps } from './options';
 import { LaterSpeech, PrivateNotes, Signals, Speech } from './parts';
 import { RoleChoices } from './RoleChoices';
@@ -50,7 +50,7 @@ function Defense({ prompt }: { prompt: PromptView }): ReactElement {
     <Row gap={space.md}>
       <ClockRing preset="defense" size={52} />
       <View style={styles.fill}>
-        <Text variant="eyebrow" role="heading" aria-level={2}>
+        <Text variant="label" color={colors.cream} role="heading" aria-level={2}>
           {prompt.title}
         </Text>
         <Speech words={prompt.say.join(' ')} compact />

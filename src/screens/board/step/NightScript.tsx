@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { Text } from '../../../components/kit';
 import type { StepProps } from './options';
 import { LaterSpeech, PrivateNotes, Signals, Speech } from './parts';
 
@@ -9,19 +8,16 @@ interface Props extends StepProps {
   compact: boolean;
 }
 
+const MOST_IN_A_PARAGRAPH = 4;
+
 /** Whatever the moderator needs next comes first and largest. */
 export function NightScript({ board, prompt, decided, compact }: Props): ReactElement {
   const { kind, say, sayAfter, signals, secrets } = prompt;
-  const words = say.join(kind === 'opening' ? '\n' : ' ');
+  const words = say.join(kind === 'opening' && say.length > MOST_IN_A_PARAGRAPH ? '\n\n' : ' ');
   const closing = decided && (sayAfter !== null || signals.length > 0);
   return (
     <>
       {!closing && <Speech words={words} compact={compact} />}
-      {closing && !compact && words !== '' && (
-        <Text variant="caption" numberOfLines={1}>
-          “{words}”
-        </Text>
-      )}
       <Signals signals={signals} />
       {closing && <Speech words={sayAfter ?? ''} compact={compact} />}
       <PrivateNotes lines={secrets} withheld={board.withheld} />

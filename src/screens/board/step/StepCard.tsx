@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Card, Icon, Row, Text } from '../../../components/kit';
 import type { PromptView } from '../../../engine/view/types';
-import { space } from '../../../theme';
+import { colors, space } from '../../../theme';
 import { CuedScroll } from '../CuedScroll';
 import { tintOf } from '../StoryLine';
-import type { CardRoom } from '../table/layout';
+import { ROOMY_CARD, type CardRoom } from '../table/layout';
 import { CardActions } from './CardActions';
 import { DayScript } from './DayScript';
 import { NightScript } from './NightScript';
@@ -16,11 +16,8 @@ interface Props extends StepProps {
   narrow: boolean;
 }
 
-/** With less room than this, the words are set smaller. */
-const ROOMY = 270;
-
 export function StepCard({ board, prompt, room, narrow }: Props): ReactElement {
-  const compact = narrow || room.height < ROOMY;
+  const compact = narrow || room.height < ROOMY_CARD;
   const chosen = prompt.options.find((option) => option.chosen);
   const decided = prompt.pick ? prompt.pick.picked >= prompt.pick.count : chosen !== undefined;
   const daytime = isDaytime(prompt);
@@ -30,9 +27,10 @@ export function StepCard({ board, prompt, room, narrow }: Props): ReactElement {
       aria-label="Step"
       style={[compact && styles.compact, room.fixed ? { height: room.height } : { maxHeight: room.height }]}
     >
-      {!daytime && <StepTitle prompt={prompt} />}
+      {(!daytime || (prompt.kind === 'day' && !chosen && !compact)) && <StepTitle prompt={prompt} />}
       <CuedScroll
         more="More"
+        fadeTo={colors.surface}
         page={`${prompt.id}/${chosen?.id}/${decided}`}
         contentStyle={compact ? styles.tight : styles.loose}
       >

@@ -2,8 +2,8 @@ import type { OptionView, PromptView } from '../../../engine/view/types';
 import { act, openSheet } from '../../../stores/board';
 import type { ShownBoard } from '../veil';
 
-/** The options that every game has, each with a place of its own on the board. */
-const STANDING = ['skip', 'accuse', 'eliminate', 'spare', 'tally', 'end-day'] as const;
+/** The options that every day has, each with a place of its own on the board. */
+const STANDING = ['accuse', 'eliminate', 'spare', 'tally', 'end-day'] as const;
 type StandingId = (typeof STANDING)[number];
 
 export interface StepProps {
@@ -30,7 +30,7 @@ export function toggleOption(prompt: PromptView, { id, chosen }: OptionView): vo
   act({ type: 'chooseOption', promptId: prompt.id, optionId: chosen ? null : id });
 }
 
-export function answerWith(prompt: PromptView, optionId?: StandingId): void {
+export function answerWith(prompt: PromptView, optionId?: string): void {
   act({ type: 'answer', promptId: prompt.id, optionId });
 }
 

@@ -19,7 +19,17 @@ export function RingHub({ tiles, foot, direction, layout }: Props): ReactElement
     useBoard.setState({ standingAt: (foot + by + tiles.length) % tiles.length });
   const { width, height } = layout.tile;
   return (
-    <View style={[styles.hub, { left: width, right: width, top: height, bottom: height }]}>
+    <View
+      style={[
+        styles.hub,
+        {
+          left: width + space.sm,
+          right: width + space.sm,
+          top: height + space.sm,
+          bottom: height + space.sm,
+        },
+      ]}
+    >
       <Row gap={space.xs}>
         <IconButton icon="rotate-left" label="Turn the ring left" onPress={() => turn(direction)} />
         <IconButton
@@ -39,6 +49,16 @@ export function RingHub({ tiles, foot, direction, layout }: Props): ReactElement
 }
 
 const styles = StyleSheet.create({
-  hub: { position: 'absolute', alignItems: 'center', justifyContent: 'center', gap: space.xs },
-  pointer: { position: 'absolute', bottom: -4 },
+  hub: {
+    position: 'absolute',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+    paddingHorizontal: space.md,
+    borderWidth: 1,
+    borderColor: colors.line,
+    borderRadius: '50%',
+    backgroundColor: colors.secret,
+  },
+  pointer: { position: 'absolute', bottom: -11 },
 });

@@ -73,7 +73,12 @@ function SeatTile({ tile, design, place }: Props): ReactElement {
       <Text
         numberOfLines={lines}
         maxFontSizeMultiplier={1.15}
-        style={[styles.name, nameSize, (out || tile.barred !== null) && styles.quiet, out && styles.struck]}
+        style={[
+          styles.name,
+          nameSize,
+          (out || (tile.barred !== null && !tile.awake)) && styles.quiet,
+          out && styles.struck,
+        ]}
       >
         {name}
       </Text>
@@ -130,7 +135,13 @@ const styles = StyleSheet.create({
   },
   pinned: { padding: 2, borderRadius: radius.round, overflow: 'hidden', backgroundColor: colors.night },
   faded: { opacity: 0.55 },
-  name: { maxWidth: '100%', fontFamily: fonts.strong, color: colors.text, textAlign: 'center' },
+  name: {
+    maxWidth: '100%',
+    paddingHorizontal: 1,
+    fontFamily: fonts.strong,
+    color: colors.text,
+    textAlign: 'center',
+  },
   quiet: { fontFamily: fonts.regular, color: colors.muted },
   struck: { textDecorationLine: 'line-through' },
 });

@@ -12,24 +12,22 @@ interface Dot {
 }
 
 /** A state gets a dot too, so that color is never its only sign. */
-function dotsOf({ picked, accused, awake, barred, life, badges }: TileView): Dot[] {
-  return [
+function dotsOf({ picked, accused, awake, barred, life, badges }: TileView, most: number): Dot[] {
+  const dots = [
     ...(picked ? [{ icon: 'check-bold', color: colors.orange }] : []),
     ...(accused ? [{ icon: 'gavel', color: colors.orange }] : []),
     ...badges.map(({ icon, team }) => ({ icon, color: tintOf(team) })),
-    ...(awake ? [{ icon: 'eye-outline', color: colors.soft }] : []),
-    ...(barred && !awake && life === 'alive' ? [{ icon: 'cancel', color: colors.secretLine }] : []),
   ];
+  if (dots.length > most)
+    return [...dots.slice(0, most - 1), { icon: 'dots-horizontal', color: colors.soft }];
+  if (awake) dots.push({ icon: 'eye-outline', color: colors.soft });
+  else if (barred && life === 'alive') dots.push({ icon: 'cancel', color: colors.secretLine });
+  return dots.slice(0, most);
 }
 
 export function TileBadges({ tile, design }: { tile: TileView; design: TileDesign }): ReactElement[] {
   const { badge, badgeSpots } = design;
-  const dots = dotsOf(tile);
-  const shown =
-    dots.length > badgeSpots.length
-      ? [...dots.slice(0, badgeSpots.length - 1), { icon: 'dots-horizontal', color: colors.soft }]
-      : dots;
-  return shown.map(({ icon, color }, index) => (
+  return dotsOf(tile, badgeSpots.length).map(({ icon, color }, index) => (
     <Icon
       key={index}
       name={icon}

@@ -5,13 +5,13 @@ const FEWEST_COLUMNS = 3;
 const TALLEST_TILE = 168;
 const TALLEST_SHAPE = 1.28;
 
-function gapFor(columns: number): number {
-  return columns <= 4 ? 8 : columns <= 5 ? 5 : 3;
+function gapFor(cell: number): number {
+  return cell >= 80 ? 8 : cell >= 62 ? 5 : 3;
 }
 
 function gridOf(seats: number, columns: number, room: Size): TableLayout {
-  const gap = gapFor(columns);
   const rows = Math.ceil(seats / columns);
+  const gap = gapFor(Math.min(room.width / columns, room.height / rows));
   const width = (room.width + gap) / columns - gap;
   const share = Math.floor((room.height + gap) / rows - gap);
   const height = Math.max(TOUCH, Math.min(share, Math.round(width * TALLEST_SHAPE), TALLEST_TILE));
@@ -27,8 +27,9 @@ function gridOf(seats: number, columns: number, room: Size): TableLayout {
   };
 }
 
+/** Favors upright tiles, which suit a face over a name, and rows that come out full. */
 function roominess({ tile }: TableLayout): number {
-  return Math.min(tile.width, tile.height) * 4 + tile.height;
+  return Math.min(tile.width * TALLEST_SHAPE, tile.height) + Math.sqrt(tile.width * tile.height);
 }
 
 /** The roomiest grid that fits; failing that, the densest that a thumb can still hit. */

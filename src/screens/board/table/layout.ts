@@ -6,25 +6,34 @@ import { layOutRing, MOST_IN_RING } from './ring';
 
 /** Above and below the tiles, for their glow. */
 export const TABLE_MARGIN = 6;
-/** How much of the gutters a crowded grid may borrow for one more column. */
-const BORROWED = 12;
+
+// The heights that a step card needs: for large words, for a call, and for the day's buttons.
+export const ROOMY_CARD = 280;
+const NIGHT_CARD = 200;
 const DAY_CARD = 138;
 
-function nightCard({ height }: Size): number {
-  return Math.round(Math.min(height * 0.52, Math.max(250, height * 0.3)));
+/** How much of the gutters a crowded table may borrow. */
+const BORROWED = 12;
+/** The words give way before a tile gets smaller than this. */
+const AMPLE_TILE = 64;
+
+function roomLeft(stage: Size, taken: number): number {
+  return stage.height - taken - 2 * TABLE_MARGIN;
 }
 
-function tableRoom(stage: Size, card: number): Size {
-  return { width: stage.width, height: stage.height - card - 2 * TABLE_MARGIN };
-}
-
+/** Tries ever thriftier layouts until one fits. The last resort scrolls. */
 export function layOutTable(shape: TableLayout['shape'], seats: number, stage: Size): TableLayout {
-  const room = tableRoom(stage, nightCard(stage));
-  if (shape === 'ring' && seats <= MOST_IN_RING) return layOutRing(seats, room);
-  const grid = layOutGrid(seats, room);
-  const wider = layOutGrid(seats, { ...room, width: room.width + BORROWED });
-  const byDay = tableRoom(stage, DAY_CARD).height;
-  return grid.height > byDay && wider.height <= byDay ? wider : grid;
+  const layOut = shape === 'ring' && seats <= MOST_IN_RING ? layOutRing : layOutGrid;
+  const above = (card: number, width = stage.width): TableLayout =>
+    layOut(seats, { width, height: roomLeft(stage, card) });
+  const leaves = (card: number, { height }: TableLayout): boolean => roomLeft(stage, height) >= card;
+
+  const ample = above(ROOMY_CARD);
+  if (leaves(ROOMY_CARD, ample) && Math.min(ample.tile.width, ample.tile.height) >= AMPLE_TILE) return ample;
+  const snug = above(NIGHT_CARD);
+  if (leaves(NIGHT_CARD, snug)) return snug;
+  const wide = above(NIGHT_CARD, stage.width + BORROWED);
+  return wide.height < snug.height ? wide : snug;
 }
 
 export interface CardRoom {
@@ -33,14 +42,11 @@ export interface CardRoom {
   fixed: boolean;
 }
 
-function cardNeed({ kind, tally }: PromptView, stage: Size): number {
-  if (tally) return nightCard(stage);
-  return kind === 'day' || kind === 'defense' ? DAY_CARD : nightCard(stage);
-}
-
-export function cardRoom(prompt: PromptView, layout: TableLayout, stage: Size): CardRoom {
-  const left = stage.height - layout.height - 2 * TABLE_MARGIN;
-  return left >= cardNeed(prompt, stage)
-    ? { height: left, fixed: false }
-    : { height: nightCard(stage), fixed: true };
+export function cardRoom({ kind }: PromptView, layout: TableLayout, stage: Size): CardRoom {
+  const left = roomLeft(stage, layout.height);
+  // Nobody is picked at these, so a long speech may cover all but the first row.
+  if (kind === 'opening' || kind === 'nightfall')
+    return { height: roomLeft(stage, layout.tile.height), fixed: false };
+  const fits = left >= (kind === 'day' || kind === 'defense' ? DAY_CARD : NIGHT_CARD);
+  return { height: fits ? left : NIGHT_CARD, fixed: !fits };
 }

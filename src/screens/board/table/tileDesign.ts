@@ -1,5 +1,5 @@
 import type { ViewStyle } from 'react-native';
-import type { Size } from './geometry';
+import type { Place, Size } from './geometry';
 
 /** The measures that all the tiles of one table share. */
 export interface TileDesign extends Size {
@@ -11,13 +11,14 @@ export interface TileDesign extends Size {
   inset: number;
   nameSize: number;
   nameLines: number;
+  nameHeight: number;
   badge: number;
   /** Where each badge goes; the last stands for any that are left over. */
-  badgeSpots: { top: number; left: number }[];
+  badgeSpots: Place[];
 }
 
 const SMALLEST_TEXT = 11;
-const FACELESS_BELOW = 58;
+const FACELESS_BELOW = 54;
 /** Of the font size, for a typical letter. */
 const LETTER_WIDTH = 0.54;
 
@@ -27,57 +28,57 @@ function within(least: number, value: number, most: number): number {
 
 function faceSize({ width, height }: Size, round: boolean): number {
   if (round) return Math.min(width - 10, height - (height > 60 ? 22 : 17));
-  return Math.min(width, height) < FACELESS_BELOW
-    ? 0
-    : Math.round(Math.min(width * 0.6, height * 0.5, height - 36));
+  if (Math.min(width, height) < FACELESS_BELOW) return 0;
+  return Math.round(Math.min(width * 0.62, height * 0.5));
+}
+
+/** On either side of the face's chin; with no face, along the top edge. */
+function badgeSpotsFor(width: number, face: number, chin: number, badge: number): Place[] {
+  const middle = (width - badge) / 2 - 1;
+  if (face === 0) return [middle, middle - badge].map((left) => ({ top: -2, left }));
+  const reach = Math.min(middle - 1, face / 2);
+  return [middle + reach, middle - reach].map((left) => ({ top: chin - badge + 2, left }));
 }
 
 export function designTile(size: Size, round: boolean): TileDesign {
   const { width, height } = size;
   const least = Math.min(width, height);
   const face = faceSize(size, round);
-  const badge = within(16, least * 0.27, 26);
-  const foot = round ? face - badge + 3 : height * 0.68 - badge;
-  const badgeSpots =
-    face === 0
-      ? [-4, 10].map((top) => ({ top, left: (width - badge) / 2 }))
-      : [
-          { top: foot, left: width - badge - 4 },
-          { top: foot, left: 2 },
-          ...(height > 90 ? [{ top: foot - badge, left: 2 }] : []),
-        ];
+  const badge = within(15, least * 0.27, 28);
+  const nameSize = within(round ? SMALLEST_TEXT : 12, least * 0.19, 18);
+  const nameLines = !round && height >= 100 ? 2 : 1;
+  const nameHeight = round ? nameSize + 3 : within(16, height * 0.28, 44);
+  const top = round ? 1 : Math.round((height - face - nameHeight) * 0.72) - 2;
   return {
     ...size,
     round,
     face,
     badge,
-    badgeSpots,
-    icon: within(13, least * 0.2, 24),
-    inset: round ? 0 : within(3, least * 0.06, 8),
-    nameSize: within(round ? SMALLEST_TEXT : 12, least * 0.19, 18),
-    nameLines: !round && height >= 100 ? 2 : 1,
+    badgeSpots: badgeSpotsFor(width, face, top + face, badge),
+    icon: within(round ? 11 : 13, least * 0.22, 26),
+    inset: round ? 0 : within(2, least * 0.055, 8),
+    nameSize,
+    nameLines,
+    nameHeight,
     box: {
       width,
       height,
       borderRadius: within(9, least * 0.19, 20),
-      justifyContent: face === 0 ? 'flex-end' : 'center',
-      gap: round ? 0 : within(1, height * 0.04, 6),
-      paddingTop: round ? 1 : 9,
-      paddingBottom: face === 0 ? within(4, height - 40, 8) : 0,
-      paddingHorizontal: round ? 0 : 1,
+      paddingTop: face === 0 ? Math.round(height / 2) : top,
     },
   };
 }
 
+interface NameFit {
+  fontSize: number;
+  lineHeight: number;
+  lines: number;
+}
+
 /** A long name shrinks, then takes a second line where there is one, before it is cut short. */
-export function nameFit(
-  name: string,
-  design: TileDesign,
-): { fontSize: number; lineHeight: number; lines: number } {
-  const fontSize = within(
-    SMALLEST_TEXT,
-    Math.floor((design.width - 6) / (name.length * LETTER_WIDTH)),
-    design.nameSize,
-  );
-  return { fontSize, lineHeight: fontSize + 3, lines: design.nameLines };
+export function nameFit(name: string, { width, nameSize, nameLines, nameHeight }: TileDesign): NameFit {
+  const onOneLine = Math.floor((width - 6) / (name.length * LETTER_WIDTH));
+  const lines = onOneLine < SMALLEST_TEXT ? nameLines : 1;
+  const fontSize = lines > 1 ? nameSize - 4 : within(SMALLEST_TEXT, onOneLine, nameSize);
+  return { fontSize, lineHeight: nameHeight / lines, lines };
 }
