@@ -1,6 +1,8 @@
 // The Game Board as a moderator uses it: by what is on the screen, and nothing else.
 import type { Locator, Page } from '@playwright/test';
 
+type Target = string | RegExp | Locator;
+
 const literal = (text: string) => text.replace(/[.*+?^${}()|[\]\\]/g, '\\$&');
 
 export class Board {
@@ -11,9 +13,14 @@ export class Board {
     return this.page.getByRole('heading', { level: 1, name: /^((Night|Dawn|Day) \d+|Game Over)$/ });
   }
 
-  /** The card with the words to read. Its heading names the call. */
+  /** The card with the words to read. */
   get step() {
     return this.page.getByRole('region', { name: 'Step' });
+  }
+
+  /** "Seer", "Nightfall", "Ann is accused". */
+  get title() {
+    return this.step.getByRole('heading');
   }
 
   get secrets() {
@@ -48,14 +55,18 @@ export class Board {
     return this.page.getByRole('button', { name, exact: true });
   }
 
-  /** Taps as soon as the double-tap guard lifts, which is sooner than Playwright's own retries. */
-  async press(target: string | RegExp | Locator) {
+  /** Returns as soon as the double-tap guard lifts, which is sooner than Playwright's own retries. */
+  async ready(target: Target) {
     const button = typeof target === 'string' || target instanceof RegExp ? this.button(target) : target;
     await button.evaluate(async (element) => {
       for (let frames = 0; frames < 30 && element.ariaDisabled === 'true'; frames++)
         await new Promise(requestAnimationFrame);
     });
-    await button.click();
+    return button;
+  }
+
+  async press(target: Target) {
+    await (await this.ready(target)).click();
   }
 
   next() {

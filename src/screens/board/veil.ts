@@ -2,7 +2,7 @@
 import { roleOf, TEAM_NAMES } from '../../data/catalog';
 import { boardView, type Game } from '../../engine';
 import { bareName } from '../../engine/game/phrases';
-import type { Badge, BoardView, LogEntry, PromptView, TileView } from '../../engine/view/types';
+import type { BoardView, LogEntry, PromptView, TileView } from '../../engine/view/types';
 
 export interface ShownBoard extends BoardView {
   veiled: boolean;
@@ -21,26 +21,14 @@ function harmlessIn(game: Game): Filter {
   return (text) => !words.some((word) => ` ${text.toLowerCase()}`.includes(` ${word}`));
 }
 
-function veilBadge(badge: Badge, harmless: Filter): Badge {
-  const label = harmless(badge.label) ? badge.label : 'Marked';
-  // An open mark often wears the icon of the role that made it.
-  return {
-    ...badge,
-    icon: 'bookmark',
-    team: null,
-    label,
-    explanation: harmless(badge.explanation) ? badge.explanation : '',
-  };
-}
-
-function veilTile(tile: TileView, openPick: boolean, harmless: Filter): TileView {
+function veilTile(tile: TileView, openPick: boolean): TileView {
   return {
     ...tile,
     role: null,
     team: null,
     life: tile.unannounced ? 'alive' : tile.life,
     unannounced: false,
-    badges: tile.badges.filter(({ secret }) => !secret).map((badge) => veilBadge(badge, harmless)),
+    badges: tile.badges.filter(({ secret }) => !secret),
     awake: false,
     picked: openPick && tile.picked,
     barred: null,
@@ -96,7 +84,7 @@ export function shownBoard(game: Game, veiled: boolean): ShownBoard {
   if (!veiled) return { ...board, veiled, withheld: 'none' };
   const harmless = harmlessIn(game);
   const { prompt, withheld } = veilPrompt(board.prompt, harmless);
-  const tiles = board.tiles.map((tile) => veilTile(tile, withheld !== 'all', harmless));
+  const tiles = board.tiles.map((tile) => veilTile(tile, withheld !== 'all'));
   return {
     ...board,
     veiled,

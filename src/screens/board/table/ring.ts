@@ -1,3 +1,4 @@
+import { TOUCH } from '../../../theme';
 import type { Place, Size, TableLayout } from './geometry';
 
 export const MOST_IN_RING = 32;
@@ -13,8 +14,10 @@ const STYLES = [
   { width: 44, height: 48, squareness: 4 },
   { width: 44, height: 46, squareness: 8 },
 ];
+/** The middle holds the buttons that turn the ring. */
+const HUB = { width: 170, height: 100 };
 const POINTS = 720;
-const GROWTH = 24;
+const GROWTH = 16;
 
 function outline(room: Size, tile: Size, squareness: number): Place[] {
   const across = Math.max(tile.width, (room.width - tile.width) / 2);
@@ -55,8 +58,8 @@ function spread(points: readonly Place[], tile: Size, seats: number): Place[] {
 /** A ring in which no two faces overlap. It grows taller than the room if it must. */
 export function layOutRing(seats: number, room: Size): TableLayout {
   for (const { squareness, ...tile } of STYLES) {
-    // The middle holds the buttons that turn it.
-    if (Math.min(room.height / tile.height, room.width / tile.width) < 4) continue;
+    const hub = { width: room.width - 2 * tile.width, height: room.height - 2 * tile.height };
+    if (hub.height < HUB.height || (hub.width < HUB.width && tile.width > TOUCH)) continue;
     const points = outline(room, tile, squareness);
     if (spaced(points, tile, 1).length >= seats)
       return { shape: 'ring', ...room, tile, places: spread(points, tile, seats) };
