@@ -107,7 +107,7 @@ export const useScan = create<ScanStore>((set, get) => {
 
     offerName: (readName) => set({ readName }),
 
-    finishStep: (turn) => set({ openTurn: afterStep(turn), readName: null }),
+    finishStep: (turn) => set({ openTurn: afterStep(turn), readName: null, lastSeat: null }),
 
     dropUnwantedSteps: () =>
       set(({ openTurn }) => ({

@@ -37,10 +37,14 @@ export function LiveCamera({
   const { CodeDecoder, scratchPictures, display } = services();
   const camera = useRef<CameraView>(null);
   const [torch, setTorch] = useState(false);
+  // Asked too early, Android never answers.
+  const [ready, setReady] = useState(false);
   const report = useSightings(onCodes);
 
   const capture: Lens['capture'] = async (work) =>
-    camera.current && withStill(camera.current, framingFor(subject, view), scratchPictures, work);
+    ready && camera.current
+      ? withStill(camera.current, framingFor(subject, view), scratchPictures, work)
+      : null;
   useImperativeHandle(ref, () => ({ capture }));
   useEffect(() => display.keepAwake(), [display]);
 
@@ -62,6 +66,7 @@ export function LiveCamera({
         barcodeScannerSettings={QR_ONLY}
         // Always on, since Android restarts the camera whenever this comes or goes.
         onBarcodeScanned={({ data }) => report(data, 'live')}
+        onCameraReady={() => setReady(true)}
         onMountError={onCameraFailure}
       />
       <Guide subject={subject} view={view} />

@@ -5,6 +5,7 @@ import { Appear, Icon, Notice, Row, Text, useSize } from '../../../components/ki
 import { colors, radius, space } from '../../../theme';
 import { LiveCamera, type LiveCameraProps } from './LiveCamera';
 import type { CameraAccess } from './useCameraAccess';
+import { useForeground } from './useForeground';
 
 interface Props extends Pick<LiveCameraProps, 'subject' | 'onCodes' | 'ref'> {
   access: CameraAccess;
@@ -17,6 +18,8 @@ const NARROW_WIDTH = 360;
 
 export function Viewfinder({ access, confirmation, ...camera }: Props): ReactElement {
   const focused = useIsFocused();
+  // iOS stops the camera in the background, and crashes if a stopped camera is asked for a picture.
+  const foreground = useForeground();
   const [view, onLayout] = useSize();
   const [decoderFailed, setDecoderFailed] = useState(false);
   const onDecoderFailure = useCallback(() => setDecoderFailed(true), []);
@@ -24,7 +27,7 @@ export function Viewfinder({ access, confirmation, ...camera }: Props): ReactEle
     <>
       <View style={styles.rim}>
         <View onLayout={onLayout} style={[styles.window, view && view.width < NARROW_WIDTH && styles.low]}>
-          {view && focused && access.state === 'granted' ? (
+          {view && focused && foreground && access.state === 'granted' ? (
             <LiveCamera
               {...camera}
               view={view}

@@ -1,7 +1,7 @@
 import { useCameraPermissions } from 'expo-camera';
-import { useEffect, useState } from 'react';
-import { AppState } from 'react-native';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { services } from '../../../services';
+import { useForeground } from './useForeground';
 
 export interface CameraAccess {
   /** A browser reports a missing camera as a refusal, so the two are one state. */
@@ -12,18 +12,18 @@ export interface CameraAccess {
 export function useCameraAccess(): CameraAccess {
   const [permission, , refresh] = useCameraPermissions({ request: true });
   const [failed, setFailed] = useState(false);
+  const foreground = useForeground();
   const unavailable = failed || permission?.granted === false;
 
   useEffect(() => services().scratchPictures.discardAll(), []);
 
   // The moderator may be coming back from the system's settings.
+  const askAgain = useEffectEvent(() => {
+    if (unavailable) void refresh().then(() => setFailed(false));
+  });
   useEffect(() => {
-    if (!unavailable) return;
-    const subscription = AppState.addEventListener('change', (appState) => {
-      if (appState === 'active') void refresh().then(() => setFailed(false));
-    });
-    return () => subscription.remove();
-  }, [unavailable, refresh]);
+    if (foreground) askAgain();
+  }, [foreground]);
 
   const answered = permission ? 'granted' : 'asking';
   return { state: unavailable ? 'unavailable' : answered, reportFailure: () => setFailed(true) };

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Notice } from '../../../components/kit';
+import { Notice, Section } from '../../../components/kit';
 import { DealSwitch, LastPlayersButton } from '../../seating';
 
 export function BeforeScanning({ hasCamera }: { hasCamera: boolean }): ReactElement {
@@ -12,7 +12,9 @@ export function BeforeScanning({ hasCamera }: { hasCamera: boolean }): ReactElem
         />
       )}
       <LastPlayersButton />
-      <DealSwitch />
+      <Section title="Way to deal">
+        <DealSwitch />
+      </Section>
     </>
   );
 }

@@ -1,12 +1,10 @@
 import type { ReactElement } from 'react';
-import { Section } from '../../../components/kit';
-import { seatName } from '../../../engine/names';
 import type { Turn } from '../../../engine/scan/turn';
 import type { Seating } from '../../../engine/seating/types';
 import { useScan } from '../../../stores/scan';
-import { NoCamera } from '../camera/NoCamera';
 import { OneTap } from '../OneTap';
 import { ObjectionAlert } from './ObjectionAlert';
+import { Prompt } from './Prompt';
 import { RolesLeft } from './RolesLeft';
 import { SeatNameField } from './SeatNameField';
 
@@ -15,17 +13,11 @@ export function ManualPick({ turn, seating }: { turn: Turn; seating: Seating }):
   const { objection, pick } = useScan();
   if (objection) return <ObjectionAlert objection={objection} />;
   return (
-    <>
-      <NoCamera />
-      <Section
-        title={`Pick ${seatName(turn.formerName, turn.seat)}’s role`}
-        hint="Look at their card, and keep the screen to yourself."
-      >
-        <OneTap key={turn.seat}>
-          {!seating.rematch && <SeatNameField seat={turn.seat} />}
-          <RolesLeft seating={seating} onPick={(roleId) => pick(turn, { roleId, cardCode: null })} />
-        </OneTap>
-      </Section>
-    </>
+    <Prompt turn={turn} advice="Pick their role, with the screen out of sight.">
+      {!seating.rematch && <SeatNameField seat={turn.seat} />}
+      <OneTap key={turn.seat}>
+        <RolesLeft seating={seating} onPick={(roleId) => pick(turn, { roleId, cardCode: null })} />
+      </OneTap>
+    </Prompt>
   );
 }

@@ -45,7 +45,7 @@ const styles = StyleSheet.create({
   grid: { alignItems: 'stretch' },
   choice: {
     flexGrow: 1,
-    minWidth: '45%',
+    flexBasis: '45%',
     minHeight: 50,
     justifyContent: 'flex-start',
     borderRadius: radius.lg,

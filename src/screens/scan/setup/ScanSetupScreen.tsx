@@ -11,8 +11,10 @@ import { useScan, useTurn } from '../../../stores/scan';
 import { useSeating } from '../../../stores/seating';
 import { BeginBar } from '../../seating';
 import type { Lens } from '../camera/LiveCamera';
+import { NoCamera } from '../camera/NoCamera';
 import { useCameraAccess } from '../camera/useCameraAccess';
 import { Viewfinder } from '../camera/Viewfinder';
+import { OneTap } from '../OneTap';
 import { BeforeScanning } from './BeforeScanning';
 import { ManualPick } from './ManualPick';
 import { PlayerList } from './PlayerList';
@@ -64,7 +66,9 @@ function ScanSetup({ seating }: { seating: Seating }): ReactElement {
             onPickRole={(cardCode) => setSheet({ kind: 'pick', turn, cardCode })}
           />
         ) : (
-          <BeginBar />
+          <OneTap>
+            <BeginBar />
+          </OneTap>
         )
       }
     >
@@ -85,10 +89,12 @@ function ScanSetup({ seating }: { seating: Seating }): ReactElement {
           <TurnPrompt key={`${turn.seat} ${turn.step}`} turn={turn} lens={lens} />
         </>
       )}
+      {!hasCamera && scanned === 0 && <NoCamera />}
       {turn && !hasCamera && <ManualPick turn={turn} seating={seating} />}
       {(hasCamera || scanned > 0) && (
         <PlayerList seating={seating} currentSeat={turn?.seat ?? null} onOpen={openSeat} />
       )}
+      {!hasCamera && scanned > 0 && turn && <NoCamera />}
       {scanned === 0 && <BeforeScanning hasCamera={hasCamera} />}
       {sheet && <SetupSheets sheet={sheet} seating={seating} hasCamera={hasCamera} onChange={setSheet} />}
     </Screen>

@@ -75,7 +75,6 @@ export function SeatSheet({ seat, seating, hasCamera, onMoved, onPickRole, onClo
           small
           tone="quiet"
           flex={1}
-          icon="arrow-left"
           label="Move earlier"
           disabled={seat === 0}
           onPress={() => move(seat - 1)}
@@ -84,7 +83,6 @@ export function SeatSheet({ seat, seating, hasCamera, onMoved, onPickRole, onClo
           small
           tone="quiet"
           flex={1}
-          icon="arrow-right"
           label="Move later"
           disabled={seating.seats.slice(seat + 1).every(isEmptySeat)}
           onPress={() => move(seat + 1)}

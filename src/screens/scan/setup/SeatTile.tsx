@@ -32,14 +32,10 @@ export const SeatTile = memo(function SeatTile({
 }: Props): ReactElement {
   const name = seatName(player.name, seat);
   const scanned = player.roleId !== null;
+  const card = role?.name ?? (scanned ? 'scanned' : 'not scanned');
   return (
     <View style={styles.cell}>
-      <Tap
-        aria-label={`${seat + 1}. ${name}, ${role?.name ?? (scanned ? 'scanned' : 'not scanned')}`}
-        accessibilityHint={badName ? 'This name needs changing' : undefined}
-        onPress={() => onOpen(seat)}
-        style={[styles.tile, !scanned && styles.waiting, current && chosenRim]}
-      >
+      <View aria-hidden style={[styles.tile, !scanned && styles.waiting, current && chosenRim]}>
         <Face name={player.name} seat={seat} photoId={player.photoId} size={42} />
         <Text
           variant="label"
@@ -69,7 +65,13 @@ export const SeatTile = memo(function SeatTile({
             <Icon {...(badName ? ALERT : TICK)} size={14} />
           </View>
         )}
-      </Tap>
+      </View>
+      <Tap
+        aria-label={`${seat + 1}. ${name}, ${card}${badName ? ', needs another name' : ''}`}
+        onPress={() => onOpen(seat)}
+        style={styles.target}
+        pressedStyle={styles.pressed}
+      />
     </View>
   );
 });
@@ -87,6 +89,8 @@ const styles = StyleSheet.create({
     borderRadius: radius.lg,
     backgroundColor: colors.surface,
   },
+  target: { position: 'absolute', inset: TILE_MARGIN, borderRadius: radius.lg },
+  pressed: { backgroundColor: colors.orangeWash },
   waiting: { backgroundColor: colors.secret },
   role: { maxWidth: '100%' },
   number: { position: 'absolute', top: space.xs, left: 7 },

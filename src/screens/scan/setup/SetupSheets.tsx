@@ -43,11 +43,7 @@ export function SetupSheets({ sheet, seating, hasCamera, onChange }: Props): Rea
       );
     case 'pick':
       return (
-        <Sheet
-          title="Pick role"
-          subtitle="Look at the card, and keep the screen to yourself."
-          onClose={close}
-        >
+        <Sheet title="Pick role" subtitle="Keep the screen out of sight." onClose={close}>
           <RolesLeft
             seating={seating}
             onPick={(roleId) => {

@@ -17,8 +17,10 @@ interface Props {
 
 export function TurnButtons(props: Props): ReactElement {
   const { step } = props.turn;
+  // The camera can change these buttons under a thumb that is already on its way.
+  const objection = useScan((store) => store.objection?.kind);
   return (
-    <OneTap key={step}>
+    <OneTap key={objection ?? step}>
       {step === 'card' && <CardButtons {...props} />}
       {step === 'name' && <NameButtons {...props} />}
       {step === 'face' && <FaceButtons {...props} />}
@@ -56,12 +58,7 @@ function CardButtons({ turn, hasCamera, onPickRole }: Props): ReactElement {
     return <Pair aside={retry} main={{ label: 'Accept card', onPress: acceptCard }} />;
   }
   if (objection?.kind === 'duplicate' && objection.copiesLeft) {
-    return (
-      <Pair
-        aside={retry}
-        main={{ label: 'This is another card', onPress: () => accept(turn, objection.card) }}
-      />
-    );
+    return <Button label="This is another card" onPress={() => accept(turn, objection.card)} />;
   }
   return (
     <Row>

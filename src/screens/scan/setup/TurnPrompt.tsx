@@ -1,14 +1,9 @@
-import type { ReactElement, ReactNode, RefObject } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Icon, Row, Text } from '../../../components/kit';
-import { seatName } from '../../../engine/names';
-import type { Step, Turn } from '../../../engine/scan/turn';
+import { useEffect, useState, type ReactElement, type RefObject } from 'react';
+import type { Turn } from '../../../engine/scan/turn';
 import { useScan } from '../../../stores/scan';
-import { useSeating } from '../../../stores/seating';
-import { colors, radius, space } from '../../../theme';
 import type { Lens } from '../camera/LiveCamera';
-import { useElapsed } from '../useElapsed';
 import { ObjectionAlert } from './ObjectionAlert';
+import { Prompt } from './Prompt';
 import { SeatNameField } from './SeatNameField';
 import { useNameStep } from './useNameStep';
 import { useNameReading, type ReadingStatus } from './useNameReading';
@@ -18,7 +13,6 @@ interface Props {
   lens: RefObject<Lens | null>;
 }
 
-const STEP_ICONS: Record<Step, string> = { card: 'qrcode', name: 'format-letter-case', face: 'account' };
 const CARD_ADVICE_MS = 8000;
 
 const NAME_ADVICE: Record<ReadingStatus, string> = {
@@ -38,15 +32,15 @@ export function TurnPrompt({ turn, lens }: Props): ReactElement {
 }
 
 function CardPrompt({ turn }: { turn: Turn }): ReactElement {
-  const slow = useElapsed(CARD_ADVICE_MS);
+  const [slow, setSlow] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setSlow(true), CARD_ADVICE_MS);
+    return () => clearTimeout(timer);
+  }, []);
   return (
     <Prompt
       turn={turn}
-      advice={
-        slow
-          ? 'No new code yet. Hold steady, or move back if it is blurred.'
-          : 'Point at the back of the card.'
-      }
+      advice={slow ? 'No code yet. If it is blurred, move back.' : 'Point at the back of the card.'}
     />
   );
 }
@@ -68,47 +62,3 @@ function NamePrompt({ turn, lens }: Props): ReactElement {
     </Prompt>
   );
 }
-
-function Prompt({
-  turn,
-  advice,
-  children,
-}: {
-  turn: Turn;
-  advice: string;
-  children?: ReactNode;
-}): ReactElement {
-  const { seat, step, steps } = turn;
-  const name = useSeating((store) => (step === 'name' ? '' : store.seating?.seats[seat]?.name));
-  return (
-    <View style={styles.prompt}>
-      <Row style={styles.heading}>
-        <Text variant="heading" role="heading" aria-level={2} aria-live="polite" style={styles.title}>
-          {`${seatName(name ?? '', seat)}’s ${step}`}
-        </Text>
-        {steps.length > 1 && (
-          <Row gap={space.xs} role="img" aria-label={`Step ${steps.indexOf(step) + 1} of ${steps.length}`}>
-            {steps.map((each) => (
-              <View key={each} style={[styles.step, each === step && styles.currentStep]}>
-                <Icon name={STEP_ICONS[each]} size={16} color={each === step ? colors.ink : colors.muted} />
-              </View>
-            ))}
-          </Row>
-        )}
-      </Row>
-      <Text variant="caption" aria-live="polite" style={styles.heading}>
-        {advice}
-      </Text>
-      {children ? <View style={styles.field}>{children}</View> : null}
-    </View>
-  );
-}
-
-const styles = StyleSheet.create({
-  prompt: { gap: 2 },
-  heading: { paddingHorizontal: space.xs },
-  title: { flex: 1 },
-  step: { padding: 6, borderRadius: radius.round, backgroundColor: colors.raised },
-  currentStep: { backgroundColor: colors.orange },
-  field: { marginTop: space.sm },
-});

@@ -1,0 +1,63 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Icon, Row, Text } from '../../../components/kit';
+import { seatName } from '../../../engine/names';
+import type { Step, Turn } from '../../../engine/scan/turn';
+import { useSeating } from '../../../stores/seating';
+import { colors, radius, space } from '../../../theme';
+
+const STEP_ICONS: Record<Step, string> = { card: 'qrcode', name: 'format-letter-case', face: 'account' };
+
+interface Props {
+  turn: Turn;
+  advice: string;
+  children?: ReactNode;
+}
+
+/** Whose turn it is, for what, and what to do. */
+export function Prompt({ turn: { seat, step, steps }, advice, children }: Props): ReactElement {
+  const name = useSeating((store) => (step === 'name' ? '' : store.seating?.seats[seat]?.name));
+  return (
+    <View style={styles.prompt}>
+      <Row style={styles.inset}>
+        <Text
+          variant="heading"
+          role="heading"
+          aria-level={2}
+          aria-live="polite"
+          numberOfLines={2}
+          style={styles.title}
+        >
+          {`${seatName(name ?? '', seat)}’s ${step}`}
+        </Text>
+        {steps.length > 1 && (
+          <Row
+            gap={space.xs}
+            accessible
+            role="img"
+            aria-label={`Step ${steps.indexOf(step) + 1} of ${steps.length}`}
+          >
+            {steps.map((each) => (
+              <View key={each} style={[styles.step, each === step && styles.currentStep]}>
+                <Icon name={STEP_ICONS[each]} size={16} color={each === step ? colors.ink : colors.muted} />
+              </View>
+            ))}
+          </Row>
+        )}
+      </Row>
+      <Text variant="caption" aria-live="polite" style={styles.inset}>
+        {advice}
+      </Text>
+      {children ? <View style={styles.body}>{children}</View> : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  prompt: { gap: 2 },
+  inset: { paddingHorizontal: space.xs },
+  title: { flex: 1 },
+  step: { padding: 6, borderRadius: radius.round, backgroundColor: colors.raised },
+  currentStep: { backgroundColor: colors.orange },
+  body: { marginTop: space.sm, gap: space.sm },
+});
