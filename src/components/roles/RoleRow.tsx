@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TEAM_NAMES } from '../../data/catalog';
 import type { Role } from '../../data/types';
-import { colors, fonts, space } from '../../theme';
+import { colors, fonts, radius, space } from '../../theme';
 import { Row, Tap, Text } from '../kit';
 import type { TapProps } from '../kit/Tap';
 import { RoleIcon } from './RoleIcon';
@@ -28,29 +28,36 @@ export function RoleLine(
   const { role, count = 1, detail, note, checked, children, ...tap } = props;
   const copies = count > 1 ? ` × ${count}` : '';
   return (
-    <Tap
-      role={checked === undefined ? 'button' : 'checkbox'}
-      aria-label={role.name + copies}
-      aria-checked={checked}
-      accessibilityHint={[TEAM_NAMES[role.team], detail, note].filter(Boolean).join('. ')}
-      style={styles.line}
-      {...tap}
-    >
-      <RoleIcon role={role} size={24} />
+    <Row gap={space.md} style={[styles.line, tap.disabled && styles.disabled]}>
+      {/* Laid over the line, so that a screen reader still reads the note and the detail as text. */}
+      <Tap
+        role={checked === undefined ? 'button' : 'checkbox'}
+        aria-label={role.name + copies}
+        aria-checked={checked}
+        accessibilityHint={TEAM_NAMES[role.team]}
+        style={styles.target}
+        pressedStyle={styles.pressed}
+        {...tap}
+      />
+      <View style={note ? styles.besideName : undefined}>
+        <RoleIcon role={role} size={24} />
+      </View>
       <View style={styles.words}>
-        <Text variant="strong">
-          {role.name}
-          {copies ? <Text style={styles.copies}>{copies}</Text> : null}
-        </Text>
+        <Row>
+          <Text aria-hidden variant="strong" style={styles.words}>
+            {role.name}
+            {copies ? <Text style={styles.copies}>{copies}</Text> : null}
+          </Text>
+          {detail ? (
+            <Text variant="strong" style={styles.detail}>
+              {detail}
+            </Text>
+          ) : null}
+        </Row>
         {note ? <Text variant="caption">{note}</Text> : null}
       </View>
-      {detail ? (
-        <Text variant="strong" style={styles.detail}>
-          {detail}
-        </Text>
-      ) : null}
       {children}
-    </Tap>
+    </Row>
   );
 }
 
@@ -73,15 +80,20 @@ export function RoleRow({
 }
 
 const styles = StyleSheet.create({
-  line: {
-    flex: 1,
-    minHeight: ROLE_ROW_HEIGHT,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.md,
-    paddingVertical: space.sm,
+  line: { flex: 1, minHeight: ROLE_ROW_HEIGHT, paddingVertical: 10 },
+  target: {
+    position: 'absolute',
+    top: 2,
+    bottom: 2,
+    left: -space.sm,
+    right: -space.xs,
+    zIndex: 1,
+    borderRadius: radius.md,
   },
-  words: { flex: 1 },
+  pressed: { backgroundColor: colors.orangeWash },
+  disabled: { opacity: 0.42 },
+  besideName: { alignSelf: 'flex-start' },
+  words: { flex: 1, gap: 2 },
   copies: { fontFamily: fonts.strong, color: colors.cream },
-  detail: { maxWidth: '40%', textAlign: 'right' },
+  detail: { maxWidth: '45%', textAlign: 'right' },
 });

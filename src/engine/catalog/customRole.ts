@@ -1,4 +1,4 @@
-import { ROLES } from '../../data/catalog';
+import { BUNDLED_ROLES, roleOf, ROLES, WEREWOLF_ID } from '../../data/catalog';
 import type { Ability, CustomRules, Role, Team } from '../../data/types';
 import { characterCount, cleanText } from '../names';
 import { roleKey } from './search';
@@ -123,7 +123,7 @@ function sideSentence({ team, hunts }: CustomRoleForm): string {
   return {
     village: 'Plays for the village.',
     werewolf: hunts ? 'Hunts with the pack.' : 'Sides with the wolves but is not one.',
-    vampire: 'Sides with the Vampires.',
+    vampire: 'Counts as a Vampire, but takes no part in the bite.',
     neutral: 'Plays alone, and wins by being alive at the end.',
   }[team];
 }
@@ -151,12 +151,13 @@ export function buildCustomRole(id: string, form: CustomRoleForm): Role {
   const { ability, nightOrder, mechanisms, lengthEffect } = POWERS[form.power];
   const wakes = wakingOf(form);
   const wolf = form.team === 'werewolf' && form.hunts;
+  const sharedCall = wolf ? roleOf(BUNDLED_ROLES, WEREWOLF_ID).nightOrder : null;
   return {
     id,
     name: cleanText(form.name),
     team: form.team,
     weight: form.weight,
-    nightOrder: wakes === 'never' ? null : nightOrder,
+    nightOrder: wakes === 'never' ? sharedCall : nightOrder,
     firstNightOnly: wakes === 'first-night' && !wolf,
     ability: wolf && ability === 'none' ? 'kill' : ability,
     setIds: [],

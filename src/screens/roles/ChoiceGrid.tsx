@@ -34,5 +34,5 @@ export function ChoiceGrid<Value>({ label, choices, value, onChange }: Props<Val
 
 const styles = StyleSheet.create({
   field: { gap: space.sm, paddingTop: 10, paddingBottom: space.md },
-  choice: { flexGrow: 1, minWidth: '48%' },
+  choice: { flexGrow: 1, minWidth: '48%', paddingHorizontal: space.sm },
 });

@@ -17,8 +17,8 @@ export function CustomRolesScreen(): ReactElement {
       {roles.length === 0 ? (
         <EmptyState
           icon="fountain-pen-tip"
-          title="No roles of your own yet"
-          message="Invent one and give it a spare card. Duskcaller calls it at night like any other."
+          title="No custom roles yet"
+          message="Invent a role, give it a spare card, and play it like any other."
         />
       ) : (
         <RowsCard>

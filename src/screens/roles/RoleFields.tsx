@@ -72,7 +72,7 @@ export function SideFields({ editor: { form, change, setWeightProblem } }: Props
       )}
       <Stepper
         label="Weight"
-        hint="Plus helps the village; minus hurts it"
+        hint="Plus helps the village"
         value={form.weight}
         min={-MAX_ROLE_WEIGHT}
         max={MAX_ROLE_WEIGHT}

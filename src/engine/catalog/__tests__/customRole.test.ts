@@ -50,6 +50,11 @@ describe('the role that a form builds', () => {
     expect(build({ power, wakes }).nightOrder).toBe(nightOrder);
   });
 
+  test('a wolf with no call of its own has the pack’s place in the night', () => {
+    expect(build({ team: 'werewolf' }).nightOrder).toBe(300);
+    expect(build({ team: 'werewolf', hunts: false }).nightOrder).toBeNull();
+  });
+
   test('only the werewolf team can hunt with the pack', () => {
     expect(TEAMS.filter((team) => build({ team, hunts: true }).wolf)).toEqual(['werewolf']);
     expect(build({ team: 'werewolf', hunts: false }).wolf).toBe(false);
