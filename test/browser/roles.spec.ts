@@ -140,7 +140,7 @@ async function generateWith(page: Page, name: string, players: number) {
   await tap(page, 'Build deck');
   await field(page, 'Players').fill(String(players));
   await choice(page, 'Easy').click();
-  await tap(page, 'Required roles');
+  await tap(page, /^Required roles/);
   await search(page, name);
   await chip(page, name).click();
   await tap(page, `About ${name}`);

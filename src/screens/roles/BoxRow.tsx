@@ -45,7 +45,7 @@ export function BoxRow({ role, onCount }: Props): ReactElement {
 export function BoxHeading(): ReactElement {
   return (
     <Row aria-hidden gap={space.xs} style={styles.heading}>
-      {['I own', 'Suggest'].map((title) => (
+      {['Cards', 'Suggest'].map((title) => (
         <Text key={title} variant="tiny" color={colors.cream} center style={styles.column}>
           {title}
         </Text>

@@ -17,7 +17,7 @@ export function OwnedCardsSheet({ role, onClose }: Props): ReactElement {
   return (
     <Sheet
       title={role.name}
-      subtitle="No deck is built with more than you own."
+      subtitle="How many cards are in your box?"
       leading={<RoleMedal role={role} />}
       onClose={onClose}
     >
