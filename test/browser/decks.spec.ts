@@ -82,7 +82,7 @@ test('Acceptance 3: six required roles for five players disable Generate, with a
   await expect(button(page, 'Generate')).toBeDisabled();
   await field(page, 'Players').fill('5');
 
-  await tap(page, 'Required roles');
+  await tap(page, /^Required roles/);
   for (const name of ['Bodyguard', 'Hunter', 'Seer', 'Witch', 'Werewolf', 'Tanner']) {
     await page.getByRole('searchbox').fill(name);
     await checkbox(page, name).click();
@@ -151,7 +151,7 @@ test('a saved deck edited from 9 players to 8 can’t start until it holds 8 rol
   expect(await cardsShown(page)).toHaveLength(8);
   await tap(page, 'Start game');
   await shot(page, 'decks-deal');
-  await tap(page, 'Roll call');
+  await tap(page, /^Roll call/);
   await expect(button(page, 'Begin')).toBeEnabled();
 });
 
@@ -159,7 +159,7 @@ test('a deck swapped to 4 wolves of 8, or to none, doesn’t start and says why'
   await startBuilding(page, 12);
   await tap(page, 'Starters');
   await shot(page, 'decks-starters');
-  await tap(page, '8 players');
+  await tap(page, /^8 players/);
   await swap(page, 'Werewolf', 'Mason');
   await expect(page.getByText('There is no wolf or vampire to find.')).toBeVisible();
   await expect(page.getByText('A lone Mason has nobody to meet.')).toBeVisible();

@@ -30,7 +30,11 @@ function bestDraft(tier: readonly Frame[], pool: Pool, request: DeckRequest, ran
     const filling = draft(frame, pool, request, random);
     if (filling && (!best || filling.cost < best.cost)) best = filling;
   }
-  return best;
+  // One unlucky draft should not cost the likeliest frame its place.
+  const [likeliest] = tier;
+  const retry =
+    best && likeliest && best.frame !== likeliest ? draft(likeliest, pool, request, random) : null;
+  return best && retry && retry.cost < best.cost ? retry : best;
 }
 
 /** The first tier's deck that comes within the tolerance, or else the nearest of all; null if none is legal. */
