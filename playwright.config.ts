@@ -12,6 +12,8 @@ export default defineConfig({
   expect: { timeout: 15_000 },
   reporter: 'list',
   use: {
+    // Set by the global setup, before the workers read this file.
+    baseURL: process.env.APP_URL,
     viewport: { width: 390, height: 844 },
     actionTimeout: 20_000,
     // Playwright waits for whatever moves to come to rest before it taps.

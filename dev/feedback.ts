@@ -23,7 +23,7 @@ function browserFeedback(): FeedbackServices {
   return {
     sound: createSound(),
     haptics,
-    alarm: { allow: async () => true, set: () => {} },
+    alarm: { allow: async () => false, set: () => {} },
     display: { keepAwake, hideFromAppSwitcher: () => () => {} },
     backButton: escapeKey(),
     restart,

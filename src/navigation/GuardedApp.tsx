@@ -1,18 +1,29 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
+import { AppState } from 'react-native';
 import { OverlayHost, QuestionHost } from '../components/kit';
 import { RoleSheetHost } from '../components/roles';
 import { CrashScreen } from '../screens/recovery/CrashScreen';
 import { linkClocksToGame } from '../stores/gameClock';
 import { useLiveGame } from '../stores/liveGame';
+import { useTimer } from '../stores/timer';
 import { AppNavigation } from './AppNavigation';
 
 const inGame = (): boolean => useLiveGame.getState().game !== null;
 
+function useRunningClocks(): void {
+  useEffect(() => linkClocksToGame(), []);
+  useEffect(() => {
+    // No timeout fires while the app is in the background.
+    const subscription = AppState.addEventListener('change', useTimer.getState().tick);
+    return () => subscription.remove();
+  }, []);
+}
+
 /** Every screen and sheet. The stores lie outside it, so a crash in here costs no play. */
 export function GuardedApp(): ReactElement {
   const [openOnBoard, setOpenOnBoard] = useState(inGame);
-  useEffect(() => linkClocksToGame(), []);
+  useRunningClocks();
   return (
     <ErrorBoundary
       fallbackRender={({ resetErrorBoundary }) => (

@@ -4,7 +4,6 @@ import {
   extendClock,
   newTimer,
   pauseClock,
-  PRESETS,
   refitClocks,
   resetClock,
   startClock,
@@ -16,7 +15,7 @@ import {
 } from '../engine/timer/timer';
 import { onDeleteAll } from './erasure';
 import { useSettings } from './settings';
-import { ring, syncLockScreenAlarm } from './timerAlarm';
+import { ringIfDue, syncLockScreenAlarm } from './timerAlarm';
 
 interface TimerStore extends Timer {
   show: (preset: Preset) => void;
@@ -54,9 +53,8 @@ function scheduleTick({ clocks, tick }: TimerStore): void {
 function change(step: (timer: Timer, conditions: Conditions) => Timer): void {
   const now = Date.now();
   const before = useTimer.getState();
-  const current = timerAt(before, now);
-  if (PRESETS.some((preset) => current.clocks[preset].status !== before.clocks[preset].status)) ring();
-  useTimer.setState(step(current, { settings: useSettings.getState(), now }));
+  ringIfDue(before, now);
+  useTimer.setState(step(timerAt(before, now), { settings: useSettings.getState(), now }));
   scheduleTick(useTimer.getState());
   syncLockScreenAlarm(useTimer.getState());
 }

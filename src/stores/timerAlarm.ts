@@ -5,7 +5,17 @@ import type { AlarmRequest } from '../services/feedback/types';
 import { chime } from './chime';
 import { useSettings } from './settings';
 
-export function ring(): void {
+/** A zero that is noticed later than this passed while the app was away. */
+const AWAY_MS = 2000;
+
+let wanted: AlarmRequest | null = null;
+let notifiesAt: number | null = null;
+
+/** Each zero is signaled once: here, unless the lock screen has already done it. */
+export function ringIfDue({ clocks }: Timer, now: number): void {
+  const unheard = (endsAt: number): boolean => endsAt !== notifiesAt || now - endsAt < AWAY_MS;
+  if (!Object.values(clocks).some(({ endsAt }) => endsAt !== null && endsAt <= now && unheard(endsAt)))
+    return;
   chime('alarm');
   services().haptics.buzz('alarm');
 }
@@ -20,14 +30,17 @@ function nextAlarm({ clocks }: Timer): AlarmRequest | null {
   return requests.sort((a, b) => a.endsAt - b.endsAt)[0] ?? null;
 }
 
-let wanted: AlarmRequest | null = null;
-
 export function syncLockScreenAlarm(timer: Timer): void {
   const request = nextAlarm(timer);
   if (shallow(request, wanted)) return;
   wanted = request;
+  notifiesAt = null;
   const { alarm } = services();
   if (!request) return alarm.set(null);
-  // The clock may have been paused while the phone was asking for permission.
-  void alarm.allow().then((allowed) => allowed && wanted === request && alarm.set(request));
+  void alarm.allow().then((allowed) => {
+    // The clock may have been paused while the phone was asking for permission.
+    if (!allowed || wanted !== request) return;
+    alarm.set(request);
+    notifiesAt = request.endsAt;
+  });
 }

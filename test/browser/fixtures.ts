@@ -18,7 +18,6 @@ export async function watchForFaults(context: BrowserContext) {
 }
 
 export const test = base.extend<{ expectedFaults: RegExp | null; faultCheck: void }>({
-  baseURL: ({}, provide) => provide(process.env.APP_URL),
   expectedFaults: [null, { option: true }],
   faultCheck: [
     async ({ context, expectedFaults }, runTest) => {

@@ -46,7 +46,7 @@ test('help, About and the licenses open from Settings', async ({ page }) => {
   await expectAccessible(page);
   await tap(page, 'Open-source licenses');
   await shot(page, 'licenses');
-  await tap(page, '@expo-google-fonts/fredoka');
+  await tap(page, /fredoka/);
   await expect(page.getByRole('dialog')).toContainText('SIL Open Font License');
   await shot(page, 'license');
 });

@@ -23,7 +23,7 @@ export function Segmented<Value>({
   onChange,
 }: Props<Value>): ReactElement {
   return (
-    <View style={!hideLabel && styles.labelled}>
+    <View style={!hideLabel && styles.labeled}>
       {!hideLabel && <RowLabel label={label} hint={hint} />}
       <View role="radiogroup" aria-label={label} style={styles.track}>
         {options.map((option) => {
@@ -49,7 +49,7 @@ export function Segmented<Value>({
 }
 
 const styles = StyleSheet.create({
-  labelled: { gap: space.sm, paddingVertical: 10 },
+  labeled: { gap: space.sm, paddingVertical: 10 },
   track: {
     flexDirection: 'row',
     flexWrap: 'wrap',

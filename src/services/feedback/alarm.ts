@@ -1,5 +1,5 @@
 import * as Notifications from 'expo-notifications';
-import { Platform } from 'react-native';
+import { AppState, Platform } from 'react-native';
 import { inTurn } from './attempt';
 import type { Alarm, AlarmRequest } from './types';
 
@@ -31,6 +31,8 @@ async function allow(): Promise<boolean> {
 
 // No notification handler is set, so nothing shows while the app is open and rings by itself.
 async function replace(request: AlarmRequest | null): Promise<void> {
+  // The app can run on for a moment after the phone locks, and must not call off its own alarm.
+  if (!request && AppState.currentState === 'background') return;
   await Notifications.cancelScheduledNotificationAsync(ALARM_ID);
   await Notifications.dismissNotificationAsync(ALARM_ID);
   if (!request) return;

@@ -38,7 +38,9 @@ beforeEach(() => {
 });
 
 test('a phone locked past zero shows 0:00, stopped, and signals once', async () => {
+  feedback.alarm.allow.mockResolvedValue(false);
   start('defense');
+  await wait(1);
   leaveFor(90);
   await wait(5);
   leaveFor(5);
@@ -116,7 +118,7 @@ test('with sound off it only vibrates', async () => {
 });
 
 describe('the lock-screen alarm', () => {
-  test('is set once for the end, moved by more time, and cancelled by a pause', async () => {
+  test('is set once for the end, moved by more time, and canceled by a pause', async () => {
     const request = (seconds: number) => ({
       endsAt: startedAt + seconds * 1000,
       title: 'Defense time is up',
@@ -136,6 +138,14 @@ describe('the lock-screen alarm', () => {
     pause('day');
     await wait(1);
     expect(feedback.alarm.set.mock.calls).toEqual([[null]]);
+  });
+
+  test('is the only signal of a zero that passed while the phone was locked', async () => {
+    start('defense');
+    await wait(1);
+    leaveFor(90);
+    expect(face('defense')).toBe('0:00 done');
+    expect(feedback.sound.play).not.toHaveBeenCalled();
   });
 
   test('can be refused, and the timer still rings', async () => {
