@@ -488,3 +488,12 @@
   play:
     - night: {werewolf: Bo, hunter: Cy}
       expect: {deaths: [Bo, Cy], over: true, winners: [Cy]}
+
+- name: The Tough Guy dies at once on the Outcast’s night
+  seats: {Ann: werewolf, Bo: outcast, Cy: tough-guy, Di: villager, Ed: villager, Flo: villager, Gus: villager, Hal: villager}
+  play:
+    - night: {werewolf: Bo}
+      expect: {deaths: [Bo]}
+    - day: {}
+    - night: {werewolf: Cy}
+      expect: {deaths: [Cy]}

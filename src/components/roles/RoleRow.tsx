@@ -93,7 +93,7 @@ const styles = StyleSheet.create({
   pressed: { backgroundColor: colors.orangeWash },
   disabled: { opacity: 0.42 },
   besideName: { alignSelf: 'flex-start' },
-  words: { flex: 1, gap: 2 },
+  words: { flex: 1, minWidth: 0, gap: 2 },
   copies: { fontFamily: fonts.strong, color: colors.cream },
   detail: { maxWidth: '45%', textAlign: 'right' },
 });

@@ -6,7 +6,7 @@ import type { Difficulty, Role } from '../../data/types';
 import { roleScript } from '../../engine';
 import { PRINTED_SETS } from '../../engine/catalog';
 import { signed } from '../../engine/deck';
-import { colors, teamColors } from '../../theme';
+import { colors, space, teamColors } from '../../theme';
 import { Icon, ReadAloudCard, Row, SecretCard, Section, Sheet, Tag, Text } from '../kit';
 import { RoleMedal } from './RoleIcon';
 import { hideRole, useShownRole } from './shownRole';
@@ -76,8 +76,8 @@ function Point({ icon, text }: { icon: string; text: string }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  description: { paddingHorizontal: 4, fontSize: 18, lineHeight: 25 },
-  point: { alignItems: 'flex-start', paddingHorizontal: 4 },
+  description: { paddingHorizontal: space.xs, fontSize: 18, lineHeight: 25 },
+  point: { alignItems: 'flex-start', paddingHorizontal: space.xs },
   bullet: { marginTop: 2 },
   fill: { flex: 1 },
 });
