@@ -108,7 +108,7 @@ export class Board {
 
   async menu(item: string) {
     await this.press('Game menu');
-    await this.press(item);
+    await this.press(new RegExp(`^${item}`));
   }
 
   /** Works at any step; by day a tap on the tile does the same. */

@@ -9,6 +9,7 @@ import { tintOf } from './StoryLine';
 import { LIFE_NAMES } from './table/tileLabel';
 
 export const PLAYER_ROW_HEIGHT = 60;
+const FACE = 40;
 
 interface Props {
   tile: TileView;
@@ -26,43 +27,52 @@ export function PlayerRow({ tile, note, won, onPress }: Props): ReactElement {
     life !== 'alive' && LIFE_NAMES[life],
   ].filter(Boolean);
   return (
-    <Tap
-      aria-label={[name, `seat ${seat + 1}`, ...standing, won && 'won', note].filter(Boolean).join(', ')}
-      onPress={onPress}
-      style={styles.row}
-    >
-      <Text variant="caption" center style={styles.seat}>
-        {seat + 1}
-      </Text>
-      <View style={life !== 'alive' && styles.faded}>
-        <Face name={name} seat={seat} photoId={tile.photoId} size={38} />
+    <View style={styles.row}>
+      <View style={[styles.face, life !== 'alive' && styles.faded]}>
+        <Face name={name} seat={seat} photoId={tile.photoId} size={FACE} />
       </View>
-      <View style={styles.words}>
-        <Text variant="strong" color={life === 'alive' ? undefined : colors.muted}>
-          {name}
-        </Text>
-        {standing.length > 0 && (
-          <Text variant="label" color={team ? tintOf(team) : colors.muted}>
-            {standing.join(' · ')}
+      <Tap
+        aria-label={[name, `seat ${seat + 1}`, ...standing, note, won && 'won'].filter(Boolean).join(', ')}
+        onPress={onPress}
+        style={styles.target}
+      >
+        <View style={styles.words}>
+          <Text variant="strong" color={life === 'alive' ? undefined : colors.muted}>
+            {name}
           </Text>
-        )}
-        {note ? <Text variant="caption">{note}</Text> : null}
-      </View>
-      {won && <Tag icon="trophy" label="Won" color={colors.cream} />}
-      {role && <Icon name={role.icon} size={24} color={tintOf(team)} />}
-    </Tap>
+          <Text variant="caption">
+            Seat {seat + 1}
+            {standing.length > 0 && (
+              <Text variant="label" color={team ? tintOf(team) : colors.muted}>
+                {'  '}
+                {standing.join(' · ')}
+              </Text>
+            )}
+          </Text>
+          {note ? (
+            <Text variant="caption" color={colors.soft}>
+              {note}
+            </Text>
+          ) : null}
+        </View>
+        {won && <Tag icon="trophy" label="Won" color={colors.cream} />}
+        {role && <Icon name={role.icon} size={24} color={tintOf(team)} />}
+      </Tap>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
+  row: { justifyContent: 'center' },
+  face: { position: 'absolute' },
+  target: {
     minHeight: PLAYER_ROW_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 10,
+    gap: space.sm,
+    paddingLeft: FACE + space.md,
     paddingVertical: space.sm,
   },
-  seat: { minWidth: 16 },
   faded: { opacity: 0.5 },
   words: { flex: 1 },
 });

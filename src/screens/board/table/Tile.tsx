@@ -41,12 +41,7 @@ function SeatTile({ tile, design, place }: Props): ReactElement {
   const cornerPhoto = face === 0 && tile.photoId !== null && !out;
   const { lines, ...nameSize } = nameFit(name, design);
   return (
-    <Tap
-      aria-label={tileLabel(tile)}
-      onPress={() => tapTile(seat)}
-      onLongPress={() => openSheet({ kind: 'player', seat })}
-      style={[styles.tile, design.box, place && styles.placed, place, stateStyle(tile, round)]}
-    >
+    <View style={[styles.tile, design.box, place && styles.placed, place, stateStyle(tile, round)]}>
       {face > 0 && !out && <Face name={name} seat={seat} photoId={tile.photoId} size={face} />}
       {face > 0 && out && (
         <Icon
@@ -58,7 +53,7 @@ function SeatTile({ tile, design, place }: Props): ReactElement {
       )}
       {cornerPhoto && <CornerPhoto tile={tile} />}
       {!round && !cornerPhoto && (
-        <Text allowFontScaling={false} style={[styles.seat, { top: inset - 1, left: inset + 1 }]}>
+        <Text aria-hidden allowFontScaling={false} style={[styles.seat, { top: inset - 1, left: inset + 1 }]}>
           {seat + 1}
         </Text>
       )}
@@ -70,20 +65,29 @@ function SeatTile({ tile, design, place }: Props): ReactElement {
           style={[styles.placed, { top: inset, right: inset }, round && styles.pinned, out && styles.faded]}
         />
       )}
-      <Text
-        numberOfLines={lines}
-        maxFontSizeMultiplier={1.15}
-        style={[
-          styles.name,
-          nameSize,
-          (out || (tile.barred !== null && !tile.awake)) && styles.quiet,
-          out && styles.struck,
-        ]}
-      >
-        {name}
-      </Text>
       <TileBadges tile={tile} design={design} />
-    </Tap>
+      {/* It covers the tile and holds only the name, so that is the word for voice control. */}
+      <Tap
+        aria-label={tileLabel(tile)}
+        onPress={() => tapTile(seat)}
+        onLongPress={() => openSheet({ kind: 'player', seat })}
+        style={[styles.target, design.target]}
+        pressedStyle={styles.pressed}
+      >
+        <Text
+          numberOfLines={lines}
+          maxFontSizeMultiplier={1.15}
+          style={[
+            styles.name,
+            nameSize,
+            (out || (tile.barred !== null && !tile.awake)) && styles.quiet,
+            out && styles.struck,
+          ]}
+        >
+          {name}
+        </Text>
+      </Tap>
+    </View>
   );
 }
 
@@ -111,6 +115,8 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
     userSelect: 'none',
   },
+  target: { position: 'absolute', inset: -1, alignItems: 'center' },
+  pressed: { backgroundColor: colors.orangeWash },
   placed: { position: 'absolute' },
   bare: { borderColor: 'transparent', backgroundColor: 'transparent' },
   sunken: { borderColor: colors.line, backgroundColor: colors.secret },
@@ -137,7 +143,7 @@ const styles = StyleSheet.create({
   faded: { opacity: 0.55 },
   name: {
     maxWidth: '100%',
-    paddingHorizontal: 1,
+    paddingHorizontal: 2,
     fontFamily: fonts.strong,
     color: colors.text,
     textAlign: 'center',

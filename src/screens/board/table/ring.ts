@@ -12,11 +12,12 @@ const STYLES = [
   { width: 52, height: 54, squareness: 2.5 },
   { width: 48, height: 50, squareness: 3 },
   { width: 44, height: 48, squareness: 4 },
-  { width: 44, height: 46, squareness: 8 },
+  { width: 44, height: 46, squareness: 7 },
+  { width: 44, height: 44, squareness: 11 },
 ];
 /** The middle holds the buttons that turn the ring. */
 const HUB = { width: 170, height: 100 };
-const POINTS = 720;
+const POINTS = 900;
 const GROWTH = 16;
 
 function outline(room: Size, tile: Size, squareness: number): Place[] {
@@ -56,13 +57,13 @@ function spread(points: readonly Place[], tile: Size, seats: number): Place[] {
 }
 
 /** A ring in which no two faces overlap. It grows taller than the room if it must. */
-export function layOutRing(seats: number, room: Size): TableLayout {
-  for (const { squareness, ...tile } of STYLES) {
+export function layOutRing(seats: number, room: Size, styles = STYLES): TableLayout {
+  for (const { squareness, ...tile } of styles) {
     const hub = { width: room.width - 2 * tile.width, height: room.height - 2 * tile.height };
     if (hub.height < HUB.height || (hub.width < HUB.width && tile.width > TOUCH)) continue;
     const points = outline(room, tile, squareness);
     if (spaced(points, tile, 1).length >= seats)
       return { shape: 'ring', ...room, tile, places: spread(points, tile, seats) };
   }
-  return layOutRing(seats, { ...room, height: room.height + GROWTH });
+  return layOutRing(seats, { ...room, height: room.height + GROWTH }, STYLES.slice(-1));
 }

@@ -5,6 +5,7 @@ import type { Place, Size } from './geometry';
 export interface TileDesign extends Size {
   round: boolean;
   box: ViewStyle;
+  target: ViewStyle;
   /** Zero when there is no room for one. */
   face: number;
   icon: number;
@@ -49,6 +50,7 @@ export function designTile(size: Size, round: boolean): TileDesign {
   const nameLines = !round && height >= 100 ? 2 : 1;
   const nameHeight = round ? nameSize + 3 : within(16, height * 0.28, 44);
   const top = round ? 1 : Math.round((height - face - nameHeight) * 0.72) - 2;
+  const borderRadius = within(9, least * 0.19, 20);
   return {
     ...size,
     round,
@@ -60,12 +62,8 @@ export function designTile(size: Size, round: boolean): TileDesign {
     nameSize,
     nameLines,
     nameHeight,
-    box: {
-      width,
-      height,
-      borderRadius: within(9, least * 0.19, 20),
-      paddingTop: face === 0 ? Math.round(height / 2) : top,
-    },
+    box: { width, height, borderRadius, paddingTop: top },
+    target: { borderRadius, paddingTop: face === 0 ? Math.round(height / 2) + 1 : top + face + 1 },
   };
 }
 
