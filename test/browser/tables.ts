@@ -73,7 +73,7 @@ async function prepare(
 ): Promise<GameSetup> {
   await openApp(page);
   await setSettings(page, settings);
-  return setupFor({ ...table, photoIds: await drawFaces(page, faces) });
+  return setupFor({ ...table, photoIds: [...(await drawFaces(page, faces)), ...(table.photoIds ?? [])] });
 }
 
 /** Starts the app, and lands on the board of a new game with these roles in these seats. */

@@ -10,8 +10,6 @@ import { saveNow } from '../../src/stores/saving';
 import { fakeStorage } from './fakeStorage';
 import { nodeRepository } from './nodeSql';
 
-jest.mock('expo-crypto', () => ({ getRandomValues: (bytes: Uint8Array) => crypto.getRandomValues(bytes) }));
-
 /** Opens the app's stores on real SQL. `disk.beforeStatement` can throw, to fail a statement. */
 export async function openOnSql(file = new Sqlite()) {
   const { faults, photoFolder, ...storage } = fakeStorage();

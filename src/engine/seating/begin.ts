@@ -33,10 +33,8 @@ export function nameProblems(
 export function beginProblem({ roleIds, mode, seats }: Seating, index: RoleIndex): string | null {
   const cardless = mode === 'rollCall' ? 0 : seats.filter((seat) => seat.roleId === null).length;
   if (cardless > 0) return `${counted(cardless, 'player still needs', 'players still need')} a card.`;
-  const badNames = nameProblems(seats).filter((problem) => problem !== null).length;
-  return (
-    startProblem(roleIds, index) ?? (badNames > 0 ? `Change ${counted(badNames, 'name')} to begin.` : null)
-  );
+  const badName = nameProblems(seats).findIndex((problem) => problem !== null);
+  return startProblem(roleIds, index) ?? (badName < 0 ? null : `Check the name in seat ${badName + 1}.`);
 }
 
 export interface SpareCard {

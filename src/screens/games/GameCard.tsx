@@ -1,20 +1,13 @@
 import type { ReactElement } from 'react';
 import { ask } from '../../components/kit';
-import { capitalized } from '../../engine/wording';
 import type { GameListing } from '../../services/storage/types';
 import { usePastGames } from '../../stores/pastGames';
 import { colors } from '../../theme';
+import { lookOf } from '../board/phases';
 import { tableCaption } from '../seating';
 import { EntryCard } from './EntryCard';
 import { useOpenGame } from './useOpenGame';
 import { WINNERS, type Emblem } from './winners';
-
-const PHASE_ICONS = {
-  setup: 'cards',
-  night: 'weather-night',
-  dawn: 'weather-sunset-up',
-  day: 'white-balance-sunny',
-};
 
 let startFormat: Intl.DateTimeFormat | undefined;
 
@@ -35,8 +28,8 @@ function emblemOf({ phase, round, winner, headline }: GameListing): Emblem {
     const look = winner ? WINNERS[winner] : { icon: 'flag-checkered', color: colors.muted };
     return { ...look, label: headline ?? 'Game over' };
   }
-  const label = phase === 'setup' ? 'Before night 1' : `${capitalized(phase)} ${round}`;
-  return { label, icon: PHASE_ICONS[phase], color: colors.cream };
+  const { name, icon } = lookOf(phase);
+  return { label: `${name} ${round}`, icon, color: colors.cream };
 }
 
 async function deleteGame({ id, phase }: GameListing): Promise<void> {

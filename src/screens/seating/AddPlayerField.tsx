@@ -9,7 +9,13 @@ import { newSeed } from '../../services/entropy';
 import { useCollection } from '../../stores/collection';
 import { useSeating } from '../../stores/seating';
 
-export function AddPlayerField({ seats }: { seats: readonly SeatSetup[] }): ReactElement {
+interface Props {
+  seats: readonly SeatSetup[];
+  /** Hears whether the field holds a name that has not been added yet. */
+  onPending: (pending: boolean) => void;
+}
+
+export function AddPlayerField({ seats, onPending }: Props): ReactElement {
   const [typed, setTyped] = useState('');
   const collection = useCollection();
   const name = cleanText(typed);
@@ -18,10 +24,15 @@ export function AddPlayerField({ seats }: { seats: readonly SeatSetup[] }): Reac
     seats.map((seat, at) => seatName(seat.name, at)),
   );
 
+  function type(text: string): void {
+    setTyped(text);
+    onPending(cleanText(text) !== '');
+  }
+
   function add(): void {
     if (problem !== null) return;
     useSeating.getState().change((seating) => addPlayer(seating, name, collection, newSeed()));
-    setTyped('');
+    type('');
   }
 
   if (seats.length >= MAX_PLAYERS)
@@ -36,7 +47,7 @@ export function AddPlayerField({ seats }: { seats: readonly SeatSetup[] }): Reac
         autoCorrect={false}
         value={typed}
         error={problem}
-        onChangeText={setTyped}
+        onChangeText={type}
         onSubmitEditing={() => name !== '' && add()}
         style={styles.field}
       />

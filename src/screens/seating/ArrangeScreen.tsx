@@ -1,20 +1,21 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
-import { EmptyState, IconButton, Notice, Screen } from '../../components/kit';
+import { EmptyState, IconButton, Notice, Screen, Text } from '../../components/kit';
 import { deckChange } from '../../engine/seating/players';
 import type { Seating } from '../../engine/seating/types';
 import { useRoleIndex } from '../../stores/customRoles';
 import { useSeating } from '../../stores/seating';
-import { GUTTER, space } from '../../theme';
+import { colors, GUTTER, space } from '../../theme';
 import { BeginBar } from './BeginBar';
 import { DEALS, tableCaption } from './deals';
-import { DealSteps } from './DealSteps';
+import { DealSwitch } from './DealSwitch';
 import { LastPlayersButton } from './LastPlayersButton';
 import { NameSuggestions } from './NameSuggestions';
 import { PlayersSheet } from './PlayersSheet';
 import { PullListSheet } from './PullListSheet';
 import { SeatList } from './SeatList';
+import { ShuffleButton } from './ShuffleButton';
 import { SpareCardNote } from './SpareCardNote';
 import { useNameEntry } from './useNameEntry';
 
@@ -24,23 +25,33 @@ const KEYBOARD_CLEARANCE = 76;
 function Table({ seating }: { seating: Seating }): ReactElement {
   const index = useRoleIndex();
   const entry = useNameEntry();
+  const stacked = seating.mode === 'quick';
   return (
-    <>
-      <NameSuggestions seats={seating.seats} entry={entry} />
-      <KeyboardAwareScrollView
-        bottomOffset={KEYBOARD_CLEARANCE}
-        keyboardShouldPersistTaps="handled"
-        indicatorStyle="white"
-        style={styles.scroller}
-        contentContainerStyle={styles.scrolled}
-      >
-        <DealSteps stacked={seating.mode === 'quick'} />
+    <KeyboardAwareScrollView
+      bottomOffset={KEYBOARD_CLEARANCE}
+      keyboardShouldPersistTaps="handled"
+      indicatorStyle="white"
+      // The past names stay in view, above the keyboard.
+      stickyHeaderIndices={[1]}
+      style={styles.scroller}
+    >
+      <View style={styles.block}>
+        <DealSwitch />
+        <Text variant="caption" color={colors.soft} center>
+          {stacked ? 'Deal in this order.' : 'Shuffle and deal.'} Type names or paste a list.
+        </Text>
         <Notice tone="warning" text={deckChange(seating, index)} />
-        <SpareCardNote roleIds={seating.roleIds} seed={seating.seed} />
         <LastPlayersButton />
+      </View>
+      <View>
+        <NameSuggestions seats={seating.seats} entry={entry} />
+      </View>
+      <View style={styles.block}>
         <SeatList seats={seating.seats} entry={entry} />
-      </KeyboardAwareScrollView>
-    </>
+        <SpareCardNote roleIds={seating.roleIds} seed={seating.seed} />
+        {stacked && <ShuffleButton />}
+      </View>
+    </KeyboardAwareScrollView>
   );
 }
 
@@ -79,5 +90,5 @@ export function ArrangeScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   scroller: { flex: 1, marginHorizontal: -GUTTER },
-  scrolled: { gap: space.sm, paddingHorizontal: GUTTER, paddingBottom: space.sm },
+  block: { gap: space.sm, paddingHorizontal: GUTTER, paddingBottom: space.sm },
 });

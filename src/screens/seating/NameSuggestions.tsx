@@ -1,13 +1,14 @@
 import type { ReactElement } from 'react';
-import { ask } from '../../components/kit';
+import { StyleSheet } from 'react-native';
+import { ask, toast } from '../../components/kit';
 import { MAX_PLAYERS } from '../../data/catalog';
 import type { SeatSetup } from '../../engine/game/record';
 import { seatForName } from '../../engine/seating/naming';
 import { addPlayer } from '../../engine/seating/players';
 import { newSeed } from '../../services/entropy';
-import { toast } from '../../services/feedback/toast';
 import { useCollection } from '../../stores/collection';
 import { useSeating } from '../../stores/seating';
+import { colors, space } from '../../theme';
 import { PastNameChips } from './PastNameChips';
 import type { NameEntry } from './useNameEntry';
 
@@ -33,5 +34,21 @@ export function NameSuggestions({ seats, entry: { current, fill } }: Props): Rea
     else toast.info('Every seat is taken');
   }
 
-  return <PastNameChips typed={current === null ? '' : (seats[current]?.name ?? '')} onPick={pick} />;
+  return (
+    <PastNameChips
+      typed={current === null ? '' : (seats[current]?.name ?? '')}
+      onPick={pick}
+      style={styles.band}
+    />
+  );
 }
+
+const styles = StyleSheet.create({
+  band: {
+    marginHorizontal: 0,
+    marginBottom: space.xs,
+    paddingVertical: space.xs,
+    backgroundColor: colors.night,
+    boxShadow: `0 0 8px 2px ${colors.night}`,
+  },
+});

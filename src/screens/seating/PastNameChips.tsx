@@ -1,5 +1,5 @@
 import { useEffect, useRef, useState, type ReactElement } from 'react';
-import type { ScrollView } from 'react-native';
+import type { ScrollView, StyleProp, ViewStyle } from 'react-native';
 import { IconButton, Pill } from '../../components/kit';
 import { suggestNames } from '../../engine/seating/naming';
 import { usePastNames } from '../../stores/pastNames';
@@ -11,13 +11,14 @@ interface Props {
   /** Names that start this way come first. */
   typed: string;
   onPick: (name: string) => void;
+  style?: StyleProp<ViewStyle>;
 }
 
 /** Typing a letter or two brings up any of the rest. */
 const MOST_CHIPS = 20;
 
 /** Names from earlier games that nobody in this set-up has. */
-export function PastNameChips({ typed, onPick }: Props): ReactElement {
+export function PastNameChips({ typed, onPick, style }: Props): ReactElement {
   const pastNames = usePastNames((store) => store.names);
   const seats = useSeating((store) => store.seating?.seats);
   const [forgetting, setForgetting] = useState(false);
@@ -31,7 +32,7 @@ export function PastNameChips({ typed, onPick }: Props): ReactElement {
   return (
     <>
       {names.length > 0 && (
-        <ChipStrip label="Past names" ref={strip}>
+        <ChipStrip label="Past names" ref={strip} style={style}>
           <IconButton bare icon="account-edit" label="Edit past names" onPress={() => setForgetting(true)} />
           {names.map((name) => (
             <Pill key={name} label={name} onPress={() => onPick(name)} />

@@ -35,5 +35,5 @@ export function PastNamesSheet({ onClose }: { onClose: () => void }): ReactEleme
 
 const styles = StyleSheet.create({
   row: { minHeight: SHEET_ROW_HEIGHT },
-  name: { flex: 1, textAlign: 'left' },
+  name: { flex: 1, minWidth: 0, textAlign: 'left' },
 });

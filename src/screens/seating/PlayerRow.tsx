@@ -32,5 +32,5 @@ export function PlayerRow({ seat, player, lifted, children }: Props): ReactEleme
 const styles = StyleSheet.create({
   row: { minHeight: SHEET_ROW_HEIGHT },
   number: { minWidth: 18 },
-  name: { flex: 1, textAlign: 'left' },
+  name: { flex: 1, minWidth: 0, textAlign: 'left' },
 });

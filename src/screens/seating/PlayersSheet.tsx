@@ -23,11 +23,20 @@ function mayDrop(name: string): Promise<boolean> {
   });
 }
 
+function mayLeave(): Promise<boolean> {
+  return ask({
+    title: 'Leave without the new player?',
+    message: 'The name that you typed has no seat until you tap Add.',
+    confirmLabel: 'Leave',
+  });
+}
+
 /** Adds, drops and reseats players. A move takes two taps, however far it goes. */
 export function PlayersSheet({ onClose }: { onClose: () => void }): ReactElement | null {
   const { seating, change } = useSeating();
   const collection = useCollection();
   const [mover, setMover] = useState<{ seat: number; name: string } | null>(null);
+  const [namePending, setNamePending] = useState(false);
   if (!seating) return null;
   const { seats } = seating;
   const atFewest = seats.length <= MIN_PLAYERS;
@@ -35,6 +44,10 @@ export function PlayersSheet({ onClose }: { onClose: () => void }): ReactElement
   async function drop(player: SeatSetup, seat: number): Promise<void> {
     if (isTaken(player) && !(await mayDrop(seatName(player.name, seat)))) return;
     change((latest) => dropPlayer(latest, seat, collection, newSeed()));
+  }
+
+  async function close(): Promise<void> {
+    if (!namePending || (await mayLeave())) onClose();
   }
 
   function move(from: number, to: number): void {
@@ -75,12 +88,12 @@ export function PlayersSheet({ onClose }: { onClose: () => void }): ReactElement
       fill
       title="Players"
       subtitle={mover ? `Tap the new seat for ${mover.name}` : headcount}
-      onClose={onClose}
+      onClose={close}
       footer={
         <>
           <Notice tone="warning" text={deckChange(seating, collection.index)} />
-          <AddPlayerField seats={seats} />
-          <Button label="Done" tone="quiet" onPress={onClose} />
+          <AddPlayerField seats={seats} onPending={setNamePending} />
+          <Button label="Done" tone="quiet" onPress={close} />
         </>
       }
     >

@@ -87,11 +87,18 @@ export const SeatRow = memo(function SeatRow({
 const GROWS = { fieldSizing: 'content' };
 
 const styles = StyleSheet.create({
-  seat: { gap: space.xs, paddingVertical: 5 },
+  seat: { gap: space.xs, paddingVertical: space.xs },
   ruled: { borderBottomWidth: 1, borderBottomColor: colors.line },
   cardBeside: { width: '46%' },
   cardAbove: { width: '100%' },
   number: { minWidth: 30 },
   field: { flex: 1 },
-  input: { ...GROWS, minHeight: TOUCH, maxHeight: 3 * TOUCH, paddingTop: 11, paddingBottom: 11 },
+  input: {
+    ...GROWS,
+    minHeight: TOUCH,
+    maxHeight: 3 * TOUCH,
+    paddingHorizontal: 10,
+    paddingTop: 11,
+    paddingBottom: 11,
+  },
 });

@@ -1,5 +1,5 @@
-import { LegendList } from '@legendapp/list/react-native';
-import type { ReactElement } from 'react';
+import { LegendList, type LegendListRef } from '@legendapp/list/react-native';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Divider } from '../../components/kit';
 
@@ -12,10 +12,19 @@ interface Props<Item> {
   footer?: ReactElement | null;
 }
 
-/** The rows of a full-height sheet. Only those in view are drawn. */
+/** The rows of a full-height sheet. Only those in view are drawn, and a new last row scrolls into view. */
 export function SheetList<Item>({ items, keyOf, renderRow, footer }: Props<Item>): ReactElement {
+  const list = useRef<LegendListRef>(null);
+  const lastCount = useRef(items.length);
+
+  useEffect(() => {
+    if (items.length > lastCount.current) void list.current?.scrollToEnd({ animated: false });
+    lastCount.current = items.length;
+  }, [items.length]);
+
   return (
     <LegendList
+      ref={list}
       data={items}
       extraData={renderRow}
       keyExtractor={keyOf}

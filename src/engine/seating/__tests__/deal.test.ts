@@ -63,7 +63,9 @@ it('says why a game cannot begin', () => {
     [seated('quick'), seated('rollCall'), scanned()].map((seating) => beginProblem(seating, index)),
   ).toEqual([null, null, null]);
   expect(beginProblem(seated('scan'), index)).toBe('7 players still need a card.');
-  expect(beginProblem(patchSeat(seated('quick'), 3, { name: 'ADA' }), index)).toBe('Change 1 name to begin.');
+  expect(beginProblem(patchSeat(seated('quick'), 3, { name: 'ADA' }), index)).toBe(
+    'Check the name in seat 4.',
+  );
   expect(beginProblem(halfWolves, index)).toMatch(/wolves win at the deal/);
 });
 
