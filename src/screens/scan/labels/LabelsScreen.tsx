@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { Button, Card, LinkRow, Notice, RowsCard, Screen, Segmented, toast } from '../../../components/kit';
+import { Button, LinkRow, Notice, RowsCard, Screen, Segmented, toast } from '../../../components/kit';
 import { MAX_PLAYERS } from '../../../data/catalog';
 import { offeredRoles } from '../../../engine/catalog';
 import { countCards } from '../../../engine/deck';
@@ -19,6 +19,7 @@ const SOURCES = [
   { value: 'sets', label: 'Card sets' },
   { value: 'deck', label: 'One deck' },
 ] as const;
+const TABLE_SIZES = [12, 20, 40, MAX_PLAYERS].map((value) => ({ value, label: `${value}` }));
 const PAPER_OPTIONS = [
   { value: 'A4', label: 'A4' },
   { value: 'Letter', label: 'Letter' },
@@ -30,7 +31,8 @@ export function LabelsScreen({ route }: ScreenProps<'Labels'>): ReactElement {
   const { roles: customRoles, index } = useCustomRoles();
   const [deckId, setDeckId] = useState(route.params?.deckId);
   const [source, setSource] = useState<'sets' | 'deck'>(deckId ? 'deck' : 'sets');
-  const [sets, setSets] = useState<SetChoice>({ setIds: ownedSetIds, custom: true, players: MAX_PLAYERS });
+  const [sets, setSets] = useState<SetChoice>({ setIds: ownedSetIds, custom: true });
+  const [players, setPlayers] = useState(MAX_PLAYERS);
   const [paper, setPaper] = useState<Paper>('A4');
   const [choosingDeck, setChoosingDeck] = useState(false);
   const [printing, setPrinting] = useState(false);
@@ -39,7 +41,7 @@ export function LabelsScreen({ route }: ScreenProps<'Labels'>): ReactElement {
   const labels = labelsFor(
     deck
       ? countCards(deck.roleIds, index)
-      : enoughFor(offeredRoles(sets.setIds, sets.custom ? customRoles : []), sets.players),
+      : enoughFor(offeredRoles(sets.setIds, sets.custom ? customRoles : []), players),
   );
 
   function print(): void {
@@ -63,12 +65,15 @@ export function LabelsScreen({ route }: ScreenProps<'Labels'>): ReactElement {
       }
     >
       <LabelPreview />
-      <Card>
+      <RowsCard>
         {decks.length > 0 && (
           <Segmented label="Labels for" options={SOURCES} value={source} onChange={setSource} />
         )}
         <Segmented label="Paper" options={PAPER_OPTIONS} value={paper} onChange={setPaper} />
-      </Card>
+        {!deck && (
+          <Segmented label="Most players" options={TABLE_SIZES} value={players} onChange={setPlayers} />
+        )}
+      </RowsCard>
       {deck ? (
         <RowsCard>
           <LinkRow

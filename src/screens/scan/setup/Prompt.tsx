@@ -1,8 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Row, Text } from '../../../components/kit';
+import { Face } from '../../../components/players/Face';
 import { seatName } from '../../../engine/names';
 import type { Step, Turn } from '../../../engine/scan/turn';
+import { EMPTY_SEAT } from '../../../engine/seating/types';
 import { useSeating } from '../../../stores/seating';
 import { colors, radius, space } from '../../../theme';
 
@@ -10,16 +12,17 @@ const STEP_ICONS: Record<Step, string> = { card: 'qrcode', name: 'format-letter-
 
 interface Props {
   turn: Turn;
-  advice: string;
+  advice?: string;
   children?: ReactNode;
 }
 
 /** Whose turn it is, for what, and what to do. */
 export function Prompt({ turn: { seat, step, steps }, advice, children }: Props): ReactElement {
-  const name = useSeating((store) => (step === 'name' ? '' : store.seating?.seats[seat]?.name));
+  const { name, photoId } = useSeating((store) => store.seating?.seats[seat] ?? EMPTY_SEAT);
   return (
     <View style={styles.prompt}>
       <Row style={styles.inset}>
+        {photoId !== null && <Face name={name} seat={seat} photoId={photoId} size={32} />}
         <Text
           variant="heading"
           role="heading"
@@ -28,7 +31,7 @@ export function Prompt({ turn: { seat, step, steps }, advice, children }: Props)
           numberOfLines={2}
           style={styles.title}
         >
-          {`${seatName(name ?? '', seat)}’s ${step}`}
+          {`${seatName(step === 'name' ? '' : name, seat)}’s ${step}`}
         </Text>
         {steps.length > 1 && (
           <Row
@@ -45,9 +48,11 @@ export function Prompt({ turn: { seat, step, steps }, advice, children }: Props)
           </Row>
         )}
       </Row>
-      <Text variant="caption" aria-live="polite" style={styles.inset}>
-        {advice}
-      </Text>
+      {advice !== undefined && (
+        <Text variant="caption" aria-live="polite" style={styles.inset}>
+          {advice}
+        </Text>
+      )}
       {children ? <View style={styles.body}>{children}</View> : null}
     </View>
   );

@@ -1,13 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Pill, Row } from '../../../components/kit';
-import { countCards } from '../../../engine/deck';
-import { unscannedRoles } from '../../../engine/scan/verdict';
 import type { Seating } from '../../../engine/seating/types';
-import { useRoleIndex } from '../../../stores/customRoles';
 import { colors, radius, teamColors } from '../../../theme';
 import { AnyRoleSheet } from '../AnyRoleSheet';
-import { cardsLabel } from './cardsLabel';
+import { useCardsLeft } from './useCardsLeft';
 
 interface Props {
   seating: Seating;
@@ -15,14 +12,14 @@ interface Props {
 }
 
 export function RolesLeft({ seating, onPick }: Props): ReactElement {
-  const index = useRoleIndex();
+  const cardsLeft = useCardsLeft(seating);
   const [searching, setSearching] = useState(false);
   return (
     <Row wrap role="group" aria-label="Roles left" style={styles.grid}>
-      {countCards(unscannedRoles(seating), index).map((cards) => (
+      {cardsLeft.map((cards) => (
         <Pill
           key={cards.role.id}
-          label={cardsLabel(cards)}
+          label={cards.label}
           icon={cards.role.icon}
           iconColor={teamColors[cards.role.team]}
           onPress={() => onPick(cards.role.id)}

@@ -1,5 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { IconButton, Notice, Screen } from '../../../components/kit';
 import { seatName } from '../../../engine/names';
 import { scannedCount, type Turn } from '../../../engine/scan/turn';
@@ -42,9 +43,14 @@ function ScanSetup({ seating }: { seating: Seating }): ReactElement {
   const { objection, lastSeat, show, reset } = useScan();
   const [sheet, setSheet] = useState<OpenSheet | null>(null);
   const lens = useRef<Lens>(null);
+  const scroller = useRef<KeyboardAwareScrollViewRef>(null);
   const openSeat = useCallback((seat: number) => setSheet({ kind: 'seat', seat }), []);
 
   useEffect(() => reset, [reset]);
+  // At a large table, the list may have scrolled the viewfinder out of sight.
+  useEffect(() => {
+    scroller.current?.scrollTo({ y: 0, animated: false });
+  }, [turn?.seat, turn?.step, objection?.kind]);
   useFocusEffect(useCallback(() => () => show(null), [show]));
 
   const scanned = scannedCount(seating);
@@ -54,6 +60,7 @@ function ScanSetup({ seating }: { seating: Seating }): ReactElement {
       title="Scan Setup"
       subtitle={`${scanned} of ${seating.seats.length} players`}
       back
+      scrollRef={scroller}
       actions={
         <IconButton icon="tune-variant" label="Scan options" onPress={() => setSheet({ kind: 'options' })} />
       }
@@ -91,11 +98,10 @@ function ScanSetup({ seating }: { seating: Seating }): ReactElement {
       )}
       {!hasCamera && scanned === 0 && <NoCamera />}
       {turn && !hasCamera && <ManualPick turn={turn} seating={seating} />}
-      {(hasCamera || scanned > 0) && (
-        <PlayerList seating={seating} currentSeat={turn?.seat ?? null} onOpen={openSeat} />
-      )}
+      {(hasCamera || scanned > 0) && <Secrets seating={seating} />}
+      {scanned === 0 && <BeforeScanning explainCodes={hasCamera && !seating.rematch} />}
+      <PlayerList seating={seating} currentSeat={turn?.seat ?? null} onOpen={openSeat} />
       {!hasCamera && scanned > 0 && turn && <NoCamera />}
-      {scanned === 0 && <BeforeScanning hasCamera={hasCamera} />}
       {sheet && <SetupSheets sheet={sheet} seating={seating} hasCamera={hasCamera} onChange={setSheet} />}
     </Screen>
   );

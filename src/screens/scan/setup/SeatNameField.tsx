@@ -14,9 +14,10 @@ interface Props {
   /** Called before the moderator changes anything. */
   onEdit?: () => void;
   onSubmit?: () => void;
+  onPickPastName?: (name: string) => void;
 }
 
-export function SeatNameField({ seat, offer, onEdit, onSubmit }: Props): ReactElement {
+export function SeatNameField({ seat, offer, onEdit, onSubmit, onPickPastName }: Props): ReactElement {
   const { seating, replace } = useSeating();
   const seats = seating?.seats ?? [];
   const typed = seats[seat]?.name ?? '';
@@ -44,7 +45,7 @@ export function SeatNameField({ seat, offer, onEdit, onSubmit }: Props): ReactEl
         onChangeText={rename}
         onSubmitEditing={onSubmit}
       />
-      <PastNameChips typed={typed} onPick={rename} />
+      <PastNameChips typed={typed} onPick={onPickPastName ?? rename} />
     </View>
   );
 }

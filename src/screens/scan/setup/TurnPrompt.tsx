@@ -25,7 +25,13 @@ const NAME_ADVICE: Record<ReadingStatus, string> = {
 
 export function TurnPrompt({ turn, lens }: Props): ReactElement {
   const objection = useScan((store) => store.objection);
-  if (objection) return <ObjectionAlert objection={objection} />;
+  if (objection) {
+    return (
+      <Prompt turn={turn}>
+        <ObjectionAlert objection={objection} />
+      </Prompt>
+    );
+  }
   if (turn.step === 'card') return <CardPrompt turn={turn} />;
   if (turn.step === 'name') return <NamePrompt turn={turn} lens={lens} />;
   return <Prompt turn={turn} advice="Fill the circle with their face." />;
@@ -47,7 +53,7 @@ function CardPrompt({ turn }: { turn: Turn }): ReactElement {
 
 function NamePrompt({ turn, lens }: Props): ReactElement {
   const { status, stop } = useNameReading(lens);
-  const { readName, adoptReadName, confirm } = useNameStep(turn);
+  const { readName, adoptReadName, confirm, finishWith } = useNameStep(turn);
   return (
     <Prompt turn={turn} advice={NAME_ADVICE[status]}>
       <SeatNameField
@@ -58,6 +64,7 @@ function NamePrompt({ turn, lens }: Props): ReactElement {
           adoptReadName();
         }}
         onSubmit={confirm}
+        onPickPastName={finishWith}
       />
     </Prompt>
   );

@@ -10,6 +10,7 @@ interface NameStep {
   adoptReadName: () => void;
   confirm: () => void;
   skip: () => void;
+  finishWith: (name: string) => void;
 }
 
 export function useNameStep(turn: Turn): NameStep {
@@ -27,6 +28,7 @@ export function useNameStep(turn: Turn): NameStep {
 
   return {
     readName,
+    finishWith,
     usable: valid && name.trim() !== '',
     adoptReadName() {
       updateSeat(turn.seat, { name });

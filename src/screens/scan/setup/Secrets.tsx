@@ -1,0 +1,75 @@
+import { useEffect, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Notice, Pill, Row, Section, Tag } from '../../../components/kit';
+import { scannedCount } from '../../../engine/scan/turn';
+import { unscannedRoles } from '../../../engine/scan/verdict';
+import type { Seating } from '../../../engine/seating/types';
+import { services } from '../../../services';
+import { useScan } from '../../../stores/scan';
+import { colors } from '../../../theme';
+import { SpareCardNote } from '../../seating';
+import { useCardsLeft } from './useCardsLeft';
+
+/** The roles still to scan: in the open until the first card is in, and from then on only on request. */
+export function Secrets({ seating }: { seating: Seating }): ReactElement {
+  const showing = useScan((store) => store.showing);
+  useEffect(() => (showing ? services().display.hideFromAppSwitcher() : undefined), [showing]);
+
+  if (scannedCount(seating) === 0) {
+    return (
+      <Section title="Not scanned yet">
+        <RedMarks seating={seating} />
+      </Section>
+    );
+  }
+  return (
+    <>
+      <Reveals unscanned={unscannedRoles(seating).length} />
+      {showing === 'unscanned' && <RedMarks seating={seating} />}
+      {showing === 'roles' && <SpareCardNote roleIds={seating.roleIds} seed={seating.seed} />}
+    </>
+  );
+}
+
+/** Both fold again at each scan: a mark that cleared in sight would give the role away. */
+function Reveals({ unscanned }: { unscanned: number }): ReactElement {
+  const { showing, show } = useScan();
+  const rolesShown = showing === 'roles';
+  return (
+    <Row wrap style={styles.reveals}>
+      {unscanned === 0 ? (
+        <Notice tone="success" text="Everyone has a role" />
+      ) : (
+        <Pill
+          label={`${unscanned} not scanned`}
+          icon="alert-circle"
+          iconColor={colors.red}
+          aria-expanded={showing === 'unscanned'}
+          onPress={() => show(showing === 'unscanned' ? null : 'unscanned')}
+          style={styles.count}
+        />
+      )}
+      <Pill
+        label={rolesShown ? 'Hide roles' : 'Show roles'}
+        icon={rolesShown ? 'eye-off' : 'eye'}
+        onPress={() => show(rolesShown ? null : 'roles')}
+      />
+    </Row>
+  );
+}
+
+function RedMarks({ seating }: { seating: Seating }): ReactElement {
+  const cardsLeft = useCardsLeft(seating);
+  return (
+    <Row wrap gap={6} role="group" aria-label="Not scanned yet">
+      {cardsLeft.map((cards) => (
+        <Tag key={cards.role.id} label={cards.label} icon="alert-circle" color={colors.red} />
+      ))}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  reveals: { justifyContent: 'space-between' },
+  count: { backgroundColor: colors.redWash },
+});
