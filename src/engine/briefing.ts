@@ -21,11 +21,14 @@ function isFirstNightOnly({ nights }: Call): boolean {
   return nights?.every((night) => night === 1) === true;
 }
 
-function whenUsed({ call, wakes }: Power): string[] {
-  if (call?.sharedAs) return [wakes ? 'with the pack, on some nights' : 'every night, with the pack'];
-  if (call?.nights)
-    return [`${call.nights.length > 1 ? 'nights' : 'night'} ${listOf(call.nights.map(String))} only`];
-  return call ? ['called every night'] : [];
+function whenCalled(powers: readonly Power[]): string {
+  const pack = powers.find(({ call }) => call?.sharedAs);
+  const own = powers.findLast(({ call }) => call && !call.sharedAs)?.call;
+  const nights = own?.nights
+    ? `on ${own.nights.length > 1 ? 'nights' : 'night'} ${listOf(own.nights.map(String))}`
+    : 'every night';
+  if (!pack) return own ? nights : '';
+  return `with the pack ${pack.wakes ? 'on some nights' : 'every night'}${own ? `, and alone ${nights}` : ''}`;
 }
 
 function whenUncalled(role: Role): string {
@@ -35,9 +38,8 @@ function whenUncalled(role: Role): string {
 }
 
 export function roleScript(role: Role): RoleScript {
-  const times = [...new Set(powersOf([role]).flatMap(whenUsed))].join('; ');
   return {
-    wakes: capitalized(times || whenUncalled(role)),
+    wakes: capitalized(whenCalled(powersOf([role])) || whenUncalled(role)),
     calls: stepsOf([role]).map(({ title, call }) => ({
       say: `${title}, open your eyes. ${call.say}`.trim(),
       signal: call.hint,

@@ -25,13 +25,13 @@ test('the catalog and the role files agree on who wakes, and when', () => {
 
 test.each([
   ['villager', 'Never'],
-  ['seer', 'Called every night'],
-  ['dire-wolf', 'Every night, with the pack; night 1 only'],
-  ['mystery-wolf', 'Every night, with the pack; nights 2 and 3 only'],
-  ['dreamwolf', 'With the pack, on some nights'],
+  ['seer', 'Every night'],
+  ['dire-wolf', 'With the pack every night, and alone on night 1'],
+  ['mystery-wolf', 'With the pack every night, and alone on nights 2 and 3'],
+  ['dreamwolf', 'With the pack on some nights'],
   ['hunter', 'Never called; the board asks when it matters'],
   ['assassin', 'Never called; the board asks when it matters'],
-  ['mason', 'Night 1 only'],
+  ['mason', 'On night 1'],
   ['apprentice-seer', 'Only at the call of a role that it has taken over'],
 ])('the guide says when the %s wakes', (id, wakes) => {
   expect(roleScript(BUNDLED_ROLES.get(id)).wakes).toBe(wakes);
