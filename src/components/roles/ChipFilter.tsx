@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
-import { GUTTER } from '../../theme';
+import { ChipStrip } from '../chips/ChipStrip';
 import { Pill } from '../kit';
 
 interface Props<Value> {
@@ -14,15 +13,7 @@ interface Props<Value> {
 /** A row of chips of which at most one is on; a second tap turns it off. */
 export function ChipFilter<Value>({ label, options, value, onChange }: Props<Value>): ReactElement {
   return (
-    <ScrollView
-      horizontal
-      role="group"
-      aria-label={label}
-      keyboardShouldPersistTaps="handled"
-      showsHorizontalScrollIndicator={false}
-      style={styles.strip}
-      contentContainerStyle={styles.chips}
-    >
+    <ChipStrip label={label}>
       {options.map((option) => (
         <Pill
           key={option.label}
@@ -31,11 +22,6 @@ export function ChipFilter<Value>({ label, options, value, onChange }: Props<Val
           onPress={() => onChange(option.value === value ? null : option.value)}
         />
       ))}
-    </ScrollView>
+    </ChipStrip>
   );
 }
-
-const styles = StyleSheet.create({
-  strip: { flexGrow: 0, flexShrink: 0, marginHorizontal: -GUTTER },
-  chips: { gap: 6, paddingHorizontal: GUTTER },
-});
