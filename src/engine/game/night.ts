@@ -24,7 +24,8 @@ export function scriptFor(
   rules: HouseRules,
 ): Step[] {
   const steps = new Map<string, Step>();
-  for (const holder of cast) {
+  // Ties go by id: the order of the cast can follow the seats, which the table must not hear.
+  for (const holder of [...cast].sort((a, b) => (a.id < b.id ? -1 : 1))) {
     rulebook.powersOf(holder).forEach(({ call }, index) => {
       if (!call || call.under?.(rules) === false) return;
       const role = call.sharedAs ? roleOf(roles, call.sharedAs) : holder;
@@ -32,10 +33,7 @@ export function scriptFor(
       steps.set(key, { key, role, title: call.title ?? bareName(role), call });
     });
   }
-  // Ties go by id: the order of the cast can follow the seats, which the table must not hear.
-  return [...steps.values()].sort(
-    (a, b) => Number(a.role.nightOrder) - Number(b.role.nightOrder) || a.role.id.localeCompare(b.role.id),
-  );
+  return [...steps.values()].sort((a, b) => Number(a.role.nightOrder) - Number(b.role.nightOrder));
 }
 
 export function holdersOf(table: Table, { call, role }: Step): Holding[] {

@@ -8,7 +8,7 @@ import { firstNight } from './calls';
 import { isVillager } from './cards';
 
 export function tell(turn: Turn, signal: Signal, about: number | null = null): void {
-  const text = `${actor(turn)} learned: ${signal.meaning}`;
+  const text = `${actor(turn)} was told, “${signal.meaning}”`;
   turn.table.record({ kind: 'told', seat: turn.self, about, signal, roleId: turn.role.id, text });
 }
 

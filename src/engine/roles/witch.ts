@@ -13,7 +13,7 @@ export const witch = role(
   { houseRule: 'witchUses' },
   everyNight({
     under: (rules) => !oneEach(rules),
-    say: 'Here is who was attacked. To use your potion, point: a victim is saved, anyone else is poisoned.',
+    say: 'Will you save the victim, or poison someone else?',
     hint: TAP_OR_PASS,
     show: showVictims,
     choice: [

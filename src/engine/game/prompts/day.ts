@@ -111,7 +111,7 @@ function defense(table: Table, accused: number): Prompt {
     title: `${who(accused)} is accused`,
     icon: 'gavel',
     say: [...news, `${who(accused)}, make your defense.`],
-    sayAfter: `Hands up to eliminate ${who(accused)}. It takes ${counted(votesNeeded(table), 'vote')}.`,
+    sayAfter: `Hands up to eliminate. It takes ${counted(votesNeeded(table), 'vote')}.`,
     notes: [...asides, ...reminders(table, 'vote')],
     carriesNews: true,
     offers: [

@@ -1,0 +1,16 @@
+// A mutant stops at its first failure, so the quick tests go first.
+const { readdirSync } = require('node:fs');
+const { resolve } = require('node:path');
+
+const SLOW = /leaks|sweep|taste|playtest/;
+
+const files = [
+  ...['wordingOfGuide', 'scenarios', 'wording', 'playtest'].map((name) => `test/__tests__/${name}.test.ts`),
+  ...readdirSync('src/engine', { recursive: true })
+    .filter((file) => file.endsWith('.test.ts'))
+    .map((file) => `src/engine/${file}`),
+];
+const cost = (file) => (SLOW.test(file) ? 2 : Number(file.startsWith('test')));
+
+for (const file of files.sort((a, b) => cost(a) - cost(b)))
+  globalThis.describe(file, () => void require(resolve(file)));
