@@ -41,6 +41,8 @@ function answerFrom(moderator: Moderator, entries: Entry[]): void {
     if (pick) moderator.tap(String(entry.value));
     else moderator.choose(entry.value === true ? (options[0]?.id ?? null) : entry.value);
   }
+  // Half of a pair is no choice.
+  if (moderator.prompt.unfinished) moderator.choose(null);
   moderator.answer();
 }
 

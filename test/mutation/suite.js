@@ -2,6 +2,8 @@
 const { readdirSync } = require('node:fs');
 const { resolve } = require('node:path');
 
+globalThis.it.each = globalThis.test.each;
+
 const SLOW = /leaks|sweep|taste|playtest/;
 
 const files = [

@@ -1,6 +1,6 @@
 import { isAlive } from '../game/seats';
 import { hated } from '../marks/claims';
-import { firstNight, role, TAP_PICKS } from '../mechanisms/calls';
+import { firstNight, role } from '../mechanisms/calls';
 import { wolvesLess } from '../mechanisms/cards';
 import { bearers, marks } from '../mechanisms/mark';
 import { banksWin } from '../mechanisms/win';
@@ -9,7 +9,7 @@ export const hoodlum = role(
   'hoodlum',
   firstNight({
     say: 'Point to those you mean to outlive.',
-    hint: TAP_PICKS,
+    hint: 'They mark one player for each wolf. Tap each.',
     choice: marks(hated, 'marked', { count: wolvesLess(0) }),
   }),
   banksWin('outlived every mark.', ({ table }) => {
