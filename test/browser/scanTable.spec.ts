@@ -93,7 +93,7 @@ test('Acceptance 6: a card scanned twice is rejected with a message', async ({ p
   await expectAccessible(page);
 
   await tap(page, '4 not scanned');
-  await expect(page.getByRole('group', { name: 'Not scanned yet' })).toHaveText(/Werewolf.*Villager × 3$/u);
+  await expect(page.getByRole('group', { name: 'Not scanned yet' })).toHaveText(/^.Villager × 3.Werewolf$/u);
   await shot(page, 'scan-duplicate');
   await camera.show(labeledCard(labelCode('werewolf')));
   await expect(button(page, '3 not scanned')).toBeVisible();

@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { useLayoutEffect, useState } from 'react';
 import { isStillInView, keepInView, type InView, type Sighting } from '../../../engine/scan/sightings';
 
 /** A decoder reports the codes of one frame one after another, well within this time. */
@@ -10,7 +10,8 @@ const CROWD_CLEARS_MS = 700;
 export type CodesHandler = (codes: string[]) => boolean;
 type Report = (code: string, source: Sighting['source']) => void;
 
-function watchCodes(handler: { readonly current: CodesHandler | null }): Report {
+function watchCodes(): { report: Report; handTo: (next: CodesHandler | null) => void } {
+  let handler: CodesHandler | null = null;
   let inView: InView = new Map();
   let frame: Sighting[] = [];
   let crowdedUntil = 0;
@@ -20,29 +21,28 @@ function watchCodes(handler: { readonly current: CodesHandler | null }): Report 
     const sightings = frame.map((sighting) => ({ ...sighting, at }));
     const codes = [...new Set(frame.map(({ code }) => code))];
     frame = [];
-    if (!handler.current || (at < crowdedUntil && codes.length === 1)) return;
-    if (handler.current(codes)) inView = sightings.reduce(keepInView, inView);
+    if (!handler || (at < crowdedUntil && codes.length === 1)) return;
+    if (handler(codes)) inView = sightings.reduce(keepInView, inView);
     else crowdedUntil = at + CROWD_CLEARS_MS;
   }
 
-  return (code, source) => {
+  const report: Report = (code, source) => {
     if (!code) return;
     const sighting = { code, source, at: Date.now() };
     if (isStillInView(inView, sighting)) inView = keepInView(inView, sighting);
     else if (frame.push(sighting) === 1) setTimeout(endFrame, FRAME_MS);
   };
+
+  return { report, handTo: (next) => void (handler = next) };
 }
 
 /** Turns a decoder's stream of reports into one call for each time that a card comes into view. */
 export function useSightings(onCodes: CodesHandler | null): Report {
   // In a browser the camera keeps the first callback that it was given.
-  const handler = useRef<CodesHandler | null>(null);
-  useEffect(() => {
-    handler.current = onCodes;
-    return () => {
-      handler.current = null;
-    };
-  }, [onCodes]);
-  const [report] = useState(() => watchCodes(handler));
+  const [{ report, handTo }] = useState(watchCodes);
+  useLayoutEffect(() => {
+    handTo(onCodes);
+    return () => handTo(null);
+  }, [handTo, onCodes]);
   return report;
 }

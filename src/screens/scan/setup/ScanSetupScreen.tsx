@@ -19,6 +19,7 @@ import { OneTap } from '../OneTap';
 import { BeforeScanning } from './BeforeScanning';
 import { ManualPick } from './ManualPick';
 import { PlayerList } from './PlayerList';
+import { Secrets } from './Secrets';
 import { SetupSheets, type OpenSheet } from './SetupSheets';
 import { TurnButtons } from './TurnButtons';
 import { TurnPrompt } from './TurnPrompt';

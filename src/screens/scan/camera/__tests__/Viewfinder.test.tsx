@@ -8,7 +8,7 @@ import { withStill } from '../../../../services/scanning/stills';
 import { Viewfinder } from '../Viewfinder';
 
 jest.mock('expo-camera', () => ({
-  CameraView: class extends require('react').Component {
+  CameraView: class extends jest.requireActual('react').Component {
     render() {
       return null;
     }
