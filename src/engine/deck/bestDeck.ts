@@ -1,4 +1,5 @@
 import { SEER_ID } from '../../data/catalog';
+import { DIFFICULTIES } from '../../data/types';
 import type { Random } from '../random';
 import { copiesIn } from './cards';
 import type { Collection } from './collection';
@@ -10,6 +11,8 @@ import { search } from './search';
 
 /** The least saving that is worth another draft. */
 const WORTH_A_DRAFT = 3;
+/** The price of a number of wolves whose decks have all been seen. */
+const STALENESS = 25;
 
 /** Frames in order of priority: the preferred number of wolves first, and then a Seer. */
 function tiersOf(frames: readonly Frame[]): Frame[][] {
@@ -30,19 +33,29 @@ function bestDraft(tier: readonly Frame[], pool: Pool, request: DeckRequest, ran
     const filling = draft(frame, pool, request, random);
     if (filling && (!best || filling.cost < best.cost)) best = filling;
   }
-  // One unlucky draft should not cost the likeliest frame its place.
+  // One unlucky draft should not cost the likeliest frame its place, or bring in a role that is too hard.
   const [likeliest] = tier;
-  const retry =
-    best && likeliest && best.frame !== likeliest ? draft(likeliest, pool, request, random) : null;
-  return best && retry && retry.cost < best.cost ? retry : best;
+  if (!best || !likeliest) return null;
+  const level = DIFFICULTIES.indexOf(request.difficulty);
+  const unlucky = best.frame !== likeliest || best.offers.some((offer) => offer.level > level);
+  const retry = unlucky ? draft(likeliest, pool, request, random) : null;
+  return retry && retry.cost < best.cost ? retry : best;
 }
 
 /** The first tier's deck that comes within the tolerance, or else the nearest of all; null if none is legal. */
-export function bestDeck(request: DeckRequest, collection: Collection, random: Random): Filling | null {
+export function bestDeck(
+  request: DeckRequest,
+  collection: Collection,
+  random: Random,
+  staleWolves?: number,
+): Filling | null {
   const pool = poolOf(collection, request.wildCards);
+  const frames = framesFor(request, collection, pool).map((frame) =>
+    frame.wolves === staleWolves ? { ...frame, cost: frame.cost + STALENESS } : frame,
+  );
   let nearest: Filling | null = null;
   let nearestMiss = Infinity;
-  for (const tier of tiersOf(framesFor(request, collection, pool))) {
+  for (const tier of tiersOf(frames)) {
     const filling = bestDraft(tier, pool, request, random) ?? search(tier, pool, request, random);
     const miss = filling ? missOf(filling.balance, request.targetBalance) : Infinity;
     if (miss === 0) return filling;

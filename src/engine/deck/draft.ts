@@ -12,7 +12,7 @@ const FIRST_PULL = 0.4;
 const LAST_PULL = 12;
 /** How far through its trades a draft settles for any exact deck, and then turns to harder roles. */
 const SETTLES_AT = 0.5;
-const STRETCHES_AT = 0.7;
+const STRETCHES_AT = 0.8;
 const OPENING_DRAWS = 5;
 const OPENING_OFFERS = 3;
 /** Decks that cost no more than this are all as good, which leaves room for variety. */

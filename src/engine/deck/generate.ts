@@ -1,12 +1,11 @@
 import { seededRandom, type Random } from '../random';
 import { bestDeck } from './bestDeck';
-import { without } from './cards';
 import type { Collection } from './collection';
 import { roleIdsOf } from './frames';
-import { rankedBy } from './ranking';
 import { missWarning, shortageError } from './remedy';
 import { missOf, playerCountProblem, targetProblem, type DeckRequest } from './request';
 import { requiredProblem } from './required';
+import { freshestDeck } from './variety';
 
 export interface GeneratedDeck {
   roleIds: string[];
@@ -15,8 +14,6 @@ export interface GeneratedDeck {
 }
 
 export type DeckAnswer = GeneratedDeck | { error: string };
-
-const TRIES_FOR_VARIETY = 8;
 
 /**
  * The best deck for a request. Given the decks already `seen`, latest last, it draws several that are
@@ -36,15 +33,10 @@ export function generateDeck(
   const first = bestDeck(request, collection, random);
   if (!first) return { error: shortageError(request, collection) };
 
-  const rivals = Array.from(
-    { length: seen.length > 0 ? TRIES_FOR_VARIETY : 0 },
-    () => bestDeck(request, collection, random) ?? first,
-  );
-  const [deck = first] = rankedBy(rivals, (rival) => {
-    const roleIds = roleIdsOf(rival);
-    const changes = seen.map((earlier) => without(roleIds, earlier).length);
-    return [-Math.min(...changes), changes.lastIndexOf(0), rival.cost];
-  });
+  const deck =
+    seen.length > 0
+      ? freshestDeck(first, seen, (wolves) => bestDeck(request, collection, random, wolves))
+      : first;
   const missed = missOf(deck.balance, request.targetBalance) > 0;
   return {
     roleIds: roleIdsOf(deck),

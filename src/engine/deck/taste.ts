@@ -7,6 +7,7 @@ import type { DeckRequest } from './request';
 /** What a deck can have too much or too little of. */
 const QUALITIES = [
   'specials',
+  'villagersLost',
   'specialWolves',
   'wildCards',
   'champions',
@@ -100,6 +101,7 @@ export function loadsOf(role: Role, copies: number): Load[] {
   if (isPlain(role)) return [];
   const amounts: Record<Quality, number> = {
     specials: role.wolf ? 0 : copies,
+    villagersLost: role.wolf ? 0 : copies,
     specialWolves: role.wolf ? copies : 0,
     wildCards: isWildCard(role) ? copies : 0,
     champions: Number(role.team === 'village' && role.weight >= CHAMPION_WEIGHT),
@@ -126,6 +128,7 @@ export function gaugesFor(
   const spareDeaths = Math.max(0, playerCount - 2 * wolves - 3);
   const gauges: Record<Quality, Gauge> = {
     specials: gauge(SPECIALS_PER_PLAYER[difficulty], 2, playerCount),
+    villagersLost: gauge([0, playerCount - wolves - Math.ceil(playerCount / 4)], 8),
     specialWolves: gauge([0, SPECIALS_PER_PLAYER[difficulty][1]], 2, wolves),
     wildCards: gauge([wildCards ? 1 + Math.floor(playerCount / 20) : 0, playerCount / 9], 8),
     champions: gauge([1 + Math.floor(playerCount / 9), Infinity], 3),

@@ -13,7 +13,8 @@ function copyRange(role, { requiredRoleIds, wildCards }, { index, box }) {
   const least = Math.max(asked, ...needed.map((need) => need.count));
   const owned = Math.min(role.maxCopies, box[role.id]?.owned ?? Infinity);
   const suggested = isFree(role, wildCards) && box[role.id]?.suggest !== false;
-  return [least, suggested ? owned : Math.min(owned, asked > 0 ? least : 0)];
+  const most = isFree(role, false) ? owned : Math.min(owned, least + 3);
+  return [least, suggested ? most : Math.min(owned, asked > 0 ? least : 0)];
 }
 
 function wolfCounts({ playerCount, requiredRoleIds }, index) {
