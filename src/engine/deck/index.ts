@@ -1,10 +1,10 @@
 export { countCards, deckBalance, rolesOf, signed, without, type CardCount } from './cards';
-export type { Box, BoxLimit, Collection } from './collection';
+export type { BoxLimit, Collection } from './collection';
 export { expectedDuration } from './duration';
 export { checkRequest, generateDeck, type DeckAnswer } from './generate';
 export { copyName, deckNameProblem } from './naming';
 export { deckNotes } from './notes';
-export { refitDeck, type Refit } from './refit';
+export { refitDeck } from './refit';
 export { MAX_TARGET, playerCountProblem, setsProblem, type DeckRequest } from './request';
 export { startProblem } from './startProblem';
 export { rankChoices } from './swaps';

@@ -1,7 +1,7 @@
 /** Faults in order of weight: the first that differs decides, and less is better. */
 export type Rank = readonly (number | boolean)[];
 
-export function compareRanks(a: Rank, b: Rank): number {
+function compareRanks(a: Rank, b: Rank): number {
   const at = a.findIndex((fault, place) => fault !== b[place]);
   return at < 0 ? 0 : Number(a[at]) - Number(b[at]);
 }

@@ -6,7 +6,7 @@ import { rankedBy, type Rank } from './ranking';
 import { contestProblem } from './startProblem';
 import { wolfRange } from './wolves';
 
-export interface Refit {
+interface Refit {
   roleIds: string[];
   add: string[];
   remove: string[];
