@@ -6,9 +6,10 @@ import { useSettings } from '../../stores/settings';
 import { Banner } from './Banner';
 import { lookOf } from './phases';
 import { ActionBar } from './step/ActionBar';
-import { DawnPage } from './step/DawnPage';
+import { DawnCards } from './step/DawnCards';
 import { StepCard } from './step/StepCard';
 import { cardRoom, layOutTable } from './table/layout';
+import { Refusal } from './table/Refusal';
 import { Table } from './table/Table';
 import type { ShownBoard } from './veil';
 
@@ -20,7 +21,7 @@ export function GameBoard({ board, prompt }: { board: ShownBoard; prompt: Prompt
   const seats = board.tiles.length;
   const layout = useMemo(() => stage && layOutTable(shape, seats, stage), [shape, seats, stage]);
   const narrow = stage !== null && stage.width < NARROW;
-  const dawn = prompt.kind === 'dawn';
+  const Step = prompt.kind === 'dawn' ? DawnCards : StepCard;
   return (
     <Screen sky={lookOf(board.phase).sky} scroll={false} footer={<ActionBar board={board} prompt={prompt} />}>
       <View style={styles.fill}>
@@ -33,24 +34,16 @@ export function GameBoard({ board, prompt }: { board: ShownBoard; prompt: Prompt
         />
         <View style={styles.fill} onLayout={onLayout}>
           {stage && layout && (
-            // The tiles stay mounted through dawn, so that Confirm need not build them all again.
-            <View style={[styles.fill, dawn && styles.away]}>
+            <>
               <Table tiles={board.tiles} layout={layout} />
-              {!dawn && (
-                <StepCard
-                  board={board}
-                  prompt={prompt}
-                  narrow={narrow}
-                  room={cardRoom(prompt, layout, stage)}
-                />
-              )}
-            </View>
+              <Refusal />
+              <Step board={board} prompt={prompt} narrow={narrow} room={cardRoom(prompt, layout, stage)} />
+            </>
           )}
-          {dawn && <DawnPage prompt={prompt} tiles={board.tiles} narrow={narrow} />}
         </View>
       </View>
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ fill: { flex: 1 }, away: { display: 'none' } });
+const styles = StyleSheet.create({ fill: { flex: 1 }, away: { opacity: 0, pointerEvents: 'none' } });

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Notice, Row, Text } from '../../../components/kit';
 import { ClockRing } from '../../../components/timer';
 import type { OptionView, PromptView } from '../../../engine/view/types';
-import { counted } from '../../../engine/wording';
+import { counted, listOf } from '../../../engine/wording';
 import { colors, space } from '../../../theme';
 import type { StepProps } from './options';
 import { LaterSpeech, PrivateNotes, Signals, Speech } from './parts';
@@ -23,10 +23,10 @@ export function DayScript({ board, prompt, chosen, compact }: Props): ReactEleme
         {prompt.tally ? (
           <Tally board={board} prompt={prompt} tally={prompt.tally} />
         ) : (
-          <Instruction prompt={prompt} chosen={chosen} />
+          <Instruction board={board} prompt={prompt} chosen={chosen} />
         )}
         <Signals signals={prompt.signals} />
-        {notes}
+        {!prompt.tally && chosen.id !== 'accuse' && notes}
       </>
     );
   }
@@ -59,7 +59,8 @@ function Defense({ prompt }: { prompt: PromptView }): ReactElement {
   );
 }
 
-function Instruction({ prompt: { pick }, chosen }: { prompt: PromptView; chosen: OptionView }): ReactElement {
+function Instruction({ board, prompt: { pick }, chosen }: StepProps & { chosen: OptionView }): ReactElement {
+  const names = board.tiles.filter(({ picked }) => picked).map(({ name }) => name);
   const left = pick ? pick.count - pick.picked : 0;
   const more = pick?.picked ? counted(left, 'more player') : left > 1 ? `${left} players` : 'a player';
   return (
@@ -67,7 +68,9 @@ function Instruction({ prompt: { pick }, chosen }: { prompt: PromptView; chosen:
       <Text variant="heading" role="heading" aria-level={2}>
         {chosen.label}
       </Text>
-      <Text aria-live="polite">{left > 0 ? `Tap ${more}.` : 'Confirm below.'}</Text>
+      <Text aria-live="polite">
+        {left > 0 ? `Tap ${more}.` : names.length > 0 ? `You picked ${listOf(names)}.` : 'Confirm below.'}
+      </Text>
     </View>
   );
 }

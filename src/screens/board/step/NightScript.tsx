@@ -17,7 +17,7 @@ export function NightScript({ board, prompt, decided, compact }: Props): ReactEl
   const closing = decided && (sayAfter !== null || signals.length > 0);
   return (
     <>
-      {!closing && <Speech words={words} compact={compact} />}
+      {!closing && <Speech words={words} compact={compact || signals.length > 0} />}
       <Signals signals={signals} />
       {closing && <Speech words={sayAfter ?? ''} compact={compact} />}
       <PrivateNotes lines={secrets} withheld={board.withheld} />

@@ -8,7 +8,7 @@ import { LineText } from '../StoryLine';
 import type { ShownBoard } from '../veil';
 
 /** A speech longer than this is set small, wherever it is. */
-const LONG_SPEECH = 130;
+export const LONG_SPEECH = 130;
 
 export function Speech({ words, compact }: { words: string; compact: boolean }): ReactElement | null {
   if (words === '') return null;

@@ -1,8 +1,8 @@
 import { useEffect, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Appear, Notice } from '../../../components/kit';
 import { useBoard } from '../../../stores/board';
-import { colors, goldRim, GUTTER, radius, space } from '../../../theme';
+import { colors, goldRim, radius, space } from '../../../theme';
 
 const SHOWN_MS = 4000;
 
@@ -16,9 +16,11 @@ export function Refusal(): ReactElement | null {
   }, [refusal]);
   if (refusal === null) return null;
   return (
-    <Appear key={refusal} role="alert" style={styles.bubble}>
-      <Notice tone="warning" text={refusal} />
-    </Appear>
+    <View>
+      <Appear key={refusal} role="alert" style={styles.bubble}>
+        <Notice tone="warning" text={refusal} />
+      </Appear>
+    </View>
   );
 }
 
@@ -26,8 +28,8 @@ const styles = StyleSheet.create({
   bubble: {
     ...goldRim,
     position: 'absolute',
-    left: GUTTER,
-    right: GUTTER,
+    left: 0,
+    right: 0,
     bottom: space.sm,
     padding: 10,
     borderRadius: radius.md,

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, IconButton, Row, Text } from '../../../components/kit';
 import type { TileView } from '../../../engine/view/types';
 import { useBoard } from '../../../stores/board';
-import { colors, space } from '../../../theme';
+import { colors, radius, space } from '../../../theme';
 import type { TableLayout } from './geometry';
 
 interface Props {
@@ -13,6 +13,8 @@ interface Props {
   layout: TableLayout;
 }
 
+const RIM = 3;
+
 /** The middle of the ring, which turns it to match the room. */
 export function RingHub({ tiles, foot, direction, layout }: Props): ReactElement {
   const turn = (by: number): void =>
@@ -20,15 +22,7 @@ export function RingHub({ tiles, foot, direction, layout }: Props): ReactElement
   const { width, height } = layout.tile;
   return (
     <View
-      style={[
-        styles.hub,
-        {
-          left: width + space.sm,
-          right: width + space.sm,
-          top: height + space.sm,
-          bottom: height + space.sm,
-        },
-      ]}
+      style={[styles.hub, { left: width + RIM, right: width + RIM, top: height + RIM, bottom: height + RIM }]}
     >
       <Row gap={space.xs}>
         <IconButton icon="rotate-left" label="Turn the ring left" onPress={() => turn(direction)} />
@@ -53,12 +47,11 @@ const styles = StyleSheet.create({
     position: 'absolute',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: 2,
     paddingHorizontal: space.md,
     borderWidth: 1,
     borderColor: colors.line,
-    borderRadius: '50%',
+    borderRadius: radius.round,
     backgroundColor: colors.secret,
   },
-  pointer: { position: 'absolute', bottom: -11 },
+  pointer: { position: 'absolute', bottom: -9 },
 });

@@ -6,7 +6,6 @@ import { GUTTER } from '../../../theme';
 import { CuedScroll } from '../CuedScroll';
 import type { TableLayout } from './geometry';
 import { TABLE_MARGIN } from './layout';
-import { Refusal } from './Refusal';
 import { RingHub } from './RingHub';
 import { Tile } from './Tile';
 import { designTile } from './tileDesign';
@@ -19,7 +18,7 @@ export function Table({ tiles, layout }: { tiles: readonly TileView[]; layout: T
   const foot = useBoard(({ standingAt }) => (ring ? standingAt % seats : 0));
   const direction = useBoard(({ clockwise }) => (clockwise || !ring ? 1 : -1));
   return (
-    <View style={styles.table}>
+    <View style={[styles.table, { height: height + 2 * TABLE_MARGIN }]}>
       <CuedScroll more="More players" contentStyle={styles.content}>
         <View role="group" aria-label="Players" style={{ width, height }}>
           {ring && <RingHub tiles={tiles} foot={foot} direction={direction} layout={layout} />}
@@ -33,12 +32,11 @@ export function Table({ tiles, layout }: { tiles: readonly TileView[]; layout: T
           ))}
         </View>
       </CuedScroll>
-      <Refusal />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  table: { flex: 1, marginHorizontal: -GUTTER },
+  table: { flexShrink: 1, marginBottom: 'auto', marginHorizontal: -GUTTER },
   content: { alignItems: 'center', paddingVertical: TABLE_MARGIN },
 });

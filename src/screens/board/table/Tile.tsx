@@ -1,12 +1,12 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, Text, View, type ViewStyle } from 'react-native';
-import { Icon, Tap } from '../../../components/kit';
-import { Face } from '../../../components/players/Face';
+import { Tap } from '../../../components/kit';
 import type { TileView } from '../../../engine/view/types';
 import { openSheet } from '../../../stores/board';
-import { colors, fonts, radius } from '../../../theme';
+import { colors, fonts } from '../../../theme';
 import { tintOf } from '../StoryLine';
 import type { Place } from './geometry';
+import { Portrait } from './Portrait';
 import { tapTile } from './tapTile';
 import { TileBadges } from './TileBadges';
 import { nameFit, type TileDesign } from './tileDesign';
@@ -21,10 +21,10 @@ interface Props {
 
 /** The washes are about as dark as the plain tile, so the phone's glow gives nothing away. */
 function stateStyle(
-  { picked, accused, awake, team, life, barred }: TileView,
+  { picked, accused, unannounced, awake, team, life, barred }: TileView,
   round: boolean,
 ): ViewStyle | null {
-  if (picked || accused) return styles.chosen;
+  if (picked || accused || unannounced) return styles.chosen;
   if (awake) {
     const tint = tintOf(team);
     return { backgroundColor: `${tint}2e`, borderColor: tint, boxShadow: `0 0 0 1px ${tint}` };
@@ -34,37 +34,14 @@ function stateStyle(
 }
 
 function SeatTile({ tile, design, place }: Props): ReactElement {
-  const { seat, name, role, life } = tile;
-  const { face, icon, inset, round } = design;
+  const { seat, name, photoId, role, team } = tile;
+  // Until a death is announced its face stays, since the moderator must find it in the circle.
+  const life = tile.unannounced ? 'alive' : tile.life;
   const out = life !== 'alive';
-  // A dense tile has room for a photo only in the corner of the seat's number.
-  const cornerPhoto = face === 0 && tile.photoId !== null && !out;
   const { lines, ...nameSize } = nameFit(name, design);
   return (
-    <View style={[styles.tile, design.box, place && styles.placed, place, stateStyle(tile, round)]}>
-      {face > 0 && !out && <Face name={name} seat={seat} photoId={tile.photoId} size={face} />}
-      {face > 0 && out && (
-        <Icon
-          name={life === 'dead' ? 'skull' : 'exit-run'}
-          size={face * 0.55}
-          color={colors.secretLine}
-          style={[styles.grave, { width: face, lineHeight: face }]}
-        />
-      )}
-      {cornerPhoto && <CornerPhoto tile={tile} />}
-      {!round && !cornerPhoto && (
-        <Text aria-hidden allowFontScaling={false} style={[styles.seat, { top: inset - 1, left: inset + 1 }]}>
-          {seat + 1}
-        </Text>
-      )}
-      {role && (
-        <Icon
-          name={role.icon}
-          size={icon}
-          color={tintOf(tile.team)}
-          style={[styles.placed, { top: inset, right: inset }, round && styles.pinned, out && styles.faded]}
-        />
-      )}
+    <View style={[styles.tile, design.box, place && styles.placed, place, stateStyle(tile, design.round)]}>
+      <Portrait {...{ seat, name, photoId, role, team, life, design }} />
       <TileBadges tile={tile} design={design} />
       {/* It covers the tile and holds only the name, so that is the word for voice control. */}
       <Tap
@@ -87,14 +64,6 @@ function SeatTile({ tile, design, place }: Props): ReactElement {
           {name}
         </Text>
       </Tap>
-    </View>
-  );
-}
-
-function CornerPhoto({ tile }: { tile: TileView }): ReactElement {
-  return (
-    <View style={styles.corner}>
-      <Face name={tile.name} seat={tile.seat} photoId={tile.photoId} size={22} />
     </View>
   );
 }
@@ -125,22 +94,6 @@ const styles = StyleSheet.create({
     backgroundColor: '#4a2c14',
     boxShadow: `0 0 0 1.5px ${colors.orange}, 0 0 12px rgba(255,140,0,0.5)`,
   },
-  grave: {
-    textAlign: 'center',
-    borderRadius: radius.round,
-    overflow: 'hidden',
-    backgroundColor: colors.sheet,
-  },
-  corner: { position: 'absolute', top: 2, left: 2 },
-  seat: {
-    position: 'absolute',
-    fontFamily: fonts.regular,
-    fontSize: 11,
-    lineHeight: 14,
-    color: colors.muted,
-  },
-  pinned: { padding: 2, borderRadius: radius.round, overflow: 'hidden', backgroundColor: colors.night },
-  faded: { opacity: 0.55 },
   name: {
     maxWidth: '100%',
     paddingHorizontal: 2,

@@ -12,8 +12,12 @@ interface Dot {
 }
 
 /** A state gets a dot too, so that color is never its only sign. */
-function dotsOf({ picked, accused, awake, barred, life, badges }: TileView, most: number): Dot[] {
+function dotsOf(
+  { picked, accused, unannounced, awake, barred, life, badges }: TileView,
+  most: number,
+): Dot[] {
   const dots = [
+    ...(unannounced ? [{ icon: 'skull', color: colors.red }] : []),
     ...(picked ? [{ icon: 'check-bold', color: colors.orange }] : []),
     ...(accused ? [{ icon: 'gavel', color: colors.orange }] : []),
     ...badges.map(({ icon, team }) => ({ icon, color: tintOf(team) })),

@@ -15,7 +15,7 @@ const DAY_CARD = 138;
 /** How much of the gutters a crowded table may borrow. */
 const BORROWED = 12;
 /** The words give way before a tile gets smaller than this. */
-const AMPLE_TILE = 64;
+const AMPLE_TILE = 56;
 
 function roomLeft(stage: Size, taken: number): number {
   return stage.height - taken - 2 * TABLE_MARGIN;
@@ -45,7 +45,7 @@ export interface CardRoom {
 export function cardRoom({ kind }: PromptView, layout: TableLayout, stage: Size): CardRoom {
   const left = roomLeft(stage, layout.height);
   // Nobody is picked at these, so a long speech may cover all but the first row.
-  if (kind === 'opening' || kind === 'nightfall')
+  if (kind === 'opening' || kind === 'nightfall' || kind === 'dawn')
     return { height: roomLeft(stage, layout.tile.height), fixed: false };
   const fits = left >= (kind === 'day' || kind === 'defense' ? DAY_CARD : NIGHT_CARD);
   return { height: fits ? left : NIGHT_CARD, fixed: !fits };

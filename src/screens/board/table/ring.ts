@@ -12,22 +12,20 @@ const STYLES = [
   { width: 52, height: 54, squareness: 2.5 },
   { width: 48, height: 50, squareness: 3 },
   { width: 44, height: 48, squareness: 4 },
-  { width: 44, height: 46, squareness: 7 },
-  { width: 44, height: 44, squareness: 11 },
 ];
 /** The middle holds the buttons that turn the ring. */
-const HUB = { width: 170, height: 100 };
-const POINTS = 900;
-const GROWTH = 16;
+const HUB = { width: 170, height: 72 };
+const POINTS = 480;
+const CIRCLE = Array.from({ length: POINTS }, (_, point) => {
+  const angle = (2 * Math.PI * point) / POINTS;
+  return { x: -Math.sin(angle), y: Math.cos(angle) };
+});
 
 function outline(room: Size, tile: Size, squareness: number): Place[] {
-  const across = Math.max(tile.width, (room.width - tile.width) / 2);
+  const across = (room.width - tile.width) / 2;
   const down = (room.height - tile.height) / 2;
-  return Array.from({ length: POINTS + 1 }, (_, point) => {
-    const angle = (2 * Math.PI * point) / POINTS;
-    const x = -Math.sin(angle);
-    const y = Math.cos(angle);
-    const reach = (Math.abs(x) ** squareness + Math.abs(y) ** squareness) ** (-1 / squareness);
+  return CIRCLE.map(({ x, y }) => {
+    const reach = ((x * x) ** (squareness / 2) + (y * y) ** (squareness / 2)) ** (-1 / squareness);
     return { left: across * (1 + x * reach), top: down * (1 + y * reach) };
   });
 }
@@ -56,14 +54,45 @@ function spread(points: readonly Place[], tile: Size, seats: number): Place[] {
   return spaced(points, tile, spacing).slice(0, seats);
 }
 
-/** A ring in which no two faces overlap. It grows taller than the room if it must. */
-export function layOutRing(seats: number, room: Size, styles = STYLES): TableLayout {
-  for (const { squareness, ...tile } of styles) {
-    const hub = { width: room.width - 2 * tile.width, height: room.height - 2 * tile.height };
-    if (hub.height < HUB.height || (hub.width < HUB.width && tile.width > TOUCH)) continue;
+/** Four straight sides seat the most. They grow taller than the room if they must. */
+function frame(seats: number, room: Size): TableLayout {
+  const across = Math.max(2, Math.min(Math.floor(room.width / TOUCH), Math.floor(seats / 2) - 1));
+  const onLeft = Math.ceil(seats / 2) - across;
+  const onRight = seats - 2 * across - onLeft;
+  const height = Math.max(room.height, 2 * TOUCH + Math.max(HUB.height, onLeft * TOUCH));
+  const tile = {
+    width: Math.min(56, room.width / across),
+    height: Math.min(52, height / (onLeft + 2), (height - HUB.height) / 2),
+  };
+  const at = (x: number, y: number): Place => ({
+    left: x * (room.width - tile.width),
+    top: y * (height - tile.height),
+  });
+  const side = (length: number, place: (index: number) => Place): Place[] =>
+    Array.from({ length }, (_, index) => place(index));
+  const places = [
+    ...side(across, (index) => at(1 - index / (across - 1), 1)),
+    ...side(onLeft, (index) => at(0, 1 - (index + 1) / (onLeft + 1))),
+    ...side(across, (index) => at(index / (across - 1), 0)),
+    ...side(onRight, (index) => at(1, (index + 1) / (onRight + 1))),
+  ];
+  const foot = Math.floor(across / 2);
+  return {
+    shape: 'ring',
+    width: room.width,
+    height,
+    tile,
+    places: [...places.slice(foot), ...places.slice(0, foot)],
+  };
+}
+
+/** The roundest ring, with the largest faces, in which no two overlap. */
+export function layOutRing(seats: number, room: Size): TableLayout {
+  for (const { squareness, ...tile } of STYLES) {
+    if (room.width - 2 * tile.width < HUB.width || room.height - 2 * tile.height < 2 * HUB.height) continue;
     const points = outline(room, tile, squareness);
     if (spaced(points, tile, 1).length >= seats)
       return { shape: 'ring', ...room, tile, places: spread(points, tile, seats) };
   }
-  return layOutRing(seats, { ...room, height: room.height + GROWTH }, STYLES.slice(-1));
+  return frame(seats, room);
 }

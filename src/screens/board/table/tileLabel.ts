@@ -10,6 +10,7 @@ export function tileLabel(tile: TileView): string {
     `seat ${tile.seat + 1}`,
     tile.role?.name,
     !alive && LIFE_NAMES[tile.life].toLowerCase(),
+    tile.unannounced && 'not yet announced',
     ...tile.badges.map(({ label }) => label),
     tile.accused && 'accused',
     tile.awake && 'awake',

@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ReadAloudCard, SecretCard } from '../../../components/kit';
+import type { PromptView } from '../../../engine/view/types';
+import { space } from '../../../theme';
+import { CuedScroll } from '../CuedScroll';
+import { StoryLine } from '../StoryLine';
+import type { CardRoom } from '../table/layout';
+import { LONG_SPEECH } from './parts';
+
+interface Props {
+  prompt: PromptView;
+  room: CardRoom;
+  narrow: boolean;
+}
+
+/** What to tell the table, and under it, why each player lived or died. */
+export function DawnCards({ prompt, room, narrow }: Props): ReactElement {
+  const words = prompt.say.join(' ');
+  return (
+    <View role="region" aria-label="Step" style={{ maxHeight: room.height }}>
+      <CuedScroll more="More" contentStyle={styles.cards}>
+        <ReadAloudCard words={words} compact={narrow || words.length > LONG_SPEECH} />
+        <SecretCard>
+          {prompt.secrets.map((line, index) => (
+            <StoryLine key={index} line={line} />
+          ))}
+        </SecretCard>
+      </CuedScroll>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ cards: { gap: space.sm } });
