@@ -83,7 +83,7 @@ export function closeSheets(): void {
 
 useLiveGame.subscribe(({ game }, { game: before }) => {
   if (!game) return closeSheets();
-  const { phase } = boardView(game);
+  const { phase, prompt } = boardView(game);
   const { hideAtDaybreak } = useSettings.getState();
   if (game.setup.id !== before?.setup.id) {
     useBoard.setState({ announced: phase === 'over', sheets: NO_SHEETS });
@@ -92,5 +92,8 @@ useLiveGame.subscribe(({ game }, { game: before }) => {
   } else if (phase !== boardView(before).phase) {
     useBoard.setState({ announced: false });
     if (hideAtDaybreak && phase !== 'over') hideSecrets(phase === 'day');
+  } else if (hideAtDaybreak && phase === 'day' && boardView(before).prompt?.role && !prompt?.role) {
+    // They were shown for a role's question, which has now been answered.
+    hideSecrets(true);
   }
 });

@@ -10,7 +10,8 @@ const NAMES = ['Ada', 'Ben', 'Cy', 'Di', 'Ed', 'Fay', 'Gus', 'Hal', 'Ivo'];
 const villagers = (count: number) => Array<string>(count).fill('villager');
 
 /** Day 1, after a night with no death. Cupid, if there is one, has paired Ada and Ben. */
-async function firstDay(page: Page, roles: string[]) {
+async function firstDay(page: Page, roles: string[], hurried = true) {
+  const board = hurried ? await Board.hurried(page) : new Board(page);
   let game = startGame(setupFor({ roles, names: NAMES }));
   while (boardView(game).phase !== 'day') {
     const { id, role, pick } = boardView(game).prompt!;
@@ -19,7 +20,7 @@ async function firstDay(page: Page, roles: string[]) {
   }
   await openApp(page);
   await storeGame(page, game);
-  return new Board(page);
+  return board;
 }
 
 /** Two taps on one spot. The second lands on whatever is there by then. */
@@ -56,7 +57,7 @@ test('Acceptance 10: with 2 werewolves and 3 others, eliminating a villager is a
 });
 
 test('a double tap on End day, Next, Confirm or Eliminate moves on once', async ({ page }) => {
-  const board = await firstDay(page, ['werewolf', 'seer', ...villagers(5)]);
+  const board = await firstDay(page, ['werewolf', 'seer', ...villagers(5)], false);
   await doubleTap(board, 'End day');
   await expect(board.sheet).toHaveAccessibleName('End the day?');
   await doubleTap(board, 'End day');

@@ -19,7 +19,7 @@ async function callsUntil(board: Board, phase: string) {
 test('Acceptance 8: roles wake in catalog order, and first-night roles are skipped on night 2', async ({
   page,
 }) => {
-  const board = new Board(page);
+  const board = await Board.hurried(page);
   await startGameWith(page, { ...SEVEN, roles: ['seer', 'werewolf', 'minion', ...SEVEN_ROLES.slice(3)] });
   await board.skipOpening();
   expect(await callsUntil(board, 'Dawn 1')).toEqual(['Minion', 'Werewolves', 'Seer']);
@@ -29,7 +29,7 @@ test('Acceptance 8: roles wake in catalog order, and first-night roles are skipp
 });
 
 test('Acceptance 9: a protected target lives, even after a force-quit before dawn', async ({ page }) => {
-  const board = new Board(page);
+  const board = await Board.hurried(page);
   await startGameWith(page, SEVEN);
   await board.skipOpening();
   await board.pick('Di');
@@ -47,7 +47,7 @@ test('Acceptance 9: a protected target lives, even after a force-quit before daw
 test('Tap count: a night call with one target takes 2 taps, and the table hears the same whatever the answer', async ({
   page,
 }) => {
-  const board = new Board(page);
+  const board = await Board.hurried(page);
   const noises: string[] = [];
   await page.exposeFunction('hear', (noise: string) => noises.push(noise));
   await page.addInitScript(`
@@ -84,7 +84,7 @@ test('Tap count: a night call with one target takes 2 taps, and the table hears 
 });
 
 test('an undone guard protects nobody, and only the guard that stood bars the next', async ({ page }) => {
-  const board = new Board(page);
+  const board = await Board.hurried(page);
   await startGameWith(page, { ...SEVEN, rules: { reveal: 'none' } });
   await board.skipOpening();
   await board.pick('Ben');
@@ -105,7 +105,7 @@ test('an undone guard protects nobody, and only the guard that stood bars the ne
 });
 
 test('a roll call puts the Hunter and the Lycan on record before the Seer checks', async ({ page }) => {
-  const board = new Board(page);
+  const board = await Board.hurried(page);
   const holders: Record<string, string> = { Hunter: 'Gus', Lycan: 'Fay', Seer: 'Ed', Werewolf: 'Di' };
   await startGameWith(page, {
     ...SEVEN,
@@ -123,7 +123,7 @@ test('a roll call puts the Hunter and the Lycan on record before the Seer checks
 });
 
 test('a role corrected at night keeps name, seat and face, and the call follows it', async ({ page }) => {
-  const board = new Board(page);
+  const board = await Board.hurried(page);
   await startGameWith(page, { ...SEVEN, roles: WOLF_AND_SEER.roles.with(1, 'villager'), faces: 2 });
   await board.skipOpening();
   await board.tile('Ben').click({ delay: 700 });
@@ -136,15 +136,13 @@ test('a role corrected at night keeps name, seat and face, and the call follows 
   await expect(board.title).toHaveText('Seer');
   await expect(board.secrets).toContainText('Ben wakes');
   await expect(board.tile('Ben')).toHaveAccessibleName(/^Ben, seat 2, Seer/);
-  await expect(board.tile('Ben').locator('img')).toBeVisible();
+  await expect(board.tile('Ben').locator('..').locator('img')).toBeVisible();
 });
 
 test('seats never move between steps, and the ring turns to the moderator', async ({ page }) => {
-  const board = new Board(page);
+  const board = await Board.hurried(page);
   const boxes = () =>
     board.tiles.evaluateAll((tiles) => tiles.map((tile) => tile.getBoundingClientRect().toJSON() as DOMRect));
-  const lowest = async () =>
-    (await boxes()).reduce((best, { y }, seat, all) => (y > all[best]!.y ? seat : best), 0);
   await page.setViewportSize({ width: 320, height: 568 });
   await startGameWith(page, { ...WOLF_AND_SEER, names: SEVEN_NAMES.with(6, 'Maximiliana Woodward') });
   await expect(board.tiles).toHaveCount(7);
@@ -159,7 +157,13 @@ test('seats never move between steps, and the ring turns to the moderator', asyn
 
   await board.press('Game menu');
   await page.getByRole('radio', { name: 'Ring' }).click();
-  await expect.poll(lowest).toBe(0);
+  await expect(page.getByText('You’re behind Ada')).toBeVisible();
+  const ring = await boxes();
   await board.press('Turn the ring left');
-  await expect.poll(lowest).toBe(1);
+  await expect(page.getByText('You’re behind Ben')).toBeVisible();
+  expect(await boxes()).toEqual([ring.at(-1), ...ring.slice(0, -1)]);
+  await board.openPlayer('Ed');
+  await board.press('I’m standing here');
+  await board.press('Mirror the ring');
+  expect((await boxes()).slice(3, 5)).toEqual([ring[1], ring[0]]);
 });

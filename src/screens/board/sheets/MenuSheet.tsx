@@ -13,6 +13,13 @@ const LAYOUTS = [
   { value: 'ring', label: 'Ring' },
 ] as const;
 
+const SHEETS: { icon: string; label: string; sheet: BoardSheet }[] = [
+  { icon: 'card-account-details', label: 'Who’s who', sheet: { kind: 'whosWho' } },
+  { icon: 'script-text', label: 'Game log', sheet: { kind: 'log' } },
+  { icon: 'note-plus', label: 'Add a note', sheet: { kind: 'note', seat: null } },
+  { icon: 'fullscreen', label: 'Full-screen clock', sheet: { kind: 'clock' } },
+];
+
 function swapFor(sheet: BoardSheet): void {
   closeSheets();
   openSheet(sheet);
@@ -47,10 +54,9 @@ export function MenuSheet({ game, board }: GameProps): ReactElement {
         {unsaved && (
           <LinkRow icon="content-save-alert" label="Try saving again" color={colors.red} onPress={saveNow} />
         )}
-        <LinkRow icon="card-account-details" label="Who’s who" onPress={() => swapFor({ kind: 'whosWho' })} />
-        <LinkRow icon="script-text" label="Game log" onPress={() => swapFor({ kind: 'log' })} />
-        <LinkRow icon="note-plus" label="Add a note" onPress={() => swapFor({ kind: 'note', seat: null })} />
-        <LinkRow icon="fullscreen" label="Full-screen clock" onPress={() => swapFor({ kind: 'clock' })} />
+        {SHEETS.map(({ sheet, ...row }) => (
+          <LinkRow key={row.label} {...row} onPress={() => swapFor(sheet)} />
+        ))}
         <LinkRow
           icon="book-open-variant"
           label="Role guide"

@@ -1,15 +1,17 @@
 import { Fragment, useMemo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Card, Icon, Row, RowLabel, RowsCard, Section, Sheet, Text } from '../../../components/kit';
+import { Card, Icon, Pill, Row, RowLabel, RowsCard, Section, Sheet, Text } from '../../../components/kit';
 import { Face } from '../../../components/players/Face';
 import { RoleRow } from '../../../components/roles';
 import { TEAM_NAMES } from '../../../data/catalog';
 import { playerView, storyOf } from '../../../engine';
 import type { Badge } from '../../../engine/view/types';
-import { closeSheet } from '../../../stores/board';
-import { space } from '../../../theme';
+import { closeSheet, closeSheets, settle, useBoard } from '../../../stores/board';
+import { useSettings } from '../../../stores/settings';
+import { colors, space } from '../../../theme';
 import { lookOf } from '../phases';
 import { StoryLine, tintOf } from '../StoryLine';
+import { isRing } from '../table/layout';
 import { LIFE_NAMES } from '../table/tileLabel';
 import { veilLog } from '../veil';
 import { Corrections } from './Corrections';
@@ -19,6 +21,15 @@ const LONGEST_STORY = 20;
 
 export function PlayerSheet(props: PlayerProps): ReactElement {
   const { seat, name, photoId, life, team, badges } = props.tile;
+  const running = props.board.phase !== 'over';
+  const inRing = useSettings(({ boardLayout }) => isRing(boardLayout, props.board.tiles.length));
+
+  function standHere(): void {
+    useBoard.setState({ standingAt: seat });
+    closeSheets();
+    settle();
+  }
+
   return (
     <Sheet
       title={name}
@@ -28,7 +39,10 @@ export function PlayerSheet(props: PlayerProps): ReactElement {
     >
       <Marks badges={badges} />
       <Roles {...props} />
-      <Corrections tile={props.tile} veiled={props.board.veiled} />
+      {running && <Corrections tile={props.tile} veiled={props.board.veiled} />}
+      {running && inRing && (
+        <Pill label="I’m standing here" icon="map-marker" iconColor={colors.cream} onPress={standHere} />
+      )}
       <Story {...props} />
     </Sheet>
   );

@@ -21,9 +21,13 @@ function roomLeft(stage: Size, taken: number): number {
   return stage.height - taken - 2 * TABLE_MARGIN;
 }
 
+export function isRing(shape: TableLayout['shape'], seats: number): boolean {
+  return shape === 'ring' && seats <= MOST_IN_RING;
+}
+
 /** Tries ever thriftier layouts until one fits. The last resort scrolls. */
 export function layOutTable(shape: TableLayout['shape'], seats: number, stage: Size): TableLayout {
-  const layOut = shape === 'ring' && seats <= MOST_IN_RING ? layOutRing : layOutGrid;
+  const layOut = isRing(shape, seats) ? layOutRing : layOutGrid;
   const above = (card: number, width = stage.width): TableLayout =>
     layOut(seats, { width, height: roomLeft(stage, card) });
   const leaves = (card: number, { height }: TableLayout): boolean => roomLeft(stage, height) >= card;
