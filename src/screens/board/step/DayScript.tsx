@@ -5,7 +5,7 @@ import { ClockRing } from '../../../components/timer';
 import type { OptionView, PromptView } from '../../../engine/view/types';
 import { counted, listOf } from '../../../engine/wording';
 import { colors, space } from '../../../theme';
-import type { StepProps } from './options';
+import { roleOptions, type StepProps } from './options';
 import { LaterSpeech, PrivateNotes, Signals, Speech } from './parts';
 import { RoleChoices } from './RoleChoices';
 import { Tally } from './Tally';
@@ -17,6 +17,7 @@ interface Props extends StepProps {
 
 export function DayScript({ board, prompt, chosen, compact }: Props): ReactElement {
   const notes = <PrivateNotes lines={prompt.secrets} withheld={board.withheld} />;
+  const crowded = prompt.secrets.length + roleOptions(prompt).length > 0;
   if (chosen) {
     return (
       <>
@@ -35,7 +36,7 @@ export function DayScript({ board, prompt, chosen, compact }: Props): ReactEleme
       {prompt.kind === 'defense' ? (
         <Defense prompt={prompt} />
       ) : (
-        <Speech words={prompt.say.join(' ')} compact={compact} />
+        <Speech words={prompt.say.join(' ')} compact={compact || crowded} />
       )}
       <LaterSpeech words={prompt.sayAfter} />
       <Notice tone="info" text={board.day?.notices.join(' ')} />

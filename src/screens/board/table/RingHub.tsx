@@ -20,6 +20,7 @@ export function RingHub({ tiles, foot, direction, layout }: Props): ReactElement
   const turn = (by: number): void =>
     useBoard.setState({ standingAt: (foot + by + tiles.length) % tiles.length });
   const { width, height } = layout.tile;
+  const offCenter = (layout.places[0]?.left ?? 0) + (width - layout.width) / 2;
   return (
     <View
       style={[styles.hub, { left: width + RIM, right: width + RIM, top: height + RIM, bottom: height + RIM }]}
@@ -37,7 +38,12 @@ export function RingHub({ tiles, foot, direction, layout }: Props): ReactElement
       <Text variant="caption" center numberOfLines={1} maxFontSizeMultiplier={1.2}>
         You’re behind {tiles[foot]?.name}
       </Text>
-      <Icon name="menu-down" size={20} color={colors.cream} style={styles.pointer} />
+      <Icon
+        name="menu-down"
+        size={20}
+        color={colors.cream}
+        style={[styles.pointer, { transform: [{ translateX: offCenter }] }]}
+      />
     </View>
   );
 }

@@ -89,7 +89,8 @@ function frame(seats: number, room: Size): TableLayout {
 /** The roundest ring, with the largest faces, in which no two overlap. */
 export function layOutRing(seats: number, room: Size): TableLayout {
   for (const { squareness, ...tile } of STYLES) {
-    if (room.width - 2 * tile.width < HUB.width || room.height - 2 * tile.height < 2 * HUB.height) continue;
+    if (room.width - 2 * tile.width < HUB.width || room.height - 2 * tile.height < 1.4 * tile.height)
+      continue;
     const points = outline(room, tile, squareness);
     if (spaced(points, tile, 1).length >= seats)
       return { shape: 'ring', ...room, tile, places: spread(points, tile, seats) };

@@ -28,9 +28,9 @@ function within(least: number, value: number, most: number): number {
 }
 
 function faceSize({ width, height }: Size, round: boolean): number {
-  if (round) return Math.min(width - 10, height - (height > 60 ? 22 : 17));
+  if (round) return Math.min(width - 10, Math.round(height * 0.72) - 2);
   if (Math.min(width, height) < FACELESS_BELOW) return 0;
-  return Math.round(Math.min(width * 0.62, height * 0.5));
+  return Math.round(Math.min(width * 0.62, height * 0.5, width - 24));
 }
 
 /** On either side of the face's chin; with no face, along the top edge. */
