@@ -1,13 +1,9 @@
-import { readdirSync } from 'node:fs';
-import { join } from 'node:path';
-import { loadScenarios, runScenario } from '../../scripts/scenario/run';
+import { runScenario } from '../../scripts/scenario/run';
 import { ROLES } from '../../src/data/catalog';
 import { RULEBOOK } from '../../src/engine/rulebook';
+import { SCENARIOS } from '../scenarioGames';
 
-const folder = join(__dirname, '../scenarios');
-const scenarios = readdirSync(folder).flatMap((file) => loadScenarios(join(folder, file)));
-
-test.each(scenarios)('$name', (scenario) => {
+test.each(SCENARIOS)('$name', (scenario) => {
   expect(runScenario(scenario)).toBeNull();
 });
 
@@ -24,7 +20,7 @@ function withoutPower(stripped) {
 test('each role that is more than a reminder has a scenario that fails without its power', () => {
   const unproven = ROLES.filter((role) => role.automation !== 'reminder').filter(
     (role) =>
-      !scenarios.some(
+      !SCENARIOS.some(
         (scenario) =>
           Object.values(scenario.seats).includes(role.id) &&
           runScenario(scenario, withoutPower(role)) !== null,
