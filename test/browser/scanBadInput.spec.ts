@@ -1,8 +1,10 @@
+import { labelsFor } from '../../src/engine/scan/labels';
 import { blurred, face, labelCode, labeledCard, nameCard, poster } from '../camera/pictures';
-import { deckChange, sampleDeck } from '../storage/samples';
-import { button, expect, openApp, openTab, shot, tap, test } from './fixtures';
-import { CARDS_ALONE, FIVE_ROLES, playerLabels, playerTiles, prompt, startScanning } from './scanning';
-import { failWrites, photoCount } from './tables';
+import { pretendCamera } from '../camera/pretendCamera';
+import { deckChange, OWL, sampleDeck } from '../storage/samples';
+import { button, expect, openApp, shot, tap, test } from './fixtures';
+import { CARDS_ALONE, FIVE_ROLES, playerLabels, playerTiles, press, prompt, startScanning } from './scanning';
+import { failWrites, photoCount, restart } from './tables';
 
 test('Codes that are no card get a plain message, and the players scanned stay', async ({
   page,
@@ -30,27 +32,32 @@ test('Codes that are no card get a plain message, and the players scanned stay',
   expect(context.pages()).toHaveLength(1);
 });
 
-test('A card outside the deck warns without naming it, and accepting it updates the deck', async ({
-  page,
-}) => {
-  const deck = sampleDeck(1, { roleIds: FIVE_ROLES });
+test('A custom role outside the deck warns unnamed, and accepting it updates the deck', async ({ page }) => {
+  const camera = await pretendCamera(page);
   await openApp(page);
-  await page.evaluate((change) => workbench.store([change]), deckChange(deck));
-  const camera = await startScanning(page, { deckId: deck.id, settings: CARDS_ALONE });
+  await page.evaluate(
+    (changes) => workbench.store(changes),
+    [
+      deckChange(sampleDeck(1, { roleIds: FIVE_ROLES })),
+      { place: 'customRoles', key: OWL.id, value: { role: OWL, retired: false } },
+    ],
+  );
+  await openApp(page);
+  for (const label of [/^Deck 1/, 'Start game', /^Scan/]) await tap(page, label);
 
-  await camera.show(labeledCard(labelCode('hunter')));
+  await camera.show(labeledCard(labelsFor([{ role: OWL, count: 1 }])[0].code));
   await expect(page.getByText('This card is not in the deck')).toBeVisible();
-  await expect(page.getByText('Hunter')).toBeHidden();
+  await expect(page.getByText(OWL.name)).toBeHidden();
   await shot(page, 'scan-outside');
   await tap(page, 'Which role?');
-  await expect(button(page, 'Hunter')).toBeVisible();
-  await tap(page, 'Accept card');
+  await expect(button(page, OWL.name)).toBeVisible();
+  await press(page, 'Accept card');
   await expect(playerTiles(page)).toHaveCount(1);
 
-  await openTab(page, 'Decks');
+  await restart(page);
   await tap(page, /^Deck 1/);
-  await expect(button(page, 'Hunter')).toBeVisible();
-  await expect(button(page, 'Villager × 2')).toBeVisible();
+  await expect(button(page, /^Night Owl/).first()).toBeVisible();
+  await expect(button(page, /^Villager × 2/)).toBeVisible();
 });
 
 test('A blurred name card and a full disk each get a message, and lose nothing', async ({ page }) => {
@@ -86,9 +93,9 @@ test.describe(() => {
     await tap(page, 'Pick role');
     await tap(page, 'Seer');
     await expect(page.getByText('The name reader did not start')).toBeVisible();
-    await tap(page, 'Skip');
+    await press(page, 'Skip');
     await expect(prompt(page, 'Seat 1’s face')).toBeVisible();
-    await tap(page, 'Skip');
+    await press(page, 'Skip');
     await expect(prompt(page, 'Seat 2’s card')).toBeVisible();
   });
 });

@@ -8,6 +8,7 @@ import {
   OUT_OF_VIEW_MS,
   playerLabels,
   playerTiles,
+  press,
   prompt,
   showAgain,
   startScanning,
@@ -45,10 +46,10 @@ test('Scan a table', async ({ page }) => {
     await camera.show(nameCard(name));
     await expect(page.getByRole('textbox', { name: 'Name' })).toHaveValue(name);
     if (seat === 5) await shot(page, 'scan-name');
-    await tap(page, 'Use name');
+    await press(page, 'Use name');
     await camera.show(face(seat));
     if (seat === 5) await shot(page, 'scan-face');
-    await tap(page, 'Take photo');
+    await press(page, 'Take photo');
   }
 
   await expect(button(page, 'Begin')).toBeEnabled();
@@ -108,7 +109,7 @@ test('Acceptance 7: with the camera denied, roles are picked by hand, one tap a 
   await shot(page, 'scan-denied');
   await expectAccessible(page);
 
-  for (const role of ['Villager × 3', 'Seer', 'Villager × 2', 'Werewolf']) await tap(page, role);
+  for (const role of ['Villager × 3', 'Seer', 'Villager × 2', 'Werewolf']) await press(page, role);
   await shot(page, 'scan-by-hand');
   await expect(button(page, 'Begin')).toBeDisabled();
   await tap(page, 'Villager');
@@ -129,7 +130,7 @@ test('A half-scanned table survives a restart, can be mended, and leaves no phot
     await page.getByRole('textbox', { name: 'Name' }).fill(name);
     await page.keyboard.press('Enter');
     await camera.show(face(seat));
-    await tap(page, 'Take photo');
+    await press(page, 'Take photo');
     await expect(prompt(page, `Seat ${seat + 2}’s card`)).toBeVisible();
   }
 
@@ -146,7 +147,7 @@ test('A half-scanned table survives a restart, can be mended, and leaves no phot
   await tap(page, '1. Ada, scanned');
   await tap(page, 'Retake photo');
   await camera.show(face(7));
-  await tap(page, 'Take photo');
+  await press(page, 'Take photo');
   await expect(photo).not.toHaveAttribute('src', before);
   expect(await photoCount(page)).toBe(2);
 

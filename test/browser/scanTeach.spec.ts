@@ -62,4 +62,10 @@ test('An unknown card is remembered by the role picked, and its copies may share
   await tap(page, 'This is another card');
   await tap(page, 'Show roles');
   expect(await playerLabels(page)).toEqual(['1. Seat 1, Villager', '2. Seat 2, Villager']);
+
+  for (const label of ['2. Seat 2, Villager', 'Pick role by hand', 'Correct it', 'Seer'])
+    await tap(page, label);
+  await tap(page, 'Scan options');
+  await tap(page, 'Teach my cards');
+  await expect(button(page, /^Seer/)).toContainText('1 card');
 });
