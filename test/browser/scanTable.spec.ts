@@ -7,6 +7,7 @@ import {
   FIVE_ROLES,
   OUT_OF_VIEW_MS,
   playerLabels,
+  playerPhotos,
   playerTiles,
   press,
   prompt,
@@ -60,7 +61,7 @@ test('Scan a table', async ({ page }) => {
   await tap(page, 'Begin');
 
   const board = new Board(page);
-  await expect(board.tiles.locator('img')).toHaveCount(10);
+  await expect(playerPhotos(page)).toHaveCount(10);
   await board.skipOpening();
   await expect(board.tile('Fay')).toHaveAccessibleName(/Bodyguard.*awake/);
   await board.pick('Oscar');
@@ -138,7 +139,7 @@ test('A half-scanned table survives a restart, can be mended, and leaves no phot
   await openTab(page, 'Game');
   await tap(page, 'Continue setup');
   await expect(prompt(page, 'Seat 3’s card')).toBeVisible();
-  const photo = button(page, '1. Ada, scanned').locator('img');
+  const photo = playerPhotos(page).first();
   await expect
     .poll(() => photo.evaluate((image) => [image.naturalWidth, image.naturalHeight]))
     .toEqual([256, 256]);
@@ -196,5 +197,6 @@ test('Play again scans cards alone, and says whose is next', async ({ page }) =>
 
   await scanCards([...FIVE_ROLES].reverse());
   await tap(page, 'Show roles');
-  await expect(button(page, '5. Edgar, Werewolf').locator('img')).toBeVisible();
+  await expect(button(page, '5. Edgar, Werewolf')).toBeVisible();
+  await expect(playerPhotos(page)).toHaveCount(5);
 });

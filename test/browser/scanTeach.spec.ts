@@ -67,5 +67,5 @@ test('An unknown card is remembered by the role picked, and its copies may share
     await tap(page, label);
   await tap(page, 'Scan options');
   await tap(page, 'Teach my cards');
-  await expect(button(page, /^Seer/)).toContainText('1 card');
+  await expect(button(page, 'Seer').locator('..')).toContainText('1 card');
 });

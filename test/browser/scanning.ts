@@ -11,8 +11,11 @@ export const OUT_OF_VIEW_MS = 1700;
 
 export const prompt = (page: Page, name: string) => page.getByRole('heading', { name });
 
-export const playerTiles = (page: Page) =>
-  page.getByRole('group', { name: 'Players', exact: true }).getByRole('button');
+const players = (page: Page) => page.getByRole('group', { name: 'Players', exact: true });
+
+export const playerTiles = (page: Page) => players(page).getByRole('button');
+
+export const playerPhotos = (page: Page) => players(page).locator('img');
 
 export const playerLabels = (page: Page) =>
   playerTiles(page).evaluateAll((tiles) => tiles.map((tile) => tile.ariaLabel));
