@@ -17,7 +17,7 @@ async function deleteFirstGame(page: Page) {
 test('Acceptance 12: Delete all data leaves no deck, game or photo', async ({ page }) => {
   await startGameWith(page, { ...TABLE, faces: 7 });
   await seedSamples(page, { decks: 2, games: 2 });
-  await expect(new Board(page).tiles.locator('img')).toHaveCount(7);
+  await expect(page.getByRole('group', { name: 'Players' }).locator('img')).toHaveCount(7);
   expect(await photoCount(page)).toBe(7);
 
   await openTab(page, 'Settings');
@@ -113,5 +113,5 @@ test('past games show wins by team, and a shared photo goes with the last of its
 test('a missing photo costs only that face', async ({ page }) => {
   await startGameWith(page, { ...TABLE, faces: 2, photoIds: ['lost.jpg'] });
   await expect(page.getByText('A photo is missing')).toBeVisible();
-  await expect(new Board(page).tiles.locator('img')).toHaveCount(2);
+  await expect(page.getByRole('group', { name: 'Players' }).locator('img')).toHaveCount(2);
 });

@@ -21,7 +21,9 @@ test('Acceptance 5: Quick Play gives each seat the card with its number', async 
 
   await expect(board.tiles).toHaveCount(7);
   for (const [seat, name] of SEVEN_NAMES.entries()) {
-    await expect(board.tiles.nth(seat)).toHaveAccessibleName(new RegExp(`^${name}, seat ${seat + 1}, ${order[seat]}`));
+    await expect(board.tiles.nth(seat)).toHaveAccessibleName(
+      new RegExp(`^${name}, seat ${seat + 1}, ${order[seat]}`),
+    );
   }
 });
 
@@ -48,15 +50,22 @@ test('Return goes from name to name, and a seat with no visible name is "Seat N"
 
   await tap(page, 'Begin');
   await expect(board.tiles).toHaveCount(20);
-  const names = await board.tiles.evaluateAll((tiles) => tiles.map((tile) => tile.ariaLabel!.split(', seat')[0]));
+  const names = await board.tiles.evaluateAll((tiles) =>
+    tiles.map((tile) => tile.ariaLabel!.split(', seat')[0]),
+  );
   expect(names).toEqual([...typed.slice(0, 11), ...Array.from({ length: 9 }, (_, at) => `Seat ${at + 12}`)]);
 });
 
 test('a pasted list fills the seats, says what is wrong, and survives a force-quit', async ({ page }) => {
   const arrange = new Arrange(page);
   await startSetUpWith(page, { roles: plainRoles(5) });
-  await arrange.paste(1, '1. Sam\r\n2. Wolfeschlegelsteinhausen\r\n3. Cy\r\n4. cy\r\n5. Di\r\n6. Ed\r\n7. Fay\r\n');
-  await expect(page.getByText('Repeated: “cy”. Over 20 characters: “Wolfeschlegelsteinha…”. No seat left for: “Fay”.')).toBeVisible();
+  await arrange.paste(
+    1,
+    '1. Sam\r\n2. Wolfeschlegelsteinhausen\r\n3. Cy\r\n4. cy\r\n5. Di\r\n6. Ed\r\n7. Fay\r\n',
+  );
+  await expect(
+    page.getByText('Repeated: “cy”. Over 20 characters: “Wolfeschlegelsteinha…”. No seat left for: “Fay”.'),
+  ).toBeVisible();
   await expect(page.getByText('Use 20 characters or fewer.')).toBeVisible();
   await arrange.field(2).fill('sam ');
   await expect(page.getByText('Sam is already at the table.')).toBeVisible();
@@ -92,9 +101,22 @@ test('one deck is dealt in a new order after each of five restarts', async ({ pa
   expect(orders.size).toBe(5);
 });
 
-test('Tap count: Play again keeps deck, names, faces and seats, and reaches night 1 in 2 taps', async ({ page }) => {
+test('Tap count: Play again keeps deck, names, faces and seats, and reaches night 1 in 2 taps', async ({
+  page,
+}) => {
   const [arrange, board] = [new Arrange(page), new Board(page)];
-  const roles = ['werewolf', 'seer', 'bodyguard', 'witch', 'hunter', 'wolf-cub', 'tanner', 'prince', 'lycan', 'villager'];
+  const roles = [
+    'werewolf',
+    'seer',
+    'bodyguard',
+    'witch',
+    'hunter',
+    'wolf-cub',
+    'tanner',
+    'prince',
+    'lycan',
+    'villager',
+  ];
   await startGameWith(page, { roles, names: SEVEN_NAMES, faces: 3 });
   await sendCommand(page, { type: 'rename', seat: 1, name: 'Benji' });
   await sendCommand(page, { type: 'eliminate', seat: 1, quietly: true });
@@ -109,7 +131,7 @@ test('Tap count: Play again keeps deck, names, faces and seats, and reaches nigh
   expect(dealt.sort()).toEqual(roles.sort());
   await expect(board.banner).toHaveText('Night 1');
   await expect(board.tile('Benji')).toHaveAccessibleName(`Benji, seat 2, ${order[1]}`);
-  await expect(board.tiles.locator('img')).toHaveCount(3);
+  await expect(page.getByRole('group', { name: 'Players' }).locator('img')).toHaveCount(3);
 });
 
 test('players come, go and change seats between games, and the way to deal can change', async ({ page }) => {

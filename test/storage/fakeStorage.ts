@@ -1,7 +1,7 @@
 import type { StorageServices } from '../../src/services/storage/types';
 import { fakeRepository } from './fakeRepository';
 
-export interface FakeStorage extends StorageServices {
+interface FakeStorage extends StorageServices {
   /** While one is true, writes of that kind throw. */
   faults: { records: boolean; settings: boolean; photos: boolean };
   /** Each saved photo, by id. */

@@ -1,15 +1,16 @@
 import type { ReactElement, ReactNode, Ref } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { GUTTER } from '../../theme';
 
 interface Props {
   label: string;
   children: ReactNode;
+  style?: StyleProp<ViewStyle>;
   ref?: Ref<ScrollView>;
 }
 
 /** One line of chips that runs off the screen's edge, to show that it scrolls. */
-export function ChipStrip({ label, children, ref }: Props): ReactElement {
+export function ChipStrip({ label, children, style, ref }: Props): ReactElement {
   return (
     <ScrollView
       ref={ref}
@@ -18,7 +19,7 @@ export function ChipStrip({ label, children, ref }: Props): ReactElement {
       aria-label={label}
       keyboardShouldPersistTaps="always"
       showsHorizontalScrollIndicator={false}
-      style={styles.strip}
+      style={[styles.strip, style]}
       contentContainerStyle={styles.chips}
     >
       {children}

@@ -37,7 +37,7 @@ export function beginProblem({ roleIds, mode, seats }: Seating, index: RoleIndex
   return startProblem(roleIds, index) ?? (badName < 0 ? null : `Check the name in seat ${badName + 1}.`);
 }
 
-export interface SpareCard {
+interface SpareCard {
   card: Role;
   /** The role whose true card it is. */
   heldFor: Role;

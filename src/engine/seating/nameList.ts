@@ -2,57 +2,59 @@
 import { cleanText } from '../names';
 
 const LINE_BREAKS = /[\n\r\v\f\u0085\u2028\u2029]+/;
-/** A quoted stretch, or else all up to a separator: Western, East Asian or Arabic. */
-const CELL = /\s*["“„](?:[^"“”]|"")*["“”]\s*(?=[\t,;|，、；،؛]|$)|[^\t,;|，、；،؛•]+/g;
+/** Western, East Asian and Arabic. */
+const SEPARATORS = '\t,;|•，、；،؛';
+const CELL = new RegExp(
+  `[${SEPARATORS}]( *["“„](?:[^"“”]|"")*["“”] *(?=[${SEPARATORS}]|$)|[^${SEPARATORS}]*)`,
+  'g',
+);
 const QUOTED = /^["“„](.*)["“”]$/;
-const BULLET = /^(?:(?:[-*+>–—·•◦‣⁃∙▪▫■□●○☐☑☒✓✔\uf0b7]\ufe0f?|\[[ xX]?\])\s*)+/;
+const BOLD = /(\*{1,2})(\S[^*]*)\1$/;
+const BULLET = /^(?:(?:[-*+>–—·◦‣⁃∙▪▫■□●○☐☑☒✓✔\uf0b7]\ufe0f?|\[[ xX]?\])\s*)+/;
 /** "1. ", "(1)", "#1", "1 -", "1 " or a keycap, but not the start of "2Pac". */
-const NUMBER = /^(?:[#(]?\p{Nd}{1,2}(?:\s*[.):．）：\-–—]+|\s|$)|(?:\d\ufe0f?\u20e3)+|🔟)\s*/u;
-const NUMBER_MID_LINE = /\s+(?=\(?\d{1,2}[.)]\s*\p{L})/gu;
-const HEADING = /^(?:#|no\.|seats?|names?|players?|player names?|first names?|sep=)$/i;
+const NUMBER = /^(?:[#(]?\p{Nd}{1,2}(?:\.0+$|\s*[.):．）：\-–—]+|\s|$)|(?:\d\ufe0f?\u20e3)+|🔟)\s*/u;
+const NUMBER_MID_LINE = /\s(?=\(?\d{1,2}[.)]\s*\p{L})/gu;
+/** "Tonight:", or the fence around a block of Markdown. */
+const LEAD_IN = /^\s*(?:\p{L}[^:：,;\t]*[:：](?: |$)|```.*)/u;
+const NAME_HEADING = /^(?:(?:player |first |full )?names?|players?)$/i;
 const LAST_AND = /(?:^|\s)(?:and|&)\s/;
-
-function withoutMarker(text: string): string {
-  return text.replace(BULLET, '').replace(NUMBER, '');
-}
 
 function nameIn(cell: string): string {
   const text = cleanText(cell);
-  const quoted = QUOTED.exec(text)?.[1];
-  return withoutMarker(quoted === undefined ? text : cleanText(quoted.replace(/""/g, '"')));
+  const unquoted = cleanText(QUOTED.exec(text)?.[1]?.replace(/""/g, '"') ?? text);
+  return unquoted.replace(BOLD, '$2').replace(BULLET, '').replace(NUMBER, '');
 }
 
-/** Drops a lead-in, such as "Tonight:". */
-function withoutLabel(line: string): string {
-  return line.replace(/^\s*\p{L}[^:：,;\t]*[:：](?:\s|$)/u, '');
+/** Empty cells stay, so that the columns of a table line up. */
+function cellsIn(line: string): string[] {
+  const text = line.replace(LEAD_IN, '');
+  const parted = NUMBER.test(cleanText(text)) ? text.replace(NUMBER_MID_LINE, '\t') : text;
+  return Array.from(`\t${parted}`.matchAll(CELL), ([, cell = '']) => nameIn(cell));
 }
 
 function namesIn(line: string): string[] {
-  const text = withoutLabel(line);
-  const numbered = NUMBER.test(cleanText(text));
-  const cells = (numbered ? text.replace(NUMBER_MID_LINE, '\t') : text).match(CELL) ?? [];
-  const names = cells.map(nameIn).filter(Boolean);
-  const last = names.length > 1 && text.includes(',') ? (names.at(-1) ?? '') : '';
+  const names = cellsIn(line).filter(Boolean);
+  const last = names.length > 1 && line.includes(',') ? (names.at(-1) ?? '') : '';
   if (!LAST_AND.test(last)) return names;
-  return [
-    ...names.slice(0, -1),
-    ...last
-      .replace(/(\p{L}{2})\.$/u, '$1')
-      .split(LAST_AND)
-      .filter(Boolean),
-  ];
+  const lastTwo = last.replace(/(\p{L}{2})\.$/u, '$1').split(LAST_AND);
+  return [...names.slice(0, -1), ...lastTwo.filter(Boolean)];
 }
 
+/** Where a "Name" heading is found, only what stands under it is read. */
 export function parseNameList(text: string): string[] {
-  return text
-    .split(LINE_BREAKS)
-    .flatMap(namesIn)
-    .filter((name) => !HEADING.test(name));
+  const lines = text.split(LINE_BREAKS);
+  const rows = lines.map(cellsIn);
+  const isHeading = (cell: string): boolean => NAME_HEADING.test(cell);
+  const top = rows.findIndex((cells) => cells.some(isHeading));
+  const headings = rows[top] ?? [];
+  if (headings.filter(Boolean).length < 2) return lines.slice(top + 1).flatMap(namesIn);
+  const column = headings.findIndex(isHeading);
+  return rows.slice(top + 1).flatMap((cells) => cells[column] || []);
 }
 
 /** Whether a field that held `before` has just had a list pasted in. A comma that is typed is only a comma. */
 export function isPastedList(before: string, text: string): boolean {
   if (LINE_BREAKS.test(text) || text.includes('\t')) return true;
   const oneKey = Math.abs(text.length - before.length) <= 1 && text.slice(0, 2) === before.slice(0, 2);
-  return !oneKey && parseNameList(text).length > Math.max(1, parseNameList(before).length);
+  return !oneKey && namesIn(text).length > Math.max(1, namesIn(before).length);
 }

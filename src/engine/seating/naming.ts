@@ -10,7 +10,7 @@ import type { Seating } from './types';
 const LONGEST_PASTE = 5000;
 const MOST_QUOTED = 5;
 
-export interface Entry {
+interface Entry {
   seating: Seating;
   /** What a pasted list left for the moderator to look at. */
   report: string | null;
@@ -71,7 +71,9 @@ export function enterName(seating: Seating, seat: number, text: string): Entry {
   if (!isPastedList(seating.seats[seat]?.name ?? '', text)) {
     return { seating: patchSeat(seating, seat, { name: text }), report: null };
   }
-  return fillSeats(patchSeat(seating, seat, { name: '' }), seat, parseNameList(text));
+  const names = parseNameList(text);
+  if (names.length === 0) return { seating, report: 'There are no names in that text.' };
+  return fillSeats(patchSeat(seating, seat, { name: '' }), seat, names);
 }
 
 function completes(name: string, typed: string): boolean {

@@ -90,5 +90,5 @@ export function ArrangeScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   scroller: { flex: 1, marginHorizontal: -GUTTER },
-  block: { gap: space.sm, paddingHorizontal: GUTTER, paddingBottom: space.sm },
+  block: { gap: 10, paddingHorizontal: GUTTER, paddingTop: 2, paddingBottom: space.sm },
 });

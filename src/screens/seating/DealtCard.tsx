@@ -20,5 +20,5 @@ export function DealtCard({ seat, role }: { seat: number; role: Role }): ReactEl
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1, minHeight: TOUCH + 3, flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  words: { flexShrink: 1, lineHeight: 19 },
+  words: { flexShrink: 1, minWidth: 0, fontSize: 15, lineHeight: 19 },
 });

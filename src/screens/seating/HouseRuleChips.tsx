@@ -1,4 +1,5 @@
 import { memo, type ReactElement } from 'react';
+import { ChipStrip } from '../../components/chips/ChipStrip';
 import { cycleHouseRule, summaryOf } from '../../components/houseRules';
 import { Pill } from '../../components/kit';
 import { houseRulesFor } from '../../engine';
@@ -6,7 +7,6 @@ import { rolesOf } from '../../engine/deck/cards';
 import { useRoleIndex } from '../../stores/customRoles';
 import { useSettings } from '../../stores/settings';
 import { colors } from '../../theme';
-import { ChipStrip } from './ChipStrip';
 
 /** Each chip states a rule that matters to this deck; a tap changes it. */
 export const HouseRuleChips = memo(function HouseRuleChips({

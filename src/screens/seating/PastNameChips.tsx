@@ -1,10 +1,10 @@
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import type { ScrollView, StyleProp, ViewStyle } from 'react-native';
+import { ChipStrip } from '../../components/chips/ChipStrip';
 import { IconButton, Pill } from '../../components/kit';
 import { suggestNames } from '../../engine/seating/naming';
 import { usePastNames } from '../../stores/pastNames';
 import { useSeating } from '../../stores/seating';
-import { ChipStrip } from './ChipStrip';
 import { PastNamesSheet } from './PastNamesSheet';
 
 interface Props {

@@ -60,7 +60,7 @@ export const SeatRow = memo(function SeatRow({
           placeholder={seatName('', seat)}
           value={name}
           invalid={problem !== null}
-          leading={photoId !== null && <Face name={name} seat={seat} photoId={photoId} size={28} />}
+          leading={photoId !== null && <Face name={name} seat={seat} photoId={photoId} size={26} />}
           autoCapitalize="words"
           autoComplete="off"
           autoCorrect={false}
@@ -74,7 +74,7 @@ export const SeatRow = memo(function SeatRow({
           onChangeText={(text) => fields.type(seat, text)}
           onSubmitEditing={() => fields.moveOn(seat)}
           style={styles.field}
-          inputStyle={styles.input}
+          inputStyle={[styles.input, photoId !== null && styles.besideFace]}
         />
       </Row>
       <Notice text={problem} />
@@ -89,10 +89,11 @@ const GROWS = { fieldSizing: 'content' };
 const styles = StyleSheet.create({
   seat: { gap: space.xs, paddingVertical: space.xs },
   ruled: { borderBottomWidth: 1, borderBottomColor: colors.line },
-  cardBeside: { width: '46%' },
+  cardBeside: { width: '44%', minWidth: 132 },
   cardAbove: { width: '100%' },
   number: { minWidth: 30 },
   field: { flex: 1 },
+  besideFace: { paddingHorizontal: 6 },
   input: {
     ...GROWS,
     minHeight: TOUCH,

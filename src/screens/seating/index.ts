@@ -7,5 +7,4 @@ export { PastNameChips } from './PastNameChips';
 export { PlayersSheet } from './PlayersSheet';
 export { PullListSheet } from './PullListSheet';
 export { SpareCardNote } from './SpareCardNote';
-export { useGameTab } from './useGameTab';
 export { useStartDeal } from './useStartDeal';

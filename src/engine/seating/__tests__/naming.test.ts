@@ -41,7 +41,10 @@ describe('a list of names', () => {
     '- [x] Ann\n- [ ] Mary Jo\n☐ Zoë',
     'Seat\tName\n1\tAnn\n2\tMary Jo\n3\tZoë',
     '| # | Player |\n|---|---|\n| 1 | Ann |\n| 2 | Mary Jo |\n| 3 | Zoë |',
-    'sep=;\n"Ann"; "Mary Jo";“Zoë”',
+    '"Ann"; "Mary Jo";“Zoë”',
+    'Club night\nPaid\tName\tNote\nyes\tAnn\t\n\tMary Jo\tlate\nno\tZoë\t',
+    '1.0,Ann\n2.0,Mary Jo\n3.0,Zoë',
+    '```text\n* **Ann**\n* *Mary Jo*\n* Zoë\n```',
   ])('reads %j', (text) => {
     expect(entered(text)).toEqual({ names: ['Ann', 'Mary Jo', 'Zoë', '', ''], report: null });
   });
@@ -85,6 +88,13 @@ describe('a list of names', () => {
       report: 'Repeated: “a”. No seat left for: “F” and “G”.',
     });
     expect(entered([...'ABCDEFGHIJKLM'].join()).report).toMatch(/“J” and 3 more\.$/);
+  });
+
+  it('says so when it holds no name, and keeps the one that was there', () => {
+    expect(entered('Name\n1.\n', 0, ['Ann'])).toEqual({
+      names: ['Ann', '', '', '', ''],
+      report: 'There are no names in that text.',
+    });
   });
 
   it('refuses a wall of text, and changes nothing', () => {

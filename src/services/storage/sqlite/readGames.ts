@@ -21,7 +21,7 @@ const GameRow = v.object({
   draft: v.fallback(json(DraftSchema), EMPTY_DRAFT),
 });
 
-const EventRows: Schema<GameEvent[]> = v.pipe(
+const EventLog: Schema<GameEvent[]> = json(
   v.array(
     v.object({
       seq: v.number(),
@@ -32,11 +32,10 @@ const EventRows: Schema<GameEvent[]> = v.pipe(
       actor: v.nullable(v.number()),
       target: v.nullable(v.number()),
       // The engine checks what a fact says as it replays the game.
-      fact: json(v.custom<GameEvent['fact']>((fact) => typeof fact === 'object' && fact !== null)),
+      fact: v.custom<GameEvent['fact']>((fact) => typeof fact === 'object' && fact !== null),
       createdAt: v.string(),
     }),
   ),
-  v.everyItem((event, at) => event.seq === at),
 );
 
 /** A damaged game stays in the list, so that it can be deleted. */
@@ -56,13 +55,18 @@ const ListingRows: Schema<GameListing[]> = v.array(
 export async function readGame(sql: Sql, id: string): Promise<GameRecord> {
   const [row] = await sql.getAllAsync('SELECT setup, eventCount, draft FROM games WHERE id = ?', [id]);
   const { setup, eventCount, draft } = v.parse(GameRow, row);
-  const rows = await sql.getAllAsync(
-    `SELECT seq, actionId, round, phase, type, actor, target, fact, createdAt
-     FROM events WHERE gameId = ? ORDER BY seq`,
+  // As one JSON text: fetching thousands of rows one by one takes several times as long.
+  const [log] = await sql.getAllAsync<{ events: string }>(
+    `SELECT json_group_array(json_object(
+       'seq', seq, 'actionId', actionId, 'round', round, 'phase', phase, 'type', type,
+       'actor', actor, 'target', target, 'fact', json(fact), 'createdAt', createdAt
+     )) AS events FROM (SELECT * FROM events WHERE gameId = ? ORDER BY seq)`,
     [id],
   );
-  if (rows.length !== eventCount) throw new Error(`Game ${id} has ${rows.length} of ${eventCount} events`);
-  return { setup, events: v.parse(EventRows, rows), draft };
+  const events = v.parse(EventLog, log?.events);
+  if (events.length !== eventCount)
+    throw new Error(`Game ${id} has ${events.length} of ${eventCount} events`);
+  return { setup, events, draft };
 }
 
 export async function runningGameId(sql: Sql): Promise<string | null> {
