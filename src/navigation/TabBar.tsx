@@ -2,7 +2,7 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Tap, Text } from '../components/kit';
-import { colors, contentColumn, radius } from '../theme';
+import { colors, contentColumn, maxTextScale, radius } from '../theme';
 import { TABS, type TabName } from './tabs';
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
@@ -31,7 +31,12 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
               <View style={[styles.icon, active && styles.halo]}>
                 <Icon name={icon} size={24} color={color} />
               </View>
-              <Text variant="tiny" color={color} maxFontSizeMultiplier={1.4} style={styles.label}>
+              <Text
+                variant="tiny"
+                color={color}
+                maxFontSizeMultiplier={maxTextScale.control}
+                style={styles.label}
+              >
                 {label}
               </Text>
             </Tap>

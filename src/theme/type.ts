@@ -25,3 +25,6 @@ export const textStyles = {
   button: { ...capitals, fontSize: 17, lineHeight: 21, color: colors.text },
 } as const satisfies Record<string, TextStyle>;
 export type TextVariant = keyof typeof textStyles;
+
+/** How far text follows the system's size where it can't scroll away or take another line. */
+export const maxTextScale = { title: 1.2, control: 1.4 } as const;

@@ -2,7 +2,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { cubicBezier, useReducedMotion } from 'react-native-reanimated';
-import { buttonFaces, goldRim, radius, space, TOUCH, type ButtonTone } from '../../theme';
+import { buttonFaces, goldRim, maxTextScale, radius, space, TOUCH, type ButtonTone } from '../../theme';
 import { Icon } from './Icon';
 import { Tap, type TapProps } from './Tap';
 import { Text } from './Text';
@@ -63,7 +63,7 @@ export function Button({
                 variant="button"
                 color={ink}
                 center
-                maxFontSizeMultiplier={1.4}
+                maxFontSizeMultiplier={maxTextScale.control}
                 {...(oneLine && ONE_LINE)}
                 style={[styles.label, small && styles.smallLabel]}
               >

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { colors, contentColumn, GUTTER, space } from '../../theme';
+import { colors, contentColumn, GUTTER, maxTextScale, space } from '../../theme';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { Row } from './Layout';
@@ -21,11 +21,11 @@ export function Header({ title, subtitle, icon, onBack, actions }: HeaderProps):
       {onBack && <IconButton icon="chevron-left" label="Back" onPress={onBack} />}
       {typeof icon === 'string' ? <Icon name={icon} size={30} color={colors.cream} /> : icon}
       <View style={styles.titles}>
-        <Text variant="title" role="heading" numberOfLines={2} maxFontSizeMultiplier={1.2}>
+        <Text variant="title" role="heading" numberOfLines={2} maxFontSizeMultiplier={maxTextScale.title}>
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="caption" maxFontSizeMultiplier={1.4}>
+          <Text variant="caption" numberOfLines={2} maxFontSizeMultiplier={maxTextScale.control}>
             {subtitle}
           </Text>
         ) : null}

@@ -4,6 +4,7 @@ import { colors, fonts } from '../../theme';
 import { Icon } from './Icon';
 import { Row } from './Layout';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 export const NOTICE_LOOKS = {
   info: { icon: 'information', color: colors.soft },
@@ -20,6 +21,7 @@ interface Props {
 }
 
 export function Notice({ text, tone = 'error' }: Props): ReactElement | null {
+  useAnnouncement(tone === 'error' ? text : null);
   if (!text) return null;
   const { icon, color } = NOTICE_LOOKS[tone];
   return (
@@ -34,5 +36,5 @@ export function Notice({ text, tone = 'error' }: Props): ReactElement | null {
 
 const styles = StyleSheet.create({
   row: { alignItems: 'flex-start' },
-  text: { flexShrink: 1, fontFamily: fonts.regular },
+  text: { flexShrink: 1, minWidth: 0, fontFamily: fonts.regular },
 });

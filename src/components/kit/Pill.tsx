@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { colors, goldRim, radius, space, TOUCH } from '../../theme';
+import { colors, goldRim, maxTextScale, radius, space, TOUCH } from '../../theme';
 import { Icon } from './Icon';
 import { Tap, type TapProps } from './Tap';
 import { Text } from './Text';
@@ -23,7 +23,12 @@ export function Pill({ label, icon, iconColor, selected, style, ...rest }: Props
       {...rest}
     >
       {icon && <Icon name={icon} size={18} color={selected ? colors.ink : iconColor} />}
-      <Text variant="label" color={selected ? colors.ink : undefined} style={styles.label}>
+      <Text
+        variant="label"
+        color={selected ? colors.ink : undefined}
+        maxFontSizeMultiplier={maxTextScale.control}
+        style={styles.label}
+      >
         {label}
       </Text>
     </Tap>
@@ -74,5 +79,5 @@ const styles = StyleSheet.create({
     paddingVertical: space.xs,
     backgroundColor: colors.secret,
   },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, minWidth: 0 },
 });

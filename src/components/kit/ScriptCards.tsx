@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { colors, radius, space } from '../../theme';
+import { colors, maxTextScale, radius, space } from '../../theme';
 import { Card } from './Card';
 import { Icon } from './Icon';
 import { Row } from './Layout';
@@ -28,7 +28,7 @@ export function ReadAloudCard(props: ReadAloudProps): ReactElement {
     <Card style={props.style}>
       <Row>
         <Icon name={icon} size={18} color={iconColor} />
-        <Text variant="eyebrow" style={styles.fill}>
+        <Text variant="eyebrow" maxFontSizeMultiplier={maxTextScale.control} style={styles.fill}>
           {title}
         </Text>
         {props.aside ? <Text variant="caption">{props.aside}</Text> : null}
@@ -55,7 +55,7 @@ export function SecretCard({ title = 'Only for you', compact, style, children }:
     <View role="group" aria-label={title} style={[styles.secret, style]}>
       <Row>
         <Icon name="lock" size={18} color={colors.cream} />
-        <Text variant="eyebrow" style={styles.fill}>
+        <Text variant="eyebrow" maxFontSizeMultiplier={maxTextScale.control} style={styles.fill}>
           {title}
         </Text>
       </Row>

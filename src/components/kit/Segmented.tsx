@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { colors, radius, space, TOUCH } from '../../theme';
+import { colors, maxTextScale, radius, space, TOUCH } from '../../theme';
 import { RowLabel } from './Rows';
 import { Tap } from './Tap';
 import { Text } from './Text';
@@ -22,6 +22,8 @@ export function Segmented<Value>({
   value,
   onChange,
 }: Props<Value>): ReactElement {
+  // Short labels get equal shares, and a long one still takes what it needs.
+  const share = { minWidth: `${Math.floor(88 / options.length)}%` } as const;
   return (
     <View style={!hideLabel && styles.labeled}>
       {!hideLabel && <RowLabel label={label} hint={hint} />}
@@ -35,9 +37,14 @@ export function Segmented<Value>({
               aria-label={option.label}
               aria-checked={chosen}
               onPress={() => onChange(option.value)}
-              style={[styles.segment, chosen && styles.chosen]}
+              style={[styles.segment, share, chosen && styles.chosen]}
             >
-              <Text variant="label" center color={chosen ? colors.ink : colors.soft}>
+              <Text
+                variant="label"
+                center
+                maxFontSizeMultiplier={maxTextScale.control}
+                color={chosen ? colors.ink : colors.soft}
+              >
                 {option.label}
               </Text>
             </Tap>
@@ -62,7 +69,6 @@ const styles = StyleSheet.create({
   segment: {
     flexGrow: 1,
     minHeight: TOUCH,
-    minWidth: TOUCH,
     maxWidth: '100%',
     justifyContent: 'center',
     paddingHorizontal: space.sm,

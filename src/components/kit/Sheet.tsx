@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors, contentColumn, GUTTER, radius, space } from '../../theme';
+import { colors, contentColumn, GUTTER, maxTextScale, radius, space } from '../../theme';
 import { Appear } from './Appear';
 import { IconButton } from './IconButton';
 import { Row } from './Layout';
@@ -71,10 +71,14 @@ function Panel({
         <Row style={styles.header}>
           {leading}
           <View style={styles.fill}>
-            <Text variant="heading" role="heading" aria-level={2}>
+            <Text variant="heading" role="heading" aria-level={2} maxFontSizeMultiplier={maxTextScale.title}>
               {title}
             </Text>
-            {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
+            {subtitle ? (
+              <Text variant="caption" maxFontSizeMultiplier={maxTextScale.control}>
+                {subtitle}
+              </Text>
+            ) : null}
           </View>
           {actions}
           <IconButton icon="close" label="Close" onPress={onClose} />
@@ -110,7 +114,7 @@ const styles = StyleSheet.create({
   },
   fill: { flex: 1 },
   header: { padding: GUTTER, paddingLeft: space.lg, paddingBottom: space.sm },
-  body: { gap: space.md, paddingHorizontal: space.lg, paddingTop: space.xs, paddingBottom: space.lg },
-  filledBody: { flex: 1, gap: space.sm, paddingHorizontal: space.lg },
-  footer: { gap: 10, paddingHorizontal: space.lg, paddingTop: space.sm, paddingBottom: space.lg },
+  body: { gap: space.md, paddingHorizontal: GUTTER, paddingTop: space.xs, paddingBottom: space.lg },
+  filledBody: { flex: 1, gap: space.sm, paddingHorizontal: GUTTER },
+  footer: { gap: 10, paddingHorizontal: GUTTER, paddingTop: space.sm, paddingBottom: space.lg },
 });

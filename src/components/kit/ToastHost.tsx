@@ -5,19 +5,25 @@ import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-to
 import { colors, radius, space } from '../../theme';
 import { Icon } from './Icon';
 import { Row } from './Layout';
-import { NOTICE_LOOKS } from './Notice';
+import { NOTICE_LOOKS, type NoticeTone } from './Notice';
 import { RowLabel } from './Rows';
+import { useAnnouncement } from './useAnnouncement';
+
+function Message({ type, text1 = '', text2 }: ToastConfigParams<unknown>): ReactElement {
+  const { icon, color } = NOTICE_LOOKS[type as NoticeTone];
+  useAnnouncement(text1);
+  return (
+    <Row role="alert" aria-live="assertive" gap={space.md} style={[styles.toast, { borderColor: color }]}>
+      <Icon name={icon} size={24} color={color} />
+      <RowLabel label={text1} hint={text2} style={styles.words} />
+    </Row>
+  );
+}
 
 const CONFIG: ToastConfig = Object.fromEntries(
-  Object.entries(NOTICE_LOOKS).map(([tone, { icon, color }]) => [
+  Object.keys(NOTICE_LOOKS).map((tone) => [
     tone,
-    ({ text1 = '', text2, isVisible }: ToastConfigParams<unknown>) =>
-      isVisible && (
-        <Row role="alert" aria-live="assertive" gap={space.md} style={[styles.toast, { borderColor: color }]}>
-          <Icon name={icon} size={24} color={color} />
-          <RowLabel label={text1} hint={text2} style={styles.words} />
-        </Row>
-      ),
+    (toast: ToastConfigParams<unknown>) => toast.isVisible && <Message {...toast} />,
   ]),
 );
 

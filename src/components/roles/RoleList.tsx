@@ -1,11 +1,11 @@
-import { LegendList } from '@legendapp/list/react-native';
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { TEAM_NAMES } from '../../data/catalog';
 import { TEAMS, type Role, type Team } from '../../data/types';
 import { searchRoles } from '../../engine/catalog';
 import { GUTTER, space } from '../../theme';
-import { Card, Divider, Pill, SearchBox, Text } from '../kit';
+import { Card, Divider, List, Pill, SearchBox, Text } from '../kit';
 import { ChipFilter } from './ChipFilter';
 import { ROLE_ROW_HEIGHT } from './RoleRow';
 
@@ -19,11 +19,6 @@ interface Props {
   filter?: { chips: ReactNode; value: string | null; clear: () => void };
 }
 
-// In a browser Legend List is a plain div, which has no such props.
-const KEYBOARD = Platform.select({
-  native: { keyboardShouldPersistTaps: 'handled', keyboardDismissMode: 'on-drag' } as const,
-});
-
 /** A search box, team chips and the roles that pass both. It fills its parent and scrolls. */
 export function RoleList({
   roles,
@@ -34,6 +29,8 @@ export function RoleList({
 }: Props): ReactElement {
   const [query, setQuery] = useState('');
   const [team, setTeam] = useState<Team | null>(null);
+  // Filters that are off give their room to the matches while the keyboard is up.
+  const typing = useKeyboardState((keyboard) => keyboard.isVisible);
   const found = useMemo(
     () =>
       searchRoles(
@@ -53,13 +50,15 @@ export function RoleList({
   return (
     <View style={styles.browser}>
       <SearchBox label="Search roles" value={query} onChangeText={setQuery} />
-      {filter?.chips}
-      <ChipFilter
-        label="Team"
-        options={teams.map((value) => ({ value, label: TEAM_NAMES[value] }))}
-        value={team}
-        onChange={setTeam}
-      />
+      {(!typing || filter?.value !== null) && filter?.chips}
+      {(!typing || team !== null) && (
+        <ChipFilter
+          label="Team"
+          options={teams.map((value) => ({ value, label: TEAM_NAMES[value] }))}
+          value={team}
+          onChange={setTeam}
+        />
+      )}
       {found.length === 0 ? (
         // At the top, so that it shows above the keyboard.
         <View style={styles.nothing}>
@@ -71,7 +70,7 @@ export function RoleList({
       ) : (
         <Card style={styles.card}>
           {heading}
-          <LegendList
+          <List
             key={`${query}/${team}/${filter?.value}`}
             data={found}
             extraData={renderRow}
@@ -80,9 +79,7 @@ export function RoleList({
             ItemSeparatorComponent={Divider}
             estimatedItemSize={rowHeight}
             drawDistance={rowHeight * 2}
-            recycleItems
-            {...KEYBOARD}
-            style={styles.list}
+
             contentContainerStyle={styles.rows}
           />
         </Card>
@@ -95,6 +92,5 @@ const styles = StyleSheet.create({
   browser: { flex: 1, gap: space.sm, paddingBottom: space.md },
   nothing: { alignItems: 'center', gap: space.md, paddingTop: space.xxl },
   card: { flex: 1, padding: 0, overflow: 'hidden' },
-  list: { flex: 1 },
   rows: { paddingLeft: GUTTER, paddingRight: GUTTER },
 });

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TEAM_NAMES } from '../../data/catalog';
 import type { Role } from '../../data/types';
-import { colors, fonts, radius, space } from '../../theme';
+import { colors, fonts, maxTextScale, radius, space } from '../../theme';
 import { Row, Tap, Text } from '../kit';
 import type { TapProps } from '../kit/Tap';
 import { RoleIcon } from './RoleIcon';
@@ -43,13 +43,17 @@ export function RoleLine(
         <RoleIcon role={role} size={24} />
       </View>
       <View style={styles.words}>
-        <Row>
-          <Text aria-hidden variant="strong" style={styles.words}>
+        <Row wrap style={styles.title}>
+          <Text aria-hidden variant="strong" maxFontSizeMultiplier={maxTextScale.control} style={styles.name}>
             {role.name}
-            {copies ? <Text style={styles.copies}>{copies}</Text> : null}
+            {copies ? (
+              <Text maxFontSizeMultiplier={maxTextScale.control} style={styles.copies}>
+                {copies}
+              </Text>
+            ) : null}
           </Text>
           {detail ? (
-            <Text variant="strong" style={styles.detail}>
+            <Text variant="strong" maxFontSizeMultiplier={maxTextScale.control}>
               {detail}
             </Text>
           ) : null}
@@ -95,5 +99,6 @@ const styles = StyleSheet.create({
   besideName: { alignSelf: 'flex-start' },
   words: { flex: 1, minWidth: 0, gap: 2 },
   copies: { fontFamily: fonts.strong, color: colors.cream },
-  detail: { maxWidth: '45%', textAlign: 'right' },
+  title: { rowGap: 0 },
+  name: { flexGrow: 1, maxWidth: '100%' },
 });

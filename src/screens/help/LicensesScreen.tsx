@@ -1,7 +1,6 @@
-import { LegendList } from '@legendapp/list/react-native';
 import { useState, type ReactElement } from 'react';
 import licenses from '../../assets/licenses/licenses.json';
-import { Divider, LinkRow, Screen, Sheet, Text } from '../../components/kit';
+import { Divider, LinkRow, List, Screen, Sheet, Text } from '../../components/kit';
 
 type Library = (typeof licenses.packages)[number];
 
@@ -9,11 +8,11 @@ export function LicensesScreen(): ReactElement {
   const [shown, setShown] = useState<Library | null>(null);
   return (
     <Screen back title="Licenses" subtitle="The work that Duskcaller is built on" scroll={false}>
-      <LegendList
+      <List
         data={licenses.packages}
         keyExtractor={({ name }) => name}
         estimatedItemSize={55}
-        recycleItems
+
         ItemSeparatorComponent={Divider}
         renderItem={({ item }) => (
           <LinkRow label={item.name} hint={item.license} onPress={() => setShown(item)} />

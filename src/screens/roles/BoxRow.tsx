@@ -5,7 +5,7 @@ import { RoleRow } from '../../components/roles';
 import type { Role } from '../../data/types';
 import type { BoxLimit } from '../../engine/deck';
 import { UNLIMITED, useBox } from '../../stores/box';
-import { colors, GUTTER, space, TOUCH } from '../../theme';
+import { colors, GUTTER, maxTextScale, space, TOUCH } from '../../theme';
 
 interface Props {
   role: Role;
@@ -46,7 +46,14 @@ export function BoxHeading(): ReactElement {
   return (
     <Row aria-hidden gap={space.xs} style={styles.heading}>
       {['Cards', 'Suggest'].map((title) => (
-        <Text key={title} variant="tiny" color={colors.cream} center style={styles.column}>
+        <Text
+          key={title}
+          variant="tiny"
+          color={colors.cream}
+          center
+          maxFontSizeMultiplier={maxTextScale.title}
+          style={styles.column}
+        >
           {title}
         </Text>
       ))}

@@ -17,7 +17,9 @@ export function CustomRoleScreen({ route }: ScreenProps<'CustomRole'>): ReactEle
     <Screen
       title={editor.isNew ? 'New role' : 'Edit role'}
       back
-      actions={!editor.isNew && <IconButton icon="delete" label="Delete role" onPress={editor.remove} />}
+      actions={
+        !editor.isNew && <IconButton icon="trash-can-outline" label="Delete role" onPress={editor.remove} />
+      }
       footer={<Button label="Save role" disabled={!editor.canSave} onPress={save} />}
     >
       <IdentityFields editor={editor} nameRef={nameField} />

@@ -12,11 +12,11 @@ export function CustomRolesScreen(): ReactElement {
     <Screen
       title="Custom roles"
       back
-      footer={<Button label="New role" icon="plus" onPress={() => navigation.navigate('CustomRole')} />}
+      footer={<Button label="New role" onPress={() => navigation.navigate('CustomRole')} />}
     >
       {roles.length === 0 ? (
         <EmptyState
-          icon="fountain-pen-tip"
+          icon="feather"
           title="No custom roles yet"
           message="Invent a role, give it a spare card, and play it like any other."
         />

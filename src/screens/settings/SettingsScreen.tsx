@@ -123,9 +123,9 @@ function ThisApp(): ReactElement {
   return (
     <Section title="Duskcaller">
       <RowsCard>
-        <LinkRow icon="school" label="How to moderate" onPress={() => navigate('HowToModerate')} />
+        <LinkRow icon="help-circle" label="How to moderate" onPress={() => navigate('HowToModerate')} />
         <LinkRow icon="information" label="About" onPress={() => navigate('About')} />
-        <LinkRow icon="delete" label="Delete all data" color={colors.red} onPress={confirmDeleteAll} />
+        <LinkRow icon="trash-can" label="Delete all data" color={colors.red} onPress={confirmDeleteAll} />
       </RowsCard>
     </Section>
   );

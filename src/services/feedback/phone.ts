@@ -8,15 +8,24 @@ import type { BackButton, FeedbackServices, Release } from './types';
 
 const FULL_BLUR = 1;
 const cover = inTurn();
+let holds = 0;
 
-function hideFromAppSwitcher(): Release {
+function setCovered(covered: boolean): Promise<void> {
   if (Platform.OS === 'ios') {
-    cover(() => ScreenCapture.enableAppSwitcherProtectionAsync(FULL_BLUR));
-    return () => cover(() => ScreenCapture.disableAppSwitcherProtectionAsync());
+    return covered
+      ? ScreenCapture.enableAppSwitcherProtectionAsync(FULL_BLUR)
+      : ScreenCapture.disableAppSwitcherProtectionAsync();
   }
   // Android blanks the preview only of a window that also refuses screenshots.
-  cover(() => ScreenCapture.preventScreenCaptureAsync());
-  return () => cover(() => ScreenCapture.allowScreenCaptureAsync());
+  return covered ? ScreenCapture.preventScreenCaptureAsync() : ScreenCapture.allowScreenCaptureAsync();
+}
+
+/** Counted, since one screen may let go just after the next has taken hold. */
+function hideFromAppSwitcher(): Release {
+  if (++holds === 1) cover(() => setCovered(true));
+  return () => {
+    if (--holds === 0) cover(() => setCovered(false));
+  };
 }
 
 const backButton: BackButton = {

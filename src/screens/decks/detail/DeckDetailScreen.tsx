@@ -4,7 +4,6 @@ import { startProblem } from '../../../engine/deck';
 import type { ScreenProps } from '../../../navigation/useAppNavigation';
 import { useCollection } from '../../../stores/collection';
 import { useDecks } from '../../../stores/decks';
-import { deckFacts } from '../deckFacts';
 import { BalanceCard } from '../summary/BalanceCard';
 import { CardRows } from '../summary/CardRows';
 import { NightOrder } from '../summary/NightOrder';
@@ -24,7 +23,7 @@ export function DeckDetailScreen({ route }: ScreenProps<'DeckDetail'>): ReactEle
     <Screen
       back
       title={deck.name}
-      subtitle={deckFacts(deck)}
+      subtitle={`${deck.playerCount} players`}
       footer={
         <>
           <Notice text={problem} />

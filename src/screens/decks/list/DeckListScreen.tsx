@@ -1,7 +1,5 @@
-import { LegendList } from '@legendapp/list/react-native';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import { Button, EmptyState, Pill, Screen } from '../../../components/kit';
+import { Button, EmptyState, List, Pill, Screen } from '../../../components/kit';
 import { counted } from '../../../engine/wording';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { useBuilder } from '../../../stores/builder';
@@ -35,18 +33,15 @@ export function DeckListScreen(): ReactElement {
           message="Say how many are playing, and get a balanced deck that is ready to deal."
         />
       ) : (
-        <LegendList
+        <List
           data={decks}
           keyExtractor={(deck) => deck.id}
           renderItem={({ item, index }) => <DeckRow deck={item} order={index} />}
           estimatedItemSize={DECK_ROW_HEIGHT}
-          drawDistance={DECK_ROW_HEIGHT}
+
           recycleItems={false}
-          style={styles.list}
         />
       )}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ list: { flex: 1 } });

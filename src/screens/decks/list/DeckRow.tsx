@@ -1,7 +1,7 @@
 import { useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
-import { Appear, Card, Icon, IconButton, Row, Tap, Text } from '../../../components/kit';
+import { Appear, Icon, ItemCard, Row, Text } from '../../../components/kit';
 import type { Deck } from '../../../data/types';
 import { deckBalance, signed } from '../../../engine/deck';
 import { capitalized } from '../../../engine/wording';
@@ -9,7 +9,6 @@ import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { useRoleIndex } from '../../../stores/customRoles';
 import { colors, radius, space } from '../../../theme';
 import { confirmDelete } from '../confirmDelete';
-import { deckFacts } from '../deckFacts';
 
 export const DECK_ROW_HEIGHT = 86;
 
@@ -21,6 +20,8 @@ interface Props {
 export function DeckRow({ deck, order }: Props): ReactElement {
   const navigation = useAppNavigation();
   const balance = deckBalance(deck.roleIds, useRoleIndex());
+  const length = capitalized(deck.length);
+  const difficulty = capitalized(deck.difficulty);
   const swipeable = useRef<SwipeableMethods>(null);
   // A mouse that lets go of a swipe also clicks what it began on.
   const swiped = useRef(false);
@@ -40,29 +41,20 @@ export function DeckRow({ deck, order }: Props): ReactElement {
         onSwipeableClose={() => (swiped.current = false)}
         onSwipeableWillOpen={askToDelete}
       >
-        <Card style={styles.card}>
-          <Tap
-            aria-label={`${deck.name}, ${deckFacts(deck)}, ${signed(balance)} balance`}
-            onPress={() => swiped.current || navigation.navigate('DeckDetail', { deckId: deck.id })}
-            style={styles.opener}
-          >
-            <View style={styles.words}>
-              <Text variant="heading">{deck.name}</Text>
-              <Row wrap style={styles.facts}>
-                <Text variant="caption">{deck.playerCount} players</Text>
-                <Fact icon="timer-sand" text={capitalized(deck.length)} />
-                <Fact icon="school" text={capitalized(deck.difficulty)} />
-              </Row>
-            </View>
-            <BalanceBadge balance={balance} />
-          </Tap>
-          <IconButton
-            bare
-            icon="trash-can-outline"
-            label={`Delete ${deck.name}`}
-            onPress={() => swiped.current || askToDelete()}
-          />
-        </Card>
+        <ItemCard
+          title={deck.name}
+          summary={`${deck.playerCount} players · ${length} · ${difficulty}, ${signed(balance)} balance`}
+          badge={<BalanceBadge balance={balance} />}
+          deleteLabel={`Delete ${deck.name}`}
+          onOpen={() => swiped.current || navigation.navigate('DeckDetail', { deckId: deck.id })}
+          onDelete={() => swiped.current || askToDelete()}
+        >
+          <Row wrap style={styles.facts}>
+            <Text variant="caption">{deck.playerCount} players</Text>
+            <Fact icon="timer-sand" text={length} />
+            <Fact icon="speedometer" text={difficulty} />
+          </Row>
+        </ItemCard>
       </Swipeable>
     </Appear>
   );
@@ -100,17 +92,6 @@ function DeleteBackdrop(): ReactElement {
 
 const styles = StyleSheet.create({
   row: { paddingBottom: space.sm },
-  card: { flexDirection: 'row', alignItems: 'center', gap: 0, padding: 0, paddingRight: space.xs },
-  opener: {
-    flex: 1,
-    // The name is read first, and the badge is seen first.
-    flexDirection: 'row-reverse',
-    alignItems: 'center',
-    gap: space.md,
-    padding: space.md,
-    paddingRight: 0,
-  },
-  words: { flex: 1 },
   facts: { rowGap: 0 },
   badge: {
     minWidth: 46,

@@ -4,7 +4,6 @@ import type { Role } from '../../../data/types';
 import { without, type CardCount } from '../../../engine/deck';
 import { useBuilder } from '../../../stores/builder';
 import { useCollection } from '../../../stores/collection';
-import { deckFacts } from '../deckFacts';
 import { BalanceCard } from '../summary/BalanceCard';
 import { CardRows } from '../summary/CardRows';
 import { NightOrder } from '../summary/NightOrder';
@@ -40,7 +39,7 @@ export function DeckResultScreen(): ReactElement {
     <Screen
       back
       title="Your deck"
-      subtitle={deckFacts(draft)}
+      subtitle={`${draft.playerCount} players`}
       actions={<Pill icon="dice-5" label="Again" aria-label="Generate again" onPress={generateAgain} />}
       footer={<ResultFooter collection={collection} />}
     >

@@ -1,6 +1,6 @@
 import { memo, useDeferredValue, useMemo, type ReactElement, type ReactNode } from 'react';
-import { PixelRatio, StyleSheet, View } from 'react-native';
-import { Appear, Row, RowsCard, Text } from '../../../components/kit';
+import { StyleSheet, View } from 'react-native';
+import { Appear, Row, RowsCard, Text, textRoom } from '../../../components/kit';
 import { RoleRow } from '../../../components/roles';
 import { countCards, signed, type CardCount } from '../../../engine/deck';
 import type { DeckDraft } from '../../../stores/builder';
@@ -60,6 +60,6 @@ const CardRow = memo(function CardRow({ role, count, showRoleInfo, renderControl
 const styles = StyleSheet.create({
   row: { justifyContent: 'flex-end' },
   // With large text the controls wrap under the name.
-  role: { flexGrow: 1, flexShrink: 1, flexBasis: 170 * PixelRatio.getFontScale() },
+  role: { flexGrow: 1, flexShrink: 1, flexBasis: textRoom(170) },
   description: { marginTop: -space.sm, paddingLeft: 36, paddingBottom: space.md },
 });

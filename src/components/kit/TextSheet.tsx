@@ -1,0 +1,70 @@
+import { useRef, useState, type ReactElement } from 'react';
+import { Button } from './Button';
+import { ask } from './Question';
+import { Sheet } from './Sheet';
+import { TextField } from './TextField';
+
+interface FormProps {
+  label: string;
+  initial: string;
+  multiline?: boolean;
+  /** Returns why the text is refused, or null once it is saved. */
+  onSave: (text: string) => string | null;
+  onClose: () => void;
+}
+
+const DISCARD = {
+  title: 'Discard what you typed?',
+  confirmLabel: 'Discard',
+  cancelLabel: 'Keep typing',
+  danger: true,
+};
+
+/** Asks for one piece of text, and asks again before dropping any. */
+export function TextSheet({ title, ...form }: FormProps & { title: string }): ReactElement {
+  const typed = useRef(form.initial);
+
+  async function close(): Promise<void> {
+    if (typed.current.trim() === form.initial || (await ask(DISCARD))) form.onClose();
+  }
+
+  return (
+    <Sheet title={title} onClose={close}>
+      <Form {...form} onType={(text) => (typed.current = text)} />
+    </Sheet>
+  );
+}
+
+function Form(props: FormProps & { onType: (text: string) => void }): ReactElement {
+  const [text, setText] = useState(props.initial);
+  const [error, setError] = useState<string | null>(null);
+
+  function type(typed: string): void {
+    setText(typed);
+    setError(null);
+    props.onType(typed);
+  }
+
+  function save(): void {
+    const refusal = props.onSave(text);
+    if (refusal) setError(refusal);
+    else props.onClose();
+  }
+
+  return (
+    <>
+      <TextField
+        autoFocus
+        selectTextOnFocus={!props.multiline}
+        multiline={props.multiline}
+        label={props.label}
+        value={text}
+        error={error}
+        onChangeText={type}
+        onSubmitEditing={save}
+        submitBehavior="submit"
+      />
+      <Button label="Save" onPress={save} />
+    </>
+  );
+}
