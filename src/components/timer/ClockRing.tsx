@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CountdownCircleTimer } from 'react-native-countdown-circle-timer';
-import { colors, radius } from '../../theme';
+import { colors, radius, space } from '../../theme';
 import type { Preset } from '../../engine/timer/timer';
 import { Text, useSize } from '../kit';
 import { useClockFace } from './useClockFace';
@@ -74,6 +74,6 @@ const styles = StyleSheet.create({
   dial: { ...center, borderRadius: radius.round, backgroundColor: colors.well },
   digits: { flexDirection: 'row' },
   status: { position: 'absolute', top: '68%' },
-  room: { flexGrow: 1, minHeight: ROOMY },
+  room: { flexGrow: 1, minHeight: ROOMY, marginHorizontal: space.lg },
   centered: { ...center, position: 'absolute', inset: 0 },
 });

@@ -1,7 +1,6 @@
-import { LegendList } from '@legendapp/list/react-native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Section } from '../../components/kit';
+import { List, Section } from '../../components/kit';
 import type { GameListing } from '../../services/storage/types';
 import { usePastGames } from '../../stores/pastGames';
 import { GUTTER, space } from '../../theme';
@@ -42,15 +41,14 @@ export function GameList({
   }
 
   return (
-    <LegendList
+    <List
       data={entriesOf(games, settingUp)}
       extraData={resumeId}
       keyExtractor={(entry) => (typeof entry === 'string' ? entry : entry.id)}
       getItemType={(entry) => (typeof entry === 'string' ? entry : 'game')}
       renderItem={({ item }) => <View style={styles.entry}>{contentOf(item)}</View>}
       estimatedItemSize={CARD_HEIGHT}
-      drawDistance={CARD_HEIGHT}
-      recycleItems
+
       onEndReached={showMore}
       onEndReachedThreshold={1.5}
       style={styles.list}

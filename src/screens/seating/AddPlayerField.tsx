@@ -8,6 +8,7 @@ import { addPlayer } from '../../engine/seating/players';
 import { newSeed } from '../../services/entropy';
 import { useCollection } from '../../stores/collection';
 import { useSeating } from '../../stores/seating';
+import { maxTextScale } from '../../theme';
 
 interface Props {
   seats: readonly SeatSetup[];
@@ -42,7 +43,8 @@ export function AddPlayerField({ seats, onPending }: Props): ReactElement {
       <TextField
         label="New player’s name"
         hideLabel
-        placeholder="New player’s name"
+        placeholder="New player"
+        maxFontSizeMultiplier={maxTextScale.control}
         autoCapitalize="words"
         autoCorrect={false}
         value={typed}

@@ -1,9 +1,10 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { EmptyState, IconButton, Notice, Screen, Text } from '../../components/kit';
 import { deckChange } from '../../engine/seating/players';
 import type { Seating } from '../../engine/seating/types';
+import { services } from '../../services';
 import { useRoleIndex } from '../../stores/customRoles';
 import { useSeating } from '../../stores/seating';
 import { colors, GUTTER, space } from '../../theme';
@@ -26,6 +27,8 @@ function Table({ seating }: { seating: Seating }): ReactElement {
   const index = useRoleIndex();
   const entry = useNameEntry();
   const stacked = seating.mode === 'quick';
+  useEffect(() => (stacked ? services().display.hideFromAppSwitcher() : undefined), [stacked]);
+
   return (
     <KeyboardAwareScrollView
       bottomOffset={KEYBOARD_CLEARANCE}
@@ -38,7 +41,7 @@ function Table({ seating }: { seating: Seating }): ReactElement {
       <View style={styles.block}>
         <DealSwitch />
         <Text variant="caption" color={colors.soft} center>
-          {stacked ? 'Deal in this order.' : 'Shuffle and deal.'} Type names or paste a list.
+          {stacked ? 'Deal in this order, out of sight.' : 'Shuffle and deal.'} Type names or paste a list.
         </Text>
         <Notice tone="warning" text={deckChange(seating, index)} />
         <LastPlayersButton />

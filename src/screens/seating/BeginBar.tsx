@@ -8,7 +8,7 @@ import { useLiveGame } from '../../stores/liveGame';
 import { usePastNames } from '../../stores/pastNames';
 import { useSeating } from '../../stores/seating';
 import { useSettings } from '../../stores/settings';
-import { colors } from '../../theme';
+import { colors, maxTextScale } from '../../theme';
 import { HouseRuleChips } from './HouseRuleChips';
 import { useGameTab } from './useGameTab';
 
@@ -37,7 +37,13 @@ export function BeginBar(): ReactElement | null {
     <>
       <HouseRuleChips roleIds={roleIds} />
       {note !== null && (
-        <Text variant="caption" color={colors.cream} center aria-live="polite">
+        <Text
+          variant="caption"
+          color={colors.cream}
+          center
+          aria-live="polite"
+          maxFontSizeMultiplier={maxTextScale.control}
+        >
           {note}
         </Text>
       )}

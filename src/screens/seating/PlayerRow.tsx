@@ -4,7 +4,7 @@ import { Row, Text } from '../../components/kit';
 import { Face } from '../../components/players/Face';
 import type { SeatSetup } from '../../engine/game/record';
 import { seatName } from '../../engine/names';
-import { colors } from '../../theme';
+import { colors, maxTextScale } from '../../theme';
 import { SHEET_ROW_HEIGHT } from './SheetList';
 
 interface Props {
@@ -21,7 +21,12 @@ export function PlayerRow({ seat, player, lifted, children }: Props): ReactEleme
         {seat + 1}
       </Text>
       <Face name={player.name} seat={seat} photoId={player.photoId} size={34} />
-      <Text variant="strong" numberOfLines={3} color={lifted ? colors.orange : undefined} style={styles.name}>
+      <Text
+        variant="strong"
+        maxFontSizeMultiplier={maxTextScale.control}
+        color={lifted ? colors.orange : undefined}
+        style={styles.name}
+      >
         {seatName(player.name, seat)}
       </Text>
       <Row gap={0}>{children}</Row>

@@ -1,7 +1,6 @@
-import { LegendList, type LegendListRef } from '@legendapp/list/react-native';
+import { type LegendListRef } from '@legendapp/list/react-native';
 import { useEffect, useRef, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import { Divider } from '../../components/kit';
+import { Divider, List } from '../../components/kit';
 
 export const SHEET_ROW_HEIGHT = 52;
 
@@ -23,7 +22,7 @@ export function SheetList<Item>({ items, keyOf, renderRow, footer }: Props<Item>
   }, [items.length]);
 
   return (
-    <LegendList
+    <List
       ref={list}
       data={items}
       extraData={renderRow}
@@ -32,11 +31,6 @@ export function SheetList<Item>({ items, keyOf, renderRow, footer }: Props<Item>
       ItemSeparatorComponent={Divider}
       ListFooterComponent={footer}
       estimatedItemSize={SHEET_ROW_HEIGHT}
-      drawDistance={SHEET_ROW_HEIGHT * 2}
-      recycleItems
-      style={styles.list}
     />
   );
 }
-
-const styles = StyleSheet.create({ list: { flex: 1 } });

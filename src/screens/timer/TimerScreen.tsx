@@ -31,7 +31,7 @@ export function TimerScreen(): ReactElement {
       footer={<ClockControls preset={preset} />}
     >
       <PresetPicker />
-      <FittedClockRing preset={preset} maxSize={310} />
+      <FittedClockRing preset={preset} maxSize={480} />
       <Sheet
         open={editing}
         title="Timer lengths"
