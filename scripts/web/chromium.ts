@@ -4,6 +4,28 @@ import type { LaunchOptions } from '@playwright/test';
 
 const NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'google-chrome-stable', 'chrome.exe'];
 
+// The address bar's pop-ups, which nobody sees, cost over a second of CPU in each new window.
+const COSTLY_FEATURES = ['WebUIOmniboxPopup', 'WebUIOmniboxAimPopup', 'PreloadTopChromeWebUI'];
+
+// Chromium heeds only the last `--disable-features`, so ours repeats what Playwright's switches off.
+const OFF_IN_PLAYWRIGHT = [
+  'AimEnabled',
+  'AvoidCorsURLLoaderRestartOnRedirect',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'HttpsFirstBalancedModeAutoEnable',
+  'HttpsUpgrades',
+  'LensOverlay',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'PreconnectToSearch',
+  'SuppressFullscreenFromUnfocusedView',
+  'TcpPortRandomizationWin',
+  'ThirdPartyStoragePartitioning',
+];
+
 function findChromium(): string {
   const folders: string[] = (process.env.PATH ?? '').split(path.delimiter);
   const found =
@@ -19,6 +41,7 @@ export function chromiumOptions(): LaunchOptions {
     args: [
       '--disable-quic',
       '--disable-gpu',
+      `--disable-features=${[...OFF_IN_PLAYWRIGHT, ...COSTLY_FEATURES].join()}`,
       '--font-render-hinting=none',
       '--use-fake-device-for-media-stream',
     ],

@@ -1,0 +1,105 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import { chromium, expect, test, type Page } from '@playwright/test';
+import { chromiumOptions } from '../../scripts/web/chromium';
+import { Board } from './board';
+import { openApp, openTab, watchForFaults } from './fixtures';
+import { casts, diceFor, numbered, sized, tableFor } from './proofs';
+import { startGameWith } from './tables';
+import { isOver, nextTap } from './tapBot';
+import { Thumb, type Sight } from './thumb';
+
+const { profiles, kills } = sized({ quick: { profiles: 1, kills: 4 }, full: { profiles: 4, kills: 50 } });
+const MOST_TAPS = 14;
+/** About as long as a save takes, so that kills land before, in and after one. */
+const LONGEST_WAIT_MS = 60;
+
+async function launch(profile: string) {
+  const context = await chromium.launchPersistentContext(profile, chromiumOptions());
+  const faults = await watchForFaults(context);
+  const session = await context.browser()!.newBrowserCDPSession();
+  const { processInfo } = await session.send('SystemInfo.getProcessInfo');
+  const page = context.pages()[0]!;
+
+  async function kill() {
+    const closed = context.waitForEvent('close');
+    process.kill(processInfo.find(({ type }) => type === 'browser')!.id, 'SIGKILL');
+    await closed;
+  }
+
+  return { page, faults, kill, thumb: await Thumb.on(page) };
+}
+
+/** All that the board says of the game, also from under a sheet. Clocks are not saved. */
+function momentOn(page: Page) {
+  return page.evaluate(() => {
+    const all = (selector: string) => [...document.querySelectorAll(selector)];
+    const banner = all('h1').find(({ textContent }) => /^(Night|Dawn|Day) \d|^Game Over/.test(textContent));
+    const words = all('[aria-label=Step] [dir]:not([role=timer] *, button *, [aria-hidden=true])');
+    const marks = all('[aria-label=Players] button, [aria-label=Step] [aria-checked=true]');
+    return [banner, ...words, ...marks].map((it) => it?.ariaLabel ?? it?.textContent).join('\n');
+  });
+}
+
+/** A finished game is not reopened by itself, so it is fetched from the Game tab. */
+async function reopen(page: Page) {
+  const board = new Board(page);
+  await openApp(page);
+  if (await page.getByRole('tab', { name: 'Game', selected: true }).isVisible()) return board.step.waitFor();
+  await openTab(page, 'Game');
+  await board
+    .button(/\bwins?\b/)
+    .first()
+    .click();
+  await board.banner.waitFor();
+}
+
+for (const run of numbered(profiles)) {
+  test(`killed ${kills} times in play, the game reopens whole at its last save (${run})`, async () => {
+    test.setTimeout(kills * 60_000);
+    const dice = diceFor(run);
+    const profile = test.info().outputPath('profile');
+    const tables = casts(10).map(tableFor);
+    const undoIn = ({ controls }: Sight) => controls.find(({ label }) => label === 'Undo');
+    let app = await launch(profile);
+    let sight: Sight | undefined;
+    let cutShort = 0;
+
+    try {
+      for (const kill of numbered(kills)) {
+        const { page, thumb } = app;
+        if (!sight || isOver(sight)) {
+          await startGameWith(page, tables[dice(tables.length)]!);
+          await new Board(page).step.waitFor();
+          await page.evaluate('workbench.saveNow()');
+          sight = await thumb.look();
+        }
+
+        const moments = [await momentOn(page)];
+        let saved = 0;
+        for (let taps = 1 + dice(MOST_TAPS); taps > 0 && !isOver(sight); taps--) {
+          sight = await thumb.tap((dice(12) === 0 && undoIn(sight)) || nextTap(sight, dice));
+          const at = moments.push(await momentOn(page)) - 1;
+          // Play doesn't wait for the disk, and the kill cuts off the answers still to come.
+          page.evaluate('workbench.saveNow()').then(
+            (written) => written && (saved = at),
+            () => {},
+          );
+        }
+        await sleep(dice(LONGEST_WAIT_MS));
+        const faults = [...app.faults];
+        await app.kill();
+
+        app = await launch(profile);
+        await reopen(app.page);
+        sight = await app.thumb.look();
+        const reopened = await momentOn(app.page);
+        expect(moments.slice(saved), `kill ${kill}`).toContain(reopened);
+        expect([...faults, ...app.faults, ...sight.alerts]).toEqual([]);
+        if (reopened !== moments.at(-1)) cutShort++;
+      }
+    } finally {
+      await app.page.context().close();
+    }
+    console.log(`${cutShort} of ${kills} kills came before the last tap was saved.`);
+  });
+}
