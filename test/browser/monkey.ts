@@ -9,18 +9,32 @@ export const AWKWARD_NAMES = [
   'ليلى',
   'דוד לוי',
   '👩‍👩‍👧 🐺',
-  "');DROP TABLE games",
+  "') OR 1=1 --",
   '$& {0} %s \\ &amp;',
 ];
 
 const AWKWARD_TEXTS = [
   ...AWKWARD_NAMES,
   ...['', '   ', '\u200b', '\u202eevil', 'e\u0301'.repeat(21), 'x'.repeat(3000), 'constructor', '__proto__'],
-  ...['0', '-3', '5', '9', '68', '1e9', '٧', '0:05', '99:99', 'Ann, Bo; Cy\tDi', 'wolf', '('],
+  ...[
+    '0',
+    '-3',
+    '5',
+    '9',
+    '68',
+    '1e9',
+    '٧',
+    '0:05',
+    '99:99',
+    'Ann, Bo; Cy\tDi',
+    "'); DROP TABLE games",
+    'wolf',
+    '(',
+  ],
 ];
 
 const CRASHED = 'Something went wrong';
-const WAYS_OUT = ['Discard', 'Leave', 'Close', 'Back', 'Game menu'];
+const WAYS_OUT = [/^All games/, /^(Discard|Leave)$/, /^Close$/, /^Back$/, /^Game menu$/];
 const HOMES = /^(Decks|Games?|Timer|Settings)$/;
 const LONGEST_WAY_HOME = 40;
 const TRAIL_LENGTH = 25;
@@ -58,7 +72,7 @@ export class Monkey {
     await this.look();
     for (let step = 0; this.sight.inSheet || !HOMES.test(this.sight.heading); step++) {
       if (step === LONGEST_WAY_HOME) throw new Error(`A dead end: ${JSON.stringify(this.sight)}`);
-      const exit = this.find('All games', ...WAYS_OUT);
+      const exit = this.find(...WAYS_OUT);
       if (exit && (await this.tap(exit, 1))) continue;
       // A toast can lie over Back for a few seconds.
       await this.thumb.page.waitForTimeout(250);
@@ -78,8 +92,8 @@ export class Monkey {
     if (this.trail.push(`${this.sight.heading}: ${move}`) > TRAIL_LENGTH) this.trail.shift();
   }
 
-  private find(...labels: string[]) {
-    return labels.map((label) => this.sight.controls.find((it) => it.label === label)).find(Boolean);
+  private find(...labels: RegExp[]) {
+    return labels.map((label) => this.sight.controls.find((it) => label.test(it.label))).find(Boolean);
   }
 
   private kindOf({ role, area, label }: Control) {
@@ -120,7 +134,7 @@ export class Monkey {
 
   /** Escape stands in for Android's Back over a sheet, and the header's arrow does on a screen. */
   private async pressBack() {
-    const back = this.find('Back');
+    const back = this.find(/^Back$/);
     if (!this.sight.inSheet) return back !== undefined && this.tap(back, 1);
     this.note('back');
     await this.thumb.page.keyboard.press('Escape');

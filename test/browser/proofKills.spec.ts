@@ -58,7 +58,7 @@ for (const run of numbered(profiles)) {
     test.setTimeout(kills * 60_000);
     const dice = diceFor(run);
     const profile = test.info().outputPath('profile');
-    const tables = casts(10).map(tableFor);
+    const tables = casts(10).map((cast) => tableFor(cast));
     const undoIn = ({ controls }: Sight) => controls.find(({ label }) => label === 'Undo');
     let app = await launch(profile);
     let sight: Sight | undefined;

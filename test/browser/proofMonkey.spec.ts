@@ -34,7 +34,7 @@ for (const run of numbered(runs)) {
       console.log(monkey.trail.join('\n'));
       throw error;
     }
-    console.log(`It saw: ${[...monkey.places].join(' | ')}`);
+    console.log(`It saw ${monkey.places.size} differently titled screens and sheets.`);
     expect(monkey.places.size).toBeGreaterThan(8);
   });
 }

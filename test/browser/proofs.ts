@@ -21,12 +21,12 @@ export function casts(size: number): Role[][] {
 }
 
 /** The cast in the first seats, then the cards that it needs, a Werewolf, and enough Villagers to last. */
-export function tableFor(cast: Role[]) {
+export function tableFor(cast: Role[], spareVillagers = 4) {
   const roles = cast.map(({ id }) => id);
   for (const { roleId, count } of cast.flatMap(({ needs }) => needs)) {
     while (roleId && roles.filter((id) => id === roleId).length < count) roles.push(roleId);
   }
-  const villagers = 4 + cast.filter(({ wolf }) => wolf).length;
+  const villagers = spareVillagers + cast.filter(({ wolf }) => wolf).length;
   return {
     roles: [...roles, WEREWOLF_ID, ...Array<string>(villagers).fill(VILLAGER_ID)],
     spareRoleId: drawSpareCard(cast, ROLES, diceFor(0)),

@@ -95,7 +95,7 @@ function growThumb() {
       const control = controls[index]!;
       const spot = spotOn(control);
       if (!spot) return null;
-      control.focus({ preventScroll: true });
+      if (control.matches('input, textarea')) control.focus();
       for (let tap = 0; tap < times; tap++) {
         document.elementFromPoint(...spot)?.dispatchEvent(new MouseEvent('click', { bubbles: true }));
         await drawn();

@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import { quietGameOnDay } from '../quietGame';
+import { Board } from './board';
 import { button, expect, expectAccessible, openApp, openTab, shot, tap, test } from './fixtures';
 import { storeGame } from './tables';
 
@@ -90,4 +91,35 @@ test('the board, the Timer tab and the full-screen clock show one clock', async 
   await expect(page.getByRole('radio', { name: 'Day, 4:30' })).toBeChecked();
   await openTab(page, 'Game');
   await expect(button(page, 'Day clock, 4:30')).toBeVisible();
+});
+
+test('leaving and returning 8 times ends with the stopwatch', async ({ page }) => {
+  await startDefense(page);
+  for (let trip = 0; trip < 8; trip++) {
+    await background(page, 4.6);
+    await page.clock.fastForward(2700);
+  }
+  await expect(ring(page)).toHaveText('0:02');
+  await page.clock.runFor(1600);
+  await expect(ring(page)).toHaveText('0:00Time’s up');
+});
+
+test('the day goes on from 3:10 after a defense runs out, and the next gets a fresh 1:00', async ({
+  page,
+}) => {
+  const board = new Board(page, true);
+  await storeGame(page, quietGameOnDay(1));
+  await board.step.waitFor();
+  await holdTime(page);
+  await board.press('Start discussion');
+  await page.clock.fastForward(109_500);
+  await board.accuse('Di');
+  await page.clock.fastForward(70_000);
+  await expect(ring(page)).toHaveAccessibleName(/^Defense clock, 0:00/);
+  await board.press('Spare');
+  await expect(button(page, 'Day clock, 3:10')).toBeVisible();
+  await page.clock.fastForward(10_000);
+  await expect(button(page, 'Day clock, 3:00')).toBeVisible();
+  await board.accuse('Ed');
+  await expect(ring(page)).toHaveAccessibleName('Defense clock, 1:00');
 });

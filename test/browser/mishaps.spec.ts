@@ -1,0 +1,75 @@
+import { quietGameOnDay } from '../quietGame';
+import { Board } from './board';
+import { expect, expectAccessible, openApp, openTab, shot, tap, test } from './fixtures';
+import { failWrites, restart, seedSamples, setSettings, storeGame } from './tables';
+
+test('a game ends on a full disk, says that it is unsaved, and is all there after the next good write', async ({
+  page,
+}) => {
+  const board = new Board(page);
+  const unsaved = page.getByText('Unsaved', { exact: true });
+  await openApp(page);
+  await storeGame(page, quietGameOnDay(1));
+
+  await failWrites(page, true);
+  await board.eliminate('Di');
+  await expect(page.getByRole('alert')).toContainText('Could not save');
+  await shot(page, 'unsaved');
+  await expect(unsaved).toBeVisible();
+  await failWrites(page, false);
+  await board.menu('Try saving again');
+  await expect(unsaved).toBeHidden();
+  await board.press('Close');
+
+  await failWrites(page, true);
+  for (const label of [/^Ada, seat 1/, 'Gone home', 'Gone home']) await board.press(label);
+  await expect(board.banner).toHaveText('Game Over');
+  await expect(unsaved).toBeVisible();
+  await failWrites(page, false);
+  await setSettings(page, { sound: false });
+  await expect(unsaved).toBeHidden();
+
+  // Not `restart`, which would save by itself.
+  await openApp(page);
+  await openTab(page, 'Game');
+  await tap(page, /^The village wins/);
+  await expect(board.tile('Di')).toHaveAccessibleName(/, dead/);
+});
+
+test('"Delete all data" on a full disk says so, and the next good write finishes it', async ({ page }) => {
+  await openApp(page);
+  await seedSamples(page, { decks: 2 });
+  await openTab(page, 'Settings');
+  await failWrites(page, true);
+  await tap(page, 'Delete all data');
+  await tap(page, 'Delete everything');
+  await expect(page.getByRole('alert')).toContainText('Could not save');
+  await page.getByRole('switch', { name: /^Sound/ }).click();
+
+  await failWrites(page, false);
+  await restart(page);
+  await expect(page.getByText('No decks yet')).toBeVisible();
+  await openTab(page, 'Settings');
+  await expect(page.getByRole('switch', { name: /^Sound/ })).not.toBeChecked();
+});
+
+test.describe(() => {
+  test.use({ expectedFaults: /TypeError/ });
+
+  test('a crash in a screen offers the way back to the game, as it was left', async ({ page }) => {
+    const board = new Board(page);
+    await openApp(page);
+    await storeGame(page, quietGameOnDay(2));
+    await board.accuse('Di');
+    await board.press('Hide secrets');
+    await setSettings(page, { houseRules: undefined });
+    await openTab(page, 'Settings');
+    await expect(page.getByRole('heading', { name: 'Something went wrong' })).toBeVisible();
+    await shot(page, 'crash');
+    await expectAccessible(page);
+
+    await tap(page, 'Back to the game');
+    await expect(board.banner).toHaveText('Day 2');
+    await expect(board.tile('Di')).toHaveAccessibleName('Di, seat 4, accused');
+  });
+});
