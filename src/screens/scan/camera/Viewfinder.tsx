@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Appear, Icon, Notice, Row, Text, useSize } from '../../../components/kit';
-import { colors, radius, space } from '../../../theme';
+import { colors, maxTextScale, radius, space } from '../../../theme';
 import { LiveCamera, type LiveCameraProps } from './LiveCamera';
 import type { CameraAccess } from './useCameraAccess';
 import { useForeground } from './useForeground';
@@ -54,7 +54,12 @@ function Confirmation({ text }: { text: string }): ReactElement {
     <Appear motion="pop">
       <Row gap={space.xs} style={styles.confirmation}>
         <Icon name="check-bold" size={16} color={colors.ink} />
-        <Text variant="label" color={colors.ink} style={styles.words}>
+        <Text
+          variant="label"
+          color={colors.ink}
+          maxFontSizeMultiplier={maxTextScale.title}
+          style={styles.words}
+        >
           {text}
         </Text>
       </Row>

@@ -1,6 +1,5 @@
-import { LegendList } from '@legendapp/list/react-native';
 import type { ReactElement } from 'react';
-import { Divider, LinkRow, Sheet } from '../../../components/kit';
+import { Divider, LinkRow, List, Sheet } from '../../../components/kit';
 import type { Deck } from '../../../data/types';
 import { counted } from '../../../engine/wording';
 
@@ -13,9 +12,9 @@ interface Props {
 export function DeckChoiceSheet({ decks, onPick, onClose }: Props): ReactElement {
   return (
     <Sheet fill title="Choose a deck" onClose={onClose}>
-      <LegendList
+      <List
         data={decks}
-        recycleItems
+
         estimatedItemSize={55}
         keyExtractor={({ id }) => id}
         ItemSeparatorComponent={Divider}

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Path, Svg } from 'react-native-svg';
-import { Card, Row, RowLabel, Text } from '../../../components/kit';
+import { Card, Row, RowLabel, Text, textRoom } from '../../../components/kit';
 import { qrDrawing } from '../../../engine/scan/labelSheet';
 import { colors, radius, space } from '../../../theme';
 
@@ -11,7 +11,7 @@ export function LabelPreview(): ReactElement {
   const [{ size, path }] = useState(() => qrDrawing('DUSKCALLER'));
   return (
     <Card>
-      <Row gap={space.lg}>
+      <Row wrap gap={space.lg}>
         <View aria-hidden style={styles.paper}>
           <View style={styles.cutLine}>
             <Svg width={SIDE} height={SIDE} viewBox={`0 0 ${size} ${size}`}>
@@ -42,5 +42,5 @@ const styles = StyleSheet.create({
     transform: [{ rotate: '-3deg' }],
   },
   cutLine: { borderWidth: 1, borderStyle: 'dashed', borderColor: colors.secretLine },
-  words: { flex: 1, gap: space.xs },
+  words: { flexGrow: 1, flexBasis: textRoom(150), gap: space.xs },
 });

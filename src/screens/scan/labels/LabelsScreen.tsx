@@ -60,7 +60,7 @@ export function LabelsScreen({ route }: ScreenProps<'Labels'>): ReactElement {
       footer={
         <>
           {labels.length === 0 && <Notice text="Choose at least one set." />}
-          <Button icon="printer" label="Print" disabled={printing || labels.length === 0} onPress={print} />
+          <Button label="Print" disabled={printing || labels.length === 0} onPress={print} />
         </>
       }
     >

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Pill, Row } from '../../../components/kit';
+import { Pill, Row, textRoom } from '../../../components/kit';
 import type { Seating } from '../../../engine/seating/types';
 import { colors, radius, teamColors } from '../../../theme';
 import { AnyRoleSheet } from '../AnyRoleSheet';
@@ -42,7 +42,8 @@ const styles = StyleSheet.create({
   grid: { alignItems: 'stretch' },
   choice: {
     flexGrow: 1,
-    flexBasis: '45%',
+    flexBasis: textRoom(130),
+    minWidth: '45%',
     minHeight: 50,
     justifyContent: 'flex-start',
     borderRadius: radius.lg,

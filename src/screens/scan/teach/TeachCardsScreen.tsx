@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
-import { Button, Notice, Screen } from '../../../components/kit';
+import { Button, Screen, Text } from '../../../components/kit';
 import { RolePicker } from '../../../components/roles';
 import type { Role } from '../../../data/types';
 import { codesTaughtAs } from '../../../engine/scan/teaching';
 import { counted } from '../../../engine/wording';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { useTaughtCards } from '../../../stores/taughtCards';
+import { colors, maxTextScale } from '../../../theme';
 import { useTeachableRoles } from './useTeachableRoles';
 
 export function TeachCardsScreen(): ReactElement {
@@ -30,7 +31,9 @@ export function TeachCardsScreen(): ReactElement {
         )
       }
     >
-      <Notice tone="info" text="The publisher’s codes are not public. Pick a role and show its cards once." />
+      <Text variant="caption" color={colors.soft} maxFontSizeMultiplier={maxTextScale.title}>
+        The publisher’s codes are not public. Pick a role and show its cards once.
+      </Text>
       <RolePicker
         roles={roles}
         onPick={teach}
