@@ -1,7 +1,5 @@
-import { readdirSync } from 'node:fs';
-import { join } from 'node:path';
-import { loadScenarios } from '../../scripts/scenario/run';
 import { BUNDLED_ROLES, ROLES } from '../../src/data/catalog';
+import { SCENARIOS } from '../scenarioGames';
 
 const CANNOT_MEET = {
   'learn + reveal': 'Both only report the table as it is, one in private and one aloud.',
@@ -14,10 +12,7 @@ const CANNOT_MEET = {
 const pairsOf = (mechanisms) =>
   [...new Set(mechanisms)].sort().flatMap((a, at, all) => all.slice(at + 1).map((b) => `${a} + ${b}`));
 
-const folder = join(__dirname, '../scenarios');
-const tagged = readdirSync(folder)
-  .flatMap((file) => loadScenarios(join(folder, file)))
-  .filter(({ meets }) => meets);
+const tagged = SCENARIOS.filter(({ meets }) => meets);
 
 test('a scenario’s seats hold the mechanisms that it says meet', () => {
   const mistagged = tagged.filter(({ meets, seats, spare = [] }) => {

@@ -5,7 +5,7 @@ import { ROLES } from '../../src/data/catalog';
 import { logOf } from '../../src/engine';
 import { bareName } from '../../src/engine/game/phrases';
 import { SCENARIOS } from '../scenarioGames';
-import { expectScript, readScript } from '../wording/expectScript';
+import { expectPrintout, readPrintout } from '../printouts/printout';
 
 const roleNames = new RegExp(
   `(?:(?:the|a) )?\\b(?:${ROLES.map(bareName)
@@ -58,11 +58,11 @@ function wordsOf(input) {
   );
 }
 
-const script = new Set(readScript('board.txt').split('\n'));
+const script = new Set(readPrintout('board.txt').split('\n'));
 
 // With REWRITE=1 the script is made anew from all the scenarios, which also drops lines that none uses.
 if (process.env.REWRITE) {
-  test('the script is rewritten', () => expectScript('board.txt', SCENARIOS.flatMap(wordsOf).sort()));
+  test('the script is rewritten', () => expectPrintout('board.txt', SCENARIOS.flatMap(wordsOf).sort()));
 } else {
   test.each(SCENARIOS)('$name: its words are in the script', (scenario) => {
     expect(wordsOf(scenario).filter((text) => !script.has(text))).toEqual([]);

@@ -1,6 +1,6 @@
 import { ROLES } from '../../src/data/catalog';
 import { roleScript } from '../../src/engine';
-import { expectScript } from '../wording/expectScript';
+import { expectPrintout } from '../printouts/printout';
 
 test('the words of the role guide', () => {
   const scripts = ROLES.map((role) => ({ name: role.name, ...roleScript(role) }));
@@ -8,5 +8,5 @@ test('the words of the role guide', () => {
     `${name}: ${wakes}`,
     ...calls.map(({ say, signal }) => `  “${say}” ${signal}`),
   ]);
-  expectScript('guide.txt', lines);
+  expectPrintout('guide.txt', lines);
 });

@@ -126,7 +126,8 @@ export function callPrompt(table: Table): Prompt | null {
     notes: call.sharedAs ? [...notes, ...reminders(table, 'hunt')] : notes,
     awake,
     pretend: awake.length === 0,
-    text: awake.length > 0 ? `${title}: ${whoAll(awake)} woke.` : `${title}: a pretend call.`,
+    text:
+      awake.length > 0 ? `${whoAll(awake)} woke at the ${title} call.` : `Nobody woke at the ${title} call.`,
     passLabel: play.offers.length > 0 ? 'No choice' : 'Next',
     ...play,
   };

@@ -16,9 +16,9 @@ test('the log has every step under its phase, and knows what the table has heard
     texts(log).map((text, index) => `${log[index].heading ? '#' : log[index].secret ? '-' : '+'} ${text}`),
   ).toEqual([
     '# Night 1',
-    '- Bodyguard: Bo woke.',
+    '- Bo woke at the Bodyguard call.',
     '- Bo, the Bodyguard, guarded Cy.',
-    '- Werewolves: Ann woke.',
+    '- Ann woke at the Werewolves call.',
     '- The werewolves attacked Cy.',
     '# Dawn 1',
     '- The werewolves attacked Cy. Bo, the Bodyguard, stood guard. Cy lives.',
@@ -63,7 +63,7 @@ test('a finished game has its ending and its summary', () => {
   expect(board.ending).toMatchObject({
     winner: 'village',
     say: [
-      'Ann is out of the game. Ann was a Werewolf.',
+      'Ann is out of the game, and was a Werewolf.',
       'The village wins! Nothing is left to hunt them at night.',
     ],
     wins: [{ team: 'village', seats: [1, 2, 3, 4, 5, 6, 7] }],

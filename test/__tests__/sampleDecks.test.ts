@@ -1,0 +1,73 @@
+import { BUNDLED_ROLES } from '../../src/data/catalog';
+import { DIFFICULTIES, GAME_LENGTHS } from '../../src/data/types';
+import { offeredRoles } from '../../src/engine/catalog';
+import { countCards, generateDeck, refitDeck } from '../../src/engine/deck';
+import { rolesOf } from '../../src/engine/deck/cards';
+import { expectedDuration } from '../../src/engine/deck/duration';
+import { drawOne, seededRandom } from '../../src/engine/random';
+import { expectPrintout } from '../printouts/printout';
+
+const listed = (roleIds) =>
+  countCards(roleIds, BUNDLED_ROLES)
+    .map(({ role, count }) => (count > 1 ? `${role.id}*${count}` : role.id))
+    .join(' ');
+
+function sample(seed, setId) {
+  const random = seededRandom(seed);
+  const any = (items) => drawOne(items, random);
+  const offered = offeredRoles([setId], []);
+  const box = any([
+    {},
+    {},
+    {},
+    { villager: { suggest: true, owned: 4 } },
+    { werewolf: { suggest: true, owned: 1 } },
+  ]);
+  const collection = { index: BUNDLED_ROLES, offered, box };
+  const request = {
+    playerCount: any([5, 6, 7, 8, 9, 10, 12, 12, 15, 18, 24, 30, 45, 68]),
+    targetBalance: any([0, 0, 0, -4, 3, 10, -10]),
+    length: any(GAME_LENGTHS),
+    difficulty: any(DIFFICULTIES),
+    requiredRoleIds: any([[], [], [any(offered).id]]),
+    wildCards: random(4) === 0,
+  };
+  const heading = [
+    ...Object.values(request).slice(0, 4),
+    ...request.requiredRoleIds,
+    request.wildCards ? 'wild' : [],
+    Object.keys(box).map((id) => `few-${id}`),
+  ]
+    .flat()
+    .join(' ');
+  const { roleIds, balance, warning, error } = generateDeck(request, collection, random);
+  if (error) return `${heading}\n  ${error}`;
+
+  const again = generateDeck(request, collection, random, [roleIds]).roleIds;
+  const { add, remove } = refitDeck(roleIds, roleIds.length + (roleIds.length < 12 ? 4 : -4), collection);
+  const clocks = {
+    dayMs: 300_000,
+    nightMs: 120_000,
+    defenseMs: 60_000,
+    dayShrinkMs: any([0, 30_000]),
+    clockRunsInDefense: any([true, false]),
+  };
+  const { days, minutes } = expectedDuration(rolesOf(roleIds, BUNDLED_ROLES), clocks);
+  return [
+    heading,
+    `${listed(roleIds)} = ${balance}; ${days} days, ${minutes} minutes`,
+    warning ?? [],
+    `again: ${listed(again)}`,
+    `refit: +[${listed(add)}] -[${listed(remove)}]`,
+  ]
+    .flat()
+    .join('\n  ');
+}
+
+// Taste can't be asserted, but a change to it can be read: these files show what the generator builds.
+test.each(['base', 'extreme', 'crowdfunded'])('the sample %s decks are as last read', (setId) => {
+  expectPrintout(
+    `decks-${setId}.txt`,
+    Array.from({ length: 50 }, (_, seed) => sample(seed * 100 + setId.length, setId)),
+  );
+});
