@@ -15,10 +15,13 @@ const chores = new Map<string, Chore>();
 const inTurn = pLimit(1);
 let sweepDue = false;
 let timer: ReturnType<typeof setTimeout> | undefined;
+let failureIsNews = false;
 
-function saveSoon(): void {
+/** The board has its own mark, and a toast at every move would keep the banner's buttons covered. */
+function saveSoon(isMove = false): void {
+  failureIsNews ||= !(isMove && useSaving.getState().unsaved);
   // A task of its own, so that the tap is drawn first and all that it changed shares a transaction.
-  timer ??= setTimeout(saveNow, 0);
+  timer ??= setTimeout(() => save(failureIsNews), 0);
 }
 
 /** Leaves an entry waiting if it was replaced while it was being written. */
@@ -47,26 +50,31 @@ async function sweepPhotos(): Promise<void> {
   sweepDue = changes.size > 0;
 }
 
-async function catchUp(): Promise<boolean> {
+async function catchUp(warn: boolean): Promise<boolean> {
   // Photos go first, so that a kill never leaves a row that names a photo not yet written.
   const files = await Promise.allSettled([...chores].map(doChore));
   const records = await Promise.allSettled([writeChanges().then(sweepPhotos)]);
   const saved = [...files, ...records].every((outcome) => outcome.status === 'fulfilled');
   useSaving.setState({ unsaved: !saved });
-  if (!saved) toast.error('Could not save', 'Nothing is lost while the app stays open.');
+  if (!saved && warn) toast.error('Could not save', 'Nothing is lost while the app stays open.');
   return saved;
+}
+
+function save(warn: boolean): Promise<boolean> {
+  clearTimeout(timer);
+  timer = undefined;
+  failureIsNews = false;
+  return inTurn(() => catchUp(warn));
 }
 
 /** Writes all that is waiting, and tells whether it reached the disk. */
 export function saveNow(): Promise<boolean> {
-  clearTimeout(timer);
-  timer = undefined;
-  return inTurn(catchUp);
+  return save(true);
 }
 
 export function saveChange(change: Change): void {
   changes.set(`${change.place}/${change.key}`, change);
-  saveSoon();
+  saveSoon(change.place === 'games' && change.value !== null);
 }
 
 /** Queues a write outside the database. A later one with the same key takes its place. */

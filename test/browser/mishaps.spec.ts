@@ -16,6 +16,13 @@ test('a game ends on a full disk, says that it is unsaved, and is all there afte
   await expect(page.getByRole('alert')).toContainText('Could not save');
   await shot(page, 'unsaved');
   await expect(unsaved).toBeVisible();
+
+  // The toast lies over the banner's buttons, so further moves leave it to the mark.
+  await expect(page.getByRole('alert')).toBeHidden();
+  await board.press('Undo');
+  await board.eliminate('Di');
+  expect(await page.getByRole('alert').count()).toBe(0);
+  await expect(unsaved).toBeVisible();
   await failWrites(page, false);
   await board.menu('Try saving again');
   await expect(unsaved).toBeHidden();
