@@ -61,6 +61,10 @@ export function act(command: Command): void {
   } else if (refusal === null) settle();
 }
 
+export function isVeiled({ hidden, peeking }: BoardStore): boolean {
+  return hidden && !peeking;
+}
+
 export function hideSecrets(hidden: boolean): void {
   useBoard.setState({ hidden, peeking: false, refusal: null });
 }

@@ -3,7 +3,7 @@ import { PLAYED_AT } from '../../scripts/tableSetup';
 import { boardView, play, startGame } from '../../src/engine';
 import { setupFor } from '../storage/samples';
 import { Board } from './board';
-import { expect, expectAccessible, openApp, test } from './fixtures';
+import { expect, expectAccessible, openApp, openTab, test } from './fixtures';
 import { failWrites, restart, storeGame } from './tables';
 
 const NAMES = ['Ada', 'Ben', 'Cy', 'Di', 'Ed', 'Fay', 'Gus', 'Hal', 'Ivo'];
@@ -159,4 +159,21 @@ test('a lover who goes home need not take the other, and the votes needed follow
   await board.press('Revive');
   await expect(page.getByText('8 alive · 5 votes')).toBeVisible();
   await expect(page.getByText('Unsaved', { exact: true })).toBeHidden();
+});
+
+test('a game ended early reopens on Game Over, and deleting it leaves no board behind', async ({ page }) => {
+  const board = await firstDay(page, ['werewolf', ...villagers(4)]);
+  await board.menu('End game early');
+  await board.press('End game');
+  await board.press('Back');
+  await page.getByRole('button', { name: /^(?!Delete).*ended early/i }).click();
+  await expect(board.tile('Ada')).toHaveAccessibleName('Ada, seat 1, Werewolf');
+  await expect(board.bigButton).toHaveAccessibleName('Play again');
+
+  await openTab(page, 'Settings');
+  await board.press(/^Delete all data/);
+  await board.press(board.sheet.getByRole('button', { name: /^Delete/ }));
+  await openTab(page, 'Game');
+  await expect(page.getByRole('button', { name: /How to moderate/ })).toBeVisible();
+  await expect(board.banner).toBeHidden();
 });

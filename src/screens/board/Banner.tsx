@@ -9,6 +9,7 @@ import { useSaving } from '../../stores/saving';
 import { colors, space } from '../../theme';
 import { lookOf } from './phases';
 import { SecretsButton } from './SecretsButton';
+import { useShownBoard } from './useShownBoard';
 
 interface Props {
   phase: Phase;
@@ -20,7 +21,7 @@ interface Props {
 }
 
 /** Its height never changes, or the seats would move. */
-export const Banner = memo(function Banner({ phase, round, alive, votes, narrow }: Props): ReactElement {
+const PhaseBanner = memo(function PhaseBanner({ phase, round, alive, votes, narrow }: Props): ReactElement {
   const unsaved = useSaving((saving) => saving.unsaved);
   const { name, icon } = lookOf(phase);
   return (
@@ -59,6 +60,11 @@ export const Banner = memo(function Banner({ phase, round, alive, votes, narrow 
     </Row>
   );
 });
+
+export function Banner({ narrow }: Pick<Props, 'narrow'>): ReactElement {
+  const { phase, round, alive, day } = useShownBoard();
+  return <PhaseBanner phase={phase} round={round} alive={alive} votes={day?.votesNeeded} narrow={narrow} />;
+}
 
 export function LogButton(): ReactElement {
   return <IconButton icon="script-text" label="Game log" onPress={() => openSheet({ kind: 'log' })} />;

@@ -1,15 +1,16 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useEffect, useMemo, type ReactElement } from 'react';
+import { useCallback, useEffect, type ReactElement } from 'react';
 import { Screen } from '../../components/kit';
 import type { Game } from '../../engine';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { closeSheets, useBoard } from '../../stores/board';
+import { closeSheets } from '../../stores/board';
 import { useLiveGame } from '../../stores/liveGame';
 import { GameBoard } from './GameBoard';
 import { GameOver } from './over/GameOver';
+import { lookOf } from './phases';
 import { BoardSheets } from './sheets/BoardSheets';
+import { useShownBoard } from './useShownBoard';
 import { useTableManners } from './useTableManners';
-import { shownBoard } from './veil';
 
 export function BoardScreen(): ReactElement {
   const game = useLiveGame((live) => live.game);
@@ -17,14 +18,13 @@ export function BoardScreen(): ReactElement {
 }
 
 function OpenGame({ game }: { game: Game }): ReactElement {
-  const veiled = useBoard(({ hidden, peeking }) => hidden && !peeking);
-  const board = useMemo(() => shownBoard(game, veiled), [game, veiled]);
+  const board = useShownBoard();
   useTableManners(board.phase);
   useEffect(() => closeSheets, []);
   return (
     <>
       {board.prompt ? (
-        <GameBoard board={board} prompt={board.prompt} />
+        <GameBoard sky={lookOf(board.phase).sky} seats={board.tiles.length} />
       ) : (
         <GameOver game={game} board={board} />
       )}

@@ -2,6 +2,7 @@ import type { ComponentProps, ReactElement } from 'react';
 import { Row } from '../../../components/kit';
 import { hideSecrets, settle } from '../../../stores/board';
 import { SteadyButton, UndoButton } from '../SteadyButton';
+import { useShownBoard } from '../useShownBoard';
 import { answerWith, endDay, standingOption, type StepProps } from './options';
 import { useDiscussion } from './useDiscussion';
 
@@ -37,11 +38,14 @@ function actionsOf({ board, prompt }: StepProps, discussion: Action | null): [Ac
   ];
 }
 
-export function ActionBar(props: StepProps): ReactElement {
-  const [main, second] = actionsOf(props, useDiscussion(props.board));
+export function ActionBar(): ReactElement | null {
+  const board = useShownBoard();
+  const discussion = useDiscussion(board);
+  if (!board.prompt) return null;
+  const [main, second] = actionsOf({ board, prompt: board.prompt }, discussion);
   return (
     <Row role="group" aria-label="Next step">
-      <UndoButton enabled={props.board.canUndo} />
+      <UndoButton enabled={board.canUndo} />
       {second && <SteadyButton flex={2} {...second} />}
       <SteadyButton flex={3} {...main} />
     </Row>

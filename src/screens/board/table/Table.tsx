@@ -1,38 +1,47 @@
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { TileView } from '../../../engine/view/types';
 import { useBoard } from '../../../stores/board';
 import { GUTTER } from '../../../theme';
 import { CuedScroll } from '../CuedScroll';
+import { useShownBoard } from '../useShownBoard';
 import type { TableLayout } from './geometry';
 import { TABLE_MARGIN } from './layout';
 import { RingHub } from './RingHub';
 import { Tile } from './Tile';
 import { designTile } from './tileDesign';
 
-export function Table({ tiles, layout }: { tiles: readonly TileView[]; layout: TableLayout }): ReactElement {
-  const { width, height, places } = layout;
+export function Table({ layout }: { layout: TableLayout }): ReactElement {
+  const { width, height } = layout;
+  return (
+    <View style={[styles.table, { height: height + 2 * TABLE_MARGIN }]}>
+      <CuedScroll more="More players" contentStyle={styles.content}>
+        <View role="group" aria-label="Players" style={{ width, height }}>
+          <Seats layout={layout} />
+        </View>
+      </CuedScroll>
+    </View>
+  );
+}
+
+function Seats({ layout }: { layout: TableLayout }): ReactElement {
+  const { tiles } = useShownBoard();
   const ring = layout.shape === 'ring';
   const design = useMemo(() => designTile(layout.tile, ring), [layout, ring]);
   const seats = tiles.length;
   const foot = useBoard(({ standingAt }) => (ring ? standingAt % seats : 0));
   const direction = useBoard(({ clockwise }) => (clockwise || !ring ? 1 : -1));
   return (
-    <View style={[styles.table, { height: height + 2 * TABLE_MARGIN }]}>
-      <CuedScroll more="More players" contentStyle={styles.content}>
-        <View role="group" aria-label="Players" style={{ width, height }}>
-          {ring && <RingHub tiles={tiles} foot={foot} direction={direction} layout={layout} />}
-          {tiles.map((tile) => (
-            <Tile
-              key={tile.seat}
-              tile={tile}
-              design={design}
-              place={places[(direction * (tile.seat - foot) + seats) % seats]}
-            />
-          ))}
-        </View>
-      </CuedScroll>
-    </View>
+    <>
+      {ring && <RingHub tiles={tiles} foot={foot} direction={direction} layout={layout} />}
+      {tiles.map((tile) => (
+        <Tile
+          key={tile.seat}
+          tile={tile}
+          design={design}
+          place={layout.places[(direction * (tile.seat - foot) + seats) % seats]}
+        />
+      ))}
+    </>
   );
 }
 

@@ -15,8 +15,7 @@ import { tileLabel } from './tileLabel';
 interface Props {
   tile: TileView;
   design: TileDesign;
-  /** Left out for a tile in a row of its own. */
-  place?: Place;
+  place: Place | undefined;
 }
 
 /** The washes are about as dark as the plain tile, so the phone's glow gives nothing away. */
@@ -40,7 +39,7 @@ function SeatTile({ tile, design, place }: Props): ReactElement {
   const out = life !== 'alive';
   const { lines, ...nameSize } = nameFit(name, design);
   return (
-    <View style={[styles.tile, design.box, place && styles.placed, place, stateStyle(tile, design.round)]}>
+    <View style={[styles.tile, design.box, place, stateStyle(tile, design.round)]}>
       <Portrait {...{ seat, name, photoId, role, team, life, design }} />
       <TileBadges tile={tile} design={design} />
       {/* It covers the tile and holds only the name, so that is the word for voice control. */}
@@ -78,6 +77,7 @@ export const Tile = memo(SeatTile, looksSame);
 
 const styles = StyleSheet.create({
   tile: {
+    position: 'absolute',
     alignItems: 'center',
     borderWidth: 1,
     borderColor: colors.rim,
@@ -86,7 +86,6 @@ const styles = StyleSheet.create({
   },
   target: { position: 'absolute', inset: -1, alignItems: 'center' },
   pressed: { backgroundColor: colors.orangeWash },
-  placed: { position: 'absolute' },
   bare: { borderColor: 'transparent', backgroundColor: 'transparent' },
   sunken: { borderColor: colors.line, backgroundColor: colors.secret },
   chosen: {
