@@ -16,7 +16,7 @@ interface Props {
 }
 
 /** What may lie below the edge unannounced: padding, never a line of text. */
-const SLACK = 8;
+const SLACK = 4;
 
 /** Scrolls, and says so for as long as there is more below. */
 export function CuedScroll({ more, fadeTo, page, contentStyle, children }: Props): ReactElement {

@@ -3,18 +3,27 @@ import { StyleSheet } from 'react-native';
 import { Icon, Row, Text } from '../../components/kit';
 import type { Team } from '../../data/types';
 import type { SecretLine } from '../../engine/view/types';
-import { colors, fonts, teamColors } from '../../theme';
+import { colors, fonts, maxTextScale, teamColors } from '../../theme';
 
 export function tintOf(team: Team | null): string {
   return team ? teamColors[team] : colors.cream;
 }
 
+/** Keeps the lesser lines of a step card from outgrowing its speech. */
+export const SMALL_PRINT = { maxFontSizeMultiplier: maxTextScale.control };
+
 export function LineText({ line, small }: { line: SecretLine; small?: boolean }): ReactElement {
   const size = small && styles.small;
+  const limit = small && SMALL_PRINT;
   return (
-    <Text style={[styles.text, size]}>
+    <Text {...limit} style={[styles.text, size]}>
       {line.text}
-      {line.outcome ? <Text style={[styles.outcome, size]}> {line.outcome}</Text> : null}
+      {line.outcome ? (
+        <Text {...limit} style={[styles.outcome, size]}>
+          {' '}
+          {line.outcome}
+        </Text>
+      ) : null}
     </Text>
   );
 }
@@ -30,7 +39,7 @@ export function StoryLine({ line }: { line: SecretLine }): ReactElement {
 
 const styles = StyleSheet.create({
   row: { alignItems: 'flex-start' },
-  text: { flexShrink: 1 },
+  text: { flexShrink: 1, minWidth: 0 },
   small: { fontSize: 14, lineHeight: 18 },
   outcome: { fontFamily: fonts.strong, color: colors.text },
 });

@@ -1,7 +1,6 @@
-import { LegendList } from '@legendapp/list/react-native';
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Card, Icon, Row, Segmented, Text } from '../../../components/kit';
+import { Card, Icon, List, Row, Segmented, Text } from '../../../components/kit';
 import { recapOf } from '../../../engine';
 import type { RecapChapter, TileView } from '../../../engine/view/types';
 import { openSheet } from '../../../stores/board';
@@ -31,13 +30,12 @@ export function Aftermath({
     return tiles.map((tile) => ({ tile, won: ending.wins.some(({ seats }) => seats.includes(tile.seat)) }));
   }, [game, tiles, ending, page]);
   return (
-    <LegendList
+    <List
       data={items}
       keyExtractor={(item) => ('tile' in item ? String(item.tile.seat) : item.title)}
       renderItem={({ item }) => ('tile' in item ? <Player {...item} /> : <Chapter {...item} />)}
       estimatedItemSize={PLAYER_ROW_HEIGHT + space.sm}
-      drawDistance={PLAYER_ROW_HEIGHT}
-      recycleItems
+
       ListHeaderComponent={
         <View style={styles.header}>
           {children}
@@ -47,7 +45,6 @@ export function Aftermath({
         </View>
       }
       ListEmptyComponent={ending && <Text center>The game ended before anything happened.</Text>}
-      style={styles.list}
     />
   );
 }
@@ -77,7 +74,6 @@ function Chapter({ title, phase, lines }: RecapChapter): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  list: { flex: 1 },
   header: { gap: space.md, paddingBottom: space.md },
   player: {
     ...goldRim,

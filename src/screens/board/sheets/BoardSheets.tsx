@@ -8,7 +8,7 @@ import { PlayerSheet } from './PlayerSheet';
 import { ChangeRoleSheet } from './ChangeRoleSheet';
 import { SwapSheet, WhosWhoSheet } from './RosterSheet';
 import { RulingSheet } from './RulingSheet';
-import { NoteSheet, RenameSheet } from './TextSheet';
+import { NoteSheet, RenameSheet } from './TypedCorrections';
 import type { GameProps } from './types';
 
 const ABOUT_A_PLAYER = {

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Pill, Row } from '../../../components/kit';
+import { Pill, Row, textRoom } from '../../../components/kit';
 import type { TileView } from '../../../engine/view/types';
 import { hideSecrets, openSheet, useBoard, type BoardSheet, type Ruling } from '../../../stores/board';
 import { colors } from '../../../theme';
@@ -82,4 +82,4 @@ export function Corrections({ tile, veiled }: { tile: TileView; veiled: boolean 
   );
 }
 
-const styles = StyleSheet.create({ half: { flexGrow: 1, flexBasis: '40%' } });
+const styles = StyleSheet.create({ half: { flexGrow: 1, flexBasis: textRoom(130), minWidth: '40%' } });

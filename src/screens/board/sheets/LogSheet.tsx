@@ -1,7 +1,6 @@
-import { LegendList } from '@legendapp/list/react-native';
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Icon, Pill, Row, Sheet, Tap, Text } from '../../../components/kit';
+import { Icon, List, Pill, Row, Sheet, Tap, Text } from '../../../components/kit';
 import { logOf } from '../../../engine';
 import type { LogEntry } from '../../../engine/view/types';
 import { closeSheet } from '../../../stores/board';
@@ -35,16 +34,14 @@ export function LogSheet({ game, board: { veiled } }: GameProps): ReactElement {
       subtitle={veiled ? 'Secrets are hidden' : 'Tap a line to rewind to it'}
       onClose={closeSheet}
     >
-      <LegendList
+      <List
         data={entries}
         keyExtractor={({ seq }) => String(seq)}
         getItemType={({ heading }) => (heading ? 'heading' : 'line')}
         renderItem={({ item }) => (item.heading ? <PhaseRow entry={item} /> : <EventRow entry={item} />)}
         estimatedItemSize={ROW_HEIGHT}
-        drawDistance={ROW_HEIGHT}
-        recycleItems
+
         ListFooterComponent={entries.length === 1 ? <Text>Nothing to tell yet.</Text> : null}
-        style={styles.fill}
       />
     </Sheet>
   );

@@ -1,7 +1,5 @@
-import { LegendList } from '@legendapp/list/react-native';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import { Divider, Sheet } from '../../../components/kit';
+import { Divider, List, Sheet } from '../../../components/kit';
 import type { TileView } from '../../../engine/view/types';
 import { closeSheet, openSheet } from '../../../stores/board';
 import { PLAYER_ROW_HEIGHT, PlayerRow } from '../PlayerRow';
@@ -17,7 +15,7 @@ interface Props {
 function RosterSheet({ tiles, onPick, ...titles }: Props): ReactElement {
   return (
     <Sheet fill onClose={closeSheet} {...titles}>
-      <LegendList
+      <List
         data={tiles}
         keyExtractor={({ seat }) => String(seat)}
         renderItem={({ item }) => (
@@ -29,9 +27,6 @@ function RosterSheet({ tiles, onPick, ...titles }: Props): ReactElement {
         )}
         ItemSeparatorComponent={Divider}
         estimatedItemSize={PLAYER_ROW_HEIGHT}
-        drawDistance={PLAYER_ROW_HEIGHT}
-        recycleItems
-        style={styles.list}
       />
     </Sheet>
   );
@@ -58,5 +53,3 @@ export function SwapSheet({ board, tile: { seat, name } }: PlayerProps): ReactEl
     />
   );
 }
-
-const styles = StyleSheet.create({ list: { flex: 1 } });

@@ -40,6 +40,9 @@ export function RulingSheet(props: Props): ReactElement {
   return (
     <ConfirmSheet {...wordsFor(props)} command={command} disabled={refusal !== null}>
       <Notice text={refusal} />
+      {ruling.type === 'eliminate' && props.board.phase === 'day' && (
+        <Notice tone="info" text="This is not a vote. For a vote, use Eliminate on the board." />
+      )}
       {ruling.type === 'endEarly' ? (
         <Text>No team wins, and every role is shown. Undo brings the game back.</Text>
       ) : (

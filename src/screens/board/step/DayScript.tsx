@@ -5,6 +5,7 @@ import { ClockRing } from '../../../components/timer';
 import type { OptionView, PromptView } from '../../../engine/view/types';
 import { counted, listOf } from '../../../engine/wording';
 import { colors, space } from '../../../theme';
+import { SMALL_PRINT } from '../StoryLine';
 import { roleOptions, type StepProps } from './options';
 import { LaterSpeech, PrivateNotes, Signals, Speech } from './parts';
 import { RoleChoices } from './RoleChoices';
@@ -51,7 +52,7 @@ function Defense({ prompt }: { prompt: PromptView }): ReactElement {
     <Row gap={space.md}>
       <ClockRing preset="defense" size={52} />
       <View style={styles.fill}>
-        <Text variant="label" color={colors.cream} role="heading" aria-level={2}>
+        <Text variant="label" {...SMALL_PRINT} color={colors.cream} role="heading" aria-level={2}>
           {prompt.title}
         </Text>
         <Speech words={prompt.say.join(' ')} compact />

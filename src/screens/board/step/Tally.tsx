@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import { CheckRow, IconButton, Pill, Row, RowLabel, SecretCard, Text } from '../../../components/kit';
+import { StyleSheet, View } from 'react-native';
+import { CheckRow, IconButton, Pill, Row, SecretCard, Text } from '../../../components/kit';
 import type { TallyView } from '../../../engine/view/types';
 import { act } from '../../../stores/board';
 import { space } from '../../../theme';
+import { SMALL_PRINT } from '../StoryLine';
 import type { StepProps } from './options';
 
 const HANDFUL = 5;
@@ -15,11 +16,14 @@ export function Tally({ board, prompt, tally }: StepProps & { tally: TallyView }
   return (
     <>
       <Row gap={space.xs}>
-        <RowLabel
-          label="Hands up"
-          hint={`${board.day?.votesNeeded} of ${maxHands} needed`}
-          style={styles.fill}
-        />
+        <View style={styles.fill}>
+          <Text variant="strong" {...SMALL_PRINT}>
+            Hands up
+          </Text>
+          <Text variant="caption" {...SMALL_PRINT}>
+            {board.day?.votesNeeded} of {maxHands} needed
+          </Text>
+        </View>
         <IconButton icon="minus" label="One hand fewer" disabled={hands === 0} onPress={() => count(-1)} />
         <Text variant="title" role="status" aria-live="polite" center style={styles.count}>
           {hands}

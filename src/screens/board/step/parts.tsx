@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, Row, SecretCard, Text } from '../../../components/kit';
 import type { SecretLine, Signal } from '../../../engine/view/types';
 import { colors, fonts, radius, space } from '../../../theme';
-import { LineText } from '../StoryLine';
+import { LineText, SMALL_PRINT } from '../StoryLine';
 import type { ShownBoard } from '../veil';
 
 /** A speech longer than this is set small, wherever it is. */
@@ -23,8 +23,11 @@ export function Speech({ words, compact }: { words: string; compact: boolean }):
 export function LaterSpeech({ words }: { words: string | null }): ReactElement | null {
   if (!words) return null;
   return (
-    <Text variant="caption">
-      Then <Text style={styles.later}>“{words}”</Text>
+    <Text variant="caption" {...SMALL_PRINT}>
+      Then{' '}
+      <Text {...SMALL_PRINT} style={styles.later}>
+        “{words}”
+      </Text>
     </Text>
   );
 }
@@ -38,7 +41,9 @@ export function PrivateNotes({
 }): ReactElement | null {
   if (withheld !== 'none') {
     return (
-      <Text variant="caption">{withheld === 'some' && 'There is more for you. '}Hold the eye to peek.</Text>
+      <Text variant="caption" {...SMALL_PRINT}>
+        {withheld === 'some' && 'There is more for you. '}Hold the eye to peek.
+      </Text>
     );
   }
   if (lines.length === 0) return null;
@@ -57,10 +62,10 @@ export function Signals({ signals }: { signals: readonly Signal[] }): ReactEleme
     <Row key={index} role="status" aria-live="polite" gap={space.md} style={styles.signal}>
       <Icon name={icon} size={38} color={colors.cream} />
       <View style={styles.fill}>
-        <Text variant="title" color={colors.cream} style={styles.gesture}>
+        <Text variant="title" {...SMALL_PRINT} color={colors.cream} style={styles.gesture}>
           {gesture}
         </Text>
-        <Text variant="label" color={colors.soft}>
+        <Text variant="label" {...SMALL_PRINT} color={colors.soft}>
           {meaning}
         </Text>
       </View>

@@ -52,7 +52,7 @@ function SeatTile({ tile, design, place }: Props): ReactElement {
       >
         <Text
           numberOfLines={lines}
-          maxFontSizeMultiplier={1.15}
+          allowFontScaling={false}
           style={[
             styles.name,
             nameSize,
