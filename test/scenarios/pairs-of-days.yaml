@@ -163,14 +163,14 @@
     - day: {vote: {on: Hal, hands: [Ann, Bo, Cy, Ed]}}
       expect: {deaths: []}
 
-- name: An absent Tanner can’t be shot
+- name: A shot does not give an absent Tanner his win
   meets: [silence, solo-win]
   seats: {Ann: werewolf, Bo: old-woman, Cy: tanner, Di: hunter, Ed: villager, Flo: villager, Gus: villager, Hal: villager}
   play:
     - night: {old-woman: Cy}
       expect: {deaths: []}
-    - day: {eliminate: Di, hunter: Ed}
-      expect: {deaths: [Di, Ed], barred: {hunter: [Cy]}}
+    - day: {eliminate: Di, hunter: Cy}
+      expect: {deaths: [Di]}
 
 - name: An absent Infected still costs the village its win
   meets: [silence, win-rule]
@@ -187,8 +187,8 @@
   play:
     - night: {old-woman: Di}
       expect: {deaths: []}
-    - day: {eliminate: Cy, assassin-wolf: Bo}
-      expect: {deaths: [Bo, Cy], barred: {assassin-wolf: [Di, Ed]}}
+    - day: {eliminate: Cy, assassin-wolf: Di}
+      expect: {deaths: [Cy], barred: {assassin-wolf: [Ed]}}
 
 - name: A silenced Sheepdog has no duty when the clock runs out
   meets: [silence, timer]

@@ -32,14 +32,14 @@
     - day: {assassin: Cy, vote: {on: Hal, hands: [Ann, Bo, Di, Ed]}}
       expect: {deaths: [Cy]}
 
-- name: The Hunter can’t shoot an absent player
+- name: The Hunter’s shot misses an absent player
   meets: [attack, silence]
   seats: {Ann: werewolf, Bo: hunter, Cy: old-woman, Di: villager, Ed: villager, Flo: villager, Gus: villager, Hal: villager}
   play:
     - night: {old-woman: Ann}
       expect: {deaths: []}
-    - day: {eliminate: Bo, hunter: Di}
-      expect: {deaths: [Bo, Di], barred: {hunter: [Ann]}}
+    - day: {eliminate: Bo, hunter: Ann}
+      expect: {deaths: [Bo]}
 
 - name: The Tanner wins by the pack’s attack
   meets: [attack, solo-win]
@@ -303,8 +303,8 @@
     - day: {}
     - night: {old-woman: Ed}
       expect: {deaths: []}
-    - day: {eliminate: Cy, hunter: Flo}
-      expect: {deaths: [Cy, Flo], barred: {hunter: [Ed]}}
+    - day: {eliminate: Cy, hunter: Ed}
+      expect: {deaths: [Cy]}
 
 - name: A shield cheats the Tanner
   meets: [protect, solo-win]

@@ -1,5 +1,6 @@
 import { roleOf } from '../../data/catalog';
 import type { Role } from '../../data/types';
+import { who } from './phrases';
 import type { MarkRule, Table, Turn } from './powers';
 import { seatIn, type Seat } from './state';
 import { isNight } from './time';
@@ -72,6 +73,10 @@ function bearersOf(table: Table, trait: keyof MarkRule): number[] {
 
 export function absentees(table: Table): number[] {
   return isNight(table) ? [] : bearersOf(table, 'absent');
+}
+
+export function whyAway(table: Table, seat: number): string | null {
+  return absentees(table).includes(seat) ? `${who(seat)} is away today.` : null;
 }
 
 export function voters(table: Table): number[] {

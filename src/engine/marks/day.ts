@@ -1,9 +1,10 @@
 // Marks that shape a day.
+import { DEFENSE_RANK } from '../game/attacks';
 import { isDue } from '../game/marking';
 import { actor, theRole, who } from '../game/phrases';
 import type { MarkRule, MarkTurn } from '../game/powers';
 import { isAlive, roleAt, seatAt } from '../game/seats';
-import { now } from '../game/time';
+import { isNight, now } from '../game/time';
 
 const SHORT_DAY_MS = 60_000;
 
@@ -29,6 +30,11 @@ export const silenced = announced(
 export const banished: MarkRule = {
   ...announced('banished', 'Away', 'walk', 'is away today, and can’t speak, vote or be accused.'),
   absent: true,
+  defense: {
+    rank: DEFENSE_RANK.immunity,
+    applies: ({ table, mark }, { target }) => target === mark.seat && !isNight(table),
+    stop: ({ mark }) => `${who(mark.seat)} is away, and out of reach.`,
+  },
 };
 
 export const mindless = announced('mindless', 'No vote', 'brain', 'has no vote for the rest of the game.');

@@ -1,5 +1,6 @@
 import { DEFENSE_RANK } from '../game/attacks';
 import { actor, who } from '../game/phrases';
+import { whyAway } from '../game/seats';
 import { isNight } from '../game/time';
 import { attack, each } from '../mechanisms/attack';
 import { innate, role } from '../mechanisms/calls';
@@ -20,7 +21,7 @@ export const graveRobber = role(
         id: 'rob',
         label: 'Rob',
         once: 'escape',
-        targets: {},
+        targets: { bar: ({ table }, seat) => whyAway(table, seat) },
         act: each((turn, seat) => {
           reprieve(turn, turn.self, `The Grave Robber put ${who(seat)} in the grave instead.`);
           attack(turn, seat, `${actor(turn)} took the place of ${who(seat)}.`, 'fate');

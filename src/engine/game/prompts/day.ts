@@ -2,11 +2,11 @@ import { counted } from '../../wording';
 import { holdings, reminders } from '../listeners';
 import { who, whoAll } from '../phrases';
 import type { Table } from '../powers';
-import { absentees } from '../seats';
+import { absentees, whyAway } from '../seats';
 import { beginDusk } from '../stages';
 import { holderKey } from '../state';
 import { accuse, countVotes, eliminationsLeft, spare, voteOut, votesNeeded, watchedVoters } from '../votes';
-import { offerOf, presentPick } from './offers';
+import { offerOf, livingPick } from './offers';
 import type { Offer, Prompt } from './prompt';
 
 /** A power that works from the grave is a rule of the table, so it is offered once for all its holders. */
@@ -45,7 +45,7 @@ function nameOne(
     label,
     icon,
     barred: eliminationsLeft(table) > 0 ? null : 'The village has had its vote today.',
-    pick: presentPick(table, 1, true),
+    pick: livingPick(table, 1, true, (seat) => whyAway(table, seat)),
     confirmLabel: (seats) => `${label} ${whoAll(seats)}`.trim(),
     act: (seats) => seats.forEach((seat) => act(table, seat)),
   };
@@ -89,7 +89,7 @@ function tally(table: Table, accused: number): Offer {
     label: 'Count votes',
     icon: 'hand-back-right',
     countsHands: true,
-    pick: presentPick(table, watched.length, false, (seat) =>
+    pick: livingPick(table, watched.length, false, (seat) =>
       watched.includes(seat) ? null : `${who(seat)}’s hand counts like any other.`,
     ),
     confirmLabel: (raised, hands) =>

@@ -1,18 +1,16 @@
 import { addMark, hasSpent, spent } from '../marking';
 import { who } from '../phrases';
 import type { Choice, Table, Targets, Turn } from '../powers';
-import { absentees, isAlive } from '../seats';
+import { isAlive } from '../seats';
 import type { Offer, SeatPick } from './prompt';
 
-/** A pick among the players who are at the table. */
-export function presentPick(table: Table, count: number, exact: boolean, bar?: SeatPick['barred']): SeatPick {
-  const away = absentees(table);
+/** A pick among the living. */
+export function livingPick(table: Table, count: number, exact: boolean, bar?: SeatPick['barred']): SeatPick {
   return {
     count,
     exact,
     barred(seat, picked) {
       if (!isAlive(table, seat)) return `${who(seat)} is out of the game.`;
-      if (away.includes(seat)) return `${who(seat)} is away today.`;
       return bar?.(seat, picked) ?? null;
     },
   };
@@ -31,7 +29,7 @@ export function isTruce({ state, setup }: Table): boolean {
 }
 
 function pickOf(turn: Turn, targets: Targets, bar?: SeatPick['barred']): SeatPick {
-  return presentPick(turn.table, targets.count?.(turn) ?? 1, targets.exact === true, bar);
+  return livingPick(turn.table, targets.count?.(turn) ?? 1, targets.exact === true, bar);
 }
 
 function whyBarred(turn: Turn, choice: Choice, pick: SeatPick | undefined): string | null {

@@ -5,7 +5,7 @@ import { bareName, theRole, who } from '../phrases';
 import type { Table } from '../powers';
 import { roleAt, undealt } from '../seats';
 import { cardOf } from '../state';
-import { presentPick } from './offers';
+import { livingPick } from './offers';
 import { rolesWithCounts } from './opening';
 import type { Prompt } from './prompt';
 
@@ -23,7 +23,7 @@ export function rollCallPrompt(table: Table): Prompt | null {
   if (!card) return null;
   const { role, count } = card;
   const free = undealt(table);
-  const pick = presentPick(table, count, true, (seat) =>
+  const pick = livingPick(table, count, true, (seat) =>
     free.includes(seat) ? null : `${who(seat)} is already ${theRole(roleAt(table, seat))}.`,
   );
   const act = (seats: readonly number[]): void => {
