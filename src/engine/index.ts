@@ -5,7 +5,6 @@ import { RULEBOOK } from './rulebook';
 
 export { drawSpareCard, houseRulesFor, nightOrder, roleScript } from './briefing';
 export type { Command, Correction } from './game/commands';
-export { MAX_NOTE_LENGTH } from './game/corrections';
 export { play } from './game/play';
 export { boardView, playerView } from './view/board';
 export { forecast, logOf, recapOf, storyOf } from './view/story';

@@ -3,7 +3,6 @@ export { Appear } from './Appear';
 export { Button } from './Button';
 export { Card, cardStyle, Divider, RowsCard } from './Card';
 export { EmptyState } from './EmptyState';
-export { Header } from './Header';
 export { Icon } from './Icon';
 export { IconButton } from './IconButton';
 export { ItemCard } from './ItemCard';

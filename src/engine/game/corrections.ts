@@ -11,7 +11,7 @@ import { cardOf } from './state';
 import { isNight, now } from './time';
 import { endGame } from './winning';
 
-export const MAX_NOTE_LENGTH = 280;
+const MAX_NOTE_LENGTH = 280;
 
 const BY_MODERATOR: Cause = { kind: 'fate', by: null, roleId: null, blame: null };
 

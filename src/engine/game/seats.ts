@@ -49,7 +49,7 @@ export function undealt(table: Table): number[] {
 }
 
 /** Every other seat, nearest first, going one way round. */
-export function around(table: Table, from: number, direction: number): number[] {
+function around(table: Table, from: number, direction: number): number[] {
   const size = table.state.seats.length;
   const seats: number[] = [];
   for (let step = 1; step < size; step++) seats.push((from + direction * step + size) % size);

@@ -6,7 +6,7 @@ export interface Clock {
   endsAt: number | null;
 }
 
-export const EXTENSION_MS = 30_000;
+const EXTENSION_MS = 30_000;
 
 export function freshClock(totalMs: number): Clock {
   return { status: 'idle', totalMs, remainingMs: totalMs, endsAt: null };
