@@ -9,9 +9,17 @@ import { isOver, nextTap } from './tapBot';
 import { Thumb, type Sight } from './thumb';
 
 const { profiles, kills } = sized({ quick: { profiles: 1, kills: 4 }, full: { profiles: 4, kills: 50 } });
-const MOST_TAPS = 14;
+const MOST_TAPS = 10;
 /** About as long as a save takes, so that kills land before, in and after one. */
-const LONGEST_WAIT_MS = 60;
+const LONGEST_WAIT_MS = 150;
+
+/** Each SQL statement is a message to a worker. Delayed, they hold a transaction open long enough to be hit. */
+const SLOW_DISK = `{
+  const { postMessage } = Worker.prototype;
+  Worker.prototype.postMessage = function (...message) {
+    setTimeout(() => postMessage.apply(this, message), 4);
+  };
+}; undefined`;
 
 async function launch(profile: string) {
   const context = await chromium.launchPersistentContext(profile, chromiumOptions());
@@ -74,6 +82,7 @@ for (const run of numbered(profiles)) {
           sight = await thumb.look();
         }
 
+        await page.evaluate(SLOW_DISK);
         const moments = [await momentOn(page)];
         let saved = 0;
         for (let taps = 1 + dice(MOST_TAPS); taps > 0 && !isOver(sight); taps--) {

@@ -35,17 +35,6 @@ for (const [at, cast] of CASTS.entries()) {
 
     async function check(sight: Sight) {
       const giveaway = await giveawayIn(page);
-      if (process.env.DUMP)
-        require('fs').appendFileSync(
-          process.env.DUMP,
-          await page.evaluate(
-            () =>
-              document.body.innerText +
-              '\n' +
-              [...document.querySelectorAll('[aria-label]')].map((e) => e.ariaLabel).join('\n') +
-              '\n',
-          ),
-        );
       if (giveaway) throw new Error(`"${sight.heading}" gives away: ${giveaway}`);
       return sight;
     }
