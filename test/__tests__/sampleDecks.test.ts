@@ -64,10 +64,11 @@ function sample(seed, setId) {
     .join('\n  ');
 }
 
+function* samples(setId) {
+  for (let seed = 0; seed < 50; seed++) yield sample(seed * 100 + setId.length, setId);
+}
+
 // Taste can't be asserted, but a change to it can be read: these files show what the generator builds.
 test.each(['base', 'extreme', 'crowdfunded'])('the sample %s decks are as last read', (setId) => {
-  expectPrintout(
-    `decks-${setId}.txt`,
-    Array.from({ length: 50 }, (_, seed) => sample(seed * 100 + setId.length, setId)),
-  );
+  expectPrintout(`decks-${setId}.txt`, samples(setId));
 });

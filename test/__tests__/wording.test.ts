@@ -62,7 +62,8 @@ const script = new Set(readPrintout('board.txt').split('\n'));
 
 // With REWRITE=1 the script is made anew from all the scenarios, which also drops lines that none uses.
 if (process.env.REWRITE) {
-  test('the script is rewritten', () => expectPrintout('board.txt', SCENARIOS.flatMap(wordsOf).sort()));
+  test('the script is rewritten', () =>
+    expectPrintout('board.txt', new Set(SCENARIOS.flatMap(wordsOf).sort())));
 } else {
   test.each(SCENARIOS)('$name: its words are in the script', (scenario) => {
     expect(wordsOf(scenario).filter((text) => !script.has(text))).toEqual([]);

@@ -8,5 +8,5 @@ test('the words of the role guide', () => {
     `${name}: ${wakes}`,
     ...calls.map(({ say, signal }) => `  “${say}” ${signal}`),
   ]);
-  expectPrintout('guide.txt', lines);
+  expectPrintout('guide.txt', new Set(lines));
 });

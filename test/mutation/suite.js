@@ -4,13 +4,13 @@ const { resolve } = require('node:path');
 
 globalThis.it.each = globalThis.test.each;
 
+const inTest = (name) => `test/__tests__/${name}.test.ts`;
 const files = [
+  ...['wordingOfGuide', 'sampleDecks'].map(inTest),
   ...readdirSync('src/engine', { recursive: true })
     .filter((file) => file.endsWith('.test.ts') && !/leaks|sweep|taste/.test(file))
     .map((file) => `src/engine/${file}`),
-  ...['wordingOfGuide', 'sampleDecks', 'forbiddenChoices', 'scenarios', 'wording'].map(
-    (name) => `test/__tests__/${name}.test.ts`,
-  ),
+  ...['forbiddenChoices', 'scenarios', 'wording'].map(inTest),
 ];
 
 for (const file of files) globalThis.describe(file, () => void require(resolve(file)));

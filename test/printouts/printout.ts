@@ -3,9 +3,15 @@ import { join } from 'node:path';
 
 export const readPrintout = (name) => readFileSync(join(__dirname, name), 'utf8');
 
-/** Holds output to a file beside this one, which is there to be read. REWRITE=1 saves new output. */
-export function expectPrintout(name, lines) {
-  const script = `${[...new Set(lines)].join('\n')}\n`;
-  if (process.env.REWRITE) writeFileSync(join(__dirname, name), script);
-  expect(script).toBe(readPrintout(name));
+/**
+ * Holds output to a file beside this one, which is there to be read. REWRITE=1 saves new output.
+ * `entries` may be a generator: the check stops at the first that differs.
+ */
+export function expectPrintout(name, entries) {
+  if (process.env.REWRITE) return writeFileSync(join(__dirname, name), `${[...entries].join('\n')}\n`);
+  const saved = readPrintout(name).split('\n');
+  for (const entry of entries) {
+    for (const line of entry.split('\n')) expect(line).toBe(saved.shift());
+  }
+  expect(saved).toEqual(['']);
 }

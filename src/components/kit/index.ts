@@ -19,7 +19,7 @@ export { Screen } from './Screen';
 export { ReadAloudCard, SecretCard } from './ScriptCards';
 export { Segmented } from './Segmented';
 export { Sheet } from './Sheet';
-export { Sky, TabSky } from './Sky';
+export { TabSky } from './Sky';
 export { Stepper } from './Stepper';
 export { Tap } from './Tap';
 export { Text } from './Text';
