@@ -68,7 +68,9 @@ test('Acceptance 2: a generated deck for 10 has a werewolf, and saves as "Friday
   await expect(page.getByText('Give the deck a name.')).toBeVisible();
   await shot(page, 'decks-save');
   await field(page, 'Deck name').fill(' Friday ');
-  await page.keyboard.press('Enter');
+  await page.keyboard.press('Escape');
+  await tap(page, 'Keep typing');
+  await field(page, 'Deck name').press('Enter');
   await expect(deckRow(page, 'Friday')).toHaveAccessibleName(
     'Friday, 10 players · Medium · Medium, 0 balance',
   );

@@ -71,7 +71,12 @@ function Panel({
         <Row style={styles.header}>
           {leading}
           <View style={styles.fill}>
-            <Text variant="heading" role="heading" aria-level={2} maxFontSizeMultiplier={maxTextScale.title}>
+            <Text
+              variant="heading"
+              role="heading"
+              aria-level={2}
+              maxFontSizeMultiplier={maxTextScale.control}
+            >
               {title}
             </Text>
             {subtitle ? (

@@ -8,7 +8,7 @@ import {
   type TextStyle,
   type ViewStyle,
 } from 'react-native';
-import { colors, fonts, radius, space, TOUCH } from '../../theme';
+import { colors, fonts, maxTextScale, radius, space, TOUCH } from '../../theme';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { Notice } from './Notice';
@@ -86,6 +86,7 @@ export function SearchBox(props: SearchProps): ReactElement {
       {...props}
       hideLabel
       role="searchbox"
+      maxFontSizeMultiplier={maxTextScale.control}
       placeholder={props.label}
       autoCapitalize="none"
       autoCorrect={false}

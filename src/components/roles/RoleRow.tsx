@@ -26,6 +26,8 @@ export function RoleLine(
   props: Props & Omit<TapProps, 'role' | 'children'> & { checked?: boolean },
 ): ReactElement {
   const { role, count = 1, detail, note, checked, children, ...tap } = props;
+  // Over its description a name grows as much as that does; elsewhere it shares a line with controls.
+  const limit = note !== role.description && { maxFontSizeMultiplier: maxTextScale.control };
   const copies = count > 1 ? ` × ${count}` : '';
   return (
     <Row gap={space.md} style={[styles.line, tap.disabled && styles.disabled]}>
@@ -44,16 +46,16 @@ export function RoleLine(
       </View>
       <View style={styles.words}>
         <Row wrap style={styles.title}>
-          <Text aria-hidden variant="strong" maxFontSizeMultiplier={maxTextScale.control} style={styles.name}>
+          <Text aria-hidden variant="strong" {...limit} style={styles.name}>
             {role.name}
             {copies ? (
-              <Text maxFontSizeMultiplier={maxTextScale.control} style={styles.copies}>
+              <Text {...limit} style={styles.copies}>
                 {copies}
               </Text>
             ) : null}
           </Text>
           {detail ? (
-            <Text variant="strong" maxFontSizeMultiplier={maxTextScale.control}>
+            <Text variant="strong" {...limit}>
               {detail}
             </Text>
           ) : null}

@@ -74,6 +74,6 @@ const styles = StyleSheet.create({
   dial: { ...center, borderRadius: radius.round, backgroundColor: colors.well },
   digits: { flexDirection: 'row' },
   status: { position: 'absolute', top: '68%' },
-  room: { flexGrow: 1, minHeight: ROOMY, marginHorizontal: space.lg },
+  room: { flexGrow: 1, minHeight: ROOMY, marginHorizontal: space.md },
   centered: { ...center, position: 'absolute', inset: 0 },
 });

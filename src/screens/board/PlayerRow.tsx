@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Icon, Tag, Tap, Text } from '../../components/kit';
+import { Icon, Row, Tag, Tap, Text } from '../../components/kit';
 import { Face } from '../../components/players/Face';
 import { TEAM_NAMES } from '../../data/catalog';
 import type { TileView } from '../../engine/view/types';
@@ -37,9 +37,12 @@ export function PlayerRow({ tile, note, won, onPress }: Props): ReactElement {
         style={styles.target}
       >
         <View style={styles.words}>
-          <Text variant="strong" color={life === 'alive' ? undefined : colors.muted}>
-            {name}
-          </Text>
+          <Row wrap style={styles.title}>
+            <Text variant="strong" style={styles.name} color={life === 'alive' ? undefined : colors.muted}>
+              {name}
+            </Text>
+            {won && <Tag icon="trophy" label="Won" color={colors.cream} />}
+          </Row>
           <Text variant="caption">
             Seat {seat + 1}
             {standing.length > 0 && (
@@ -55,7 +58,7 @@ export function PlayerRow({ tile, note, won, onPress }: Props): ReactElement {
             </Text>
           ) : null}
         </View>
-        {won && <Tag icon="trophy" label="Won" color={colors.cream} />}
+
         {role && <Icon name={role.icon} size={24} color={tintOf(team)} />}
       </Tap>
     </View>
@@ -75,4 +78,6 @@ const styles = StyleSheet.create({
   },
   faded: { opacity: 0.5 },
   words: { flex: 1 },
+  title: { rowGap: 0 },
+  name: { maxWidth: '100%' },
 });

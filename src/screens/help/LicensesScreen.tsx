@@ -15,7 +15,7 @@ export function LicensesScreen(): ReactElement {
 
         ItemSeparatorComponent={Divider}
         renderItem={({ item }) => (
-          <LinkRow label={item.name} hint={item.license} onPress={() => setShown(item)} />
+          <LinkRow label={item.name.replace('/', ' / ')} hint={item.license} onPress={() => setShown(item)} />
         )}
       />
       {shown && (

@@ -61,7 +61,7 @@ export function BoxHeading(): ReactElement {
   );
 }
 
-const column = { minWidth: 50 } as const;
+const column = { minWidth: TOUCH } as const;
 
 const styles = StyleSheet.create({
   column,

@@ -33,7 +33,8 @@ export function layOutTable(shape: TableLayout['shape'], seats: number, stage: S
   const leaves = (card: number, { height }: TableLayout): boolean => roomLeft(stage, height) >= card;
 
   const ample = above(ROOMY_CARD);
-  if (leaves(ROOMY_CARD, ample) && Math.min(ample.tile.width, ample.tile.height) >= AMPLE_TILE) return ample;
+  const roomForBoth = stage.height >= 2 * ROOMY_CARD && leaves(ROOMY_CARD, ample);
+  if (roomForBoth && Math.min(ample.tile.width, ample.tile.height) >= AMPLE_TILE) return ample;
   const snug = above(NIGHT_CARD);
   if (leaves(NIGHT_CARD, snug)) return snug;
   const wide = above(NIGHT_CARD, stage.width + BORROWED);

@@ -1,0 +1,77 @@
+export interface Insets {
+  top: number;
+  bottom: number;
+}
+
+/** Runs in the page. Waits for the layout to come to rest, and lists what a designer would send back. */
+export async function layoutFaults(insets: Insets): Promise<string[]> {
+  const TOUCH = 44;
+  const CONTROLS =
+    'button, input, textarea, [role=button], [role=checkbox], [role=radio], [role=switch], [role=tab]';
+  const inPlay = () =>
+    [...document.querySelectorAll<HTMLElement>('#root *:not([inert] *, svg *)')].filter((element) =>
+      element.checkVisibility({ opacityProperty: true, visibilityProperty: true }),
+    );
+
+  for (let last = '', calm = 0; calm < 3;) {
+    await new Promise(requestAnimationFrame);
+    const now = inPlay()
+      .map((element) => [element.offsetTop, element.offsetWidth, element.offsetHeight])
+      .join();
+    calm = now === last && document.getAnimations().length === 0 ? calm + 1 : 0;
+    last = now;
+  }
+
+  function ancestors(element: HTMLElement): HTMLElement[] {
+    return element.parentElement ? [element.parentElement, ...ancestors(element.parentElement)] : [];
+  }
+
+  const scrolls = (element: HTMLElement, axis: 'overflowX' | 'overflowY') =>
+    /auto|scroll/.test(getComputedStyle(element)[axis]);
+
+  function boxesOf(text: Node, from: number, to: number) {
+    const range = new Range();
+    range.setStart(text, from);
+    range.setEnd(text, to);
+    return [...range.getClientRects()];
+  }
+
+  const faults: string[] = [];
+  for (const element of inPlay()) {
+    const report = (fault: string) =>
+      faults.push(`${fault}: ${(element.ariaLabel ?? element.innerText).slice(0, 50)}`);
+    const box = element.getBoundingClientRect();
+    const texts = [...element.childNodes].filter((node) => node instanceof Text);
+    const control = element.matches(CONTROLS);
+
+    if (control && Math.min(element.offsetWidth, element.offsetHeight) < TOUCH)
+      report('Too small for a thumb');
+    if (
+      element.scrollHeight > element.clientHeight + 1 &&
+      element.clientHeight < TOUCH &&
+      scrolls(element, 'overflowY')
+    )
+      report('No room to scroll');
+    if (!control && texts.length === 0) continue;
+
+    const above = ancestors(element);
+    if (
+      (box.left < -1 || box.right > innerWidth + 1) &&
+      !above.some((it) => it.role === 'group' && scrolls(it, 'overflowX'))
+    )
+      report('Off the side');
+    if (
+      (box.top < insets.top - 1 || box.bottom > innerHeight - insets.bottom + 1) &&
+      !above.some((it) => scrolls(it, 'overflowY'))
+    )
+      report('Outside the safe area');
+    if (control) continue;
+
+    if (element.scrollWidth > element.clientWidth + 1) report('Cut short');
+    for (const text of texts)
+      for (const { 0: word, index } of text.data.matchAll(/\p{L}{2,}/gu))
+        if (new Set(boxesOf(text, index, index + word.length).map(({ top }) => top)).size > 1)
+          faults.push(`Broken word: ${word}`);
+  }
+  return [...new Set(faults)];
+}

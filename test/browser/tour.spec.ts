@@ -1,0 +1,225 @@
+// Every screen and sheet, on three devices and at two text sizes. With SHOTS set to a folder, it saves a picture of each.
+import path from 'node:path';
+import type { Page } from '@playwright/test';
+import { labelCode, labeledCard, microQrCard } from '../camera/pictures';
+import { refuseCamera } from '../camera/pretendCamera';
+import { plainRoles } from '../storage/samples';
+import { Arrange } from './arrange';
+import { Board } from './board';
+import { expect, expectAccessible, openApp, openTab, tap, test } from './fixtures';
+import { setFontScale } from './fontScale';
+import { layoutFaults } from './layoutFaults';
+import { FIVE_ROLES, startScanning } from './scanning';
+import { startGameWith, startSetUpWith } from './tables';
+
+const PHONE = { name: 'phone', width: 390, height: 844, insets: { top: 47, bottom: 34 } };
+const SMALL = { name: 'small', width: 320, height: 568, insets: { top: 20, bottom: 0 } };
+const TABLET = { name: 'tablet', width: 820, height: 1180, insets: { top: 24, bottom: 20 } };
+
+const LONG = 'Bartholomew Woolsley';
+const UNBROKEN = 'Wolfeschlegelsteinha';
+const NAMES = [LONG, UNBROKEN, 'Cy', 'Di', 'Ed', 'Fay', 'Gus', 'Hana', 'Ivo', 'Jo', 'Kemal', 'Lea'];
+const ROLES = ['werewolf', 'seer', 'werewolf', 'bodyguard', 'witch', 'hunter', ...Array(6).fill('villager')];
+
+/** A name that is wider than its place can only be cut or broken. */
+const FORGIVEN = new RegExp(`^(Cut short|Broken word): .*(${[...LONG.split(' '), UNBROKEN].join('|')})`, 'i');
+
+async function startTour(page: Page, scale: number) {
+  // Pictures take every pairing; a plain run gives large text to the phone with the least room.
+  const sample = scale === 1 ? [TABLET, PHONE] : [SMALL];
+  const devices = process.env.SHOTS ? [TABLET, SMALL, PHONE] : sample;
+  const browser = await page.context().newCDPSession(page);
+  await setFontScale(page, scale);
+
+  /** `axe` is off where another test runs it. */
+  return async function look(screen: string, { axe = true } = {}) {
+    // Each look starts on the device where the last one ended.
+    for (const { name, insets, ...size } of devices.reverse()) {
+      await browser.send('Emulation.setSafeAreaInsetsOverride', { insets });
+      await page.setViewportSize(size);
+      const faults = await page.evaluate(layoutFaults, insets);
+      expect
+        .soft(
+          faults.filter((fault) => !FORGIVEN.test(fault)),
+          `${screen}, ${name}`,
+        )
+        .toEqual([]);
+      if (process.env.SHOTS)
+        await page.screenshot({ path: path.join(process.env.SHOTS, `${name}-${scale}-${screen}.jpg`) });
+    }
+    if (axe && scale === 1) await expectAccessible(page);
+  };
+}
+
+const NO_AXE = { axe: false };
+
+for (const scale of [1, 2]) {
+  test.describe(`Tour, with text at ${scale * 100}%:`, () => {
+    let look: Awaited<ReturnType<typeof startTour>>;
+    let visit: (opener: string | RegExp, screen: string, options?: typeof NO_AXE) => Promise<void>;
+
+    test.beforeEach(async ({ page }) => {
+      look = await startTour(page, scale);
+      visit = async (opener, screen, options) => {
+        await tap(page, opener);
+        await look(screen, options);
+        await tap(page, /^(Close|Back)$/);
+      };
+    });
+
+    test('from a fresh install to the deal', async ({ page }) => {
+      await openApp(page);
+      await look('no-decks');
+      await openTab(page, 'Game');
+      await look('no-games');
+      await visit('How to moderate', 'how-to');
+      await openTab(page, 'Decks');
+      await tap(page, 'Build deck');
+      await look('builder', NO_AXE);
+      await visit('Starters', 'starters');
+      await visit(/^Required roles/, 'required');
+
+      await tap(page, 'Generate');
+      await look('deck', NO_AXE);
+      await visit('Swap Seer', 'swap');
+      await tap(page, 'Save');
+      await page.getByRole('textbox', { name: 'Deck name' }).fill('Friday night at the old mill, with pizza');
+      await look('save');
+      await tap(page, 'Save');
+      await look('decks', NO_AXE);
+      await tap(page, /^Friday/);
+      await look('deck-detail');
+      await tap(page, 'Start game');
+      await look('ways-to-deal');
+      await tap(page, /^Quick Play/);
+      await new Arrange(page).paste(1, NAMES.join('\n'));
+      await look('arrange', NO_AXE);
+      await visit('Pull list', 'pull-list');
+      await visit('Players', 'players', NO_AXE);
+      await tap(page, 'Begin');
+      await openTab(page, 'Decks');
+      await tap(page, 'Start game');
+      await tap(page, /^Roll call/);
+      await look('roll-call');
+      await visit('Edit past names', 'past-names');
+    });
+
+    test('the timer, settings and roles', async ({ page }) => {
+      await openApp(page);
+      await openTab(page, 'Timer');
+      await look('timer', NO_AXE);
+      await visit('Edit lengths', 'lengths');
+      await visit('Full-screen clock', 'table-clock', NO_AXE);
+      await openTab(page, 'Settings');
+      await look('settings', NO_AXE);
+      await tap(page, 'My box');
+      await look('box', NO_AXE);
+      await visit(/^Bodyguard cards owned/, 'cards-owned');
+      await tap(page, 'Back');
+      await visit('Teach my cards', 'teach');
+      await visit('Print card labels', 'labels', NO_AXE);
+      await visit('Delete all data', 'question');
+      await tap(page, 'Role guide');
+      await look('guide', NO_AXE);
+      await visit('Alpha Wolf', 'role', NO_AXE);
+      await tap(page, 'Back');
+      await tap(page, 'Custom roles');
+      await look('custom-roles');
+      await tap(page, 'New role');
+      await look('new-role', NO_AXE);
+      await visit('Change icon', 'icons');
+      await tap(page, 'Back');
+      await tap(page, 'Back');
+      await tap(page, 'About');
+      await look('about', NO_AXE);
+      await visit('Open-source licenses', 'licenses');
+    });
+
+    test('a game of 12, and the start of the next', async ({ page }) => {
+      const board = new Board(page);
+      await startGameWith(page, { roles: ROLES, names: NAMES });
+      await look('opening');
+      await board.skipOpening();
+      await board.pick('Gus');
+      await look('call');
+      await board.pick('Fay');
+      await look('choices');
+      await board.next();
+      await board.tile(LONG).click();
+      await look('signal');
+      await board.passUntil('Dawn 1');
+      await look('dawn');
+      await board.next();
+      await look('revenge');
+      await board.pick('Cy');
+      await board.passUntil('Day 1');
+      await look('day');
+      await visit(/^Day clock/, 'clock');
+      await board.tile(LONG).click();
+      await look('player', NO_AXE);
+      await visit('Change role', 'change-role');
+      await visit('Gone home', 'forecast');
+      await tap(page, 'Close');
+      await visit('Game menu', 'menu');
+      for (const [item, screen] of Object.entries({
+        'Who’s who': 'whos-who',
+        'Game log': 'log',
+        'Add a note': 'note',
+      })) {
+        await board.menu(item);
+        await look(screen);
+        await board.press('Close');
+      }
+      await board.accuse(LONG);
+      await look('defense');
+      await board.press('Count votes');
+      await look('tally');
+      await board.press('Cancel');
+      await board.press('Eliminate');
+      await look('game-over', NO_AXE);
+      await page.getByRole('radio', { name: 'Recap' }).click();
+      await look('recap');
+      await board.press('Play again');
+      await look('play-again', NO_AXE);
+      await tap(page, 'Back');
+      await look('games', NO_AXE);
+    });
+
+    for (const players of [5, 68]) {
+      test(`a table of ${players}`, async ({ page }) => {
+        const board = new Board(page);
+        await startGameWith(page, { roles: plainRoles(players), names: NAMES.slice(0, players) });
+        await board.skipOpening();
+        await look(`night-of-${players}`, NO_AXE);
+        await board.passUntil('Day 1');
+        await board.press('Hide secrets');
+        if (players === 5) {
+          await board.press('Game menu');
+          await page.getByRole('radio', { name: 'Ring' }).click();
+        }
+        await look(`day-of-${players}`, { axe: players === 5 });
+      });
+    }
+
+    test('scanning', async ({ page }) => {
+      const camera = await startScanning(page);
+      await look('scan');
+      await visit('Scan options', 'scan-options');
+      await camera.show(labeledCard(labelCode('seer')));
+      await page.getByRole('textbox', { name: 'Name' }).fill(LONG);
+      await look('scan-name');
+      await tap(page, 'Use name');
+      await tap(page, 'Take photo');
+      await visit(/^1\. /, 'scan-seat');
+      await camera.show(microQrCard('7731'));
+      await expect(page.getByText('Card not recognised')).toBeVisible();
+      await look('scan-unknown', NO_AXE);
+      await visit('Pick role', 'scan-pick');
+
+      await refuseCamera(page);
+      await startSetUpWith(page, { roles: FIVE_ROLES, mode: 'scan' });
+      await expect(page.getByText('No camera access')).toBeVisible();
+      await look('scan-denied', NO_AXE);
+    });
+  });
+}
