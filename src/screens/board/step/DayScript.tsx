@@ -41,8 +41,8 @@ export function DayScript({ board, prompt, chosen, compact }: Props): ReactEleme
       )}
       <LaterSpeech words={prompt.sayAfter} />
       <Notice tone="info" text={board.day?.notices.join(' ')} />
-      {notes}
       <RoleChoices prompt={prompt} />
+      {notes}
     </>
   );
 }

@@ -1,26 +1,34 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Pill, Row } from '../../../components/kit';
-import type { PromptView } from '../../../engine/view/types';
+import type { OptionView, PromptView } from '../../../engine/view/types';
 import { colors } from '../../../theme';
 import { roleOptions, toggleOption } from './options';
+
+const MOST_WITH_ICONS = 3;
+
+function iconOf({ barred, icon }: OptionView): string | undefined {
+  return barred ? 'cancel' : (icon ?? undefined);
+}
 
 /** A barred choice can still be tapped, and then says why. */
 export function RoleChoices({ prompt }: { prompt: PromptView }): ReactElement | null {
   const options = roleOptions(prompt);
   if (options.length === 0) return null;
+  // A role's choices are pinned, so on a small phone further rows would leave no room for its words.
+  const tight = prompt.role !== null && options.length > MOST_WITH_ICONS;
   return (
-    <Row role="group" aria-label="Choices" wrap gap={6}>
+    <Row role="group" aria-label="Choices" wrap gap={tight ? 4 : 6}>
       {options.map((option) => (
         <Pill
           key={option.id}
           label={option.label}
           aria-label={option.barred ? `${option.label}, barred: ${option.barred}` : option.label}
-          icon={option.barred ? 'cancel' : (option.icon ?? undefined)}
+          icon={tight ? undefined : iconOf(option)}
           iconColor={option.barred ? colors.muted : colors.cream}
           selected={option.chosen}
           onPress={() => toggleOption(prompt, option)}
-          style={[styles.choice, option.barred !== null && styles.barred]}
+          style={[styles.choice, tight && styles.tight, option.barred !== null && styles.barred]}
         />
       ))}
     </Row>
@@ -29,5 +37,6 @@ export function RoleChoices({ prompt }: { prompt: PromptView }): ReactElement | 
 
 const styles = StyleSheet.create({
   choice: { flexGrow: 1 },
-  barred: { borderColor: colors.line, backgroundColor: colors.secret },
+  tight: { paddingHorizontal: 2 },
+  barred: { borderStyle: 'dashed', borderColor: colors.line, backgroundColor: colors.secret },
 });
