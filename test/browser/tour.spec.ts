@@ -201,6 +201,14 @@ for (const scale of [1, 2]) {
       });
     }
 
+    test('a call with five choices', async ({ page }) => {
+      const board = new Board(page);
+      await startGameWith(page, { roles: [...ROLES.slice(0, 2), 'magician', ...Array(9).fill('villager')] });
+      await board.skipOpening();
+      while ((await board.title.textContent()) !== 'Magician') await board.next();
+      await look('five-choices', NO_AXE);
+    });
+
     test('scanning', async ({ page }) => {
       const camera = await startScanning(page);
       await look('scan');
