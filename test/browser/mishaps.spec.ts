@@ -1,7 +1,8 @@
 import { quietGameOnDay } from '../quietGame';
+import { SEVEN_ROLES } from '../storage/samples';
 import { Board } from './board';
 import { expect, expectAccessible, openApp, openTab, shot, tap, test } from './fixtures';
-import { failWrites, restart, seedSamples, setSettings, storeGame } from './tables';
+import { failWrites, restart, seedSamples, setSettings, startGameWith, storeGame } from './tables';
 
 test('a game ends on a full disk, says that it is unsaved, and is all there after the next good write', async ({
   page,
@@ -79,4 +80,27 @@ test.describe(() => {
     await expect(board.banner).toHaveText('Day 2');
     await expect(board.tile('Di')).toHaveAccessibleName('Di, seat 4, accused');
   });
+});
+
+test('night ambience can be stopped before it has loaded', async ({ page }) => {
+  await page.route(/ambience.*wav/, () => {});
+  await startGameWith(page, { roles: SEVEN_ROLES });
+  await new Board(page).step.waitFor();
+  const started = await page.evaluateHandle(() => {
+    const players: HTMLMediaElement[] = [];
+    const { play } = HTMLMediaElement.prototype;
+    HTMLMediaElement.prototype.play = function () {
+      players.push(this);
+      return play.call(this);
+    };
+    return players;
+  });
+  const audible = () => started.evaluate((players) => players.map(({ paused, muted }) => !paused && !muted));
+
+  await setSettings(page, { ambience: true });
+  await expect.poll(audible).toEqual([true]);
+  await setSettings(page, { ambience: false });
+  await expect.poll(audible).toEqual([false]);
+  await setSettings(page, { ambience: true });
+  await expect.poll(audible).toEqual([true, true]);
 });

@@ -1,3 +1,4 @@
+import { plainRoles } from '../storage/samples';
 import { Board } from './board';
 import { expect, shot, test } from './fixtures';
 import { casts, diceFor, sized, tableFor } from './proofs';
@@ -27,3 +28,13 @@ for (const [at, cast] of CASTS.entries()) {
     await shot(page, `ending-${at + 1}`);
   });
 }
+
+test('the call with the most choices still shows its words on a small phone', async ({ page }) => {
+  const board = await Board.hurried(page);
+  await page.setViewportSize({ width: 320, height: 568 });
+  await startGameWith(page, { roles: ['magician', ...plainRoles(11)] });
+  await board.skipOpening();
+  await board.next();
+  await expect(board.choices).toHaveCount(5);
+  await expect(board.step.getByText(/Magician, open your eyes/)).toBeInViewport({ ratio: 0.5 });
+});

@@ -20,14 +20,22 @@ export function createSound(): Sound {
     await players[name]?.seekTo(0);
     const player = (players[name] ??= createAudioPlayer(FILES[name]));
     player.loop = name === 'ambience';
+    player.muted = false;
     player.play();
+  }
+
+  /** In a browser, pausing a sound that is still loading throws where nothing can catch it. */
+  async function runOutInSilence(player: AudioPlayer | undefined): Promise<void> {
+    if (!player) return;
+    player.muted = true;
+    player.loop = false;
   }
 
   return {
     play: (name) => next(() => playFromStart(name)),
     loopAmbience() {
       next(() => playFromStart('ambience'));
-      return () => next(async () => players.ambience?.pause());
+      return () => next(() => runOutInSilence(players.ambience));
     },
   };
 }
