@@ -3,12 +3,7 @@ import { BUNDLED_ROLES, MAX_PLAYERS, roleOf } from '../src/data/catalog';
 import { startProblem } from '../src/engine/deck';
 import { playOnAllCores } from './playtest/parallel';
 import { messageOf } from './scenario/run';
-
-function wholeNumber(text: string, what: string, most: number): number {
-  if (!/^\d+$/.test(text) || Number(text) > most)
-    throw new Error(`${what} takes a whole number up to ${most}, not “${text}”.`);
-  return Number(text);
-}
+import { wholeNumber } from './wholeNumber';
 
 /** Reads `werewolf*2,seer,villager*7`. */
 function readDeck(text: string): string[] {
