@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Icon, Row, Tag, Tap, Text } from '../../components/kit';
+import { Icon, Row, Tag, Tap, Text, textRoom } from '../../components/kit';
 import { Face } from '../../components/players/Face';
 import { TEAM_NAMES } from '../../data/catalog';
 import type { TileView } from '../../engine/view/types';
@@ -36,28 +36,28 @@ export function PlayerRow({ tile, note, won, onPress }: Props): ReactElement {
         onPress={onPress}
         style={styles.target}
       >
-        <View style={styles.words}>
-          <Row wrap style={styles.title}>
-            <Text variant="strong" style={styles.name} color={life === 'alive' ? undefined : colors.muted}>
+        <Row wrap style={styles.middle}>
+          <View style={styles.words}>
+            <Text variant="strong" color={life === 'alive' ? undefined : colors.muted}>
               {name}
             </Text>
-            {won && <Tag icon="trophy" label="Won" color={colors.cream} />}
-          </Row>
-          <Text variant="caption">
-            Seat {seat + 1}
-            {standing.length > 0 && (
-              <Text variant="label" color={team ? tintOf(team) : colors.muted}>
-                {'  '}
-                {standing.join(' · ')}
-              </Text>
-            )}
-          </Text>
-          {note ? (
-            <Text variant="caption" color={colors.soft}>
-              {note}
+            <Text variant="caption">
+              Seat {seat + 1}
+              {standing.length > 0 && (
+                <Text variant="label" color={team ? tintOf(team) : colors.muted}>
+                  {'  '}
+                  {standing.join(' · ')}
+                </Text>
+              )}
             </Text>
-          ) : null}
-        </View>
+            {note ? (
+              <Text variant="caption" color={colors.soft}>
+                {note}
+              </Text>
+            ) : null}
+          </View>
+          {won && <Tag icon="trophy" label="Won" color={colors.cream} />}
+        </Row>
 
         {role && <Icon name={role.icon} size={24} color={tintOf(team)} />}
       </Tap>
@@ -77,7 +77,6 @@ const styles = StyleSheet.create({
     paddingVertical: space.sm,
   },
   faded: { opacity: 0.5 },
-  words: { flex: 1 },
-  title: { rowGap: 0 },
-  name: { maxWidth: '100%' },
+  middle: { flex: 1 },
+  words: { flexGrow: 1, flexBasis: textRoom(100) },
 });
