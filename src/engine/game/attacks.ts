@@ -52,14 +52,16 @@ export function stopAttack({ table, role }: Turn, attack: Attack, why: string): 
   });
 }
 
-/** What the house rule lets the table hear of a card that is out: "was the Seer". */
+/** What the house rule lets the table hear of a card that is out. */
 export function revelation(table: Table, seat: number): string[] {
   const { death, team } = seatAt(table, seat);
   const side = death?.team ?? team;
   const allegiance = side === 'neutral' ? 'played alone' : `sided with the ${TEAM_NAMES[side].toLowerCase()}`;
-  return { role: [`was ${theRole(roleAt(table, seat))}`], team: [allegiance], none: [] }[
-    table.setup.rules.reveal
-  ];
+  return {
+    role: [`${who(seat)} was ${theRole(roleAt(table, seat))}.`],
+    team: [`${who(seat)} ${allegiance}.`],
+    none: [],
+  }[table.setup.rules.reveal];
 }
 
 interface Departure extends Telling {
@@ -83,8 +85,8 @@ export function takeOut(
     stage: table.state.stage,
     team: seatAt(table, seat).team,
   };
-  const headline = `${who(seat)} ${how.life === 'left' ? 'has gone home' : 'is out of the game'}`;
-  const say = `${[headline, ...revelation(table, seat)].join(', and ')}.`;
+  const headline = `${who(seat)} ${how.life === 'left' ? 'has gone home' : 'is out of the game'}.`;
+  const say = [headline, ...revelation(table, seat)].join(' ');
   table.record({
     kind: 'died',
     seat,

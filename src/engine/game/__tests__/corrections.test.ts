@@ -67,7 +67,7 @@ test('a lover who goes home takes the other along, unless nothing is to follow',
   ]);
   game.send({ ...leave, quietly: true });
   expect([game.out, game.tile('Di').life]).toEqual([['Di'], 'left']);
-  expect(game.prompt.say[0]).toBe('Di has gone home, and was a Villager.');
+  expect(game.prompt.say[0]).toBe('Di has gone home. Di was a Villager.');
   expect(lastLogged(game)).toMatchObject({ icon: 'exit-run', secret: false });
 });
 
@@ -113,7 +113,7 @@ test('a player eliminated at night is announced at dawn, and shoots after that',
   expect(game.pick().prompt.say.slice(1)).toEqual([
     'Bo did not live through the night.',
     'Bo was the Hunter.',
-    'Hal has gone home, and was a Villager.',
+    'Hal has gone home. Hal was a Villager.',
   ]);
   expect(game.secrets).toEqual(['The moderator eliminated Bo.']);
   expect(game.pick().prompt.title).toBe('Hunter');

@@ -1,6 +1,6 @@
 import { revelation } from '../attacks';
 import { notices } from '../listeners';
-import { who, whoAll } from '../phrases';
+import { whoAll } from '../phrases';
 import type { Table } from '../powers';
 import { seatsWhere } from '../seats';
 import { beginDay } from '../stages';
@@ -35,7 +35,7 @@ export function dawnPrompt(table: Table): Prompt {
     say: [
       ...sunrise(table),
       dead.length > 0 ? `${whoAll(dead)} did not live through the night.` : 'Nobody died in the night.',
-      ...dead.flatMap((seat) => revelation(table, seat).map((card) => `${who(seat)} ${card}.`)),
+      ...dead.flatMap((seat) => revelation(table, seat)),
       ...news,
       ...notices(table),
     ],

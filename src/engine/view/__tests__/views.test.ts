@@ -63,7 +63,7 @@ test('a finished game has its ending and its summary', () => {
   expect(board.ending).toMatchObject({
     winner: 'village',
     say: [
-      'Ann is out of the game, and was a Werewolf.',
+      'Ann is out of the game. Ann was a Werewolf.',
       'The village wins! Nothing is left to hunt them at night.',
     ],
     wins: [{ team: 'village', seats: [1, 2, 3, 4, 5, 6, 7] }],
