@@ -62,7 +62,8 @@ test('"Delete all data" on a full disk says so, and the next good write finishes
 });
 
 test.describe(() => {
-  test.use({ expectedFaults: /TypeError/ });
+  // React reports the same fault as its error 520 when it strikes in a deferred render.
+  test.use({ expectedFaults: /TypeError|React error #520/ });
 
   test('a crash in a screen offers the way back to the game, as it was left', async ({ page }) => {
     const board = new Board(page);
