@@ -170,3 +170,51 @@
       expect: {deaths: [Bo]}
     - night: {seer: Ann}
       expect: {deaths: [], told: {seer: true}}
+
+- name: Count Lycanthrope is waved toward a Seer on the left
+  seats: {Ann: count-lycanthrope, Bo: seer, Cy: werewolf, Di: villager, Ed: villager, Flo: villager, Gus: villager, Hal: villager}
+  play:
+    - night: {}
+      expect: {hinted: "Wave to their left: The Seer is on their left."}
+
+- name: The Den Mother gets a no when the Seer checks nobody, and a sign when the Seer is dead
+  seats: {Ann: werewolf, Bo: seer, Cy: den-mother, Di: villager, Ed: villager, Flo: villager, Gus: villager, Hal: villager}
+  play:
+    - night: {}
+      expect: {told: {den-mother: false}}
+    - day: {eliminate: Bo}
+    - night: {}
+      expect: {told: {den-mother: dead}}
+
+- name: A check on anyone but the Illusionist starts no illusion
+  seats: {Ann: werewolf, Bo: seer, Cy: illusionist, Di: villager, Ed: villager, Flo: villager, Gus: villager, Hal: villager}
+  play:
+    - night: {seer: Di}
+    - day: {}
+    - night: {seer: Ann}
+      expect: {told: {seer: true}}
+
+- name: The wolves are shown the Minion on the first night only
+  seats: {Ann: werewolf, Bo: minion, Cy: villager, Di: villager, Ed: villager, Flo: villager, Gus: villager, Hal: villager}
+  play:
+    - night: {}
+      expect: {hinted: "Bo, the Minion, serves the pack."}
+    - day: {}
+    - night: {}
+      expect: {unhinted: serves the pack}
+
+- name: A Reanimator who dies unused stays with the wolves, and is waited for no more
+  seats: {Ann: werewolf, Bo: reanimator, Cy: villager, Di: villager, Ed: villager, Flo: villager, Gus: villager, Hal: villager}
+  play:
+    - night: {}
+    - day: {eliminate: Bo}
+      expect: {teams: {Bo: werewolf}, hinted: The Reanimator can’t help here.}
+    - night: {werewolf: Cy}
+      expect: {deaths: [Cy], unsaid: death’s door}
+
+- name: No shield saves a Reanimator who gives their life
+  seats: {Ann: werewolf, Bo: reanimator, Cy: priest, Di: villager, Ed: villager, Flo: villager, Gus: villager, Hal: villager}
+  play:
+    - night: {priest: Bo}
+    - day: {eliminate: Ann, reanimator: true}
+      expect: {deaths: [Bo]}

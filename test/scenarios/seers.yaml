@@ -257,3 +257,45 @@
   play:
     - night: {werewolf: Bo, seer: [Di, Ann]}
       expect: {deaths: [Bo], told: {seer: [false, true]}}
+
+- name: The Apprentice Seer waits while others die
+  seats: {Ann: werewolf, Bo: seer, Cy: apprentice-seer, Di: villager, Ed: villager, Flo: villager, Gus: villager, Hal: villager}
+  play:
+    - night: {werewolf: Di}
+    - day: {eliminate: Ed}
+      expect: {roles: {Cy: apprentice-seer}}
+
+- name: Gladys learns nothing from a death across the table
+  seats: {Ann: werewolf, Bo: gladys, Cy: villager, Di: villager, Ed: villager, Flo: villager, Gus: villager, Hal: villager}
+  play:
+    - night: {werewolf: Flo}
+    - day: {}
+    - night: {}
+      expect: {hinted: No neighbor has just died}
+
+- name: The Count is shown where the circle is cut
+  seats: {Ann: the-count, Bo: werewolf, Cy: villager, Di: villager, Ed: villager, Flo: villager, Gus: villager, Hal: villager}
+  play:
+    - night: {}
+      expect: {hinted: "1 wolf on their left, as far as Ed, and 0 on their right."}
+
+- name: The moderator is told when the Seer’s answer is only a seeming
+  seats: {Ann: wolf-man, Bo: seer, Cy: lycan, Di: villager, Ed: villager, Flo: villager, Gus: villager, Hal: villager}
+  play:
+    - night: {seer: Cy}
+      expect: {hinted: Cy seems to be a wolf.}
+    - day: {}
+    - night: {seer: Ann}
+      expect: {hinted: Ann does not seem to be a wolf.}
+
+- name: An illusion fools the Seer, and no other wolf check
+  seats: {Ann: werewolf, Bo: seer, Cy: one-eyed-seer, Di: illusion-artist, Ed: villager, Flo: villager, Gus: villager, Hal: villager}
+  play:
+    - night: {illusion-artist: Ann, seer: Ann, one-eyed-seer: Ann}
+      expect: {told: {seer: false, one-eyed-seer: true}}
+
+- name: An attack on anyone but the Wise Old Man earns the Seer nothing
+  seats: {Ann: werewolf, Bo: seer, Cy: wise-old-man, Di: villager, Ed: villager, Flo: villager, Gus: villager, Hal: villager}
+  play:
+    - night: {werewolf: Di}
+      expect: {unhinted: Up to 2}

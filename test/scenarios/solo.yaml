@@ -325,3 +325,93 @@
     - day: {}
     - night: {vanillacabra: [Bo, Ed]}
       expect: {deaths: [Ed], winners: [Di]}
+
+- name: A Mary killed by neither team rests
+  seats: {Ann: werewolf, Bo: blind-mary, Cy: vampire, Di: villager, Ed: villager, Flo: villager, Gus: villager, Hal: villager}
+  play:
+    - night: {vampire: Bo}
+    - day: {accuse: [Hal, Hal]}
+      expect: {deaths: [Bo], teams: {Bo: neutral}}
+    - night: {}
+      expect: {hinted: "Neither team killed her, so she rests."}
+
+- name: A surviving Bloody Mary loses with the village
+  seats: {Ann: werewolf, Bo: werewolf, Cy: bloody-mary, Di: villager, Ed: villager}
+  play:
+    - night: {werewolf: Di}
+      expect: {over: true, winners: [Ann, Bo]}
+
+- name: Father Time asks for timed days until the clock has run out three times
+  seats: {Ann: werewolf, Bo: father-time, Cy: villager, Di: villager, Ed: villager, Flo: villager, Gus: villager, Hal: villager}
+  play:
+    - night: {}
+      expect: {hinted: needs timed days}
+    - day: {clock: true}
+    - night: {}
+    - day: {clock: true}
+    - night: {}
+    - day: {clock: true}
+    - night: {}
+      expect: {unhinted: needs timed days}
+
+- name: A Hoodlum who marked nobody wins nothing
+  seats: {Ann: werewolf, Bo: hoodlum, Cy: villager, Di: villager, Ed: villager, Flo: villager, Gus: villager, Hal: villager}
+  play:
+    - night: {}
+      expect: {winners: []}
+
+- name: The Infected spoils no win but the village’s
+  seats: {Ann: werewolf, Bo: infected, Cy: tanner, Di: villager, Ed: villager, Flo: villager, Gus: villager, Hal: villager}
+  play:
+    - night: {}
+    - day: {eliminate: Cy}
+      expect: {over: true, winners: [Cy]}
+
+- name: The Lone Wolf takes over no win but the pack’s
+  seats: {Ann: lone-wolf, Bo: tanner, Cy: villager, Di: villager, Ed: villager, Flo: villager, Gus: villager, Hal: villager}
+  play:
+    - night: {}
+    - day: {eliminate: Bo}
+      expect: {over: true, winners: [Bo]}
+
+- name: A Vampire holds up the Red Wolves’ win
+  seats: {Ann: red-wolf, Bo: red-wolf, Cy: vampire, Di: villager, Ed: villager}
+  play:
+    - night: {red-wolf: Di}
+      expect: {deaths: [Di], over: false}
+
+- name: The Savant has no kill against two wolves
+  seats: {Ann: werewolf, Bo: werewolf, Cy: savant, Di: villager, Ed: villager, Flo: villager, Gus: villager, Hal: villager}
+  play:
+    - night: {}
+      expect: {hinted: The Savant kills only when three wolves or more were dealt.}
+
+- name: The Tanner’s win leaves no room for a surviving Savant
+  seats: {Ann: werewolf, Bo: tanner, Cy: savant, Di: villager, Ed: villager, Flo: villager, Gus: villager, Hal: villager}
+  play:
+    - night: {}
+    - day: {eliminate: Bo}
+      expect: {over: true, winners: [Bo]}
+
+- name: Nostradamus’s word is put on record
+  seats: {Ann: werewolf, Bo: nostradamus, Cy: villager, Di: villager, Ed: villager, Flo: villager, Gus: villager, Hal: villager}
+  play:
+    - night: {nostradamus: village}
+      expect: {hinted: "Bo, Nostradamus, foretold a win for the village."}
+
+- name: The Zombie’s victim is named on one morning only, and not when dead
+  seats: {Ann: werewolf, Bo: zombie, Cy: villager, Di: villager, Ed: villager, Flo: villager, Gus: villager, Hal: villager}
+  play:
+    - night: {zombie: Cy}
+      expect: {said: Cy has no vote}
+    - day: {}
+    - night: {zombie: Di, werewolf: Di}
+      expect: {unsaid: has no vote}
+
+- name: The Bogeyman gets no kill for last night’s dithering
+  seats: {Ann: werewolf, Bo: bogeyman, Cy: villager, Di: villager, Ed: villager, Flo: villager, Gus: villager, Hal: villager}
+  play:
+    - night: {}
+    - day: {}
+    - night: {werewolf: Cy, bogeyman: Di}
+      expect: {deaths: [Cy]}

@@ -410,3 +410,113 @@
     - day: {}
     - night: {werewolf: [Ed, Flo]}
       expect: {deaths: [Ed, Flo]}
+
+- name: The Alpha Wolf turns one of two victims, and can pick nobody else
+  seats: {Ann: alpha-wolf, Bo: wolf-cub, Cy: villager, Di: villager, Ed: villager, Flo: villager, Gus: villager, Hal: villager, Ida: villager, Jo: villager}
+  play:
+    - night: {}
+    - day: {eliminate: Bo}
+    - night: {werewolf: [Cy, Di], alpha-wolf: Di}
+      expect: {deaths: [Cy], barred: {alpha-wolf: [Ed]}, hinted: Show them that they are now a Werewolf.}
+
+- name: Only the pack’s attack wakes the Dreamwolf, and a vote kills
+  seats: {Ann: werewolf, Bo: dreamwolf, Cy: villager, Di: villager, Ed: villager, Flo: villager, Gus: villager, Hal: villager}
+  play:
+    - night: {}
+    - day: {eliminate: Bo}
+      expect: {deaths: [Bo]}
+
+- name: A lone Fruit Brute stops no power but the pack’s
+  seats: {Ann: fruit-brute, Bo: huntress, Cy: villager, Di: villager, Ed: villager, Flo: villager, Gus: villager, Hal: villager}
+  play:
+    - night: {huntress: Cy}
+      expect: {deaths: [Cy]}
+
+- name: The Furry’s lowered hand is not counted against twice
+  seats: {Ann: furry, Bo: villager, Cy: villager, Di: villager, Ed: villager, Flo: villager, Gus: villager, Hal: villager}
+  play:
+    - night: {}
+    - day: {clock: true, vote: {on: Hal, hands: [Bo, Cy, Di, Ed, Flo]}}
+      expect: {deaths: [Hal]}
+
+- name: The Kamikaze Wolf lets a check on anyone else pass
+  seats: {Ann: kamikaze-wolf, Bo: werewolf, Cy: seer, Di: villager, Ed: villager, Flo: villager, Gus: villager, Hal: villager}
+  play:
+    - night: {seer: Bo}
+      expect: {deaths: []}
+
+- name: Mama Wolf frames one player and no other
+  seats: {Ann: mama-wolf, Bo: seer, Cy: villager, Di: villager, Ed: villager, Flo: villager, Gus: villager, Hal: villager}
+  play:
+    - night: {mama-wolf: Cy, seer: Di}
+      expect: {told: {seer: false}}
+
+- name: A death at dawn does not keep the Sasquatch human
+  seats: {Ann: werewolf, Bo: sasquatch, Cy: hunter, Di: villager, Ed: villager, Flo: villager, Gus: villager, Hal: villager}
+  play:
+    - night: {werewolf: Cy, hunter: Di}
+    - day: {}
+      expect: {teams: {Bo: werewolf}}
+
+- name: The Starving Wolf is hungry after a quiet day, whatever the days before it
+  seats: {Ann: starving-wolf, Bo: villager, Cy: villager, Di: villager, Ed: villager, Flo: villager, Gus: villager, Hal: villager}
+  play:
+    - night: {}
+    - day: {eliminate: Hal}
+    - night: {}
+    - day: {}
+    - night: {werewolf: Cy, starving-wolf: Di}
+      expect: {deaths: [Cy, Di]}
+
+- name: A Diseased eaten by the Starving Wolf sickens the whole pack
+  seats: {Ann: starving-wolf, Bo: villager, Cy: diseased, Di: villager, Ed: villager, Flo: villager, Gus: villager, Hal: villager}
+  play:
+    - night: {}
+    - day: {}
+    - night: {werewolf: Di, starving-wolf: Cy}
+    - day: {}
+    - night: {}
+      expect: {barred: {werewolf: [Ed]}}
+
+- name: A Diseased eaten by the Outsider Wolf sickens that wolf alone
+  seats: {Ann: werewolf, Bo: outsider-wolf, Cy: diseased, Di: villager, Ed: villager, Flo: villager, Gus: villager, Hal: villager}
+  play:
+    - night: {outsider-wolf: Cy}
+    - day: {}
+    - night: {werewolf: Di}
+      expect: {deaths: [Di], barred: {outsider-wolf: [Ed]}}
+
+- name: The Wolf Cub’s two victims may sit far apart
+  seats: {Ann: werewolf, Bo: wolf-cub, Cy: villager, Di: villager, Ed: villager, Flo: villager, Gus: villager, Hal: villager}
+  play:
+    - night: {}
+    - day: {eliminate: Bo}
+    - night: {werewolf: [Cy, Gus]}
+      expect: {deaths: [Cy, Gus]}
+
+- name: The Big Bad Wolf’s neighbor may be named before the Cub’s free victim
+  seats: {Ann: big-bad-wolf, Bo: wolf-cub, Cy: villager, Di: villager, Ed: villager, Flo: villager, Gus: villager, Hal: villager}
+  play:
+    - night: {}
+    - day: {eliminate: Bo}
+    - night: {werewolf: [Cy, Di, Gus]}
+      expect: {deaths: [Cy, Di, Gus]}
+
+- name: The Leprechaun is shown the pack’s victim only
+  seats: {Ann: werewolf, Bo: outsider-wolf, Cy: leprechaun, Di: villager, Ed: villager, Flo: villager, Gus: villager, Hal: villager}
+  play:
+    - night: {outsider-wolf: Ed}
+      expect: {deaths: [Ed], hinted: The pack has no victim tonight.}
+
+- name: No shield saves a Teenage Werewolf who forgets
+  seats: {Ann: teenage-werewolf, Bo: werewolf, Cy: priest, Di: villager, Ed: villager, Flo: villager, Gus: villager, Hal: villager}
+  play:
+    - night: {priest: Ann}
+    - day: {teenage-werewolf: true}
+      expect: {deaths: [Ann]}
+
+- name: The Wolverine is nearest when the victim is the only other wolf
+  seats: {Ann: wolverine, Bo: villager, Cy: werewolf, Di: villager, Ed: villager, Flo: villager, Gus: villager, Hal: villager}
+  play:
+    - night: {werewolf: Cy}
+      expect: {told: {wolverine: true}}

@@ -47,6 +47,10 @@ describe('searchRoles', () => {
     expect(ROLES.map((role) => found(role.name)[0])).toEqual(ROLES.map((role) => role.id));
   });
 
+  test('names that begin with the words typed come before those that only hold them', () => {
+    expect(found('wolf m').slice(0, 2)).toEqual(['wolf-man', 'dreamwolf']);
+  });
+
   test('a blank search keeps the list as it is', () => {
     const backwards = [...ROLES].reverse();
     expect(searchRoles(backwards, '  ')).toEqual(backwards);

@@ -78,6 +78,52 @@ describe('the role that a form builds', () => {
     );
   });
 
+  test.each([
+    [{}, 'Plays for the village.'],
+    [{ team: 'werewolf', hunts: false }, 'Sides with the wolves but is not one.'],
+    [{ team: 'vampire' }, 'Counts as a Vampire, but takes no part in the bite.'],
+    [{ wakes: 'every-night' }, 'Plays for the village. Each night, wakes when called.'],
+  ])('%j is described as %j', (fields, description) => {
+    expect(build(fields).description).toBe(description);
+  });
+
+  test('a role that sleeps is easy, needs no box or other card, and keeps no words', () => {
+    expect(build({ words: 'Hello.' })).toMatchObject({
+      difficulty: 'easy',
+      setIds: [],
+      needs: [],
+      automation: 'full',
+      custom: { wakes: 'never', words: '' },
+    });
+  });
+
+  test('a night power wakes the role every night, which makes it harder', () => {
+    expect(build({ power: 'kill' })).toMatchObject({
+      difficulty: 'medium',
+      custom: { wakes: 'every-night' },
+    });
+  });
+
+  test.each([
+    [{ wakes: 'first-night' }, true],
+    [{ wakes: 'every-night' }, false],
+    [{ wakes: 'first-night', team: 'werewolf' }, false],
+  ])('%j is done after the first night: %j', (fields, done) => {
+    expect(build(fields).firstNightOnly).toBe(done);
+  });
+
+  test.each([
+    [{}, 'none'],
+    [{ team: 'werewolf' }, 'kill'],
+    [{ team: 'werewolf', power: 'inspect' }, 'inspect'],
+  ])('%j has the ability %s', (fields, ability) => {
+    expect(build(fields).ability).toBe(ability);
+  });
+
+  test('a village role that is moved to the werewolves starts as a hunter', () => {
+    expect(buildCustomRole('own', { ...formOf(build()), team: 'werewolf' }).wolf).toBe(true);
+  });
+
   test('opening any role and saving it changes nothing', () => {
     for (const team of TEAMS)
       for (const power of CUSTOM_POWERS)
@@ -100,6 +146,10 @@ describe('an edit and the saved decks', () => {
     const decks = [deck('own'), deck('own', 'werewolf'), deck('seer')];
     expect(decksStoppedBy(build({ team: 'village' }), decks, index)).toEqual([deck('own')]);
     expect(decksStoppedBy(build({ team: 'werewolf', weight: -9 }), decks, index)).toEqual([]);
+  });
+
+  test('a deck that could not start anyway is not blamed on the edit', () => {
+    expect(decksStoppedBy(build({ weight: 2 }), [deck('own')], indexRoles([build()]))).toEqual([]);
   });
 
   test('a deck can be moved to another copy of the role', () => {

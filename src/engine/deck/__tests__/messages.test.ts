@@ -1,5 +1,6 @@
+import { checkRequest } from '../generate';
 import { setsProblem } from '../request';
-import { BASE, cards, EXTREME, generate, owning } from './helpers';
+import { asking, BASE, cards, EXTREME, generate, owning } from './helpers';
 
 const NEVER = { suggest: false, owned: null };
 const only = (owned) => ({ suggest: true, owned });
@@ -104,4 +105,77 @@ test('required roles come first, and bring what they need', () => {
 test('an expansion needs a core box', () => {
   expect(setsProblem(['bonus', 'pro'])).toMatch(/core box/);
   expect(setsProblem(['crowdfunded'])).toBeNull();
+});
+
+test('the core boxes are named when none is owned', () => {
+  expect(setsProblem([])).toMatch(
+    /^Choose at least one core box: [^,]*Fourth Edition, [^,]*Extreme, [^,]+\.$/,
+  );
+});
+
+test('a form learns beforehand what generating would say', () => {
+  expect([12, 4, 68].map((playerCount) => checkRequest(asking({ playerCount }), BASE))).toEqual([
+    { error: null, warning: null },
+    { error: 'Choose 5 to 68 players.', warning: null },
+    { error: null, warning: generate({ playerCount: 68 }).warning },
+  ]);
+});
+
+test.each([
+  [
+    'a needed card that is not owned',
+    { requiredRoleIds: cards('hunter mason sorceress') },
+    owning(['base'], { seer: only(0) }),
+    'Sorceress needs 1 Seer card, and My box has none. Change that, or drop Sorceress.',
+  ],
+  [
+    'a role that needs both a Seer and a pack',
+    { requiredRoleIds: ['kamikaze-wolf'] },
+    owning(['crowdfunded'], { seer: NEVER }),
+    'Kamikaze Wolf needs 1 Seer card, which My box never suggests. Change that, or drop Kamikaze Wolf.',
+  ],
+  [
+    'a table full of required Villagers',
+    { playerCount: 68, requiredRoleIds: cards('seer witch hunter bodyguard tanner mason*3 villager*60') },
+    BASE,
+    'The deck needs 13 wolves, and the required roles leave no room. Drop 13 roles.',
+  ],
+  [
+    'roles that only the largest table can seat',
+    { playerCount: 66, requiredRoleIds: cards('werewolf*13 villager*55') },
+    BASE,
+    '68 required roles are too many for 66 players. Drop 2 roles, or play with 68.',
+  ],
+  [
+    'a Mason with no seat for a second',
+    { playerCount: 5, requiredRoleIds: cards('werewolf seer witch hunter mason') },
+    BASE,
+    'The deck needs 2 Mason cards, and the required roles leave no room. Drop 1 role, or play with 6.',
+  ],
+  [
+    'two wolves too many',
+    { playerCount: 6, requiredRoleIds: cards('werewolf*4') },
+    BASE,
+    '4 wolves among 6 players would win at the deal. Drop 2 wolves, or play with 9.',
+  ],
+])('the refusal of %s names the cure', (_, request, collection, error) => {
+  expect(generate(request, collection)).toEqual({ error });
+});
+
+test('a required role is dealt though My box never suggests it, and a needed one when it is owned', () => {
+  const box = { sorceress: NEVER, seer: only(1) };
+  const { roleIds } = generate({ requiredRoleIds: ['sorceress'] }, owning(['base'], box));
+  expect(roleIds.slice(0, 2)).toEqual(['sorceress', 'seer']);
+});
+
+test.each([
+  [
+    'Fewer required roles would do.',
+    { playerCount: 5, requiredRoleIds: cards('hunter seer witch bodyguard') },
+    BASE,
+  ],
+  ['Add a card set, or aim for −2.', { playerCount: 68, requiredRoleIds: ['seer'] }, BASE],
+  ['Add a card set, or aim for −2.', { playerCount: 68 }, owning(['base'], { 'wolf-cub': NEVER })],
+])('a warning ends “%s” for %j', (remedy, request, collection) => {
+  expect(generate(request, collection).warning.split('. ').at(-1)).toBe(remedy);
 });

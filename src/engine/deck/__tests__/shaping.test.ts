@@ -126,3 +126,48 @@ test('a copy takes the first free name that fits', () => {
   expect(copyName('Friday copy', ['Friday', 'Friday copy'])).toBe('Friday copy 2');
   expect(copyName('🐺'.repeat(40), [])).toBe(`${'🐺'.repeat(35)} copy`);
 });
+
+test('a game has 68 players at most', () => {
+  expect(startProblem(cards('werewolf*13 villager*56'), BUNDLED_ROLES)).toBe('A game needs 5 to 68 players.');
+});
+
+test('a wolf keeps half a table of Vampires from winning at the deal', () => {
+  expect(startProblem(cards('vampire*3 werewolf villager*2'), BUNDLED_ROLES)).toBeNull();
+  expect(startProblem(cards('vampire werewolf villager*4'), BUNDLED_ROLES)).toBeNull();
+});
+
+test.each([
+  ['a deck that can’t start anyway', 'werewolf*4 seer villager*3'],
+  ['a pack with Vampires against it', 'werewolf vampire*2 seer villager*16'],
+  ['a pack at the top of its range', 'werewolf*3 seer villager*8'],
+  ['a table three short of the Ghost’s liking', 'werewolf*2 seer ghost villager*7'],
+  ['a village with another way to learn', 'werewolf aura-seer villager*4'],
+])('there is no note on %s', (_, deck) => {
+  expect(deckNotes(cards(deck), EVERYTHING)).toEqual([]);
+});
+
+test('a note says when My box has none of a card', () => {
+  const collection = owning(['base'], { seer: { suggest: true, owned: 0 } });
+  expect(deckNotes(cards('werewolf seer villager*4'), collection)).toEqual([
+    'This deck takes 1 Seer card, and My box has none.',
+  ]);
+});
+
+test('of swaps that balance alike, one that the box lacks comes last', () => {
+  const collection = owning(['base'], { witch: { suggest: true, owned: 0 } });
+  const ranked = rankChoices(cards('werewolf*2 seer villager*3'), 2, collection);
+  expect(ranked.slice(0, 2).map((role) => role.id)).toEqual(['chupacabra', 'witch']);
+});
+
+test('a refit counts Vampires as the hunters of a deck with no wolf', () => {
+  expect(refitDeck(cards('vampire seer villager*4'), 7, EXTREME).add).toEqual(['villager']);
+  expect(refitDeck(cards('vampire*2 seer villager*3'), 5, EXTREME).remove).toEqual(['vampire']);
+});
+
+test.each([
+  ['Friday copy 12', 'Friday copy'],
+  ['A copy of Friday', 'A copy of Friday copy'],
+  [`${'x'.repeat(34)} yyyyy`, `${'x'.repeat(34)} copy`],
+])('a first copy of %j is %j', (name, copy) => {
+  expect(copyName(name, [])).toBe(copy);
+});

@@ -80,3 +80,21 @@ test('a custom role plays for its team', () => {
   const { ending } = withOwl(none, { team: 'neutral' }).night().day({ eliminate: 'Ann' }).board;
   expect(ending.wins.map(({ title }) => title)).toEqual(['The village wins', 'The Owl wins']);
 });
+
+test('a custom avenger is told aloud what it may do', () => {
+  const game = withOwl({ power: 'revenge', wakes: 'never' }).upTo('werewolf').pick('Bo').upTo('trigger');
+  game.tap('Di');
+  expect([game.prompt.say, game.secrets]).toEqual([
+    ['Silence, please. Bo, you may take one player with you.'],
+    ['Bo, the Owl, chooses now. Tap the player they point to.', 'Bo, the Owl, took revenge on Di.'],
+  ]);
+  game.tap('Di');
+  expect(game.prompt.confirmLabel).toBe('No choice');
+});
+
+test('a plain custom villager seems no wolf, and dies without a last act', () => {
+  const game = withOwl({ power: 'none', wakes: 'never' }).upTo('werewolf').pick('Bo');
+  game.tap('Bo');
+  expect(game.prompt.signals).toMatchObject([{ value: false }]);
+  expect(game.upTo('dawn').pick().prompt.kind).toBe('day');
+});

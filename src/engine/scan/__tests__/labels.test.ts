@@ -1,7 +1,7 @@
 import { CARD_BACK_CODES } from '../../../data/cardBacks';
 import { BUNDLED_ROLES, indexRoles, MAX_PLAYERS, roleOf, ROLES } from '../../../data/catalog';
 import { countCards } from '../../deck';
-import { codeBook, lookUp } from '../codeBook';
+import { codeBook, labelTable, lookUp } from '../codeBook';
 import { labelCodesFor } from '../labelCodes';
 import { enoughFor, labelsFor } from '../labels';
 import { labelSheetHtml, qrDrawing } from '../labelSheet';
@@ -34,6 +34,12 @@ describe('the label table', () => {
     expect(new Set(codes.map((code) => qrDrawing(code).size))).toEqual(new Set([29]));
   });
 
+  it('grows only by the moderator’s own roles', () => {
+    expect(labelTable([...ROLES, ownRole]).slice(CARD_BACK_CODES.length)).toMatchObject([
+      { roleId: 'custom-1', setId: 'custom' },
+    ]);
+  });
+
   it('has a label for every card of the largest deck', () => {
     const labels = labelsFor(enoughFor(ROLES, MAX_PLAYERS));
     for (const role of ROLES) {
@@ -52,6 +58,32 @@ describe('a label sheet', () => {
   it('gives a custom role a label that needs no teaching', () => {
     const [label] = labelsFor(enoughFor([ownRole], 10));
     expect(codeBook(indexRoles([ownRole]), new Map()).get(label.code)).toBe('custom-1');
+  });
+
+  it('has no more labels of a role than a deck of that size can hold', () => {
+    const roles = ['seer', 'villager'].map((id) => roleOf(BUNDLED_ROLES, id));
+    expect(enoughFor(roles, 10).map(({ count }) => count)).toEqual([1, 10]);
+  });
+
+  it('fills numbered pages of 56 labels, with nothing else between them', () => {
+    const labels = Array.from({ length: 57 }, () => ({ code: 'DC-N39JGQPW', roleName: 'Seer' }));
+    const outline = labelSheetHtml(labels, 'A4')
+      .replace(/<figure>.*?<\/figure>/g, '#')
+      .replace(/<header>[^]*?<span>(\S+ \/ \d+)<\/span><\/header>/g, '$1');
+    expect(outline).toContain(
+      `<body><section>1 / 2<main>${'#'.repeat(56)}</main></section><section>2 / 2<main>#</main></section></body>`,
+    );
+  });
+
+  it('draws a square for each dark module of a code, inside its quiet zone', () => {
+    const { path } = qrDrawing('DC-N39JGQPW');
+    expect(path).toMatch(/^(M\d+ \d+h1v1h-1z)+$/);
+    // The middle row of the finder pattern, which every QR symbol has at its top left.
+    const row = Array.from({ length: 12 }, (_, x) => (path.includes(`M${x} 7h`) ? '#' : '.'));
+    expect(row.join('')).toBe('....#.###.#.');
+    expect(labelSheetHtml([{ code: 'DC-N39JGQPW', roleName: 'Seer' }], 'A4')).toContain(
+      `<path d="${path}"/>`,
+    );
   });
 
   it('keeps a custom name as text', () => {

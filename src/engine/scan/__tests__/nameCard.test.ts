@@ -5,6 +5,7 @@ it.each([
   ['“Mary  Jo”', 'Mary Jo'],
   ["O'Neil-Smith.", "O'Neil-Smith"],
   ['Sam 2', 'Sam 2'],
+  ['Alexandrina Victoria', 'Alexandrina Victoria'],
   ['Élodie', 'Élodie'],
   ['美咲', '美咲'],
   ['— . ,', null],
@@ -22,4 +23,8 @@ it('offers the first name at once, and another only when it is read twice runnin
   expect(shownAfter('Ada')).toBe('Ada');
   expect(shownAfter('Ada', null, 'Ben', null, 'Ben')).toBe('Ada');
   expect(shownAfter('Ada', 'Ben', 'Ben')).toBe('Ben');
+});
+
+it('goes on offering a name after its card is taken away', () => {
+  expect(['Ada', null, null].reduce(afterRead, NO_READING).shown).toBe('Ada');
 });

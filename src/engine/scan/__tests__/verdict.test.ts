@@ -2,8 +2,8 @@ import fc from 'fast-check';
 import { BUNDLED_ROLES, ROLES } from '../../../data/catalog';
 import { without } from '../../deck/cards';
 import { codeBook, lookUp } from '../codeBook';
-import { judgeLesson } from '../teaching';
-import { judgeCard, judgeFrame, makeRoomFor, unscannedRoles } from '../verdict';
+import { codesTaughtAs, judgeLesson } from '../teaching';
+import { judgeCard, judgeFrame, makeRoomFor, needsAnswer, unscannedRoles } from '../verdict';
 
 const taught = { v: 'villager', s: 'seer', s2: 'seer', w: 'werewolf', h: 'hunter', gone: 'no-such-role' };
 const book = codeBook(BUNDLED_ROLES, new Map(Object.entries(taught)));
@@ -28,6 +28,8 @@ it.each([
   ['a web address', [], ['HTTPS://example.com'], { kind: 'unknown', webAddress: true }],
   ['the name of a built-in', [], ['__proto__'], { kind: 'unknown', webAddress: false }],
   ['a card whose role is gone', [], ['gone'], { kind: 'unknown' }],
+  ['a 300-character code', [], ['7'.repeat(300)], { kind: 'unknown' }],
+  ['a card beside an oversized code', [], ['7'.repeat(301), 's'], { kind: 'fits' }],
   ['a 2,000-character code', [], ['7'.repeat(2000)], { kind: 'oversized' }],
 ])('judges %s', (_, before, frame, verdict) => {
   expect(judgeFrame(frame, book, tableAfter(...before))).toMatchObject(verdict);
@@ -67,4 +69,26 @@ it.each([
 
 it('lets a taught role correct a label', () => {
   expect(codeBook(BUNDLED_ROLES, new Map([['DC-6IQKNPPT', 'seer']])).get('DC-6IQKNPPT')).toBe('seer');
+});
+
+it('lists the codes taught as one role', () => {
+  expect(codesTaughtAs('seer', new Map(Object.entries(taught)))).toEqual(['s', 's2']);
+});
+
+it('forgets a taught card whose role is gone', () => {
+  expect(codeBook(BUNDLED_ROLES, new Map(Object.entries(taught))).has('gone')).toBe(false);
+});
+
+it.each([
+  ['wolf-cub', 'werewolf'],
+  ['hunter', 'villager'],
+  ['tanner', 'villager'],
+])('guesses that an unexpected %s took the place of a %s', (roleId, guess) => {
+  expect(makeRoomFor(roleId, tableAfter()).displaced).toEqual([guess]);
+});
+
+it('waits for an answer only about a card that may be this player’s', () => {
+  const kinds = ['unknown', 'oversized', 'duplicate', 'outside', 'tooMany', 'crowded'];
+  expect(kinds.filter((kind) => needsAnswer({ kind }))).toEqual(['unknown', 'outside', 'tooMany']);
+  expect(needsAnswer(null)).toBe(false);
 });

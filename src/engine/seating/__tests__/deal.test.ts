@@ -5,7 +5,7 @@ import { offeredRoles } from '../../catalog';
 import { startProblem } from '../../deck';
 import { DEFAULT_HOUSE_RULES, type DealMode } from '../../game/record';
 import { beginProblem, setupOf, spareCardOf } from '../begin';
-import { losesWork, newSeating, redeal, rematchOf } from '../deal';
+import { hasScannedCards, losesWork, newSeating, redeal, rematchOf } from '../deal';
 import { addPlayer, deckChange, dropPlayer } from '../players';
 import { moveSeat, patchSeat } from '../seats';
 import { EMPTY_SEAT, type Seating } from '../types';
@@ -140,6 +140,21 @@ describe('adding and dropping players', () => {
     expect([Math.min(...sizes), Math.max(...sizes)]).toEqual([5, 68]);
   });
 
+  it('keeps a card that a scan swapped in, and says both what goes in and what comes out', () => {
+    const roleIds = SEVEN_ROLES.map((id) => (id === 'bodyguard' ? 'hunter' : id));
+    expect(deckChange(addPlayer({ ...seated('scan'), roleIds }, 'Hal', OWNED, 2), index)).toBe(
+      'Add to the deck: Hunter × 1 and Villager × 1. Take out of the deck: Bodyguard × 1.',
+    );
+  });
+
+  it('returns to the first deck when as many come back as left', () => {
+    const roleIds = 'werewolf werewolf seer hunter witch cupid prince mayor lycan'.split(' ');
+    let seating = newSeating(deck(roleIds), 'quick', 1);
+    for (let turn = 0; turn < 4; turn++) seating = dropPlayer(seating, 0, OWNED, turn);
+    for (let turn = 0; turn < 4; turn++) seating = addPlayer(seating, '', OWNED, turn);
+    expect([...seating.roleIds].sort()).toEqual([...roleIds].sort());
+  });
+
   it('takes back a scanned card that the deck no longer holds', () => {
     expect(cards(dropPlayer(scanned(), 0, OWNED, 2))).toEqual([...SEVEN_ROLES.slice(1, -1), null]);
   });
@@ -163,4 +178,26 @@ it('sets aside an owned card from outside the deck, and begins with that same ca
     expect(['witch', 'villager', 'seer', 'bodyguard', 'drunk']).not.toContain(card.id);
     expect([heldFor.id, setupOf(seating, owned, START).spareRoleId]).toEqual(['drunk', card.id]);
   }
+});
+
+it('starts a set-up with nothing pulled, and not as a rematch', () => {
+  expect(seated('quick')).toMatchObject({ rematch: false, pulled: [] });
+});
+
+it('counts a changed name or face as lost work, and an empty seat as none', () => {
+  const losesTo = (patch) => losesWork(seated('quick'), patchSeat(seated('quick'), 0, patch));
+  expect([losesTo({ name: 'Zed' }), losesTo({ photoId: null })]).toEqual([true, true]);
+  expect(losesWork(newSeating(deck(SEVEN_ROLES), 'quick', 1), seated('quick'))).toBe(false);
+});
+
+it('has scanned cards from the first scan on', () => {
+  const begun = patchSeat(seated('scan'), 0, { roleId: 'seer' });
+  expect([seated('scan'), begun, seated('quick')].map(hasScannedCards)).toEqual([false, true, false]);
+});
+
+it('names the last missing card, and a fault in the first seat', () => {
+  expect(beginProblem(patchSeat(scanned(), 2, { roleId: null }), index)).toBe('1 player still needs a card.');
+  expect(beginProblem(patchSeat(scanned(), 0, { name: 'x'.repeat(21) }), index)).toBe(
+    'Check the name in seat 1.',
+  );
 });

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { plainRoles } from '../../../../test/storage/samples';
 import { nameProblems } from '../begin';
 import { newSeating } from '../deal';
-import { parseNameList } from '../nameList';
+import { isPastedList, parseNameList } from '../nameList';
 import { enterName, seatForName, suggestNames } from '../naming';
 import { EMPTY_SEAT } from '../types';
 
@@ -63,6 +63,40 @@ describe('a list of names', () => {
     'Jo :)',
   ])('keeps %j whole', (name) => {
     expect(parseNameList(`${name}\n2. ${name}\nAnn, ${name}`)).toEqual([name, name, 'Ann', name]);
+  });
+
+  it.each([
+    ['Ann; Salt and Pepper', ['Ann', 'Salt and Pepper']],
+    ['Salt and Pepper,', ['Salt and Pepper']],
+    ['Ann, Bo and Sam B.', ['Ann', 'Bo', 'Sam B.']],
+    ['Ann, Bo and Dr. No', ['Ann', 'Bo', 'Dr. No']],
+    ['Names,\nAnn, Bo', ['Ann', 'Bo']],
+    ['Name,Paid\nAnn,yes', ['Ann']],
+  ])('parts %j into %j', (text, names) => {
+    expect(parseNameList(text)).toEqual(names);
+  });
+
+  it('is known when it is pasted after a name, or over one of the same length', () => {
+    expect([isPastedList('Ann', 'Ann, Bo'), isPastedList('Charlie', 'Ann, Bo')]).toEqual([true, true]);
+  });
+
+  it('drops only as many repeats as there are seats too few', () => {
+    expect(entered('A,a,B,b,C,D').names).toEqual([...'ABbCD']);
+  });
+
+  it('reports a name that is already seated', () => {
+    expect(entered('Bo,ann', 1, ['Ann']).report).toBe('Repeated: “ann”.');
+  });
+
+  it('quotes five names in full, and does not measure those without a seat', () => {
+    const twenty = 'x'.repeat(20);
+    expect(entered([...'ABCDEFGH', twenty, `${twenty}y`].join()).report).toBe(
+      `No seat left for: “F”, “G”, “H”, “${twenty}” and “${twenty}…”.`,
+    );
+  });
+
+  it('may be 5,000 characters long', () => {
+    expect(entered('Ann\nBo'.padEnd(5000, '\n')).report).toBeNull();
   });
 
   it('keeps a comma that is quoted, or typed', () => {
@@ -136,4 +170,8 @@ it('suggests absent past names, completions first, and seats one without overwri
     seatForName(seatsFor('Ann'), 0, 'Bo'),
   ]).toEqual([1, 2, null]);
   expect(seatForName(seats, null, 'Anna')).toBe(2);
+});
+
+it('seats a suggested name after the current seat before going round', () => {
+  expect(seatForName(seatsFor('', 'Ann', ''), 1, 'Bo')).toBe(2);
 });

@@ -95,3 +95,19 @@ test('the clocks run on within a phase, and with no game at all', () => {
     'night running 120',
   );
 });
+
+test('each accusation gets a whole defense, whatever was left of the last', () => {
+  const begun = timerAt(startClock(newTimer(day, settings), 'defense', at(0)), 20_000);
+  expect(shown(followGame(begun, defense, at(20)))).toBe('defense running 60');
+});
+
+test('a step of the game that changes no clock leaves the timer as the same object', () => {
+  const accused = timerAt(followGame(dayAt(20), defense, at(20)), 50_000);
+  expect(followGame(accused, { ...defense }, at(50))).toBe(accused);
+});
+
+test('the day counts as interrupted from the accusation to the verdict', () => {
+  const accused = followGame(dayAt(20), defense, at(20));
+  const timers = [dayAt(20), accused, followGame(accused, day, at(20))];
+  expect(timers.map(({ dayInterrupted }) => dayInterrupted)).toEqual([false, true, false]);
+});

@@ -1,0 +1,38 @@
+// Going home counts as a death for links and heirs, and for nothing that a role gains by dying.
+import { gameOf } from '../../../../test/games';
+
+function afterBoLeaves(game) {
+  game.send({ type: 'sendHome', seat: 1, quietly: false });
+  return game;
+}
+
+test('an Influencer who went home adds no vote', () => {
+  const game = afterBoLeaves(gameOf('werewolf influencer').night());
+  game.answer('accuse', 'Cy');
+  expect(game.secrets).toEqual([]);
+});
+
+test('a Mary who went home is not woken', () => {
+  const game = afterBoLeaves(gameOf('werewolf blind-mary').night());
+  expect(game.day().upTo('blind-mary').prompt.pretend).toBe(true);
+});
+
+test('a Master Tanner wins nothing by going home, however late', () => {
+  const game = afterBoLeaves(gameOf('werewolf master-tanner').night().day().night().day().night());
+  expect(game.game.state.banked).toEqual([]);
+});
+
+test('a day on which someone only went home still turns the Sasquatch', () => {
+  const game = afterBoLeaves(gameOf('werewolf villager sasquatch').night());
+  expect(game.day().tile('Cy').team).toBe('werewolf');
+});
+
+test('an heir made in the middle of the night’s calls is told at the next nightfall', () => {
+  const game = afterBoLeaves(gameOf('werewolf seer apprentice-seer').upTo('werewolf'));
+  expect(game.night().day().secrets).toEqual(['Tap Cy and show that they are now the Seer.']);
+});
+
+test('a wounded Tough Guy who went home is not mourned at dawn', () => {
+  const game = afterBoLeaves(gameOf('werewolf tough-guy').night({ werewolf: 'Bo' }));
+  expect(game.day().upTo('dawn').secrets).toEqual(['Nobody was attacked.']);
+});
