@@ -69,6 +69,10 @@ function* samples(setId) {
 }
 
 // Taste can't be asserted, but a change to it can be read: these files show what the generator builds.
-test.each(['base', 'extreme', 'crowdfunded'])('the sample %s decks are as last read', (setId) => {
-  expectPrintout(`decks-${setId}.txt`, samples(setId));
-});
+test.each(['base', 'extreme', 'crowdfunded'])(
+  'the sample %s decks are as last read',
+  (setId) => {
+    expectPrintout(`decks-${setId}.txt`, samples(setId));
+  },
+  20_000,
+);

@@ -1,7 +1,14 @@
 // Lets Mocha run the engine's Jest tests. It keeps modules loaded between mutants, which Jest does not.
+const { createContext, Script } = require('node:vm');
 const { expect } = require('expect');
 const { bind } = require('jest-each');
 
-const test = (...args) => globalThis.it(...args.slice(0, 2));
+const JEST_TIMEOUT_MS = 5000;
+const context = createContext();
+const callBody = new Script('body()');
+
+// Cuts an endless loop short here, as Stryker would wait a minute and then load everything again.
+const test = (name, body, timeout = JEST_TIMEOUT_MS) =>
+  globalThis.it(name, () => callBody.runInContext(Object.assign(context, { body }), { timeout }));
 test.each = bind(test, false);
 Object.assign(globalThis, { expect, test });
