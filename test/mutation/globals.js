@@ -3,12 +3,12 @@ const { createContext, Script } = require('node:vm');
 const { expect } = require('expect');
 const { bind } = require('jest-each');
 
-const JEST_TIMEOUT_MS = 5000;
+const USUAL_TIMEOUT_MS = 5000;
 const context = createContext();
 const callBody = new Script('body()');
 
 // Cuts an endless loop short here, as Stryker would wait a minute and then load everything again.
-const test = (name, body, timeout = JEST_TIMEOUT_MS) =>
+const test = (name, body, timeout = USUAL_TIMEOUT_MS) =>
   globalThis.it(name, () => callBody.runInContext(Object.assign(context, { body }), { timeout }));
 test.each = bind(test, false);
 Object.assign(globalThis, { expect, test });

@@ -143,3 +143,38 @@ test('a day has one elimination, and its clock runs out once', () => {
   }
   expect(game.game.state.clocksRunOut).toBe(1);
 });
+
+test('an answer that names its own seats ignores the draft, and is refused for the same reasons as a tap', () => {
+  const game = gameOf('werewolf cupid').upTo('cupid');
+  game.tap('Cy');
+  game.send({ type: 'answer', promptId: game.prompt.id, seats: [2, 3] });
+  expect(game.night({ werewolf: 'Cy' }).out).toEqual(['Cy', 'Di']);
+
+  const answer = { type: 'answer', promptId: game.prompt.id };
+  expect(game.refusalOf({ ...answer, optionId: 'accuse', seats: [2] })).toBe('Cy is out of the game.');
+  expect(game.refusalOf({ ...answer, optionId: 'fly', seats: [0] })).toBe('That choice is not open now.');
+});
+
+test('a tap is stale once a correction has put another call first', () => {
+  const game = gameOf('werewolf').upTo('werewolf');
+  const tap = { type: 'tapSeat', promptId: game.prompt.id, seat: 3 };
+  game.send({ type: 'changeRole', seat: 1, roleId: 'bodyguard' });
+  expect(game.refusalOf(tap)).toBe('That step has already been answered.');
+});
+
+test('picks that an option can’t take are dropped when it is chosen', () => {
+  const game = gameOf('werewolf magician').upTo('magician');
+  game.choose('silence');
+  game.tap('Bo');
+  game.choose('check');
+  expect([chosen(game), picked(game)]).toEqual(['check', []]);
+});
+
+test('a count of no hands spares', () => {
+  const game = gameOf('werewolf').night();
+  game.answer('accuse', 'Bo');
+  expect(() => game.tap('Cy')).toThrow('Nobody needs picking now.');
+  game.choose('tally');
+  expect(() => game.tap('Cy')).toThrow('Nobody needs picking now.');
+  expect(game.pick().prompt.say[0]).toBe('Bo is spared.');
+});

@@ -1,5 +1,5 @@
 import { gameOf } from '../../../../test/games';
-import { boardView, logOf, resumeGame } from '../..';
+import { boardView, logOf, resumeGame, summarize } from '../..';
 
 const undo = { type: 'undo' };
 const reopened = ({ setup, events, draft }) =>
@@ -142,4 +142,38 @@ test('events carry their type, actor, target, round and phase', () => {
     'day 1 note null 5',
     'day 1 target null 6',
   ]);
+});
+
+test('an undo replays only the current phase, in a reopened game too', () => {
+  const game = gameOf('werewolf').night().day().night();
+  const dayBegan = logOf(game.game).find(({ text }) => text === 'Day 2').actionId;
+  game.answer('accuse', 'Bo');
+  const { checkpoint } = game.game;
+  expect([checkpoint.count, reopened(game.game).checkpoint.count]).toEqual([dayBegan, dayBegan]);
+  game.send(undo);
+  expect(game.game.checkpoint).toBe(checkpoint);
+});
+
+test('a new game has nothing pending, and its cast is its deck', () => {
+  expect(gameOf('werewolf').game.state).toMatchObject({
+    cast: ['werewolf', 'villager'],
+    marks: [],
+    attacks: [],
+    fallen: [],
+    tasks: [],
+    steps: [],
+    woken: [],
+    news: [],
+    asides: [],
+    banked: [],
+  });
+});
+
+test('a stored mark of a kind that the app no longer knows is passed over', () => {
+  const game = gameOf('werewolf spellcaster').night({ spellcaster: 'Cy' });
+  const { setup, events, draft } = game.game;
+  const stored = JSON.stringify({ setup, events, draft }).replace('"kind":"silenced"', '"kind":"hushed"');
+  game.game = resumeGame(JSON.parse(stored));
+  expect([game.tile('Cy').badges, game.board.day.votesNeeded]).toEqual([[], 5]);
+  expect(summarize(game.game).players[2].statuses).toEqual([]);
 });
