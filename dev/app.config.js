@@ -1,5 +1,6 @@
 // Expo Go and a browser build no native code, so they take only this much of the app's configuration.
-const { name, slug, version, orientation, userInterfaceStyle, backgroundColor } = require('../app.json').expo;
+const { name, slug, version, orientation, userInterfaceStyle, backgroundColor, experiments } =
+  require('../app.json').expo;
 
 module.exports = {
   name,
@@ -8,5 +9,6 @@ module.exports = {
   orientation,
   userInterfaceStyle,
   backgroundColor,
+  experiments,
   web: { output: 'single', favicon: '../src/assets/images/emblem.png' },
 };

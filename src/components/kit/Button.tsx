@@ -1,5 +1,5 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { cubicBezier, useReducedMotion } from 'react-native-reanimated';
 import { buttonFaces, goldRim, maxTextScale, radius, space, TOUCH, type ButtonTone } from '../../theme';
@@ -7,7 +7,7 @@ import { Icon } from './Icon';
 import { Tap, type TapProps } from './Tap';
 import { Text } from './Text';
 
-interface Props extends Omit<TapProps, 'children'> {
+interface Look {
   label: string;
   tone?: ButtonTone;
   icon?: string;
@@ -16,6 +16,9 @@ interface Props extends Omit<TapProps, 'children'> {
   small?: boolean;
   /** Shrinks a long label to fit, so that the button never grows. */
   oneLine?: boolean;
+}
+
+interface Props extends Look, Omit<TapProps, 'children'> {
   /** Its share of a row. */
   flex?: number;
 }
@@ -28,6 +31,38 @@ const SPRING = {
   transitionTimingFunction: cubicBezier(0.3, 1.8, 0.5, 1),
 } as const;
 
+/** Apart from the button, so that a new handler or a lock doesn't redraw it. */
+const Body = memo(function Body(props: Look & { tone: ButtonTone; pressed: boolean }): ReactElement {
+  const { label, tone, icon, iconOnly, small, oneLine, pressed } = props;
+  const still = useReducedMotion();
+  const { stops, ink, glow } = buttonFaces[tone];
+  return (
+    <Animated.View
+      style={[
+        styles.body,
+        { boxShadow: `0 4px 16px ${glow}` },
+        !still && { ...SPRING, transform: [{ scale: pressed ? 0.96 : 1 }] },
+      ]}
+    >
+      <LinearGradient colors={stops} style={[styles.face, small && styles.smallFace]}>
+        {icon && <Icon name={icon} size={small ? 18 : 22} color={ink} />}
+        {!iconOnly && (
+          <Text
+            variant="button"
+            color={ink}
+            center
+            maxFontSizeMultiplier={maxTextScale.control}
+            {...(oneLine && ONE_LINE)}
+            style={[styles.label, small && styles.smallLabel]}
+          >
+            {label}
+          </Text>
+        )}
+      </LinearGradient>
+    </Animated.View>
+  );
+});
+
 export function Button({
   label,
   tone = 'primary',
@@ -39,8 +74,7 @@ export function Button({
   style,
   ...rest
 }: Props): ReactElement {
-  const still = useReducedMotion();
-  const { stops, ink, glow } = buttonFaces[rest.disabled ? 'quiet' : tone];
+  const look = { label, tone: rest.disabled ? 'quiet' : tone, icon, iconOnly, small, oneLine };
   return (
     <Tap
       aria-label={label}
@@ -48,31 +82,7 @@ export function Button({
       pressedStyle={styles.pressed}
       {...rest}
     >
-      {({ pressed }) => (
-        <Animated.View
-          style={[
-            styles.body,
-            { boxShadow: `0 4px 16px ${glow}` },
-            !still && { ...SPRING, transform: [{ scale: pressed ? 0.96 : 1 }] },
-          ]}
-        >
-          <LinearGradient colors={stops} style={[styles.face, small && styles.smallFace]}>
-            {icon && <Icon name={icon} size={small ? 18 : 22} color={ink} />}
-            {!iconOnly && (
-              <Text
-                variant="button"
-                color={ink}
-                center
-                maxFontSizeMultiplier={maxTextScale.control}
-                {...(oneLine && ONE_LINE)}
-                style={[styles.label, small && styles.smallLabel]}
-              >
-                {label}
-              </Text>
-            )}
-          </LinearGradient>
-        </Animated.View>
-      )}
+      {({ pressed }) => <Body {...look} pressed={pressed} />}
     </Tap>
   );
 }

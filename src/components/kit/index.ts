@@ -28,4 +28,5 @@ export { textRoom } from './textRoom';
 export { TextSheet } from './TextSheet';
 export { useJustOpened } from './useJustOpened';
 export { useLeaveGuard } from './useLeaveGuard';
+export { useScreenfulFirst } from './useScreenfulFirst';
 export { useSize } from './useSize';

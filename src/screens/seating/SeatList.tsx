@@ -1,6 +1,6 @@
-import { useDeferredValue, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Card } from '../../components/kit';
+import { Card, useScreenfulFirst } from '../../components/kit';
 import type { SeatSetup } from '../../engine/game/record';
 import { nameProblems } from '../../engine/seating/begin';
 import { useRoleIndex } from '../../stores/customRoles';
@@ -17,11 +17,11 @@ const FIRST_SCREENFUL = 9;
 /** Every field stays mounted, so Return can always reach the next. Those below the fold are drawn after the rest. */
 export function SeatList({ seats, entry: { lastTyped, fields } }: Props): ReactElement {
   const index = useRoleIndex();
-  const drawn = useDeferredValue(seats.length, FIRST_SCREENFUL);
+  const drawn = useScreenfulFirst(seats, FIRST_SCREENFUL);
   const problems = nameProblems(seats, lastTyped?.report === null ? lastTyped.seat : null);
   return (
     <Card style={styles.card}>
-      {seats.slice(0, drawn).map(({ name, photoId, roleId }, seat) => (
+      {drawn.map(({ name, photoId, roleId }, seat) => (
         <SeatRow
           key={seat}
           seat={seat}

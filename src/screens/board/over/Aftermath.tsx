@@ -1,21 +1,20 @@
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Card, Icon, List, Row, Segmented, Text } from '../../../components/kit';
+import { List, Segmented, Text } from '../../../components/kit';
 import { recapOf } from '../../../engine';
-import type { RecapChapter, TileView } from '../../../engine/view/types';
+import type { TileView } from '../../../engine/view/types';
 import { openSheet } from '../../../stores/board';
 import { colors, goldRim, radius, space } from '../../../theme';
-import { lookOf } from '../phases';
 import { PLAYER_ROW_HEIGHT, PlayerRow } from '../PlayerRow';
 import type { GameProps } from '../sheets/types';
-import { StoryLine } from '../StoryLine';
+import { recapLines, RecapRow, type RecapLine } from './RecapRow';
 
 const PAGES = [
   { value: 'roles', label: 'Every role' },
   { value: 'recap', label: 'Recap' },
 ] as const;
 
-type Item = { tile: TileView; won: boolean } | RecapChapter;
+type Item = { tile: TileView; won: boolean } | RecapLine;
 
 /** Every role, or the game told night by night, under its children. */
 export function Aftermath({
@@ -26,14 +25,16 @@ export function Aftermath({
   const [page, setPage] = useState<(typeof PAGES)[number]['value']>('roles');
   const items = useMemo((): Item[] => {
     if (!ending) return [];
-    if (page === 'recap') return recapOf(game);
+    if (page === 'recap') return recapLines(recapOf(game));
     return tiles.map((tile) => ({ tile, won: ending.wins.some(({ seats }) => seats.includes(tile.seat)) }));
   }, [game, tiles, ending, page]);
   return (
     <List
       data={items}
-      keyExtractor={(item) => ('tile' in item ? String(item.tile.seat) : item.title)}
-      renderItem={({ item }) => ('tile' in item ? <Player {...item} /> : <Chapter {...item} />)}
+      keyExtractor={(item) =>
+        'tile' in item ? String(item.tile.seat) : `${item.chapter.title}/${item.place}`
+      }
+      renderItem={({ item }) => ('tile' in item ? <Player {...item} /> : <RecapRow {...item} />)}
       estimatedItemSize={PLAYER_ROW_HEIGHT + space.sm}
 
       ListHeaderComponent={
@@ -57,22 +58,6 @@ function Player({ tile, won }: { tile: TileView; won: boolean }): ReactElement {
   );
 }
 
-function Chapter({ title, phase, lines }: RecapChapter): ReactElement {
-  return (
-    <Card style={styles.chapter}>
-      <Row gap={10}>
-        <Icon name={lookOf(phase).icon} color={colors.cream} />
-        <Text variant="eyebrow" role="heading" aria-level={3}>
-          {title}
-        </Text>
-      </Row>
-      {lines.map((line, index) => (
-        <StoryLine key={index} line={line} />
-      ))}
-    </Card>
-  );
-}
-
 const styles = StyleSheet.create({
   header: { gap: space.md, paddingBottom: space.md },
   player: {
@@ -82,5 +67,4 @@ const styles = StyleSheet.create({
     borderRadius: radius.lg,
     backgroundColor: colors.surface,
   },
-  chapter: { marginBottom: space.sm },
 });

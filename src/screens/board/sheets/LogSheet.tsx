@@ -1,6 +1,6 @@
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Icon, List, Pill, Row, Sheet, Tap, Text } from '../../../components/kit';
+import { Icon, List, Pill, Row, Sheet, Tap, Text, useScreenfulFirst } from '../../../components/kit';
 import { logOf } from '../../../engine';
 import type { LogEntry } from '../../../engine/view/types';
 import { closeSheet } from '../../../stores/board';
@@ -11,6 +11,7 @@ import { askToRewind, phaseBefore } from './rewinding';
 import type { GameProps } from './types';
 
 const ROW_HEIGHT = 56;
+const SCREENFUL = 30;
 
 /** The latest phase first, each still told in order. */
 function latestFirst(log: readonly LogEntry[]): LogEntry[] {
@@ -27,6 +28,8 @@ export function LogSheet({ game, board: { veiled } }: GameProps): ReactElement {
     () => latestFirst(veiled ? veilLog(game, logOf(game)) : logOf(game)),
     [game, veiled],
   );
+  // The list works out a place for every row that it is given, in view or not.
+  const listed = useScreenfulFirst(entries, SCREENFUL);
   return (
     <Sheet
       fill
@@ -35,7 +38,7 @@ export function LogSheet({ game, board: { veiled } }: GameProps): ReactElement {
       onClose={closeSheet}
     >
       <List
-        data={entries}
+        data={listed}
         keyExtractor={({ seq }) => String(seq)}
         getItemType={({ heading }) => (heading ? 'heading' : 'line')}
         renderItem={({ item }) => (item.heading ? <PhaseRow entry={item} /> : <EventRow entry={item} />)}

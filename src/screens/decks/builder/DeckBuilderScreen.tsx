@@ -19,7 +19,8 @@ function leaning(targetBalance: number): string {
 
 export function DeckBuilderScreen(): ReactElement {
   const navigation = useAppNavigation();
-  const { change, generate } = useBuilder.getState();
+  const change = useBuilder((builder) => builder.change);
+  const generate = useBuilder((builder) => builder.generate);
   const savedName = useBuilder((builder) => builder.draft.name);
   const collection = useCollection();
   const request = useDeckRequest(collection);

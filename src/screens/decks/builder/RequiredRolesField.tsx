@@ -15,7 +15,8 @@ interface Props {
 }
 
 export function RequiredRolesField({ roleIds, collection, error, warning }: Props): ReactElement {
-  const { change, pin } = useBuilder.getState();
+  const change = useBuilder((builder) => builder.change);
+  const pin = useBuilder((builder) => builder.pin);
   const playerCount = useBuilder((builder) => builder.draft.playerCount);
   const [picking, setPicking] = useState(false);
   const cards = countCards(roleIds, collection.index);

@@ -10,7 +10,7 @@ function optionsOf<Value extends string>(values: readonly Value[]): { value: Val
 }
 
 export function StyleFields(): ReactElement {
-  const { change } = useBuilder.getState();
+  const change = useBuilder((builder) => builder.change);
   const length = useBuilder((builder) => builder.draft.length);
   const difficulty = useBuilder((builder) => builder.draft.difficulty);
   return (
@@ -32,7 +32,7 @@ export function StyleFields(): ReactElement {
 }
 
 export function SwitchFields(): ReactElement {
-  const { change } = useBuilder.getState();
+  const change = useBuilder((builder) => builder.change);
   const showRoleInfo = useBuilder((builder) => builder.draft.showRoleInfo);
   const { wildCards, update } = useSettings();
   return (

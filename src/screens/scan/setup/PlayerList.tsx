@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useScreenfulFirst } from '../../../components/kit';
 import { roleOf } from '../../../data/catalog';
 import { nameProblems } from '../../../engine/seating/begin';
 import { isEmptySeat } from '../../../engine/seating/seats';
@@ -7,7 +8,6 @@ import type { Seating } from '../../../engine/seating/types';
 import { useRoleIndex } from '../../../stores/customRoles';
 import { useScan } from '../../../stores/scan';
 import { SeatTile, TILE_MARGIN } from './SeatTile';
-import { useScreenfulFirst } from './useScreenfulFirst';
 
 interface Props {
   seating: Seating;

@@ -1,3 +1,4 @@
+import { useScreenfulFirst } from '../../../components/kit';
 import type { Role } from '../../../data/types';
 import { countCards } from '../../../engine/deck';
 import { isPlain } from '../../../engine/deck/cards';
@@ -5,7 +6,6 @@ import { rankedBy } from '../../../engine/deck/ranking';
 import { unscannedRoles } from '../../../engine/scan/verdict';
 import type { Seating } from '../../../engine/seating/types';
 import { useRoleIndex } from '../../../stores/customRoles';
-import { useScreenfulFirst } from './useScreenfulFirst';
 
 /** The commonest cards first, then by name, as that is what the moderator reads off a card. */
 export function useCardsLeft(seating: Seating): { role: Role; label: string }[] {
