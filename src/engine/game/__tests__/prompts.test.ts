@@ -191,7 +191,7 @@ describe('the day', () => {
     expect(gameOf('werewolf assassin old-woman').night(night).offerIds()).toHaveLength(3);
   });
 
-  test('a used power leaves the card, and the Masons’ rule is on it once, even with all of them out', () => {
+  test('a used power leaves the card, and the Masons’ rule is on it once, with none of them there', () => {
     const game = gameOf('werewolf assassin mason mason old-woman').night({ 'old-woman': 'Di' });
     game.answer('assassin@1', 'Cy');
     expect(game.prompt.options.slice(3)).toMatchObject([{ label: 'Masons mentioned' }]);
