@@ -37,13 +37,10 @@ async function startTour(page: Page, scale: number) {
     for (const { name, insets, ...size } of devices.reverse()) {
       await browser.send('Emulation.setSafeAreaInsetsOverride', { insets });
       await page.setViewportSize(size);
-      const faults = await page.evaluate(layoutFaults, insets);
-      expect
-        .soft(
-          faults.filter((fault) => !FORGIVEN.test(fault)),
-          `${screen}, ${name}`,
-        )
-        .toEqual([]);
+      const faults = async () =>
+        (await page.evaluate(layoutFaults, insets)).filter((fault) => !FORGIVEN.test(fault));
+      // New insets reach the app a moment after the new size.
+      await expect.configure({ soft: true }).poll(faults, `${screen}, ${name}`).toEqual([]);
       if (process.env.SHOTS)
         await page.screenshot({ path: path.join(process.env.SHOTS, `${name}-${scale}-${screen}.jpg`) });
     }
