@@ -119,9 +119,9 @@ export class Thumb {
   private constructor(readonly page: Page) {}
 
   /** Call it before the app opens. */
-  static async on(page: Page) {
+  static async on(page: Page, { painted = Boolean(process.env.SHOTS) } = {}) {
     await page.addInitScript(growThumb);
-    if (!process.env.SHOTS) await page.addInitScript(skipPainting);
+    if (!painted) await page.addInitScript(skipPainting);
     return new Thumb(page);
   }
 
