@@ -3,6 +3,7 @@ import { ErrorBoundary } from 'react-error-boundary';
 import { AppState } from 'react-native';
 import { OverlayHost, QuestionHost } from '../components/kit';
 import { RoleSheetHost } from '../components/roles';
+import { startTimeFormat } from '../screens/games/startTime';
 import { CrashScreen } from '../screens/recovery/CrashScreen';
 import { linkClocksToGame } from '../stores/gameClock';
 import { useLiveGame } from '../stores/liveGame';
@@ -20,10 +21,20 @@ function useRunningClocks(): void {
   }, []);
 }
 
+const AFTER_START_MS = 500;
+
+function useDatesReady(): void {
+  useEffect(() => {
+    const timeout = setTimeout(startTimeFormat, AFTER_START_MS);
+    return () => clearTimeout(timeout);
+  }, []);
+}
+
 /** Every screen and sheet. The stores lie outside it, so a crash in here costs no play. */
 export function GuardedApp(): ReactElement {
   const [openOnBoard, setOpenOnBoard] = useState(inGame);
   useRunningClocks();
+  useDatesReady();
   return (
     <ErrorBoundary
       fallbackRender={({ resetErrorBoundary }) => (

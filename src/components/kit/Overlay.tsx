@@ -3,6 +3,7 @@
 import { NavigationContext, NavigationRouteContext } from '@react-navigation/native';
 import {
   use,
+  useDeferredValue,
   useEffect,
   useEffectEvent,
   useId,
@@ -55,9 +56,10 @@ export function Overlay({ onClose, children }: Props): null {
 }
 
 function Layer({ covered, children }: { covered: boolean; children: ReactNode }): ReactElement {
-  // `inert` keeps a browser's Tab key out of what is covered.
+  // `inert` keeps a browser's Tab key out of what is covered. It restyles all of that, so the sheet is drawn first.
+  const inert = useDeferredValue(covered) && covered;
   return (
-    <View collapsable={false} aria-hidden={covered} {...{ inert: covered }} style={StyleSheet.absoluteFill}>
+    <View collapsable={false} aria-hidden={covered} {...{ inert }} style={StyleSheet.absoluteFill}>
       {children}
     </View>
   );

@@ -6,22 +6,9 @@ import { colors } from '../../theme';
 import { lookOf } from '../board/phases';
 import { tableCaption } from '../seating';
 import { EntryCard } from './EntryCard';
+import { startTimeFormat } from './startTime';
 import { useOpenGame } from './useOpenGame';
 import { WINNERS, type Emblem } from './winners';
-
-let startFormat: Intl.DateTimeFormat | undefined;
-
-function startTime(startedAt: string): string {
-  // Made on first use, as it is slow to make and would delay the app's start.
-  startFormat ??= new Intl.DateTimeFormat(undefined, {
-    year: 'numeric',
-    month: 'short',
-    day: 'numeric',
-    hour: 'numeric',
-    minute: '2-digit',
-  });
-  return startFormat.format(new Date(startedAt));
-}
 
 function emblemOf({ phase, round, winner, headline }: GameListing): Emblem {
   if (phase === 'over') {
@@ -44,7 +31,7 @@ async function deleteGame({ id, phase }: GameListing): Promise<void> {
 
 export function GameCard({ game, next }: { game: GameListing; next: boolean }): ReactElement {
   const openGame = useOpenGame();
-  const started = startTime(game.startedAt);
+  const started = startTimeFormat().format(new Date(game.startedAt));
   return (
     <EntryCard
       emblem={emblemOf(game)}
