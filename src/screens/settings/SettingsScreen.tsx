@@ -16,9 +16,9 @@ export function SettingsScreen(): ReactElement {
     <Screen title="Settings">
       <OwnedSets />
       <Roles />
+      <Clocks />
       {whole && (
         <>
-          <Clocks />
           <Section title="House rules" hint="A game keeps the rules that it began with.">
             <HouseRuleRows />
           </Section>
