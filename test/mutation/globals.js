@@ -2,6 +2,7 @@
 const { createContext, Script } = require('node:vm');
 const { expect } = require('expect');
 const { bind } = require('jest-each');
+const Mocha = require('mocha');
 
 const USUAL_TIMEOUT_MS = 5000;
 const context = createContext();
@@ -12,3 +13,9 @@ const test = (name, body, timeout = USUAL_TIMEOUT_MS) =>
   globalThis.it(name, () => callBody.runInContext(Object.assign(context, { body }), { timeout }));
 test.each = bind(test, false);
 Object.assign(globalThis, { expect, test });
+
+// Stryker names a mutant's tests in one pattern with a capture group for each, which is slower than the tests.
+const { grep } = Mocha.prototype;
+Mocha.prototype.grep = function (pattern) {
+  return grep.call(this, new RegExp(pattern.source.replace(/(^|\|)\(\^/g, '$1(?:^')));
+};

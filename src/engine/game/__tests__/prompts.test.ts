@@ -1,5 +1,6 @@
 // Which line is read at which moment. The words themselves are held by test/printouts/board.txt.
 import { gameOf } from '../../../../test/games';
+import { logOf } from '../..';
 
 const awake = (game) => game.board.tiles.filter((tile) => tile.awake).map(({ name }) => name);
 
@@ -38,6 +39,13 @@ describe('a call', () => {
     expect(game.night().day({ eliminate: 'Bo' }).upTo('werewolf').secrets).toEqual([
       'Ann wakes. Tap the victim once all agree. Up to 2 tonight: hold up that many fingers.',
     ]);
+  });
+
+  test('it counts a pack of more than four, whose names stay in the log', () => {
+    const packOf = (size) => gameOf(Array(size).fill('werewolf').join(' '), { players: 12 }).upTo('werewolf');
+    expect(packOf(4).secrets[0]).toMatch(/^Ann, Bo, Cy and Di wake\./);
+    expect(packOf(5).secrets[0]).toMatch(/^5 players wake\./);
+    expect(logOf(packOf(5).pick().game)[1].text).toBe('Ann, Bo, Cy, Di and Ed woke at the Werewolves call.');
   });
 
   test('the pack’s reminders show at its call alone', () => {

@@ -10,6 +10,8 @@ import type { Offer, Prompt } from './prompt';
 
 const SHORTEST_PAUSE_S = 3;
 const PAUSE_SPREAD_S = 6;
+/** More wakers than this are only counted: their tiles are lit. */
+const MOST_NAMED = 4;
 
 /** What one holder can do at a call tonight. */
 interface Standing {
@@ -110,8 +112,8 @@ export function callPrompt(table: Table): Prompt | null {
   const continues = table.state.steps.includes(key);
   const staysAwake = able.length > 1 || steps[index + 1]?.title === title;
   const chooser = continues || able.length > 1 ? ` It is ${who(turn.self)}’s turn.` : '';
-  const whoIsAwake =
-    awake.length > 0 ? `${whoAll(awake)} ${awake.length > 1 ? 'wake' : 'wakes'}.${chooser} ` : '';
+  const wakers = awake.length > MOST_NAMED ? `${awake.length} players` : whoAll(awake);
+  const whoIsAwake = awake.length > 0 ? `${wakers} ${awake.length > 1 ? 'wake' : 'wakes'}.${chooser} ` : '';
   const notes: Line[] = [{ text: whoIsAwake + hint, roleId: role.id }];
 
   return {
