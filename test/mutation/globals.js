@@ -17,5 +17,5 @@ Object.assign(globalThis, { expect, test });
 // Stryker names a mutant's tests in one pattern with a capture group for each, which is slower than the tests.
 const { grep } = Mocha.prototype;
 Mocha.prototype.grep = function (pattern) {
-  return grep.call(this, new RegExp(pattern.source.replace(/(^|\|)\(\^/g, '$1(?:^')));
+  return grep.call(this, pattern && new RegExp(pattern.source.replace(/(^|\|)\(\^/g, '$1(?:^')));
 };
