@@ -1,5 +1,6 @@
 import { LegendList, type LegendListProps, type LegendListRef } from '@legendapp/list/react-native';
-import type { ReactElement, Ref } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { Activity, type ReactElement, type Ref } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 
 type Props<Item> = LegendListProps<Item> & { estimatedItemSize: number; ref?: Ref<LegendListRef> };
@@ -13,9 +14,14 @@ const ON_A_PHONE = Platform.select({
   } as const,
 });
 
+/** In a browser a covered screen has no layout: rows would measure zero, and the list would add them without end. */
+function AsleepWhenCovered({ children }: { children: ReactElement }): ReactElement {
+  return <Activity mode={useIsFocused() ? 'visible' : 'hidden'}>{children}</Activity>;
+}
+
 /** Fills its parent and draws only the rows in view. A row answers its first tap even with the keyboard up. */
 export function List<Item>(props: Props<Item>): ReactElement {
-  return (
+  const list = (
     <LegendList
       recycleItems
       drawDistance={props.estimatedItemSize}
@@ -24,6 +30,7 @@ export function List<Item>(props: Props<Item>): ReactElement {
       {...props}
     />
   );
+  return Platform.OS === 'web' ? <AsleepWhenCovered>{list}</AsleepWhenCovered> : list;
 }
 
 const styles = StyleSheet.create({ list: { flex: 1 } });
