@@ -27,4 +27,4 @@ test('each role that is more than a reminder has a scenario that fails without i
       ),
   );
   expect(unproven.map(({ id }) => id)).toEqual([]);
-});
+}, 60_000);

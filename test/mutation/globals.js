@@ -9,6 +9,7 @@ const context = createContext();
 const callBody = new Script('body()');
 
 // Cuts an endless loop short here, as Stryker would wait a minute and then load everything again.
+// A test that can take seconds gives its own timeout, or a busy machine would pass for a kill.
 const test = (name, body, timeout = USUAL_TIMEOUT_MS) =>
   globalThis.it(name, () => callBody.runInContext(Object.assign(context, { body }), { timeout }));
 test.each = bind(test, false);

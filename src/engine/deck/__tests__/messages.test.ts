@@ -1,6 +1,7 @@
 import { checkRequest } from '../generate';
+import { missWarning } from '../remedy';
 import { setsProblem } from '../request';
-import { asking, BASE, cards, EXTREME, generate, owning } from './helpers';
+import { asking, BASE, cards, EVERYTHING, EXTREME, generate, owning } from './helpers';
 
 const NEVER = { suggest: false, owned: null };
 const only = (owned) => ({ suggest: true, owned });
@@ -178,4 +179,16 @@ test.each([
   ['Add a card set, or aim for −2.', { playerCount: 68 }, owning(['base'], { 'wolf-cub': NEVER })],
 ])('a warning ends “%s” for %j', (remedy, request, collection) => {
   expect(generate(request, collection).warning.split('. ').at(-1)).toBe(remedy);
+});
+
+test('a warning offers no set when all are owned, and no target that is off the scale', () => {
+  const request = asking({ playerCount: 5, targetBalance: 10 });
+  expect([-12, -13].map((nearest) => missWarning(nearest, request, EVERYTHING).split('. ').at(-1))).toEqual([
+    'Change the number of players, or aim for −10.',
+    'Change the number of players.',
+  ]);
+});
+
+test('with no cards at all, the cure is a core box', () => {
+  expect(generate({}, owning([])).error).toBe('There are too few cards for 12 players. Add a core box.');
 });
