@@ -256,3 +256,9 @@
   play:
     - night: {}
       expect: {deaths: [], barred: {huntress: [Lou], chupacabra: [Ann], vampire: [Lou], outsider-wolf: [Lou], witch: [Lou], revealer: [Ann], red-wolf: [Lou]}}
+
+- name: Two players who shoot on dying each get their shot at one dawn
+  seats: {Ann: werewolf, Bo: hunter, Cy: hunter-wolf, Di: huntress, Ed: villager, Flo: villager, Gus: villager, Hal: villager, Ida: villager, Jo: villager}
+  play:
+    - night: {werewolf: Bo, huntress: Cy, hunter: Ed, hunter-wolf: Flo}
+      expect: {deaths: [Bo, Cy, Ed, Flo]}

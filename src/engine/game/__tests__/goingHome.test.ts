@@ -36,3 +36,9 @@ test('a wounded Tough Guy who went home is not mourned at dawn', () => {
   const game = afterBoLeaves(gameOf('werewolf tough-guy').night({ werewolf: 'Bo' }));
   expect(game.day().upTo('dawn').secrets).toEqual(['Nobody was attacked.']);
 });
+
+test('a player who goes home at night and comes straight back is announced, and plays on', () => {
+  const game = afterBoLeaves(gameOf('werewolf').upTo('werewolf'));
+  game.send({ type: 'revive', seat: 1 });
+  expect([game.pick().prompt.say.at(-1), game.out]).toEqual(['Bo is back in the game.', []]);
+});

@@ -178,6 +178,19 @@ describe('the day', () => {
     expect(game.prompt.say[0]).toBe('Cy is spared.');
   });
 
+  test('the verdict Eliminate puts the accused out', () => {
+    const game = gameOf('werewolf').night();
+    game.answer('accuse', 'Cy');
+    game.answer('eliminate');
+    expect([game.out, game.prompt.kind]).toEqual([['Cy'], 'day']);
+  });
+
+  test('during a defense a tile does not pick for a day power that was not chosen', () => {
+    const game = gameOf('werewolf assassin').night();
+    game.answer('accuse', 'Ed');
+    expect(() => game.tap('Cy')).toThrow('Nobody needs picking now.');
+  });
+
   test('a trial ends when the accused goes home', () => {
     const game = gameOf('werewolf').night();
     game.answer('accuse', 'Cy');
