@@ -257,3 +257,11 @@
   play:
     - night: {werewolf: Cy}
       expect: {roles: {Bo: doppelganger}}
+
+- name: The Monster takes the Mystic Wolf’s check, but no place in the hunt
+  seats: {Ann: werewolf, Bo: frankensteins-monster, Cy: mystic-wolf, Di: villager, Ed: villager, Flo: villager, Gus: villager, Hal: villager}
+  play:
+    - night: {}
+    - day: {eliminate: Cy}
+    - night: {}
+      expect: {awake: {werewolf: [Ann], mystic-wolf: [Bo]}}

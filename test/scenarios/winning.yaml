@@ -247,3 +247,22 @@
       expect: {deaths: [Di]}
     - night: {werewolf: Ed}
       expect: {deaths: [Ed], over: true, winners: [Bo]}
+
+- name: A Drunk who sobers into parity ends the game before the hunt
+  spare: werewolf
+  seats: {Ann: werewolf, Bo: drunk, Cy: villager, Di: villager, Ed: villager}
+  play:
+    - night: {werewolf: Cy}
+    - day: {}
+    - night: {}
+    - day: {}
+    - night: {}
+      expect: {over: true, winners: [Ann, Bo], uncalled: [werewolf]}
+
+- name: A turned victim brings no parity while a wolf is under attack
+  seats: {Ann: alpha-wolf, Bo: wolf-cub, Cy: werewolf, Di: villager, Ed: villager, Flo: villager, Gus: villager}
+  play:
+    - night: {}
+    - day: {eliminate: Bo}
+    - night: {werewolf: [Cy, Di], alpha-wolf: Di}
+      expect: {deaths: [Cy], over: false}

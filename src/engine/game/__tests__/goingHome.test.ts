@@ -42,3 +42,8 @@ test('a player who goes home at night and comes straight back is announced, and 
   game.send({ type: 'revive', seat: 1 });
   expect([game.pick().prompt.say.at(-1), game.out]).toEqual(['Bo is back in the game.', []]);
 });
+
+test('when the last wolf goes home at dawn, the dawn is still read before the game ends', () => {
+  const game = afterBoLeaves(gameOf('villager werewolf').upTo('dawn'));
+  expect([game.board.phase, game.pick().board.phase]).toEqual(['dawn', 'over']);
+});

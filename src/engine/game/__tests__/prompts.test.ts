@@ -12,6 +12,12 @@ describe('the evening', () => {
     expect(game.pick().prompt.kind).toBe('nightfall');
   });
 
+  test('the roles in play are read team by team', () => {
+    expect(gameOf('werewolf minion tanner witch').pick().prompt.say).toEqual([
+      'In play: Villager (4 cards), Witch, Minion, Werewolf and Tanner.',
+    ]);
+  });
+
   test.each([
     ['cursed', ['If I tap your shoulder, look at me for a moment.']],
     ['seer', []],
