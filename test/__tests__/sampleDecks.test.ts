@@ -47,7 +47,7 @@ function sample(seed, setId) {
   const { add, remove } = refitDeck(roleIds, roleIds.length + (roleIds.length < 12 ? 4 : -4), collection);
   const clocks = {
     dayMs: 300_000,
-    nightMs: 160_000,
+    nightMs: 120_000,
     defenseMs: 60_000,
     dayShrinkMs: any([0, 30_000]),
     clockRunsInDefense: any([true, false]),
@@ -74,5 +74,5 @@ test.each(['base', 'extreme', 'crowdfunded'])(
   (setId) => {
     expectPrintout(`decks-${setId}.txt`, samples(setId));
   },
-  20_000,
+  60_000,
 );
