@@ -79,8 +79,11 @@ function changesOf(state: GameState, fact: Fact): Partial<GameState> {
     }
     case 'dismissed':
       return { tasks: state.tasks.filter((task) => task.id !== fact.id) };
-    case 'accused':
-      return { today: { ...today, accused: fact.seat, accusations: [...today.accusations, fact.seat] } };
+    case 'accused': {
+      const accusations = today.accusations.slice();
+      accusations[fact.seat] = (accusations[fact.seat] ?? 0) + 1;
+      return { today: { ...today, accused: fact.seat, accusations } };
+    }
     case 'verdict':
       return {
         today: {

@@ -10,6 +10,7 @@ export interface Seat extends Identity {
 
 interface Today {
   accused: number | null;
+  /** How often each seat has been accused. */
   accusations: readonly number[];
   verdicts: number;
   eliminations: number;

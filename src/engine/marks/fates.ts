@@ -36,7 +36,7 @@ export const bitten: MarkRule = {
   },
   accusation(turn, accused) {
     const { table, mark, role } = turn;
-    if (table.state.today.accusations.filter((seat) => seat === accused).length < 2) return;
+    if (table.state.today.accusations[accused] === 1) return;
     dropMark(turn);
     attack(turn, mark.seat, `${who(mark.seat)} was bitten by ${theRole(role)} last night.`);
   },
