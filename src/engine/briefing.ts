@@ -1,6 +1,7 @@
 // What can be told about roles before a game begins.
 import { BUNDLED_ROLES, WEREWOLF_ID } from '../data/catalog';
 import type { Role } from '../data/types';
+import { copiesIn, unmetNeeds } from './deck/cards';
 import { scriptFor, type Step } from './game/night';
 import type { Call, Power } from './game/powers';
 import { DEFAULT_HOUSE_RULES, type HouseRules } from './game/record';
@@ -63,16 +64,14 @@ export function houseRulesFor(roles: readonly Role[]): (keyof HouseRules)[] {
 
 /** A card still has to be worth holding when it is first seen on night 3. */
 function suitsLateStart(role: Role, deck: readonly Role[]): boolean {
-  const copies = (id: string | null): number =>
-    deck.filter((card) => (id ? card.id === id : card.wolf)).length;
   return (
     (role.team === 'village' || role.id === WEREWOLF_ID) &&
     !role.custom &&
     !role.firstNightOnly &&
     role.automation !== 'observed' &&
     !role.mechanisms.includes('table-rule') &&
-    copies(role.id) < role.maxCopies &&
-    role.needs.every((need) => copies(need.roleId) >= need.count)
+    copiesIn(deck, role.id) < role.maxCopies &&
+    unmetNeeds(role, deck).length === 0
   );
 }
 

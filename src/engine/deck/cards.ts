@@ -57,6 +57,10 @@ export function wolvesIn(cards: readonly Role[]): number {
   return cards.filter((role) => role.wolf).length;
 }
 
+export function vampiresIn(cards: readonly Role[]): number {
+  return cards.filter((role) => role.team === 'vampire').length;
+}
+
 export function copiesIn(cards: readonly Role[], roleId: string): number {
   return cards.reduce((copies, role) => (role.id === roleId ? copies + 1 : copies), 0);
 }

@@ -1,6 +1,6 @@
 import type { Role } from '../../data/types';
 import { newTimer, type TimerSettings } from '../timer/timer';
-import { wolvesIn } from './cards';
+import { vampiresIn, wolvesIn } from './cards';
 
 interface Duration {
   days: number;
@@ -30,7 +30,7 @@ function plainRounds(wolves: number, players: number): number {
 }
 
 export function expectedRounds(cards: readonly Role[]): number {
-  const hunters = wolvesIn(cards) + cards.filter((role) => role.team === 'vampire').length;
+  const hunters = wolvesIn(cards) + vampiresIn(cards);
   const stretch = [...new Set(cards)].reduce(
     (sum, { lengthEffect }) => sum + lengthEffect * (lengthEffect < 0 ? SHORTENING : LENGTHENING),
     0,

@@ -1,6 +1,6 @@
 import { roleOf, SEER_ID, VILLAGER_ID } from '../../data/catalog';
 import type { Role } from '../../data/types';
-import { copiesIn, isPlain, rolesOf, unmetNeeds, weightOf, without, wolvesIn } from './cards';
+import { copiesIn, isPlain, rolesOf, unmetNeeds, vampiresIn, weightOf, without, wolvesIn } from './cards';
 import { copiesToSuggest, isWildCard, type Collection } from './collection';
 import { rankedBy, type Rank } from './ranking';
 import { contestProblem } from './startProblem';
@@ -17,7 +17,7 @@ const SPECIAL_CARD_PRICE = 2;
 
 function rankChange(changed: Role, cards: readonly Role[], balance: number): Rank {
   const { fewest, most } = wolfRange(cards.length);
-  const hunters = wolvesIn(cards) || cards.filter((role) => role.team === 'vampire').length;
+  const hunters = wolvesIn(cards) || vampiresIn(cards);
   return [
     contestProblem(cards) !== null,
     cards.filter((role) => unmetNeeds(role, cards).length > 0).length,

@@ -1,11 +1,11 @@
 import { MAX_PLAYERS, MIN_PLAYERS, type RoleIndex } from '../../data/catalog';
 import type { Role } from '../../data/types';
-import { rolesOf, wolvesIn } from './cards';
+import { rolesOf, vampiresIn, wolvesIn } from './cards';
 
 /** Why these cards would leave nothing to play for, or null. */
 export function contestProblem(cards: readonly Role[]): string | null {
   const wolves = wolvesIn(cards);
-  const vampires = cards.filter((role) => role.team === 'vampire').length;
+  const vampires = vampiresIn(cards);
   if (wolves + vampires === 0) return 'There is no wolf or vampire to find. Swap one in.';
   if (vampires === 0 && wolves * 2 >= cards.length) {
     return `With ${wolves} wolves among ${cards.length} players, the wolves win at the deal. Swap a wolf out.`;
