@@ -37,12 +37,14 @@ async function launch(profile: string) {
   return { page, faults, kill, thumb: await Thumb.on(page) };
 }
 
-/** All that the board says of the game, also from under a sheet. Clocks are not saved. */
+/** All that the board says of the game, also from under a sheet. Clocks and decoration are not saved. */
 function momentOn(page: Page) {
   return page.evaluate(() => {
     const all = (selector: string) => [...document.querySelectorAll(selector)];
     const banner = all('h1').find(({ textContent }) => /^(Night|Dawn|Day) \d|^Game Over/.test(textContent));
-    const words = all('[aria-label=Step] [dir]:not([role=timer] *, button *, [aria-hidden=true])');
+    const words = all('[aria-label=Step] [dir]').filter(
+      (text) => !text.closest('[aria-label=Step] :is([role=timer], button, [aria-hidden=true])'),
+    );
     const marks = all('[aria-label=Players] button, [aria-label=Step] [aria-checked=true]');
     return [banner, ...words, ...marks].map((it) => it?.ariaLabel ?? it?.textContent).join('\n');
   });
