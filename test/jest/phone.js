@@ -7,3 +7,6 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+
+// A view on a phone has this, and React Native's mock of one doesn't. Jest lays nothing out.
+require('react-native').View.prototype.getBoundingClientRect = () => ({ width: 0, height: 0 });

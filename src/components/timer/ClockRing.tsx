@@ -58,9 +58,9 @@ export function ClockRing({ preset, size }: { preset: Preset; size: number }): R
 
 /** The ring, as large as the room that is left for it. */
 export function FittedClockRing({ preset, maxSize }: { preset: Preset; maxSize: number }): ReactElement {
-  const [room, onLayout] = useSize();
+  const [room, measured] = useSize();
   return (
-    <View onLayout={onLayout} style={styles.room}>
+    <View {...measured} style={styles.room}>
       <View style={styles.centered}>
         {room && <ClockRing preset={preset} size={Math.floor(Math.min(room.width, room.height, maxSize))} />}
       </View>

@@ -1,5 +1,5 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useLayoutEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Icon, Text } from '../../components/kit';
 import { colors, radius, space } from '../../theme';
@@ -31,6 +31,12 @@ export function CuedScroll({ more, fadeTo, page, contentStyle, children }: Props
     const { frame, content, offset } = Object.assign(measures.current, change);
     setCued(content - offset - frame > SLACK);
   }
+
+  // So that the cue is in the first frame.
+  useLayoutEffect(() => {
+    const view = scroller.current?.getNativeScrollRef();
+    if (view) measure({ frame: view.clientHeight, content: view.scrollHeight });
+  }, []);
 
   return (
     <View style={styles.frame}>

@@ -13,14 +13,14 @@ import { Table } from './table/Table';
 const NARROW = 340;
 
 const Stage = memo(function Stage({ seats }: { seats: number }): ReactElement {
-  const [stage, onLayout] = useSize();
+  const [stage, measured] = useSize();
   const shape = useSettings(({ boardLayout }) => boardLayout);
   const layout = useMemo(() => stage && layOutTable(shape, seats, stage), [shape, seats, stage]);
   const narrow = stage !== null && stage.width < NARROW;
   return (
     <View style={styles.fill}>
       <Banner narrow={narrow} />
-      <View style={styles.fill} onLayout={onLayout}>
+      <View style={styles.fill} {...measured}>
         {stage && layout && (
           <>
             <Table layout={layout} />

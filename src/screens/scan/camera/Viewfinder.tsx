@@ -20,13 +20,13 @@ export function Viewfinder({ access, confirmation, ...camera }: Props): ReactEle
   const focused = useIsFocused();
   // iOS stops the camera in the background, and crashes if a stopped camera is asked for a picture.
   const foreground = useForeground();
-  const [view, onLayout] = useSize();
+  const [view, measured] = useSize();
   const [decoderFailed, setDecoderFailed] = useState(false);
   const onDecoderFailure = useCallback(() => setDecoderFailed(true), []);
   return (
     <>
       <View style={styles.rim}>
-        <View onLayout={onLayout} style={[styles.window, view && view.width < NARROW_WIDTH && styles.low]}>
+        <View {...measured} style={[styles.window, view && view.width < NARROW_WIDTH && styles.low]}>
           {view && focused && foreground && access.state === 'granted' ? (
             <LiveCamera
               {...camera}
