@@ -37,11 +37,11 @@ async function swap(page: Page, from: string, to: string) {
   await inSheet(page, to).click();
 }
 
-async function swipeLeft(page: Page, name: string) {
+async function swipeLeft(page: Page, name: string, distance = 140) {
   const { x, y, width, height } = (await deckRow(page, name).boundingBox())!;
   await page.mouse.move(x + width - 20, y + height / 2);
   await page.mouse.down();
-  await page.mouse.move(x + width - 160, y + height / 2, { steps: 8 });
+  await page.mouse.move(x + width - 20 - distance, y + height / 2, { steps: 8 });
   await page.mouse.up();
 }
 
@@ -118,6 +118,44 @@ test('Acceptance 4: a deck deleted by a swipe is still gone after a restart', as
 
   await restart(page);
   await expect(page.getByRole('button', { name: /^Deck \d, / })).toHaveAccessibleName(/^Deck 1/);
+});
+
+test('a short swipe neither asks nor opens the deck, and the row closes again', async ({ page }) => {
+  await openApp(page);
+  await seedSamples(page, { decks: 1 });
+  const atRest = await deckRow(page, 'Deck 1').boundingBox();
+  await swipeLeft(page, 'Deck 1', 35);
+  await expect.poll(() => deckRow(page, 'Deck 1').boundingBox()).toEqual(atRest);
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await deckRow(page, 'Deck 1').click();
+  await expect(button(page, 'Start game')).toBeVisible();
+});
+
+test.describe('by touch,', () => {
+  test.use({ hasTouch: true });
+
+  test('a drag along the deck list scrolls it, and a drag across a row asks to delete', async ({ page }) => {
+    await openApp(page);
+    await seedSamples(page, { decks: 30 });
+    await deckRow(page, 'Deck 30').waitFor();
+    const devtools = await page.context().newCDPSession(page);
+
+    async function drag(right: number, down: number) {
+      for (let step = 0; step <= 10; step++) {
+        await devtools.send('Input.dispatchTouchEvent', {
+          type: step === 0 ? 'touchStart' : 'touchMove',
+          touchPoints: [{ x: 250 + (right * step) / 10, y: 450 + (down * step) / 10 }],
+        });
+      }
+      await devtools.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+    }
+
+    await drag(-140, 0);
+    await tap(page, 'Cancel');
+    await drag(0, -300);
+    await expect(deckRow(page, 'Deck 30')).not.toBeInViewport();
+    await expect(page.getByRole('dialog')).toHaveCount(0);
+  });
 });
 
 test('a saved deck edited from 9 players to 8 can’t start until it holds 8 roles', async ({ page }) => {

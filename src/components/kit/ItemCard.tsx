@@ -12,6 +12,7 @@ interface Props {
   summary: string;
   badge: ReactElement;
   selected?: boolean;
+  locked?: boolean;
   deleteLabel: string;
   onOpen: () => void;
   onDelete: () => void;
@@ -22,14 +23,25 @@ interface Props {
 export function ItemCard(props: Props): ReactElement {
   return (
     <Card selected={props.selected} style={styles.card}>
-      <Tap aria-label={`${props.title}, ${props.summary}`} onPress={props.onOpen} style={styles.opener}>
+      <Tap
+        aria-label={`${props.title}, ${props.summary}`}
+        locked={props.locked}
+        onPress={props.onOpen}
+        style={styles.opener}
+      >
         <View style={styles.words}>
           <Text variant="heading">{props.title}</Text>
           {props.children}
         </View>
         {props.badge}
       </Tap>
-      <IconButton bare icon="trash-can-outline" label={props.deleteLabel} onPress={props.onDelete} />
+      <IconButton
+        bare
+        icon="trash-can-outline"
+        label={props.deleteLabel}
+        locked={props.locked}
+        onPress={props.onDelete}
+      />
     </Card>
   );
 }

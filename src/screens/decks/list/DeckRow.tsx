@@ -1,6 +1,5 @@
-import { useRef, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { Appear, Icon, ItemCard, Row, Text } from '../../../components/kit';
 import type { Deck } from '../../../data/types';
 import { deckBalance, signed } from '../../../engine/deck';
@@ -9,6 +8,7 @@ import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { useRoleIndex } from '../../../stores/customRoles';
 import { colors, radius, space } from '../../../theme';
 import { confirmDelete } from '../confirmDelete';
+import { SwipeToDelete } from './SwipeToDelete';
 
 export const DECK_ROW_HEIGHT = 86;
 
@@ -22,40 +22,29 @@ export function DeckRow({ deck, order }: Props): ReactElement {
   const balance = deckBalance(deck.roleIds, useRoleIndex());
   const length = capitalized(deck.length);
   const difficulty = capitalized(deck.difficulty);
-  const swipeable = useRef<SwipeableMethods>(null);
-  // A mouse that lets go of a swipe also clicks what it began on.
-  const swiped = useRef(false);
-
-  async function askToDelete(): Promise<void> {
-    await confirmDelete(deck);
-    swipeable.current?.close();
-  }
+  const askToDelete = (): Promise<void> => confirmDelete(deck);
 
   return (
     <Appear order={order} style={styles.row}>
-      <Swipeable
-        ref={swipeable}
-        overshootRight={false}
-        renderRightActions={() => <DeleteBackdrop />}
-        onSwipeableOpenStartDrag={() => (swiped.current = true)}
-        onSwipeableClose={() => (swiped.current = false)}
-        onSwipeableWillOpen={askToDelete}
-      >
-        <ItemCard
-          title={deck.name}
-          summary={`${deck.playerCount} players · ${length} · ${difficulty}, ${signed(balance)} balance`}
-          badge={<BalanceBadge balance={balance} />}
-          deleteLabel={`Delete ${deck.name}`}
-          onOpen={() => swiped.current || navigation.navigate('DeckDetail', { deckId: deck.id })}
-          onDelete={() => swiped.current || askToDelete()}
-        >
-          <Row wrap style={styles.facts}>
-            <Text variant="caption">{deck.playerCount} players</Text>
-            <Fact icon="timer-sand" text={length} />
-            <Fact icon="speedometer" text={difficulty} />
-          </Row>
-        </ItemCard>
-      </Swipeable>
+      <SwipeToDelete onSwipe={askToDelete}>
+        {(open) => (
+          <ItemCard
+            locked={open}
+            title={deck.name}
+            summary={`${deck.playerCount} players · ${length} · ${difficulty}, ${signed(balance)} balance`}
+            badge={<BalanceBadge balance={balance} />}
+            deleteLabel={`Delete ${deck.name}`}
+            onOpen={() => navigation.navigate('DeckDetail', { deckId: deck.id })}
+            onDelete={askToDelete}
+          >
+            <Row wrap style={styles.facts}>
+              <Text variant="caption">{deck.playerCount} players</Text>
+              <Fact icon="timer-sand" text={length} />
+              <Fact icon="speedometer" text={difficulty} />
+            </Row>
+          </ItemCard>
+        )}
+      </SwipeToDelete>
     </Appear>
   );
 }
@@ -82,14 +71,6 @@ function BalanceBadge({ balance }: { balance: number }): ReactElement {
   );
 }
 
-function DeleteBackdrop(): ReactElement {
-  return (
-    <View aria-hidden style={styles.backdrop}>
-      <Icon name="trash-can" size={28} color={colors.red} />
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
   row: { paddingBottom: space.sm },
   facts: { rowGap: 0 },
@@ -102,13 +83,5 @@ const styles = StyleSheet.create({
     borderWidth: 1.5,
     borderRadius: radius.md,
     backgroundColor: colors.well,
-  },
-  backdrop: {
-    width: 80,
-    marginLeft: space.sm,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.xl,
-    backgroundColor: colors.redWash,
   },
 });
