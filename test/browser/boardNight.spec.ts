@@ -136,7 +136,7 @@ test('a role corrected at night keeps name, seat and face, and the call follows 
   await expect(board.title).toHaveText('Seer');
   await expect(board.secrets).toContainText('Ben wakes');
   await expect(board.tile('Ben')).toHaveAccessibleName(/^Ben, seat 2, Seer/);
-  await expect(board.tile('Ben').locator('..').locator('img')).toBeVisible();
+  await expect(board.tile('Ben').locator('xpath=preceding-sibling::*[1]//img')).toBeVisible();
 });
 
 test('seats never move between steps, and the ring turns to the moderator', async ({ page }) => {

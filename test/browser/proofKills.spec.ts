@@ -46,7 +46,8 @@ function momentOn(page: Page) {
       (text) => !text.closest('[aria-label=Step] :is([role=timer], button, [aria-hidden=true])'),
     );
     const marks = all('[aria-label=Players] button, [aria-label=Step] [aria-checked=true]');
-    return [banner, ...words, ...marks].map((it) => it?.ariaLabel ?? it?.textContent).join('\n');
+    // The rest of a long dawn is drawn a moment later.
+    return [banner, ...words.slice(0, 16), ...marks].map((it) => it?.ariaLabel ?? it?.textContent).join('\n');
   });
 }
 

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ReadAloudCard, SecretCard } from '../../../components/kit';
+import { ReadAloudCard, SecretCard, useScreenfulFirst } from '../../../components/kit';
 import type { PromptView } from '../../../engine/view/types';
 import { space } from '../../../theme';
 import { CuedScroll } from '../CuedScroll';
@@ -17,12 +17,13 @@ interface Props {
 /** What to tell the table, and under it, why each player lived or died. */
 export function DawnCards({ prompt, room, narrow }: Props): ReactElement {
   const words = prompt.say.join(' ');
+  const secrets = useScreenfulFirst(prompt.secrets);
   return (
     <View role="region" aria-label="Step" style={{ maxHeight: room.height }}>
       <CuedScroll more="More" contentStyle={styles.cards}>
         <ReadAloudCard words={words} compact={narrow || words.length > LONG_SPEECH} />
         <SecretCard>
-          {prompt.secrets.map((line, index) => (
+          {secrets.map((line, index) => (
             <StoryLine key={index} line={line} />
           ))}
         </SecretCard>

@@ -1,14 +1,14 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, Text, View, type ViewStyle } from 'react-native';
+import { StyleSheet, Text } from 'react-native';
 import { Tap } from '../../../components/kit';
 import type { TileView } from '../../../engine/view/types';
 import { openSheet } from '../../../stores/board';
 import { colors, fonts } from '../../../theme';
 import { tintOf } from '../StoryLine';
 import type { Place } from './geometry';
-import { Portrait } from './Portrait';
+import { Plate } from './Plate';
 import { tapTile } from './tapTile';
-import { TileBadges } from './TileBadges';
+import { RoleBadge, TileBadges } from './TileBadges';
 import { nameFit, type TileDesign } from './tileDesign';
 import { tileLabel } from './tileLabel';
 
@@ -18,52 +18,51 @@ interface Props {
   place: Place | undefined;
 }
 
-/** The washes are about as dark as the plain tile, so the phone's glow gives nothing away. */
-function stateStyle(
-  { picked, accused, unannounced, awake, team, life, barred }: TileView,
-  round: boolean,
-): ViewStyle | null {
-  if (picked || accused || unannounced) return styles.chosen;
-  if (awake) {
-    const tint = tintOf(team);
-    return { backgroundColor: `${tint}2e`, borderColor: tint, boxShadow: `0 0 0 1px ${tint}` };
-  }
-  if (round) return styles.bare;
-  return life !== 'alive' || barred ? styles.sunken : null;
-}
+const Name = memo(function Name(props: {
+  name: string;
+  design: TileDesign;
+  quiet: boolean;
+  struck: boolean;
+}): ReactElement {
+  const { lines, ...size } = nameFit(props.name, props.design);
+  return (
+    <Text
+      numberOfLines={lines}
+      allowFontScaling={false}
+      style={[styles.name, size, props.quiet && styles.quiet, props.struck && styles.struck]}
+    >
+      {props.name}
+    </Text>
+  );
+});
 
+/** Two layers. Role and marks are on the upper, so hiding or showing them leaves the plate alone. */
 function SeatTile({ tile, design, place }: Props): ReactElement {
   const { seat, name, photoId, role, team } = tile;
   // Until a death is announced its face stays, since the moderator must find it in the circle.
   const life = tile.unannounced ? 'alive' : tile.life;
   const out = life !== 'alive';
-  const { lines, ...nameSize } = nameFit(name, design);
   return (
-    <View style={[styles.tile, design.box, place, stateStyle(tile, design.round)]}>
-      <Portrait {...{ seat, name, photoId, role, team, life, design }} />
-      <TileBadges tile={tile} design={design} />
-      {/* It covers the tile and holds only the name, so that is the word for voice control. */}
+    <>
+      <Plate
+        {...{ seat, name, photoId, life, design, place }}
+        chosen={tile.picked || tile.accused || tile.unannounced}
+        tint={tile.awake ? tintOf(team) : null}
+        sunken={out || tile.barred !== null}
+      />
+      {/* The name is its only word, and so the one for voice control. */}
       <Tap
         aria-label={tileLabel(tile)}
         onPress={() => tapTile(seat)}
         onLongPress={() => openSheet({ kind: 'player', seat })}
-        style={[styles.target, design.target]}
+        style={[styles.target, design.target, place]}
         pressedStyle={styles.pressed}
       >
-        <Text
-          numberOfLines={lines}
-          allowFontScaling={false}
-          style={[
-            styles.name,
-            nameSize,
-            (out || (tile.barred !== null && !tile.awake)) && styles.quiet,
-            out && styles.struck,
-          ]}
-        >
-          {name}
-        </Text>
+        {role && <RoleBadge icon={role.icon} color={tintOf(team)} faded={out} design={design} />}
+        <TileBadges tile={tile} design={design} />
+        <Name name={name} design={design} quiet={out || (tile.barred !== null && !tile.awake)} struck={out} />
       </Tap>
-    </View>
+    </>
   );
 }
 
@@ -76,25 +75,9 @@ function looksSame(a: Props, b: Props): boolean {
 export const Tile = memo(SeatTile, looksSame);
 
 const styles = StyleSheet.create({
-  tile: {
-    position: 'absolute',
-    alignItems: 'center',
-    borderWidth: 1,
-    borderColor: colors.rim,
-    backgroundColor: colors.surface,
-    userSelect: 'none',
-  },
-  target: { position: 'absolute', inset: -1, alignItems: 'center' },
+  target: { position: 'absolute', userSelect: 'none' },
   pressed: { backgroundColor: colors.orangeWash },
-  bare: { borderColor: 'transparent', backgroundColor: 'transparent' },
-  sunken: { borderColor: colors.line, backgroundColor: colors.secret },
-  chosen: {
-    borderColor: colors.orange,
-    backgroundColor: '#4a2c14',
-    boxShadow: `0 0 0 1.5px ${colors.orange}, 0 0 12px rgba(255,140,0,0.5)`,
-  },
   name: {
-    maxWidth: '100%',
     paddingHorizontal: 2,
     fontFamily: fonts.strong,
     color: colors.text,

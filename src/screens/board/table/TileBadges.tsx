@@ -1,9 +1,10 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Icon } from '../../../components/kit';
 import type { TileView } from '../../../engine/view/types';
 import { colors, radius } from '../../../theme';
 import { tintOf } from '../StoryLine';
+import type { Place } from './geometry';
 import type { TileDesign } from './tileDesign';
 
 interface Dot {
@@ -29,19 +30,56 @@ function dotsOf(
   return dots.slice(0, most);
 }
 
+const Badge = memo(function Badge({
+  icon,
+  color,
+  size,
+  spot,
+}: Dot & { size: number; spot?: Place }): ReactElement {
+  return (
+    <Icon
+      name={icon}
+      size={Math.round(size * 0.7)}
+      color={colors.night}
+      style={[styles.dot, spot, { width: size, lineHeight: size, backgroundColor: color }]}
+    />
+  );
+});
+
 export function TileBadges({ tile, design }: { tile: TileView; design: TileDesign }): ReactElement[] {
   const { badge, badgeSpots } = design;
-  return dotsOf(tile, badgeSpots.length).map(({ icon, color }, index) => (
-    <Icon
-      key={index}
-      name={icon}
-      size={Math.round(badge * 0.7)}
-      color={colors.night}
-      style={[styles.dot, badgeSpots[index], { width: badge, lineHeight: badge, backgroundColor: color }]}
-    />
+  return dotsOf(tile, badgeSpots.length).map((dot, index) => (
+    <Badge key={index} {...dot} size={badge} spot={badgeSpots[index]} />
   ));
 }
 
+export const RoleBadge = memo(function RoleBadge({
+  icon,
+  color,
+  faded,
+  design,
+}: Dot & { faded: boolean; design: TileDesign }): ReactElement {
+  const inset = design.inset + 1;
+  return (
+    <Icon
+      name={icon}
+      size={design.icon}
+      color={color}
+      style={[
+        styles.role,
+        { top: inset, right: inset },
+        design.round && styles.pinned,
+        faded && styles.faded,
+      ]}
+    />
+  );
+});
+
+const disc = { borderRadius: radius.round, overflow: 'hidden' } as const;
+
 const styles = StyleSheet.create({
-  dot: { position: 'absolute', textAlign: 'center', borderRadius: radius.round, overflow: 'hidden' },
+  dot: { ...disc, position: 'absolute', textAlign: 'center' },
+  role: { position: 'absolute' },
+  pinned: { ...disc, padding: 2, backgroundColor: colors.night },
+  faded: { opacity: 0.55 },
 });

@@ -35,10 +35,10 @@ function faceSize({ width, height }: Size, round: boolean): number {
 
 /** On either side of the face's chin; with no face, along the top edge. */
 function badgeSpotsFor(width: number, face: number, chin: number, badge: number): Place[] {
-  const middle = (width - badge) / 2 - 1;
-  if (face === 0) return [middle, middle - badge].map((left) => ({ top: -2, left }));
-  const reach = Math.min(middle - 1, face / 2);
-  return [middle + reach, middle - reach].map((left) => ({ top: chin - badge + 2, left }));
+  const middle = (width - badge) / 2;
+  if (face === 0) return [middle, middle - badge].map((left) => ({ top: -1, left }));
+  const reach = Math.min(middle - 2, face / 2);
+  return [middle + reach, middle - reach].map((left) => ({ top: chin - badge + 3, left }));
 }
 
 export function designTile(size: Size, round: boolean): TileDesign {
@@ -63,7 +63,12 @@ export function designTile(size: Size, round: boolean): TileDesign {
     nameLines,
     nameHeight,
     box: { width, height, borderRadius, paddingTop: top },
-    target: { borderRadius, paddingTop: face === 0 ? Math.round(height / 2) + 1 : top + face + 1 },
+    target: {
+      width,
+      height,
+      borderRadius,
+      paddingTop: face === 0 ? Math.round(height / 2) + 1 : top + face + 1,
+    },
   };
 }
 
