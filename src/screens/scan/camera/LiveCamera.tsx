@@ -50,12 +50,15 @@ export function LiveCamera({
 
   return (
     <>
-      <CodeDecoder
-        active={subject === 'card'}
-        takeStill={() => capture(async ({ base64 }) => base64)}
-        onCode={(code) => report(code, 'still')}
-        onFailure={onDecoderFailure}
-      />
+      {/* It is slow to load, and has nothing to read until there is a picture. */}
+      {ready && (
+        <CodeDecoder
+          active={subject === 'card'}
+          takeStill={() => capture(async ({ base64 }) => base64)}
+          onCode={(code) => report(code, 'still')}
+          onFailure={onDecoderFailure}
+        />
+      )}
       <CameraView
         ref={camera}
         style={StyleSheet.absoluteFill}

@@ -11,8 +11,10 @@ interface Props {
   onPick: (roleId: string) => void;
 }
 
+const SCREENFUL = 26;
+
 export function RolesLeft({ seating, onPick }: Props): ReactElement {
-  const cardsLeft = useCardsLeft(seating);
+  const cardsLeft = useCardsLeft(seating, SCREENFUL);
   const [searching, setSearching] = useState(false);
   return (
     <Row wrap role="group" aria-label="Roles left" style={styles.grid}>

@@ -58,8 +58,11 @@ function Reveals({ unscanned }: { unscanned: number }): ReactElement {
   );
 }
 
+/** Under the viewfinder. */
+const MARKS_IN_VIEW = 20;
+
 function RedMarks({ seating }: { seating: Seating }): ReactElement {
-  const cardsLeft = useCardsLeft(seating);
+  const cardsLeft = useCardsLeft(seating, MARKS_IN_VIEW);
   return (
     <Row wrap gap={6} role="group" aria-label="Not scanned yet">
       {cardsLeft.map((cards) => (
