@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import type { StyleProp, TextStyle } from 'react-native';
 import type { Role } from '../../data/types';
 import { teamColors } from '../../theme';
 import { Icon, Medal } from '../kit';
@@ -7,8 +8,11 @@ interface Props {
   role: Pick<Role, 'icon' | 'team'>;
 }
 
-export function RoleIcon({ role, size }: Props & { size?: number }): ReactElement {
-  return <Icon name={role.icon} size={size} color={teamColors[role.team]} />;
+export function RoleIcon({
+  role,
+  ...look
+}: Props & { size?: number; style?: StyleProp<TextStyle> }): ReactElement {
+  return <Icon name={role.icon} color={teamColors[role.team]} {...look} />;
 }
 
 /** The icon on a glowing disc, for the head of a page about one role. */

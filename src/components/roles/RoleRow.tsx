@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { TEAM_NAMES } from '../../data/catalog';
 import type { Role } from '../../data/types';
 import { colors, fonts, maxTextScale, radius, space } from '../../theme';
@@ -41,27 +41,27 @@ export function RoleLine(
         pressedStyle={styles.pressed}
         {...tap}
       />
-      <View style={note ? styles.besideName : undefined}>
-        <RoleIcon role={role} size={24} />
-      </View>
-      <View style={styles.words}>
-        <Row wrap style={styles.title}>
-          <Text aria-hidden variant="strong" {...limit} style={styles.name}>
-            {role.name}
-            {copies ? (
-              <Text {...limit} style={styles.copies}>
-                {copies}
-              </Text>
-            ) : null}
-          </Text>
-          {detail ? (
-            <Text variant="strong" {...limit}>
-              {detail}
+      <RoleIcon role={role} size={24} style={note ? styles.besideName : undefined} />
+      <Row wrap style={styles.words}>
+        <Text aria-hidden variant="strong" {...limit} style={styles.name}>
+          {role.name}
+          {copies ? (
+            <Text {...limit} style={styles.copies}>
+              {copies}
             </Text>
           ) : null}
-        </Row>
-        {note ? <Text variant="caption">{note}</Text> : null}
-      </View>
+        </Text>
+        {detail ? (
+          <Text variant="strong" {...limit}>
+            {detail}
+          </Text>
+        ) : null}
+        {note ? (
+          <Text variant="caption" style={styles.note}>
+            {note}
+          </Text>
+        ) : null}
+      </Row>
       {children}
     </Row>
   );
@@ -71,10 +71,11 @@ export function RoleLine(
 export function RoleRow({
   showDescription,
   children,
+  style,
   ...line
-}: Props & { showDescription?: boolean }): ReactElement {
+}: Props & { showDescription?: boolean; style?: StyleProp<ViewStyle> }): ReactElement {
   return (
-    <Row gap={space.xs}>
+    <Row gap={space.xs} style={style}>
       <RoleLine
         note={showDescription ? line.role.description : undefined}
         {...line}
@@ -99,8 +100,8 @@ const styles = StyleSheet.create({
   pressed: { backgroundColor: colors.orangeWash },
   disabled: { opacity: 0.42 },
   besideName: { alignSelf: 'flex-start' },
-  words: { flex: 1, minWidth: 0, gap: 2 },
+  words: { flex: 1, minWidth: 0, rowGap: 0 },
   copies: { fontFamily: fonts.strong, color: colors.cream },
-  title: { rowGap: 0 },
+  note: { width: '100%', marginTop: 2 },
   name: { flexGrow: 1, maxWidth: '100%' },
 });

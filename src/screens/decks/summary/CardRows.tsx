@@ -1,5 +1,5 @@
 import { memo, useDeferredValue, useMemo, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Appear, Row, RowsCard, Text, textRoom } from '../../../components/kit';
 import { RoleRow } from '../../../components/roles';
 import { countCards, signed, type CardCount } from '../../../engine/deck';
@@ -43,9 +43,7 @@ const CardRow = memo(function CardRow({ role, count, showRoleInfo, renderControl
   return (
     <>
       <Row wrap gap={space.xs} style={styles.row}>
-        <View style={styles.role}>
-          <RoleRow role={role} count={count} detail={signed(role.weight * count)} />
-        </View>
+        <RoleRow role={role} count={count} detail={signed(role.weight * count)} style={styles.role} />
         {renderControls?.({ role, count })}
       </Row>
       {showRoleInfo && (
