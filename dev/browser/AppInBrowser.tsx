@@ -1,8 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { enableScreens } from 'react-native-screens';
 import { App } from '../../App';
 import { colors } from '../../src/theme';
 import { OneTabOnly } from './OneTabOnly';
+
+// As on a phone, a tab that is out of sight is not laid out or painted.
+enableScreens();
 
 const DESKTOP_WIDTH = 900;
 

@@ -1,47 +1,51 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Tap, Text } from '../components/kit';
 import { colors, contentColumn, maxTextScale, radius } from '../theme';
 import { TABS, type TabName } from './tabs';
 
+interface TabProps extends Pick<BottomTabBarProps, 'navigation'> {
+  name: TabName;
+  routeKey: string;
+  active: boolean;
+}
+
+/** The bar is redrawn by every move within a tab, and these are not. */
+const Tab = memo(function Tab({ name, routeKey, active, navigation }: TabProps): ReactElement {
+  const { label, icon } = TABS[name];
+  const color = active ? colors.orange : colors.muted;
+
+  function open(): void {
+    const press = navigation.emit({ type: 'tabPress', target: routeKey, canPreventDefault: true });
+    if (!active && !press.defaultPrevented) navigation.navigate(name);
+  }
+
+  return (
+    <Tap role="tab" aria-label={label} aria-selected={active} onPress={open} style={styles.tab}>
+      <View style={[styles.icon, active && styles.halo]}>
+        <Icon name={icon} size={24} color={color} />
+      </View>
+      <Text variant="tiny" color={color} maxFontSizeMultiplier={maxTextScale.control} style={styles.label}>
+        {label}
+      </Text>
+    </Tap>
+  );
+});
+
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   return (
     <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
       <View role="tablist" style={styles.tabs}>
-        {state.routes.map((route, index) => {
-          const { label, icon } = TABS[route.name as TabName];
-          const active = index === state.index;
-          const color = active ? colors.orange : colors.muted;
-
-          function open(): void {
-            const press = navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
-            if (!active && !press.defaultPrevented) navigation.navigate(route.name, route.params);
-          }
-
-          return (
-            <Tap
-              key={route.key}
-              role="tab"
-              aria-label={label}
-              aria-selected={active}
-              onPress={open}
-              style={styles.tab}
-            >
-              <View style={[styles.icon, active && styles.halo]}>
-                <Icon name={icon} size={24} color={color} />
-              </View>
-              <Text
-                variant="tiny"
-                color={color}
-                maxFontSizeMultiplier={maxTextScale.control}
-                style={styles.label}
-              >
-                {label}
-              </Text>
-            </Tap>
-          );
-        })}
+        {state.routes.map(({ key, name }, index) => (
+          <Tab
+            key={key}
+            name={name as TabName}
+            routeKey={key}
+            active={index === state.index}
+            navigation={navigation}
+          />
+        ))}
       </View>
     </View>
   );
