@@ -24,11 +24,19 @@ const CodeDecoder = () => null;
 const decoder = () => screen.UNSAFE_getByType(CodeDecoder).props;
 const camera = () => screen.UNSAFE_queryByType(CameraView);
 
-async function openViewfinder(onCodes) {
+async function openViewfinder(onCodes, lens) {
   jest.useFakeTimers();
   AppState.currentState = 'active';
   provideServices({ ...fakeFeedback(), CodeDecoder });
-  render(<Viewfinder access={{ state: 'granted' }} subject="card" confirmation={null} onCodes={onCodes} />);
+  render(
+    <Viewfinder
+      ref={lens}
+      access={{ state: 'granted' }}
+      subject="card"
+      confirmation={null}
+      onCodes={onCodes}
+    />,
+  );
   await act(async () => {});
   fireEvent(screen.UNSAFE_getByType(Icon), 'layout', {
     nativeEvent: { layout: { width: 360, height: 270 } },
@@ -36,8 +44,10 @@ async function openViewfinder(onCodes) {
 }
 
 it('takes no still before the camera is ready, nor in the background', async () => {
-  await openViewfinder(null);
-  expect(await decoder().takeStill()).toBeNull();
+  const lens = { current: null };
+  await openViewfinder(null, lens);
+  expect(await lens.current.capture(jest.fn())).toBeNull();
+  expect(screen.UNSAFE_queryByType(CodeDecoder)).toBeNull();
   expect(withStill).not.toHaveBeenCalled();
   fireEvent(camera(), 'cameraReady');
   expect(await decoder().takeStill()).toBe('jpeg');
@@ -50,6 +60,7 @@ it('takes no still before the camera is ready, nor in the background', async () 
 it('hands over a Micro QR card once for each time that it is shown', async () => {
   const onCodes = jest.fn(() => true);
   await openViewfinder(onCodes);
+  fireEvent(camera(), 'cameraReady');
   for (const pause of [2000, 2000, 4000, 100]) {
     decoder().onCode('1042');
     jest.advanceTimersByTime(pause);
