@@ -3,6 +3,7 @@ import { BUNDLED_ROLES, WEREWOLF_ID } from '../data/catalog';
 import type { Role } from '../data/types';
 import { copiesIn, unmetNeeds } from './deck/cards';
 import { scriptFor, type Step } from './game/night';
+import { bareName, theRole } from './game/phrases';
 import type { Call, Power } from './game/powers';
 import { DEFAULT_HOUSE_RULES, type HouseRules } from './game/record';
 import { drawOne, type Random } from './random';
@@ -39,13 +40,18 @@ function whenUncalled(role: Role): string {
 }
 
 export function roleScript(role: Role): RoleScript {
-  return {
-    wakes: capitalized(whenCalled(powersOf([role])) || whenUncalled(role)),
-    calls: stepsOf([role]).map(({ title, call }) => ({
-      say: `${title}, open your eyes. ${call.say}`.trim(),
-      signal: call.hint,
-    })),
-  };
+  const powers = powersOf([role]);
+  const atNight = stepsOf([role]).map(({ title, call }) => ({
+    say: `${title}, open your eyes. ${call.say}`.trim(),
+    signal: call.hint,
+  }));
+  const asked = powers
+    .flatMap(({ question }) => question ?? [])
+    .map(({ sayTo, hint }) => ({
+      say: sayTo?.(bareName(role)) ?? null,
+      signal: `${capitalized(theRole(role))} ${hint}`,
+    }));
+  return { wakes: capitalized(whenCalled(powers) || whenUncalled(role)), calls: [...atNight, ...asked] };
 }
 
 export function nightOrder(roles: readonly Role[]): NightOrderEntry[] {

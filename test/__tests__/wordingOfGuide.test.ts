@@ -6,7 +6,7 @@ test('the words of the role guide', () => {
   const scripts = ROLES.map((role) => ({ name: role.name, ...roleScript(role) }));
   const lines = scripts.flatMap(({ name, wakes, calls }) => [
     `${name}: ${wakes}`,
-    ...calls.map(({ say, signal }) => `  “${say}” ${signal}`),
+    ...calls.map(({ say, signal }) => (say === null ? `  ${signal}` : `  “${say}” ${signal}`)),
   ]);
   expectPrintout('guide.txt', new Set(lines));
 });

@@ -6,6 +6,7 @@ import type { Difficulty, Role } from '../../data/types';
 import { roleScript } from '../../engine';
 import { PRINTED_SETS } from '../../engine/catalog';
 import { signed } from '../../engine/deck';
+import type { RoleScript } from '../../engine/view/types';
 import { colors, space, teamColors } from '../../theme';
 import { Icon, ReadAloudCard, Row, SecretCard, Section, Sheet, Tag, Text } from '../kit';
 import { RoleMedal } from './RoleIcon';
@@ -46,14 +47,8 @@ function RoleSheet({ role }: { role: Role }): ReactElement {
       <Section title="When it wakes">
         <Point icon="weather-night" text={script.wakes} />
       </Section>
-      {script.calls.map(({ say, signal }) => (
-        <ReadAloudCard key={say} words={say} compact>
-          {signal ? (
-            <SecretCard compact>
-              <Text>{signal}</Text>
-            </SecretCard>
-          ) : null}
-        </ReadAloudCard>
+      {script.calls.map((call) => (
+        <Call key={call.say ?? call.signal} {...call} />
       ))}
       {rulings.length > 0 && (
         <Section title="Our rulings" hint="Where the card leaves it open">
@@ -63,6 +58,20 @@ function RoleSheet({ role }: { role: Role }): ReactElement {
         </Section>
       )}
     </Sheet>
+  );
+}
+
+function Call({ say, signal }: RoleScript['calls'][number]): ReactElement | null {
+  const hint = signal ? (
+    <SecretCard compact>
+      <Text>{signal}</Text>
+    </SecretCard>
+  ) : null;
+  if (say === null) return hint;
+  return (
+    <ReadAloudCard words={say} compact>
+      {hint}
+    </ReadAloudCard>
   );
 }
 

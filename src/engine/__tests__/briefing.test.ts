@@ -37,6 +37,16 @@ test.each([
   expect(roleScript(BUNDLED_ROLES.get(id)).wakes).toBe(wakes);
 });
 
+test('the guide has the words and the hint for a role that is asked, not called', () => {
+  expect(roles('hunter martyr').flatMap((role) => roleScript(role).calls)).toEqual([
+    {
+      say: 'Silence, please. Hunter, you may take one player with you. Point to them now.',
+      signal: 'The Hunter chooses now. Tap the player they point to.',
+    },
+    { say: null, signal: 'The Martyr may offer to die instead. Pause a moment before any card is shown.' },
+  ]);
+});
+
 test('only the house rules that a deck can feel are listed', () => {
   expect(houseRulesFor(roles('werewolf seer'))).toEqual(['firstNightKill', 'reveal', 'callDeadRoles']);
   expect(houseRulesFor(roles('werewolf witch tanner bodyguard'))).toEqual([

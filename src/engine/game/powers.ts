@@ -91,6 +91,8 @@ export interface Call {
 export interface Question {
   /** Read aloud, if anything is. */
   say(turn: Turn, subject: number): string | null;
+  /** The same words for the guide, where they depend on nothing but who is addressed. */
+  sayTo?(name: string): string;
   hint: string;
   choices: readonly Choice[];
   passLabel: string;

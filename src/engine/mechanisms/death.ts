@@ -39,10 +39,12 @@ export function lastAct(
   choices: Choice[],
   hint = 'chooses now. Tap the player they point to.',
 ): Power {
+  const sayTo = (name: string): string => `Silence, please. ${name}, ${words}`;
   return {
     ...onOwnDeath((turn) => ask(turn, turn.self)),
     question: {
-      say: ({ self }) => `Silence, please. ${who(self)}, ${words}`,
+      say: ({ self }) => sayTo(who(self)),
+      sayTo,
       hint,
       choices,
       passLabel: 'No choice',

@@ -9,8 +9,8 @@ export const hoodlum = role(
   'hoodlum',
   firstNight({
     say: 'Point to those you mean to outlive.',
-    hint: 'They mark one player for each wolf. Tap each.',
-    choice: marks(hated, 'marked', { count: wolvesLess(0) }),
+    hint: 'They mark one player for each wolf: hold up that many fingers. Tap each.',
+    choice: marks(hated, 'marked', { count: wolvesLess(0), exact: true }),
   }),
   banksWin('outlived every mark.', ({ table }) => {
     const rivals = bearers(table, hated);

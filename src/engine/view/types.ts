@@ -185,7 +185,8 @@ export interface Forecast {
 export interface RoleScript {
   /** "Every night, with the pack" */
   wakes: string;
-  calls: { say: string; signal: string }[];
+  /** Its night calls, then what the board asks about it. `say` is null where no set words are read. */
+  calls: { say: string | null; signal: string }[];
 }
 
 export interface NightOrderEntry {

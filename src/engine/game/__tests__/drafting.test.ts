@@ -52,6 +52,14 @@ test('an option with no target says so, and can’t be chosen', () => {
   expect(() => game.pick().tap('Ann')).toThrow('Nobody needs picking now.');
 });
 
+test('the Hoodlum can’t ease their win by marking fewer players than there are wolves', () => {
+  const game = gameOf('werewolf werewolf hoodlum').upTo('hoodlum');
+  game.tap('Di');
+  expect(() => game.answer()).toThrow('Pick 1 more player.');
+  game.tap('Ed');
+  expect(game.prompt.unfinished).toBeNull();
+});
+
 test('a pair is picked whole, and a third tap replaces the second', () => {
   const game = gameOf('werewolf cupid').upTo('cupid');
   game.tap('Cy');
