@@ -13,15 +13,14 @@ interface Props extends Pick<TileView, 'seat' | 'name' | 'photoId' | 'life'> {
   chosen: boolean;
   /** The team's color, while the player is awake. */
   tint: string | null;
-  sunken: boolean;
 }
 
 /** The washes are about as dark as the plain tile, so the phone's glow gives nothing away. */
-function stateStyle({ chosen, tint, sunken, design }: Props): ViewStyle | null {
+function stateStyle({ chosen, tint, life, design }: Props): ViewStyle | null {
   if (chosen) return styles.chosen;
   if (tint) return { backgroundColor: `${tint}2e`, borderColor: tint, boxShadow: `0 0 0 1px ${tint}` };
   if (design.round) return styles.bare;
-  return sunken ? styles.sunken : null;
+  return life === 'alive' ? null : styles.sunken;
 }
 
 /** A tile's frame, face and seat number. */

@@ -7,7 +7,7 @@ import { useShownBoard } from '../useShownBoard';
 import type { TableLayout } from './geometry';
 import { TABLE_MARGIN } from './layout';
 import { RingHub } from './RingHub';
-import { Tile } from './Tile';
+import { isDimmed, Tile } from './Tile';
 import { designTile } from './tileDesign';
 
 export function Table({ layout }: { layout: TableLayout }): ReactElement {
@@ -23,6 +23,9 @@ export function Table({ layout }: { layout: TableLayout }): ReactElement {
   );
 }
 
+/** With more seats barred than this, the few bright ones say it better than a dot on each. */
+const MOST_FLAGGED = 8;
+
 function Seats({ layout }: { layout: TableLayout }): ReactElement {
   const { tiles } = useShownBoard();
   const ring = layout.shape === 'ring';
@@ -30,6 +33,7 @@ function Seats({ layout }: { layout: TableLayout }): ReactElement {
   const seats = tiles.length;
   const foot = useBoard(({ standingAt }) => (ring ? standingAt % seats : 0));
   const direction = useBoard(({ clockwise }) => (clockwise || !ring ? 1 : -1));
+  const fewBarred = tiles.filter(isDimmed).length <= MOST_FLAGGED;
   return (
     <>
       {ring && <RingHub tiles={tiles} foot={foot} direction={direction} layout={layout} />}
@@ -38,6 +42,7 @@ function Seats({ layout }: { layout: TableLayout }): ReactElement {
           key={tile.seat}
           tile={tile}
           design={design}
+          flagged={fewBarred && isDimmed(tile)}
           place={layout.places[(direction * (tile.seat - foot) + seats) % seats]}
         />
       ))}

@@ -16,28 +16,25 @@ interface Props {
   tile: TileView;
   design: TileDesign;
   place: Place | undefined;
+  /** Adds a dot to the dimming of a barred seat. */
+  flagged: boolean;
 }
 
-const Name = memo(function Name(props: {
-  name: string;
-  design: TileDesign;
-  quiet: boolean;
-  struck: boolean;
-}): ReactElement {
+const Name = memo(function Name(props: { name: string; design: TileDesign; out: boolean }): ReactElement {
   const { lines, ...size } = nameFit(props.name, props.design);
   return (
-    <Text
-      numberOfLines={lines}
-      allowFontScaling={false}
-      style={[styles.name, size, props.quiet && styles.quiet, props.struck && styles.struck]}
-    >
+    <Text numberOfLines={lines} allowFontScaling={false} style={[styles.name, size, props.out && styles.out]}>
       {props.name}
     </Text>
   );
 });
 
-/** Two layers. Role and marks are on the upper, so hiding or showing them leaves the plate alone. */
-function SeatTile({ tile, design, place }: Props): ReactElement {
+export function isDimmed({ barred, life, awake, accused }: TileView): boolean {
+  return barred !== null && life === 'alive' && !awake && !accused;
+}
+
+/** Two layers. What can change on every tile at once is on the upper, and leaves the plate alone. */
+function SeatTile({ tile, design, place, flagged }: Props): ReactElement {
   const { seat, name, photoId, role, team } = tile;
   // Until a death is announced its face stays, since the moderator must find it in the circle.
   const life = tile.unannounced ? 'alive' : tile.life;
@@ -48,19 +45,18 @@ function SeatTile({ tile, design, place }: Props): ReactElement {
         {...{ seat, name, photoId, life, design, place }}
         chosen={tile.picked || tile.accused || tile.unannounced}
         tint={tile.awake ? tintOf(team) : null}
-        sunken={out || tile.barred !== null}
       />
       {/* The name is its only word, and so the one for voice control. */}
       <Tap
         aria-label={tileLabel(tile)}
         onPress={() => tapTile(seat)}
         onLongPress={() => openSheet({ kind: 'player', seat })}
-        style={[styles.target, design.target, place]}
+        style={[styles.target, design.target, place, isDimmed(tile) && styles.dimmed]}
         pressedStyle={styles.pressed}
       >
         {role && <RoleBadge icon={role.icon} color={tintOf(team)} faded={out} design={design} />}
-        <TileBadges tile={tile} design={design} />
-        <Name name={name} design={design} quiet={out || (tile.barred !== null && !tile.awake)} struck={out} />
+        <TileBadges tile={tile} design={design} flagged={flagged} />
+        <Name name={name} design={design} out={out} />
       </Tap>
     </>
   );
@@ -68,7 +64,7 @@ function SeatTile({ tile, design, place }: Props): ReactElement {
 
 /** The dead are barred afresh at every pick, which changes nothing that can be seen. */
 function looksSame(a: Props, b: Props): boolean {
-  if (a.design !== b.design || a.place !== b.place) return false;
+  if (a.design !== b.design || a.place !== b.place || a.flagged !== b.flagged) return false;
   return a.tile === b.tile || (a.tile.team === b.tile.team && tileLabel(a.tile) === tileLabel(b.tile));
 }
 
@@ -76,6 +72,7 @@ export const Tile = memo(SeatTile, looksSame);
 
 const styles = StyleSheet.create({
   target: { position: 'absolute', userSelect: 'none' },
+  dimmed: { backgroundColor: `${colors.night}cc`, opacity: 0.62 },
   pressed: { backgroundColor: colors.orangeWash },
   name: {
     paddingHorizontal: 2,
@@ -83,6 +80,5 @@ const styles = StyleSheet.create({
     color: colors.text,
     textAlign: 'center',
   },
-  quiet: { fontFamily: fonts.regular, color: colors.muted },
-  struck: { textDecorationLine: 'line-through' },
+  out: { fontFamily: fonts.regular, color: colors.muted, textDecorationLine: 'line-through' },
 });

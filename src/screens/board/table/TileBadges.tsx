@@ -14,7 +14,8 @@ interface Dot {
 
 /** A state gets a dot too, so that color is never its only sign. */
 function dotsOf(
-  { picked, accused, unannounced, awake, barred, life, badges }: TileView,
+  { picked, accused, unannounced, awake, badges }: TileView,
+  flagged: boolean,
   most: number,
 ): Dot[] {
   const dots = [
@@ -26,7 +27,7 @@ function dotsOf(
   if (dots.length > most)
     return [...dots.slice(0, most - 1), { icon: 'dots-horizontal', color: colors.soft }];
   if (awake) dots.push({ icon: 'eye-outline', color: colors.soft });
-  else if (barred && life === 'alive') dots.push({ icon: 'cancel', color: colors.secretLine });
+  else if (flagged) dots.push({ icon: 'cancel', color: colors.secretLine });
   return dots.slice(0, most);
 }
 
@@ -46,9 +47,17 @@ const Badge = memo(function Badge({
   );
 });
 
-export function TileBadges({ tile, design }: { tile: TileView; design: TileDesign }): ReactElement[] {
+export function TileBadges({
+  tile,
+  design,
+  flagged,
+}: {
+  tile: TileView;
+  design: TileDesign;
+  flagged: boolean;
+}): ReactElement[] {
   const { badge, badgeSpots } = design;
-  return dotsOf(tile, badgeSpots.length).map((dot, index) => (
+  return dotsOf(tile, flagged, badgeSpots.length).map((dot, index) => (
     <Badge key={index} {...dot} size={badge} spot={badgeSpots[index]} />
   ));
 }
