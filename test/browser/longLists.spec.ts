@@ -1,4 +1,4 @@
-import { button, expect, openApp, tap, test } from './fixtures';
+import { button, expect, openApp, openTab, tap, test } from './fixtures';
 import { seedSamples } from './tables';
 
 test('a long list that is covered as soon as it shows comes back whole, up to date and where it was', async ({
@@ -24,6 +24,10 @@ test('a long list that is covered as soon as it shows comes back whole, up to da
   await page.mouse.wheel(0, 1500);
   await tap(page, /^Deck 479,/);
   await tap(page, 'Back');
+  await expect(button(page, /^Deck 479,/)).toBeInViewport();
+  await openTab(page, 'Timer');
+  await expect(page.getByLabel(/^Deck 479,/)).toBeHidden();
+  await openTab(page, 'Decks');
   await expect(button(page, /^Deck 479,/)).toBeInViewport();
   expect(await button(page, /^Deck \d+,/).count()).toBeLessThan(40);
 });
