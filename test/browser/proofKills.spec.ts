@@ -39,15 +39,16 @@ async function launch(profile: string) {
 
 /** All that the board says of the game, also from under a sheet. Clocks and decoration are not saved. */
 function momentOn(page: Page) {
-  return page.evaluate(() => {
+  return page.evaluate(async () => {
     const all = (selector: string) => [...document.querySelectorAll(selector)];
     const banner = all('h1').find(({ textContent }) => /^(Night|Dawn|Day) \d|^Game Over/.test(textContent));
+    // The end of a long dawn is drawn after the rest.
+    if (banner?.textContent.startsWith('Dawn')) await new Promise((idle) => requestIdleCallback(idle));
     const words = all('[aria-label=Step] [dir]').filter(
       (text) => !text.closest('[aria-label=Step] :is([role=timer], button, [aria-hidden=true])'),
     );
     const marks = all('[aria-label=Players] button, [aria-label=Step] [aria-checked=true]');
-    // The rest of a long dawn is drawn a moment later.
-    return [banner, ...words.slice(0, 16), ...marks].map((it) => it?.ariaLabel ?? it?.textContent).join('\n');
+    return [banner, ...words, ...marks].map((it) => it?.ariaLabel ?? it?.textContent).join('\n');
   });
 }
 
