@@ -2,7 +2,16 @@ import { roleOf, SEER_ID, VILLAGER_ID } from '../../data/catalog';
 import { SMALLEST_TABLES } from '../../data/decks';
 import type { Role, RoleNeed } from '../../data/types';
 import { counted } from '../wording';
-import { cardsOf, copiesIn, countCards, rolesOf, unmetNeeds, wolvesIn, type CardCount } from './cards';
+import {
+  cardsOf,
+  copiesIn,
+  countCards,
+  rolesOf,
+  unmetNeeds,
+  vampiresIn,
+  wolvesIn,
+  type CardCount,
+} from './cards';
 import { copiesOwned, type Collection } from './collection';
 import { contestProblem } from './startProblem';
 import { informs } from './taste';
@@ -31,7 +40,7 @@ function roleNotes({ role, count }: CardCount, cards: readonly Role[], collectio
 }
 
 function packNotes(cards: readonly Role[]): string[] {
-  if (contestProblem(cards) || cards.some((role) => role.team === 'vampire')) return [];
+  if (contestProblem(cards) || vampiresIn(cards) > 0) return [];
   const wolves = wolvesIn(cards);
   const { fewest, most } = wolfRange(cards.length);
   if (wolves * 2 + 1 >= cards.length) return ['The wolves win with their first kill. Swap a wolf out.'];
