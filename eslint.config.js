@@ -62,8 +62,6 @@ const HERMES_PROPERTIES = [
     'Promise.try',
     'RegExp.escape',
     'Intl.Segmenter',
-    'Intl.ListFormat',
-    'Intl.PluralRules',
     'Intl.RelativeTimeFormat',
     'Intl.DisplayNames',
     'Intl.DurationFormat',

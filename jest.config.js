@@ -3,14 +3,18 @@ const shared = {
   modulePathIgnorePatterns: ['<rootDir>/dev/(dist|public)/'],
 };
 
+/** Published only as ES modules, which Jest has to transform. */
+const MESSAGE_LIBRARIES = 'intl-messageformat|@formatjs';
+
 /** Rules, stores and scripts need no React Native, and run much faster without it. */
 const node = {
   ...shared,
   displayName: 'node',
   testMatch: ['**/*.test.ts'],
   setupFiles: ['<rootDir>/test/jest/crypto.js', '<rootDir>/test/jest/node.js'],
+  transformIgnorePatterns: [`/node_modules/(?!${MESSAGE_LIBRARIES})`],
   transform: {
-    '\\.tsx?$': [
+    '\\.[jt]sx?$': [
       'babel-jest',
       { presets: ['@babel/preset-typescript'], plugins: ['@babel/plugin-transform-modules-commonjs'] },
     ],
@@ -22,6 +26,9 @@ const phone = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch: ['**/*.test.tsx'],
+  transformIgnorePatterns: require('jest-expo/jest-preset').transformIgnorePatterns.map((pattern) =>
+    pattern.replace('(?!(', `(?!(${MESSAGE_LIBRARIES}|`),
+  ),
   resolver: 'react-native-worklets/jest/resolver',
   setupFiles: [
     'react-native-gesture-handler/jestSetup',
