@@ -21,14 +21,29 @@ export interface ScanProgress {
   /** A turn that has begun, or that the moderator asked for, then those that it interrupted. */
   turns: ScanTurn[];
   substitutions: Substitution[];
+  /** The seats of those who played the last game. They are not asked again for a name or face that was skipped. */
+  returning: number[];
 }
 
-export const NO_SCAN_PROGRESS: ScanProgress = { turns: [], substitutions: [] };
+export const NO_SCAN_PROGRESS: ScanProgress = { turns: [], substitutions: [], returning: [] };
 
-/** Turns stay with their players when the one in `seat` leaves and the rest move up. */
-export function withoutSeat(progress: ScanProgress, seat: number): ScanProgress {
-  const turns = progress.turns
-    .filter((turn) => turn.seat !== seat)
-    .map((turn) => (turn.seat > seat ? { ...turn, seat: turn.seat - 1 } : turn));
-  return { ...progress, turns };
+/** `newSeat` gives no seat for a player who has left. */
+function reseated(progress: ScanProgress, newSeat: (seat: number) => number[]): ScanProgress {
+  return {
+    ...progress,
+    turns: progress.turns.flatMap((turn) => newSeat(turn.seat).map((seat) => ({ ...turn, seat }))),
+    returning: progress.returning.flatMap(newSeat),
+  };
+}
+
+/** Turns stay with their players when the one in `gone` leaves and the rest move up. */
+export function withoutSeat(progress: ScanProgress, gone: number): ScanProgress {
+  return reseated(progress, (seat) => (seat === gone ? [] : [seat - Number(seat > gone)]));
+}
+
+export function withSeatMoved(progress: ScanProgress, from: number, to: number): ScanProgress {
+  return reseated(progress, (seat) => {
+    const closedUp = seat - Number(seat > from);
+    return [seat === from ? to : closedUp + Number(closedUp >= to)];
+  });
 }
