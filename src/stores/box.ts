@@ -1,6 +1,6 @@
 import { create } from 'zustand';
+import { saveChange } from '../services/storage/saveQueue';
 import type { BoxEntry } from '../services/storage/types';
-import { saveChange } from './saving';
 
 export const UNLIMITED: BoxEntry = { suggest: true, owned: null };
 

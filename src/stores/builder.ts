@@ -4,7 +4,6 @@ import { generateDeck, without, type Collection, type DeckAnswer, type DeckReque
 import { seededRandom } from '../engine/random';
 import { newSeed } from '../services/entropy';
 import { useDecks, type DeckFields } from './decks';
-import { onDeleteAll } from './erasure';
 
 export type DeckDraft = Omit<DeckFields, 'balance'>;
 
@@ -88,5 +87,3 @@ export const useBuilder = create<BuilderStore>((set, get) => ({
     set({ draft: deck, deckId: deck.id, progress: 'saved' });
   },
 }));
-
-onDeleteAll(() => useBuilder.setState(FRESH));

@@ -1,7 +1,7 @@
 import { create } from 'zustand';
 import { indexRoles, type RoleIndex } from '../data/catalog';
 import type { Role } from '../data/types';
-import { saveChange } from './saving';
+import { saveChange } from '../services/storage/saveQueue';
 
 interface CustomRoles {
   roles: Role[];

@@ -1,8 +1,9 @@
 import type { RoleIndex } from '../data/catalog';
 import { counted, listOf } from '../engine/wording';
 import { toast } from '../services/feedback/toast';
+import { saveChange } from '../services/storage/saveQueue';
+import { roleIdsOfSeating } from '../services/storage/schemas/seating';
 import type { Damage, Library } from '../services/storage/types';
-import { saveChange } from './saving';
 
 const NOUNS: [place: Damage['place'], one: string, many: string][] = [
   ['decks', 'deck', 'decks'],
@@ -17,8 +18,8 @@ const NOUNS: [place: Damage['place'], one: string, many: string][] = [
 export function withKnownRoles(library: Library, index: RoleIndex): Library {
   const damage = [...library.damage];
 
-  function isSound(place: Damage['place'], key: string, roleIds: (string | null)[]): boolean {
-    const known = roleIds.every((id) => id === null || index.has(id));
+  function isSound(place: Damage['place'], key: string, roleIds: string[]): boolean {
+    const known = roleIds.every((id) => index.has(id));
     if (!known) damage.push({ place, key });
     return known;
   }
@@ -26,20 +27,20 @@ export function withKnownRoles(library: Library, index: RoleIndex): Library {
   const decks = library.decks.filter((deck) =>
     isSound('decks', deck.id, [...deck.roleIds, ...deck.requiredRoleIds]),
   );
-  const taughtCards = [...library.shelves.taughtCards].filter(([code, id]) =>
+  const taughtCards = [...library.records.taughtCards].filter(([code, id]) =>
     isSound('taughtCards', code, [id]),
   );
-  const seating = [...library.shelves.seating].filter(([key, { roleIds, firstRoleIds, seats }]) =>
-    isSound('seating', key, [...roleIds, ...firstRoleIds, ...seats.map((seat) => seat.roleId)]),
+  const seating = [...library.records.seating].filter(([key, setUp]) =>
+    isSound('seating', key, roleIdsOfSeating(setUp)),
   );
-  const shelves = { ...library.shelves, taughtCards: new Map(taughtCards), seating: new Map(seating) };
-  return { ...library, decks, shelves, damage };
+  const records = { ...library.records, taughtCards: new Map(taughtCards), seating: new Map(seating) };
+  return { ...library, decks, records, damage };
 }
 
 /** Tells of each damaged row once. The row itself is left as it is. */
-export function reportDamage({ damage, shelves }: Library): void {
+export function reportDamage({ damage, records }: Library): void {
   const keyOf = ({ place, key }: Damage): string => `${place}/${key}`;
-  const news = damage.filter((row) => !shelves.reported.has(keyOf(row)));
+  const news = damage.filter((row) => !records.reported.has(keyOf(row)));
   const losses = NOUNS.flatMap(([place, one, many]) => {
     const count = news.filter((row) => row.place === place).length;
     return count > 0 ? counted(count, one, many) : [];

@@ -1,7 +1,7 @@
 import { create } from 'zustand';
 import type { Deck } from '../data/types';
 import { newId } from '../services/entropy';
-import { saveChange } from './saving';
+import { saveChange } from '../services/storage/saveQueue';
 
 export type DeckFields = Omit<Deck, 'id' | 'createdAt' | 'updatedAt'>;
 

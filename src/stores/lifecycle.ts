@@ -1,40 +1,48 @@
 import { services } from '../services';
+import {
+  dropUnusedPhotos,
+  forgetWaiting,
+  saveChange,
+  saveFile,
+  saveNow,
+} from '../services/storage/saveQueue';
 import { DEFAULT_SETTINGS, parseSettings } from '../services/storage/settings';
-import { emptyShelves } from '../services/storage/shelves';
-import { NewerFormatError, ONLY, type Library } from '../services/storage/types';
+import { noRecords } from '../services/storage/schemas/keyValueRecords';
+import { NewerFormatError, SINGLETON_KEY, type Library } from '../services/storage/types';
 import { useBox } from './box';
+import { useBuilder } from './builder';
 import { customRolesOf, useCustomRoles } from './customRoles';
 import { reportDamage, withKnownRoles } from './damage';
 import { useDecks } from './decks';
-import { resetOtherStores } from './erasure';
 import { useLiveGame } from './liveGame';
 import { usePastGames } from './pastGames';
 import { usePastNames } from './pastNames';
 import { usePhotoUris } from './photos';
-import { dropUnusedPhotos, forgetWaiting, saveChange, saveChore, saveNow } from './saving';
+import { useScan } from './scan';
 import { useSeating } from './seating';
 import { useSettings } from './settings';
 import { useTaughtCards } from './taughtCards';
+import { useTimer } from './timer';
 
 /** `newer`: a later version of the app wrote the data. Unless it is `ready`, nothing was changed. */
 export type OpenOutcome = 'ready' | 'newer' | 'broken';
 
 function fillStores(found: Library): void {
-  const custom = [...found.shelves.customRoles.values()];
+  const custom = [...found.records.customRoles.values()];
   const customRoles = customRolesOf(
     custom.flatMap(({ role, retired }) => (retired ? [] : role)),
     custom.flatMap(({ role, retired }) => (retired ? role : [])),
   );
   const library = withKnownRoles(found, customRoles.index);
-  const { box, taughtCards, pastNames, seating } = library.shelves;
+  const { box, taughtCards, pastNames, seating } = library.records;
 
   useLiveGame.setState({ game: null });
   usePastGames.getState().unload();
   useDecks.setState({ decks: library.decks });
   useBox.setState({ box: Object.fromEntries(box) });
   useTaughtCards.setState({ cards: taughtCards });
-  usePastNames.setState({ names: pastNames.get(ONLY) ?? [] });
-  useSeating.setState({ seating: seating.get(ONLY) ?? null });
+  usePastNames.setState({ names: pastNames.get(SINGLETON_KEY) ?? [] });
+  useSeating.setState({ seating: seating.get(SINGLETON_KEY) ?? null });
   useCustomRoles.setState(customRoles);
   usePhotoUris.setState({}, true);
   reportDamage(library);
@@ -59,12 +67,14 @@ export async function openStores(): Promise<OpenOutcome> {
 
 /** Empties memory at once, and tells whether the disk has followed. */
 export function deleteAllData(): Promise<boolean> {
-  resetOtherStores();
+  useBuilder.setState(useBuilder.getInitialState());
+  useScan.setState(useScan.getInitialState());
+  useTimer.getState().clear();
   forgetWaiting();
-  fillStores({ decks: [], shelves: emptyShelves(), runningGameId: null, damage: [] });
+  fillStores({ decks: [], records: noRecords(), runningGameId: null, damage: [] });
   useSettings.getState().update(DEFAULT_SETTINGS);
-  saveChange({ place: 'everything', key: ONLY, value: null });
-  saveChore('scratchPictures', async () => services().scratchPictures.discardAll());
+  saveChange({ place: 'everything', key: SINGLETON_KEY, value: null });
+  saveFile('scratchPictures', async () => services().scratchPictures.discardAll());
   dropUnusedPhotos();
   return saveNow();
 }

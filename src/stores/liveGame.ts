@@ -4,7 +4,7 @@ import type { Command } from '../engine/game/commands';
 import type { GameSetup } from '../engine/game/record';
 import { services } from '../services';
 import { toast } from '../services/feedback/toast';
-import { saveChange, waitingGames } from './saving';
+import { saveChange, unsavedChanges } from '../services/storage/saveQueue';
 
 interface LiveGameStore {
   /** The game on the board, running or over. */
@@ -42,7 +42,9 @@ export const useLiveGame = create<LiveGameStore>((set, get) => {
     async open(id) {
       if (get().game?.setup.id === id) return true;
       try {
-        const record = waitingGames().get(id)?.record ?? (await services().repository.readGame(id));
+        const unsaved = unsavedChanges().filter((change) => change.place === 'games');
+        const record =
+          unsaved.find(({ key }) => key === id)?.value?.record ?? (await services().repository.readGame(id));
         const game = resumeGame(record);
         // Damage that only shows when the game is drawn must surface here, not at every start.
         boardView(game);

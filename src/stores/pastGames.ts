@@ -1,10 +1,9 @@
 import { create } from 'zustand';
 import { services } from '../services';
 import { toast } from '../services/feedback/toast';
-import { addWins, compareListings, listingOf } from '../services/storage/listing';
+import { dropUnusedPhotos, saveChange, unsavedChanges } from '../services/storage/saveQueue';
 import type { GameListing, WinCounts } from '../services/storage/types';
 import { useLiveGame } from './liveGame';
-import { dropUnusedPhotos, isErasureWaiting, saveChange, waitingGames } from './saving';
 
 const PAGE = 40;
 
@@ -25,19 +24,14 @@ interface PastGamesStore extends History {
 
 const UNREAD: History = { games: null, hasMore: false, wins: {} };
 
-/** The database's list, corrected by what has not reached the database yet. */
 async function readHistory(count: number): Promise<History> {
   const { repository } = services();
-  const waiting = waitingGames();
-  const [stored, storedWins] = isErasureWaiting()
-    ? [[], {}]
-    : await Promise.all([
-        repository.listGames(count + waiting.size + 1),
-        repository.countWins([...waiting.keys()]),
-      ]);
-  const unsaved = [...waiting.values()].flatMap((game) => (game ? listingOf(game) : []));
-  const games = [...unsaved, ...stored.filter(({ id }) => !waiting.has(id))].sort(compareListings);
-  return { games: games.slice(0, count), hasMore: games.length > count, wins: addWins(storedWins, unsaved) };
+  const unsaved = unsavedChanges();
+  const [games, wins] = await Promise.all([
+    repository.listGames(count + 1, unsaved),
+    repository.countWins(unsaved),
+  ]);
+  return { games: games.slice(0, count), hasMore: games.length > count, wins };
 }
 
 export const usePastGames = create<PastGamesStore>((set, get) => {

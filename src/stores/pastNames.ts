@@ -1,7 +1,7 @@
 import { create } from 'zustand';
 import { nameKey } from '../engine/names';
-import { ONLY } from '../services/storage/types';
-import { saveChange } from './saving';
+import { saveChange } from '../services/storage/saveQueue';
+import { SINGLETON_KEY } from '../services/storage/types';
 
 const MOST_NAMES = 200;
 
@@ -15,7 +15,7 @@ interface PastNamesStore {
 export const usePastNames = create<PastNamesStore>((set, get) => {
   function keep(names: string[]): void {
     set({ names });
-    saveChange({ place: 'pastNames', key: ONLY, value: names });
+    saveChange({ place: 'pastNames', key: SINGLETON_KEY, value: names });
   }
 
   return {

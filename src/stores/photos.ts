@@ -1,14 +1,13 @@
-import { useEffect } from 'react';
 import { create } from 'zustand';
 import { services } from '../services';
 import { toast } from '../services/feedback/toast';
 import { newId } from '../services/entropy';
-import { saveChore } from './saving';
+import { saveFile } from '../services/storage/saveQueue';
 
 /** Where each photo that has been asked for can be shown from; null when it is gone. */
 export const usePhotoUris = create<Record<string, string | null>>(() => ({}));
 
-async function locate(id: string): Promise<void> {
+export async function locatePhoto(id: string): Promise<void> {
   const uri = await services()
     .photos.uriOf(id)
     .catch(() => null);
@@ -20,17 +19,9 @@ async function locate(id: string): Promise<void> {
 export function keepPhoto(jpegBase64: string): string {
   const id = `${newId()}.jpg`;
   usePhotoUris.setState({ [id]: `data:image/jpeg;base64,${jpegBase64}` });
-  saveChore(id, async () => {
+  saveFile(id, async () => {
     await services().photos.save(id, jpegBase64);
-    await locate(id);
+    await locatePhoto(id);
   });
   return id;
-}
-
-export function usePhotoUri(id: string): string | null {
-  const uri = usePhotoUris((uris) => uris[id]);
-  useEffect(() => {
-    if (uri === undefined) void locate(id);
-  }, [id, uri]);
-  return uri ?? null;
 }

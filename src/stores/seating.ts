@@ -2,9 +2,9 @@ import { create } from 'zustand';
 import type { SeatSetup } from '../engine/game/record';
 import { patchSeat, photoIdsOf } from '../engine/seating/seats';
 import type { Seating } from '../engine/seating/types';
-import { ONLY } from '../services/storage/types';
+import { dropUnusedPhotos, saveChange } from '../services/storage/saveQueue';
+import { SINGLETON_KEY } from '../services/storage/types';
 import { keepPhoto } from './photos';
-import { dropUnusedPhotos, saveChange } from './saving';
 
 interface SeatingStore {
   /** The set-up in progress. */
@@ -24,7 +24,7 @@ export const useSeating = create<SeatingStore>((set, get) => ({
     const kept = new Set(photoIdsOf(seating?.seats ?? []));
     if (photoIdsOf(get().seating?.seats ?? []).some((id) => !kept.has(id))) dropUnusedPhotos();
     set({ seating });
-    saveChange({ place: 'seating', key: ONLY, value: seating });
+    saveChange({ place: 'seating', key: SINGLETON_KEY, value: seating });
   },
 
   change(edit) {

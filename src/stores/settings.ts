@@ -1,7 +1,7 @@
 import { create } from 'zustand';
 import { services } from '../services';
+import { saveFile } from '../services/storage/saveQueue';
 import { DEFAULT_SETTINGS, type Settings } from '../services/storage/settings';
-import { saveChore } from './saving';
 
 interface SettingsStore extends Settings {
   update: (patch: Partial<Settings>) => void;
@@ -12,6 +12,6 @@ export const useSettings = create<SettingsStore>((set, get) => ({
 
   update(patch) {
     set(patch);
-    saveChore('settings', () => services().settingsStorage.write(JSON.stringify(get())));
+    saveFile('settings', () => services().settingsStorage.write(JSON.stringify(get())));
   },
 }));

@@ -1,5 +1,5 @@
 import { create } from 'zustand';
-import { saveChange } from './saving';
+import { saveChange } from '../services/storage/saveQueue';
 
 interface TaughtCardsStore {
   /** The role id for each card's code. */

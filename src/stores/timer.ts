@@ -13,7 +13,6 @@ import {
   type Preset,
   type Timer,
 } from '../engine/timer/timer';
-import { onDeleteAll } from './erasure';
 import { useSettings } from './settings';
 import { ringIfDue, syncLockScreenAlarm } from './timerAlarm';
 
@@ -24,6 +23,7 @@ interface TimerStore extends Timer {
   reset: (preset: Preset) => void;
   extend: (preset: Preset) => void;
   follow: (moment: GameMoment | null) => void;
+  clear: () => void;
   /** Reads the time again. */
   tick: () => void;
 }
@@ -36,6 +36,7 @@ export const useTimer = create<TimerStore>(() => ({
   reset: (preset) => change((timer, conditions) => resetClock(timer, preset, conditions)),
   extend: (preset) => change((timer, conditions) => extendClock(timer, preset, conditions)),
   follow: (moment) => change((timer, conditions) => followGame(timer, moment, conditions)),
+  clear: () => change((_, { settings }) => newTimer(null, settings)),
   tick: () => change((timer) => timer),
 }));
 
@@ -65,5 +66,3 @@ useSettings.subscribe((settings, before) => {
   if (LENGTHS.some((length) => settings[length] !== before[length])) change(refitClocks);
   else syncLockScreenAlarm(useTimer.getState());
 });
-
-onDeleteAll(() => change((_, { settings }) => newTimer(null, settings)));

@@ -1,23 +1,28 @@
 // The entry that ships, with its real services. Only the native modules under them are mocked.
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
-import Database from 'better-sqlite3';
 import { registerRootComponent } from 'expo';
 import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
 import { activateKeepAwakeAsync } from 'expo-keep-awake';
 import * as Notifications from 'expo-notifications';
 import * as ScreenCapture from 'expo-screen-capture';
 import { Platform } from 'react-native';
+import type { Database } from 'sql.js';
 import '../../index';
+import { saveNow } from '../../src/services/storage/saveQueue';
 import { useLiveGame } from '../../src/stores/liveGame';
-import { saveNow } from '../../src/stores/saving';
 import { useSettings } from '../../src/stores/settings';
-import { nodeSql } from '../storage/nodeSql';
+import { bytesOf, columnOf, nodeSql, sqliteFile } from '../storage/nodeSql';
 import { setupFor, SEVEN_NAMES, SEVEN_ROLES } from '../storage/samples';
 
-const file = new Database(':memory:');
+let file: Database;
+let mockSql: ReturnType<typeof nodeSql>;
 let diskFails = false;
-const mockSql = nodeSql(file, () => {
-  if (diskFails) throw new Error('Disk I/O error');
+
+beforeAll(async () => {
+  file = await sqliteFile();
+  mockSql = nodeSql(file, () => {
+    if (diskFails) throw new Error('Disk I/O error');
+  });
 });
 
 jest.mock('expo', () => ({ ...jest.requireActual('expo'), registerRootComponent: jest.fn() }));
@@ -105,7 +110,7 @@ test('plays a game from an empty deck list to a winner', async () => {
 
   await press('Eliminate');
   expect(screen.getByText('Game Over')).toBeOnTheScreen();
-  await waitFor(() => expect(file.prepare('SELECT winner FROM games').pluck().all()).toEqual(['village']));
+  await waitFor(() => expect(columnOf(file, 'SELECT winner FROM games')).toEqual(['village']));
 });
 
 test('a screen that crashes offers the way back to the game', async () => {
@@ -120,19 +125,19 @@ test('a screen that crashes offers the way back to the game', async () => {
 });
 
 test('a database that won’t open gets a screen, and is left as it was', async () => {
-  const before = file.serialize();
+  const before = bytesOf(file);
   diskFails = true;
   await launch();
   diskFails = false;
   await wait(1000);
   expect(screen.getByText('Your data won’t open')).toBeOnTheScreen();
-  expect(file.serialize().equals(before)).toBe(true);
+  expect(bytesOf(file).equals(before)).toBe(true);
 });
 
 test('a database from a newer version gets a screen, and is left as it was', async () => {
-  file.pragma('user_version = 999');
-  const before = file.serialize();
+  file.run('PRAGMA user_version = 999');
+  const before = bytesOf(file);
   await launch();
   expect(screen.getByText('Update Duskcaller')).toBeOnTheScreen();
-  expect(file.serialize().equals(before)).toBe(true);
+  expect(bytesOf(file).equals(before)).toBe(true);
 });

@@ -1,15 +1,20 @@
+import type { Database } from 'sql.js';
 import type { StorageServices } from '../../src/services/storage/types';
-import { fakeRepository } from './fakeRepository';
+import { nodeRepository } from './nodeSql';
 
 interface FakeStorage extends StorageServices {
   /** While one is true, writes of that kind throw. */
   faults: { records: boolean; settings: boolean; photos: boolean };
+  /** `beforeStatement` can throw, to fail one statement. */
+  disk: { beforeStatement(source: string, params: unknown[]): void };
   /** Each saved photo, by id. */
   photoFolder: Map<string, string>;
 }
 
-export function fakeStorage(): FakeStorage {
+/** Holds in memory all that a phone keeps on its disk. */
+export function fakeStorage(file: Database): FakeStorage {
   const faults = { records: false, settings: false, photos: false };
+  const disk: FakeStorage['disk'] = { beforeStatement() {} };
   const photoFolder = new Map<string, string>();
   let settings: string | null = null;
 
@@ -19,8 +24,12 @@ export function fakeStorage(): FakeStorage {
 
   return {
     faults,
+    disk,
     photoFolder,
-    repository: fakeRepository(() => attempt('records')),
+    repository: nodeRepository(file, (source, params) => {
+      if (source === 'COMMIT') attempt('records');
+      disk.beforeStatement(source, params);
+    }),
     settingsStorage: {
       read: async () => settings,
       async write(json) {

@@ -1,25 +1,20 @@
-import Sqlite from 'better-sqlite3';
 import Toast from 'react-native-toast-message';
 import { botAnswer } from '../../scripts/playtest/bot';
 import { summarize } from '../../src/engine';
 import type { Random } from '../../src/engine/random';
 import { provideServices, type Services } from '../../src/services';
+import { saveNow } from '../../src/services/storage/saveQueue';
 import { openStores } from '../../src/stores/lifecycle';
 import { useLiveGame } from '../../src/stores/liveGame';
-import { saveNow } from '../../src/stores/saving';
 import { fakeStorage } from './fakeStorage';
-import { nodeRepository } from './nodeSql';
+import { sqliteFile } from './nodeSql';
 
-/** Opens the app's stores on real SQL. `disk.beforeStatement` can throw, to fail a statement. */
-export async function openOnSql(file = new Sqlite()) {
-  const { faults, photoFolder, ...storage } = fakeStorage();
-  const disk = { beforeStatement(_source: string, _params: unknown[]) {} };
-  const repository = nodeRepository(file, (source, params) => {
-    if (faults.records && source === 'COMMIT') throw new Error('The disk is full');
-    disk.beforeStatement(source, params);
-  });
+/** Opens the app's stores on real SQL: a new database, or a copy of a saved one. */
+export async function openOnSql(saved?: Uint8Array) {
+  const file = await sqliteFile(saved);
+  const { disk, faults, photoFolder, ...storage } = fakeStorage(file);
   const scratchPictures = { discard: jest.fn(), discardAll: jest.fn() };
-  provideServices({ ...storage, repository, scratchPictures } as unknown as Services);
+  provideServices({ ...storage, scratchPictures } as unknown as Services);
   jest.mocked(Toast.show).mockClear();
   return { file, disk, faults, photoFolder, scratchPictures, outcome: await openStores() };
 }

@@ -2,8 +2,8 @@ import { Image } from 'expo-image';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { initialOf, seatName } from '../../engine/names';
-import { usePhotoUri } from '../../stores/photos';
 import { colors, fonts, radius } from '../../theme';
+import { usePhotoUri } from './usePhotoUri';
 
 interface Props {
   name: string;

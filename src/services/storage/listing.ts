@@ -1,4 +1,4 @@
-import type { GameListing, SavedGame, WinCounts } from './types';
+import type { GameListing, SavedGame } from './types';
 
 export function listingOf({ record: { setup }, summary }: SavedGame): GameListing {
   return {
@@ -11,18 +11,4 @@ export function listingOf({ record: { setup }, summary }: SavedGame): GameListin
     headline: summary.headline,
     startedAt: setup.startedAt,
   };
-}
-
-/** The order of `Repository.listGames`. */
-export function compareListings(a: GameListing, b: GameListing): number {
-  return (
-    Number(a.phase === 'over') - Number(b.phase === 'over') ||
-    Number(a.startedAt < b.startedAt) - Number(a.startedAt > b.startedAt)
-  );
-}
-
-export function addWins(counted: WinCounts, games: readonly GameListing[]): WinCounts {
-  const wins = { ...counted };
-  for (const { winner } of games) if (winner) wins[winner] = (wins[winner] ?? 0) + 1;
-  return wins;
 }

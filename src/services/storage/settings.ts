@@ -1,9 +1,10 @@
 import * as v from 'valibot';
-import { CARD_SETS } from '../../data/catalog';
-import { HouseRulesSchema, json, whole } from './schemas';
+import { CARD_SETS, MAX_PLAYERS, MIN_PLAYERS } from '../../data/catalog';
+import { json, wholeBetween } from './schemas/common';
+import { HouseRulesSchema } from './schemas/game';
 
 const HOUR_MS = 3_600_000;
-const clockLength = v.pipe(whole, v.minValue(1000), v.maxValue(2 * HOUR_MS));
+const clockLength = wholeBetween(1000, 2 * HOUR_MS);
 const off = v.fallback(v.boolean(), (): boolean => false);
 const on = v.fallback(v.boolean(), (): boolean => true);
 
@@ -22,13 +23,15 @@ const SettingsSchema = v.object({
   houseRules: v.fallback(HouseRulesSchema, () => v.parse(HouseRulesSchema, {})),
   hideAtDaybreak: off,
   ambience: off,
-  dayShrinkMs: v.fallback(v.pipe(whole, v.minValue(0), v.maxValue(HOUR_MS)), 0),
+  dayShrinkMs: v.fallback(wholeBetween(0, HOUR_MS), 0),
   clockRunsInDefense: off,
   lockScreenAlarm: on,
   readNames: on,
   takeFaces: on,
   boardLayout: v.fallback(v.picklist(['grid', 'ring']), 'grid'),
   wildCards: off,
+  /** The size that a new deck starts at. */
+  playerCount: v.fallback(wholeBetween(MIN_PLAYERS, MAX_PLAYERS), 12),
 });
 
 export type Settings = v.InferOutput<typeof SettingsSchema>;

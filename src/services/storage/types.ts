@@ -8,8 +8,8 @@ export interface BoxEntry {
   owned: number | null;
 }
 
-/** Small records that are always read whole, each kept under a key on its shelf. */
-export interface Shelves {
+/** Small records that are always read whole, by kind. Each is kept under a key. */
+export interface KeyValueRecords {
   box: BoxEntry;
   customRoles: { role: Role; retired: boolean };
   /** A role id, under the card's code. */
@@ -20,13 +20,15 @@ export interface Shelves {
   reported: true;
 }
 
-export type Shelf = keyof Shelves;
+export type RecordKind = keyof KeyValueRecords;
 
-/** The key on a shelf that holds a single record. */
-export const ONLY = 'only';
+export type RecordsByKind = { [Kind in RecordKind]: Map<string, KeyValueRecords[Kind]> };
+
+/** The key of a record that is the only one of its kind. */
+export const SINGLETON_KEY = 'only';
 
 export interface Damage {
-  place: Shelf | 'decks';
+  place: RecordKind | 'decks';
   key: string;
 }
 
@@ -34,7 +36,7 @@ export interface Damage {
 export interface Library {
   /** Last changed first. */
   decks: Deck[];
-  shelves: { [S in Shelf]: Map<string, Shelves[S]> };
+  records: RecordsByKind;
   /** The game that was played last, unless it is over. */
   runningGameId: string | null;
   damage: Damage[];
@@ -59,14 +61,16 @@ export interface GameListing {
 
 export type WinCounts = Partial<Record<Winner, number>>;
 
-export type ShelfChange = { [S in Shelf]: { place: S; key: string; value: Shelves[S] | null } }[Shelf];
+export type RecordChange = {
+  [Kind in RecordKind]: { place: Kind; key: string; value: KeyValueRecords[Kind] | null };
+}[RecordKind];
 
 /** What a record should now be; a null value deletes it. */
 export type Change =
-  | ShelfChange
+  | RecordChange
   | { place: 'decks'; key: string; value: Deck | null }
   | { place: 'games'; key: string; value: SavedGame | null }
-  | { place: 'everything'; key: typeof ONLY; value: null };
+  | { place: 'everything'; key: typeof SINGLETON_KEY; value: null };
 
 export class NewerFormatError extends Error {}
 
@@ -77,9 +81,9 @@ export interface Repository {
   write(changes: readonly Change[]): Promise<void>;
   /** Rejects when the game is missing or damaged. */
   readGame(id: string): Promise<GameRecord>;
-  /** Unfinished games, then finished ones, each newest first. */
-  listGames(limit: number): Promise<GameListing[]>;
-  countWins(exceptIds: readonly string[]): Promise<WinCounts>;
+  /** Unfinished games, then finished ones, each newest first; as if `unsaved` had been written. */
+  listGames(limit: number, unsaved: readonly Change[]): Promise<GameListing[]>;
+  countWins(unsaved: readonly Change[]): Promise<WinCounts>;
   /** The photos that a saved game or the saved set-up shows. */
   photosInUse(): Promise<string[]>;
 }

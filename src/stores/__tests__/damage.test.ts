@@ -5,16 +5,16 @@ import {
   restartStores,
   takeToasts,
 } from '../../../test/storage/storeHarness';
-import Sqlite from 'better-sqlite3';
+import { bytesOf } from '../../../test/storage/nodeSql';
 import { OWL, sampleDeck, setupFor, SEVEN_ROLES } from '../../../test/storage/samples';
 import { seededRandom } from '../../engine/random';
 import { newSeating } from '../../engine/seating/deal';
+import { saveNow } from '../../services/storage/saveQueue';
 import { useBox } from '../box';
 import { useCustomRoles } from '../customRoles';
 import { useDecks } from '../decks';
 import { useLiveGame } from '../liveGame';
 import { usePastGames } from '../pastGames';
-import { saveNow } from '../saving';
 import { useSeating } from '../seating';
 import { useTaughtCards } from '../taughtCards';
 
@@ -50,20 +50,20 @@ it.each([
   ["UPDATE decks SET length = 'epic' WHERE id = 'plain'", { decks: 1 }, '1 deck'],
   [`UPDATE decks SET roleIds = '["dragon"]' WHERE id = 'plain'`, { decks: 1 }, '1 deck'],
   [
-    "UPDATE shelves SET value = '{}' WHERE shelf = 'customRoles'",
+    "UPDATE keyValueRecords SET value = '{}' WHERE kind = 'customRoles'",
     { decks: 1, customRoles: 0 },
     '1 deck and 1 custom role',
   ],
-  [`UPDATE shelves SET value = x'00ff' WHERE key = '"one"'`, { cards: 1 }, '1 taught card'],
-  [`UPDATE shelves SET value = '"dragon"' WHERE key = '"one"'`, { cards: 1 }, '1 taught card'],
-  ["UPDATE shelves SET key = '{' WHERE shelf = 'box'", { limits: 0 }, '1 card limit'],
+  [`UPDATE keyValueRecords SET value = x'00ff' WHERE key = '"one"'`, { cards: 1 }, '1 taught card'],
+  [`UPDATE keyValueRecords SET value = '"dragon"' WHERE key = '"one"'`, { cards: 1 }, '1 taught card'],
+  ["UPDATE keyValueRecords SET key = '{' WHERE kind = 'box'", { limits: 0 }, '1 card limit'],
   [
-    "UPDATE shelves SET value = json_remove(value, '$.seats[0]') WHERE shelf = 'seating'",
+    "UPDATE keyValueRecords SET value = json_remove(value, '$.seats[0]') WHERE kind = 'seating'",
     { seating: false },
     '1 unfinished setup',
   ],
 ])('%s costs only that, and is told once', async (damage, losses, told) => {
-  (await filledDatabase()).exec(damage);
+  (await filledDatabase()).run(damage);
   expect(await restartStores()).toBe('ready');
   expect(contents()).toEqual({ ...WHOLE, ...losses });
   expect(takeToasts()).toEqual([expect.stringContaining(`Could not read ${told}.`)]);
@@ -80,7 +80,7 @@ it.each([
   'DELETE FROM events WHERE seq = 1',
   'DELETE FROM events WHERE seq = (SELECT max(seq) FROM events)',
 ])('%s costs only that game, which can then be deleted', async (damage) => {
-  (await filledDatabase()).exec(damage);
+  (await filledDatabase()).run(damage);
   expect(await restartStores()).toBe('ready');
   expect(contents()).toEqual({ ...WHOLE, game: false });
   expect(takeToasts()).toEqual([expect.stringContaining('A saved game is damaged')]);
@@ -94,7 +94,7 @@ it.each([
   "UPDATE games SET draft = '?', startedAt = 'noon', winner = 7, phase = 'dusk'",
   'DELETE FROM players',
 ])('%s costs nothing', async (damage) => {
-  (await filledDatabase()).exec(damage);
+  (await filledDatabase()).run(damage);
   await restartStores();
   await usePastGames.getState().refresh();
   expect([contents(), usePastGames.getState().games?.length, takeToasts()]).toEqual([WHOLE, 2, []]);
@@ -102,18 +102,18 @@ it.each([
 
 it.each([
   ['newer', 'PRAGMA user_version = 99'],
-  ['broken', 'DROP TABLE shelves'],
+  ['broken', 'DROP TABLE keyValueRecords'],
   ['broken', 'PRAGMA user_version = 0'],
 ])('refuses a database as %s after %s, and leaves it untouched', async (outcome, damage) => {
-  const file = (await filledDatabase()).exec(damage);
-  const before = file.serialize();
+  const file = (await filledDatabase()).run(damage);
+  const before = bytesOf(file);
   expect(await restartStores()).toBe(outcome);
   await saveNow();
-  expect(file.serialize().equals(before)).toBe(true);
+  expect(bytesOf(file).equals(before)).toBe(true);
 });
 
 it('refuses a file that is no database, and never writes to it', async () => {
-  const { outcome, disk } = await openOnSql(new Sqlite(Buffer.alloc(4096, 'junk')));
+  const { outcome, disk } = await openOnSql(Buffer.alloc(4096, 'junk'));
   disk.beforeStatement = jest.fn();
   expect([outcome, await restartStores()]).toEqual(['broken', 'broken']);
   expect(jest.mocked(disk.beforeStatement).mock.calls).toEqual([['PRAGMA user_version', []]]);

@@ -7,11 +7,12 @@ import {
   restartStores,
   takeToasts,
 } from '../../../test/storage/storeHarness';
-import { nodeRepository } from '../../../test/storage/nodeSql';
+import { columnOf, nodeRepository } from '../../../test/storage/nodeSql';
 import { OWL, recordOf, sampleDeck, setupFor, SEVEN_ROLES } from '../../../test/storage/samples';
 import { summarize } from '../../engine';
 import { seededRandom } from '../../engine/random';
 import { newSeating } from '../../engine/seating/deal';
+import { saveNow, useSaving } from '../../services/storage/saveQueue';
 import { useBox } from '../box';
 import { useCustomRoles } from '../customRoles';
 import { useDecks } from '../decks';
@@ -19,7 +20,6 @@ import { deleteAllData } from '../lifecycle';
 import { useLiveGame } from '../liveGame';
 import { usePastGames } from '../pastGames';
 import { usePastNames } from '../pastNames';
-import { saveNow, useSaving } from '../saving';
 import { useSeating } from '../seating';
 import { useSettings } from '../settings';
 import { useTaughtCards } from '../taughtCards';
@@ -61,7 +61,7 @@ async function playWhileFailing(fails: (statement: number) => boolean): Promise<
   while (failed);
   expect(await reader.readGame('g')).toEqual(recordOf(liveGame()));
   const alive = summarize(liveGame()).players.map((player) => Number(player.alive));
-  expect(file.prepare('SELECT alive FROM players ORDER BY seat').pluck().all()).toEqual(alive);
+  expect(columnOf(file, 'SELECT alive FROM players ORDER BY seat')).toEqual(alive);
   return statements;
 }
 

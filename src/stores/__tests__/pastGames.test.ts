@@ -1,8 +1,8 @@
 import { openOnSql } from '../../../test/storage/storeHarness';
 import { setupFor, SEVEN_ROLES } from '../../../test/storage/samples';
+import { saveNow } from '../../services/storage/saveQueue';
 import { useLiveGame } from '../liveGame';
 import { usePastGames } from '../pastGames';
-import { saveNow } from '../saving';
 
 it('lists games a page at a time, while counting the wins of all', async () => {
   await openOnSql();

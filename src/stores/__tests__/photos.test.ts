@@ -2,11 +2,11 @@ import { liveGame, openOnSql, restartStores } from '../../../test/storage/storeH
 import { setupFor, SEVEN_ROLES } from '../../../test/storage/samples';
 import { summarize } from '../../engine';
 import { newSeating, rematchOf } from '../../engine/seating/deal';
+import { saveNow } from '../../services/storage/saveQueue';
 import { deleteAllData } from '../lifecycle';
 import { useLiveGame } from '../liveGame';
 import { usePastGames } from '../pastGames';
 import { usePhotoUris } from '../photos';
-import { saveNow } from '../saving';
 import { useSeating } from '../seating';
 
 const { replace, setFace, discard } = useSeating.getState();

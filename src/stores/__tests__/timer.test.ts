@@ -1,12 +1,12 @@
 import { fakeFeedback } from '../../../test/fakeFeedback';
 import { answerTo, quietGameOnDay } from '../../../test/quietGame';
 import { fakeStorage } from '../../../test/storage/fakeStorage';
+import { sqliteFile } from '../../../test/storage/nodeSql';
 import { logOf } from '../../engine';
 import { formatClock } from '../../engine/timer/clockText';
 import type { Preset } from '../../engine/timer/timer';
 import { provideServices, type Services } from '../../services';
 import { DEFAULT_SETTINGS } from '../../services/storage/settings';
-import { resetOtherStores } from '../erasure';
 import { linkClocksToGame } from '../gameClock';
 import { useLiveGame } from '../liveGame';
 import { useSettings } from '../settings';
@@ -28,12 +28,13 @@ function face(preset: Preset) {
   return `${formatClock(remainingMs)} ${status}`;
 }
 
-beforeEach(() => {
+beforeEach(async () => {
+  const storage = fakeStorage(await sqliteFile());
   jest.useFakeTimers();
   feedback = fakeFeedback();
-  provideServices({ ...fakeStorage(), ...feedback } as unknown as Services);
+  provideServices({ ...storage, ...feedback } as unknown as Services);
   useSettings.setState(DEFAULT_SETTINGS);
-  resetOtherStores();
+  useTimer.getState().clear();
   jest.clearAllMocks();
 });
 

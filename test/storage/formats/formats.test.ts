@@ -1,9 +1,8 @@
-import { readFileSync } from 'node:fs';
+import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
-import Sqlite from 'better-sqlite3';
 import { boardView, logOf, recapOf, summarize } from '../../../src/engine';
 import { seededRandom } from '../../../src/engine/random';
-import { MIGRATIONS } from '../../../src/services/storage/sqlite/migrations';
+import { migrate, MIGRATIONS } from '../../../src/services/storage/sqlite/migrations';
 import { useBox } from '../../../src/stores/box';
 import { useCustomRoles } from '../../../src/stores/customRoles';
 import { useDecks } from '../../../src/stores/decks';
@@ -11,11 +10,31 @@ import { useLiveGame } from '../../../src/stores/liveGame';
 import { usePastNames } from '../../../src/stores/pastNames';
 import { useSeating } from '../../../src/stores/seating';
 import { useTaughtCards } from '../../../src/stores/taughtCards';
+import { bytesOf, nodeSql, rowsOf, sqliteFile } from '../nodeSql';
 import { recordOf, SEVEN_NAMES } from '../samples';
 import { liveGame, openOnSql, playToEnd, restartStores, takeToasts } from '../storeHarness';
 
-describe.each(MIGRATIONS.map((_, step) => step + 1))('a database saved in format %d', (format) => {
-  const openCopy = () => openOnSql(new Sqlite(readFileSync(path.join(__dirname, `format-${format}.db`))));
+const SAVED = readdirSync(__dirname).filter((name) => /^format-\d+\.db$/.test(name));
+const bytesIn = (name: string) => readFileSync(path.join(__dirname, name));
+
+it('leaves format 1 as it was, at whichever statement its migration is interrupted', async () => {
+  const file = await sqliteFile(bytesIn('format-1.db'));
+  const before = bytesOf(file);
+  const counter = jest.fn();
+  await migrate(nodeSql(await sqliteFile(before), counter), MIGRATIONS);
+  expect(counter).toHaveBeenLastCalledWith('COMMIT', []);
+  for (let last = 0; last < counter.mock.calls.length; last++) {
+    let statement = 0;
+    const failing = nodeSql(file, () => {
+      if (statement++ === last) throw new Error('The battery is flat');
+    });
+    await expect(migrate(failing, MIGRATIONS)).rejects.toThrow('The battery is flat');
+    expect(bytesOf(file).equals(before)).toBe(true);
+  }
+});
+
+describe.each(SAVED)('the database saved as %s', (name) => {
+  const openCopy = () => openOnSql(bytesIn(name));
 
   it('opens whole', async () => {
     expect([(await openCopy()).outcome, takeToasts()]).toEqual(['ready', []]);
@@ -39,10 +58,10 @@ describe.each(MIGRATIONS.map((_, step) => step + 1))('a database saved in format
       expect(await useLiveGame.getState().open(id)).toBe(true);
       const { players, ...game } = summarize(liveGame());
       expect(game).toMatchObject(
-        file.prepare('SELECT phase, round, winner, endedAt FROM games WHERE id = ?').get(id)!,
+        rowsOf(file, 'SELECT phase, round, winner, endedAt FROM games WHERE id = ?', [id])[0]!,
       );
-      expect(players.map(({ roleId, alive }) => [roleId, Number(alive)])).toEqual(
-        file.prepare('SELECT roleId, alive FROM players WHERE gameId = ? ORDER BY seat').raw().all(id),
+      expect(players.map(({ roleId, alive }) => ({ roleId, alive: Number(alive) }))).toEqual(
+        rowsOf(file, 'SELECT roleId, alive FROM players WHERE gameId = ? ORDER BY seat', [id]),
       );
       expect(recapOf(liveGame())[0]?.title).toBe('Night 1');
     },

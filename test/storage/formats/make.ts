@@ -1,7 +1,6 @@
 // Saves a database in today's format beside this file. Run it once for each new format.
 import { writeFileSync } from 'node:fs';
 import path from 'node:path';
-import Sqlite from 'better-sqlite3';
 import { botAnswer, playBotGame } from '../../../scripts/playtest/bot';
 import { PLAYED_AT } from '../../../scripts/tableSetup';
 import { ROLES } from '../../../src/data/catalog';
@@ -9,8 +8,8 @@ import { boardView, play, startGame, type Command, type Game } from '../../../sr
 import { seededRandom } from '../../../src/engine/random';
 import { newSeating } from '../../../src/engine/seating/deal';
 import { MIGRATIONS } from '../../../src/services/storage/sqlite/migrations';
-import { ONLY } from '../../../src/services/storage/types';
-import { nodeRepository } from '../nodeSql';
+import { SINGLETON_KEY } from '../../../src/services/storage/types';
+import { bytesOf, nodeRepository, sqliteFile } from '../nodeSql';
 import { deckChange, gameChange, OWL, sampleDeck, setupFor, SEVEN_NAMES, SEVEN_ROLES } from '../samples';
 
 const OWL_DECK = [...SEVEN_ROLES, 'werewolf', 'hunter', 'witch', 'villager', OWL.id];
@@ -43,7 +42,7 @@ function finishedGame(setId: string): Game {
 }
 
 async function make(): Promise<void> {
-  const file = new Sqlite();
+  const file = await sqliteFile();
   const repository = nodeRepository(file);
   const running = midNightGame();
   await repository.open();
@@ -54,12 +53,16 @@ async function make(): Promise<void> {
     { place: 'taughtCards', key: '0042', value: 'seer' },
     { place: 'taughtCards', key: 'OWL', value: OWL.id },
     { place: 'box', key: 'villager', value: { suggest: true, owned: 9 } },
-    { place: 'pastNames', key: ONLY, value: SEVEN_NAMES },
-    { place: 'seating', key: ONLY, value: newSeating(running.setup, 'quick', 1, running.setup.seats) },
+    { place: 'pastNames', key: SINGLETON_KEY, value: SEVEN_NAMES },
+    {
+      place: 'seating',
+      key: SINGLETON_KEY,
+      value: newSeating(running.setup, 'quick', 1, running.setup.seats),
+    },
     ...[...['base', 'extreme', 'bonus'].map(finishedGame), running].map((game) => gameChange(game)),
   ]);
   // Never over an existing file: that one stands for what people already have on their phones.
-  writeFileSync(path.join(__dirname, `format-${MIGRATIONS.length}.db`), file.serialize(), { flag: 'wx' });
+  writeFileSync(path.join(__dirname, `format-${MIGRATIONS.length}.db`), bytesOf(file), { flag: 'wx' });
 }
 
 void make();

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { LinkRow, RowsCard, Segmented, Sheet, SwitchRow } from '../../../components/kit';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
+import { saveNow, useSaving } from '../../../services/storage/saveQueue';
 import { closeSheet, closeSheets, openSheet, type BoardSheet } from '../../../stores/board';
-import { saveNow, useSaving } from '../../../stores/saving';
 import { useSettings } from '../../../stores/settings';
 import { colors } from '../../../theme';
 import { MOST_IN_RING } from '../table/ring';

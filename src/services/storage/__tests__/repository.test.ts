@@ -1,7 +1,5 @@
-import Sqlite from 'better-sqlite3';
 import { botAnswer, botMeddling, playBotGame } from '../../../../scripts/playtest/bot';
-import { fakeRepository } from '../../../../test/storage/fakeRepository';
-import { nodeRepository } from '../../../../test/storage/nodeSql';
+import { nodeRepository, sqliteFile } from '../../../../test/storage/nodeSql';
 import {
   deckChange,
   gameChange,
@@ -15,8 +13,8 @@ import {
 import { play, startGame, summarize } from '../../../engine';
 import { seededRandom } from '../../../engine/random';
 import { newSeating } from '../../../engine/seating/deal';
-import { emptyShelves } from '../shelves';
-import { ONLY } from '../types';
+import { noRecords } from '../schemas/keyValueRecords';
+import { SINGLETON_KEY } from '../types';
 
 const NOW = '2027-01-01T20:00:00.000Z';
 const ODD_TEXTS = [
@@ -30,23 +28,16 @@ const ODD_TEXTS = [
   'null',
   '[1]\\',
 ];
-const EMPTY = { decks: [], shelves: emptyShelves(), runningGameId: null, damage: [] };
+const EMPTY = { decks: [], records: noRecords(), runningGameId: null, damage: [] };
 
 const begun = (table: Partial<Table> = {}) => startGame(setupFor({ roles: SEVEN_ROLES, ...table }));
 const wonByVillage = (table: Partial<Table>) =>
   play(begun(table), { type: 'eliminate', seat: 0, quietly: true }, NOW).game;
 const onDay = (day: number) => `2027-01-0${day}T20:00:00.000Z`;
 
-describe.each([
-  ['the fake repository', fakeRepository],
-  [
-    'real SQL',
-    (beforeWrite = () => {}) =>
-      nodeRepository(new Sqlite(), (source) => source === 'COMMIT' && beforeWrite()),
-  ],
-])('%s', (_, makeRepository) => {
-  async function opened(beforeWrite?: () => void) {
-    const repository = makeRepository(beforeWrite);
+describe('the repository', () => {
+  async function opened(beforeWrite = () => {}) {
+    const repository = nodeRepository(await sqliteFile(), (source) => source === 'COMMIT' && beforeWrite());
     expect(await repository.open()).toEqual(EMPTY);
     return repository;
   }
@@ -73,11 +64,11 @@ describe.each([
       ...ODD_TEXTS.map((name, at) => deckChange(sampleDeck(20 - at, { name }))),
       ...codes.map((key) => ({ place: 'taughtCards' as const, key, value: 'seer' })),
     ]);
-    const { decks, shelves } = await repository.open();
+    const { decks, records } = await repository.open();
     expect(decks.map((deck) => deck.name)).toEqual(ODD_TEXTS);
-    expect([...shelves.taughtCards.keys()]).toEqual(codes);
+    expect([...records.taughtCards.keys()]).toEqual(codes);
     expect(await repository.readGame(game.setup.id)).toEqual(recordOf(game));
-    expect(await repository.listGames(1)).toMatchObject([{ deckName: '007' }]);
+    expect(await repository.listGames(1, [])).toMatchObject([{ deckName: '007' }]);
   });
 
   it('matches memory through play, corrections, undo and rewind', async () => {
@@ -89,7 +80,7 @@ describe.each([
       game = play(game, (meddles ? botMeddling : botAnswer)(game, random), NOW).game;
       if (random(3) === 0) continue;
       await repository.write([gameChange(game)]);
-      expect(await repository.listGames(1)).toMatchObject([{ phase: summarize(game).phase }]);
+      expect(await repository.listGames(1, [])).toMatchObject([{ phase: summarize(game).phase }]);
       if (turn % 10 === 0) expect(await repository.readGame(game.setup.id)).toEqual(recordOf(game));
     }
   });
@@ -108,9 +99,20 @@ describe.each([
     const old = begun({ id: 'old', startedAt: onDay(1) });
     const won = [2, 3, 4].map((day) => wonByVillage({ id: `won-${day}`, startedAt: onDay(day) }));
     await repository.write([...won, old].map((game) => gameChange(game)));
-    expect((await repository.listGames(3)).map((game) => game.id)).toEqual(['old', 'won-4', 'won-3']);
+    expect((await repository.listGames(3, [])).map((game) => game.id)).toEqual(['old', 'won-4', 'won-3']);
     expect(await repository.countWins([])).toEqual({ village: 3 });
-    expect(await repository.countWins(['won-2'])).toEqual({ village: 2 });
+    expect(await repository.countWins([{ place: 'games', key: 'won-2', value: null }])).toEqual({
+      village: 2,
+    });
+    const unsaved = [
+      wonByVillage({ id: 'old', startedAt: onDay(1) }),
+      begun({ id: 'new', startedAt: onDay(2) }),
+    ];
+    const ahead = await repository.listGames(
+      9,
+      unsaved.map((game) => gameChange(game)),
+    );
+    expect(ahead.map((game) => game.id)).toEqual(['new', 'won-4', 'won-3', 'won-2', 'old']);
     expect((await repository.open()).runningGameId).toBeNull();
     await repository.write([gameChange(old, onDay(5))]);
     expect((await repository.open()).runningGameId).toBe('old');
@@ -122,7 +124,7 @@ describe.each([
     await repository.write([
       gameChange(begun({ id: 'first', photoIds: ['a.jpg', 'b.jpg'] })),
       gameChange(begun({ photoIds: ['b.jpg'] })),
-      { place: 'seating', key: ONLY, value: newSeating(next, 'scan', 1, next.seats) },
+      { place: 'seating', key: SINGLETON_KEY, value: newSeating(next, 'scan', 1, next.seats) },
     ]);
     await repository.write([{ place: 'games', key: 'first', value: null }]);
     expect(await repository.photosInUse()).toEqual(['b.jpg', 'c.jpg']);
@@ -136,7 +138,10 @@ describe.each([
     beforeWrite.mockImplementationOnce(() => {
       throw new Error('The disk is full');
     });
-    const write = repository.write([{ place: 'everything', key: ONLY, value: null }, gameChange(begun())]);
+    const write = repository.write([
+      { place: 'everything', key: SINGLETON_KEY, value: null },
+      gameChange(begun()),
+    ]);
     await expect(write).rejects.toThrow('The disk is full');
     expect(await repository.open()).toEqual({ ...EMPTY, decks: [sampleDeck(1)] });
   });
@@ -147,10 +152,13 @@ describe.each([
     await repository.write([
       deckChange(sampleDeck(1)),
       gameChange(game),
-      { place: 'pastNames', key: ONLY, value: ['Ada'] },
+      { place: 'pastNames', key: SINGLETON_KEY, value: ['Ada'] },
     ]);
-    await repository.write([{ place: 'everything', key: ONLY, value: null }, deckChange(sampleDeck(2))]);
+    await repository.write([
+      { place: 'everything', key: SINGLETON_KEY, value: null },
+      deckChange(sampleDeck(2)),
+    ]);
     expect(await repository.open()).toEqual({ ...EMPTY, decks: [sampleDeck(2)] });
-    expect(await repository.listGames(10)).toEqual([]);
+    expect(await repository.listGames(10, [])).toEqual([]);
   });
 });

@@ -1,14 +1,21 @@
-import Sqlite from 'better-sqlite3';
-import { nodeRepository, nodeSql } from '../../../../test/storage/nodeSql';
+import {
+  bytesOf,
+  columnOf,
+  nodeRepository,
+  nodeSql,
+  rowsOf,
+  sqliteFile,
+} from '../../../../test/storage/nodeSql';
 import { deckChange, gameChange, plainRoles, sampleDeck, setupFor } from '../../../../test/storage/samples';
 import { play, resumeGame, startGame } from '../../../engine';
-import { migrate, MIGRATIONS } from '../sqlite/migrations';
-import { ONLY } from '../types';
+import { migrate, MIGRATIONS, type Migration } from '../sqlite/migrations';
+import { convertRecords } from '../sqlite/migrations/convert';
+import { SINGLETON_KEY } from '../types';
 
 const NOW = '2027-01-01T20:00:00.000Z';
 
 async function withBigGame() {
-  const file = new Sqlite();
+  const file = await sqliteFile();
   const statements: [source: string, params: unknown[]][] = [];
   const repository = nodeRepository(file, (...statement) => statements.push(statement));
   const game = startGame(
@@ -17,7 +24,7 @@ async function withBigGame() {
   await repository.open();
   await repository.write([gameChange(game), deckChange(sampleDeck(1))]);
   statements.length = 0;
-  const rowsWritten = () => file.prepare('SELECT total_changes()').pluck().get() as number;
+  const rowsWritten = () => columnOf(file, 'SELECT total_changes()')[0] as number;
   return { file, repository, game, statements, rowsWritten };
 }
 
@@ -48,7 +55,7 @@ it('does not write the events of a resumed game again', async () => {
 it('has the Game, Player and GameEvent records with their fields', async () => {
   const { file, repository, game } = await withBigGame();
   await repository.write([gameChange(play(game, { type: 'eliminate', seat: 0, quietly: true }, NOW).game)]);
-  expect(file.prepare('SELECT * FROM games').get()).toMatchObject({
+  expect(rowsOf(file, 'SELECT * FROM games')[0]).toMatchObject({
     id: 'g',
     deckId: null,
     mode: 'quick',
@@ -59,7 +66,7 @@ it('has the Game, Player and GameEvent records with their fields', async () => {
     startedAt: game.setup.startedAt,
     endedAt: null,
   });
-  expect(file.prepare('SELECT * FROM players WHERE seat = 0').get()).toEqual({
+  expect(rowsOf(file, 'SELECT * FROM players WHERE seat = 0')[0]).toEqual({
     id: 'g/0',
     gameId: 'g',
     seat: 0,
@@ -70,7 +77,7 @@ it('has the Game, Player and GameEvent records with their fields', async () => {
     alive: 0,
     statuses: '[]',
   });
-  expect(file.prepare("SELECT * FROM events WHERE type = 'eliminate'").get()).toMatchObject({
+  expect(rowsOf(file, "SELECT * FROM events WHERE type = 'eliminate'")[0]).toMatchObject({
     id: expect.stringMatching(/^g#\d+$/),
     gameId: 'g',
     round: 1,
@@ -84,24 +91,27 @@ it('neither scans nor sorts the games to start, or to list a page of them', asyn
   const { file, repository, statements } = await withBigGame();
   await repository.open();
   await repository.readGame('g');
-  await repository.listGames(40);
+  await repository.listGames(40, []);
   const steps = statements
     .filter(([source]) => /FROM (games|events|players)/.test(source))
-    .flatMap(([source, params]) =>
-      file.prepare<unknown[], { detail: string }>(`EXPLAIN QUERY PLAN ${source}`).all(params),
-    );
-  const reads = steps.map((step) => step.detail).filter((detail) => !detail.includes('subquery'));
+    .flatMap(([source, params]) => rowsOf<{ detail: string }>(file, `EXPLAIN QUERY PLAN ${source}`, params));
+  const plan = steps.map((step) => step.detail);
+  // The one sort is of the games that are not saved yet.
+  expect(plan.filter((_, at) => plan[at + 1]?.includes('B-TREE'))).toEqual([
+    expect.stringContaining('json_each'),
+  ]);
+  const reads = plan.filter((detail) => / (games|events|players)\b/.test(detail));
   expect(reads).toEqual(Array(4).fill(expect.stringMatching(/USING (INDEX|PRIMARY KEY)/)));
 });
 
 it.each([
   { place: 'games', key: 'g', value: null },
-  { place: 'everything', key: ONLY, value: null },
+  { place: 'everything', key: SINGLETON_KEY, value: null },
 ] as const)('leaves no trace of a name in the file after deleting $place', async (deletion) => {
   const { file, repository } = await withBigGame();
-  expect(file.serialize().includes('Zebedee')).toBe(true);
+  expect(bytesOf(file).includes('Zebedee')).toBe(true);
   await repository.write([deletion]);
-  expect(file.serialize().includes('Zebedee')).toBe(false);
+  expect(bytesOf(file).includes('Zebedee')).toBe(false);
 });
 
 it('takes overlapping writes in turn, and loses only the bad one', async () => {
@@ -113,26 +123,23 @@ it('takes overlapping writes in turn, and loses only the bad one', async () => {
 });
 
 describe('a migration', () => {
-  const steps = [
-    ...MIGRATIONS,
-    'ALTER TABLE decks RENAME COLUMN name TO title;',
-    "UPDATE decks SET title = 'New';",
-  ];
-
   it('runs only the steps that are missing', async () => {
     const { file } = await withBigGame();
+    const steps: Migration[] = [
+      ...MIGRATIONS,
+      (sql) => sql.execAsync('ALTER TABLE decks RENAME COLUMN name TO title'),
+      (sql) => sql.execAsync("UPDATE decks SET title = 'New'"),
+    ];
     await migrate(nodeSql(file), steps);
-    expect(file.pragma('user_version', { simple: true })).toBe(steps.length);
-    expect(file.prepare('SELECT title FROM decks').pluck().all()).toEqual(['New']);
+    expect(columnOf(file, 'PRAGMA user_version')).toEqual([steps.length]);
+    expect(columnOf(file, 'SELECT title FROM decks')).toEqual(['New']);
   });
 
-  it('leaves the old data whole when it is interrupted', async () => {
+  it('converts the sound records of a kind, and leaves damaged ones as they are', async () => {
     const { file } = await withBigGame();
-    const before = file.serialize();
-    await expect(migrate(nodeSql(file), [...steps, 'SELECT power FROM cut;'])).rejects.toMatchObject({
-      code: 'SQLITE_ERROR',
-    });
-    expect(file.serialize().equals(before)).toBe(true);
-    expect((await nodeRepository(file).open()).decks).toEqual([sampleDeck(1)]);
+    file.run(`INSERT INTO keyValueRecords VALUES
+      ('names', 'a', '"ada"'), ('names', 'b', '{'), ('names', 'c', '7'), ('names', 'd', '"di"'), ('other', 'e', '"ed"')`);
+    await convertRecords(nodeSql(file), 'names', (name) => (name as string).toUpperCase());
+    expect(columnOf(file, 'SELECT value FROM keyValueRecords')).toEqual(['"ADA"', '{', '7', '"DI"', '"ed"']);
   });
 });

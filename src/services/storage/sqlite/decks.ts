@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { DIFFICULTIES, GAME_LENGTHS, type Deck } from '../../../data/types';
-import { json, strings, whole, type Schema } from '../schemas';
+import { json, strings, whole, type Schema } from '../schemas/common';
 import type { Library } from '../types';
 import { putRows, type Sql } from './database';
 

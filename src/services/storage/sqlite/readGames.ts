@@ -1,17 +1,7 @@
 import * as v from 'valibot';
 import { EMPTY_DRAFT, type GameEvent, type GameRecord } from '../../../engine/game/record';
-import {
-  DraftSchema,
-  GameSetupSchema,
-  json,
-  optionalText,
-  PhaseSchema,
-  timestamp,
-  whole,
-  WinnerSchema,
-  type Schema,
-} from '../schemas';
-import type { GameListing, WinCounts } from '../types';
+import { json, whole, type Schema } from '../schemas/common';
+import { DraftSchema, GameSetupSchema, PhaseSchema } from '../schemas/game';
 import type { Sql } from './database';
 
 const GameRow = v.object({
@@ -38,20 +28,6 @@ const EventLog: Schema<GameEvent[]> = json(
   ),
 );
 
-/** A damaged game stays in the list, so that it can be deleted. */
-const ListingRows: Schema<GameListing[]> = v.array(
-  v.object({
-    id: v.pipe(v.unknown(), v.toString()),
-    deckName: v.fallback(optionalText, null),
-    playerCount: v.fallback(whole, 0),
-    phase: v.fallback(PhaseSchema, 'over'),
-    round: v.fallback(whole, 1),
-    winner: v.fallback(v.nullable(WinnerSchema), null),
-    headline: v.fallback(optionalText, null),
-    startedAt: v.fallback(timestamp, new Date(0).toISOString()),
-  }),
-);
-
 export async function readGame(sql: Sql, id: string): Promise<GameRecord> {
   const [row] = await sql.getAllAsync('SELECT setup, eventCount, draft FROM games WHERE id = ?', [id]);
   const { setup, eventCount, draft } = v.parse(GameRow, row);
@@ -75,25 +51,6 @@ export async function runningGameId(sql: Sql): Promise<string | null> {
     [],
   );
   return last && last.phase !== 'over' ? last.id : null;
-}
-
-export async function listGames(sql: Sql, limit: number): Promise<GameListing[]> {
-  const rows = await sql.getAllAsync(
-    `SELECT id, deckName, playerCount, phase, round, winner, headline, startedAt
-     FROM games ORDER BY phase = 'over', startedAt DESC LIMIT ?`,
-    [limit],
-  );
-  return v.parse(ListingRows, rows);
-}
-
-export async function countWins(sql: Sql, exceptIds: readonly string[]): Promise<WinCounts> {
-  const rows = await sql.getAllAsync<{ winner: unknown; wins: number }>(
-    'SELECT winner, count(*) AS wins FROM games WHERE id NOT IN (SELECT value FROM json_each(?)) GROUP BY winner',
-    [JSON.stringify(exceptIds)],
-  );
-  const counts: WinCounts = {};
-  for (const { winner, wins } of rows) if (v.is(WinnerSchema, winner)) counts[winner] = wins;
-  return counts;
 }
 
 export async function playersPhotos(sql: Sql): Promise<string[]> {

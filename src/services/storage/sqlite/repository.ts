@@ -1,10 +1,11 @@
 import { photoIdsOf } from '../../../engine/seating/seats';
-import { ONLY, type Change, type Repository } from '../types';
+import { SINGLETON_KEY, type Change, type Repository } from '../types';
 import type { Database, Sql } from './database';
 import { readDecks, writeDeck } from './decks';
+import { readRecords, writeRecord } from './keyValueRecords';
+import { countWins, listGames } from './listGames';
 import { migrate, MIGRATIONS, recreateTables } from './migrations';
-import { countWins, listGames, playersPhotos, readGame, runningGameId } from './readGames';
-import { readShelves, writeShelf } from './shelves';
+import { playersPhotos, readGame, runningGameId } from './readGames';
 import { deleteGame, writeGame, type StoredGame } from './writeGames';
 
 /** Applies one change, and gives what is then known of the game in hand. */
@@ -21,7 +22,7 @@ async function apply(sql: Sql, change: Change, known: StoredGame | null): Promis
       await writeDeck(sql, change.key, change.value);
       return known;
     default:
-      await writeShelf(sql, change);
+      await writeRecord(sql, change);
       return known;
   }
 }
@@ -33,13 +34,11 @@ export function sqliteRepository(database: Database): Repository {
     open: () =>
       database(async (sql) => {
         await migrate(sql, MIGRATIONS);
-        // Deleted names would otherwise stay readable in the file's free pages.
-        await sql.execAsync('PRAGMA secure_delete = ON');
         const { decks, damage: damagedDecks } = await readDecks(sql);
-        const { shelves, damage } = await readShelves(sql);
+        const { records, damage } = await readRecords(sql);
         return {
           decks,
-          shelves,
+          records,
           runningGameId: await runningGameId(sql),
           damage: [...damagedDecks, ...damage],
         };
@@ -62,14 +61,17 @@ export function sqliteRepository(database: Database): Repository {
         return gameInHand.record;
       }),
 
-    listGames: (limit) => database((sql) => listGames(sql, limit)),
+    listGames: (limit, unsaved) => database((sql) => listGames(sql, limit, unsaved)),
 
-    countWins: (exceptIds) => database((sql) => countWins(sql, exceptIds)),
+    countWins: (unsaved) => database((sql) => countWins(sql, unsaved)),
 
     photosInUse: () =>
       database(async (sql) => {
-        const { shelves } = await readShelves(sql);
-        return [...(await playersPhotos(sql)), ...photoIdsOf(shelves.seating.get(ONLY)?.seats ?? [])];
+        const { records } = await readRecords(sql);
+        return [
+          ...(await playersPhotos(sql)),
+          ...photoIdsOf(records.seating.get(SINGLETON_KEY)?.seats ?? []),
+        ];
       }),
   };
 }

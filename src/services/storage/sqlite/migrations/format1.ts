@@ -1,9 +1,7 @@
-import { NewerFormatError } from '../types';
-import type { Sql } from './database';
+import type { Sql } from '../database';
 
-/** Step N takes the database to format N. A released step never changes. */
-export const MIGRATIONS: readonly string[] = [
-  `CREATE TABLE decks (
+const TABLES = `
+  CREATE TABLE decks (
     id TEXT NOT NULL PRIMARY KEY,
     name TEXT NOT NULL,
     playerCount INTEGER NOT NULL,
@@ -76,22 +74,8 @@ export const MIGRATIONS: readonly string[] = [
     key TEXT NOT NULL,
     value TEXT NOT NULL,
     PRIMARY KEY (shelf, key)
-  );`,
-];
+  );`;
 
-const TABLES = ['decks', 'games', 'players', 'events', 'shelves'];
-
-/** All the missing steps share one transaction, so an interruption leaves the old format whole. */
-export async function migrate(sql: Sql, steps: readonly string[]): Promise<void> {
-  const [header] = await sql.getAllAsync<{ user_version: number }>('PRAGMA user_version', []);
-  const format = header?.user_version ?? 0;
-  if (format > steps.length) throw new NewerFormatError(`The database has format ${format}`);
-  if (format === steps.length) return;
-  await sql.withTransactionAsync(() =>
-    sql.execAsync([...steps.slice(format), `PRAGMA user_version = ${steps.length};`].join('\n')),
-  );
-}
-
-export async function recreateTables(sql: Sql): Promise<void> {
-  await sql.execAsync([...TABLES.map((table) => `DROP TABLE IF EXISTS ${table};`), ...MIGRATIONS].join('\n'));
+export function toFormat1(sql: Sql): Promise<void> {
+  return sql.execAsync(TABLES);
 }

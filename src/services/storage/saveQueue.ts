@@ -1,17 +1,17 @@
 // Memory is the truth. Each change waits here until it is on disk, so any good save catches up on all.
 import pLimit from 'p-limit';
 import { create } from 'zustand';
-import { services } from '../services';
-import { toast } from '../services/feedback/toast';
-import type { Change, SavedGame } from '../services/storage/types';
+import { services } from '..';
+import { toast } from '../feedback/toast';
+import type { Change } from './types';
 
-type Chore = () => Promise<void>;
+type FileWrite = () => Promise<void>;
 
 /** `unsaved` is true from a failed save until the next good one. */
 export const useSaving = create<{ unsaved: boolean }>(() => ({ unsaved: false }));
 
 const changes = new Map<string, Change>();
-const chores = new Map<string, Chore>();
+const fileWrites = new Map<string, FileWrite>();
 const inTurn = pLimit(1);
 let sweepDue = false;
 let timer: ReturnType<typeof setTimeout> | undefined;
@@ -25,19 +25,19 @@ function saveSoon(isMove = false): void {
 }
 
 /** Leaves an entry waiting if it was replaced while it was being written. */
-function settle<T>(waiting: Map<string, T>, key: string, written: T): void {
+function markWritten<T>(waiting: Map<string, T>, key: string, written: T): void {
   if (waiting.get(key) === written) waiting.delete(key);
 }
 
-async function doChore([key, chore]: [string, Chore]): Promise<void> {
-  await chore();
-  settle(chores, key, chore);
+async function writeFile([key, write]: [string, FileWrite]): Promise<void> {
+  await write();
+  markWritten(fileWrites, key, write);
 }
 
 async function writeChanges(): Promise<void> {
   const batch = [...changes];
   if (batch.length > 0) await services().repository.write(batch.map(([, change]) => change));
-  for (const [key, change] of batch) settle(changes, key, change);
+  for (const [key, change] of batch) markWritten(changes, key, change);
 }
 
 async function sweepPhotos(): Promise<void> {
@@ -52,7 +52,7 @@ async function sweepPhotos(): Promise<void> {
 
 async function catchUp(warn: boolean): Promise<boolean> {
   // Photos go first, so that a kill never leaves a row that names a photo not yet written.
-  const files = await Promise.allSettled([...chores].map(doChore));
+  const files = await Promise.allSettled([...fileWrites].map(writeFile));
   const records = await Promise.allSettled([writeChanges().then(sweepPhotos)]);
   const saved = [...files, ...records].every((outcome) => outcome.status === 'fulfilled');
   useSaving.setState({ unsaved: !saved });
@@ -78,8 +78,8 @@ export function saveChange(change: Change): void {
 }
 
 /** Queues a write outside the database. A later one with the same key takes its place. */
-export function saveChore(key: string, chore: Chore): void {
-  chores.set(key, chore);
+export function saveFile(key: string, write: FileWrite): void {
+  fileWrites.set(key, write);
   saveSoon();
 }
 
@@ -89,21 +89,15 @@ export function dropUnusedPhotos(): void {
   saveSoon();
 }
 
-/** The games whose rows are behind memory, by id; null for one that is deleted. */
-export function waitingGames(): Map<string, SavedGame | null> {
-  const games = [...changes.values()].filter((change) => change.place === 'games');
-  return new Map(games.map((change) => [change.key, change.value]));
+/** What memory holds and the database doesn't yet, oldest first. */
+export function unsavedChanges(): Change[] {
+  return [...changes.values()];
 }
 
 /** For when memory is about to be emptied, or read afresh from the disk. */
 export function forgetWaiting(): void {
   changes.clear();
-  chores.clear();
+  fileWrites.clear();
   sweepDue = false;
   useSaving.setState({ unsaved: false });
-}
-
-/** True while the database still holds what "Delete all data" took from memory. */
-export function isErasureWaiting(): boolean {
-  return [...changes.values()].some((change) => change.place === 'everything');
 }

@@ -1,0 +1,41 @@
+import * as v from 'valibot';
+import { json } from '../schemas/common';
+import { noRecords, RECORD_SCHEMAS } from '../schemas/keyValueRecords';
+import type { Damage, KeyValueRecords, Library, RecordChange, RecordKind, RecordsByKind } from '../types';
+import { putRows, type Sql } from './database';
+
+interface RecordRow<Kind extends RecordKind> {
+  kind: Kind;
+  /** JSON, because a card's code can hold characters that end a SQLite string. */
+  key: string;
+  value: string;
+}
+
+const KeySchema = json(v.string());
+
+function addIfSound<Kind extends RecordKind>(records: RecordsByKind, row: RecordRow<Kind>): boolean {
+  const key = v.safeParse(KeySchema, row.key);
+  const value = v.safeParse(json<KeyValueRecords[Kind]>(RECORD_SCHEMAS[row.kind]), row.value);
+  if (!key.success || !value.success) return false;
+  records[row.kind].set(key.output, value.output);
+  return true;
+}
+
+export async function readRecords(sql: Sql): Promise<Pick<Library, 'records' | 'damage'>> {
+  const records = noRecords();
+  const damage: Damage[] = [];
+  const rows = await sql.getAllAsync<RecordRow<RecordKind>>(
+    'SELECT * FROM keyValueRecords WHERE kind IN (SELECT value FROM json_each(?)) ORDER BY rowid',
+    [JSON.stringify(Object.keys(records))],
+  );
+  for (const row of rows) if (!addIfSound(records, row)) damage.push({ place: row.kind, key: row.key });
+  return { records, damage };
+}
+
+export async function writeRecord(sql: Sql, { place: kind, key, value }: RecordChange): Promise<void> {
+  if (value === null) {
+    await sql.runAsync('DELETE FROM keyValueRecords WHERE kind = ? AND key = ?', [kind, JSON.stringify(key)]);
+  } else {
+    await putRows(sql, 'keyValueRecords', [{ kind, key: JSON.stringify(key), value: JSON.stringify(value) }]);
+  }
+}

@@ -1,0 +1,6 @@
+import type { Sql } from '../../database';
+import { renameKeyValueTable } from './keyValueRecords';
+
+export async function toFormat2(sql: Sql): Promise<void> {
+  await renameKeyValueTable(sql);
+}
