@@ -1,6 +1,7 @@
 import { parseArgs } from 'node:util';
 import { BUNDLED_ROLES, MAX_PLAYERS, roleOf } from '../src/data/catalog';
 import { startProblem } from '../src/engine/deck';
+import { inEnglish } from '../src/engine/messages/render';
 import { playOnAllCores } from './playtest/parallel';
 import { messageOf } from './scenario/run';
 import { wholeNumber } from './wholeNumber';
@@ -12,7 +13,7 @@ function readDeck(text: string): string[] {
     return Array<string>(wholeNumber(copies, id, MAX_PLAYERS)).fill(roleOf(BUNDLED_ROLES, id).id);
   });
   const problem = startProblem(deck, BUNDLED_ROLES);
-  if (problem) throw new Error(problem);
+  if (problem) throw new Error(inEnglish(problem));
   return deck;
 }
 

@@ -3,7 +3,8 @@ import * as v from 'valibot';
 import { BUNDLED_ROLES, CARD_SETS } from '../../src/data/catalog';
 import { DIFFICULTIES, GAME_LENGTHS } from '../../src/data/types';
 import { offeredRoles } from '../../src/engine/catalog';
-import { generateDeck, setsProblem, type Collection, type DeckAnswer } from '../../src/engine/deck';
+import { generateDeck, setsProblem, type Collection } from '../../src/engine/deck';
+import { inEnglish } from '../../src/engine/messages/render';
 import { seededRandom } from '../../src/engine/random';
 
 const RequestLine = v.pipe(
@@ -21,6 +22,8 @@ const RequestLine = v.pipe(
   }),
 );
 
+type AnswerLine = { roleIds: string[]; balance: number; warning: string | null } | { error: string };
+
 const collections = new Map<string, Collection>();
 
 function collectionOf(ownedSetIds: readonly string[]): Collection {
@@ -34,7 +37,7 @@ function collectionOf(ownedSetIds: readonly string[]): Collection {
   return collection;
 }
 
-export function answerLine(line: string): DeckAnswer {
+export function answerLine(line: string): AnswerLine {
   const parsed = v.safeParse(RequestLine, line, { abortEarly: true });
   if (!parsed.success) {
     const [issue] = parsed.issues;
@@ -42,5 +45,7 @@ export function answerLine(line: string): DeckAnswer {
   }
   const { ownedSetIds, seed, ...request } = parsed.output;
   const error = setsProblem(ownedSetIds);
-  return error ? { error } : generateDeck(request, collectionOf(ownedSetIds), seededRandom(seed));
+  const answer = error ? { error } : generateDeck(request, collectionOf(ownedSetIds), seededRandom(seed));
+  if ('error' in answer) return { error: inEnglish(answer.error) };
+  return { ...answer, warning: answer.warning && inEnglish(answer.warning) };
 }

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { setsProblem } from '../engine/deck';
+import { words } from '../services/words';
 import { useSettings } from './settings';
 
 interface OwnedSets {
@@ -16,7 +17,7 @@ export function useOwnedSets(): OwnedSets {
   function setOwned(setId: string, owned: boolean): void {
     const chosen = owned ? [...ownedSetIds, setId] : ownedSetIds.filter((id) => id !== setId);
     const problem = setsProblem(chosen);
-    setRefusal(problem);
+    setRefusal(problem && words(problem));
     if (!problem) useSettings.getState().update({ ownedSetIds: chosen });
   }
 

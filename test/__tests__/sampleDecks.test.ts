@@ -4,6 +4,7 @@ import { offeredRoles } from '../../src/engine/catalog';
 import { countCards, generateDeck, refitDeck } from '../../src/engine/deck';
 import { rolesOf } from '../../src/engine/deck/cards';
 import { expectedDuration } from '../../src/engine/deck/duration';
+import { inEnglish } from '../../src/engine/messages/render';
 import { drawOne, seededRandom } from '../../src/engine/random';
 import { expectPrintout } from '../printouts/printout';
 
@@ -41,7 +42,7 @@ function sample(seed, setId) {
     .flat()
     .join(' ');
   const { roleIds, balance, warning, error } = generateDeck(request, collection, random);
-  if (error) return `${heading}\n  ${error}`;
+  if (error) return `${heading}\n  ${inEnglish(error)}`;
 
   const again = generateDeck(request, collection, random, [roleIds]).roleIds;
   const { add, remove } = refitDeck(roleIds, roleIds.length + (roleIds.length < 12 ? 4 : -4), collection);
@@ -56,7 +57,7 @@ function sample(seed, setId) {
   return [
     heading,
     `${listed(roleIds)} = ${balance}; ${days} days, ${minutes} minutes`,
-    warning ?? [],
+    warning ? inEnglish(warning) : [],
     `again: ${listed(again)}`,
     `refit: +[${listed(add)}] -[${listed(remove)}]`,
   ]

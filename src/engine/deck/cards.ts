@@ -1,6 +1,5 @@
 import { roleOf, VILLAGER_ID, WEREWOLF_ID, type RoleIndex } from '../../data/catalog';
 import type { Role, RoleNeed, Team } from '../../data/types';
-import { counted } from '../wording';
 
 export interface CardCount {
   role: Role;
@@ -44,11 +43,6 @@ export function signed(weight: number): string {
   return weight > 0 ? `+${weight}` : `−${-weight}`;
 }
 
-/** "2 Mason cards" */
-export function cardsOf(role: Role, count: number): string {
-  return counted(count, `${role.name} card`, `${role.name} cards`);
-}
-
 export function isPlain(role: Role): boolean {
   return role.id === VILLAGER_ID || role.id === WEREWOLF_ID;
 }
@@ -78,4 +72,9 @@ export function without<T>(items: readonly T[], taken: readonly T[]): T[] {
     if (rest.includes(item)) rest.splice(rest.lastIndexOf(item), 1);
   }
   return rest;
+}
+
+/** `items`, and as many more copies as it takes to hold all of `others`. */
+export function union<T>(items: readonly T[], others: readonly T[]): T[] {
+  return [...items, ...without(others, items)];
 }

@@ -1,3 +1,4 @@
+import type { Phrase } from '../messages/phrase';
 import { seededRandom, type Random } from '../random';
 import { bestDeck } from './bestDeck';
 import type { Collection } from './collection';
@@ -10,10 +11,10 @@ import { freshestDeck } from './variety';
 export interface GeneratedDeck {
   roleIds: string[];
   balance: number;
-  warning: string | null;
+  warning: Phrase | null;
 }
 
-export type DeckAnswer = GeneratedDeck | { error: string };
+export type DeckAnswer = GeneratedDeck | { error: Phrase };
 
 /**
  * The best deck for a request. Given the decks already `seen`, latest last, it draws several that are
@@ -49,7 +50,7 @@ export function generateDeck(
 export function checkRequest(
   request: DeckRequest,
   collection: Collection,
-): { error: string | null; warning: string | null } {
+): { error: Phrase | null; warning: Phrase | null } {
   const answer = generateDeck(request, collection, seededRandom(0));
   return 'error' in answer
     ? { error: answer.error, warning: null }

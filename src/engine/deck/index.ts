@@ -1,9 +1,19 @@
-export { countCards, deckBalance, rolesOf, signed, without, type CardCount } from './cards';
-export type { BoxLimit, Collection } from './collection';
+export {
+  copiesIn,
+  countCards,
+  deckBalance,
+  isPlain,
+  rolesOf,
+  signed,
+  without,
+  type CardCount,
+} from './cards';
+export { boxStanding, lackingCards, type BoxLimit, type Collection } from './collection';
 export { expectedDuration } from './duration';
 export { checkRequest, generateDeck, type DeckAnswer } from './generate';
 export { copyName, deckNameProblem } from './naming';
 export { deckNotes } from './notes';
+export { rankedBy } from './ranking';
 export { refitDeck } from './refit';
 export { MAX_TARGET, playerCountProblem, setsProblem, type DeckRequest } from './request';
 export { startProblem } from './startProblem';

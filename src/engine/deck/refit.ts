@@ -1,53 +1,158 @@
 import { roleOf, SEER_ID, VILLAGER_ID } from '../../data/catalog';
 import type { Role } from '../../data/types';
-import { copiesIn, isPlain, rolesOf, unmetNeeds, vampiresIn, weightOf, without, wolvesIn } from './cards';
-import { copiesToSuggest, isWildCard, type Collection } from './collection';
-import { rankedBy, type Rank } from './ranking';
+import {
+  copiesIn,
+  isPlain,
+  rolesOf,
+  union,
+  unmetNeeds,
+  vampiresIn,
+  weightOf,
+  without,
+  wolvesIn,
+} from './cards';
+import { boxStanding, isWildCard, type Collection } from './collection';
+import { requiredCards } from './frames';
+import { rankedBy } from './ranking';
 import { contestProblem } from './startProblem';
 import { wolfRange } from './wolves';
 
-interface Refit {
+/** Cards that stay whatever My box says, with an id for each copy. Only a deck that could not start loses one. */
+interface Fixed {
+  /** Cards that are already dealt. They go last of all. */
+  keep?: readonly string[];
+  pinned?: readonly string[];
+}
+
+export interface Refit {
   roleIds: string[];
   add: string[];
   remove: string[];
+  /** The cards of `keep` that had to go. */
+  lost: string[];
+  /** The cards of `pinned` that had to go. */
+  unpinned: string[];
+}
+
+interface Goal {
+  balance: number;
+  keep: readonly Role[];
+  /** With the cards that they need. */
+  pinned: readonly Role[];
+  collection: Collection;
 }
 
 /** In points of balance: a special card changes the game more than its weight says. */
 const SPECIAL_CARD_PRICE = 2;
 
-function rankChange(changed: Role, cards: readonly Role[], balance: number): Rank {
+function offPackSize(cards: readonly Role[]): number {
   const { fewest, most } = wolfRange(cards.length);
   const hunters = wolvesIn(cards) || vampiresIn(cards);
-  return [
-    contestProblem(cards) !== null,
-    cards.filter((role) => unmetNeeds(role, cards).length > 0).length,
-    Math.max(fewest - hunters, hunters - most, 0),
-    changed.id === SEER_ID,
-    Math.abs(weightOf(cards) - balance) + (isPlain(changed) ? 0 : SPECIAL_CARD_PRICE),
+  return Math.max(fewest - hunters, hunters - most, 0);
+}
+
+function inNeed(cards: readonly Role[]): Role[] {
+  return cards.filter((role) => unmetNeeds(role, cards).length > 0);
+}
+
+function drift(changed: Role, cards: readonly Role[], { balance }: Goal): number {
+  return Math.abs(weightOf(cards) - balance) + (isPlain(changed) ? 0 : SPECIAL_CARD_PRICE);
+}
+
+function lessOne(held: readonly Role[], goal: Goal): Role[] {
+  const leaving = rankedBy([...new Set(held)], (role) => {
+    const cards = without(held, [role]);
+    const left = copiesIn(cards, role.id);
+    return [
+      contestProblem(cards) !== null,
+      left < copiesIn(goal.keep, role.id),
+      left < copiesIn(goal.pinned, role.id),
+      inNeed(cards).length,
+      offPackSize(cards),
+      role.id === SEER_ID,
+      drift(role, cards, goal),
+    ];
+  });
+  return without(held, leaving.slice(0, 1));
+}
+
+/** Adds a plain card while the box has a `fallback` to spare, then the nearest in weight, and the `fallback` when none will do. */
+function plusOne(held: readonly Role[], goal: Goal, fallback: Role): Role[] {
+  const { collection } = goal;
+  const isSpare = (role: Role): boolean =>
+    boxStanding(role, copiesIn(held, role.id) + 1, collection) === 'available';
+  const spare = collection.offered.filter((role) => !isWildCard(role) && isSpare(role));
+  const plainFirst = isSpare(fallback);
+  const joining = rankedBy([...spare, fallback], (role) => {
+    const cards = [...held, role];
+    return [
+      contestProblem(cards) !== null,
+      role.wolf && wolvesIn(cards) > wolfRange(cards.length).most,
+      !isSpare(role),
+      inNeed(cards).length,
+      offPackSize(cards),
+      plainFirst && !isPlain(role),
+      role.difficulty !== 'easy',
+      drift(role, cards, goal),
+    ];
+  });
+  return [...held, ...joining.slice(0, 1)];
+}
+
+/** Swaps out each card that My box lacks or never suggests, and then any that needed one of those. */
+function withinBox(held: readonly Role[], goal: Goal): Role[] {
+  const free = without(held, union(goal.keep, goal.pinned));
+  const needyBefore = inNeed(held);
+  const faults = [
+    (role: Role, cards: readonly Role[]): boolean =>
+      boxStanding(role, copiesIn(cards, role.id), goal.collection) !== 'available',
+    (role: Role, cards: readonly Role[]): boolean =>
+      unmetNeeds(role, cards).length > 0 && !needyBefore.includes(role),
   ];
-}
-
-function spareCards(cards: readonly Role[], { offered, box }: Collection): Role[] {
-  const spare = offered.filter(
-    (role) => !isWildCard(role) && copiesIn(cards, role.id) < copiesToSuggest(role, box),
-  );
-  const simplestFirst = [spare.filter(isPlain), spare.filter((role) => role.difficulty === 'easy')];
-  return simplestFirst.find((roles) => roles.some((role) => !role.wolf)) ?? spare;
-}
-
-/** Fits a deck to a new number of players: one card in or out for each, plain cards first. */
-export function refitDeck(roleIds: readonly string[], playerCount: number, collection: Collection): Refit {
-  let cards = rolesOf(roleIds, collection.index);
-  const balance = weightOf(cards);
-  while (cards.length !== playerCount) {
-    const held = cards;
-    const growing = held.length < playerCount;
-    const after = (role: Role): Role[] => (growing ? [...held, role] : without(held, [role]));
-    const choices = growing ? spareCards(held, collection) : [...new Set(held)];
-    const [best] = rankedBy(choices, (role) => rankChange(role, after(role), balance));
-    // With the box empty, any spare card can stand for a Villager.
-    cards = after(best ?? roleOf(collection.index, VILLAGER_ID));
+  let cards = [...held];
+  for (const hasFault of faults) {
+    for (const role of free) {
+      if (cards.includes(role) && hasFault(role, cards)) cards = plusOne(without(cards, [role]), goal, role);
+    }
   }
-  const fitted = cards.map((role) => role.id);
-  return { roleIds: fitted, add: without(fitted, roleIds), remove: without(roleIds, fitted) };
+  return cards;
+}
+
+/**
+ * Fits a deck to a number of players and to My box, with few changes and near its old balance. A box that
+ * is too small leaves cards in it that `lackingCards` names.
+ */
+export function refitDeck(
+  roleIds: readonly string[],
+  playerCount: number,
+  collection: Collection,
+  { keep = [], pinned = [] }: Fixed = {},
+): Refit {
+  const { index } = collection;
+  let cards = rolesOf(roleIds, index);
+  const goal = {
+    balance: weightOf(cards),
+    keep: rolesOf(keep, index),
+    pinned: requiredCards(pinned, index),
+    collection,
+  };
+  while (cards.length > playerCount) cards = lessOne(cards, goal);
+  while (cards.length < playerCount) cards = plusOne(cards, goal, roleOf(index, VILLAGER_ID));
+  const fitted = withinBox(cards, goal).map((role) => role.id);
+  return {
+    roleIds: fitted,
+    add: without(fitted, roleIds),
+    remove: without(roleIds, fitted),
+    lost: cardsLost(keep, roleIds, fitted),
+    unpinned: cardsLost(pinned, roleIds, fitted),
+  };
+}
+
+/** Those of the `wanted` cards that a deck held `before`, and no longer does. */
+export function cardsLost(
+  wanted: readonly string[],
+  before: readonly string[],
+  after: readonly string[],
+): string[] {
+  return without(without(wanted, after), without(wanted, before));
 }

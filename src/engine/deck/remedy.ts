@@ -1,8 +1,9 @@
 import { ROLES } from '../../data/catalog';
 import type { Role } from '../../data/types';
+import { phrase, type Phrase } from '../messages/phrase';
 import { seededRandom } from '../random';
 import { bestDeck } from './bestDeck';
-import { cardsOf, isPlain, rolesOf, signed, without } from './cards';
+import { isPlain, rolesOf, signed, without } from './cards';
 import { copiesToSuggest, isWildCard, type Collection } from './collection';
 import { rankedBy } from './ranking';
 import { MAX_TARGET, missOf, TOLERANCE, type DeckRequest } from './request';
@@ -28,7 +29,7 @@ function leastThatWorks(low: number, high: number, works: (count: number) => boo
 }
 
 /** Names the limit in My box that is to blame. `lean` is the way that the balance has to move. */
-function boxRemedy(request: DeckRequest, collection: Collection, helps: Trial, lean: number): string | null {
+function boxRemedy(request: DeckRequest, collection: Collection, helps: Trial, lean: number): Phrase | null {
   const { offered, box } = collection;
   const limited = offered.filter(
     (role) => copiesToSuggest(role, box) < role.maxCopies && (request.wildCards || !isWildCard(role)),
@@ -40,18 +41,17 @@ function boxRemedy(request: DeckRequest, collection: Collection, helps: Trial, l
   const culprit = rankedBy(limited, (role) => [!isPlain(role), -lean * role.weight])
     .slice(0, MOST_SUSPECTS)
     .find((role) => helpsWith(role, role.maxCopies));
-  if (!culprit) return 'The limits in My box are the cause: lift some of them.';
-  if (box[culprit.id]?.suggest === false)
-    return `My box never suggests ${culprit.name}: allowing it would do.`;
+  if (!culprit) return phrase('decks.liftLimits');
+  if (box[culprit.id]?.suggest === false) return phrase('decks.allowRole', { role: culprit });
 
   const owned = copiesToSuggest(culprit, box);
   const enough = leastThatWorks(owned, Math.min(culprit.maxCopies, request.playerCount), (count) =>
     helpsWith(culprit, count),
   );
-  return `My box has ${cardsOf(culprit, owned)}: ${enough} would do.`;
+  return phrase('decks.ownMore', { role: culprit, owned, enough });
 }
 
-function requiredRemedy(request: DeckRequest, collection: Collection, lean: number): string | null {
+function requiredRemedy(request: DeckRequest, collection: Collection, lean: number): Phrase | null {
   const { requiredRoleIds } = request;
   const helpsWithout = (dropped: readonly string[]): boolean =>
     reachesTarget({ ...request, requiredRoleIds: without(requiredRoleIds, dropped) }, collection);
@@ -61,27 +61,34 @@ function requiredRemedy(request: DeckRequest, collection: Collection, lean: numb
   ])
     .slice(0, MOST_SUSPECTS)
     .find((role) => helpsWithout([role.id]));
-  return culprit ? `Dropping a required ${culprit.name} would do.` : 'Fewer required roles would do.';
+  return culprit ? phrase('decks.dropRequired', { role: culprit }) : phrase('decks.fewerRequired');
 }
 
-function targetRemedy(balance: number, { offered }: Collection, lean: number): string {
+function targetRemedy(balance: number, { offered }: Collection, lean: number): Phrase {
   const target = balance + lean * TOLERANCE;
-  const wider = offered.length < ROLES.length ? 'Add a card set' : 'Change the number of players';
-  return Math.abs(target) <= MAX_TARGET ? `${wider}, or aim for ${signed(target)}.` : `${wider}.`;
+  const lacksSets = offered.length < ROLES.length;
+  if (Math.abs(target) > MAX_TARGET) return phrase(lacksSets ? 'decks.addSet' : 'decks.changePlayers');
+  return phrase(lacksSets ? 'decks.addSetOrAim' : 'decks.changePlayersOrAim', { target: signed(target) });
 }
 
 /** For the nearest deck to a target that is out of reach. */
-export function missWarning(balance: number, request: DeckRequest, collection: Collection): string {
+export function missWarning(balance: number, request: DeckRequest, collection: Collection): Phrase {
   const lean = Math.sign(request.targetBalance - balance);
   const remedy =
     boxRemedy(request, collection, reachesTarget, lean) ??
     requiredRemedy(request, collection, lean) ??
     targetRemedy(balance, collection, lean);
-  return `No deck comes within ±${TOLERANCE} of ${signed(request.targetBalance)}; the nearest is ${signed(balance)}. ${remedy}`;
+  const problem = phrase('decks.targetMissed', {
+    tolerance: TOLERANCE,
+    target: signed(request.targetBalance),
+    balance: signed(balance),
+  });
+  return phrase('decks.problemAndRemedy', { problem, remedy });
 }
 
 /** For a box that has too few cards for the table. */
-export function shortageError(request: DeckRequest, collection: Collection): string {
-  const remedy = boxRemedy(request, collection, hasDeck, 0) ?? 'Add a core box.';
-  return `There are too few cards for ${request.playerCount} players. ${remedy}`;
+export function shortageError(request: DeckRequest, collection: Collection): Phrase {
+  const remedy = boxRemedy(request, collection, hasDeck, 0) ?? phrase('decks.addCoreBox');
+  const problem = phrase('decks.tooFewCards', { players: request.playerCount });
+  return phrase('decks.problemAndRemedy', { problem, remedy });
 }

@@ -1,5 +1,6 @@
 import { CARD_SETS, MAX_PLAYERS, MIN_PLAYERS } from '../../data/catalog';
 import type { Difficulty, GameLength } from '../../data/types';
+import { phrase, type Phrase } from '../messages/phrase';
 import { signed } from './cards';
 
 export const MAX_TARGET = 10;
@@ -16,23 +17,23 @@ export interface DeckRequest {
   wildCards: boolean;
 }
 
-export function playerCountProblem(playerCount: number): string | null {
+export function playerCountProblem(playerCount: number): Phrase | null {
   return Number.isInteger(playerCount) && playerCount >= MIN_PLAYERS && playerCount <= MAX_PLAYERS
     ? null
-    : `Choose ${MIN_PLAYERS} to ${MAX_PLAYERS} players.`;
+    : phrase('decks.choosePlayers', { min: MIN_PLAYERS, max: MAX_PLAYERS });
 }
 
-export function targetProblem(targetBalance: number): string | null {
+export function targetProblem(targetBalance: number): Phrase | null {
   return Number.isInteger(targetBalance) && Math.abs(targetBalance) <= MAX_TARGET
     ? null
-    : `Choose a balance from ${signed(-MAX_TARGET)} to ${signed(MAX_TARGET)}.`;
+    : phrase('decks.chooseBalance', { min: signed(-MAX_TARGET), max: signed(MAX_TARGET) });
 }
 
-export function setsProblem(ownedSetIds: readonly string[]): string | null {
+export function setsProblem(ownedSetIds: readonly string[]): Phrase | null {
   const coreSets = CARD_SETS.filter((set) => set.core);
   return coreSets.some((set) => ownedSetIds.includes(set.id))
     ? null
-    : `Choose at least one core box: ${coreSets.map((set) => set.name).join(', ')}.`;
+    : phrase('decks.chooseCoreBox', { sets: coreSets.map((set) => set.name) });
 }
 
 /** How far a balance lies beyond the tolerance around its target. */

@@ -1,8 +1,8 @@
 import { MAX_PLAYERS } from '../../data/catalog';
 import type { Role } from '../../data/types';
-import { counted, listOf } from '../wording';
-import { cardsOf, copiesIn, wolvesIn } from './cards';
-import { copiesOwned, type Box, type Collection } from './collection';
+import { phrase, type Phrase } from '../messages/phrase';
+import { copiesIn, wolvesIn } from './cards';
+import { boxStanding, copiesOwned, type Collection } from './collection';
 import { requiredCards, wolfRangeWith, wolvesNeededBy } from './frames';
 import type { DeckRequest } from './request';
 
@@ -10,74 +10,89 @@ function copiesProblem(
   role: Role,
   cards: readonly Role[],
   requiredRoleIds: readonly string[],
-  box: Box,
-): string | null {
-  const copies = copiesIn(cards, role.id);
-  if (copies > role.maxCopies) return `A deck holds at most ${cardsOf(role, role.maxCopies)}.`;
+  collection: Collection,
+): Phrase | null {
+  const count = copiesIn(cards, role.id);
+  if (count > role.maxCopies) return phrase('decks.tooManyCopies', { role, count: role.maxCopies });
 
-  const asked = requiredRoleIds.includes(role.id);
-  const needer = cards.find((other) => other.needs.some((need) => need.roleId === role.id));
-  const demand = `${asked ? 'This deck' : needer?.name} needs ${cardsOf(role, copies)}`;
-  const remedy = `Change that, or drop ${asked ? role.name : needer?.name}.`;
-  const owned = copiesOwned(role, box);
-  if (copies > owned) return `${demand}, and My box has ${owned || 'none'}. ${remedy}`;
-  return !asked && box[role.id]?.suggest === false
-    ? `${demand}, which My box never suggests. ${remedy}`
+  const needer = requiredRoleIds.includes(role.id)
+    ? undefined
+    : cards.find((other) => other.needs.some((need) => need.roleId === role.id));
+  const owned = copiesOwned(role, collection.box);
+  if (count > owned) {
+    return needer
+      ? phrase('decks.neededLacking', { needer, role, count, owned })
+      : phrase('decks.requiredLacking', { role, count, owned });
+  }
+  return needer && boxStanding(role, count, collection) === 'unwanted'
+    ? phrase('decks.neededUnwanted', { needer, role, count })
     : null;
 }
 
 interface Misfit {
-  limit: string;
-  drop: string;
+  problem: Phrase;
+  /** `players` is the smallest table that would seat them all, or 0 when none would. */
+  remedy: (players: number) => Phrase;
 }
 
 function seatMisfit(cards: readonly Role[], askedCount: number, playerCount: number): Misfit | null {
   const { fewest, most } = wolfRangeWith(cards, playerCount);
   const wolves = wolvesIn(cards);
   const spare = cards.length + fewest - wolves - playerCount;
-  const drop = counted(spare, 'role', 'roles');
+  const remedy = (players: number): Phrase => phrase('decks.dropRoles', { count: spare, players });
   if (askedCount > playerCount) {
-    return { limit: `${askedCount} required roles are too many for ${playerCount} players.`, drop };
+    return { problem: phrase('decks.tooManyRequired', { count: askedCount, players: playerCount }), remedy };
   }
   if (wolves * 2 >= playerCount) {
+    const count = wolves - Math.floor((playerCount - 1) / 2);
     return {
-      limit: `${wolves} wolves among ${playerCount} players would win at the deal.`,
-      drop: counted(wolves - Math.floor((playerCount - 1) / 2), 'wolf', 'wolves'),
+      problem: phrase('decks.requiredWolvesWin', { wolves, players: playerCount }),
+      remedy: (players) => phrase('decks.dropWolves', { count, players }),
     };
   }
-  const needer = cards.find((role) => wolvesNeededBy(role) > most);
-  if (needer) {
-    const limit = `${needer.name} needs ${wolvesNeededBy(needer)} wolves in the deck, too many for ${playerCount} players.`;
-    return { limit, drop: needer.name };
+  const role = cards.find((card) => wolvesNeededBy(card) > most);
+  if (role) {
+    return {
+      problem: phrase('decks.needsTooManyWolves', {
+        role,
+        wolves: wolvesNeededBy(role),
+        players: playerCount,
+      }),
+      remedy: (players) => phrase('decks.dropRole', { role, players }),
+    };
   }
   if (spare <= 0) return null;
-  const wanted = cards.slice(askedCount).map((role) => cardsOf(role, copiesIn(cards, role.id)));
-  if (fewest > wolves) wanted.unshift(counted(fewest, 'wolf', 'wolves'));
-  return { limit: `The deck needs ${listOf(wanted)}, and the required roles leave no room.`, drop };
+  const wanted = cards
+    .slice(askedCount)
+    .map((card) => phrase('decks.cardCount', { role: card, count: copiesIn(cards, card.id) }));
+  if (fewest > wolves) wanted.unshift(phrase('decks.wolfCount', { count: fewest }));
+  return { problem: phrase('decks.noRoom', { cards: wanted }), remedy };
 }
 
-function seatProblem(cards: readonly Role[], askedCount: number, playerCount: number): string | null {
+function seatProblem(cards: readonly Role[], askedCount: number, playerCount: number): Phrase | null {
   const misfit = seatMisfit(cards, askedCount, playerCount);
   if (!misfit) return null;
   let enough = playerCount + 1;
   while (enough <= MAX_PLAYERS && seatMisfit(cards, askedCount, enough)) enough++;
-  return `${misfit.limit} Drop ${misfit.drop}${enough <= MAX_PLAYERS ? `, or play with ${enough}` : ''}.`;
+  const remedy = misfit.remedy(enough <= MAX_PLAYERS ? enough : 0);
+  return phrase('decks.problemAndRemedy', { problem: misfit.problem, remedy });
 }
 
 /** Why no legal deck can hold the required roles, with the smallest change that helps; or null. */
 export function requiredProblem(
   { requiredRoleIds, playerCount }: DeckRequest,
-  { index, offered, box }: Collection,
-): string | null {
+  collection: Collection,
+): Phrase | null {
+  const { index, offered } = collection;
   if (requiredRoleIds.length === 0) return null;
   if (requiredRoleIds.length > MAX_PLAYERS)
-    return `${requiredRoleIds.length} required roles are too many for ${playerCount} players.`;
-  const missingId = requiredRoleIds.find((id) => !offered.some((role) => role.id === id));
-  if (missingId !== undefined) {
-    const name = index.get(missingId)?.name;
-    return name ? `${name} is not in your card sets.` : `There is no role "${missingId}".`;
+    return phrase('decks.tooManyRequired', { count: requiredRoleIds.length, players: playerCount });
+  const id = requiredRoleIds.find((required) => !offered.some((role) => role.id === required));
+  if (id !== undefined) {
+    const role = index.get(id);
+    return role ? phrase('decks.notInSets', { role }) : phrase('decks.noSuchRole', { id });
   }
   const cards = requiredCards(requiredRoleIds, index);
-  const problems = [...new Set(cards)].map((role) => copiesProblem(role, cards, requiredRoleIds, box));
+  const problems = [...new Set(cards)].map((role) => copiesProblem(role, cards, requiredRoleIds, collection));
   return problems.find(Boolean) ?? seatProblem(cards, requiredRoleIds.length, playerCount);
 }

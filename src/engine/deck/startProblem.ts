@@ -1,17 +1,18 @@
 import { MAX_PLAYERS, MIN_PLAYERS, type RoleIndex } from '../../data/catalog';
 import type { Role } from '../../data/types';
+import { phrase, type Phrase } from '../messages/phrase';
 import { rolesOf, vampiresIn, wolvesIn } from './cards';
 
 /** Why these cards would leave nothing to play for, or null. */
-export function contestProblem(cards: readonly Role[]): string | null {
+export function contestProblem(cards: readonly Role[]): Phrase | null {
   const wolves = wolvesIn(cards);
   const vampires = vampiresIn(cards);
-  if (wolves + vampires === 0) return 'There is no wolf or vampire to find. Swap one in.';
+  if (wolves + vampires === 0) return phrase('decks.noHunters');
   if (vampires === 0 && wolves * 2 >= cards.length) {
-    return `With ${wolves} wolves among ${cards.length} players, the wolves win at the deal. Swap a wolf out.`;
+    return phrase('decks.wolvesWinAtDeal', { count: wolves, players: cards.length });
   }
   if (wolves === 0 && vampires * 2 >= cards.length) {
-    return `With ${vampires} vampires among ${cards.length} players, the vampires win at the deal. Swap a vampire out.`;
+    return phrase('decks.vampiresWinAtDeal', { count: vampires, players: cards.length });
   }
   return null;
 }
@@ -21,14 +22,14 @@ export function startProblem(
   roleIds: readonly string[],
   index: RoleIndex,
   playerCount: number = roleIds.length,
-): string | null {
+): Phrase | null {
   const spare = roleIds.length - playerCount;
   if (spare !== 0) {
-    const remedy = spare > 0 ? `Take out ${spare}` : `Add ${-spare}`;
-    return `${playerCount} players need ${playerCount} cards, and this deck has ${roleIds.length}. ${remedy}.`;
+    const counts = { players: playerCount, cards: roleIds.length, count: Math.abs(spare) };
+    return phrase(spare > 0 ? 'decks.cardsOver' : 'decks.cardsShort', counts);
   }
   if (playerCount < MIN_PLAYERS || playerCount > MAX_PLAYERS) {
-    return `A game needs ${MIN_PLAYERS} to ${MAX_PLAYERS} players.`;
+    return phrase('decks.playerRange', { min: MIN_PLAYERS, max: MAX_PLAYERS });
   }
   return contestProblem(rolesOf(roleIds, index));
 }

@@ -5,6 +5,7 @@ import { startProblem, type Collection } from '../deck';
 import { copiesIn, rolesOf } from '../deck/cards';
 import { copiesToSuggest } from '../deck/collection';
 import type { GameSetup, SeatSetup } from '../game/record';
+import { inEnglish } from '../messages/render';
 import { cleanText, nameKey, nameProblem, seatName } from '../names';
 import { seededRandom } from '../random';
 import { counted } from '../wording';
@@ -34,7 +35,9 @@ export function beginProblem({ roleIds, mode, seats }: Seating, index: RoleIndex
   const cardless = mode === 'rollCall' ? 0 : seats.filter((seat) => seat.roleId === null).length;
   if (cardless > 0) return `${counted(cardless, 'player still needs', 'players still need')} a card.`;
   const badName = nameProblems(seats).findIndex((problem) => problem !== null);
-  return startProblem(roleIds, index) ?? (badName < 0 ? null : `Check the name in seat ${badName + 1}.`);
+  const problem = startProblem(roleIds, index);
+  if (problem) return inEnglish(problem);
+  return badName < 0 ? null : `Check the name in seat ${badName + 1}.`;
 }
 
 interface SpareCard {

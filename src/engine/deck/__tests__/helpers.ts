@@ -1,5 +1,6 @@
 import { indexRoles } from '../../../data/catalog';
 import { offeredRoles } from '../../catalog';
+import { inEnglish } from '../../messages/render';
 import { seededRandom } from '../../random';
 import { generateDeck } from '../generate';
 
@@ -23,8 +24,17 @@ export const asking = (changes) => ({
   ...changes,
 });
 
+/** An answer with its error and its warning in English. */
+export const worded = (answer) =>
+  Object.fromEntries(
+    Object.entries(answer).map(([name, value]) => [name, value?.key ? inEnglish(value) : value]),
+  );
+
 export const generate = (changes, collection = BASE, seed = 1, seen = []) =>
-  generateDeck(asking(changes), collection, seededRandom(seed), seen);
+  worded(generateDeck(asking(changes), collection, seededRandom(seed), seen));
+
+export const NEVER = { suggest: false, owned: null };
+export const only = (owned) => ({ suggest: true, owned });
 
 /** "werewolf*2 seer" as role ids. */
 export const cards = (text) =>

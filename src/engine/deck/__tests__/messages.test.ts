@@ -1,10 +1,8 @@
+import { inEnglish } from '../../messages/render';
 import { checkRequest } from '../generate';
 import { missWarning } from '../remedy';
 import { setsProblem } from '../request';
-import { asking, BASE, cards, EVERYTHING, EXTREME, generate, owning } from './helpers';
-
-const NEVER = { suggest: false, owned: null };
-const only = (owned) => ({ suggest: true, owned });
+import { asking, BASE, cards, EVERYTHING, EXTREME, generate, NEVER, only, owning, worded } from './helpers';
 
 test.each([
   [{ playerCount: 4 }, BASE, 'Choose 5 to 68 players.'],
@@ -92,7 +90,7 @@ test.each([
   [
     { playerCount: 5, requiredRoleIds: cards('hunter seer') },
     BASE,
-    'No deck comes within ±2 of 0; the nearest is +6. Dropping a required Seer would do.',
+    'No deck comes within ±2 of 0; the nearest is +6. Dropping the required Seer would do.',
   ],
 ])('warns of %j', (request, collection, warning) => {
   expect(generate(request, collection).warning).toBe(warning);
@@ -104,18 +102,18 @@ test('required roles come first, and bring what they need', () => {
 });
 
 test('an expansion needs a core box', () => {
-  expect(setsProblem(['bonus', 'pro'])).toMatch(/core box/);
+  expect(inEnglish(setsProblem(['bonus', 'pro']))).toMatch(/core box/);
   expect(setsProblem(['crowdfunded'])).toBeNull();
 });
 
 test('the core boxes are named when none is owned', () => {
-  expect(setsProblem([])).toMatch(
-    /^Choose at least one core box: [^,]*Fourth Edition, [^,]*Extreme, [^,]+\.$/,
+  expect(inEnglish(setsProblem([]))).toBe(
+    'Choose at least one core box. They are Fourth Edition, Extreme and Crowdfunded printing.',
   );
 });
 
 test('a form learns beforehand what generating would say', () => {
-  expect([12, 4, 68].map((playerCount) => checkRequest(asking({ playerCount }), BASE))).toEqual([
+  expect([12, 4, 68].map((playerCount) => worded(checkRequest(asking({ playerCount }), BASE)))).toEqual([
     { error: null, warning: null },
     { error: 'Choose 5 to 68 players.', warning: null },
     { error: null, warning: generate({ playerCount: 68 }).warning },
@@ -183,10 +181,13 @@ test.each([
 
 test('a warning offers no set when all are owned, and no target that is off the scale', () => {
   const request = asking({ playerCount: 5, targetBalance: 10 });
-  expect([-12, -13].map((nearest) => missWarning(nearest, request, EVERYTHING).split('. ').at(-1))).toEqual([
-    'Change the number of players, or aim for −10.',
-    'Change the number of players.',
-  ]);
+  expect(
+    [-12, -13].map((nearest) =>
+      inEnglish(missWarning(nearest, request, EVERYTHING))
+        .split('. ')
+        .at(-1),
+    ),
+  ).toEqual(['Change the number of players, or aim for −10.', 'Change the number of players.']);
 });
 
 test('with no card set, the cure for a shortage is a core box', () => {

@@ -3,6 +3,7 @@ import { Pill, RowsCard, Screen, Stepper } from '../../../components/kit';
 import { MAX_PLAYERS, MIN_PLAYERS } from '../../../data/catalog';
 import { checkRequest, MAX_TARGET, signed } from '../../../engine/deck';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
+import { words } from '../../../services/words';
 import { useBuilder } from '../../../stores/builder';
 import { useCollection } from '../../../stores/collection';
 import { useDeckRequest } from '../useDeckRequest';
@@ -72,8 +73,8 @@ export function DeckBuilderScreen(): ReactElement {
         <RequiredRolesField
           roleIds={request.requiredRoleIds}
           collection={collection}
-          error={error}
-          warning={warning}
+          error={error && words(error)}
+          warning={warning && words(warning)}
         />
       </RowsCard>
       <StyleFields />

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { Button, Notice, Screen } from '../../../components/kit';
 import { startProblem } from '../../../engine/deck';
 import type { ScreenProps } from '../../../navigation/useAppNavigation';
+import { words } from '../../../services/words';
 import { useCollection } from '../../../stores/collection';
 import { useDecks } from '../../../stores/decks';
 import { BalanceCard } from '../summary/BalanceCard';
@@ -26,7 +27,7 @@ export function DeckDetailScreen({ route }: ScreenProps<'DeckDetail'>): ReactEle
       subtitle={`${deck.playerCount} players`}
       footer={
         <>
-          <Notice text={problem} />
+          <Notice text={problem && words(problem)} />
           <Button label="Start game" disabled={problem !== null} onPress={() => setDealing(true)} />
         </>
       }

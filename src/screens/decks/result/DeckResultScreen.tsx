@@ -2,6 +2,7 @@ import { useCallback, useState, type ReactElement } from 'react';
 import { Pill, Screen, toast } from '../../../components/kit';
 import type { Role } from '../../../data/types';
 import { without, type CardCount } from '../../../engine/deck';
+import { words } from '../../../services/words';
 import { useBuilder } from '../../../stores/builder';
 import { useCollection } from '../../../stores/collection';
 import { BalanceCard } from '../summary/BalanceCard';
@@ -26,7 +27,7 @@ export function DeckResultScreen(): ReactElement {
 
   function generateAgain(): void {
     const answer = generate(request, collection);
-    if ('error' in answer) toast.error('No deck fits', answer.error);
+    if ('error' in answer) toast.error('No deck fits', words(answer.error));
     else if (
       answer.roleIds.length === draft.roleIds.length &&
       without(answer.roleIds, draft.roleIds).length === 0
@@ -43,7 +44,7 @@ export function DeckResultScreen(): ReactElement {
       actions={<Pill icon="dice-5" label="Again" aria-label="Generate again" onPress={generateAgain} />}
       footer={<ResultFooter collection={collection} />}
     >
-      <BalanceCard deck={draft} collection={collection} warning={warning} />
+      <BalanceCard deck={draft} collection={collection} warning={warning && words(warning)} />
       <CardRows deck={draft} renderControls={renderControls} />
       <Pill icon="plus" label="Add a card" onPress={() => setSwap({ leaving: null })} />
       <NightOrder roleIds={draft.roleIds} />

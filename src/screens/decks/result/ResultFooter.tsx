@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { Button, Notice, Row } from '../../../components/kit';
 import { playerCountProblem, refitDeck, startProblem, type Collection } from '../../../engine/deck';
+import { words } from '../../../services/words';
 import { useBuilder } from '../../../stores/builder';
 import { useStartDeal } from '../../seating';
 import { SaveSheet } from './SaveSheet';
@@ -10,7 +11,7 @@ export function ResultFooter({ collection }: { collection: Collection }): ReactE
   const problem = startProblem(roleIds, collection.index, playerCount);
   return (
     <>
-      <Notice text={problem} />
+      <Notice text={problem && words(problem)} />
       {roleIds.length === playerCount ? (
         <SaveOrPlay canStart={problem === null} />
       ) : (

@@ -9,6 +9,7 @@ import {
   type Collection,
 } from '../../../engine/deck';
 import { counted } from '../../../engine/wording';
+import { words } from '../../../services/words';
 import type { DeckDraft } from '../../../stores/builder';
 import { useSettings } from '../../../stores/settings';
 import { BalanceMeter } from './BalanceMeter';
@@ -28,7 +29,7 @@ export function BalanceCard({ deck: { roleIds, targetBalance }, collection, warn
   const balance = deckBalance(roleIds, index);
   const { days, minutes } = expectedDuration(rolesOf(roleIds, index), useSettings());
   const duration = startProblem(roleIds, index) ? '' : ` · about ${counted(days, 'day')}, ${minutes} minutes`;
-  const notes = [...(warning ? [warning] : []), ...deckNotes(roleIds, collection)];
+  const notes = [...(warning ? [warning] : []), ...deckNotes(roleIds, collection).map(words)];
   return (
     <Card>
       <BalanceMeter balance={balance} />
