@@ -1,6 +1,7 @@
 import { create } from 'zustand';
 import type { Deck } from '../data/types';
 import { generateDeck, without, type Collection, type DeckAnswer, type DeckRequest } from '../engine/deck';
+import type { Phrase } from '../engine/messages/phrase';
 import { seededRandom } from '../engine/random';
 import { newSeed } from '../services/entropy';
 import { useDecks, type DeckFields } from './decks';
@@ -13,7 +14,7 @@ interface Building {
   deckId: string | null;
   progress: 'untouched' | 'changed' | 'saved';
   /** The generator's warning, until something is changed by hand. */
-  warning: string | null;
+  warning: Phrase | null;
   /** The latest decks generated, which the next should differ from. */
   seen: string[][];
 }

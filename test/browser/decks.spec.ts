@@ -113,7 +113,7 @@ test('Acceptance 4: a deck deleted by a swipe is still gone after a restart', as
   await swipeLeft(page, 'Deck 2');
   await shot(page, 'decks-swipe');
   await tap(page, 'Delete');
-  await tap(page, 'Delete Deck 3');
+  await swipeLeft(page, 'Deck 3');
   await tap(page, 'Delete');
 
   await restart(page);

@@ -148,7 +148,7 @@ describe('adding and dropping players', () => {
   });
 
   it('returns to the first deck when as many come back as left', () => {
-    const roleIds = 'werewolf werewolf seer hunter witch cupid prince mayor lycan'.split(' ');
+    const roleIds = 'werewolf werewolf seer hunter witch cupid prince bodyguard lycan'.split(' ');
     let seating = newSeating(deck(roleIds), 'quick', 1);
     for (let turn = 0; turn < 4; turn++) seating = dropPlayer(seating, 0, OWNED, turn);
     for (let turn = 0; turn < 4; turn++) seating = addPlayer(seating, '', OWNED, turn);

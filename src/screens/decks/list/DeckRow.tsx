@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Appear, Icon, ItemCard, Row, Text } from '../../../components/kit';
+import { Appear, Icon, Row, Text } from '../../../components/kit';
+import { SwipeToDelete } from '../../../components/swipe/SwipeToDelete';
 import type { Deck } from '../../../data/types';
 import { deckBalance, signed } from '../../../engine/deck';
 import { capitalized } from '../../../engine/wording';
@@ -8,7 +9,6 @@ import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { useRoleIndex } from '../../../stores/customRoles';
 import { colors, radius, space } from '../../../theme';
 import { confirmDelete } from '../confirmDelete';
-import { SwipeToDelete } from './SwipeToDelete';
 
 export const DECK_ROW_HEIGHT = 86;
 
@@ -26,24 +26,20 @@ export function DeckRow({ deck, order }: Props): ReactElement {
 
   return (
     <Appear order={order} style={styles.row}>
-      <SwipeToDelete onSwipe={askToDelete}>
-        {(open) => (
-          <ItemCard
-            locked={open}
-            title={deck.name}
-            summary={`${deck.playerCount} players · ${length} · ${difficulty}, ${signed(balance)} balance`}
-            badge={<BalanceBadge balance={balance} />}
-            deleteLabel={`Delete ${deck.name}`}
-            onOpen={() => navigation.navigate('DeckDetail', { deckId: deck.id })}
-            onDelete={askToDelete}
-          >
-            <Row wrap style={styles.facts}>
-              <Text variant="caption">{deck.playerCount} players</Text>
-              <Fact icon="timer-sand" text={length} />
-              <Fact icon="speedometer" text={difficulty} />
-            </Row>
-          </ItemCard>
-        )}
+      <SwipeToDelete
+        label={`${deck.name}, ${deck.playerCount} players · ${length} · ${difficulty}, ${signed(balance)} balance`}
+        onOpen={() => navigation.navigate('DeckDetail', { deckId: deck.id })}
+        onDelete={askToDelete}
+      >
+        <BalanceBadge balance={balance} />
+        <View style={styles.words}>
+          <Text variant="heading">{deck.name}</Text>
+          <Row wrap style={styles.facts}>
+            <Text variant="caption">{deck.playerCount} players</Text>
+            <Fact icon="timer-sand" text={length} />
+            <Fact icon="speedometer" text={difficulty} />
+          </Row>
+        </View>
       </SwipeToDelete>
     </Appear>
   );
@@ -73,6 +69,7 @@ function BalanceBadge({ balance }: { balance: number }): ReactElement {
 
 const styles = StyleSheet.create({
   row: { paddingBottom: space.sm },
+  words: { flex: 1 },
   facts: { rowGap: 0 },
   badge: {
     minWidth: 46,

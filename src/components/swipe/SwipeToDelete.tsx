@@ -1,24 +1,29 @@
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { clamp, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { Icon } from '../../../components/kit';
-import { colors, radius, space } from '../../../theme';
+import { t } from '../../services/words';
+import { chosenRim, colors, radius, space } from '../../theme';
+import { cardStyle, Icon, Tap } from '../kit';
 
 interface Props {
+  /** All that a screen reader says of the row. */
+  label: string;
+  selected?: boolean;
+  onOpen: () => void;
   /** The row stays open until this is done. */
-  onSwipe: () => Promise<void>;
-  /** An open row must take no tap: a mouse that lets go of a swipe also clicks what it began on. */
-  children: (open: boolean) => ReactElement;
+  onDelete: () => Promise<void>;
+  /** Laid out side by side. */
+  children: ReactNode;
 }
 
 const REACH = 88;
 const SLOP = 10;
 const SLIDE = { duration: 150 };
 
-/** One pan for a row. Gesture Handler's own Swipeable makes the list a third slower to open. */
-export function SwipeToDelete({ onSwipe, children }: Props): ReactElement {
+/** A saved thing's row: a tap opens it, and a swipe asks to delete it. Gesture Handler's own Swipeable makes the list a third slower to open. */
+export function SwipeToDelete({ label, selected, onOpen, onDelete, children }: Props): ReactElement {
   const [open, setOpen] = useState(false);
   const shift = useSharedValue(0);
   const shifted = useAnimatedStyle(() => ({ transform: [{ translateX: shift.get() }] }));
@@ -26,7 +31,7 @@ export function SwipeToDelete({ onSwipe, children }: Props): ReactElement {
   async function letGo(meant: boolean): Promise<void> {
     if (meant) {
       shift.set(withTiming(-REACH, SLIDE));
-      await onSwipe();
+      await onDelete();
     }
     shift.set(withTiming(0, SLIDE));
     setTimeout(() => setOpen(false), SLIDE.duration);
@@ -47,13 +52,27 @@ export function SwipeToDelete({ onSwipe, children }: Props): ReactElement {
         </View>
       )}
       <GestureDetector gesture={pan} touchAction="pan-y">
-        <Animated.View style={shifted}>{children(open)}</Animated.View>
+        <Animated.View style={shifted}>
+          <Tap
+            aria-label={label}
+            // A screen reader takes swipes for itself, and offers this action in their place.
+            accessibilityActions={[{ name: 'delete', label: t('common.delete') }]}
+            onAccessibilityAction={onDelete}
+            // A mouse that lets go of a swipe also clicks what it began on.
+            locked={open}
+            onPress={onOpen}
+            style={[cardStyle, styles.row, selected && chosenRim]}
+          >
+            {children}
+          </Tap>
+        </Animated.View>
       </GestureDetector>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.md, padding: space.md },
   backdrop: {
     position: 'absolute',
     top: 0,
