@@ -5,6 +5,7 @@ import { Outfit_400Regular } from '@expo-google-fonts/outfit/400Regular';
 import { Outfit_600SemiBold } from '@expo-google-fonts/outfit/600SemiBold';
 import { Outfit_800ExtraBold } from '@expo-google-fonts/outfit/800ExtraBold';
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import { Emblems } from './emblems';
 
 export const FONT_FILES = {
   Fredoka_500Medium,
@@ -13,4 +14,5 @@ export const FONT_FILES = {
   Outfit_600SemiBold,
   Outfit_800ExtraBold,
   ...MaterialCommunityIcons.font,
+  ...Emblems.font,
 };

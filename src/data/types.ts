@@ -41,7 +41,7 @@ export interface Role {
   ability: Ability;
   setIds: string[];
   description: string;
-  /** A Material Community Icons name. */
+  /** Its emblem: `emblem:` and a name from game-icons.net. */
   icon: string;
   /** Counts as a wolf at the deal. */
   wolf: boolean;

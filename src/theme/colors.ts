@@ -11,6 +11,7 @@ export const colors = {
   scrim: 'rgba(3,4,14,0.72)',
   rim: 'rgba(255,210,120,0.4)',
   rimBright: 'rgba(255,210,120,0.55)',
+  brass: '#b8955a',
   secret: 'rgba(6,8,26,0.6)',
   secretLine: '#8490c4',
   text: '#ffffff',
@@ -27,6 +28,7 @@ export const colors = {
   redWash: '#4a1f3f',
   purple: '#cf9bea',
   green: '#5fd873',
+  pink: '#ff9ecb',
 } as const;
 
 export const teamColors: Record<Team, string> = {
@@ -35,6 +37,26 @@ export const teamColors: Record<Team, string> = {
   vampire: colors.purple,
   neutral: colors.gold,
 };
+
+/** The colors of a card or a tile: a ground from `top` to `bottom`, and the ink of its emblem and small words. */
+export interface Tint {
+  top: string;
+  bottom: string;
+  ink: string;
+}
+
+export const tints = {
+  village: { top: '#12626a', bottom: '#0f2748', ink: '#6cf0d2' },
+  werewolf: { top: '#86203a', bottom: '#36102f', ink: '#ffa899' },
+  vampire: { top: '#5c2d94', bottom: '#22134e', ink: '#e2bcff' },
+  neutral: { top: '#755313', bottom: '#33212f', ink: '#ffdf75' },
+  /** Plain Villagers, who recede, and everyone while eyes are open. */
+  plain: { top: '#29357a', bottom: '#171e4e', ink: '#a9b6ee' },
+  /** Shown to a player: the same light falls on their face, whatever they see. */
+  secret: { top: '#1d2662', bottom: '#0c1132', ink: '#ffe0a0' },
+  dead: { top: '#10153a', bottom: '#090c24', ink: '#9aa3cf' },
+} as const satisfies Record<Team | 'plain' | 'secret' | 'dead', Tint>;
+export type TintName = keyof typeof tints;
 
 type Gradient = readonly [top: string, middle: string, bottom: string];
 

@@ -1,3 +1,4 @@
 export * from './colors';
 export * from './shape';
+export * from './textFit';
 export * from './type';

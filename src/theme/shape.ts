@@ -1,4 +1,5 @@
-import { colors } from './colors';
+import type { ViewStyle } from 'react-native';
+import { colors, type Tint } from './colors';
 
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24, xxxl: 32, huge: 48 } as const;
 export const radius = { sm: 8, md: 12, lg: 16, xl: 20, xxl: 24, round: 999 } as const;
@@ -12,4 +13,18 @@ export const MAX_CONTENT_WIDTH = 640;
 
 export const goldRim = { borderWidth: 1.5, borderColor: colors.rim } as const;
 export const chosenRim = { borderColor: colors.orange, boxShadow: '0 0 12px rgba(255,140,0,0.5)' } as const;
+/** For whoever wakes, or must be pointed at. */
+export const litRim = {
+  borderColor: colors.text,
+  boxShadow: '0 0 0 1.5px #ffffff, 0 0 14px rgba(255,255,255,0.55)',
+} as const;
 export const contentColumn = { width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' } as const;
+
+/** A gradient that costs no view of its own. Phones and browsers know the style by different names. */
+export function shaded({
+  top,
+  bottom,
+}: Pick<Tint, 'top' | 'bottom'>): ViewStyle & { backgroundImage: string } {
+  const gradient = `linear-gradient(${top}, ${bottom})`;
+  return { backgroundColor: bottom, backgroundImage: gradient, experimental_backgroundImage: gradient };
+}

@@ -1,5 +1,5 @@
-import glyphs from '@expo/vector-icons/build/vendor/react-native-vector-icons/glyphmaps/MaterialCommunityIcons.json';
 import type { Page } from '@playwright/test';
+import glyphs from '../../src/assets/emblems/glyphs.json';
 import { BUNDLED_ROLES, roleOf } from '../../src/data/catalog';
 import { teamColors } from '../../src/theme/colors';
 import { Board } from './board';

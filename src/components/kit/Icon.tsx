@@ -1,31 +1,36 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, type StyleProp, type TextStyle } from 'react-native';
+import { Emblems } from '../../assets/emblems';
 import { colors } from '../../theme';
 
 interface Props {
-  /** A Material Community Icons name. */
+  /** A Material Community Icons name, or an emblem: a role's, or one of `EMBLEMS`. */
   name: string;
   size?: number;
   color?: string;
   style?: StyleProp<TextStyle>;
 }
 
-const GLYPHS: Record<string, number | string> = MaterialCommunityIcons.glyphMap;
+type Glyphs = Record<string, number | string>;
+const ICON_GLYPHS: Glyphs = MaterialCommunityIcons.glyphMap;
+const EMBLEM_GLYPHS: Glyphs = Emblems.glyphMap;
 
-/** Decoration only. The font loads at start-up, so a board of 68 tiles needn't check for it 68 times. */
+/** Decoration only. The fonts load at start-up, so a board of 68 tiles needn't check for them 68 times. */
 export function Icon({ name, size = 22, color = colors.text, style }: Props): ReactElement {
+  const emblem = EMBLEM_GLYPHS[name];
   return (
     <Text
       aria-hidden
       allowFontScaling={false}
-      style={[styles.glyph, { fontSize: size, lineHeight: size, color }, style]}
+      style={[emblem ? styles.emblem : styles.icon, { fontSize: size, lineHeight: size, color }, style]}
     >
-      {String.fromCodePoint(Number(GLYPHS[name] ?? GLYPHS.help))}
+      {String.fromCodePoint(Number(emblem ?? ICON_GLYPHS[name] ?? ICON_GLYPHS.help))}
     </Text>
   );
 }
 
 const styles = StyleSheet.create({
-  glyph: { fontFamily: MaterialCommunityIcons.getFontFamily(), userSelect: 'none' },
+  icon: { fontFamily: MaterialCommunityIcons.getFontFamily(), userSelect: 'none' },
+  emblem: { fontFamily: Emblems.getFontFamily(), userSelect: 'none' },
 });

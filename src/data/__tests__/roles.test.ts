@@ -1,7 +1,9 @@
-import GLYPHS from '@expo/vector-icons/build/vendor/react-native-vector-icons/glyphmaps/MaterialCommunityIcons.json';
+import GLYPHS from '../../assets/emblems/glyphs.json';
 import { ROLES } from '../catalog';
-import CUSTOM_ICONS from '../customIcons.json';
+import { CUSTOM_EMBLEMS, EMBLEMS } from '../emblems';
 import { ABILITIES, DIFFICULTIES, TEAMS } from '../types';
+
+const CUSTOM_ICONS = CUSTOM_EMBLEMS.map(({ icon }) => icon);
 
 const failing = (holds) => ROLES.filter((role) => !holds(role)).map((role) => role.id);
 
@@ -9,13 +11,13 @@ test.each(['id', 'name', 'icon', 'description'])('no two roles share their %s', 
   expect(new Set(ROLES.map((role) => role[field])).size).toBe(ROLES.length);
 });
 
-test('every icon is in the bundled font', () => {
+test('every emblem is in the font', () => {
   expect(failing((role) => role.icon in GLYPHS)).toEqual([]);
-  expect(Object.keys(CUSTOM_ICONS).filter((icon) => !(icon in GLYPHS))).toEqual([]);
+  expect([...CUSTOM_ICONS, ...Object.values(EMBLEMS)].filter((icon) => !(icon in GLYPHS))).toEqual([]);
 });
 
-test('no icon on offer for a custom role is a bundled role’s', () => {
-  expect(failing((role) => !(role.icon in CUSTOM_ICONS))).toEqual([]);
+test('no emblem on offer for a custom role is a bundled role’s', () => {
+  expect(failing((role) => !CUSTOM_ICONS.includes(role.icon))).toEqual([]);
 });
 
 test('every description is one to three sentences that can be read aloud', () => {

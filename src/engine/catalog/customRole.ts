@@ -1,4 +1,5 @@
 import { BUNDLED_ROLES, roleOf, ROLES, WEREWOLF_ID } from '../../data/catalog';
+import { CUSTOM_EMBLEMS } from '../../data/emblems';
 import type { Ability, CustomRules, Role, Team } from '../../data/types';
 import { characterCount, cleanText } from '../names';
 import { roleKey } from './search';
@@ -75,7 +76,7 @@ const POWERS: Record<Power, PowerFacts> = {
 
 export const BLANK_ROLE_FORM: CustomRoleForm = {
   name: '',
-  icon: 'star',
+  icon: CUSTOM_EMBLEMS[0].icon,
   team: 'village',
   hunts: true,
   weight: 1,

@@ -2,8 +2,9 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, IconButton, Row, Sheet, Tap, Text } from '../../components/kit';
 import { RoleMedal } from '../../components/roles';
-import CUSTOM_ICONS from '../../data/customIcons.json';
+import { CUSTOM_EMBLEMS } from '../../data/emblems';
 import type { Role } from '../../data/types';
+import { t } from '../../services/words';
 import { colors, radius, space, teamColors } from '../../theme';
 
 interface Props {
@@ -30,14 +31,14 @@ export function IconField({ role, onChange }: Props): ReactElement {
       </Tap>
       <Sheet open={open} title="Pick an icon" onClose={() => setOpen(false)}>
         <Row wrap gap={0} role="radiogroup" aria-label="Icon">
-          {Object.entries(CUSTOM_ICONS).map(([icon, label]) => (
+          {CUSTOM_EMBLEMS.map(({ icon, label }) => (
             <View key={icon} style={styles.cell}>
               <IconButton
                 role="radio"
                 aria-checked={icon === role.icon}
                 active={icon === role.icon}
                 icon={icon}
-                label={label}
+                label={t(label)}
                 color={teamColors[role.team]}
                 onPress={() => choose(icon)}
               />

@@ -1,4 +1,4 @@
-import { buttonFaces, colors, skies, teamColors } from '../colors';
+import { buttonFaces, colors, skies, teamColors, tints } from '../colors';
 
 function luminance(hex: string) {
   const [red, green, blue] = [1, 3, 5]
@@ -18,10 +18,10 @@ function tooFaint(inks: string[], grounds: string[]) {
 
 // axe can't judge text over a gradient, and every screen has one.
 test('every text color meets WCAG AA on every surface', () => {
-  const { text, soft, muted, cream, orange, green, well, sheet, surface, raised } = colors;
+  const { text, soft, muted, cream, orange, green, pink, well, sheet, surface, raised } = colors;
   expect(
     tooFaint(
-      [text, soft, muted, cream, orange, green, ...Object.values(teamColors)],
+      [text, soft, muted, cream, orange, green, pink, ...Object.values(teamColors)],
       [well, sheet, surface, raised],
     ),
   ).toEqual([]);
@@ -30,4 +30,18 @@ test('every text color meets WCAG AA on every surface', () => {
 
 test('every button’s label meets WCAG AA', () => {
   expect(Object.values(buttonFaces).flatMap(({ ink, stops }) => tooFaint([ink], stops.slice(1)))).toEqual([]);
+});
+
+test('a name, and a tint’s own ink, meet WCAG AA all over a card or a tile', () => {
+  expect(
+    Object.values(tints).flatMap(({ top, bottom, ink }) =>
+      tooFaint([ink, colors.text, colors.soft, colors.cream], [top, bottom]),
+    ),
+  ).toEqual([]);
+  expect(
+    tooFaint(
+      Object.values(tints).map(({ ink }) => ink),
+      [tints.dead.top, tints.plain.top],
+    ),
+  ).toEqual([]);
 });

@@ -1,3 +1,4 @@
+import { art } from './art';
 import { board } from './board';
 import { common } from './common';
 import { decks } from './decks';
@@ -13,6 +14,7 @@ import { timer } from './timer';
 
 /** Every sentence of the app, as an ICU message. Its keys and arguments type every use. */
 export const ENGLISH = {
+  ...art,
   ...board,
   ...common,
   ...decks,
