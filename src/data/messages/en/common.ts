@@ -8,4 +8,8 @@ export const common = {
   'common.delete': 'Delete',
   'common.discard': 'Discard',
   'common.retry': 'Retry',
+  'team.village': 'Village',
+  'team.werewolf': 'Werewolves',
+  'team.vampire': 'Vampires',
+  'team.neutral': 'Solo',
 } as const;
