@@ -1,9 +1,13 @@
-import { countGraphemes, splitGraphemes } from 'unicode-segmenter/grapheme';
+import { splitGraphemes } from 'unicode-segmenter/grapheme';
+import { phrase, type Phrase } from './messages/phrase';
+import { inEnglish } from './messages/render';
 
 export const MAX_NAME_LENGTH = 20;
 
-/** Stacked accents make one character as long as anyone likes; no real name needs more than this. */
-const MAX_NAME_UNITS = 400;
+/** Nothing past this is read, since normalizing stacked accents takes quadratic time. The longest note fits. */
+const MAX_RAW_LENGTH = 4000;
+/** Twice the longest emoji. Stacked accents can make one character as long as anyone likes. */
+const MAX_CHARACTER_UNITS = 32;
 
 const SPACES = /[\s\p{Cc}\u2800\u3164\uffa0]+/gu;
 // Joiners and variation selectors stay: emoji and several scripts are spelled with them.
@@ -12,39 +16,45 @@ const INVISIBLE = /\p{Default_Ignorable_Code_Point}/gu;
 
 /** Typed or pasted text as one tidy line; empty when none of it can be seen. */
 export function cleanText(raw: string): string {
-  const text = raw.replace(STRAY_FORMATTING, '').normalize('NFC').replace(SPACES, ' ').trim();
+  const text = raw
+    .slice(0, MAX_RAW_LENGTH)
+    .replace(STRAY_FORMATTING, '')
+    .normalize('NFC')
+    .replace(SPACES, ' ')
+    .trim();
   return text.replace(INVISIBLE, '').trim() === '' ? '' : text;
 }
 
 /** Equal for names that a person would take for the same. */
 export function nameKey(name: string): string {
-  return cleanText(name.normalize('NFKC').replace(INVISIBLE, ''))
+  return cleanText(name.slice(0, MAX_RAW_LENGTH).normalize('NFKC').replace(INVISIBLE, ''))
     .replace(/[‘’ʼ]/g, "'")
     .toUpperCase()
     .toLowerCase();
 }
 
-/** Characters as a person sees them: an emoji is one. */
+/** Characters as a person sees them: an emoji is one. A tower of accents counts for all that it is made of. */
 export function characterCount(text: string): number {
-  return countGraphemes(text);
+  if (text.length >= MAX_RAW_LENGTH) return text.length;
+  let count = 0;
+  for (const { length } of splitGraphemes(text)) count += length > MAX_CHARACTER_UNITS ? length : 1;
+  return count;
 }
 
 export function initialOf(name: string): string {
-  const [first = ''] = splitGraphemes(name.toUpperCase());
+  const [first = ''] = splitGraphemes(name.slice(0, MAX_CHARACTER_UNITS).toUpperCase());
   return first;
 }
 
 /** The name that a seat plays under; `seat` counts from zero. */
 export function seatName(raw: string, seat: number): string {
-  return cleanText(raw) || `Seat ${seat + 1}`;
+  return cleanText(raw) || inEnglish(phrase('seating.seatName', { seat: seat + 1 }));
 }
 
 /** Why a cleaned name can't join these others, or null. */
-export function nameProblem(name: string, otherNames: readonly string[]): string | null {
-  if (name.length > MAX_NAME_UNITS || characterCount(name) > MAX_NAME_LENGTH) {
-    return `Use ${MAX_NAME_LENGTH} characters or fewer.`;
-  }
+export function nameProblem(name: string, otherNames: readonly string[]): Phrase | null {
+  if (characterCount(name) > MAX_NAME_LENGTH) return phrase('seating.nameTooLong', { most: MAX_NAME_LENGTH });
   const key = nameKey(name);
   const taken = otherNames.find((other) => nameKey(other) === key);
-  return taken === undefined ? null : `${taken} is already at the table.`;
+  return taken === undefined ? null : phrase('seating.nameTaken', { name: taken });
 }

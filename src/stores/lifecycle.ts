@@ -42,8 +42,8 @@ function fillStores(found: Library): void {
   useBox.setState({ box: Object.fromEntries(box) });
   useTaughtCards.setState({ cards: taughtCards });
   usePastNames.setState({ names: pastNames.get(SINGLETON_KEY) ?? [] });
-  useSeating.setState({ seating: seating.get(SINGLETON_KEY) ?? null });
   useCustomRoles.setState(customRoles);
+  useSeating.getState().open(seating.get(SINGLETON_KEY) ?? null);
   usePhotoUris.setState({}, true);
   reportDamage(library);
 }

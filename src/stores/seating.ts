@@ -1,15 +1,26 @@
+import { useMemo } from 'react';
 import { create } from 'zustand';
+import { offeredRoles } from '../engine/catalog';
+import type { Collection } from '../engine/deck';
 import type { SeatSetup } from '../engine/game/record';
+import { completeDeck, withOwnRoles } from '../engine/seating/ownDeck';
 import { patchSeat, photoIdsOf } from '../engine/seating/seats';
 import type { Seating } from '../engine/seating/types';
 import { dropUnusedPhotos, saveChange } from '../services/storage/saveQueue';
 import { SINGLETON_KEY } from '../services/storage/types';
+import { useBox } from './box';
+import { useCollection } from './collection';
+import { useCustomRoles } from './customRoles';
 import { keepPhoto } from './photos';
+import { useSettings } from './settings';
 
 interface SeatingStore {
   /** The set-up in progress. */
   seating: Seating | null;
+  /** Takes the set-up that was stored. The other stores must be filled first. */
+  open: (stored: Seating | null) => void;
   replace: (seating: Seating | null) => void;
+  /** For an edit that reaches no further than was asked. Any other goes through `changeSetUp`. */
   change: (edit: (seating: Seating) => Seating) => void;
   updateSeat: (seat: number, patch: Partial<SeatSetup>) => void;
   /** Null removes the face. */
@@ -17,10 +28,25 @@ interface SeatingStore {
   discard: () => void;
 }
 
+export function ownedCollection(): Collection {
+  const { roles, index } = useCustomRoles.getState();
+  return {
+    index,
+    box: useBox.getState().box,
+    offered: offeredRoles(useSettings.getState().ownedSetIds, roles),
+  };
+}
+
 export const useSeating = create<SeatingStore>((set, get) => ({
   seating: null,
 
-  replace(seating) {
+  open(stored) {
+    set({ seating: stored });
+    if (stored && completeDeck(stored, ownedCollection()) !== stored) get().replace(stored);
+  },
+
+  replace(next) {
+    const seating = next && completeDeck(next, ownedCollection());
     const kept = new Set(photoIdsOf(seating?.seats ?? []));
     if (photoIdsOf(get().seating?.seats ?? []).some((id) => !kept.has(id))) dropUnusedPhotos();
     set({ seating });
@@ -42,3 +68,14 @@ export const useSeating = create<SeatingStore>((set, get) => ({
 
   discard: () => get().replace(null),
 }));
+
+/** The moderator's cards as the set-up sees them, with its own copies of custom roles. */
+export function setUpCollection(): Collection {
+  return withOwnRoles(ownedCollection(), useSeating.getState().seating?.customRoles ?? []);
+}
+
+export function useSetUpCollection(): Collection {
+  const collection = useCollection();
+  const copies = useSeating((store) => store.seating?.customRoles);
+  return useMemo(() => withOwnRoles(collection, copies ?? []), [collection, copies]);
+}

@@ -1,5 +1,11 @@
+import { inEnglish } from '../messages/render';
 import { characterCount, cleanText, initialOf, nameKey, nameProblem, seatName } from '../names';
 import { capitalized, counted, listOf } from '../wording';
+
+function problemOf(name: string, others: string[]) {
+  const problem = nameProblem(name, others);
+  return problem && inEnglish(problem);
+}
 
 test.each([
   ['  Mary \t Ann\n', 'Mary Ann'],
@@ -27,19 +33,19 @@ test.each([
   ['O’Neil', "o'neil"],
   ['STRASSE', 'Straße'],
 ])('%j clashes with %j', (name, other) => {
-  expect(nameProblem(name, ['Ann', other])).toBe(`${other} is already at the table.`);
+  expect(problemOf(name, ['Ann', other])).toBe(`${other} is already at the table.`);
 });
 
 test('an accent or an apostrophe makes a different name', () => {
-  expect(nameProblem('René', ['Rene'])).toBeNull();
+  expect(problemOf('René', ['Rene'])).toBeNull();
   expect(nameKey('D’Arcy')).toBe("d'arcy");
 });
 
 test('length is counted as a person sees it', () => {
   expect(characterCount('👩‍👩‍👧a')).toBe(2);
-  expect(nameProblem('👩‍👩‍👧'.repeat(20), [])).toBeNull();
-  expect(nameProblem('a'.repeat(21), [])).toBe('Use 20 characters or fewer.');
-  expect(nameProblem(`a${'\u0301'.repeat(400)}`, [])).toBe('Use 20 characters or fewer.');
+  expect(problemOf('👩‍👩‍👧'.repeat(20), [])).toBeNull();
+  expect(problemOf('a'.repeat(21), [])).toBe('Use 20 characters or fewer.');
+  expect(problemOf(`a${'\u0301'.repeat(400)}`, [])).toBe('Use 20 characters or fewer.');
 });
 
 test('an initial is one whole character', () => {
@@ -54,4 +60,12 @@ test('lists and counts read as English', () => {
     '2 wolves',
   ]);
   expect(capitalized('the Seer')).toBe('The Seer');
+});
+
+it('reads only the start of a huge text, and never takes a tower of accents for one character', () => {
+  const tower = `a${'\u0301\u0316'.repeat(500_000)}`;
+  expect([cleanText(tower), nameKey(tower), initialOf(tower)].map(({ length }) => length)).toEqual([
+    3999, 3999, 32,
+  ]);
+  expect([characterCount(cleanText(tower)), characterCount(tower)]).toEqual([3999, tower.length]);
 });

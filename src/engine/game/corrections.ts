@@ -1,3 +1,4 @@
+import { inEnglish } from '../messages/render';
 import { characterCount, cleanText, nameProblem, seatName } from '../names';
 import { takeOut } from './attacks';
 import type { Correction } from './commands';
@@ -30,7 +31,7 @@ function rename(table: Table, seat: number, raw: string): string | null {
       open: true,
     });
   }
-  return problem;
+  return problem && inEnglish(problem);
 }
 
 function note(table: Table, seat: number | null, raw: string): string | null {

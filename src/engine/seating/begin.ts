@@ -1,26 +1,22 @@
-import { roleOf, type RoleIndex } from '../../data/catalog';
-import type { Role } from '../../data/types';
-import { drawSpareCard } from '../briefing';
-import { startProblem, type Collection } from '../deck';
-import { copiesIn, rolesOf } from '../deck/cards';
-import { copiesToSuggest } from '../deck/collection';
+import { indexRoles } from '../../data/catalog';
+import type { Deck } from '../../data/types';
+import { startProblem } from '../deck';
 import type { GameSetup, SeatSetup } from '../game/record';
-import { inEnglish } from '../messages/render';
+import { phrase, type Phrase } from '../messages/phrase';
 import { cleanText, nameKey, nameProblem, seatName } from '../names';
-import { seededRandom } from '../random';
-import { counted } from '../wording';
+import { pinsIn, sameCards, spareCardOf } from './ownDeck';
 import type { Seating } from './types';
 
 /** What is wrong with each seat's name, or null. Of two that clash, the one typed last is at fault. */
 export function nameProblems(
   seats: readonly SeatSetup[],
   lastTyped: number | null = null,
-): (string | null)[] {
+): (Phrase | null)[] {
   const claims = seats.map(({ name }, seat) => {
     const typedTurn = seat === lastTyped ? 2 : 1;
     return { seat, name: seatName(name, seat), turn: cleanText(name) === '' ? 0 : typedTurn };
   });
-  const problems: (string | null)[] = seats.map(() => null);
+  const problems: (Phrase | null)[] = seats.map(() => null);
   const taken = new Map<string, string[]>();
   for (const { seat, name } of claims.sort((a, b) => a.turn - b.turn || a.seat - b.seat)) {
     const key = nameKey(name);
@@ -31,38 +27,26 @@ export function nameProblems(
 }
 
 /** Why the game can't begin yet, or null. */
-export function beginProblem({ roleIds, mode, seats }: Seating, index: RoleIndex): string | null {
-  const cardless = mode === 'rollCall' ? 0 : seats.filter((seat) => seat.roleId === null).length;
-  if (cardless > 0) return `${counted(cardless, 'player still needs', 'players still need')} a card.`;
-  const badName = nameProblems(seats).findIndex((problem) => problem !== null);
-  const problem = startProblem(roleIds, index);
-  if (problem) return inEnglish(problem);
-  return badName < 0 ? null : `Check the name in seat ${badName + 1}.`;
+export function beginProblem({ roleIds, customRoles, mode, seats }: Seating): Phrase | null {
+  const count = mode === 'rollCall' ? 0 : seats.filter((seat) => seat.roleId === null).length;
+  if (count > 0) return phrase('seating.needCards', { count });
+  const seat = nameProblems(seats).findIndex((problem) => problem !== null) + 1;
+  return (
+    startProblem(roleIds, indexRoles(customRoles)) ??
+    (seat > 0 ? phrase('seating.checkName', { seat }) : null)
+  );
 }
 
-interface SpareCard {
-  card: Role;
-  /** The role whose true card it is. */
-  heldFor: Role;
-}
-
-/** An owned card from outside the deck, when the deck needs one set aside. */
-export function spareCardOf(
-  { roleIds, seed }: Pick<Seating, 'roleIds' | 'seed'>,
-  { index, offered, box }: Collection,
-): SpareCard | null {
-  const deck = rolesOf(roleIds, index);
-  const inBox = offered.filter((role) => copiesIn(deck, role.id) < copiesToSuggest(role, box));
-  const random = seededRandom(seed);
-  const id = drawSpareCard(deck, inBox, random);
-  if (id === null) return null;
-  const heldFor = deck.find((role) => drawSpareCard([role], offered, random) !== null);
-  return heldFor ? { card: roleOf(index, id), heldFor } : null;
+/** The saved deck with the set-up's cards. Null when they are the same, or the set-up began with other cards. */
+export function deckFollowing(seating: Seating, saved: Deck): Deck | null {
+  const { roleIds, firstRoleIds } = seating;
+  if (sameCards(saved.roleIds, roleIds) || !sameCards(saved.roleIds, firstRoleIds)) return null;
+  const requiredRoleIds = pinsIn({ roleIds, requiredRoleIds: saved.requiredRoleIds });
+  return { ...saved, roleIds, requiredRoleIds, playerCount: roleIds.length };
 }
 
 export function setupOf(
   seating: Seating,
-  collection: Collection,
   start: Pick<GameSetup, 'id' | 'seed' | 'startedAt' | 'rules'>,
 ): GameSetup {
   const { deckId, deckName, mode, roleIds } = seating;
@@ -72,9 +56,14 @@ export function setupOf(
     deckName,
     mode,
     roleIds,
-    spareRoleId: spareCardOf(seating, collection)?.card.id ?? null,
-    customRoles: rolesOf([...new Set(roleIds)], collection.index).filter((role) => role.custom),
-    seats: seating.seats.map((seat, at) => ({ ...seat, name: seatName(seat.name, at) })),
+    spareRoleId: spareCardOf(seating)?.card.id ?? null,
+    customRoles: seating.customRoles.filter(({ id }) => roleIds.includes(id)),
+    seats: seating.seats.map(({ name, roleId, photoId, cardCode }, at) => ({
+      name: seatName(name, at),
+      roleId,
+      photoId,
+      cardCode,
+    })),
   };
 }
 

@@ -1,60 +1,69 @@
-import type { DealMode, GameSetup, GameSummary, SeatSetup } from '../game/record';
-import { seatName } from '../names';
+import { without } from '../deck';
+import type { DealMode, SeatSetup } from '../game/record';
 import { seededRandom, shuffled } from '../random';
-import { isTaken } from './seats';
-import { EMPTY_SEAT, type DealtDeck, type Seating } from './types';
+import { NO_SCAN_PROGRESS } from '../scan/progress';
+import { pinsIn } from './ownDeck';
+import { heldCards } from './seats';
+import { EMPTY_SEAT, NO_CARD, type DealtDeck, type Seating } from './types';
 
-/** Takes every card back. Quick Play then gives each seat one from a fresh shuffle. */
-export function redeal(seating: Seating, mode: DealMode, seed: number): Seating {
-  const random = seededRandom(seed);
-  const stack = mode === 'quick' ? shuffled(seating.roleIds, random) : [];
-  const seats = seating.seats.map((seat, at) => ({ ...seat, roleId: stack[at] ?? null, cardCode: null }));
+function withoutCards({ name, photoId }: SeatSetup): SeatSetup {
+  return { name, photoId, ...NO_CARD };
+}
+
+/** Takes back every card, in every way to deal. Quick Play then gives each seat one from a fresh shuffle. */
+export function redeal(seating: Seating, seed: number): Seating {
+  const scan = { ...NO_SCAN_PROGRESS, returning: seating.scan.returning };
+  return finishDeal({ ...seating, seats: seating.seats.map(withoutCards), scan }, seed);
+}
+
+/**
+ * Everyone keeps their card, and Quick Play gives out the rest. When the deck lacks a card that somebody holds,
+ * all are dealt again: handing one player another card would tell the table what it is.
+ */
+export function finishDeal(seating: Seating, seed: number): Seating {
+  const held = heldCards(seating.seats);
+  if (without(held, seating.roleIds).length > 0) return redeal(seating, seed);
+  if (seating.mode !== 'quick') return seating;
+  const stack = shuffled(without(seating.roleIds, held), seededRandom(seed));
+  const seats = seating.seats.map((seat) =>
+    seat.roleId === null ? { ...seat, roleId: stack.shift() ?? null } : seat,
+  );
+  return { ...seating, seats };
+}
+
+/** The table as it stood in another way to deal. The cards of this way are kept for the way back. */
+export function inMode(seating: Seating, mode: DealMode): Seating {
+  const seats = seating.seats.map(({ roleId, cardCode, ...seat }) => {
+    const { [mode]: card = NO_CARD, ...otherDeals } = {
+      ...seat.otherDeals,
+      [seating.mode]: { roleId, cardCode },
+    };
+    return { ...seat, ...card, otherDeals };
+  });
   return { ...seating, mode, seats };
 }
 
 /** Seats as many of `players` as the deck has cards for. */
 export function newSeating(
-  deck: DealtDeck,
+  { deckId, deckName, roleIds, requiredRoleIds = [], customRoles = [] }: DealtDeck,
   mode: DealMode,
   seed: number,
   players: readonly SeatSetup[] = [],
 ): Seating {
-  const { deckId, deckName, roleIds } = deck;
-  const seats = roleIds.map((_, at) => players[at] ?? EMPTY_SEAT);
   const seating = {
     deckId,
     deckName,
     roleIds,
-    mode,
-    seats,
-    seed,
     firstRoleIds: roleIds,
+    requiredRoleIds: pinsIn({ requiredRoleIds, roleIds }),
+    customRoles,
+    spareRoleId: null,
+    mode,
+    seats: roleIds.map((_, at) => players[at] ?? EMPTY_SEAT),
+    seed,
     rematch: false,
     pulled: [],
+    scan: NO_SCAN_PROGRESS,
   };
-  return redeal(seating, mode, seed);
-}
-
-/** Whether putting `next` in the place of `old` would lose a player or a scanned card. */
-export function losesWork(old: Seating, next: Seating): boolean {
-  const stays = (player: SeatSetup): boolean =>
-    next.seats.some((seat) => seat.name === player.name && seat.photoId === player.photoId);
-  return hasScannedCards(old) || !old.seats.filter(isTaken).every(stays);
-}
-
-export function hasScannedCards({ mode, seats }: Seating): boolean {
-  return mode === 'scan' && seats.some((seat) => seat.roleId !== null);
-}
-
-/** A game's players, under the names that they have now. "Seat N" is no name, since seats can move. */
-export function playersOf(setup: GameSetup, { players }: GameSummary): SeatSetup[] {
-  return players.map(({ name }, at) => ({
-    ...EMPTY_SEAT,
-    name: name === seatName('', at) ? '' : name,
-    photoId: setup.seats[at]?.photoId ?? null,
-  }));
-}
-
-export function rematchOf(setup: GameSetup, summary: GameSummary, seed: number): Seating {
-  return { ...newSeating(setup, setup.mode, seed, playersOf(setup, summary)), rematch: true };
+  return redeal(seating, seed);
 }

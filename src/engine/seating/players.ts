@@ -1,58 +1,50 @@
-import { MAX_PLAYERS, MIN_PLAYERS, type RoleIndex } from '../../data/catalog';
-import { countCards, refitDeck, type Collection } from '../deck';
-import { without } from '../deck/cards';
-import type { SeatSetup } from '../game/record';
-import { listOf } from '../wording';
-import { redeal } from './deal';
-import { EMPTY_SEAT, type Seating } from './types';
+// How a set-up's deck follows the players who come and go.
+import { refitDeck, startProblem, without, type Collection } from '../deck';
+import { pinsIn } from './ownDeck';
+import { heldCards } from './seats';
+import type { Seating } from './types';
 
-function deckFor(playerCount: number, { roleIds, firstRoleIds }: Seating, collection: Collection): string[] {
-  // Starting from the first deck keeps the net change smallest, unless a scan has since swapped a card.
-  const expected = refitDeck(firstRoleIds, roleIds.length, collection).roleIds;
-  const swapped = without(roleIds, expected).length > 0;
-  return refitDeck(swapped ? roleIds : firstRoleIds, playerCount, collection).roleIds;
-}
-
-function reseat(seating: Seating, players: SeatSetup[], collection: Collection, seed: number): Seating {
-  if (players.length < MIN_PLAYERS || players.length > MAX_PLAYERS) return seating;
-  const roleIds = deckFor(players.length, seating, collection);
+/** A role whose count has changed is no longer ticked on the pull list. */
+export function withCards(seating: Seating, roleIds: string[]): Seating {
   const changed = [...without(roleIds, seating.roleIds), ...without(seating.roleIds, roleIds)];
-  const pulled = seating.pulled.filter((id) => !changed.includes(id));
-  if (seating.mode !== 'scan')
-    return redeal({ ...seating, roleIds, pulled, seats: players }, seating.mode, seed);
-
-  // A scanned card stays with its holder for as long as the deck has it.
-  let undealt = roleIds;
-  const seats = players.map((seat) => {
-    if (seat.roleId === null || !undealt.includes(seat.roleId))
-      return { ...seat, roleId: null, cardCode: null };
-    undealt = without(undealt, [seat.roleId]);
-    return seat;
-  });
-  return { ...seating, roleIds, pulled, seats };
+  return { ...seating, roleIds, pulled: seating.pulled.filter((id) => !changed.includes(id)) };
 }
 
-export function addPlayer(seating: Seating, name: string, collection: Collection, seed: number): Seating {
-  return reseat(seating, [...seating.seats, { ...EMPTY_SEAT, name }], collection, seed);
+/** The deck that the set-up received, fitted to this many players as if nothing had been dealt. */
+export function firstDeckFor(playerCount: number, seating: Seating, collection: Collection): string[] {
+  const { firstRoleIds, requiredRoleIds } = seating;
+  return resize(firstRoleIds, playerCount, collection, [], requiredRoleIds);
 }
 
-export function dropPlayer(seating: Seating, seat: number, collection: Collection, seed: number): Seating {
-  const staying = seating.seats.filter((_, at) => at !== seat);
-  return reseat(seating, staying, collection, seed);
+/** Only adds cards or only takes them out, unless the game could not start with the result. */
+function resize(
+  roleIds: readonly string[],
+  playerCount: number,
+  collection: Collection,
+  held: readonly string[],
+  pinned: readonly string[],
+): string[] {
+  if (playerCount >= roleIds.length)
+    return refitDeck(roleIds, playerCount, collection, { keep: roleIds }).roleIds;
+  // These cards are on the table already, whatever My box says of them.
+  const onTable = { index: collection.index, offered: [...collection.index.values()], box: {} };
+  return refitDeck(roleIds, playerCount, onTable, { keep: held, pinned }).roleIds;
 }
 
-/** What to do to the real cards, now that players have come or gone; null when nothing. */
-export function deckChange({ roleIds, firstRoleIds }: Seating, index: RoleIndex): string | null {
-  if (roleIds.length === firstRoleIds.length) return null;
-  const steps = {
-    'Add to the deck': without(roleIds, firstRoleIds),
-    'Take out of the deck': without(firstRoleIds, roleIds),
-  };
-  return Object.entries(steps)
-    .filter(([, ids]) => ids.length > 0)
-    .map(
-      ([step, ids]) =>
-        `${step}: ${listOf(countCards(ids, index).map(({ role, count }) => `${role.name} × ${count}`))}.`,
-    )
-    .join(' ');
+/** The deck for a table that has gained seats. Cards that left it come back before any other is added. */
+export function grownDeck(seating: Seating, collection: Collection): string[] {
+  const { roleIds, firstRoleIds, seats } = seating;
+  const room = Math.max(0, Math.min(seats.length, firstRoleIds.length) - roleIds.length);
+  const gone = without(firstDeckFor(roleIds.length + room, seating, collection), roleIds);
+  const refilled = [...roleIds, ...without(gone, [seating.spareRoleId ?? '']).slice(0, room)];
+  const start = startProblem(refilled, collection.index) === null ? refilled : roleIds;
+  return resize(start, seats.length, collection, [], []);
+}
+
+/** The deck for a table that has lost a seat. The leaver's card goes with them, where it is known. */
+export function shrunkDeck(seating: Seating, leaving: string | null, collection: Collection): string[] {
+  const { roleIds, seats } = seating;
+  const rest = without(roleIds, [leaving ?? '']);
+  if (rest.length === seats.length && startProblem(rest, collection.index) === null) return rest;
+  return resize(roleIds, seats.length, collection, leaving === null ? heldCards(seats) : [], pinsIn(seating));
 }

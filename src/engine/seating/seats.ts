@@ -1,4 +1,5 @@
 import type { SeatSetup } from '../game/record';
+import { withoutSeat, withSeatMoved } from '../scan/progress';
 import { EMPTY_SEAT, type Seating } from './types';
 
 /** Somebody has been named or photographed for this seat. */
@@ -14,21 +15,28 @@ export function patchSeat(seating: Seating, seat: number, patch: Partial<SeatSet
   return { ...seating, seats: seating.seats.map((old, at) => (at === seat ? { ...old, ...patch } : old)) };
 }
 
-/** A scanned card moves with its holder. In Quick Play the stack keeps its order. */
+/** A player takes their card along, and their turn at the camera. */
 export function moveSeat(seating: Seating, from: number, to: number): Seating {
   if (!seating.seats[from] || !seating.seats[to]) return seating;
   const seats = [...seating.seats];
   seats.splice(to, 0, ...seats.splice(from, 1));
-  if (seating.mode !== 'quick') return { ...seating, seats };
-  return {
-    ...seating,
-    seats: seats.map((seat, at) => ({ ...seat, roleId: seating.seats[at]?.roleId ?? null })),
-  };
+  return { ...seating, seats, scan: withSeatMoved(seating.scan, from, to) };
+}
+
+/** The deck is left with a card too many. */
+export function closeSeat(seating: Seating, seat: number): Seating {
+  const seats = seating.seats.filter((_, at) => at !== seat);
+  return { ...seating, seats, scan: withoutSeat(seating.scan, seat) };
 }
 
 /** Takes an entry off the list and leaves the deck alone, so an empty seat opens at the end. */
 export function vacateSeat(seating: Seating, seat: number): Seating {
-  return { ...seating, seats: [...seating.seats, EMPTY_SEAT].filter((_, at) => at !== seat) };
+  return closeSeat({ ...seating, seats: [...seating.seats, EMPTY_SEAT] }, seat);
+}
+
+/** The cards whose holders are known. */
+export function heldCards(seats: readonly SeatSetup[]): string[] {
+  return seats.flatMap((seat) => seat.roleId ?? []);
 }
 
 export function photoIdsOf(seats: readonly SeatSetup[]): string[] {

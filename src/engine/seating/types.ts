@@ -1,24 +1,41 @@
+import type { Role } from '../../data/types';
 import type { DealMode, SeatSetup } from '../game/record';
+import type { ScanProgress } from '../scan/progress';
 
 export interface DealtDeck {
   deckId: string | null;
   deckName: string | null;
   roleIds: string[];
+  /** The pins, one id a copy. */
+  requiredRoleIds?: string[];
+  customRoles?: Role[];
 }
 
-/** A game being set up. It always has one seat for each card. */
-export interface Seating extends DealtDeck {
+export type HeldCard = Pick<SeatSetup, 'roleId' | 'cardCode'>;
+
+export interface SetUpSeat extends SeatSetup {
+  /** The card that this player had in each other way to deal, for when the moderator switches back. */
+  otherDeals?: Partial<Record<DealMode, HeldCard>>;
+}
+
+/** A game being set up, with its own copy of its deck, pins and custom roles. It has one seat for each card. */
+export interface Seating extends Required<DealtDeck> {
   mode: DealMode;
   /** Opened by "Play again", so the players are already known. */
   rematch: boolean;
-  /** The deck before any player was added or dropped. */
+  /** The deck as the set-up received it. */
   firstRoleIds: string[];
   /** Names are as typed; an empty one becomes "Seat N" when the game begins. */
-  seats: SeatSetup[];
-  /** Draws the spare card, so that it stays the same after a restart. */
+  seats: SetUpSeat[];
+  /** The card set aside for a role that learns its true one later. It is kept while that role is out of the deck. */
+  spareRoleId: string | null;
+  /** Draws the spare card. */
   seed: number;
   /** The roles ticked off the pull list. */
   pulled: string[];
+  scan: ScanProgress;
 }
 
-export const EMPTY_SEAT: SeatSetup = { name: '', roleId: null, photoId: null, cardCode: null };
+export const NO_CARD: HeldCard = { roleId: null, cardCode: null };
+
+export const EMPTY_SEAT: SeatSetup = { name: '', photoId: null, ...NO_CARD };

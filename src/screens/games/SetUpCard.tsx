@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { isTaken } from '../../engine/seating/seats';
 import type { Seating } from '../../engine/seating/types';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { t } from '../../services/words';
 import { useSeating } from '../../stores/seating';
 import { colors } from '../../theme';
 import { DEALS, discardSetUp, tableCaption } from '../seating';
@@ -12,7 +13,7 @@ function progressOf({ mode, seats }: Seating): string {
     mode === 'scan'
       ? `${seats.filter((seat) => seat.roleId !== null).length} scanned`
       : `${seats.filter(isTaken).length} named`;
-  return `${DEALS[mode].label} · ${done}`;
+  return `${t(DEALS[mode].label)} · ${done}`;
 }
 
 export function SetUpCard({ next }: { next: boolean }): ReactElement | null {

@@ -1,14 +1,13 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Button, Notice, Row, TextField } from '../../components/kit';
+import { Button, Notice, Row } from '../../components/kit';
 import { MAX_PLAYERS } from '../../data/catalog';
 import type { SeatSetup } from '../../engine/game/record';
 import { cleanText, nameProblem, seatName } from '../../engine/names';
-import { addPlayer } from '../../engine/seating/players';
-import { newSeed } from '../../services/entropy';
-import { useCollection } from '../../stores/collection';
-import { useSeating } from '../../stores/seating';
+import { t, words } from '../../services/words';
 import { maxTextScale } from '../../theme';
+import { NameInput } from './NameInput';
+import { requestChange } from './requestChange';
 
 interface Props {
   seats: readonly SeatSetup[];
@@ -18,7 +17,6 @@ interface Props {
 
 export function AddPlayerField({ seats, onPending }: Props): ReactElement {
   const [typed, setTyped] = useState('');
-  const collection = useCollection();
   const name = cleanText(typed);
   const problem = nameProblem(
     name,
@@ -30,33 +28,30 @@ export function AddPlayerField({ seats, onPending }: Props): ReactElement {
     onPending(cleanText(text) !== '');
   }
 
-  function add(): void {
-    if (problem !== null) return;
-    useSeating.getState().change((seating) => addPlayer(seating, name, collection, newSeed()));
-    type('');
+  async function add(): Promise<void> {
+    if (problem === null && (await requestChange({ type: 'add', names: [name] }))) type('');
   }
 
   if (seats.length >= MAX_PLAYERS)
-    return <Notice tone="info" text={`The table is full at ${MAX_PLAYERS} players.`} />;
+    return <Notice tone="info" text={t('seating.tableFull', { count: MAX_PLAYERS })} />;
   return (
     <Row style={styles.row}>
-      <TextField
-        label="New player’s name"
+      <NameInput
+        seat={0}
+        label={t('seating.newPlayerName')}
         hideLabel
-        placeholder="New player"
+        placeholder={t('seating.newPlayer')}
         maxFontSizeMultiplier={maxTextScale.control}
-        autoCapitalize="words"
-        autoCorrect={false}
         value={typed}
-        error={problem}
+        error={problem && words(problem)}
         onChangeText={type}
         onSubmitEditing={() => name !== '' && add()}
         style={styles.field}
       />
       <Button
         small
-        label="Add"
-        aria-label="Add player"
+        label={t('seating.add')}
+        aria-label={t('seating.addPlayer')}
         icon="account-plus"
         disabled={problem !== null}
         onPress={add}

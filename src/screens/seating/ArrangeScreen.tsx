@@ -1,16 +1,17 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
-import { EmptyState, IconButton, Notice, Screen, Text } from '../../components/kit';
-import { deckChange } from '../../engine/seating/players';
+import { EmptyState, IconButton, Screen, Text } from '../../components/kit';
+import { useShownRole } from '../../components/roles/shownRole';
 import type { Seating } from '../../engine/seating/types';
 import { services } from '../../services';
-import { useRoleIndex } from '../../stores/customRoles';
+import { t } from '../../services/words';
 import { useSeating } from '../../stores/seating';
 import { colors, GUTTER, space } from '../../theme';
 import { BeginBar } from './BeginBar';
 import { DEALS, tableCaption } from './deals';
 import { DealSwitch } from './DealSwitch';
+import { DeckNotices } from './DeckNotices';
 import { LastPlayersButton } from './LastPlayersButton';
 import { NameSuggestions } from './NameSuggestions';
 import { PlayersSheet } from './PlayersSheet';
@@ -24,7 +25,8 @@ import { useNameEntry } from './useNameEntry';
 const KEYBOARD_CLEARANCE = 76;
 
 function Table({ seating }: { seating: Seating }): ReactElement {
-  const index = useRoleIndex();
+  // A role's sheet may be held up to its player, so the deal must not show around it.
+  const roleShown = useShownRole(({ role }) => role !== null);
   const entry = useNameEntry();
   const stacked = seating.mode === 'quick';
   useEffect(() => (stacked ? services().display.hideFromAppSwitcher() : undefined), [stacked]);
@@ -36,14 +38,14 @@ function Table({ seating }: { seating: Seating }): ReactElement {
       indicatorStyle="white"
       // The past names stay in view, above the keyboard.
       stickyHeaderIndices={[1]}
-      style={styles.scroller}
+      style={[styles.scroller, roleShown && styles.unseen]}
     >
       <View style={styles.block}>
         <DealSwitch />
         <Text variant="caption" color={colors.soft} center>
-          {stacked ? 'Deal in this order, out of sight.' : 'Shuffle and deal.'} Type names or paste a list.
+          {t(stacked ? 'seating.quickSteps' : 'seating.rollCallSteps')}
         </Text>
-        <Notice tone="warning" text={deckChange(seating, index)} />
+        <DeckNotices />
         <LastPlayersButton />
       </View>
       <View>
@@ -51,7 +53,7 @@ function Table({ seating }: { seating: Seating }): ReactElement {
       </View>
       <View style={styles.block}>
         <SeatList seats={seating.seats} entry={entry} />
-        <SpareCardNote roleIds={seating.roleIds} seed={seating.seed} />
+        <SpareCardNote />
         {stacked && <ShuffleButton />}
       </View>
     </KeyboardAwareScrollView>
@@ -65,8 +67,8 @@ export function ArrangeScreen(): ReactElement {
 
   if (!seating) {
     return (
-      <Screen title="New game" back>
-        <EmptyState icon="cards" title="Nothing to deal" message="Choose a deck in the Decks tab." />
+      <Screen title={t('seating.newGame')} back>
+        <EmptyState icon="cards" title={t('seating.nothingToDeal')} message={t('seating.chooseDeck')} />
       </Screen>
     );
   }
@@ -74,12 +76,20 @@ export function ArrangeScreen(): ReactElement {
     <Screen
       back
       scroll={false}
-      title={DEALS[seating.mode].label}
+      title={t(DEALS[seating.mode].label)}
       subtitle={tableCaption(seating.deckName, seating.seats.length)}
       actions={
         <>
-          <IconButton icon="format-list-checks" label="Pull list" onPress={() => setSheet('pullList')} />
-          <IconButton icon="account-multiple-plus" label="Players" onPress={() => setSheet('players')} />
+          <IconButton
+            icon="format-list-checks"
+            label={t('seating.pullList')}
+            onPress={() => setSheet('pullList')}
+          />
+          <IconButton
+            icon="account-multiple-plus"
+            label={t('seating.players')}
+            onPress={() => setSheet('players')}
+          />
         </>
       }
       footer={<BeginBar />}
@@ -93,5 +103,6 @@ export function ArrangeScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   scroller: { flex: 1, marginHorizontal: -GUTTER },
+  unseen: { opacity: 0 },
   block: { gap: 10, paddingHorizontal: GUTTER, paddingTop: 2, paddingBottom: space.sm },
 });

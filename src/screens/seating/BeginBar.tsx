@@ -1,42 +1,38 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { Button, Text } from '../../components/kit';
 import { summarize } from '../../engine';
-import { beginProblem, setupOf, typedNames } from '../../engine/seating/begin';
-import { newId, newSeed } from '../../services/entropy';
-import { useCollection } from '../../stores/collection';
+import { beginProblem } from '../../engine/seating/begin';
+import { spareCardOf } from '../../engine/seating/ownDeck';
+import { t, words } from '../../services/words';
 import { useLiveGame } from '../../stores/liveGame';
-import { usePastNames } from '../../stores/pastNames';
 import { useSeating } from '../../stores/seating';
-import { useSettings } from '../../stores/settings';
+import { beginGame, savedDeckUpdate } from '../../stores/setUpChanges';
 import { colors, maxTextScale } from '../../theme';
+import { BeginSheet } from './BeginSheet';
 import { HouseRuleChips } from './HouseRuleChips';
 import { useGameTab } from './useGameTab';
 
 /** The house rules and the Begin button for the set-up in progress. */
 export function BeginBar(): ReactElement | null {
-  const collection = useCollection();
-  const roleIds = useSeating((store) => store.seating?.roleIds);
-  const problem = useSeating(({ seating }) => seating && beginProblem(seating, collection.index));
+  const seating = useSeating((store) => store.seating);
   const setsGameAside = useLiveGame(({ game }) => game !== null && summarize(game).phase !== 'over');
+  const [checking, setChecking] = useState(false);
   const show = useGameTab();
+  if (!seating) return null;
 
-  function begin(): void {
-    const { seating, discard } = useSeating.getState();
-    if (!seating) return;
-    const rules = useSettings.getState().houseRules;
-    const start = { id: newId(), seed: newSeed(), startedAt: new Date().toISOString(), rules };
-    useLiveGame.getState().begin(setupOf(seating, collection, start));
-    usePastNames.getState().remember(typedNames(seating.seats));
-    discard();
-    show('Board');
+  function begin(updateSavedDeck: boolean): void {
+    setChecking(false);
+    if (beginGame({ updateSavedDeck })) show('Board');
   }
 
-  if (!roleIds) return null;
-  const note = problem ?? (setsGameAside ? 'Your unfinished game stays in the Game tab.' : null);
+  const problem = beginProblem(seating);
+  const changedDeck = savedDeckUpdate(seating);
+  // Scanning keeps roles off the screen, so the spare card may not have been seen yet.
+  const needsCheck = changedDeck !== null || (seating.mode === 'scan' && spareCardOf(seating) !== null);
   return (
     <>
-      <HouseRuleChips roleIds={roleIds} />
-      {note !== null && (
+      <HouseRuleChips roleIds={seating.roleIds} />
+      {(problem !== null || setsGameAside) && (
         <Text
           variant="caption"
           color={colors.cream}
@@ -44,10 +40,17 @@ export function BeginBar(): ReactElement | null {
           aria-live="polite"
           maxFontSizeMultiplier={maxTextScale.control}
         >
-          {note}
+          {problem ? words(problem) : t('seating.gameSetAside')}
         </Text>
       )}
-      <Button label="Begin" disabled={problem !== null} onPress={begin} />
+      <Button
+        label={t('seating.begin')}
+        disabled={problem !== null}
+        onPress={() => (needsCheck ? setChecking(true) : begin(false))}
+      />
+      {checking && (
+        <BeginSheet deckName={changedDeck?.name} onBegin={begin} onClose={() => setChecking(false)} />
+      )}
     </>
   );
 }

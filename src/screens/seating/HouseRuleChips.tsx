@@ -4,7 +4,8 @@ import { cycleHouseRule, summaryOf } from '../../components/houseRules';
 import { Pill } from '../../components/kit';
 import { houseRulesFor } from '../../engine';
 import { rolesOf } from '../../engine/deck/cards';
-import { useRoleIndex } from '../../stores/customRoles';
+import { t } from '../../services/words';
+import { useSetUpCollection } from '../../stores/seating';
 import { useSettings } from '../../stores/settings';
 import { colors } from '../../theme';
 
@@ -15,16 +16,16 @@ export const HouseRuleChips = memo(function HouseRuleChips({
   roleIds: readonly string[];
 }): ReactElement {
   const rules = useSettings((settings) => settings.houseRules);
-  const index = useRoleIndex();
+  const { index } = useSetUpCollection();
   return (
-    <ChipStrip label="House rules">
+    <ChipStrip label={t('seating.houseRules')}>
       {houseRulesFor(rolesOf(roleIds, index)).map((rule) => (
         <Pill
           key={rule}
           label={summaryOf(rules, rule)}
           icon="swap-horizontal"
           iconColor={colors.cream}
-          accessibilityHint="Changes this house rule"
+          accessibilityHint={t('seating.houseRuleHint')}
           onPress={() => cycleHouseRule(rule)}
         />
       ))}

@@ -4,12 +4,10 @@ import { ask, toast } from '../../components/kit';
 import { MAX_PLAYERS } from '../../data/catalog';
 import type { SeatSetup } from '../../engine/game/record';
 import { seatForName } from '../../engine/seating/naming';
-import { addPlayer } from '../../engine/seating/players';
-import { newSeed } from '../../services/entropy';
-import { useCollection } from '../../stores/collection';
-import { useSeating } from '../../stores/seating';
+import { t } from '../../services/words';
 import { colors, space } from '../../theme';
 import { PastNameChips } from './PastNameChips';
+import { requestChange } from './requestChange';
 import type { NameEntry } from './useNameEntry';
 
 interface Props {
@@ -19,19 +17,18 @@ interface Props {
 
 /** A chip names the next free seat. With none free, it offers that player a new one. */
 export function NameSuggestions({ seats, entry: { current, fill } }: Props): ReactElement {
-  const collection = useCollection();
-
   async function offerSeat(name: string): Promise<void> {
-    const message = `Every seat is taken, so the deck will grow to ${seats.length + 1} cards.`;
-    if (!(await ask({ title: `Add ${name}?`, message, confirmLabel: 'Add' }))) return;
-    useSeating.getState().change((seating) => addPlayer(seating, name, collection, newSeed()));
+    const message = t('seating.deckGrows', { count: seats.length + 1 });
+    if (!(await ask({ title: t('seating.addTitle', { name }), message, confirmLabel: t('seating.add') })))
+      return;
+    await requestChange({ type: 'add', names: [name] });
   }
 
   function pick(name: string): void {
     const seat = seatForName(seats, current, name);
     if (seat !== null) fill(seat, name);
     else if (seats.length < MAX_PLAYERS) void offerSeat(name);
-    else toast.info('Every seat is taken');
+    else toast.info(t('seating.tableFull', { count: MAX_PLAYERS }));
   }
 
   return (

@@ -3,6 +3,7 @@ import type { ScrollView, StyleProp, ViewStyle } from 'react-native';
 import { ChipStrip } from '../../components/chips/ChipStrip';
 import { IconButton, Pill } from '../../components/kit';
 import { suggestNames } from '../../engine/seating/naming';
+import { t } from '../../services/words';
 import { usePastNames } from '../../stores/pastNames';
 import { useSeating } from '../../stores/seating';
 import { PastNamesSheet } from './PastNamesSheet';
@@ -32,8 +33,13 @@ export function PastNameChips({ typed, onPick, style }: Props): ReactElement {
   return (
     <>
       {names.length > 0 && (
-        <ChipStrip label="Past names" ref={strip} style={style}>
-          <IconButton bare icon="account-edit" label="Edit past names" onPress={() => setForgetting(true)} />
+        <ChipStrip label={t('seating.pastNames')} ref={strip} style={style}>
+          <IconButton
+            bare
+            icon="account-edit"
+            label={t('seating.editPastNames')}
+            onPress={() => setForgetting(true)}
+          />
           {names.map((name) => (
             <Pill key={name} label={name} onPress={() => onPick(name)} />
           ))}

@@ -1,15 +1,20 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { EmptyState, IconButton, Row, Sheet, Text } from '../../components/kit';
+import { t } from '../../services/words';
 import { usePastNames } from '../../stores/pastNames';
 import { SHEET_ROW_HEIGHT, SheetList } from './SheetList';
 
 export function PastNamesSheet({ onClose }: { onClose: () => void }): ReactElement {
   const { names, forget } = usePastNames();
   return (
-    <Sheet fill title="Past names" subtitle="Offered when you seat a game" onClose={onClose}>
+    <Sheet fill title={t('seating.pastNames')} subtitle={t('seating.pastNamesHint')} onClose={onClose}>
       {names.length === 0 ? (
-        <EmptyState icon="account-clock" title="No past names" message="Names are kept when a game begins." />
+        <EmptyState
+          icon="account-clock"
+          title={t('seating.noPastNames')}
+          message={t('seating.noPastNamesHint')}
+        />
       ) : (
         <SheetList
           items={names}
@@ -22,7 +27,7 @@ export function PastNamesSheet({ onClose }: { onClose: () => void }): ReactEleme
               <IconButton
                 bare
                 icon="trash-can-outline"
-                label={`Forget ${name}`}
+                label={t('seating.forgetName', { name })}
                 onPress={() => forget(name)}
               />
             </Row>

@@ -1,49 +1,42 @@
 import { useState, type ReactElement } from 'react';
-import { ask, Button, IconButton, Notice, Sheet, Tag, Tap } from '../../components/kit';
+import { ask, Button, IconButton, Sheet, Tag, Tap } from '../../components/kit';
 import { MIN_PLAYERS } from '../../data/catalog';
 import type { SeatSetup } from '../../engine/game/record';
 import { seatName } from '../../engine/names';
-import { deckChange, dropPlayer } from '../../engine/seating/players';
 import { isTaken, moveSeat } from '../../engine/seating/seats';
-import { newSeed } from '../../services/entropy';
-import { useCollection } from '../../stores/collection';
+import { t } from '../../services/words';
 import { useSeating } from '../../stores/seating';
 import { colors } from '../../theme';
 import { AddPlayerField } from './AddPlayerField';
+import { DeckNotices } from './DeckNotices';
+import { DropSheet } from './DropSheet';
 import { PlayerRow } from './PlayerRow';
+import { requestChange } from './requestChange';
 import { SheetList } from './SheetList';
 import { TableActions } from './TableActions';
 
-function mayDrop(name: string): Promise<boolean> {
-  return ask({
-    title: `Drop ${name}?`,
-    message: 'Their seat closes, and the deck loses a card.',
-    confirmLabel: 'Drop',
-    danger: true,
-  });
-}
-
 function mayLeave(): Promise<boolean> {
   return ask({
-    title: 'Leave without the new player?',
-    message: 'The name that you typed has no seat until you tap Add.',
-    confirmLabel: 'Leave',
+    title: t('seating.leaveTitle'),
+    message: t('seating.leaveMessage'),
+    confirmLabel: t('seating.leave'),
   });
 }
 
 /** Adds, drops and reseats players. A move takes two taps, however far it goes. */
 export function PlayersSheet({ onClose }: { onClose: () => void }): ReactElement | null {
   const { seating, change } = useSeating();
-  const collection = useCollection();
+  const [leaver, setLeaver] = useState<number | null>(null);
   const [mover, setMover] = useState<{ seat: number; name: string } | null>(null);
   const [namePending, setNamePending] = useState(false);
   if (!seating) return null;
-  const { seats } = seating;
+  const { seats, mode } = seating;
   const atFewest = seats.length <= MIN_PLAYERS;
 
-  async function drop(player: SeatSetup, seat: number): Promise<void> {
-    if (isTaken(player) && !(await mayDrop(seatName(player.name, seat)))) return;
-    change((latest) => dropPlayer(latest, seat, collection, newSeed()));
+  function drop(player: SeatSetup, seat: number): void {
+    // In a roll call, even an unnamed seat may hold a card that the app doesn't know.
+    if (isTaken(player) || mode === 'rollCall') setLeaver(seat);
+    else void requestChange({ type: 'drop', seat });
   }
 
   async function close(): Promise<void> {
@@ -58,9 +51,12 @@ export function PlayersSheet({ onClose }: { onClose: () => void }): ReactElement
   function renderRow(player: SeatSetup, seat: number): ReactElement {
     const name = seatName(player.name, seat);
     return mover ? (
-      <Tap aria-label={`Move ${mover.name} to seat ${seat + 1}`} onPress={() => move(mover.seat, seat)}>
+      <Tap
+        aria-label={t('seating.moveTo', { name: mover.name, seat: seat + 1 })}
+        onPress={() => move(mover.seat, seat)}
+      >
         <PlayerRow seat={seat} player={player} lifted={seat === mover.seat}>
-          <Tag label={seat === mover.seat ? 'Stay' : 'Sit here'} color={colors.cream} />
+          <Tag label={t(seat === mover.seat ? 'seating.stay' : 'seating.sitHere')} color={colors.cream} />
         </PlayerRow>
       </Tap>
     ) : (
@@ -68,13 +64,13 @@ export function PlayersSheet({ onClose }: { onClose: () => void }): ReactElement
         <IconButton
           bare
           icon="swap-vertical"
-          label={`Move ${name}`}
+          label={t('seating.move', { name })}
           onPress={() => setMover({ seat, name })}
         />
         <IconButton
           bare
           icon="account-minus"
-          label={`Drop ${name}`}
+          label={t('seating.dropPlayer', { name })}
           disabled={atFewest}
           onPress={() => drop(player, seat)}
         />
@@ -82,18 +78,18 @@ export function PlayersSheet({ onClose }: { onClose: () => void }): ReactElement
     );
   }
 
-  const headcount = `${seats.length} players${atFewest ? ', the fewest that can play' : ''}`;
+  const headcount = t(atFewest ? 'seating.fewestPlayers' : 'common.players', { count: seats.length });
   return (
     <Sheet
       fill
-      title="Players"
-      subtitle={mover ? `Tap the new seat for ${mover.name}` : headcount}
+      title={t('seating.players')}
+      subtitle={mover ? t('seating.tapNewSeat', { name: mover.name }) : headcount}
       onClose={close}
       footer={
         <>
-          <Notice tone="warning" text={deckChange(seating, collection.index)} />
+          <DeckNotices />
           <AddPlayerField seats={seats} onPending={setNamePending} />
-          <Button label="Done" tone="quiet" onPress={close} />
+          <Button label={t('common.done')} tone="quiet" onPress={close} />
         </>
       }
     >
@@ -103,6 +99,7 @@ export function PlayersSheet({ onClose }: { onClose: () => void }): ReactElement
         renderRow={renderRow}
         footer={<TableActions />}
       />
+      {leaver !== null && <DropSheet seating={seating} seat={leaver} onClose={() => setLeaver(null)} />}
     </Sheet>
   );
 }

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { Button, CheckMark, Sheet } from '../../components/kit';
 import { RoleLine } from '../../components/roles';
 import { countCards } from '../../engine/deck';
-import { useRoleIndex } from '../../stores/customRoles';
-import { useSeating } from '../../stores/seating';
+import { t } from '../../services/words';
+import { useSeating, useSetUpCollection } from '../../stores/seating';
 import { SheetList } from './SheetList';
 import { SpareCardNote } from './SpareCardNote';
 
@@ -17,18 +17,24 @@ function tick(roleId: string): void {
 /** The cards to take from the box before the deal. */
 export function PullListSheet({ onClose }: { onClose: () => void }): ReactElement | null {
   const seating = useSeating((store) => store.seating);
-  const index = useRoleIndex();
+  const { index } = useSetUpCollection();
   if (!seating) return null;
 
-  const { roleIds, pulled, seed } = seating;
+  const { roleIds, pulled } = seating;
   const found = roleIds.filter((id) => pulled.includes(id)).length;
   return (
     <Sheet
       fill
-      title="Pull list"
-      subtitle={`${found} of ${roleIds.length} cards taken from the box`}
+      title={t('seating.pullList')}
+      subtitle={t('seating.pulled', { found, count: roleIds.length })}
       onClose={onClose}
-      footer={<Button label="Done" tone={found === roleIds.length ? 'done' : 'quiet'} onPress={onClose} />}
+      footer={
+        <Button
+          label={t('common.done')}
+          tone={found === roleIds.length ? 'done' : 'quiet'}
+          onPress={onClose}
+        />
+      }
     >
       <SheetList
         items={countCards(roleIds, index)}
@@ -44,7 +50,7 @@ export function PullListSheet({ onClose }: { onClose: () => void }): ReactElemen
           </RoleLine>
         )}
       />
-      <SpareCardNote roleIds={roleIds} seed={seed} />
+      <SpareCardNote />
     </Sheet>
   );
 }

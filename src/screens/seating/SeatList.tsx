@@ -3,7 +3,8 @@ import { StyleSheet } from 'react-native';
 import { Card, useScreenfulFirst } from '../../components/kit';
 import type { SeatSetup } from '../../engine/game/record';
 import { nameProblems } from '../../engine/seating/begin';
-import { useRoleIndex } from '../../stores/customRoles';
+import { words } from '../../services/words';
+import { useSetUpCollection } from '../../stores/seating';
 import { SeatRow } from './SeatRow';
 import type { NameEntry } from './useNameEntry';
 
@@ -16,9 +17,9 @@ const FIRST_SCREENFUL = 9;
 
 /** Every field stays mounted, so Return can always reach the next. Those below the fold are drawn after the rest. */
 export function SeatList({ seats, entry: { lastTyped, fields } }: Props): ReactElement {
-  const index = useRoleIndex();
+  const { index } = useSetUpCollection();
   const drawn = useScreenfulFirst(seats, FIRST_SCREENFUL);
-  const problems = nameProblems(seats, lastTyped?.report === null ? lastTyped.seat : null);
+  const problems = nameProblems(seats, lastTyped).map((problem) => problem && words(problem));
   return (
     <Card style={styles.card}>
       {drawn.map(({ name, photoId, roleId }, seat) => (
@@ -30,7 +31,6 @@ export function SeatList({ seats, entry: { lastTyped, fields } }: Props): ReactE
           role={roleId === null ? undefined : index.get(roleId)}
           last={seat === seats.length - 1}
           problem={problems[seat] ?? null}
-          report={lastTyped?.seat === seat ? lastTyped.report : null}
           fields={fields}
         />
       ))}

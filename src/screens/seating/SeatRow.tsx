@@ -1,11 +1,13 @@
 import { memo, type ReactElement } from 'react';
 import { PixelRatio, StyleSheet, View, type TextInput } from 'react-native';
-import { Notice, Row, Text, TextField } from '../../components/kit';
+import { Notice, Row, Text } from '../../components/kit';
 import { Face } from '../../components/players/Face';
 import type { Role } from '../../data/types';
 import { seatName } from '../../engine/names';
-import { colors, space, TOUCH } from '../../theme';
+import { t } from '../../services/words';
+import { colors, space } from '../../theme';
 import { DealtCard } from './DealtCard';
+import { NameInput } from './NameInput';
 
 export interface NameFields {
   attach: (seat: number, field: TextInput | null) => void;
@@ -22,8 +24,6 @@ interface Props {
   role: Role | undefined;
   last: boolean;
   problem: string | null;
-  /** On a list that was pasted here. */
-  report: string | null;
   fields: NameFields;
 }
 
@@ -37,7 +37,6 @@ export const SeatRow = memo(function SeatRow({
   role,
   last,
   problem,
-  report,
   fields,
 }: Props): ReactElement {
   const stacked = PixelRatio.getFontScale() >= LARGE_TEXT;
@@ -53,38 +52,27 @@ export const SeatRow = memo(function SeatRow({
             {seat + 1}
           </Text>
         )}
-        <TextField
+        <NameInput
+          seat={seat}
           ref={(field) => fields.attach(seat, field)}
-          label={`Name for seat ${seat + 1}`}
+          label={t('seating.nameForSeat', { seat: seat + 1 })}
           hideLabel
           placeholder={seatName('', seat)}
           value={name}
           invalid={problem !== null}
           leading={photoId !== null && <Face name={name} seat={seat} photoId={photoId} size={26} />}
-          autoCapitalize="words"
-          autoComplete="off"
-          autoCorrect={false}
-          // A single-line field would lose a pasted list's line breaks. Phones read `submitBehavior`,
-          // and browsers `blurOnSubmit`, to let Return move on all the same.
-          multiline
-          submitBehavior="submit"
-          blurOnSubmit
           returnKeyType={last ? 'done' : 'next'}
           onFocus={() => fields.enter(seat)}
           onChangeText={(text) => fields.type(seat, text)}
           onSubmitEditing={() => fields.moveOn(seat)}
           style={styles.field}
-          inputStyle={[styles.input, photoId !== null && styles.besideFace]}
+          inputStyle={photoId !== null && styles.besideFace}
         />
       </Row>
       <Notice text={problem} />
-      <Notice tone="warning" text={report} />
     </View>
   );
 });
-
-/** Makes a browser's field as tall as its text, as a phone's is. */
-const GROWS = { fieldSizing: 'content' };
 
 const styles = StyleSheet.create({
   seat: { gap: space.xs, paddingVertical: space.xs },
@@ -94,12 +82,4 @@ const styles = StyleSheet.create({
   number: { minWidth: 30 },
   field: { flex: 1 },
   besideFace: { paddingHorizontal: 6 },
-  input: {
-    ...GROWS,
-    minHeight: TOUCH,
-    maxHeight: 3 * TOUCH,
-    paddingHorizontal: 10,
-    paddingTop: 11,
-    paddingBottom: 11,
-  },
 });

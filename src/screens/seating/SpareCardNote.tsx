@@ -1,20 +1,16 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
+import { useShallow } from 'zustand/react/shallow';
 import { SecretCard, Text } from '../../components/kit';
-import { spareCardOf } from '../../engine/seating/begin';
-import type { Seating } from '../../engine/seating/types';
-import { useCollection } from '../../stores/collection';
+import { spareCardOf } from '../../engine/seating/ownDeck';
+import { t } from '../../services/words';
+import { useSeating } from '../../stores/seating';
 
-export const SpareCardNote = memo(function SpareCardNote(
-  deck: Pick<Seating, 'roleIds' | 'seed'>,
-): ReactElement | null {
-  const spare = spareCardOf(deck, useCollection());
+export function SpareCardNote(): ReactElement | null {
+  const spare = useSeating(useShallow(({ seating }) => seating && spareCardOf(seating)));
   if (!spare) return null;
   return (
     <SecretCard compact>
-      <Text>
-        Set one <Text variant="strong">{spare.card.name}</Text> card aside, unseen. It is the{' '}
-        {spare.heldFor.name}’s true role.
-      </Text>
+      <Text>{t('seating.spareCard', spare)}</Text>
     </SecretCard>
   );
-});
+}

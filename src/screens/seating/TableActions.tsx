@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { ask, Pill, Row } from '../../components/kit';
 import { isTaken, seatPlayers } from '../../engine/seating/seats';
+import { t } from '../../services/words';
 import { usePastNames } from '../../stores/pastNames';
 import { useSeating } from '../../stores/seating';
 import { space } from '../../theme';
@@ -9,9 +10,9 @@ import { PastNamesSheet } from './PastNamesSheet';
 
 async function clearNames(): Promise<void> {
   const sure = await ask({
-    title: 'Clear every name?',
-    message: 'Faces go too. The seats and the deal stay.',
-    confirmLabel: 'Clear',
+    title: t('seating.clearTitle'),
+    message: t('seating.clearMessage'),
+    confirmLabel: t('seating.clear'),
     danger: true,
   });
   if (sure) useSeating.getState().change((seating) => seatPlayers(seating, []));
@@ -23,8 +24,10 @@ export function TableActions(): ReactElement {
   const [forgetting, setForgetting] = useState(false);
   return (
     <Row wrap style={styles.actions}>
-      {anyoneSeated && <Pill label="Clear names" icon="eraser" onPress={clearNames} />}
-      {anyPastNames && <Pill label="Past names" icon="account-edit" onPress={() => setForgetting(true)} />}
+      {anyoneSeated && <Pill label={t('seating.clearNames')} icon="eraser" onPress={clearNames} />}
+      {anyPastNames && (
+        <Pill label={t('seating.pastNames')} icon="account-edit" onPress={() => setForgetting(true)} />
+      )}
       {forgetting && <PastNamesSheet onClose={() => setForgetting(false)} />}
     </Row>
   );

@@ -1,9 +1,10 @@
 import type { DealMode } from '../../engine/game/record';
+import { t } from '../../services/words';
 
 interface Deal<Mode extends DealMode = DealMode> {
   mode: Mode;
-  label: string;
-  hint: string;
+  label: `seating.${Mode}`;
+  hint: `seating.${Mode}Hint`;
   icon: string;
   screen: 'Arrange' | 'ScanSetup';
 }
@@ -11,22 +12,22 @@ interface Deal<Mode extends DealMode = DealMode> {
 export const DEALS: { [Mode in DealMode]: Deal<Mode> } = {
   quick: {
     mode: 'quick',
-    label: 'Quick Play',
-    hint: 'Stack the cards in the order shown',
+    label: 'seating.quick',
+    hint: 'seating.quickHint',
     icon: 'lightning-bolt',
     screen: 'Arrange',
   },
   scan: {
     mode: 'scan',
-    label: 'Scan',
-    hint: 'Deal, then scan each card, name and face',
+    label: 'seating.scan',
+    hint: 'seating.scanHint',
     icon: 'qrcode-scan',
     screen: 'ScanSetup',
   },
   rollCall: {
     mode: 'rollCall',
-    label: 'Roll call',
-    hint: 'Deal, then call each role on night 1',
+    label: 'seating.rollCall',
+    hint: 'seating.rollCallHint',
     icon: 'bullhorn',
     screen: 'Arrange',
   },
@@ -35,6 +36,6 @@ export const DEALS: { [Mode in DealMode]: Deal<Mode> } = {
 export const DEAL_MODES: readonly Deal[] = Object.values(DEALS);
 
 /** "Friday · 12 players" */
-export function tableCaption(deckName: string | null, playerCount: number): string {
-  return `${deckName ? `${deckName} · ` : ''}${playerCount} players`;
+export function tableCaption(deckName: string | null, count: number): string {
+  return deckName ? t('seating.tableCaption', { deckName, count }) : t('common.players', { count });
 }

@@ -1,8 +1,10 @@
 export { BeginBar } from './BeginBar';
 export { DEAL_MODES, DEALS, tableCaption } from './deals';
 export { DealSwitch } from './DealSwitch';
+export { DeckNotices } from './DeckNotices';
 export { discardSetUp } from './discardSetUp';
 export { LastPlayersButton } from './LastPlayersButton';
+export { NameInput } from './NameInput';
 export { PastNameChips } from './PastNameChips';
 export { PlayersSheet } from './PlayersSheet';
 export { PullListSheet } from './PullListSheet';

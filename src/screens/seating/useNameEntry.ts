@@ -1,13 +1,12 @@
 import { useMemo, useRef, useState } from 'react';
 import { Keyboard, type TextInput } from 'react-native';
-import { enterName } from '../../engine/seating/naming';
 import { useSeating } from '../../stores/seating';
 import type { NameFields } from './SeatRow';
 
 export interface NameEntry {
   /** The seat whose field had the cursor last, until its name is done. */
   current: number | null;
-  lastTyped: { seat: number; report: string | null } | null;
+  lastTyped: number | null;
   /** The same object for good, so that a keystroke redraws one row. */
   fields: NameFields;
   /** Names a seat without typing, and takes the cursor along if the keyboard is up. */
@@ -17,7 +16,7 @@ export interface NameEntry {
 export function useNameEntry(): NameEntry {
   const inputs = useRef<(TextInput | null)[]>([]);
   const [current, setCurrent] = useState<number | null>(null);
-  const [lastTyped, setLastTyped] = useState<NameEntry['lastTyped']>(null);
+  const [lastTyped, setLastTyped] = useState<number | null>(null);
 
   const fields = useMemo<NameFields>(
     () => ({
@@ -25,12 +24,9 @@ export function useNameEntry(): NameEntry {
         inputs.current[seat] = field;
       },
       enter: setCurrent,
-      type(seat, text) {
-        const { seating, replace } = useSeating.getState();
-        if (!seating) return;
-        const entry = enterName(seating, seat, text);
-        replace(entry.seating);
-        setLastTyped({ seat, report: entry.report });
+      type(seat, name) {
+        useSeating.getState().updateSeat(seat, { name });
+        setLastTyped(seat);
       },
       moveOn(seat) {
         setCurrent(null);

@@ -1,51 +1,48 @@
 import { ask } from '../../components/kit';
-import { summarize } from '../../engine';
 import type { DealMode } from '../../engine/game/record';
-import { losesWork, newSeating, rematchOf } from '../../engine/seating/deal';
-import type { DealtDeck, Seating } from '../../engine/seating/types';
-import { newSeed } from '../../services/entropy';
-import { useCustomRoles } from '../../stores/customRoles';
+import type { SetUpChange } from '../../engine/seating/changes';
+import { namesGoneHome } from '../../engine/seating/rematch';
+import type { DealtDeck } from '../../engine/seating/types';
+import { t } from '../../services/words';
 import { useLiveGame } from '../../stores/liveGame';
-import { useSeating } from '../../stores/seating';
+import { playAgainChange } from '../../stores/setUpChanges';
 import { DEALS } from './deals';
+import { requestChange } from './requestChange';
 import { useGameTab } from './useGameTab';
 
 interface StartDeal {
-  /** The players of a half-finished set-up keep their seats in the new one. */
-  start: (deck: DealtDeck, mode: DealMode) => void;
+  /** Goes on with the deal if this deck is being set up already. Otherwise the players keep their seats. */
+  start: (deck: DealtDeck, mode: DealMode) => Promise<void>;
   /** Deals the game on the board again, to the same players. */
-  playAgain: () => void;
+  playAgain: () => Promise<void>;
 }
 
-function mayReplace(): Promise<boolean> {
+function mayLeaveOut(names: readonly string[]): Promise<boolean> {
+  const count = names.length;
   return ask({
-    title: 'Replace the unfinished setup?',
-    message: 'Another game is half set up in the Game tab. Some of what you entered there would be lost.',
-    confirmLabel: 'Replace',
-    danger: true,
+    title: t('seating.goneHomeTitle', { names, count }),
+    message: t('seating.goneHomeMessage', { count }),
+    confirmLabel: t('seating.leaveOut'),
+    cancelLabel: t('seating.keepSeats', { count }),
   });
 }
 
 export function useStartDeal(): StartDeal {
   const show = useGameTab();
 
-  async function open(seating: Seating): Promise<void> {
-    const { seating: old, replace } = useSeating.getState();
-    if (old && losesWork(old, seating) && !(await mayReplace())) return;
-    replace(seating);
-    show(DEALS[seating.mode].screen);
+  async function open(change: SetUpChange, mode: DealMode): Promise<void> {
+    if (await requestChange(change)) show(DEALS[mode].screen);
   }
 
   return {
-    start(deck, mode) {
-      void open(newSeating(deck, mode, newSeed(), useSeating.getState().seating?.seats));
-    },
+    start: (deck, mode) => open({ type: 'start', deck, mode }, mode),
 
-    playAgain() {
+    async playAgain() {
       const { game } = useLiveGame.getState();
       if (!game) return;
-      useCustomRoles.getState().recover(game.setup.customRoles);
-      void open(rematchOf(game.setup, summarize(game), newSeed()));
+      const gone = namesGoneHome(game);
+      const everyone = gone.length === 0 || !(await mayLeaveOut(gone));
+      await open(playAgainChange(game, everyone), game.setup.mode);
     },
   };
 }

@@ -1,13 +1,13 @@
 import { liveGame, openOnSql, restartStores } from '../../../test/storage/storeHarness';
 import { setupFor, SEVEN_ROLES } from '../../../test/storage/samples';
-import { summarize } from '../../engine';
-import { newSeating, rematchOf } from '../../engine/seating/deal';
+import { newSeating } from '../../engine/seating/deal';
 import { saveNow } from '../../services/storage/saveQueue';
 import { deleteAllData } from '../lifecycle';
 import { useLiveGame } from '../liveGame';
 import { usePastGames } from '../pastGames';
 import { usePhotoUris } from '../photos';
 import { useSeating } from '../seating';
+import { changeSetUp, playAgainChange } from '../setUpChanges';
 
 const { replace, setFace, discard } = useSeating.getState();
 
@@ -18,7 +18,7 @@ function begin(id: string): void {
   discard();
 }
 
-const playAgain = () => replace(rematchOf(liveGame().setup, summarize(liveGame()), 2));
+const playAgain = () => changeSetUp(playAgainChange(liveGame(), true), async () => true);
 
 async function withTwoFaces() {
   const opened = await openOnSql();
@@ -40,10 +40,10 @@ it('deletes a retaken face, and all those of an abandoned set-up', async () => {
 it('deletes a shared photo only with the last game or set-up that shows it', async () => {
   const { kept } = await withTwoFaces();
   begin('first');
-  playAgain();
+  await playAgain();
   setFace(0, 'ada again');
   begin('second');
-  playAgain();
+  await playAgain();
   expect(await kept()).toEqual(['ada', 'ben', 'ada again']);
   await usePastGames.getState().remove('first');
   expect(await kept()).toEqual(['ben', 'ada again']);

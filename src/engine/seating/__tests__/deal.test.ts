@@ -2,11 +2,14 @@ import { OWL, plainRoles, setupFor, SEVEN_NAMES, SEVEN_ROLES } from '../../../..
 import { indexRoles } from '../../../data/catalog';
 import { play, startGame, summarize } from '../..';
 import { offeredRoles } from '../../catalog';
-import { startProblem } from '../../deck';
+import { lackingCards, startProblem } from '../../deck';
 import { DEFAULT_HOUSE_RULES, type DealMode } from '../../game/record';
-import { beginProblem, setupOf, spareCardOf } from '../begin';
-import { hasScannedCards, losesWork, newSeating, redeal, rematchOf } from '../deal';
-import { addPlayer, deckChange, dropPlayer } from '../players';
+import { inEnglish } from '../../messages/render';
+import { beginProblem, deckFollowing, setupOf } from '../begin';
+import { canRebalance, proposeChange, type SetUpChange } from '../changes';
+import { newSeating } from '../deal';
+import { completeDeck, deckChanges, spareCardOf } from '../ownDeck';
+import { namesGoneHome, rematchOf } from '../rematch';
 import { moveSeat, patchSeat } from '../seats';
 import { EMPTY_SEAT, type Seating } from '../types';
 
@@ -21,6 +24,21 @@ const scanned = () =>
   SEVEN_ROLES.reduce((seating, roleId, seat) => patchSeat(seating, seat, { roleId }), seated('scan'));
 const cards = ({ seats }: Seating) => seats.map((seat) => seat.roleId);
 const names = ({ seats }: Pick<Seating, 'seats'>) => seats.map((seat) => seat.name);
+
+const holderOf = (seating: Seating, roleId: string) => cards(seating).indexOf(roleId);
+const notices = (seating: Seating) => deckChanges(seating).map(inEnglish);
+const questionOf = (seating: Seating, change: SetUpChange) =>
+  proposeChange(seating, change, OWNED, 2).consequences.map(inEnglish);
+const DEAL_AGAIN = expect.stringContaining('Collect them and deal again.');
+
+/** The set-up after changes that must need no question. */
+function after(seating: Seating, changes: SetUpChange[], owned = OWNED): Seating {
+  return changes.reduce((before, change, at) => {
+    const proposal = proposeChange(before, change, owned, at + 2);
+    expect(proposal.consequences).toEqual([]);
+    return proposal.seating;
+  }, seating);
+}
 
 function wolfSeats(wolves: number, deals: number): Map<string, number> {
   const roleIds = [...Array(wolves).fill('werewolf'), ...Array(6).fill('villager')];
@@ -46,7 +64,7 @@ describe('a Quick Play deal', () => {
   it('begins with card i in seat i, and "Seat N" for a name that cannot be seen', () => {
     const typed = ['  Ada   May ', '   ', '\u200b'].map((name) => ({ ...EMPTY_SEAT, name }));
     const seating = newSeating(deck([...plainRoles(4), OWL.id]), 'quick', 9, typed);
-    const setup = setupOf(seating, OWNED, START);
+    const setup = setupOf(completeDeck(seating, OWNED), START);
     expect(names(setup)).toEqual(['Ada May', 'Seat 2', 'Seat 3', 'Seat 4', 'Seat 5']);
     expect(summarize(startGame(setup)).players.map((player) => player.roleId)).toEqual(cards(seating));
     expect(setup.customRoles).toEqual([OWL]);
@@ -59,145 +77,184 @@ it('says why a game cannot begin', () => {
     'quick',
     1,
   );
-  expect(
-    [seated('quick'), seated('rollCall'), scanned()].map((seating) => beginProblem(seating, index)),
-  ).toEqual([null, null, null]);
-  expect(beginProblem(seated('scan'), index)).toBe('7 players still need a card.');
-  expect(beginProblem(patchSeat(seated('quick'), 3, { name: 'ADA' }), index)).toBe(
+  expect([seated('quick'), seated('rollCall'), scanned()].map(beginProblem)).toEqual([null, null, null]);
+  const unready = [
+    seated('scan'),
+    patchSeat(scanned(), 2, { roleId: null }),
+    patchSeat(seated('quick'), 3, { name: 'ADA' }),
+    patchSeat(scanned(), 0, { name: 'x'.repeat(21) }),
+    halfWolves,
+  ];
+  expect(unready.map((seating) => inEnglish(beginProblem(seating)!))).toEqual([
+    '7 players still need a card.',
+    '1 player still needs a card.',
     'Check the name in seat 4.',
-  );
-  expect(beginProblem(halfWolves, index)).toMatch(/wolves win at the deal/);
-});
-
-it('keeps names and faces, and takes the cards back, when the way to deal changes', () => {
-  expect(redeal(scanned(), 'rollCall', 2).seats).toEqual(PLAYERS);
-  expect(cards(redeal(seated('rollCall'), 'quick', 2)).sort()).toEqual([...SEVEN_ROLES].sort());
-});
-
-it('moves a scanned card with its holder, but leaves a stacked deck in its order', () => {
-  expect(names(moveSeat(seated('quick'), 0, 2)).slice(0, 4)).toEqual(['Ben', 'Cy', 'Ada', 'Di']);
-  expect(cards(moveSeat(seated('quick'), 0, 6))).toEqual(cards(seated('quick')));
-  expect(moveSeat(scanned(), 0, 2).seats[2]).toMatchObject({
-    name: 'Ada',
-    photoId: 'Ada.jpg',
-    roleId: 'werewolf',
-  });
-});
-
-it('plays again with the deck, the current names and the faces', () => {
-  const setup = setupFor({
-    roles: SEVEN_ROLES,
-    names: ['Ada', 'Ben'],
-    photoIds: ['a.jpg'],
-    mode: 'scan',
-    deckName: 'Friday',
-  });
-  const { game } = play(startGame(setup), { type: 'rename', seat: 1, name: 'Benji' }, START.startedAt);
-  const seating = rematchOf(setup, summarize(game), 2);
-  expect(seating).toMatchObject({ mode: 'scan', deckName: 'Friday', roleIds: SEVEN_ROLES, rematch: true });
-  expect(seating.seats.slice(0, 3)).toEqual([
-    { ...EMPTY_SEAT, name: 'Ada', photoId: 'a.jpg' },
-    { ...EMPTY_SEAT, name: 'Benji' },
-    EMPTY_SEAT,
+    'Check the name in seat 1.',
+    expect.stringMatching(/wolves win at the deal/),
   ]);
 });
 
-it('knows when a new set-up would lose a player or a scanned card', () => {
-  const next = (count: number) => newSeating(deck(plainRoles(count)), 'quick', 1, PLAYERS);
-  expect([
-    losesWork(seated('quick'), next(9)),
-    losesWork(seated('quick'), next(6)),
-    losesWork(scanned(), next(9)),
-  ]).toEqual([false, true, true]);
+describe.each([
+  ['Quick Play', seated('quick')],
+  ['Scan', scanned()],
+])('a deal by %s', (_, dealt) => {
+  const dropSeer = { type: 'drop', seat: holderOf(dealt, 'seer') } as const;
+
+  it('gives a latecomer a new card, and leaves the others theirs', () => {
+    const grown = after({ ...dealt, pulled: ['seer', 'villager'] }, [{ type: 'add', names: ['Hal'] }]);
+    expect(grown.seats.slice(0, 7)).toEqual(dealt.seats);
+    expect([notices(grown), grown.pulled]).toEqual([['Add to the deck: Villager × 1.'], ['seer']]);
+  });
+
+  it('loses a card with its holder, and gets it back with the next player', () => {
+    const shrunk = after(dealt, [dropSeer]);
+    expect(shrunk.seats).toEqual(dealt.seats.filter(({ roleId }) => roleId !== 'seer'));
+    expect(notices(shrunk)).toEqual(['Take out of the deck: Seer × 1.']);
+    expect(after(shrunk, [{ type: 'add', names: [''] }]).roleIds.toSorted()).toEqual(SEVEN_ROLES.toSorted());
+  });
+
+  it('can be rebalanced once the Seer has left, after a question', () => {
+    const shrunk = after(dealt, [dropSeer]);
+    const { seating } = proposeChange(shrunk, { type: 'rebalance' }, OWNED, 2);
+    expect([dealt, shrunk, seating].map((it) => canRebalance(it, OWNED))).toEqual([false, true, false]);
+    expect(questionOf(shrunk, { type: 'rebalance' })).toEqual([DEAL_AGAIN]);
+    expect(notices(seating)).toEqual(['Take out of the deck: Villager × 1.']);
+  });
+
+  it('asks before the only wolf or a pinned role leaves', () => {
+    expect(questionOf(dealt, { type: 'drop', seat: holderOf(dealt, 'werewolf') })).toEqual([
+      'The game couldn’t start without this player’s card.',
+      DEAL_AGAIN,
+    ]);
+    expect(questionOf({ ...dealt, requiredRoleIds: ['seer'] }, dropSeer)).toEqual([
+      'The deck loses a required role: Seer.',
+    ]);
+  });
+
+  it('moves a card with its holder', () => {
+    expect(moveSeat(dealt, 0, 2).seats.slice(0, 3)).toEqual([1, 2, 0].map((seat) => dealt.seats[seat]));
+  });
+
+  it('is the same after a roll call and back, and after starting its deck again', () => {
+    const away = after(dealt, [{ type: 'switch', mode: 'rollCall' }]);
+    expect(setupOf(away, START).seats).toEqual(PLAYERS);
+    expect(cards(after(away, [{ type: 'switch', mode: dealt.mode }]))).toEqual(cards(dealt));
+    const again = { type: 'start', deck: deck(SEVEN_ROLES.toReversed()), mode: dealt.mode } as const;
+    expect(cards(after(away, [{ type: 'add', names: ['Hal'] }, again])).slice(0, 7)).toEqual(cards(dealt));
+  });
+
+  it('asks before a shuffle or another deck, and names who would lose their seat', () => {
+    expect(questionOf(dealt, { type: 'shuffle' })).toEqual([DEAL_AGAIN]);
+    expect(questionOf(dealt, { type: 'start', deck: deck(plainRoles(5)), mode: 'quick' })).toEqual([
+      'Fay and Gus lose their seats.',
+      DEAL_AGAIN,
+    ]);
+  });
 });
 
-describe('adding and dropping players', () => {
-  it('says which card to add or take out, and nothing once the two cancel out', () => {
-    const grown = addPlayer(seated('quick'), 'Hal', OWNED, 2);
-    expect(deckChange(grown, index)).toBe('Add to the deck: Villager × 1.');
-    expect(deckChange(dropPlayer(seated('quick'), 0, OWNED, 2), index)).toBe(
-      'Take out of the deck: Villager × 1.',
+it('asks before Quick Play gives scanned players other cards', () => {
+  expect(questionOf(scanned(), { type: 'switch', mode: 'quick' })).toEqual([DEAL_AGAIN]);
+  expect(questionOf(seated('scan'), { type: 'switch', mode: 'quick' })).toEqual([]);
+});
+
+it('takes out the card that a player hands back in a roll call, or else one that is not pinned', () => {
+  const roleIds = 'werewolf seer hunter prince mayor tanner'.split(' ');
+  const dropped = (requiredRoleIds: string[], roleId?: string) =>
+    notices(
+      after(newSeating({ ...deck(roleIds), requiredRoleIds }, 'rollCall', 1), [
+        { type: 'drop', seat: 0, roleId },
+      ]),
     );
-    const swapped = dropPlayer(grown, 0, OWNED, 3);
-    expect([names(swapped), swapped.roleIds, deckChange(swapped, index)]).toEqual([
-      [...SEVEN_NAMES.slice(1), 'Hal'],
-      SEVEN_ROLES,
+  expect(dropped([], 'seer')).toEqual(['Take out of the deck: Seer × 1.']);
+  expect(dropped(['seer', 'prince', 'mayor', 'tanner'])).toEqual(['Take out of the deck: Hunter × 1.']);
+});
+
+it('deals a playable deck at every size, and stops at 5 and 68', () => {
+  let seating = seated('quick');
+  const sizes: number[] = [];
+  for (let turn = 0; turn < 130; turn++) {
+    const change = turn < 65 ? { type: 'add', names: [''] } : { type: 'drop', seat: 0 };
+    ({ seating } = proposeChange(seating, change, OWNED, turn));
+    sizes.push(seating.seats.length);
+    expect([cards(seating).sort(), startProblem(seating.roleIds, index)]).toEqual([
+      seating.roleIds.toSorted(),
       null,
     ]);
-  });
-
-  it('deals a playable deck at every size, and stops at 5 and 68', () => {
-    let seating = seated('quick');
-    const sizes: number[] = [];
-    for (let turn = 0; turn < 130; turn++) {
-      seating = turn < 65 ? addPlayer(seating, '', OWNED, turn) : dropPlayer(seating, 0, OWNED, turn);
-      sizes.push(seating.seats.length);
-      expect([cards(seating).sort(), startProblem(seating.roleIds, index)]).toEqual([
-        [...seating.roleIds].sort(),
-        null,
-      ]);
-    }
-    expect([Math.min(...sizes), Math.max(...sizes)]).toEqual([5, 68]);
-  });
-
-  it('keeps a card that a scan swapped in, and says both what goes in and what comes out', () => {
-    const roleIds = SEVEN_ROLES.map((id) => (id === 'bodyguard' ? 'hunter' : id));
-    expect(deckChange(addPlayer({ ...seated('scan'), roleIds }, 'Hal', OWNED, 2), index)).toBe(
-      'Add to the deck: Hunter × 1 and Villager × 1. Take out of the deck: Bodyguard × 1.',
-    );
-  });
-
-  it('returns to the first deck when as many come back as left', () => {
-    const roleIds = 'werewolf werewolf seer hunter witch cupid prince bodyguard lycan'.split(' ');
-    let seating = newSeating(deck(roleIds), 'quick', 1);
-    for (let turn = 0; turn < 4; turn++) seating = dropPlayer(seating, 0, OWNED, turn);
-    for (let turn = 0; turn < 4; turn++) seating = addPlayer(seating, '', OWNED, turn);
-    expect([...seating.roleIds].sort()).toEqual([...roleIds].sort());
-  });
-
-  it('takes back a scanned card that the deck no longer holds', () => {
-    expect(cards(dropPlayer(scanned(), 0, OWNED, 2))).toEqual([...SEVEN_ROLES.slice(1, -1), null]);
-  });
-
-  it('unticks a role on the pull list when its count changes', () => {
-    expect(addPlayer({ ...seated('quick'), pulled: ['seer', 'villager'] }, '', OWNED, 2).pulled).toEqual([
-      'seer',
-    ]);
-  });
+  }
+  expect([Math.min(...sizes), Math.max(...sizes)]).toEqual([5, 68]);
 });
 
-it('sets aside an owned card from outside the deck, and begins with that same card', () => {
+it('adds only cards that My box has, or names the one that is lacking', () => {
+  const box = { villager: { suggest: true, owned: 6 } };
+  const lacking = (owned) =>
+    lackingCards(after(seated('quick'), Array(6).fill({ type: 'add', names: [''] }), owned).roleIds, owned);
+  expect(lacking({ ...OWNED, box })).toEqual([]);
+  const offered = OWNED.offered.filter(({ id }) => SEVEN_ROLES.includes(id));
+  expect(lacking({ index, box, offered }).map(inEnglish)).toEqual([expect.stringContaining('Villager')]);
+});
+
+it('sets aside an owned card from outside the deck, which stays as players come and go', () => {
   const owned = {
     ...OWNED,
     box: { witch: { suggest: true, owned: 0 }, villager: { suggest: true, owned: 4 } },
   };
-  expect(spareCardOf(seated('quick'), owned)).toBeNull();
-  for (let seed = 0; seed < 100; seed++) {
-    const seating = newSeating(deck([...SEVEN_ROLES, 'drunk']), 'quick', seed);
-    const { card, heldFor } = spareCardOf(seating, owned)!;
+  expect(spareCardOf(completeDeck(seated('quick'), owned))).toBeNull();
+  for (let seed = 0; seed < 40; seed++) {
+    const seating = completeDeck(newSeating(deck([...SEVEN_ROLES, 'drunk']), 'quick', seed), owned);
+    const { card, heldFor } = spareCardOf(seating)!;
     expect(['witch', 'villager', 'seer', 'bodyguard', 'drunk']).not.toContain(card.id);
-    expect([heldFor.id, setupOf(seating, owned, START).spareRoleId]).toEqual(['drunk', card.id]);
+    const changed = after(
+      seating,
+      [
+        { type: 'drop', seat: holderOf(seating, 'seer') },
+        { type: 'add', names: Array(8).fill('') },
+      ],
+      owned,
+    );
+    expect([heldFor.id, setupOf(changed, START).spareRoleId]).toEqual(['drunk', card.id]);
+    expect(lackingCards([...changed.roleIds, card.id], owned)).toEqual([]);
   }
 });
 
-it('starts a set-up with nothing pulled, and not as a rematch', () => {
-  expect(seated('quick')).toMatchObject({ rematch: false, pulled: [] });
+it('offers a saved deck the set-up’s cards, unless it has been edited since', () => {
+  const saved = { roleIds: SEVEN_ROLES, requiredRoleIds: ['seer', 'bodyguard'] };
+  const shrunk = after(scanned(), [{ type: 'drop', seat: holderOf(scanned(), 'seer') }]);
+  expect(deckFollowing(shrunk, saved)).toEqual({
+    roleIds: shrunk.roleIds,
+    requiredRoleIds: ['bodyguard'],
+    playerCount: 6,
+  });
+  expect([
+    deckFollowing(scanned(), saved),
+    deckFollowing(shrunk, { ...saved, roleIds: plainRoles(9) }),
+  ]).toEqual([null, null]);
 });
 
-it('counts a changed name or face as lost work, and an empty seat as none', () => {
-  const losesTo = (patch) => losesWork(seated('quick'), patchSeat(seated('quick'), 0, patch));
-  expect([losesTo({ name: 'Zed' }), losesTo({ photoId: null })]).toEqual([true, true]);
-  expect(losesWork(newSeating(deck(SEVEN_ROLES), 'quick', 1), seated('quick'))).toBe(false);
-});
+describe('Play again', () => {
+  const setup = setupFor({
+    roles: SEVEN_ROLES,
+    names: ['Ada', 'Ben', 'Cy', 'Di'],
+    photoIds: ['a.jpg'],
+    mode: 'scan',
+  });
+  const game = [
+    { type: 'rename', seat: 1, name: 'Benji' },
+    { type: 'changeRole', seat: SEVEN_ROLES.indexOf('bodyguard'), roleId: 'hunter' },
+    { type: 'sendHome', seat: 3, quietly: true },
+  ].reduce((before, command) => play(before, command, START.startedAt).game, startGame(setup));
+  const rematch = (everyone: boolean) => rematchOf(game, { everyone, requiredRoleIds: [] }, OWNED, 2);
 
-it('has scanned cards from the first scan on', () => {
-  const begun = patchSeat(seated('scan'), 0, { roleId: 'seer' });
-  expect([seated('scan'), begun, seated('quick')].map(hasScannedCards)).toEqual([false, true, false]);
-});
+  it('has the true cards, the current names and the faces', () => {
+    expect(rematch(true).roleIds).toEqual(SEVEN_ROLES.map((id) => (id === 'bodyguard' ? 'hunter' : id)));
+    expect(names(rematch(true))).toEqual(['Ada', 'Benji', 'Cy', 'Di', '', '', '']);
+    expect(rematch(true).seats[0]).toEqual({ ...EMPTY_SEAT, name: 'Ada', photoId: 'a.jpg' });
+  });
 
-it('names the last missing card, and a fault in the first seat', () => {
-  expect(beginProblem(patchSeat(scanned(), 2, { roleId: null }), index)).toBe('1 player still needs a card.');
-  expect(beginProblem(patchSeat(scanned(), 0, { name: 'x'.repeat(21) }), index)).toBe(
-    'Check the name in seat 1.',
-  );
+  it('can leave out a player who went home', () => {
+    expect([namesGoneHome(game), names(rematch(false)), notices(rematch(false))]).toEqual([
+      ['Di'],
+      ['Ada', 'Benji', 'Cy', '', '', ''],
+      ['Take out of the deck: Villager × 1.'],
+    ]);
+  });
 });

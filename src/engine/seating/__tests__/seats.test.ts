@@ -1,10 +1,11 @@
+import { NO_SCAN_PROGRESS } from '../../scan/progress';
 import { typedNames } from '../begin';
 import { isEmptySeat, isTaken, moveSeat, photoIdsOf, seatPlayers, vacateSeat } from '../seats';
 import { EMPTY_SEAT } from '../types';
 
 const ada = { name: ' Ada ', photoId: 'ada.jpg', roleId: 'seer', cardCode: 's' };
 const ben = { name: 'Ben', photoId: null, roleId: 'werewolf', cardCode: 'w' };
-const seating = { mode: 'scan', roleIds: ['seer', 'werewolf'], seats: [ada, ben] };
+const seating = { mode: 'scan', roleIds: ['seer', 'werewolf'], seats: [ada, ben], scan: NO_SCAN_PROGRESS };
 
 it.each([
   [{}, { taken: false, empty: true }],

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { LinkRow, RowsCard, Sheet } from '../../../components/kit';
 import type { Deck } from '../../../data/types';
+import { t } from '../../../services/words';
 import { DEAL_MODES, useStartDeal } from '../../seating';
 
 interface Props {
@@ -17,11 +18,11 @@ export function DealSheet({ deck, onClose }: Props): ReactElement {
           <LinkRow
             key={mode}
             icon={icon}
-            label={label}
-            hint={hint}
+            label={t(label)}
+            hint={t(hint)}
             onPress={() => {
               onClose();
-              start({ deckId: deck.id, deckName: deck.name, roleIds: deck.roleIds }, mode);
+              void start({ ...deck, deckId: deck.id, deckName: deck.name }, mode);
             }}
           />
         ))}

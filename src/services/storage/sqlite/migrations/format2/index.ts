@@ -1,6 +1,8 @@
 import type { Sql } from '../../database';
 import { renameKeyValueTable } from './keyValueRecords';
+import { giveSetUpItsOwnDeck } from './seating';
 
 export async function toFormat2(sql: Sql): Promise<void> {
   await renameKeyValueTable(sql);
+  await giveSetUpItsOwnDeck(sql);
 }

@@ -1,0 +1,150 @@
+// The changes that can touch a deal, and the one test of whether a change reaches further than was asked.
+import { MAX_PLAYERS, MIN_PLAYERS } from '../../data/catalog';
+import { rolesOf, without, type Collection } from '../deck';
+import type { DealMode } from '../game/record';
+import { phrase, type Phrase } from '../messages/phrase';
+import { seatName } from '../names';
+import { finishDeal, inMode, newSeating, redeal } from './deal';
+import { completeDeck, pinsIn, sameCards, spareCardOf, withoutSpareCard, withOwnRoles } from './ownDeck';
+import { placeNames, type Placing } from './placing';
+import { firstDeckFor, grownDeck, shrunkDeck, withCards } from './players';
+import { closeSeat, isTaken } from './seats';
+import { EMPTY_SEAT, type DealtDeck, type Seating } from './types';
+
+export type SetUpChange =
+  | { type: 'add'; names: readonly string[] }
+  | { type: 'seatList'; names: readonly string[]; placing: Placing }
+  /** `roleId` is the card that the player hands back, where the app doesn't know it. */
+  | { type: 'drop'; seat: number; roleId?: string }
+  | { type: 'switch'; mode: DealMode }
+  | { type: 'shuffle' }
+  | { type: 'rebalance' }
+  | { type: 'start'; deck: DealtDeck; mode: DealMode }
+  | { type: 'playAgain'; rematch: Seating };
+
+interface Proposal {
+  seating: Seating;
+  /** What would happen beyond what was asked. Unless there is nothing, the moderator is asked first. */
+  consequences: Phrase[];
+}
+
+interface Outcome {
+  /** The table with the request made and nothing else. */
+  asked: Seating;
+  /** The table once it can be played again. */
+  result: Seating;
+  /** The game could not start without the card of a player who leaves. */
+  cardMustStay?: boolean;
+}
+
+function add(seating: Seating, names: readonly string[], collection: Collection, seed: number): Outcome {
+  const seats = [...seating.seats, ...names.map((name) => ({ ...EMPTY_SEAT, name }))].slice(0, MAX_PLAYERS);
+  if (seats.length === seating.seats.length) return { asked: seating, result: seating };
+  const asked = { ...seating, seats };
+  return { asked, result: finishDeal(withCards(asked, grownDeck(asked, collection)), seed) };
+}
+
+function drop(
+  seating: Seating,
+  seat: number,
+  handedBack: string | null,
+  collection: Collection,
+  seed: number,
+): Outcome {
+  const player = seating.seats[seat];
+  if (!player || seating.seats.length <= MIN_PLAYERS) return { asked: seating, result: seating };
+  const leaving = player.roleId ?? handedBack;
+  const asked = closeSeat(seating, seat);
+  const fitted = withCards(asked, shrunkDeck(asked, leaving, collection));
+  const cardMustStay = leaving !== null && !sameCards([...fitted.roleIds, leaving], seating.roleIds);
+  return { asked, result: cardMustStay ? redeal(fitted, seed) : finishDeal(fitted, seed), cardMustStay };
+}
+
+function switchMode(seating: Seating, mode: DealMode, seed: number): Outcome {
+  const asked = inMode(seating, mode);
+  const result = finishDeal(asked, seed);
+  // Scanned cards are in the players' hands, and Quick Play would give out others.
+  const scanned = inMode(seating, 'scan');
+  const overridesScan = mode === 'quick' && seating.mode !== 'quick' && cardChangesHands(scanned, result);
+  return { asked: overridesScan ? scanned : asked, result };
+}
+
+/** Another deck brings its own pins and spare card. */
+function replace(seating: Seating, result: Seating): Outcome {
+  return { asked: { ...seating, requiredRoleIds: [], spareRoleId: null }, result };
+}
+
+/** The deck that is being set up already goes on with its deal. Any other keeps the players in their seats. */
+function start(seating: Seating, deck: DealtDeck, mode: DealMode, seed: number): Outcome {
+  const fresh = newSeating(deck, mode, seed, seating.seats);
+  if (!sameCards(deck.roleIds, seating.firstRoleIds)) return replace(seating, fresh);
+  const { deckId, deckName, requiredRoleIds } = fresh;
+  return switchMode({ ...seating, deckId, deckName, requiredRoleIds }, mode, seed);
+}
+
+function outcomeOf(seating: Seating, change: SetUpChange, collection: Collection, seed: number): Outcome {
+  switch (change.type) {
+    case 'add':
+      return add(seating, change.names, collection, seed);
+    case 'seatList': {
+      const { named, newcomers } = placeNames(seating, change.names, change.placing);
+      return add(named, newcomers, collection, seed);
+    }
+    case 'drop':
+      return drop(seating, change.seat, change.roleId ?? null, collection, seed);
+    case 'switch':
+      return switchMode(seating, change.mode, seed);
+    case 'shuffle':
+      return { asked: seating, result: redeal(seating, seed) };
+    case 'rebalance': {
+      const roleIds = firstDeckFor(seating.seats.length, seating, collection);
+      return { asked: seating, result: redeal(withCards(seating, roleIds), seed) };
+    }
+    case 'start':
+      return start(seating, change.deck, change.mode, seed);
+    case 'playAgain':
+      return replace(seating, change.rematch);
+  }
+}
+
+function cardChangesHands(before: Seating, after: Seating): boolean {
+  return before.seats.some(({ roleId }, seat) => roleId !== null && roleId !== after.seats[seat]?.roleId);
+}
+
+function consequencesOf({ asked, result, cardMustStay }: Outcome, { index }: Collection): Phrase[] {
+  const names = asked.seats.flatMap((player, seat) => {
+    const stays = result.seats.some(
+      ({ name, photoId }) => name === player.name && photoId === player.photoId,
+    );
+    return isTaken(player) && !stays ? seatName(player.name, seat) : [];
+  });
+  const roles = rolesOf([...new Set(without(pinsIn(asked), result.roleIds))], index);
+  const [oldSpare, spare] = [asked, result].map((seating) => spareCardOf(seating)?.card);
+  return [
+    names.length > 0 && phrase('seating.playersLeave', { names, count: names.length }),
+    roles.length > 0 && phrase('seating.pinsLeave', { roles, count: roles.length }),
+    cardMustStay && phrase('seating.cardMustStay'),
+    (cardMustStay || cardChangesHands(asked, result)) && phrase('seating.dealAgain'),
+    oldSpare && spare && oldSpare !== spare && phrase('seating.spareChanges'),
+  ].flatMap((consequence) => consequence || []);
+}
+
+/** Works out a change without making it. */
+export function proposeChange(
+  seating: Seating,
+  change: SetUpChange,
+  collection: Collection,
+  seed: number,
+): Proposal {
+  const own = withoutSpareCard(withOwnRoles(collection, seating.customRoles), seating);
+  const outcome = outcomeOf(seating, change, own, seed);
+  const result = completeDeck(outcome.result, collection);
+  return { seating: result, consequences: consequencesOf({ ...outcome, result }, own) };
+}
+
+/** Whether cards that left with their holders have taken the deck away from the best one for its size. */
+export function canRebalance(seating: Seating, collection: Collection): boolean {
+  const { roleIds, firstRoleIds, scan } = seating;
+  if (scan.substitutions.length > 0 || without(firstRoleIds, roleIds).length === 0) return false;
+  return !sameCards(proposeChange(seating, { type: 'rebalance' }, collection, 0).seating.roleIds, roleIds);
+}

@@ -1,0 +1,33 @@
+import { memo, type ReactElement } from 'react';
+import { Notice, Pill } from '../../components/kit';
+import { lackingCards } from '../../engine/deck';
+import { canRebalance } from '../../engine/seating/changes';
+import { deckChanges, spareCardOf } from '../../engine/seating/ownDeck';
+import { t, words } from '../../services/words';
+import { useSeating, useSetUpCollection } from '../../stores/seating';
+import { requestChange } from './requestChange';
+
+/** The real cards to add or take out, and those that My box can't supply. */
+export const DeckNotices = memo(function DeckNotices(): ReactElement | null {
+  const collection = useSetUpCollection();
+  // Refitting a deck is too much work for every keystroke, and only a change of cards can change the result.
+  const roleIds = useSeating((store) => store.seating?.roleIds);
+  const { seating } = useSeating.getState();
+  if (!seating || !roleIds) return null;
+
+  const spare = spareCardOf(seating);
+  const needed = spare ? [...roleIds, spare.card.id] : roleIds;
+  const notices = [...deckChanges(seating), ...lackingCards(needed, collection)];
+  return (
+    <>
+      <Notice tone="warning" text={notices.map(words).join('\n')} />
+      {canRebalance(seating, collection) && (
+        <Pill
+          icon="scale-balance"
+          label={t('seating.rebalanceDeck')}
+          onPress={() => requestChange({ type: 'rebalance' })}
+        />
+      )}
+    </>
+  );
+});

@@ -1,0 +1,28 @@
+import { ask } from '../../components/kit';
+import type { SetUpChange } from '../../engine/seating/changes';
+import { t, words } from '../../services/words';
+import { changeSetUp } from '../../stores/setUpChanges';
+
+const QUESTIONS = {
+  add: 'changeDeal',
+  seatList: 'changeDeal',
+  drop: 'changeDeal',
+  switch: 'switch',
+  shuffle: 'shuffle',
+  rebalance: 'rebalance',
+  start: 'replace',
+  playAgain: 'replace',
+} as const;
+
+/** Makes a change to the set-up, after a question if it reaches further than was asked. */
+export function requestChange(change: SetUpChange): Promise<boolean> {
+  const question = QUESTIONS[change.type];
+  return changeSetUp(change, (consequences) =>
+    ask({
+      title: t(`seating.${question}Title`),
+      message: consequences.map(words).join('\n\n'),
+      confirmLabel: t(`seating.${question}`),
+      danger: question === 'replace',
+    }),
+  );
+}

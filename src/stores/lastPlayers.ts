@@ -1,0 +1,23 @@
+import { resumeGame } from '../engine';
+import type { SeatSetup } from '../engine/game/record';
+import { playersOf } from '../engine/seating/rematch';
+import { services } from '../services';
+import { useLiveGame } from './liveGame';
+import { usePastGames } from './pastGames';
+
+/** The players of the game that began last, read from that game so that their faces go when it is deleted. */
+export async function readLastPlayers(): Promise<SeatSetup[]> {
+  await usePastGames.getState().refresh();
+  const [latest] = [...(usePastGames.getState().games ?? [])].sort((a, b) =>
+    b.startedAt.localeCompare(a.startedAt),
+  );
+  if (!latest) return [];
+  const { game } = useLiveGame.getState();
+  if (game?.setup.id === latest.id) return playersOf(game);
+  try {
+    return playersOf(resumeGame(await services().repository.readGame(latest.id)));
+  } catch {
+    // A damaged game is reported when the moderator opens it.
+    return [];
+  }
+}
