@@ -17,8 +17,6 @@ export type BoardSheet =
 interface BoardStore {
   hidden: boolean;
   peeking: boolean;
-  /** The buttons that move the game on are waiting out a double tap. */
-  settling: boolean;
   /** Why the last tap did nothing. */
   refusal: string | null;
   /** In the order they opened. */
@@ -34,7 +32,6 @@ const NO_SHEETS: readonly BoardSheet[] = [];
 export const useBoard = create<BoardStore>(() => ({
   hidden: false,
   peeking: false,
-  settling: false,
   refusal: null,
   sheets: NO_SHEETS,
   announced: false,
@@ -42,23 +39,8 @@ export const useBoard = create<BoardStore>(() => ({
   clockwise: true,
 }));
 
-/** A little over the 300 ms in which phones take two taps for a double tap. */
-const DOUBLE_TAP_MS = 350;
-let settled: ReturnType<typeof setTimeout> | undefined;
-
-export function settle(): void {
-  clearTimeout(settled);
-  settled = setTimeout(() => useBoard.setState({ settling: false }), DOUBLE_TAP_MS);
-  useBoard.setState({ settling: true });
-}
-
 export function act(command: Command): void {
-  const refusal = useLiveGame.getState().send(command);
-  useBoard.setState({ refusal });
-  // A tap that lands elsewhere shows that the next one is meant, however soon it comes.
-  if (command.type === 'tapSeat' || command.type === 'countHands' || command.type === 'chooseOption') {
-    useBoard.setState({ settling: false });
-  } else if (refusal === null) settle();
+  useBoard.setState({ refusal: useLiveGame.getState().send(command) });
 }
 
 export function isVeiled({ hidden, peeking }: BoardStore): boolean {
@@ -73,12 +55,10 @@ export function openSheet(sheet: BoardSheet): void {
   useBoard.setState(({ sheets }) => ({
     sheets: [...sheets.filter(({ kind }) => kind !== sheet.kind), sheet],
   }));
-  settle();
 }
 
 export function closeSheet(): void {
   useBoard.setState(({ sheets }) => ({ sheets: sheets.slice(0, -1) }));
-  settle();
 }
 
 export function closeSheets(): void {
@@ -92,7 +72,6 @@ useLiveGame.subscribe(({ game }, { game: before }) => {
   if (game.setup.id !== before?.setup.id) {
     useBoard.setState({ announced: phase === 'over', sheets: NO_SHEETS });
     hideSecrets(hideAtDaybreak && phase === 'day');
-    settle();
   } else if (phase !== boardView(before).phase) {
     useBoard.setState({ announced: false });
     if (hideAtDaybreak && phase !== 'over') hideSecrets(phase === 'day');

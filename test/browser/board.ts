@@ -6,15 +6,10 @@ type Target = string | RegExp | Locator;
 const literal = (text: string) => text.replace(/[.*+?^${}()|[\]\\]/g, '\\$&');
 
 export class Board {
-  constructor(
-    readonly page: Page,
-    private readonly ownsClock = false,
-  ) {}
+  constructor(readonly page: Page) {}
 
-  /** Jumps the page's clock past each double-tap guard. Call it before the app opens, and not to test a timer. */
   static async hurried(page: Page) {
-    await page.clock.install();
-    return new Board(page, true);
+    return new Board(page);
   }
 
   /** "Night 2", "Dawn 2", "Day 2" or "Game Over". */
@@ -64,19 +59,8 @@ export class Board {
     return this.page.getByRole('button', { name, exact: true });
   }
 
-  /** Returns as soon as the double-tap guard lifts, which is sooner than Playwright's own retries. */
-  async ready(target: Target) {
-    const button = typeof target === 'string' || target instanceof RegExp ? this.button(target) : target;
-    if (this.ownsClock) await this.page.clock.fastForward(400);
-    await button.evaluate(async (element) => {
-      for (let frames = 0; frames < 30 && element.ariaDisabled === 'true'; frames++)
-        await new Promise(requestAnimationFrame);
-    });
-    return button;
-  }
-
-  async press(target: Target) {
-    await (await this.ready(target)).click();
+  press(target: Target) {
+    return (typeof target === 'string' || target instanceof RegExp ? this.button(target) : target).click();
   }
 
   next() {

@@ -5,13 +5,14 @@ import { setupFor } from '../storage/samples';
 import { Board } from './board';
 import { expect, expectAccessible, openApp, openTab, test } from './fixtures';
 import { failWrites, restart, storeGame } from './tables';
+import { doubleTap } from './touch';
 
 const NAMES = ['Ada', 'Ben', 'Cy', 'Di', 'Ed', 'Fay', 'Gus', 'Hal', 'Ivo'];
 const villagers = (count: number) => Array<string>(count).fill('villager');
 
 /** Day 1, after a night with no death. Cupid, if there is one, has paired Ada and Ben. */
-async function firstDay(page: Page, roles: string[], hurried = true) {
-  const board = hurried ? await Board.hurried(page) : new Board(page);
+async function firstDay(page: Page, roles: string[]) {
+  const board = new Board(page);
   let game = startGame(setupFor({ roles, names: NAMES }));
   while (boardView(game).phase !== 'day') {
     const { id, role, pick } = boardView(game).prompt!;
@@ -21,20 +22,6 @@ async function firstDay(page: Page, roles: string[], hurried = true) {
   await openApp(page);
   await storeGame(page, game);
   return board;
-}
-
-/** Two taps on one spot. The second lands on whatever is there by then. */
-async function doubleTap(board: Board, name: string) {
-  await board.ready(name);
-  await board.button(name).evaluate(async (button) => {
-    const { x, y, width, height } = button.getBoundingClientRect();
-    for (let tap = 0; tap < 2; tap++) {
-      document
-        .elementFromPoint(x + width / 2, y + height / 2)
-        ?.dispatchEvent(new MouseEvent('click', { bubbles: true }));
-      await new Promise((resolve) => setTimeout(resolve, 60));
-    }
-  });
 }
 
 test('Acceptance 10: with 2 werewolves and 3 others, eliminating a villager is a werewolf win; Undo returns to the day', async ({
@@ -56,29 +43,24 @@ test('Acceptance 10: with 2 werewolves and 3 others, eliminating a villager is a
   await expect(board.tile('Cy')).toHaveAccessibleName('Cy, seat 3, Villager');
 });
 
-test('a double tap on End day, Next, Confirm or Eliminate moves on once', async ({ page }) => {
-  const board = await firstDay(page, ['werewolf', 'seer', ...villagers(5)], false);
-  await doubleTap(board, 'End day');
+test('Double tap: End day, Next, Confirm or Eliminate moves on once', async ({ page }) => {
+  const board = await firstDay(page, ['werewolf', 'seer', ...villagers(5)]);
+  await doubleTap(board.button('End day'));
   await expect(board.sheet).toHaveAccessibleName('End the day?');
-  await doubleTap(board, 'End day');
+  await doubleTap(board.button('End day'));
   await expect(board.title).toHaveText('Nightfall');
-  await doubleTap(board, 'Next');
+  await doubleTap(board.button('Next'));
   await expect(board.title).toHaveText('Werewolves');
 
-  // A quick tile and then Next is no double tap, however soon it follows the last step.
-  await page.evaluate(async () => {
-    for (const label of ['Di,', 'Next', 'Ada,', 'Next']) {
-      document.querySelector<HTMLElement>(`button[aria-label^="${label}"]`)!.click();
-      await new Promise(requestAnimationFrame);
-    }
-  });
+  await board.pick('Di');
+  await board.pick('Ada');
   await expect(board.step).toContainText('Di did not live');
 
-  await doubleTap(board, 'Confirm');
+  await doubleTap(board.button('Confirm'));
   await expect(board.bigButton).toHaveAccessibleName('Start discussion');
-  await doubleTap(board, 'Eliminate');
+  await doubleTap(board.button('Eliminate'));
   await board.tile('Ada').click();
-  await doubleTap(board, 'Eliminate Ada');
+  await doubleTap(board.button('Eliminate Ada'));
   await expect(board.bigButton).toHaveAccessibleName('Announce');
 });
 
@@ -153,7 +135,7 @@ test('a lover who goes home need not take the other, and the votes needed follow
   await expect(page.getByText('7 alive · 4 votes')).toBeVisible();
   await expect(page.getByText('Unsaved', { exact: true })).toBeVisible();
 
-  await failWrites(page, false);
+  await failWrites(page);
   await board.tile('Cy').click();
   await board.press('Revive');
   await board.press('Revive');

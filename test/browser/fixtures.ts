@@ -17,7 +17,46 @@ export async function watchForFaults(context: BrowserContext) {
   return faults;
 }
 
-export const test = base.extend<{ expectedFaults: RegExp | null; faultCheck: void }>({
+/**
+ * Runs in the page. Each click seems to come a second after the last, so that none waits for the double-tap
+ * guard. A touch, and the second half of a double click, meet the guard as it is.
+ */
+export function spaceOutClicks() {
+  const noShield = new CSSStyleSheet();
+  noShield.replaceSync('#tap-shield { visibility: hidden }');
+  document.adoptedStyleSheets.push(noShield);
+
+  let ahead = 0;
+  let byMouse = true;
+  function noteDown({ pointerType }: PointerEvent) {
+    if (pointerType === 'touch' && byMouse) ahead += 1000;
+    byMouse = pointerType !== 'touch';
+  }
+
+  addEventListener('pointerdown', noteDown, true);
+  addEventListener('mousedown', ({ detail }) => byMouse && detail === 1 && (ahead += 1000), true);
+  addEventListener('click', () => (noShield.disabled = !byMouse), true);
+  Object.defineProperty(UIEvent.prototype, 'timeStamp', {
+    configurable: true,
+    get() {
+      return Reflect.get(Event.prototype, 'timeStamp', this) + ahead;
+    },
+  });
+}
+
+interface Fixtures {
+  expectedFaults: RegExp | null;
+  /** False leaves the page as anyone's script finds it. */
+  spacedClicks: boolean;
+  faultCheck: void;
+}
+
+export const test = base.extend<Fixtures>({
+  spacedClicks: [true, { option: true }],
+  context: async ({ context, spacedClicks }, runTest) => {
+    if (spacedClicks) await context.addInitScript(spaceOutClicks);
+    await runTest(context);
+  },
   expectedFaults: [null, { option: true }],
   faultCheck: [
     async ({ context, expectedFaults }, runTest) => {

@@ -1,7 +1,7 @@
 // Someone who taps anything, types anything, and restarts the app on a whim.
 import type { Random } from '../../src/engine/random';
 import { openApp } from './fixtures';
-import type { Control, Sight, Thumb } from './thumb';
+import type { Control, ScreenSnapshot, FastDriver } from './fastDriver';
 
 export const AWKWARD_NAMES = [
   `O'Hara "Jr"`,
@@ -44,15 +44,15 @@ export class Monkey {
   readonly trail: string[] = [];
   readonly places = new Set<string>();
   private readonly tried = new Map<string, number>();
-  private sight!: Sight;
+  private snapshot!: ScreenSnapshot;
 
   constructor(
-    private readonly thumb: Thumb,
+    private readonly driver: FastDriver,
     private readonly dice: Random,
   ) {}
 
   async look() {
-    this.see(await this.thumb.look());
+    this.see(await this.driver.look());
   }
 
   async move() {
@@ -70,34 +70,34 @@ export class Monkey {
   /** There is no dead end where Close and Back lead to a tab's first screen. */
   async goHome() {
     await this.look();
-    for (let step = 0; this.sight.inSheet || !HOMES.test(this.sight.heading); step++) {
-      if (step === LONGEST_WAY_HOME) throw new Error(`A dead end: ${JSON.stringify(this.sight)}`);
+    for (let step = 0; this.snapshot.inSheet || !HOMES.test(this.snapshot.heading); step++) {
+      if (step === LONGEST_WAY_HOME) throw new Error(`A dead end: ${JSON.stringify(this.snapshot)}`);
       const exit = this.find(...WAYS_OUT);
       if (exit && (await this.tap(exit, 1))) continue;
       // A toast can lie over Back for a few seconds.
-      await this.thumb.page.waitForTimeout(250);
+      await this.driver.page.waitForTimeout(250);
       await this.look();
     }
   }
 
-  private see(sight: Sight) {
-    if (sight.heading === CRASHED) throw new Error('A screen crashed');
-    const damage = sight.alerts.find((alert) => /Could not save|damaged/.test(alert));
+  private see(snapshot: ScreenSnapshot) {
+    if (snapshot.heading === CRASHED) throw new Error('A screen crashed');
+    const damage = snapshot.alerts.find((alert) => /Could not save|damaged/.test(alert));
     if (damage) throw new Error(damage);
-    this.sight = sight;
-    this.places.add(sight.heading.replace(/\d+/g, 'N'));
+    this.snapshot = snapshot;
+    this.places.add(snapshot.heading.replace(/\d+/g, 'N'));
   }
 
   private note(move: string) {
-    if (this.trail.push(`${this.sight.heading}: ${move}`) > TRAIL_LENGTH) this.trail.shift();
+    if (this.trail.push(`${this.snapshot.heading}: ${move}`) > TRAIL_LENGTH) this.trail.shift();
   }
 
   private find(...labels: RegExp[]) {
-    return labels.map((label) => this.sight.controls.find((it) => label.test(it.label))).find(Boolean);
+    return labels.map((label) => this.snapshot.controls.find((it) => label.test(it.label))).find(Boolean);
   }
 
   private kindOf({ role, area, label }: Control) {
-    const place = role === 'tab' ? 'tabs' : this.sight.heading;
+    const place = role === 'tab' ? 'tabs' : this.snapshot.heading;
     return `${place} ${area} ${role} ${area === 'Players' ? '' : label.split(' ')[0]}`.replace(/\d+/g, '');
   }
 
@@ -105,7 +105,7 @@ export class Monkey {
   private byCuriosity() {
     const weariness = (control: Control) =>
       control.area === 'Next step' ? 0.3 : Math.sqrt(1 + (this.tried.get(this.kindOf(control)) ?? 0));
-    return this.sight.controls
+    return this.snapshot.controls
       .map((control) => ({ control, rank: this.dice(10_000) * weariness(control) }))
       .sort((a, b) => a.rank - b.rank)
       .map(({ control }) => control);
@@ -113,17 +113,17 @@ export class Monkey {
 
   private async tap(control: Control, times: number) {
     const kind = this.kindOf(control);
-    const sight = await this.thumb.tryTap(control, times);
-    if (!sight) return false;
+    const snapshot = await this.driver.tryTap(control, times);
+    if (!snapshot) return false;
     this.note(`${times === 1 ? 'tap' : 'double tap'} "${control.label}"`);
     this.tried.set(kind, 1 + (this.tried.get(kind) ?? 0));
-    this.see(sight);
+    this.see(snapshot);
     if (control.role === 'textbox' || control.role === 'searchbox') await this.type();
     return true;
   }
 
   private async type() {
-    const { keyboard } = this.thumb.page;
+    const { keyboard } = this.driver.page;
     const text = AWKWARD_TEXTS[this.dice(AWKWARD_TEXTS.length)]!;
     this.note(`type ${JSON.stringify(text.slice(0, 30))}`);
     await keyboard.press('ControlOrMeta+a');
@@ -135,16 +135,16 @@ export class Monkey {
   /** Escape stands in for Android's Back over a sheet, and the header's arrow does on a screen. */
   private async pressBack() {
     const back = this.find(/^Back$/);
-    if (!this.sight.inSheet) return back !== undefined && this.tap(back, 1);
+    if (!this.snapshot.inSheet) return back !== undefined && this.tap(back, 1);
     this.note('back');
-    await this.thumb.page.keyboard.press('Escape');
+    await this.driver.page.keyboard.press('Escape');
     await this.look();
     return true;
   }
 
   private async reload() {
     this.note('reload');
-    await openApp(this.thumb.page);
+    await openApp(this.driver.page);
     await this.look();
   }
 }

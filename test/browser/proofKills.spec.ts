@@ -6,7 +6,7 @@ import { openApp, openTab, watchForFaults } from './fixtures';
 import { casts, diceFor, numbered, sized, tableFor } from './proofs';
 import { startGameWith } from './tables';
 import { isOver, nextTap } from './tapBot';
-import { Thumb, type Sight } from './thumb';
+import { FastDriver, type ScreenSnapshot } from './fastDriver';
 
 const { profiles, kills } = sized({ quick: { profiles: 1, kills: 4 }, full: { profiles: 4, kills: 50 } });
 const MOST_TAPS = 10;
@@ -34,7 +34,7 @@ async function launch(profile: string) {
     await closed;
   }
 
-  return { page, faults, kill, thumb: await Thumb.on(page) };
+  return { page, faults, kill, driver: await FastDriver.on(page) };
 }
 
 /** All that the board says of the game, also from under a sheet. Clocks and decoration are not saved. */
@@ -71,26 +71,26 @@ for (const run of numbered(profiles)) {
     const dice = diceFor(run);
     const profile = test.info().outputPath('profile');
     const tables = casts(10).map((cast) => tableFor(cast));
-    const undoIn = ({ controls }: Sight) => controls.find(({ label }) => label === 'Undo');
+    const undoIn = ({ controls }: ScreenSnapshot) => controls.find(({ label }) => label === 'Undo');
     let app = await launch(profile);
-    let sight: Sight | undefined;
+    let snapshot: ScreenSnapshot | undefined;
     let cutShort = 0;
 
     try {
       for (const kill of numbered(kills)) {
-        const { page, thumb } = app;
-        if (!sight || isOver(sight)) {
+        const { page, driver } = app;
+        if (!snapshot || isOver(snapshot)) {
           await startGameWith(page, tables[dice(tables.length)]!);
           await new Board(page).step.waitFor();
           await page.evaluate('workbench.saveNow()');
-          sight = await thumb.look();
+          snapshot = await driver.look();
         }
 
         await page.evaluate(SLOW_DISK);
         const moments = [await momentOn(page)];
         let saved = 0;
-        for (let taps = 1 + dice(MOST_TAPS); taps > 0 && !isOver(sight); taps--) {
-          sight = await thumb.tap((dice(12) === 0 && undoIn(sight)) || nextTap(sight, dice));
+        for (let taps = 1 + dice(MOST_TAPS); taps > 0 && !isOver(snapshot); taps--) {
+          snapshot = await driver.tap((dice(12) === 0 && undoIn(snapshot)) || nextTap(snapshot, dice));
           const at = moments.push(await momentOn(page)) - 1;
           // Play doesn't wait for the disk, and the kill cuts off the answers still to come.
           page.evaluate('workbench.saveNow()').then(
@@ -104,10 +104,10 @@ for (const run of numbered(profiles)) {
 
         app = await launch(profile);
         await reopen(app.page);
-        sight = await app.thumb.look();
+        snapshot = await app.driver.look();
         const reopened = await momentOn(app.page);
         expect(moments.slice(saved), `kill ${kill}`).toContain(reopened);
-        expect([...faults, ...app.faults, ...sight.alerts]).toEqual([]);
+        expect([...faults, ...app.faults, ...snapshot.alerts]).toEqual([]);
         if (reopened !== moments.at(-1)) cutShort++;
       }
     } finally {

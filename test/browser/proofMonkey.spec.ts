@@ -2,7 +2,7 @@ import { expect, openApp, test } from './fixtures';
 import { AWKWARD_NAMES, Monkey } from './monkey';
 import { casts, diceFor, numbered, sized, tableFor } from './proofs';
 import { seedSamples, startGameWith, startSetUpWith } from './tables';
-import { Thumb } from './thumb';
+import { FastDriver } from './fastDriver';
 
 const { runs, moves } = sized({ quick: { runs: 1, moves: 300 }, full: { runs: 10, moves: 2000 } });
 const MOVES_BETWEEN_WAYS_HOME = 150;
@@ -13,7 +13,7 @@ for (const run of numbered(runs)) {
     context,
   }) => {
     test.setTimeout(moves * 500);
-    const monkey = new Monkey(await Thumb.on(page), diceFor(run));
+    const monkey = new Monkey(await FastDriver.on(page), diceFor(run));
     const table = { ...tableFor(casts(6)[run]!), names: AWKWARD_NAMES, faces: 2 };
     if (run % 2 === 0) await page.setViewportSize({ width: 320, height: 568 });
     if (run % 4 === 2) await context.grantPermissions(['camera']);

@@ -6,7 +6,7 @@ import { expect, test } from './fixtures';
 import { casts, diceFor, numbered, sized, tableFor } from './proofs';
 import { sendCommand, startGameWith } from './tables';
 import { isOver, nextTap } from './tapBot';
-import { Thumb, type Sight } from './thumb';
+import { FastDriver, type ScreenSnapshot } from './fastDriver';
 
 const CASTS = casts(10).slice(...sized({ quick: [2, 3], full: [0] }));
 /** The last role to stir does so on the third night. */
@@ -21,23 +21,23 @@ const EARS = `
 const noisesSince = (page: Page) => page.evaluate<string>('noises.splice(0).join()');
 
 /** Uses every power at once, so that it is spent by the next night, and sometimes tries a barred seat. */
-function eagerTap(sight: Sight, dice: Random) {
-  const endDay = sight.controls.find(({ label }) => label === 'End day');
-  const barred = sight.controls.find(({ label }) => label.includes(', barred: ') && dice(8) === 0);
-  const taps = numbered(10).map(() => nextTap(sight, dice));
+function eagerTap(snapshot: ScreenSnapshot, dice: Random) {
+  const endDay = snapshot.controls.find(({ label }) => label === 'End day');
+  const barred = snapshot.controls.find(({ label }) => label.includes(', barred: ') && dice(8) === 0);
+  const taps = numbered(10).map(() => nextTap(snapshot, dice));
   return endDay ?? barred ?? taps.find(({ label }) => label !== 'No choice') ?? taps[0]!;
 }
 
 /** What each tap at night sounded like, by call. */
-async function overhear(thumb: Thumb, dice: Random, atNightfall: () => Promise<void>) {
+async function overhear(driver: FastDriver, dice: Random, atNightfall: () => Promise<void>) {
   const heard: Record<string, string[]> = {};
-  await new Board(thumb.page).step.waitFor();
-  let sight = await thumb.look();
-  while (sight.heading !== LAST_DAWN && !isOver(sight)) {
-    if (sight.step === 'Nightfall') sight = await atNightfall().then(() => thumb.look());
-    const { heading, step } = sight;
-    sight = await thumb.tap(eagerTap(sight, dice));
-    const noises = await noisesSince(thumb.page);
+  await new Board(driver.page).step.waitFor();
+  let snapshot = await driver.look();
+  while (snapshot.heading !== LAST_DAWN && !isOver(snapshot)) {
+    if (snapshot.step === 'Nightfall') snapshot = await atNightfall().then(() => driver.look());
+    const { heading, step } = snapshot;
+    snapshot = await driver.tap(eagerTap(snapshot, dice));
+    const noises = await noisesSince(driver.page);
     if (heading.startsWith('Night')) (heard[step] ??= []).push(noises);
   }
   return heard;
@@ -47,7 +47,7 @@ for (const [at, cast] of CASTS.entries()) {
   const names = cast.map(({ name }) => name).join(', ');
 
   test(`every tap at night sounds alike, with these alive, spent or dead: ${names}`, async ({ page }) => {
-    const [thumb, dice] = [await Thumb.on(page), diceFor(at + 1)];
+    const [driver, dice] = [await FastDriver.on(page), diceFor(at + 1)];
     const table = tableFor(cast, 12);
     await page.addInitScript(EARS);
 
@@ -55,7 +55,7 @@ for (const [at, cast] of CASTS.entries()) {
       await startGameWith(page, table);
       await noisesSince(page);
       const seats = type === 'revive' ? table.roles : cast;
-      const heard = await overhear(thumb, dice, async () => {
+      const heard = await overhear(driver, dice, async () => {
         for (const seat of seats.keys()) await sendCommand(page, { type, seat, quietly: true });
       });
 

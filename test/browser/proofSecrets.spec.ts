@@ -6,7 +6,7 @@ import { expect, test } from './fixtures';
 import { casts, diceFor, sized, tableFor } from './proofs';
 import { startGameWith } from './tables';
 import { playToTheEnd } from './tapBot';
-import { labeled, Thumb, type Sight } from './thumb';
+import { labeled, FastDriver, type ScreenSnapshot } from './fastDriver';
 
 const CASTS = casts(10).slice(sized({ quick: -1, full: 0 }));
 
@@ -28,32 +28,32 @@ for (const [at, cast] of CASTS.entries()) {
     page,
   }) => {
     test.slow();
-    const [thumb, dice] = [await Thumb.on(page), diceFor(at + 1)];
+    const [driver, dice] = [await FastDriver.on(page), diceFor(at + 1)];
     await startGameWith(page, tableFor(cast));
     await new Board(page).step.waitFor();
     expect(await giveawayIn(page)).not.toBeNull();
 
-    async function check(sight: Sight) {
+    async function check(snapshot: ScreenSnapshot) {
       const giveaway = await giveawayIn(page);
-      if (giveaway) throw new Error(`"${sight.heading}" gives away: ${giveaway}`);
-      return sight;
+      if (giveaway) throw new Error(`"${snapshot.heading}" gives away: ${giveaway}`);
+      return snapshot;
     }
 
     let phase = '';
-    await playToTheEnd(thumb, dice, async (shown) => {
+    await playToTheEnd(driver, dice, async (shown) => {
       if (shown.inSheet) return shown;
-      let sight = await check(await thumb.tap(labeled(shown, 'Hide secrets')));
-      if (sight.heading !== phase && sight.heading.startsWith('Dawn')) {
-        const player = sight.controls.filter(({ area }) => area === 'Players')[dice(cast.length)]!.label;
+      let snapshot = await check(await driver.tap(labeled(shown, 'Hide secrets')));
+      if (snapshot.heading !== phase && snapshot.heading.startsWith('Dawn')) {
+        const player = snapshot.controls.filter(({ area }) => area === 'Players')[dice(cast.length)]!.label;
         for (const label of [player, 'Close', 'Game log', 'Close', 'Who’s who', 'Close']) {
           // The menu itself is passed over: its danger red is also the wolves' color.
-          if (label === 'Who’s who') sight = await thumb.tap(labeled(sight, 'Game menu'));
-          await thumb.tap(labeled(sight, label));
-          sight = await check(await thumb.lookOnceLaidOut());
+          if (label === 'Who’s who') snapshot = await driver.tap(labeled(snapshot, 'Game menu'));
+          await driver.tap(labeled(snapshot, label));
+          snapshot = await check(await driver.lookOnceLaidOut());
         }
       }
-      phase = sight.heading;
-      return thumb.tap(labeled(sight, 'Show secrets'));
+      phase = snapshot.heading;
+      return driver.tap(labeled(snapshot, 'Show secrets'));
     });
     await expect(new Board(page).banner).toHaveText('Game Over');
   });

@@ -1,15 +1,15 @@
 // A moderator who knows no rules, and chooses among what the board shows.
-import type { Control, Sight, Thumb } from './thumb';
+import type { Control, ScreenSnapshot, FastDriver } from './fastDriver';
 
 /** A whole number below `bound`. */
 type Dice = (bound: number) => number;
 
 const MOST_TAPS = 6000;
 
-export const isOver = ({ heading }: Sight) => heading === 'Game Over';
+export const isOver = ({ heading }: ScreenSnapshot) => heading === 'Game Over';
 
-export function nextTap(sight: Sight, dice: Dice): Control {
-  const { controls, inSheet } = sight;
+export function nextTap(snapshot: ScreenSnapshot, dice: Dice): Control {
+  const { controls, inSheet } = snapshot;
   const any = (among: Control[]) => (among.length > 0 ? among[dice(among.length)] : undefined);
   const oneIn = (odds: number, among: Control[]) => (dice(odds) === 0 ? any(among) : undefined);
   const within = (name: string, unless: RegExp) =>
@@ -33,20 +33,20 @@ export function nextTap(sight: Sight, dice: Dice): Control {
 
   const stuck = bigButtons.length === 0 && !inSheet ? oneIn(6, choices) : undefined;
   const choice = stuck ?? choose();
-  if (!choice) throw new Error(`A dead end: ${JSON.stringify(sight)}`);
+  if (!choice) throw new Error(`A dead end: ${JSON.stringify(snapshot)}`);
   return choice;
 }
 
-/** Plays the open game to its end. `visit` sees each sight, and returns a fresh one if it taps. */
+/** Plays the open game to its end. `visit` sees each snapshot, and returns a fresh one if it taps. */
 export async function playToTheEnd(
-  thumb: Thumb,
+  driver: FastDriver,
   dice: Dice,
-  visit?: (sight: Sight) => Promise<Sight | void>,
+  visit?: (snapshot: ScreenSnapshot) => Promise<ScreenSnapshot | void>,
 ) {
-  let sight = await thumb.look();
-  for (let taps = 0; !isOver(sight); taps++) {
-    if (taps === MOST_TAPS) throw new Error(`The game goes nowhere: ${JSON.stringify(sight)}`);
-    sight = (await visit?.(sight)) ?? sight;
-    sight = await thumb.tap(nextTap(sight, dice));
+  let snapshot = await driver.look();
+  for (let taps = 0; !isOver(snapshot); taps++) {
+    if (taps === MOST_TAPS) throw new Error(`The game goes nowhere: ${JSON.stringify(snapshot)}`);
+    snapshot = (await visit?.(snapshot)) ?? snapshot;
+    snapshot = await driver.tap(nextTap(snapshot, dice));
   }
 }

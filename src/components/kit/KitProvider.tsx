@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { TapGuard } from './TapGuard';
 import { ToastHost } from './ToastHost';
 
 /** What every screen needs above it. */
@@ -12,7 +13,7 @@ export function KitProvider({ children }: { children: ReactNode }): ReactElement
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <KeyboardProvider>
           <StatusBar style="light" />
-          {children}
+          <TapGuard>{children}</TapGuard>
           <ToastHost />
         </KeyboardProvider>
       </SafeAreaProvider>

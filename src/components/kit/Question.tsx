@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { create } from 'zustand';
+import { t } from '../../services/words';
 import { Button } from './Button';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
-import { useJustOpened } from './useJustOpened';
 
 export interface Question {
   title: string;
@@ -32,17 +32,16 @@ export function ask(question: Question): Promise<boolean> {
   });
 }
 
-function Answers({ confirmLabel, cancelLabel = 'Cancel', danger, answer }: OpenQuestion): ReactElement {
-  const locked = useJustOpened();
+function Answers({
+  confirmLabel,
+  cancelLabel = t('common.cancel'),
+  danger,
+  answer,
+}: OpenQuestion): ReactElement {
   return (
     <>
-      <Button
-        locked={locked}
-        label={confirmLabel}
-        tone={danger ? 'danger' : 'primary'}
-        onPress={() => answer(true)}
-      />
-      <Button locked={locked} label={cancelLabel} tone="quiet" onPress={() => answer(false)} />
+      <Button label={confirmLabel} tone={danger ? 'danger' : 'primary'} onPress={() => answer(true)} />
+      <Button label={cancelLabel} tone="quiet" onPress={() => answer(false)} />
     </>
   );
 }

@@ -2,13 +2,14 @@ import type { ReactElement, ReactNode } from 'react';
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { t } from '../../services/words';
 import { colors, contentColumn, GUTTER, maxTextScale, radius, space } from '../../theme';
 import { Appear } from './Appear';
 import { IconButton } from './IconButton';
 import { Row } from './Layout';
 import { Overlay } from './Overlay';
+import { admitPress } from './TapGuard';
 import { Text } from './Text';
-import { useJustOpened } from './useJustOpened';
 
 interface PanelProps {
   title: string;
@@ -33,15 +34,6 @@ export function Sheet({ open = true, ...panel }: PanelProps & { open?: boolean }
   );
 }
 
-function Scrim({ onPress }: { onPress: () => void }): ReactElement {
-  const justOpened = useJustOpened();
-  return (
-    <Appear motion="fade" style={StyleSheet.absoluteFill}>
-      <Pressable aria-hidden tabIndex={-1} onPress={() => justOpened || onPress()} style={styles.scrim} />
-    </Appear>
-  );
-}
-
 function Panel({
   title,
   subtitle,
@@ -59,7 +51,14 @@ function Panel({
       keyboardVerticalOffset={-bottom}
       style={[styles.stage, { paddingTop: top + space.xxl }]}
     >
-      <Scrim onPress={onClose} />
+      <Appear motion="fade" style={StyleSheet.absoluteFill}>
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={(event) => admitPress(event) && onClose()}
+          style={styles.scrim}
+        />
+      </Appear>
       <Appear
         motion="slide"
         role="dialog"
@@ -86,7 +85,7 @@ function Panel({
             ) : null}
           </View>
           {actions}
-          <IconButton icon="close" label="Close" onPress={onClose} />
+          <IconButton icon="close" label={t('common.close')} onPress={onClose} />
         </Row>
         {fill ? (
           <View style={styles.filledBody}>{children}</View>

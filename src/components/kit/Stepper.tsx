@@ -67,6 +67,7 @@ export function Stepper(props: Props): ReactElement {
         <RowLabel label={label} hint={props.hint} style={styles.label} />
         <Row gap={space.xs}>
           <IconButton
+            repeats
             icon="minus"
             label={`Decrease ${label}`}
             disabled={value <= min}
@@ -86,6 +87,7 @@ export function Stepper(props: Props): ReactElement {
             inputStyle={styles.number}
           />
           <IconButton
+            repeats
             icon="plus"
             label={`Increase ${label}`}
             disabled={value >= max}

@@ -1,30 +1,44 @@
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 import { services } from '../../services';
+import { admitPress, spendTouch } from './TapGuard';
 
-export interface TapProps extends Omit<PressableProps, 'style' | 'onPress'> {
+export interface TapProps extends Omit<PressableProps, 'style' | 'onPress' | 'onLongPress'> {
   onPress: () => void;
+  onLongPress?: () => void;
   style?: StyleProp<ViewStyle>;
   pressedStyle?: StyleProp<ViewStyle>;
   /** Ignores presses for a moment, without dimming. */
   locked?: boolean;
+  /** Counts every tap, however quick, as a counter's plus must. */
+  repeats?: boolean;
 }
 
-/** Anything tappable. It dims while pressed and gives the same light buzz everywhere. */
+/** Anything tappable. It dims while pressed, gives the same light buzz everywhere, and acts once for a double tap. */
 export function Tap({
   onPress,
+  onLongPress,
   style,
   pressedStyle = styles.pressed,
   locked,
+  repeats,
   ...rest
 }: TapProps): ReactElement {
   return (
     <Pressable
       role="button"
-      onPress={() => {
+      onPress={(event) => {
+        if (!admitPress(event, repeats)) return;
         services().haptics.buzz('tap');
         onPress();
       }}
+      onLongPress={
+        onLongPress &&
+        (() => {
+          spendTouch();
+          onLongPress();
+        })
+      }
       style={({ pressed }) => [style, pressed && pressedStyle, rest.disabled && styles.disabled]}
       {...rest}
       disabled={rest.disabled || locked}

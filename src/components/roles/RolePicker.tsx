@@ -73,6 +73,7 @@ function CountedRow({ role, detail, counts, onCount, maxOf }: RowProps & PickMan
             How many?
           </Text>
           <IconButton
+            repeats
             icon="minus"
             label={`One fewer ${role.name}`}
             onPress={() => onCount(role, count - 1)}
@@ -81,6 +82,7 @@ function CountedRow({ role, detail, counts, onCount, maxOf }: RowProps & PickMan
             {count}
           </Text>
           <IconButton
+            repeats
             icon="plus"
             label={`One more ${role.name}`}
             disabled={count >= most}

@@ -17,6 +17,7 @@ export function ClockControls({ preset }: { preset: Preset }): ReactElement {
           tone="quiet"
           label="+30 s"
           aria-label="+30 s, add 30 seconds"
+          repeats
           onPress={() => extend(preset)}
         />
       </Row>

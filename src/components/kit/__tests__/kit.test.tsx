@@ -1,6 +1,6 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { useState } from 'react';
-import { ask, Button, OverlayHost, QuestionHost, Sheet, Stepper, Text } from '..';
+import { Button, OverlayHost, Sheet, Stepper, Text } from '..';
 import { fakeFeedback } from '../../../../test/fakeFeedback';
 import { provideServices, type Services } from '../../../services';
 
@@ -32,17 +32,6 @@ test('Back closes only the top sheet, which hides all beneath it from a screen r
   expect(titles()).toEqual(['Sheet 1']);
   act(feedback.pressBack);
   expect(titles()).toEqual([]);
-});
-
-test('the second half of a double tap doesn’t answer a question', async () => {
-  const answered = jest.fn();
-  render(<QuestionHost />, { wrapper: OverlayHost });
-  act(() => void ask({ title: 'Delete it?', confirmLabel: 'Delete' }).then(answered));
-  press('Delete');
-  await act(() => jest.advanceTimersByTimeAsync(400));
-  expect(answered).not.toHaveBeenCalled();
-  await act(async () => press('Delete'));
-  expect(answered.mock.calls).toEqual([[true]]);
 });
 
 describe('a stepper', () => {

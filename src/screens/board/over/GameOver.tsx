@@ -1,16 +1,16 @@
 import { useState, type ReactElement } from 'react';
-import { Row, Screen } from '../../../components/kit';
+import { Button, Row, Screen } from '../../../components/kit';
 import { counted } from '../../../engine/wording';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { services } from '../../../services';
 import { useSaving } from '../../../services/storage/saveQueue';
-import { hideSecrets, settle, useBoard } from '../../../stores/board';
+import { hideSecrets, useBoard } from '../../../stores/board';
 import { chime } from '../../../stores/chime';
 import { useStartDeal } from '../../seating';
 import { LogButton } from '../Banner';
 import { SecretsButton } from '../SecretsButton';
 import type { GameProps } from '../sheets/types';
-import { SteadyButton, UndoButton } from '../SteadyButton';
+import { UndoButton } from '../UndoButton';
 import { Aftermath } from './Aftermath';
 import { Confetti } from './Confetti';
 import { Verdict } from './Verdict';
@@ -27,7 +27,6 @@ export function GameOver({ game, board }: GameProps): ReactElement {
   function announce(): void {
     useBoard.setState({ announced: true });
     hideSecrets(false);
-    settle();
     setCelebrating(true);
     chime('fanfare');
     services().haptics.buzz('success');
@@ -51,13 +50,17 @@ export function GameOver({ game, board }: GameProps): ReactElement {
         footer={
           <Row role="group" aria-label="Next step">
             <UndoButton enabled={board.canUndo} />
-            <SteadyButton flex={1} {...(awaitsFanfare ? { label: 'Announce', onPress: announce } : again)} />
+            <Button
+              oneLine
+              flex={1}
+              {...(awaitsFanfare ? { label: 'Announce', onPress: announce } : again)}
+            />
           </Row>
         }
       >
         <Aftermath game={game} board={board}>
           <Verdict ending={board.ending} />
-          {awaitsFanfare && <SteadyButton small tone="quiet" icon="refresh" {...again} />}
+          {awaitsFanfare && <Button oneLine small tone="quiet" icon="refresh" {...again} />}
         </Aftermath>
       </Screen>
       {celebrating && <Confetti />}

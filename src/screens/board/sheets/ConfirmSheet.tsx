@@ -1,9 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Sheet, Text } from '../../../components/kit';
+import { Button, Sheet, Text } from '../../../components/kit';
 import type { Command } from '../../../engine';
 import type { PromptView } from '../../../engine/view/types';
 import { act, closeSheet, closeSheets, type BoardSheet } from '../../../stores/board';
-import { SteadyButton } from '../SteadyButton';
 
 interface Props {
   title: string;
@@ -14,7 +13,7 @@ interface Props {
   children: ReactNode;
 }
 
-/** Asks before a command. Its buttons open under the thumb, so they too wait out a double tap. */
+/** Asks before a command. */
 export function ConfirmSheet({
   title,
   confirmLabel,
@@ -34,13 +33,14 @@ export function ConfirmSheet({
       onClose={closeSheet}
       footer={
         <>
-          <SteadyButton
+          <Button
+            oneLine
             label={confirmLabel}
             tone={danger ? 'danger' : 'primary'}
             disabled={disabled}
             onPress={confirm}
           />
-          <SteadyButton label="Cancel" tone="quiet" onPress={closeSheet} />
+          <Button label="Cancel" tone="quiet" onPress={closeSheet} />
         </>
       }
     >

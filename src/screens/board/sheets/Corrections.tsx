@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Pill, Row, textRoom } from '../../../components/kit';
 import type { TileView } from '../../../engine/view/types';
-import { hideSecrets, openSheet, useBoard, type BoardSheet, type Ruling } from '../../../stores/board';
+import { hideSecrets, openSheet, type BoardSheet, type Ruling } from '../../../stores/board';
 import { colors } from '../../../theme';
 
 interface Offer {
@@ -50,7 +50,6 @@ function secretOffers({ seat, life }: TileView): Offer[] {
 
 export function Corrections({ tile, veiled }: { tile: TileView; veiled: boolean }): ReactElement {
   const { seat } = tile;
-  const locked = useBoard(({ settling }) => settling);
   const offers: Offer[] = [
     { label: 'Rename', icon: 'pencil', sheet: { kind: 'rename', seat } },
     { label: 'Add a note', icon: 'note-plus', sheet: { kind: 'note', seat } },
@@ -73,7 +72,6 @@ export function Corrections({ tile, veiled }: { tile: TileView; veiled: boolean 
           label="Show secrets for more"
           icon="eye-lock"
           iconColor={colors.cream}
-          locked={locked}
           onPress={() => hideSecrets(false)}
           style={styles.half}
         />

@@ -6,7 +6,7 @@ import { RoleRow } from '../../../components/roles';
 import { TEAM_NAMES } from '../../../data/catalog';
 import { playerView, storyOf } from '../../../engine';
 import type { Badge } from '../../../engine/view/types';
-import { closeSheet, closeSheets, settle, useBoard } from '../../../stores/board';
+import { closeSheet, closeSheets, useBoard } from '../../../stores/board';
 import { useSettings } from '../../../stores/settings';
 import { colors, space } from '../../../theme';
 import { lookOf } from '../phases';
@@ -27,7 +27,6 @@ export function PlayerSheet(props: PlayerProps): ReactElement {
   function standHere(): void {
     useBoard.setState({ standingAt: seat });
     closeSheets();
-    settle();
   }
 
   return (

@@ -1,21 +1,16 @@
 import type { ComponentProps, ReactElement } from 'react';
-import { Row } from '../../../components/kit';
-import { hideSecrets, settle } from '../../../stores/board';
-import { SteadyButton, UndoButton } from '../SteadyButton';
+import { Button, Row } from '../../../components/kit';
+import { hideSecrets } from '../../../stores/board';
+import { UndoButton } from '../UndoButton';
 import { useShownBoard } from '../useShownBoard';
 import { answerWith, endDay, standingOption, type StepProps } from './options';
 import { useDiscussion } from './useDiscussion';
 
-type Action = ComponentProps<typeof SteadyButton>;
-
-function showStep(): void {
-  hideSecrets(false);
-  settle();
-}
+type Action = ComponentProps<typeof Button>;
 
 /** The big button, then any that stands beside it. */
 function actionsOf({ board, prompt }: StepProps, discussion: Action | null): [Action, Action?] {
-  if (board.withheld === 'all') return [{ label: 'Show this step', onPress: showStep }];
+  if (board.withheld === 'all') return [{ label: 'Show this step', onPress: () => hideSecrets(false) }];
   const undecided = !prompt.options.some(({ chosen }) => chosen);
   if (undecided && prompt.kind === 'day') {
     return [discussion ?? { label: prompt.confirmLabel, onPress: () => endDay({ board, prompt }) }];
@@ -46,8 +41,8 @@ export function ActionBar(): ReactElement | null {
   return (
     <Row role="group" aria-label="Next step">
       <UndoButton enabled={board.canUndo} />
-      {second && <SteadyButton flex={2} {...second} />}
-      <SteadyButton flex={3} {...main} />
+      {second && <Button oneLine flex={2} {...second} />}
+      <Button oneLine flex={3} {...main} />
     </Row>
   );
 }

@@ -1,10 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Row } from '../../../components/kit';
+import { Button, Row } from '../../../components/kit';
 import type { OptionView } from '../../../engine/view/types';
-import { settle } from '../../../stores/board';
 import { askToLeavePhase } from '../sheets/rewinding';
-import { SteadyButton } from '../SteadyButton';
 import { answerWith, endDay, isDaytime, standingOption, toggleOption, type StepProps } from './options';
 import { RoleChoices } from './RoleChoices';
 import { useDiscussion } from './useDiscussion';
@@ -21,13 +19,7 @@ interface Action {
 }
 
 function dayActions({ board, prompt, chosen }: Props, discussing: boolean): Action[] {
-  function toggle(option: OptionView): void {
-    toggleOption(prompt, option);
-    // Other buttons take this one's place.
-    settle();
-  }
-
-  if (chosen) return [{ label: 'Cancel', onPress: () => toggle(chosen) }];
+  if (chosen) return [{ label: 'Cancel', onPress: () => toggleOption(prompt, chosen) }];
   const defense = prompt.kind === 'defense';
   const options = (defense ? (['tally'] as const) : (['accuse', 'eliminate'] as const)).flatMap(
     (id) => standingOption(prompt, id) ?? [],
@@ -36,7 +28,7 @@ function dayActions({ board, prompt, chosen }: Props, discussing: boolean): Acti
     ...options.map((option) => ({
       label: option.label,
       disabled: option.barred !== null,
-      onPress: () => toggle(option),
+      onPress: () => toggleOption(prompt, option),
     })),
     ...(defense || discussing ? [{ label: 'End day', onPress: () => endDay({ board, prompt }) }] : []),
   ];
@@ -57,7 +49,7 @@ export function CardActions(props: Props): ReactElement {
   return (
     <Row gap={6}>
       {actions.map((action, index) => (
-        <SteadyButton key={index} small tone="quiet" style={styles.action} {...action} />
+        <Button key={index} oneLine small tone="quiet" style={styles.action} {...action} />
       ))}
     </Row>
   );

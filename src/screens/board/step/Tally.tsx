@@ -24,11 +24,18 @@ export function Tally({ board, prompt, tally }: StepProps & { tally: TallyView }
             {board.day?.votesNeeded} of {maxHands} needed
           </Text>
         </View>
-        <IconButton icon="minus" label="One hand fewer" disabled={hands === 0} onPress={() => count(-1)} />
+        <IconButton
+          repeats
+          icon="minus"
+          label="One hand fewer"
+          disabled={hands === 0}
+          onPress={() => count(-1)}
+        />
         <Text variant="title" role="status" aria-live="polite" center style={styles.count}>
           {hands}
         </Text>
         <IconButton
+          repeats
           icon="plus"
           label="One more hand"
           disabled={hands === maxHands}
@@ -36,6 +43,7 @@ export function Tally({ board, prompt, tally }: StepProps & { tally: TallyView }
         />
         {maxHands >= 2 * HANDFUL && (
           <Pill
+            repeats
             label={`+${HANDFUL}`}
             aria-label={`${HANDFUL} more hands`}
             disabled={hands === maxHands}

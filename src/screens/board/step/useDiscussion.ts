@@ -1,4 +1,3 @@
-import { settle } from '../../../stores/board';
 import { useTimer } from '../../../stores/timer';
 import type { ShownBoard } from '../veil';
 
@@ -18,9 +17,6 @@ export function useDiscussion({ day }: ShownBoard): DiscussionButton | null {
   return {
     label: LABELS[status],
     tone: running ? 'quiet' : 'primary',
-    onPress() {
-      useTimer.getState()[running ? 'pause' : 'start']('day');
-      settle();
-    },
+    onPress: () => useTimer.getState()[running ? 'pause' : 'start']('day'),
   };
 }

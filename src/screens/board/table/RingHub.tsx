@@ -26,14 +26,19 @@ export function RingHub({ tiles, foot, direction, layout }: Props): ReactElement
       style={[styles.hub, { left: width + RIM, right: width + RIM, top: height + RIM, bottom: height + RIM }]}
     >
       <Row gap={space.xs}>
-        <IconButton icon="rotate-left" label="Turn the ring left" onPress={() => turn(direction)} />
+        <IconButton repeats icon="rotate-left" label="Turn the ring left" onPress={() => turn(direction)} />
         <IconButton
           bare
           icon="flip-horizontal"
           label="Mirror the ring"
           onPress={() => useBoard.setState({ clockwise: direction < 0 })}
         />
-        <IconButton icon="rotate-right" label="Turn the ring right" onPress={() => turn(-direction)} />
+        <IconButton
+          repeats
+          icon="rotate-right"
+          label="Turn the ring right"
+          onPress={() => turn(-direction)}
+        />
       </Row>
       <Text variant="caption" center numberOfLines={1} maxFontSizeMultiplier={1.2}>
         You’re behind {tiles[foot]?.name}

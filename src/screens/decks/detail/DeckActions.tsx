@@ -20,8 +20,6 @@ export function DeckActions({ deck }: { deck: Deck }): ReactElement {
   }
 
   function duplicate(): void {
-    // The second tap of a double tap lands while the screen slides away.
-    if (!navigation.isFocused()) return;
     const takenNames = decks.map(({ name }) => name);
     save({ ...deck, name: copyName(deck.name, takenNames) });
     navigation.popToTop();

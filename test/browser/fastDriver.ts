@@ -1,5 +1,6 @@
 // Looks and taps in one trip to the page, for tests that make thousands of taps.
 import type { Page } from '@playwright/test';
+import { spaceOutClicks } from './fixtures';
 
 export interface Control {
   index: number;
@@ -10,7 +11,7 @@ export interface Control {
   checked: boolean;
 }
 
-export interface Sight {
+export interface ScreenSnapshot {
   /** The title of the top sheet, or else of the screen. */
   heading: string;
   inSheet: boolean;
@@ -21,30 +22,10 @@ export interface Sight {
   controls: Control[];
 }
 
-function growThumb() {
-  const GUARD_MS = { from: 300, to: 400 };
+function installDriver() {
   const CONTROLS =
     'input, textarea, [role=button], [role=checkbox], [role=radio], [role=switch], [role=tab], [role=link]';
-  const guards = new Map<unknown, () => void>();
-  const { setTimeout: later, clearTimeout: cancel } = window;
   let controls: HTMLElement[] = [];
-
-  Object.assign(window, {
-    setTimeout(run: (...args: unknown[]) => void, ms = 0, ...args: unknown[]) {
-      if (ms < GUARD_MS.from || ms > GUARD_MS.to) return later(run, ms, ...args);
-      const fire = () => {
-        clearTimeout(id);
-        run(...args);
-      };
-      const id = later(fire, ms);
-      guards.set(id, fire);
-      return id;
-    },
-    clearTimeout(id: number) {
-      guards.delete(id);
-      cancel(id);
-    },
-  });
 
   const drawn = () => scheduler.postTask(() => {});
 
@@ -53,7 +34,7 @@ function growThumb() {
       (element) => !element.closest('[aria-hidden=true], [inert]') && element.checkVisibility(),
     );
 
-  function look(): Sight {
+  function look(): ScreenSnapshot {
     const [sheet] = shown('[role=dialog], [role=alertdialog]');
     controls = shown(CONTROLS).filter((control) => !control.matches('[aria-disabled=true], :disabled'));
     return {
@@ -82,11 +63,10 @@ function growThumb() {
     return null;
   }
 
-  const thumb = {
-    /** Skips the wait for each double-tap guard. JSON crosses to the test much faster than objects do. */
+  const driver = {
+    /** JSON crosses to the test much faster than objects do. */
     async look() {
       await drawn();
-      for (const fire of [...guards.values()]) fire();
       await drawn();
       await drawn();
       return JSON.stringify(look());
@@ -96,37 +76,41 @@ function growThumb() {
       const spot = spotOn(control);
       if (!spot) return null;
       if (control.matches('input, textarea')) control.focus();
-      for (let tap = 0; tap < times; tap++) {
-        document.elementFromPoint(...spot)?.dispatchEvent(new MouseEvent('click', { bubbles: true }));
+      const [clientX, clientY] = spot;
+      for (let count = 1; count <= times; count++) {
+        // A click with no count is a screen reader's, which the double-tap guard lets through.
+        const click = { bubbles: true, clientX, clientY, detail: times === 1 ? 0 : count };
+        document.elementFromPoint(...spot)?.dispatchEvent(new MouseEvent('click', click));
         await drawn();
       }
-      return thumb.look();
+      return driver.look();
     },
   };
-  return Object.assign(window, { thumb }).thumb;
+  return Object.assign(window, { driver }).driver;
 }
 
 /** Painting without a GPU costs more than all the rest. Layout and hit testing go on without it. */
 function skipPainting() {
   const sheet = new CSSStyleSheet();
   sheet.replaceSync('#root { opacity: 0 }');
-  document.adoptedStyleSheets = [sheet];
+  document.adoptedStyleSheets.push(sheet);
 }
 
-declare const thumb: ReturnType<typeof growThumb>;
+declare const driver: ReturnType<typeof installDriver>;
 
-export class Thumb {
+export class FastDriver {
   private constructor(readonly page: Page) {}
 
   /** Call it before the app opens. */
   static async on(page: Page, { painted = Boolean(process.env.SHOTS) } = {}) {
-    await page.addInitScript(growThumb);
+    await page.addInitScript(spaceOutClicks);
+    await page.addInitScript(installDriver);
     if (!painted) await page.addInitScript(skipPainting);
-    return new Thumb(page);
+    return new FastDriver(page);
   }
 
-  async look(): Promise<Sight> {
-    return JSON.parse(await this.page.evaluate(() => thumb.look()));
+  async look(): Promise<ScreenSnapshot> {
+    return JSON.parse(await this.page.evaluate(() => driver.look()));
   }
 
   /** A list draws its rows only after it has been measured. */
@@ -137,20 +121,20 @@ export class Thumb {
     return this.look();
   }
 
-  /** Takes a control of the latest sight. Null when it is covered or gone. */
-  async tryTap({ index }: Control, times = 1): Promise<Sight | null> {
-    const sight = await this.page.evaluate((args) => thumb.tap(...args), [index, times] as const);
-    return sight === null ? null : JSON.parse(sight);
+  /** Takes a control of the latest snapshot. Null when it is covered or gone. */
+  async tryTap({ index }: Control, times = 1): Promise<ScreenSnapshot | null> {
+    const snapshot = await this.page.evaluate((args) => driver.tap(...args), [index, times] as const);
+    return snapshot === null ? null : JSON.parse(snapshot);
   }
 
-  async tap(control: Control): Promise<Sight> {
-    const sight = await this.tryTap(control);
-    if (!sight) throw new Error(`"${control.label}" is covered, and can't be tapped`);
-    return sight;
+  async tap(control: Control): Promise<ScreenSnapshot> {
+    const snapshot = await this.tryTap(control);
+    if (!snapshot) throw new Error(`"${control.label}" is covered, and can't be tapped`);
+    return snapshot;
   }
 }
 
-export function labeled({ controls, heading }: Sight, label: string): Control {
+export function labeled({ controls, heading }: ScreenSnapshot, label: string): Control {
   const found = controls.findLast((control) => control.label === label);
   if (!found) throw new Error(`No "${label}" on "${heading}", only: ${controls.map((it) => it.label)}`);
   return found;
