@@ -1,30 +1,21 @@
 import { create } from 'zustand';
-import { codeBook } from '../engine/scan/codeBook';
-import { redealtDeck } from '../engine/scan/redealtDeck';
-import { afterStep, CARDS_ONLY, nextTurn, withoutUnwanted, type Step, type Turn } from '../engine/scan/turn';
-import {
-  judgeCard,
-  judgeFrame,
-  makeRoomFor,
-  unscannedRoles,
-  type Card,
-  type Objection,
-  type Table,
-  type Verdict,
-} from '../engine/scan/verdict';
+import type { RoleIndex } from '../data/catalog';
+import { codeBook, type ScannedCode } from '../engine/scan/codeBook';
+import { withCard, withCardsSwapped, type Card } from '../engine/scan/scannedCards';
+import type { ScanTurn } from '../engine/scan/progress';
+import { withoutUnwanted, withStepDone, withTurnFirst, type StepChoice } from '../engine/scan/turn';
+import { judgeCard, judgeFrame, type Objection, type Verdict } from '../engine/scan/verdict';
+import { vacateSeat } from '../engine/seating/seats';
+import type { Seating } from '../engine/seating/types';
 import { services } from '../services';
 import { chime } from './chime';
-import { useCustomRoles } from './customRoles';
-import { useDecks } from './decks';
-import { useSeating } from './seating';
+import { setUpCollection, useSeating } from './seating';
 import { useSettings } from './settings';
 import { useTaughtCards } from './taughtCards';
 
+/** What lasts only while Scan Setup is open. The rest is kept with the set-up. */
 interface ScanState {
-  /** A turn that has begun, or that the moderator asked for. Without one, it is the next player's. */
-  openTurn: Turn | null;
   objection: Objection | null;
-  displaced: string[];
   lastSeat: number | null;
   /** What the name reader made out. */
   readName: string | null;
@@ -33,23 +24,24 @@ interface ScanState {
 }
 
 interface ScanStore extends ScanState {
-  scan: (turn: Turn, codes: readonly string[]) => void;
-  /** A role chosen by hand; a code that came with it is remembered. */
-  pick: (turn: Turn, card: Card) => void;
-  accept: (turn: Turn, card: Card) => void;
-  dismiss: () => void;
+  scan: (turn: ScanTurn, codes: readonly ScannedCode[]) => void;
+  /** A role chosen by hand. A code that came with it is remembered once the card is accepted. */
+  pick: (turn: ScanTurn, card: Card) => void;
+  accept: (turn: ScanTurn, card: Card) => void;
+  /** With `codeToCorrect`, the first seat's card is remembered as the role that it gets. */
+  swap: (seat: number, other: number, codeToCorrect: string | null) => void;
+  /** Takes an entry off the list, and gives back any card that its own had displaced. */
+  remove: (seat: number) => void;
   offerName: (name: string | null) => void;
-  finishStep: (turn: Turn) => void;
-  dropUnwantedSteps: () => void;
-  redo: (seat: number, step: Step) => Turn;
-  /** Seats are about to move, so nothing may point at one. */
-  interrupt: () => void;
+  /** The turn that was under way goes on afterwards. A seat keeps its card until another is accepted. */
+  startTurn: (turn: ScanTurn) => void;
+  finishStep: (turn: ScanTurn) => void;
+  chooseSteps: (choice: Partial<StepChoice>) => void;
   show: (secret: ScanState['showing']) => void;
-  reset: () => void;
+  clear: () => void;
 }
 
-const BETWEEN_TURNS = { openTurn: null, objection: null, lastSeat: null, readName: null };
-const FRESH: ScanState = { ...BETWEEN_TURNS, displaced: [], showing: null };
+const CLEARED: ScanState = { objection: null, lastSeat: null, readName: null, showing: null };
 
 /** The same for every role, since the table can hear it. */
 export function signalCardTaken(): void {
@@ -57,85 +49,83 @@ export function signalCardTaken(): void {
   services().haptics.buzz('success');
 }
 
-function updateDeck(roleIds: string[]): void {
-  const { seating, change } = useSeating.getState();
-  const { decks, save } = useDecks.getState();
-  const deck = decks.find(({ id }) => id === seating?.deckId);
-  const updated =
-    deck && seating && redealtDeck(deck, seating.roleIds, roleIds, useCustomRoles.getState().index);
-  if (updated) save(updated, updated.id);
-  change((old) => ({ ...old, roleIds }));
+function changeTurns(edit: (turns: ScanTurn[]) => ScanTurn[]): void {
+  useSeating.getState().change((old) => ({ ...old, scan: { ...old.scan, turns: edit(old.scan.turns) } }));
 }
 
 export const useScan = create<ScanStore>((set, get) => {
-  function table(): Table {
-    const { roleIds = [], seats = [] } = useSeating.getState().seating ?? {};
-    return { roleIds, seats, displaced: get().displaced, index: useCustomRoles.getState().index };
-  }
-
-  function follow(turn: Turn, verdict: Verdict): void {
+  /** The seat's old card doesn't count against the one that would replace it. */
+  function judge(
+    turn: ScanTurn,
+    verdictOn: (seating: Seating, index: RoleIndex) => Verdict | undefined,
+  ): void {
+    const { seating } = useSeating.getState();
+    const { index } = setUpCollection();
+    const verdict = seating && verdictOn(withCard(seating, turn.seat, null, index), index);
+    if (!verdict) return;
     if (verdict.kind === 'fits') return get().accept(turn, verdict.card);
     if (verdict.kind !== 'crowded') services().haptics.buzz('warning');
-    set({ objection: verdict, lastSeat: null, showing: null });
+    set({ ...CLEARED, objection: verdict });
   }
 
   return {
-    ...FRESH,
+    ...CLEARED,
 
-    scan(turn, codes) {
-      const verdict = judgeFrame(codes, codeBook(table().index, useTaughtCards.getState().cards), table());
-      if (verdict) follow(turn, verdict);
-    },
+    scan: (turn, codes) =>
+      judge(turn, (seating, index) =>
+        judgeFrame(codes, codeBook(index, useTaughtCards.getState().cards), seating, index),
+      ),
 
     pick(turn, card) {
-      if (card.cardCode !== null) useTaughtCards.getState().teach(card.cardCode, card.roleId);
-      follow(turn, judgeCard(card, table()));
+      // An objection is always about the turn that is under way.
+      get().startTurn(turn);
+      judge(turn, (seating, index) => judgeCard({ ...card, picked: true }, seating, index));
     },
 
     accept(turn, card) {
-      if (!unscannedRoles(table()).includes(card.roleId)) {
-        const { roleIds, displaced } = makeRoomFor(card.roleId, table());
-        updateDeck(roleIds);
-        set({ displaced });
-      }
-      useSeating.getState().updateSeat(turn.seat, card);
-      set({ openTurn: afterStep(turn), objection: null, lastSeat: turn.seat, showing: null });
+      if (card.picked && card.cardCode !== null) useTaughtCards.getState().teach(card.cardCode, card.roleId);
+      useSeating.getState().change((old) => withCard(old, turn.seat, card, setUpCollection().index));
+      get().finishStep(turn);
+      set({ lastSeat: turn.seat });
       signalCardTaken();
     },
 
-    dismiss: () => set({ objection: null }),
+    swap(seat, other, codeToCorrect) {
+      const { seating, change } = useSeating.getState();
+      const roleId = seating?.seats[other]?.roleId;
+      if (roleId && codeToCorrect !== null) useTaughtCards.getState().teach(codeToCorrect, roleId);
+      change((old) => withCardsSwapped(old, seat, other, codeToCorrect !== null));
+      changeTurns((turns) => turns.filter((turn) => turn.seat !== seat || turn.step !== 'card'));
+      set(CLEARED);
+    },
+
+    remove(seat) {
+      useSeating
+        .getState()
+        .change((old) => vacateSeat(withCard(old, seat, null, setUpCollection().index), seat));
+      set(CLEARED);
+    },
 
     offerName: (readName) => set({ readName }),
 
-    finishStep: (turn) => set({ openTurn: afterStep(turn), readName: null, lastSeat: null }),
-
-    dropUnwantedSteps: () =>
-      set(({ openTurn }) => ({
-        openTurn: openTurn && withoutUnwanted(openTurn, useSettings.getState()),
-        readName: null,
-      })),
-
-    redo(seat, step) {
-      const { seating, updateSeat } = useSeating.getState();
-      if (step === 'card') updateSeat(seat, { roleId: null, cardCode: null });
-      const openTurn = { seat, step, steps: [step], formerName: seating?.seats[seat]?.name ?? '' };
-      set({ ...BETWEEN_TURNS, openTurn, showing: null });
-      return openTurn;
+    startTurn(turn) {
+      changeTurns((turns) => withTurnFirst(turns, turn));
+      set(CLEARED);
     },
 
-    interrupt: () => set(BETWEEN_TURNS),
+    finishStep(turn) {
+      changeTurns((turns) => withStepDone(turns, turn));
+      set(CLEARED);
+    },
+
+    chooseSteps(choice) {
+      useSettings.getState().update(choice);
+      changeTurns((turns) => withoutUnwanted(turns, useSettings.getState()));
+      set({ readName: null });
+    },
 
     show: (showing) => set({ showing }),
 
-    reset: () => set(FRESH),
+    clear: () => set(CLEARED),
   };
 });
-
-/** Whose turn it is, and for what. Without a camera there are no names to read or faces to take. */
-export function useTurn(hasCamera: boolean): Turn | null {
-  const seating = useSeating((store) => store.seating);
-  const openTurn = useScan((store) => store.openTurn);
-  const settings = useSettings();
-  if (openTurn && (hasCamera || openTurn.step === 'card')) return openTurn;
-  return seating && nextTurn(seating, hasCamera ? settings : CARDS_ONLY);
-}

@@ -18,10 +18,13 @@ test('Codes that are no card get a plain message, and the players scanned stay',
   await expect(page.getByRole('alert').filter({ hasText: 'Card not recognised' })).toContainText(
     'web address',
   );
-  await tap(page, 'Retry');
 
   await camera.show(poster('1234567890'.repeat(200)));
-  await expect(page.getByText('That is not a card')).toBeVisible();
+  // A frame of the first poster may still be on its way, and Retry reads it again.
+  await expect(async () => {
+    if (await button(page, 'Retry').isVisible()) await tap(page, 'Retry');
+    await expect(page.getByText('That is not a card')).toBeVisible({ timeout: 1000 });
+  }).toPass();
 
   await camera.show(labeledCard(labelCode('werewolf'), labelCode('villager')));
   await expect(page.getByText('One card at a time')).toBeVisible();
@@ -32,7 +35,9 @@ test('Codes that are no card get a plain message, and the players scanned stay',
   expect(context.pages()).toHaveLength(1);
 });
 
-test('A custom role outside the deck warns unnamed, and accepting it updates the deck', async ({ page }) => {
+test('A custom role outside the deck warns unnamed, and accepting it leaves the saved deck', async ({
+  page,
+}) => {
   const camera = await pretendCamera(page);
   await openApp(page);
   await page.evaluate(
@@ -56,8 +61,8 @@ test('A custom role outside the deck warns unnamed, and accepting it updates the
 
   await restart(page);
   await tap(page, /^Deck 1/);
-  await expect(button(page, /^Night Owl/).first()).toBeVisible();
-  await expect(button(page, /^Villager × 2/)).toBeVisible();
+  await expect(button(page, /^Villager × 3/)).toBeVisible();
+  await expect(button(page, /^Night Owl/)).toHaveCount(0);
 });
 
 test('A blurred name card and a full disk each get a message, and lose nothing', async ({ page }) => {

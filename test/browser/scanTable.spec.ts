@@ -116,7 +116,15 @@ test('Acceptance 7: with the camera denied, roles are picked by hand, one tap a 
   await tap(page, 'Villager');
   await tap(page, 'Show roles');
   await expect(button(page, '2. Seat 2, Seer')).toBeVisible();
-  await expect(button(page, '4. Seat 4, Werewolf')).toBeVisible();
+  await tap(page, '4. Seat 4, Werewolf');
+  await tap(page, 'Pick role by hand');
+  await shot(page, 'scan-repick');
+  await tap(page, 'Swap with another player');
+  await shot(page, 'scan-swap');
+  await page.getByRole('dialog').getByRole('button', { name: '2. Seat 2, Seer' }).click();
+  await tap(page, 'Show roles');
+  await expect(button(page, '2. Seat 2, Werewolf')).toBeVisible();
+  await expect(button(page, '4. Seat 4, Seer')).toBeVisible();
   await expect(button(page, 'Begin')).toBeEnabled();
 });
 
@@ -155,6 +163,7 @@ test('A half-scanned table survives a restart, can be mended, and leaves no phot
   await tap(page, '1. Ada, scanned');
   await tap(page, 'Move later');
   await tap(page, 'Rescan card');
+  await shot(page, 'scan-rescan');
   await expect(prompt(page, 'Ada’s card')).toBeVisible();
   await camera.show(cardOf(FIVE_ROLES, 2));
   await expect(prompt(page, 'Seat 3’s card')).toBeVisible();

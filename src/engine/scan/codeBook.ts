@@ -10,6 +10,12 @@ const CONTROL_CHARACTERS = /[^ -\uffff]/g;
 /** Role ids by card code. */
 export type CodeBook = ReadonlyMap<string, string>;
 
+export interface ScannedCode {
+  text: string;
+  /** What Android shortens the text to for display. Cards may have been taught by it. */
+  shortText?: string;
+}
+
 export type Lookup =
   | { kind: 'known'; code: string; roleId: string }
   | { kind: 'unknown'; code: string; webAddress: boolean }
@@ -26,11 +32,15 @@ export function codeBook(index: RoleIndex, taught: CodeBook): CodeBook {
   return new Map([...labels, ...[...taught].filter(([, roleId]) => index.has(roleId))]);
 }
 
-export function lookUp(scanned: string, book: CodeBook): Lookup {
-  if (scanned.length > MAX_CODE_LENGTH) return { kind: 'oversized' };
-  // A card may hold raw bytes, and SQLite cuts text short at a NUL.
-  const code = scanned.replace(CONTROL_CHARACTERS, (character) => encodeURIComponent(character));
-  const roleId = book.get(code);
+/** A card may hold raw bytes, and SQLite cuts text short at a NUL. */
+function storable(text: string): string {
+  return text.replace(CONTROL_CHARACTERS, (character) => encodeURIComponent(character));
+}
+
+export function lookUp({ text, shortText = text }: ScannedCode, book: CodeBook): Lookup {
+  if (text.length > MAX_CODE_LENGTH) return { kind: 'oversized' };
+  const code = storable(text);
+  const roleId = book.get(code) ?? book.get(storable(shortText));
   if (roleId === undefined) return { kind: 'unknown', code, webAddress: WEB_ADDRESS.test(code) };
   return { kind: 'known', code, roleId };
 }

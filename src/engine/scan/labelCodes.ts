@@ -5,6 +5,11 @@ const FNV_OFFSET = 0xcbf29ce484222325n;
 const FNV_PRIME = 0x100000001b3n;
 /** With its prefix, a code of this length fits the smallest QR symbol, so all labels are the same size. */
 const DIGITS = 8;
+const LABEL_CODE = new RegExp(`^DC-[0-9A-Z]{${DIGITS}}$`);
+
+export function isLabelCode(code: string): boolean {
+  return LABEL_CODE.test(code);
+}
 
 /** A hash of the role and the copy, so that adding a role moves no other code. Printed labels depend on it. */
 function labelCode(roleId: string, copy: number): string {

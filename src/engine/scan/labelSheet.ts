@@ -1,4 +1,6 @@
 import { encode } from 'uqr';
+import { phrase, type Phrase } from '../messages/phrase';
+import type { Render } from '../messages/render';
 import type { Label } from './labels';
 
 export const PAPERS = {
@@ -16,7 +18,8 @@ const STYLE = `
 body { margin: 0; color: #000; background: #fff; font: 7pt/1.1 Helvetica, Arial, sans-serif }
 section { width: ${COLUMNS * 26}mm; margin: 0 auto; padding-top: 12mm }
 section + section { break-before: page }
-header { display: flex; justify-content: space-between; height: 8mm; font-size: 9pt }
+header { display: flex; gap: 3mm; height: 8mm; font-size: 9pt }
+p { flex: 1; margin: 0 }
 main { display: grid; grid-template-columns: repeat(${COLUMNS}, 26mm); grid-auto-rows: 30mm }
 figure { margin: 0; padding: 0 1mm; overflow: hidden; text-align: center; overflow-wrap: anywhere }
 svg { display: block; width: 20mm; height: 20mm; margin: 0 auto 1.2mm; border: 0.2mm dashed #999 }`;
@@ -42,14 +45,16 @@ export function pageCount(labels: readonly Label[]): number {
   return Math.ceil(labels.length / LABELS_PER_PAGE);
 }
 
-export function labelSheetHtml(labels: readonly Label[], paper: Paper): string {
+export function labelSheetHtml(labels: readonly Label[], paper: Paper, render: Render): string {
+  const text = (said: Phrase): string => escapeHtml(render(said));
   const total = pageCount(labels);
   const pages = Array.from({ length: total }, (_, page) => {
     const onPage = labels.slice(page * LABELS_PER_PAGE, (page + 1) * LABELS_PER_PAGE);
     return `<section><header>
-<span><b>Duskcaller labels.</b> Cut out one at a time, and stick it on the back of the card named below it.</span>
-<span>${page + 1} / ${total}</span></header><main>${onPage.map(labelHtml).join('')}</main></section>`;
+<b>${text(phrase('scan.sheet.title'))}</b><p>${text(phrase('scan.sheet.advice'))}</p>
+<span>${text(phrase('scan.sheet.page', { page: page + 1, pages: total }))}</span></header><main>${onPage.map(labelHtml).join('')}</main></section>`;
   });
-  return `<!doctype html><html lang="en"><head><meta charset="utf-8"><title>Duskcaller labels</title>
+  return `<!doctype html><html lang="${text(phrase('scan.sheet.language'))}">
+<head><meta charset="utf-8"><title>${text(phrase('scan.sheet.title'))}</title>
 <style>@page { size: ${paper}; margin: 0 }${STYLE}</style></head><body>${pages.join('')}</body></html>`;
 }

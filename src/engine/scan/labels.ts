@@ -4,7 +4,7 @@ import { labelTable } from './codeBook';
 
 export interface Label {
   code: string;
-  /** Printed outside the cut line. */
+  /** Printed outside the cut line, as it is on the card. */
   roleName: string;
 }
 

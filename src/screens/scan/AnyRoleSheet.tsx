@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { Sheet } from '../../components/kit';
 import { RolePicker } from '../../components/roles';
+import { t } from '../../services/words';
 import { useCollection } from '../../stores/collection';
 
 interface Props {
@@ -12,7 +13,7 @@ interface Props {
 export function AnyRoleSheet({ title, onPick, onClose }: Props): ReactElement {
   const { offered } = useCollection();
   return (
-    <Sheet fill title={title} subtitle="From the sets that you own" onClose={onClose}>
+    <Sheet fill title={title} subtitle={t('scan.fromOwnedSets')} onClose={onClose}>
       <RolePicker
         roles={offered}
         onPick={(role) => {

@@ -7,7 +7,7 @@ export type ScanRoutes = {
   ScanSetup: undefined;
   TeachCards: undefined;
   TeachRole: { roleId: string };
-  Labels: { deckId: string | null } | undefined;
+  Labels: { forSetUp: true } | undefined;
 };
 
 export const scanScreens = {

@@ -4,11 +4,17 @@ import type { recognizeText } from 'expo-mlkit-ocr';
 import { printAsync } from 'expo-print';
 import { Linking } from 'react-native';
 import { MicroQrDecoder } from './MicroQrDecoder';
+import type { Size } from './stills';
 import type { NameReader, Printer, ScanningServices, ScratchPictures } from './types';
 
 const POINTS_PER_MM = 72 / 25.4;
 /** Where expo-camera and expo-image-manipulator write, on both platforms. */
 const SCRATCH_FOLDERS = ['Camera', 'ImageManipulator'];
+
+/** In a turned picture, lines run from top to bottom. */
+function letterSize({ width, height }: Size): number {
+  return Math.min(width, height);
+}
 
 const nameReader: NameReader = {
   async read(uri) {
@@ -16,7 +22,7 @@ const nameReader: NameReader = {
     const recognizer = requireNativeModule<{ recognizeText: typeof recognizeText }>('ExpoMlkitOcr');
     const { blocks } = await recognizer.recognizeText(uri);
     const lines = blocks.flatMap((block) => block.lines);
-    return lines.sort((a, b) => b.boundingBox.height - a.boundingBox.height)[0]?.text ?? null;
+    return lines.sort((a, b) => letterSize(b.boundingBox) - letterSize(a.boundingBox))[0]?.text ?? null;
   },
 };
 

@@ -13,8 +13,10 @@ export interface Framing {
   view: Size;
   /** The part of it to keep, around its center. */
   guide: Size;
-  /** In pixels. */
-  maxWidth: number;
+  /** The most pixels to keep along it. */
+  longestSide: number;
+  /** The shape of a picture that lies as the preview does. Left out where pictures never turn. */
+  unturned?: Size;
 }
 
 export interface Still {
@@ -22,8 +24,21 @@ export interface Still {
   base64: string;
 }
 
-/** The pixels under the guide, for a preview that the picture fills from edge to edge. */
-export function cropFor(picture: Size, { view, guide }: Framing): ActionCrop['crop'] {
+function isWide({ width, height }: Size): boolean {
+  return width > height;
+}
+
+function turned({ width, height }: Size): Size {
+  return { width: height, height: width };
+}
+
+/**
+ * The pixels under the guide, for a preview that the picture fills from edge to edge. A phone turns its picture
+ * by gravity, so one that is tilted over a table gives a picture that lies a quarter turn from the preview.
+ */
+export function cropFor(picture: Size, framing: Framing): ActionCrop['crop'] {
+  const sideways = isWide(picture) !== isWide(framing.unturned ?? picture);
+  const { view, guide } = sideways ? { view: turned(framing.view), guide: turned(framing.guide) } : framing;
   const scale = Math.min(picture.width / view.width, picture.height / view.height);
   const width = Math.floor(guide.width * scale);
   const height = Math.floor(guide.height * scale);
@@ -34,9 +49,10 @@ export function cropFor(picture: Size, { view, guide }: Framing): ActionCrop['cr
 
 async function cropped(picture: Size & { uri: string }, framing: Framing): Promise<ImageResult> {
   const crop = cropFor(picture, framing);
+  const shrink = Math.min(1, framing.longestSide / Math.max(crop.width, crop.height));
   const context = ImageManipulator.manipulate(picture.uri)
     .crop(crop)
-    .resize({ width: Math.min(crop.width, framing.maxWidth) });
+    .resize({ width: Math.round(crop.width * shrink) });
   const image = await context.renderAsync();
   try {
     return await image.saveAsync({ format: SaveFormat.JPEG, compress: 0.8, base64: true });

@@ -1,8 +1,9 @@
 import { CARD_BACK_CODES } from '../../../data/cardBacks';
 import { BUNDLED_ROLES, indexRoles, MAX_PLAYERS, roleOf, ROLES } from '../../../data/catalog';
 import { countCards } from '../../deck';
+import { inEnglish } from '../../messages/render';
 import { codeBook, labelTable, lookUp } from '../codeBook';
-import { labelCodesFor } from '../labelCodes';
+import { isLabelCode, labelCodesFor } from '../labelCodes';
 import { enoughFor, labelsFor } from '../labels';
 import { labelSheetHtml, qrDrawing } from '../labelSheet';
 
@@ -24,13 +25,18 @@ describe('the label table', () => {
     ['DC-6IQKNPPT', 'villager'],
     ['DC-8ZYV970P', 'villager'],
   ])('still reads the printed label %s', (code, roleId) => {
-    expect(lookUp(code, codeBook(BUNDLED_ROLES, new Map()))).toEqual({ kind: 'known', code, roleId });
+    expect(lookUp({ text: code }, codeBook(BUNDLED_ROLES, new Map()))).toEqual({
+      kind: 'known',
+      code,
+      roleId,
+    });
   });
 
   it('holds distinct codes of one shape and one symbol size', () => {
     const codes = CARD_BACK_CODES.map(({ code }) => code);
     expect(new Set(codes).size).toBe(codes.length);
     expect(codes.filter((code) => !/^DC-[\dA-Z]{8}$/.test(code))).toEqual([]);
+    expect(codes.every(isLabelCode)).toBe(true);
     expect(new Set(codes.map((code) => qrDrawing(code).size))).toEqual(new Set([29]));
   });
 
@@ -67,7 +73,7 @@ describe('a label sheet', () => {
 
   it('fills numbered pages of 56 labels, with nothing else between them', () => {
     const labels = Array.from({ length: 57 }, () => ({ code: 'DC-N39JGQPW', roleName: 'Seer' }));
-    const outline = labelSheetHtml(labels, 'A4')
+    const outline = labelSheetHtml(labels, 'A4', inEnglish)
       .replace(/<figure>.*?<\/figure>/g, '#')
       .replace(/<header>[^]*?<span>(\S+ \/ \d+)<\/span><\/header>/g, '$1');
     expect(outline).toContain(
@@ -81,13 +87,13 @@ describe('a label sheet', () => {
     // The middle row of the finder pattern, which every QR symbol has at its top left.
     const row = Array.from({ length: 12 }, (_, x) => (path.includes(`M${x} 7h`) ? '#' : '.'));
     expect(row.join('')).toBe('....#.###.#.');
-    expect(labelSheetHtml([{ code: 'DC-N39JGQPW', roleName: 'Seer' }], 'A4')).toContain(
+    expect(labelSheetHtml([{ code: 'DC-N39JGQPW', roleName: 'Seer' }], 'A4', inEnglish)).toContain(
       `<path d="${path}"/>`,
     );
   });
 
   it('keeps a custom name as text', () => {
-    const html = labelSheetHtml(labelsFor(enoughFor([ownRole], 10)), 'A4');
+    const html = labelSheetHtml(labelsFor(enoughFor([ownRole], 10)), 'A4', inEnglish);
     expect(html).toContain('&#60;img src=x&#62;&#38;&#34;');
     expect(html).not.toContain('<img');
   });

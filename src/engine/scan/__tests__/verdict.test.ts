@@ -2,8 +2,10 @@ import fc from 'fast-check';
 import { BUNDLED_ROLES, ROLES } from '../../../data/catalog';
 import { without } from '../../deck/cards';
 import { codeBook, lookUp } from '../codeBook';
+import { NO_SCAN_PROGRESS } from '../progress';
+import { withCard } from '../scannedCards';
 import { codesTaughtAs, judgeLesson } from '../teaching';
-import { judgeCard, judgeFrame, makeRoomFor, needsAnswer, unscannedRoles } from '../verdict';
+import { judgeCard, judgeFrame, needsAnswer } from '../verdict';
 
 const taught = { v: 'villager', s: 'seer', s2: 'seer', w: 'werewolf', h: 'hunter', gone: 'no-such-role' };
 const book = codeBook(BUNDLED_ROLES, new Map(Object.entries(taught)));
@@ -11,16 +13,18 @@ const DECK = ['werewolf', 'seer', 'villager', 'villager', 'witch'];
 const seat = (roleId, cardCode = null) => ({ name: '', photoId: null, roleId, cardCode });
 const tableAfter = (...codes) => ({
   roleIds: DECK,
-  seats: codes.map((code) => seat(taught[code], code)),
-  displaced: [],
-  index: BUNDLED_ROLES,
+  seats: DECK.map((_, at) => seat(book.get(codes[at]) ?? null, codes[at])),
+  scan: NO_SCAN_PROGRESS,
 });
+const frameOf = (texts) => texts.map((text) => ({ text }));
+const VILLAGER_LABEL = 'DC-6IQKNPPT';
 
 it.each([
   ['a card of the deck', [], ['s'], { kind: 'fits', card: { roleId: 'seer', cardCode: 's' } }],
-  ['a card shown again', ['s'], ['s'], { kind: 'duplicate', copiesLeft: false }],
-  ['a code that an unscanned copy may share', ['v'], ['v'], { kind: 'duplicate', copiesLeft: true }],
-  ['a shared code with every copy scanned', ['v', 'v'], ['v'], { kind: 'duplicate', copiesLeft: false }],
+  ['a card shown again', ['s'], ['s'], { kind: 'duplicate', mayBeCopy: false }],
+  ['a code that an unscanned copy may share', ['v'], ['v'], { kind: 'duplicate', mayBeCopy: true }],
+  ['a shared code with every copy scanned', ['v', 'v'], ['v'], { kind: 'duplicate', mayBeCopy: false }],
+  ['a label shown again', [VILLAGER_LABEL], [VILLAGER_LABEL], { kind: 'duplicate', mayBeCopy: false }],
   ['a role outside the deck', [], ['h'], { kind: 'outside' }],
   ['a second card of a unique role', ['s'], ['s2'], { kind: 'tooMany' }],
   ['two new cards at once', [], ['s', 'w'], { kind: 'crowded' }],
@@ -32,11 +36,11 @@ it.each([
   ['a card beside an oversized code', [], ['7'.repeat(301), 's'], { kind: 'fits' }],
   ['a 2,000-character code', [], ['7'.repeat(2000)], { kind: 'oversized' }],
 ])('judges %s', (_, before, frame, verdict) => {
-  expect(judgeFrame(frame, book, tableAfter(...before))).toMatchObject(verdict);
+  expect(judgeFrame(frameOf(frame), book, tableAfter(...before), BUNDLED_ROLES)).toMatchObject(verdict);
 });
 
 it('keeps codes apart that differ only after a NUL', () => {
-  expect(['a\0b', 'a\0c'].map((code) => lookUp(code, book).code)).toEqual(['a%00b', 'a%00c']);
+  expect(['a\0b', 'a\0c'].map((text) => lookUp({ text }, book).code)).toEqual(['a%00b', 'a%00c']);
 });
 
 it('ends with the deck that was dealt, and warns once for each card from outside', () => {
@@ -45,10 +49,10 @@ it('ends with the deck that was dealt, and warns once for each card from outside
     fc.property(fc.shuffledSubarray(box, { minLength: 5, maxLength: 5 }), (dealt) => {
       let table = tableAfter();
       let warnings = 0;
-      for (const roleId of dealt) {
-        if (judgeCard({ roleId, cardCode: null }, table).kind === 'outside') warnings += 1;
-        if (!unscannedRoles(table).includes(roleId)) table = { ...table, ...makeRoomFor(roleId, table) };
-        table = { ...table, seats: [...table.seats, seat(roleId)] };
+      for (const [at, roleId] of dealt.entries()) {
+        const card = { roleId, cardCode: null };
+        if (judgeCard(card, table, BUNDLED_ROLES).kind === 'outside') warnings += 1;
+        table = withCard(table, at, card, BUNDLED_ROLES);
       }
       expect([...table.roleIds].sort()).toEqual([...dealt].sort());
       expect(warnings).toBe(without(dealt, DECK).length);
@@ -57,14 +61,41 @@ it('ends with the deck that was dealt, and warns once for each card from outside
   );
 });
 
+it('gives back every displaced card, in whatever order the strays are taken away', () => {
+  const box = [...DECK, 'villager', 'werewolf', 'hunter', 'tanner', 'wolf-cub'];
+  const five = (items) => fc.shuffledSubarray(items, { minLength: 5, maxLength: 5 });
+  fc.assert(
+    fc.property(five(box), five([0, 1, 2, 3, 4]), (dealt, order) => {
+      const full = dealt.reduce(
+        (table, roleId, at) => withCard(table, at, { roleId }, BUNDLED_ROLES),
+        tableAfter(),
+      );
+      const { roleIds, scan } = order.reduce((table, at) => withCard(table, at, null, BUNDLED_ROLES), full);
+      expect([[...roleIds].sort(), scan]).toEqual([[...DECK].sort(), NO_SCAN_PROGRESS]);
+    }),
+    { seed: 4 },
+  );
+});
+
+it('knows a card by its whole text first, and by the shortened one otherwise', () => {
+  const found = ['w', 'tel:s'].map((text) => lookUp({ text, shortText: 's' }, book));
+  expect(found).toMatchObject([
+    { code: 'w', roleId: 'werewolf' },
+    { code: 'tel:s', roleId: 'seer' },
+  ]);
+});
+
 it.each([
+  ['1042 1043', { kind: 'crowded' }],
+  ['1042 w', { kind: 'crowded' }],
+  ['s 1042', { kind: 'new', code: '1042' }],
   ['1042', { kind: 'new', code: '1042' }],
   ['s', { kind: 'alreadyKnown' }],
   ['w', { kind: 'otherRole', roleId: 'werewolf' }],
   ['www.example.com', { kind: 'webAddress' }],
   ['7'.repeat(301), { kind: 'oversized' }],
-])('judges code %# while the Seer is taught', (code, lesson) => {
-  expect(judgeLesson(code, 'seer', book)).toMatchObject(lesson);
+])('judges frame %# while the Seer is taught', (codes, lesson) => {
+  expect(judgeLesson(frameOf(codes.split(' ')), 'seer', book)).toMatchObject(lesson);
 });
 
 it('lets a taught role correct a label', () => {
@@ -84,7 +115,7 @@ it.each([
   ['hunter', 'villager'],
   ['tanner', 'villager'],
 ])('guesses that an unexpected %s took the place of a %s', (roleId, guess) => {
-  expect(makeRoomFor(roleId, tableAfter()).displaced).toEqual([guess]);
+  expect(without(DECK, withCard(tableAfter(), 0, { roleId }, BUNDLED_ROLES).roleIds)).toEqual([guess]);
 });
 
 it('waits for an answer only about a card that may be this player’s', () => {

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Card, Icon, Row, RowLabel } from '../../../components/kit';
+import { t } from '../../../services/words';
 import { colors, space } from '../../../theme';
 
 export interface AlertWords {
@@ -9,11 +10,11 @@ export interface AlertWords {
   detail: string;
 }
 
-export const OVERSIZED_CODE: AlertWords = {
-  icon: 'qrcode-remove',
-  title: 'That is not a card',
-  detail: 'Its code is far too long to be on one.',
-};
+/** For a frame that no card can be taken from. */
+export function unreadableFrame(kind: 'oversized' | 'crowded'): AlertWords {
+  const icon = kind === 'crowded' ? 'cards' : 'qrcode-remove';
+  return { icon, title: t(`scan.${kind}`), detail: t(`scan.${kind}.detail`) };
+}
 
 export function Alert({
   icon,

@@ -1,22 +1,22 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Step } from '../../../engine/scan/turn';
+import type { ScanStep } from '../../../engine/scan/progress';
 import type { Framing, Size } from '../../../services/scanning/stills';
 import { colors, radius } from '../../../theme';
 
 /** What a picture keeps of the preview for each subject, and how many pixels that is worth. */
-export function framingFor(subject: Step, view: Size): Framing {
+export function framingFor(subject: ScanStep, view: Size): Framing {
   const side = Math.min(view.width, view.height) * 0.8;
   const nameWidth = Math.min(view.width * 0.86, view.height * 1.5);
   return {
-    card: { view, guide: { width: side, height: side }, maxWidth: 900 },
-    name: { view, guide: { width: nameWidth, height: nameWidth * 0.36 }, maxWidth: 640 },
-    face: { view, guide: { width: side, height: side }, maxWidth: 256 },
+    card: { view, guide: { width: side, height: side }, longestSide: 900 },
+    name: { view, guide: { width: nameWidth, height: nameWidth * 0.36 }, longestSide: 640 },
+    face: { view, guide: { width: side, height: side }, longestSide: 256 },
   }[subject];
 }
 
 /** Outlines where the subject belongs, and dims the rest. */
-export function Guide({ subject, view }: { subject: Step; view: Size }): ReactElement {
+export function Guide({ subject, view }: { subject: ScanStep; view: Size }): ReactElement {
   return <View style={[styles.guide, framingFor(subject, view).guide, subject === 'face' && styles.round]} />;
 }
 

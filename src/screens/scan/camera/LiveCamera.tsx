@@ -1,10 +1,12 @@
-import { CameraView, type BarcodeSettings } from 'expo-camera';
+import { CameraView, type BarcodeScanningResult, type BarcodeSettings } from 'expo-camera';
 import { useEffect, useImperativeHandle, useRef, useState, type ReactElement, type Ref } from 'react';
-import { StyleSheet } from 'react-native';
+import { Dimensions, Platform, StyleSheet } from 'react-native';
 import { IconButton } from '../../../components/kit';
-import type { Step } from '../../../engine/scan/turn';
+import type { ScannedCode } from '../../../engine/scan/codeBook';
+import type { ScanStep } from '../../../engine/scan/progress';
 import { services } from '../../../services';
 import { withStill, type Size, type Still } from '../../../services/scanning/stills';
+import { t } from '../../../services/words';
 import { space } from '../../../theme';
 import { framingFor, Guide } from './Guide';
 import { useSightings, type CodesHandler } from './useSightings';
@@ -12,10 +14,12 @@ import { useSightings, type CodesHandler } from './useSightings';
 export interface Lens {
   /** Lends `work` a picture of what is inside the guide. Null when the camera can't take one. */
   capture<T>(work: (still: Still) => Promise<T>): Promise<T | null>;
+  /** Reads the last card again, though it has not left the view. */
+  lookAgain(): void;
 }
 
 export interface LiveCameraProps {
-  subject: Step;
+  subject: ScanStep;
   view: Size;
   /** Null while cards should pass unnoticed. */
   onCodes: CodesHandler | null;
@@ -25,6 +29,16 @@ export interface LiveCameraProps {
 }
 
 const QR_ONLY: BarcodeSettings = { barcodeTypes: ['qr'] };
+
+/** Android's `data` is shortened for display, and is the word "null" for a code that holds no text. */
+function codeIn({ raw, data }: BarcodeScanningResult): ScannedCode {
+  return { text: raw ?? data, shortText: data === 'null' ? undefined : data };
+}
+
+/** iOS crops its picture to the preview. Android's is upright when the screen is. */
+function unturnedPicture(view: Size): Size | undefined {
+  return Platform.select({ ios: view, android: Dimensions.get('screen') });
+}
 
 export function LiveCamera({
   subject,
@@ -39,13 +53,18 @@ export function LiveCamera({
   const [torch, setTorch] = useState(false);
   // Asked too early, Android never answers.
   const [ready, setReady] = useState(false);
-  const report = useSightings(onCodes);
+  const { report, lookAgain } = useSightings(onCodes);
 
   const capture: Lens['capture'] = async (work) =>
     ready && camera.current
-      ? withStill(camera.current, framingFor(subject, view), scratchPictures, work)
+      ? withStill(
+          camera.current,
+          { ...framingFor(subject, view), unturned: unturnedPicture(view) },
+          scratchPictures,
+          work,
+        )
       : null;
-  useImperativeHandle(ref, () => ({ capture }));
+  useImperativeHandle(ref, () => ({ capture, lookAgain }));
   useEffect(() => display.keepAwake(), [display]);
 
   return (
@@ -55,7 +74,7 @@ export function LiveCamera({
         <CodeDecoder
           active={subject === 'card'}
           takeStill={() => capture(async ({ base64 }) => base64)}
-          onCode={(code) => report(code, 'still')}
+          onCode={(text) => report({ text }, 'still')}
           onFailure={onDecoderFailure}
         />
       )}
@@ -68,14 +87,14 @@ export function LiveCamera({
         enableTorch={torch}
         barcodeScannerSettings={QR_ONLY}
         // Always on, since Android restarts the camera whenever this comes or goes.
-        onBarcodeScanned={({ data }) => report(data, 'live')}
+        onBarcodeScanned={(result) => report(codeIn(result), 'live')}
         onCameraReady={() => setReady(true)}
         onMountError={onCameraFailure}
       />
       <Guide subject={subject} view={view} />
       <IconButton
         icon="flashlight"
-        label={torch ? 'Turn the light off' : 'Turn the light on'}
+        label={t(torch ? 'scan.camera.lightOff' : 'scan.camera.lightOn')}
         active={torch}
         onPress={() => setTorch(!torch)}
         style={styles.torch}

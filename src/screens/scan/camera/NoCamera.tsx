@@ -1,12 +1,18 @@
 import type { ReactElement } from 'react';
 import { Button } from '../../../components/kit';
 import { services } from '../../../services';
+import { t } from '../../../services/words';
 import { Alert } from './Alert';
 
 export function NoCamera(): ReactElement {
   return (
-    <Alert icon="camera-off" title="No camera access" detail="Permission was denied, or there is no camera.">
-      <Button small tone="quiet" label="Open settings" onPress={() => void services().openSystemSettings()} />
+    <Alert icon="camera-off" title={t('scan.camera.refused')} detail={t('scan.camera.refused.detail')}>
+      <Button
+        small
+        tone="quiet"
+        label={t('scan.camera.openSettings')}
+        onPress={() => void services().openSystemSettings()}
+      />
     </Alert>
   );
 }

@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Appear, Icon, Notice, Row, Text, useSize } from '../../../components/kit';
+import { t } from '../../../services/words';
 import { colors, maxTextScale, radius, space } from '../../../theme';
 import { LiveCamera, type LiveCameraProps } from './LiveCamera';
 import type { CameraAccess } from './useCameraAccess';
@@ -42,9 +43,7 @@ export function Viewfinder({ access, confirmation, ...camera }: Props): ReactEle
           </View>
         </View>
       </View>
-      {decoderFailed && (
-        <Notice text="The card reader did not start, so cards may not scan. Restart the app to try again." />
-      )}
+      {decoderFailed && <Notice text={t('scan.camera.noDecoder')} />}
     </>
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Divider, LinkRow, List, Sheet } from '../../../components/kit';
 import type { Deck } from '../../../data/types';
-import { counted } from '../../../engine/wording';
+import { t } from '../../../services/words';
 
 interface Props {
   decks: readonly Deck[];
@@ -11,17 +11,16 @@ interface Props {
 
 export function DeckChoiceSheet({ decks, onPick, onClose }: Props): ReactElement {
   return (
-    <Sheet fill title="Choose a deck" onClose={onClose}>
+    <Sheet fill title={t('scan.labels.chooseDeck')} onClose={onClose}>
       <List
         data={decks}
-
         estimatedItemSize={55}
         keyExtractor={({ id }) => id}
         ItemSeparatorComponent={Divider}
         renderItem={({ item }) => (
           <LinkRow
             label={item.name}
-            hint={counted(item.roleIds.length, 'card')}
+            hint={t('scan.cards', { count: item.roleIds.length })}
             onPress={() => {
               onPick(item.id);
               onClose();

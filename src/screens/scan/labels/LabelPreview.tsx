@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Path, Svg } from 'react-native-svg';
 import { Card, Row, RowLabel, Text, textRoom } from '../../../components/kit';
 import { qrDrawing } from '../../../engine/scan/labelSheet';
+import { t } from '../../../services/words';
 import { colors, radius, space } from '../../../theme';
 
 const SIDE = 64;
@@ -19,14 +20,10 @@ export function LabelPreview(): ReactElement {
             </Svg>
           </View>
           <Text variant="tiny" color={colors.ink} allowFontScaling={false}>
-            Role name
+            {t('scan.labels.sampleName')}
           </Text>
         </View>
-        <RowLabel
-          label="For cards with no code"
-          hint="Cut on the dashes, so that the name stays behind. Stick each label on its card’s back, all in the same spot."
-          style={styles.words}
-        />
+        <RowLabel label={t('scan.labels.purpose')} hint={t('scan.labels.advice')} style={styles.words} />
       </Row>
     </Card>
   );

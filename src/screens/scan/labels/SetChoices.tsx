@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { CheckRow, RowsCard } from '../../../components/kit';
 import { CARD_SETS } from '../../../data/catalog';
+import { t } from '../../../services/words';
 
 export interface SetChoice {
   setIds: readonly string[];
@@ -31,7 +32,7 @@ export function SetChoices({ value, hasCustomRoles, onChange }: Props): ReactEle
       ))}
       {hasCustomRoles && (
         <CheckRow
-          label="My custom roles"
+          label={t('scan.labels.customRoles')}
           value={value.custom}
           onChange={(custom) => onChange({ ...value, custom })}
         />

@@ -1,18 +1,14 @@
 import type { ReactElement } from 'react';
 import { Notice, Section } from '../../../components/kit';
+import { t } from '../../../services/words';
 import { DealSwitch, LastPlayersButton } from '../../seating';
 
 export function BeforeScanning({ explainCodes }: { explainCodes: boolean }): ReactElement {
   return (
     <>
-      {explainCodes && (
-        <Notice
-          tone="info"
-          text="The publisher’s card codes are not public. Pick a card’s role once, and Duskcaller knows it for good."
-        />
-      )}
+      {explainCodes && <Notice tone="info" text={t('scan.codesNotPublic')} />}
       <LastPlayersButton />
-      <Section title="Way to deal">
+      <Section title={t('scan.wayToDeal')}>
         <DealSwitch />
       </Section>
     </>

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import type { Turn } from '../../../engine/scan/turn';
+import type { ScanTurn } from '../../../engine/scan/progress';
 import type { Seating } from '../../../engine/seating/types';
+import { t } from '../../../services/words';
 import { useScan } from '../../../stores/scan';
 import { OneTap } from '../OneTap';
 import { ObjectionAlert } from './ObjectionAlert';
@@ -9,14 +10,18 @@ import { RolesLeft } from './RolesLeft';
 import { SeatNameField } from './SeatNameField';
 
 /** Scan Setup without a camera: one tap a player. */
-export function ManualPick({ turn, seating }: { turn: Turn; seating: Seating }): ReactElement {
+export function ManualPick({ turn, seating }: { turn: ScanTurn; seating: Seating }): ReactElement {
   const { objection, pick } = useScan();
   if (objection) return <ObjectionAlert objection={objection} />;
   return (
-    <Prompt turn={turn} advice="Pick their role, with the screen out of sight.">
-      {!seating.rematch && <SeatNameField seat={turn.seat} />}
+    <Prompt turn={turn} advice={t('scan.advice.byHand')}>
+      {!seating.scan.returning.includes(turn.seat) && <SeatNameField seat={turn.seat} />}
       <OneTap key={turn.seat}>
-        <RolesLeft seating={seating} onPick={(roleId) => pick(turn, { roleId, cardCode: null })} />
+        <RolesLeft
+          seating={seating}
+          seat={turn.seat}
+          onPick={(roleId) => pick(turn, { roleId, cardCode: null })}
+        />
       </OneTap>
     </Prompt>
   );

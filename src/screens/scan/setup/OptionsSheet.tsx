@@ -1,30 +1,25 @@
 import type { ReactElement } from 'react';
 import { LinkRow, RowsCard, Sheet, SwitchRow } from '../../../components/kit';
-import type { StepChoice } from '../../../engine/scan/turn';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
+import { t } from '../../../services/words';
 import { useScan } from '../../../stores/scan';
 import { useSettings } from '../../../stores/settings';
 import { colors } from '../../../theme';
 import { DealSwitch, discardSetUp } from '../../seating';
 
 interface Props {
-  deckId: string | null;
   onOpen: (sheet: 'players' | 'pullList') => void;
   onClose: () => void;
 }
 
-export function OptionsSheet({ deckId, onOpen, onClose }: Props): ReactElement {
-  const { readNames, takeFaces, update } = useSettings();
-  const { interrupt, dropUnwantedSteps } = useScan();
+export function OptionsSheet({ onOpen, onClose }: Props): ReactElement {
+  const { readNames, takeFaces } = useSettings();
+  const { clear, chooseSteps } = useScan();
   const navigation = useAppNavigation();
 
-  function choose(choice: Partial<StepChoice>): void {
-    update(choice);
-    dropUnwantedSteps();
-  }
-
   function openPlayers(): void {
-    interrupt();
+    // Seats may move, so nothing may point at one.
+    clear();
     onOpen('players');
   }
 
@@ -38,38 +33,42 @@ export function OptionsSheet({ deckId, onOpen, onClose }: Props): ReactElement {
   }
 
   return (
-    <Sheet title="Scan options" onClose={onClose}>
+    <Sheet title={t('scan.options')} onClose={onClose}>
       <RowsCard>
         <SwitchRow
           icon="format-letter-case"
-          label="Read name cards"
+          label={t('scan.options.readNames')}
           value={readNames}
-          onChange={(on) => choose({ readNames: on })}
+          onChange={(on) => chooseSteps({ readNames: on })}
         />
         <SwitchRow
           icon="camera"
-          label="Take face photos"
+          label={t('scan.options.takeFaces')}
           value={takeFaces}
-          onChange={(on) => choose({ takeFaces: on })}
+          onChange={(on) => chooseSteps({ takeFaces: on })}
         />
       </RowsCard>
       <DealSwitch />
       <RowsCard>
-        <LinkRow icon="account-multiple" label="Add or drop players" onPress={openPlayers} />
-        <LinkRow icon="format-list-checks" label="Pull list" onPress={() => onOpen('pullList')} />
+        <LinkRow icon="account-multiple" label={t('scan.options.players')} onPress={openPlayers} />
+        <LinkRow
+          icon="format-list-checks"
+          label={t('scan.options.pullList')}
+          onPress={() => onOpen('pullList')}
+        />
         <LinkRow
           icon="qrcode-scan"
-          label="Teach my cards"
+          label={t('scan.teach.title')}
           onPress={() => leaveFor(() => navigation.navigate('TeachCards'))}
         />
         <LinkRow
           icon="printer"
-          label="Print card labels"
-          onPress={() => leaveFor(() => navigation.navigate('Labels', { deckId }))}
+          label={t('scan.options.labels')}
+          onPress={() => leaveFor(() => navigation.navigate('Labels', { forSetUp: true }))}
         />
         <LinkRow
           icon="trash-can"
-          label="Discard this setup"
+          label={t('scan.options.discard')}
           color={colors.red}
           onPress={() => void discard()}
         />

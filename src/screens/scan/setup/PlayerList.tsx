@@ -5,27 +5,32 @@ import { roleOf } from '../../../data/catalog';
 import { nameProblems } from '../../../engine/seating/begin';
 import { isEmptySeat } from '../../../engine/seating/seats';
 import type { Seating } from '../../../engine/seating/types';
-import { useRoleIndex } from '../../../stores/customRoles';
+import { t } from '../../../services/words';
+import { useSetUpCollection } from '../../../stores/seating';
 import { useScan } from '../../../stores/scan';
 import { SeatTile, TILE_MARGIN } from './SeatTile';
 
 interface Props {
   seating: Seating;
+  /** The seats to list, when not all. */
+  only?: readonly number[];
   currentSeat: number | null;
   onOpen: (seat: number) => void;
 }
 
-export function PlayerList({ seating: { seats }, currentSeat, onOpen }: Props): ReactElement | null {
-  const index = useRoleIndex();
+export function PlayerList({ seating: { seats }, only, currentSeat, onOpen }: Props): ReactElement | null {
+  const { index } = useSetUpCollection();
   const rolesShown = useScan((store) => store.showing === 'roles');
   const problems = nameProblems(seats);
   const listed = useScreenfulFirst(
-    seats.flatMap((player, seat) => (isEmptySeat(player) ? [] : { player, seat })),
+    seats.flatMap((player, seat) =>
+      isEmptySeat(player) || only?.includes(seat) === false ? [] : { player, seat },
+    ),
   );
 
   if (listed.length === 0) return null;
   return (
-    <View role="group" aria-label="Players" style={styles.grid}>
+    <View role="group" aria-label={t('scan.players')} style={styles.grid}>
       {listed.map(({ player, seat }) => (
         <SeatTile
           key={seat}

@@ -3,15 +3,16 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, Row, Text } from '../../../components/kit';
 import { Face } from '../../../components/players/Face';
 import { seatName } from '../../../engine/names';
-import type { Step, Turn } from '../../../engine/scan/turn';
+import type { ScanStep, ScanTurn } from '../../../engine/scan/progress';
 import { EMPTY_SEAT } from '../../../engine/seating/types';
+import { t } from '../../../services/words';
 import { useSeating } from '../../../stores/seating';
 import { colors, radius, space } from '../../../theme';
 
-const STEP_ICONS: Record<Step, string> = { card: 'qrcode', name: 'format-letter-case', face: 'account' };
+const STEP_ICONS: Record<ScanStep, string> = { card: 'qrcode', name: 'format-letter-case', face: 'account' };
 
 interface Props {
-  turn: Turn;
+  turn: ScanTurn;
   advice?: string;
   children?: ReactNode;
 }
@@ -31,14 +32,14 @@ export function Prompt({ turn: { seat, step, steps }, advice, children }: Props)
           numberOfLines={2}
           style={styles.title}
         >
-          {`${seatName(step === 'name' ? '' : name, seat)}’s ${step}`}
+          {t(`scan.heading.${step}`, { player: seatName(step === 'name' ? '' : name, seat) })}
         </Text>
         {steps.length > 1 && (
           <Row
             gap={space.xs}
             accessible
             role="img"
-            aria-label={`Step ${steps.indexOf(step) + 1} of ${steps.length}`}
+            aria-label={t('scan.step', { step: steps.indexOf(step) + 1, steps: steps.length })}
           >
             {steps.map((each) => (
               <View key={each} style={[styles.step, each === step && styles.currentStep]}>

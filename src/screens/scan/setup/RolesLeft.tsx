@@ -1,23 +1,28 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Pill, Row, textRoom } from '../../../components/kit';
+import { withCard } from '../../../engine/scan/scannedCards';
 import type { Seating } from '../../../engine/seating/types';
+import { t } from '../../../services/words';
+import { useSetUpCollection } from '../../../stores/seating';
 import { colors, radius, teamColors } from '../../../theme';
 import { AnyRoleSheet } from '../AnyRoleSheet';
 import { useCardsLeft } from './useCardsLeft';
 
 interface Props {
   seating: Seating;
+  /** Its own card is among those offered. */
+  seat: number;
   onPick: (roleId: string) => void;
 }
 
 const SCREENFUL = 26;
 
-export function RolesLeft({ seating, onPick }: Props): ReactElement {
-  const cardsLeft = useCardsLeft(seating, SCREENFUL);
+export function RolesLeft({ seating, seat, onPick }: Props): ReactElement {
+  const cardsLeft = useCardsLeft(withCard(seating, seat, null, useSetUpCollection().index), SCREENFUL);
   const [searching, setSearching] = useState(false);
   return (
-    <Row wrap role="group" aria-label="Roles left" style={styles.grid}>
+    <Row wrap role="group" aria-label={t('scan.rolesLeft')} style={styles.grid}>
       {cardsLeft.map((cards) => (
         <Pill
           key={cards.role.id}
@@ -29,13 +34,15 @@ export function RolesLeft({ seating, onPick }: Props): ReactElement {
         />
       ))}
       <Pill
-        label="Another role"
+        label={t('scan.anotherRole')}
         icon="magnify"
         iconColor={colors.muted}
         onPress={() => setSearching(true)}
         style={[styles.choice, styles.another]}
       />
-      {searching && <AnyRoleSheet title="Another role" onPick={onPick} onClose={() => setSearching(false)} />}
+      {searching && (
+        <AnyRoleSheet title={t('scan.anotherRole')} onPick={onPick} onClose={() => setSearching(false)} />
+      )}
     </Row>
   );
 }

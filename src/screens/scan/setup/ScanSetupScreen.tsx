@@ -1,16 +1,18 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
-import { IconButton, Notice, Screen } from '../../../components/kit';
+import { IconButton, Screen } from '../../../components/kit';
 import { seatName } from '../../../engine/names';
-import { scannedCount, type Turn } from '../../../engine/scan/turn';
+import type { ScannedCode } from '../../../engine/scan/codeBook';
+import type { ScanTurn } from '../../../engine/scan/progress';
+import { currentTurn, scannedCount } from '../../../engine/scan/turn';
 import { needsAnswer } from '../../../engine/scan/verdict';
-import { deckChange } from '../../../engine/seating/players';
 import type { Seating } from '../../../engine/seating/types';
-import { useRoleIndex } from '../../../stores/customRoles';
-import { useScan, useTurn } from '../../../stores/scan';
+import { t } from '../../../services/words';
+import { useScan } from '../../../stores/scan';
 import { useSeating } from '../../../stores/seating';
-import { BeginBar } from '../../seating';
+import { useSettings } from '../../../stores/settings';
+import { BeginBar, DeckNotices } from '../../seating';
 import type { Lens } from '../camera/LiveCamera';
 import { NoCamera } from '../camera/NoCamera';
 import { useCameraAccess } from '../camera/useCameraAccess';
@@ -27,11 +29,11 @@ import { TurnPrompt } from './TurnPrompt';
 export function ScanSetupScreen(): ReactElement {
   const seating = useSeating((store) => store.seating);
   // The set-up is gone a moment before the screen is.
-  if (!seating) return <Screen title="Scan Setup" back />;
+  if (!seating) return <Screen title={t('scan.title')} back />;
   return <ScanSetup key={seating.seed} seating={seating} />;
 }
 
-function scanFrame(turn: Turn, codes: string[]): boolean {
+function scanFrame(turn: ScanTurn, codes: ScannedCode[]): boolean {
   useScan.getState().scan(turn, codes);
   return useScan.getState().objection?.kind !== 'crowded';
 }
@@ -39,15 +41,14 @@ function scanFrame(turn: Turn, codes: string[]): boolean {
 function ScanSetup({ seating }: { seating: Seating }): ReactElement {
   const access = useCameraAccess();
   const hasCamera = access.state !== 'unavailable';
-  const turn = useTurn(hasCamera);
-  const index = useRoleIndex();
-  const { objection, lastSeat, show, reset } = useScan();
+  const turn = currentTurn(seating, useSettings(), hasCamera);
+  const { objection, lastSeat, show, clear } = useScan();
   const [sheet, setSheet] = useState<OpenSheet | null>(null);
   const lens = useRef<Lens>(null);
   const scroller = useRef<KeyboardAwareScrollViewRef>(null);
   const openSeat = useCallback((seat: number) => setSheet({ kind: 'seat', seat }), []);
 
-  useEffect(() => reset, [reset]);
+  useEffect(() => clear, [clear]);
   // At a large table, the list may have scrolled the viewfinder out of sight.
   useEffect(() => {
     scroller.current?.scrollTo({ y: 0, animated: false });
@@ -58,12 +59,16 @@ function ScanSetup({ seating }: { seating: Seating }): ReactElement {
   const wantsCard = turn?.step === 'card' && sheet === null && !needsAnswer(objection);
   return (
     <Screen
-      title="Scan Setup"
-      subtitle={`${scanned} of ${seating.seats.length} players`}
+      title={t('scan.title')}
+      subtitle={t('scan.progress', { scanned, count: seating.seats.length })}
       back
       scrollRef={scroller}
       actions={
-        <IconButton icon="tune-variant" label="Scan options" onPress={() => setSheet({ kind: 'options' })} />
+        <IconButton
+          icon="tune-variant"
+          label={t('scan.options')}
+          onPress={() => setSheet({ kind: 'options' })}
+        />
       }
       footer={
         turn ? (
@@ -80,7 +85,7 @@ function ScanSetup({ seating }: { seating: Seating }): ReactElement {
         )
       }
     >
-      {scanned === 0 && <Notice tone="warning" text={deckChange(seating, index)} />}
+      {scanned === 0 && <DeckNotices />}
       {turn && hasCamera && (
         <>
           <Viewfinder
@@ -91,7 +96,7 @@ function ScanSetup({ seating }: { seating: Seating }): ReactElement {
             confirmation={
               lastSeat === null
                 ? null
-                : `${seatName(seating.seats[lastSeat]?.name ?? '', lastSeat)}: card scanned`
+                : t('scan.cardScanned', { player: seatName(seating.seats[lastSeat]?.name ?? '', lastSeat) })
             }
           />
           <TurnPrompt key={`${turn.seat} ${turn.step}`} turn={turn} lens={lens} />

@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { TextField, toast } from '../../../components/kit';
 import { seatNameProblem } from '../../../engine/scan/turn';
-import { enterName } from '../../../engine/seating/naming';
+import { t, words } from '../../../services/words';
 import { useSeating } from '../../../stores/seating';
 import { space } from '../../../theme';
-import { PastNameChips } from '../../seating';
+import { NameInput, PastNameChips } from '../../seating';
 
 interface Props {
   seat: number;
@@ -14,36 +13,42 @@ interface Props {
   /** Called before the moderator changes anything. */
   onEdit?: () => void;
   onSubmit?: () => void;
+  onListSeated?: () => void;
   onPickPastName?: (name: string) => void;
 }
 
-export function SeatNameField({ seat, offer, onEdit, onSubmit, onPickPastName }: Props): ReactElement {
-  const { seating, replace } = useSeating();
+export function SeatNameField({
+  seat,
+  offer,
+  onEdit,
+  onSubmit,
+  onListSeated,
+  onPickPastName,
+}: Props): ReactElement {
+  const { seating, updateSeat } = useSeating();
   const seats = seating?.seats ?? [];
   const typed = seats[seat]?.name ?? '';
   const shown = offer ?? typed;
+  const problem = seatNameProblem(shown, seat, seats);
 
-  function rename(text: string): void {
-    if (!seating) return;
-    const entry = enterName(seating, seat, text);
+  function rename(name: string): void {
     onEdit?.();
-    replace(entry.seating);
-    if (entry.report) toast.warning('Check the names', entry.report);
+    updateSeat(seat, { name });
   }
 
   return (
     <View style={styles.field}>
-      <TextField
-        label="Name"
+      <NameInput
+        seat={seat}
+        label={t('scan.name')}
         hideLabel
-        placeholder="Name"
+        placeholder={t('scan.name')}
         value={shown}
-        error={seatNameProblem(shown, seat, seats)}
-        autoCapitalize="words"
-        autoCorrect={false}
+        error={problem && words(problem)}
         onFocus={onEdit}
         onChangeText={rename}
         onSubmitEditing={onSubmit}
+        onSeated={onListSeated}
       />
       <PastNameChips typed={typed} onPick={onPickPastName ?? rename} />
     </View>

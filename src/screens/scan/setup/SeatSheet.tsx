@@ -2,11 +2,14 @@ import type { ReactElement } from 'react';
 import { ask, Button, LinkRow, Row, RowsCard, Sheet } from '../../../components/kit';
 import { Face } from '../../../components/players/Face';
 import { seatName } from '../../../engine/names';
-import type { Step, Turn } from '../../../engine/scan/turn';
-import { isEmptySeat, moveSeat, vacateSeat } from '../../../engine/seating/seats';
+import type { ScanStep, ScanTurn } from '../../../engine/scan/progress';
+import { CARDS_ONLY, turnAt } from '../../../engine/scan/turn';
+import { isEmptySeat, moveSeat } from '../../../engine/seating/seats';
 import { EMPTY_SEAT, type Seating } from '../../../engine/seating/types';
+import { t } from '../../../services/words';
 import { useScan } from '../../../stores/scan';
 import { useSeating } from '../../../stores/seating';
+import { useSettings } from '../../../stores/settings';
 import { useTaughtCards } from '../../../stores/taughtCards';
 import { colors } from '../../../theme';
 import { SeatNameField } from './SeatNameField';
@@ -16,7 +19,7 @@ interface Props {
   seating: Seating;
   hasCamera: boolean;
   onMoved: (seat: number) => void;
-  onPickRole: (turn: Turn, cardCode: string | null) => void;
+  onPickRole: (turn: ScanTurn, cardCode: string | null) => void;
   onClose: () => void;
 }
 
@@ -24,41 +27,47 @@ interface Props {
 async function codeToCorrect(cardCode: string | null): Promise<string | null> {
   if (cardCode === null || !useTaughtCards.getState().cards.has(cardCode)) return null;
   const wrong = await ask({
-    title: 'Was this card taught wrong?',
-    message: 'Then the role that you pick is remembered for it.',
-    confirmLabel: 'Correct it',
-    cancelLabel: 'No',
+    title: t('scan.taughtWrong.question'),
+    message: t('scan.taughtWrong.detail'),
+    confirmLabel: t('scan.taughtWrong.yes'),
+    cancelLabel: t('scan.taughtWrong.no'),
   });
   return wrong ? cardCode : null;
 }
 
 export function SeatSheet({ seat, seating, hasCamera, onMoved, onPickRole, onClose }: Props): ReactElement {
-  const { redo, interrupt } = useScan();
+  const { startTurn, clear } = useScan();
   const change = useSeating((store) => store.change);
   const player = seating.seats[seat] ?? EMPTY_SEAT;
   const name = seatName(player.name, seat);
+  const turnFor = (step: ScanStep): ScanTurn =>
+    turnAt(seating, seat, step, hasCamera ? useSettings.getState() : CARDS_ONLY);
 
-  function redoStep(step: Step): void {
-    redo(seat, step);
+  function redoStep(step: ScanStep): void {
+    startTurn(turnFor(step));
     onClose();
   }
 
   async function changeRole(): Promise<void> {
     const cardCode = await codeToCorrect(player.cardCode);
-    onPickRole(redo(seat, 'card'), cardCode);
+    onPickRole(turnFor('card'), cardCode);
   }
 
   function move(to: number): void {
-    interrupt();
+    clear();
     change((old) => moveSeat(old, seat, to));
     onMoved(to);
   }
 
   async function remove(): Promise<void> {
-    const message = 'The players after them move up a seat.';
-    if (!(await ask({ title: `Remove ${name}?`, message, confirmLabel: 'Remove', danger: true }))) return;
-    interrupt();
-    change((old) => vacateSeat(old, seat));
+    const confirmed = await ask({
+      title: t('scan.remove.question', { player: name }),
+      message: t('scan.remove.detail'),
+      confirmLabel: t('scan.remove.confirm'),
+      danger: true,
+    });
+    if (!confirmed) return;
+    useScan.getState().remove(seat);
     onClose();
   }
 
@@ -75,7 +84,7 @@ export function SeatSheet({ seat, seating, hasCamera, onMoved, onPickRole, onClo
           small
           tone="quiet"
           flex={1}
-          label="Move earlier"
+          label={t('scan.seat.moveEarlier')}
           disabled={seat === 0}
           onPress={() => move(seat - 1)}
         />
@@ -83,7 +92,7 @@ export function SeatSheet({ seat, seating, hasCamera, onMoved, onPickRole, onClo
           small
           tone="quiet"
           flex={1}
-          label="Move later"
+          label={t('scan.seat.moveLater')}
           disabled={seating.seats.slice(seat + 1).every(isEmptySeat)}
           onPress={() => move(seat + 1)}
         />
@@ -92,24 +101,28 @@ export function SeatSheet({ seat, seating, hasCamera, onMoved, onPickRole, onClo
         {hasCamera && (
           <LinkRow
             icon="qrcode"
-            label={player.roleId ? 'Rescan card' : 'Scan card'}
+            label={player.roleId ? t('scan.seat.rescan') : t('scan.seat.scan')}
             onPress={() => redoStep('card')}
           />
         )}
-        <LinkRow icon="cards" label="Pick role by hand" onPress={() => void changeRole()} />
+        <LinkRow icon="cards" label={t('scan.seat.pick')} onPress={() => void changeRole()} />
         {hasCamera && (
-          <LinkRow icon="format-letter-case" label="Read name card" onPress={() => redoStep('name')} />
+          <LinkRow
+            icon="format-letter-case"
+            label={t('scan.seat.readName')}
+            onPress={() => redoStep('name')}
+          />
         )}
         {hasCamera && (
           <LinkRow
             icon="camera"
-            label={player.photoId ? 'Retake photo' : 'Add photo'}
+            label={player.photoId ? t('scan.seat.retakePhoto') : t('scan.seat.addPhoto')}
             onPress={() => redoStep('face')}
           />
         )}
         <LinkRow
           icon="trash-can"
-          label="Remove from the list"
+          label={t('scan.seat.remove')}
           color={colors.red}
           onPress={() => void remove()}
         />

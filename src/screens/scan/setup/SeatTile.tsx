@@ -5,6 +5,7 @@ import { Face } from '../../../components/players/Face';
 import type { Role } from '../../../data/types';
 import type { SeatSetup } from '../../../engine/game/record';
 import { seatName } from '../../../engine/names';
+import { roleName, t } from '../../../services/words';
 import { chosenRim, colors, goldRim, radius, space, teamColors } from '../../../theme';
 
 export const TILE_MARGIN = 3;
@@ -32,7 +33,7 @@ export const SeatTile = memo(function SeatTile({
 }: Props): ReactElement {
   const name = seatName(player.name, seat);
   const scanned = player.roleId !== null;
-  const card = role?.name ?? (scanned ? 'scanned' : 'not scanned');
+  const card = role ?? t(scanned ? 'scan.tile.scanned' : 'scan.tile.notScanned');
   return (
     <View style={styles.cell}>
       <View aria-hidden style={[styles.tile, !scanned && styles.waiting, current && chosenRim]}>
@@ -54,7 +55,7 @@ export const SeatTile = memo(function SeatTile({
             maxFontSizeMultiplier={1.3}
             style={styles.role}
           >
-            {role.name}
+            {roleName(role)}
           </Text>
         )}
         <Text variant="tiny" maxFontSizeMultiplier={1.3} style={styles.number}>
@@ -67,7 +68,7 @@ export const SeatTile = memo(function SeatTile({
         )}
       </View>
       <Tap
-        aria-label={`${seat + 1}. ${name}, ${card}${badName ? ', needs another name' : ''}`}
+        aria-label={t(badName ? 'scan.tile.badName' : 'scan.tile', { seat: seat + 1, player: name, card })}
         onPress={() => onOpen(seat)}
         style={styles.target}
         pressedStyle={styles.pressed}

@@ -2,9 +2,10 @@ import { useEffect, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Notice, Pill, Row, Section, Tag } from '../../../components/kit';
 import { scannedCount } from '../../../engine/scan/turn';
-import { unscannedRoles } from '../../../engine/scan/verdict';
+import { unscannedRoles } from '../../../engine/scan/scannedCards';
 import type { Seating } from '../../../engine/seating/types';
 import { services } from '../../../services';
+import { t } from '../../../services/words';
 import { useScan } from '../../../stores/scan';
 import { colors } from '../../../theme';
 import { SpareCardNote } from '../../seating';
@@ -17,7 +18,7 @@ export function Secrets({ seating }: { seating: Seating }): ReactElement {
 
   if (scannedCount(seating) === 0) {
     return (
-      <Section title="Not scanned yet">
+      <Section title={t('scan.notScannedYet')}>
         <RedMarks seating={seating} />
       </Section>
     );
@@ -26,7 +27,7 @@ export function Secrets({ seating }: { seating: Seating }): ReactElement {
     <>
       <Reveals unscanned={unscannedRoles(seating).length} />
       {showing === 'unscanned' && <RedMarks seating={seating} />}
-      {showing === 'roles' && <SpareCardNote roleIds={seating.roleIds} seed={seating.seed} />}
+      {showing === 'roles' && <SpareCardNote />}
     </>
   );
 }
@@ -38,10 +39,10 @@ function Reveals({ unscanned }: { unscanned: number }): ReactElement {
   return (
     <Row wrap style={styles.reveals}>
       {unscanned === 0 ? (
-        <Notice tone="success" text="Everyone has a role" />
+        <Notice tone="success" text={t('scan.allScanned')} />
       ) : (
         <Pill
-          label={`${unscanned} not scanned`}
+          label={t('scan.notScanned', { count: unscanned })}
           icon="alert-circle"
           iconColor={colors.red}
           aria-expanded={showing === 'unscanned'}
@@ -50,7 +51,7 @@ function Reveals({ unscanned }: { unscanned: number }): ReactElement {
         />
       )}
       <Pill
-        label={rolesShown ? 'Hide roles' : 'Show roles'}
+        label={rolesShown ? t('scan.hideRoles') : t('scan.showRoles')}
         icon={rolesShown ? 'eye-off' : 'eye'}
         onPress={() => show(rolesShown ? null : 'roles')}
       />
@@ -64,7 +65,7 @@ const MARKS_IN_VIEW = 20;
 function RedMarks({ seating }: { seating: Seating }): ReactElement {
   const cardsLeft = useCardsLeft(seating, MARKS_IN_VIEW);
   return (
-    <Row wrap gap={6} role="group" aria-label="Not scanned yet">
+    <Row wrap gap={6} role="group" aria-label={t('scan.notScannedYet')}>
       {cardsLeft.map((cards) => (
         <Tag key={cards.role.id} label={cards.label} icon="alert-circle" color={colors.red} />
       ))}

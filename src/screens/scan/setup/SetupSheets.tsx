@@ -1,17 +1,15 @@
 import type { ReactElement } from 'react';
-import { Sheet } from '../../../components/kit';
-import type { Turn } from '../../../engine/scan/turn';
+import type { ScanTurn } from '../../../engine/scan/progress';
 import type { Seating } from '../../../engine/seating/types';
-import { useScan } from '../../../stores/scan';
 import { PlayersSheet, PullListSheet } from '../../seating';
 import { OptionsSheet } from './OptionsSheet';
-import { RolesLeft } from './RolesLeft';
+import { PickRoleSheet } from './PickRoleSheet';
 import { SeatSheet } from './SeatSheet';
 
 export type OpenSheet =
   | { kind: 'options' | 'players' | 'pullList' }
   | { kind: 'seat'; seat: number }
-  | { kind: 'pick'; turn: Turn; cardCode: string | null };
+  | { kind: 'pick'; turn: ScanTurn; cardCode: string | null };
 
 interface Props {
   sheet: OpenSheet;
@@ -21,11 +19,10 @@ interface Props {
 }
 
 export function SetupSheets({ sheet, seating, hasCamera, onChange }: Props): ReactElement {
-  const pick = useScan((store) => store.pick);
   const close = (): void => onChange(null);
   switch (sheet.kind) {
     case 'options':
-      return <OptionsSheet deckId={seating.deckId} onOpen={(kind) => onChange({ kind })} onClose={close} />;
+      return <OptionsSheet onOpen={(kind) => onChange({ kind })} onClose={close} />;
     case 'players':
       return <PlayersSheet onClose={close} />;
     case 'pullList':
@@ -42,16 +39,6 @@ export function SetupSheets({ sheet, seating, hasCamera, onChange }: Props): Rea
         />
       );
     case 'pick':
-      return (
-        <Sheet title="Pick role" subtitle="Keep the screen out of sight." onClose={close}>
-          <RolesLeft
-            seating={seating}
-            onPick={(roleId) => {
-              close();
-              pick(sheet.turn, { roleId, cardCode: sheet.cardCode });
-            }}
-          />
-        </Sheet>
-      );
+      return <PickRoleSheet turn={sheet.turn} cardCode={sheet.cardCode} seating={seating} onClose={close} />;
   }
 }

@@ -1,6 +1,7 @@
 import { useState, type ReactElement, type RefObject } from 'react';
 import { Button, Row, toast } from '../../../components/kit';
-import type { Turn } from '../../../engine/scan/turn';
+import type { ScanTurn } from '../../../engine/scan/progress';
+import { t } from '../../../services/words';
 import { useScan } from '../../../stores/scan';
 import { useSeating } from '../../../stores/seating';
 import type { Lens } from '../camera/LiveCamera';
@@ -8,7 +9,7 @@ import { OneTap } from '../OneTap';
 import { useNameStep } from './useNameStep';
 
 interface Props {
-  turn: Turn;
+  turn: ScanTurn;
   lens: RefObject<Lens | null>;
   hasCamera: boolean;
   /** With the code to remember the role by, if there is one. */
@@ -43,27 +44,41 @@ function Pair({ aside, main }: { aside: Action; main: Action }): ReactElement {
   );
 }
 
-function CardButtons({ turn, hasCamera, onPickRole }: Props): ReactElement {
-  const { objection, accept, dismiss } = useScan();
-  const retry = { label: hasCamera ? 'Retry' : 'Cancel', onPress: dismiss };
-  const pickRole = (code: string | null): Action => ({ label: 'Pick role', onPress: () => onPickRole(code) });
+function CardButtons({ turn, lens, hasCamera, onPickRole }: Props): ReactElement {
+  const { objection, accept, finishStep, clear } = useScan();
+  const rescanning = useSeating(({ seating }) => Boolean(seating?.seats[turn.seat]?.roleId));
+  const retry: Action = {
+    label: t(hasCamera ? 'common.retry' : 'common.cancel'),
+    onPress() {
+      clear();
+      lens.current?.lookAgain();
+    },
+  };
+  const pickRole = (code: string | null): Action => ({
+    label: t('scan.pickRole'),
+    onPress: () => onPickRole(code),
+  });
 
   if (objection?.kind === 'unknown') return <Pair aside={retry} main={pickRole(objection.code)} />;
   if (objection?.kind === 'tooMany') return <Pair aside={retry} main={pickRole(objection.card.cardCode)} />;
   if (objection?.kind === 'outside') {
     const acceptCard = (): void => {
       accept(turn, objection.card);
-      toast.info('Deck updated');
+      toast.info(t('scan.deckUpdated'));
     };
-    return <Pair aside={retry} main={{ label: 'Accept card', onPress: acceptCard }} />;
+    return <Pair aside={retry} main={{ label: t('scan.acceptCard'), onPress: acceptCard }} />;
   }
-  if (objection?.kind === 'duplicate' && objection.copiesLeft) {
-    return <Button label="This is another card" onPress={() => accept(turn, objection.card)} />;
+  if (objection?.kind === 'duplicate' && objection.mayBeCopy) {
+    return <Button label={t('scan.anotherCard')} onPress={() => accept(turn, objection.card)} />;
   }
   return (
     <Row>
       {hasCamera && <Button tone="quiet" flex={1} {...pickRole(null)} />}
-      <Button label="Begin" flex={1} disabled onPress={() => undefined} />
+      {rescanning ? (
+        <Button label={t('scan.keepCard')} flex={1} onPress={() => finishStep(turn)} />
+      ) : (
+        <Button label={t('scan.begin')} flex={1} disabled onPress={() => undefined} />
+      )}
     </Row>
   );
 }
@@ -72,8 +87,8 @@ function NameButtons({ turn }: Props): ReactElement {
   const { usable, confirm, skip } = useNameStep(turn);
   return (
     <Pair
-      aside={{ label: 'Skip', onPress: skip }}
-      main={{ label: 'Use name', onPress: confirm, disabled: !usable }}
+      aside={{ label: t('scan.skip'), onPress: skip }}
+      main={{ label: t('scan.useName'), onPress: confirm, disabled: !usable }}
     />
   );
 }
@@ -87,16 +102,16 @@ function FaceButtons({ turn, lens }: Props): ReactElement {
     const photo = await lens.current?.capture(async ({ base64 }) => base64);
     setBusy(false);
     // The step may have been skipped, or the seats moved, while the camera worked.
-    if (useScan.getState().openTurn !== turn) return;
-    if (!photo) return toast.error('Could not take the photo', 'Try again. If the phone is full, skip it.');
+    if (useSeating.getState().seating?.scan.turns[0] !== turn) return;
+    if (!photo) return toast.error(t('scan.photoFailed'), t('scan.photoFailed.detail'));
     useSeating.getState().setFace(turn.seat, photo);
     finishStep(turn);
   }
 
   return (
     <Pair
-      aside={{ label: 'Skip', onPress: () => finishStep(turn) }}
-      main={{ label: 'Take photo', onPress: () => void takePhoto(), disabled: busy }}
+      aside={{ label: t('scan.skip'), onPress: () => finishStep(turn) }}
+      main={{ label: t('scan.takePhoto'), onPress: () => void takePhoto(), disabled: busy }}
     />
   );
 }

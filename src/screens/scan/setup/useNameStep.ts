@@ -1,5 +1,6 @@
 import { Keyboard } from 'react-native';
-import { seatNameProblem, type Turn } from '../../../engine/scan/turn';
+import type { ScanTurn } from '../../../engine/scan/progress';
+import { seatNameProblem } from '../../../engine/scan/turn';
 import { useScan } from '../../../stores/scan';
 import { useSeating } from '../../../stores/seating';
 
@@ -9,11 +10,13 @@ interface NameStep {
   usable: boolean;
   adoptReadName: () => void;
   confirm: () => void;
+  /** Ends the step if a pasted list has named this player, since Skip would undo that. */
+  keepListedName: () => void;
   skip: () => void;
   finishWith: (name: string) => void;
 }
 
-export function useNameStep(turn: Turn): NameStep {
+export function useNameStep(turn: ScanTurn): NameStep {
   const { readName, offerName, finishStep } = useScan();
   const { seating, updateSeat } = useSeating();
   const seats = seating?.seats ?? [];
@@ -35,6 +38,10 @@ export function useNameStep(turn: Turn): NameStep {
       offerName(null);
     },
     confirm: () => valid && finishWith(name),
+    keepListedName() {
+      const listed = useSeating.getState().seating?.seats[turn.seat]?.name;
+      if (listed) finishWith(listed);
+    },
     skip: () => finishWith(turn.formerName),
   };
 }

@@ -3,8 +3,9 @@ import { Button } from '../../../components/kit';
 import { roleOf } from '../../../data/catalog';
 import type { Role } from '../../../data/types';
 import type { Lesson } from '../../../engine/scan/teaching';
+import { t } from '../../../services/words';
 import { useRoleIndex } from '../../../stores/customRoles';
-import { Alert, OVERSIZED_CODE } from '../camera/Alert';
+import { Alert, unreadableFrame } from '../camera/Alert';
 
 interface Props {
   lesson: Lesson;
@@ -14,17 +15,18 @@ interface Props {
 
 export function LessonAlert({ lesson, role, onTeach }: Props): ReactElement | null {
   const index = useRoleIndex();
-  if (lesson.kind === 'oversized') return <Alert {...OVERSIZED_CODE} />;
+  if (!('code' in lesson)) return <Alert {...unreadableFrame(lesson.kind)} />;
   const override = (
-    <Button small label={`Teach as ${role.name}`} tone="quiet" onPress={() => onTeach(lesson.code)} />
+    <Button
+      small
+      label={t('scan.teach.teachAs', { role })}
+      tone="quiet"
+      onPress={() => onTeach(lesson.code)}
+    />
   );
   if (lesson.kind === 'webAddress') {
     return (
-      <Alert
-        icon="link-off"
-        title="That code is a web address"
-        detail="It was not opened. Teach it only if it is on this card."
-      >
+      <Alert icon="link-off" title={t('scan.teach.webAddress')} detail={t('scan.teach.webAddress.detail')}>
         {override}
       </Alert>
     );
@@ -33,8 +35,8 @@ export function LessonAlert({ lesson, role, onTeach }: Props): ReactElement | nu
   return (
     <Alert
       icon="swap-horizontal"
-      title={`This card is known as ${roleOf(index, lesson.roleId).name}`}
-      detail="Nothing has changed."
+      title={t('scan.teach.otherRole', { role: roleOf(index, lesson.roleId) })}
+      detail={t('scan.teach.otherRole.detail')}
     >
       {override}
     </Alert>

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Icon, IconButton, Notice, Row, RowsCard, Text } from '../../../components/kit';
 import type { Role } from '../../../data/types';
 import { codesTaughtAs } from '../../../engine/scan/teaching';
+import { t } from '../../../services/words';
 import { useTaughtCards } from '../../../stores/taughtCards';
 import { colors, space } from '../../../theme';
 
@@ -19,23 +20,25 @@ export function TaughtCardList({ role, onCorrect, onForget }: Props): ReactEleme
   );
   return (
     <>
-      <Notice tone="info" text={`Sweep the back of each ${role.name} card past the camera.`} />
+      <Notice tone="info" text={t('scan.teach.advice', { role })} />
       {codes.length > 0 && (
         <RowsCard>
           {codes.map((code, place) => (
             <Row key={code} style={styles.row}>
               <Icon name="qrcode" color={colors.cream} />
-              <Text variant="strong" style={styles.name}>{`Card ${place + 1}`}</Text>
+              <Text variant="strong" style={styles.name}>
+                {t('scan.teach.card', { number: place + 1 })}
+              </Text>
               <IconButton
                 bare
                 icon="pencil"
-                label={`Correct card ${place + 1}`}
+                label={t('scan.teach.correct', { number: place + 1 })}
                 onPress={() => onCorrect(code)}
               />
               <IconButton
                 bare
                 icon="trash-can"
-                label={`Forget card ${place + 1}`}
+                label={t('scan.teach.forget', { number: place + 1 })}
                 onPress={() => onForget(code)}
               />
             </Row>

@@ -3,8 +3,8 @@ import { Button, Screen, Text } from '../../../components/kit';
 import { RolePicker } from '../../../components/roles';
 import type { Role } from '../../../data/types';
 import { codesTaughtAs } from '../../../engine/scan/teaching';
-import { counted } from '../../../engine/wording';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
+import { t } from '../../../services/words';
 import { useTaughtCards } from '../../../stores/taughtCards';
 import { colors, maxTextScale } from '../../../theme';
 import { useTeachableRoles } from './useTeachableRoles';
@@ -18,26 +18,28 @@ export function TeachCardsScreen(): ReactElement {
   const teach = (role: Role): void => navigation.navigate('TeachRole', { roleId: role.id });
   return (
     <Screen
-      title="Teach my cards"
-      subtitle={cards.size === 0 ? 'No cards taught yet' : `${counted(cards.size, 'card')} taught`}
+      title={t('scan.teach.title')}
+      subtitle={t('scan.teach.count', { count: cards.size })}
       back
       scroll={false}
       footer={
         untaught && (
           <Button
-            label={cards.size === 0 ? 'Start teaching' : 'Keep teaching'}
+            label={cards.size === 0 ? t('scan.teach.start') : t('scan.teach.continue')}
             onPress={() => teach(untaught)}
           />
         )
       }
     >
       <Text variant="caption" color={colors.soft} maxFontSizeMultiplier={maxTextScale.title}>
-        The publisher’s codes are not public. Pick a role and show its cards once.
+        {t('scan.teach.intro')}
       </Text>
       <RolePicker
         roles={roles}
         onPick={teach}
-        detailOf={(role) => (taughtCount(role) > 0 ? counted(taughtCount(role), 'card') : undefined)}
+        detailOf={(role) =>
+          taughtCount(role) > 0 ? t('scan.cards', { count: taughtCount(role) }) : undefined
+        }
       />
     </Screen>
   );

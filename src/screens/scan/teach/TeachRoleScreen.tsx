@@ -3,6 +3,7 @@ import { Button, Screen } from '../../../components/kit';
 import { RoleIcon } from '../../../components/roles';
 import { roleOf } from '../../../data/catalog';
 import type { ScreenProps } from '../../../navigation/useAppNavigation';
+import { roleName, t } from '../../../services/words';
 import { useRoleIndex } from '../../../stores/customRoles';
 import { useTaughtCards } from '../../../stores/taughtCards';
 import { AnyRoleSheet } from '../AnyRoleSheet';
@@ -32,13 +33,13 @@ export function TeachRoleScreen({ route, navigation }: ScreenProps<'TeachRole'>)
 
   return (
     <Screen
-      title={role.name}
-      subtitle={next ? `Next: ${next.name}` : 'The last role'}
+      title={roleName(role)}
+      subtitle={next ? t('scan.teach.next', { role: next }) : t('scan.teach.last')}
       icon={<RoleIcon role={role} size={30} />}
       back
       footer={
         <OneTap key={role.id}>
-          <Button label={next ? 'Next role' : 'Done'} onPress={goOn} />
+          <Button label={next ? t('scan.teach.nextRole') : t('common.done')} onPress={goOn} />
         </OneTap>
       }
     >
@@ -56,7 +57,7 @@ export function TeachRoleScreen({ route, navigation }: ScreenProps<'TeachRole'>)
       <TaughtCardList role={role} onCorrect={setCorrecting} onForget={forget} />
       {correcting !== null && (
         <AnyRoleSheet
-          title="Which role is it?"
+          title={t('scan.teach.whichRole')}
           onPick={(roleId) => teach(correcting, roleId)}
           onClose={() => setCorrecting(null)}
         />

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { codeBook } from '../../../engine/scan/codeBook';
 import { codesTaughtAs, judgeLesson, type Lesson } from '../../../engine/scan/teaching';
 import { services } from '../../../services';
+import { t } from '../../../services/words';
 import { useRoleIndex } from '../../../stores/customRoles';
 import { signalCardTaken } from '../../../stores/scan';
 import { useTaughtCards } from '../../../stores/taughtCards';
@@ -17,9 +18,9 @@ interface Lessons {
 }
 
 function confirmationOf(lesson: Lesson | null, codes: readonly string[]): string | null {
-  if (lesson?.kind === 'alreadyKnown') return 'Already known';
+  if (lesson?.kind === 'alreadyKnown') return t('scan.teach.alreadyKnown');
   if (lesson?.kind !== 'new' || !codes.includes(lesson.code)) return null;
-  return `Card ${codes.indexOf(lesson.code) + 1} taught`;
+  return t('scan.teach.taught', { number: codes.indexOf(lesson.code) + 1 });
 }
 
 /** Teaches every new card that passes the camera as this role. */
@@ -31,7 +32,7 @@ export function useLessons(roleId: string): Lessons {
   function learn(next: Lesson): void {
     if (next.kind === 'new') teach(next.code, roleId);
     if (next.kind === 'new' || next.kind === 'alreadyKnown') signalCardTaken();
-    else services().haptics.buzz('warning');
+    else if (next.kind !== 'crowded') services().haptics.buzz('warning');
     setLesson(next);
   }
 
@@ -39,9 +40,9 @@ export function useLessons(roleId: string): Lessons {
     lesson,
     confirmation: confirmationOf(lesson, codesTaughtAs(roleId, cards)),
     see(codes) {
-      const book = codeBook(index, cards);
-      for (const code of codes) learn(judgeLesson(code, roleId, book));
-      return true;
+      const next = judgeLesson(codes, roleId, codeBook(index, cards));
+      if (next) learn(next);
+      return next?.kind !== 'crowded';
     },
     teachAnyway: (code) => learn({ kind: 'new', code }),
     clear: () => setLesson(null),

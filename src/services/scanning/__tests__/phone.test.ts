@@ -10,7 +10,7 @@ jest.mock('react-native', () => ({}));
 jest.mock('../MicroQrDecoder', () => ({}));
 
 const { nameReader, printer } = phoneScanning();
-const line = (text, height) => ({ text, boundingBox: { height } });
+const line = (text, height, width = 200) => ({ text, boundingBox: { width, height } });
 const recognize = (...blocks) =>
   requireNativeModule.mockReturnValue({
     recognizeText: async () => ({ blocks: blocks.map((lines) => ({ lines })) }),
@@ -18,6 +18,11 @@ const recognize = (...blocks) =>
 
 it('reads the tallest line of a name card', async () => {
   recognize([line('HELLO', 30), line('my name is', 14)], [line('Ada', 80)]);
+  expect(await nameReader.read('file:///card.jpg')).toBe('Ada');
+});
+
+it('reads the largest letters of a name card that lies sideways', async () => {
+  recognize([line('my name is', 300, 14), line('Ada', 160, 80)]);
   expect(await nameReader.read('file:///card.jpg')).toBe('Ada');
 });
 

@@ -3,7 +3,7 @@ import { cropFor, withStill } from '../stills';
 
 jest.mock('expo-image-manipulator', () => ({ ImageManipulator: { manipulate: jest.fn() }, SaveFormat: {} }));
 
-const framing = { view: { width: 400, height: 300 }, guide: { width: 240, height: 240 }, maxWidth: 256 };
+const framing = { view: { width: 400, height: 300 }, guide: { width: 240, height: 240 }, longestSide: 256 };
 
 function phone({ diskFull = false } = {}) {
   const files = new Set();
@@ -42,6 +42,20 @@ it.each([
   ['a wide webcam', 1280, 720, { originX: 352, originY: 72, width: 576, height: 576 }],
 ])('finds the guide in a picture from %s', (_, width, height, crop) => {
   expect(cropFor({ width, height }, framing)).toEqual(crop);
+});
+
+it.each([
+  ['Android', { width: 390, height: 844 }, 1920, 1080],
+  ['iOS', framing.view, 810, 1080],
+])('finds a wide guide in a picture that %s has turned a quarter', (_, unturned, width, height) => {
+  const name = { ...framing, guide: { width: 340, height: 120 }, unturned };
+  expect(cropFor({ width: height, height: width }, name)).toMatchObject({ width: 918, height: 324 });
+  expect(cropFor({ width, height }, name)).toEqual({
+    originX: (width - 324) / 2,
+    originY: 81,
+    width: 324,
+    height: 918,
+  });
 });
 
 it('keeps only the cropped file during the work, and none after it', async () => {

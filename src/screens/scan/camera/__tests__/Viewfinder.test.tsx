@@ -65,7 +65,7 @@ it('hands over a Micro QR card once for each time that it is shown', async () =>
     decoder().onCode('1042');
     jest.advanceTimersByTime(pause);
   }
-  expect(onCodes.mock.calls).toEqual([[['1042']], [['1042']]]);
+  expect(onCodes.mock.calls).toEqual([[[{ text: '1042' }]], [[{ text: '1042' }]]]);
 });
 
 it('takes neither of two cards when one goes unread for a frame', async () => {
@@ -75,5 +75,9 @@ it('takes neither of two cards when one goes unread for a frame', async () => {
     for (const data of frame) camera().props.onBarcodeScanned({ data });
     jest.advanceTimersByTime(300);
   }
-  expect(onCodes.mock.calls.map(([codes]) => codes.join())).toEqual(['a,b', 'a,b', 'b']);
+  expect(onCodes.mock.calls.map(([codes]) => codes.map(({ text }) => text).join())).toEqual([
+    'a,b',
+    'a,b',
+    'b',
+  ]);
 });
