@@ -27,7 +27,7 @@ const phone = (platform) => ({
   preset: `jest-expo/${platform}`,
   testMatch: ['**/*.test.tsx'],
   transformIgnorePatterns: require('jest-expo/jest-preset').transformIgnorePatterns.map((pattern) =>
-    pattern.replace('(?!(', `(?!(${MESSAGE_LIBRARIES}|`),
+    pattern.replace('(?!(', `(?!(${MESSAGE_LIBRARIES}|yoga-layout|`),
   ),
   resolver: 'react-native-worklets/jest/resolver',
   setupFiles: [

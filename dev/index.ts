@@ -6,8 +6,9 @@ import { AppInBrowser } from './browser/AppInBrowser';
 import { devFeedback } from './feedback';
 import { devScanning } from './scanning';
 import { devStorage } from './storage';
+import { devSystem } from './system';
 import { exposeWorkbench } from './workbench';
 
-provideServices({ ...devStorage(), ...devFeedback(), ...devScanning() });
+provideServices({ ...devSystem(), ...devStorage(), ...devFeedback(), ...devScanning() });
 exposeWorkbench();
 registerRootComponent(Platform.OS === 'web' ? AppInBrowser : App);

@@ -12,10 +12,12 @@ export interface PhoneExport {
 const readJson = <T>(file: string): T => JSON.parse(readFileSync(file, 'utf8'));
 const from = (folder: string, file: string): string => file.replace(folder, '').replaceAll(path.sep, '/');
 
-/** Exports the release entry to dist/. */
+/** React Native ships none for Linux on Arm. */
+export const HAS_HERMES_COMPILER = process.platform !== 'linux' || process.arch === 'x64';
+
+/** Exports the release entry to dist/, as Hermes bytecode. */
 export function exportForPhone(platform: 'ios' | 'android'): PhoneExport {
   const folder = path.join(ROOT, 'dist', platform);
-  // Hermes ships no compiler for Linux on Arm, and what is in a bundle doesn't depend on it.
   runExpo([
     'export',
     '--platform',
@@ -24,7 +26,7 @@ export function exportForPhone(platform: 'ios' | 'android'): PhoneExport {
     folder,
     '--source-maps',
     '--dump-assetmap',
-    '--no-bytecode',
+    ...(HAS_HERMES_COMPILER ? [] : ['--no-bytecode']),
   ]);
   const files = filesUnder(folder);
   const sources = files

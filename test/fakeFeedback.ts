@@ -1,11 +1,16 @@
-/** Feedback services that only record their calls. `pressBack` is Android's back button. */
+/** Feedback and system services that only record their calls. `pressBack` is Android's back button. */
 export function fakeFeedback() {
   const backListeners: (() => void)[] = [];
   const releasing = () => jest.fn(() => jest.fn());
   return {
     sound: { play: jest.fn(), loopAmbience: releasing() },
     haptics: { buzz: jest.fn() },
-    alarm: { allow: jest.fn(async () => true), set: jest.fn() },
+    alarm: {
+      allow: jest.fn(async () => true),
+      set: jest.fn(),
+      wasPresented: jest.fn(async () => false),
+      openExactAlarmSettings: null,
+    },
     display: { keepAwake: releasing(), hideFromAppSwitcher: releasing() },
     backButton: {
       listen(onPress: () => void) {
@@ -13,6 +18,7 @@ export function fakeFeedback() {
         return () => void backListeners.splice(backListeners.indexOf(onPress), 1);
       },
     },
+    loadLocaleData: jest.fn(),
     restart: jest.fn(),
     pressBack: () => backListeners.at(-1)?.(),
   };

@@ -93,6 +93,7 @@ export function synthesizeSounds(): Record<string, Buffer> {
   return {
     'alarm.wav': wav(2.5, 0.95, chimes(ALARM, [1, 0.5, 0.25])),
     'blip.wav': wav(0.25, 0.6, chimes(BLIP, [1, 0.15])),
+    'silence.wav': wav(0.25, 0, chimes(BLIP, [1])),
     'fanfare.wav': wav(2.8, 0.85, chimes(FANFARE, [1, 0.6, 0.4, 0.2, 0.1])),
     'ambience.wav': wav(AMBIENCE_SECONDS, 0.6, night()),
   };

@@ -1,8 +1,9 @@
 import type { FeedbackServices } from './feedback/types';
 import type { ScanningServices } from './scanning/types';
 import type { StorageServices } from './storage/types';
+import type { SystemServices } from './system/types';
 
-export type Services = StorageServices & FeedbackServices & ScanningServices;
+export type Services = StorageServices & FeedbackServices & ScanningServices & SystemServices;
 
 let provided: Services | null = null;
 

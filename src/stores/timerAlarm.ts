@@ -1,7 +1,8 @@
 import { shallow } from 'zustand/vanilla/shallow';
-import { PRESET_NAMES, PRESETS, type Timer } from '../engine/timer/timer';
+import { PRESETS, type Timer } from '../engine/timer/timer';
 import { services } from '../services';
 import type { AlarmRequest } from '../services/feedback/types';
+import { t } from '../services/words';
 import { chime } from './chime';
 import { useSettings } from './settings';
 
@@ -9,15 +10,24 @@ import { useSettings } from './settings';
 const AWAY_MS = 2000;
 
 let wanted: AlarmRequest | null = null;
-let notifiesAt: number | null = null;
+
+function ring(): void {
+  chime('alarm');
+  services().haptics.buzz('alarm');
+}
+
+async function ringUnlessPresented(zeros: number[]): Promise<void> {
+  const presented = await Promise.all(zeros.map((endsAt) => services().alarm.wasPresented(endsAt)));
+  if (presented.includes(false)) ring();
+}
 
 /** Each zero is signaled once: here, unless the lock screen has already done it. */
 export function ringIfDue({ clocks }: Timer, now: number): void {
-  const unheard = (endsAt: number): boolean => endsAt !== notifiesAt || now - endsAt < AWAY_MS;
-  if (!Object.values(clocks).some(({ endsAt }) => endsAt !== null && endsAt <= now && unheard(endsAt)))
-    return;
-  chime('alarm');
-  services().haptics.buzz('alarm');
+  const zeros = Object.values(clocks).flatMap(({ endsAt }) =>
+    endsAt !== null && endsAt <= now ? endsAt : [],
+  );
+  if (zeros.some((endsAt) => now - endsAt < AWAY_MS)) ring();
+  else if (zeros.length > 0) void ringUnlessPresented(zeros);
 }
 
 function nextAlarm({ clocks }: Timer): AlarmRequest | null {
@@ -25,7 +35,7 @@ function nextAlarm({ clocks }: Timer): AlarmRequest | null {
   if (!lockScreenAlarm) return null;
   const requests = PRESETS.flatMap((preset) => {
     const { endsAt } = clocks[preset];
-    return endsAt === null ? [] : { endsAt, title: `${PRESET_NAMES[preset]} time is up`, audible: sound };
+    return endsAt === null ? [] : { endsAt, title: t(`alarm.${preset}`), audible: sound };
   });
   return requests.sort((a, b) => a.endsAt - b.endsAt)[0] ?? null;
 }
@@ -34,13 +44,10 @@ export function syncLockScreenAlarm(timer: Timer): void {
   const request = nextAlarm(timer);
   if (shallow(request, wanted)) return;
   wanted = request;
-  notifiesAt = null;
   const { alarm } = services();
   if (!request) return alarm.set(null);
   void alarm.allow().then((allowed) => {
     // The clock may have been paused while the phone was asking for permission.
-    if (!allowed || wanted !== request) return;
-    alarm.set(request);
-    notifiesAt = request.endsAt;
+    if (allowed && wanted === request) alarm.set(request);
   });
 }

@@ -42,6 +42,13 @@ test('iOS asks for the camera alone, and has no push or background mode', () => 
   expect(entitlements).toEqual({});
 });
 
+test('iOS has the scene manifest without which its newest SDK crashes at launch', () => {
+  const { UISceneConfigurations } = release.ios.infoPlist.UIApplicationSceneManifest;
+  expect(UISceneConfigurations.UIWindowSceneSessionRoleApplication).toMatchObject([
+    { UISceneDelegateClassName: 'EXExpoAppSceneDelegate' },
+  ]);
+});
+
 test('both stores get an identifier and the project’s version', () => {
   expect(release.config).toMatchObject({
     version,

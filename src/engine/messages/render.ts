@@ -6,6 +6,8 @@ import type { Argument, Phrase } from './phrase';
 export type Render = (phrase: Phrase) => string;
 
 export function renderer(locale: string, catalog: Readonly<Record<MessageKey, string>>): Render {
+  // On phones, plural rules are known only by the bare language.
+  const [language] = locale.split('-');
   const formats = new Map<MessageKey, IntlMessageFormat>();
   let lists: Intl.ListFormat | undefined;
 
@@ -19,7 +21,7 @@ export function renderer(locale: string, catalog: Readonly<Record<MessageKey, st
 
   function render({ key, args }: Phrase): string {
     if (!args) return catalog[key];
-    const format = formats.get(key) ?? new IntlMessageFormat(catalog[key], locale, {}, { ignoreTag: true });
+    const format = formats.get(key) ?? new IntlMessageFormat(catalog[key], language, {}, { ignoreTag: true });
     formats.set(key, format);
     const values = Object.entries(args).map(([name, argument]) => [name, valueOf(argument)]);
     return String(format.format(Object.fromEntries(values)));

@@ -5,30 +5,23 @@ import { StyleSheet, View } from 'react-native';
 import emblem from '../../assets/images/emblem.png';
 import { LinkRow, RowsCard, Screen, Text } from '../../components/kit';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { t } from '../../services/words';
 import { space } from '../../theme';
 import { Topic } from './Topic';
 
 export function AboutScreen(): ReactElement {
   const { navigate } = useAppNavigation();
   return (
-    <Screen back title="About">
+    <Screen back title={t('help.about')}>
       <View style={styles.masthead}>
-        <Image source={emblem} accessibilityLabel="A wolf howling at the moon" style={styles.emblem} />
-        <Text variant="display">Duskcaller</Text>
-        <Text variant="caption">Version {Constants.expoConfig?.version}</Text>
+        <Image source={emblem} accessibilityLabel={t('help.emblem')} style={styles.emblem} />
+        <Text variant="display">{t('help.appName')}</Text>
+        <Text variant="caption">{t('help.version', { version: Constants.expoConfig?.version ?? '' })}</Text>
       </View>
-      <Topic
-        icon="shield-lock"
-        title="It all stays on this phone"
-        text="No account, no ads, no tracking. Duskcaller never sends your decks, games, names or photos anywhere, and asks the phone to leave them out of its backups. Moving straight to a new phone may still copy them."
-      />
-      <Topic
-        icon="cards"
-        title="An unofficial companion"
-        text="Duskcaller is an unofficial companion to Ultimate Werewolf. The game’s publisher has not made or endorsed it. You need your own cards to play."
-      />
+      <Topic icon="shield-lock" title={t('help.privacyTitle')} text={t('help.privacy')} />
+      <Topic icon="cards" title={t('help.unofficialTitle')} text={t('help.unofficial')} />
       <RowsCard>
-        <LinkRow icon="scale-balance" label="Open-source licenses" onPress={() => navigate('Licenses')} />
+        <LinkRow icon="scale-balance" label={t('help.openLicenses')} onPress={() => navigate('Licenses')} />
       </RowsCard>
     </Screen>
   );

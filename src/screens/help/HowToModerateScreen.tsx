@@ -1,52 +1,25 @@
 import type { ReactElement } from 'react';
 import { Button, Screen, SecretCard, Text } from '../../components/kit';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { t } from '../../services/words';
 import { Topic } from './Topic';
 
 export function HowToModerateScreen(): ReactElement {
   const { goBack } = useAppNavigation();
   return (
-    <Screen back title="How to moderate" footer={<Button label="Got it" onPress={goBack} />}>
-      <Topic
-        icon="account-group"
-        title="The game"
-        text="A few players are secretly werewolves. Each night they take a victim, and each day the table votes somebody out. You don’t play: you know everything, and give nothing away."
-      />
-      <Topic
-        icon="cards"
-        title="1. Deal"
-        text="Build a deck and tap Quick Play. Stack the cards in the order shown, out of sight, and deal them face down around the circle, starting at seat 1."
-      />
-      <Topic
-        icon="weather-night"
-        title="2. Night"
-        text="All eyes close. Read each call aloud, tap the player that the role points to, and answer only with your hands."
-      >
-        <Text variant="speech">“Words like these are for the table.”</Text>
+    <Screen back title={t('help.howTo')} footer={<Button label={t('help.gotIt')} onPress={goBack} />}>
+      <Topic icon="account-group" title={t('help.gameTitle')} text={t('help.game')} />
+      <Topic icon="cards" title={t('help.dealTitle')} text={t('help.deal')} />
+      <Topic icon="weather-night" title={t('help.nightTitle')} text={t('help.night')}>
+        <Text variant="speech">{t('help.spokenSample')}</Text>
         <SecretCard compact>
-          <Text>Words in a dashed box are only for you.</Text>
+          <Text>{t('help.secretSample')}</Text>
         </SecretCard>
       </Topic>
-      <Topic
-        icon="weather-sunset-up"
-        title="3. Dawn"
-        text="The app works out who died. Check it, read out the news, and confirm. The dead may watch, but not speak."
-      />
-      <Topic
-        icon="white-balance-sunny"
-        title="4. Day"
-        text="Start the clock and let them argue. An accused player gets a short defense, then hands go up: more than half of the living puts them out. End the day, and night falls again."
-      />
-      <Topic
-        icon="trophy"
-        title="5. The end"
-        text="The village wins when no wolf is left. The wolves win when they equal the rest. Some roles have a goal of their own; the app watches for them all."
-      />
-      <Topic
-        icon="lightbulb-on"
-        title="Good habits"
-        text="Keep walking at night, and speak to the middle of the room. Give a dead role’s call as long as a living one’s. After a wrong tap, use Undo, or rewind from the log."
-      />
+      <Topic icon="weather-sunset-up" title={t('help.dawnTitle')} text={t('help.dawn')} />
+      <Topic icon="white-balance-sunny" title={t('help.dayTitle')} text={t('help.day')} />
+      <Topic icon="trophy" title={t('help.endTitle')} text={t('help.end')} />
+      <Topic icon="lightbulb-on" title={t('help.habitsTitle')} text={t('help.habits')} />
     </Screen>
   );
 }

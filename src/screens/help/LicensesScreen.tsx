@@ -1,18 +1,18 @@
 import { useState, type ReactElement } from 'react';
 import licenses from '../../assets/licenses/licenses.json';
 import { Divider, LinkRow, List, Screen, Sheet, Text } from '../../components/kit';
+import { t } from '../../services/words';
 
 type Library = (typeof licenses.packages)[number];
 
 export function LicensesScreen(): ReactElement {
   const [shown, setShown] = useState<Library | null>(null);
   return (
-    <Screen back title="Licenses" subtitle="The work that Duskcaller is built on" scroll={false}>
+    <Screen back title={t('help.licenses')} subtitle={t('help.licensesHint')} scroll={false}>
       <List
         data={licenses.packages}
         keyExtractor={({ name }) => name}
         estimatedItemSize={55}
-
         ItemSeparatorComponent={Divider}
         renderItem={({ item }) => (
           <LinkRow label={item.name.replace('/', ' / ')} hint={item.license} onPress={() => setShown(item)} />

@@ -3,9 +3,9 @@ import { ask, LinkRow, RowsCard, Screen, Section, toast } from '../../components
 import { HouseRuleRows } from '../../components/houseRules';
 import { ClockLengths } from '../../components/timer';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { services } from '../../services';
 import { deleteAllData } from '../../stores/lifecycle';
 import { colors } from '../../theme';
+import { LockScreenAlarm } from './LockScreenAlarm';
 import { OwnedSets } from './OwnedSets';
 import { SettingSwitch } from './SettingSwitch';
 
@@ -44,14 +44,6 @@ function Roles(): ReactElement {
   );
 }
 
-async function checkNotifications(): Promise<void> {
-  if (await services().alarm.allow()) return;
-  toast.warning(
-    'Notifications are off',
-    'Allow them in your phone’s settings. The timer still rings in the app.',
-  );
-}
-
 function Clocks(): ReactElement {
   return (
     <Section title="Timers">
@@ -62,12 +54,7 @@ function Clocks(): ReactElement {
           label="Day runs through a defense"
           hint="When off, an accusation pauses it"
         />
-        <SettingSwitch
-          setting="lockScreenAlarm"
-          label="Ring when locked"
-          hint="A notification at zero"
-          onSwitchedOn={checkNotifications}
-        />
+        <LockScreenAlarm />
       </RowsCard>
     </Section>
   );

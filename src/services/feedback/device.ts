@@ -1,25 +1,18 @@
-import { reloadAppAsync } from 'expo';
 import { impactAsync, ImpactFeedbackStyle, notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import { Platform, Vibration } from 'react-native';
 import { attempt, inTurn } from './attempt';
 import type { Buzz, Haptics, Release } from './types';
 
-const ALARM_PULSES = 3;
-const ALARM_PULSE_MS = 600;
-
-/** One pulse is easy to miss with the phone on the table. */
-async function pulseAlarm(): Promise<void> {
-  for (let pulse = 0; pulse < ALARM_PULSES; pulse++) {
-    await notificationAsync(NotificationFeedbackType.Error);
-    await new Promise((resolve) => setTimeout(resolve, ALARM_PULSE_MS));
-  }
-}
+/** Three pulses. Android takes pauses and lengths in turn; iOS takes the times between pulses of 400 ms. */
+export const ALARM_VIBRATION = Platform.OS === 'ios' ? [0, 600, 600] : [0, 400, 200, 400, 200, 400];
 
 const BUZZES: Record<Buzz, () => Promise<void>> = {
   tap: () => impactAsync(ImpactFeedbackStyle.Light),
   success: () => notificationAsync(NotificationFeedbackType.Success),
   warning: () => notificationAsync(NotificationFeedbackType.Warning),
-  alarm: pulseAlarm,
+  // Haptics are too faint for a phone on the table, and iOS drops them in Low Power Mode.
+  alarm: async () => Vibration.vibrate(ALARM_VIBRATION),
 };
 
 export const haptics: Haptics = { buzz: (kind) => attempt(BUZZES[kind]) };
@@ -31,8 +24,4 @@ export function keepAwake(): Release {
   const tag = `hold-${holds++}`;
   wakeLock(() => activateKeepAwakeAsync(tag));
   return () => wakeLock(() => deactivateKeepAwake(tag));
-}
-
-export function restart(): void {
-  attempt(() => reloadAppAsync());
 }

@@ -1,10 +1,10 @@
 import * as ScreenCapture from 'expo-screen-capture';
-import { BackHandler, Platform } from 'react-native';
+import { Platform } from 'react-native';
 import { createAlarm } from './alarm';
 import { inTurn } from './attempt';
-import { haptics, keepAwake, restart } from './device';
+import { haptics, keepAwake } from './device';
 import { createSound } from './sound';
-import type { BackButton, FeedbackServices, Release } from './types';
+import type { FeedbackServices, Release } from './types';
 
 const FULL_BLUR = 1;
 const cover = inTurn();
@@ -28,23 +28,12 @@ function hideFromAppSwitcher(): Release {
   };
 }
 
-const backButton: BackButton = {
-  listen(onPress) {
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onPress();
-      return true;
-    });
-    return () => subscription.remove();
-  },
-};
-
-export function phoneFeedback(): FeedbackServices {
+/** Without the sound files that a native build holds, the notification has the phone's own sound. */
+export function phoneFeedback({ hasSoundFiles = true } = {}): FeedbackServices {
   return {
     sound: createSound(),
     haptics,
-    alarm: createAlarm(),
+    alarm: createAlarm(hasSoundFiles),
     display: { keepAwake, hideFromAppSwitcher },
-    backButton,
-    restart,
   };
 }

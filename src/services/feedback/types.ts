@@ -27,6 +27,10 @@ export interface Alarm {
   allow(): Promise<boolean>;
   /** Replaces the pending alarm; null only cancels it. */
   set(request: AlarmRequest | null): void;
+  /** Whether the alarm for this moment has reached the user. */
+  wasPresented(endsAt: number): Promise<boolean>;
+  /** Opens the system's page where alarms are allowed to be on time. Null where they always are. */
+  openExactAlarmSettings: (() => void) | null;
 }
 
 export interface Display {
@@ -34,17 +38,9 @@ export interface Display {
   hideFromAppSwitcher(): Release;
 }
 
-export interface BackButton {
-  /** The latest listener alone hears a press. */
-  listen(onPress: () => void): Release;
-}
-
 export interface FeedbackServices {
   sound: Sound;
   haptics: Haptics;
   alarm: Alarm;
   display: Display;
-  backButton: BackButton;
-  /** Starts the app afresh. */
-  restart(): void;
 }

@@ -142,9 +142,11 @@ describe('the lock-screen alarm', () => {
   });
 
   test('is the only signal of a zero that passed while the phone was locked', async () => {
+    feedback.alarm.wasPresented.mockResolvedValue(true);
     start('defense');
     await wait(1);
     leaveFor(90);
+    await wait(1);
     expect(face('defense')).toBe('0:00 done');
     expect(feedback.sound.play).not.toHaveBeenCalled();
   });

@@ -1,3 +1,4 @@
+import { alarm } from './alarm';
 import { art } from './art';
 import { board } from './board';
 import { common } from './common';
@@ -14,6 +15,7 @@ import { timer } from './timer';
 
 /** Every sentence of the app, as an ICU message. Its keys and arguments type every use. */
 export const ENGLISH = {
+  ...alarm,
   ...art,
   ...board,
   ...common,

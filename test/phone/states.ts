@@ -1,0 +1,67 @@
+// States of the stores, for `launch({ prepare })`.
+import { boardView } from '../../src/engine';
+import { newSeating } from '../../src/engine/seating/deal';
+import { useBuilder } from '../../src/stores/builder';
+import { useCustomRoles } from '../../src/stores/customRoles';
+import { useDecks } from '../../src/stores/decks';
+import { useLiveGame } from '../../src/stores/liveGame';
+import { useSeating } from '../../src/stores/seating';
+import { answerTo } from '../quietGame';
+import { OWL, plainRoles, sampleDeck, setupFor } from '../storage/samples';
+
+const NAMES = [
+  'Bartholomew Woolsley',
+  'Wolfeschlegelsteinha',
+  'Cy',
+  'Di',
+  'Ed',
+  'Fay',
+  'Gus',
+  'Hana',
+  'Ivo',
+  'Jo',
+  'Kemal',
+  'Lea',
+];
+const ROLES = ['werewolf', 'seer', 'werewolf', 'bodyguard', 'witch', 'hunter', ...Array(6).fill('villager')];
+
+export const DECK = sampleDeck(1, { name: 'Friday night at the old mill, with pizza', roleIds: ROLES });
+
+export const deck = () => useDecks.getState().save(DECK, DECK.id);
+export const draft = () => useBuilder.getState().open(deck());
+export const customRole = () => useCustomRoles.getState().save(OWL);
+
+function setUp(mode: string) {
+  const setup = setupFor({ roles: ROLES, names: NAMES, mode });
+  useSeating.getState().replace(newSeating(setup, mode, setup.seed, setup.seats));
+}
+
+export const quickPlay = () => setUp('quick');
+export const rollCall = () => setUp('rollCall');
+export const scanning = () => setUp('scan');
+
+const game = () => useLiveGame.getState().game;
+const send = (command) => expect(useLiveGame.getState().send(command)).toBeNull();
+
+/** Makes no choice until the prompt of this role, or of this kind. */
+function gameAt(wanted: string, table = { roles: ROLES, names: NAMES }) {
+  useLiveGame.getState().begin(setupFor(table));
+  const reached = ({ role, kind }) => role?.id === wanted || kind === wanted;
+  while (!reached(boardView(game()).prompt)) send(answerTo(game()));
+}
+
+export const opening = () => gameAt('opening');
+export const night = () => gameAt('witch');
+export const nightOf68 = () => gameAt('seer', { roles: plainRoles(68) });
+export const dawn = () => gameAt('dawn');
+export const day = () => gameAt('day');
+
+export function defense() {
+  day();
+  send(answerTo(game(), 'accuse', [0]));
+}
+
+export function gameOver() {
+  day();
+  send({ type: 'endEarly' });
+}
