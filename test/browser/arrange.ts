@@ -35,6 +35,12 @@ export class Arrange {
     await this.field(seat).press('ControlOrMeta+v');
   }
 
+  /** Pastes a list, and accepts its preview. */
+  async seatList(names: string[]) {
+    await this.paste(1, names.join('\n'));
+    await this.page.getByRole('button', { name: `Seat ${names.length} players` }).click();
+  }
+
   dealBy(way: 'Quick Play' | 'Scan' | 'Roll call') {
     return this.page.getByRole('radio', { name: way, exact: true }).click();
   }

@@ -19,7 +19,7 @@ test('Three games in a row', async ({ page }) => {
 
   await test.step('Quick Play, with a rewind to a day that ended on the wrong verdict', async () => {
     await press('Build deck', 'Starters', /^6 players/, 'Quick Play');
-    await arrange.paste(1, NAMES.join('\n'));
+    await arrange.seatList(NAMES);
     const order = await arrange.order(6);
     const holders = (role: string) => NAMES.filter((_, seat) => order[seat] === role);
     const [[wolf], [victim, scapegoat]] = [holders('Werewolf'), holders('Villager')];

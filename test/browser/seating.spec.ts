@@ -56,16 +56,24 @@ test('Return goes from name to name, and a seat with no visible name is "Seat N"
   expect(names).toEqual([...typed.slice(0, 11), ...Array.from({ length: 9 }, (_, at) => `Seat ${at + 12}`)]);
 });
 
-test('a pasted list fills the seats, says what is wrong, and survives a force-quit', async ({ page }) => {
+test('a pasted list is previewed, fills the seats, and survives a force-quit', async ({ page }) => {
   const arrange = new Arrange(page);
   await startSetUpWith(page, { roles: plainRoles(5) });
   await arrange.paste(
     1,
-    '1. Sam\r\n2. Wolfeschlegelsteinhausen\r\n3. Cy\r\n4. cy\r\n5. Di\r\n6. Ed\r\n7. Fay\r\n',
+    'Werewolf Friday 8pm\r\n1. Li, Sam\r\n2. Ng, Wolfeschlegelsteinhausen\r\n3. Oz, Cy\r\n4. Po, cy\r\n5. Qi, Di\r\n6. Ro, Ed\r\n7. Su, Fay\r\n',
   );
-  await expect(
-    page.getByText('Repeated: “cy”. Over 20 characters: “Wolfeschlegelsteinha…”. No seat left for: “Fay”.'),
-  ).toBeVisible();
+  const row = (name: RegExp) => page.getByRole('checkbox', { name });
+  await expect(row(/^Werewolf Friday 8pm/)).not.toBeChecked();
+  await page.getByRole('radio', { name: 'Column 2' }).click();
+  await expect(row(/^Fay, New seat 7/)).toBeChecked();
+  await shot(page, 'pasted-list');
+  await expectAccessible(page);
+  await row(/^cy, Seat 4 Cy is already at the table/).click();
+  await page.getByRole('switch', { name: /^Add 1 seat/ }).click();
+  await expect(row(/^Fay, No seat left/)).toBeVisible();
+  await tap(page, 'Seat 5 players');
+  await expect(page.getByRole('dialog')).toHaveCount(0);
   await expect(page.getByText('Use 20 characters or fewer.')).toBeVisible();
   await arrange.field(2).fill('sam ');
   await expect(page.getByText('Sam is already at the table.')).toBeVisible();
@@ -97,6 +105,8 @@ test('one deck is dealt in a new order after each of five restarts', async ({ pa
     if (deal > 0) await restart(page);
     for (const label of [/^Deck 19,/, 'Start game', /^Quick Play/]) await tap(page, label);
     orders.add((await new Arrange(page).order(26)).join());
+    await tap(page, 'Begin');
+    await sendCommand(page, { type: 'endEarly' });
   }
   expect(orders.size).toBe(5);
 });
@@ -141,8 +151,13 @@ test('players come, go and change seats between games, and the way to deal can c
   await sendCommand(page, { type: 'endEarly' });
   await board.press('Play again');
 
-  for (const label of ['Players', 'Drop Ben', 'Drop', 'Drop Cy', 'Drop']) await tap(page, label);
-  await expect(board.sheet.getByText('Take out of the deck: Villager × 2.')).toBeVisible();
+  await arrange.dealBy('Roll call');
+  for (const label of ['Players', 'Drop Ben', 'Drop', 'Drop Cy']) await tap(page, label);
+  await page.getByRole('checkbox', { name: 'Seer' }).click();
+  await shot(page, 'drop-in-roll-call');
+  await tap(page, 'Drop');
+  await expect(board.sheet.getByText('Take out of the deck: Seer × 1 and Villager × 1.')).toBeVisible();
+  await shot(page, 'players');
   await expect(button(page, 'Drop Di')).toBeDisabled();
   for (const name of ['Hal', '', 'Ivy']) await arrange.addPlayer(name);
   for (const label of ['Move Hal', 'Move Hal to seat 1']) await tap(page, label);

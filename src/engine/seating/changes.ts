@@ -8,7 +8,7 @@ import { finishDeal, inMode, newSeating, redeal } from './deal';
 import { completeDeck, pinsIn, sameCards, spareCardOf, withoutSpareCard, withOwnRoles } from './ownDeck';
 import { placeNames, type Placing } from './placing';
 import { firstDeckFor, grownDeck, shrunkDeck, withCards } from './players';
-import { closeSeat, isTaken } from './seats';
+import { closeSeat, heldCards, isTaken } from './seats';
 import { EMPTY_SEAT, type DealtDeck, type Seating } from './types';
 
 export type SetUpChange =
@@ -63,15 +63,22 @@ function drop(
 function switchMode(seating: Seating, mode: DealMode, seed: number): Outcome {
   const asked = inMode(seating, mode);
   const result = finishDeal(asked, seed);
-  // Scanned cards are in the players' hands, and Quick Play would give out others.
+  // Scanned cards are in the players' hands, so Quick Play can give out others only by dealing again.
   const scanned = inMode(seating, 'scan');
-  const overridesScan = mode === 'quick' && seating.mode !== 'quick' && cardChangesHands(scanned, result);
-  return { asked: overridesScan ? scanned : asked, result };
+  if (mode === 'quick' && cardChangesHands(scanned, result))
+    return { asked: scanned, result: redeal(asked, seed) };
+  return { asked, result };
+}
+
+/** The table in a way to deal that has shown its cards, if any has. */
+function shownDeal(seating: Seating): Seating {
+  const deals = [seating, inMode(seating, 'scan'), inMode(seating, 'quick')];
+  return deals.find(({ seats }) => heldCards(seats).length > 0) ?? seating;
 }
 
 /** Another deck brings its own pins and spare card. */
 function replace(seating: Seating, result: Seating): Outcome {
-  return { asked: { ...seating, requiredRoleIds: [], spareRoleId: null }, result };
+  return { asked: { ...shownDeal(seating), requiredRoleIds: [], spareRoleId: null }, result };
 }
 
 /** The deck that is being set up already goes on with its deal. Any other keeps the players in their seats. */
@@ -95,10 +102,10 @@ function outcomeOf(seating: Seating, change: SetUpChange, collection: Collection
     case 'switch':
       return switchMode(seating, change.mode, seed);
     case 'shuffle':
-      return { asked: seating, result: redeal(seating, seed) };
+      return { asked: shownDeal(seating), result: redeal(seating, seed) };
     case 'rebalance': {
       const roleIds = firstDeckFor(seating.seats.length, seating, collection);
-      return { asked: seating, result: redeal(withCards(seating, roleIds), seed) };
+      return { asked: shownDeal(seating), result: redeal(withCards(seating, roleIds), seed) };
     }
     case 'start':
       return start(seating, change.deck, change.mode, seed);

@@ -30,7 +30,7 @@ const LINE_BREAKS = /[\n\r\v\f\u0085\u2028\u2029]+/;
 /** Western, East Asian and Arabic. Of two that part as many lines, the earlier is taken. */
 const DELIMITERS = ['\t', ' | ', ...'|;；؛,，、،：', ': ', ' - ', ' – '];
 /** A list on one line has no columns, and may mix these. */
-const LIKE_A_COMMA = /[\t|;；؛，、،•]|, /g;
+const LIKE_A_COMMA = /[\t|;；؛，、،•]|, (?=")/g;
 const CODE_FENCE = /^\s*```/;
 const BOLD = /(\*{1,2})(\S[^*]*)\1$/;
 const QUOTED = /^["“„](.*)["“”]$/;

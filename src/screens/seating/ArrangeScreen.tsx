@@ -17,7 +17,7 @@ import { NameSuggestions } from './NameSuggestions';
 import { PlayersSheet } from './PlayersSheet';
 import { PullListSheet } from './PullListSheet';
 import { SeatList } from './SeatList';
-import { ShuffleButton } from './ShuffleButton';
+import { SetUpActions } from './SetUpActions';
 import { SpareCardNote } from './SpareCardNote';
 import { useNameEntry } from './useNameEntry';
 
@@ -54,7 +54,7 @@ function Table({ seating }: { seating: Seating }): ReactElement {
       <View style={styles.block}>
         <SeatList seats={seating.seats} entry={entry} />
         <SpareCardNote />
-        {stacked && <ShuffleButton />}
+        <SetUpActions canShuffle={stacked} />
       </View>
     </KeyboardAwareScrollView>
   );

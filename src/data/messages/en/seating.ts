@@ -12,6 +12,7 @@ export const seating = {
   'seating.newGame': 'New game',
   'seating.nothingToDeal': 'Nothing to deal',
   'seating.chooseDeck': 'Choose a deck in the Decks tab.',
+  'seating.discardSetUp': 'Discard setup',
   'seating.discardTitle': 'Discard this setup?',
   'seating.discardMessage': 'Its deal, names and photos will be deleted.',
 
