@@ -3,8 +3,9 @@ import { blurred, face, labelCode, labeledCard, nameCard, poster } from '../came
 import { pretendCamera } from '../camera/pretendCamera';
 import { deckChange, OWL, sampleDeck } from '../storage/samples';
 import { button, expect, openApp, shot, tap, test } from './fixtures';
-import { CARDS_ALONE, FIVE_ROLES, playerLabels, playerTiles, press, prompt, startScanning } from './scanning';
+import { CARDS_ALONE, FIVE_ROLES, playerLabels, playerTiles, prompt, startScanning } from './scanning';
 import { failWrites, photoCount, restart } from './tables';
+import { doubleTap } from './touch';
 
 test('Codes that are no card get a plain message, and the players scanned stay', async ({
   page,
@@ -56,7 +57,7 @@ test('A custom role outside the deck warns unnamed, and accepting it leaves the 
   await shot(page, 'scan-outside');
   await tap(page, 'Which role?');
   await expect(button(page, OWL.name)).toBeVisible();
-  await press(page, 'Accept card');
+  await tap(page, 'Accept card');
   await expect(playerTiles(page)).toHaveCount(1);
 
   await restart(page);
@@ -72,7 +73,7 @@ test('A blurred name card and a full disk each get a message, and lose nothing',
   await camera.show(blurred(nameCard('Hannah')));
   await expect(page.getByText('Could not read a name')).toBeVisible();
   await page.getByRole('textbox', { name: 'Name' }).fill('Hannah');
-  await button(page, 'Use name').dblclick();
+  await doubleTap(button(page, 'Use name'), 120);
   await expect(prompt(page, 'Hannah’s face')).toBeVisible();
 
   await failWrites(page, true);
@@ -98,9 +99,9 @@ test.describe(() => {
     await tap(page, 'Pick role');
     await tap(page, 'Seer');
     await expect(page.getByText('The name reader did not start')).toBeVisible();
-    await press(page, 'Skip');
+    await tap(page, 'Skip');
     await expect(prompt(page, 'Seat 1’s face')).toBeVisible();
-    await press(page, 'Skip');
+    await tap(page, 'Skip');
     await expect(prompt(page, 'Seat 2’s card')).toBeVisible();
   });
 });

@@ -9,7 +9,6 @@ import {
   playerLabels,
   playerPhotos,
   playerTiles,
-  press,
   prompt,
   showAgain,
   startScanning,
@@ -47,10 +46,10 @@ test('Scan a table', async ({ page }) => {
     await camera.show(nameCard(name));
     await expect(page.getByRole('textbox', { name: 'Name' })).toHaveValue(name);
     if (seat === 5) await shot(page, 'scan-name');
-    await press(page, 'Use name');
+    await tap(page, 'Use name');
     await camera.show(face(seat));
     if (seat === 5) await shot(page, 'scan-face');
-    await press(page, 'Take photo');
+    await tap(page, 'Take photo');
   }
 
   await expect(button(page, 'Begin')).toBeEnabled();
@@ -110,7 +109,7 @@ test('Acceptance 7: with the camera denied, roles are picked by hand, one tap a 
   await shot(page, 'scan-denied');
   await expectAccessible(page);
 
-  for (const role of ['Villager × 3', 'Seer', 'Villager × 2', 'Werewolf']) await press(page, role);
+  for (const role of ['Villager × 3', 'Seer', 'Villager × 2', 'Werewolf']) await tap(page, role);
   await shot(page, 'scan-by-hand');
   await expect(button(page, 'Begin')).toBeDisabled();
   await tap(page, 'Villager');
@@ -139,7 +138,7 @@ test('A half-scanned table survives a restart, can be mended, and leaves no phot
     await page.getByRole('textbox', { name: 'Name' }).fill(name);
     await page.keyboard.press('Enter');
     await camera.show(face(seat));
-    await press(page, 'Take photo');
+    await tap(page, 'Take photo');
     await expect(prompt(page, `Seat ${seat + 2}’s card`)).toBeVisible();
   }
 
@@ -156,7 +155,7 @@ test('A half-scanned table survives a restart, can be mended, and leaves no phot
   await tap(page, '1. Ada, scanned');
   await tap(page, 'Retake photo');
   await camera.show(face(7));
-  await press(page, 'Take photo');
+  await tap(page, 'Take photo');
   await expect(photo).not.toHaveAttribute('src', before);
   expect(await photoCount(page)).toBe(2);
 

@@ -1,7 +1,6 @@
 import type { Page } from '@playwright/test';
 import type { Picture } from '../camera/pictures';
 import { pretendCamera, type PretendCamera } from '../camera/pretendCamera';
-import { button } from './fixtures';
 import { startSetUpWith } from './tables';
 
 export const FIVE_ROLES = ['werewolf', 'seer', 'villager', 'villager', 'villager'];
@@ -19,18 +18,6 @@ export const playerPhotos = (page: Page) => players(page).locator('img');
 
 export const playerLabels = (page: Page) =>
   playerTiles(page).evaluateAll((tiles) => tiles.map((tile) => tile.ariaLabel));
-
-/** Taps as soon as the double-tap guard lifts, which is sooner than Playwright's own retries. */
-export async function press(page: Page, name: string): Promise<void> {
-  await button(page, name).evaluate(async (element) => {
-    const { x, y, width, height } = element.getBoundingClientRect();
-    for (let frames = 0; frames < 30; frames++) {
-      if (element.contains(document.elementFromPoint(x + width / 2, y + height / 2))) return;
-      await new Promise(requestAnimationFrame);
-    }
-  });
-  await button(page, name).click();
-}
 
 export async function startScanning(page: Page, table: Partial<Parameters<typeof startSetUpWith>[1]> = {}) {
   const camera = await pretendCamera(page);

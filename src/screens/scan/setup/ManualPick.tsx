@@ -3,7 +3,6 @@ import type { ScanTurn } from '../../../engine/scan/progress';
 import type { Seating } from '../../../engine/seating/types';
 import { t } from '../../../services/words';
 import { useScan } from '../../../stores/scan';
-import { OneTap } from '../OneTap';
 import { ObjectionAlert } from './ObjectionAlert';
 import { Prompt } from './Prompt';
 import { RolesLeft } from './RolesLeft';
@@ -16,13 +15,13 @@ export function ManualPick({ turn, seating }: { turn: ScanTurn; seating: Seating
   return (
     <Prompt turn={turn} advice={t('scan.advice.byHand')}>
       {!seating.scan.returning.includes(turn.seat) && <SeatNameField seat={turn.seat} />}
-      <OneTap key={turn.seat}>
+      
         <RolesLeft
           seating={seating}
           seat={turn.seat}
           onPick={(roleId) => pick(turn, { roleId, cardCode: null })}
         />
-      </OneTap>
+      
     </Prompt>
   );
 }

@@ -12,12 +12,11 @@ import { t } from '../../../services/words';
 import { useScan } from '../../../stores/scan';
 import { useSeating } from '../../../stores/seating';
 import { useSettings } from '../../../stores/settings';
-import { BeginBar, DeckNotices } from '../../seating';
+import { DeckNotices } from '../../seating';
 import type { Lens } from '../camera/LiveCamera';
 import { NoCamera } from '../camera/NoCamera';
 import { useCameraAccess } from '../camera/useCameraAccess';
 import { Viewfinder } from '../camera/Viewfinder';
-import { OneTap } from '../OneTap';
 import { BeforeScanning } from './BeforeScanning';
 import { ManualPick } from './ManualPick';
 import { PlayerList } from './PlayerList';
@@ -71,18 +70,7 @@ function ScanSetup({ seating }: { seating: Seating }): ReactElement {
         />
       }
       footer={
-        turn ? (
-          <TurnButtons
-            turn={turn}
-            lens={lens}
-            hasCamera={hasCamera}
-            onPickRole={(cardCode) => setSheet({ kind: 'pick', turn, cardCode })}
-          />
-        ) : (
-          <OneTap>
-            <BeginBar />
-          </OneTap>
-        )
+<TurnButtons turn={turn} lens={lens} hasCamera={hasCamera} onPickRole={(picking, cardCode) => setSheet({ kind: 'pick', turn: picking, cardCode })} />
       }
     >
       {scanned === 0 && <DeckNotices />}

@@ -1,11 +1,12 @@
 import { useState, type ReactElement, type RefObject } from 'react';
-import { Button, Row, toast } from '../../../components/kit';
+import { StyleSheet, View } from 'react-native';
+import { Button, Row, toast, useGuardOnChange } from '../../../components/kit';
 import type { ScanTurn } from '../../../engine/scan/progress';
 import { t } from '../../../services/words';
 import { useScan } from '../../../stores/scan';
 import { useSeating } from '../../../stores/seating';
+import { BeginBar } from '../../seating';
 import type { Lens } from '../camera/LiveCamera';
-import { OneTap } from '../OneTap';
 import { useNameStep } from './useNameStep';
 
 interface Props {
@@ -13,19 +14,21 @@ interface Props {
   lens: RefObject<Lens | null>;
   hasCamera: boolean;
   /** With the code to remember the role by, if there is one. */
-  onPickRole: (cardCode: string | null) => void;
+  onPickRole: (turn: ScanTurn, cardCode: string | null) => void;
 }
 
-export function TurnButtons(props: Props): ReactElement {
-  const { step } = props.turn;
-  // The camera can change these buttons under a thumb that is already on its way.
+/** The buttons for the step under way, or Begin when none is left. */
+export function TurnButtons({ turn, ...props }: Omit<Props, 'turn'> & { turn: ScanTurn | null }): ReactElement {
   const objection = useScan((store) => store.objection?.kind);
+  // The camera can change these buttons under a thumb that is already on its way.
+  const guarded = useGuardOnChange(objection ?? turn?.step ?? 'done');
   return (
-    <OneTap key={objection ?? step}>
-      {step === 'card' && <CardButtons {...props} />}
-      {step === 'name' && <NameButtons {...props} />}
-      {step === 'face' && <FaceButtons {...props} />}
-    </OneTap>
+    <View ref={guarded} style={styles.buttons}>
+      {turn?.step === 'card' && <CardButtons turn={turn} {...props} />}
+      {turn?.step === 'name' && <NameButtons turn={turn} {...props} />}
+      {turn?.step === 'face' && <FaceButtons turn={turn} {...props} />}
+      {!turn && <BeginBar />}
+    </View>
   );
 }
 
@@ -56,7 +59,7 @@ function CardButtons({ turn, lens, hasCamera, onPickRole }: Props): ReactElement
   };
   const pickRole = (code: string | null): Action => ({
     label: t('scan.pickRole'),
-    onPress: () => onPickRole(code),
+    onPress: () => onPickRole(turn, code),
   });
 
   if (objection?.kind === 'unknown') return <Pair aside={retry} main={pickRole(objection.code)} />;
@@ -115,3 +118,5 @@ function FaceButtons({ turn, lens }: Props): ReactElement {
     />
   );
 }
+
+const styles = StyleSheet.create({ buttons: { gap: 10 } });

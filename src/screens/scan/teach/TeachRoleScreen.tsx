@@ -10,7 +10,6 @@ import { AnyRoleSheet } from '../AnyRoleSheet';
 import { NoCamera } from '../camera/NoCamera';
 import { useCameraAccess } from '../camera/useCameraAccess';
 import { Viewfinder } from '../camera/Viewfinder';
-import { OneTap } from '../OneTap';
 import { LessonAlert } from './LessonAlert';
 import { TaughtCardList } from './TaughtCardList';
 import { useLessons } from './useLessons';
@@ -38,9 +37,9 @@ export function TeachRoleScreen({ route, navigation }: ScreenProps<'TeachRole'>)
       icon={<RoleIcon role={role} size={30} />}
       back
       footer={
-        <OneTap key={role.id}>
+        
           <Button label={next ? t('scan.teach.nextRole') : t('common.done')} onPress={goOn} />
-        </OneTap>
+        
       }
     >
       {access.state === 'unavailable' ? (
