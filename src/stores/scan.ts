@@ -41,7 +41,9 @@ interface ScanStore extends ScanState {
   clear: () => void;
 }
 
-const CLEARED: ScanState = { objection: null, lastSeat: null, readName: null, showing: null };
+const CLEARED = { objection: null, lastSeat: null, readName: null };
+/** The phone is about to face the table again, so secrets fold. */
+const FRESH: ScanState = { ...CLEARED, showing: null };
 
 /** The same for every role, since the table can hear it. */
 export function signalCardTaken(): void {
@@ -65,11 +67,11 @@ export const useScan = create<ScanStore>((set, get) => {
     if (!verdict) return;
     if (verdict.kind === 'fits') return get().accept(turn, verdict.card);
     if (verdict.kind !== 'crowded') services().haptics.buzz('warning');
-    set({ ...CLEARED, objection: verdict });
+    set({ ...FRESH, objection: verdict });
   }
 
   return {
-    ...CLEARED,
+    ...FRESH,
 
     scan: (turn, codes) =>
       judge(turn, (seating, index) =>
@@ -110,12 +112,12 @@ export const useScan = create<ScanStore>((set, get) => {
 
     startTurn(turn) {
       changeTurns((turns) => withTurnFirst(turns, turn));
-      set(CLEARED);
+      set(FRESH);
     },
 
     finishStep(turn) {
       changeTurns((turns) => withStepDone(turns, turn));
-      set(CLEARED);
+      set(FRESH);
     },
 
     chooseSteps(choice) {

@@ -121,7 +121,6 @@ test('Acceptance 7: with the camera denied, roles are picked by hand, one tap a 
   await tap(page, 'Swap with another player');
   await shot(page, 'scan-swap');
   await page.getByRole('dialog').getByRole('button', { name: '2. Seat 2, Seer' }).click();
-  await tap(page, 'Show roles');
   await expect(button(page, '2. Seat 2, Werewolf')).toBeVisible();
   await expect(button(page, '4. Seat 4, Seer')).toBeVisible();
   await expect(button(page, 'Begin')).toBeEnabled();

@@ -15,13 +15,12 @@ export function ManualPick({ turn, seating }: { turn: ScanTurn; seating: Seating
   return (
     <Prompt turn={turn} advice={t('scan.advice.byHand')}>
       {!seating.scan.returning.includes(turn.seat) && <SeatNameField seat={turn.seat} />}
-      
-        <RolesLeft
-          seating={seating}
-          seat={turn.seat}
-          onPick={(roleId) => pick(turn, { roleId, cardCode: null })}
-        />
-      
+
+      <RolesLeft
+        seating={seating}
+        seat={turn.seat}
+        onPick={(roleId) => pick(turn, { roleId, cardCode: null })}
+      />
     </Prompt>
   );
 }

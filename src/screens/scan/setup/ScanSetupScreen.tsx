@@ -70,7 +70,12 @@ function ScanSetup({ seating }: { seating: Seating }): ReactElement {
         />
       }
       footer={
-<TurnButtons turn={turn} lens={lens} hasCamera={hasCamera} onPickRole={(picking, cardCode) => setSheet({ kind: 'pick', turn: picking, cardCode })} />
+        <TurnButtons
+          turn={turn}
+          lens={lens}
+          hasCamera={hasCamera}
+          onPickRole={(picking, cardCode) => setSheet({ kind: 'pick', turn: picking, cardCode })}
+        />
       }
     >
       {scanned === 0 && <DeckNotices />}

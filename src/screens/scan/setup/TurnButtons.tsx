@@ -18,7 +18,10 @@ interface Props {
 }
 
 /** The buttons for the step under way, or Begin when none is left. */
-export function TurnButtons({ turn, ...props }: Omit<Props, 'turn'> & { turn: ScanTurn | null }): ReactElement {
+export function TurnButtons({
+  turn,
+  ...props
+}: Omit<Props, 'turn'> & { turn: ScanTurn | null }): ReactElement {
   const objection = useScan((store) => store.objection?.kind);
   // The camera can change these buttons under a thumb that is already on its way.
   const guarded = useGuardOnChange(objection ?? turn?.step ?? 'done');

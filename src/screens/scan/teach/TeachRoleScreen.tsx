@@ -36,11 +36,7 @@ export function TeachRoleScreen({ route, navigation }: ScreenProps<'TeachRole'>)
       subtitle={next ? t('scan.teach.next', { role: next }) : t('scan.teach.last')}
       icon={<RoleIcon role={role} size={30} />}
       back
-      footer={
-        
-          <Button label={next ? t('scan.teach.nextRole') : t('common.done')} onPress={goOn} />
-        
-      }
+      footer={<Button label={next ? t('scan.teach.nextRole') : t('common.done')} onPress={goOn} />}
     >
       {access.state === 'unavailable' ? (
         <NoCamera />
