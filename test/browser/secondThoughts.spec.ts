@@ -94,7 +94,7 @@ test('Second thoughts: a saved deck is left alone by latecomers, and Play again 
   await expect(page.getByRole('heading', { name: 'The village wins' })).toBeVisible();
 
   await tap(page, 'Play again');
-  await expect(board.sheet).toContainText('Is Fay playing again?');
+  await expect(board.sheet).toContainText('Play again without Fay?');
   await shot(page, 'gone-home');
   await tap(page, 'Leave out');
   await expect.poll(() => arrange.names()).toEqual(['Ada', 'Ben', 'Cy', 'Di', 'Ed', 'Gus']);

@@ -90,6 +90,8 @@ for (const scale of [1, 2]) {
       await look('ways-to-deal');
       await tap(page, /^Quick Play/);
       await new Arrange(page).paste(1, NAMES.join('\n'));
+      await look('pasted-list', NO_AXE);
+      await tap(page, /^Seat \d+ players$/);
       await look('arrange', NO_AXE);
       await visit('Pull list', 'pull-list');
       await visit('Players', 'players', NO_AXE);

@@ -20,7 +20,7 @@ interface StartDeal {
 function mayLeaveOut(names: readonly string[]): Promise<boolean> {
   const count = names.length;
   return ask({
-    title: t('seating.goneHomeTitle', { names, count }),
+    title: t('seating.goneHomeTitle', { names }),
     message: t('seating.goneHomeMessage', { count }),
     confirmLabel: t('seating.leaveOut'),
     cancelLabel: t('seating.keepSeats', { count }),

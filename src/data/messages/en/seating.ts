@@ -18,7 +18,7 @@ export const seating = {
 
   'seating.cardNumber': 'Card {number, number}:',
   'seating.dealtCard': 'Card {number, number}: {role}',
-  'seating.cardCount': '{role} × {count, number}',
+  'seating.cardCount': '{role}\u00a0×\u00a0{count, number}',
   'seating.addCards': 'Add to the deck: {cards}.',
   'seating.takeOutCards': 'Take out of the deck: {cards}.',
   'seating.spareCard': 'Set one {card} card aside, unseen. It is the {heldFor}’s true role.',
@@ -106,8 +106,7 @@ export const seating = {
   'seating.listSkipped': 'Left out',
   'seating.listConfirm': 'Seat {count, plural, one {# player} other {# players}}',
 
-  'seating.goneHomeTitle':
-    '{count, plural, one {Is {names} playing again?} other {Are {names} playing again?}}',
+  'seating.goneHomeTitle': 'Play again without {names}?',
   'seating.goneHomeMessage':
     '{count, plural, one {This player went home during the last game. Without them, the deck loses a card.} other {These players went home during the last game. Without them, the deck loses # cards.}}',
   'seating.leaveOut': 'Leave out',

@@ -26,7 +26,8 @@ const cards = ({ seats }: Seating) => seats.map((seat) => seat.roleId);
 const names = ({ seats }: Pick<Seating, 'seats'>) => seats.map((seat) => seat.name);
 
 const holderOf = (seating: Seating, roleId: string) => cards(seating).indexOf(roleId);
-const notices = (seating: Seating) => deckChanges(seating).map(inEnglish);
+const notices = (seating: Seating) =>
+  deckChanges(seating).map((it) => inEnglish(it).replaceAll('\u00a0', ' '));
 const questionOf = (seating: Seating, change: SetUpChange) =>
   proposeChange(seating, change, OWNED, 2).consequences.map(inEnglish);
 const DEAL_AGAIN = expect.stringContaining('Collect them and deal again.');
