@@ -1,8 +1,10 @@
 import type { Sql } from '../../database';
+import { giveCustomRolesEmblems } from './emblems';
 import { renameKeyValueTable } from './keyValueRecords';
 import { giveSetUpItsOwnDeck } from './seating';
 
 export async function toFormat2(sql: Sql): Promise<void> {
   await renameKeyValueTable(sql);
+  await giveCustomRolesEmblems(sql);
   await giveSetUpItsOwnDeck(sql);
 }
