@@ -4,12 +4,14 @@ import path from 'node:path';
 import { ROOT } from '../project';
 import { listLicenses } from './licenses';
 import { drawPictures } from './pictures';
+import { drawSkyline } from './skyline';
 import { synthesizeSounds } from './sounds';
 
 type Files = Record<string, Buffer | string>;
 
 const MAKERS: Record<string, () => Files | Promise<Files>> = {
   sounds: synthesizeSounds,
+  scenery: drawSkyline,
   images: drawPictures,
   licenses: listLicenses,
 };

@@ -9,9 +9,16 @@ import { ROOT } from '../project';
 const PACKAGE_FOLDER = /^.*\/node_modules\/(@[^/]+\/)?[^/]+/;
 const COPYRIGHT_LINE = /^\s*Copyright (\(c\)|©|\d{4}).*$/gim;
 
+/** Its drawings ship as a font, and it comes with no license file. */
+const EMBLEMS_PACKAGE = '@iconify-json/game-icons';
+const EMBLEMS_CREDIT = `The emblems are by Lorc, Delapouite and the other artists of https://game-icons.net, where each
+  drawing names its maker. Duskcaller colors them and sets them as a font.
+
+  They are published under the Creative Commons Attribution 3.0 license: https://creativecommons.org/licenses/by/3.0/`;
+
 function shippedFolders(): string[] {
   const inputs = [...exportForPhone('ios').inputs, ...exportForPhone('android').inputs];
-  const direct = Object.keys(dependencies).map((name) => `/node_modules/${name}`);
+  const direct = [...Object.keys(dependencies), EMBLEMS_PACKAGE].map((name) => `/node_modules/${name}`);
   const bundled = inputs.flatMap(
     (file) => (file.startsWith('/node_modules/') && PACKAGE_FOLDER.exec(file)?.[0]) || [],
   );
@@ -19,6 +26,7 @@ function shippedFolders(): string[] {
 }
 
 function licenseText(folder: string): string {
+  if (folder.endsWith(path.normalize(EMBLEMS_PACKAGE))) return EMBLEMS_CREDIT;
   return readdirSync(folder)
     .filter((name) => /^licen[cs]e/i.test(name))
     .map((name) => readFileSync(path.join(folder, name), 'utf8'))

@@ -17,7 +17,7 @@ export const EMBLEMS = {
   nobody: 'emblem:graveyard',
 
   // The table
-  moon: 'emblem:night-sky',
+  moon: 'emblem:moon',
   dawn: 'emblem:sunrise',
   sun: 'emblem:sun',
   grave: 'emblem:tombstone',

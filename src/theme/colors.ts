@@ -54,21 +54,12 @@ export const tints = {
   plain: { top: '#29357a', bottom: '#171e4e', ink: '#a9b6ee' },
   /** Shown to a player: the same light falls on their face, whatever they see. */
   secret: { top: '#1d2662', bottom: '#0c1132', ink: '#ffe0a0' },
+  back: { top: '#33207a', bottom: '#170f42', ink: '#ffd88a' },
   dead: { top: '#10153a', bottom: '#090c24', ink: '#9aa3cf' },
-} as const satisfies Record<Team | 'plain' | 'secret' | 'dead', Tint>;
+} as const satisfies Record<Team | 'plain' | 'secret' | 'back' | 'dead', Tint>;
 export type TintName = keyof typeof tints;
 
 type Gradient = readonly [top: string, middle: string, bottom: string];
-
-export const skies = {
-  night: ['#0a0e27', '#111b47', '#1a2766'],
-  dawn: ['#170d2e', '#3a1a4c', '#642a48'],
-  day: ['#15132f', '#2f2540', '#563830'],
-  decks: ['#0a0e27', '#191650', '#2f1c63'],
-  timer: ['#0a0e27', '#0d2144', '#0f3a5a'],
-  settings: ['#0a0e27', '#131a3c', '#222b55'],
-} as const satisfies Record<string, Gradient>;
-export type SkyName = keyof typeof skies;
 
 export const buttonFaces = {
   primary: { stops: ['#ffbd66', '#ff8c00', '#dd7400'], ink: colors.ink, glow: 'rgba(255,140,0,0.38)' },

@@ -1,4 +1,5 @@
 export * from './colors';
 export * from './shape';
+export * from './skies';
 export * from './textFit';
 export * from './type';

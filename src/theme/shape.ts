@@ -20,11 +20,12 @@ export const litRim = {
 } as const;
 export const contentColumn = { width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' } as const;
 
-/** A gradient that costs no view of its own. Phones and browsers know the style by different names. */
-export function shaded({
-  top,
-  bottom,
-}: Pick<Tint, 'top' | 'bottom'>): ViewStyle & { backgroundImage: string } {
-  const gradient = `linear-gradient(${top}, ${bottom})`;
-  return { backgroundColor: bottom, backgroundImage: gradient, experimental_backgroundImage: gradient };
+/** From top to bottom, at the cost of no view. Phones and browsers know the style by different names. */
+export function gradient(...stops: string[]): ViewStyle & { backgroundImage: string } {
+  const image = `linear-gradient(${stops.join(', ')})`;
+  return { backgroundImage: image, experimental_backgroundImage: image };
+}
+
+export function shaded({ top, bottom }: Pick<Tint, 'top' | 'bottom'>): ViewStyle {
+  return { backgroundColor: bottom, ...gradient(top, bottom) };
 }

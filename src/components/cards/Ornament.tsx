@@ -1,6 +1,7 @@
 import { memo, useId, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg, { Circle, Defs, Path, RadialGradient, Stop } from 'react-native-svg';
+import { sparkle } from '../../assets/scenery/sky';
 import { colors } from '../../theme';
 
 interface Props {
@@ -17,11 +18,7 @@ const RAY_COUNT = 24;
 const FRAME =
   'M13 4.5H87A8.5 8.5 0 0 0 95.5 13V127A8.5 8.5 0 0 0 87 135.5H13A8.5 8.5 0 0 0 4.5 127V13A8.5 8.5 0 0 0 13 4.5Z';
 
-const CORNER_STARS = [6.6, 93.4]
-  .flatMap((x) =>
-    [6.6, 133.4].map((y) => `M${x} ${y - 3}q.4 2.6 3 3q-2.6 .4 -3 3q-.4 -2.6 -3 -3q2.6 -.4 3 -3`),
-  )
-  .join('');
+const CORNER_STARS = [6.6, 93.4].flatMap((x) => [6.6, 133.4].map((y) => sparkle(x, y, 3.2))).join('');
 
 function onRim(turn: number): string {
   const angle = (turn / RAY_COUNT) * 2 * Math.PI;

@@ -11,6 +11,8 @@ interface Props extends Partial<HeaderProps> {
   /** Shows a Back button that leaves the screen; `onBack` does something else. */
   back?: boolean;
   sky?: SkyName;
+  /** How far down the village stands, from 0 to 1, in place of the sky's own. */
+  horizon?: number;
   /** False for a body that fills the screen or holds its own list. */
   scroll?: boolean;
   scrollRef?: Ref<KeyboardAwareScrollViewRef>;
@@ -29,6 +31,7 @@ export function Screen({
   back,
   onBack,
   sky,
+  horizon,
   scroll = true,
   scrollRef,
   aboveHomeBar,
@@ -41,7 +44,7 @@ export function Screen({
   const { top, left, right, bottom } = useSafeAreaInsets();
   return (
     <View style={[styles.screen, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
-      <Sky name={sky ?? tabSky} />
+      <Sky name={sky ?? tabSky} horizon={horizon} />
       {title !== undefined && (
         <Header title={title} onBack={onBack ?? (back ? navigation?.goBack : undefined)} {...header} />
       )}
@@ -68,7 +71,7 @@ export function Screen({
 const column = { ...contentColumn, paddingHorizontal: GUTTER } as const;
 
 const styles = StyleSheet.create({
-  screen: { flex: 1, backgroundColor: colors.night },
+  screen: { flex: 1, overflow: 'hidden', backgroundColor: colors.night },
   scrolled: { ...column, flexGrow: 1, gap: space.md, paddingTop: space.xs, paddingBottom: space.lg },
   fixed: { ...column, flex: 1, gap: space.sm },
   footer: { ...column, gap: 10, paddingTop: space.sm, paddingBottom: space.md },

@@ -2,51 +2,58 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { createContext, memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
+import skyline from '../../assets/scenery/skyline.json';
 import { colors, skies, type SkyName } from '../../theme';
+import { Land } from '../scenery/Land';
 
 /** The sky of the tab that a screen was opened in. */
-export const TabSky = createContext<SkyName>('night');
+export const TabSky = createContext<SkyName>('games');
 
-const WIDTH = 390;
-const HEIGHT = 844;
-
-function scatter(n: number): number {
-  return Math.abs(Math.sin(n * 127.1) * 43758.5453) % 1;
+interface Props {
+  name: SkyName;
+  /** In place of the sky's own. */
+  horizon?: number;
 }
 
-/** One path of round dots, thinning towards the horizon. */
-function stars(first: number, count: number): string {
-  return Array.from({ length: count }, (_, index) => {
-    const x = scatter(first + index) * WIDTH;
-    const y = scatter(first + index + 0.5) ** 1.5 * HEIGHT * 0.82;
-    return `M${x.toFixed(1)} ${y.toFixed(1)}h0.1`;
-  }).join('');
-}
+/** As a share of the screen's height. */
+const HEADER = 0.13;
+const OPEN_SKY = [HEADER, 0.38, 0.66] as const;
 
-const FAINT_STARS = stars(1, 46);
-const BRIGHT_STARS = stars(101, 12);
-
-export const Sky = memo(function Sky({ name }: { name: SkyName }): ReactElement {
+export const Sky = memo(function Sky({ name, ...asked }: Props): ReactElement {
+  const horizon = asked.horizon ?? skies[name].horizon;
+  const { zenith, air, ground, sunny } = skies[name];
   return (
-    <LinearGradient aria-hidden colors={skies[name]} style={styles.sky}>
-      <Svg width="100%" height="100%" viewBox={`0 0 ${WIDTH} ${HEIGHT}`} preserveAspectRatio="xMidYMin slice">
-        <Path
-          d={FAINT_STARS}
-          stroke={colors.soft}
-          strokeOpacity={0.3}
-          strokeWidth={1.2}
-          strokeLinecap="round"
-        />
-        <Path
-          d={BRIGHT_STARS}
-          stroke={colors.text}
-          strokeOpacity={0.5}
-          strokeWidth={1.9}
-          strokeLinecap="round"
-        />
-      </Svg>
+    <LinearGradient
+      aria-hidden
+      colors={[zenith, air, ground]}
+      // The air turns to ground behind the hills.
+      locations={horizon === null ? OPEN_SKY : [HEADER, horizon - 0.07, horizon - 0.02]}
+      style={styles.sky}
+    >
+      {!sunny && (
+        <Svg width="100%" height="56%" viewBox="0 0 390 480" preserveAspectRatio="xMidYMin slice">
+          <Path
+            d={skyline.faintStars}
+            stroke={colors.soft}
+            strokeOpacity={0.3}
+            strokeWidth={1.2}
+            strokeLinecap="round"
+          />
+          <Path
+            d={skyline.brightStars}
+            stroke={colors.text}
+            strokeOpacity={0.5}
+            strokeWidth={1.9}
+            strokeLinecap="round"
+          />
+        </Svg>
+      )}
+      {horizon !== null && <Land sky={name} style={[styles.land, { bottom: `${(1 - horizon) * 100}%` }]} />}
     </LinearGradient>
   );
 });
 
-const styles = StyleSheet.create({ sky: { position: 'absolute', inset: 0, pointerEvents: 'none' } });
+const styles = StyleSheet.create({
+  sky: { position: 'absolute', inset: 0, pointerEvents: 'none' },
+  land: { position: 'absolute', width: '100%', height: '25%' },
+});

@@ -1,4 +1,5 @@
 export const art = {
+  'art.appName': 'Duskcaller',
   'art.copies': '×{count}',
   'art.star': 'Star',
   'art.sword': 'Sword',

@@ -1,0 +1,3 @@
+export { Moonrise, WolfOverVillage } from './Moonrise';
+export { Skyline } from './Skyline';
+export { Wordmark } from './Wordmark';
