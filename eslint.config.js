@@ -61,6 +61,7 @@ const HERMES_PROPERTIES = [
     'Array.fromAsync',
     'Promise.try',
     'RegExp.escape',
+    'Intl.Locale',
     'Intl.Segmenter',
     'Intl.RelativeTimeFormat',
     'Intl.DisplayNames',

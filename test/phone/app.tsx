@@ -13,6 +13,7 @@ import { disk } from './fakes/disk';
 import { navigation } from './fakes/navigation';
 import { notifications } from './fakes/notifications';
 import { printer } from './fakes/printer';
+import { resetStores } from './fakes/stores';
 import { setDisplay, USUAL_DISPLAY } from './layout/display';
 import { allBoxes, layOut } from './layout/yoga';
 
@@ -27,6 +28,7 @@ beforeEach(async () => {
   running = null;
   setAppState('active');
   setDisplay(USUAL_DISPLAY);
+  resetStores();
   await disk.reset();
   await openStores();
   await deleteAllData();

@@ -6,8 +6,10 @@ import { useCustomRoles } from '../../src/stores/customRoles';
 import { useDecks } from '../../src/stores/decks';
 import { useLiveGame } from '../../src/stores/liveGame';
 import { useSeating } from '../../src/stores/seating';
+import { useSettings } from '../../src/stores/settings';
 import { answerTo } from '../quietGame';
 import { OWL, plainRoles, sampleDeck, setupFor } from '../storage/samples';
+import { camera } from './fakes/camera';
 
 const NAMES = [
   'Bartholomew Woolsley',
@@ -40,6 +42,11 @@ export const quickPlay = () => setUp('quick');
 export const rollCall = () => setUp('rollCall');
 export const scanning = () => setUp('scan');
 
+export function scanningWithoutCamera() {
+  camera.allows = false;
+  scanning();
+}
+
 const game = () => useLiveGame.getState().game;
 const send = (command) => expect(useLiveGame.getState().send(command)).toBeNull();
 
@@ -56,12 +63,19 @@ export const nightOf68 = () => gameAt('seer', { roles: plainRoles(68) });
 export const dawn = () => gameAt('dawn');
 export const day = () => gameAt('day');
 
+export function ring() {
+  useSettings.getState().update({ boardLayout: 'ring' });
+  night();
+}
+
 export function defense() {
   day();
   send(answerTo(game(), 'accuse', [0]));
 }
 
+export const endGame = () => send({ type: 'endEarly' });
+
 export function gameOver() {
   day();
-  send({ type: 'endEarly' });
+  endGame();
 }

@@ -1,6 +1,8 @@
 import { type LegendListRef } from '@legendapp/list/react-native';
 import { useEffect, useRef, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { Divider, List } from '../../components/kit';
+import { space } from '../../theme';
 
 export const SHEET_ROW_HEIGHT = 52;
 
@@ -31,6 +33,14 @@ export function SheetList<Item>({ items, keyOf, renderRow, footer }: Props<Item>
       ItemSeparatorComponent={Divider}
       ListFooterComponent={footer}
       estimatedItemSize={SHEET_ROW_HEIGHT}
+      style={styles.list}
+      contentContainerStyle={styles.rows}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  // A pressed row lights up a little past its words, and the list would clip that.
+  list: { flex: 1, marginHorizontal: -space.sm },
+  rows: { paddingHorizontal: space.sm },
+});

@@ -11,6 +11,7 @@ jest.mock('expo-print', () => jest.requireActual('./printer').expoPrint);
 jest.mock('expo-screen-capture');
 jest.mock('expo-sqlite', () => jest.requireActual('./disk').expoSqlite);
 jest.mock('@react-navigation/native', () => jest.requireActual('./navigation').reactNavigation);
+jest.mock('zustand', () => jest.requireActual('./stores').zustand);
 jest.mock('../../../src/assets/sounds/alarm.wav', () => 'alarm.wav');
 // On a phone this runs in a WebView of its own.
 jest.mock('../../../src/services/scanning/MicroQrPage', () => () => null);

@@ -14,14 +14,20 @@ const isShown = ({ props, style, frame }) =>
 const inFlow = ({ children }) =>
   children.filter((child) => isShown(child) && child.style.position !== 'absolute');
 
-/** The words and controls that a box carries with it. */
-const contentOf = (box) => [
-  ...(box.text?.words || isControl(box) ? [box] : []),
-  ...inFlow(box).flatMap(contentOf),
-];
+/** The words, controls and scroll views that a box carries with it. */
+function contentOf(box) {
+  if (box.style.overflow === 'scroll') return [box];
+  return [...(box.text?.words || isControl(box) ? [box] : []), ...inFlow(box).flatMap(contentOf)];
+}
 
-const nameOf = ({ props, text }) =>
-  `“${(text?.words ?? props['aria-label'] ?? props.accessibilityLabel ?? '').slice(0, 40)}”`;
+const labelOf = ({ props, text, children }) =>
+  text?.words ??
+  props['aria-label'] ??
+  props.accessibilityLabel ??
+  children.filter(isShown).map(labelOf).find(Boolean) ??
+  '';
+
+const nameOf = (box) => `“${labelOf(box).slice(0, 40)}”`;
 
 function overlap({ frame: a }, { frame: b }) {
   const width = Math.min(a.right, b.right) - Math.max(a.left, b.left);
@@ -64,7 +70,7 @@ function* faultsIn(box, window) {
     if (layout.width < SLACK || (text?.height ?? 0) > layout.height + SLACK) yield `Squeezed: ${nameOf(box)}`;
   }
   if (style.overflow === 'scroll' && layout.height + SLACK < Math.min(TOUCH, children[0].layout.height))
-    yield `No room to scroll: ${contentOf(box).slice(0, 1).map(nameOf)}`;
+    yield `No room to scroll: ${nameOf(box)}`;
   if (children.length > 1) yield* overlaps(box);
   for (const child of children.filter(isShown)) yield* faultsIn(child, windowWithin(box, window));
 }
