@@ -3,7 +3,7 @@ import type { Command } from '../src/engine/game/commands';
 import type { GameSetup } from '../src/engine/game/record';
 import type { Seating } from '../src/engine/seating/types';
 import { services } from '../src/services';
-import { saveNow } from '../src/services/storage/saveQueue';
+import { saveNow, unsavedChanges, useSaving } from '../src/services/storage/saveQueue';
 import type { Settings } from '../src/services/storage/settings';
 import type { Change, SavedGame } from '../src/services/storage/types';
 import { useLiveGame } from '../src/stores/liveGame';
@@ -25,6 +25,7 @@ function copyOf(game: SavedGame, at: number): Change {
 const workbench = {
   disk,
   saveNow,
+  isSaving: (): boolean => unsavedChanges().length > 0 && !useSaving.getState().unsaved,
   keepPhoto,
   countPhotos: countPhotoRows,
   hasGame: (): boolean => useLiveGame.getState().game !== null,

@@ -31,17 +31,19 @@ function TabStack({ route }: { route: { name: TabName } }): ReactElement {
   );
 }
 
-const ON_THE_BOARD = {
-  routes: [{ name: 'GameTab', state: { index: 1, routes: [{ name: 'GameHome' }, { name: 'Board' }] } }],
+const FIRST_STATES = {
+  decks: undefined,
+  board: {
+    routes: [{ name: 'GameTab', state: { index: 1, routes: [{ name: 'GameHome' }, { name: 'Board' }] } }],
+  },
+  settings: { routes: [{ name: 'SettingsTab' }] },
 };
 
-export function AppNavigation({ openOnBoard }: { openOnBoard: boolean }): ReactElement {
+export type FirstScreen = keyof typeof FIRST_STATES;
+
+export function AppNavigation({ first }: { first: FirstScreen }): ReactElement {
   return (
-    <NavigationContainer
-      theme={THEME}
-      initialState={openOnBoard ? ON_THE_BOARD : undefined}
-      documentTitle={{ enabled: false }}
-    >
+    <NavigationContainer theme={THEME} initialState={FIRST_STATES[first]} documentTitle={{ enabled: false }}>
       <Tabs.Navigator
         backBehavior="history"
         tabBar={(props) => <TabBar {...props} />}

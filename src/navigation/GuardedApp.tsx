@@ -5,18 +5,15 @@ import { OverlayHost, QuestionHost } from '../components/kit';
 import { RoleSheetHost } from '../components/roles';
 import { startTimeFormat } from '../screens/games/startTime';
 import { CrashScreen } from '../screens/recovery/CrashScreen';
-import { linkClocksToGame } from '../stores/gameClock';
+import { onAppStateChange, useErasures } from '../stores/lifecycle';
 import { useLiveGame } from '../stores/liveGame';
-import { useTimer } from '../stores/timer';
-import { AppNavigation } from './AppNavigation';
+import { AppNavigation, type FirstScreen } from './AppNavigation';
 
 const inGame = (): boolean => useLiveGame.getState().game !== null;
 
-function useRunningClocks(): void {
-  useEffect(() => linkClocksToGame(), []);
+function useAppState(): void {
   useEffect(() => {
-    // No timeout fires while the app is in the background.
-    const subscription = AppState.addEventListener('change', useTimer.getState().tick);
+    const subscription = AppState.addEventListener('change', onAppStateChange);
     return () => subscription.remove();
   }, []);
 }
@@ -30,25 +27,34 @@ function useDatesReady(): void {
   }, []);
 }
 
-/** Every screen and sheet. The stores lie outside it, so a crash in here costs no play. */
 export function GuardedApp(): ReactElement {
-  const [openOnBoard, setOpenOnBoard] = useState(inGame);
-  useRunningClocks();
+  const erasures = useErasures();
+  useAppState();
   useDatesReady();
+  // Every tab starts over after "Delete all data", so that no screen is left showing what is gone.
+  return <Screens key={erasures} erased={erasures > 0} />;
+}
+
+/** Every screen and sheet. The stores lie outside it, so a crash in here costs no play. */
+function Screens({ erased }: { erased: boolean }): ReactElement {
+  const [first, setFirst] = useState<FirstScreen>(() => {
+    if (erased) return 'settings';
+    return inGame() ? 'board' : 'decks';
+  });
   return (
     <ErrorBoundary
       fallbackRender={({ resetErrorBoundary }) => (
         <CrashScreen
           inGame={inGame()}
           onReturn={(toGame) => {
-            setOpenOnBoard(toGame);
+            setFirst(toGame ? 'board' : 'decks');
             resetErrorBoundary();
           }}
         />
       )}
     >
       <OverlayHost>
-        <AppNavigation openOnBoard={openOnBoard} />
+        <AppNavigation first={first} />
         <RoleSheetHost />
         <QuestionHost />
       </OverlayHost>

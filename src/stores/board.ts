@@ -1,8 +1,8 @@
-// How the board is being looked at. None of it is saved.
+// How the board is being looked at. `viewpoints.ts` saves the part that outlasts a restart.
 import { create } from 'zustand';
-import { boardView, type Command, type Correction } from '../engine';
-import { useLiveGame } from './liveGame';
-import { useSettings } from './settings';
+import type { Command, Correction } from '../engine';
+import type { Viewpoint } from '../services/storage/types';
+import { isLookingBack, useLiveGame } from './liveGame';
 
 /** A correction that changes the game, and so is forecast before it is made. */
 export type Ruling = Exclude<Correction, { type: 'rename' | 'note' }>;
@@ -12,19 +12,16 @@ export type BoardSheet =
   | { kind: 'player' | 'rename' | 'changeRole' | 'swapRoles'; seat: number }
   | { kind: 'note'; seat: number | null }
   | { kind: 'ruling'; ruling: Ruling }
+  | { kind: 'reopen'; command: Command }
   | { kind: 'rewind'; actionId: number; title: string; message: string };
 
-interface BoardStore {
-  hidden: boolean;
+interface BoardStore extends Viewpoint {
   peeking: boolean;
   /** Why the last tap did nothing. */
   refusal: string | null;
   /** In the order they opened. */
   sheets: readonly BoardSheet[];
   announced: boolean;
-  /** The seat at the foot of the ring, where the moderator stands. */
-  standingAt: number;
-  clockwise: boolean;
 }
 
 const NO_SHEETS: readonly BoardSheet[] = [];
@@ -40,6 +37,7 @@ export const useBoard = create<BoardStore>(() => ({
 }));
 
 export function act(command: Command): void {
+  if (isLookingBack(useLiveGame.getState())) return openSheet({ kind: 'reopen', command });
   useBoard.setState({ refusal: useLiveGame.getState().send(command) });
 }
 
@@ -64,19 +62,3 @@ export function closeSheet(): void {
 export function closeSheets(): void {
   useBoard.setState({ sheets: NO_SHEETS });
 }
-
-useLiveGame.subscribe(({ game }, { game: before }) => {
-  if (!game) return closeSheets();
-  const { phase, prompt } = boardView(game);
-  const { hideAtDaybreak } = useSettings.getState();
-  if (game.setup.id !== before?.setup.id) {
-    useBoard.setState({ announced: phase === 'over', sheets: NO_SHEETS });
-    hideSecrets(hideAtDaybreak && phase === 'day');
-  } else if (phase !== boardView(before).phase) {
-    useBoard.setState({ announced: false });
-    if (hideAtDaybreak && phase !== 'over') hideSecrets(phase === 'day');
-  } else if (hideAtDaybreak && phase === 'day' && boardView(before).prompt?.role && !prompt?.role) {
-    // They were shown for a role's question, which has now been answered.
-    hideSecrets(true);
-  }
-});

@@ -19,11 +19,12 @@ export const useBox = create<BoxStore>((set, get) => ({
     const entry = { ...old, ...patch };
     const limited = !entry.suggest || entry.owned !== null;
     set({ box: limited ? { ...others, [roleId]: entry } : others });
-    saveChange({ place: 'box', key: roleId, value: limited ? entry : null });
+    saveChange({ place: 'box', key: roleId, value: limited ? entry : null }, { isDelete: false });
   },
 
   reset() {
-    for (const roleId of Object.keys(get().box)) saveChange({ place: 'box', key: roleId, value: null });
+    for (const roleId of Object.keys(get().box))
+      saveChange({ place: 'box', key: roleId, value: null }, { isDelete: false });
     set({ box: {} });
   },
 }));

@@ -1,33 +1,45 @@
 import { boardView, type Game } from '../engine';
-import type { GameMoment } from '../engine/timer/timer';
-import type { Release } from '../services/feedback/types';
+import { isClockEvent } from '../engine/game/history';
+import type { GameMoment, Timer } from '../engine/timer/timer';
+import type { BoardView } from '../engine/view/types';
 import { useLiveGame } from './liveGame';
 import { useTimer } from './timer';
 
+/** The table sees the clock, and learns whether a vote is left only from the day's card. */
+function floorOf({ prompt, day }: BoardView): GameMoment['floor'] {
+  if (prompt?.kind === 'day') return day?.eliminationsLeft === 0 ? 'closed' : 'open';
+  return prompt?.kind === 'defense' ? 'defense' : null;
+}
+
 function momentOf(game: Game | null): GameMoment | null {
   if (!game) return null;
-  const { phase, round, prompt, day } = boardView(game);
+  const board = boardView(game);
+  const { phase, round, day } = board;
   if (phase === 'over') return null;
   return {
     gameId: game.setup.id,
+    eventCount: game.events.length,
     phase: phase === 'day' || phase === 'dawn' ? 'day' : 'night',
     round,
-    inDefense: prompt?.kind === 'defense',
+    floor: floorOf(board),
+    eliminations: day?.eliminations ?? 0,
     dayLimitMs: day?.clockLimitMs ?? null,
   };
 }
 
-/** Keeps the clocks and the game in step, whichever screen is showing. */
-export function linkClocksToGame(): Release {
-  const follow = (): void => useTimer.getState().follow(momentOf(useLiveGame.getState().game));
-  follow();
-  const stopFollowing = useLiveGame.subscribe(follow);
-  const stopTelling = useTimer.subscribe(({ clocks, moment }, before) => {
-    const ranOut = clocks.day.status === 'done' && before.clocks.day.status === 'running';
-    if (ranOut && moment?.phase === 'day') useLiveGame.getState().send({ type: 'dayClockRanOut' });
-  });
-  return () => {
-    stopFollowing();
-    stopTelling();
-  };
+function tellIfDayIsUp(): void {
+  const { clocks, moment } = useTimer.getState();
+  if (clocks.day.status === 'done' && moment?.phase === 'day')
+    useLiveGame.getState().sendToGameInPlay({ type: 'dayClockRanOut' });
+}
+
+export function moveClocksWithGame(game: Game | null, before: Game | null): void {
+  useTimer.getState().follow(momentOf(game));
+  const takenBack = game && game.setup.id === before?.setup.id ? before.events.slice(game.events.length) : [];
+  // The clock's event went only because it came after what the moderator took back.
+  if (takenBack.findIndex(isClockEvent) > 0) tellIfDayIsUp();
+}
+
+export function moveGameWithClocks({ moment }: Timer, before: Timer): void {
+  if (before.clocks.day.status === 'running' && moment?.gameId === before.moment?.gameId) tellIfDayIsUp();
 }

@@ -1,18 +1,22 @@
+import { create } from 'zustand';
 import { services } from '../services';
+import { reportDamage } from '../services/storage/reportDamage';
 import {
   dropUnusedPhotos,
   forgetWaiting,
   saveChange,
   saveFile,
   saveNow,
+  saveQuietly,
 } from '../services/storage/saveQueue';
 import { DEFAULT_SETTINGS, parseSettings } from '../services/storage/settings';
 import { noRecords } from '../services/storage/schemas/keyValueRecords';
+import { withSoundReferences } from '../services/storage/schemas/references';
 import { NewerFormatError, SINGLETON_KEY, type Library } from '../services/storage/types';
+import { useBoard } from './board';
 import { useBox } from './box';
 import { useBuilder } from './builder';
 import { customRolesOf, useCustomRoles } from './customRoles';
-import { reportDamage, withKnownRoles } from './damage';
 import { useDecks } from './decks';
 import { useLiveGame } from './liveGame';
 import { usePastGames } from './pastGames';
@@ -23,20 +27,29 @@ import { useSeating } from './seating';
 import { useSettings } from './settings';
 import { useTaughtCards } from './taughtCards';
 import { useTimer } from './timer';
+import { useViewpoints } from './viewpoints';
+import { wireStores } from './wiring';
 
 /** `newer`: a later version of the app wrote the data. Unless it is `ready`, nothing was changed. */
 export type OpenOutcome = 'ready' | 'newer' | 'broken';
 
-function fillStores(found: Library): void {
-  const custom = [...found.records.customRoles.values()];
+/** How often all data has been deleted since the start. No screen outlives a change of it. */
+export const useErasures = create<number>(() => 0);
+
+function fillStores(library: Library): void {
+  const custom = [...library.records.customRoles.values()];
   const customRoles = customRolesOf(
     custom.flatMap(({ role, retired }) => (retired ? [] : role)),
     custom.flatMap(({ role, retired }) => (retired ? role : [])),
   );
-  const library = withKnownRoles(found, customRoles.index);
   const { box, taughtCards, pastNames, seating } = library.records;
 
-  useLiveGame.setState({ game: null });
+  useLiveGame.setState(useLiveGame.getInitialState());
+  useBoard.setState(useBoard.getInitialState());
+  useBuilder.setState(useBuilder.getInitialState());
+  useScan.setState(useScan.getInitialState());
+  useTimer.getState().clear();
+  useViewpoints.setState({ saved: library.records.viewpoints });
   usePastGames.getState().unload();
   useDecks.setState({ decks: library.decks });
   useBox.setState({ box: Object.fromEntries(box) });
@@ -55,9 +68,9 @@ export async function openStores(): Promise<OpenOutcome> {
       repository.open(),
       settingsStorage.read().catch(() => null),
     ]);
-    forgetWaiting();
+    wireStores();
     useSettings.setState(parseSettings(settings));
-    fillStores(library);
+    fillStores(withSoundReferences(library));
     if (library.runningGameId !== null) await useLiveGame.getState().open(library.runningGameId);
     return 'ready';
   } catch (error) {
@@ -65,14 +78,18 @@ export async function openStores(): Promise<OpenOutcome> {
   }
 }
 
+/** For leaving the app and coming back: no timeout fires in between, and the phone may close it. */
+export function onAppStateChange(): void {
+  useTimer.getState().tick();
+  void saveQuietly();
+}
+
 /** Empties memory at once, and tells whether the disk has followed. */
 export function deleteAllData(): Promise<boolean> {
-  useBuilder.setState(useBuilder.getInitialState());
-  useScan.setState(useScan.getInitialState());
-  useTimer.getState().clear();
   forgetWaiting();
   fillStores({ decks: [], records: noRecords(), runningGameId: null, damage: [] });
   useSettings.getState().update(DEFAULT_SETTINGS);
+  useErasures.setState((count) => count + 1);
   saveChange({ place: 'everything', key: SINGLETON_KEY, value: null });
   saveFile('scratchPictures', async () => services().scratchPictures.discardAll());
   dropUnusedPhotos();

@@ -5,55 +5,81 @@ import type { GameSetup } from '../engine/game/record';
 import { services } from '../services';
 import { toast } from '../services/feedback/toast';
 import { saveChange, unsavedChanges } from '../services/storage/saveQueue';
+import { t } from '../services/words';
 
 interface LiveGameStore {
-  /** The game on the board, running or over. */
+  /** The game on the board: the one in play, or a past one that is being looked at. */
   game: Game | null;
-  /** Gives the reason when the command is refused. */
+  /** The game that takes commands, and that the clocks follow. It can have just ended. */
+  inPlay: Game | null;
+  /** Plays a command on the board, and gives the reason when it is refused. A past game refuses all. */
   send: (command: Command) => string | null;
-  /** The game that was on the board stays saved, and can be opened again. */
+  /** Plays a command on the game in play, whatever is on the board. */
+  sendToGameInPlay: (command: Command) => string | null;
+  /** The game that was in play stays saved, and can be opened again. */
   begin: (setup: GameSetup) => void;
-  /** Puts a saved game on the board. A damaged one gets a message, and false. */
+  /** Puts a saved game on the board, and in play unless it is over. A damaged one gets a message, and false. */
   open: (id: string) => Promise<boolean>;
+  /** Puts the past game on the board back in play. */
+  reopen: () => void;
+  close: (id: string) => void;
+}
+
+export function isLookingBack({ game, inPlay }: LiveGameStore): boolean {
+  return game !== inPlay;
+}
+
+async function loadGame(id: string): Promise<Game> {
+  const unsaved = unsavedChanges().filter((change) => change.place === 'games');
+  const record = unsaved.find(({ key }) => key === id)?.value?.record;
+  return resumeGame(record ?? (await services().repository.readGame(id)));
 }
 
 export const useLiveGame = create<LiveGameStore>((set, get) => {
-  function keep(game: Game, playedAt: string): void {
-    set({ game });
+  function keep(game: Game, playedAt: string, onBoard: boolean): void {
     const { setup, events, draft } = game;
     const value = { record: { setup, events, draft }, summary: summarize(game), playedAt };
+    // Queued first, since a listener may answer with a command of its own.
     saveChange({ place: 'games', key: setup.id, value });
+    set(onBoard ? { game, inPlay: game } : { inPlay: game });
   }
 
   return {
     game: null,
+    inPlay: null,
 
-    send(command) {
-      const before = get().game;
-      if (!before) return 'No game is open.';
+    send: (command) => (isLookingBack(get()) ? t('games.notInPlay') : get().sendToGameInPlay(command)),
+
+    sendToGameInPlay(command) {
+      const before = get().inPlay;
+      if (!before) return t('games.notInPlay');
       const now = new Date().toISOString();
       const { game, refusal } = play(before, command, now);
-      if (game !== before) keep(game, now);
+      if (game !== before) keep(game, now, !isLookingBack(get()));
       return refusal;
     },
 
-    begin: (setup) => keep(startGame(setup), setup.startedAt),
+    begin: (setup) => keep(startGame(setup), setup.startedAt, true),
 
     async open(id) {
-      if (get().game?.setup.id === id) return true;
       try {
-        const unsaved = unsavedChanges().filter((change) => change.place === 'games');
-        const record =
-          unsaved.find(({ key }) => key === id)?.value?.record ?? (await services().repository.readGame(id));
-        const game = resumeGame(record);
+        const game = [get().inPlay, get().game].find((held) => held?.setup.id === id) ?? (await loadGame(id));
         // Damage that only shows when the game is drawn must surface here, not at every start.
-        boardView(game);
-        set({ game });
+        const over = boardView(game).phase === 'over';
+        const other = get().inPlay === game ? null : get().inPlay;
+        set({ game, inPlay: over ? other : game });
         return true;
       } catch {
-        toast.error('A saved game is damaged', 'It could not be opened. Everything else is fine.');
+        toast.error(t('storage.gameDamaged'), t('storage.gameDamagedDetail'));
         return false;
       }
+    },
+
+    reopen: () => set({ inPlay: get().game }),
+
+    close(id) {
+      const unlessClosed = (game: Game | null): Game | null => (game?.setup.id === id ? null : game);
+      set({ game: unlessClosed(get().game), inPlay: unlessClosed(get().inPlay) });
     },
   };
 });

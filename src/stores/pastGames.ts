@@ -3,7 +3,9 @@ import { services } from '../services';
 import { toast } from '../services/feedback/toast';
 import { dropUnusedPhotos, saveChange, unsavedChanges } from '../services/storage/saveQueue';
 import type { GameListing, WinCounts } from '../services/storage/types';
+import { t } from '../services/words';
 import { useLiveGame } from './liveGame';
+import { forgetViewpoint } from './viewpoints';
 
 const PAGE = 40;
 
@@ -44,7 +46,7 @@ export const usePastGames = create<PastGamesStore>((set, get) => {
       if (thisRead === latestRead) set(history);
     } catch {
       set({ games: get().games ?? [], hasMore: false });
-      toast.error('Could not read past games');
+      toast.error(t('storage.gamesUnread'));
     }
   }
 
@@ -58,7 +60,8 @@ export const usePastGames = create<PastGamesStore>((set, get) => {
     },
 
     remove(id) {
-      if (useLiveGame.getState().game?.setup.id === id) useLiveGame.setState({ game: null });
+      useLiveGame.getState().close(id);
+      forgetViewpoint(id);
       saveChange({ place: 'games', key: id, value: null });
       dropUnusedPhotos();
       set({ games: get().games?.filter((game) => game.id !== id) ?? null });

@@ -13,9 +13,9 @@ interface PastNamesStore {
 }
 
 export const usePastNames = create<PastNamesStore>((set, get) => {
-  function keep(names: string[]): void {
+  function keep(names: string[], isDelete = false): void {
     set({ names });
-    saveChange({ place: 'pastNames', key: SINGLETON_KEY, value: names });
+    saveChange({ place: 'pastNames', key: SINGLETON_KEY, value: names }, { isDelete });
   }
 
   return {
@@ -24,6 +24,10 @@ export const usePastNames = create<PastNamesStore>((set, get) => {
       const fresh = new Set(names.map((name) => nameKey(name)));
       keep([...names, ...get().names.filter((name) => !fresh.has(nameKey(name)))].slice(0, MOST_NAMES));
     },
-    forget: (name) => keep(get().names.filter((other) => other !== name)),
+    forget: (name) =>
+      keep(
+        get().names.filter((other) => other !== name),
+        true,
+      ),
   };
 });

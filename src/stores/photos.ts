@@ -3,6 +3,7 @@ import { services } from '../services';
 import { toast } from '../services/feedback/toast';
 import { newId } from '../services/entropy';
 import { saveFile } from '../services/storage/saveQueue';
+import { t } from '../services/words';
 
 /** Where each photo that has been asked for can be shown from; null when it is gone. */
 export const usePhotoUris = create<Record<string, string | null>>(() => ({}));
@@ -12,7 +13,7 @@ export async function locatePhoto(id: string): Promise<void> {
     .photos.uriOf(id)
     .catch(() => null);
   usePhotoUris.setState({ [id]: uri });
-  if (uri === null) toast.warning('A photo is missing', 'That player shows an initial instead.');
+  if (uri === null) toast.warning(t('storage.photoMissing'), t('storage.photoMissingDetail'));
 }
 
 /** Gives the photo's id at once. Until it is saved, it is shown from memory. */

@@ -19,7 +19,7 @@ interface SeatingStore {
   seating: Seating | null;
   /** Takes the set-up that was stored. The other stores must be filled first. */
   open: (stored: Seating | null) => void;
-  replace: (seating: Seating | null) => void;
+  replace: (seating: Seating | null, saving?: { isDelete: boolean }) => void;
   /** For an edit that reaches no further than was asked. Any other goes through `changeSetUp`. */
   change: (edit: (seating: Seating) => Seating) => void;
   updateSeat: (seat: number, patch: Partial<SeatSetup>) => void;
@@ -45,12 +45,12 @@ export const useSeating = create<SeatingStore>((set, get) => ({
     if (stored && completeDeck(stored, ownedCollection()) !== stored) get().replace(stored);
   },
 
-  replace(next) {
+  replace(next, saving) {
     const seating = next && completeDeck(next, ownedCollection());
     const kept = new Set(photoIdsOf(seating?.seats ?? []));
     if (photoIdsOf(get().seating?.seats ?? []).some((id) => !kept.has(id))) dropUnusedPhotos();
     set({ seating });
-    saveChange({ place: 'seating', key: SINGLETON_KEY, value: seating });
+    saveChange({ place: 'seating', key: SINGLETON_KEY, value: seating }, saving);
   },
 
   change(edit) {

@@ -58,7 +58,7 @@ export function savedDeckUpdate(seating: Seating): Deck | null {
 
 /** Turns the set-up into the game on the board, and tells whether it was ready. */
 export function beginGame({ updateSavedDeck }: { updateSavedDeck: boolean }): boolean {
-  const { seating, discard } = useSeating.getState();
+  const { seating, replace } = useSeating.getState();
   if (!seating || beginProblem(seating)) return false;
   const deck = updateSavedDeck && savedDeckUpdate(seating);
   if (deck) {
@@ -70,6 +70,6 @@ export function beginGame({ updateSavedDeck }: { updateSavedDeck: boolean }): bo
     .getState()
     .begin(setupOf(seating, { id: newId(), seed: newSeed(), startedAt: new Date().toISOString(), rules }));
   usePastNames.getState().remember(typedNames(seating.seats));
-  discard();
+  replace(null, { isDelete: false });
   return true;
 }

@@ -12,6 +12,7 @@ import {
   type GameMoment,
   type Preset,
   type Timer,
+  type TimerSettings,
 } from '../engine/timer/timer';
 import { useSettings } from './settings';
 import { ringIfDue, syncLockScreenAlarm } from './timerAlarm';
@@ -62,7 +63,7 @@ function change(step: (timer: Timer, conditions: Conditions) => Timer): void {
 
 const LENGTHS = ['dayMs', 'nightMs', 'defenseMs', 'dayShrinkMs'] as const;
 
-useSettings.subscribe((settings, before) => {
+export function fitClocksToSettings(settings: TimerSettings, before: TimerSettings): void {
   if (LENGTHS.some((length) => settings[length] !== before[length])) change(refitClocks);
   else syncLockScreenAlarm(useTimer.getState());
-});
+}

@@ -1,18 +1,19 @@
-import type { Page } from '@playwright/test';
+import { quietGameOnDay } from '../quietGame';
 import { SEVEN_NAMES, SEVEN_ROLES } from '../storage/samples';
 import { Board } from './board';
-import { button, expect, expectAccessible, openTab, tap, test } from './fixtures';
-import { failWrites, photoCount, restart, seedSamples, sendCommand, startGameWith } from './tables';
+import { button, expect, expectAccessible, openApp, openTab, shot, tap, test } from './fixtures';
+import {
+  failWrites,
+  photoCount,
+  restart,
+  seedSamples,
+  sendCommand,
+  startGameWith,
+  storeGame,
+} from './tables';
 
 /** Ada is the wolf, Ben the Seer and Cy the Bodyguard. */
 const TABLE = { roles: SEVEN_ROLES, names: SEVEN_NAMES };
-
-async function deleteFirstGame(page: Page) {
-  await button(page, /^Delete game/)
-    .first()
-    .click();
-  await tap(page, 'Delete');
-}
 
 test('Acceptance 12: Delete all data leaves no deck, game or photo', async ({ page }) => {
   await startGameWith(page, { ...TABLE, faces: 7 });
@@ -100,14 +101,44 @@ test('past games show wins by team, and a shared photo goes with the last of its
   await expect(page.getByRole('img', { name: 'Village: 1 win' })).toBeVisible();
   await expectAccessible(page);
 
-  await deleteFirstGame(page);
+  await shot(page, 'games');
+  const { x, y, width } = (await button(page, /players/)
+    .first()
+    .boundingBox())!;
+  await page.mouse.move(x + width - 20, y + 20);
+  await page.mouse.down();
+  await page.mouse.move(x + 100, y + 20, { steps: 8 });
+  await page.mouse.up();
+  await tap(page, 'Delete');
   expect(await photoCount(page)).toBe(2);
   await tap(page, /^The village wins/);
   await expect(board.banner).toHaveText('Game Over');
-  await tap(page, 'Back');
-  await deleteFirstGame(page);
+  await tap(page, 'Delete game');
+  await tap(page, 'Delete');
   await expect(page.getByText('No games yet')).toBeVisible();
   expect(await photoCount(page)).toBe(0);
+});
+
+test('a look at a past game changes nothing, and reopening it asks first', async ({ page }) => {
+  const board = new Board(page);
+  await openApp(page);
+  await seedSamples(page, { games: 1 });
+  await storeGame(page, quietGameOnDay(1));
+  for (const label of ['Start discussion', 'Hide secrets']) await board.press(label);
+  await board.menu('All games');
+  await tap(page, /\bwins?, /);
+  await shot(page, 'past-game');
+  await board.press('Undo');
+  await expect(board.sheet).toContainText('Your unfinished game stays');
+  await shot(page, 'reopen');
+  for (const label of ['Cancel', 'Back', 'Resume game']) await board.press(label);
+  await expect(board.button('Pause discussion')).toBeVisible();
+  await restart(page);
+  await expect(board.tile('Ada')).toHaveAccessibleName('Ada, seat 1');
+
+  await board.menu('Delete game');
+  for (const label of ['Delete', /\bwins?, /, 'Undo', 'Reopen']) await board.press(label);
+  await expect(board.step).toBeVisible();
 });
 
 test('a missing photo costs only that face', async ({ page }) => {

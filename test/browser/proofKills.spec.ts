@@ -3,8 +3,9 @@ import { chromium, expect, test, type Page } from '@playwright/test';
 import { chromiumOptions } from '../../scripts/web/chromium';
 import { Board } from './board';
 import { openApp, openTab, watchForFaults } from './fixtures';
+import { killSwitchOf } from './killSwitch';
 import { casts, diceFor, numbered, sized, tableFor } from './proofs';
-import { startGameWith } from './tables';
+import { savingEnded, startGameWith } from './tables';
 import { isOver, nextTap } from './tapBot';
 import { FastDriver, type ScreenSnapshot } from './fastDriver';
 
@@ -24,17 +25,8 @@ const SLOW_DISK = `{
 async function launch(profile: string) {
   const context = await chromium.launchPersistentContext(profile, chromiumOptions());
   const faults = await watchForFaults(context);
-  const session = await context.browser()!.newBrowserCDPSession();
-  const { processInfo } = await session.send('SystemInfo.getProcessInfo');
   const page = context.pages()[0]!;
-
-  async function kill() {
-    const closed = context.waitForEvent('close');
-    process.kill(processInfo.find(({ type }) => type === 'browser')!.id, 'SIGKILL');
-    await closed;
-  }
-
-  return { page, faults, kill, driver: await FastDriver.on(page) };
+  return { page, faults, kill: await killSwitchOf(context), driver: await FastDriver.on(page) };
 }
 
 /** All that the board says of the game, also from under a sheet. Clocks and decoration are not saved. */
@@ -82,21 +74,22 @@ for (const run of numbered(profiles)) {
         if (!snapshot || isOver(snapshot)) {
           await startGameWith(page, tables[dice(tables.length)]!);
           await new Board(page).step.waitFor();
-          await page.evaluate('workbench.saveNow()');
+          await savingEnded(page);
           snapshot = await driver.look();
         }
 
         await page.evaluate(SLOW_DISK);
         const moments = [await momentOn(page)];
         let saved = 0;
-        for (let taps = 1 + dice(MOST_TAPS); taps > 0 && !isOver(snapshot); taps--) {
+        for (let taps = 2 + dice(MOST_TAPS); taps > 0 && !isOver(snapshot); taps--) {
           snapshot = await driver.tap((dice(12) === 0 && undoIn(snapshot)) || nextTap(snapshot, dice));
           const at = moments.push(await momentOn(page)) - 1;
-          // Play doesn't wait for the disk, and the kill cuts off the answers still to come.
-          page.evaluate('workbench.saveNow()').then(
-            (written) => written && (saved = at),
+          // Only watched, never asked for. After the first tap, play doesn't wait for the disk.
+          const seen = savingEnded(page).then(
+            () => (saved = at),
             () => {},
           );
+          if (at === 1) await seen;
         }
         await sleep(dice(LONGEST_WAIT_MS));
         const faults = [...app.faults];

@@ -6,6 +6,7 @@ import type { Command, Game } from '../../src/engine';
 import type { GameSetup } from '../../src/engine/game/record';
 import { newSeating } from '../../src/engine/seating/deal';
 import type { Settings } from '../../src/services/storage/settings';
+import type { Change } from '../../src/services/storage/types';
 import {
   deckChange,
   gameChange,
@@ -38,9 +39,17 @@ export const failWrites = (page: Page, full: boolean) =>
 export const photoCount = (page: Page) =>
   page.evaluate(() => workbench.saveNow().then(workbench.countPhotos));
 
-/** Lets the last tap reach the disk, then starts the app afresh. */
+/** Watches until the app's own save has ended, well or badly. It starts none. */
+export const savingEnded = (page: Page) =>
+  page.evaluate(async () => {
+    do await new Promise((later) => setTimeout(later, 2));
+    while (workbench.isSaving());
+  });
+
+/** A force-quit a moment after the last tap. The app isn't told that it is being left, or it would save. */
 export async function restart(page: Page) {
-  await page.evaluate(() => workbench.saveNow());
+  await savingEnded(page);
+  await page.evaluate(() => addEventListener('visibilitychange', (event) => event.stopPropagation(), true));
   await openApp(page);
 }
 
@@ -95,14 +104,15 @@ export async function startSetUpWith(page: Page, table: PreparedTable) {
   await tap(page, 'Continue setup');
 }
 
-/** Stores a game that was played in Node as the latest one, and restarts: onto its board, unless it is over. */
-export async function storeGame(page: Page, game: Game) {
-  await page.evaluate(
-    (json) => workbench.store([JSON.parse(json)]),
-    JSON.stringify(gameChange(game, new Date().toISOString())),
-  );
+/** Writes straight to the open app's database, and restarts. */
+export async function storeChanges(page: Page, changes: Change[]) {
+  await page.evaluate((json) => workbench.store(JSON.parse(json)), JSON.stringify(changes));
   await restart(page);
 }
+
+/** Stores a game that was played in Node as the latest one, and restarts: onto its board, unless it is over. */
+export const storeGame = (page: Page, game: Game) =>
+  storeChanges(page, [gameChange(game, new Date().toISOString())]);
 
 /** Fills the open app's database with saved decks and finished games, and restarts. */
 export async function seedSamples(page: Page, { decks = 0, games = 0 }) {

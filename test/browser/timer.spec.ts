@@ -107,12 +107,12 @@ test('leaving and returning 8 times ends with the stopwatch', async ({ page }) =
 test('the day goes on from 3:10 after a defense runs out, and the next gets a fresh 1:00', async ({
   page,
 }) => {
-  const board = new Board(page, true);
+  const board = new Board(page);
   await storeGame(page, quietGameOnDay(1));
   await board.step.waitFor();
   await holdTime(page);
   await board.press('Start discussion');
-  await page.clock.fastForward(109_500);
+  await page.clock.fastForward(110_000);
   await board.accuse('Di');
   await page.clock.fastForward(70_000);
   await expect(ring(page)).toHaveAccessibleName(/^Defense clock, 0:00/);

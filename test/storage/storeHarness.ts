@@ -1,27 +1,44 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import Toast from 'react-native-toast-message';
 import { botAnswer } from '../../scripts/playtest/bot';
 import { summarize } from '../../src/engine';
 import type { Random } from '../../src/engine/random';
 import { provideServices, type Services } from '../../src/services';
-import { saveNow } from '../../src/services/storage/saveQueue';
+import { forgetWaiting } from '../../src/services/storage/saveQueue';
 import { openStores } from '../../src/stores/lifecycle';
 import { useLiveGame } from '../../src/stores/liveGame';
+import { useTimer } from '../../src/stores/timer';
+import { fakeFeedback } from '../fakeFeedback';
 import { fakeStorage } from './fakeStorage';
 import { sqliteFile } from './nodeSql';
+
+// A clock or a failed save would go on after the last test.
+afterAll(() => {
+  useTimer.getState().clear();
+  forgetWaiting();
+});
 
 /** Opens the app's stores on real SQL: a new database, or a copy of a saved one. */
 export async function openOnSql(saved?: Uint8Array) {
   const file = await sqliteFile(saved);
   const { disk, faults, photoFolder, ...storage } = fakeStorage(file);
   const scratchPictures = { discard: jest.fn(), discardAll: jest.fn() };
-  provideServices({ ...storage, scratchPictures } as unknown as Services);
+  const feedback = fakeFeedback();
+  provideServices({ ...storage, ...feedback, scratchPictures } as unknown as Services);
   jest.mocked(Toast.show).mockClear();
-  return { file, disk, faults, photoFolder, scratchPictures, outcome: await openStores() };
+  return { file, disk, feedback, faults, photoFolder, scratchPictures, outcome: await forceQuit() };
 }
 
-export async function restartStores() {
-  await saveNow();
+/** Starts the app afresh. Whatever it had not written yet is lost. */
+export function forceQuit() {
+  forgetWaiting();
   return openStores();
+}
+
+/** A force-quit a moment after the last tap. The app has had one turn to save by itself, and no help. */
+export async function restartStores() {
+  await sleep(1);
+  return forceQuit();
 }
 
 /** The toasts shown since this was last asked, each as "title: detail". */

@@ -5,7 +5,6 @@ export { Card, cardStyle, Divider, RowsCard } from './Card';
 export { EmptyState } from './EmptyState';
 export { Icon } from './Icon';
 export { IconButton } from './IconButton';
-export { ItemCard } from './ItemCard';
 export { KitProvider } from './KitProvider';
 export { Row, Section } from './Layout';
 export { List } from './List';

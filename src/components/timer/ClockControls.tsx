@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 import type { Preset } from '../../engine/timer/timer';
+import { t } from '../../services/words';
 import { useTimer } from '../../stores/timer';
 import { Button, Row } from '../kit';
-
-const MAIN_LABELS = { idle: 'Start', running: 'Pause', paused: 'Resume', done: 'Start again' };
 
 export function ClockControls({ preset }: { preset: Preset }): ReactElement {
   const status = useTimer((timer) => timer.clocks[preset].status);
@@ -11,17 +10,20 @@ export function ClockControls({ preset }: { preset: Preset }): ReactElement {
   return (
     <>
       <Row gap={10}>
-        <Button flex={1} tone="quiet" label="Reset" onPress={() => reset(preset)} />
+        <Button flex={1} tone="quiet" label={t('timer.reset')} onPress={() => reset(preset)} />
         <Button
           flex={1}
           tone="quiet"
-          label="+30 s"
-          aria-label="+30 s, add 30 seconds"
+          label={t('timer.extend')}
+          aria-label={t('timer.extendSpoken')}
           repeats
           onPress={() => extend(preset)}
         />
       </Row>
-      <Button label={MAIN_LABELS[status]} onPress={() => (status === 'running' ? pause : start)(preset)} />
+      <Button
+        label={t(`timer.button.${status}`)}
+        onPress={() => (status === 'running' ? pause : start)(preset)}
+      />
     </>
   );
 }

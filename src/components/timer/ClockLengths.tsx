@@ -4,14 +4,16 @@ import {
   MAX_CLOCK_MS,
   MAX_SHRINK_MS,
   MIN_CLOCK_MS,
-  PRESET_NAMES,
   PRESETS,
   SHORTEST_DAY_MS,
 } from '../../engine/timer/timer';
+import { t } from '../../services/words';
 import { useSettings } from '../../stores/settings';
 import { RowsCard, Stepper } from '../kit';
 
-const AS_TIME = { format: formatClock, parse: parseClock, keyboardType: 'numbers-and-punctuation' } as const;
+const AS_TIME = { format: formatClock, keyboardType: 'numeric' } as const;
+/** The keypad has no colon, so a bare number must be read as it was meant: above these, as seconds. */
+const MOST_MINUTES = { day: 59, night: 14, defense: 9, shrink: 4 };
 const STEP_MS = 15_000;
 
 export function ClockLengths(): ReactElement {
@@ -22,7 +24,8 @@ export function ClockLengths(): ReactElement {
         <Stepper
           key={preset}
           {...AS_TIME}
-          label={PRESET_NAMES[preset]}
+          label={t(`timer.preset.${preset}`)}
+          parse={(text) => parseClock(text, MOST_MINUTES[preset])}
           min={MIN_CLOCK_MS}
           max={MAX_CLOCK_MS}
           step={preset === 'day' ? 2 * STEP_MS : STEP_MS}
@@ -32,8 +35,9 @@ export function ClockLengths(): ReactElement {
       ))}
       <Stepper
         {...AS_TIME}
-        label="Day shrinks by"
-        hint={`Down to ${formatClock(SHORTEST_DAY_MS)}`}
+        label={t('timer.shrink')}
+        hint={t('timer.shrinkHint', { time: formatClock(SHORTEST_DAY_MS) })}
+        parse={(text) => parseClock(text, MOST_MINUTES.shrink)}
         min={0}
         max={MAX_SHRINK_MS}
         step={STEP_MS}

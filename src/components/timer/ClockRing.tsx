@@ -3,12 +3,12 @@ import { StyleSheet, View } from 'react-native';
 import { CountdownCircleTimer } from 'react-native-countdown-circle-timer';
 import { colors, radius, space } from '../../theme';
 import type { Preset } from '../../engine/timer/timer';
+import { t } from '../../services/words';
 import { Text, useSize } from '../kit';
 import { useClockFace } from './useClockFace';
 
 /** Below this there is room for the digits alone. */
 const ROOMY = 140;
-const STATUS_WORDS = { idle: '', running: '', paused: 'Paused', done: 'Time’s up' };
 
 /** Each digit has a cell of its own, as the typeface's differ in width and would jiggle. */
 function Digits({ digits, fontSize }: { digits: string; fontSize: number }): ReactElement {
@@ -47,9 +47,9 @@ export function ClockRing({ preset, size }: { preset: Preset; size: number }): R
         />
       </View>
       <Digits digits={digits} fontSize={size * (digits.length > 4 ? 0.26 : 0.32)} />
-      {size >= ROOMY && (
+      {size >= ROOMY && (clock.status === 'paused' || clock.status === 'done') && (
         <Text variant="eyebrow" allowFontScaling={false} style={styles.status}>
-          {STATUS_WORDS[clock.status]}
+          {t(`timer.status.${clock.status}`)}
         </Text>
       )}
     </View>

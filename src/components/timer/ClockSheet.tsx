@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { t } from '../../services/words';
 import { useTimer } from '../../stores/timer';
 import { Sheet } from '../kit';
 import { ClockControls } from './ClockControls';
@@ -11,7 +12,7 @@ export function ClockSheet({ onClose }: { onClose: () => void }): ReactElement {
   const preset = useTimer((timer) => timer.preset);
   return (
     <Sheet
-      title="Timer"
+      title={t('timer.title')}
       onClose={onClose}
       actions={<TableClockButton />}
       footer={<ClockControls preset={preset} />}

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { PRESET_NAMES } from '../../engine/timer/timer';
+import { t } from '../../services/words';
 import { useTimer } from '../../stores/timer';
 import { MAX_CONTENT_WIDTH } from '../../theme';
 import { IconButton, Overlay, Screen } from '../kit';
@@ -12,13 +12,13 @@ export function TableClock({ onClose }: { onClose: () => void }): ReactElement {
   const preset = useTimer((timer) => timer.preset);
   return (
     <Overlay onClose={onClose}>
-      <View role="dialog" aria-modal aria-label="Full-screen clock" style={StyleSheet.absoluteFill}>
+      <View role="dialog" aria-modal aria-label={t('timer.fullScreen')} style={StyleSheet.absoluteFill}>
         <Screen
           aboveHomeBar
           sky="timer"
-          title={PRESET_NAMES[preset]}
+          title={t(`timer.preset.${preset}`)}
           scroll={false}
-          actions={<IconButton icon="close" label="Close" onPress={onClose} />}
+          actions={<IconButton icon="close" label={t('common.close')} onPress={onClose} />}
           footer={<ClockControls preset={preset} />}
         >
           <FittedClockRing preset={preset} maxSize={MAX_CONTENT_WIDTH} />

@@ -1,6 +1,7 @@
 import type { Clock } from '../../engine/timer/clock';
 import { formatClock } from '../../engine/timer/clockText';
-import { PRESET_NAMES, type Preset } from '../../engine/timer/timer';
+import type { Preset } from '../../engine/timer/timer';
+import { t } from '../../services/words';
 import { useTimer } from '../../stores/timer';
 
 const LAST_MOMENTS_MS = 10_000;
@@ -18,7 +19,7 @@ export function useClockFace(preset: Preset): ClockFace {
   return {
     clock,
     digits,
-    label: `${PRESET_NAMES[preset]} clock, ${digits}`,
+    label: t(`timer.face.${preset}`, { time: digits }),
     urgent: clock.status !== 'idle' && clock.remainingMs <= LAST_MOMENTS_MS,
   };
 }

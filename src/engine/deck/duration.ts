@@ -1,5 +1,5 @@
 import type { Role } from '../../data/types';
-import { newTimer, type TimerSettings } from '../timer/timer';
+import { dayLengthMs, type TimerSettings } from '../timer/timer';
 import { vampiresIn, wolvesIn } from './cards';
 
 interface Duration {
@@ -40,12 +40,8 @@ export function expectedRounds(cards: readonly Role[]): number {
 
 /** A night, a day and one defense. */
 function roundMs(round: number, settings: TimerSettings): number {
-  const { clocks } = newTimer(
-    { gameId: '', phase: 'day', round, inDefense: false, dayLimitMs: null },
-    settings,
-  );
   return (
-    clocks.night.totalMs + clocks.day.totalMs + (settings.clockRunsInDefense ? 0 : clocks.defense.totalMs)
+    settings.nightMs + dayLengthMs(round, settings) + (settings.clockRunsInDefense ? 0 : settings.defenseMs)
   );
 }
 

@@ -45,11 +45,15 @@ export function before(game: Game, actionId: number): Game {
   return { ...game, events, draft: EMPTY_DRAFT, state: replay(checkpoint, events, actionId) };
 }
 
-/** The action that Undo would take back: the last one, unless it began this phase. */
+export function isClockEvent({ fact }: GameEvent): boolean {
+  return fact.kind === 'clock';
+}
+
+/** The action that Undo would take back: what ended the game, or else the moderator's last in this phase. */
 export function undoableAction({ events, state }: Game): number | null {
-  const actionId = events.at(-1)?.actionId;
-  if (actionId === undefined) return null;
-  return state.stage === 'over' || !events.slice(actionId).some(beginsPhase) ? actionId : null;
+  if (state.stage === 'over') return events.at(-1)?.actionId ?? null;
+  const actionId = events.findLast((event) => event.seq === event.actionId && !isClockEvent(event))?.actionId;
+  return actionId === undefined || events.slice(actionId).some(beginsPhase) ? null : actionId;
 }
 
 export function hasDraft({ draft }: GameRecord): boolean {

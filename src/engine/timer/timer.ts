@@ -2,7 +2,6 @@ import { clockAt, extended, freshClock, hold, run, type Clock } from './clock';
 
 export const PRESETS = ['day', 'night', 'defense'] as const;
 export type Preset = (typeof PRESETS)[number];
-export const PRESET_NAMES: Record<Preset, string> = { day: 'Day', night: 'Night', defense: 'Defense' };
 
 export const MIN_CLOCK_MS = 5000;
 export const MAX_CLOCK_MS = 3_600_000;
@@ -21,19 +20,28 @@ export interface TimerSettings {
 /** As much of a running game as the clocks care about. */
 export interface GameMoment {
   gameId: string;
+  /** Falls when a move is taken back. */
+  eventCount: number;
   phase: 'night' | 'day';
   round: number;
-  inDefense: boolean;
+  /** `closed` once the table is told that no vote is left; null at night, and while a role is asked. */
+  floor: 'open' | 'defense' | 'closed' | null;
+  eliminations: number;
   dayLimitMs: number | null;
 }
 
-export interface Timer {
+export interface TimerSnapshot {
   /** The clock on show. */
   preset: Preset;
   clocks: Record<Preset, Clock>;
   moment: GameMoment | null;
-  /** An accusation paused the day, and the verdict will start it again. */
+  /** The game paused the day, and will start it again when the floor opens. */
   dayInterrupted: boolean;
+}
+
+export interface Timer extends TimerSnapshot {
+  /** How the clocks stood each time that a game moved them on, oldest first. */
+  snapshots: readonly TimerSnapshot[];
 }
 
 export interface Conditions {
@@ -41,7 +49,7 @@ export interface Conditions {
   now: number;
 }
 
-function eachClock(make: (preset: Preset) => Clock): Timer['clocks'] {
+export function eachClock(make: (preset: Preset) => Clock): Timer['clocks'] {
   return { day: make('day'), night: make('night'), defense: make('defense') };
 }
 
@@ -49,19 +57,22 @@ function withClock(timer: Timer, preset: Preset, clock: Clock): Timer {
   return { ...timer, clocks: { ...timer.clocks, [preset]: clock } };
 }
 
+export function dayLengthMs(round: number, { dayMs, dayShrinkMs }: TimerSettings): number {
+  return Math.min(dayMs, Math.max(SHORTEST_DAY_MS, dayMs - (round - 1) * dayShrinkMs));
+}
+
 function wound(preset: Preset, moment: GameMoment | null, settings: TimerSettings): Clock {
-  const length = settings[`${preset}Ms`];
-  if (preset !== 'day' || !moment) return freshClock(length);
-  const shrunk = Math.max(SHORTEST_DAY_MS, length - (moment.round - 1) * settings.dayShrinkMs);
-  return freshClock(Math.min(length, shrunk, moment.dayLimitMs ?? Infinity));
+  if (preset !== 'day' || !moment) return freshClock(settings[`${preset}Ms`]);
+  return freshClock(Math.min(dayLengthMs(moment.round, settings), moment.dayLimitMs ?? Infinity));
 }
 
 export function newTimer(moment: GameMoment | null, settings: TimerSettings): Timer {
   return {
-    preset: moment?.inDefense ? 'defense' : (moment?.phase ?? 'day'),
+    preset: moment?.floor === 'defense' ? 'defense' : (moment?.phase ?? 'day'),
     clocks: eachClock((preset) => wound(preset, moment, settings)),
     moment,
     dayInterrupted: false,
+    snapshots: [],
   };
 }
 

@@ -1,5 +1,8 @@
 import type { ReactElement } from 'react';
-import { ItemCard, Medal, Text } from '../../components/kit';
+import { StyleSheet, View } from 'react-native';
+import { Icon, Medal, Text } from '../../components/kit';
+import { SwipeToDelete } from '../../components/swipe/SwipeToDelete';
+import { colors } from '../../theme';
 import type { Emblem } from './winners';
 
 interface Props {
@@ -7,26 +10,31 @@ interface Props {
   details: readonly string[];
   /** Marks the entry that the screen's big button opens. */
   next?: boolean;
-  deleteLabel: string;
   onOpen: () => void;
-  onDelete: () => void;
+  onDelete: () => Promise<unknown>;
 }
 
 /** A game or a set-up on the Game tab. */
-export function EntryCard({ emblem, details, next, ...actions }: Props): ReactElement {
+export function EntryCard({ emblem, details, next, onOpen, onDelete }: Props): ReactElement {
   return (
-    <ItemCard
-      title={emblem.label}
-      summary={details.join(', ')}
-      badge={<Medal icon={emblem.icon} color={emblem.color} size={46} />}
+    <SwipeToDelete
+      label={[emblem.label, ...details].join(', ')}
       selected={next}
-      {...actions}
+      onOpen={onOpen}
+      onDelete={async () => void (await onDelete())}
     >
-      {details.map((detail) => (
-        <Text key={detail} variant="caption">
-          {detail}
-        </Text>
-      ))}
-    </ItemCard>
+      <Medal icon={emblem.icon} color={emblem.color} size={46} />
+      <View style={styles.words}>
+        <Text variant="heading">{emblem.label}</Text>
+        {details.map((detail) => (
+          <Text key={detail} variant="caption">
+            {detail}
+          </Text>
+        ))}
+      </View>
+      <Icon name="chevron-right" color={colors.muted} />
+    </SwipeToDelete>
   );
 }
+
+const styles = StyleSheet.create({ words: { flex: 1 } });

@@ -3,6 +3,7 @@ import { useCallback, useState, type ReactElement } from 'react';
 import { EmptyState, IconButton, Pill, Screen } from '../../components/kit';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import type { GameListing } from '../../services/storage/types';
+import { t } from '../../services/words';
 import { usePastGames } from '../../stores/pastGames';
 import { useSeating } from '../../stores/seating';
 import { GameList } from './GameList';
@@ -27,26 +28,22 @@ export function GameHomeScreen(): ReactElement {
   const games = useGamesInView();
   const settingUp = useSeating((store) => store.seating !== null);
 
-  if (!games) return <Screen title="Game" />;
+  if (!games) return <Screen title={t('games.title')} />;
   const empty = games.length === 0 && !settingUp;
   const help = {
-    label: 'How to moderate',
+    label: t('games.help'),
     icon: 'help-circle-outline',
     onPress: () => navigation.navigate('HowToModerate'),
   };
   return (
     <Screen
-      title="Game"
+      title={t('games.title')}
       scroll={empty}
       actions={!empty && <IconButton {...help} />}
       footer={<NextStep games={games} />}
     >
       {empty ? (
-        <EmptyState
-          icon="weather-night"
-          title="No games yet"
-          message="Deal a deck, and Duskcaller guides you through every night and day."
-        >
+        <EmptyState icon="weather-night" title={t('games.none')} message={t('games.noneDetail')}>
           <Pill {...help} />
         </EmptyState>
       ) : (

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { List, Section } from '../../components/kit';
 import type { GameListing } from '../../services/storage/types';
+import { t } from '../../services/words';
 import { usePastGames } from '../../stores/pastGames';
 import { GUTTER, space } from '../../theme';
 import { GameCard } from './GameCard';
@@ -9,15 +10,15 @@ import { SetUpCard } from './SetUpCard';
 import { useGameToResume } from './useGameToResume';
 import { WinsCard } from './WinsCard';
 
-type Entry = GameListing | 'In progress' | 'Past games';
+type Entry = GameListing | 'inProgress' | 'past';
 
 const CARD_HEIGHT = 90;
 
 function entriesOf(games: readonly GameListing[], settingUp: boolean): Entry[] {
   const unfinished: Entry[] = games.filter((game) => game.phase !== 'over');
   const finished: Entry[] = games.slice(unfinished.length);
-  if (settingUp || unfinished.length > 0) unfinished.unshift('In progress');
-  if (finished.length > 0) finished.unshift('Past games');
+  if (settingUp || unfinished.length > 0) unfinished.unshift('inProgress');
+  if (finished.length > 0) finished.unshift('past');
   return [...unfinished, ...finished];
 }
 
@@ -34,8 +35,8 @@ export function GameList({
   function contentOf(entry: Entry): ReactElement {
     if (typeof entry !== 'string') return <GameCard game={entry} next={entry.id === resumeId} />;
     return (
-      <Section title={entry}>
-        {entry === 'Past games' ? <WinsCard /> : <SetUpCard next={resumeId === undefined} />}
+      <Section title={t(`games.${entry}`)}>
+        {entry === 'past' ? <WinsCard /> : <SetUpCard next={resumeId === undefined} />}
       </Section>
     );
   }

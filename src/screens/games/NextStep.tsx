@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { Button, Row } from '../../components/kit';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import type { GameListing } from '../../services/storage/types';
+import { t } from '../../services/words';
 import { useLiveGame } from '../../stores/liveGame';
 import { useSeating } from '../../stores/seating';
 import { DEALS, useStartDeal } from '../seating';
@@ -23,13 +24,16 @@ export function NextStep({ games }: { games: readonly GameListing[] }): ReactEle
     if (await useLiveGame.getState().open(id)) playAgain();
   }
 
-  if (resumeId !== undefined) return <Button label="Resume game" onPress={() => openGame(resumeId)} />;
-  if (mode) return <Button label="Continue setup" onPress={() => navigation.navigate(DEALS[mode].screen)} />;
-  if (!lastFinished) return <Button label="Choose a deck" onPress={chooseDeck} />;
+  if (resumeId !== undefined) return <Button label={t('games.resume')} onPress={() => openGame(resumeId)} />;
+  if (mode)
+    return (
+      <Button label={t('games.continueSetUp')} onPress={() => navigation.navigate(DEALS[mode].screen)} />
+    );
+  if (!lastFinished) return <Button label={t('games.chooseDeck')} onPress={chooseDeck} />;
   return (
     <Row>
-      <Button label="New game" tone="quiet" flex={1} onPress={chooseDeck} />
-      <Button label="Play again" flex={1} onPress={() => replay(lastFinished.id)} />
+      <Button label={t('games.new')} tone="quiet" flex={1} onPress={chooseDeck} />
+      <Button label={t('games.playAgain')} flex={1} onPress={() => replay(lastFinished.id)} />
     </Row>
   );
 }

@@ -9,11 +9,10 @@ import { DEALS, discardSetUp, tableCaption } from '../seating';
 import { EntryCard } from './EntryCard';
 
 function progressOf({ mode, seats }: Seating): string {
-  const done =
-    mode === 'scan'
-      ? `${seats.filter((seat) => seat.roleId !== null).length} scanned`
-      : `${seats.filter(isTaken).length} named`;
-  return `${t(DEALS[mode].label)} · ${done}`;
+  const deal = t(DEALS[mode].label);
+  return mode === 'scan'
+    ? t('games.scanned', { deal, count: seats.filter((seat) => seat.roleId !== null).length })
+    : t('games.named', { deal, count: seats.filter(isTaken).length });
 }
 
 export function SetUpCard({ next }: { next: boolean }): ReactElement | null {
@@ -23,10 +22,9 @@ export function SetUpCard({ next }: { next: boolean }): ReactElement | null {
   const { icon, screen } = DEALS[seating.mode];
   return (
     <EntryCard
-      emblem={{ label: 'Setting up', icon, color: colors.cream }}
+      emblem={{ label: t('games.settingUp'), icon, color: colors.cream }}
       details={[tableCaption(seating.deckName, seating.seats.length), progressOf(seating)]}
       next={next}
-      deleteLabel="Discard setup"
       onOpen={() => navigation.navigate(screen)}
       onDelete={discardSetUp}
     />

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card, Icon, Row, Text } from '../../components/kit';
 import type { Winner } from '../../engine/game/record';
-import { counted } from '../../engine/wording';
+import { t } from '../../services/words';
 import { usePastGames } from '../../stores/pastGames';
 import { radius, space } from '../../theme';
 import { WINNERS } from './winners';
@@ -12,20 +12,25 @@ const ALWAYS_SHOWN: readonly Winner[] = ['village', 'werewolf'];
 export function WinsCard(): ReactElement | null {
   const wins = usePastGames((store) => store.wins);
   const teams = (Object.keys(WINNERS) as Winner[])
-    .map((winner) => ({ winner, count: wins[winner] ?? 0, ...WINNERS[winner] }))
+    .map((winner) => ({
+      winner,
+      count: wins[winner] ?? 0,
+      ...WINNERS[winner],
+      label: t(WINNERS[winner].name),
+    }))
     .filter(({ winner, count }) => count > 0 || ALWAYS_SHOWN.includes(winner));
   const winning = teams.filter(({ count }) => count > 0);
   if (winning.length === 0) return null;
 
   return (
-    <Card role="group" aria-label="Wins by team" style={styles.card}>
+    <Card role="group" aria-label={t('games.wins')} style={styles.card}>
       <Row wrap>
         {teams.map(({ label, icon, color, count }) => (
           <View
             key={label}
             accessible
             role="img"
-            aria-label={`${label}: ${counted(count, 'win')}`}
+            aria-label={t('games.winsOf', { team: label, count })}
             style={styles.team}
           >
             <Row gap={6}>

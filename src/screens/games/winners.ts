@@ -1,4 +1,3 @@
-import { TEAM_NAMES } from '../../data/catalog';
 import type { Winner } from '../../engine/game/record';
 import { colors, teamColors } from '../../theme';
 
@@ -8,11 +7,11 @@ export interface Emblem {
   color: string;
 }
 
-export const WINNERS: Record<Winner, Emblem> = {
-  village: { label: TEAM_NAMES.village, icon: 'home', color: teamColors.village },
-  werewolf: { label: TEAM_NAMES.werewolf, icon: 'paw', color: teamColors.werewolf },
-  vampire: { label: TEAM_NAMES.vampire, icon: 'bat', color: teamColors.vampire },
-  lovers: { label: 'Lovers', icon: 'heart', color: '#ff9ecb' },
-  solo: { label: TEAM_NAMES.neutral, icon: 'star', color: teamColors.neutral },
-  nobody: { label: 'Nobody', icon: 'skull', color: colors.muted },
-};
+export const WINNERS = {
+  village: { name: 'team.village', icon: 'home', color: teamColors.village },
+  werewolf: { name: 'team.werewolf', icon: 'paw', color: teamColors.werewolf },
+  vampire: { name: 'team.vampire', icon: 'bat', color: teamColors.vampire },
+  lovers: { name: 'games.winner.lovers', icon: 'heart', color: '#ff9ecb' },
+  solo: { name: 'team.neutral', icon: 'star', color: teamColors.neutral },
+  nobody: { name: 'games.winner.nobody', icon: 'skull', color: colors.muted },
+} as const satisfies Record<Winner, unknown>;

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { Button } from '../../components/kit';
+import { t } from '../../services/words';
 import { TroubleScreen } from './TroubleScreen';
 
 interface Props {
@@ -11,11 +12,15 @@ export function CrashScreen({ inGame, onReturn }: Props): ReactElement {
   return (
     <TroubleScreen
       icon="weather-lightning"
-      title="Something went wrong"
-      message={`That screen could not be shown. ${inGame ? 'Your game is just as you left it.' : 'Nothing saved is lost.'}`}
+      title={t('storage.crash')}
+      message={t(inGame ? 'storage.crashDetailInGame' : 'storage.crashDetail')}
     >
-      <Button label="Back to decks" tone={inGame ? 'quiet' : 'primary'} onPress={() => onReturn(false)} />
-      {inGame && <Button label="Back to the game" onPress={() => onReturn(true)} />}
+      <Button
+        label={t('storage.backToDecks')}
+        tone={inGame ? 'quiet' : 'primary'}
+        onPress={() => onReturn(false)}
+      />
+      {inGame && <Button label={t('storage.backToGame')} onPress={() => onReturn(true)} />}
     </TroubleScreen>
   );
 }

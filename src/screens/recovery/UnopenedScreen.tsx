@@ -1,25 +1,15 @@
 import type { ReactElement } from 'react';
 import { Button } from '../../components/kit';
 import { services } from '../../services';
+import { t } from '../../services/words';
 import { TroubleScreen } from './TroubleScreen';
 
-const TROUBLES = {
-  broken: {
-    icon: 'database-alert',
-    title: 'Your data won’t open',
-    message: 'Nothing has been deleted. If the phone is low on storage, free some and try again.',
-  },
-  newer: {
-    icon: 'update',
-    title: 'Update Duskcaller',
-    message: 'A newer version saved your decks and games. They are untouched, and will open once you update.',
-  },
-};
+const ICONS = { broken: 'database-alert', newer: 'update' };
 
-export function UnopenedScreen({ reason }: { reason: keyof typeof TROUBLES }): ReactElement {
+export function UnopenedScreen({ reason }: { reason: keyof typeof ICONS }): ReactElement {
   return (
-    <TroubleScreen {...TROUBLES[reason]}>
-      <Button label="Try again" onPress={() => services().restart()} />
+    <TroubleScreen icon={ICONS[reason]} title={t(`storage.${reason}`)} message={t(`storage.${reason}Detail`)}>
+      <Button label={t('storage.tryAgain')} onPress={() => services().restart()} />
     </TroubleScreen>
   );
 }

@@ -15,7 +15,7 @@ import { useGameTab } from './useGameTab';
 /** The house rules and the Begin button for the set-up in progress. */
 export function BeginBar(): ReactElement | null {
   const seating = useSeating((store) => store.seating);
-  const setsGameAside = useLiveGame(({ game }) => game !== null && summarize(game).phase !== 'over');
+  const setsGameAside = useLiveGame(({ inPlay }) => inPlay !== null && summarize(inPlay).phase !== 'over');
   const [checking, setChecking] = useState(false);
   const show = useGameTab();
   if (!seating) return null;

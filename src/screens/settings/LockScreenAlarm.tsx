@@ -17,6 +17,7 @@ export function LockScreenAlarm(): ReactElement {
     <>
       <SettingSwitch
         setting="lockScreenAlarm"
+        icon="bell-ring"
         label={t('alarm.whenLocked')}
         hint={t('alarm.whenLockedHint')}
         onSwitchedOn={checkNotifications}
@@ -24,7 +25,12 @@ export function LockScreenAlarm(): ReactElement {
       {on && openExactAlarmSettings && (
         <>
           <Divider />
-          <LinkRow label={t('alarm.exact')} hint={t('alarm.exactHint')} onPress={openExactAlarmSettings} />
+          <LinkRow
+            icon="alarm"
+            label={t('alarm.exact')}
+            hint={t('alarm.exactHint')}
+            onPress={openExactAlarmSettings}
+          />
         </>
       )}
     </>

@@ -1,26 +1,45 @@
 import type { ReactElement } from 'react';
-import { CheckRow, Notice, RowsCard, Section } from '../../components/kit';
+import { CheckRow, Notice, RowsCard } from '../../components/kit';
 import { CARD_SETS } from '../../data/catalog';
 import { offeredRoles } from '../../engine/catalog';
-import { counted } from '../../engine/wording';
+import { t } from '../../services/words';
 import { useOwnedSets } from '../../stores/ownedSets';
+import { useSettings } from '../../stores/settings';
+import { SheetRow } from './SheetRow';
 
 export function OwnedSets(): ReactElement {
+  const ownedSetIds = useSettings((settings) => settings.ownedSetIds);
+  const sets = CARD_SETS.filter(({ id }) => ownedSetIds.includes(id)).map(({ name }) => name);
+  return (
+    <SheetRow
+      icon="cards"
+      label={t('settings.sets')}
+      summary={t('settings.setsOwned', { sets })}
+      subtitle={t('settings.setsHint')}
+    >
+      <SetChoices />
+    </SheetRow>
+  );
+}
+
+function SetChoices(): ReactElement {
   const { ownedSetIds, refusal, setOwned } = useOwnedSets();
   return (
-    <Section title="Card sets I own" hint="An expansion needs a core box.">
+    <>
       <RowsCard>
         {CARD_SETS.map(({ id, name, core }) => (
           <CheckRow
             key={id}
             label={name}
-            hint={`${core ? 'Core box' : 'Expansion'} · ${counted(offeredRoles([id], []).length, 'role')}`}
+            hint={t(core ? 'settings.coreBox' : 'settings.expansion', {
+              count: offeredRoles([id], []).length,
+            })}
             value={ownedSetIds.includes(id)}
             onChange={(has) => setOwned(id, has)}
           />
         ))}
       </RowsCard>
       <Notice text={refusal} />
-    </Section>
+    </>
   );
 }

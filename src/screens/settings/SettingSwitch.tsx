@@ -5,6 +5,7 @@ import { useSettings } from '../../stores/settings';
 
 interface Props {
   setting: { [Key in keyof Settings]: Settings[Key] extends boolean ? Key : never }[keyof Settings];
+  icon?: string;
   label: string;
   hint: string;
   onSwitchedOn?: () => void;

@@ -1,28 +1,27 @@
 import { useDeferredValue, type ReactElement } from 'react';
-import { ask, LinkRow, RowsCard, Screen, Section, toast } from '../../components/kit';
-import { HouseRuleRows } from '../../components/houseRules';
-import { ClockLengths } from '../../components/timer';
+import { ask, LinkRow, Notice, RowsCard, Screen, Section, toast } from '../../components/kit';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { useSaving } from '../../services/storage/saveQueue';
+import { t } from '../../services/words';
 import { deleteAllData } from '../../stores/lifecycle';
 import { colors } from '../../theme';
 import { LockScreenAlarm } from './LockScreenAlarm';
 import { OwnedSets } from './OwnedSets';
 import { SettingSwitch } from './SettingSwitch';
+import { TableSettings } from './TableSettings';
 
 export function SettingsScreen(): ReactElement {
   // What lies below the fold is drawn just after the tab has opened.
   const whole = useDeferredValue(true, false);
+  const undeleted = useSaving((saving) => saving.undeleted);
   return (
-    <Screen title="Settings">
-      <OwnedSets />
-      <Roles />
-      <Clocks />
+    <Screen title={t('settings.title')}>
+      {undeleted && <Notice text={t('settings.notDeletedYet')} />}
+      <MyCards />
+      <TableSettings />
+      <Sounds />
       {whole && (
         <>
-          <Section title="House rules" hint="A game keeps the rules that it began with.">
-            <HouseRuleRows />
-          </Section>
-          <AtTheTable />
           <Scanning />
           <ThisApp />
         </>
@@ -31,50 +30,37 @@ export function SettingsScreen(): ReactElement {
   );
 }
 
-function Roles(): ReactElement {
+function MyCards(): ReactElement {
   const { navigate } = useAppNavigation();
   return (
-    <Section title="Roles">
+    <Section title={t('settings.cards')}>
       <RowsCard>
-        <LinkRow icon="book-open-variant" label="Role guide" onPress={() => navigate('RoleGuide')} />
-        <LinkRow icon="package-variant" label="My box" onPress={() => navigate('MyBox')} />
-        <LinkRow icon="feather" label="Custom roles" onPress={() => navigate('CustomRoles')} />
+        <OwnedSets />
+        <LinkRow icon="package-variant" label={t('settings.box')} onPress={() => navigate('MyBox')} />
+        <LinkRow icon="feather" label={t('settings.customRoles')} onPress={() => navigate('CustomRoles')} />
+        <LinkRow icon="book-open-variant" label={t('settings.guide')} onPress={() => navigate('RoleGuide')} />
       </RowsCard>
     </Section>
   );
 }
 
-function Clocks(): ReactElement {
+function Sounds(): ReactElement {
   return (
-    <Section title="Timers">
-      <ClockLengths />
+    <Section title={t('settings.sounds')}>
       <RowsCard>
         <SettingSwitch
-          setting="clockRunsInDefense"
-          label="Day runs through a defense"
-          hint="When off, an accusation pauses it"
+          setting="sound"
+          icon="volume-high"
+          label={t('settings.sound')}
+          hint={t('settings.soundHint')}
         />
-        <LockScreenAlarm />
-      </RowsCard>
-    </Section>
-  );
-}
-
-function AtTheTable(): ReactElement {
-  return (
-    <Section title="At the table">
-      <RowsCard>
-        <SettingSwitch setting="sound" label="Sound" hint="Timer, scans and the fanfare" />
         <SettingSwitch
           setting="ambience"
-          label="Night ambience"
-          hint="Wind and crickets cover the rustling"
+          icon="weather-windy"
+          label={t('settings.ambience')}
+          hint={t('settings.ambienceHint')}
         />
-        <SettingSwitch
-          setting="hideAtDaybreak"
-          label="Hide secrets at daybreak"
-          hint="Hold the eye button to peek"
-        />
+        <LockScreenAlarm />
       </RowsCard>
     </Section>
   );
@@ -83,12 +69,22 @@ function AtTheTable(): ReactElement {
 function Scanning(): ReactElement {
   const { navigate } = useAppNavigation();
   return (
-    <Section title="Scanning">
+    <Section title={t('settings.scanning')}>
       <RowsCard>
-        <SettingSwitch setting="readNames" label="Read name cards" hint="After each player’s card" />
-        <SettingSwitch setting="takeFaces" label="Take face photos" hint="Shown on the board" />
-        <LinkRow icon="qrcode-scan" label="Teach my cards" onPress={() => navigate('TeachCards')} />
-        <LinkRow icon="printer" label="Print card labels" onPress={() => navigate('Labels')} />
+        <SettingSwitch
+          setting="readNames"
+          icon="card-text"
+          label={t('settings.readNames')}
+          hint={t('settings.readNamesHint')}
+        />
+        <SettingSwitch
+          setting="takeFaces"
+          icon="camera-account"
+          label={t('settings.takeFaces')}
+          hint={t('settings.takeFacesHint')}
+        />
+        <LinkRow icon="qrcode-scan" label={t('settings.teach')} onPress={() => navigate('TeachCards')} />
+        <LinkRow icon="printer" label={t('settings.labels')} onPress={() => navigate('Labels')} />
       </RowsCard>
     </Section>
   );
@@ -96,23 +92,27 @@ function Scanning(): ReactElement {
 
 async function confirmDeleteAll(): Promise<void> {
   const confirmed = await ask({
-    title: 'Delete all data?',
-    message:
-      'Every deck, game, name, photo, taught card and custom role will be gone, and settings go back to their defaults. This can’t be undone.',
-    confirmLabel: 'Delete everything',
+    title: t('settings.deleteAllQuestion'),
+    message: t('settings.deleteAllDetail'),
+    confirmLabel: t('settings.deleteAllConfirm'),
     danger: true,
   });
-  if (confirmed && (await deleteAllData())) toast.success('All data deleted');
+  if (confirmed && (await deleteAllData())) toast.success(t('settings.allDeleted'));
 }
 
 function ThisApp(): ReactElement {
   const { navigate } = useAppNavigation();
   return (
-    <Section title="Duskcaller">
+    <Section title={t('settings.app')}>
       <RowsCard>
-        <LinkRow icon="help-circle" label="How to moderate" onPress={() => navigate('HowToModerate')} />
-        <LinkRow icon="information" label="About" onPress={() => navigate('About')} />
-        <LinkRow icon="trash-can" label="Delete all data" color={colors.red} onPress={confirmDeleteAll} />
+        <LinkRow icon="help-circle" label={t('settings.help')} onPress={() => navigate('HowToModerate')} />
+        <LinkRow icon="information" label={t('settings.about')} onPress={() => navigate('About')} />
+        <LinkRow
+          icon="trash-can"
+          label={t('settings.deleteAll')}
+          color={colors.red}
+          onPress={confirmDeleteAll}
+        />
       </RowsCard>
     </Section>
   );

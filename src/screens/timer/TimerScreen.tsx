@@ -9,6 +9,7 @@ import {
   TableClockButton,
 } from '../../components/timer';
 import { services } from '../../services';
+import { t } from '../../services/words';
 import { useTimer } from '../../stores/timer';
 
 export function TimerScreen(): ReactElement {
@@ -21,10 +22,15 @@ export function TimerScreen(): ReactElement {
 
   return (
     <Screen
-      title="Timer"
+      title={t('timer.title')}
       actions={
         <>
-          <Pill icon="pencil" label="Edit" aria-label="Edit lengths" onPress={() => setEditing(true)} />
+          <Pill
+            icon="pencil"
+            label={t('timer.edit')}
+            aria-label={t('timer.editSpoken')}
+            onPress={() => setEditing(true)}
+          />
           <TableClockButton />
         </>
       }
@@ -34,8 +40,8 @@ export function TimerScreen(): ReactElement {
       <FittedClockRing preset={preset} maxSize={480} />
       <Sheet
         open={editing}
-        title="Timer lengths"
-        subtitle="Minutes and seconds"
+        title={t('timer.lengths')}
+        subtitle={t('timer.lengthsHint')}
         onClose={() => setEditing(false)}
       >
         <ClockLengths />

@@ -3,18 +3,31 @@ import pLimit from 'p-limit';
 import { create } from 'zustand';
 import { services } from '..';
 import { toast } from '../feedback/toast';
+import { t } from '../words';
 import type { Change } from './types';
 
 type FileWrite = () => Promise<void>;
 
-/** `unsaved` is true from a failed save until the next good one. */
-export const useSaving = create<{ unsaved: boolean }>(() => ({ unsaved: false }));
+interface Saving {
+  /** True from a failed save until the next good one. */
+  unsaved: boolean;
+  /** What could not be saved includes a delete, so that data is still on the disk. */
+  undeleted: boolean;
+}
+
+export const useSaving = create<Saving>(() => ({ unsaved: false, undeleted: false }));
+
+const FIRST_RETRY_MS = 1000;
+const SLOWEST_RETRY_MS = 8000;
 
 const changes = new Map<string, Change>();
 const fileWrites = new Map<string, FileWrite>();
+const deletes = new WeakSet<Change>();
 const inTurn = pLimit(1);
 let sweepDue = false;
 let timer: ReturnType<typeof setTimeout> | undefined;
+let retryTimer: typeof timer;
+let retryMs = FIRST_RETRY_MS;
 let failureIsNews = false;
 
 /** The board has its own mark, and a toast at every move would keep the banner's buttons covered. */
@@ -50,14 +63,31 @@ async function sweepPhotos(): Promise<void> {
   sweepDue = changes.size > 0;
 }
 
+function noteOutcome(saving: Saving): void {
+  useSaving.setState(saving);
+  clearTimeout(retryTimer);
+  if (saving.unsaved) retryTimer = setTimeout(saveQuietly, retryMs);
+  retryMs = saving.unsaved ? Math.min(2 * retryMs, SLOWEST_RETRY_MS) : FIRST_RETRY_MS;
+}
+
+function succeeds(work: Promise<void>): Promise<boolean> {
+  return work.then(
+    () => true,
+    () => false,
+  );
+}
+
 async function catchUp(warn: boolean): Promise<boolean> {
   // Photos go first, so that a kill never leaves a row that names a photo not yet written.
-  const files = await Promise.allSettled([...fileWrites].map(writeFile));
-  const records = await Promise.allSettled([writeChanges().then(sweepPhotos)]);
-  const saved = [...files, ...records].every((outcome) => outcome.status === 'fulfilled');
-  useSaving.setState({ unsaved: !saved });
-  if (!saved && warn) toast.error('Could not save', 'Nothing is lost while the app stays open.');
-  return saved;
+  const files = await Promise.all([...fileWrites].map(writeFile).map(succeeds));
+  const written = await succeeds(writeChanges());
+  const swept = written && (await succeeds(sweepPhotos()));
+  const unsaved = !swept || files.includes(false);
+  const undeleted = written ? !swept : unsavedChanges().some((change) => deletes.has(change));
+  noteOutcome({ unsaved, undeleted });
+  if (unsaved && warn)
+    toast.error(t('storage.couldNotSave'), t(undeleted ? 'storage.notDeletedYet' : 'storage.notSavedYet'));
+  return !unsaved;
 }
 
 function save(warn: boolean): Promise<boolean> {
@@ -72,9 +102,16 @@ export function saveNow(): Promise<boolean> {
   return save(true);
 }
 
-export function saveChange(change: Change): void {
+/** As `saveNow`, but without telling again of a failure that the moderator knows of. */
+export function saveQuietly(): Promise<boolean> {
+  return save(failureIsNews);
+}
+
+/** `isDelete`: the moderator asked for something to be gone, and must be told if it isn't. */
+export function saveChange(change: Change, { isDelete = change.value === null } = {}): void {
   changes.set(`${change.place}/${change.key}`, change);
-  saveSoon(change.place === 'games' && change.value !== null);
+  if (isDelete) deletes.add(change);
+  saveSoon(!isDelete && (change.place === 'games' || change.place === 'viewpoints'));
 }
 
 /** Queues a write outside the database. A later one with the same key takes its place. */
@@ -94,10 +131,10 @@ export function unsavedChanges(): Change[] {
   return [...changes.values()];
 }
 
-/** For when memory is about to be emptied, or read afresh from the disk. */
+/** For when memory is about to be emptied. */
 export function forgetWaiting(): void {
   changes.clear();
   fileWrites.clear();
   sweepDue = false;
-  useSaving.setState({ unsaved: false });
+  noteOutcome(useSaving.getInitialState());
 }

@@ -8,6 +8,14 @@ export interface BoxEntry {
   owned: number | null;
 }
 
+/** How a game's board is being looked at. */
+export interface Viewpoint {
+  hidden: boolean;
+  /** The seat at the foot of the ring, where the moderator stands. */
+  standingAt: number;
+  clockwise: boolean;
+}
+
 /** Small records that are always read whole, by kind. Each is kept under a key. */
 export interface KeyValueRecords {
   box: BoxEntry;
@@ -16,6 +24,8 @@ export interface KeyValueRecords {
   taughtCards: string;
   pastNames: string[];
   seating: Seating;
+  /** Under the id of an unfinished game. */
+  viewpoints: Viewpoint;
   /** The damaged rows that the moderator has been told of. */
   reported: true;
 }

@@ -47,12 +47,14 @@ async function filledDatabase() {
 
 it.each([
   ["UPDATE decks SET roleIds = '[' WHERE id = 'plain'", { decks: 1 }, '1 deck'],
+  ["UPDATE decks SET playerCount = 9 WHERE id = 'plain'", { decks: 1 }, '1 deck'],
+  [`UPDATE keyValueRecords SET key = '"dragon"' WHERE kind = 'box'`, { limits: 0 }, '1 card limit'],
   ["UPDATE decks SET length = 'epic' WHERE id = 'plain'", { decks: 1 }, '1 deck'],
   [`UPDATE decks SET roleIds = '["dragon"]' WHERE id = 'plain'`, { decks: 1 }, '1 deck'],
   [
     "UPDATE keyValueRecords SET value = '{}' WHERE kind = 'customRoles'",
     { decks: 1, customRoles: 0 },
-    '1 deck and 1 custom role',
+    '1 custom role and 1 deck',
   ],
   [`UPDATE keyValueRecords SET value = x'00ff' WHERE key = '"one"'`, { cards: 1 }, '1 taught card'],
   [`UPDATE keyValueRecords SET value = '"dragon"' WHERE key = '"one"'`, { cards: 1 }, '1 taught card'],

@@ -1,5 +1,6 @@
 import {
   answerPrompt,
+  forceQuit,
   isOver,
   liveGame,
   openOnSql,
@@ -16,7 +17,7 @@ import { saveNow, useSaving } from '../../services/storage/saveQueue';
 import { useBox } from '../box';
 import { useCustomRoles } from '../customRoles';
 import { useDecks } from '../decks';
-import { deleteAllData } from '../lifecycle';
+import { deleteAllData, onAppStateChange } from '../lifecycle';
 import { useLiveGame } from '../liveGame';
 import { usePastGames } from '../pastGames';
 import { usePastNames } from '../pastNames';
@@ -64,6 +65,8 @@ async function playWhileFailing(fails: (statement: number) => boolean): Promise<
   expect(columnOf(file, 'SELECT alive FROM players ORDER BY seat')).toEqual(alive);
   return statements;
 }
+
+afterEach(() => jest.useRealTimers());
 
 describe('a whole game', () => {
   it('loses nothing when any one statement fails', async () => {
@@ -166,6 +169,48 @@ describe('every kind of change', () => {
       );
     },
   );
+
+  it.each(Object.keys(changes))(
+    '%s that fails says "not deleted yet" only if it was a delete',
+    async (name) => {
+      const { faults } = await openWithSomeOfEverything();
+      Object.assign(faults, { records: true, settings: true, photos: true });
+      await changes[name]!();
+      await saveNow();
+      expect(takeToasts().at(-1)!.includes('not deleted yet')).toBe(/delete|forgotten|abandoned/i.test(name));
+    },
+  );
+
+  it('says that a game is not deleted yet while its photos are still there', async () => {
+    const { faults } = await openWithSomeOfEverything();
+    faults.photos = true;
+    expect(await deleteAllData()).toBe(false);
+    expect(takeToasts()).toEqual([expect.stringContaining('not deleted yet')]);
+  });
+
+  it.each([
+    ['is lost by a force-quit at once', async () => {}, 1],
+    ['is tried again by itself', () => jest.advanceTimersByTimeAsync(10_000), 2],
+    [
+      'is tried again on leaving the app',
+      async () => {
+        onAppStateChange();
+        await jest.advanceTimersByTimeAsync(0);
+      },
+      2,
+    ],
+  ])('once the disk is freed, a failed save %s', async (_, whatFollows, decks) => {
+    const { faults } = await openWithSomeOfEverything();
+    jest.useFakeTimers();
+    faults.records = true;
+    changes['a new deck']!();
+    await jest.advanceTimersByTimeAsync(600_000);
+    expect(takeToasts()).toEqual([COULD_NOT_SAVE]);
+    faults.records = false;
+    await whatFollows();
+    await forceQuit();
+    expect(useDecks.getState().decks).toHaveLength(decks);
+  });
 
   it('still saves the game while only photos and settings fail', async () => {
     const { faults, file } = await openWithSomeOfEverything();

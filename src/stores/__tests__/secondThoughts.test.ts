@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { rowsOf } from '../../../test/storage/nodeSql';
 import { OWL, plainRoles, sampleDeck, setupFor, SEVEN_ROLES } from '../../../test/storage/samples';
 import { liveGame, openOnSql, restartStores, takeToasts } from '../../../test/storage/storeHarness';
-import { without } from '../../engine/deck';
+import { deckBalance, without } from '../../engine/deck';
 import { seededRandom } from '../../engine/random';
 import { heldCards, moveSeat, patchSeat } from '../../engine/seating/seats';
 import * as entropy from '../../services/entropy';
@@ -129,7 +129,9 @@ async function moderator(seed: number) {
     await restartStores();
     expect(liveGame().setup.seats).toMatchObject(last.seats.map(({ name, roleId }) => ({ name, roleId })));
     expect(liveGame().setup.spareRoleId).toBe(last.roleIds.includes('drunk') ? last.spareRoleId : null);
-    expect(useDecks.getState().decks).toMatchObject([updateSavedDeck ? { roleIds: last.roleIds } : saved]);
+    const kept = updateSavedDeck ? { roleIds: last.roleIds } : saved;
+    const balance = deckBalance(kept.roleIds, useCustomRoles.getState().index);
+    expect(useDecks.getState().decks).toMatchObject([{ ...kept, balance }]);
     expect(pastRows()).toEqual(past);
   }
 

@@ -2,15 +2,15 @@ import { fakeFeedback } from '../../../test/fakeFeedback';
 import { answerTo, quietGameOnDay } from '../../../test/quietGame';
 import { fakeStorage } from '../../../test/storage/fakeStorage';
 import { sqliteFile } from '../../../test/storage/nodeSql';
-import { logOf } from '../../engine';
+import { logOf, type Game } from '../../engine';
 import { formatClock } from '../../engine/timer/clockText';
 import type { Preset } from '../../engine/timer/timer';
 import { provideServices, type Services } from '../../services';
 import { DEFAULT_SETTINGS } from '../../services/storage/settings';
-import { linkClocksToGame } from '../gameClock';
 import { useLiveGame } from '../liveGame';
 import { useSettings } from '../settings';
 import { useTimer } from '../timer';
+import { wireStores } from '../wiring';
 
 let feedback: ReturnType<typeof fakeFeedback>;
 const { start, pause, reset, extend, tick, follow } = useTimer.getState();
@@ -33,6 +33,7 @@ beforeEach(async () => {
   jest.useFakeTimers();
   feedback = fakeFeedback();
   provideServices({ ...storage, ...feedback } as unknown as Services);
+  wireStores();
   useSettings.setState(DEFAULT_SETTINGS);
   useTimer.getState().clear();
   jest.clearAllMocks();
@@ -167,17 +168,13 @@ describe('the lock-screen alarm', () => {
 });
 
 describe('in a game', () => {
-  let unlink: () => void;
+  const putInPlay = (game: Game) => useLiveGame.setState({ game, inPlay: game });
   const game = () => useLiveGame.getState().game!;
   const choose = (optionId: string, seats?: number[]) =>
     expect(useLiveGame.getState().send(answerTo(game(), optionId, seats))).toBeNull();
   const timesRunOut = () => logOf(game()).filter(({ text }) => text.includes('clock ran out')).length;
 
-  beforeEach(() => {
-    useLiveGame.setState({ game: quietGameOnDay(1) });
-    unlink = linkClocksToGame();
-  });
-  afterEach(() => unlink());
+  beforeEach(() => putInPlay(quietGameOnDay(1)));
 
   test('the day waits for a defense, and each accusation gets a fresh one', async () => {
     start('day');
@@ -239,7 +236,7 @@ describe('in a game', () => {
     [5, '1:00'],
   ])('shrinking by 1:30, day %i lasts %s', (round, length) => {
     useSettings.setState({ dayShrinkMs: 90_000 });
-    useLiveGame.setState({ game: quietGameOnDay(round) });
+    putInPlay(quietGameOnDay(round));
     expect(face('day')).toBe(`${length} idle`);
   });
 

@@ -1,1 +1,31 @@
-export const storage = {} as const;
+export const storage = {
+  'storage.couldNotSave': 'Could not save',
+  'storage.notSavedYet': 'Nothing is lost while the app stays open. It keeps trying.',
+  'storage.notDeletedYet': 'It is not deleted yet, and comes back if the app closes. The app keeps trying.',
+  'storage.gamesUnread': 'Could not read past games',
+  'storage.gameDamaged': 'A saved game is damaged',
+  'storage.gameDamagedDetail': 'It could not be opened. Everything else is fine.',
+  'storage.photoMissing': 'A photo is missing',
+  'storage.photoMissingDetail': 'That player is shown without it.',
+  'storage.damaged': 'Some saved data is damaged',
+  'storage.damagedDetail': 'Could not read {losses}. Everything else is fine.',
+  'storage.lost.decks': '{count, plural, one {# deck} other {# decks}}',
+  'storage.lost.customRoles': '{count, plural, one {# custom role} other {# custom roles}}',
+  'storage.lost.taughtCards': '{count, plural, one {# taught card} other {# taught cards}}',
+  'storage.lost.box': '{count, plural, one {# card limit} other {# card limits}}',
+  'storage.lost.pastNames': '{count, plural, one {# list of past names} other {# lists of past names}}',
+  'storage.lost.seating': '{count, plural, one {# unfinished setup} other {# unfinished setups}}',
+  'storage.lost.viewpoints': '{count, plural, one {# view of a board} other {# views of a board}}',
+  'storage.broken': 'Your data won’t open',
+  'storage.brokenDetail':
+    'Nothing has been deleted. If the phone is low on storage, free some and try again.',
+  'storage.newer': 'Update Duskcaller',
+  'storage.newerDetail':
+    'A newer version saved your decks and games. They are untouched, and will open once you update.',
+  'storage.tryAgain': 'Try again',
+  'storage.crash': 'Something went wrong',
+  'storage.crashDetail': 'That screen could not be shown. Nothing saved is lost.',
+  'storage.crashDetailInGame': 'That screen could not be shown. Your game is just as you left it.',
+  'storage.backToDecks': 'Back to decks',
+  'storage.backToGame': 'Back to the game',
+} as const;

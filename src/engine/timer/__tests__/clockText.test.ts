@@ -13,18 +13,21 @@ test.each([
   '1m30',
   '1 Min 30 s',
   '1:30\u00a0',
-])('%j is a minute and a half', (text) => expect(parseClock(text)).toBe(90_000));
+])('%j is a minute and a half', (text) => expect(parseClock(text, 9)).toBe(90_000));
 
-test('a bare number is minutes, and one after a colon is seconds', () => {
-  expect([parseClock('5'), parseClock('12'), parseClock(':45')]).toEqual([300_000, 720_000, 45_000]);
+test('a bare number is minutes while that is a likely length, and then seconds', () => {
+  const read = (text: string) => formatClock(parseClock(text, 9)!);
+  expect(['2', '9', '10', '45', '４５ ', '90', ':45', '45m'].map(read).join(' ')).toBe(
+    '2:00 9:00 0:10 0:45 0:45 1:30 0:45 45:00',
+  );
 });
 
 test.each(['', ' ', ':', 'five', '1:5', '1.5', '1:75', '-1:00', '1:00:00', 'm'])('%j is refused', (text) => {
-  expect(parseClock(text)).toBeNull();
+  expect(parseClock(text, 9)).toBeNull();
 });
 
 test('every length reads back as it is shown', () => {
-  for (let ms = 0; ms <= 3_600_000; ms += 1000) expect(parseClock(formatClock(ms))).toBe(ms);
+  for (let ms = 0; ms <= 3_600_000; ms += 1000) expect(parseClock(formatClock(ms), 9)).toBe(ms);
 });
 
 test('0:00 shows only when time is up', () => {

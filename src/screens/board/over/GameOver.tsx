@@ -1,11 +1,14 @@
 import { useState, type ReactElement } from 'react';
-import { Button, Row, Screen } from '../../../components/kit';
+import { Button, IconButton, Row, Screen } from '../../../components/kit';
 import { counted } from '../../../engine/wording';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { services } from '../../../services';
 import { useSaving } from '../../../services/storage/saveQueue';
+import { t } from '../../../services/words';
 import { hideSecrets, useBoard } from '../../../stores/board';
 import { chime } from '../../../stores/chime';
+import { isLookingBack, useLiveGame } from '../../../stores/liveGame';
+import { askToDeleteGame } from '../../games/askToDeleteGame';
 import { useStartDeal } from '../../seating';
 import { LogButton } from '../Banner';
 import { SecretsButton } from '../SecretsButton';
@@ -21,6 +24,8 @@ export function GameOver({ game, board }: GameProps): ReactElement {
   const { playAgain } = useStartDeal();
   const announced = useBoard((state) => state.announced);
   const unsaved = useSaving((saving) => saving.unsaved);
+  const hidden = useBoard((state) => state.hidden);
+  const past = useLiveGame(isLookingBack);
   const [celebrating, setCelebrating] = useState(false);
   const awaitsFanfare = !announced && board.ending?.winner !== null;
 
@@ -43,7 +48,15 @@ export function GameOver({ game, board }: GameProps): ReactElement {
         onBack={() => navigation.popTo('GameHome')}
         actions={
           <>
-            <SecretsButton />
+            {past && !hidden ? (
+              <IconButton
+                icon="trash-can-outline"
+                label={t('games.delete')}
+                onPress={() => askToDeleteGame(game.setup.id, 'finished')}
+              />
+            ) : (
+              <SecretsButton />
+            )}
             <LogButton />
           </>
         }

@@ -6,6 +6,7 @@ import { LogSheet } from './LogSheet';
 import { MenuSheet } from './MenuSheet';
 import { PlayerSheet } from './PlayerSheet';
 import { ChangeRoleSheet } from './ChangeRoleSheet';
+import { ReopenSheet } from './ReopenSheet';
 import { SwapSheet, WhosWhoSheet } from './RosterSheet';
 import { RulingSheet } from './RulingSheet';
 import { NoteSheet, RenameSheet } from './TypedCorrections';
@@ -40,6 +41,8 @@ const OpenSheet = memo(function OpenSheet({
       return <RulingSheet {...shown} ruling={sheet.ruling} />;
     case 'rewind':
       return <RewindSheet {...sheet} />;
+    case 'reopen':
+      return <ReopenSheet command={sheet.command} />;
     default: {
       const About = ABOUT_A_PLAYER[sheet.kind];
       const tile = tiles[sheet.seat];

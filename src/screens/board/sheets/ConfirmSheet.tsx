@@ -8,6 +8,7 @@ interface Props {
   title: string;
   confirmLabel: string;
   command: Command;
+  beforeCommand?: () => void;
   danger?: boolean;
   disabled?: boolean;
   children: ReactNode;
@@ -18,12 +19,14 @@ export function ConfirmSheet({
   title,
   confirmLabel,
   command,
+  beforeCommand,
   danger,
   disabled,
   children,
 }: Props): ReactElement {
   function confirm(): void {
     closeSheets();
+    beforeCommand?.();
     act(command);
   }
 

@@ -2,9 +2,11 @@ import type { ReactElement } from 'react';
 import { LinkRow, RowsCard, Segmented, Sheet, SwitchRow } from '../../../components/kit';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { saveNow, useSaving } from '../../../services/storage/saveQueue';
+import { t } from '../../../services/words';
 import { closeSheet, closeSheets, openSheet, type BoardSheet } from '../../../stores/board';
 import { useSettings } from '../../../stores/settings';
 import { colors } from '../../../theme';
+import { askToDeleteGame } from '../../games/askToDeleteGame';
 import { MOST_IN_RING } from '../table/ring';
 import type { GameProps } from './types';
 
@@ -81,6 +83,12 @@ export function MenuSheet({ game, board }: GameProps): ReactElement {
           label="End game early"
           color={colors.red}
           onPress={() => swapFor({ kind: 'ruling', ruling: { type: 'endEarly' } })}
+        />
+        <LinkRow
+          icon="trash-can"
+          label={t('games.delete')}
+          color={colors.red}
+          onPress={() => closeAnd(() => askToDeleteGame(game.setup.id, 'unfinished'))}
         />
       </RowsCard>
     </Sheet>

@@ -15,3 +15,13 @@ export const timestamp = v.pipe(v.string(), v.isoTimestamp());
 export function wholeBetween(least: number, most: number): Schema<number> {
   return v.pipe(whole, v.minValue(least), v.maxValue(most));
 }
+
+/** Far more than any field takes. Format 1 let through a letter with any number of accents on it. */
+const MOST_TEXT_UNITS = 2000;
+
+/** What somebody typed, cut off before its length can slow a screen. */
+export const typedText = v.pipe(
+  v.string(),
+  v.transform((text) => text.slice(0, MOST_TEXT_UNITS)),
+);
+export const typedName = v.pipe(typedText, v.nonEmpty());

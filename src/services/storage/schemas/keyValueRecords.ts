@@ -1,15 +1,24 @@
 import * as v from 'valibot';
+import { MAX_PLAYERS } from '../../../data/catalog';
 import type { KeyValueRecords, RecordKind, RecordsByKind } from '../types';
-import { strings, whole, type Schema } from './common';
-import { RoleSchema } from './role';
+import { typedName, wholeBetween, type Schema } from './common';
+import { CustomRoleSchema } from './role';
 import { SeatingSchema } from './seating';
 
+const MOST_OWNED = 99;
+
 export const RECORD_SCHEMAS: { [Kind in RecordKind]: Schema<KeyValueRecords[Kind]> } = {
-  box: v.object({ suggest: v.boolean(), owned: v.nullable(v.pipe(whole, v.minValue(0))) }),
-  customRoles: v.object({ role: RoleSchema, retired: v.boolean() }),
+  box: v.object({ suggest: v.boolean(), owned: v.nullable(wholeBetween(0, MOST_OWNED)) }),
+  customRoles: v.object({ role: CustomRoleSchema, retired: v.boolean() }),
   taughtCards: v.string(),
-  pastNames: strings,
+  pastNames: v.array(typedName),
   seating: SeatingSchema,
+  viewpoints: v.object({
+    // In doubt, secrets stay hidden.
+    hidden: v.fallback(v.boolean(), true),
+    standingAt: v.fallback(wholeBetween(0, MAX_PLAYERS - 1), 0),
+    clockwise: v.fallback(v.boolean(), true),
+  }),
   reported: v.literal(true),
 };
 

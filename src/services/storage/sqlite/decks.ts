@@ -1,23 +1,18 @@
 import * as v from 'valibot';
-import { DIFFICULTIES, GAME_LENGTHS, type Deck } from '../../../data/types';
-import { json, strings, whole, type Schema } from '../schemas/common';
+import type { Deck } from '../../../data/types';
+import { json, type Schema } from '../schemas/common';
+import { DeckSchema } from '../schemas/deck';
 import type { Library } from '../types';
 import { putRows, type Sql } from './database';
 
-const DeckRow: Schema<Deck> = v.object({
-  id: v.string(),
-  name: v.string(),
-  playerCount: whole,
-  targetBalance: whole,
-  length: v.picklist(GAME_LENGTHS),
-  difficulty: v.picklist(DIFFICULTIES),
-  showRoleInfo: v.pipe(v.number(), v.toBoolean()),
-  requiredRoleIds: json(strings),
-  roleIds: json(strings),
-  balance: whole,
-  createdAt: v.string(),
-  updatedAt: v.string(),
-});
+const DeckRow = v.pipe(
+  v.looseObject({
+    showRoleInfo: v.pipe(v.picklist([0, 1]), v.toBoolean()),
+    requiredRoleIds: json(v.unknown()),
+    roleIds: json(v.unknown()),
+  }) as Schema<unknown>,
+  DeckSchema,
+);
 
 export async function readDecks(sql: Sql): Promise<Pick<Library, 'decks' | 'damage'>> {
   const found: Pick<Library, 'decks' | 'damage'> = { decks: [], damage: [] };

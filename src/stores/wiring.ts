@@ -1,0 +1,22 @@
+import { useBoard } from './board';
+import { moveClocksWithGame, moveGameWithClocks } from './gameClock';
+import { useLiveGame } from './liveGame';
+import { useSettings } from './settings';
+import { fitClocksToSettings, useTimer } from './timer';
+import { followGameOnBoard, saveViewpoint } from './viewpoints';
+
+let subscriptions: (() => void)[] = [];
+
+/** Every way in which one store follows another. */
+export function wireStores(): void {
+  for (const unsubscribe of subscriptions) unsubscribe();
+  subscriptions = [
+    useLiveGame.subscribe(({ game, inPlay }, before) => {
+      if (game !== before.game) followGameOnBoard(game, before.game);
+      if (inPlay !== before.inPlay) moveClocksWithGame(inPlay, before.inPlay);
+    }),
+    useTimer.subscribe(moveGameWithClocks),
+    useSettings.subscribe(fitClocksToSettings),
+    useBoard.subscribe(saveViewpoint),
+  ];
+}
