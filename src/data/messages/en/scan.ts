@@ -41,7 +41,7 @@ export const scan = {
   'scan.fromOwnedSets': 'From the sets that you own',
   'scan.swap': 'Swap with another player',
   'scan.swap.title': 'Swap cards',
-  'scan.swap.question': 'Who has the card that is down for {player}?',
+  'scan.swap.question': 'Who was mixed up with {player}?',
   'scan.swap.done': '{player} and {other}: cards swapped',
 
   'scan.unknown': 'Card not recognised',
