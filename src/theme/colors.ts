@@ -8,6 +8,8 @@ export const colors = {
   surface: '#1c2456',
   raised: '#243070',
   line: '#2d3a80',
+  /** Behind a player's initial: one color for all, since any other could be taken for a team's. */
+  disc: '#39479c',
   scrim: 'rgba(3,4,14,0.72)',
   rim: 'rgba(255,210,120,0.4)',
   rimBright: 'rgba(255,210,120,0.55)',

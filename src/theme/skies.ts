@@ -20,7 +20,7 @@ export interface SkyLook {
 }
 
 const LAMPS = '#ffc860';
-const behindLists = { zenith: colors.night, ground: '#090c24', windows: '#5b3c1c', horizon: 1 } as const;
+const behindLists = { zenith: colors.night, ground: '#090c24', windows: '#5b3c1c', horizon: 0.92 } as const;
 const behindTable = { horizon: 0.72 } as const;
 const backdrop = { windows: LAMPS, horizon: null } as const;
 

@@ -41,7 +41,7 @@ export const RoleCard = memo(function RoleCard(props: Props): ReactElement {
     ...card
   } = props;
   // Inside a large card's frame.
-  const inset = isOrnate(card.width) && { margin: card.width * 0.07 };
+  const inset = isOrnate(card.width) && { margin: card.width * 0.1 };
   return (
     <PlayingCard
       {...card}

@@ -17,7 +17,7 @@ interface Props {
 
 /** As a share of the screen's height. */
 const HEADER = 0.13;
-const OPEN_SKY = [HEADER, 0.38, 0.66] as const;
+const OPEN_SKY = [HEADER, 0.48, 0.7] as const;
 
 export const Sky = memo(function Sky({ name, ...asked }: Props): ReactElement {
   const horizon = asked.horizon ?? skies[name].horizon;

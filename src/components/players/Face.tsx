@@ -13,21 +13,6 @@ interface Props {
   size: number;
 }
 
-/** Dark enough for white letters. There are eleven, so that no grid gets a column of one color. */
-const DISCS = [
-  '#94413a',
-  '#2f7078',
-  '#7a6a25',
-  '#6f3c96',
-  '#41762c',
-  '#9a3a6c',
-  '#3a5ba8',
-  '#96542a',
-  '#27755a',
-  '#5a4fb0',
-  '#5c677d',
-];
-
 function Photo({ id }: { id: string }): ReactElement | null {
   const uri = usePhotoUri(id);
   if (!uri) return null;
@@ -47,10 +32,7 @@ function Photo({ id }: { id: string }): ReactElement | null {
 export const Face = memo(function Face({ name, seat, photoId, size }: Props): ReactElement {
   const shown = seatName(name, seat);
   return (
-    <View
-      aria-hidden
-      style={[styles.disc, { width: size, height: size, backgroundColor: DISCS[seat % DISCS.length] }]}
-    >
+    <View aria-hidden style={[styles.disc, { width: size, height: size }]}>
       <Text allowFontScaling={false} style={[styles.initial, { fontSize: Math.max(11, size * 0.46) }]}>
         {shown === seatName('', seat) ? seat + 1 : initialOf(shown)}
       </Text>
@@ -60,6 +42,12 @@ export const Face = memo(function Face({ name, seat, photoId, size }: Props): Re
 });
 
 const styles = StyleSheet.create({
-  disc: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.round, overflow: 'hidden' },
+  disc: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.round,
+    overflow: 'hidden',
+    backgroundColor: colors.disc,
+  },
   initial: { fontFamily: fonts.display, color: colors.text },
 });

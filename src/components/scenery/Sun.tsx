@@ -3,8 +3,11 @@ import { StyleSheet } from 'react-native';
 import Animated, { css, useReducedMotion } from 'react-native-reanimated';
 import { MOONLIGHT, shaded, skies, type SkyName } from '../../theme';
 
+/** From the middle of the village to the gap in the peaks, in its own widths. */
+const OVER_THE_PASS = { translateX: '180%' } as const;
+
 const RISE = {
-  animationName: css.keyframes({ from: { opacity: 0.4, transform: [{ translateY: 44 }] } }),
+  animationName: css.keyframes({ from: { opacity: 0.4, transform: [OVER_THE_PASS, { translateY: '65%' }] } }),
   animationDuration: 1400,
   animationTimingFunction: 'ease-out',
 } as const;
@@ -26,5 +29,12 @@ export function Sun({ sky }: { sky: SkyName }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  sun: { position: 'absolute', right: '16%', height: '29%', aspectRatio: 1, borderRadius: '50%' },
+  sun: {
+    position: 'absolute',
+    alignSelf: 'center',
+    height: '29%',
+    aspectRatio: 1,
+    borderRadius: '50%',
+    transform: [OVER_THE_PASS, { translateY: '0%' }],
+  },
 });

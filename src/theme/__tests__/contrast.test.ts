@@ -26,6 +26,7 @@ test('every text color meets WCAG AA on every surface', () => {
       [well, sheet, surface, raised],
     ),
   ).toEqual([]);
+  expect(tooFaint([text], [colors.disc])).toEqual([]);
 });
 
 test.each(Object.entries(skies))(

@@ -41,7 +41,6 @@ export function GameOver({ game, board }: GameProps): ReactElement {
   return (
     <>
       <Screen
-        sky="dawn"
         title="Game Over"
         subtitle={unsaved ? 'Unsaved' : `${board.tiles.length} players · ${counted(board.round, 'night')}`}
         scroll={false}
