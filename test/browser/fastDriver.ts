@@ -64,6 +64,7 @@ function installDriver() {
   }
 
   const driver = {
+    spotOf: (index: number) => spotOn(controls[index]!),
     /** JSON crosses to the test much faster than objects do. */
     async look() {
       await drawn();
@@ -125,6 +126,12 @@ export class FastDriver {
   async tryTap({ index }: Control, times = 1): Promise<ScreenSnapshot | null> {
     const snapshot = await this.page.evaluate((args) => driver.tap(...args), [index, times] as const);
     return snapshot === null ? null : JSON.parse(snapshot);
+  }
+
+  /** Scrolls to a control of the latest snapshot. Null when it is covered or gone. */
+  async spotOf({ index }: Control) {
+    const spot = await this.page.evaluate((at) => driver.spotOf(at), index);
+    return spot && { x: spot[0], y: spot[1] };
   }
 
   async tap(control: Control): Promise<ScreenSnapshot> {

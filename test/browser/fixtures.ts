@@ -22,19 +22,21 @@ export async function watchForFaults(context: BrowserContext) {
  * guard. A touch, and the second half of a double click, meet the guard as it is.
  */
 export function spaceOutClicks() {
+  if ('skipASecond' in window) return;
   const noShield = new CSSStyleSheet();
   noShield.replaceSync('#tap-shield { visibility: hidden }');
   document.adoptedStyleSheets.push(noShield);
 
   let ahead = 0;
   let byMouse = true;
-  function noteDown({ pointerType }: PointerEvent) {
-    if (pointerType === 'touch' && byMouse) ahead += 1000;
-    byMouse = pointerType !== 'touch';
+  function skipASecond() {
+    ahead += 1000;
+    noShield.disabled = false;
   }
 
-  addEventListener('pointerdown', noteDown, true);
-  addEventListener('mousedown', ({ detail }) => byMouse && detail === 1 && (ahead += 1000), true);
+  Object.assign(window, { skipASecond });
+  addEventListener('pointerdown', ({ pointerType }) => (byMouse = pointerType !== 'touch'), true);
+  addEventListener('mousedown', ({ detail }) => byMouse && detail === 1 && skipASecond(), true);
   addEventListener('click', () => (noShield.disabled = !byMouse), true);
   Object.defineProperty(UIEvent.prototype, 'timeStamp', {
     configurable: true,

@@ -1,28 +1,34 @@
 // Real touch events that carry their own times, so that a busy machine can't stretch a double tap.
-import type { Locator } from '@playwright/test';
+import type { CDPSession, Locator, Page } from '@playwright/test';
+
+export interface Spot {
+  x: number;
+  y: number;
+}
 
 const ON_THE_GLASS_MS = 40;
 const WOBBLE = { x: 6, y: -4 };
 
-/** Two taps that begin `apartMs` apart. The second lands on whatever is there by then. */
-export async function doubleTap(target: Locator, apartMs = 120) {
-  const page = target.page();
-  const devtools = await page.context().newCDPSession(page);
-  await target.click({ trial: true });
-  const { x, y, width, height } = (await target.boundingBox())!;
-  const began = Date.now();
+const sessions = new WeakMap<Page, CDPSession>();
 
-  for (const tap of [0, 1]) {
-    const spot = { x: x + width / 2 + tap * WOBBLE.x, y: y + height / 2 + tap * WOBBLE.y };
-    for (const lifted of [false, true]) {
-      const at = began + tap * apartMs + (lifted ? ON_THE_GLASS_MS : 0);
-      await new Promise((resolve) => setTimeout(resolve, Math.max(0, at - Date.now())));
-      await devtools.send('Input.dispatchTouchEvent', {
-        type: lifted ? 'touchEnd' : 'touchStart',
-        touchPoints: lifted ? [] : [spot],
-        timestamp: at / 1000,
-      });
-    }
-  }
-  await devtools.detach();
+/** Two taps that begin `apartMs` apart. The second lands on whatever is there once `meanwhile` is done. */
+export async function doubleTapAt(page: Page, spot: Spot, apartMs = 120, meanwhile?: () => Promise<unknown>) {
+  const devtools = sessions.get(page) ?? (await page.context().newCDPSession(page));
+  sessions.set(page, devtools);
+  const send = (type: 'touchStart' | 'touchEnd', touchPoints: Spot[], at: number) =>
+    devtools.send('Input.dispatchTouchEvent', { type, touchPoints, timestamp: at / 1000 });
+  const tap = (where: Spot, at: number) =>
+    Promise.all([send('touchStart', [where], at), send('touchEnd', [], at + ON_THE_GLASS_MS)]);
+
+  await page.evaluate('skipASecond()');
+  const began = Date.now();
+  await tap(spot, began);
+  await meanwhile?.();
+  await tap({ x: spot.x + WOBBLE.x, y: spot.y + WOBBLE.y }, began + apartMs);
+}
+
+export async function doubleTap(target: Locator, apartMs?: number, meanwhile?: () => Promise<unknown>) {
+  await target.hover();
+  const { x, y, width, height } = (await target.boundingBox())!;
+  await doubleTapAt(target.page(), { x: x + width / 2, y: y + height / 2 }, apartMs, meanwhile);
 }

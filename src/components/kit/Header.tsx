@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { t } from '../../services/words';
 import { colors, contentColumn, GUTTER, maxTextScale, space } from '../../theme';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
@@ -18,7 +19,7 @@ export interface HeaderProps {
 export function Header({ title, subtitle, icon, onBack, actions }: HeaderProps): ReactElement {
   return (
     <Row style={styles.header}>
-      {onBack && <IconButton icon="chevron-left" label="Back" onPress={onBack} />}
+      {onBack && <IconButton icon="chevron-left" label={t('common.back')} onPress={onBack} />}
       {typeof icon === 'string' ? <Icon name={icon} size={30} color={colors.cream} /> : icon}
       <View style={styles.titles}>
         <Text variant="title" role="heading" numberOfLines={2} maxFontSizeMultiplier={maxTextScale.title}>

@@ -1,10 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { colors, fonts } from '../../theme';
 import { Icon } from './Icon';
-import { Row } from './Layout';
 import { Text } from './Text';
-import { useAnnouncement } from './useAnnouncement';
 
 export const NOTICE_LOOKS = {
   info: { icon: 'information', color: colors.soft },
@@ -20,21 +18,26 @@ interface Props {
   tone?: NoticeTone;
 }
 
+/** Only an error is spoken unasked: a warning may name a role, or tell who would win. */
 export function Notice({ text, tone = 'error' }: Props): ReactElement | null {
-  useAnnouncement(tone === 'error' ? text : null);
   if (!text) return null;
   const { icon, color } = NOTICE_LOOKS[tone];
   return (
-    <Row role={tone === 'error' ? 'alert' : undefined} aria-live="polite" gap={6} style={styles.row}>
+    <View role={tone === 'error' ? 'alert' : undefined} style={styles.row}>
       <Icon name={icon} size={18} color={color} />
-      <Text variant="label" color={color} style={styles.text}>
+      <Text
+        variant="label"
+        color={color}
+        aria-live={tone === 'error' ? 'polite' : undefined}
+        style={styles.text}
+      >
         {text}
       </Text>
-    </Row>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { alignItems: 'flex-start' },
+  row: { flexDirection: 'row', alignItems: 'flex-start', gap: 6 },
   text: { flexShrink: 1, minWidth: 0, fontFamily: fonts.regular },
 });

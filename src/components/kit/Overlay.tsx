@@ -14,6 +14,7 @@ import {
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { create } from 'zustand';
 import { services } from '../../services';
+import { Hushed } from './useAnnouncement';
 
 /** In the order they opened. */
 const useLayers = create<ReadonlyMap<string, ReactNode>>(() => new Map());
@@ -60,7 +61,7 @@ function Layer({ covered, children }: { covered: boolean; children: ReactNode })
   const inert = useDeferredValue(covered) && covered;
   return (
     <View collapsable={false} aria-hidden={covered} {...{ inert }} style={StyleSheet.absoluteFill}>
-      {children}
+      <Hushed value={covered}>{children}</Hushed>
     </View>
   );
 }

@@ -17,12 +17,19 @@ export function RowLabel({
   color,
   style,
 }: LabelProps & { style?: StyleProp<ViewStyle> }): ReactElement {
+  if (!hint) {
+    return (
+      <Text variant="strong" color={color} style={style}>
+        {label}
+      </Text>
+    );
+  }
   return (
     <View style={style}>
       <Text variant="strong" color={color}>
         {label}
       </Text>
-      {hint ? <Text variant="caption">{hint}</Text> : null}
+      <Text variant="caption">{hint}</Text>
     </View>
   );
 }
@@ -110,7 +117,7 @@ const styles = StyleSheet.create({
     gap: space.md,
     paddingVertical: space.sm,
   },
-  fill: { flex: 1 },
+  fill: { flex: 1, minWidth: 0 },
   track: { ...socket, width: 50, height: 30, paddingHorizontal: 3, borderRadius: radius.round },
   trackOn: { alignItems: 'flex-end' },
   knob: { width: 22, height: 22, borderRadius: radius.round, backgroundColor: colors.muted },

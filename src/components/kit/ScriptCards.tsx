@@ -1,10 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { t } from '../../services/words';
 import { colors, maxTextScale, radius, space } from '../../theme';
 import { Card } from './Card';
 import { Icon } from './Icon';
 import { Row } from './Layout';
 import { Text } from './Text';
+import { Hushed } from './useAnnouncement';
 
 interface CardProps {
   title?: string;
@@ -20,10 +22,12 @@ interface ReadAloudProps extends CardProps {
   iconColor?: string;
   /** Small, at the right of the title: "Step 2 of 4". */
   aside?: string;
+  /** For a step of the game: a screen reader says the words as they come. */
+  live?: boolean;
 }
 
 export function ReadAloudCard(props: ReadAloudProps): ReactElement {
-  const { title = 'Read aloud', icon = 'bullhorn', iconColor = colors.cream } = props;
+  const { title = t('kit.readAloud'), icon = 'bullhorn', iconColor = colors.cream } = props;
   return (
     <Card style={props.style}>
       <Row>
@@ -33,8 +37,12 @@ export function ReadAloudCard(props: ReadAloudProps): ReactElement {
         </Text>
         {props.aside ? <Text variant="caption">{props.aside}</Text> : null}
       </Row>
-      <Text variant="speech" style={props.compact && styles.compactSpeech}>
-        “{props.words}”
+      <Text
+        variant="speech"
+        aria-live={props.live ? 'polite' : undefined}
+        style={props.compact && styles.compactSpeech}
+      >
+        {t('kit.quoted', { words: props.words })}
       </Text>
       {props.children}
     </Card>
@@ -42,12 +50,19 @@ export function ReadAloudCard(props: ReadAloudProps): ReactElement {
 }
 
 /** What the table must not hear. Compact, it is one line behind a lock. */
-export function SecretCard({ title = 'Only for you', compact, style, children }: CardProps): ReactElement {
+export function SecretCard({
+  title = t('kit.onlyForYou'),
+  compact,
+  style,
+  children,
+}: CardProps): ReactElement {
   if (compact) {
     return (
       <Row role="group" aria-label={title} style={[styles.secret, styles.compactSecret, style]}>
         <Icon name="lock" size={16} color={colors.soft} />
-        <View style={styles.fill}>{children}</View>
+        <View style={styles.fill}>
+          <Hushed value>{children}</Hushed>
+        </View>
       </Row>
     );
   }
@@ -59,7 +74,7 @@ export function SecretCard({ title = 'Only for you', compact, style, children }:
           {title}
         </Text>
       </Row>
-      {children}
+      <Hushed value>{children}</Hushed>
     </View>
   );
 }

@@ -1,7 +1,8 @@
-import type { ReactElement } from 'react';
-import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
+import { Children, isValidElement, use, type ReactElement, type ReactNode } from 'react';
+import { Text as NativeText, Platform, StyleSheet, type TextProps } from 'react-native';
 import { textStyles, type TextVariant } from '../../theme';
 import { hasRightToLeft, inReadingOrder } from './readingOrder';
+import { Hushed, useAnnouncement } from './useAnnouncement';
 
 interface Props extends TextProps {
   variant?: TextVariant;
@@ -12,10 +13,27 @@ interface Props extends TextProps {
 /** Type that is already large grows less, as the system's own titles do. */
 const LARGE_TYPE = 20;
 
+function wordsIn(children: ReactNode): string {
+  return Children.toArray(children)
+    .map((part) => (isValidElement<TextProps>(part) ? wordsIn(part.props.children) : part))
+    .join('');
+}
+
+/** React Native maps `aria-live` only on a View, and only for Android. */
+function LiveText({ 'aria-live': asked, ...props }: TextProps): ReactElement {
+  const live = use(Hushed) ? 'off' : asked;
+  const words = props['aria-label'] ?? wordsIn(props.children);
+  // A bare count is news only when it changes.
+  useAnnouncement(asked === 'off' ? null : words, typeof props.children === 'number' ? words : undefined);
+  if (Platform.OS === 'web') return <NativeText aria-live={live} {...props} />;
+  return <NativeText accessibilityLiveRegion={live === 'off' ? 'none' : live} {...props} />;
+}
+
 export function Text({ variant = 'body', color, center, style, children, ...rest }: Props): ReactElement {
   const rightToLeft = hasRightToLeft(children);
+  const Drawn = rest['aria-live'] ? LiveText : NativeText;
   return (
-    <NativeText
+    <Drawn
       maxFontSizeMultiplier={textStyles[variant].fontSize >= LARGE_TYPE ? 1.5 : 2}
       style={[
         variants[variant],
@@ -27,7 +45,7 @@ export function Text({ variant = 'body', color, center, style, children, ...rest
       {...rest}
     >
       {rightToLeft ? inReadingOrder(children) : children}
-    </NativeText>
+    </Drawn>
   );
 }
 

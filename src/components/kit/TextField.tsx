@@ -8,19 +8,25 @@ import {
   type TextStyle,
   type ViewStyle,
 } from 'react-native';
+import { LONGEST_PASTE } from '../../engine/seating/nameList';
+import { t } from '../../services/words';
 import { colors, fonts, maxTextScale, radius, space, TOUCH } from '../../theme';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { Notice } from './Notice';
 import { Text } from './Text';
 
-interface Props extends Omit<TextInputProps, 'style'> {
+interface Props extends Omit<TextInputProps, 'style' | 'maxLength'> {
   label: string;
   hideLabel?: boolean;
   error?: string | null;
   /** Marks the box when its error is shown elsewhere. */
   invalid?: boolean;
   hint?: string;
+  /** Makes room for a pasted list of players. */
+  takesList?: boolean;
+  /** For a field too narrow to say that it has refused a paste. */
+  onTooLong?: () => void;
   leading?: ReactNode;
   trailing?: ReactNode;
   style?: StyleProp<ViewStyle>;
@@ -28,6 +34,14 @@ interface Props extends Omit<TextInputProps, 'style'> {
   ref?: Ref<TextInput>;
 }
 
+/** In code units, which cost nothing to count. It is well above what any name or note may hold. */
+const LONGEST_TEXT = 2000;
+/** The system cuts a paste at a whole character, so it is given room to overshoot the limit. */
+const OVERSHOOT = 100;
+/** Drawing a pile of accents takes seconds. Unicode's stream-safe format allows 30. */
+const PILED_ACCENTS = /\p{M}{31}/u;
+
+/** An oversized paste is refused whole, before anything reads or draws it, and what was there stays. */
 export function TextField(props: Props): ReactElement {
   const {
     label,
@@ -35,6 +49,8 @@ export function TextField(props: Props): ReactElement {
     error,
     invalid = !!error,
     hint,
+    takesList,
+    onTooLong,
     leading,
     trailing,
     style,
@@ -42,11 +58,30 @@ export function TextField(props: Props): ReactElement {
     ...input
   } = props;
   const [focused, setFocused] = useState(false);
+  const [refused, setRefused] = useState(false);
+  const limit = takesList ? LONGEST_PASTE : LONGEST_TEXT;
+  const problem = refused && !onTooLong ? t('kit.tooLong') : error;
+
+  function type(text: string): void {
+    const grew = text.length > (input.value?.length ?? 0);
+    const tooLong = grew && (text.length > limit || PILED_ACCENTS.test(text));
+    setRefused(tooLong);
+    if (tooLong) onTooLong?.();
+    else input.onChangeText?.(text);
+  }
+
   return (
     <View style={[styles.field, style]}>
       {!hideLabel && <Text variant="strong">{label}</Text>}
-      <View style={[styles.box, focused && styles.focused, invalid && styles.invalid]}>
-        {leading ? <View style={styles.leading}>{leading}</View> : null}
+      <View
+        style={[
+          styles.box,
+          !!leading && styles.indented,
+          focused && styles.focused,
+          invalid && styles.invalid,
+        ]}
+      >
+        {leading}
         <TextInput
           aria-label={label}
           aria-invalid={invalid}
@@ -56,8 +91,11 @@ export function TextField(props: Props): ReactElement {
           selectionColor={colors.orange}
           returnKeyType="done"
           {...input}
+          maxLength={limit + OVERSHOOT}
+          onChangeText={type}
           onFocus={(event) => {
             setFocused(true);
+            setRefused(false);
             input.onFocus?.(event);
           }}
           onBlur={(event) => {
@@ -68,8 +106,8 @@ export function TextField(props: Props): ReactElement {
         />
         {trailing}
       </View>
-      <Notice text={error} />
-      {hint && !error ? <Text variant="caption">{hint}</Text> : null}
+      <Notice text={problem} />
+      {hint && !problem ? <Text variant="caption">{hint}</Text> : null}
     </View>
   );
 }
@@ -94,7 +132,12 @@ export function SearchBox(props: SearchProps): ReactElement {
       leading={<Icon name="magnify" color={colors.muted} />}
       trailing={
         props.value !== '' && (
-          <IconButton bare icon="close-circle" label="Clear search" onPress={() => props.onChangeText('')} />
+          <IconButton
+            bare
+            icon="close-circle"
+            label={t('kit.clearSearch')}
+            onPress={() => props.onChangeText('')}
+          />
         )
       }
     />
@@ -113,7 +156,7 @@ const styles = StyleSheet.create({
   },
   focused: { borderColor: colors.orange },
   invalid: { borderColor: colors.red },
-  leading: { paddingLeft: space.md },
+  indented: { paddingLeft: space.md },
   input: {
     flex: 1,
     minWidth: 0,

@@ -1,4 +1,6 @@
-import { useRef, useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import type { TextInput } from 'react-native';
+import { t } from '../../services/words';
 import { Button } from './Button';
 import { ask } from './Question';
 import { Sheet } from './Sheet';
@@ -13,19 +15,21 @@ interface FormProps {
   onClose: () => void;
 }
 
-const DISCARD = {
-  title: 'Discard what you typed?',
-  confirmLabel: 'Discard',
-  cancelLabel: 'Keep typing',
-  danger: true,
-};
+function askToDiscard(): Promise<boolean> {
+  return ask({
+    title: t('kit.discardTyped'),
+    confirmLabel: t('common.discard'),
+    cancelLabel: t('kit.keepTyping'),
+    danger: true,
+  });
+}
 
 /** Asks for one piece of text, and asks again before dropping any. */
 export function TextSheet({ title, ...form }: FormProps & { title: string }): ReactElement {
   const typed = useRef(form.initial);
 
   async function close(): Promise<void> {
-    if (typed.current.trim() === form.initial || (await ask(DISCARD))) form.onClose();
+    if (typed.current.trim() === form.initial || (await askToDiscard())) form.onClose();
   }
 
   return (
@@ -38,6 +42,9 @@ export function TextSheet({ title, ...form }: FormProps & { title: string }): Re
 function Form(props: FormProps & { onType: (text: string) => void }): ReactElement {
   const [text, setText] = useState(props.initial);
   const [error, setError] = useState<string | null>(null);
+  const field = useRef<TextInput>(null);
+  // iOS selects the text for a call of `focus`, and not for `autoFocus`.
+  useEffect(() => field.current?.focus(), []);
 
   function type(typed: string): void {
     setText(typed);
@@ -54,7 +61,7 @@ function Form(props: FormProps & { onType: (text: string) => void }): ReactEleme
   return (
     <>
       <TextField
-        autoFocus
+        ref={field}
         selectTextOnFocus={!props.multiline}
         multiline={props.multiline}
         label={props.label}
@@ -64,7 +71,7 @@ function Form(props: FormProps & { onType: (text: string) => void }): ReactEleme
         onSubmitEditing={save}
         submitBehavior="submit"
       />
-      <Button label="Save" onPress={save} />
+      <Button label={t('common.save')} onPress={save} />
     </>
   );
 }

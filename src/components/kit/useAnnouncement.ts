@@ -1,9 +1,19 @@
-import { useEffect } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { createContext, use, useEffect, useRef } from 'react';
 import { AccessibilityInfo, Platform } from 'react-native';
 
-/** Goes with `aria-live`, which VoiceOver ignores. */
-export function useAnnouncement(text: string | null | undefined): void {
+/** True where a screen reader must say nothing unasked: in a secret, which the table would hear, or under a sheet. */
+export const Hushed = createContext(false);
+
+/** Goes with a live region, which VoiceOver lacks. `known` is text that is no news. */
+export function useAnnouncement(text: string | null | undefined, known?: string): void {
+  const hushed = use(Hushed);
+  const navigation = use(NavigationContext);
+  const last = useRef<typeof text>(known);
   useEffect(() => {
-    if (text && Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(text);
-  }, [text]);
+    if (Platform.OS !== 'ios' || hushed || navigation?.isFocused() === false || text === last.current) return;
+    last.current = text;
+    // Unqueued, it is cut off by the label of the button that was just pressed.
+    if (text) AccessibilityInfo.announceForAccessibilityWithOptions(text, { queue: true });
+  }, [text, hushed, navigation]);
 }

@@ -1,18 +1,19 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { t } from '../../services/words';
 import { ask, type Question } from './Question';
-
-const DISCARD: Question = {
-  title: 'Discard your changes?',
-  message: 'They have not been saved.',
-  confirmLabel: 'Discard',
-  cancelLabel: 'Keep editing',
-  danger: true,
-};
 
 /** While `unsaved`, anything that would remove the screen asks first. */
 export function useLeaveGuard(unsaved: boolean, question: Partial<Question> = {}): void {
   const navigation = useNavigation();
   usePreventRemove(unsaved, async ({ data }) => {
-    if (await ask({ ...DISCARD, ...question })) navigation.dispatch(data.action);
+    const leaving = await ask({
+      title: t('kit.discardChanges'),
+      message: t('kit.changesNotSaved'),
+      confirmLabel: t('common.discard'),
+      cancelLabel: t('kit.keepEditing'),
+      danger: true,
+      ...question,
+    });
+    if (leaving) navigation.dispatch(data.action);
   });
 }

@@ -1,7 +1,7 @@
 import { useState, type ComponentProps, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { TextField, toast } from '../../components/kit';
-import { LONGEST_PASTE, readEntry, type NameList } from '../../engine/seating/nameList';
+import { readEntry, type NameList } from '../../engine/seating/nameList';
 import { words } from '../../services/words';
 import { TOUCH } from '../../theme';
 import { NameListSheet } from './NameListSheet';
@@ -37,7 +37,7 @@ export function NameInput({ seat, onChangeText, onSeated, inputStyle, ...field }
         multiline
         submitBehavior={field.returnKeyType === 'next' ? 'submit' : 'blurAndSubmit'}
         blurOnSubmit
-        maxLength={LONGEST_PASTE + 1}
+        takesList
         {...field}
         onChangeText={take}
         inputStyle={[styles.input, inputStyle]}

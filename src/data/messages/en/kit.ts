@@ -1,1 +1,21 @@
-export const kit = {} as const;
+export const kit = {
+  'kit.readAloud': 'Read aloud',
+  'kit.quoted': '“{words}”',
+  'kit.onlyForYou': 'Only for you',
+  'kit.clearSearch': 'Clear search',
+  'kit.tooLong': 'That is too much text, so none of it was added.',
+  'kit.increase': 'Increase {label}',
+  'kit.decrease': 'Decrease {label}',
+  'kit.outOfRange': '{label} must be from {min} to {max}.',
+  'kit.discardTyped': 'Discard what you typed?',
+  'kit.keepTyping': 'Keep typing',
+  'kit.discardChanges': 'Discard your changes?',
+  'kit.changesNotSaved': 'They have not been saved.',
+  'kit.keepEditing': 'Keep editing',
+  'kit.holding': 'Holding…',
+  'kit.holdHint': 'Shows it until you activate this again.',
+  'kit.tabDecks': 'Decks',
+  'kit.tabGame': 'Game',
+  'kit.tabTimer': 'Timer',
+  'kit.tabSettings': 'Settings',
+} as const;

@@ -1,0 +1,98 @@
+import { memo, type ReactElement } from 'react';
+import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
+import Animated, { cubicBezier, useReducedMotion } from 'react-native-reanimated';
+import { buttonFaces, goldRim, maxTextScale, radius, space, TOUCH, type ButtonTone } from '../../theme';
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+export interface ButtonLook {
+  label: string;
+  /** A smaller line under the label: what the press will do. */
+  detail?: string;
+  tone?: ButtonTone;
+  icon?: string;
+  /** Shows the icon alone; the label is still read out. */
+  iconOnly?: boolean;
+  small?: boolean;
+  /** Shrinks long words to fit, so that the button never grows. */
+  oneLine?: boolean;
+}
+
+const HEIGHT = 52;
+const ONE_LINE = { numberOfLines: 1, adjustsFontSizeToFit: true, minimumFontScale: 0.7 };
+const SPRING = {
+  transitionProperty: 'transform',
+  transitionDuration: 180,
+  transitionTimingFunction: cubicBezier(0.3, 1.8, 0.5, 1),
+} as const;
+const UP = { ...SPRING, transform: [{ scale: 1 }] };
+const DOWN = { ...SPRING, transform: [{ scale: 0.96 }] };
+const GRADIENT = Platform.OS === 'web' ? 'backgroundImage' : 'experimental_backgroundImage';
+
+/** As a style, the gloss costs no view of its own. */
+function paint({ stops, glow }: (typeof buttonFaces)[ButtonTone]): ViewStyle {
+  return {
+    backgroundColor: stops[1],
+    [GRADIENT]: `linear-gradient(${stops.join(', ')})`,
+    boxShadow: `0 4px 16px ${glow}`,
+  };
+}
+
+/** Apart from the button, so that a new handler doesn't redraw it. */
+export const ButtonFace = memo(function ButtonFace(props: ButtonLook & { pressed: boolean }): ReactElement {
+  const { label, detail, tone = 'primary', icon, iconOnly, small, oneLine, pressed } = props;
+  const still = useReducedMotion();
+  const { ink } = buttonFaces[tone];
+  const line = {
+    color: ink,
+    center: true,
+    maxFontSizeMultiplier: maxTextScale.control,
+    ...(oneLine && ONE_LINE),
+  };
+  const title = !iconOnly && (
+    <Text variant="button" {...line} style={[styles.words, small && styles.smallLabel]}>
+      {label}
+    </Text>
+  );
+  return (
+    <Animated.View
+      style={[styles.face, tones[tone], small && styles.smallFace, !still && (pressed ? DOWN : UP)]}
+    >
+      {icon && <Icon name={icon} size={small ? 18 : 22} color={ink} />}
+      {detail ? (
+        <View style={styles.words}>
+          {title}
+          <Text variant="label" {...line} style={styles.detail}>
+            {detail}
+          </Text>
+        </View>
+      ) : (
+        title
+      )}
+    </Animated.View>
+  );
+});
+
+const tones = StyleSheet.create(
+  Object.fromEntries(Object.entries(buttonFaces).map(([tone, face]) => [tone, paint(face)])),
+);
+
+const styles = StyleSheet.create({
+  face: {
+    ...goldRim,
+    flexGrow: 1,
+    minHeight: HEIGHT,
+    minWidth: HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    paddingHorizontal: space.md,
+    paddingVertical: space.xs,
+    borderRadius: radius.lg,
+  },
+  smallFace: { minHeight: TOUCH, minWidth: TOUCH, paddingHorizontal: space.sm },
+  words: { flexShrink: 1 },
+  smallLabel: { fontSize: 13, lineHeight: 16, letterSpacing: 0.6 },
+  detail: { fontSize: 13, lineHeight: 16 },
+});
