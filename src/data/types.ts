@@ -80,3 +80,8 @@ export interface Deck {
   createdAt: string;
   updatedAt: string;
 }
+
+export interface Size {
+  width: number;
+  height: number;
+}

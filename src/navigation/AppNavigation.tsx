@@ -17,12 +17,15 @@ const THEME = {
   colors: { ...DarkTheme.colors, background: colors.night, primary: colors.orange },
 };
 
+/** From iOS 26 on, a rightward drag anywhere would go back, and so leave the board. */
+const STACKED = { headerShown: false, fullScreenGestureEnabled: false };
+
 function TabStack({ route }: { route: { name: TabName } }): ReactElement {
   const { sky, home } = TABS[route.name];
   const animation = useReducedMotion() ? 'none' : 'default';
   return (
     <TabSky value={sky}>
-      <Stack.Navigator initialRouteName={home} screenOptions={{ headerShown: false, animation }}>
+      <Stack.Navigator initialRouteName={home} screenOptions={{ ...STACKED, animation }}>
         {Object.entries(SCREENS_BY_TAB[route.name]).map(([name, screen]) => (
           <Stack.Screen key={name} name={name} component={screen as ComponentType} />
         ))}

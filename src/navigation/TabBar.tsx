@@ -2,6 +2,7 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Tap, Text } from '../components/kit';
+import { t } from '../services/words';
 import { colors, contentColumn, maxTextScale, radius } from '../theme';
 import { TABS, type TabName } from './tabs';
 
@@ -13,7 +14,7 @@ interface TabProps extends Pick<BottomTabBarProps, 'navigation'> {
 
 /** The bar is redrawn by every move within a tab, and these are not. */
 const Tab = memo(function Tab({ name, routeKey, active, navigation }: TabProps): ReactElement {
-  const { label, icon } = TABS[name];
+  const label = t(TABS[name].label);
   const color = active ? colors.orange : colors.muted;
 
   function open(): void {
@@ -24,7 +25,7 @@ const Tab = memo(function Tab({ name, routeKey, active, navigation }: TabProps):
   return (
     <Tap role="tab" aria-label={label} aria-selected={active} onPress={open} style={styles.tab}>
       <View style={[styles.icon, active && styles.halo]}>
-        <Icon name={icon} size={24} color={color} />
+        <Icon name={TABS[name].icon} size={24} color={color} />
       </View>
       <Text variant="tiny" color={color} maxFontSizeMultiplier={maxTextScale.control} style={styles.label}>
         {label}

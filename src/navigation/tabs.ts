@@ -1,8 +1,8 @@
 export const TABS = {
-  DecksTab: { label: 'Decks', icon: 'cards', sky: 'decks', home: 'DeckList' },
-  GameTab: { label: 'Game', icon: 'weather-night', sky: 'games', home: 'GameHome' },
-  TimerTab: { label: 'Timer', icon: 'timer-sand', sky: 'timer', home: 'Timer' },
-  SettingsTab: { label: 'Settings', icon: 'cog', sky: 'settings', home: 'Settings' },
+  DecksTab: { label: 'kit.tabDecks', icon: 'cards', sky: 'decks', home: 'DeckList' },
+  GameTab: { label: 'kit.tabGame', icon: 'weather-night', sky: 'games', home: 'GameHome' },
+  TimerTab: { label: 'kit.tabTimer', icon: 'timer-sand', sky: 'timer', home: 'Timer' },
+  SettingsTab: { label: 'kit.tabSettings', icon: 'cog', sky: 'settings', home: 'Settings' },
 } as const;
 
 export type TabName = keyof typeof TABS;

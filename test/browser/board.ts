@@ -8,10 +8,6 @@ const literal = (text: string) => text.replace(/[.*+?^${}()|[\]\\]/g, '\\$&');
 export class Board {
   constructor(readonly page: Page) {}
 
-  static async hurried(page: Page) {
-    return new Board(page);
-  }
-
   /** "Night 2", "Dawn 2", "Day 2" or "Game Over". */
   get banner() {
     return this.page.getByRole('heading', { level: 1, name: /^((Night|Dawn|Day) \d+|Game Over)$/ });

@@ -23,7 +23,7 @@ const CAST = {
 const TWELVE = { roles: Object.values(CAST), names: Object.keys(CAST) };
 
 test('a game of 12 is played by taps alone, through a reload at night, and then again', async ({ page }) => {
-  const board = await Board.hurried(page);
+  const board = new Board(page);
   async function call(title: string, ...names: string[]) {
     await expect(board.title).toHaveText(title);
     await board.pick(...names);
@@ -94,7 +94,7 @@ async function expectNoSecrets(page: Page) {
 test('with secrets hidden, no role, team color, night mark or unannounced death is in the page', async ({
   page,
 }) => {
-  const board = await Board.hurried(page);
+  const board = new Board(page);
   await startGameWith(page, { ...TWELVE, settings: { hideAtDaybreak: true } });
   await board.skipOpening();
   await board.next();

@@ -19,7 +19,7 @@ async function callsUntil(board: Board, phase: string) {
 test('Acceptance 8: roles wake in catalog order, and first-night roles are skipped on night 2', async ({
   page,
 }) => {
-  const board = await Board.hurried(page);
+  const board = new Board(page);
   await startGameWith(page, { ...SEVEN, roles: ['seer', 'werewolf', 'minion', ...SEVEN_ROLES.slice(3)] });
   await board.skipOpening();
   expect(await callsUntil(board, 'Dawn 1')).toEqual(['Minion', 'Werewolves', 'Seer']);
@@ -29,7 +29,7 @@ test('Acceptance 8: roles wake in catalog order, and first-night roles are skipp
 });
 
 test('Acceptance 9: a protected target lives, even after a force-quit before dawn', async ({ page }) => {
-  const board = await Board.hurried(page);
+  const board = new Board(page);
   await startGameWith(page, SEVEN);
   await board.skipOpening();
   await board.pick('Di');
@@ -47,7 +47,7 @@ test('Acceptance 9: a protected target lives, even after a force-quit before daw
 test('Tap count: a night call with one target takes 2 taps, and the table hears the same whatever the answer', async ({
   page,
 }) => {
-  const board = await Board.hurried(page);
+  const board = new Board(page);
   const noises: string[] = [];
   await page.exposeFunction('hear', (noise: string) => noises.push(noise));
   await page.addInitScript(`
@@ -84,7 +84,7 @@ test('Tap count: a night call with one target takes 2 taps, and the table hears 
 });
 
 test('an undone guard protects nobody, and only the guard that stood bars the next', async ({ page }) => {
-  const board = await Board.hurried(page);
+  const board = new Board(page);
   await startGameWith(page, { ...SEVEN, rules: { reveal: 'none' } });
   await board.skipOpening();
   await board.pick('Ben');
@@ -105,7 +105,7 @@ test('an undone guard protects nobody, and only the guard that stood bars the ne
 });
 
 test('a roll call puts the Hunter and the Lycan on record before the Seer checks', async ({ page }) => {
-  const board = await Board.hurried(page);
+  const board = new Board(page);
   const holders: Record<string, string> = { Hunter: 'Gus', Lycan: 'Fay', Seer: 'Ed', Werewolf: 'Di' };
   await startGameWith(page, {
     ...SEVEN,
@@ -123,7 +123,7 @@ test('a roll call puts the Hunter and the Lycan on record before the Seer checks
 });
 
 test('a role corrected at night keeps name, seat and face, and the call follows it', async ({ page }) => {
-  const board = await Board.hurried(page);
+  const board = new Board(page);
   await startGameWith(page, { ...SEVEN, roles: WOLF_AND_SEER.roles.with(1, 'villager'), faces: 2 });
   await board.skipOpening();
   await board.tile('Ben').click({ delay: 700 });
@@ -140,7 +140,7 @@ test('a role corrected at night keeps name, seat and face, and the call follows 
 });
 
 test('seats never move between steps, and the ring turns to the moderator', async ({ page }) => {
-  const board = await Board.hurried(page);
+  const board = new Board(page);
   const boxes = () =>
     board.tiles.evaluateAll((tiles) => tiles.map((tile) => tile.getBoundingClientRect().toJSON() as DOMRect));
   await page.setViewportSize({ width: 320, height: 568 });

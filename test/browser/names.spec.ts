@@ -7,7 +7,7 @@ import { AWKWARD_NAMES } from './monkey';
 import { restart, startGameWith, startSetUpWith } from './tables';
 
 test('names with quotes, markup, right-to-left text and emoji stay text everywhere', async ({ page }) => {
-  const [arrange, board] = [new Arrange(page), await Board.hurried(page)];
+  const [arrange, board] = [new Arrange(page), new Board(page)];
   async function expectEveryName(place: Locator) {
     for (const name of AWKWARD_NAMES) await expect(place).toContainText(name, { useInnerText: true });
     await expect(page.locator('#root b, img[src=x]')).toHaveCount(0);
@@ -59,7 +59,7 @@ function asDrawn(sentence: Locator, words: string[]) {
 }
 
 test('a right-to-left name does not scramble the sentence around it', async ({ page }) => {
-  const board = await Board.hurried(page);
+  const board = new Board(page);
   const [layla, david] = ['ليلى', 'דוד'];
   await startGameWith(page, { roles: ['werewolf', ...SEVEN_ROLES], names: [layla, `${david} לוי`] });
   await board.skipOpening();

@@ -1,7 +1,16 @@
 import { memo, type ReactElement } from 'react';
-import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 import Animated, { cubicBezier, useReducedMotion } from 'react-native-reanimated';
-import { buttonFaces, goldRim, maxTextScale, radius, space, TOUCH, type ButtonTone } from '../../theme';
+import {
+  buttonFaces,
+  goldRim,
+  gradient,
+  maxTextScale,
+  radius,
+  space,
+  TOUCH,
+  type ButtonTone,
+} from '../../theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
@@ -27,13 +36,11 @@ const SPRING = {
 } as const;
 const UP = { ...SPRING, transform: [{ scale: 1 }] };
 const DOWN = { ...SPRING, transform: [{ scale: 0.96 }] };
-const GRADIENT = Platform.OS === 'web' ? 'backgroundImage' : 'experimental_backgroundImage';
 
-/** As a style, the gloss costs no view of its own. */
 function paint({ stops, glow }: (typeof buttonFaces)[ButtonTone]): ViewStyle {
   return {
     backgroundColor: stops[1],
-    [GRADIENT]: `linear-gradient(${stops.join(', ')})`,
+    ...gradient(...stops),
     boxShadow: `0 4px 16px ${glow}`,
   };
 }

@@ -43,7 +43,12 @@ export function Screen({
   const navigation = use(NavigationContext);
   const { top, left, right, bottom } = useSafeAreaInsets();
   return (
-    <View style={[styles.screen, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
+    <View
+      style={[
+        styles.screen,
+        { paddingTop: top, paddingLeft: left, paddingRight: right, paddingBottom: aboveHomeBar ? bottom : 0 },
+      ]}
+    >
       <Sky name={sky ?? tabSky} horizon={horizon} />
       {title !== undefined && (
         <Header title={title} onBack={onBack ?? (back ? navigation?.goBack : undefined)} {...header} />
@@ -63,7 +68,6 @@ export function Screen({
         <View style={styles.fixed}>{children}</View>
       )}
       {footer ? <View style={styles.footer}>{footer}</View> : null}
-      {aboveHomeBar && <View style={{ height: bottom }} />}
     </View>
   );
 }

@@ -3,6 +3,7 @@ export { Appear } from './Appear';
 export { Button } from './Button';
 export { Card, cardStyle, Divider, RowsCard } from './Card';
 export { EmptyState } from './EmptyState';
+export { HoldButton } from './HoldButton';
 export { Icon } from './Icon';
 export { IconButton } from './IconButton';
 export { KitProvider } from './KitProvider';

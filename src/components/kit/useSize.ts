@@ -1,10 +1,6 @@
 import { useLayoutEffect, useRef, useState, type RefObject } from 'react';
 import type { LayoutChangeEvent, View } from 'react-native';
-
-interface Size {
-  width: number;
-  height: number;
-}
+import type { Size } from '../../data/types';
 
 interface Measured {
   ref: RefObject<View | null>;

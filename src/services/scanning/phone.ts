@@ -3,8 +3,8 @@ import { Directory, File, Paths } from 'expo-file-system';
 import type { recognizeText } from 'expo-mlkit-ocr';
 import { printAsync } from 'expo-print';
 import { Linking } from 'react-native';
+import type { Size } from '../../data/types';
 import { MicroQrDecoder } from './MicroQrDecoder';
-import type { Size } from './stills';
 import type { NameReader, Printer, ScanningServices, ScratchPictures } from './types';
 
 const POINTS_PER_MM = 72 / 25.4;

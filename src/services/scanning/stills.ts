@@ -1,12 +1,8 @@
 import type { CameraView } from 'expo-camera';
 import { ImageManipulator, SaveFormat, type ActionCrop, type ImageResult } from 'expo-image-manipulator';
 import pLimit from 'p-limit';
+import type { Size } from '../../data/types';
 import type { ScratchPictures } from './types';
-
-export interface Size {
-  width: number;
-  height: number;
-}
 
 export interface Framing {
   /** The preview, in points. */

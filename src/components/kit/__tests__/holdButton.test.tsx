@@ -1,6 +1,6 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { AppState, Platform } from 'react-native';
-import { HoldButton } from '../HoldButton';
+import { HoldButton } from '..';
 import { fakeFeedback } from '../../../../test/fakeFeedback';
 import { click, touch } from '../../../../test/fingers';
 import { provideServices, type Services } from '../../../services';

@@ -21,7 +21,7 @@ export function DawnCards({ prompt, room, narrow }: Props): ReactElement {
   return (
     <View role="region" aria-label="Step" style={{ maxHeight: room.height }}>
       <CuedScroll more="More" contentStyle={styles.cards}>
-        <ReadAloudCard words={words} compact={narrow || words.length > LONG_SPEECH} />
+        <ReadAloudCard live words={words} compact={narrow || words.length > LONG_SPEECH} />
         <SecretCard>
           {secrets.map((line, index) => (
             <StoryLine key={index} line={line} />

@@ -52,7 +52,14 @@ function Defense({ prompt }: { prompt: PromptView }): ReactElement {
     <Row gap={space.md}>
       <ClockRing preset="defense" size={52} />
       <View style={styles.fill}>
-        <Text variant="label" {...SMALL_PRINT} color={colors.cream} role="heading" aria-level={2}>
+        <Text
+          variant="label"
+          {...SMALL_PRINT}
+          color={colors.cream}
+          role="heading"
+          aria-level={2}
+          aria-live="polite"
+        >
           {prompt.title}
         </Text>
         <Speech words={prompt.say.join(' ')} compact />

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
-import type { Size, TableLayout } from '../table/geometry';
+import type { Size } from '../../../data/types';
+import type { TableLayout } from '../table/geometry';
 import { cardRoom } from '../table/layout';
 import { useShownBoard } from '../useShownBoard';
 import { DawnCards } from './DawnCards';

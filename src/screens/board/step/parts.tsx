@@ -56,10 +56,10 @@ export function PrivateNotes({
   );
 }
 
-/** Every answer has the same color and size: a lit face would tell the table which it was. */
+/** Every answer has the same color and size, and is never spoken unasked: either would tell the table. */
 export function Signals({ signals }: { signals: readonly Signal[] }): ReactElement[] {
   return signals.map(({ icon, gesture, meaning }, index) => (
-    <Row key={index} role="status" aria-live="polite" gap={space.md} style={styles.signal}>
+    <Row key={index} role="status" aria-live="off" gap={space.md} style={styles.signal}>
       <Icon name={icon} size={38} color={colors.cream} />
       <View style={styles.fill}>
         <Text variant="title" {...SMALL_PRINT} color={colors.cream} style={styles.gesture}>

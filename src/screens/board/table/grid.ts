@@ -1,5 +1,6 @@
+import type { Size } from '../../../data/types';
 import { TOUCH } from '../../../theme';
-import type { Size, TableLayout } from './geometry';
+import type { TableLayout } from './geometry';
 
 const FEWEST_COLUMNS = 3;
 const TALLEST_TILE = 168;

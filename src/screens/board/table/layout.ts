@@ -1,6 +1,7 @@
 // The table and the step card share the stage. The table's layout owes nothing to the prompt, so seats never move.
+import type { Size } from '../../../data/types';
 import type { PromptView } from '../../../engine/view/types';
-import type { Size, TableLayout } from './geometry';
+import type { TableLayout } from './geometry';
 import { layOutGrid } from './grid';
 import { layOutRing, MOST_IN_RING } from './ring';
 

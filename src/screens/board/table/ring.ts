@@ -1,5 +1,6 @@
+import type { Size } from '../../../data/types';
 import { TOUCH } from '../../../theme';
-import type { Place, Size, TableLayout } from './geometry';
+import type { Place, TableLayout } from './geometry';
 
 export const MOST_IN_RING = 32;
 

@@ -1,5 +1,6 @@
 import type { ViewStyle } from 'react-native';
-import type { Place, Size } from './geometry';
+import type { Size } from '../../../data/types';
+import type { Place } from './geometry';
 
 /** The measures that all the tiles of one table share. */
 export interface TileDesign extends Size {

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { Size } from '../../../data/types';
 import type { ScanStep } from '../../../engine/scan/progress';
-import type { Framing, Size } from '../../../services/scanning/stills';
+import type { Framing } from '../../../services/scanning/stills';
 import { colors, radius } from '../../../theme';
 
 /** What a picture keeps of the preview for each subject, and how many pixels that is worth. */

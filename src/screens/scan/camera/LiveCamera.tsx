@@ -2,10 +2,11 @@ import { CameraView, type BarcodeScanningResult, type BarcodeSettings } from 'ex
 import { useEffect, useImperativeHandle, useRef, useState, type ReactElement, type Ref } from 'react';
 import { Dimensions, Platform, StyleSheet } from 'react-native';
 import { IconButton } from '../../../components/kit';
+import type { Size } from '../../../data/types';
 import type { ScannedCode } from '../../../engine/scan/codeBook';
 import type { ScanStep } from '../../../engine/scan/progress';
 import { services } from '../../../services';
-import { withStill, type Size, type Still } from '../../../services/scanning/stills';
+import { withStill, type Still } from '../../../services/scanning/stills';
 import { t } from '../../../services/words';
 import { space } from '../../../theme';
 import { framingFor, Guide } from './Guide';
