@@ -69,6 +69,7 @@ export async function openStores(): Promise<OpenOutcome> {
       settingsStorage.read().catch(() => null),
     ]);
     wireStores();
+    useErasures.setState(0);
     useSettings.setState(parseSettings(settings));
     fillStores(withSoundReferences(library));
     if (library.runningGameId !== null) await useLiveGame.getState().open(library.runningGameId);
