@@ -6,7 +6,7 @@ import { t } from '../../services/words';
 
 export function Wordmark({ width }: { width: number }): ReactElement {
   return (
-    <View accessible role="heading" aria-label={t('art.appName')}>
+    <View accessible role="heading" aria-label={t('help.appName')}>
       <Image source={wordmark} accessibilityLabel="" style={{ width, height: width / 4 }} />
     </View>
   );

@@ -4,6 +4,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import emblem from '../../assets/images/emblem.png';
 import { LinkRow, RowsCard, Screen, Text } from '../../components/kit';
+import { Wordmark } from '../../components/scenery';
+import { EMBLEMS } from '../../data/emblems';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { t } from '../../services/words';
 import { space } from '../../theme';
@@ -15,11 +17,12 @@ export function AboutScreen(): ReactElement {
     <Screen back title={t('help.about')}>
       <View style={styles.masthead}>
         <Image source={emblem} accessibilityLabel={t('help.emblem')} style={styles.emblem} />
-        <Text variant="display">{t('help.appName')}</Text>
+        <Wordmark width={200} />
         <Text variant="caption">{t('help.version', { version: Constants.expoConfig?.version ?? '' })}</Text>
       </View>
       <Topic icon="shield-lock" title={t('help.privacyTitle')} text={t('help.privacy')} />
       <Topic icon="cards" title={t('help.unofficialTitle')} text={t('help.unofficial')} />
+      <Topic icon={EMBLEMS.werewolves} title={t('art.creditTitle')} text={t('art.credit')} />
       <RowsCard>
         <LinkRow icon="scale-balance" label={t('help.openLicenses')} onPress={() => navigate('Licenses')} />
       </RowsCard>

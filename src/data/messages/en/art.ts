@@ -1,5 +1,7 @@
 export const art = {
-  'art.appName': 'Duskcaller',
+  'art.creditTitle': 'Emblems',
+  'art.credit':
+    'The emblems are by Lorc, Delapouite and the other artists of game-icons.net, under the CC BY 3.0 license.',
   'art.copies': '×{count}',
   'art.star': 'Star',
   'art.sword': 'Sword',
