@@ -1,15 +1,33 @@
 import { create } from 'zustand';
 import type { Deck } from '../data/types';
-import { generateDeck, without, type Collection, type DeckAnswer, type DeckRequest } from '../engine/deck';
+import {
+  deckBalance,
+  deckNameProblem,
+  generateDeck,
+  MAX_TARGET,
+  without,
+  type Collection,
+  type DeckAnswer,
+  type DeckRequest,
+  type DeckStyle,
+  type Refit,
+} from '../engine/deck';
 import type { Phrase } from '../engine/messages/phrase';
+import { cleanText } from '../engine/names';
 import { seededRandom } from '../engine/random';
 import { newSeed } from '../services/entropy';
+import { DEFAULT_SETTINGS } from '../services/storage/settings';
+import { ownedCollection } from './collection';
 import { useDecks, type DeckFields } from './decks';
+import { useSettings } from './settings';
 
 export type DeckDraft = Omit<DeckFields, 'balance'>;
+type DeckForm = Omit<DeckDraft, 'roleIds'>;
 
 interface Building {
   draft: DeckDraft;
+  /** What the cards were picked for. The form may have moved on since. */
+  pickedFor: DeckStyle;
   /** The saved deck that is being edited. */
   deckId: string | null;
   progress: 'untouched' | 'changed' | 'saved';
@@ -22,49 +40,73 @@ interface Building {
 interface BuilderStore extends Building {
   open: (deck?: Deck) => void;
   change: (patch: Partial<DeckDraft>) => void;
-  /** A card that leaves the deck loses its pin. */
-  setCards: (roleIds: string[]) => void;
+  /** `unpinned` are the required cards that the moderator agreed to give up. */
+  setCards: (roleIds: string[], unpinned: readonly string[]) => void;
   /** Requires exactly this many copies of a role. */
   pin: (roleId: string, copies: number) => void;
-  generate: (request: DeckRequest, collection: Collection) => DeckAnswer;
-  save: (name: string, balance: number) => void;
+  generate: () => DeckAnswer;
+  chooseStarter: (starter: Refit) => void;
+  /** Gives the reason when the name is refused. */
+  save: (name: string) => Phrase | null;
 }
 
 const DECKS_REMEMBERED = 20;
+const USUAL_STYLE: DeckStyle = { length: 'medium', difficulty: 'medium' };
+const STARTER_STYLE: DeckStyle = { length: 'medium', difficulty: 'easy' };
 
 const FRESH: Building = {
   draft: {
+    ...USUAL_STYLE,
     name: '',
-    playerCount: 12,
+    playerCount: DEFAULT_SETTINGS.playerCount,
     targetBalance: 0,
-    length: 'medium',
-    difficulty: 'medium',
     showRoleInfo: false,
     requiredRoleIds: [],
     roleIds: [],
   },
+  pickedFor: USUAL_STYLE,
   deckId: null,
   progress: 'untouched',
   warning: null,
   seen: [],
 };
 
+/** What the form asks for. Required roles from sets that aren't owned are left out. */
+export function requestOf(form: DeckForm, wildCards: boolean, { offered }: Collection): DeckRequest {
+  const { playerCount, targetBalance, length, difficulty } = form;
+  const requiredRoleIds = form.requiredRoleIds.filter((id) => offered.some((role) => role.id === id));
+  return { playerCount, targetBalance, length, difficulty, requiredRoleIds, wildCards };
+}
+
+function styleOf({ length, difficulty }: DeckStyle): DeckStyle {
+  return { length, difficulty };
+}
+
+/** A required role from a set that isn't owned is hidden, and may not be among the cards. */
+function pinsHeld({ requiredRoleIds, roleIds }: DeckDraft): string[] {
+  return without(requiredRoleIds, without(requiredRoleIds, roleIds));
+}
+
 export const useBuilder = create<BuilderStore>((set, get) => ({
   ...FRESH,
 
   open(deck) {
-    set(deck ? { ...FRESH, draft: deck, deckId: deck.id, seen: [deck.roleIds] } : FRESH);
+    if (deck) set({ ...FRESH, draft: deck, pickedFor: styleOf(deck), deckId: deck.id, seen: [deck.roleIds] });
+    else set({ ...FRESH, draft: { ...FRESH.draft, playerCount: useSettings.getState().playerCount } });
   },
 
   change(patch) {
     set({ draft: { ...get().draft, ...patch }, progress: 'changed', warning: null });
+    if (patch.playerCount) useSettings.getState().update({ playerCount: patch.playerCount });
   },
 
-  setCards(roleIds) {
-    const { requiredRoleIds } = get().draft;
-    const gone = without(requiredRoleIds, roleIds);
-    get().change(
-      gone.length > 0 ? { roleIds, requiredRoleIds: without(requiredRoleIds, gone) } : { roleIds },
+  setCards(roleIds, unpinned) {
+    const { draft, change } = get();
+    // An unchanged list spares the form, which checks its request again whenever that changes.
+    change(
+      unpinned.length > 0
+        ? { roleIds, requiredRoleIds: without(draft.requiredRoleIds, unpinned) }
+        : { roleIds },
     );
   },
 
@@ -73,18 +115,36 @@ export const useBuilder = create<BuilderStore>((set, get) => ({
     get().change({ requiredRoleIds: [...others, ...Array<string>(copies).fill(roleId)] });
   },
 
-  generate(request, collection) {
-    const { seen, setCards } = get();
+  generate() {
+    const { draft, seen, change } = get();
+    const collection = ownedCollection();
+    const request = requestOf(draft, useSettings.getState().wildCards, collection);
     const answer = generateDeck(request, collection, seededRandom(newSeed()), seen);
     if ('error' in answer) return answer;
-    setCards(answer.roleIds);
-    set({ warning: answer.warning, seen: [...seen, answer.roleIds].slice(-DECKS_REMEMBERED) });
+    const { roleIds, warning } = answer;
+    change({ roleIds });
+    set({ pickedFor: styleOf(request), warning, seen: [...seen, roleIds].slice(-DECKS_REMEMBERED) });
     return answer;
   },
 
-  save(name, balance) {
+  chooseStarter({ roleIds, unpinned }) {
+    const balance = deckBalance(roleIds, ownedCollection().index);
+    const targetBalance = Math.max(-MAX_TARGET, Math.min(MAX_TARGET, balance));
+    get().change({ ...STARTER_STYLE, playerCount: roleIds.length, targetBalance });
+    get().setCards(roleIds, unpinned);
+    set({ pickedFor: STARTER_STYLE });
+  },
+
+  save(name) {
     const { draft, deckId } = get();
-    const deck = useDecks.getState().save({ ...draft, name, balance }, deckId ?? undefined);
+    const { decks, save } = useDecks.getState();
+    const takenNames = decks.filter(({ id }) => id !== deckId).map((deck) => deck.name);
+    const problem = deckNameProblem(name, takenNames);
+    if (problem) return problem;
+    const balance = deckBalance(draft.roleIds, ownedCollection().index);
+    const fields = { ...draft, name: cleanText(name), requiredRoleIds: pinsHeld(draft), balance };
+    const deck = save(fields, deckId ?? undefined);
     set({ draft: deck, deckId: deck.id, progress: 'saved' });
+    return null;
   },
 }));

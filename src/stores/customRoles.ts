@@ -3,7 +3,7 @@ import { indexRoles, type RoleIndex } from '../data/catalog';
 import type { Role } from '../data/types';
 import { saveChange } from '../services/storage/saveQueue';
 
-interface CustomRoles {
+export interface CustomRoles {
   roles: Role[];
   /** Deleted roles. They are no longer offered, but the decks that hold them still work. */
   retired: Role[];
@@ -14,8 +14,8 @@ interface CustomRoles {
 interface CustomRolesStore extends CustomRoles {
   save: (role: Role) => void;
   remove: (id: string) => void;
-  /** Takes back, as retired, any of a game's own copies whose row was lost to damage. */
-  recover: (copies: readonly Role[]) => void;
+  /** Keeps a role for the decks that name it, without offering it. */
+  retire: (role: Role) => void;
 }
 
 export function customRolesOf(roles: Role[], retired: Role[]): CustomRoles {
@@ -23,24 +23,22 @@ export function customRolesOf(roles: Role[], retired: Role[]): CustomRoles {
 }
 
 export const useCustomRoles = create<CustomRolesStore>((set, get) => {
-  function shelve(role: Role, isRetired: boolean): void {
+  function put(role: Role, isRetired: boolean, isDelete = false): void {
     const roles = get().roles.filter(({ id }) => id !== role.id);
     const retired = get().retired.filter(({ id }) => id !== role.id);
     (isRetired ? retired : roles).push(role);
     set(customRolesOf(roles, retired));
-    saveChange({ place: 'customRoles', key: role.id, value: { role, retired: isRetired } });
+    saveChange({ place: 'customRoles', key: role.id, value: { role, retired: isRetired } }, { isDelete });
   }
 
   return {
     ...customRolesOf([], []),
-    save: (role) => shelve(role, false),
+    save: (role) => put(role, false),
     remove(id) {
       const role = get().roles.find((offered) => offered.id === id);
-      if (role) shelve(role, true);
+      if (role) put(role, true, true);
     },
-    recover(copies) {
-      for (const role of copies) if (!get().index.has(role.id)) shelve(role, true);
-    },
+    retire: (role) => put(role, true),
   };
 });
 

@@ -10,6 +10,8 @@ interface DecksStore {
   decks: Deck[];
   /** Without an id, saves a new deck. */
   save: (fields: DeckFields, id?: string) => Deck;
+  /** For a change that follows from another, and leaves the list's order as it is. */
+  amend: (changed: readonly Deck[]) => void;
   remove: (id: string) => void;
 }
 
@@ -24,6 +26,12 @@ export const useDecks = create<DecksStore>((set, get) => ({
     set({ decks: [deck, ...decks.filter((other) => other !== old)] });
     saveChange({ place: 'decks', key: id, value: deck });
     return deck;
+  },
+
+  amend(changed) {
+    const byId = new Map(changed.map((deck) => [deck.id, deck]));
+    set({ decks: get().decks.map((deck) => byId.get(deck.id) ?? deck) });
+    for (const deck of changed) saveChange({ place: 'decks', key: deck.id, value: deck });
   },
 
   remove(id) {

@@ -1,6 +1,5 @@
 import { useMemo } from 'react';
 import { create } from 'zustand';
-import { offeredRoles } from '../engine/catalog';
 import type { Collection } from '../engine/deck';
 import type { SeatSetup } from '../engine/game/record';
 import { completeDeck, withOwnRoles } from '../engine/seating/ownDeck';
@@ -8,11 +7,8 @@ import { patchSeat, photoIdsOf } from '../engine/seating/seats';
 import type { Seating } from '../engine/seating/types';
 import { dropUnusedPhotos, saveChange } from '../services/storage/saveQueue';
 import { SINGLETON_KEY } from '../services/storage/types';
-import { useBox } from './box';
-import { useCollection } from './collection';
-import { useCustomRoles } from './customRoles';
+import { ownedCollection, useCollection } from './collection';
 import { keepPhoto } from './photos';
-import { useSettings } from './settings';
 
 interface SeatingStore {
   /** The set-up in progress. */
@@ -26,15 +22,6 @@ interface SeatingStore {
   /** Null removes the face. */
   setFace: (seat: number, jpegBase64: string | null) => void;
   discard: () => void;
-}
-
-export function ownedCollection(): Collection {
-  const { roles, index } = useCustomRoles.getState();
-  return {
-    index,
-    box: useBox.getState().box,
-    offered: offeredRoles(useSettings.getState().ownedSetIds, roles),
-  };
 }
 
 export const useSeating = create<SeatingStore>((set, get) => ({

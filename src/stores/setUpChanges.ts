@@ -9,11 +9,12 @@ import { newSeating } from '../engine/seating/deal';
 import { rematchOf } from '../engine/seating/rematch';
 import type { Seating } from '../engine/seating/types';
 import { newId, newSeed } from '../services/entropy';
+import { ownedCollection } from './collection';
 import { useCustomRoles } from './customRoles';
 import { useDecks } from './decks';
 import { useLiveGame } from './liveGame';
 import { usePastNames } from './pastNames';
-import { ownedCollection, useSeating } from './seating';
+import { useSeating } from './seating';
 import { useSettings } from './settings';
 
 function savedDeck(id: string | null): Deck | undefined {

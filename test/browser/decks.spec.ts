@@ -13,9 +13,11 @@ const meter = (page: Page) => page.getByRole('img', { name: /^Balance/ });
 
 /** The deck on the screen, one name for each card. */
 async function cardsShown(page: Page) {
-  const rows = page.getByRole('group', { name: 'Cards' }).getByRole('button', { name: /^(?!Swap)/ });
+  const rows = page.getByRole('group', { name: 'Cards' }).getByRole('button', { name: /^(?!Add a card)/ });
   await rows.first().waitFor();
-  const labels = await rows.evaluateAll((found) => found.map((row) => row.ariaLabel!.split(' × ')));
+  const labels = await rows.evaluateAll((found) =>
+    found.map((row) => row.ariaLabel!.replace(', pinned', '').split(' × ')),
+  );
   return labels.flatMap(([name, count = 1]) => Array(Number(count)).fill(name));
 }
 
@@ -31,7 +33,10 @@ async function saveAs(page: Page, name: string) {
   await inSheet(page, 'Save').click();
 }
 
+const openCard = (page: Page, name: string) => tap(page, new RegExp(`^${name}( × \\d+)?(, pinned)?$`));
+
 async function swap(page: Page, from: string, to: string) {
+  await openCard(page, from);
   await tap(page, `Swap ${from}`);
   await page.getByRole('searchbox').fill(to);
   await inSheet(page, to).click();
@@ -49,7 +54,12 @@ test('Acceptance 1: a fresh install has no decks, and offers to build one', asyn
   await openApp(page);
   await expect(heading(page, 'No decks yet')).toBeVisible();
   await expect(button(page, 'Build deck')).toBeVisible();
-  await shot(page, 'decks-empty');
+  await shot(page, 'decks-empty', ['phone', 'small', 'tablet']);
+  await tap(page, 'Ready-made decks');
+  await tap(page, /^7 players/);
+  expect(await cardsShown(page)).toHaveLength(7);
+  await tap(page, 'Back');
+  await expect(field(page, 'Players')).toHaveValue('7');
 });
 
 test('Acceptance 2: a generated deck for 10 has a werewolf, and saves as "Friday"', async ({ page }) => {
@@ -144,7 +154,7 @@ test.describe('by touch,', () => {
       for (let step = 0; step <= 10; step++) {
         await devtools.send('Input.dispatchTouchEvent', {
           type: step === 0 ? 'touchStart' : 'touchMove',
-          touchPoints: [{ x: 250 + (right * step) / 10, y: 450 + (down * step) / 10 }],
+          touchPoints: [{ x: 250 + (right * step) / 10, y: 500 + (down * step) / 10 }],
         });
       }
       await devtools.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
@@ -225,7 +235,9 @@ test('generating again keeps what is pinned, and the deck goes on to night 1', a
   await checkbox(page, 'Extreme').click();
   await tap(page, 'Generate');
   await swap(page, 'Villager', 'Tanner');
-  await checkbox(page, 'Pin Tanner').click();
+  await openCard(page, 'Tanner');
+  await shot(page, 'decks-card');
+  await tap(page, 'Pin Tanner');
 
   const decks = new Set();
   for (let press = 0; press < 4; press++) {
@@ -236,14 +248,56 @@ test('generating again keeps what is pinned, and the deck goes on to night 1', a
   }
   expect(decks.size).toBe(4);
 
+  await shot(page, 'decks-pinned');
+  await openCard(page, 'Seer');
   await tap(page, 'Swap Seer');
   await shot(page, 'decks-swap');
   await tap(page, 'Remove this card');
   await tap(page, '11 players');
-  await tap(page, 'Tanner');
+  await openCard(page, 'Tanner');
   await expect(page.getByRole('dialog', { name: 'Tanner' })).toBeVisible();
   await tap(page, 'Close');
   await tap(page, 'Quick Play');
   await tap(page, 'Begin');
   await expect(heading(page, 'Night 1')).toBeVisible();
+});
+
+test('pins hold through a starter and a fit, and the cards follow the form or say so', async ({ page }) => {
+  async function requireRole(name: string) {
+    await tap(page, /^Required roles/);
+    await page.getByRole('searchbox').fill(name);
+    await checkbox(page, name).click();
+    await tap(page, 'Done');
+  }
+
+  await startBuilding(page, 4);
+  await requireRole('Tanner');
+  await tap(page, 'Starters');
+  await tap(page, /^12 players, .*Tanner/);
+  await tap(page, 'Back');
+  await expect(field(page, 'Players')).toHaveValue('12');
+  await expect(button(page, 'Generate')).toBeEnabled();
+
+  await field(page, 'Players').fill('9');
+  await tap(page, 'Cards');
+  await tap(page, 'Fit to 9');
+  await expect(button(page, 'Tanner, pinned')).toBeVisible();
+
+  await tap(page, 'Back');
+  await requireRole('Witch');
+  await page.getByRole('radio', { name: 'Short' }).click();
+  await tap(page, 'Cards');
+  await expect(page.getByText('Required, but not among these cards: Witch.')).toBeVisible();
+  await expect(button(page, 'Save')).toHaveCount(0);
+  await shot(page, 'decks-missing');
+  await tap(page, 'Swap in');
+  await expect(page.getByText('These cards were picked with Length at Medium, not Short.')).toBeVisible();
+  await tap(page, 'Keep cards');
+
+  await swap(page, 'Tanner', 'Hunter');
+  await expect(page.getByText('This leaves out Tanner, which you pinned.')).toBeVisible();
+  await tap(page, 'Give up');
+  expect(await cardsShown(page)).toEqual(expect.arrayContaining(['Witch', 'Hunter']));
+  await saveAs(page, 'Friday');
+  await expect(deckRow(page, 'Friday')).toHaveAccessibleName(/9 players · Medium · Easy/);
 });

@@ -21,7 +21,7 @@ test('a long list that is covered as soon as it shows comes back whole, up to da
   await expect(button(page, /^Deck 500,/)).toHaveCount(0);
 
   await button(page, /^Deck 499,/).hover();
-  await page.mouse.wheel(0, 1500);
+  await page.mouse.wheel(0, 2300);
   await tap(page, /^Deck 479,/);
   await tap(page, 'Back');
   await expect(button(page, /^Deck 479,/)).toBeInViewport();

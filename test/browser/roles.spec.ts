@@ -72,6 +72,11 @@ test('My box keeps its limits, and the generator stays within them', async ({ pa
   await tap(page, 'Generate');
   await expect(button(page, /^Werewolf/)).toBeVisible();
   await expect(button(page, /^(Seer|Villager ×)/)).toHaveCount(0);
+  await tap(page, 'Add a card');
+  await search(page, 'er');
+  await expect(page.getByRole('dialog')).toContainText(/Seer.*Never suggested.*Villager.*Only 1 in the box/);
+  await shot(page, 'box-add');
+  await tap(page, 'Close');
 
   await openFromSettings(page, 'My box');
   await expect(chip(page, 'Suggest Seer')).not.toBeChecked();
@@ -92,6 +97,7 @@ test('The role editor refuses a taken name and a wild weight, and loses nothing'
 
   await field(page, 'Name').fill('doppelganger ');
   await choice(page, 'Werewolves').click();
+  await expect(field(page, 'Weight')).toHaveValue('−6');
   await field(page, 'Weight').fill('-40');
   await expect(page.getByText('There is already a role called Doppelgänger.')).toBeVisible();
   await expect(page.getByText('Weight must be from −12 to +12.')).toBeVisible();
@@ -101,7 +107,7 @@ test('The role editor refuses a taken name and a wild weight, and loses nothing'
   await expect(button(page, 'Save role')).toBeDisabled();
   await field(page, 'Weight').fill('-8');
 
-  await tap(page, 'Change icon');
+  await tap(page, 'Change emblem');
   await shot(page, 'editor-icons');
   await choice(page, 'Axe').click();
   await choice(page, 'Inspect').click();
@@ -209,11 +215,28 @@ test('An edit never takes away a saved deck’s only wolf', async ({ page }) => 
   await tap(page, 'Edit Warg');
   await choice(page, 'Village').click();
   await tap(page, 'Save role');
-  await expect(page.getByText('The old Warg stays in 1 deck')).toBeVisible();
+  await expect(page.getByRole('dialog')).toContainText('“Friday” keeps the old Warg');
+  await shot(page, 'editor-decks');
+  await tap(page, 'Change the role');
+  await expect(button(page, 'New role')).toBeVisible();
 
   await restart(page);
   await tap(page, /^Friday, /);
   await expect(button(page, 'Start game')).toBeEnabled();
   await button(page, 'Warg').first().click();
   await expect(page.getByRole('dialog')).toContainText('Hunts with the pack.');
+});
+
+test('Delete all data leaves no custom role behind in the builder', async ({ page }) => {
+  await makeRole(page, 'Knight', 'Kill');
+  await tap(page, 'Back');
+  await generateWith(page, 'Knight', 7);
+  await expect(button(page, 'Knight, pinned')).toBeVisible();
+  await openFromSettings(page, 'Delete all data');
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: /^Delete/ })
+    .click();
+  await openTab(page, 'Decks');
+  await expect(page.getByText('No decks yet')).toBeVisible();
 });

@@ -78,6 +78,8 @@ for (const scale of [1, 2]) {
 
       await tap(page, 'Generate');
       await look('deck', NO_AXE);
+      await tap(page, 'Seer');
+      await look('card');
       await visit('Swap Seer', 'swap');
       await tap(page, 'Save');
       await page.getByRole('textbox', { name: 'Deck name' }).fill('Friday night at the old mill, with pizza');
@@ -126,7 +128,7 @@ for (const scale of [1, 2]) {
       await look('custom-roles');
       await tap(page, 'New role');
       await look('new-role', NO_AXE);
-      await visit('Change icon', 'icons');
+      await visit('Change emblem', 'icons');
       await tap(page, 'Back');
       await tap(page, 'Back');
       await tap(page, 'About');

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Role } from '../../data/types';
+import { t } from '../../services/words';
 import { colors, space } from '../../theme';
 import { CheckMark, Icon, IconButton, Row, Text } from '../kit';
 import { RoleList } from './RoleList';
@@ -23,25 +24,27 @@ type Props = (PickOne | PickMany) & {
   /** In the order to show them. */
   roles: readonly Role[];
   detailOf?: (role: Role) => string | undefined;
+  noteOf?: (role: Role) => string | undefined;
 };
 
 interface RowProps {
   role: Role;
   detail: string | undefined;
+  note: string | undefined;
 }
 
-export function RolePicker({ roles, detailOf, ...pick }: Props): ReactElement {
+export function RolePicker({ roles, detailOf, noteOf, ...pick }: Props): ReactElement {
   function renderRow(role: Role): ReactElement {
-    const row = { role, detail: detailOf?.(role) };
+    const row = { role, detail: detailOf?.(role), note: noteOf?.(role) };
     return 'onPick' in pick ? <ChoiceRow {...row} {...pick} /> : <CountedRow {...row} {...pick} />;
   }
   return <RoleList roles={roles} renderRow={renderRow} />;
 }
 
-function ChoiceRow({ role, detail, selectedId, onPick }: RowProps & PickOne): ReactElement {
+function ChoiceRow({ role, detail, note, selectedId, onPick }: RowProps & PickOne): ReactElement {
   return (
     <Row gap={space.xs}>
-      <RoleLine role={role} detail={detail} onPress={() => onPick(role)}>
+      <RoleLine role={role} detail={detail} note={note} onPress={() => onPick(role)}>
         {role.id === selectedId && <Icon name="check-bold" color={colors.orange} />}
       </RoleLine>
       <AboutButton role={role} />
@@ -49,7 +52,7 @@ function ChoiceRow({ role, detail, selectedId, onPick }: RowProps & PickOne): Re
   );
 }
 
-function CountedRow({ role, detail, counts, onCount, maxOf }: RowProps & PickMany): ReactElement {
+function CountedRow({ role, detail, note, counts, onCount, maxOf }: RowProps & PickMany): ReactElement {
   const count = counts[role.id] ?? 0;
   const most = maxOf?.(role) ?? role.maxCopies;
   const picked = count > 0;
@@ -59,6 +62,7 @@ function CountedRow({ role, detail, counts, onCount, maxOf }: RowProps & PickMan
         <RoleLine
           role={role}
           detail={detail}
+          note={note}
           checked={picked}
           disabled={!picked && most < 1}
           onPress={() => onCount(role, picked ? 0 : 1)}
@@ -70,12 +74,12 @@ function CountedRow({ role, detail, counts, onCount, maxOf }: RowProps & PickMan
       {picked && Math.max(most, count) > 1 && (
         <Row style={styles.copies}>
           <Text variant="caption" style={styles.fill}>
-            How many?
+            {t('roleScreens.howMany')}
           </Text>
           <IconButton
             repeats
             icon="minus"
-            label={`One fewer ${role.name}`}
+            label={t('roleScreens.oneFewer', { role })}
             onPress={() => onCount(role, count - 1)}
           />
           <Text variant="heading" center aria-live="polite" style={styles.count}>
@@ -84,7 +88,7 @@ function CountedRow({ role, detail, counts, onCount, maxOf }: RowProps & PickMan
           <IconButton
             repeats
             icon="plus"
-            label={`One more ${role.name}`}
+            label={t('roleScreens.oneMore', { role })}
             disabled={count >= most}
             onPress={() => onCount(role, count + 1)}
           />
@@ -99,7 +103,7 @@ function AboutButton({ role }: { role: Role }): ReactElement {
     <IconButton
       bare
       icon="information-outline"
-      label={`About ${role.name}`}
+      label={t('roleScreens.about', { role })}
       onPress={() => showRole(role)}
       style={styles.about}
     />

@@ -1,14 +1,16 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
-import { TEAM_NAMES } from '../../data/catalog';
 import type { Role } from '../../data/types';
-import { colors, fonts, maxTextScale, radius, space } from '../../theme';
+import { roleDescription, t } from '../../services/words';
+import { colors, maxTextScale, radius, space } from '../../theme';
+import { RoleCard } from '../cards';
 import { Row, Tap, Text } from '../kit';
 import type { TapProps } from '../kit/Tap';
-import { RoleIcon } from './RoleIcon';
+import { cardLabel } from './roleLabels';
 import { showRole } from './shownRole';
 
-export const ROLE_ROW_HEIGHT = 52;
+export const ROLE_ROW_HEIGHT = 56;
+const CARD_WIDTH = 33;
 
 interface Props {
   role: Role;
@@ -21,35 +23,30 @@ interface Props {
   children?: ReactNode;
 }
 
-/** A role's icon and name as one target. What a tap does is the caller's to say. */
+/** A role's card and name as one target. What a tap does is the caller's to say. */
 export function RoleLine(
   props: Props & Omit<TapProps, 'role' | 'children'> & { checked?: boolean },
 ): ReactElement {
   const { role, count = 1, detail, note, checked, children, ...tap } = props;
   // Over its description a name grows as much as that does; elsewhere it shares a line with controls.
-  const limit = note !== role.description && { maxFontSizeMultiplier: maxTextScale.control };
-  const copies = count > 1 ? ` × ${count}` : '';
+  const limit = note !== roleDescription(role) && { maxFontSizeMultiplier: maxTextScale.control };
+  const label = cardLabel(role, count);
   return (
-    <Row gap={space.md} style={[styles.line, tap.disabled && styles.disabled]}>
+    <Row gap={10} style={[styles.line, tap.disabled && styles.disabled]}>
       {/* Laid over the line, so that a screen reader still reads the note and the detail as text. */}
       <Tap
         role={checked === undefined ? 'button' : 'checkbox'}
-        aria-label={role.name + copies}
+        aria-label={label}
         aria-checked={checked}
-        accessibilityHint={TEAM_NAMES[role.team]}
+        accessibilityHint={t(`team.${role.team}`)}
         style={styles.target}
         pressedStyle={styles.pressed}
         {...tap}
       />
-      <RoleIcon role={role} size={24} style={note ? styles.besideName : undefined} />
+      <RoleCard role={role} width={CARD_WIDTH} style={note ? styles.besideName : undefined} />
       <Row wrap style={styles.words}>
         <Text aria-hidden variant="strong" {...limit} style={styles.name}>
-          {role.name}
-          {copies ? (
-            <Text {...limit} style={styles.copies}>
-              {copies}
-            </Text>
-          ) : null}
+          {label}
         </Text>
         {detail ? (
           <Text variant="strong" {...limit}>
@@ -77,7 +74,7 @@ export function RoleRow({
   return (
     <Row gap={space.xs} style={style}>
       <RoleLine
-        note={showDescription ? line.role.description : undefined}
+        note={showDescription ? roleDescription(line.role) : undefined}
         {...line}
         onPress={() => showRole(line.role)}
       />
@@ -87,7 +84,7 @@ export function RoleRow({
 }
 
 const styles = StyleSheet.create({
-  line: { flex: 1, minHeight: ROLE_ROW_HEIGHT, paddingVertical: 10 },
+  line: { flex: 1, minHeight: ROLE_ROW_HEIGHT, paddingVertical: 6 },
   target: {
     position: 'absolute',
     top: 2,
@@ -101,7 +98,6 @@ const styles = StyleSheet.create({
   disabled: { opacity: 0.42 },
   besideName: { alignSelf: 'flex-start' },
   words: { flex: 1, minWidth: 0, rowGap: 0 },
-  copies: { fontFamily: fonts.strong, color: colors.cream },
   note: { width: '100%', marginTop: 2 },
   name: { flexGrow: 1, maxWidth: '100%' },
 });

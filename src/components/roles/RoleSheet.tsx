@@ -1,57 +1,62 @@
-import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import { TEAM_NAMES } from '../../data/catalog';
+import type { ReactElement, ReactNode } from 'react';
+import { PixelRatio, StyleSheet } from 'react-native';
 import { rulingsFor } from '../../data/rulings';
-import type { Difficulty, Role } from '../../data/types';
+import type { Role } from '../../data/types';
 import { roleScript } from '../../engine';
 import { PRINTED_SETS } from '../../engine/catalog';
 import { signed } from '../../engine/deck';
 import type { RoleScript } from '../../engine/view/types';
+import { roleDescription, roleName, t } from '../../services/words';
 import { colors, space, teamColors } from '../../theme';
+import { RoleCard } from '../cards';
 import { Icon, ReadAloudCard, Row, SecretCard, Section, Sheet, Tag, Text } from '../kit';
-import { RoleMedal } from './RoleIcon';
 import { hideRole, useShownRole } from './shownRole';
 
-const EFFORT: Record<Difficulty, string> = {
-  easy: 'Easy to run',
-  medium: 'Takes some care',
-  hard: 'Hard to run',
-};
+interface Props {
+  role: Role;
+  footer?: ReactNode;
+  onClose: () => void;
+}
+
+const CARD_WIDTH = 124;
 
 /** Mounted once, at the root. */
 export function RoleSheetHost(): ReactElement | null {
   const { role } = useShownRole();
-  return role && <RoleSheet role={role} />;
+  return role && <RoleSheet role={role} onClose={hideRole} />;
 }
 
 function setsOf(role: Role): string {
-  if (role.custom) return 'Custom role';
+  if (role.custom) return t('roleScreens.customRole');
   return PRINTED_SETS.filter((set) => role.setIds.includes(set.id))
     .map((set) => set.name)
     .join(' · ');
 }
 
-function RoleSheet({ role }: { role: Role }): ReactElement {
+export function RoleSheet({ role, footer, onClose }: Props): ReactElement {
   const script = roleScript(role);
   const rulings = rulingsFor(role.id);
   return (
-    <Sheet title={role.name} subtitle={setsOf(role)} leading={<RoleMedal role={role} />} onClose={hideRole}>
-      <Row wrap gap={6}>
-        <Tag icon="flag-variant" label={TEAM_NAMES[role.team]} color={teamColors[role.team]} />
-        <Tag icon="scale-balance" label={`Weight ${signed(role.weight)}`} />
-        <Tag icon="speedometer" label={EFFORT[role.difficulty]} />
+    <Sheet title={roleName(role)} subtitle={setsOf(role)} footer={footer} onClose={onClose}>
+      <Row wrap gap={space.lg} style={styles.portrait}>
+        <RoleCard aria-hidden role={role} width={CARD_WIDTH} />
+        <Text color={colors.text} style={styles.description}>
+          {roleDescription(role)}
+        </Text>
       </Row>
-      <Text color={colors.text} style={styles.description}>
-        {role.description}
-      </Text>
-      <Section title="When it wakes">
+      <Row wrap gap={6}>
+        <Tag icon="flag-variant" label={t(`team.${role.team}`)} color={teamColors[role.team]} />
+        <Tag icon="scale-balance" label={t('roleScreens.weightIs', { weight: signed(role.weight) })} />
+        <Tag icon="speedometer" label={t(`roleScreens.effort.${role.difficulty}`)} />
+      </Row>
+      <Section title={t('roleScreens.whenItWakes')}>
         <Point icon="weather-night" text={script.wakes} />
       </Section>
       {script.calls.map((call) => (
         <Call key={call.say ?? call.signal} {...call} />
       ))}
       {rulings.length > 0 && (
-        <Section title="Our rulings" hint="Where the card leaves it open">
+        <Section title={t('roleScreens.rulings')} hint={t('roleScreens.rulingsHint')}>
           {rulings.map((ruling) => (
             <Point key={ruling} icon="gavel" text={ruling} />
           ))}
@@ -85,7 +90,14 @@ function Point({ icon, text }: { icon: string; text: string }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  description: { paddingHorizontal: space.xs, fontSize: 18, lineHeight: 25 },
+  portrait: { justifyContent: 'center' },
+  // With large text it goes under the card.
+  description: {
+    flex: 1,
+    minWidth: 140 * Math.min(PixelRatio.getFontScale(), 2),
+    fontSize: 17,
+    lineHeight: 23,
+  },
   point: { alignItems: 'flex-start', paddingHorizontal: space.xs },
   bullet: { marginTop: 2 },
   fill: { flex: 1 },

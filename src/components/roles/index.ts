@@ -1,7 +1,11 @@
 export { ChipFilter } from './ChipFilter';
-export { RoleIcon, RoleMedal } from './RoleIcon';
+export { readableSpread } from './readableSpread';
+export { RoleCardButton } from './RoleCardButton';
+export { RoleIcon } from './RoleIcon';
+export { boxNote, cardLabel } from './roleLabels';
 export { RoleList } from './RoleList';
 export { RolePicker } from './RolePicker';
 export { RoleLine, RoleRow } from './RoleRow';
-export { RoleSheetHost } from './RoleSheet';
+export { RoleSearch } from './RoleSearch';
+export { RoleSheet, RoleSheetHost } from './RoleSheet';
 export { showRole } from './shownRole';

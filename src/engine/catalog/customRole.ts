@@ -1,6 +1,9 @@
 import { BUNDLED_ROLES, roleOf, ROLES, WEREWOLF_ID } from '../../data/catalog';
 import { CUSTOM_EMBLEMS } from '../../data/emblems';
 import type { Ability, CustomRules, Role, Team } from '../../data/types';
+import { signed } from '../deck/cards';
+import { phrase, type Phrase } from '../messages/phrase';
+import { inEnglish, type Render } from '../messages/render';
 import { characterCount, cleanText } from '../names';
 import { roleKey } from './search';
 
@@ -9,6 +12,10 @@ const MAX_ROLE_NAME_LENGTH = 24;
 const MAX_WORDS_LENGTH = 140;
 
 type Power = CustomRules['power'];
+type Side = Team | 'ally';
+
+/** Those of the Villager, Werewolf, Sorceress, Vampire and Tanner. */
+const USUAL_WEIGHTS: Record<Side, number> = { village: 1, werewolf: -6, ally: -3, vampire: -7, neutral: -2 };
 
 export interface CustomRoleForm extends CustomRules {
   name: string;
@@ -20,8 +27,8 @@ export interface CustomRoleForm extends CustomRules {
 }
 
 export interface CustomRoleProblems {
-  name: string | null;
-  words: string | null;
+  name: Phrase | null;
+  words: Phrase | null;
 }
 
 interface PowerFacts {
@@ -29,48 +36,34 @@ interface PowerFacts {
   nightOrder: number;
   mechanisms: string[];
   lengthEffect: number;
-  /** What the role does when woken; null for a power that needs no call. */
-  deed: string | null;
-  /** Read aloud when the moderator writes nothing. */
-  words: string;
 }
 
-const IDLE = { nightOrder: 760, deed: null, words: 'Let me see who you are.' };
-
 const POWERS: Record<Power, PowerFacts> = {
-  none: { ...IDLE, ability: 'none', mechanisms: [], lengthEffect: 0 },
-  revenge: { ...IDLE, ability: 'revenge', mechanisms: ['death-trigger', 'attack'], lengthEffect: -1 },
+  none: { nightOrder: 760, ability: 'none', mechanisms: [], lengthEffect: 0 },
+  revenge: { nightOrder: 760, ability: 'revenge', mechanisms: ['death-trigger', 'attack'], lengthEffect: -1 },
   protect: {
     ability: 'protect',
     nightOrder: 240,
     mechanisms: ['protect'],
     lengthEffect: 1,
-    deed: 'keeps one player safe until dawn',
-    words: 'Point to the player you will protect.',
   },
   kill: {
     ability: 'kill',
     nightOrder: 480,
     mechanisms: ['attack'],
     lengthEffect: -1,
-    deed: 'may kill one player',
-    words: 'Point to your victim.',
   },
   inspect: {
     ability: 'inspect',
     nightOrder: 648,
     mechanisms: ['inspect'],
     lengthEffect: 0,
-    deed: 'learns whether one player is a wolf',
-    words: 'Point to the player you want to check.',
   },
   mark: {
     ability: 'other',
     nightOrder: 760,
     mechanisms: ['mark'],
     lengthEffect: 0,
-    deed: 'leaves a mark on one player',
-    words: 'Point to the player you want to mark.',
   },
 };
 
@@ -79,18 +72,40 @@ export const BLANK_ROLE_FORM: CustomRoleForm = {
   icon: CUSTOM_EMBLEMS[0].icon,
   team: 'village',
   hunts: true,
-  weight: 1,
+  weight: USUAL_WEIGHTS.village,
   power: 'none',
   wakes: 'never',
   words: '',
 };
 
-export function needsCall(power: Power): boolean {
-  return POWERS[power].deed !== null;
+/** What the role does when woken. */
+function deedOf(power: Power): Exclude<Power, 'revenge'> {
+  return power === 'revenge' ? 'none' : power;
 }
 
-export function usualWords(power: Power): string {
-  return POWERS[power].words;
+function sideOf({ team, hunts }: CustomRoleForm): Side {
+  return team === 'werewolf' && !hunts ? 'ally' : team;
+}
+
+export function needsCall(power: Power): boolean {
+  return deedOf(power) !== 'none';
+}
+
+/** Read aloud when the moderator writes nothing. */
+export function usualWords(power: Power): Phrase {
+  return phrase(`roleScreens.call.${deedOf(power)}`);
+}
+
+/** A weight that was left at its side's usual one follows the role to another side. */
+export function changeRoleForm(form: CustomRoleForm, patch: Partial<CustomRoleForm>): CustomRoleForm {
+  const isUsual = form.weight === USUAL_WEIGHTS[sideOf(form)];
+  return { ...form, weight: isUsual ? USUAL_WEIGHTS[sideOf({ ...form, ...patch })] : form.weight, ...patch };
+}
+
+export function weightWarning(form: CustomRoleForm): Phrase | null {
+  const isEnemy = form.team === 'werewolf' || form.team === 'vampire';
+  const usual = signed(USUAL_WEIGHTS[sideOf(form)]);
+  return isEnemy && form.weight > 0 ? phrase('roleScreens.weightHelpsVillage', { usual }) : null;
 }
 
 /** A power that is used at night wakes the role, whatever was chosen before. */
@@ -102,13 +117,13 @@ export function formOf({ name, icon, team, wolf, weight, custom }: Role): Custom
   return { ...BLANK_ROLE_FORM, name, icon, team, hunts: wolf || team !== 'werewolf', weight, ...custom };
 }
 
-function nameProblem(name: string, ownRoles: readonly Role[]): string | null {
+function nameProblem(name: string, ownRoles: readonly Role[]): Phrase | null {
   const key = roleKey(name);
-  if (key === '') return 'Give the role a name.';
+  if (key === '') return phrase('roleScreens.nameMissing');
   if (characterCount(name) > MAX_ROLE_NAME_LENGTH)
-    return `Keep the name to ${MAX_ROLE_NAME_LENGTH} characters.`;
+    return phrase('roleScreens.nameTooLong', { most: MAX_ROLE_NAME_LENGTH });
   const namesake = [...ROLES, ...ownRoles].find((role) => roleKey(role.name) === key);
-  return namesake ? `There is already a role called ${namesake.name}.` : null;
+  return namesake ? phrase('roleScreens.nameTaken', { role: namesake }) : null;
 }
 
 /** `ownRoles` are the moderator's other roles, without the one being edited. */
@@ -116,39 +131,30 @@ export function customRoleProblems(form: CustomRoleForm, ownRoles: readonly Role
   const tooManyWords = wakingOf(form) !== 'never' && characterCount(cleanText(form.words)) > MAX_WORDS_LENGTH;
   return {
     name: nameProblem(cleanText(form.name), ownRoles),
-    words: tooManyWords ? `Keep the words to ${MAX_WORDS_LENGTH} characters.` : null,
+    words: tooManyWords ? phrase('roleScreens.wordsTooLong', { most: MAX_WORDS_LENGTH }) : null,
   };
 }
 
-function sideSentence({ team, hunts }: CustomRoleForm): string {
-  return {
-    village: 'Plays for the village.',
-    werewolf: hunts ? 'Hunts with the pack.' : 'Sides with the wolves but is not one.',
-    vampire: 'Counts as a Vampire, but takes no part in the bite.',
-    neutral: 'Plays alone, and wins by being alive at the end.',
-  }[team];
-}
-
-export function describeCustomRole(form: CustomRoleForm): string {
-  const { deed } = POWERS[form.power];
+export function describeCustomRole(form: CustomRoleForm): Phrase[] {
   const wakes = wakingOf(form);
-  const when = wakes === 'first-night' ? 'On the first night' : 'Each night';
-  const sentences = [sideSentence(form)];
-  if (wakes !== 'never') sentences.push(`${when}, ${deed ?? 'wakes when called'}.`);
-  if (form.power === 'revenge') sentences.push('When killed, may take any player along.');
-  return sentences.join(' ');
+  const nights = wakes === 'first-night' ? 'first' : 'every';
+  const sentences = [phrase(`roleScreens.side.${sideOf(form)}`)];
+  if (wakes !== 'never') sentences.push(phrase(`roleScreens.deed.${deedOf(form.power)}`, { nights }));
+  if (form.power === 'revenge') sentences.push(phrase('roleScreens.revenge'));
+  return sentences;
 }
 
 /** The board adds quotation marks of its own. */
-function spokenWords({ words, power }: CustomRules): string {
+function spokenWords({ words, power }: CustomRules, render: Render): string {
   return (
     cleanText(words)
       .replace(/^["“]([^"“”]*)["”]$/, '$1')
-      .trim() || usualWords(power)
+      .trim() || render(usualWords(power))
   );
 }
 
-export function buildCustomRole(id: string, form: CustomRoleForm): Role {
+/** Like its name, the role's own text stays in the language that it was written in. */
+export function buildCustomRole(id: string, form: CustomRoleForm, render: Render = inEnglish): Role {
   const { ability, nightOrder, mechanisms, lengthEffect } = POWERS[form.power];
   const wakes = wakingOf(form);
   const wolf = form.team === 'werewolf' && form.hunts;
@@ -162,7 +168,9 @@ export function buildCustomRole(id: string, form: CustomRoleForm): Role {
     firstNightOnly: wakes === 'first-night' && !wolf,
     ability: wolf && ability === 'none' ? 'kill' : ability,
     setIds: [],
-    description: describeCustomRole(form),
+    description: describeCustomRole(form)
+      .map((sentence) => render(sentence))
+      .join(' '),
     icon: form.icon,
     wolf,
     maxCopies: 1,
@@ -171,6 +179,6 @@ export function buildCustomRole(id: string, form: CustomRoleForm): Role {
     lengthEffect,
     mechanisms,
     automation: 'full',
-    custom: { power: form.power, wakes, words: wakes === 'never' ? '' : spokenWords(form) },
+    custom: { power: form.power, wakes, words: wakes === 'never' ? '' : spokenWords(form, render) },
   };
 }

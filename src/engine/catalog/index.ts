@@ -1,4 +1,4 @@
 export * from './customRole';
-export { decksStoppedBy, withRoleReplaced } from './edits';
+export { decksChangedBy, decksHolding, withoutPin, withRoleReplaced, type DeckEffect } from './edits';
 export { offeredRoles, PRINTED_SETS } from './offered';
 export { searchRoles } from './search';

@@ -1,11 +1,12 @@
 import type { Role } from '../../data/types';
+import { cleanText } from '../names';
 
 const APOSTROPHES = /['‘’`´ʼ]/g;
 const ACCENTS = /[\u0300-\u036f]/g;
 const GAPS = /[\s\u00ad\u200b-\u2015-]+/;
 
 function wordsOf(text: string): string[] {
-  return text
+  return cleanText(text)
     .replace(APOSTROPHES, '')
     .normalize('NFKD')
     .toLowerCase()

@@ -73,8 +73,3 @@ export function without<T>(items: readonly T[], taken: readonly T[]): T[] {
   }
   return rest;
 }
-
-/** `items`, and as many more copies as it takes to hold all of `others`. */
-export function union<T>(items: readonly T[], others: readonly T[]): T[] {
-  return [...items, ...without(others, items)];
-}

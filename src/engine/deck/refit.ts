@@ -1,27 +1,19 @@
 import { roleOf, SEER_ID, VILLAGER_ID } from '../../data/catalog';
 import type { Role } from '../../data/types';
-import {
-  copiesIn,
-  isPlain,
-  rolesOf,
-  union,
-  unmetNeeds,
-  vampiresIn,
-  weightOf,
-  without,
-  wolvesIn,
-} from './cards';
+import { copiesIn, isPlain, rolesOf, unmetNeeds, vampiresIn, weightOf, without, wolvesIn } from './cards';
 import { boxStanding, isWildCard, type Collection } from './collection';
 import { requiredCards } from './frames';
 import { rankedBy } from './ranking';
 import { contestProblem } from './startProblem';
 import { wolfRange } from './wolves';
 
-/** Cards that stay whatever My box says, with an id for each copy. Only a deck that could not start loses one. */
-interface Fixed {
+/** `keep` and `pinned` stay whatever My box says, unless the deck could not start. They hold an id for each copy. */
+interface Wishes {
   /** Cards that are already dealt. They go last of all. */
   keep?: readonly string[];
   pinned?: readonly string[];
+  /** What to stay near; by default, the deck's own. */
+  balance?: number;
 }
 
 export interface Refit {
@@ -32,6 +24,8 @@ export interface Refit {
   lost: string[];
   /** The cards of `pinned` that had to go. */
   unpinned: string[];
+  /** The cards that went because My box lacks them, or never suggests them. */
+  barred: string[];
 }
 
 interface Goal {
@@ -101,7 +95,7 @@ function plusOne(held: readonly Role[], goal: Goal, fallback: Role): Role[] {
 
 /** Swaps out each card that My box lacks or never suggests, and then any that needed one of those. */
 function withinBox(held: readonly Role[], goal: Goal): Role[] {
-  const free = without(held, union(goal.keep, goal.pinned));
+  const free = without(held, [...goal.keep, ...without(goal.pinned, goal.keep)]);
   const needyBefore = inNeed(held);
   const faults = [
     (role: Role, cards: readonly Role[]): boolean =>
@@ -126,18 +120,19 @@ export function refitDeck(
   roleIds: readonly string[],
   playerCount: number,
   collection: Collection,
-  { keep = [], pinned = [] }: Fixed = {},
+  { keep = [], pinned = [], balance }: Wishes = {},
 ): Refit {
   const { index } = collection;
   let cards = rolesOf(roleIds, index);
   const goal = {
-    balance: weightOf(cards),
+    balance: balance ?? weightOf(cards),
     keep: rolesOf(keep, index),
     pinned: requiredCards(pinned, index),
     collection,
   };
   while (cards.length > playerCount) cards = lessOne(cards, goal);
   while (cards.length < playerCount) cards = plusOne(cards, goal, roleOf(index, VILLAGER_ID));
+  const resized = cards.map((role) => role.id);
   const fitted = withinBox(cards, goal).map((role) => role.id);
   return {
     roleIds: fitted,
@@ -145,6 +140,9 @@ export function refitDeck(
     remove: without(roleIds, fitted),
     lost: cardsLost(keep, roleIds, fitted),
     unpinned: cardsLost(pinned, roleIds, fitted),
+    barred: without(resized, fitted).filter(
+      (id) => boxStanding(roleOf(index, id), copiesIn(cards, id), collection) !== 'available',
+    ),
   };
 }
 

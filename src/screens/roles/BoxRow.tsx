@@ -1,37 +1,34 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { CheckMark, Pill, Row, Tap, Text } from '../../components/kit';
-import { RoleRow } from '../../components/roles';
+import { boxNote, RoleRow } from '../../components/roles';
 import type { Role } from '../../data/types';
-import type { BoxLimit } from '../../engine/deck';
+import type { Collection } from '../../engine/deck';
+import { t } from '../../services/words';
 import { UNLIMITED, useBox } from '../../stores/box';
 import { colors, GUTTER, maxTextScale, space, TOUCH } from '../../theme';
 
 interface Props {
   role: Role;
+  collection: Collection;
   onCount: (role: Role) => void;
 }
 
-function noteOn({ suggest, owned }: BoxLimit): string | undefined {
-  if (owned === 0) return 'Not in the box';
-  return suggest ? undefined : 'Never suggested';
-}
-
-export function BoxRow({ role, onCount }: Props): ReactElement {
+export function BoxRow({ role, collection, onCount }: Props): ReactElement {
   const limit = useBox((store) => store.box[role.id] ?? UNLIMITED);
   const update = useBox((store) => store.update);
-  const owned = String(limit.owned ?? (role.maxCopies === 1 ? 1 : 'Any'));
+  const owned = String(limit.owned ?? (role.maxCopies === 1 ? 1 : t('roleScreens.anyNumber')));
   return (
-    <RoleRow role={role} note={noteOn(limit)}>
+    <RoleRow role={role} note={boxNote(role, 1, collection)}>
       <Pill
         label={owned}
-        aria-label={`${role.name} cards owned: ${owned}`}
+        aria-label={t('roleScreens.cardsOwnedOf', { role, owned })}
         onPress={() => onCount(role)}
         style={styles.count}
       />
       <Tap
         role="checkbox"
-        aria-label={`Suggest ${role.name}`}
+        aria-label={t('roleScreens.suggestRole', { role })}
         aria-checked={limit.suggest}
         onPress={() => update(role.id, { suggest: !limit.suggest })}
         style={styles.check}
@@ -45,7 +42,7 @@ export function BoxRow({ role, onCount }: Props): ReactElement {
 export function BoxHeading(): ReactElement {
   return (
     <Row aria-hidden gap={space.xs} style={styles.heading}>
-      {['Cards', 'Suggest'].map((title) => (
+      {[t('roleScreens.cardsColumn'), t('roleScreens.suggestColumn')].map((title) => (
         <Text
           key={title}
           variant="tiny"
@@ -66,10 +63,16 @@ const column = { minWidth: TOUCH } as const;
 const styles = StyleSheet.create({
   column,
   count: { ...column, paddingHorizontal: space.sm },
-  check: { ...column, minHeight: TOUCH, alignItems: 'center', justifyContent: 'center' },
+  check: {
+    ...column,
+    marginRight: -space.sm,
+    minHeight: TOUCH,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   heading: {
     justifyContent: 'flex-end',
-    paddingHorizontal: GUTTER,
+    paddingRight: GUTTER - space.sm,
     paddingVertical: space.sm,
     borderBottomWidth: 1,
     borderColor: colors.line,

@@ -2,6 +2,7 @@ import { useRef, type ReactElement } from 'react';
 import type { TextInput } from 'react-native';
 import { Button, IconButton, Screen } from '../../components/kit';
 import type { ScreenProps } from '../../navigation/useAppNavigation';
+import { t } from '../../services/words';
 import { IdentityFields, PowerFields, SideFields } from './RoleFields';
 import { useRoleEditor } from './useRoleEditor';
 
@@ -9,18 +10,20 @@ export function CustomRoleScreen({ route }: ScreenProps<'CustomRole'>): ReactEle
   const editor = useRoleEditor(route.params?.roleId);
   const nameField = useRef<TextInput>(null);
 
-  function save(): void {
-    if (!editor.save()) nameField.current?.focus();
+  async function save(): Promise<void> {
+    if ((await editor.save()) === 'badName') nameField.current?.focus();
   }
 
   return (
     <Screen
-      title={editor.isNew ? 'New role' : 'Edit role'}
+      title={t(editor.isNew ? 'roleScreens.newRole' : 'roleScreens.editRole')}
       back
       actions={
-        !editor.isNew && <IconButton icon="trash-can-outline" label="Delete role" onPress={editor.remove} />
+        !editor.isNew && (
+          <IconButton icon="trash-can-outline" label={t('roleScreens.deleteRole')} onPress={editor.remove} />
+        )
       }
-      footer={<Button label="Save role" disabled={!editor.canSave} onPress={save} />}
+      footer={<Button label={t('roleScreens.saveRole')} disabled={!editor.canSave} onPress={save} />}
     >
       <IdentityFields editor={editor} nameRef={nameField} />
       <SideFields editor={editor} />

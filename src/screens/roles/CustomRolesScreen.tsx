@@ -3,6 +3,7 @@ import { Button, EmptyState, IconButton, RowsCard, Screen } from '../../componen
 import { RoleRow } from '../../components/roles';
 import { signed } from '../../engine/deck';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { t } from '../../services/words';
 import { useCustomRoles } from '../../stores/customRoles';
 
 export function CustomRolesScreen(): ReactElement {
@@ -10,15 +11,15 @@ export function CustomRolesScreen(): ReactElement {
   const roles = useCustomRoles((store) => store.roles);
   return (
     <Screen
-      title="Custom roles"
+      title={t('roleScreens.customRoles')}
       back
-      footer={<Button label="New role" onPress={() => navigation.navigate('CustomRole')} />}
+      footer={<Button label={t('roleScreens.newRole')} onPress={() => navigation.navigate('CustomRole')} />}
     >
       {roles.length === 0 ? (
         <EmptyState
           icon="feather"
-          title="No custom roles yet"
-          message="Invent a role, give it a spare card, and play it like any other."
+          title={t('roleScreens.noCustomRoles')}
+          message={t('roleScreens.noCustomRolesHint')}
         />
       ) : (
         <RowsCard>
@@ -27,7 +28,7 @@ export function CustomRolesScreen(): ReactElement {
               <IconButton
                 bare
                 icon="pencil"
-                label={`Edit ${role.name}`}
+                label={t('roleScreens.edit', { role })}
                 onPress={() => navigation.navigate('CustomRole', { roleId: role.id })}
               />
             </RoleRow>

@@ -1,7 +1,8 @@
 import { useState, type ReactElement } from 'react';
+import { RoleCard } from '../../components/cards';
 import { Button, Row, Sheet, Stepper } from '../../components/kit';
-import { RoleMedal } from '../../components/roles';
 import type { Role } from '../../data/types';
+import { roleName, t } from '../../services/words';
 import { useBox } from '../../stores/box';
 
 const MOST_OWNED = 99;
@@ -16,9 +17,9 @@ interface Props {
 export function OwnedCardsSheet({ role, onClose }: Props): ReactElement {
   return (
     <Sheet
-      title={role.name}
-      subtitle="How many cards are in your box?"
-      leading={<RoleMedal role={role} />}
+      title={roleName(role)}
+      subtitle={t('roleScreens.howManyOwned')}
+      leading={<RoleCard role={role} width={44} />}
       onClose={onClose}
     >
       <CardCounter role={role} onClose={onClose} />
@@ -39,7 +40,7 @@ function CardCounter({ role, onClose }: Props): ReactElement {
   return (
     <>
       <Stepper
-        label="Cards owned"
+        label={t('roleScreens.cardsOwned')}
         value={count}
         min={0}
         max={MOST_OWNED}
@@ -47,8 +48,10 @@ function CardCounter({ role, onClose }: Props): ReactElement {
         onProblem={setProblem}
       />
       <Row>
-        {role.maxCopies > 1 && <Button label="No limit" tone="quiet" flex={1} onPress={() => keep(null)} />}
-        <Button label="Save" flex={1} disabled={problem !== null} onPress={() => keep(count)} />
+        {role.maxCopies > 1 && (
+          <Button label={t('roleScreens.noLimit')} tone="quiet" flex={1} onPress={() => keep(null)} />
+        )}
+        <Button label={t('common.save')} flex={1} disabled={problem !== null} onPress={() => keep(count)} />
       </Row>
     </>
   );

@@ -1,31 +1,40 @@
 import type { ReactElement, Ref } from 'react';
-import { StyleSheet, type TextInput } from 'react-native';
-import { Card, Row, RowsCard, Segmented, Stepper, SwitchRow, Text, TextField } from '../../components/kit';
-import { TEAM_NAMES } from '../../data/catalog';
-import { TEAMS } from '../../data/types';
-import { describeCustomRole, MAX_ROLE_WEIGHT, needsCall, usualWords, wakingOf } from '../../engine/catalog';
+import { StyleSheet, View, type TextInput } from 'react-native';
+import {
+  Card,
+  Notice,
+  Row,
+  RowsCard,
+  Segmented,
+  Stepper,
+  SwitchRow,
+  Text,
+  TextField,
+} from '../../components/kit';
+import { CUSTOM_POWERS, CUSTOM_WAKINGS, TEAMS } from '../../data/types';
+import {
+  describeCustomRole,
+  MAX_ROLE_WEIGHT,
+  needsCall,
+  usualWords,
+  wakingOf,
+  weightWarning,
+} from '../../engine/catalog';
 import { signed } from '../../engine/deck';
+import { t, words } from '../../services/words';
 import { space } from '../../theme';
 import { ChoiceGrid } from './ChoiceGrid';
-import { IconField } from './IconField';
+import { EmblemField } from './EmblemField';
 import type { RoleEditor } from './useRoleEditor';
 
-const TEAM_CHOICES = TEAMS.map((team) => ({ value: team, label: TEAM_NAMES[team] }));
-
-const POWER_CHOICES = [
-  { value: 'none', label: 'None', icon: 'sleep' },
-  { value: 'kill', label: 'Kill', icon: 'knife' },
-  { value: 'protect', label: 'Protect', icon: 'shield' },
-  { value: 'inspect', label: 'Inspect', icon: 'eye' },
-  { value: 'mark', label: 'Mark', icon: 'bookmark' },
-  { value: 'revenge', label: 'Revenge', icon: 'bow-arrow' },
-] as const;
-
-const WAKING_CHOICES = [
-  { value: 'never', label: 'Never' },
-  { value: 'first-night', label: 'First night' },
-  { value: 'every-night', label: 'Every night' },
-] as const;
+const POWER_ICONS = {
+  none: 'sleep',
+  kill: 'knife',
+  protect: 'shield',
+  inspect: 'eye',
+  mark: 'bookmark',
+  revenge: 'bow-arrow',
+};
 
 interface Props {
   editor: RoleEditor;
@@ -36,43 +45,44 @@ export function IdentityFields({ editor, nameRef }: Props & { nameRef: Ref<TextI
   return (
     <Card>
       <Row gap={space.md} style={styles.identity}>
-        <IconField role={form} onChange={(icon) => change({ icon })} />
+        <EmblemField role={form} onChange={(icon) => change({ icon })} />
         <TextField
           ref={nameRef}
-          label="Name"
+          label={t('roleScreens.name')}
           value={form.name}
           onChangeText={(name) => change({ name })}
-          error={problems.name}
+          error={problems.name && words(problems.name)}
           autoCapitalize="words"
           autoCorrect={false}
           style={styles.name}
         />
       </Row>
-      <Text>{describeCustomRole(form)}</Text>
+      <Text>{describeCustomRole(form).map(words).join(' ')}</Text>
     </Card>
   );
 }
 
 export function SideFields({ editor: { form, change, setWeightProblem } }: Props): ReactElement {
+  const warning = weightWarning(form);
   return (
     <RowsCard>
       <ChoiceGrid
-        label="Team"
-        choices={TEAM_CHOICES}
+        label={t('roleScreens.team')}
+        choices={TEAMS.map((value) => ({ value, label: t(`team.${value}`) }))}
         value={form.team}
         onChange={(team) => change({ team })}
       />
       {form.team === 'werewolf' && (
         <SwitchRow
-          label="Hunts with the pack"
-          hint={form.hunts ? 'Counts as a wolf' : 'An ally, not a wolf'}
+          label={t('roleScreens.hunts')}
+          hint={t(form.hunts ? 'roleScreens.isWolf' : 'roleScreens.isAlly')}
           value={form.hunts}
           onChange={(hunts) => change({ hunts })}
         />
       )}
       <Stepper
-        label="Weight"
-        hint="Plus helps the village"
+        label={t('roleScreens.weight')}
+        hint={t('roleScreens.weightHint')}
         value={form.weight}
         min={-MAX_ROLE_WEIGHT}
         max={MAX_ROLE_WEIGHT}
@@ -80,37 +90,47 @@ export function SideFields({ editor: { form, change, setWeightProblem } }: Props
         onChange={(weight) => change({ weight })}
         onProblem={setWeightProblem}
       />
+      {warning && (
+        <View style={styles.padded}>
+          <Notice tone="warning" text={words(warning)} />
+        </View>
+      )}
     </RowsCard>
   );
 }
 
 export function PowerFields({ editor: { form, change, problems } }: Props): ReactElement {
   const waking = wakingOf(form);
+  const wakings = CUSTOM_WAKINGS.filter((value) => value !== 'never' || !needsCall(form.power));
   return (
     <RowsCard>
       <ChoiceGrid
-        label="Power"
-        choices={POWER_CHOICES}
+        label={t('roleScreens.power')}
+        choices={CUSTOM_POWERS.map((value) => ({
+          value,
+          label: t(`roleScreens.power.${value}`),
+          icon: POWER_ICONS[value],
+        }))}
         value={form.power}
         onChange={(power) => change({ power })}
       />
       <Segmented
-        label="Wakes by itself"
-        options={WAKING_CHOICES.filter(({ value }) => value !== 'never' || !needsCall(form.power))}
+        label={t('roleScreens.wakes')}
+        options={wakings.map((value) => ({ value, label: t(`roleScreens.wakes.${value}`) }))}
         value={waking}
         onChange={(wakes) => change({ wakes })}
       />
       {waking !== 'never' && (
         <TextField
-          label="Words to read"
-          hint="You say these after “open your eyes.”"
-          placeholder={usualWords(form.power)}
+          label={t('roleScreens.words')}
+          hint={t('roleScreens.wordsHint')}
+          placeholder={words(usualWords(form.power))}
           value={form.words}
-          onChangeText={(words) => change({ words })}
-          error={problems.words}
+          onChangeText={(typed) => change({ words: typed })}
+          error={problems.words && words(problems.words)}
           multiline
           submitBehavior="blurAndSubmit"
-          style={styles.words}
+          style={styles.padded}
         />
       )}
     </RowsCard>
@@ -120,5 +140,5 @@ export function PowerFields({ editor: { form, change, problems } }: Props): Reac
 const styles = StyleSheet.create({
   identity: { alignItems: 'flex-start' },
   name: { flex: 1 },
-  words: { paddingVertical: space.md },
+  padded: { paddingVertical: space.md },
 });

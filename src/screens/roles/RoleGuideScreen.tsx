@@ -1,43 +1,52 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { Screen } from '../../components/kit';
-import { ChipFilter, RoleList, RoleRow } from '../../components/roles';
+import { ChipFilter, RoleSearch } from '../../components/roles';
 import { ROLES } from '../../data/catalog';
 import type { Role } from '../../data/types';
 import { offeredRoles, PRINTED_SETS } from '../../engine/catalog';
-import { signed } from '../../engine/deck';
-import { counted } from '../../engine/wording';
-import { useCustomRoles } from '../../stores/customRoles';
+import { t } from '../../services/words';
+import { useCollection } from '../../stores/collection';
+import { RoleCollection } from './RoleCollection';
 
-const SET_CHIPS = PRINTED_SETS.map((set) => ({ value: set.id, label: set.name }));
-const CUSTOM_CHIP = { value: 'custom', label: 'Custom' };
-const DESCRIBED_ROW_HEIGHT = 88;
+const OWNED = 'owned';
+const CUSTOM = 'custom';
 
-function guideRow(role: Role): ReactElement {
-  return <RoleRow role={role} detail={signed(role.weight)} showDescription />;
-}
-
-function rolesIn(setId: string | null, customRoles: Role[]): Role[] {
-  if (setId === null) return [...customRoles, ...ROLES];
-  return setId === CUSTOM_CHIP.value ? customRoles : offeredRoles([setId], []);
+function rolesIn(setId: string | null, owned: readonly Role[]): readonly Role[] {
+  const custom = owned.filter((role) => role.custom);
+  if (setId === null) return [...custom, ...ROLES];
+  if (setId === OWNED) return owned;
+  return setId === CUSTOM ? custom : offeredRoles([setId], []);
 }
 
 export function RoleGuideScreen(): ReactElement {
-  const customRoles = useCustomRoles((store) => store.roles);
+  const { offered } = useCollection();
   const [setId, chooseSet] = useState<string | null>(null);
-  const roles = useMemo(() => rolesIn(setId, customRoles), [setId, customRoles]);
-  const sets = customRoles.length > 0 ? [...SET_CHIPS, CUSTOM_CHIP] : SET_CHIPS;
+  const roles = useMemo(() => rolesIn(setId, offered), [setId, offered]);
+  const owned = roles.filter((role) => offered.includes(role)).length;
+  const sets = [
+    { value: OWNED, label: t('roleScreens.mySets') },
+    ...PRINTED_SETS.map((set) => ({ value: set.id, label: set.name })),
+    ...(offered.some((role) => role.custom) ? [{ value: CUSTOM, label: t('roleScreens.custom') }] : []),
+  ];
   return (
-    <Screen title="Role guide" subtitle={counted(roles.length, 'role', 'roles')} back scroll={false}>
-      <RoleList
+    <Screen
+      title={t('roleScreens.guide')}
+      subtitle={t('roleScreens.guideCount', { count: roles.length, owned })}
+      back
+      scroll={false}
+    >
+      <RoleSearch
         roles={roles}
-        renderRow={guideRow}
-        rowHeight={DESCRIBED_ROW_HEIGHT}
         filter={{
-          chips: <ChipFilter label="Card set" options={sets} value={setId} onChange={chooseSet} />,
+          chips: (
+            <ChipFilter label={t('roleScreens.cardSet')} options={sets} value={setId} onChange={chooseSet} />
+          ),
           value: setId,
           clear: () => chooseSet(null),
         }}
-      />
+      >
+        {(found, typed) => <RoleCollection roles={found} byTeam={!typed} />}
+      </RoleSearch>
     </Screen>
   );
 }

@@ -1,22 +1,23 @@
 import { useEffect, useState } from 'react';
 import { shallow } from 'zustand/shallow';
-import { ask, toast, useLeaveGuard } from '../../components/kit';
-import type { Role } from '../../data/types';
+import { useLeaveGuard } from '../../components/kit';
 import {
   BLANK_ROLE_FORM,
   buildCustomRole,
+  changeRoleForm,
   customRoleProblems,
-  decksStoppedBy,
   formOf,
-  withRoleReplaced,
   type CustomRoleForm,
   type CustomRoleProblems,
 } from '../../engine/catalog';
-import { counted } from '../../engine/wording';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { newId } from '../../services/entropy';
+import { words } from '../../services/words';
+import { deleteCustomRole, saveCustomRole } from '../../stores/customRoleEdits';
 import { useCustomRoles } from '../../stores/customRoles';
-import { useDecks } from '../../stores/decks';
+import { mayDeleteRole, maySaveRole } from './confirmRoleChange';
+
+type SaveOutcome = 'saved' | 'badName' | 'declined';
 
 export interface RoleEditor {
   isNew: boolean;
@@ -26,25 +27,8 @@ export interface RoleEditor {
   canSave: boolean;
   change: (patch: Partial<CustomRoleForm>) => void;
   setWeightProblem: (problem: string | null) => void;
-  /** False when the name is refused. */
-  save: () => boolean;
+  save: () => Promise<SaveOutcome>;
   remove: () => Promise<void>;
-}
-
-/** A saved deck that the edit would stop from starting gets a retired copy of the role as it was. */
-function shelterDecks(original: Role, edited: Role): void {
-  const roles = useCustomRoles.getState();
-  const { decks, save } = useDecks.getState();
-  const stopped = decksStoppedBy(edited, decks, roles.index);
-  if (stopped.length === 0) return;
-  const copy = { ...original, id: newId() };
-  roles.save(copy);
-  roles.remove(copy.id);
-  for (const deck of stopped) save(withRoleReplaced(deck, original.id, copy.id), deck.id);
-  toast.info(
-    `The old ${original.name} stays in ${counted(stopped.length, 'deck', 'decks')}`,
-    'The new one would leave no game to play.',
-  );
 }
 
 export function useRoleEditor(roleId: string | undefined): RoleEditor {
@@ -69,24 +53,21 @@ export function useRoleEditor(roleId: string | undefined): RoleEditor {
   );
   const problems = form.name === '' && stage === 'editing' ? { ...found, name: null } : found;
 
-  function save(): boolean {
-    setStage(found.name ? 'refused' : 'finished');
-    if (found.name) return false;
-    const role = buildCustomRole(id, form);
-    if (original) shelterDecks(original, role);
-    store.save(role);
-    return true;
+  async function save(): Promise<SaveOutcome> {
+    if (found.name) {
+      setStage('refused');
+      return 'badName';
+    }
+    const role = buildCustomRole(id, form, words);
+    if (!(await maySaveRole(role))) return 'declined';
+    saveCustomRole(role);
+    setStage('finished');
+    return 'saved';
   }
 
   async function remove(): Promise<void> {
-    const sure = await ask({
-      title: `Delete ${untouched.name}?`,
-      message: 'Saved decks and games that hold it will keep it.',
-      confirmLabel: 'Delete',
-      danger: true,
-    });
-    if (!sure) return;
-    store.remove(id);
+    if (!original || !(await mayDeleteRole(original))) return;
+    deleteCustomRole(id);
     setStage('finished');
   }
 
@@ -95,7 +76,7 @@ export function useRoleEditor(roleId: string | undefined): RoleEditor {
     form,
     problems,
     canSave: !problems.name && !problems.words && !weightProblem,
-    change: (patch) => setForm((last) => ({ ...last, ...patch })),
+    change: (patch) => setForm((last) => changeRoleForm(last, patch)),
     setWeightProblem,
     save,
     remove,

@@ -177,7 +177,9 @@ describe('every kind of change', () => {
       Object.assign(faults, { records: true, settings: true, photos: true });
       await changes[name]!();
       await saveNow();
-      expect(takeToasts().at(-1)!.includes('not deleted yet')).toBe(/delete|forgotten|abandoned/i.test(name));
+      expect(takeToasts().at(-1)!.includes('not deleted yet')).toBe(
+        /delete|retired|forgotten|abandoned/i.test(name),
+      );
     },
   );
 

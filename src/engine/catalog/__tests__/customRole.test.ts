@@ -1,13 +1,15 @@
 import {
   BLANK_ROLE_FORM,
   buildCustomRole,
+  changeRoleForm,
   customRoleProblems,
-  decksStoppedBy,
+  decksChangedBy,
   formOf,
-  withRoleReplaced,
+  weightWarning,
 } from '..';
 import { indexRoles } from '../../../data/catalog';
 import { CUSTOM_POWERS, CUSTOM_WAKINGS, TEAMS } from '../../../data/types';
+import { inEnglish } from '../../messages/render';
 
 const form = (fields) => ({ ...BLANK_ROLE_FORM, name: 'Knight', ...fields });
 const build = (fields) => buildCustomRole('own', form(fields));
@@ -25,12 +27,23 @@ describe('refusals', () => {
     ['预言家', null],
     ['<b>Bob</b>; DROP TABLE', null],
   ])('the name %j', (name, problem) => {
-    expect(customRoleProblems(form({ name }), [build()]).name).toBe(problem);
+    const refusal = customRoleProblems(form({ name }), [build()]).name;
+    expect(refusal && inEnglish(refusal)).toBe(problem);
+  });
+
+  test('a tower of accents, or a megabyte, is too long for the name and for the words', () => {
+    for (const text of [`a${'\u0301'.repeat(50_000)}`, 'x'.repeat(1e6)]) {
+      const problems = customRoleProblems(form({ name: text, words: text, power: 'kill' }), []);
+      expect(Object.values(problems).map((problem) => inEnglish(problem))).toEqual([
+        'Keep the name to 24 characters.',
+        'Keep the words to 140 characters.',
+      ]);
+    }
   });
 
   test('long words are refused only when they would be read', () => {
     const words = 'x'.repeat(141);
-    expect(customRoleProblems(form({ words, power: 'kill' }), []).words).toMatch(/140 characters/);
+    expect(inEnglish(customRoleProblems(form({ words, power: 'kill' }), []).words)).toMatch(/140 characters/);
     expect(customRoleProblems(form({ words: words.slice(1), power: 'kill' }), []).words).toBeNull();
     expect(customRoleProblems(form({ words }), []).words).toBeNull();
   });
@@ -135,24 +148,31 @@ describe('the role that a form builds', () => {
   });
 });
 
-describe('an edit and the saved decks', () => {
-  const deck = (...roleIds) => ({
-    roleIds: [...roleIds, ...Array(6).fill('villager')],
-    requiredRoleIds: roleIds,
+describe('the weight', () => {
+  const after = (...patches) => patches.reduce(changeRoleForm, BLANK_ROLE_FORM);
+
+  test.each([
+    [[{ team: 'werewolf' }], -6],
+    [[{ team: 'werewolf' }, { hunts: false }], -3],
+    [[{ team: 'vampire' }], -7],
+    [[{ team: 'neutral' }], -2],
+    [[{ team: 'werewolf' }, { team: 'village' }], 1],
+    [[{ weight: -9 }, { team: 'werewolf' }], -9],
+  ])('after %j is %i', (patches, weight) => {
+    expect(after(...patches).weight).toBe(weight);
   });
 
-  test('only a deck that the edit itself would stop is named', () => {
-    const index = indexRoles([build({ team: 'werewolf' })]);
-    const decks = [deck('own'), deck('own', 'werewolf'), deck('seer')];
-    expect(decksStoppedBy(build({ team: 'village' }), decks, index)).toEqual([deck('own')]);
-    expect(decksStoppedBy(build({ team: 'werewolf', weight: -9 }), decks, index)).toEqual([]);
+  test('of an enemy gets a warning when it is above zero', () => {
+    expect(inEnglish(weightWarning(after({ weight: 3 }, { team: 'werewolf' })))).toMatch(
+      /below zero. Try −6/,
+    );
+    expect([after({ weight: 3 }), after({ team: 'vampire' })].map(weightWarning)).toEqual([null, null]);
   });
+});
 
-  test('a deck that could not start anyway is not blamed on the edit', () => {
-    expect(decksStoppedBy(build({ weight: 2 }), [deck('own')], indexRoles([build()]))).toEqual([]);
-  });
-
-  test('a deck can be moved to another copy of the role', () => {
-    expect(withRoleReplaced(deck('own', 'seer'), 'own', 'old')).toEqual(deck('old', 'seer'));
-  });
+test('a deck that could not start anyway takes an edit like any other', () => {
+  const deck = { roleIds: ['own', ...Array(6).fill('villager')] };
+  expect(decksChangedBy(build({ weight: 2 }), [deck], indexRoles([build()]))).toEqual([
+    { deck, balanceBefore: 7, balanceAfter: 8, keepsOldRole: false },
+  ]);
 });

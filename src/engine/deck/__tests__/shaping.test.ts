@@ -119,15 +119,21 @@ test('every role with a smallest table exists', () => {
 });
 
 test('a deck’s name has 1 to 40 characters as a person counts them', () => {
-  expect(deckNameProblem(' \u200b ')).toMatch(/Give the deck a name/);
+  expect(inEnglish(deckNameProblem(' \u200b '))).toMatch(/Give the deck a name/);
   expect(deckNameProblem('👨‍👩‍👧'.repeat(40))).toBeNull();
-  expect(deckNameProblem('x'.repeat(41))).toMatch(/40 characters/);
+  for (const name of [
+    'x'.repeat(41),
+    `a${'\u0301'.repeat(50_000)}`,
+    `a${'\u0301'.repeat(200)}`,
+    'x'.repeat(1e6),
+  ])
+    expect(inEnglish(deckNameProblem(name))).toMatch(/40 characters/);
 });
 
 test('a copy takes the first free name that fits', () => {
-  expect(copyName('Friday', ['Friday'])).toBe('Friday copy');
-  expect(copyName('Friday copy', ['Friday', 'Friday copy'])).toBe('Friday copy 2');
-  expect(copyName('🐺'.repeat(40), [])).toBe(`${'🐺'.repeat(35)} copy`);
+  expect(copyName('Friday', ['Friday'], inEnglish)).toBe('Friday copy');
+  expect(copyName('Friday copy', ['Friday', 'friday copy'], inEnglish)).toBe('Friday copy 2');
+  expect(copyName('🐺'.repeat(40), [], inEnglish)).toBe(`${'🐺'.repeat(35)} copy`);
 });
 
 test('a game has 68 players at most', () => {
@@ -165,8 +171,9 @@ test('a refit counts Vampires as the hunters of a deck with no wolf', () => {
 
 test.each([
   ['Friday copy 12', 'Friday copy'],
+  ['Table 2', 'Table 2 copy'],
   ['A copy of Friday', 'A copy of Friday copy'],
   [`${'x'.repeat(34)} yyyyy`, `${'x'.repeat(34)} copy`],
 ])('a first copy of %j is %j', (name, copy) => {
-  expect(copyName(name, [])).toBe(copy);
+  expect(copyName(name, [], inEnglish)).toBe(copy);
 });

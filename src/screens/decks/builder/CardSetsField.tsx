@@ -2,21 +2,21 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { LinkRow, Notice, Pill, Row, RowLabel, RowsCard } from '../../../components/kit';
 import { CARD_SETS } from '../../../data/catalog';
-import { counted } from '../../../engine/wording';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
-import { useBox } from '../../../stores/box';
+import { t } from '../../../services/words';
+import { useCollection } from '../../../stores/collection';
 import { useOwnedSets } from '../../../stores/ownedSets';
 import { space } from '../../../theme';
 
 export function CardSetsField(): ReactElement {
   const navigation = useAppNavigation();
   const { ownedSetIds, refusal, setOwned } = useOwnedSets();
-  const limits = useBox((store) => Object.keys(store.box).length);
+  const limits = Object.keys(useCollection().box).length;
 
   return (
     <RowsCard>
-      <View role="group" aria-label="Card sets" style={styles.sets}>
-        <RowLabel label="Card sets" />
+      <View role="group" aria-label={t('decks.cardSets')} style={styles.sets}>
+        <RowLabel label={t('decks.cardSets')} />
         <Notice text={refusal} />
         <Row wrap>
           {CARD_SETS.map(({ id, name }) => {
@@ -34,8 +34,8 @@ export function CardSetsField(): ReactElement {
         </Row>
       </View>
       <LinkRow
-        label="My box"
-        value={limits > 0 ? counted(limits, 'limit') : 'No limits'}
+        label={t('roleScreens.myBox')}
+        value={t('decks.limits', { count: limits })}
         onPress={() => navigation.navigate('MyBox')}
       />
     </RowsCard>

@@ -3,7 +3,7 @@ import { Pill, RowsCard, Screen, Stepper } from '../../../components/kit';
 import { MAX_PLAYERS, MIN_PLAYERS } from '../../../data/catalog';
 import { checkRequest, MAX_TARGET, signed } from '../../../engine/deck';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
-import { words } from '../../../services/words';
+import { t, words } from '../../../services/words';
 import { useBuilder } from '../../../stores/builder';
 import { useCollection } from '../../../stores/collection';
 import { useDeckRequest } from '../useDeckRequest';
@@ -14,8 +14,8 @@ import { StarterSheet } from './StarterSheet';
 import { StyleFields, SwitchFields } from './StyleFields';
 
 function leaning(targetBalance: number): string {
-  if (targetBalance === 0) return 'An even game';
-  return targetBalance > 0 ? 'Favors the village' : 'Favors the wolves';
+  if (targetBalance === 0) return t('decks.evenGame');
+  return t(targetBalance > 0 ? 'decks.favorsVillage' : 'decks.favorsWolves');
 }
 
 export function DeckBuilderScreen(): ReactElement {
@@ -29,31 +29,42 @@ export function DeckBuilderScreen(): ReactElement {
   const [playersProblem, setPlayersProblem] = useState<string | null>(null);
   const [targetProblem, setTargetProblem] = useState<string | null>(null);
   const [showStarters, setShowStarters] = useState(false);
+  const [startersChosen, setStartersChosen] = useState(0);
   const hasBadField = !!(playersProblem ?? targetProblem);
 
   const showCards = (): void => navigation.navigate('DeckResult');
 
+  /** A starter fills in the whole form, so the fields start afresh, without any text that they had refused. */
+  function showStarter(): void {
+    setStartersChosen(startersChosen + 1);
+    setPlayersProblem(null);
+    setTargetProblem(null);
+    showCards();
+  }
+
   return (
     <Screen
       back
-      title={savedName ? 'Edit deck' : 'New deck'}
+      title={t(savedName ? 'decks.editDeck' : 'decks.newDeck')}
       subtitle={savedName}
-      actions={<Pill icon="star-four-points" label="Starters" onPress={() => setShowStarters(true)} />}
+      actions={
+        <Pill icon="star-four-points" label={t('decks.starters')} onPress={() => setShowStarters(true)} />
+      }
       footer={
         <BuilderFooter
           canKeep={!hasBadField}
           canGenerate={!hasBadField && error === null}
           onKeep={showCards}
           onGenerate={() => {
-            generate(request, collection);
+            generate();
             showCards();
           }}
         />
       }
     >
-      <RowsCard>
+      <RowsCard key={startersChosen}>
         <Stepper
-          label="Players"
+          label={t('decks.players')}
           value={request.playerCount}
           min={MIN_PLAYERS}
           max={MAX_PLAYERS}
@@ -61,7 +72,7 @@ export function DeckBuilderScreen(): ReactElement {
           onProblem={setPlayersProblem}
         />
         <Stepper
-          label="Target balance"
+          label={t('decks.targetBalance')}
           hint={leaning(request.targetBalance)}
           value={request.targetBalance}
           min={-MAX_TARGET}
@@ -80,7 +91,7 @@ export function DeckBuilderScreen(): ReactElement {
       <StyleFields />
       <CardSetsField />
       <SwitchFields />
-      {showStarters && <StarterSheet onClose={() => setShowStarters(false)} onChosen={showCards} />}
+      {showStarters && <StarterSheet onClose={() => setShowStarters(false)} onChosen={showStarter} />}
     </Screen>
   );
 }

@@ -1,11 +1,12 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button, LinkRow, Notice, Pill, Sheet } from '../../../components/kit';
-import { RolePicker } from '../../../components/roles';
+import { boxNote, RolePicker } from '../../../components/roles';
 import { countCards, signed, type Collection } from '../../../engine/deck';
+import { t } from '../../../services/words';
 import { useBuilder } from '../../../stores/builder';
 import { space } from '../../../theme';
-import { cardList } from './cardList';
+import { cardList } from '../cardList';
 
 interface Props {
   roleIds: readonly string[];
@@ -24,23 +25,27 @@ export function RequiredRolesField({ roleIds, collection, error, warning }: Prop
   return (
     <View style={(error ?? warning) !== null && styles.withNotice}>
       <LinkRow
-        label="Required roles"
-        hint={cardList(cards)}
-        value={cards.length === 0 ? 'None' : undefined}
+        label={t('decks.required')}
+        hint={t('decks.cardList', { cards: cardList(roleIds, collection.index) })}
+        value={cards.length === 0 ? t('decks.requiredNone') : undefined}
         onPress={() => setPicking(true)}
       />
       {!picking && <Notice text={error ?? warning} tone={error ? 'error' : 'warning'} />}
       <Sheet
         fill
         open={picking}
-        title="Required roles"
-        subtitle={`${roleIds.length} chosen for ${playerCount} players`}
+        title={t('decks.required')}
+        subtitle={t('decks.requiredCount', { count: roleIds.length, players: playerCount })}
         onClose={close}
-        actions={cards.length > 0 && <Pill label="Clear" onPress={() => change({ requiredRoleIds: [] })} />}
+        actions={
+          cards.length > 0 && (
+            <Pill label={t('decks.clear')} onPress={() => change({ requiredRoleIds: [] })} />
+          )
+        }
         footer={
           <>
             <Notice text={error} />
-            <Button label="Done" onPress={close} />
+            <Button label={t('common.done')} onPress={close} />
           </>
         }
       >
@@ -48,6 +53,7 @@ export function RequiredRolesField({ roleIds, collection, error, warning }: Prop
           roles={collection.offered}
           counts={Object.fromEntries(cards.map(({ role, count }) => [role.id, count]))}
           onCount={(role, count) => pin(role.id, count)}
+          noteOf={(role) => boxNote(role, 1, collection)}
           detailOf={(role) => signed(role.weight)}
         />
       </Sheet>

@@ -1,13 +1,9 @@
 import type { ReactElement } from 'react';
 import { RowsCard, Segmented, SwitchRow } from '../../../components/kit';
 import { DIFFICULTIES, GAME_LENGTHS } from '../../../data/types';
-import { capitalized } from '../../../engine/wording';
+import { t } from '../../../services/words';
 import { useBuilder } from '../../../stores/builder';
 import { useSettings } from '../../../stores/settings';
-
-function optionsOf<Value extends string>(values: readonly Value[]): { value: Value; label: string }[] {
-  return values.map((value) => ({ value, label: capitalized(value) }));
-}
 
 export function StyleFields(): ReactElement {
   const change = useBuilder((builder) => builder.change);
@@ -16,14 +12,16 @@ export function StyleFields(): ReactElement {
   return (
     <RowsCard>
       <Segmented
-        label="Length"
-        options={optionsOf(GAME_LENGTHS)}
+        label={t('decks.length')}
+        hint={t(`decks.lengthHint.${length}`)}
+        options={GAME_LENGTHS.map((value) => ({ value, label: t(`decks.length.${value}`) }))}
         value={length}
         onChange={(value) => change({ length: value })}
       />
       <Segmented
-        label="Difficulty"
-        options={optionsOf(DIFFICULTIES)}
+        label={t('decks.difficulty')}
+        hint={t(`decks.difficultyHint.${difficulty}`)}
+        options={DIFFICULTIES.map((value) => ({ value, label: t(`decks.difficulty.${value}`) }))}
         value={difficulty}
         onChange={(value) => change({ difficulty: value })}
       />
@@ -38,14 +36,14 @@ export function SwitchFields(): ReactElement {
   return (
     <RowsCard>
       <SwitchRow
-        label="Wild cards"
-        hint="Wolf allies, solo roles and vampires"
+        label={t('decks.wildCards')}
+        hint={t('decks.wildCardsHint')}
         value={wildCards}
         onChange={(on) => update({ wildCards: on })}
       />
       <SwitchRow
-        label="Show role info"
-        hint="What each card in the deck does"
+        label={t('decks.roleInfo')}
+        hint={t('decks.roleInfoHint')}
         value={showRoleInfo}
         onChange={(value) => change({ showRoleInfo: value })}
       />

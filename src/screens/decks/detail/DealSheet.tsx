@@ -12,7 +12,7 @@ interface Props {
 export function DealSheet({ deck, onClose }: Props): ReactElement {
   const { start } = useStartDeal();
   return (
-    <Sheet title="How will you deal?" onClose={onClose}>
+    <Sheet title={t('decks.howToDeal')} onClose={onClose}>
       <RowsCard>
         {DEAL_MODES.map(({ mode, label, hint, icon }) => (
           <LinkRow

@@ -4,6 +4,7 @@ import { Pill, Row } from '../../../components/kit';
 import type { Deck } from '../../../data/types';
 import { copyName } from '../../../engine/deck';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
+import { t, words } from '../../../services/words';
 import { useBuilder } from '../../../stores/builder';
 import { useDecks } from '../../../stores/decks';
 import { colors, space } from '../../../theme';
@@ -21,18 +22,18 @@ export function DeckActions({ deck }: { deck: Deck }): ReactElement {
 
   function duplicate(): void {
     const takenNames = decks.map(({ name }) => name);
-    save({ ...deck, name: copyName(deck.name, takenNames) });
+    save({ ...deck, name: copyName(deck.name, takenNames, words) });
     navigation.popToTop();
   }
 
   return (
     <Row wrap gap={6}>
-      <Pill icon="pencil" label="Edit" onPress={edit} style={styles.action} />
-      <Pill icon="content-copy" label="Duplicate" onPress={duplicate} style={styles.action} />
+      <Pill icon="pencil" label={t('decks.edit')} onPress={edit} style={styles.action} />
+      <Pill icon="content-copy" label={t('decks.duplicate')} onPress={duplicate} style={styles.action} />
       <Pill
         icon="trash-can-outline"
         iconColor={colors.red}
-        label="Delete"
+        label={t('common.delete')}
         onPress={() => confirmDelete(deck)}
         style={styles.action}
       />

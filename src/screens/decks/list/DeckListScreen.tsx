@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
-import { Button, EmptyState, List, Pill, Screen } from '../../../components/kit';
-import { counted } from '../../../engine/wording';
+import { Button, List, Pill, Screen } from '../../../components/kit';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
+import { t } from '../../../services/words';
 import { useBuilder } from '../../../stores/builder';
 import { useDecks } from '../../../stores/decks';
 import { DECK_ROW_HEIGHT, DeckRow } from './DeckRow';
+import { Greeting } from './Greeting';
 
 export function DeckListScreen(): ReactElement {
   const navigation = useAppNavigation();
@@ -16,32 +17,35 @@ export function DeckListScreen(): ReactElement {
     navigation.navigate('DeckBuilder');
   }
 
+  const buildButton = <Button label={t('decks.build')} onPress={build} />;
+  if (decks.length === 0) {
+    return (
+      <Screen sky="dusk" footer={buildButton}>
+        <Greeting />
+      </Screen>
+    );
+  }
   return (
     <Screen
-      title="Decks"
-      subtitle={decks.length > 0 ? counted(decks.length, 'saved deck') : undefined}
-      scroll={decks.length === 0}
+      title={t('decks.title')}
+      subtitle={t('decks.savedCount', { count: decks.length })}
+      scroll={false}
       actions={
-        <Pill icon="book-open-variant" label="Roles" onPress={() => navigation.navigate('RoleGuide')} />
+        <Pill
+          icon="book-open-variant"
+          label={t('decks.roles')}
+          onPress={() => navigation.navigate('RoleGuide')}
+        />
       }
-      footer={<Button label="Build deck" onPress={build} />}
+      footer={buildButton}
     >
-      {decks.length === 0 ? (
-        <EmptyState
-          icon="cards"
-          title="No decks yet"
-          message="Say how many are playing, and get a balanced deck that is ready to deal."
-        />
-      ) : (
-        <List
-          data={decks}
-          keyExtractor={(deck) => deck.id}
-          renderItem={({ item, index }) => <DeckRow deck={item} order={index} />}
-          estimatedItemSize={DECK_ROW_HEIGHT}
-
-          recycleItems={false}
-        />
-      )}
+      <List
+        data={decks}
+        keyExtractor={(deck) => deck.id}
+        renderItem={({ item, index }) => <DeckRow deck={item} order={index} />}
+        estimatedItemSize={DECK_ROW_HEIGHT}
+        recycleItems={false}
+      />
     </Screen>
   );
 }

@@ -4,13 +4,15 @@ import { Appear, Icon, Row, Text } from '../../../components/kit';
 import { SwipeToDelete } from '../../../components/swipe/SwipeToDelete';
 import type { Deck } from '../../../data/types';
 import { deckBalance, signed } from '../../../engine/deck';
-import { capitalized } from '../../../engine/wording';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
+import { t } from '../../../services/words';
 import { useRoleIndex } from '../../../stores/customRoles';
-import { colors, radius, space } from '../../../theme';
+import { colors, space } from '../../../theme';
 import { confirmDelete } from '../confirmDelete';
+import { BalanceBadge } from '../summary/BalanceBadge';
+import { CardStrip } from '../summary/CardStrip';
 
-export const DECK_ROW_HEIGHT = 86;
+export const DECK_ROW_HEIGHT = 127;
 
 interface Props {
   deck: Deck;
@@ -19,26 +21,31 @@ interface Props {
 
 export function DeckRow({ deck, order }: Props): ReactElement {
   const navigation = useAppNavigation();
+  const { name, playerCount: players } = deck;
   const balance = deckBalance(deck.roleIds, useRoleIndex());
-  const length = capitalized(deck.length);
-  const difficulty = capitalized(deck.difficulty);
-  const askToDelete = (): Promise<void> => confirmDelete(deck);
+  const length = t(`decks.length.${deck.length}`);
+  const difficulty = t(`decks.difficulty.${deck.difficulty}`);
 
   return (
     <Appear order={order} style={styles.row}>
       <SwipeToDelete
-        label={`${deck.name}, ${deck.playerCount} players · ${length} · ${difficulty}, ${signed(balance)} balance`}
+        label={t('decks.row', { name, players, length, difficulty, balance: signed(balance) })}
         onOpen={() => navigation.navigate('DeckDetail', { deckId: deck.id })}
-        onDelete={askToDelete}
+        onDelete={() => confirmDelete(deck)}
       >
-        <BalanceBadge balance={balance} />
-        <View style={styles.words}>
-          <Text variant="heading">{deck.name}</Text>
-          <Row wrap style={styles.facts}>
-            <Text variant="caption">{deck.playerCount} players</Text>
-            <Fact icon="timer-sand" text={length} />
-            <Fact icon="speedometer" text={difficulty} />
+        <View style={styles.fill}>
+          <Row style={styles.heading}>
+            <View style={styles.fill}>
+              <Text variant="heading">{name}</Text>
+              <Row wrap style={styles.facts}>
+                <Text variant="caption">{t('common.players', { count: players })}</Text>
+                <Fact icon="timer-sand" text={length} />
+                <Fact icon="speedometer" text={difficulty} />
+              </Row>
+            </View>
+            <BalanceBadge balance={balance} />
           </Row>
+          <CardStrip roleIds={deck.roleIds} />
         </View>
       </SwipeToDelete>
     </Appear>
@@ -54,31 +61,9 @@ function Fact({ icon, text }: { icon: string; text: string }): ReactElement {
   );
 }
 
-function BalanceBadge({ balance }: { balance: number }): ReactElement {
-  const favored = balance > 0 ? colors.teal : colors.red;
-  const color = balance === 0 ? colors.cream : favored;
-  return (
-    <View style={[styles.badge, { borderColor: color }]}>
-      <Icon name="scale-balance" size={14} color={color} />
-      <Text variant="heading" color={color}>
-        {signed(balance)}
-      </Text>
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
   row: { paddingBottom: space.sm },
-  words: { flex: 1 },
-  facts: { rowGap: 0 },
-  badge: {
-    minWidth: 46,
-    minHeight: 52,
-    alignItems: 'center',
-    justifyContent: 'center',
-    paddingHorizontal: space.xs,
-    borderWidth: 1.5,
-    borderRadius: radius.md,
-    backgroundColor: colors.well,
-  },
+  fill: { flex: 1 },
+  heading: { alignItems: 'flex-start' },
+  facts: { rowGap: 0, marginBottom: 10 },
 });

@@ -1,54 +1,84 @@
-import { useCallback, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { Pill, Screen, toast } from '../../../components/kit';
 import type { Role } from '../../../data/types';
-import { without, type CardCount } from '../../../engine/deck';
-import { words } from '../../../services/words';
+import { without } from '../../../engine/deck';
+import { t, words } from '../../../services/words';
 import { useBuilder } from '../../../stores/builder';
 import { useCollection } from '../../../stores/collection';
 import { BalanceCard } from '../summary/BalanceCard';
-import { CardRows } from '../summary/CardRows';
+import { CardSpread } from '../summary/CardSpread';
 import { NightOrder } from '../summary/NightOrder';
+import { useDuration } from '../summary/useDuration';
 import { useBackToList } from '../useBackToList';
 import { useDeckRequest } from '../useDeckRequest';
-import { CardControls } from './CardControls';
+import { CardSheet } from './CardSheet';
 import { ResultFooter } from './ResultFooter';
 import { SwapSheet } from './SwapSheet';
 
+function generateAgain(): void {
+  const { draft, generate } = useBuilder.getState();
+  const answer = generate();
+  if ('error' in answer) toast.error(t('decks.noDeckFits'), words(answer.error));
+  else if (
+    answer.roleIds.length === draft.roleIds.length &&
+    without(answer.roleIds, draft.roleIds).length === 0
+  )
+    toast.info(t('decks.noOtherDeck'), t('decks.noOtherDeckHint'));
+}
+
 export function DeckResultScreen(): ReactElement {
-  const { draft, warning, progress, generate } = useBuilder();
+  const { draft, warning, progress } = useBuilder();
   const collection = useCollection();
   const request = useDeckRequest(collection);
+  const { subtitle, days } = useDuration(draft);
+  const [opened, setOpened] = useState<Role | null>(null);
   const [swap, setSwap] = useState<{ leaving: Role | null } | null>(null);
-  const renderControls = useCallback(
-    (card: CardCount) => <CardControls card={card} onSwap={() => setSwap({ leaving: card.role })} />,
-    [],
-  );
   useBackToList(progress === 'saved' || draft.roleIds.length === 0);
 
-  function generateAgain(): void {
-    const answer = generate(request, collection);
-    if ('error' in answer) toast.error('No deck fits', words(answer.error));
-    else if (
-      answer.roleIds.length === draft.roleIds.length &&
-      without(answer.roleIds, draft.roleIds).length === 0
-    ) {
-      toast.info('No other deck fits as well', 'Change the target, the card sets or the pins.');
-    }
+  function startSwap(leaving: Role | null): void {
+    setOpened(null);
+    setSwap({ leaving });
   }
 
   return (
     <Screen
       back
-      title="Your deck"
-      subtitle={`${draft.playerCount} players`}
-      actions={<Pill icon="dice-5" label="Again" aria-label="Generate again" onPress={generateAgain} />}
-      footer={<ResultFooter collection={collection} />}
+      title={t('decks.yourDeck')}
+      subtitle={subtitle}
+      actions={
+        <Pill
+          icon="dice-5"
+          label={t('decks.again')}
+          aria-label={t('decks.generateAgain')}
+          onPress={generateAgain}
+        />
+      }
+      footer={<ResultFooter request={request} collection={collection} onGenerate={generateAgain} />}
     >
-      <BalanceCard deck={draft} collection={collection} warning={warning && words(warning)} />
-      <CardRows deck={draft} renderControls={renderControls} />
-      <Pill icon="plus" label="Add a card" onPress={() => setSwap({ leaving: null })} />
+      <BalanceCard deck={draft} collection={collection} days={days} warning={warning} />
+      <CardSpread
+        deck={draft}
+        pinnedIds={request.requiredRoleIds}
+        onOpen={setOpened}
+        onAdd={() => startSwap(null)}
+      />
       <NightOrder roleIds={draft.roleIds} />
-      {swap && <SwapSheet leaving={swap.leaving} collection={collection} onClose={() => setSwap(null)} />}
+      {opened && (
+        <CardSheet
+          role={opened}
+          collection={collection}
+          onSwap={() => startSwap(opened)}
+          onClose={() => setOpened(null)}
+        />
+      )}
+      {swap && (
+        <SwapSheet
+          leaving={swap.leaving}
+          request={request}
+          collection={collection}
+          onClose={() => setSwap(null)}
+        />
+      )}
     </Screen>
   );
 }

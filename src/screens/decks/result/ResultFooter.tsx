@@ -1,60 +1,121 @@
-import { useState, type ReactElement } from 'react';
-import { Button, Notice, Row } from '../../../components/kit';
-import { playerCountProblem, refitDeck, startProblem, type Collection } from '../../../engine/deck';
-import { words } from '../../../services/words';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { Button, Notice, Row, TextSheet } from '../../../components/kit';
+import {
+  fitToRequest,
+  playerCountProblem,
+  startProblem,
+  styleProblem,
+  without,
+  type Collection,
+  type DeckRequest,
+} from '../../../engine/deck';
+import { phrase, type Phrase } from '../../../engine/messages/phrase';
+import { t, words } from '../../../services/words';
 import { useBuilder } from '../../../stores/builder';
 import { useStartDeal } from '../../seating';
-import { SaveSheet } from './SaveSheet';
+import { cardList } from '../cardList';
+import { mayRefit } from '../confirmCards';
 
-export function ResultFooter({ collection }: { collection: Collection }): ReactElement {
-  const { roleIds, playerCount } = useBuilder((builder) => builder.draft);
-  const problem = startProblem(roleIds, collection.index, playerCount);
+interface Props {
+  request: DeckRequest;
+  collection: Collection;
+  onGenerate: () => void;
+}
+
+/** Save and Quick Play wait until the cards and the form agree. Till then, either can be made to follow the other. */
+export function ResultFooter({ request, collection, onGenerate }: Props): ReactElement {
+  const { draft, pickedFor, change, setCards } = useBuilder();
+  const { roleIds, playerCount } = draft;
+  const { index } = collection;
+  const problem = startProblem(roleIds, index, playerCount);
+  const missing = without(request.requiredRoleIds, roleIds);
+  const otherStyle = styleProblem(pickedFor, request);
+
+  async function fit(): Promise<void> {
+    const refit = fitToRequest(roleIds, request, collection);
+    if (!(await mayRefit(refit, index))) return;
+    setCards(refit.roleIds, refit.unpinned);
+  }
+
+  if (roleIds.length !== playerCount) {
+    const count = roleIds.length;
+    return (
+      <Choices problem={problem}>
+        {playerCountProblem(count) === null && (
+          <Button
+            flex={1}
+            tone="quiet"
+            label={t('common.players', { count })}
+            onPress={() => change({ playerCount: count })}
+          />
+        )}
+        <Button flex={1} label={t('decks.fitTo', { players: playerCount })} onPress={fit} />
+      </Choices>
+    );
+  }
+  if (missing.length > 0) {
+    return (
+      <Choices problem={phrase('decks.requiredMissing', { cards: cardList(missing, index) })}>
+        <Button
+          flex={1}
+          tone="quiet"
+          label={t('decks.keepCards')}
+          onPress={() => setCards(roleIds, missing)}
+        />
+        <Button flex={1} label={t('decks.swapIn')} onPress={fit} />
+      </Choices>
+    );
+  }
+  if (otherStyle) {
+    return (
+      <Choices problem={otherStyle}>
+        <Button flex={1} tone="quiet" label={t('decks.keepCards')} onPress={() => change(pickedFor)} />
+        <Button flex={1} label={t('decks.generate')} onPress={onGenerate} />
+      </Choices>
+    );
+  }
+  return <SaveOrPlay problem={problem} />;
+}
+
+function Choices({ problem, children }: { problem: Phrase | null; children: ReactNode }): ReactElement {
   return (
     <>
       <Notice text={problem && words(problem)} />
-      {roleIds.length === playerCount ? (
-        <SaveOrPlay canStart={problem === null} />
-      ) : (
-        <CountRemedies collection={collection} />
-      )}
+      <Row>{children}</Row>
     </>
   );
 }
 
-function SaveOrPlay({ canStart }: { canStart: boolean }): ReactElement {
-  const { draft, deckId } = useBuilder();
+function SaveOrPlay({ problem }: { problem: Phrase | null }): ReactElement {
+  const { draft, deckId, save } = useBuilder();
   const { start } = useStartDeal();
   const [naming, setNaming] = useState(false);
-  const quickPlay = (): void =>
-    void start({ deckId, deckName: draft.name || null, roleIds: draft.roleIds }, 'quick');
-  return (
-    <Row>
-      <Button flex={2} tone="quiet" label="Save" onPress={() => setNaming(true)} />
-      <Button flex={3} label="Quick Play" disabled={!canStart} onPress={quickPlay} />
-      {naming && <SaveSheet onClose={() => setNaming(false)} />}
-    </Row>
-  );
-}
+  const { name, roleIds, requiredRoleIds } = draft;
+  const deck = { deckId, deckName: name || null, roleIds, requiredRoleIds };
 
-/** The two ways to make cards and players agree. */
-function CountRemedies({ collection }: { collection: Collection }): ReactElement {
-  const { draft, change, setCards } = useBuilder();
-  const cardCount = draft.roleIds.length;
+  function saveAs(typed: string): string | null {
+    const refusal = save(typed);
+    return refusal && words(refusal);
+  }
+
   return (
-    <Row>
-      {playerCountProblem(cardCount) === null && (
-        <Button
-          flex={1}
-          tone="quiet"
-          label={`${cardCount} players`}
-          onPress={() => change({ playerCount: cardCount })}
+    <Choices problem={problem}>
+      <Button flex={2} tone="quiet" label={t('common.save')} onPress={() => setNaming(true)} />
+      <Button
+        flex={3}
+        label={t('decks.quickPlay')}
+        disabled={problem !== null}
+        onPress={() => start(deck, 'quick')}
+      />
+      {naming && (
+        <TextSheet
+          title={t('decks.saveDeck')}
+          label={t('decks.deckName')}
+          initial={name}
+          onSave={saveAs}
+          onClose={() => setNaming(false)}
         />
       )}
-      <Button
-        flex={1}
-        label={`Fit to ${draft.playerCount}`}
-        onPress={() => setCards(refitDeck(draft.roleIds, draft.playerCount, collection).roleIds)}
-      />
-    </Row>
+    </Choices>
   );
 }

@@ -1,18 +1,29 @@
 import { useMemo, type ReactElement } from 'react';
 import { Button, Sheet } from '../../../components/kit';
-import { RolePicker } from '../../../components/roles';
+import { boxNote, RolePicker } from '../../../components/roles';
 import type { Role } from '../../../data/types';
-import { deckBalance, rankChoices, signed, without, type Collection } from '../../../engine/deck';
+import {
+  cardsLost,
+  deckBalance,
+  rankChoices,
+  signed,
+  without,
+  type Collection,
+  type DeckRequest,
+} from '../../../engine/deck';
+import { t } from '../../../services/words';
 import { useBuilder } from '../../../stores/builder';
+import { mayUnpin } from '../confirmCards';
 
 interface Props {
   /** The card to replace; null adds one. */
   leaving: Role | null;
+  request: DeckRequest;
   collection: Collection;
   onClose: () => void;
 }
 
-export function SwapSheet({ leaving, collection, onClose }: Props): ReactElement {
+export function SwapSheet({ leaving, request, collection, onClose }: Props): ReactElement {
   const { draft, setCards } = useBuilder();
   const kept = useMemo(() => without(draft.roleIds, leaving ? [leaving.id] : []), [draft.roleIds, leaving]);
   const choices = useMemo(
@@ -21,27 +32,36 @@ export function SwapSheet({ leaving, collection, onClose }: Props): ReactElement
   );
   const keptBalance = deckBalance(kept, collection.index);
 
-  function finish(roleIds: string[]): void {
-    setCards(roleIds);
+  async function finish(roleIds: string[]): Promise<void> {
+    const unpinned = cardsLost(request.requiredRoleIds, draft.roleIds, roleIds);
+    if (!(await mayUnpin(unpinned, collection.index))) return;
+    setCards(roleIds, unpinned);
     onClose();
   }
 
   return (
     <Sheet
       fill
-      title={leaving ? `Swap ${leaving.name}` : 'Add a card'}
-      subtitle="Best first, with the deck’s new balance"
+      title={leaving ? t('decks.swapRole', { role: leaving }) : t('decks.addCard')}
+      subtitle={t('decks.swapHint')}
       onClose={onClose}
       footer={
         leaving &&
         kept.length > 0 && (
-          <Button small tone="quiet" icon="minus" label="Remove this card" onPress={() => finish(kept)} />
+          <Button
+            small
+            tone="quiet"
+            icon="minus"
+            label={t('decks.removeCard')}
+            onPress={() => finish(kept)}
+          />
         )
       }
     >
       <RolePicker
         roles={choices}
-        detailOf={(role) => `deck ${signed(keptBalance + role.weight)}`}
+        detailOf={(role) => t('decks.balanceAfter', { balance: signed(keptBalance + role.weight) })}
+        noteOf={(role) => boxNote(role, kept.filter((id) => id === role.id).length + 1, collection)}
         onPick={(role) => finish([...kept, role.id])}
       />
     </Sheet>

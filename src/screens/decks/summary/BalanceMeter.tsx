@@ -1,53 +1,46 @@
-import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Row, Text } from '../../../components/kit';
-import { TEAM_NAMES } from '../../../data/catalog';
-import { MAX_TARGET, signed } from '../../../engine/deck';
-import { colors, radius, space } from '../../../theme';
+import { MAX_TARGET } from '../../../engine/deck';
+import { t } from '../../../services/words';
+import { colors, maxTextScale, radius, space } from '../../../theme';
 import { useRollingNumber } from './useRollingNumber';
 
-const KNOB = 22;
+const SIDES = ['werewolf', 'village'] as const;
+/** In percent of the bar, how far the furthest target moves the seam from the middle. */
+const REACH = 30;
 
+/** A tug of war: the favored side takes more of the bar. */
 export function BalanceMeter({ balance }: { balance: number }): ReactElement {
-  const shown = useRollingNumber(balance);
-  const lean = Math.max(-1, Math.min(1, shown / MAX_TARGET));
+  const lean = Math.max(-1.5, Math.min(1.5, useRollingNumber(balance) / MAX_TARGET));
   return (
-    <View accessible role="img" aria-label={`Balance ${signed(balance)}`}>
-      <Row style={styles.labels}>
-        <Text variant="caption" maxFontSizeMultiplier={1.3} style={styles.side}>
-          {TEAM_NAMES.werewolf}
+    <Row aria-hidden style={styles.bar}>
+      <View style={[styles.wolves, { right: `${50 + REACH * lean}%` }]} />
+      {SIDES.map((side) => (
+        <Text key={side} variant="label" color={colors.ink} maxFontSizeMultiplier={maxTextScale.control}>
+          {t(`team.${side}`)}
         </Text>
-        <Text variant="display">{signed(shown)}</Text>
-        <Text variant="caption" maxFontSizeMultiplier={1.3} style={[styles.side, styles.right]}>
-          {TEAM_NAMES.village}
-        </Text>
-      </Row>
-      <LinearGradient
-        colors={[colors.red, colors.line, colors.teal]}
-        start={[0, 0]}
-        end={[1, 0]}
-        style={styles.track}
-      />
-      <View style={styles.travel}>
-        <View style={[styles.knob, { left: `${50 + 50 * lean}%` }]} />
-      </View>
-    </View>
+      ))}
+    </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  labels: { alignItems: 'baseline', marginTop: -space.xs },
-  side: { flex: 1 },
-  right: { textAlign: 'right' },
-  track: { height: KNOB - 2 * space.xs, marginVertical: space.xs, borderRadius: radius.round },
-  travel: { position: 'absolute', bottom: 0, left: 0, right: KNOB },
-  knob: {
-    width: KNOB,
-    height: KNOB,
-    borderWidth: 3,
+  bar: {
+    minHeight: 30,
+    justifyContent: 'space-between',
+    paddingHorizontal: space.md,
     borderRadius: radius.round,
-    borderColor: colors.orange,
-    backgroundColor: colors.text,
+    overflow: 'hidden',
+    backgroundColor: colors.teal,
+  },
+  wolves: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    left: 0,
+    borderRightWidth: 2,
+    borderColor: colors.surface,
+    backgroundColor: colors.red,
   },
 });

@@ -1,45 +1,43 @@
-import { memo, useDeferredValue, type ReactElement } from 'react';
-import { Pill, Row, Section } from '../../../components/kit';
-import { showRole } from '../../../components/roles';
-import { roleOf } from '../../../data/catalog';
+import { useMemo, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Card, Row, Text } from '../../../components/kit';
 import { nightOrder } from '../../../engine';
 import { rolesOf } from '../../../engine/deck';
-import { counted } from '../../../engine/wording';
+import { t } from '../../../services/words';
 import { useRoleIndex } from '../../../stores/customRoles';
-import { teamColors } from '../../../theme';
 
-interface Props {
-  roleIds: readonly string[];
-}
+/** It stays with the call before it when a line breaks. */
+const THEN = '\u00a0\u00a0›\u00a0 ';
 
-/** It sits under the cards, so it is drawn after them. */
-export function NightOrder({ roleIds }: Props): ReactElement {
-  return <Calls roleIds={useDeferredValue(roleIds, [])} />;
-}
-
-const Calls = memo(function Calls({ roleIds }: Props): ReactElement | null {
+export function NightOrder({ roleIds }: { roleIds: readonly string[] }): ReactElement | null {
   const index = useRoleIndex();
-  const calls = nightOrder(rolesOf(roleIds, index));
-  if (calls.length === 0) return null;
+  const calls = useMemo(() => nightOrder(rolesOf(roleIds, index)), [roleIds, index]);
+  const count = calls.length;
+  if (count === 0) return null;
   const later = calls.filter((call) => !call.firstNightOnly).length;
-  const nights = later === calls.length ? 'a night' : `on night 1, ${later} after that`;
   return (
-    <Section title="Night order" hint={`${counted(calls.length, 'call')} ${nights}`}>
-      <Row wrap gap={6}>
-        {calls.map(({ roleId, title, firstNightOnly }, place) => {
-          const role = roleOf(index, roleId);
-          const label = `${place + 1}. ${title}${firstNightOnly ? ' (night 1)' : ''}`;
-          return (
-            <Pill
-              key={label}
-              label={label}
-              icon={role.icon}
-              iconColor={teamColors[role.team]}
-              onPress={() => showRole(role)}
-            />
-          );
-        })}
+    <Card>
+      <Row wrap style={styles.heading}>
+        <Text variant="eyebrow" role="heading" aria-level={2}>
+          {t('decks.nightOrder')}
+        </Text>
+        <Text variant="caption" style={styles.count}>
+          {later === count ? t('decks.callsANight', { count }) : t('decks.callsOnNightOne', { count, later })}
+        </Text>
       </Row>
-    </Section>
+      <Text variant="label" style={styles.calls}>
+        {calls
+          .map(({ title, firstNightOnly }) =>
+            t(firstNightOnly ? 'decks.firstNightCall' : 'decks.call', { title }),
+          )
+          .join(THEN)}
+      </Text>
+    </Card>
   );
+}
+
+const styles = StyleSheet.create({
+  heading: { justifyContent: 'space-between', rowGap: 0 },
+  count: { flexShrink: 1 },
+  calls: { fontSize: 15, lineHeight: 24 },
 });

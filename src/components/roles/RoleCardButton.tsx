@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Role } from '../../data/types';
+import { signed } from '../../engine/deck';
+import { t } from '../../services/words';
+import { colors } from '../../theme';
+import { cardShape, RoleCard } from '../cards';
+import { Tap } from '../kit';
+import { cardLabel } from './roleLabels';
+
+interface Props {
+  role: Role;
+  width: number;
+  count?: number;
+  pinned?: boolean;
+  onPress: (role: Role) => void;
+}
+
+/** A card with its weight. The target lies over it, so that voice control knows it by the role's name alone. */
+export function RoleCardButton({ onPress, ...face }: Props): ReactElement {
+  const { role, width, count = 1, pinned } = face;
+  const card = cardLabel(role, count);
+  return (
+    <View>
+      <RoleCard aria-hidden showWeight {...face} />
+      <Tap
+        aria-label={pinned ? t('decks.pinnedCard', { card }) : card}
+        accessibilityHint={t('roleScreens.weightIs', { weight: signed(role.weight) })}
+        onPress={() => onPress(role)}
+        style={[StyleSheet.absoluteFill, { borderRadius: cardShape(width).borderRadius }]}
+        pressedStyle={styles.pressed}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ pressed: { backgroundColor: colors.orangeWash } });

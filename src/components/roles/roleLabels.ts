@@ -1,0 +1,17 @@
+import type { Role } from '../../data/types';
+import { boxStanding, type Collection } from '../../engine/deck';
+import { roleName, t } from '../../services/words';
+
+/** "Seer", or "Villager × 4". */
+export function cardLabel(role: Role, count: number): string {
+  return count > 1 ? t('roleScreens.copies', { role, count }) : roleName(role);
+}
+
+/** What My box has against this many copies of a role, if anything. */
+export function boxNote(role: Role, copies: number, collection: Collection): string | undefined {
+  const standing = boxStanding(role, copies, collection);
+  if (standing === 'available') return undefined;
+  if (standing === 'unwanted') return t('roleScreens.neverSuggested');
+  const count = collection.box[role.id]?.owned;
+  return count ? t('roleScreens.onlySoMany', { count }) : t('roleScreens.notInBox');
+}
