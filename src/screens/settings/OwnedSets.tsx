@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { CheckRow, Notice, RowsCard } from '../../components/kit';
+import { useOwnedSets } from '../../components/roles/useOwnedSets';
 import { CARD_SETS } from '../../data/catalog';
 import { offeredRoles } from '../../engine/catalog';
 import { t } from '../../services/words';
-import { useOwnedSets } from '../../stores/ownedSets';
 import { useSettings } from '../../stores/settings';
 import { SheetRow } from './SheetRow';
 

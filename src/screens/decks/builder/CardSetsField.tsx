@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { LinkRow, Notice, Pill, Row, RowLabel, RowsCard } from '../../../components/kit';
+import { useOwnedSets } from '../../../components/roles/useOwnedSets';
 import { CARD_SETS } from '../../../data/catalog';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { t } from '../../../services/words';
 import { useCollection } from '../../../stores/collection';
-import { useOwnedSets } from '../../../stores/ownedSets';
 import { space } from '../../../theme';
 
 export function CardSetsField(): ReactElement {

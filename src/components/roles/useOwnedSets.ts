@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { setsProblem } from '../engine/deck';
-import { words } from '../services/words';
-import { useSettings } from './settings';
+import { setsProblem } from '../../engine/deck';
+import { words } from '../../services/words';
+import { useSettings } from '../../stores/settings';
 
 interface OwnedSets {
   ownedSetIds: readonly string[];
