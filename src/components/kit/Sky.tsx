@@ -18,6 +18,7 @@ interface Props {
 /** As a share of the screen's height. */
 const HEADER = 0.13;
 const OPEN_SKY = [HEADER, 0.48, 0.7] as const;
+const STARLIGHT = { stroke: colors.text, strokeLinecap: 'round' } as const;
 
 export const Sky = memo(function Sky({ name, ...asked }: Props): ReactElement {
   const horizon = asked.horizon ?? skies[name].horizon;
@@ -32,20 +33,8 @@ export const Sky = memo(function Sky({ name, ...asked }: Props): ReactElement {
     >
       {!sunny && (
         <Svg width="100%" height="56%" viewBox="0 0 390 480" preserveAspectRatio="xMidYMin slice">
-          <Path
-            d={skyline.faintStars}
-            stroke={colors.soft}
-            strokeOpacity={0.3}
-            strokeWidth={1.2}
-            strokeLinecap="round"
-          />
-          <Path
-            d={skyline.brightStars}
-            stroke={colors.text}
-            strokeOpacity={0.5}
-            strokeWidth={1.9}
-            strokeLinecap="round"
-          />
+          <Path d={skyline.faintStars} {...STARLIGHT} strokeOpacity={0.26} strokeWidth={1.2} />
+          <Path d={skyline.brightStars} {...STARLIGHT} strokeOpacity={0.5} strokeWidth={1.9} />
         </Svg>
       )}
       {horizon !== null && <Land sky={name} style={[styles.land, { bottom: `${(1 - horizon) * 100}%` }]} />}
