@@ -2,20 +2,20 @@
 // anything that a phone should not carry.
 import path from 'node:path';
 import { fonts } from '../src/theme/type';
-import { exportForPhone, HAS_HERMES_COMPILER, type PhoneExport } from './phoneExport';
+import { hermesErrors } from './hermes';
+import { exportForPhone, type PhoneExport } from './phoneExport';
 
 const NOT_FOR_RELEASE = /^\/(dev|test|scripts)\/|^\/src\/.*__tests__/;
 const BROWSER_ONLY = /tesseract|traineddata|wa-sqlite|\.wasm$/;
-const FONTS_IN_USE = [...Object.values(fonts), 'MaterialCommunityIcons'].sort().join(', ');
+const FONTS_IN_USE = [...Object.values(fonts), 'Emblems', 'MaterialCommunityIcons'].sort().join(', ');
 
-function problemsOf({ inputs, outputs }: PhoneExport): string[] {
+function problemsOf({ inputs, outputs, bundle }: PhoneExport): string[] {
   const bundledFonts = inputs
     .filter((file) => /\.(ttf|otf)$/.test(file))
     .map((file) => path.parse(file).name);
   const fontList = [...new Set(bundledFonts)].sort().join(', ');
-  const compiled = outputs.some((file) => file.endsWith('.hbc'));
   return [
-    ...(compiled || !HAS_HERMES_COMPILER ? [] : ['Hermes compiled nothing']),
+    ...hermesErrors(bundle),
     // Without the entry, the paths are not what the other checks expect, and those would pass blindly.
     ...(inputs.includes('/index.ts') ? [] : ['The release entry is missing']),
     ...inputs.filter((file) => NOT_FOR_RELEASE.test(file)).map((file) => `Not for release: ${file}`),
@@ -26,8 +26,6 @@ function problemsOf({ inputs, outputs }: PhoneExport): string[] {
   ];
 }
 
-if (!HAS_HERMES_COMPILER)
-  console.warn('Hermes has no compiler for this machine, so the bundles are not compiled.');
 for (const platform of ['ios', 'android'] as const) {
   const exported = exportForPhone(platform);
   const problems = problemsOf(exported);

@@ -7,17 +7,21 @@ export interface PhoneExport {
   inputs: string[];
   /** Every file that came out, from the export's own folder. */
   outputs: string[];
+  /** The full path of the app's JavaScript. */
+  bundle: string;
+}
+
+interface Metadata {
+  fileMetadata: Record<'ios' | 'android', { bundle: string }>;
 }
 
 const readJson = <T>(file: string): T => JSON.parse(readFileSync(file, 'utf8'));
 const from = (folder: string, file: string): string => file.replace(folder, '').replaceAll(path.sep, '/');
 
-/** React Native ships none for Linux on Arm. */
-export const HAS_HERMES_COMPILER = process.platform !== 'linux' || process.arch === 'x64';
-
-/** Exports the release entry to dist/, as Hermes bytecode. */
+/** Exports the release entry to dist/. */
 export function exportForPhone(platform: 'ios' | 'android'): PhoneExport {
   const folder = path.join(ROOT, 'dist', platform);
+  // The source map of bytecode leaves out the JSON files.
   runExpo([
     'export',
     '--platform',
@@ -26,7 +30,7 @@ export function exportForPhone(platform: 'ios' | 'android'): PhoneExport {
     folder,
     '--source-maps',
     '--dump-assetmap',
-    ...(HAS_HERMES_COMPILER ? [] : ['--no-bytecode']),
+    '--no-bytecode',
   ]);
   const files = filesUnder(folder);
   const sources = files
@@ -35,8 +39,10 @@ export function exportForPhone(platform: 'ios' | 'android'): PhoneExport {
   const assets = Object.values(
     readJson<Record<string, { files: string[] }>>(path.join(folder, 'assetmap.json')),
   );
+  const { fileMetadata } = readJson<Metadata>(path.join(folder, 'metadata.json'));
   return {
     inputs: [...sources, ...assets.flatMap((asset) => asset.files)].map((file) => from(ROOT, file)),
     outputs: files.map((file) => from(folder, file)),
+    bundle: path.join(folder, fileMetadata[platform].bundle),
   };
 }
