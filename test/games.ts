@@ -1,8 +1,9 @@
+import { inWords } from '../scripts/inWords';
 import { readScenario } from '../scripts/scenario/format';
 import { Moderator } from '../scripts/scenario/moderator';
 import { playPhase } from '../scripts/scenario/phase';
 import { PLAYED_AT, tableSetup } from '../scripts/tableSetup';
-import { play, startGame } from '../src/engine';
+import { forecast, logFor, play, startGame, viewFor } from '../src/engine';
 import { DEFAULT_HOUSE_RULES } from '../src/engine/game/record';
 
 const NAMES = ['Ann', 'Bo', 'Cy', 'Di', 'Ed', 'Flo', 'Gus', 'Hal', 'Ida', 'Jo', 'Kit', 'Lea'];
@@ -32,16 +33,25 @@ class TestGame extends Moderator {
     return this;
   }
 
-  tile(name) {
-    return this.board.tiles[this.seatOf(name)];
+  /** The board with secrets hidden. */
+  get tableBoard() {
+    return inWords(viewFor(this.game, 'table'));
+  }
+
+  log(viewer = 'moderator') {
+    return inWords(logFor(this.game, viewer));
+  }
+
+  forecast(command) {
+    return inWords(forecast(this.game, command));
   }
 
   refusalOf(command) {
-    return play(this.game, command, PLAYED_AT).refusal;
+    return inWords(play(this.game, command, PLAYED_AT).refusal);
   }
 
   get secrets() {
-    return this.prompt.secrets.map(({ text, outcome }) => [text, outcome].filter(Boolean).join(' '));
+    return this.prompt.notes.map(({ text, outcome }) => [text, outcome].filter(Boolean).join(' '));
   }
 
   get out() {

@@ -1,15 +1,15 @@
 import { ROLES, WEREWOLF_ID } from '../../src/data/catalog';
 import { play, startGame, type Command, type Game } from '../../src/engine';
+import { openContext, type GameContext } from '../../src/engine/game/context';
 import { openPrompt, promptId } from '../../src/engine/game/flow';
-import type { Table } from '../../src/engine/game/powers';
+import { living } from '../../src/engine/game/players';
 import type { Offer, Prompt } from '../../src/engine/game/prompts/prompt';
-import { living } from '../../src/engine/game/seats';
-import { openTable } from '../../src/engine/game/table';
+import { inEnglish } from '../../src/engine/messages/render';
 import { drawOne, seededRandom, type Random } from '../../src/engine/random';
 import { PLAYED_AT } from '../tableSetup';
 import { dealt } from './deal';
 
-function dayOffer({ kind, offers }: Prompt, random: Random): Offer | undefined {
+function dayOffer({ step, offers }: Prompt, random: Random): Offer | undefined {
   const open = (id: string): Offer | undefined => offers.find((offer) => offer.id === id && !offer.barred);
   const power =
     random(6) === 0
@@ -19,7 +19,7 @@ function dayOffer({ kind, offers }: Prompt, random: Random): Offer | undefined {
         )
       : undefined;
   if (power) return power;
-  if (kind === 'defense') return open(random(3) === 0 ? 'eliminate' : 'spare');
+  if (step.kind === 'defense') return open(random(3) === 0 ? 'eliminate' : 'spare');
   return open(random(3) === 0 ? 'eliminate' : 'accuse');
 }
 
@@ -33,48 +33,50 @@ function anyOffer(prompt: Prompt, random: Random): Offer | undefined {
       );
 }
 
-function anySeats(table: Table, prompt: Prompt, { pick }: Offer, random: Random): number[] {
-  const sparesWolves = prompt.kind === 'call' && prompt.role?.id === WEREWOLF_ID;
-  const seats: number[] = [];
-  while (pick && seats.length < pick.count) {
+function anyPlayers(context: GameContext, prompt: Prompt, { pick }: Offer, random: Random): number[] {
+  const sparesWolves = prompt.step.kind === 'call' && prompt.role?.id === WEREWOLF_ID;
+  const players: number[] = [];
+  while (pick && players.length < pick.count) {
     const legal = living(
-      table,
-      ({ wolf }, seat) => !(wolf && sparesWolves) && !seats.includes(seat) && !pick.barred(seat, seats),
+      context,
+      ({ id, wolf }) => !(wolf && sparesWolves) && !players.includes(id) && !pick.barred(id, players),
     );
-    const seat = drawOne(legal, random);
-    if (seat === undefined) break;
-    seats.push(seat);
+    const player = drawOne(legal, random);
+    if (player === undefined) break;
+    players.push(player);
   }
-  return seats;
+  return players;
 }
 
 /** The pack attacks a non-wolf, each day eliminates someone, and the rest is left to chance. */
 export function botAnswer(game: Game, random: Random): Command {
-  const table = openTable(game);
-  const prompt = openPrompt(table);
+  const context = openContext(game);
+  const prompt = openPrompt(context);
   if (!prompt) throw new Error('the game is not over, yet has no prompt');
   const offer =
-    prompt.kind === 'day' || prompt.kind === 'defense' ? dayOffer(prompt, random) : anyOffer(prompt, random);
+    prompt.step.kind === 'day' || prompt.step.kind === 'defense'
+      ? dayOffer(prompt, random)
+      : anyOffer(prompt, random);
   return {
     type: 'answer',
-    promptId: promptId(table, prompt),
+    promptId: promptId(context, prompt),
     optionId: offer?.id,
-    seats: offer && anySeats(table, prompt, offer, random),
+    players: offer && anyPlayers(context, prompt, offer, random),
   };
 }
 
 /** Something that a moderator might do besides answering. It may be refused. */
 export function botMeddling({ state, events }: Game, random: Random): Command {
-  const seat = random(state.seats.length);
+  const player = random(state.players.length);
   const quietly = random(2) === 0;
   const commands: Command[] = [
-    { type: 'rename', seat, name: `Guest ${random(100)}` },
-    { type: 'changeRole', seat, roleId: drawOne(ROLES, random)?.id ?? WEREWOLF_ID },
-    { type: 'swapRoles', seat, other: random(state.seats.length) },
-    { type: 'eliminate', seat, quietly },
-    { type: 'sendHome', seat, quietly },
-    { type: 'revive', seat },
-    { type: 'note', seat, text: 'Looks nervous' },
+    { type: 'rename', player, name: `Guest ${random(100)}` },
+    { type: 'changeRole', player, roleId: drawOne(ROLES, random)?.id ?? WEREWOLF_ID },
+    { type: 'swapRoles', player, other: random(state.players.length) },
+    { type: 'eliminate', player, quietly },
+    { type: 'sendHome', player, quietly },
+    { type: 'revive', player },
+    { type: 'note', player, text: 'Looks nervous' },
     { type: 'dayClockRanOut' },
     { type: 'undo' },
     { type: 'rewind', actionId: drawOne(events.slice(-60), random)?.actionId ?? 0 },
@@ -88,7 +90,7 @@ export function playBotGame({ roleIds, seed }: { roleIds: readonly string[]; see
   let game = startGame(dealt(roleIds, seed, random));
   while (game.state.stage !== 'over') {
     const played = play(game, botAnswer(game, random), PLAYED_AT);
-    if (played.refusal) throw new Error(played.refusal);
+    if (played.refusal) throw new Error(inEnglish(played.refusal));
     game = played.game;
   }
   return game;

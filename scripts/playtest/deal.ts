@@ -38,7 +38,7 @@ function randomDeck(random: Random): string[] {
   }
 }
 
-function randomRules(random: Random): HouseRules {
+export function randomRules(random: Random): HouseRules {
   const toss = (): boolean => random(2) === 0;
   return {
     firstNightKill: toss(),

@@ -1,7 +1,9 @@
 import { isDeepStrictEqual } from 'node:util';
-import { boardView, logOf, play, recapOf, resumeGame, type Game } from '../../src/engine';
+import { logFor, play, recapOf, resumeGame, viewFor, type Game } from '../../src/engine';
 import { evolve } from '../../src/engine/game/evolve';
 import { beginsPhase } from '../../src/engine/game/history';
+import { parseGame } from '../../src/services/storage/schemas/game';
+import { inWords } from '../inWords';
 import { PLAYED_AT } from '../tableSetup';
 
 export function insist(holds: boolean, violation: string): void {
@@ -13,11 +15,13 @@ export function checkStep(before: Game, after: Game): void {
   const events = after.events.slice(before.events.length);
   if (events.length === 0) return;
   const replayed = events.reduce((state, { fact }) => {
-    insist(fact.kind !== 'died' || state.seats[fact.seat]?.life === 'alive', 'a player died twice');
+    insist(fact.kind !== 'died' || state.players[fact.player]?.life === 'alive', 'a player died twice');
     return evolve(state, fact);
   }, before.state);
   insist(isDeepStrictEqual(replayed, after.state), 'replaying the events gave another state');
 
+  // Undo passes over the clock, which is not the moderator's doing.
+  if (events[0]?.fact.kind === 'clock') return;
   const undone = play(after, { type: 'undo' }, PLAYED_AT);
   if (undone.refusal) insist(events.some(beginsPhase), 'undo was refused within a phase');
   else insist(isDeepStrictEqual(undone.game.state, before.state), 'undo did not restore the state');
@@ -26,11 +30,13 @@ export function checkStep(before: Game, after: Game): void {
 /** Checks that the game reopens from its stored text, and that all of it can be told. */
 export function checkStored(game: Game): void {
   const { setup, events, draft } = game;
-  const reopened = resumeGame(JSON.parse(JSON.stringify({ setup, events, draft })));
+  const reopened = resumeGame(parseGame(JSON.parse(JSON.stringify({ setup, events, draft }))));
   insist(
-    JSON.stringify(reopened.state) === JSON.stringify(game.state),
+    isDeepStrictEqual(structuredClone(reopened.state), structuredClone(game.state)),
     'the stored game reopened in another state',
   );
-  const told = JSON.stringify([boardView(reopened).ending, logOf(reopened), recapOf(reopened)]);
-  insist(!/undefined|NaN|\\u001f/.test(told), 'the story has a gap in its words');
+  const told = JSON.stringify(
+    inWords([viewFor(reopened, 'moderator').ending, logFor(reopened, 'moderator'), recapOf(reopened)]),
+  );
+  insist(!/undefined|NaN/.test(told), 'the story has a gap in its words');
 }

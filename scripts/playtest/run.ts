@@ -1,4 +1,4 @@
-import { boardView, play, startGame, summarize, type Game } from '../../src/engine';
+import { play, startGame, summarize, viewFor, type Game } from '../../src/engine';
 import { seededRandom } from '../../src/engine/random';
 import { messageOf } from '../scenario/run';
 import { PLAYED_AT } from '../tableSetup';
@@ -30,11 +30,11 @@ function playChecked(seed: number, deck: readonly string[] | undefined): Game {
     insist(step < MOST_STEPS, 'the game does not end');
     const meddles = !deck && random(STEPS_PER_MEDDLING) === 0;
     const played = play(game, (meddles ? botMeddling : botAnswer)(game, random), PLAYED_AT);
-    insist(meddles || !played.refusal, `a legal answer was refused: ${played.refusal}`);
+    insist(meddles || !played.refusal, `a legal answer was refused: ${played.refusal?.key}`);
     checkStep(game, played.game);
     game = played.game;
     if (meddles || step % STEPS_PER_DRAWING === 0) {
-      const { prompt, ending } = boardView(game);
+      const { prompt, ending } = viewFor(game, 'moderator');
       insist(!prompt !== !ending, 'the board has nothing to show');
     }
   }

@@ -1,30 +1,56 @@
 import { isDeepStrictEqual } from 'node:util';
+import type { PlayerId } from '../../src/engine';
+import type { FactOf } from '../../src/engine/game/facts';
 import type { GameEvent } from '../../src/engine/game/record';
-import type { BoardView } from '../../src/engine/view/types';
 import type { Expectations } from './format';
-import type { Moderator } from './moderator';
+import type { Board, Moderator } from './moderator';
 
 function isInOrder(wanted: readonly string[], made: readonly string[]): boolean {
   let from = 0;
   return wanted.every((id) => (from = made.indexOf(id, from) + 1) > 0);
 }
 
-function spoken({ prompt, ending }: BoardView): string[] {
-  return [...(prompt?.say ?? []), prompt?.sayAfter ?? '', ...(ending?.say ?? [])];
+function spoken({ prompt, ending }: Board): string[] {
+  return [(prompt ?? ending)?.say.join(' ') ?? '', prompt?.sayAfter ?? ''];
 }
 
-function hints({ prompt }: BoardView): string[] {
+function hints({ prompt }: Board): string[] {
   return [
-    ...(prompt?.secrets.map(({ text, outcome }) => `${text} ${outcome ?? ''}`.trim()) ?? []),
-    ...(prompt?.signals.map(({ gesture, meaning }) => `${gesture}: ${meaning}`) ?? []),
+    ...(prompt?.notes.map(({ text, outcome }) => `${text} ${outcome ?? ''}`.trim()) ?? []),
+    ...(prompt?.gestures.map(({ gesture, meaning }) => `${gesture}: ${meaning}`) ?? []),
   ];
+}
+
+/** A signal as a scenario writes it. One for a player who is tapped awake is written as that player. */
+function writtenForm({ player, signal }: FactOf<'told'>): boolean | string | PlayerId[] {
+  switch (signal.kind) {
+    case 'yesOrNo':
+      return signal.yes;
+    case 'noise':
+      return signal.made;
+    case 'role':
+      return signal.roleId;
+    case 'everyRole':
+      return signal.cards.map((card) => card.player);
+    case 'players':
+      return signal.players;
+    case 'numbers':
+      return `${signal.left} left, ${signal.right} right`;
+    case 'side':
+      return signal.side;
+    case 'noAnswer':
+      return 'dead';
+    case 'youAre':
+    case 'follow':
+      return [player];
+  }
 }
 
 /** Each expectation that a phase's boards and events do not meet. */
 export function unmet(
   moderator: Moderator,
   expected: Expectations,
-  boards: readonly BoardView[],
+  boards: readonly Board[],
   events: readonly GameEvent[],
 ): string[] {
   const failures: string[] = [];
@@ -38,7 +64,7 @@ export function unmet(
       failures.push(`${key}: expected ${JSON.stringify(wanted)}, actual ${JSON.stringify(actual)}`);
   };
   const known = (names?: string[]): string[] | undefined =>
-    names && moderator.namesOf(names.map((name) => moderator.seatOf(name)));
+    names && moderator.namesOf(names.map((name) => moderator.idOf(name)));
   const among = (key: 'pretend' | 'uncalled', ids: string[], present: boolean): void =>
     check(
       key,
@@ -63,7 +89,7 @@ export function unmet(
   const { board, game } = moderator;
   const facts = events.map(({ fact }) => fact);
   const opened = boards.filter(({ prompt }, index) => prompt?.id !== boards[index - 1]?.prompt?.id);
-  const promptsOf = (id: string): BoardView[] => opened.filter(({ prompt }) => prompt?.role?.id === id);
+  const promptsOf = (id: string): Board[] => opened.filter(({ prompt }) => prompt?.role?.id === id);
   const calls = opened.flatMap(({ prompt }) =>
     prompt?.kind === 'call' && prompt.role ? { ...prompt, id: prompt.role.id } : [],
   );
@@ -72,7 +98,7 @@ export function unmet(
   check(
     'deaths',
     known(expected.deaths),
-    moderator.namesOf(facts.flatMap((fact) => (fact.kind === 'died' ? fact.seat : []))),
+    moderator.namesOf(facts.flatMap((fact) => (fact.kind === 'died' ? fact.player : []))),
   );
   check('calls', expected.calls, called, isInOrder(expected.calls ?? [], called));
   among('uncalled', called, false);
@@ -104,7 +130,7 @@ export function unmet(
   }
   for (const [id, answer] of Object.entries(expected.told ?? {})) {
     const values = facts.flatMap((fact) =>
-      fact.kind === 'told' && fact.roleId === id ? [fact.signal.value] : [],
+      fact.kind === 'told' && fact.roleId === id ? [writtenForm(fact)] : [],
     );
     const answers = values.map((value) => (Array.isArray(value) ? moderator.namesOf(value) : value));
     const single = Array.isArray(answer) ? [...answer].sort() : answer;
@@ -112,9 +138,9 @@ export function unmet(
     check(`told ${id}`, answer, answers, inTurn || answers.some((given) => isDeepStrictEqual(given, single)));
   }
   for (const [name, id] of Object.entries(expected.roles ?? {}))
-    check(`roles ${name}`, id, board.tiles[moderator.seatOf(name)]?.role?.id);
+    check(`roles ${name}`, id, moderator.tile(name)?.role?.id);
   for (const [name, team] of Object.entries(expected.teams ?? {}))
-    check(`teams ${name}`, team, board.tiles[moderator.seatOf(name)]?.team);
+    check(`teams ${name}`, team, moderator.tile(name)?.team);
   within('said', spoken, true);
   within('unsaid', spoken, false);
   within('hinted', hints, true);
@@ -123,7 +149,7 @@ export function unmet(
   check('eliminationsLeft', expected.eliminationsLeft, board.day?.eliminationsLeft);
   check('clockLimit', expected.clockLimit, board.day?.clockLimitMs ? board.day.clockLimitMs / 1000 : null);
   check('over', expected.over ?? false, board.phase === 'over');
-  const winners = [...(game.state.wins ?? []), ...game.state.banked].flatMap(({ seats }) => seats);
+  const winners = [...(game.state.wins ?? []), ...game.state.banked].flatMap(({ players }) => players);
   check('winners', known(expected.winners), moderator.namesOf([...new Set(winners)]));
   return failures;
 }

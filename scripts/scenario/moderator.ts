@@ -1,23 +1,31 @@
-import { boardView, play, type Command, type Game } from '../../src/engine';
+import { play, viewFor, type Command, type Game, type PlayerId } from '../../src/engine';
+import { openContext } from '../../src/engine/game/context';
 import { openPrompt } from '../../src/engine/game/flow';
-import { openTable } from '../../src/engine/game/table';
+import { playerOf } from '../../src/engine/game/players';
+import { memoized } from '../../src/engine/memo';
+import { inEnglish } from '../../src/engine/messages/render';
 import type { BoardView, PromptView } from '../../src/engine/view/types';
+import { inWords, type InWords } from '../inWords';
 import { PLAYED_AT } from '../tableSetup';
+
+export type Board = InWords<BoardView>;
+
+const boards = new WeakMap<Game, Board>();
 
 /** Plays a game by name, through the same view and commands as the board. A refusal throws. */
 export class Moderator {
   /** Every board that was on the screen, oldest first. */
-  readonly seen: BoardView[] = [];
+  readonly seen: Board[] = [];
 
   constructor(public game: Game) {}
 
-  get board(): BoardView {
-    const board = boardView(this.game);
+  get board(): Board {
+    const board = memoized(boards, this.game, () => inWords(viewFor(this.game, 'moderator')));
     if (this.seen.at(-1) !== board) this.seen.push(board);
     return board;
   }
 
-  get prompt(): PromptView {
+  get prompt(): InWords<PromptView> {
     const { prompt } = this.board;
     if (!prompt) throw new Error('the game is already over');
     return prompt;
@@ -25,22 +33,26 @@ export class Moderator {
 
   /** The options of the open prompt, a plain pick’s included. */
   offerIds(): string[] {
-    return openPrompt(openTable(this.game))?.offers.map(({ id }) => id) ?? [];
+    return openPrompt(openContext(this.game))?.offers.map(({ id }) => id) ?? [];
   }
 
-  seatOf(name: string): number {
-    const seat = this.game.state.seats.findIndex((player) => player.name === name);
-    if (seat < 0) throw new Error(`unknown name ${name}`);
-    return seat;
+  idOf(name: string): PlayerId {
+    const found = this.game.state.players.find((player) => player.name === name);
+    if (!found) throw new Error(`unknown name ${name}`);
+    return found.id;
   }
 
-  namesOf(seats: readonly number[]): string[] {
-    return seats.flatMap((seat) => this.game.state.seats[seat]?.name ?? []).sort();
+  namesOf(ids: readonly PlayerId[]): string[] {
+    return ids.map((id) => playerOf(this.game, id).name).sort();
+  }
+
+  tile(name: string): Board['tiles'][number] | undefined {
+    return this.board.tiles.find(({ id }) => id === this.idOf(name));
   }
 
   send(command: Command): void {
     const { game, refusal } = play(this.game, command, PLAYED_AT);
-    if (refusal) throw new Error(refusal);
+    if (refusal) throw new Error(inEnglish(refusal));
     this.game = game;
   }
 
@@ -49,7 +61,7 @@ export class Moderator {
   }
 
   tap(name: string): void {
-    this.send({ type: 'tapSeat', promptId: this.prompt.id, seat: this.seatOf(name) });
+    this.send({ type: 'tapPlayer', promptId: this.prompt.id, player: this.idOf(name) });
   }
 
   countHands(hands: number): void {

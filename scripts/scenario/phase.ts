@@ -1,4 +1,5 @@
-import { boardView } from '../../src/engine';
+import { viewFor } from '../../src/engine';
+import { voters } from '../../src/engine/game/players';
 import { readChoices, type PhasePlan } from './format';
 import type { Moderator } from './moderator';
 
@@ -74,8 +75,8 @@ function playDay(moderator: Moderator, day: NonNullable<PhasePlan['day']>, entri
     act('accuse', on);
     moderator.choose('tally');
     moderator.countHands(hands.length);
-    const watched = moderator.prompt.tally?.watched.map(({ seat }) => seat);
-    act(undefined, ...hands.filter((name) => watched?.includes(moderator.seatOf(name))));
+    const voting = voters(moderator.game);
+    act(undefined, ...hands.filter((name) => voting.includes(moderator.idOf(name))));
   }
   for (const name of day.eliminate ?? []) act('eliminate', name);
   if (moderator.board.prompt) act('end-day');
@@ -83,7 +84,7 @@ function playDay(moderator: Moderator, day: NonNullable<PhasePlan['day']>, entri
 
 /** Plays one night or day. Throws when a choice is refused, or is left over. */
 export function playPhase(moderator: Moderator, { night, day }: PhasePlan): void {
-  const { phase } = boardView(moderator.game);
+  const { phase } = viewFor(moderator.game, 'moderator');
   const wanted = day ? 'day' : 'night';
   if (phase !== wanted) throw new Error(`expected ${wanted}, actual ${phase}`);
 

@@ -1,9 +1,8 @@
 import { readFileSync } from 'node:fs';
 import { parse } from 'yaml';
-import { restore } from '../../src/engine/game/history';
+import { startGame } from '../../src/engine';
 import type { Rulebook } from '../../src/engine/game/powers';
-import { DEFAULT_HOUSE_RULES, EMPTY_DRAFT } from '../../src/engine/game/record';
-import { RULEBOOK } from '../../src/engine/rulebook';
+import { DEFAULT_HOUSE_RULES } from '../../src/engine/game/record';
 import { tableSetup } from '../tableSetup';
 import { unmet } from './expectations';
 import { readScenario, type Scenario } from './format';
@@ -19,11 +18,11 @@ export function loadScenarios(file: string): ({ name?: unknown } | null)[] {
 
 export function seatScenario(
   { seats, rules, spare }: Pick<Scenario, 'seats' | 'rules' | 'spare'>,
-  rulebook = RULEBOOK,
+  rulebook?: Rulebook,
 ): Moderator {
   const changes = { rules: { ...DEFAULT_HOUSE_RULES, ...rules }, spareRoleId: spare ?? null };
   const setup = tableSetup(Object.values(seats), changes, Object.keys(seats));
-  return new Moderator(restore({ setup, events: [], draft: EMPTY_DRAFT }, rulebook));
+  return new Moderator(startGame(setup, rulebook));
 }
 
 export function messageOf(error: unknown): string {

@@ -1,6 +1,6 @@
 import cardSets from './cardSets.json';
 import roles from './roles.json';
-import type { CardSet, Role, Team } from './types';
+import type { CardSet, Role } from './types';
 
 export const ROLES = roles as readonly Role[];
 export const CARD_SETS: readonly CardSet[] = cardSets;
@@ -12,13 +12,6 @@ export const MAX_PLAYERS = 68;
 export const VILLAGER_ID = 'villager';
 export const WEREWOLF_ID = 'werewolf';
 export const SEER_ID = 'seer';
-
-export const TEAM_NAMES: Record<Team, string> = {
-  village: 'Village',
-  werewolf: 'Werewolves',
-  vampire: 'Vampires',
-  neutral: 'Solo',
-};
 
 export type RoleIndex = ReadonlyMap<string, Role>;
 

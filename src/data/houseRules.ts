@@ -1,53 +1,49 @@
+import type { LabelKey } from './messages/en';
+
 export interface RuleChoice<Value> {
-  label: string;
-  hint: string;
+  label: LabelKey;
+  hint: LabelKey;
   /** `summary` stands alone, without the rule's label. */
-  options: readonly { value: Value; label: string; summary: string }[];
+  options: readonly { value: Value; label: LabelKey; summary: LabelKey }[];
 }
 
-function yesOrNo(yes: string, no: string): RuleChoice<boolean>['options'] {
-  return [
-    { value: true, label: 'Yes', summary: yes },
-    { value: false, label: 'No', summary: no },
-  ];
+function yesOrNo(
+  rule: 'firstNightKill' | 'callDeadRoles' | 'guardSelf' | 'tannerEndsGame',
+): RuleChoice<boolean> {
+  return {
+    label: `houseRule.${rule}`,
+    hint: `houseRule.${rule}.hint`,
+    options: [
+      { value: true, label: 'houseRule.yes', summary: `houseRule.${rule}.on` },
+      { value: false, label: 'houseRule.no', summary: `houseRule.${rule}.off` },
+    ],
+  };
 }
 
-export const HOUSE_RULE_WORDS = {
-  firstNightKill: {
-    label: 'Attacks on night 1',
-    hint: 'When off, the pack only meets',
-    options: yesOrNo('Attacks on night 1', 'No attacks on night 1'),
-  },
+export const HOUSE_RULE_CHOICES = {
+  firstNightKill: yesOrNo('firstNightKill'),
   reveal: {
-    label: 'A death reveals',
-    hint: 'What you read out to the table',
+    label: 'houseRule.reveal',
+    hint: 'houseRule.reveal.hint',
     options: [
-      { value: 'role', label: 'Role', summary: 'Deaths reveal the role' },
-      { value: 'team', label: 'Team', summary: 'Deaths reveal the team' },
-      { value: 'none', label: 'Nothing', summary: 'Deaths reveal nothing' },
+      { value: 'role', label: 'houseRule.reveal.role', summary: 'houseRule.reveal.role.summary' },
+      { value: 'team', label: 'houseRule.reveal.team', summary: 'houseRule.reveal.team.summary' },
+      { value: 'none', label: 'houseRule.reveal.none', summary: 'houseRule.reveal.none.summary' },
     ],
   },
-  callDeadRoles: {
-    label: 'Call dead roles',
-    hint: 'When off, roles known to be dead are skipped',
-    options: yesOrNo('Dead roles are called', 'Dead roles are skipped'),
-  },
+  callDeadRoles: yesOrNo('callDeadRoles'),
   witchUses: {
-    label: 'The Witch may',
-    hint: 'Once a game',
+    label: 'houseRule.witchUses',
+    hint: 'houseRule.witchUses.hint',
     options: [
-      { value: 'one', label: 'Save or kill', summary: 'Witch saves or kills' },
-      { value: 'one-each', label: 'Save and kill', summary: 'Witch saves and kills' },
+      { value: 'one', label: 'houseRule.witchUses.one', summary: 'houseRule.witchUses.one.summary' },
+      {
+        value: 'one-each',
+        label: 'houseRule.witchUses.one-each',
+        summary: 'houseRule.witchUses.one-each.summary',
+      },
     ],
   },
-  guardSelf: {
-    label: 'Self-protection',
-    hint: 'A protector may pick themselves',
-    options: yesOrNo('Self-protection allowed', 'No self-protection'),
-  },
-  tannerEndsGame: {
-    label: 'Tanner’s win ends the game',
-    hint: 'When off, the others play on',
-    options: yesOrNo('Tanner ends the game', 'Play on after the Tanner'),
-  },
+  guardSelf: yesOrNo('guardSelf'),
+  tannerEndsGame: yesOrNo('tannerEndsGame'),
 } as const;

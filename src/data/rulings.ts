@@ -1,11 +1,13 @@
-import rulings from './rulings.json';
+import { rulings } from './messages/en/rulings';
+
+type RulingKey = keyof typeof rulings;
 
 /** What Duskcaller decides where the cards are silent. */
-export const RULINGS: {
-  general: { topic: string; text: string }[];
-  roles: { roleIds: string[]; text: string }[];
-} = rulings;
+export const RULINGS = (Object.keys(rulings) as RulingKey[]).map((key) => ({
+  key,
+  roleIds: key.replace('ruling.', '').split('+'),
+}));
 
-export function rulingsFor(roleId: string): string[] {
-  return RULINGS.roles.filter(({ roleIds }) => roleIds.includes(roleId)).map(({ text }) => text);
+export function rulingsFor(roleId: string): RulingKey[] {
+  return RULINGS.filter(({ roleIds }) => roleIds.includes(roleId)).map(({ key }) => key);
 }

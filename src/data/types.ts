@@ -31,8 +31,6 @@ export interface RoleNeed {
 export interface Role {
   id: string;
   name: string;
-  /** The name takes no article: Cupid, not the Cupid. */
-  properName?: boolean;
   team: Team;
   weight: number;
   /** The place of the role's own call; for a pack wolf without one, the pack's. */

@@ -2,17 +2,37 @@
 import { BUNDLED_ROLES, WEREWOLF_ID } from '../data/catalog';
 import type { Role } from '../data/types';
 import { copiesIn, unmetNeeds } from './deck/cards';
-import { scriptFor, type Step } from './game/night';
-import { bareName, theRole } from './game/phrases';
+import { phraseOf } from './game/naming';
+import { callTitle, eyesLine, wakeOrder, type RoleCall } from './game/night';
 import type { Call, Power } from './game/powers';
 import { DEFAULT_HOUSE_RULES, type HouseRules } from './game/record';
+import type { Message } from './messages/message';
+import { paragraph, phrase, type Phrase } from './messages/phrase';
 import { drawOne, type Random } from './random';
 import { RULEBOOK } from './rulebook';
-import type { NightOrderEntry, RoleScript } from './view/types';
-import { capitalized, listOf } from './wording';
 
-function stepsOf(roles: readonly Role[]): Step[] {
-  return scriptFor(roles, BUNDLED_ROLES, RULEBOOK, DEFAULT_HOUSE_RULES);
+/** A role's part in the night, for the role guide. */
+export interface RoleScript {
+  /** "With the pack every night" */
+  wakes: Phrase;
+  /** Its night calls, then what the board asks about it. `say` is null where no set words are read. */
+  calls: { say: Phrase | null; signal: Phrase }[];
+}
+
+export interface NightOrderEntry {
+  roleId: string;
+  /** "Werewolves" */
+  title: Phrase;
+  firstNightOnly: boolean;
+}
+
+function callsOf(roles: readonly Role[]): RoleCall[] {
+  return wakeOrder(roles, BUNDLED_ROLES, RULEBOOK, DEFAULT_HOUSE_RULES);
+}
+
+/** For messages that name this role and no player. */
+function aboutRole(role: Role, message: Message): Phrase {
+  return phraseOf({ roles: new Map([[role.id, role]]), state: { players: [] } }, message);
 }
 
 function powersOf(roles: readonly Role[]): Power[] {
@@ -23,42 +43,47 @@ function isFirstNightOnly({ nights }: Call): boolean {
   return nights?.every((night) => night === 1) === true;
 }
 
-function whenCalled(powers: readonly Power[]): string {
-  const pack = powers.find(({ call }) => call?.sharedAs);
+function whenCalled(powers: readonly Power[]): Phrase | null {
+  const hunts = powers.find(({ call }) => call?.sharedAs);
+  const pack = hunts ? (hunts.wakes ? 'packAtTimes' : 'pack') : 'alone';
   const own = powers.findLast(({ call }) => call && !call.sharedAs)?.call;
-  const nights = own?.nights
-    ? `on ${own.nights.length > 1 ? 'nights' : 'night'} ${listOf(own.nights.map(String))}`
-    : 'every night';
-  if (!pack) return own ? nights : '';
-  return `with the pack ${pack.wakes ? 'on some nights' : 'every night'}${own ? `, and alone ${nights}` : ''}`;
+  if (own?.nights) return phrase(`wakes.${pack}.on`, { nights: own.nights });
+  if (own) return phrase(`wakes.${pack}.always`);
+  return pack === 'alone' ? null : phrase(`wakes.${pack}`);
 }
 
-function whenUncalled(role: Role): string {
-  if (powersOf([role]).some((power) => power.question ?? power.dayChoice))
-    return 'never called; the board asks when it matters';
-  return role.mechanisms.includes('convert') ? 'only at the call of a role that it has taken over' : 'never';
+function whenUncalled(role: Role): Phrase {
+  if (powersOf([role]).some((power) => power.question ?? power.dayChoice)) return phrase('wakes.asked');
+  return phrase(role.mechanisms.includes('convert') ? 'wakes.asHeir' : 'wakes.never');
 }
 
 export function roleScript(role: Role): RoleScript {
   const powers = powersOf([role]);
-  const atNight = stepsOf([role]).map(({ title, call }) => ({
-    say: `${title}, open your eyes. ${call.say}`.trim(),
-    signal: call.hint,
+  const atNight = callsOf([role]).map((called) => ({
+    say: paragraph(
+      [eyesLine(called, 'open'), called.call.say].flatMap((line) =>
+        line ? aboutRole(called.role, line) : [],
+      ),
+    ),
+    signal: { key: called.call.hint },
   }));
   const asked = powers
     .flatMap(({ question }) => question ?? [])
-    .map(({ sayTo, hint }) => ({
-      say: sayTo?.(bareName(role)) ?? null,
-      signal: `${capitalized(theRole(role))} ${hint}`,
+    .map(({ address, guide }) => ({
+      // The role's name stands in for the player's.
+      say: address
+        ? { key: address, args: { actor: phrase('grammar.bareRole', { role }) }, aloud: true as const }
+        : null,
+      signal: { key: guide, args: { role } },
     }));
-  return { wakes: capitalized(whenCalled(powers) || whenUncalled(role)), calls: [...atNight, ...asked] };
+  return { wakes: whenCalled(powers) ?? whenUncalled(role), calls: [...atNight, ...asked] };
 }
 
 export function nightOrder(roles: readonly Role[]): NightOrderEntry[] {
-  return stepsOf(roles).map(({ role, title, call }) => ({
-    roleId: role.id,
-    title,
-    firstNightOnly: isFirstNightOnly(call),
+  return callsOf(roles).map((called) => ({
+    roleId: called.role.id,
+    title: aboutRole(called.role, callTitle(called)),
+    firstNightOnly: isFirstNightOnly(called.call),
   }));
 }
 

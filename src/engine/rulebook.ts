@@ -2,7 +2,7 @@ import type { Role } from '../data/types';
 import type { Power, Rulebook } from './game/powers';
 import * as marks from './marks';
 import { customPowers } from './mechanisms/custom';
-import { remembered } from './memo';
+import { memoized } from './memo';
 import * as roleFiles from './roles';
 
 const bundled = new Map(Object.values(roleFiles).map(({ id, powers }) => [id, powers]));
@@ -12,7 +12,7 @@ const custom = new WeakMap<Role, Power[]>();
 export const RULEBOOK: Rulebook = {
   powersOf(role) {
     const rules = role.custom;
-    return rules ? remembered(custom, role, () => customPowers(role, rules)) : (bundled.get(role.id) ?? []);
+    return rules ? memoized(custom, role, () => customPowers(role, rules)) : (bundled.get(role.id) ?? []);
   },
   marks: new Map(Object.values(marks).map((rule) => [rule.kind, rule])),
 };

@@ -3,7 +3,7 @@ import type { MessageKey } from '../data/messages/en';
 import type { Role } from '../data/types';
 import { inEnglish } from '../engine/messages/render';
 
-/** A phrase in the app's language. */
+/** A phrase in words. */
 export function words(said: Phrase): string {
   return inEnglish(said);
 }
@@ -13,9 +13,9 @@ export function t<Key extends MessageKey>(...keyAndArguments: KeyAndArguments<Ke
 }
 
 export function roleName(role: Role): string {
-  return role.name;
+  return t('grammar.role', { role });
 }
 
 export function roleDescription(role: Role): string {
-  return role.description;
+  return t('grammar.description', { role });
 }

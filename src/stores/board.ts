@@ -1,17 +1,18 @@
 // How the board is being looked at. `viewpoints.ts` saves the part that outlasts a restart.
 import { create } from 'zustand';
-import type { Command, Correction } from '../engine';
+import type { Command, Correction, PlayerId } from '../engine';
+import type { BoardView } from '../engine/view/types';
 import type { Viewpoint } from '../services/storage/types';
 import { isLookingBack, useLiveGame } from './liveGame';
 
 /** A correction that changes the game, and so is forecast before it is made. */
-export type Ruling = Exclude<Correction, { type: 'rename' | 'note' }>;
+export type GameCorrection = Exclude<Correction, { type: 'rename' | 'note' }>;
 
 export type BoardSheet =
   | { kind: 'menu' | 'log' | 'whosWho' | 'clock' | 'endDay' }
-  | { kind: 'player' | 'rename' | 'changeRole' | 'swapRoles'; seat: number }
-  | { kind: 'note'; seat: number | null }
-  | { kind: 'ruling'; ruling: Ruling }
+  | { kind: 'player' | 'rename' | 'changeRole' | 'swapRoles'; player: PlayerId }
+  | { kind: 'note'; player: PlayerId | null }
+  | { kind: 'correction'; correction: GameCorrection }
   | { kind: 'reopen'; command: Command }
   | { kind: 'rewind'; actionId: number; title: string; message: string };
 
@@ -41,8 +42,12 @@ export function act(command: Command): void {
   useBoard.setState({ refusal: useLiveGame.getState().send(command) });
 }
 
-export function isVeiled({ hidden, peeking }: BoardStore): boolean {
-  return hidden && !peeking;
+export function viewerOf({ hidden, peeking }: BoardStore): BoardView['viewer'] {
+  return hidden && !peeking ? 'table' : 'moderator';
+}
+
+export function undo(): void {
+  act({ type: 'undo', publicOnly: viewerOf(useBoard.getState()) === 'table' });
 }
 
 export function hideSecrets(hidden: boolean): void {

@@ -1,4 +1,4 @@
-import { boardView, type Game } from '../engine';
+import { viewFor, type Game } from '../engine';
 import { isClockEvent } from '../engine/game/history';
 import type { GameMoment, Timer } from '../engine/timer/timer';
 import type { BoardView } from '../engine/view/types';
@@ -13,7 +13,7 @@ function floorOf({ prompt, day }: BoardView): GameMoment['floor'] {
 
 function momentOf(game: Game | null): GameMoment | null {
   if (!game) return null;
-  const board = boardView(game);
+  const board = viewFor(game, 'moderator');
   const { phase, round, day } = board;
   if (phase === 'over') return null;
   return {

@@ -1,11 +1,11 @@
 import { create } from 'zustand';
-import { boardView, play, resumeGame, startGame, summarize, type Game } from '../engine';
+import { play, resumeGame, startGame, summarize, viewFor, type Game } from '../engine';
 import type { Command } from '../engine/game/commands';
 import type { GameSetup } from '../engine/game/record';
 import { services } from '../services';
 import { toast } from '../services/feedback/toast';
 import { saveChange, unsavedChanges } from '../services/storage/saveQueue';
-import { t } from '../services/words';
+import { t, words } from '../services/words';
 
 interface LiveGameStore {
   /** The game on the board: the one in play, or a past one that is being looked at. */
@@ -56,7 +56,7 @@ export const useLiveGame = create<LiveGameStore>((set, get) => {
       const now = new Date().toISOString();
       const { game, refusal } = play(before, command, now);
       if (game !== before) keep(game, now, !isLookingBack(get()));
-      return refusal;
+      return refusal && words(refusal);
     },
 
     begin: (setup) => keep(startGame(setup), setup.startedAt, true),
@@ -65,7 +65,7 @@ export const useLiveGame = create<LiveGameStore>((set, get) => {
       try {
         const game = [get().inPlay, get().game].find((held) => held?.setup.id === id) ?? (await loadGame(id));
         // Damage that only shows when the game is drawn must surface here, not at every start.
-        const over = boardView(game).phase === 'over';
+        const over = viewFor(game, 'moderator').phase === 'over';
         const other = get().inPlay === game ? null : get().inPlay;
         set({ game, inPlay: over ? other : game });
         return true;

@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 import { shallow } from 'zustand/vanilla/shallow';
-import { boardView, type Game } from '../engine';
+import { viewFor, type Game } from '../engine';
 import type { BoardView } from '../engine/view/types';
 import { saveChange } from '../services/storage/saveQueue';
 import type { Viewpoint } from '../services/storage/types';
@@ -26,7 +26,7 @@ export function saveViewpoint(): void {
   const { game } = useLiveGame.getState();
   if (!game) return;
   const key = game.setup.id;
-  if (boardView(game).phase === 'over') return forgetViewpoint(key);
+  if (viewFor(game, 'moderator').phase === 'over') return forgetViewpoint(key);
   const { saved } = useViewpoints.getState();
   const value = viewpointOf(useBoard.getState());
   if (shallow(value, saved.get(key) ?? viewpointOf(useBoard.getInitialState()))) return;
@@ -40,7 +40,7 @@ function isDaylight({ phase, round, prompt }: BoardView): boolean {
 }
 
 function showAnotherGame(game: Game): void {
-  const board = boardView(game);
+  const board = viewFor(game, 'moderator');
   const saved = useViewpoints.getState().saved.get(game.setup.id);
   const hidden = saved?.hidden || (useSettings.getState().hideAtDaybreak && isDaylight(board));
   const announced = board.phase === 'over';
@@ -58,7 +58,8 @@ function followMove(board: BoardView, before: BoardView): void {
 
 export function followGameOnBoard(game: Game | null, before: Game | null): void {
   if (!game) return closeSheets();
-  if (game.setup.id === before?.setup.id) followMove(boardView(game), boardView(before));
+  if (game.setup.id === before?.setup.id)
+    followMove(viewFor(game, 'moderator'), viewFor(before, 'moderator'));
   else showAnotherGame(game);
   saveViewpoint();
 }

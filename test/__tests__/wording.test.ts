@@ -1,14 +1,14 @@
+import { inWords } from '../../scripts/inWords';
 import { readScenario } from '../../scripts/scenario/format';
 import { playPhase } from '../../scripts/scenario/phase';
 import { seatScenario } from '../../scripts/scenario/run';
 import { ROLES } from '../../src/data/catalog';
-import { logOf } from '../../src/engine';
-import { bareName } from '../../src/engine/game/phrases';
+import { DAY_OPTIONS, logFor } from '../../src/engine';
 import { SCENARIOS } from '../scenarioGames';
 import { expectPrintout, readPrintout } from '../printouts/printout';
 
 const roleNames = new RegExp(
-  `(?:(?:the|a) )?\\b(?:${ROLES.map(bareName)
+  `(?:(?:the|a) )?\\b(?:${ROLES.map(({ name }) => name.replace(/^The /, ''))
     .sort((a, b) => b.length - a.length)
     .join('|')})\\b`,
   'g',
@@ -34,10 +34,11 @@ function wordsOn({ prompt, tiles, ending }) {
     ...[...prompt.say, prompt.sayAfter]
       .filter((text) => text && !text.startsWith('In play'))
       .map((text) => `aloud: ${text}`),
-    ...prompt.secrets.map((secret) => `private: ${line(secret)}`),
-    ...prompt.signals.map(({ icon, gesture, meaning }) => `signal: ${drawn(icon)}${gesture}: ${meaning}`),
+    ...prompt.notes.map((secret) => `private: ${line(secret)}`),
+    ...prompt.gestures.map(({ icon, gesture, meaning }) => `signal: ${drawn(icon)}${gesture}: ${meaning}`),
     ...prompt.options.map(
-      ({ icon, label, secret }) => `option: ${icon ? drawn(icon) : ''}${label}${secret ? ' (secret)' : ''}`,
+      ({ id, icon, label }) =>
+        `option: ${icon ? drawn(icon) : ''}${label}${prompt.kind !== 'opening' && !DAY_OPTIONS.includes(id) ? ' (secret)' : ''}`,
     ),
   ];
 }
@@ -48,7 +49,10 @@ function wordsOf(input) {
   for (const plan of scenario.play) playPhase(moderator, plan);
   const name = `\\b(?:${Object.keys(scenario.seats).join('|')})\\b`;
   const players = new RegExp(`${name}(?:(?:, | and )${name})*`, 'g');
-  const log = logOf(moderator.game).map((entry) => `${entry.secret ? 'private' : 'log'}: ${line(entry)}`);
+  const [all, heard] = ['moderator', 'table'].map((viewer) =>
+    inWords(logFor(moderator.game, viewer)).map(line),
+  );
+  const log = all.map((text) => `${heard.includes(text) ? 'log' : 'private'}: ${text}`);
   return [...new Set([...moderator.seen.flatMap(wordsOn), ...log])].map((text) =>
     text
       .replace(players, (names) => (names.includes(' ') ? 'THEY' : 'P'))

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { PLAYED_AT } from '../../scripts/tableSetup';
-import { boardView, play, startGame } from '../../src/engine';
+import { play, startGame, viewFor } from '../../src/engine';
 import { setupFor } from '../storage/samples';
 import { Board } from './board';
 import { expect, expectAccessible, openApp, openTab, test } from './fixtures';
@@ -14,10 +14,10 @@ const villagers = (count: number) => Array<string>(count).fill('villager');
 async function firstDay(page: Page, roles: string[]) {
   const board = new Board(page);
   let game = startGame(setupFor({ roles, names: NAMES }));
-  while (boardView(game).phase !== 'day') {
-    const { id, role, pick } = boardView(game).prompt!;
-    const seats = role?.id === 'cupid' && pick ? [0, 1] : undefined;
-    game = play(game, { type: 'answer', promptId: id, seats }, PLAYED_AT).game;
+  while (viewFor(game, 'moderator').phase !== 'day') {
+    const { id, role, pick } = viewFor(game, 'moderator').prompt!;
+    const players = role?.id === 'cupid' && pick ? [0, 1] : undefined;
+    game = play(game, { type: 'answer', promptId: id, players }, PLAYED_AT).game;
   }
   await openApp(page);
   await storeGame(page, game);

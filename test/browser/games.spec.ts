@@ -57,7 +57,7 @@ test('a force-quit reopens on the same step with every choice, also after writes
   await expect(board.step).toContainText('Seer');
   await board.passUntil('Day 1');
   await expect(board.button(/, dead/)).toHaveCount(0);
-  await sendCommand(page, { type: 'note', seat: null, text: 'Gus is too quiet' });
+  await sendCommand(page, { type: 'note', player: null, text: 'Gus is too quiet' });
   await board.endDay();
   await board.next();
   await board.pick('Ed');
@@ -92,7 +92,7 @@ test('a new game leaves the unfinished one in the Game tab', async ({ page }) =>
 test('past games show wins by team, and a shared photo goes with the last of its games', async ({ page }) => {
   const board = new Board(page);
   await startGameWith(page, { ...TABLE, faces: 2 });
-  await sendCommand(page, { type: 'eliminate', seat: 0, quietly: true });
+  await sendCommand(page, { type: 'eliminate', player: 0, quietly: true });
   await board.press('Play again');
   await tap(page, 'Begin');
   await sendCommand(page, { type: 'endEarly' });

@@ -1,12 +1,13 @@
 import type { Page } from '@playwright/test';
 import { nightOrder } from '../../src/engine';
+import { inEnglish } from '../../src/engine/messages/render';
 import type { Random } from '../../src/engine/random';
 import { Board } from './board';
+import { FastDriver, type ScreenSnapshot } from './fastDriver';
 import { expect, test } from './fixtures';
 import { casts, diceFor, numbered, sized, tableFor } from './proofs';
 import { sendCommand, startGameWith } from './tables';
 import { isOver, nextTap } from './tapBot';
-import { FastDriver, type ScreenSnapshot } from './fastDriver';
 
 const CASTS = casts(10).slice(...sized({ quick: [2, 3], full: [0] }));
 /** The last role to stir does so on the third night. */
@@ -56,13 +57,13 @@ for (const [at, cast] of CASTS.entries()) {
       await noisesSince(page);
       const seats = type === 'revive' ? table.roles : cast;
       const heard = await overhear(driver, dice, async () => {
-        for (const seat of seats.keys()) await sendCommand(page, { type, seat, quietly: true });
+        for (const seat of seats.keys()) await sendCommand(page, { type, player: seat, quietly: true });
       });
 
       const [plainTap] = heard.Nightfall!;
       expect(plainTap).toMatch(/^buzz \d+$/);
       expect(Object.entries(heard).filter(([, taps]) => taps.some((tap) => tap !== plainTap))).toEqual([]);
-      expect(nightOrder(cast).filter(({ title }) => !heard[title])).toEqual([]);
+      expect(nightOrder(cast).filter(({ title }) => !heard[inEnglish(title)])).toEqual([]);
     }
   });
 }

@@ -14,10 +14,12 @@ const rgb = (hex: string) => [1, 3, 5].map((at) => parseInt(hex.slice(at, at + 2
 const ROLE_WORDS = `\\b(${ROLES.map(({ name }) => name).join('|')})s?\\b|[Ww]ol(f|ves)|[Vv]ampire`;
 const GIVEAWAYS = [ROLE_WORDS, ...Object.values(teamColors).map(rgb), ', awake|, barred'].join('|');
 
-/** Reads the markup, so labels count, and so does whatever a sheet covers. */
+/** Reads the markup, so labels count, and so does whatever a sheet covers. What the table is told is no secret. */
 function giveawayIn(page: Page) {
   return page.evaluate((pattern) => {
-    const markup = document.getElementById('root')!.innerHTML;
+    const markup = document
+      .getElementById('root')!
+      .innerHTML.replace(/“[^”]*”|is exposed as [^.]*|werewolves’ side is out/g, '');
     const at = markup.search(new RegExp(pattern));
     return at < 0 ? null : markup.slice(Math.max(0, at - 200), at + 100);
   }, GIVEAWAYS);

@@ -197,7 +197,7 @@ test('Play again scans cards alone, and says whose is next', async ({ page }) =>
 
   await scanCards(FIVE_ROLES);
   await tap(page, 'Begin');
-  expect(await sendCommand(page, { type: 'eliminate', seat: 0, quietly: true })).toBeNull();
+  expect(await sendCommand(page, { type: 'eliminate', player: 0, quietly: true })).toBeNull();
   await restart(page);
   await openTab(page, 'Game');
   await tap(page, 'Play again');

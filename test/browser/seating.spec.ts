@@ -128,8 +128,8 @@ test('Tap count: Play again keeps deck, names, faces and seats, and reaches nigh
     'villager',
   ];
   await startGameWith(page, { roles, names: SEVEN_NAMES, faces: 3 });
-  await sendCommand(page, { type: 'rename', seat: 1, name: 'Benji' });
-  await sendCommand(page, { type: 'eliminate', seat: 1, quietly: true });
+  await sendCommand(page, { type: 'rename', player: 1, name: 'Benji' });
+  await sendCommand(page, { type: 'eliminate', player: 1, quietly: true });
   await sendCommand(page, { type: 'endEarly' });
 
   await board.press('Play again');

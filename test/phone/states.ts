@@ -1,5 +1,5 @@
 // States of the stores, for `launch({ prepare })`.
-import { boardView } from '../../src/engine';
+import { viewFor } from '../../src/engine';
 import { newSeating } from '../../src/engine/seating/deal';
 import { useBuilder } from '../../src/stores/builder';
 import { useCustomRoles } from '../../src/stores/customRoles';
@@ -54,7 +54,7 @@ const send = (command) => expect(useLiveGame.getState().send(command)).toBeNull(
 function gameAt(wanted: string, table = { roles: ROLES, names: NAMES }) {
   useLiveGame.getState().begin(setupFor(table));
   const reached = ({ role, kind }) => role?.id === wanted || kind === wanted;
-  while (!reached(boardView(game()).prompt)) send(answerTo(game()));
+  while (!reached(viewFor(game(), 'moderator').prompt)) send(answerTo(game()));
 }
 
 export const opening = () => gameAt('opening');

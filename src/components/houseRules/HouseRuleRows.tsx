@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import type { RuleChoice } from '../../data/houseRules';
 import { HOUSE_RULES, type RuleKey, type RuleValue } from '../../engine/houseRules';
+import { t } from '../../services/words';
 import { setHouseRule } from '../../stores/houseRules';
 import { useSettings } from '../../stores/settings';
 import { RowsCard, Segmented, SwitchRow } from '../kit';
@@ -9,7 +10,9 @@ const ALL_RULES = Object.keys(HOUSE_RULES) as RuleKey[];
 
 function RuleRow({ rule }: { rule: RuleKey }): ReactElement {
   const value = useSettings((settings) => settings.houseRules[rule]);
-  const { options, ...words }: RuleChoice<RuleValue> = HOUSE_RULES[rule];
+  const choice: RuleChoice<RuleValue> = HOUSE_RULES[rule];
+  const words = { label: t(choice.label), hint: t(choice.hint) };
+  const options = choice.options.map((option) => ({ value: option.value, label: t(option.label) }));
   return typeof value === 'boolean' ? (
     <SwitchRow {...words} value={value} onChange={(next) => setHouseRule(rule, next)} />
   ) : (

@@ -2,11 +2,10 @@ import type { ReactElement, ReactNode } from 'react';
 import { PixelRatio, StyleSheet } from 'react-native';
 import { rulingsFor } from '../../data/rulings';
 import type { Role } from '../../data/types';
-import { roleScript } from '../../engine';
+import { roleScript, type RoleScript } from '../../engine';
 import { PRINTED_SETS } from '../../engine/catalog';
 import { signed } from '../../engine/deck';
-import type { RoleScript } from '../../engine/view/types';
-import { roleDescription, roleName, t } from '../../services/words';
+import { roleDescription, roleName, t, words } from '../../services/words';
 import { colors, space, teamColors } from '../../theme';
 import { RoleCard } from '../cards';
 import { Icon, ReadAloudCard, Row, SecretCard, Section, Sheet, Tag, Text } from '../kit';
@@ -50,15 +49,15 @@ export function RoleSheet({ role, footer, onClose }: Props): ReactElement {
         <Tag icon="speedometer" label={t(`roleScreens.effort.${role.difficulty}`)} />
       </Row>
       <Section title={t('roleScreens.whenItWakes')}>
-        <Point icon="weather-night" text={script.wakes} />
+        <Point icon="weather-night" text={words(script.wakes)} />
       </Section>
-      {script.calls.map((call) => (
-        <Call key={call.say ?? call.signal} {...call} />
+      {script.calls.map((call, at) => (
+        <Call key={at} {...call} />
       ))}
       {rulings.length > 0 && (
         <Section title={t('roleScreens.rulings')} hint={t('roleScreens.rulingsHint')}>
           {rulings.map((ruling) => (
-            <Point key={ruling} icon="gavel" text={ruling} />
+            <Point key={ruling} icon="gavel" text={t(ruling)} />
           ))}
         </Section>
       )}
@@ -67,14 +66,14 @@ export function RoleSheet({ role, footer, onClose }: Props): ReactElement {
 }
 
 function Call({ say, signal }: RoleScript['calls'][number]): ReactElement | null {
-  const hint = signal ? (
+  const hint = (
     <SecretCard compact>
-      <Text>{signal}</Text>
+      <Text>{words(signal)}</Text>
     </SecretCard>
-  ) : null;
+  );
   if (say === null) return hint;
   return (
-    <ReadAloudCard words={say} compact>
+    <ReadAloudCard words={words(say)} compact>
       {hint}
     </ReadAloudCard>
   );

@@ -1,11 +1,13 @@
-import { drawSpareCard, houseRulesFor, nightOrder, roleScript } from '..';
+import { inWords } from '../../../scripts/inWords';
 import { BUNDLED_ROLES, ROLES } from '../../data/catalog';
+import { drawSpareCard, houseRulesFor, nightOrder, roleScript } from '..';
 import { seededRandom } from '../random';
+import { RULEBOOK } from '../rulebook';
 
 const roles = (ids) => ids.split(' ').map((id) => BUNDLED_ROLES.get(id));
 
 test('the night order has one call for the pack, and none for a role that sleeps', () => {
-  expect(nightOrder(roles('seer wolf-cub hunter werewolf mason'))).toEqual([
+  expect(inWords(nightOrder(roles('seer wolf-cub hunter werewolf mason')))).toEqual([
     { roleId: 'mason', title: 'Masons', firstNightOnly: true },
     { roleId: 'werewolf', title: 'Werewolves', firstNightOnly: false },
     { roleId: 'seer', title: 'Seer', firstNightOnly: false },
@@ -23,6 +25,11 @@ test('the catalog and the role files agree on who wakes, and when', () => {
   }
 });
 
+test('a role’s calls have names that tell them apart in a saved game', () => {
+  const namesOf = (role) => RULEBOOK.powersOf(role).flatMap(({ call }) => (call ? [call.name] : []));
+  expect(ROLES.filter((role) => new Set(namesOf(role)).size < namesOf(role).length)).toEqual([]);
+});
+
 test.each([
   ['villager', 'Never'],
   ['seer', 'Every night'],
@@ -34,11 +41,11 @@ test.each([
   ['mason', 'On night 1'],
   ['apprentice-seer', 'Only at the call of a role that it has taken over'],
 ])('the guide says when the %s wakes', (id, wakes) => {
-  expect(roleScript(BUNDLED_ROLES.get(id)).wakes).toBe(wakes);
+  expect(inWords(roleScript(BUNDLED_ROLES.get(id))).wakes).toBe(wakes);
 });
 
 test('the guide has the words and the hint for a role that is asked, not called', () => {
-  expect(roles('hunter martyr').flatMap((role) => roleScript(role).calls)).toEqual([
+  expect(roles('hunter martyr').flatMap((role) => inWords(roleScript(role)).calls)).toEqual([
     {
       say: 'Silence, please. Hunter, you may take one player with you. Point to them now.',
       signal: 'The Hunter chooses now. Tap the player they point to.',

@@ -14,5 +14,5 @@ test.each([
 test('a house rule is summed up by the option in force', () => {
   for (const [key, { options }] of Object.entries(HOUSE_RULES))
     for (const { value, summary } of options)
-      expect(summaryOf({ ...DEFAULT_HOUSE_RULES, [key]: value }, key)).toBe(summary);
+      expect(summaryOf({ ...DEFAULT_HOUSE_RULES, [key]: value }, key)).toEqual({ key: summary });
 });

@@ -1,28 +1,47 @@
+import type { PlayerId, SeatSetup } from './record';
+
+/** Confirms the draft. With `optionId` or `players`, it takes those at once. */
+export interface AnswerCommand {
+  type: 'answer';
+  optionId?: string;
+  players?: PlayerId[];
+  /** For an accusation. */
+  accuser?: PlayerId;
+}
+
 /** Taps on the open prompt. Each names that prompt, so a stale tap is refused. */
 export type PromptCommand = { promptId: string } & (
-  | { type: 'tapSeat'; seat: number }
+  | { type: 'tapPlayer'; player: PlayerId }
   | { type: 'chooseOption'; optionId: string | null }
   | { type: 'countHands'; hands: number }
-  /** Confirms the draft; with `optionId`, takes that option at once. */
-  | { type: 'answer'; optionId?: string; seats?: number[] }
+  | AnswerCommand
 );
 
 /** The moderator's last word. With `quietly`, a departure sets nothing off. */
 export type Correction =
-  | { type: 'rename'; seat: number; name: string }
-  | { type: 'changeRole'; seat: number; roleId: string }
-  | { type: 'swapRoles'; seat: number; other: number }
-  | { type: 'eliminate'; seat: number; quietly: boolean }
-  | { type: 'sendHome'; seat: number; quietly: boolean }
-  | { type: 'revive'; seat: number }
-  | { type: 'note'; seat: number | null; text: string }
+  | { type: 'rename'; player: PlayerId; name: string }
+  | { type: 'changeRole'; player: PlayerId; roleId: string }
+  | { type: 'swapRoles'; player: PlayerId; other: PlayerId }
+  | { type: 'eliminate'; player: PlayerId; quietly: boolean }
+  | { type: 'sendHome'; player: PlayerId; quietly: boolean }
+  | { type: 'revive'; player: PlayerId }
+  | { type: 'note'; player: PlayerId | null; text: string }
   | { type: 'endEarly' };
+
+export type SeatingChange =
+  /** Seats a latecomer, next clockwise from `after`. */
+  | { type: 'join'; seat: SeatSetup & { roleId: string }; after: PlayerId }
+  | { type: 'changeChairs'; player: PlayerId; other: PlayerId };
 
 export type Command =
   | PromptCommand
   | Correction
+  | SeatingChange
   | { type: 'dayClockRanOut' }
-  /** Clears the draft if there is one; otherwise takes back the last action of this phase. */
-  | { type: 'undo' }
+  /**
+   * Clears the draft if there is one; otherwise takes back the last action of this phase.
+   * With `publicOnly`, it refuses to take back what a board with secrets hidden does not show.
+   */
+  | { type: 'undo'; publicOnly?: boolean }
   /** Returns to the moment before this action. */
   | { type: 'rewind'; actionId: number };

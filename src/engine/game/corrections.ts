@@ -1,133 +1,106 @@
-import { inEnglish } from '../messages/render';
-import { characterCount, cleanText, nameProblem, seatName } from '../names';
-import { takeOut } from './attacks';
-import type { Correction } from './commands';
+import { roleOf } from '../../data/catalog';
 import type { Role } from '../../data/types';
-import type { Cause } from './facts';
+import { phrase, type Phrase } from '../messages/phrase';
+import { characterCount, cleanText, nameProblem, seatName } from '../names';
+import type { Correction } from './commands';
+import type { GameContext } from './context';
+import { NO_CARD, type Harm } from './facts';
 import { removeMarks } from './marking';
-import { theRole, who } from './phrases';
-import type { Table } from './powers';
-import { isAlive, roleAt, seatAt, undealt } from './seats';
-import { cardOf } from './state';
-import { isNight, now } from './time';
-import { endGame } from './winning';
+import { isKnownOut, playerOf, undealt } from './players';
+import type { PlayerId } from './record';
+import { takeOut } from './resolver';
+import { cardOf, type Player } from './state';
 
 const MAX_NOTE_LENGTH = 280;
 
-const BY_MODERATOR: Cause = { kind: 'fate', by: null, roleId: null, blame: null };
+const BY_MODERATOR: Harm = { kind: 'fate', cause: NO_CARD, blame: null };
 
-function rename(table: Table, seat: number, raw: string): string | null {
-  const name = seatName(raw, seat);
-  const others = table.state.seats.filter((_, other) => other !== seat).map((player) => player.name);
-  const problem = nameProblem(name, others);
-  const old = seatAt(table, seat).name;
-  if (!problem && name !== old) {
-    table.record({
-      kind: 'changed',
-      seat,
-      to: { name },
-      text: `${old} is now called ${who(seat)}.`,
-      icon: 'pencil',
-      open: true,
-    });
-  }
-  return problem && inEnglish(problem);
+function rename(game: GameContext, player: PlayerId, raw: string): Phrase | null {
+  const { players, chairs } = game.state;
+  const name = seatName(raw, chairs.indexOf(player));
+  const problem = nameProblem(
+    name,
+    players.filter(({ id }) => id !== player).map((other) => other.name),
+  );
+  const oldName = playerOf(game, player).name;
+  if (!problem && name !== oldName) game.record({ kind: 'renamed', player, name, oldName });
+  return problem;
 }
 
-function note(table: Table, seat: number | null, raw: string): string | null {
+function note(game: GameContext, player: PlayerId | null, raw: string): Phrase | null {
   const text = cleanText(raw);
-  if (text === '') return 'Write the note first.';
-  if (characterCount(text) > MAX_NOTE_LENGTH) return `Keep a note to ${MAX_NOTE_LENGTH} characters.`;
-  table.record({ kind: 'note', seat, text: seat === null ? text : `${who(seat)}: ${text}` });
+  if (text === '') return phrase('refusal.emptyNote');
+  if (characterCount(text) > MAX_NOTE_LENGTH) return phrase('refusal.longNote', { count: MAX_NOTE_LENGTH });
+  game.record({ kind: 'note', player, text });
   return null;
 }
 
 /** Withdraws the questions and banked wins that rested on a mistake. A win that still holds is claimed again. */
-function withdraw(table: Table, seat: number): void {
-  const { tasks, banked } = table.state;
-  for (const task of tasks) if (task.seat === seat) table.record({ kind: 'dismissed', id: task.id });
-  table.record({ kind: 'banked', wins: banked.filter((win) => !win.seats.includes(seat)) });
+function withdraw(game: GameContext, player: PlayerId): void {
+  const { tasks, banked } = game.state;
+  for (const task of tasks) if (task.cause.by === player) game.record({ kind: 'dismissed', id: task.id });
+  if (banked.some((win) => win.players.includes(player))) game.record({ kind: 'unbanked', player });
 }
 
-function recast(table: Table, seat: number, role: Role): void {
-  withdraw(table, seat);
-  const text = `Corrected: ${who(seat)} is ${theRole(role)}, not ${theRole(roleAt(table, seat))}.`;
-  table.record({
-    kind: 'changed',
-    seat,
-    to: { ...cardOf(role), dealtRoleId: role.id, gained: [] },
-    text,
-    roleId: role.id,
-  });
+function recast(game: GameContext, { id, roleId }: Player, role: Role): void {
+  withdraw(game, id);
+  game.record({ kind: 'corrected', player: id, card: cardOf(role), wrongRoleId: roleId });
 }
 
-function revive(table: Table, seat: number): void {
-  const { life, death } = seatAt(table, seat);
-  const announced = life === 'left' || !isNight(table) || death?.tick !== now(table);
-  const text = `${who(seat)} is back in the game.`;
-  withdraw(table, seat);
-  removeMarks(table, (mark) => mark.by === seat && mark.posthumous);
-  table.record({ kind: 'revived', seat, text, ...(announced ? { say: text, open: true } : { aside: true }) });
+function revive(game: GameContext, player: Player): void {
+  const { id } = player;
+  withdraw(game, id);
+  removeMarks(game, ({ cause }) => cause.by === id && cause.death === id);
+  game.record({ kind: 'revived', player: id, announced: isKnownOut(game, player) });
 }
 
 function alterPlayer(
-  table: Table,
+  game: GameContext,
   correction: Exclude<Correction, { type: 'rename' | 'note' | 'endEarly' }>,
-): string | null {
-  const { seat } = correction;
-  const held = roleAt(table, seat);
+): Phrase | null {
+  const player = playerOf(game, correction.player);
+  const { name, life, roleId } = player;
   switch (correction.type) {
     case 'changeRole': {
-      const role = table.roles.get(correction.roleId);
-      if (!role) return 'That role is not part of this game.';
-      if (role === held) return `${who(seat)} is already ${theRole(role)}.`;
-      recast(table, seat, role);
+      const role = game.roles.get(correction.roleId);
+      if (!role) return phrase('refusal.unknownRole');
+      if (role.id === roleId) return phrase('barred.hasRole', { player: name, role });
+      recast(game, player, role);
       return null;
     }
     case 'swapRoles': {
-      const other = roleAt(table, correction.other);
-      if (other === held) return 'They hold the same role.';
-      recast(table, seat, other);
-      recast(table, correction.other, held);
+      const other = playerOf(game, correction.other);
+      if (other.roleId === roleId) return phrase('refusal.sameRole');
+      recast(game, player, roleOf(game.roles, other.roleId));
+      recast(game, other, roleOf(game.roles, roleId));
       return null;
     }
     case 'revive':
-      if (isAlive(table, seat)) return `${who(seat)} is still in the game.`;
-      revive(table, seat);
+      if (life === 'alive') return phrase('refusal.stillIn', { player: name });
+      revive(game, player);
       return null;
-    default: {
-      if (!isAlive(table, seat)) return `${who(seat)} is already out of the game.`;
-      const { quietly } = correction;
-      takeOut(
-        table,
-        seat,
-        BY_MODERATOR,
-        correction.type === 'sendHome'
-          ? { life: 'left', quietly, text: `${who(seat)} went home.`, icon: 'exit-run', open: true }
-          : {
-              life: 'dead',
-              quietly,
-              text: `The moderator eliminated ${who(seat)}.`,
-              aside: isNight(table),
-              open: !isNight(table),
-            },
-      );
+    default:
+      if (life !== 'alive') return phrase('refusal.alreadyOut', { player: name });
+      takeOut(game, player.id, BY_MODERATOR, {
+        life: correction.type === 'sendHome' ? 'left' : 'dead',
+        deed: null,
+        quietly: correction.quietly,
+      });
       return null;
-    }
   }
 }
 
 /** Makes the correction, or says why not. */
-export function correct(table: Table, correction: Correction): string | null {
+export function correct(game: GameContext, correction: Correction): Phrase | null {
   switch (correction.type) {
     case 'rename':
-      return rename(table, correction.seat, correction.name);
+      return rename(game, correction.player, correction.name);
     case 'note':
-      return note(table, correction.seat, correction.text);
+      return note(game, correction.player, correction.text);
     case 'endEarly':
-      endGame(table, null);
+      game.record({ kind: 'ended', wins: null });
       return null;
     default:
-      return undealt(table).length > 0 ? 'Finish the roll call first.' : alterPlayer(table, correction);
+      return undealt(game).length > 0 ? phrase('refusal.rollCall') : alterPlayer(game, correction);
   }
 }

@@ -1,20 +1,24 @@
 // How taps build up an answer to the open prompt.
-import { counted } from '../wording';
-import type { Table } from './powers';
+import { privately, publicly, type Message } from '../messages/message';
+import type { GameContext } from './context';
+import { voters } from './players';
 import { hasTarget } from './prompts/offers';
-import type { Offer, Prompt, SeatPick } from './prompts/prompt';
-import { EMPTY_DRAFT, type Draft } from './record';
-import { voters } from './seats';
+import type { Answer, Offer, PlayerPick, Prompt } from './prompts/prompt';
+import { EMPTY_DRAFT, type Draft, type PlayerId } from './record';
+
+export function isRefusal(result: Draft | Message): result is Message {
+  return 'key' in result;
+}
 
 /** By day a tile opens its player, so an option has to be chosen before any pick. */
-function picksFreely({ kind }: Prompt): boolean {
-  return kind !== 'day' && kind !== 'defense';
+function picksFreely({ step }: Prompt): boolean {
+  return step.kind !== 'day' && step.kind !== 'defense';
 }
 
 /** The offers that a tap on a tile could go to. */
-export function pickingOffers(prompt: Prompt, { optionId }: Draft): (Offer & { pick: SeatPick })[] {
+export function pickingOffers(prompt: Prompt, { optionId }: Draft): (Offer & { pick: PlayerPick })[] {
   return prompt.offers.filter(
-    (offer): offer is Offer & { pick: SeatPick } =>
+    (offer): offer is Offer & { pick: PlayerPick } =>
       offer.pick !== undefined &&
       offer.pick.count > 0 &&
       !offer.barred &&
@@ -25,94 +29,109 @@ export function pickingOffers(prompt: Prompt, { optionId }: Draft): (Offer & { p
 /** The option that was chosen, or else the first that fits the first pick. */
 export function chosenOffer(prompt: Prompt, draft: Draft): Offer | undefined {
   if (draft.optionId !== null) return prompt.offers.find((offer) => offer.id === draft.optionId);
-  const [first] = draft.seats;
+  const [first] = draft.players;
   return first === undefined
     ? undefined
     : pickingOffers(prompt, draft).find(({ pick }) => !pick.barred(first, []));
 }
 
-/** The picks that stay when one more is made: a full pick gives up its last. */
-function kept(pick: SeatPick, draft: Draft): number[] {
-  return draft.seats.slice(0, pick.count - 1);
-}
-
-function legalPart(pick: SeatPick | undefined, seats: readonly number[]): number[] {
-  const picked: number[] = [];
-  for (const seat of seats) {
-    if (pick && picked.length < pick.count && !picked.includes(seat) && !pick.barred(seat, picked))
-      picked.push(seat);
+function legalPart(pick: PlayerPick | undefined, players: readonly PlayerId[]): PlayerId[] {
+  const picked: PlayerId[] = [];
+  for (const id of players) {
+    if (pick && picked.length < pick.count && !picked.includes(id) && !pick.barred(id, picked))
+      picked.push(id);
   }
   return picked;
 }
 
-/** The draft after a tap on a seat, or why that seat can't be picked. */
-export function tapSeat(prompt: Prompt, draft: Draft, seat: number): Draft | string {
-  if (draft.seats.includes(seat)) {
-    const rest = draft.seats.filter((other) => other !== seat);
-    return { ...draft, seats: legalPart(chosenOffer(prompt, draft)?.pick, rest) };
+/** The draft after a tap on a player, or why that player can't be picked. */
+export function tapPlayer(prompt: Prompt, draft: Draft, player: PlayerId): Draft | Message {
+  if (draft.players.includes(player)) {
+    const rest = draft.players.filter((other) => other !== player);
+    return { ...draft, players: legalPart(chosenOffer(prompt, draft)?.pick, rest) };
   }
-  let refusal = 'Nobody needs picking now.';
+  let refusal: Message | null = null;
   for (const { pick, countsHands } of pickingOffers(prompt, draft)) {
-    const barred = pick.barred(seat, kept(pick, draft));
-    if (barred) {
-      refusal = barred;
-      continue;
-    }
-    const seats = [...kept(pick, draft), seat];
-    return { ...draft, seats, hands: countsHands ? Math.max(draft.hands, seats.length) : 0 };
+    // A full pick gives up its last.
+    const kept = draft.players.slice(0, pick.count - 1);
+    refusal = pick.barred(player, kept);
+    if (refusal) continue;
+    const players = [...kept, player];
+    return {
+      optionId: draft.optionId,
+      players,
+      hands: countsHands ? Math.max(draft.hands, players.length) : 0,
+    };
   }
-  return refusal;
+  return refusal ?? privately('refusal.noPick');
 }
 
-export function chooseOption(prompt: Prompt, draft: Draft, optionId: string | null): Draft | string {
+export function chooseOption(prompt: Prompt, draft: Draft, optionId: string | null): Draft | Message {
   if (optionId === null) return EMPTY_DRAFT;
   const offer = prompt.offers.find(({ id }) => id === optionId);
-  if (!offer) return 'That choice is not open now.';
+  if (!offer) return privately('refusal.noSuchChoice');
   if (optionId === draft.optionId) return draft;
   return (
     offer.barred ?? {
       optionId,
-      seats: picksFreely(prompt) ? legalPart(offer.pick, draft.seats) : [],
+      players: picksFreely(prompt) ? legalPart(offer.pick, draft.players) : [],
       hands: 0,
     }
   );
 }
 
-export function countHands(table: Table, prompt: Prompt, draft: Draft, hands: number): Draft | string {
-  if (!chosenOffer(prompt, draft)?.countsHands) return 'No vote is being counted.';
-  const most = voters(table).length;
-  if (!Number.isInteger(hands) || hands < 0 || hands > most) return `Count from 0 to ${most} hands.`;
-  return { ...draft, hands, seats: draft.seats.slice(0, hands) };
+export function countHands(game: GameContext, prompt: Prompt, draft: Draft, hands: number): Draft | Message {
+  if (!chosenOffer(prompt, draft)?.countsHands) return privately('refusal.noVote');
+  const count = voters(game).length;
+  if (!Number.isInteger(hands) || hands < 0 || hands > count) return privately('refusal.hands', { count });
+  return { ...draft, hands, players: draft.players.slice(0, hands) };
+}
+
+/** The draft after an option and picks that are given all at once. They are refused for the same reasons as taps. */
+export function draftAtOnce(
+  prompt: Prompt,
+  draft: Draft,
+  { optionId, players }: Partial<Pick<Draft, 'optionId' | 'players'>>,
+): Draft | Message {
+  const start = players ? { ...draft, players: [] } : draft;
+  let result = optionId === undefined ? start : chooseOption(prompt, start, optionId);
+  for (const player of players ?? []) {
+    if (isRefusal(result)) break;
+    const picks = result.players.length;
+    result = tapPlayer(prompt, result, player);
+    if (!isRefusal(result) && result.players.length <= picks) return privately('refusal.tooMany');
+  }
+  return result;
 }
 
 /** Why the draft is not an answer yet, or null. */
-export function unfinished(table: Table, prompt: Prompt, draft: Draft): string | null {
+export function unfinished(game: GameContext, prompt: Prompt, draft: Draft): Message | null {
   const offer = chosenOffer(prompt, draft);
   if (!offer) return prompt.demand ?? null;
   const { pick } = offer;
   if (!pick || offer.countsHands) return null;
-  if (draft.seats.length === 0) return picksFreely(prompt) ? (prompt.demand ?? null) : 'Tap a player.';
-  const short = pick.exact && hasTarget(table, pick, draft.seats);
-  return short ? `Pick ${counted(pick.count - draft.seats.length, 'more player')}.` : null;
+  if (draft.players.length === 0)
+    return picksFreely(prompt) ? (prompt.demand ?? null) : publicly('pick.tapOne');
+  const short = pick.exact && hasTarget(game, pick, draft.players);
+  return short ? publicly('pick.more', { count: pick.count - draft.players.length }) : null;
 }
 
 /** The offer that the draft takes; undefined when it passes. */
 export function takenOffer(prompt: Prompt, draft: Draft): Offer | undefined {
   const offer = chosenOffer(prompt, draft);
-  return offer?.pick && !offer.countsHands && draft.seats.length === 0 ? undefined : offer;
+  return offer?.pick && !offer.countsHands && draft.players.length === 0 ? undefined : offer;
 }
 
-export function answer(table: Table, prompt: Prompt, draft: Draft): void {
-  const offer = takenOffer(prompt, draft);
-  const { steps, text, role, kind, awake = [] } = prompt;
-  table.record({
+export function answer(game: GameContext, prompt: Prompt, given: Answer): void {
+  const offer = takenOffer(prompt, given);
+  const { step, awake = [] } = prompt;
+  game.record({
     kind: 'answered',
-    steps,
-    awake: kind === 'call' ? awake : [],
+    step: offer?.role ? { ...step, roleId: offer.role.id } : step,
+    awake: step.kind === 'call' ? awake : [],
     heard: prompt.carriesNews === true,
-    ...(text && role && { text, roleId: role.id }),
   });
   prompt.open?.();
-  if (offer) offer.act(draft.seats, draft.hands);
+  if (offer) offer.act(given);
   else prompt.pass?.();
 }

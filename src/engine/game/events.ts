@@ -1,50 +1,54 @@
+import type { GameContext } from './context';
 import type { Fact } from './facts';
 import type { Rulebook } from './powers';
-import type { EventType, GameEvent } from './record';
+import type { EventType, GameEvent, PlayerId } from './record';
+import type { Signal } from './signals';
 import { PHASE_OF } from './state';
-import type { OpenTable } from './table';
 
-type Heading = [type: EventType, actor: number | null, target: number | null];
+type Heading = [type: EventType, actor: PlayerId | null, target: PlayerId | null];
+
+function subjectOf(signal: Signal): PlayerId | null {
+  return 'about' in signal ? ([signal.about].flat()[0] ?? null) : null;
+}
 
 function headingOf(fact: Fact, rulebook: Rulebook): Heading {
   switch (fact.kind) {
     case 'answered':
-      return fact.roleId ? ['wake', fact.awake[0] ?? null, null] : ['note', null, null];
+      return [fact.step.kind === 'call' ? 'wake' : 'note', fact.awake[0] ?? null, null];
     case 'attacked':
-      return ['target', fact.attack.by, fact.attack.target];
+      return ['target', fact.attack.cause.by, fact.attack.target];
     case 'accused':
-      return ['target', null, fact.seat];
-    case 'marked':
-      return [
-        rulebook.marks.get(fact.mark.kind)?.protects ? 'protect' : 'ability',
-        fact.mark.by,
-        fact.mark.seat,
-      ];
+      return ['target', fact.accuser, fact.player];
+    case 'marked': {
+      const { kind, cause, bearer } = fact.mark;
+      return [rulebook.marks.get(kind)?.protects ? 'protect' : 'ability', cause.by, bearer];
+    }
     case 'told':
-      return ['inspect', fact.seat, fact.about];
+      return ['inspect', fact.player, subjectOf(fact.signal)];
     case 'died':
-      return ['eliminate', fact.death.by, fact.seat];
+      return ['eliminate', fact.death.cause.by, fact.player];
     case 'revived':
-      return ['revive', null, fact.seat];
-    case 'changed':
-      return ['ability', null, fact.seat];
+      return ['revive', null, fact.player];
+    case 'converted':
+      return ['ability', fact.cause.by, fact.player];
     case 'asked':
-      return ['ability', fact.task.seat, fact.task.subject];
+      return ['ability', fact.task.cause.by, fact.task.subject];
     default:
-      return ['note', null, 'seat' in fact ? fact.seat : null];
+      return ['note', null, 'player' in fact ? fact.player : null];
   }
 }
 
-/** The facts recorded at a table, as the events of one action. Its id is its first event's number. */
-export function eventsOf(table: OpenTable, createdAt: string): GameEvent[] {
-  const actionId = table.state.count - table.recorded.length;
-  return table.recorded.map(({ fact, state }, index) => {
-    const [type, actor, target] = headingOf(fact, table.rulebook);
+/** The facts that one command recorded, as the events of one action. Its id is its first event's number. */
+export function eventsOf({ state: last, recorded, rulebook }: GameContext, createdAt: string): GameEvent[] {
+  const actionId = last.count - recorded.length;
+  return recorded.map(({ fact, state }, index) => {
+    const [type, actor, target] = headingOf(fact, rulebook);
+    const { round, stage } = state;
     return {
       seq: actionId + index,
       actionId,
-      round: state.round,
-      phase: PHASE_OF[state.stage],
+      round,
+      phase: PHASE_OF[stage],
       type,
       actor,
       target,

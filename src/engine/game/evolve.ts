@@ -1,104 +1,144 @@
 import type { Fact } from './facts';
-import { holderKey, NEW_DAY, seatIn, type GameState, type Seat } from './state';
+import { isPublicStep } from './publicKnowledge';
+import type { PlayerId } from './record';
+import { NEW_DAY, newPlayer, playerIn, type GameState, type Player } from './state';
+
+/** The facts that can become news for the table, or a note on the moderator's card. */
+const NEWSWORTHY = new Set<Fact['kind']>([
+  'announced',
+  'banked',
+  'converted',
+  'died',
+  'explained',
+  'joined',
+  'revived',
+  'stopped',
+  'verdict',
+  'wasted',
+]);
 
 /** Applies one fact. This is bookkeeping only: the rules ran when the fact was recorded. */
 export function evolve(state: GameState, fact: Fact): GameState {
   const next = Object.assign({ ...state }, changesOf(state, fact));
   next.count += 1;
-  if (fact.say) next.news = [...next.news, fact.say];
-  if (fact.aside && fact.text) next.asides = [...next.asides, { ...fact, text: fact.text }];
+  if (NEWSWORTHY.has(fact.kind)) next.unheard = [...next.unheard, fact];
   return next;
 }
 
-function withSeat(state: GameState, seat: number, change: Partial<Seat>): Seat[] {
-  const seats = [...state.seats];
-  seats[seat] = { ...seatIn(state, seat), ...change };
-  return seats;
+function withPlayer(
+  state: GameState,
+  id: PlayerId,
+  change: Partial<Player>,
+): Pick<GameState, 'players' | 'cast'> {
+  const players = [...state.players];
+  const { roleId } = (players[id] = { ...playerIn(state, id), ...change });
+  return { players, cast: change.roleId ? withRole(state, roleId) : state.cast };
 }
 
-function changesOf(state: GameState, fact: Fact): Partial<GameState> {
-  const { today } = state;
+function withRole({ cast }: GameState, roleId: string): GameState['cast'] {
+  return cast.includes(roleId) ? cast : [...cast, roleId];
+}
+
+function withoutAttack({ attacks, tasks }: GameState, id: number): Partial<GameState> {
+  return {
+    attacks: attacks.filter((attack) => attack.id !== id),
+    tasks: tasks.filter((task) => task.attackId !== id),
+  };
+}
+
+const ELIMINATIONS_USED = { eliminated: 1, spared: 0, annulled: -1 };
+
+function changesOf(state: GameState, fact: Fact): Partial<GameState> | null {
+  const { today, chairs } = state;
   switch (fact.kind) {
     case 'stage':
       return {
         stage: fact.stage,
         round: fact.round,
-        steps: [],
-        woken: [],
+        answered: [],
         today: fact.round === state.round ? { ...today, accused: null } : NEW_DAY,
       };
     case 'answered':
       return {
         answers: state.answers + 1,
-        steps: [...state.steps, ...fact.steps],
-        woken: [...state.woken, ...fact.awake],
-        ...(fact.heard && { news: [], asides: [] }),
+        publicAnswers: state.publicAnswers + Number(isPublicStep(fact.step)),
+        answered: [...state.answered, fact],
+        unheard: fact.heard ? [] : state.unheard,
       };
-    case 'remark':
+    case 'announced':
+    case 'ballot':
+    case 'explained':
+    case 'nobodyDied':
     case 'note':
     case 'told':
-      return {};
+      return null;
     case 'marked':
       return { marks: [...state.marks, fact.mark] };
     case 'unmarked':
       return { marks: state.marks.filter((mark) => !fact.ids.includes(mark.id)) };
-    case 'attacked':
-      return { attacks: [...state.attacks, fact.attack] };
-    case 'settled':
-      return {
-        attacks: state.attacks.filter((attack) => attack.id !== fact.id),
-        tasks: state.tasks.filter((task) => task.attackId !== fact.id),
-      };
-    case 'died':
-      return {
-        seats: withSeat(state, fact.seat, { life: fact.life, death: fact.death }),
-        fallen: fact.quietly ? state.fallen : [...state.fallen, fact.seat],
-        today: today.accused === fact.seat ? { ...today, accused: null } : today,
-      };
-    case 'mourned':
-      return { fallen: state.fallen.filter((seat) => seat !== fact.seat) };
-    case 'revived':
-      return { seats: withSeat(state, fact.seat, { life: 'alive', death: null }) };
-    case 'changed': {
-      const { roleId } = fact.to;
-      return {
-        seats: withSeat(state, fact.seat, fact.to),
-        cast: !roleId || state.cast.includes(roleId) ? state.cast : [...state.cast, roleId],
-      };
-    }
+    case 'converted':
+      return withPlayer(state, fact.player, fact.conversion.to);
     case 'asked': {
       const { task } = fact;
       return {
         tasks: [...state.tasks, task],
         attacks: state.attacks.map((attack) =>
-          attack.id === task.attackId
-            ? { ...attack, asked: [...attack.asked, holderKey(task.roleId, task.seat)] }
-            : attack,
+          attack.id === task.attackId ? { ...attack, asked: [...attack.asked, task.cause] } : attack,
         ),
       };
     }
     case 'dismissed':
       return { tasks: state.tasks.filter((task) => task.id !== fact.id) };
-    case 'accused': {
-      const accusations = today.accusations.slice();
-      accusations[fact.seat] = (accusations[fact.seat] ?? 0) + 1;
-      return { today: { ...today, accused: fact.seat, accusations } };
-    }
-    case 'verdict':
+    case 'attacked':
+      return { attacks: [...state.attacks, fact.attack] };
+    case 'settled':
+      return withoutAttack(state, fact.id);
+    case 'stopped':
+    case 'wasted':
+      return withoutAttack(state, fact.attack.id);
+    case 'died':
       return {
-        today: {
-          ...today,
-          accused: null,
-          verdicts: today.verdicts + 1,
-          eliminations: today.eliminations + fact.eliminations,
-        },
+        ...withPlayer(state, fact.player, { life: fact.life, death: fact.death }),
+        pendingDeaths: fact.quietly ? state.pendingDeaths : [...state.pendingDeaths, fact.player],
+        today: today.accused === fact.player ? { ...today, accused: null } : today,
       };
+    case 'deathResolved':
+      return { pendingDeaths: state.pendingDeaths.filter((id) => id !== fact.player) };
+    case 'accused':
+      return { today: { ...today, accused: fact.player, accusations: [...today.accusations, fact.player] } };
+    case 'verdict': {
+      const eliminations = today.eliminations + ELIMINATIONS_USED[fact.verdict];
+      return { today: { ...today, accused: null, verdicts: today.verdicts + 1, eliminations } };
+    }
     case 'clock':
       return { clocksRunOut: state.clocksRunOut + 1, today: { ...today, verdictsAtZero: today.verdicts } };
     case 'banked':
-      return { banked: fact.wins };
+      return { banked: [...state.banked, fact.win] };
+    case 'unbanked':
+      return { banked: state.banked.filter((win) => !win.players.includes(fact.player)) };
     case 'ended':
       return { stage: 'over', wins: fact.wins };
+    case 'dealt':
+    case 'corrected':
+      return withPlayer(state, fact.player, { ...fact.card, dealtRoleId: fact.card.roleId, gained: [] });
+    case 'revived':
+      return withPlayer(state, fact.player, { life: 'alive', death: null });
+    case 'renamed':
+      return withPlayer(state, fact.player, { name: fact.name });
+    case 'joined': {
+      const { player, newcomer, card } = fact;
+      if (player !== state.players.length) throw new Error(`Player ${player} joins out of turn`);
+      const next = chairs.indexOf(playerIn(state, fact.after).id) + 1;
+      return {
+        players: [...state.players, newPlayer(player, { ...newcomer, roleId: card.roleId }, card)],
+        chairs: [...chairs.slice(0, next), player, ...chairs.slice(next)],
+        cast: withRole(state, card.roleId),
+      };
+    }
+    case 'changedChairs': {
+      const [one, other] = [playerIn(state, fact.player).id, playerIn(state, fact.other).id];
+      return { chairs: chairs.map((id) => (id === one ? other : id === other ? one : id)) };
+    }
     default:
       throw new Error(`Unknown event: ${JSON.stringify(fact satisfies never)}`);
   }

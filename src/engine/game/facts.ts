@@ -1,133 +1,197 @@
 // Facts record outcomes, never rules, so a later rule fix leaves a stored game as it was played.
+// They hold ids, never words: `narration/` tells them.
 import type { Team } from '../../data/types';
+import type { LogKey, LogMessage, Speech } from '../messages/message';
+import type { PlayerId, SeatSetup, Winner } from './record';
+import type { Signal } from './signals';
 
 /** A night is `calls`, then `dawn` until it is confirmed. A day is `morning`, `talk` and `dusk`. */
-export type Stage = 'calls' | 'dawn' | 'morning' | 'talk' | 'dusk' | 'over';
+export const STAGES = ['calls', 'dawn', 'morning', 'talk', 'dusk', 'over'] as const;
+export type Stage = (typeof STAGES)[number];
+
+/**
+ * - `opening`: its first card has the option `skip`, its second `explain`.
+ * - `trigger`: a choice that a death, a verdict or dusk sets off.
+ * - `day`: the options `accuse`, `eliminate` and `end-day`, then any day powers.
+ * - `defense`: the options `spare`, `eliminate`, `tally` and `end-day`, then any day powers.
+ */
+export const PROMPT_KINDS = [
+  'opening',
+  'nightfall',
+  'rollCall',
+  'call',
+  'dawn',
+  'trigger',
+  'day',
+  'defense',
+] as const;
+export type PromptKind = (typeof PROMPT_KINDS)[number];
+
+export interface Card {
+  roleId: string;
+  team: Team;
+  wolf: boolean;
+}
+
+export interface Identity extends Card {
+  /** Roles whose abilities the player has besides their own. */
+  gained: string[];
+}
+
+/** The card that made an effect, in the hands of `by`, and whose death set it off. Only `causeOf` makes one. */
+export interface CardCause {
+  by: PlayerId;
+  roleId: string;
+  death: PlayerId | null;
+}
+
+/** For what a vote, a team or the moderator did. */
+export const NO_CARD = { by: null, roleId: null, death: null } as const;
+
+export type Cause = CardCause | typeof NO_CARD;
 
 /** A lasting or delayed effect, or something that a power remembers. It outlives its maker. */
 export interface Mark {
   id: number;
   kind: string;
-  seat: number;
-  by: number;
-  roleId: string;
+  bearer: PlayerId;
+  cause: CardCause;
   /** The tick in which it was made, and the last in which it holds. */
   made: number;
   until: number | null;
-  /** Made by a death, so that a revival takes it back. */
-  posthumous: boolean;
   value: number | string | boolean | null;
 }
 
 /** `wolf` is a wolf hunting apart from the pack. No protection stops `fate`. */
-export type AttackKind = 'pack' | 'wolf' | 'strike' | 'vote' | 'fate';
+export const ATTACK_KINDS = ['pack', 'wolf', 'strike', 'vote', 'fate'] as const;
+export type AttackKind = (typeof ATTACK_KINDS)[number];
 
-export interface Cause {
+export interface Harm {
   kind: AttackKind;
-  by: number | null;
-  roleId: string | null;
+  cause: Cause;
   /** The team held responsible. */
   blame: Team | null;
 }
 
-export interface Attack extends Cause {
+export interface Attack extends Harm {
   id: number;
-  target: number;
+  target: PlayerId;
   /** Made at night, to land at dawn. */
   night: boolean;
-  text: string;
+  deed: LogMessage;
   /** The defenders who have had their say on it. */
-  asked: string[];
+  asked: CardCause[];
 }
 
-export interface Death extends Cause {
+export interface Death extends Harm {
+  /** Later deaths have higher ids. */
+  id: number;
   tick: number;
   stage: Stage;
   /** The player's side at that moment. */
   team: Team;
 }
 
-/** A role's question that waits for the moderator. */
+/** A question that waits for the moderator. The card in `cause` asks it. */
 export interface Task {
   id: number;
-  seat: number;
-  roleId: string;
+  cause: CardCause;
   /** The player whom it is about. */
-  subject: number;
+  subject: PlayerId;
   /** The attack that waits for the answer. */
   attackId: number | null;
 }
 
-export type Winner = Exclude<Team, 'neutral'> | 'lovers' | 'solo' | 'nobody';
-
 export interface Win {
-  winner: Winner;
+  winner: Exclude<Winner, 'nobody'>;
+  cause: Cause;
+  reason: LogMessage;
+  players: PlayerId[];
+}
+
+/** A change of role or side in play. */
+export type Conversion =
+  | { kind: 'card'; to: Card }
+  | { kind: 'wolf'; to: { team: 'werewolf'; wolf: true } }
+  | { kind: 'team'; to: { team: Team } }
+  | { kind: 'abilities'; to: { gained: string[] } };
+
+/** Names a prompt within its stage. */
+export interface StepId {
+  kind: PromptKind;
   roleId: string | null;
-  title: string;
-  reason: string;
-  seats: number[];
+  /** Tells the opening's cards apart, a role's calls, and a question that was asked `aloud`. */
+  name: string | null;
+  /** The holder whose turn it is. */
+  chooser: PlayerId | null;
 }
 
-/** What to signal to the players who are awake. */
-export interface Signal {
-  /** A yes or no, a role id or a phrase, or seats. */
-  value: boolean | string | number[];
-  icon: string;
-  /** "Thumbs up" */
-  gesture: string;
-  /** "Ann is a wolf." */
-  meaning: string;
+export interface Ballot {
+  accused: PlayerId;
+  /** All the raised hands. A bare count names few of them in `voters`, or none. */
+  hands: number;
+  voters: PlayerId[];
+  /** After hidden roles have been weighed. */
+  votesFor: number;
+  votesAgainst: number;
 }
 
-export interface Identity {
-  name: string;
-  /** Null until a roll call has found it. */
-  dealtRoleId: string | null;
-  roleId: string;
-  team: Team;
-  wolf: boolean;
-  /** Roles whose abilities the player has besides their own. */
-  gained: string[];
-}
+export type Newcomer = Omit<Required<SeatSetup>, 'roleId'>;
 
 type Change =
   | { kind: 'stage'; stage: Stage; round: number }
-  | { kind: 'answered'; steps: string[]; awake: number[]; heard: boolean }
-  | { kind: 'remark'; seat: number | null }
-  | { kind: 'note'; seat: number | null }
-  | { kind: 'told'; seat: number; about: number | null; signal: Signal }
-  | { kind: 'marked'; mark: Mark }
+  /** `heard`: the prompt carried the waiting news and private notes. A day power's role is in `step`. */
+  | { kind: 'answered'; step: StepId; awake: PlayerId[]; heard: boolean }
+  /** `roleId` is the role at whose call it was shown. */
+  | { kind: 'told'; player: PlayerId; roleId: string | null; signal: Signal; misleading: boolean }
+  | { kind: 'marked'; mark: Mark; deed: LogMessage | null }
   | { kind: 'unmarked'; ids: number[] }
-  | { kind: 'attacked'; attack: Attack }
-  | { kind: 'settled'; id: number }
-  | { kind: 'died'; seat: number; life: 'dead' | 'left'; death: Death; quietly: boolean }
-  | { kind: 'mourned'; seat: number }
-  | { kind: 'revived'; seat: number }
-  | { kind: 'changed'; seat: number; to: Partial<Identity> }
+  | { kind: 'converted'; player: PlayerId; conversion: Conversion; cause: CardCause; told: boolean }
+  | { kind: 'explained'; cause: CardCause; text: LogMessage[] }
+  | { kind: 'announced'; cause: CardCause; speech: Speech<LogKey>; deed: LogMessage | null }
   | { kind: 'asked'; task: Task }
   | { kind: 'dismissed'; id: number }
-  | { kind: 'accused'; seat: number }
-  | { kind: 'verdict'; seat: number; eliminations: number }
+  | { kind: 'attacked'; attack: Attack }
+  /** The attack has landed, or has been called off. */
+  | { kind: 'settled'; id: number }
+  /** `survives`: no other attack waits for its target. */
+  | { kind: 'stopped'; attack: Attack; cause: CardCause; reason: LogMessage; survives: boolean }
+  /** Its target was already out. */
+  | { kind: 'wasted'; attack: Attack }
+  /** `deed` is null when it was the moderator's doing. */
+  | {
+      kind: 'died';
+      player: PlayerId;
+      life: 'dead' | 'left';
+      death: Death;
+      deed: LogMessage | null;
+      quietly: boolean;
+    }
+  | { kind: 'deathResolved'; player: PlayerId }
+  | { kind: 'nobodyDied' }
+  | { kind: 'accused'; player: PlayerId; accuser: PlayerId | null }
+  | { kind: 'ballot'; ballot: Ballot }
+  /** `annulled` gives the day its elimination back. */
+  | { kind: 'verdict'; player: PlayerId; verdict: 'eliminated' | 'spared' | 'annulled' }
   | { kind: 'clock' }
-  | { kind: 'banked'; wins: Win[] }
-  | { kind: 'ended'; wins: Win[] | null };
+  | { kind: 'banked'; win: Win }
+  /** Takes back this player's banked wins. */
+  | { kind: 'unbanked'; player: PlayerId }
+  | { kind: 'ended'; wins: Win[] | null }
+  /** A roll call found the card. */
+  | { kind: 'dealt'; player: PlayerId; card: Card }
+  | { kind: 'corrected'; player: PlayerId; card: Card; wrongRoleId: string }
+  /** `announced`: the table had heard that the player was out. */
+  | { kind: 'revived'; player: PlayerId; announced: boolean }
+  | { kind: 'renamed'; player: PlayerId; name: string; oldName: string }
+  /** The newcomer takes the next free id, and the chair clockwise from `after`. */
+  | { kind: 'joined'; player: PlayerId; newcomer: Newcomer; card: Card; after: PlayerId }
+  | { kind: 'changedChairs'; player: PlayerId; other: PlayerId }
+  | { kind: 'note'; player: PlayerId | null; text: string };
 
-/** Words about a fact. A player's name stands in them as `who(seat)`. */
-export interface Line {
-  text: string;
-  outcome?: string;
-  /** Gives the line its icon and color, unless `icon` does. */
-  roleId?: string | null;
-  icon?: string;
-}
+export type Fact = Change & {
+  /** Its line in the log as format 1 had it, for a fact from a game of that time. */
+  literal?: { text: LogMessage; outcome: LogMessage | null };
+};
 
-export interface Telling extends Partial<Line> {
-  /** News for the table, read at the next prompt at which eyes are open. */
-  say?: string;
-  /** The line also goes on the moderator's private card. */
-  aside?: boolean;
-  /** The table knows what the line says. */
-  open?: boolean;
-}
-
-export type Fact = Change & Telling;
+export type FactOf<Kind extends Fact['kind']> = Extract<Fact, { kind: Kind }>;

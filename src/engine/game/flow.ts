@@ -1,58 +1,63 @@
-import { settleAttacks } from './attacks';
-import type { Table } from './powers';
-import { callPrompt, nextStep } from './prompts/call';
+import type { GameContext, GameSnapshot } from './context';
+import { undealt } from './players';
+import { callPrompt, nextCall } from './prompts/call';
 import { dawnPrompt } from './prompts/dawn';
 import { dayPrompt } from './prompts/day';
 import { eveningPrompt } from './prompts/evening';
 import type { Prompt } from './prompts/prompt';
 import { triggerPrompt } from './prompts/trigger';
-import { undealt } from './seats';
+import { isPublicStep } from './publicKnowledge';
+import { settleAttacks } from './resolver';
 import { beginDawn, beginNight, enter } from './stages';
-import { seatIn, type GameState } from './state';
+import type { GameState } from './state';
 import { checkWins } from './winning';
 
 /** What the game waits for; null once it is over. */
-export function openPrompt(table: Table): Prompt | null {
-  const { stage } = table.state;
+export function openPrompt(game: GameContext): Prompt | null {
+  const { stage } = game.state;
   if (stage === 'over') return null;
-  const trigger = triggerPrompt(table);
+  const trigger = triggerPrompt(game);
   if (trigger) return trigger;
-  if (stage === 'calls') return eveningPrompt(table) ?? callPrompt(table);
-  return stage === 'dawn' ? dawnPrompt(table) : dayPrompt(table);
+  if (stage === 'calls') return eveningPrompt(game) ?? callPrompt(game);
+  return stage === 'dawn' ? dawnPrompt(game) : dayPrompt(game);
 }
 
-export function promptId({ state }: Table, prompt: Prompt): string {
-  return [state.answers, prompt.kind, ...prompt.steps].join(' ');
+/** The id of a public prompt is in the table's view, so it counts no secret step. */
+export function promptId({ state }: GameSnapshot, { step }: Prompt): string {
+  return isPublicStep(step)
+    ? `${state.publicAnswers} ${step.kind}`
+    : `${state.answers} ${step.kind} ${step.roleId} ${step.name} ${step.chooser}`;
 }
 
 /** At night a correction is judged at once; a change of side waits for any attack in the air. */
 function callsForWinCheck(before: GameState, after: GameState): boolean {
-  return before.seats.some(({ life, dealtRoleId, team, wolf }, seat) => {
-    const now = seatIn(after, seat);
+  if (before.players === after.players) return false;
+  return after.players.some(({ id, life, dealtRoleId, team, wolf }) => {
+    const was = before.players[id];
     return (
-      life !== now.life ||
-      dealtRoleId !== now.dealtRoleId ||
-      (after.attacks.length === 0 && (team !== now.team || wolf !== now.wolf))
+      life !== was?.life ||
+      dealtRoleId !== was.dealtRoleId ||
+      (after.attacks.length === 0 && (team !== was.team || wolf !== was.wolf))
     );
   });
 }
 
-function advanceNight(table: Table, before: GameState): void {
-  const settled = table.state.tasks.length === 0 && undealt(table).length === 0;
-  if (settled && callsForWinCheck(before, table.state)) checkWins(table);
-  if (table.state.stage === 'calls' && !nextStep(table) && !eveningPrompt(table)) {
-    beginDawn(table);
-    settleAttacks(table);
+function advanceNight(game: GameContext, before: GameState): void {
+  if (callsForWinCheck(before, game.state) && game.state.tasks.length === 0 && undealt(game).length === 0)
+    checkWins(game);
+  if (game.state.stage === 'calls' && !nextCall(game) && !eveningPrompt(game)) {
+    beginDawn(game);
+    settleAttacks(game);
   }
 }
 
 /** Runs everything that needs no answer, from the command given at `before` up to the next prompt. */
-export function advance(table: Table, before: GameState): void {
-  const { stage } = table.state;
-  if (stage === 'over' || !settleAttacks(table) || stage === 'dawn') return;
-  if (stage === 'calls') return advanceNight(table, before);
-  if (table.state.tasks.length > 0) return;
-  checkWins(table);
-  if (table.state.stage === 'morning') enter(table, 'talk');
-  if (table.state.stage === 'dusk') beginNight(table);
+export function advance(game: GameContext, before: GameState): void {
+  const { stage } = game.state;
+  if (stage === 'over' || !settleAttacks(game) || stage === 'dawn') return;
+  if (stage === 'calls') return advanceNight(game, before);
+  if (game.state.tasks.length > 0) return;
+  checkWins(game);
+  if (game.state.stage === 'morning') enter(game, 'talk');
+  if (game.state.stage === 'dusk') beginNight(game);
 }

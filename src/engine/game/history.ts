@@ -1,7 +1,10 @@
-import { BUNDLED_ROLES, indexRoles, type RoleIndex } from '../../data/catalog';
+import type { RoleIndex } from '../../data/catalog';
+import { rolesAsDealt } from './deal';
 import { evolve } from './evolve';
+import type { Fact } from './facts';
 import type { Rulebook } from './powers';
-import { EMPTY_DRAFT, type GameEvent, type GameRecord } from './record';
+import { isPublicStep } from './publicKnowledge';
+import { EMPTY_DRAFT, type Draft, type GameEvent, type GameRecord } from './record';
 import { initialState, type GameState } from './state';
 
 /** A stored game with all that follows from it. */
@@ -23,7 +26,7 @@ export function beginsPhase({ fact }: GameEvent): boolean {
 }
 
 export function restore({ setup, events, draft }: GameRecord, rulebook: Rulebook): Game {
-  const roles = setup.customRoles.length > 0 ? indexRoles(setup.customRoles) : BUNDLED_ROLES;
+  const roles = rolesAsDealt(setup);
   if (events.some((event, index) => event.seq !== index)) throw new Error('The game has lost an event');
   const checkpoint = replay(initialState(setup, roles), events, events.findLast(beginsPhase)?.actionId ?? 0);
   return {
@@ -49,13 +52,33 @@ export function isClockEvent({ fact }: GameEvent): boolean {
   return fact.kind === 'clock';
 }
 
-/** The action that Undo would take back: what ended the game, or else the moderator's last in this phase. */
-export function undoableAction({ events, state }: Game): number | null {
-  if (state.stage === 'over') return events.at(-1)?.actionId ?? null;
-  const actionId = events.findLast((event) => event.seq === event.actionId && !isClockEvent(event))?.actionId;
-  return actionId === undefined || events.slice(actionId).some(beginsPhase) ? null : actionId;
+function opensAction({ seq, actionId }: GameEvent): boolean {
+  return seq === actionId;
 }
 
-export function hasDraft({ draft }: GameRecord): boolean {
-  return draft.optionId !== null || draft.seats.length > 0;
+/** The first event of the moderator's last action that fits, unless this phase began with it or after it. */
+function lastActionOfPhase({ events }: Game, fits: (fact: Fact) => boolean): GameEvent | null {
+  const first = events.findLast((event) => opensAction(event) && !isClockEvent(event) && fits(event.fact));
+  return first && !events.slice(first.seq).some(beginsPhase) ? first : null;
+}
+
+/** The first event of the action that Undo would take back: what ended the game, or else the last. */
+export function undoableAction(game: Game): GameEvent | null {
+  return game.state.stage === 'over'
+    ? (game.events.findLast(opensAction) ?? null)
+    : lastActionOfPhase(game, () => true);
+}
+
+/** Whether an action that opens with this fact can be made with secrets hidden. */
+export function isPublicAction(first: Fact): boolean {
+  if (first.kind === 'answered') return isPublicStep(first.step) && first.step.roleId === null;
+  return first.kind === 'renamed' || first.kind === 'changedChairs';
+}
+
+export function hasPublicAction(game: Game): boolean {
+  return lastActionOfPhase(game, isPublicAction) !== null;
+}
+
+export function hasTaps(draft: Draft): boolean {
+  return draft.optionId !== null || draft.players.length > 0;
 }

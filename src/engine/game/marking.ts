@@ -1,71 +1,92 @@
+import { privately, type LogMessage } from '../messages/message';
+import {
+  causeOf,
+  isOwn,
+  named,
+  type GameContext,
+  type GameSnapshot,
+  type MarkContext,
+  type RoleContext,
+} from './context';
 import type { Mark } from './facts';
-import { theRole, who } from './phrases';
-import type { MarkRule, MarkTurn, Table, Turn } from './powers';
-import { isAlive } from './seats';
+import type { MarkRule, Use } from './powers';
+import type { PlayerId } from './record';
 import { now } from './time';
 
 interface MarkDetails extends Partial<Pick<Mark, 'until' | 'value'>> {
   /** For the log. */
-  text?: string;
+  deed?: LogMessage | null;
 }
 
 export function addMark(
-  { table, self, role }: Turn,
+  actor: RoleContext,
   rule: MarkRule,
-  seat: number,
+  bearer: PlayerId,
   details: MarkDetails = {},
 ): void {
-  const { until = null, value = null, text } = details;
+  const { game } = actor;
+  const { until = null, value = null, deed = null } = details;
   const mark = {
-    id: table.state.count,
+    id: game.state.count,
     kind: rule.kind,
-    seat,
-    by: self,
-    roleId: role.id,
-    made: now(table),
+    bearer,
+    cause: causeOf(actor),
+    made: now(game),
     until,
-    posthumous: !isAlive(table, self),
     value,
   };
-  table.record({ kind: 'marked', mark, ...(text && { text, roleId: role.id }) });
+  game.record({ kind: 'marked', mark, deed });
 }
 
-export function removeMarks(table: Table, test: (mark: Mark) => boolean): void {
-  const ids = table.state.marks.filter(test).map((mark) => mark.id);
-  if (ids.length > 0) table.record({ kind: 'unmarked', ids });
+export function removeMarks(game: GameContext, test: (mark: Mark) => boolean): void {
+  const ids = game.state.marks.filter(test).map((mark) => mark.id);
+  if (ids.length > 0) game.record({ kind: 'unmarked', ids });
 }
 
-export function dropMark({ table, mark }: MarkTurn): void {
-  removeMarks(table, ({ id }) => id === mark.id);
+export function dropMark({ game, mark }: MarkContext): void {
+  removeMarks(game, ({ id }) => id === mark.id);
 }
 
-export function marksOf(table: Table, rule: MarkRule): Mark[] {
-  return table.state.marks.filter((mark) => mark.kind === rule.kind);
+export function marksOf(game: GameSnapshot, { kind }: { kind: string }): Mark[] {
+  return game.state.marks.filter((mark) => mark.kind === kind);
+}
+
+/** In the order in which they were marked. */
+export function bearers(game: GameSnapshot, rule: MarkRule): PlayerId[] {
+  return marksOf(game, rule).map((mark) => mark.bearer);
 }
 
 /** The marks of this kind that this player made in this role; an heir starts with none. */
-export function ownMarks({ table, self, role }: Turn, rule: MarkRule): Mark[] {
-  return marksOf(table, rule).filter((mark) => mark.by === self && mark.roleId === role.id);
+export function ownMarks(actor: RoleContext, rule: MarkRule): Mark[] {
+  return marksOf(actor.game, rule).filter((mark) => isOwn(actor, mark.cause));
 }
 
 /** Whether a mark set for a later night or day has reached it. */
-export function isDue({ table, mark }: MarkTurn): boolean {
-  return mark.until === now(table);
+export function isDue({ game, mark }: MarkContext): boolean {
+  return mark.until === now(game);
 }
 
 /** A once-a-game use, named by its value. */
 export const spent: MarkRule = {
   kind: 'spent',
+  value: 'use',
   badge: {
-    label: 'Spent',
+    label: 'mark.spent',
     icon: 'flash-off',
-    explain: ({ self, role, mark }) => `${who(self)} has used ${theRole(role)}’s ${String(mark.value)}.`,
+    explain: (maker) => privately(`${maker.mark.value as Use}.used`, named(maker)),
   },
 };
 
-export function hasSpent(turn: Turn, use: string): boolean {
-  return ownMarks(turn, spent).some((mark) => mark.value === use);
+export function spend(actor: RoleContext, use: Use): void {
+  addMark(actor, spent, actor.self, { value: use });
 }
 
-/** Something to show a player in secret at the next nightfall, held in its value. */
-export const untold: MarkRule = { kind: 'untold' };
+export function hasSpent(actor: RoleContext, use: Use): boolean {
+  return ownMarks(actor, spent).some((mark) => mark.value === use);
+}
+
+/** The bearer is to be shown a change at the next nightfall. Its value is the kind of `Conversion`. */
+export const pendingRoleNotice: MarkRule = {
+  kind: 'pending-role-notice',
+  value: ['card', 'wolf', 'team', 'abilities'],
+};

@@ -1,93 +1,112 @@
 import { roleOf, type RoleIndex } from '../../data/catalog';
 import type { Role } from '../../data/types';
-import { remembered } from '../memo';
+import { memoized } from '../memo';
+import { aloud, publicly, type Message, type Speech } from '../messages/message';
+import { roleContext, type GameContext, type GameSnapshot } from './context';
+import type { StepId } from './facts';
 import { holdings, type Holding } from './listeners';
-import { bareName } from './phrases';
-import type { Call, Rulebook, Table } from './powers';
-import type { HouseRules } from './record';
-import { seatAt } from './seats';
+import { playerOf } from './players';
+import type { Call, Rulebook } from './powers';
+import { isKnownGone } from './publicKnowledge';
+import type { HouseRules, PlayerId } from './record';
 import { now } from './time';
 
 /** One call in the wake order. */
-export interface Step {
-  key: string;
+export interface RoleCall {
   role: Role;
-  title: string;
   call: Call;
 }
 
 /** The calls that these roles bring, in wake order. */
-export function scriptFor(
+export function wakeOrder(
   cast: readonly Role[],
   roles: RoleIndex,
   rulebook: Rulebook,
   rules: HouseRules,
-): Step[] {
-  const steps = new Map<string, Step>();
+): RoleCall[] {
+  const calls: RoleCall[] = [];
   // Ties go by id: the order of the cast can follow the seats, which the table must not hear.
   for (const holder of [...cast].sort((a, b) => (a.id < b.id ? -1 : 1))) {
-    rulebook.powersOf(holder).forEach(({ call }, index) => {
-      if (!call || call.under?.(rules) === false) return;
+    for (const { call } of rulebook.powersOf(holder)) {
+      if (!call || call.under?.(rules) === false) continue;
       const role = call.sharedAs ? roleOf(roles, call.sharedAs) : holder;
-      const key = call.sharedAs ?? `${role.id}.${index}`;
-      steps.set(key, { key, role, title: call.title ?? bareName(role), call });
-    });
+      if (!calls.some((other) => other.call === call && other.role === role)) calls.push({ role, call });
+    }
   }
-  return [...steps.values()].sort((a, b) => Number(a.role.nightOrder) - Number(b.role.nightOrder));
+  return calls.sort((a, b) => Number(a.role.nightOrder) - Number(b.role.nightOrder));
 }
 
-export function holdersOf(table: Table, { call, role }: Step): Holding[] {
-  return holdings(table, 'call').filter(
+export function callNamed(rulebook: Rulebook, role: Role, name: string | null): Call | undefined {
+  return rulebook.powersOf(role).find(({ call }) => call && (call.name ?? null) === name)?.call;
+}
+
+/** "Seer", "Werewolves", "Lovers" */
+export function callTitle({ role, call }: RoleCall): Message {
+  if (call.title) return publicly(call.title);
+  return publicly(call.together ? 'grammar.roles' : 'grammar.bareRole', { role: role.id });
+}
+
+/** The words that open or close the eyes of whoever is called. */
+export function eyesLine(called: RoleCall, eyes: 'open' | 'close'): Speech {
+  return called.call.together
+    ? aloud(`call.${eyes}.group`, { label: callTitle(called) })
+    : aloud(`call.${eyes}.one`, { role: called.role.id });
+}
+
+export function isStepOf({ role, call }: RoleCall, step: StepId): boolean {
+  return step.roleId === role.id && step.kind === 'call' && step.name === (call.name ?? null);
+}
+
+export function holdersOf(game: GameSnapshot, { call, role }: RoleCall): Holding[] {
+  return holdings(game, 'call').filter(
     (held) => held.power.call === call && (call.sharedAs || held.role === role),
   );
 }
 
 /** The holders who answer this call tonight. */
-export function wakersOf(table: Table, step: Step): number[] {
-  return holdersOf(table, step)
-    .filter(({ active, power, self, role }) => active && power.wakes?.({ table, self, role }) !== false)
+export function wakersOf(game: GameContext, called: RoleCall): PlayerId[] {
+  return holdersOf(game, called)
+    .filter(
+      ({ active, power, self, role }) => active && power.wakes?.(roleContext(game, self, role)) !== false,
+    )
     .map(({ self }) => self);
 }
 
-function isKnownDead(table: Table, step: Step): boolean {
-  const holders = holdersOf(table, step);
-  const shown = ({ self }: Holding): boolean => (seatAt(table, self).death?.tick ?? Infinity) < now(table);
-  return (
-    table.setup.rules.reveal === 'role' &&
-    holders.length > 0 &&
-    holders.every(shown) &&
-    wakersOf(table, step).length === 0
-  );
+function isKnownDead(game: GameContext, called: RoleCall): boolean {
+  const holders = holdersOf(game, called);
+  const shown = ({ self }: Holding): boolean =>
+    isKnownGone(game, self) && playerOf(game, self).death?.tick !== now(game);
+  return holders.length > 0 && holders.every(shown) && wakersOf(game, called).length === 0;
 }
 
-const scripts = new WeakMap<readonly string[], Step[]>();
+const wakeOrders = new WeakMap<readonly string[], RoleCall[]>();
 
 /** Tonight's calls. They depend only on what the table knows. */
-export function tonightsSteps(table: Table): Step[] {
-  const { state, roles, rulebook, setup } = table;
-  const script = remembered(scripts, state.cast, () =>
-    scriptFor(
+export function tonightsCalls(game: GameContext): RoleCall[] {
+  const { state, roles, rulebook, setup } = game;
+  const all = memoized(wakeOrders, state.cast, () =>
+    wakeOrder(
       state.cast.map((id) => roleOf(roles, id)),
       roles,
       rulebook,
       setup.rules,
     ),
   );
-  return script.filter(
-    (step) =>
-      step.call.nights?.includes(state.round) !== false &&
-      (setup.rules.callDeadRoles || !isKnownDead(table, step)),
+  return all.filter(
+    (called) =>
+      called.call.nights?.includes(state.round) !== false &&
+      (setup.rules.callDeadRoles || !isKnownDead(game, called)),
   );
 }
 
-export function stepsLeft(table: Table, steps = tonightsSteps(table)): Step[] {
-  const answered = new Set(table.state.steps);
-  return steps.filter((step) => !answered.has(step.key));
+export function wasCalled({ state }: GameSnapshot, called: RoleCall): boolean {
+  return state.answered.some(({ step }) => isStepOf(called, step));
 }
 
 /** Whether this player has been woken tonight, or is still to be. */
-export function wakesTonight(table: Table, seat: number): boolean {
+export function wakesTonight(game: GameContext, player: PlayerId): boolean {
   return (
-    table.state.woken.includes(seat) || stepsLeft(table).some((step) => wakersOf(table, step).includes(seat))
+    game.state.answered.some(({ awake }) => awake.includes(player)) ||
+    tonightsCalls(game).some((called) => !wasCalled(game, called) && wakersOf(game, called).includes(player))
   );
 }

@@ -1,99 +1,115 @@
+import { privately, type Message } from '../messages/message';
+import { phrase, type Phrase } from '../messages/phrase';
 import type { Command, PromptCommand } from './commands';
+import { openContext, type GameContext } from './context';
 import { correct } from './corrections';
-import { answer, chooseOption, countHands, tapSeat, unfinished } from './drafting';
+import { answer, chooseOption, countHands, draftAtOnce, isRefusal, tapPlayer, unfinished } from './drafting';
 import { eventsOf } from './events';
 import { advance, openPrompt, promptId } from './flow';
-import { before, beginsPhase, hasDraft, undoableAction, type Game } from './history';
-import { withNames } from './phrases';
-import type { Prompt } from './prompts/prompt';
-import { EMPTY_DRAFT, type Draft } from './record';
-import { openTable, type OpenTable } from './table';
+import { before, beginsPhase, hasTaps, isPublicAction, undoableAction, type Game } from './history';
+import { phraseOf } from './naming';
+import { isAlive, voters, whyAway } from './players';
+import { isPublicStep } from './publicKnowledge';
+import { EMPTY_DRAFT, type Draft, type PlayerId } from './record';
+import { changeSeating } from './seatingChanges';
 
 export interface Played {
   /** The same game as before when the command was refused. */
   game: Game;
-  refusal: string | null;
+  refusal: Phrase | null;
 }
 
 /** The next game, or why the command is refused. */
-type Outcome = Game | string;
+type Outcome = Game | Phrase;
 
-function commit(game: Game, table: OpenTable, at: string, draft = EMPTY_DRAFT): Game {
-  advance(table, game.state);
-  const events = eventsOf(table, at);
+function commit(game: Game, context: GameContext, at: string, draft = EMPTY_DRAFT): Game {
+  advance(context, game.state);
+  const events = eventsOf(context, at);
   const checkpoint = events.some(beginsPhase) ? game.state : game.checkpoint;
-  return { ...game, events: game.events.concat(events), draft, state: table.state, checkpoint };
+  return { ...game, events: game.events.concat(events), draft, state: context.state, checkpoint };
 }
 
-function redraft(game: Game, draft: Draft | string): Outcome {
-  return typeof draft === 'string' ? draft : { ...game, draft };
+function redraft(game: Game, draft: Draft | Message): Outcome {
+  return isRefusal(draft) ? phraseOf(game, draft) : { ...game, draft };
 }
 
-function draftToAnswer(
-  prompt: Prompt,
-  draft: Draft,
-  optionId?: string,
-  seats?: readonly number[],
-): Draft | string {
-  const start = seats ? { ...draft, seats: [] } : draft;
-  return (seats ?? []).reduce<Draft | string>(
-    (soFar, seat, index) => {
-      const next = typeof soFar === 'string' ? soFar : tapSeat(prompt, soFar, seat);
-      return typeof next === 'string' || next.seats.length > index ? next : 'That is one pick too many.';
-    },
-    optionId === undefined ? start : chooseOption(prompt, start, optionId),
-  );
+function whyNoAccuser(game: Game, player: PlayerId, { players }: Draft): Message | null {
+  if (!isAlive(game, player)) return privately('barred.out', { player });
+  return players.includes(player) ? privately('barred.self', { player }) : whyAway(game, player);
 }
 
-function respond(game: Game, table: OpenTable, command: PromptCommand, at: string): Outcome {
-  const prompt = openPrompt(table);
-  if (!prompt || promptId(table, prompt) !== command.promptId) return 'That step has already been answered.';
+function respond(game: Game, context: GameContext, command: PromptCommand, at: string): Outcome {
+  const prompt = openPrompt(context);
+  if (!prompt || promptId(game, prompt) !== command.promptId) return phrase('refusal.stale');
   switch (command.type) {
-    case 'tapSeat':
-      return redraft(game, tapSeat(prompt, game.draft, command.seat));
+    case 'tapPlayer':
+      return redraft(game, tapPlayer(prompt, game.draft, command.player));
     case 'chooseOption':
       return redraft(game, chooseOption(prompt, game.draft, command.optionId));
     case 'countHands':
-      return redraft(game, countHands(table, prompt, game.draft, command.hands));
+      return redraft(game, countHands(context, prompt, game.draft, command.hands));
     case 'answer': {
-      const draft = draftToAnswer(prompt, game.draft, command.optionId, command.seats);
-      if (typeof draft === 'string') return draft;
-      const missing = unfinished(table, prompt, draft);
-      if (missing) return missing;
-      answer(table, prompt, draft);
-      return commit(game, table, at);
+      const { accuser } = command;
+      const draft = draftAtOnce(prompt, game.draft, command);
+      if (isRefusal(draft)) return phraseOf(game, draft);
+      const problem =
+        unfinished(context, prompt, draft) ??
+        (accuser === undefined ? null : whyNoAccuser(game, accuser, draft));
+      if (problem) return phraseOf(game, problem);
+      answer(context, prompt, { ...draft, accuser });
+      return commit(game, context, at);
     }
   }
 }
 
-function undo(game: Game): Outcome {
-  if (hasDraft(game)) return redraft(game, EMPTY_DRAFT);
-  const actionId = undoableAction(game);
-  return actionId === null ? 'There is nothing to undo in this phase.' : before(game, actionId);
+function undo(game: Game, publicOnly = false): Outcome {
+  const unseen = publicOnly && game.state.stage !== 'over';
+  const prompt = unseen && openPrompt(openContext(game));
+  if (prompt && !isPublicStep(prompt.step)) return phrase('refusal.secretUndo');
+  if (hasTaps(game.draft)) return redraft(game, EMPTY_DRAFT);
+  const action = undoableAction(game);
+  if (!action) return phrase('refusal.noUndo');
+  return unseen && !isPublicAction(action.fact)
+    ? phrase('refusal.secretUndo')
+    : before(game, action.actionId);
 }
 
 function decide(game: Game, command: Command, at: string): Outcome {
-  if (command.type === 'undo') return undo(game);
+  if (command.type === 'undo') return undo(game, command.publicOnly);
   if (command.type === 'rewind') {
     const known = game.events[command.actionId]?.actionId === command.actionId;
-    return known ? before(game, command.actionId) : 'That moment is not in this game.';
+    return known ? before(game, command.actionId) : phrase('refusal.noSuchMoment');
   }
-  if (game.state.stage === 'over') return 'The game is over.';
-  const table = openTable(game);
-  if ('promptId' in command) return respond(game, table, command, at);
-  if (command.type === 'dayClockRanOut') {
-    if (game.state.stage !== 'talk' || game.state.today.verdictsAtZero !== null) return game;
-    table.record({ kind: 'clock', text: 'The day clock ran out.', open: true });
-    return commit(game, table, at, game.draft);
+  if (game.state.stage === 'over') return phrase('refusal.over');
+  const context = openContext(game);
+  if ('promptId' in command) return respond(game, context, command, at);
+  switch (command.type) {
+    case 'dayClockRanOut':
+      if (game.state.stage !== 'talk' || game.state.today.verdictsAtZero !== null) return game;
+      context.record({ kind: 'clock' });
+      return commit(game, context, at, game.draft);
+    case 'join':
+    case 'changeChairs':
+      return changeSeating(context, command) ?? commit(game, context, at);
+    case 'rename':
+    case 'note':
+      return correct(context, command) ?? commit(game, context, at, game.draft);
+    default:
+      return correct(context, command) ?? commit(game, context, at);
   }
-  const keepsDraft = command.type === 'rename' || command.type === 'note';
-  return correct(table, command) ?? commit(game, table, at, keepsDraft ? game.draft : EMPTY_DRAFT);
 }
 
 /** Applies one command, given at the ISO time `at`. */
 export function play(game: Game, command: Command, at: string): Played {
   const outcome = decide(game, command, at);
-  return typeof outcome === 'string'
-    ? { game, refusal: withNames(game.state, outcome) }
-    : { game: outcome, refusal: null };
+  return 'key' in outcome ? { game, refusal: outcome } : { game: outcome, refusal: null };
+}
+
+/** Drops stored taps that the open prompt would not take. */
+export function withLegalDraft(game: Game): Game {
+  const { draft } = game;
+  const prompt = openPrompt(openContext(game));
+  const legal =
+    prompt && draft.hands <= voters(game).length && !isRefusal(draftAtOnce(prompt, EMPTY_DRAFT, draft));
+  return legal ? game : { ...game, draft: EMPTY_DRAFT };
 }

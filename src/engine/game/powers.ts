@@ -1,42 +1,21 @@
 // What a role or a mark can plug into. The core calls these and knows no role.
-import type { RoleIndex } from '../../data/catalog';
 import type { Role } from '../../data/types';
-import type { Attack, Fact, Mark, Win } from './facts';
-import type { GameSetup, HouseRules } from './record';
-import type { GameState } from './state';
+import type { KeyWith, LogMessage, Message, NamedBy, PlainKey, Speech } from '../messages/message';
+import type { MarkContext, RoleContext } from './context';
+import type { Attack, Ballot, Mark, Win } from './facts';
+import type { HouseRules, PlayerId } from './record';
 
 export interface Rulebook {
   powersOf(role: Role): readonly Power[];
   marks: ReadonlyMap<string, MarkRule>;
 }
 
-/** The game while one command is worked out: each fact that is recorded moves `state` on. */
-export interface Table {
-  readonly setup: GameSetup;
-  readonly roles: RoleIndex;
-  readonly rulebook: Rulebook;
-  readonly state: GameState;
-  record(fact: Fact): void;
-}
-
-/** One player using one role. */
-export interface Turn {
-  table: Table;
-  self: number;
-  role: Role;
-}
-
-/** A mark at work: `self` and `role` made it, and `mark.seat` bears it. */
-export interface MarkTurn extends Turn {
-  mark: Mark;
-}
-
-/** Why a seat can't be picked after those already picked, or null. */
-export type Bar = (turn: Turn, seat: number, picked: readonly number[]) => string | null;
+/** Why a player can't be picked after those already picked, or null. */
+export type Bar = (actor: RoleContext, player: PlayerId, picked: readonly PlayerId[]) => Message | null;
 
 export interface Targets {
   /** One when left out. */
-  count?(turn: Turn): number;
+  count?(actor: RoleContext): number;
   /** All of them or none. */
   exact?: boolean;
   /** The player may pick themselves. */
@@ -44,66 +23,75 @@ export interface Targets {
   bar?: Bar;
 }
 
+/** Something that lasts one game. It is declared by its two messages, `NAME.spent` and `NAME.used`. */
+export type Use = NamedBy<'', '.used'>;
+
 export interface Choice {
   id: string;
-  label: string;
+  label: PlainKey | KeyWith<'actor'>;
   icon?: string;
   targets?: Targets;
-  /** Names a use that lasts one game; choices with the same name share it. */
-  once?: string;
+  /** Choices with the same use share it. */
+  once?: Use;
+  /** The mark that it puts on its targets. */
+  leaves?: MarkRule;
   /** Barred on a first night without killing. */
   lethal?: boolean;
-  barred?(turn: Turn): string | null;
-  /** A question that has no targets gets its subject as the one seat. */
-  act(turn: Turn, seats: readonly number[]): void;
+  barred?(actor: RoleContext): Message | null;
+  /** A question that has no targets gets its subject as the one player. */
+  act(actor: RoleContext, targets: readonly PlayerId[]): void;
 }
 
 export interface Call {
+  /** Saved games know a call by its role, and by this name where a role has several. */
+  name?: string;
   /** The role that the call goes by, when several roles share it. */
   sharedAs?: string;
-  /** Who is addressed; the role's name when left out. */
-  title?: string;
+  /** Who is addressed, when that is not the role's holders. */
+  title?: PlainKey;
   /** Read while eyes are still closed. */
-  lead?: string;
-  /** Read aloud. Fixed text, so that it can't give anything away. */
-  say: string;
+  lead?: PlainKey;
+  /** Fixed words, so that they can't give anything away. */
+  say: Speech | null;
   /** Read instead on a first night without killing, when every choice is lethal. */
-  sayInTruce?: string;
+  sayInTruce?: PlainKey;
   /** What the moderator should do or signal. */
-  hint: string;
+  hint: PlainKey;
   /** Every night when left out. */
   nights?: readonly number[];
   under?(rules: HouseRules): boolean;
-  /** The holders make one choice between them. */
+  /** The holders are addressed as a group, and make one choice between them. */
   together?: boolean;
   /** Nothing can thwart it. */
   certain?: boolean;
   /** Who opens their eyes, when that is not the holders. */
-  audience?(turn: Turn): number[];
+  wakers?(actor: RoleContext): PlayerId[];
   /** Why there is nothing to do tonight. */
-  idle?(turn: Turn): string | null;
+  idle?(actor: RoleContext): Message | null;
   /** What they learn on waking. */
-  show?(turn: Turn): void;
+  show?(actor: RoleContext): void;
   choices?: readonly Choice[];
-  pass?(turn: Turn): void;
+  pass?(actor: RoleContext): void;
 }
 
 export interface Question {
   /** Read aloud, if anything is. */
-  say(turn: Turn, subject: number): string | null;
-  /** The same words for the guide, where they depend on nothing but who is addressed. */
-  sayTo?(name: string): string;
-  hint: string;
+  say?(actor: RoleContext, subject: PlayerId): Speech | null;
+  /** The words of `say`, for the role guide, where they only address the holder. */
+  address?: KeyWith<'actor'>;
+  hint: KeyWith<'actor' | 'role'>;
+  /** The hint as the role guide has it, with no player. */
+  guide: KeyWith<'role'>;
   choices: readonly Choice[];
-  passLabel: string;
+  passLabel: PlainKey;
 }
 
 export interface Defense<T> {
   /** From `DEFENSE_RANK`. Only the first that applies is used. */
   rank: number;
-  applies(turn: T, attack: Attack): boolean;
+  applies(actor: T, attack: Attack): boolean;
   /** Stops the attack and says why. When left out, the role's question is asked instead. */
-  stop?(turn: T, attack: Attack): string;
+  stop?(actor: T, attack: Attack): LogMessage;
 }
 
 export interface Claim extends Win {
@@ -113,45 +101,42 @@ export interface Claim extends Win {
 
 /** Why another role's power comes to nothing. If the table knows, its call takes no choice at all. */
 export interface Thwart {
-  why: string;
+  why: LogMessage;
   known: boolean;
 }
 
-export interface VoteCount {
-  votesFor: number;
-  votesAgainst: number;
-}
+export type VoteCount = Pick<Ballot, 'votesFor' | 'votesAgainst'>;
 
 export type Amount = 'packVictims' | 'sideVictims' | 'seerChecks' | 'eliminations' | 'clockLimitMs';
 export type Moment = 'nightEnd' | 'dusk';
-export type SeatMoment = 'death' | 'accusation' | 'spared' | 'hunted';
+export type PlayerMoment = 'death' | 'accusation' | 'spared' | 'hunted';
 export type Occasion = 'hunt' | 'day' | 'vote';
 
-export type Hooks<T> = { [K in Moment]?: (turn: T) => void } & {
-  [K in SeatMoment]?: (turn: T, seat: number) => void;
-} & { [K in Amount]?: (turn: T, amount: number) => number } & {
-  checked?(turn: T, target: number, checker: number): void;
+export type Hooks<T> = { [K in Moment]?: (actor: T) => void } & {
+  [K in PlayerMoment]?: (actor: T, player: PlayerId) => void;
+} & { [K in Amount]?: (actor: T, amount: number) => number } & {
+  checked?(actor: T, target: PlayerId, checker: PlayerId): void;
   defense?: Defense<T>;
   /** `layer` is from `DISGUISE_LAYER`. */
-  disguise?: { layer: number; looksWolf(turn: T, target: number, soFar: boolean): boolean };
-  thwart?(turn: T, actor: Turn): Thwart | null;
+  disguise?: { layer: number; looksWolf(actor: T, target: PlayerId, soFar: boolean): boolean };
+  thwart?(actor: T, other: RoleContext): Thwart | null;
   /** For the moderator alone. */
-  reminder?(turn: T, occasion: Occasion): string | null;
+  reminder?(actor: T, occasion: Occasion): Message | null;
   /** For the table, at dawn and through the day. */
-  notice?(turn: T): string | null;
+  notice?(actor: T): Speech | null;
   /** `watch` gives the voters whose own hands `recount` must know. */
-  ballot?: { watch(turn: T): number[]; recount(turn: T, raised: readonly number[]): VoteCount };
-  claim?(turn: T): Claim | null;
+  ballot?: { watch(actor: T): PlayerId[]; recount(actor: T, raised: readonly PlayerId[]): VoteCount };
+  claim?(actor: T): Claim | null;
   /** Holds up a team's win. */
-  veto?(turn: T, claim: Claim): boolean;
+  veto?(actor: T, claim: Claim): boolean;
   /** Changes who wins an ending. `order` is from `AMEND_ORDER`. */
-  amend?: { order: number; ending(turn: T, claims: Claim[]): Claim[] };
+  amend?: { order: number; ending(actor: T, claims: Claim[]): Claim[] };
 };
 
-export type Power = Hooks<Turn> & {
+export type Power = Hooks<RoleContext> & {
   call?: Call;
   /** Whether the holder answers `call` tonight; always, when left out. */
-  wakes?(turn: Turn): boolean;
+  wakes?(actor: RoleContext): boolean;
   question?: Question;
   /** Offered on the day card while it can be used. */
   dayChoice?: Choice;
@@ -159,14 +144,20 @@ export type Power = Hooks<Turn> & {
   posthumous?: boolean;
   /** Part of what the role is, not an ability that another player could gain. */
   innate?: boolean;
+  /** May pass any dead player's role or abilities to its holder, unknown to the table. */
+  inherits?: boolean;
   houseRule?: keyof HouseRules;
   /** Needs a card set aside at the deal. */
   usesSpareCard?: boolean;
 };
 
-export type MarkRule = Hooks<MarkTurn> & {
+export type MarkRule = Hooks<MarkContext> & {
+  /** Saved games know the mark by this. */
   kind: string;
-  badge?: { label: string; icon?: string; open?: boolean; explain(turn: MarkTurn): string };
+  /** What a stored mark's value must be, for a mark that reads it. */
+  value?: 'player' | 'role' | 'use' | readonly Mark['value'][];
+  /** The mark has its explanation's audience. With no badge, it is shown to nobody. */
+  badge?: { label: PlainKey; icon?: string; explain(maker: MarkContext): Message };
   protects?: boolean;
   voteless?: boolean;
   /** Away from the table by day. */

@@ -1,6 +1,6 @@
 // A game as it is stored. A change to these shapes, or to `Fact`, is a change of the saved format.
-import type { Role } from '../../data/types';
-import type { Fact, Winner } from './facts';
+import type { Role, Team } from '../../data/types';
+import type { Card, Fact } from './facts';
 
 export interface HouseRules {
   firstNightKill: boolean;
@@ -23,12 +23,16 @@ export const DEFAULT_HOUSE_RULES: HouseRules = {
 export type DealMode = 'quick' | 'scan' | 'rollCall';
 export type Phase = 'setup' | 'night' | 'dawn' | 'day' | 'over';
 
+/** Players are numbered from 0 as they enter a game. The number says nothing of where they sit now. */
+export type PlayerId = number;
+
 export interface SeatSetup {
   name: string;
   /** Null in a roll call, until the moderator has found the card's holder. */
   roleId: string | null;
   photoId: string | null;
   cardCode: string | null;
+  personId?: string | null;
 }
 
 /** All that a game needs from outside, copied in when it begins. */
@@ -44,10 +48,15 @@ export interface GameSetup {
   /** The moderator's own roles that this game uses. */
   customRoles: Role[];
   rules: HouseRules;
-  /** In seat order. Everywhere in the engine a seat is an index into this list. */
+  /** Clockwise, as the game began. Each player's id is their place in this list. */
   seats: SeatSetup[];
   seed: number;
   startedAt: string;
+}
+
+export interface RecordedSetup extends GameSetup {
+  /** What each card meant when the game began, whatever the catalog says later. */
+  deal: Card[];
 }
 
 export type EventType =
@@ -61,8 +70,8 @@ export interface GameEvent {
   round: number;
   phase: Phase;
   type: EventType;
-  actor: number | null;
-  target: number | null;
+  actor: PlayerId | null;
+  target: PlayerId | null;
   /** Plain JSON. */
   fact: Fact;
   createdAt: string;
@@ -71,21 +80,28 @@ export interface GameEvent {
 /** What the moderator has tapped at the open prompt and not yet confirmed. */
 export interface Draft {
   optionId: string | null;
-  seats: number[];
-  /** Raised hands, in a tally. */
+  /** The picks; in a tally, the voters who were named. */
+  players: PlayerId[];
+  /** Raised hands in a tally, named or not. */
   hands: number;
 }
 
-export const EMPTY_DRAFT: Draft = { optionId: null, seats: [], hands: 0 };
+export const EMPTY_DRAFT: Draft = { optionId: null, players: [], hands: 0 };
 
 export interface GameRecord {
-  setup: GameSetup;
+  setup: RecordedSetup;
   /** A command keeps the identity of every event that it leaves in place. */
   events: readonly GameEvent[];
   draft: Draft;
 }
 
-export type { Winner };
+export type Winner = Exclude<Team, 'neutral'> | 'lovers' | 'solo' | 'nobody';
+
+export interface PlayerSummary extends Required<SeatSetup> {
+  id: PlayerId;
+  alive: boolean;
+  statuses: string[];
+}
 
 /** What the events add up to, for lists and for the Game and Player rows. */
 export interface GameSummary {
@@ -94,8 +110,9 @@ export interface GameSummary {
   stepIndex: number;
   /** Null while the game runs, and when it was ended early. */
   winner: Winner | null;
-  /** "The village wins"; null while the game runs. */
-  headline: string | null;
+  /** The role of a solo winner. */
+  winnerRoleId: string | null;
   endedAt: string | null;
-  players: { name: string; roleId: string | null; alive: boolean; statuses: string[] }[];
+  /** Clockwise, as they sit now. */
+  players: PlayerSummary[];
 }

@@ -1,33 +1,33 @@
+import type { GameContext } from './context';
 import type { Stage } from './facts';
-import { signalMoment } from './listeners';
+import { runMoment } from './listeners';
 import { removeMarks } from './marking';
-import type { Table } from './powers';
 import { now } from './time';
 
-export function enter(table: Table, stage: Stage, round = table.state.round): void {
-  table.record({ kind: 'stage', stage, round });
+export function enter(game: GameContext, stage: Stage, round = game.state.round): void {
+  game.record({ kind: 'stage', stage, round });
 }
 
-function expireMarks(table: Table): void {
-  removeMarks(table, ({ until }) => until !== null && until <= now(table));
+function expireMarks(game: GameContext): void {
+  removeMarks(game, ({ until }) => until !== null && until <= now(game));
 }
 
-export function beginDawn(table: Table): void {
-  signalMoment(table, 'nightEnd');
-  enter(table, 'dawn');
+export function beginDawn(game: GameContext): void {
+  runMoment(game, 'nightEnd');
+  enter(game, 'dawn');
 }
 
-export function beginDay(table: Table): void {
-  expireMarks(table);
-  enter(table, 'morning');
+export function beginDay(game: GameContext): void {
+  expireMarks(game);
+  enter(game, 'morning');
 }
 
-export function beginDusk(table: Table): void {
-  enter(table, 'dusk');
-  signalMoment(table, 'dusk');
+export function beginDusk(game: GameContext): void {
+  enter(game, 'dusk');
+  runMoment(game, 'dusk');
 }
 
-export function beginNight(table: Table): void {
-  expireMarks(table);
-  enter(table, 'calls', table.state.round + 1);
+export function beginNight(game: GameContext): void {
+  expireMarks(game);
+  enter(game, 'calls', game.state.round + 1);
 }

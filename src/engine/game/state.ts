@@ -1,17 +1,20 @@
 import { roleOf, VILLAGER_ID, type RoleIndex } from '../../data/catalog';
 import type { Role } from '../../data/types';
-import type { Attack, Death, Identity, Line, Mark, Stage, Task, Win } from './facts';
-import type { GameSetup, Phase } from './record';
+import type { Attack, Card, Death, Fact, FactOf, Identity, Mark, Newcomer, Stage, Task, Win } from './facts';
+import type { GameSetup, Phase, PlayerId, SeatSetup } from './record';
 
-export interface Seat extends Identity {
+export interface Player extends Identity, Newcomer {
+  id: PlayerId;
+  /** Null until a roll call has found it. */
+  dealtRoleId: string | null;
   life: 'alive' | 'dead' | 'left';
   death: Death | null;
 }
 
 interface Today {
-  accused: number | null;
-  /** How often each seat has been accused. */
-  accusations: readonly number[];
+  accused: PlayerId | null;
+  /** Each accusation's player, in order. */
+  accusations: readonly PlayerId[];
   verdicts: number;
   eliminations: number;
   /** How many verdicts had been given when the clock ran out. */
@@ -22,21 +25,25 @@ export interface GameState {
   /** Events so far, which is also the next free id. */
   count: number;
   answers: number;
+  /** Those to prompts that the table may see. */
+  publicAnswers: number;
   stage: Stage;
   round: number;
-  seats: readonly Seat[];
+  /** By id. */
+  players: readonly Player[];
+  /** Who sits where, clockwise. */
+  chairs: readonly PlayerId[];
   /** Every role that is or has been in the game. */
   cast: readonly string[];
   marks: readonly Mark[];
   attacks: readonly Attack[];
   /** Deaths that have yet to set off what follows from them. */
-  fallen: readonly number[];
+  pendingDeaths: readonly PlayerId[];
   tasks: readonly Task[];
-  /** The steps answered in this stage, and who opened their eyes for them. */
-  steps: readonly string[];
-  woken: readonly number[];
-  news: readonly string[];
-  asides: readonly Line[];
+  /** The prompts answered in this stage. */
+  answered: readonly FactOf<'answered'>[];
+  /** What has happened since the last card that carried news. It is worded only when such a card is drawn. */
+  unheard: readonly Fact[];
   today: Today;
   clocksRunOut: number;
   banked: readonly Win[];
@@ -61,36 +68,56 @@ export const PHASE_OF: Record<Stage, Phase> = {
   over: 'over',
 };
 
-export type Card = Pick<Identity, 'roleId' | 'team' | 'wolf'>;
-
 export function cardOf(role: Role): Card {
   return { roleId: role.id, team: role.team, wolf: role.wolf };
 }
 
+export function identityOf({ roleId, team, wolf, gained }: Identity): Identity {
+  return { roleId, team, wolf, gained };
+}
+
+export function newPlayer(id: PlayerId, seat: SeatSetup, { roleId, team, wolf }: Card): Player {
+  const { name, photoId, cardCode, personId = null, roleId: dealtRoleId } = seat;
+  return {
+    id,
+    name,
+    photoId,
+    cardCode,
+    personId,
+    dealtRoleId,
+    roleId,
+    team,
+    wolf,
+    gained: [],
+    life: 'alive',
+    death: null,
+  };
+}
+
+export function castOf({ roleIds, spareRoleId, seats }: GameSetup): string[] {
+  return [...new Set([...roleIds, spareRoleId, ...seats.map((seat) => seat.roleId)])].filter(
+    (id) => id !== null,
+  );
+}
+
 export function initialState(setup: GameSetup, roles: RoleIndex): GameState {
-  const cards = [...setup.roleIds, setup.spareRoleId, ...setup.seats.map((seat) => seat.roleId)];
   return {
     count: 0,
     answers: 0,
+    publicAnswers: 0,
     stage: 'calls',
     round: 1,
-    seats: setup.seats.map(({ name, roleId }) => ({
-      name,
-      dealtRoleId: roleId,
-      ...cardOf(roleOf(roles, roleId ?? VILLAGER_ID)),
-      gained: [],
-      life: 'alive',
-      death: null,
-    })),
-    cast: [...new Set(cards.flatMap((id) => (id === null ? [] : roleOf(roles, id).id)))],
+    players: setup.seats.map((seat, id) =>
+      newPlayer(id, seat, cardOf(roleOf(roles, seat.roleId ?? VILLAGER_ID))),
+    ),
+    chairs: setup.seats.map((_, id) => id),
+    cast: castOf(setup),
     marks: [],
     attacks: [],
-    fallen: [],
+    pendingDeaths: [],
     tasks: [],
-    steps: [],
-    woken: [],
-    news: [],
-    asides: [],
+    answered: [],
+    unheard: [],
     today: NEW_DAY,
     clocksRunOut: 0,
     banked: [],
@@ -98,13 +125,8 @@ export function initialState(setup: GameSetup, roles: RoleIndex): GameState {
   };
 }
 
-export function seatIn(state: GameState, seat: number): Seat {
-  const found = state.seats[seat];
-  if (!found) throw new Error(`There is no seat ${seat}`);
+export function playerIn(state: Pick<GameState, 'players'>, id: PlayerId): Player {
+  const found = state.players[id];
+  if (!found) throw new Error(`There is no player ${id}`);
   return found;
-}
-
-/** Names one holder of one role. */
-export function holderKey(roleId: string, seat: number): string {
-  return `${roleId}@${seat}`;
 }

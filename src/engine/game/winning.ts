@@ -1,9 +1,13 @@
 import type { Team } from '../../data/types';
-import type { Win } from './facts';
+import { privately, type LogMessage } from '../messages/message';
+import type { GameContext, GameSnapshot } from './context';
+import { NO_CARD, type Win } from './facts';
 import { listeners } from './listeners';
-import type { Claim, Table } from './powers';
-import { living, seatsWhere } from './seats';
-import type { Seat } from './state';
+import { living, playersWhere } from './players';
+import type { Claim } from './powers';
+import type { PlayerId } from './record';
+import type { Player } from './state';
+import { now } from './time';
 
 /** When endings coincide, the lowest rank stands. A banked win ends nothing. */
 export const WIN_RANK = {
@@ -18,88 +22,82 @@ export const WIN_RANK = {
 
 export const AMEND_ORDER = { replace: 0, join: 1, leave: 2, usurp: 3 } as const;
 
-type Side = Exclude<Team, 'neutral'>;
-
-const TITLES: Record<Side, string> = {
-  village: 'The village wins',
-  werewolf: 'The werewolves win',
-  vampire: 'The vampires win',
-};
-
-export function teamClaim(table: Table, team: Side, reason: string): Claim {
-  const seats = seatsWhere(table, (player) => player.team === team);
-  return { winner: team, roleId: null, title: TITLES[team], reason, seats, rank: WIN_RANK.team };
+export function teamClaim(game: GameSnapshot, team: Exclude<Team, 'neutral'>, reason: LogMessage): Claim {
+  const players = playersWhere(game, (player) => player.team === team);
+  return { winner: team, cause: NO_CARD, reason, players, rank: WIN_RANK.team };
 }
 
-export function leftOut(claim: Claim, seat: number): Claim {
-  return { ...claim, seats: claim.seats.filter((other) => other !== seat) };
+export function leftOut(claim: Claim, player: PlayerId): Claim {
+  return { ...claim, players: claim.players.filter((other) => other !== player) };
 }
 
 /** Whether these players are at least as many as all the others alive. */
-export function atParity(table: Table, member: (player: Seat) => boolean): boolean {
-  return living(table, member).length * 2 >= living(table).length;
+export function atParity(game: GameSnapshot, member: (player: Player) => boolean): boolean {
+  return living(game, member).length * 2 >= living(game).length;
 }
 
-const isWolf = (player: Seat): boolean => player.wolf;
-const isVampire = (player: Seat): boolean => player.team === 'vampire';
+const isWolf = (player: Player): boolean => player.wolf;
+const isVampire = (player: Player): boolean => player.team === 'vampire';
 
-function leadingTeam(table: Table): Claim | null {
-  if (living(table).length === 0) return null;
-  const wolves = living(table, isWolf).length > 0;
-  if (living(table, isVampire).length > 0) {
-    return !wolves && atParity(table, isVampire)
-      ? teamClaim(table, 'vampire', 'They can no longer be outvoted.')
+function leadingTeam(game: GameSnapshot): Claim | null {
+  if (living(game).length === 0) return null;
+  const wolves = living(game, isWolf).length > 0;
+  if (living(game, isVampire).length > 0) {
+    return !wolves && atParity(game, isVampire)
+      ? teamClaim(game, 'vampire', privately('log.vampiresWon'))
       : null;
   }
-  if (!wolves) return teamClaim(table, 'village', 'Nothing is left to hunt them at night.');
-  return atParity(table, isWolf) ? teamClaim(table, 'werewolf', 'The pack can no longer be outvoted.') : null;
+  if (!wolves) return teamClaim(game, 'village', privately('log.villageWon'));
+  return atParity(game, isWolf) ? teamClaim(game, 'werewolf', privately('log.werewolvesWon')) : null;
 }
 
-function winOf({ winner, roleId, title, reason, seats }: Claim): Win {
-  return { winner, roleId, title, reason, seats };
+/** The role that a win goes by; a team's and the lovers' go by none. */
+export function soloRoleOf(win: Win | undefined): string | null {
+  return win?.winner === 'solo' ? win.cause.roleId : null;
+}
+
+function winOf({ winner, cause, reason, players }: Claim): Win {
+  return { winner, cause, reason, players };
 }
 
 function isSameWin(a: Win, b: Win): boolean {
-  return a.title === b.title && a.seats.some((seat) => b.seats.includes(seat));
+  return (
+    a.winner === b.winner && soloRoleOf(a) === soloRoleOf(b) && a.players.some((id) => b.players.includes(id))
+  );
 }
 
-function bank(table: Table, claim: Claim): void {
-  const { banked } = table.state;
-  if (banked.some((win) => isSameWin(win, claim))) return;
-  const { roleId, reason, title } = claim;
-  table.record({
-    kind: 'banked',
-    wins: [...banked, winOf(claim)],
-    roleId,
-    text: reason,
-    outcome: `${title}.`,
-    aside: true,
-  });
+/** Wins are checked once deaths are done with, so a win is laid to this phase's last, or to the winner's own. */
+function decisiveDeath(game: GameContext, winner: PlayerId): PlayerId | undefined {
+  // The night's deaths are judged in the morning.
+  const since = now(game) - Number(game.state.stage === 'morning');
+  const justOut = game.state.players.filter(({ death }) => death !== null && death.tick >= since);
+  if (justOut.some(({ id }) => id === winner)) return winner;
+  return justOut.sort((a, b) => Number(b.death?.id) - Number(a.death?.id))[0]?.id;
+}
+
+function bank(game: GameContext, claim: Claim): void {
+  if (game.state.banked.some((win) => isSameWin(win, claim))) return;
+  const { cause } = claim;
+  const win = winOf(claim);
+  if (cause.by !== null) win.cause = { ...cause, death: decisiveDeath(game, cause.by) ?? cause.death };
+  game.record({ kind: 'banked', win });
 }
 
 /** Claim, veto, amend: banks the wins that let play go on, and ends the game on any other. */
-export function checkWins(table: Table): void {
-  const vetoes = listeners(table, 'veto');
-  const claims = [...listeners(table, 'claim').map(({ hook, turn }) => hook(turn)), leadingTeam(table)]
+export function checkWins(game: GameContext): void {
+  const vetoes = listeners(game, 'veto');
+  const claims = [...listeners(game, 'claim').map(({ hook, actor }) => hook(actor)), leadingTeam(game)]
     .filter((claim) => claim !== null)
-    .filter((claim) => claim.rank !== WIN_RANK.team || !vetoes.some(({ hook, turn }) => hook(turn, claim)));
-  for (const claim of claims) if (claim.rank === WIN_RANK.banked) bank(table, claim);
+    .filter((claim) => claim.rank !== WIN_RANK.team || !vetoes.some(({ hook, actor }) => hook(actor, claim)));
+  for (const claim of claims) if (claim.rank === WIN_RANK.banked) bank(game, claim);
 
   const best = Math.min(...claims.map((claim) => claim.rank));
-  if (best >= WIN_RANK.banked && living(table).length > 0) return;
+  if (best >= WIN_RANK.banked && living(game).length > 0) return;
   const ending = claims
     .filter((claim) => claim.rank === best && best !== WIN_RANK.banked)
     .filter((claim, index, all) => !all.slice(0, index).some((earlier) => isSameWin(earlier, claim)));
-  const amended = listeners(table, 'amend')
+  const amended = listeners(game, 'amend')
     .sort((a, b) => a.hook.order - b.hook.order)
-    .reduce((soFar, { hook, turn }) => hook.ending(turn, soFar), ending);
-  endGame(table, amended.filter((claim) => claim.seats.length > 0).map(winOf));
-}
-
-export function headlineOf(wins: readonly Win[] | null): string {
-  return wins === null ? 'The game was ended early' : (wins[0]?.title ?? 'Nobody wins');
-}
-
-export function endGame(table: Table, wins: Win[] | null): void {
-  table.record({ kind: 'ended', wins, text: `${headlineOf(wins)}.` });
+    .reduce((soFar, { hook, actor }) => hook.ending(actor, soFar), ending);
+  game.record({ kind: 'ended', wins: amended.filter((claim) => claim.players.length > 0).map(winOf) });
 }

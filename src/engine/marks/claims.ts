@@ -1,19 +1,27 @@
-// Marks that only keep a list, for a win or for the moderator.
-import { theRole, who } from '../game/phrases';
+// Marks that only keep a list: for a win, for a power, or for the moderator.
+import { TEAMS } from '../../data/types';
+import { LEFT, RIGHT } from '../game/players';
 import type { MarkRule } from '../game/powers';
+import { privately } from '../messages/message';
 
-function listed(kind: string, label: string, relation: string): MarkRule {
+function listed(kind: 'recruited' | 'absorbed' | 'bride' | 'hated' | 'marked'): MarkRule {
   return {
     kind,
-    badge: { label, explain: ({ mark, role }) => `${who(mark.seat)} ${relation} ${theRole(role)}.` },
+    badge: {
+      label: `mark.${kind}`,
+      explain: ({ mark, role }) => privately(`mark.${kind}.why`, { player: mark.bearer, role: role.id }),
+    },
   };
 }
 
-export const recruited = listed('recruited', 'In the cult', 'has been recruited by');
-export const absorbed = listed('absorbed', 'Absorbed', 'has been absorbed by');
-export const bride = listed('bride', 'Bride', 'was chosen as a bride by');
-export const hated = listed('hated', 'Marked', 'must be outlived by');
-export const marked = listed('marked', 'Marked', 'was marked by');
+export const recruited = listed('recruited');
+export const absorbed = listed('absorbed');
+export const bride = listed('bride');
+export const hated = listed('hated');
+export const marked = listed('marked');
 
-/** A choice of side or direction, held in its value. */
-export const pledged: MarkRule = { kind: 'pledged' };
+/** A choice of side or direction. */
+export const pledged: MarkRule = { kind: 'pledged', value: [...TEAMS, LEFT, RIGHT] };
+
+/** A player whom its maker keeps in mind. */
+export const memory: MarkRule = { kind: 'memory' };

@@ -1,78 +1,70 @@
 // Marks that shape a day.
 import { DEFENSE_RANK } from '../game/attacks';
+import type { MarkContext } from '../game/context';
 import { isDue } from '../game/marking';
-import { actor, theRole, who } from '../game/phrases';
-import type { MarkRule, MarkTurn } from '../game/powers';
-import { isAlive, roleAt, seatAt } from '../game/seats';
+import { holderOf, isAlive, playerOf } from '../game/players';
+import type { MarkRule } from '../game/powers';
 import { isNight, now } from '../game/time';
+import { aloud, privately, publicly, type Speech } from '../messages/message';
+import { makerAndBearer } from './badges';
 
 const SHORT_DAY_MS = 60_000;
 
 /** A mark that the whole table is told of. */
-function announced(kind: string, label: string, icon: string, words: string): MarkRule {
-  const explain = ({ mark }: MarkTurn): string => `${who(mark.seat)} ${words}`;
+function announced(kind: 'silenced' | 'banished' | 'mindless', icon: string): MarkRule {
+  const why = `mark.${kind}.why` as const;
   return {
     kind,
     voteless: true,
-    badge: { label, icon, open: true, explain },
-    notice: (turn) =>
-      isAlive(turn.table, turn.mark.seat) && turn.mark.made >= now(turn.table) - 1 ? explain(turn) : null,
+    badge: { label: `mark.${kind}`, icon, explain: ({ mark }) => publicly(why, { player: mark.bearer }) },
+    notice: ({ game, mark }) =>
+      isAlive(game, mark.bearer) && mark.made >= now(game) - 1 ? aloud(why, { player: mark.bearer }) : null,
   };
 }
 
-export const silenced = announced(
-  'silenced',
-  'Silenced',
-  'volume-off',
-  'may not speak, accuse or vote today.',
-);
+export const silenced = announced('silenced', 'volume-off');
 
 export const banished: MarkRule = {
-  ...announced('banished', 'Away', 'walk', 'is away today, and can’t speak, vote or be accused.'),
+  ...announced('banished', 'walk'),
   absent: true,
   defense: {
     rank: DEFENSE_RANK.immunity,
-    applies: ({ table, mark }, { target }) => target === mark.seat && !isNight(table),
-    stop: ({ mark }) => `${who(mark.seat)} is away, and out of reach.`,
+    applies: ({ game, mark }, { target }) => target === mark.bearer && !isNight(game),
+    stop: ({ mark }) => privately('log.outOfReach', { player: mark.bearer }),
   },
 };
 
-export const mindless = announced('mindless', 'No vote', 'brain', 'has no vote for the rest of the game.');
+export const mindless = announced('mindless', 'brain');
 
-function exposure({ table, mark }: MarkTurn): string | null {
-  return `${who(mark.seat)} is exposed as ${theRole(roleAt(table, mark.seat))}.`;
+function exposure({ game, mark: { bearer } }: MarkContext): Speech {
+  return aloud('mark.exposed.notice', { player: bearer, role: playerOf(game, bearer).roleId });
 }
 
 export const exposed: MarkRule = {
   kind: 'exposed',
-  badge: {
-    label: 'Exposed',
-    explain: (turn) => `${actor(turn)} picked ${who(turn.mark.seat)} to be exposed at dawn.`,
-  },
+  badge: { label: 'mark.exposed', explain: makerAndBearer('mark.exposed.why') },
   notice: exposure,
 };
 
 export const halfExposed: MarkRule = {
   ...exposed,
   kind: 'half-exposed',
-  notice: (turn) => (seatAt(turn.table, turn.mark.seat).wolf ? null : exposure(turn)),
+  notice: (maker) => (playerOf(maker.game, maker.mark.bearer).wolf ? null : exposure(maker)),
 };
 
-function swayRule(turn: MarkTurn): string {
-  return `${who(turn.mark.seat)} must vote as ${actor(turn)} does.`;
-}
+const swayRule = makerAndBearer('mark.swayed.why');
 
 export const swayed: MarkRule = {
   kind: 'swayed',
-  badge: { label: 'Swayed', explain: swayRule },
-  reminder: (turn, occasion) =>
-    occasion === 'vote' && isAlive(turn.table, turn.self) && isAlive(turn.table, turn.mark.seat)
-      ? swayRule(turn)
+  badge: { label: 'mark.swayed', explain: swayRule },
+  reminder: (maker, occasion) =>
+    occasion === 'vote' && isAlive(maker.game, maker.self) && isAlive(maker.game, maker.mark.bearer)
+      ? swayRule(maker)
       : null,
   ballot: {
-    watch: ({ self, mark }) => [self, mark.seat],
+    watch: ({ self, mark }) => [self, mark.bearer],
     recount({ self, mark }, raised) {
-      const moved = Number(raised.includes(self)) - Number(raised.includes(mark.seat));
+      const moved = Number(raised.includes(self)) - Number(raised.includes(mark.bearer));
       return { votesFor: moved, votesAgainst: -moved };
     },
   },
@@ -81,32 +73,27 @@ export const swayed: MarkRule = {
 export const stirred: MarkRule = {
   kind: 'stirred',
   eliminations: (_, eliminations) => Math.max(eliminations, 2),
-  reminder: ({ table }, occasion) =>
-    occasion === 'day' && table.state.today.eliminations === 0
-      ? 'Today has two eliminations. Say so only after the first.'
-      : null,
+  reminder: ({ game }, occasion) =>
+    occasion === 'day' && game.state.today.eliminations === 0 ? privately('mark.stirred.reminder') : null,
 };
 
-function isAvenging(turn: MarkTurn): boolean {
-  const { table } = turn;
-  const avenged = table.state.seats.some(
-    ({ death }) => death?.kind === 'vote' && death.tick === now(table) && death.team === 'werewolf',
+function isAvenging(maker: MarkContext): boolean {
+  const { game } = maker;
+  const avenged = game.state.players.some(
+    ({ death }) => death?.kind === 'vote' && death.tick === now(game) && death.team === 'werewolf',
   );
-  return isDue(turn) && !avenged;
+  return isDue(maker) && !avenged;
 }
 
-export const mourned: MarkRule = {
-  kind: 'mourned',
-  eliminations: (turn, eliminations) =>
-    Math.max(eliminations, isAvenging(turn) ? turn.table.state.today.eliminations + 1 : 0),
-  notice: (turn) =>
-    isAvenging(turn) ? 'Today the voting goes on until someone on the werewolves’ side is out.' : null,
+export const outraged: MarkRule = {
+  kind: 'outraged',
+  eliminations: (maker, eliminations) =>
+    Math.max(eliminations, isAvenging(maker) ? maker.game.state.today.eliminations + 1 : 0),
+  notice: (maker) => (isAvenging(maker) ? aloud('mark.outraged.notice') : null),
 };
 
 export const shortened: MarkRule = {
   kind: 'shortened',
-  clockLimitMs: (turn, limit) =>
-    turn.mark.made < now(turn.table) || seatAt(turn.table, turn.self).death?.stage === 'morning'
-      ? SHORT_DAY_MS
-      : limit,
+  clockLimitMs: (maker, limit) =>
+    maker.mark.made < now(maker.game) || holderOf(maker).death?.stage === 'morning' ? SHORT_DAY_MS : limit,
 };

@@ -1,43 +1,49 @@
 // Deaths that are set now and come later.
+import type { Team } from '../../data/types';
+import { attack } from '../game/attacks';
+import type { MarkContext } from '../game/context';
 import { dropMark, isDue } from '../game/marking';
-import { theRole, who } from '../game/phrases';
-import type { MarkRule, MarkTurn } from '../game/powers';
-import { isAlive } from '../game/seats';
-import { attack } from '../mechanisms/attack';
+import { isAlive } from '../game/players';
+import type { MarkRule } from '../game/powers';
+import { privately, type KeyWith, type LogKey } from '../messages/message';
 
-function diesWhenDue(story: string, blame: 'werewolf' | null): (turn: MarkTurn) => void {
-  return (turn) => {
-    const { seat } = turn.mark;
-    if (isDue(turn) && isAlive(turn.table, seat)) attack(turn, seat, `${who(seat)} ${story}`, 'fate', blame);
+function diesWhenDue(deed: KeyWith<'target', LogKey>, blame: Team | null): (maker: MarkContext) => void {
+  return (maker) => {
+    const target = maker.mark.bearer;
+    if (isDue(maker) && isAlive(maker.game, target))
+      attack(maker, target, privately(deed, { target }), { kind: 'fate', blame });
   };
 }
 
 export const wounded: MarkRule = {
   kind: 'wounded',
   badge: {
-    label: 'Wounded',
+    label: 'mark.wounded',
     icon: 'bandage',
-    explain: ({ mark }) => `${who(mark.seat)} dies one night after the wolves’ attack.`,
+    explain: ({ mark }) => privately('mark.wounded.why', { player: mark.bearer }),
   },
-  nightEnd: diesWhenDue('gave in to last night’s wounds.', 'werewolf'),
+  nightEnd: diesWhenDue('log.diedOfWounds', 'werewolf'),
 };
 
 export const doomed: MarkRule = {
   kind: 'doomed',
-  badge: { label: 'Doomed', explain: ({ mark }) => `${who(mark.seat)} said too much, and dies tonight.` },
-  nightEnd: diesWhenDue('spoke of the Masons.', null),
+  badge: {
+    label: 'mark.doomed',
+    explain: ({ mark }) => privately('mark.doomed.why', { player: mark.bearer }),
+  },
+  nightEnd: diesWhenDue('log.mason.spokeOf', null),
 };
 
 export const bitten: MarkRule = {
   kind: 'bitten',
   badge: {
-    label: 'Bitten',
-    explain: ({ mark }) => `${who(mark.seat)} dies if anyone is accused twice before dusk.`,
+    label: 'mark.bitten',
+    explain: ({ mark }) => privately('mark.bitten.why', { player: mark.bearer }),
   },
-  accusation(turn, accused) {
-    const { table, mark, role } = turn;
-    if (table.state.today.accusations[accused] === 1) return;
-    dropMark(turn);
-    attack(turn, mark.seat, `${who(mark.seat)} was bitten by ${theRole(role)} last night.`);
+  accusation(maker, accused) {
+    const { game, mark, role } = maker;
+    if (game.state.today.accusations.filter((id) => id === accused).length === 1) return;
+    dropMark(maker);
+    attack(maker, mark.bearer, privately('log.diedOfBite', { target: mark.bearer, role: role.id }));
   },
 };

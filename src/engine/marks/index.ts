@@ -1,4 +1,4 @@
-export { spent } from '../game/marking';
+export { pendingRoleNotice, spent } from '../game/marking';
 export * from './claims';
 export * from './day';
 export * from './fates';

@@ -1,33 +1,37 @@
+import { attack } from '../game/attacks';
+import { causeOf, type MarkContext } from '../game/context';
 import { marksOf } from '../game/marking';
-import { actor, theRole, who, whoAll } from '../game/phrases';
-import type { MarkRule, MarkTurn } from '../game/powers';
-import { isAlive, living, seatAt } from '../game/seats';
+import { holderOf, isAlive, living, playerOf, shareTeam } from '../game/players';
+import type { MarkRule } from '../game/powers';
+import type { PlayerId } from '../game/record';
 import { AMEND_ORDER, leftOut, WIN_RANK } from '../game/winning';
-import { attack } from '../mechanisms/attack';
-import { shareTeam } from '../mechanisms/inspect';
+import { privately, type KeyWith, type LogKey } from '../messages/message';
+import { makerAndBearer } from './badges';
+
+type Grief = KeyWith<'target' | 'other', LogKey>;
 
 /** A linked death goes through any protection, and is blamed on whoever caused the first. */
-function follow(turn: MarkTurn, dead: number, follower: number, story: string): void {
-  const blame = seatAt(turn.table, dead).death?.blame;
-  if (isAlive(turn.table, follower))
-    attack(turn, follower, `${who(follower)} ${story} ${who(dead)}.`, 'fate', blame);
+function follow(maker: MarkContext, dead: PlayerId, target: PlayerId, grief: Grief): void {
+  const blame = playerOf(maker.game, dead).death?.blame;
+  if (isAlive(maker.game, target))
+    attack(maker, target, privately(grief, { target, other: dead }), { kind: 'fate', blame });
 }
 
 /** The players who were marked together with this mark's bearer, the bearer included. */
-function circle({ table, mark }: MarkTurn): number[] {
-  return marksOf(table, mark)
+function circle({ game, mark }: MarkContext): PlayerId[] {
+  return marksOf(game, mark)
     .filter(({ value }) => value === mark.value)
-    .map(({ seat }) => seat);
+    .map(({ bearer }) => bearer);
 }
 
-function diesWithCircle(story: string): (turn: MarkTurn, dead: number) => void {
-  return (turn, dead) => {
-    if (circle(turn).includes(dead)) follow(turn, dead, turn.mark.seat, story);
+function diesWithCircle(grief: Grief): (maker: MarkContext, dead: PlayerId) => void {
+  return (maker, dead) => {
+    if (circle(maker).includes(dead)) follow(maker, dead, maker.mark.bearer, grief);
   };
 }
 
-function isMixedPair(turn: MarkTurn): boolean {
-  const pair = circle(turn).map((seat) => seatAt(turn.table, seat));
+function isMixedPair(maker: MarkContext): boolean {
+  const pair = circle(maker).map((id) => playerOf(maker.game, id));
   // A lover who outlives the other, by the moderator's word, goes back to their own team.
   const parted = new Set(pair.map(({ life }) => life === 'alive')).size > 1;
   return !parted && !shareTeam(pair);
@@ -36,30 +40,28 @@ function isMixedPair(turn: MarkTurn): boolean {
 export const lover: MarkRule = {
   kind: 'lover',
   badge: {
-    label: 'Lover',
+    label: 'mark.lover',
     icon: 'heart',
-    explain: (turn) => `${whoAll(circle(turn))} are lovers: if one dies, so does the other.`,
+    explain: (maker) => privately('mark.lover.why', { players: circle(maker) }),
   },
-  death: diesWithCircle('could not live without'),
-  claim(turn) {
-    const seats = circle(turn);
-    const lastTwo = living(turn.table).length === 2 && seats.every((seat) => isAlive(turn.table, seat));
-    if (!lastTwo || !isMixedPair(turn)) return null;
-    const reason = `${whoAll(seats)} are the last two alive.`;
+  death: diesWithCircle('log.diedOfLove'),
+  claim(maker) {
+    const players = circle(maker);
+    const lastTwo = living(maker.game).length === 2 && players.every((id) => isAlive(maker.game, id));
+    if (!lastTwo || !isMixedPair(maker)) return null;
     return {
       winner: 'lovers',
-      roleId: turn.role.id,
-      title: 'The lovers win',
-      reason,
-      seats,
+      cause: causeOf(maker),
+      reason: privately('log.loversWon', { players }),
+      players,
       rank: WIN_RANK.lovers,
     };
   },
   amend: {
     order: AMEND_ORDER.leave,
-    ending: (turn, claims) =>
+    ending: (maker, claims) =>
       claims.map((claim) =>
-        claim.rank >= WIN_RANK.lastStand && isMixedPair(turn) ? leftOut(claim, turn.mark.seat) : claim,
+        claim.rank >= WIN_RANK.lastStand && isMixedPair(maker) ? leftOut(claim, maker.mark.bearer) : claim,
       ),
   },
 };
@@ -67,36 +69,33 @@ export const lover: MarkRule = {
 export const bound: MarkRule = {
   kind: 'bound',
   badge: {
-    label: 'Bound',
+    label: 'mark.bound',
     icon: 'link-variant',
-    explain: (turn) => `${whoAll(circle(turn))} are bound by ${theRole(turn.role)}: one death takes all.`,
+    explain: (maker) => privately('mark.bound.why', { players: circle(maker), role: maker.role.id }),
   },
-  death: diesWithCircle('was bound to'),
+  death: diesWithCircle('log.diedOfBond'),
 };
 
 /** The maker dies with the bearer. */
 export const companion: MarkRule = {
   kind: 'companion',
-  badge: { label: 'Companion', explain: (turn) => `${actor(turn)} dies if ${who(turn.mark.seat)} does.` },
-  death(turn, dead) {
-    const stillHeld = seatAt(turn.table, turn.self).roleId === turn.role.id;
-    if (dead === turn.mark.seat && stillHeld) follow(turn, dead, turn.self, 'lost their companion,');
+  badge: { label: 'mark.companion', explain: makerAndBearer('mark.companion.why') },
+  death(maker, dead) {
+    const stillHeld = holderOf(maker).roleId === maker.role.id;
+    if (dead === maker.mark.bearer && stillHeld) follow(maker, dead, maker.self, 'log.lostCompanion');
   },
 };
 
 /** The bearer dies with the maker. */
 export const tethered: MarkRule = {
   kind: 'tethered',
-  badge: { label: 'Tethered', explain: (turn) => `${who(turn.mark.seat)} dies if ${actor(turn)} does.` },
-  death(turn, dead) {
-    if (dead === turn.self) follow(turn, dead, turn.mark.seat, 'was dragged down by');
+  badge: { label: 'mark.tethered', explain: makerAndBearer('mark.tethered.why') },
+  death(maker, dead) {
+    if (dead === maker.self) follow(maker, dead, maker.mark.bearer, 'log.draggedDown');
   },
 };
 
 export const chosen: MarkRule = {
   kind: 'chosen',
-  badge: {
-    label: 'Chosen',
-    explain: (turn) => `${actor(turn)} is waiting for ${who(turn.mark.seat)} to die.`,
-  },
+  badge: { label: 'mark.chosen', explain: makerAndBearer('mark.chosen.why') },
 };

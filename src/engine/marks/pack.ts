@@ -1,29 +1,27 @@
 // Marks that change the hunt. They sit on the player who caused them.
 import { isDue } from '../game/marking';
-import { who } from '../game/phrases';
+import { holderOf } from '../game/players';
 import type { MarkRule } from '../game/powers';
-import { ownSeat } from '../game/seats';
+import { privately } from '../messages/message';
 
 export const enraged: MarkRule = {
   kind: 'enraged',
   badge: {
-    label: 'Avenged',
+    label: 'mark.enraged',
     icon: 'fire',
-    explain: ({ self }) => `The pack takes two victims on the night after ${who(self)}’s death.`,
+    explain: ({ self }) => privately('mark.enraged.why', { actor: self }),
   },
-  packVictims: (turn, victims) => (isDue(turn) ? Math.max(victims, 2) : victims),
+  packVictims: (maker, victims) => (isDue(maker) ? Math.max(victims, 2) : victims),
 };
 
 /** Its value is the call of the wolves who ate. */
 export const sickened: MarkRule = {
   kind: 'sickened',
-  badge: {
-    label: 'Sickened the wolves',
-    explain: ({ self }) => `The wolves who killed ${who(self)} lose their next kill.`,
-  },
-  thwart: (turn, { role }) =>
-    isDue(turn) && role.id === turn.mark.value
-      ? { why: 'The wolves are too sick to kill tonight.', known: turn.table.setup.rules.reveal === 'role' }
+  value: 'role',
+  badge: { label: 'mark.sickened', explain: ({ self }) => privately('mark.sickened.why', { actor: self }) },
+  thwart: (maker, { role }) =>
+    isDue(maker) && role.id === maker.mark.value
+      ? { why: privately('log.tooSick'), known: maker.game.setup.rules.reveal === 'role' }
       : null,
 };
 
@@ -32,28 +30,19 @@ export const undecided: MarkRule = { kind: 'undecided' };
 
 export const impatient: MarkRule = {
   kind: 'impatient',
-  badge: {
-    label: 'Double pace',
-    explain: () => 'Each day has two eliminations, and the pack takes two victims a night.',
-  },
+  badge: { label: 'mark.impatient', explain: () => privately('mark.impatient.why') },
   packVictims: (_, victims) => Math.max(victims, 2),
   eliminations: (_, eliminations) => Math.max(eliminations, 2),
 };
 
 export const hurried: MarkRule = {
   kind: 'hurried',
-  reminder: (_, occasion) =>
-    occasion === 'hunt' ? 'The pack has 5 seconds. If it is slower, record no choice.' : null,
+  reminder: (_, occasion) => (occasion === 'hunt' ? privately('mark.hurried.reminder') : null),
 };
 
 export const hexed: MarkRule = {
   kind: 'hexed',
-  badge: {
-    label: 'Hex',
-    explain: ({ self }) => `No village power works on the night after ${who(self)}’s death.`,
-  },
-  thwart: (turn, actor) =>
-    isDue(turn) && ownSeat(actor).team === 'village'
-      ? { why: 'No village power works tonight.', known: false }
-      : null,
+  badge: { label: 'mark.hexed', explain: ({ self }) => privately('mark.hexed.why', { actor: self }) },
+  thwart: (maker, other) =>
+    isDue(maker) && holderOf(other).team === 'village' ? { why: privately('log.hexed'), known: false } : null,
 };

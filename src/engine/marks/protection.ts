@@ -1,83 +1,76 @@
-import { attacksOn, DEFENSE_RANK, queueAttack } from '../game/attacks';
+import { attack, attacksOn, DEFENSE_RANK } from '../game/attacks';
+import { named, type MarkContext } from '../game/context';
 import type { Attack } from '../game/facts';
 import { dropMark } from '../game/marking';
-import { actor, theRole, who } from '../game/phrases';
-import type { MarkRule, MarkTurn } from '../game/powers';
-import { ownSeat } from '../game/seats';
+import type { MarkRule } from '../game/powers';
+import { privately } from '../messages/message';
+import { makerAndBearer } from './badges';
 
 /** Night protection has lapsed by the time that dawn's deaths set anything off. */
-function coversTonight({ mark }: MarkTurn, { target, night }: Attack): boolean {
-  return night && target === mark.seat;
+function coversTonight({ mark }: MarkContext, { target, night }: Attack): boolean {
+  return night && target === mark.bearer;
 }
 
 export const guarded: MarkRule = {
   kind: 'protected',
   protects: true,
-  badge: {
-    label: 'Protected',
-    icon: 'shield',
-    explain: (turn) => `${actor(turn)} guards ${who(turn.mark.seat)} until dawn.`,
-  },
+  badge: { label: 'mark.protected', icon: 'shield', explain: makerAndBearer('mark.protected.why') },
   defense: {
     rank: DEFENSE_RANK.guard,
     applies: coversTonight,
-    stop: (turn) => `${actor(turn)} stood guard.`,
+    stop: (maker) => privately('log.stoodGuard', named(maker)),
   },
 };
 
 export const rescued: MarkRule = {
   kind: 'rescued',
   protects: true,
-  badge: { label: 'Saved', explain: (turn) => `${actor(turn)} saves ${who(turn.mark.seat)} tonight.` },
+  badge: { label: 'mark.rescued', explain: makerAndBearer('mark.rescued.why') },
   defense: {
     rank: DEFENSE_RANK.rescue,
     applies: coversTonight,
-    stop: (turn) => `${actor(turn)} came to the rescue.`,
+    stop: (maker) => privately('log.rescued', named(maker)),
   },
 };
 
 export const shielded: MarkRule = {
   kind: 'shielded',
   protects: true,
-  badge: { label: 'Shielded', explain: ({ mark }) => `The next attempt to kill ${who(mark.seat)} fails.` },
+  badge: {
+    label: 'mark.shielded',
+    explain: ({ mark }) => privately('mark.shielded.why', { player: mark.bearer }),
+  },
   defense: {
     rank: DEFENSE_RANK.shield,
-    applies: ({ mark }, { target }) => target === mark.seat,
-    stop(turn) {
-      dropMark(turn);
-      return `The shield from ${theRole(turn.role)} broke instead.`;
+    applies: ({ mark }, { target }) => target === mark.bearer,
+    stop(maker) {
+      dropMark(maker);
+      return privately('log.shieldBroke', { role: maker.role.id });
     },
   },
 };
 
-/** Its value is the seat that dies in the bearer's place. */
+/** Its value is the player who dies in the bearer's place. */
 export const exchanged: MarkRule = {
   kind: 'exchanged',
+  value: 'player',
   protects: true,
   badge: {
-    label: 'Exchanged',
-    explain: ({ mark }) => `${who(Number(mark.value))} dies tonight in place of ${who(mark.seat)}.`,
+    label: 'mark.exchanged',
+    explain: ({ mark }) =>
+      privately('mark.exchanged.why', { player: mark.bearer, other: Number(mark.value) }),
   },
   defense: {
     rank: DEFENSE_RANK.exchange,
     // A death that was already passed on once is not passed back.
-    applies: (turn, attack) => coversTonight(turn, attack) && attack.roleId !== turn.role.id,
-    stop(turn) {
-      const { table, self, role, mark } = turn;
+    applies: (maker, coming) => coversTonight(maker, coming) && coming.cause.roleId !== maker.role.id,
+    stop(maker) {
+      const { game, mark } = maker;
       const target = Number(mark.value);
-      const text = `${actor(turn)} passed a death on to ${who(target)}.`;
-      if (attacksOn(table, mark.seat).length === 1) {
-        queueAttack(table, {
-          target,
-          text,
-          kind: 'strike',
-          night: true,
-          by: self,
-          roleId: role.id,
-          blame: ownSeat(turn).team,
-        });
+      if (attacksOn(game, mark.bearer).length === 1) {
+        attack(maker, target, privately('log.passedOn', { ...named(maker), target }), { night: true });
       }
-      return `${actor(turn)} turned it aside.`;
+      return privately('log.turnedAside', named(maker));
     },
   },
 };

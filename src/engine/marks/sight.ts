@@ -1,48 +1,51 @@
 // Marks that change, or record, what the Seer is told.
+import { DISGUISE_LAYER } from '../game/disguises';
 import { dropMark } from '../game/marking';
-import { who } from '../game/phrases';
 import type { MarkRule } from '../game/powers';
-import { DISGUISE_LAYER } from '../mechanisms/disguise';
+import { privately } from '../messages/message';
 
 /** The Seer checked this player tonight; its value is the answer. */
-export const checked: MarkRule = { kind: 'checked' };
+export const checked: MarkRule = { kind: 'checked', value: [true, false] };
 
 export const framed: MarkRule = {
   kind: 'framed',
-  badge: { label: 'Framed', explain: ({ mark }) => `${who(mark.seat)} seems to be a wolf when checked.` },
+  badge: {
+    label: 'mark.framed',
+    explain: ({ mark }) => privately('mark.framed.why', { player: mark.bearer }),
+  },
   disguise: {
     layer: DISGUISE_LAYER.frame,
-    looksWolf: ({ mark }, target, soFar) => soFar || target === mark.seat,
+    looksWolf: ({ mark }, target, soFar) => soFar || target === mark.bearer,
   },
 };
 
 export const veiled: MarkRule = {
   kind: 'veiled',
   badge: {
-    label: 'Veiled',
-    explain: ({ mark }) => `Tonight the Seer gets the opposite answer about ${who(mark.seat)}.`,
+    label: 'mark.veiled',
+    explain: ({ mark }) => privately('mark.veiled.why', { player: mark.bearer }),
   },
   disguise: {
     layer: DISGUISE_LAYER.inversion,
-    looksWolf: ({ mark }, target, soFar) => soFar !== (target === mark.seat),
+    looksWolf: ({ mark }, target, soFar) => soFar !== (target === mark.bearer),
   },
 };
 
 export const deluding: MarkRule = {
   kind: 'deluding',
-  badge: { label: 'Illusion', explain: () => 'The Seer gets the opposite answer from now on.' },
-  disguise: { layer: DISGUISE_LAYER.inversion, looksWolf: (_turn, _target, soFar) => !soFar },
+  badge: { label: 'mark.deluding', explain: () => privately('mark.deluding.why') },
+  disguise: { layer: DISGUISE_LAYER.inversion, looksWolf: (_maker, _target, soFar) => !soFar },
 };
 
 export const dazzling: MarkRule = {
   kind: 'dazzling',
-  badge: { label: 'Illusion', explain: () => 'The Seer’s next check gets the opposite answer.' },
+  badge: { label: 'mark.deluding', explain: () => privately('mark.dazzling.why') },
   disguise: deluding.disguise,
   checked: dropMark,
 };
 
 export const blinding: MarkRule = {
   kind: 'blinding',
-  badge: { label: 'Seer blinded', explain: () => 'The Seer can no longer find a wolf.' },
+  badge: { label: 'mark.blinding', explain: () => privately('mark.blinding.why') },
   disguise: { layer: DISGUISE_LAYER.blindness, looksWolf: () => false },
 };

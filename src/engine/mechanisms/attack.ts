@@ -1,65 +1,50 @@
-import { queueAttack } from '../game/attacks';
-import type { AttackKind, Cause } from '../game/facts';
-import { actor, who } from '../game/phrases';
-import type { Choice, Table, Targets, Turn } from '../game/powers';
-import { ownSeat } from '../game/seats';
-
-/** An attack made during the night's calls waits for dawn; any other lands at once. */
-export function attack(
-  turn: Turn,
-  target: number,
-  text: string,
-  kind: AttackKind = 'strike',
-  blame?: Cause['blame'],
-): void {
-  const { table, self, role } = turn;
-  const side = isWolfAttack({ kind }) ? 'werewolf' : ownSeat(turn).team;
-  const night = table.state.stage === 'calls' && table.state.fallen.length === 0;
-  queueAttack(table, {
-    target,
-    kind,
-    text,
-    night,
-    by: self,
-    roleId: role.id,
-    blame: blame === undefined ? side : blame,
-  });
-}
+import { attack } from '../game/attacks';
+import { named, type GameSnapshot, type RoleContext } from '../game/context';
+import type { AttackKind } from '../game/facts';
+import { inSeatOrder } from '../game/players';
+import type { Choice, Targets, Use } from '../game/powers';
+import type { PlayerId } from '../game/record';
+import { privately, type KeyWith, type LogKey, type LogMessage } from '../messages/message';
+import { explain } from './remarks';
 
 /** "Ann, the Hunter, shot Bo." */
-export function strike(turn: Turn, target: number, verb: string, kind?: AttackKind): void {
-  attack(turn, target, `${actor(turn)} ${verb} ${who(target)}.`, kind);
+export type DeedKey = KeyWith<'actor' | 'role' | 'target', LogKey>;
+
+export function deedOf(actor: RoleContext, deed: DeedKey, target: PlayerId): LogMessage {
+  return privately(deed, { ...named(actor), target });
 }
 
-export function isWolfAttack({ kind }: Pick<Cause, 'kind'>): boolean {
-  return kind === 'pack' || kind === 'wolf';
+export function strike(actor: RoleContext, target: PlayerId, deed: DeedKey, kind?: AttackKind): void {
+  attack(actor, target, deedOf(actor, deed, target), { kind });
 }
 
 /** Everyone attacked so far tonight, in seat order. */
-export function underAttack(table: Table): number[] {
-  return [...new Set(table.state.attacks.map(({ target }) => target))].sort((a, b) => a - b);
+export function underAttack(game: GameSnapshot): PlayerId[] {
+  return inSeatOrder(
+    game,
+    game.state.attacks.map(({ target }) => target),
+  );
 }
 
-/** An effect on one seat, as an effect on each that was picked. */
-export function each(effect: (turn: Turn, seat: number) => void): Choice['act'] {
-  return (turn, seats) => seats.forEach((seat) => effect(turn, seat));
+/** An effect on one player, as an effect on each who was picked. */
+export function each(effect: (actor: RoleContext, target: PlayerId) => void): Choice['act'] {
+  return (actor, targets) => targets.forEach((target) => effect(actor, target));
 }
 
 interface KillRules extends Targets {
-  once?: string;
+  once?: Use;
   kind?: AttackKind;
   /** Whom it can kill. Anyone else can be picked, and is unharmed. */
-  only?(turn: Turn, seat: number): boolean;
+  only?(actor: RoleContext, target: PlayerId): boolean;
   /** A pick that it can't kill costs the attacker's own life. */
   backfires?: boolean;
 }
 
-export function kills(verb: string, { once, kind, only, backfires, ...targets }: KillRules = {}): Choice {
-  const act = each((turn, seat) => {
-    if (only?.(turn, seat) !== false) return strike(turn, seat, verb, kind);
-    if (backfires) return attack(turn, turn.self, `${actor(turn)} was wrong about ${who(seat)}.`);
-    const text = `${actor(turn)} picked ${who(seat)}, to no effect.`;
-    turn.table.record({ kind: 'remark', seat, text, roleId: turn.role.id, aside: true });
+export function kills(deed: DeedKey, { once, kind, only, backfires, ...targets }: KillRules = {}): Choice {
+  const act = each((actor, target) => {
+    if (only?.(actor, target) !== false) strike(actor, target, deed, kind);
+    else if (backfires) attack(actor, actor.self, deedOf(actor, 'log.wrongAbout', target));
+    else explain(actor, deedOf(actor, 'log.noEffect', target));
   });
-  return { id: 'kill', label: 'Kill', icon: 'skull', lethal: true, once, targets, act };
+  return { id: 'kill', label: 'choice.kill', icon: 'skull', lethal: true, once, targets, act };
 }

@@ -1,4 +1,5 @@
 import type { Call, Choice, Power } from '../game/powers';
+import { aloud, type PlainKey } from '../messages/message';
 
 export interface RoleFile {
   id: string;
@@ -10,10 +11,19 @@ export function role(id: string, ...powers: Power[]): RoleFile {
   return { id, powers };
 }
 
-type CallRules = Omit<Call, 'choices'> & { choice?: Choice | Choice[] };
+interface CallRules extends Omit<Call, 'choices' | 'say'> {
+  say: PlainKey | Call['say'];
+  choice?: Choice | Choice[];
+}
 
-export function everyNight({ choice = [], ...call }: CallRules): Power {
-  return { call: { ...call, ...([choice].flat().length > 0 && { choices: [choice].flat() }) } };
+export function everyNight({ choice, say, ...call }: CallRules): Power {
+  return {
+    call: {
+      ...call,
+      say: typeof say === 'string' ? aloud(say) : say,
+      ...(choice && { choices: [choice].flat() }),
+    },
+  };
 }
 
 export function firstNight(call: CallRules): Power {
@@ -28,7 +38,3 @@ export function innate(power: Power): Power {
 export function deadOrAlive(power: Power): Power {
   return { ...power, posthumous: true };
 }
-
-export const TAP_PICK = 'Tap the player they point to.';
-export const TAP_PICKS = 'Tap each player they point to.';
-export const TAP_OR_PASS = 'Tap the player they point to. They may pass.';

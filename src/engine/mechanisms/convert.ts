@@ -1,80 +1,83 @@
-import { roleOf, TEAM_NAMES } from '../../data/catalog';
+import { roleOf } from '../../data/catalog';
 import type { Team } from '../../data/types';
 import { DEFENSE_RANK } from '../game/attacks';
-import type { Identity } from '../game/facts';
-import { addMark, ownMarks, removeMarks, untold } from '../game/marking';
-import { actor, theRole, who } from '../game/phrases';
-import type { Choice, Power, Table, Turn } from '../game/powers';
-import { ownSeat, seatAt } from '../game/seats';
-import { cardOf, type Card } from '../game/state';
+import { causeOf, type GameSnapshot, type RoleContext } from '../game/context';
+import type { Card, Conversion } from '../game/facts';
+import { addMark, ownMarks, pendingRoleNotice, removeMarks } from '../game/marking';
+import { holderOf, playerOf } from '../game/players';
+import type { Choice, Power } from '../game/powers';
+import type { PlayerId } from '../game/record';
+import { cardOf } from '../game/state';
 import { nextNight } from '../game/time';
 import { chosen } from '../marks/links';
+import { privately } from '../messages/message';
 import { innate } from './calls';
 import { onOwnDeath, opposedTo } from './death';
 
 /** A player who changes during their own call is told there; any other, at the next nightfall. */
-export function change(turn: Turn, seat: number, to: Partial<Identity>, description: string): void {
-  const { table, role } = turn;
-  const text = `${seat === turn.self ? actor(turn) : who(seat)} is now ${description}.`;
-  table.record({ kind: 'changed', seat, to, roleId: to.roleId ?? role.id, text, aside: true });
-  const { stage, steps, fallen } = table.state;
-  if (stage === 'calls' && steps.length > 0 && fallen.length === 0) return;
-  removeMarks(table, (mark) => mark.kind === untold.kind && mark.seat === seat);
-  addMark(turn, untold, seat, { value: description, until: nextNight(table) });
+export function convert(actor: RoleContext, player: PlayerId, conversion: Conversion): void {
+  const { game } = actor;
+  const { stage, answered, pendingDeaths } = game.state;
+  const told = stage === 'calls' && answered.length > 0 && pendingDeaths.length === 0;
+  game.record({ kind: 'converted', player, conversion, cause: causeOf(actor), told });
+  if (told) return;
+  removeMarks(game, ({ kind, bearer }) => kind === pendingRoleNotice.kind && bearer === player);
+  addMark(actor, pendingRoleNotice, player, { value: conversion.kind, until: nextNight(game) });
 }
 
-export function freshCard(table: Table, roleId: string): Card {
-  return cardOf(roleOf(table.roles, roleId));
+export function freshCard(game: GameSnapshot, roleId: string): Card {
+  return cardOf(roleOf(game.roles, roleId));
 }
 
 /** The role and side that a player holds, or held at the moment of death. */
-export function cardAt(table: Table, seat: number): Card {
-  const { roleId, team, wolf, death } = seatAt(table, seat);
+export function cardHeldBy(game: GameSnapshot, player: PlayerId): Card {
+  const { roleId, team, wolf, death } = playerOf(game, player);
   return { roleId, team: death?.team ?? team, wolf };
 }
 
-export function become(turn: Turn, card: Card, seat = turn.self): void {
-  const role = roleOf(turn.table.roles, card.roleId);
-  change(turn, seat, card, theRole(role) + (card.wolf && !role.wolf ? ', turned wolf' : ''));
+export function become(actor: RoleContext, card: Card, player = actor.self): void {
+  convert(actor, player, { kind: 'card', to: card });
 }
 
-export function turnWolf(turn: Turn): void {
-  if (!ownSeat(turn).wolf) change(turn, turn.self, { team: 'werewolf', wolf: true }, 'a wolf');
+export function turnWolf(actor: RoleContext): void {
+  if (!holderOf(actor).wolf)
+    convert(actor, actor.self, { kind: 'wolf', to: { team: 'werewolf', wolf: true } });
 }
 
-export function joinTeam(turn: Turn, team: Team): void {
-  change(turn, turn.self, { team }, `on the side of the ${TEAM_NAMES[team].toLowerCase()}`);
+export function joinTeam(actor: RoleContext, team: Team): void {
+  convert(actor, actor.self, { kind: 'team', to: { team } });
 }
 
 export const turnsWhenAttacked: Power = {
   innate: true,
   defense: {
     rank: DEFENSE_RANK.transform,
-    applies: (turn, { target, kind }) => target === turn.self && kind === 'pack' && !ownSeat(turn).wolf,
-    stop(turn) {
-      turnWolf(turn);
-      return `The bite does not kill ${theRole(turn.role)}.`;
+    applies: (actor, { target, kind }) => target === actor.self && kind === 'pack' && !holderOf(actor).wolf,
+    stop(actor) {
+      turnWolf(actor);
+      return privately('log.biteTurns', { role: actor.role.id });
     },
   },
 };
 
 export const turnsOnKillers = innate(
-  onOwnDeath((turn, { blame }) => {
+  onOwnDeath((actor, { blame }) => {
     const team = opposedTo(blame);
-    if (team && team !== ownSeat(turn).team) joinTeam(turn, team);
+    if (team && team !== holderOf(actor).team) joinTeam(actor, team);
   }),
 );
 
-/** Acts on the death of the player whom the holder named. */
-export function whenChosenDies(effect: (turn: Turn, seat: number) => void): Power {
+/** Takes over from the player whom the holder named, at that player's death. */
+export function whenChosenDies(effect: (actor: RoleContext, dead: PlayerId) => void): Power {
   return {
     innate: true,
-    death(turn, seat) {
-      if (ownMarks(turn, chosen).some((mark) => mark.seat === seat)) effect(turn, seat);
+    inherits: true,
+    death(actor, dead) {
+      if (ownMarks(actor, chosen).some((mark) => mark.bearer === dead)) effect(actor, dead);
     },
   };
 }
 
-export function namesTeam(teams: readonly Team[], act: (turn: Turn, team: Team) => void): Choice[] {
-  return teams.map((team) => ({ id: team, label: TEAM_NAMES[team], act: (turn) => act(turn, team) }));
+export function namesTeam(teams: readonly Team[], act: (actor: RoleContext, team: Team) => void): Choice[] {
+  return teams.map((team) => ({ id: team, label: `team.${team}`, act: (actor) => act(actor, team) }));
 }

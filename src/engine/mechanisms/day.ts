@@ -1,59 +1,61 @@
-import { actor, who } from '../game/phrases';
-import type { Choice, MarkRule, Occasion, Power, Turn } from '../game/powers';
-import { voters } from '../game/seats';
+import { named, type RoleContext } from '../game/context';
+import { voters } from '../game/players';
+import type { Choice, MarkRule, Occasion, Power } from '../game/powers';
 import { comingDay, now } from '../game/time';
 import { silenced, swayed } from '../marks/day';
+import { privately, type KeyWith } from '../messages/message';
 import { kills } from './attack';
-import { everyNight, TAP_OR_PASS } from './calls';
-import { tapAwake } from './learn';
+import { everyNight } from './calls';
+import { tell } from './learn';
 import { marks } from './mark';
 import { onlyNeighbors } from './seating';
 
 export const silences: Choice = {
-  ...marks(silenced, 'silenced', { self: true, until: comingDay }),
+  ...marks(silenced, 'log.silenced', { self: true, until: comingDay }),
   id: 'silence',
-  label: 'Silence',
+  label: 'choice.silence',
   icon: 'volume-off',
 };
 
 export function exposes(rule: MarkRule): Power {
   return everyNight({
-    say: 'Will you expose someone in the morning? If so, point to them.',
-    hint: TAP_OR_PASS,
-    choice: marks(rule, 'chose to expose', { self: true, once: 'exposure', until: now }),
+    say: 'exposer.call',
+    hint: 'hint.pickOrPass',
+    choice: marks(rule, 'log.exposer.chose', { self: true, once: 'exposer.exposure', until: now }),
   });
 }
 
-const marksSwayed = marks(swayed, 'took the vote of', { until: comingDay });
+const marksSwayed = marks(swayed, 'log.swayed', { until: comingDay });
 
 export const swaysVote: Choice = {
   ...marksSwayed,
-  act(turn, seats) {
-    marksSwayed.act(turn, seats);
-    for (const seat of seats) tapAwake(turn, seat, `Point to ${who(turn.self)}, whose votes they must copy.`);
+  act(actor, targets) {
+    marksSwayed.act(actor, targets);
+    for (const target of targets) tell(actor, { kind: 'follow', leader: actor.self }, target);
   },
 };
 
-export const SWAY_HINT = 'Tap their pick, then let that player know.';
-
 export const killsWithALook: Choice = {
-  ...kills('caught the eye of', { bar: onlyNeighbors }),
-  label: 'deadly look',
+  ...kills('log.caughtEye', { bar: onlyNeighbors }),
+  label: 'choice.deadlyLook',
 };
 
-/** A line for the moderator that starts with the holder's name and role. */
-export function reminds(on: Occasion, text: string, when?: (turn: Turn) => boolean): Power {
+export function reminds(
+  on: Occasion,
+  reminder: KeyWith<'actor' | 'role'>,
+  when?: (actor: RoleContext) => boolean,
+): Power {
   return {
-    reminder(turn, occasion) {
+    reminder(actor, occasion) {
       const due =
         occasion === on &&
-        when?.(turn) !== false &&
-        (on !== 'vote' || voters(turn.table).includes(turn.self));
-      return due ? `${actor(turn)} ${text}` : null;
+        when?.(actor) !== false &&
+        (on !== 'vote' || voters(actor.game).includes(actor.self));
+      return due ? privately(reminder, named(actor)) : null;
     },
   };
 }
 
-export function clockBeatTheVote({ table }: Turn): boolean {
-  return table.state.today.verdictsAtZero === 0;
+export function clockBeatTheVote({ game }: RoleContext): boolean {
+  return game.state.today.verdictsAtZero === 0;
 }

@@ -1,68 +1,79 @@
 import { WEREWOLF_ID } from '../../data/catalog';
 import type { Team } from '../../data/types';
-import { ask } from '../game/attacks';
+import { ask, attack, isWolfAttack } from '../game/attacks';
+import { named, type GameSnapshot, type RoleContext } from '../game/context';
 import type { Death } from '../game/facts';
 import { addMark } from '../game/marking';
-import { actor, who } from '../game/phrases';
-import type { Bar, Choice, MarkRule, Moment, Power, Table, Turn } from '../game/powers';
-import { neighbors, ownSeat, seatAt } from '../game/seats';
+import { holderOf, neighbors, playerOf } from '../game/players';
+import type { Bar, Choice, MarkRule, Moment, Power, Question } from '../game/powers';
 import { nextNight } from '../game/time';
 import { sickened } from '../marks/pack';
-import { attack, isWolfAttack, strike } from './attack';
-import { everyNight, TAP_PICK } from './calls';
+import {
+  aloud,
+  privately,
+  type KeyWith,
+  type LogKey,
+  type Message,
+  type PlainKey,
+} from '../messages/message';
+import { strike } from './attack';
+import { everyNight } from './calls';
+import { explain } from './remarks';
 
-export function onOwnDeath(effect: (turn: Turn, death: Death) => void): Power {
+/** A sentence that begins "Ann, the Ghost,". */
+type OwnDeedKey = KeyWith<'actor' | 'role', LogKey>;
+
+export function onOwnDeath(effect: (actor: RoleContext, death: Death) => void): Power {
   return {
     posthumous: true,
-    death(turn, seat) {
-      const { death } = ownSeat(turn);
-      if (seat === turn.self && death) effect(turn, death);
+    death(actor, dead) {
+      const { death } = holderOf(actor);
+      if (dead === actor.self && death) effect(actor, death);
     },
   };
 }
 
 /** A death that changes the game for a while, or for good. */
-export function leavesBehind(mark: MarkRule, text: string, until?: (table: Table) => number): Power {
-  return onOwnDeath((turn) => {
-    addMark(turn, mark, turn.self, { until: until?.(turn.table) });
-    explain(turn, `${actor(turn)} is gone. ${text}`);
+export function leavesBehind(
+  mark: MarkRule,
+  text: OwnDeedKey,
+  until?: (game: GameSnapshot) => number,
+): Power {
+  return onOwnDeath((actor) => {
+    addMark(actor, mark, actor.self, { until: until?.(actor.game) });
+    explain(actor, privately(text, named(actor)));
   });
-}
-
-export function explain({ table, self, role }: Turn, text: string): void {
-  table.record({ kind: 'remark', seat: self, roleId: role.id, text, aside: true });
 }
 
 /** A choice made in the open, on dying. */
 export function lastAct(
-  words: string,
+  address: KeyWith<'actor'>,
   choices: Choice[],
-  hint = 'chooses now. Tap the player they point to.',
+  advice: Pick<Question, 'hint' | 'guide'> = { hint: 'lastAct.hint', guide: 'lastAct.guide' },
 ): Power {
-  const sayTo = (name: string): string => `Silence, please. ${name}, ${words}`;
   return {
-    ...onOwnDeath((turn) => ask(turn, turn.self)),
+    ...onOwnDeath((actor) => ask(actor, actor.self)),
     question: {
-      say: ({ self }) => sayTo(who(self)),
-      sayTo,
-      hint,
+      say: ({ self }) => aloud(address, { actor: self }),
+      address,
+      ...advice,
       choices,
-      passLabel: 'No choice',
+      passLabel: 'button.noChoice',
     },
   };
 }
 
-export const explodes = onOwnDeath((turn) => {
-  for (const seat of neighbors(turn.table, turn.self)) strike(turn, seat, 'blew up beside');
+export const explodes = onOwnDeath((actor) => {
+  for (const target of neighbors(actor.game, actor.self)) strike(actor, target, 'log.blewUp');
 });
 
-export const sickensWolves = onOwnDeath((turn, death) => {
+export const sickensWolves = onOwnDeath((actor, death) => {
   if (!isWolfAttack(death)) return;
-  addMark(turn, sickened, turn.self, {
-    until: nextNight(turn.table),
-    value: death.kind === 'pack' ? WEREWOLF_ID : death.roleId,
+  addMark(actor, sickened, actor.self, {
+    until: nextNight(actor.game),
+    value: death.kind === 'pack' ? WEREWOLF_ID : death.cause.roleId,
   });
-  explain(turn, `${actor(turn)} made the wolves sick. They lose their next kill.`);
+  explain(actor, privately('log.sickened', named(actor)));
 });
 
 /** The team that stands against the one responsible for a death. */
@@ -71,27 +82,36 @@ export function opposedTo(blame: Team | null): Team | null {
   return blame === 'werewolf' ? 'village' : null;
 }
 
-export const onlyCulprits: Bar = (turn, seat) => {
-  const blame = ownSeat(turn).death?.blame ?? null;
-  return opposedTo(blame) && seatAt(turn.table, seat).team === blame
+export const onlyCulprits: Bar = (actor, player) => {
+  const blame = holderOf(actor).death?.blame ?? null;
+  return opposedTo(blame) && playerOf(actor.game, player).team === blame
     ? null
-    : `${who(seat)} is not on the team responsible. Have them pick again.`;
+    : privately('barred.blameless', { player });
 };
 
 /** A nightly call that is answered only from the grave, once a team is to blame. */
-export function haunts(say: string, choice: Choice): Power {
-  const idle = (turn: Turn): string | null => {
-    const { life, team } = ownSeat(turn);
-    if (life === 'alive') return 'She has no power while she lives.';
-    return team === 'neutral' ? 'Neither team killed her, so she rests.' : null;
+export function haunts(say: PlainKey, choice: Choice): Power {
+  const idle = (actor: RoleContext): Message | null => {
+    const { life, team } = holderOf(actor);
+    if (life === 'alive') return privately('idle.stillAlive');
+    return team === 'neutral' ? privately('idle.atRest') : null;
   };
-  const wakes = (turn: Turn): boolean => ownSeat(turn).life !== 'left';
-  return { ...everyNight({ say, hint: TAP_PICK, idle, choice }), wakes, posthumous: true, innate: true };
+  const wakes = (actor: RoleContext): boolean => holderOf(actor).life !== 'left';
+  return { ...everyNight({ say, hint: 'hint.pick', idle, choice }), wakes, posthumous: true, innate: true };
 }
 
-export function diesOnSchedule(moment: Moment, story: string, due: (turn: Turn) => boolean): Power {
-  const die = (turn: Turn): void => {
-    if (due(turn)) attack(turn, turn.self, `${actor(turn)} ${story}`, 'fate', null);
+/** A death that nothing stops and nobody is blamed for. */
+export function succumb(actor: RoleContext, deed: OwnDeedKey): void {
+  attack(actor, actor.self, privately(deed, named(actor)), { kind: 'fate', blame: null });
+}
+
+export function diesOnSchedule(
+  moment: Moment,
+  deed: OwnDeedKey,
+  due: (actor: RoleContext) => boolean,
+): Power {
+  const die = (actor: RoleContext): void => {
+    if (due(actor)) succumb(actor, deed);
   };
   return { innate: true, [moment]: die };
 }

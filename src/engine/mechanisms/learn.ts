@@ -1,92 +1,65 @@
-import type { Signal } from '../game/facts';
-import { actor, theRole, who, whoAll } from '../game/phrases';
-import type { Power, Turn } from '../game/powers';
-import { living, roleAt } from '../game/seats';
-import type { Seat } from '../game/state';
+import type { RoleContext } from '../game/context';
+import { living, playerOf } from '../game/players';
+import type { Power } from '../game/powers';
+import type { PlayerId } from '../game/record';
+import type { AnswerTopic, PointingTopic, Signal } from '../game/signals';
+import { identityOf, type Player } from '../game/state';
+import type { PlainKey } from '../messages/message';
 import { underAttack } from './attack';
 import { firstNight } from './calls';
 import { isVillager } from './cards';
 
-export function tell(turn: Turn, signal: Signal, about: number | null = null): void {
-  const text = `${actor(turn)} was told, “${signal.meaning}”`;
-  turn.table.record({ kind: 'told', seat: turn.self, about, signal, roleId: turn.role.id, text });
+/** Shows something to the role's holder, or to a player who is tapped awake for it. */
+export function tell({ game, self, role }: RoleContext, signal: Signal, player = self): void {
+  game.record({ kind: 'told', player, roleId: role.id, signal, misleading: false });
 }
 
-/** Something for the moderator to do at this call, which teaches the waker nothing. */
-export function instruct({ table, self, role }: Turn, signal: Signal): void {
-  table.record({ kind: 'told', seat: self, about: null, signal, roleId: role.id });
+export function tellNewRole(actor: RoleContext, player: PlayerId): void {
+  tell(actor, { kind: 'youAre', identity: identityOf(playerOf(actor.game, player)) }, player);
 }
 
-export function tapAwake(turn: Turn, seat: number, meaning: string): void {
-  instruct(turn, { value: [seat], icon: 'gesture-tap', gesture: `Tap ${who(seat)}’s shoulder`, meaning });
+export function tellYesOrNo(
+  actor: RoleContext,
+  topic: AnswerTopic,
+  yes: boolean,
+  about: readonly PlayerId[] = [],
+): void {
+  tell(actor, { kind: 'yesOrNo', topic, about: [...about], yes });
 }
 
-export function tellNewRole(turn: Turn, seat: number): void {
-  tapAwake(turn, seat, `Show them that they are now ${theRole(roleAt(turn.table, seat))}.`);
+export function tellRole(actor: RoleContext, about: PlayerId): void {
+  tell(actor, { kind: 'role', about, roleId: playerOf(actor.game, about).roleId });
 }
 
-export function tellYesOrNo(turn: Turn, yes: boolean, meaning: string, about?: number): void {
-  tell(
-    turn,
-    {
-      value: yes,
-      icon: yes ? 'thumb-up' : 'thumb-down',
-      gesture: yes ? 'Thumbs up' : 'Thumbs down',
-      meaning,
-    },
-    about,
-  );
+export function pointOut(actor: RoleContext, topic: PointingTopic, players: PlayerId[]): void {
+  tell(actor, { kind: 'players', topic, players });
 }
 
-export function tellRole(turn: Turn, seat: number): void {
-  const held = roleAt(turn.table, seat);
-  tell(
-    turn,
-    {
-      value: held.id,
-      icon: held.icon,
-      gesture: `Show: ${held.name}`,
-      meaning: `${who(seat)} is ${theRole(held)}.`,
-    },
-    seat,
-  );
-}
-
-export function pointOut(turn: Turn, seats: number[], what: string): void {
-  const any = seats.length > 0;
-  tell(turn, {
-    value: seats,
-    icon: any ? 'hand-pointing-right' : 'cancel',
-    gesture: any ? `Point to ${seats.length > 2 ? 'each' : whoAll(seats)}` : 'Shake your head',
-    meaning: `${what}: ${any ? whoAll(seats) : 'nobody'}.`,
-  });
+function othersWho({ game, self }: RoleContext, fits: (player: Player) => boolean): PlayerId[] {
+  return living(game, (player) => player.id !== self && fits(player));
 }
 
 /** Points out the other living players who fit. */
-export function shows(what: string, fits: (player: Seat) => boolean): (turn: Turn) => void {
-  return (turn) =>
-    pointOut(
-      turn,
-      living(turn.table, (player, seat) => seat !== turn.self && fits(player)),
-      what,
-    );
+export function shows(topic: PointingTopic, fits: (player: Player) => boolean): (actor: RoleContext) => void {
+  return (actor) => pointOut(actor, topic, othersWho(actor, fits));
 }
 
-export function showVictims(turn: Turn): void {
-  pointOut(turn, underAttack(turn.table), 'Attacked tonight');
+export function showVictims(actor: RoleContext): void {
+  pointOut(actor, 'attacked', underAttack(actor.game));
 }
 
-export function meets(title: string, hint: string): Power {
-  return firstNight({ title, together: true, say: 'Look around, and remember one another.', hint });
+export function meets(hint: PlainKey): Power {
+  return firstNight({ together: true, say: 'call.meet', hint });
 }
 
 export const seesEveryRole: Power = firstNight({
-  say: 'Watch closely. I will show you who everyone is.',
-  hint: 'Point to each player, and show their role.',
-  show(turn) {
-    const seats = living(turn.table, (player, seat) => seat !== turn.self && !isVillager(player));
-    const roles = seats.map((seat) => `${who(seat)} is ${theRole(roleAt(turn.table, seat))}.`);
-    const meaning = [...roles, 'The rest are Villagers.'].join(' ');
-    tell(turn, { value: seats, icon: 'cards', gesture: 'Show every role', meaning });
+  say: 'call.everyRole',
+  hint: 'hint.everyRole',
+  show(actor) {
+    const cards = othersWho(actor, (player) => !isVillager(player)).map((player) => ({
+      player,
+      roleId: playerOf(actor.game, player).roleId,
+    }));
+    tell(actor, { kind: 'everyRole', cards });
   },
 });

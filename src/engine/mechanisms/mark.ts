@@ -1,48 +1,56 @@
+import { named, type GameSnapshot, type RoleContext } from '../game/context';
 import type { Mark } from '../game/facts';
-import { addMark, marksOf } from '../game/marking';
-import { actor, who, whoAll } from '../game/phrases';
-import type { Bar, Choice, MarkRule, Table, Targets, Turn } from '../game/powers';
+import { addMark, bearers, marksOf } from '../game/marking';
+import type { Bar, Choice, MarkRule, Targets, Use } from '../game/powers';
+import type { PlayerId } from '../game/record';
 import { pledged } from '../marks/claims';
+import { privately, type KeyWith, type LogKey } from '../messages/message';
+
+/** "Ann, Cupid, paired Bo and Cy." */
+type MarkingKey = KeyWith<'actor' | 'role' | 'targets', LogKey>;
 
 interface MarkingRules extends Targets {
-  once?: string;
+  once?: Use;
   /** The last tick in which the mark holds; for good when left out. */
-  until?(table: Table, turn: Turn): number;
+  until?(game: GameSnapshot, actor: RoleContext): number;
 }
 
 /** Marks made together share a value, which is how a link knows its members. */
 export function markAll(
-  turn: Turn,
+  actor: RoleContext,
   rule: MarkRule,
-  seats: readonly number[],
-  verb: string,
+  targets: readonly PlayerId[],
+  deedKey: MarkingKey,
   until?: number,
 ): void {
-  const value = turn.table.state.count;
-  const text = `${actor(turn)} ${verb} ${whoAll(seats)}.`;
-  seats.forEach((seat, index) => addMark(turn, rule, seat, { value, until, ...(index === 0 && { text }) }));
+  const value = actor.game.state.count;
+  const deed = privately(deedKey, { ...named(actor), targets });
+  targets.forEach((target, index) =>
+    addMark(actor, rule, target, { value, until, deed: index === 0 ? deed : null }),
+  );
 }
 
-export function marks(rule: MarkRule, verb: string, { once, until, ...targets }: MarkingRules = {}): Choice {
+export function marks(
+  rule: MarkRule,
+  deed: MarkingKey,
+  { once, until, ...targets }: MarkingRules = {},
+): Choice {
   return {
     id: rule.kind,
-    label: 'Pick',
+    label: 'choice.pick',
+    leaves: rule,
     once,
     targets,
-    act: (turn, seats) => markAll(turn, rule, seats, verb, until?.(turn.table, turn)),
+    act: (actor, picked) => markAll(actor, rule, picked, deed, until?.(actor.game, actor)),
   };
 }
 
-export function bearers(table: Table, rule: MarkRule): number[] {
-  return marksOf(table, rule).map((mark) => mark.seat);
-}
-
 export function notYet(rule: MarkRule): Bar {
-  return ({ table }, seat) =>
-    bearers(table, rule).includes(seat) ? `${who(seat)} has been picked already.` : null;
+  return ({ game }, player) =>
+    bearers(game, rule).includes(player) ? privately('barred.pickedAlready', { player }) : null;
 }
 
 /** The side or direction that this role picked on the first night; it binds an heir too. */
-export function pledgeOf({ table, role }: Turn): Mark['value'] {
-  return marksOf(table, pledged).find((mark) => mark.roleId === role.id)?.value ?? null;
+export function pledgeOf({ game, role }: RoleContext): Mark['value'] {
+  return marksOf(game, pledged).find(({ cause }) => cause.roleId === role.id)?.value ?? null;
 }

@@ -1,40 +1,45 @@
+import type { RoleContext } from '../game/context';
 import { addMark, ownMarks } from '../game/marking';
-import { who } from '../game/phrases';
-import type { Choice, MarkRule, Turn } from '../game/powers';
+import type { Choice } from '../game/powers';
+import type { PlayerId } from '../game/record';
 import { nextNight } from '../game/time';
+import { memory } from '../marks/claims';
+import { privately, type KeyWith } from '../messages/message';
 
-const memory: MarkRule = { kind: 'memory' };
-
-/** Keeps a seat in this holder's mind, up to a tick or for good. */
-export function remember(turn: Turn, seat: number, until: number | null = null): void {
-  addMark(turn, memory, seat, { until });
+/** Keeps a player in this holder's mind, up to a tick or for good. */
+export function remember(actor: RoleContext, player: PlayerId, until: number | null = null): void {
+  addMark(actor, memory, player, { until });
 }
 
-export function recall(turn: Turn): number[] {
-  return ownMarks(turn, memory).map((mark) => mark.seat);
+export function recall(actor: RoleContext): PlayerId[] {
+  return ownMarks(actor, memory).map((mark) => mark.bearer);
 }
 
-function withoutRepeats(choice: Choice, reason: string, until: (turn: Turn) => number | null): Choice {
+function withoutRepeats(
+  choice: Choice,
+  reason: KeyWith<'player'>,
+  until: (actor: RoleContext) => number | null,
+): Choice {
   return {
     ...choice,
     targets: {
       ...choice.targets,
-      bar: (turn, seat, picked) =>
-        recall(turn).includes(seat)
-          ? `${who(seat)} ${reason}`
-          : (choice.targets?.bar?.(turn, seat, picked) ?? null),
+      bar: (actor, player, picked) =>
+        recall(actor).includes(player)
+          ? privately(reason, { player })
+          : (choice.targets?.bar?.(actor, player, picked) ?? null),
     },
-    act(turn, seats) {
-      for (const seat of seats) remember(turn, seat, until(turn));
-      choice.act(turn, seats);
+    act(actor, targets) {
+      for (const target of targets) remember(actor, target, until(actor));
+      choice.act(actor, targets);
     },
   };
 }
 
 export function notTwiceRunning(choice: Choice): Choice {
-  return withoutRepeats(choice, 'was picked last night.', ({ table }) => nextNight(table));
+  return withoutRepeats(choice, 'barred.pickedLastNight', ({ game }) => nextNight(game));
 }
 
 export function nobodyTwice(choice: Choice): Choice {
-  return withoutRepeats(choice, 'has been picked before.', () => null);
+  return withoutRepeats(choice, 'barred.pickedBefore', () => null);
 }

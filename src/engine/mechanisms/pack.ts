@@ -1,67 +1,70 @@
 import { WEREWOLF_ID } from '../../data/catalog';
+import { attack } from '../game/attacks';
+import type { GameSnapshot, RoleContext } from '../game/context';
 import type { Attack } from '../game/facts';
-import { amountOf, signalSeat } from '../game/listeners';
+import { amountOf, runPlayerMoment } from '../game/listeners';
 import { addMark } from '../game/marking';
-import { who } from '../game/phrases';
-import type { Bar, Call, Power, Table, Turn } from '../game/powers';
-import { neighbors, ownSeat } from '../game/seats';
+import { holderOf, neighbors } from '../game/players';
+import type { Bar, Call, Power } from '../game/powers';
+import type { PlayerId } from '../game/record';
 import { now } from '../game/time';
 import { undecided } from '../marks/pack';
-import { attack, each } from './attack';
+import { aloud, privately, type Message } from '../messages/message';
+import { each } from './attack';
 
 /** The pack's free picks come first; one beyond them must sit beside the first victim. */
-const sideVictimBar: Bar = ({ table }, seat, picked) => {
+const sideVictimBar: Bar = ({ game }, player, picked) => {
   const [first, ...rest] = picked;
-  if (first === undefined || picked.length < amountOf(table, 'packVictims', 1)) return null;
-  const beside = [...rest, seat].some((victim) => neighbors(table, first).includes(victim));
-  return beside ? null : `The extra victim must sit beside ${who(first)}.`;
+  if (first === undefined || picked.length < amountOf(game, 'packVictims', 1)) return null;
+  const beside = [...rest, player].some((victim) => neighbors(game, first).includes(victim));
+  return beside ? null : privately('barred.sideVictim', { target: first });
 };
 
 const PACK_CALL: Call = {
+  name: 'pack',
   sharedAs: WEREWOLF_ID,
-  title: 'Werewolves',
   together: true,
-  say: 'Point to tonight’s victim.',
-  sayInTruce: 'Look around, and know your pack.',
-  hint: 'Tap the victim once all agree.',
+  say: aloud('werewolf.call'),
+  sayInTruce: 'call.knowPack',
+  hint: 'hint.agree',
   choices: [
     {
       id: 'kill',
-      label: 'Attack',
+      label: 'choice.attack',
       lethal: true,
       targets: {
         self: true,
-        count: ({ table }) => amountOf(table, 'packVictims', 1) + amountOf(table, 'sideVictims', 0),
+        count: ({ game }) => amountOf(game, 'packVictims', 1) + amountOf(game, 'sideVictims', 0),
         bar: sideVictimBar,
       },
-      act: each((turn, seat) => {
-        attack(turn, seat, `The werewolves attacked ${who(seat)}.`, 'pack');
-        signalSeat(turn.table, 'hunted', seat);
+      act: each((actor, target) => {
+        attack(actor, target, privately('log.werewolf.attacked', { target }), { kind: 'pack' });
+        runPlayerMoment(actor.game, 'hunted', target);
       }),
     },
   ],
-  pass: (turn) => addMark(turn, undecided, turn.self, { until: now(turn.table) }),
+  pass: (actor) => addMark(actor, undecided, actor.self, { until: now(actor.game) }),
 };
 
 export const hunts: Power = { call: PACK_CALL, innate: true };
 
-export function huntsWhen(wakes: (turn: Turn) => boolean): Power {
+export function huntsWhen(wakes: (actor: RoleContext) => boolean): Power {
   return { ...hunts, wakes };
 }
 
-export const huntsOnceTurned = huntsWhen((turn) => ownSeat(turn).wolf);
+export const huntsOnceTurned = huntsWhen((actor) => holderOf(actor).wolf);
 
-export function packAttacks(table: Table): Attack[] {
-  return table.state.attacks.filter(({ kind }) => kind === 'pack');
+export function packAttacks(game: GameSnapshot): Attack[] {
+  return game.state.attacks.filter(({ kind }) => kind === 'pack');
 }
 
-export function withoutPackVictim({ table }: Turn): string | null {
-  return packAttacks(table).length === 0 ? 'The pack has no victim tonight.' : null;
+export function withoutPackVictim({ game }: RoleContext): Message | null {
+  return packAttacks(game).length === 0 ? privately('idle.noVictim') : null;
 }
 
-export function packAttackBeside(table: Table, seat: number): Attack | undefined {
-  return packAttacks(table).find(({ target }) => neighbors(table, target).includes(seat));
+export function packAttackBeside(game: GameSnapshot, player: PlayerId): Attack | undefined {
+  return packAttacks(game).find(({ target }) => neighbors(game, target).includes(player));
 }
 
-export const besidePackVictim: Bar = ({ table }, seat) =>
-  packAttackBeside(table, seat) ? null : `${who(seat)} does not sit beside the pack’s victim.`;
+export const besidePackVictim: Bar = ({ game }, player) =>
+  packAttackBeside(game, player) ? null : privately('barred.notBesideVictim', { player });

@@ -1,38 +1,41 @@
+import type { RoleContext } from '../game/context';
 import { wakesTonight } from '../game/night';
-import { who } from '../game/phrases';
-import type { Bar, Choice, Turn } from '../game/powers';
-import { LEFT, livingAround, neighbors, RIGHT, seatAt } from '../game/seats';
-import { counted } from '../wording';
+import { LEFT, livingAround, neighbors, playerOf, RIGHT } from '../game/players';
+import type { Bar, Choice } from '../game/powers';
+import type { PlayerId } from '../game/record';
+import { privately } from '../messages/message';
 import { tell, tellYesOrNo } from './learn';
 
-export const onlyNeighbors: Bar = ({ table, self }, seat) =>
-  neighbors(table, self).includes(seat) ? null : `${who(seat)} does not sit beside ${who(self)}.`;
+export const onlyNeighbors: Bar = ({ game, self }, player) =>
+  neighbors(game, self).includes(player) ? null : privately('barred.notBeside', { player, actor: self });
 
 /** The choice between the player's own left and right. */
-export function eitherWay(act: (turn: Turn, direction: number) => void): Choice[] {
+export function eitherWay(act: (actor: RoleContext, direction: number) => void): Choice[] {
   return [
-    { id: 'left', label: 'Their left', icon: 'rotate-right', act: (turn) => act(turn, LEFT) },
-    { id: 'right', label: 'Their right', icon: 'rotate-left', act: (turn) => act(turn, RIGHT) },
+    { id: 'left', label: 'choice.left', icon: 'rotate-right', act: (actor) => act(actor, LEFT) },
+    { id: 'right', label: 'choice.right', icon: 'rotate-left', act: (actor) => act(actor, RIGHT) },
   ];
 }
 
 /** The circle, cut opposite the player. Someone exactly opposite is on the left. */
-export function halves({ table, self }: Turn): { left: number[]; right: number[] } {
-  const others = livingAround(table, self, LEFT);
+export function halves({ game, self }: RoleContext): { left: PlayerId[]; right: PlayerId[] } {
+  const others = livingAround(game, self, LEFT);
   const cut = Math.ceil(others.length / 2);
   return { left: others.slice(0, cut), right: others.slice(cut) };
 }
 
-export function tellWolvesByHalf(turn: Turn): void {
-  const { left, right } = halves(turn);
-  const wolves = (seats: number[]): number => seats.filter((seat) => seatAt(turn.table, seat).wolf).length;
-  const value = `${wolves(left)} left, ${wolves(right)} right`;
-  const edge = who(left.at(-1) ?? turn.self);
-  const meaning = `${counted(wolves(left), 'wolf', 'wolves')} on their left, as far as ${edge}, and ${wolves(right)} on their right.`;
-  tell(turn, { value, icon: 'hand-front-right', gesture: `Fingers: ${value}`, meaning });
+export function tellWolvesByHalf(actor: RoleContext): void {
+  const { left, right } = halves(actor);
+  const wolves = (half: PlayerId[]): number => half.filter((id) => playerOf(actor.game, id).wolf).length;
+  tell(actor, {
+    kind: 'numbers',
+    left: wolves(left),
+    right: wolves(right),
+    lastOnLeft: left.at(-1) ?? actor.self,
+  });
 }
 
-export function tellIfNeighborWoke(turn: Turn): void {
-  const woke = neighbors(turn.table, turn.self).some((seat) => wakesTonight(turn.table, seat));
-  tellYesOrNo(turn, woke, `${woke ? 'A' : 'Neither'} neighbor woke tonight.`);
+export function tellIfNeighborWoke(actor: RoleContext): void {
+  const woke = neighbors(actor.game, actor.self).some((id) => wakesTonight(actor.game, id));
+  tellYesOrNo(actor, 'neighborWoke', woke);
 }

@@ -1,63 +1,61 @@
-import { theRole, who } from '../game/phrases';
-import type { Claim, MarkRule, Power, Turn } from '../game/powers';
-import { living } from '../game/seats';
+import { causeOf, type RoleContext } from '../game/context';
+import { bearers } from '../game/marking';
+import { living } from '../game/players';
+import type { Claim, MarkRule, Power } from '../game/powers';
 import { AMEND_ORDER, WIN_RANK } from '../game/winning';
-import { capitalized } from '../wording';
-import { bearers } from './mark';
+import { privately, type KeyWith, type LogKey } from '../messages/message';
 
-/** `feat` follows the player's name: "outlived everyone." */
-export function soloClaim({ self, role }: Turn, feat: string, rank: number = WIN_RANK.solo): Claim {
+/** "Ann outlived everyone." */
+type Feat = KeyWith<'actor', LogKey>;
+
+export function soloClaim(actor: RoleContext, feat: Feat, rank: number = WIN_RANK.solo): Claim {
   return {
     winner: 'solo',
-    roleId: role.id,
-    title: `${capitalized(theRole(role))} wins`,
-    reason: `${who(self)} ${feat}`,
-    seats: [self],
+    cause: causeOf(actor),
+    reason: privately(feat, { actor: actor.self }),
+    players: [actor.self],
     rank,
   };
 }
 
-export function winsAlone(feat: string, when: (turn: Turn) => boolean, rank?: number): Power {
-  return { innate: true, claim: (turn) => (when(turn) ? soloClaim(turn, feat, rank) : null) };
+export function winsAlone(feat: Feat, when: (actor: RoleContext) => boolean, rank?: number): Power {
+  return { innate: true, claim: (actor) => (when(actor) ? soloClaim(actor, feat, rank) : null) };
 }
 
 /** A win that lets play go on. */
-export function banksWin(feat: string, when: (turn: Turn) => boolean): Power {
+export function banksWin(feat: Feat, when: (actor: RoleContext) => boolean): Power {
   return winsAlone(feat, when, WIN_RANK.banked);
 }
 
 export const winsAsSoleSurvivor: Power = {
-  ...winsAlone('outlived everyone.', ({ table }) => living(table).length === 1),
+  ...winsAlone('log.outlivedAll', ({ game }) => living(game).length === 1),
   veto: () => true,
 };
 
-export const winsAmongLastThree = banksWin(
-  'is among the last three alive.',
-  ({ table }) => living(table).length <= 3,
-);
+export const winsAmongLastThree = banksWin('log.lastThree', ({ game }) => living(game).length <= 3);
 
-export function winsByClaimingAll(rule: MarkRule, feat: string): Power {
-  return winsAlone(feat, ({ table, self }) => {
-    const claimed = bearers(table, rule);
-    const others = living(table, (_, seat) => seat !== self);
-    return others.length > 0 && others.every((seat) => claimed.includes(seat));
+export function winsByClaimingAll(rule: MarkRule, feat: Feat): Power {
+  return winsAlone(feat, ({ game, self }) => {
+    const claimed = bearers(game, rule);
+    const others = living(game, ({ id }) => id !== self);
+    return others.length > 0 && others.every((id) => claimed.includes(id));
   });
 }
 
-export function amendsEnding(order: number, ending: (turn: Turn, claims: Claim[]) => Claim[]): Power {
+export function amendsEnding(order: number, ending: (actor: RoleContext, claims: Claim[]) => Claim[]): Power {
   return { innate: true, amend: { order, ending } };
 }
 
 /** Wins beside whoever ends the game, unless that winner leaves room for nobody. */
-export function winsAlongside(feat: string, when: (turn: Turn, claim: Claim) => boolean): Power {
-  return amendsEnding(AMEND_ORDER.join, (turn, claims) =>
-    claims.some((claim) => claim.rank !== WIN_RANK.deathWish && when(turn, claim))
-      ? [...claims, soloClaim(turn, feat)]
+export function winsAlongside(feat: Feat, when: (actor: RoleContext, claim: Claim) => boolean): Power {
+  return amendsEnding(AMEND_ORDER.join, (actor, claims) =>
+    claims.some((claim) => claim.rank !== WIN_RANK.deathWish && when(actor, claim))
+      ? [...claims, soloClaim(actor, feat)]
       : claims,
   );
 }
 
 export const winsBySurviving = winsAlongside(
-  'lived to see the end.',
-  ({ table, self }) => !table.state.banked.some((win) => win.seats.includes(self)),
+  'log.survived',
+  ({ game, self }) => !game.state.banked.some((win) => win.players.includes(self)),
 );

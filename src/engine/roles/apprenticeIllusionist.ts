@@ -3,7 +3,7 @@ import { dazzling } from '../marks/sight';
 import { role } from '../mechanisms/calls';
 
 export const apprenticeIllusionist = role('apprentice-illusionist', {
-  checked(turn, target) {
-    if (target === turn.self) addMark(turn, dazzling, target);
+  checked(actor, target) {
+    if (target === actor.self) addMark(actor, dazzling, target);
   },
 });

@@ -2,14 +2,15 @@ import { now } from '../game/time';
 import { role } from '../mechanisms/calls';
 import { killsWithALook } from '../mechanisms/day';
 import { recall, remember } from '../mechanisms/memory';
+import { privately } from '../messages/message';
 
 export const assassin = role('assassin', {
   dayChoice: {
     ...killsWithALook,
-    barred: (turn) => (recall(turn).length > 0 ? 'Once a day.' : null),
-    act(turn, seats) {
-      remember(turn, turn.self, now(turn.table));
-      killsWithALook.act(turn, seats);
+    barred: (actor) => (recall(actor).length > 0 ? privately('assassin.onceADay') : null),
+    act(actor, players) {
+      remember(actor, actor.self, now(actor.game));
+      killsWithALook.act(actor, players);
     },
   },
 });

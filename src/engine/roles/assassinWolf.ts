@@ -7,5 +7,5 @@ import { onlyNeighbors } from '../mechanisms/seating';
 export const assassinWolf = role(
   'assassin-wolf',
   hunts,
-  lastAct('you may take one neighbor with you.', [kills('took down', { bar: onlyNeighbors })]),
+  lastAct('assassinWolf.ask', [kills('log.assassinWolf.tookDown', { bar: onlyNeighbors })]),
 );

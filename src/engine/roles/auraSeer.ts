@@ -1,5 +1,4 @@
-import { who } from '../game/phrases';
-import { seatAt } from '../game/seats';
+import { playerOf } from '../game/players';
 import { each } from '../mechanisms/attack';
 import { everyNight, role } from '../mechanisms/calls';
 import { isSpecial } from '../mechanisms/cards';
@@ -9,12 +8,12 @@ import { tellYesOrNo } from '../mechanisms/learn';
 export const auraSeer = role(
   'aura-seer',
   everyNight({
-    say: 'Whose aura will you read? Point to them.',
-    hint: 'Tap their pick. Thumbs up means a special role.',
+    say: 'auraSeer.call',
+    hint: 'auraSeer.hint',
     choice: checks(
-      each((turn, seat) => {
-        const special = isSpecial(seatAt(turn.table, seat));
-        tellYesOrNo(turn, special, `${who(seat)} has ${special ? 'a' : 'no'} special role.`, seat);
+      each((actor, player) => {
+        const special = isSpecial(playerOf(actor.game, player));
+        tellYesOrNo(actor, 'special', special, [player]);
       }),
     ),
   }),

@@ -1,17 +1,17 @@
-import { seatAt } from '../game/seats';
+import { playerOf } from '../game/players';
 import { kills } from '../mechanisms/attack';
-import { everyNight, role, TAP_PICKS } from '../mechanisms/calls';
+import { everyNight, role } from '../mechanisms/calls';
 import { isSpecial, wolvesLess } from '../mechanisms/cards';
 import { winsAsSoleSurvivor } from '../mechanisms/win';
 
 export const auracabra = role(
   'auracabra',
   everyNight({
-    say: 'Point to those you will feed on.',
-    hint: `${TAP_PICKS} Only special roles die.`,
-    choice: kills('fed on', {
+    say: 'auracabra.call',
+    hint: 'auracabra.hint',
+    choice: kills('log.fedOn', {
       count: wolvesLess(1),
-      only: ({ table }, seat) => isSpecial(seatAt(table, seat)),
+      only: ({ game }, player) => isSpecial(playerOf(game, player)),
     }),
   }),
   winsAsSoleSurvivor,

@@ -5,8 +5,8 @@ import { shows } from '../mechanisms/learn';
 export const beholder = role(
   'beholder',
   firstNight({
-    say: 'I will point to the Seer.',
-    hint: 'Point clearly, and stay where you are.',
-    show: shows('The Seer', isSeer),
+    say: 'beholder.call',
+    hint: 'beholder.hint',
+    show: shows('seer', isSeer),
   }),
 );

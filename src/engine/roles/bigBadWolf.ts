@@ -6,5 +6,5 @@ export const bigBadWolf = role(
   'big-bad-wolf',
   hunts,
   { sideVictims: () => 1 },
-  reminds('hunt', 'lets the pack add a neighbor of its first victim.'),
+  reminds('hunt', 'bigBadWolf.reminder'),
 );

@@ -6,7 +6,5 @@ import { lastAct, onlyCulprits } from '../mechanisms/death';
 export const blackCat = role(
   'black-cat',
   turnsOnKillers,
-  lastAct('point to someone on the side that killed you.', [
-    kills('brought bad luck on', { bar: onlyCulprits }),
-  ]),
+  lastAct('blackCat.ask', [kills('log.blackCat.jinxed', { bar: onlyCulprits })]),
 );

@@ -1,17 +1,18 @@
-import { ownSeat } from '../game/seats';
+import { holderOf } from '../game/players';
 import { kills } from '../mechanisms/attack';
-import { everyNight, innate, role, TAP_PICK } from '../mechanisms/calls';
+import { everyNight, innate, role } from '../mechanisms/calls';
 import { turnsWhenAttacked } from '../mechanisms/convert';
+import { privately } from '../messages/message';
 
 export const blighted = role(
   'blighted',
   turnsWhenAttacked,
   innate(
     everyNight({
-      say: 'If you have turned, point to your victim.',
-      hint: TAP_PICK,
-      idle: (turn) => (ownSeat(turn).wolf ? null : 'They have not turned.'),
-      choice: kills('attacked', { kind: 'wolf' }),
+      say: 'blighted.call',
+      hint: 'hint.pick',
+      idle: (actor) => (holderOf(actor).wolf ? null : privately('blighted.idle')),
+      choice: kills('log.attacked', { kind: 'wolf' }),
     }),
   ),
 );

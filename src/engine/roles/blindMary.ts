@@ -3,8 +3,4 @@ import { role } from '../mechanisms/calls';
 import { turnsOnKillers } from '../mechanisms/convert';
 import { haunts } from '../mechanisms/death';
 
-export const blindMary = role(
-  'blind-mary',
-  turnsOnKillers,
-  haunts('If you are dead, point to your victim.', kills('haunted')),
-);
+export const blindMary = role('blind-mary', turnsOnKillers, haunts('blindMary.call', kills('log.haunted')));

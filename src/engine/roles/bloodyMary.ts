@@ -7,9 +7,6 @@ import { winsAlongside } from '../mechanisms/win';
 export const bloodyMary = role(
   'bloody-mary',
   turnsOnKillers,
-  haunts(
-    'If you are dead, point to someone on the side that killed you.',
-    kills('haunted', { bar: onlyCulprits }),
-  ),
-  winsAlongside('survived with the village.', (_, { winner }) => winner === 'village'),
+  haunts('bloodyMary.call', kills('log.haunted', { bar: onlyCulprits })),
+  winsAlongside('log.bloodyMary.won', (_, { winner }) => winner === 'village'),
 );

@@ -1,11 +1,11 @@
-import { everyNight, role, TAP_PICK } from '../mechanisms/calls';
+import { everyNight, role } from '../mechanisms/calls';
 import { notTwiceRunning } from '../mechanisms/memory';
 import { guards } from '../mechanisms/protect';
 
 export const bodyguard = role('bodyguard', {
   ...everyNight({
-    say: 'Point to the player you will guard tonight.',
-    hint: `${TAP_PICK} Nobody two nights running.`,
+    say: 'bodyguard.call',
+    hint: 'bodyguard.hint',
     choice: notTwiceRunning(guards),
   }),
   houseRule: 'guardSelf',

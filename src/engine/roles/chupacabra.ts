@@ -1,15 +1,15 @@
-import { livingWolves, seatAt } from '../game/seats';
+import { livingWolves, playerOf } from '../game/players';
 import { kills } from '../mechanisms/attack';
-import { everyNight, role, TAP_PICK } from '../mechanisms/calls';
+import { everyNight, role } from '../mechanisms/calls';
 import { winsAsSoleSurvivor } from '../mechanisms/win';
 
 export const chupacabra = role(
   'chupacabra',
   everyNight({
-    say: 'Point to your prey.',
-    hint: `${TAP_PICK} While a wolf lives, only a wolf dies.`,
-    choice: kills('fed on', {
-      only: ({ table }, seat) => seatAt(table, seat).wolf || livingWolves(table).length === 0,
+    say: 'chupacabra.call',
+    hint: 'chupacabra.hint',
+    choice: kills('log.fedOn', {
+      only: ({ game }, player) => playerOf(game, player).wolf || livingWolves(game).length === 0,
     }),
   }),
   winsAsSoleSurvivor,

@@ -1,19 +1,22 @@
-import { actor, who } from '../game/phrases';
-import { seatAt } from '../game/seats';
+import { attack } from '../game/attacks';
+import { playerOf } from '../game/players';
 import { isNight } from '../game/time';
 import { chosen } from '../marks/links';
-import { attack } from '../mechanisms/attack';
-import { firstNight, role, TAP_PICK } from '../mechanisms/calls';
-import { become, cardAt, whenChosenDies } from '../mechanisms/convert';
+import { deedOf } from '../mechanisms/attack';
+import { firstNight, role } from '../mechanisms/calls';
+import { become, cardHeldBy, whenChosenDies } from '../mechanisms/convert';
 import { marks } from '../mechanisms/mark';
 
 export const copycat = role(
   'copycat',
-  firstNight({ say: 'Point to the player you will copy.', hint: TAP_PICK, choice: marks(chosen, 'chose') }),
-  whenChosenDies((turn, seat) => {
-    const { death } = seatAt(turn.table, seat);
-    if (isNight(turn.table))
-      attack(turn, turn.self, `${actor(turn)} followed ${who(seat)} to the grave.`, 'fate', death?.blame);
-    else become(turn, cardAt(turn.table, seat));
+  firstNight({ say: 'copycat.call', hint: 'hint.pick', choice: marks(chosen, 'log.chose') }),
+  whenChosenDies((actor, player) => {
+    const { death } = playerOf(actor.game, player);
+    if (isNight(actor.game))
+      attack(actor, actor.self, deedOf(actor, 'log.copycat.followed', player), {
+        kind: 'fate',
+        blame: death?.blame,
+      });
+    else become(actor, cardHeldBy(actor.game, player));
   }),
 );

@@ -1,8 +1,8 @@
 import { marksOf } from '../game/marking';
-import { isAlive } from '../game/seats';
+import { isAlive } from '../game/players';
 import { dayTick } from '../game/time';
 import { bride } from '../marks/claims';
-import { everyNight, innate, role, TAP_PICK } from '../mechanisms/calls';
+import { everyNight, innate, role } from '../mechanisms/calls';
 import { marks, notYet } from '../mechanisms/mark';
 import { winsAlone } from '../mechanisms/win';
 
@@ -12,15 +12,15 @@ export const countDracula = role(
   'count-dracula',
   innate(
     everyNight({
-      say: 'Point to your next bride.',
-      hint: TAP_PICK,
-      choice: marks(bride, 'courted', { bar: notYet(bride) }),
+      say: 'countDracula.call',
+      hint: 'hint.pick',
+      choice: marks(bride, 'log.countDracula.courted', { bar: notYet(bride) }),
     }),
   ),
-  winsAlone('kept three brides alive for a day and a night.', ({ table }) => {
-    const kept = marksOf(table, bride).filter(
-      ({ seat, made }) => isAlive(table, seat) && made < dayTick(table.state.round - 1),
+  winsAlone('log.countDracula.won', ({ game }) => {
+    const kept = marksOf(game, bride).filter(
+      ({ bearer, made }) => isAlive(game, bearer) && made < dayTick(game.state.round - 1),
     );
-    return table.state.stage === 'morning' && kept.length >= BRIDES_TO_WIN;
+    return game.state.stage === 'morning' && kept.length >= BRIDES_TO_WIN;
   }),
 );

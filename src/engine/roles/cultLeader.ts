@@ -1,5 +1,5 @@
 import { recruited } from '../marks/claims';
-import { deadOrAlive, everyNight, innate, role, TAP_PICKS } from '../mechanisms/calls';
+import { deadOrAlive, everyNight, innate, role } from '../mechanisms/calls';
 import { wolvesLess } from '../mechanisms/cards';
 import { marks, notYet } from '../mechanisms/mark';
 import { winsByClaimingAll } from '../mechanisms/win';
@@ -8,10 +8,10 @@ export const cultLeader = role(
   'cult-leader',
   innate(
     everyNight({
-      say: 'Point to those you will recruit tonight.',
-      hint: `${TAP_PICKS} Recruits are not told.`,
-      choice: marks(recruited, 'recruited', { count: wolvesLess(1), bar: notYet(recruited) }),
+      say: 'cultLeader.call',
+      hint: 'cultLeader.hint',
+      choice: marks(recruited, 'log.cultLeader.recruited', { count: wolvesLess(1), bar: notYet(recruited) }),
     }),
   ),
-  deadOrAlive(winsByClaimingAll(recruited, 'has drawn everyone into the cult.')),
+  deadOrAlive(winsByClaimingAll(recruited, 'log.cultLeader.won')),
 );

@@ -1,20 +1,22 @@
+import { bearers } from '../game/marking';
 import { lover } from '../marks/links';
 import { firstNight, role } from '../mechanisms/calls';
-import { bearers, marks } from '../mechanisms/mark';
+import { marks } from '../mechanisms/mark';
 
 export const cupid = role(
   'cupid',
   firstNight({
-    say: 'Point to two players who will fall in love.',
-    hint: 'Tap both. Cupid may be one of them.',
-    choice: marks(lover, 'paired', { count: () => 2, exact: true, self: true }),
+    say: 'cupid.call',
+    hint: 'cupid.hint',
+    choice: marks(lover, 'log.cupid.paired', { count: () => 2, exact: true, self: true }),
   }),
   firstNight({
-    title: 'Lovers',
-    lead: 'I will tap the two lovers.',
-    say: 'Look at each other.',
-    hint: 'Walk the whole circle, and tap both shoulders.',
+    name: 'lovers',
+    title: 'cupid.lovers',
+    lead: 'cupid.lovers.lead',
+    say: 'cupid.lovers.call',
+    hint: 'cupid.lovers.hint',
     together: true,
-    audience: ({ table }) => bearers(table, lover),
+    wakers: ({ game }) => bearers(game, lover),
   }),
 );

@@ -1,5 +1,4 @@
-import { who } from '../game/phrases';
-import { ownSeat } from '../game/seats';
+import { holderOf } from '../game/players';
 import { everyNight, innate, role } from '../mechanisms/calls';
 import { turnsWhenAttacked } from '../mechanisms/convert';
 import { tellYesOrNo } from '../mechanisms/learn';
@@ -11,12 +10,9 @@ export const cursed = role(
   huntsOnceTurned,
   innate(
     everyNight({
-      say: 'I will show you whether you are a wolf.',
-      hint: 'Thumbs up means that they now wake with the pack.',
-      show(turn) {
-        const { wolf } = ownSeat(turn);
-        tellYesOrNo(turn, wolf, `${who(turn.self)} ${wolf ? 'has' : 'has not'} turned.`);
-      },
+      say: 'cursed.call',
+      hint: 'cursed.hint',
+      show: (actor) => tellYesOrNo(actor, 'turned', holderOf(actor).wolf, [actor.self]),
     }),
   ),
 );

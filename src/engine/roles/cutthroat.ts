@@ -1,4 +1,4 @@
 import { role } from '../mechanisms/calls';
 import { killsWithALook } from '../mechanisms/day';
 
-export const cutthroat = role('cutthroat', { dayChoice: { ...killsWithALook, once: 'kill' } });
+export const cutthroat = role('cutthroat', { dayChoice: { ...killsWithALook, once: 'cutthroat.kill' } });

@@ -1,4 +1,4 @@
-import { livingWolves } from '../game/seats';
+import { livingWolves } from '../game/players';
 import { everyNight, role } from '../mechanisms/calls';
 import { pointOut } from '../mechanisms/learn';
 import { recall, remember } from '../mechanisms/memory';
@@ -7,14 +7,14 @@ import { seededRandom, shuffled } from '../random';
 export const devotee = role(
   'devotee',
   everyNight({
-    say: 'I will point to a wolf you have not seen yet, if there is one.',
-    hint: 'The wolf is drawn for you.',
-    show(turn) {
-      const { table } = turn;
-      const unseen = livingWolves(table).filter((seat) => !recall(turn).includes(seat));
-      const shown = shuffled(unseen, seededRandom(table.setup.seed + table.state.round)).slice(0, 1);
-      for (const seat of shown) remember(turn, seat);
-      pointOut(turn, shown, 'Tonight’s wolf');
+    say: 'devotee.call',
+    hint: 'devotee.hint',
+    show(actor) {
+      const { game } = actor;
+      const unseen = livingWolves(game).filter((player) => !recall(actor).includes(player));
+      const shown = shuffled(unseen, seededRandom(game.setup.seed + game.state.round)).slice(0, 1);
+      for (const player of shown) remember(actor, player);
+      pointOut(actor, 'oneWolf', shown);
     },
   }),
 );

@@ -1,14 +1,14 @@
 import { chosen } from '../marks/links';
-import { firstNight, role, TAP_PICK } from '../mechanisms/calls';
-import { become, cardAt, whenChosenDies } from '../mechanisms/convert';
+import { firstNight, role } from '../mechanisms/calls';
+import { become, cardHeldBy, whenChosenDies } from '../mechanisms/convert';
 import { marks } from '../mechanisms/mark';
 
 export const doppelganger = role(
   'doppelganger',
   firstNight({
-    say: 'Point to the player whose role you will take when they die.',
-    hint: TAP_PICK,
-    choice: marks(chosen, 'chose'),
+    say: 'doppelganger.call',
+    hint: 'hint.pick',
+    choice: marks(chosen, 'log.chose'),
   }),
-  whenChosenDies((turn, seat) => become(turn, cardAt(turn.table, seat))),
+  whenChosenDies((actor, player) => become(actor, cardHeldBy(actor.game, player))),
 );

@@ -1,4 +1,4 @@
-import type { Turn } from '../game/powers';
+import type { RoleContext } from '../game/context';
 import { innate, role } from '../mechanisms/calls';
 import { wolfDied } from '../mechanisms/cards';
 import { reminds } from '../mechanisms/day';
@@ -6,8 +6,8 @@ import { recall, remember } from '../mechanisms/memory';
 import { huntsWhen } from '../mechanisms/pack';
 import { immune } from '../mechanisms/protect';
 
-function isAwake(turn: Turn): boolean {
-  return wolfDied(turn) || recall(turn).length > 0;
+function isAwake(actor: RoleContext): boolean {
+  return wolfDied(actor) || recall(actor).length > 0;
 }
 
 export const dreamwolf = role(
@@ -15,10 +15,10 @@ export const dreamwolf = role(
   huntsWhen(isAwake),
   innate(
     immune(
-      'That only woke the Dreamwolf, who now joins the pack.',
-      (turn, { kind }) => kind === 'pack' && !isAwake(turn),
-      (turn) => remember(turn, turn.self),
+      'log.dreamwolf.woke',
+      (actor, { kind }) => kind === 'pack' && !isAwake(actor),
+      (actor) => remember(actor, actor.self),
     ),
   ),
-  innate(reminds('hunt', 'hunts now. Tap their shoulder if their eyes stay closed.', isAwake)),
+  innate(reminds('hunt', 'dreamwolf.reminder', isAwake)),
 );

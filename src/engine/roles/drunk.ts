@@ -1,28 +1,29 @@
 import { roleOf, VILLAGER_ID } from '../../data/catalog';
-import type { Turn } from '../game/powers';
-import type { Card } from '../game/state';
+import type { RoleContext } from '../game/context';
+import { DISGUISE_LAYER } from '../game/disguises';
+import type { Card } from '../game/facts';
+import type { PlayerId } from '../game/record';
 import { everyNight, innate, role } from '../mechanisms/calls';
 import { become, freshCard } from '../mechanisms/convert';
-import { DISGUISE_LAYER } from '../mechanisms/disguise';
 import { tellRole } from '../mechanisms/learn';
 
 const SOBER_NIGHT = 3;
 
-function trueCard({ table }: Turn): Card {
-  return freshCard(table, table.setup.spareRoleId ?? VILLAGER_ID);
+function trueCard({ game }: RoleContext): Card {
+  return freshCard(game, game.setup.spareRoleId ?? VILLAGER_ID);
 }
 
 /** A wolf check sees the true card from the start, with any disguise of its own. */
-function looksWolf(turn: Turn, target: number, soFar: boolean): boolean {
-  if (target !== turn.self) return soFar;
-  const { roles, rulebook } = turn.table;
-  const { roleId, wolf } = trueCard(turn);
+function looksWolf(actor: RoleContext, target: PlayerId, soFar: boolean): boolean {
+  if (target !== actor.self) return soFar;
+  const { roles, rulebook } = actor.game;
+  const { roleId, wolf } = trueCard(actor);
   return rulebook
     .powersOf(roleOf(roles, roleId))
     .reduce(
       (seems, { disguise }) =>
         disguise?.layer === DISGUISE_LAYER.nature && disguise.looksWolf !== looksWolf
-          ? disguise.looksWolf(turn, target, seems)
+          ? disguise.looksWolf(actor, target, seems)
           : seems,
       wolf,
     );
@@ -33,12 +34,12 @@ export const drunk = role(
   innate(
     everyNight({
       nights: [SOBER_NIGHT],
-      say: 'You have sobered up. This is who you really are.',
-      hint: 'Show them the card that was set aside.',
+      say: 'drunk.call',
+      hint: 'drunk.hint',
       certain: true,
-      show(turn) {
-        become(turn, trueCard(turn));
-        tellRole(turn, turn.self);
+      show(actor) {
+        become(actor, trueCard(actor));
+        tellRole(actor, actor.self);
       },
     }),
   ),

@@ -5,8 +5,8 @@ import { shows } from '../mechanisms/learn';
 export const elusiveSeer = role(
   'elusive-seer',
   firstNight({
-    say: 'I will point to every plain Villager.',
-    hint: 'Point to each in turn.',
-    show: shows('Plain Villagers', isVillager),
+    say: 'elusiveSeer.call',
+    hint: 'elusiveSeer.hint',
+    show: shows('villagers', isVillager),
   }),
 );

@@ -5,6 +5,6 @@ import { huntsWhen } from '../mechanisms/pack';
 
 export const fangFace = role(
   'fang-face',
-  huntsWhen((turn) => turn.table.state.round === 1 || isLastWolf(turn)),
-  innate(reminds('hunt', 'is the last wolf. Tap their shoulder if their eyes stay closed.', isLastWolf)),
+  huntsWhen((actor) => actor.game.state.round === 1 || isLastWolf(actor)),
+  innate(reminds('hunt', 'fangFace.reminder', isLastWolf)),
 );

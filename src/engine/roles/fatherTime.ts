@@ -6,17 +6,6 @@ const CLOCKS_TO_WIN = 3;
 
 export const fatherTime = role(
   'father-time',
-  deadOrAlive(
-    banksWin(
-      'saw the day clock run out three times.',
-      ({ table }) => table.state.clocksRunOut >= CLOCKS_TO_WIN,
-    ),
-  ),
-  innate(
-    reminds(
-      'day',
-      'needs timed days: run the discussion clock.',
-      ({ table }) => table.state.clocksRunOut < CLOCKS_TO_WIN,
-    ),
-  ),
+  deadOrAlive(banksWin('log.fatherTime.won', ({ game }) => game.state.clocksRunOut >= CLOCKS_TO_WIN)),
+  innate(reminds('day', 'fatherTime.reminder', ({ game }) => game.state.clocksRunOut < CLOCKS_TO_WIN)),
 );

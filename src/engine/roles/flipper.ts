@@ -6,8 +6,8 @@ import { amendsEnding } from '../mechanisms/win';
 export const flipper = role(
   'flipper',
   firstNight({
-    say: 'Pick a side: thumbs up for the village, down for the werewolves.',
-    hint: 'Tap the side they pick.',
+    say: 'flipper.call',
+    hint: 'flipper.hint',
     choice: namesTeam(['village', 'werewolf'], joinTeam),
   }),
   amendsEnding(AMEND_ORDER.leave, ({ self }, claims) => claims.map((claim) => leftOut(claim, self))),

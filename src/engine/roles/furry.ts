@@ -5,12 +5,12 @@ import { hunts } from '../mechanisms/pack';
 export const furry = role(
   'furry',
   hunts,
-  innate(reminds('vote', 'must vote to spare, as the clock ran out.', clockBeatTheVote)),
+  innate(reminds('vote', 'furry.reminder', clockBeatTheVote)),
   innate({
     ballot: {
-      watch: (turn) => (clockBeatTheVote(turn) ? [turn.self] : []),
-      recount(turn, raised) {
-        const moved = Number(clockBeatTheVote(turn) && raised.includes(turn.self));
+      watch: (actor) => (clockBeatTheVote(actor) ? [actor.self] : []),
+      recount(actor, raised) {
+        const moved = Number(clockBeatTheVote(actor) && raised.includes(actor.self));
         return { votesFor: -moved, votesAgainst: moved };
       },
     },

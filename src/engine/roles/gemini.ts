@@ -1,4 +1,4 @@
 import { role } from '../mechanisms/calls';
 import { meets } from '../mechanisms/learn';
 
-export const gemini = role('gemini', meets('Gemini', 'Give them a moment to find each other.'));
+export const gemini = role('gemini', meets('gemini.hint'));

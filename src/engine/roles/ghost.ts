@@ -1,18 +1,10 @@
-import { ownSeat } from '../game/seats';
+import { holderOf } from '../game/players';
 import { deadOrAlive, innate, role } from '../mechanisms/calls';
 import { reminds } from '../mechanisms/day';
 import { diesOnSchedule } from '../mechanisms/death';
 
 export const ghost = role(
   'ghost',
-  diesOnSchedule('nightEnd', 'was never long for this world.', ({ table }) => table.state.round === 1),
-  innate(
-    deadOrAlive(
-      reminds(
-        'day',
-        'may give the table one letter today: no names or initials.',
-        (turn) => ownSeat(turn).life === 'dead',
-      ),
-    ),
-  ),
+  diesOnSchedule('nightEnd', 'log.ghost.died', ({ game }) => game.state.round === 1),
+  innate(deadOrAlive(reminds('day', 'ghost.reminder', (actor) => holderOf(actor).life === 'dead'))),
 );

@@ -1,20 +1,21 @@
-import { neighbors } from '../game/seats';
+import { neighbors } from '../game/players';
 import { nextNight } from '../game/time';
 import { everyNight, role } from '../mechanisms/calls';
 import { recall, remember } from '../mechanisms/memory';
 import { tellIfNeighborWoke } from '../mechanisms/seating';
+import { privately } from '../messages/message';
 
 export const gladys = role(
   'gladys',
   {
-    death(turn, seat) {
-      if (neighbors(turn.table, seat).includes(turn.self)) remember(turn, seat, nextNight(turn.table));
+    death(actor, player) {
+      if (neighbors(actor.game, player).includes(actor.self)) remember(actor, player, nextNight(actor.game));
     },
   },
   everyNight({
-    say: 'If you have just lost a neighbor, I will show you whether either neighbor woke tonight.',
-    hint: 'Thumbs up means that one did.',
-    idle: (turn) => (recall(turn).length > 0 ? null : 'No neighbor has just died, so signal nothing.'),
+    say: 'gladys.call',
+    hint: 'gladys.hint',
+    idle: (actor) => (recall(actor).length > 0 ? null : privately('gladys.idle')),
     show: tellIfNeighborWoke,
   }),
 );

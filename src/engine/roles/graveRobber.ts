@@ -1,33 +1,44 @@
 import { DEFENSE_RANK } from '../game/attacks';
-import { actor, who } from '../game/phrases';
-import { whyAway } from '../game/seats';
-import { isNight } from '../game/time';
-import { attack, each } from '../mechanisms/attack';
+import type { RoleContext } from '../game/context';
+import { whyAway } from '../game/players';
+import type { PlayerId } from '../game/record';
+import { areEyesClosed } from '../game/time';
+import { each, strike } from '../mechanisms/attack';
 import { innate, role } from '../mechanisms/calls';
-import { become, cardAt } from '../mechanisms/convert';
-import { reprieve, stepsIn } from '../mechanisms/protect';
+import { become, cardHeldBy } from '../mechanisms/convert';
+import { canStepIn, reprieve } from '../mechanisms/intervene';
+import { aloud, privately } from '../messages/message';
+
+const USE = 'graveRobber.escape';
+
+function rob(actor: RoleContext, target: PlayerId): void {
+  reprieve(actor, actor.self, privately('log.graveRobber.escaped', { target }));
+  strike(actor, target, 'log.graveRobber.robbed', 'fate');
+  become(actor, cardHeldBy(actor.game, target));
+}
 
 export const graveRobber = role(
   'grave-robber',
-  innate(
-    stepsIn({
+  innate({
+    inherits: true,
+    defense: {
       rank: DEFENSE_RANK.substitute,
-      when: ({ self }, { target }) => target === self,
-      say: ({ table, self }) =>
-        isNight(table) ? null : `${who(self)}, point to the player who takes your place.`,
-      hint: 'is about to die. Have them point to someone else; at night, wake them with a tap.',
-      passLabel: 'No choice',
-      choice: {
-        id: 'rob',
-        label: 'Rob',
-        once: 'escape',
-        targets: { bar: ({ table }, seat) => whyAway(table, seat) },
-        act: each((turn, seat) => {
-          reprieve(turn, turn.self, `The Grave Robber put ${who(seat)} in the grave instead.`);
-          attack(turn, seat, `${actor(turn)} took the place of ${who(seat)}.`, 'fate');
-          become(turn, cardAt(turn.table, seat));
-        }),
-      },
-    }),
-  ),
+      applies: (actor, { target }) => target === actor.self && canStepIn(actor, USE),
+    },
+    question: {
+      say: ({ game, self }) => (areEyesClosed(game) ? null : aloud('graveRobber.ask', { actor: self })),
+      hint: 'graveRobber.hint',
+      guide: 'graveRobber.guide',
+      passLabel: 'button.noChoice',
+      choices: [
+        {
+          id: 'rob',
+          label: 'choice.rob',
+          once: USE,
+          targets: { bar: ({ game }, player) => whyAway(game, player) },
+          act: each(rob),
+        },
+      ],
+    },
+  }),
 );

@@ -1,19 +1,20 @@
-import { isAlive } from '../game/seats';
+import { bearers } from '../game/marking';
+import { isAlive } from '../game/players';
 import { hated } from '../marks/claims';
 import { firstNight, role } from '../mechanisms/calls';
 import { wolvesLess } from '../mechanisms/cards';
-import { bearers, marks } from '../mechanisms/mark';
+import { marks } from '../mechanisms/mark';
 import { banksWin } from '../mechanisms/win';
 
 export const hoodlum = role(
   'hoodlum',
   firstNight({
-    say: 'Point to those you mean to outlive.',
-    hint: 'They mark one player for each wolf: hold up that many fingers. Tap each.',
-    choice: marks(hated, 'marked', { count: wolvesLess(0), exact: true }),
+    say: 'hoodlum.call',
+    hint: 'hoodlum.hint',
+    choice: marks(hated, 'log.marked', { count: wolvesLess(0), exact: true }),
   }),
-  banksWin('outlived every mark.', ({ table }) => {
-    const rivals = bearers(table, hated);
-    return rivals.length > 0 && !rivals.some((seat) => isAlive(table, seat));
+  banksWin('log.hoodlum.won', ({ game }) => {
+    const rivals = bearers(game, hated);
+    return rivals.length > 0 && !rivals.some((player) => isAlive(game, player));
   }),
 );

@@ -2,7 +2,4 @@ import { kills } from '../mechanisms/attack';
 import { role } from '../mechanisms/calls';
 import { lastAct } from '../mechanisms/death';
 
-export const hunter = role(
-  'hunter',
-  lastAct('you may take one player with you. Point to them now.', [kills('shot')]),
-);
+export const hunter = role('hunter', lastAct('hunter.ask', [kills('log.shot')]));

@@ -3,7 +3,7 @@ import { deluding } from '../marks/sight';
 import { role } from '../mechanisms/calls';
 
 export const illusionist = role('illusionist', {
-  checked(turn, target) {
-    if (target === turn.self && marksOf(turn.table, deluding).length === 0) addMark(turn, deluding, target);
+  checked(actor, target) {
+    if (target === actor.self && marksOf(actor.game, deluding).length === 0) addMark(actor, deluding, target);
   },
 });

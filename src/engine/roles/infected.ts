@@ -1,16 +1,17 @@
-import { actor } from '../game/phrases';
+import { named } from '../game/context';
 import { AMEND_ORDER, teamClaim } from '../game/winning';
 import { role } from '../mechanisms/calls';
 import { sickensWolves } from '../mechanisms/death';
 import { amendsEnding } from '../mechanisms/win';
+import { privately } from '../messages/message';
 
 export const infected = role(
   'infected',
   sickensWolves,
-  amendsEnding(AMEND_ORDER.replace, (turn, claims) =>
+  amendsEnding(AMEND_ORDER.replace, (actor, claims) =>
     claims.map((claim) =>
       claim.winner === 'village'
-        ? teamClaim(turn.table, 'werewolf', `${actor(turn)} lived, and the sickness spreads.`)
+        ? teamClaim(actor.game, 'werewolf', privately('log.infected.won', named(actor)))
         : claim,
     ),
   ),

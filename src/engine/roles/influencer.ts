@@ -1,10 +1,11 @@
-import { actor } from '../game/phrases';
-import type { Turn, VoteCount } from '../game/powers';
-import { ownSeat } from '../game/seats';
+import { named, type RoleContext } from '../game/context';
+import { holderOf } from '../game/players';
+import type { VoteCount } from '../game/powers';
 import { deadOrAlive, role } from '../mechanisms/calls';
+import { privately } from '../messages/message';
 
-function extraVote(turn: Turn): VoteCount {
-  const { life } = ownSeat(turn);
+function extraVote(actor: RoleContext): VoteCount {
+  const { life } = holderOf(actor);
   return { votesFor: Number(life === 'alive'), votesAgainst: Number(life === 'dead') };
 }
 
@@ -12,10 +13,10 @@ export const influencer = role(
   'influencer',
   deadOrAlive({
     ballot: { watch: () => [], recount: extraVote },
-    reminder(turn, occasion) {
-      const { votesFor, votesAgainst } = extraVote(turn);
+    reminder(actor, occasion) {
+      const { votesFor, votesAgainst } = extraVote(actor);
       return occasion === 'vote' && votesFor + votesAgainst > 0
-        ? `${actor(turn)} adds one vote to ${votesFor > 0 ? 'eliminate' : 'spare'}.`
+        ? privately(votesFor > 0 ? 'influencer.eliminates' : 'influencer.spares', named(actor))
         : null;
     },
   }),

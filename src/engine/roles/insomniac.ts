@@ -4,8 +4,8 @@ import { tellIfNeighborWoke } from '../mechanisms/seating';
 export const insomniac = role(
   'insomniac',
   everyNight({
-    say: 'I will show you whether either of your neighbors woke tonight.',
-    hint: 'Thumbs up means that one did.',
+    say: 'insomniac.call',
+    hint: 'insomniac.hint',
     show: tellIfNeighborWoke,
   }),
 );

@@ -1,23 +1,24 @@
+import { neighbors } from '../game/players';
 import type { Bar } from '../game/powers';
-import { neighbors } from '../game/seats';
 import { firstNight, role } from '../mechanisms/calls';
 import { joinTeam } from '../mechanisms/convert';
 import { checks, tellIfWolfAmong } from '../mechanisms/inspect';
+import { privately } from '../messages/message';
 
-const inARow: Bar = ({ table }, seat, picked) =>
-  picked.length === 0 || neighbors(table, seat).some((next) => picked.includes(next))
+const inARow: Bar = ({ game }, player, picked) =>
+  picked.length === 0 || neighbors(game, player).some((next) => picked.includes(next))
     ? null
-    : 'The three must sit in a row. Pick them one beside another.';
+    : privately('investigator.inARow');
 
 export const investigator = role(
   'investigator',
   firstNight({
-    say: 'Point to three players who sit in a row.',
-    hint: 'Tap all three. Thumbs up: they join the village. Down: the werewolves.',
+    say: 'investigator.call',
+    hint: 'investigator.hint',
     choice: checks(
-      (turn, seats) => {
-        const found = tellIfWolfAmong(turn, seats);
-        joinTeam(turn, found ? 'village' : 'werewolf');
+      (actor, players) => {
+        const found = tellIfWolfAmong(actor, players);
+        joinTeam(actor, found ? 'village' : 'werewolf');
       },
       { count: () => 3, exact: true, self: true, bar: inARow },
     ),

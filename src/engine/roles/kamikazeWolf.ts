@@ -1,5 +1,5 @@
-import { actor, who } from '../game/phrases';
-import { attack, strike } from '../mechanisms/attack';
+import { attack } from '../game/attacks';
+import { deedOf, strike } from '../mechanisms/attack';
 import { innate, role } from '../mechanisms/calls';
 import { isLastWolf } from '../mechanisms/cards';
 import { hunts } from '../mechanisms/pack';
@@ -8,10 +8,10 @@ export const kamikazeWolf = role(
   'kamikaze-wolf',
   hunts,
   innate({
-    checked(turn, target, checker) {
-      if (target !== turn.self || isLastWolf(turn)) return;
-      strike(turn, checker, 'felt the check, and fell upon');
-      attack(turn, target, `${actor(turn)} went down with ${who(checker)}.`);
+    checked(actor, target, checker) {
+      if (target !== actor.self || isLastWolf(actor)) return;
+      strike(actor, checker, 'log.kamikazeWolf.struck');
+      attack(actor, target, deedOf(actor, 'log.kamikazeWolf.fell', checker));
     },
   }),
 );

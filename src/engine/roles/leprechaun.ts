@@ -1,34 +1,39 @@
 import { queueAttack } from '../game/attacks';
-import { actor, who } from '../game/phrases';
+import { named } from '../game/context';
 import { each } from '../mechanisms/attack';
-import { everyNight, role, TAP_OR_PASS } from '../mechanisms/calls';
+import { everyNight, role } from '../mechanisms/calls';
 import { pointOut } from '../mechanisms/learn';
 import { besidePackVictim, packAttackBeside, packAttacks, withoutPackVictim } from '../mechanisms/pack';
+import { privately } from '../messages/message';
 
 export const leprechaun = role(
   'leprechaun',
   everyNight({
-    say: 'This is the pack’s victim. Will you send the wolves to a neighbor instead? If so, point.',
-    hint: TAP_OR_PASS,
+    say: 'leprechaun.call',
+    hint: 'hint.pickOrPass',
     idle: withoutPackVictim,
-    show: (turn) =>
+    show: (actor) =>
       pointOut(
-        turn,
-        packAttacks(turn.table).map(({ target }) => target),
-        'The pack’s victim',
+        actor,
+        'packVictims',
+        packAttacks(actor.game).map(({ target }) => target),
       ),
     choice: {
       id: 'divert',
-      label: 'Divert',
+      label: 'leprechaun.divert',
       targets: { self: true, bar: besidePackVictim },
-      act: each((turn, seat) => {
-        const first = packAttackBeside(turn.table, seat);
+      act: each((actor, player) => {
+        const first = packAttackBeside(actor.game, player);
         if (!first) return;
-        turn.table.record({ kind: 'settled', id: first.id });
-        queueAttack(turn.table, {
+        actor.game.record({ kind: 'settled', id: first.id });
+        queueAttack(actor.game, {
           ...first,
-          target: seat,
-          text: `${actor(turn)} led the werewolves from ${who(first.target)} to ${who(seat)}.`,
+          target: player,
+          deed: privately('log.leprechaun.diverted', {
+            ...named(actor),
+            other: first.target,
+            target: player,
+          }),
         });
       }),
     },

@@ -7,11 +7,9 @@ import { amendsEnding, soloClaim } from '../mechanisms/win';
 export const loneWolf = role(
   'lone-wolf',
   hunts,
-  amendsEnding(AMEND_ORDER.replace, (turn, claims) =>
+  amendsEnding(AMEND_ORDER.replace, (actor, claims) =>
     claims.map((claim) =>
-      claim.winner === 'werewolf' && isLastWolf(turn)
-        ? soloClaim(turn, 'is the last wolf, and can’t be outvoted.')
-        : claim,
+      claim.winner === 'werewolf' && isLastWolf(actor) ? soloClaim(actor, 'log.loneWolf.won') : claim,
     ),
   ),
 );

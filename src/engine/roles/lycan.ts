@@ -1,4 +1,4 @@
 import { role } from '../mechanisms/calls';
-import { readsAsWolf } from '../mechanisms/disguise';
+import { readsAsWolf } from '../mechanisms/inspect';
 
 export const lycan = role('lycan', readsAsWolf(true));

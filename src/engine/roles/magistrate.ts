@@ -1,42 +1,41 @@
 import { ask, attacksOn, DEFENSE_RANK } from '../game/attacks';
-import { actor } from '../game/phrases';
-import type { Turn } from '../game/powers';
+import { named, type RoleContext } from '../game/context';
+import type { PlayerId } from '../game/record';
 import { voteOut } from '../game/votes';
 import { each } from '../mechanisms/attack';
-import { role } from '../mechanisms/calls';
-import { canStepIn, reprieve, stepsIn } from '../mechanisms/protect';
+import { deadOrAlive, role } from '../mechanisms/calls';
+import { canStepIn, isToBeAsked, reprieve, speaksUp } from '../mechanisms/intervene';
+import { announce } from '../mechanisms/remarks';
+import { aloud, privately } from '../messages/message';
 
-const USE = 'ruling';
+const USE = 'magistrate.ruling';
 
-function overturn(turn: Turn, seat: number): void {
-  const { table } = turn;
-  const ruling = {
-    text: `${actor(turn)} overturned the vote.`,
-    roleId: turn.role.id,
-    say: 'The vote is overturned.',
-  };
-  if (attacksOn(table, seat).length > 0) {
-    table.record({ kind: 'verdict', seat, eliminations: -1, say: ruling.say });
-    reprieve(turn, seat, ruling.text);
+function overturn(actor: RoleContext, player: PlayerId): void {
+  const { game } = actor;
+  const deed = privately('log.magistrate.overturned', named(actor));
+  if (attacksOn(game, player).length > 0) {
+    game.record({ kind: 'verdict', player, verdict: 'annulled' });
+    reprieve(actor, player, deed);
   } else {
-    table.record({ kind: 'remark', seat, ...ruling });
-    voteOut(table, seat);
+    announce(actor, aloud('log.overturned'), deed);
+    voteOut(game, player);
   }
 }
 
 export const magistrate = role(
   'magistrate',
-  stepsIn({
+  speaksUp({
     rank: DEFENSE_RANK.overrule,
-    when: (_, { kind }) => kind === 'vote',
-    say: () => null,
-    hint: 'may overturn this vote. Pause a moment for them to speak up.',
-    passLabel: 'Vote stands',
-    choice: { id: 'overturn', label: 'Overturned', icon: 'gavel', once: USE, act: each(overturn) },
+    against: ({ kind }) => kind === 'vote',
+    self: true,
+    hint: 'magistrate.hint',
+    guide: 'magistrate.guide',
+    passLabel: 'magistrate.pass',
+    choice: { id: 'overturn', label: 'magistrate.overturn', icon: 'gavel', once: USE, act: each(overturn) },
   }),
-  {
-    spared(turn, seat) {
-      if (canStepIn(turn, USE)) ask(turn, seat);
+  deadOrAlive({
+    spared(actor, player) {
+      if (isToBeAsked(actor, (holder) => canStepIn(holder, USE), USE)) ask(actor, player);
     },
-  },
+  }),
 );

@@ -1,5 +1,5 @@
 import { framed } from '../marks/sight';
-import { firstNight, role, TAP_PICK } from '../mechanisms/calls';
+import { firstNight, role } from '../mechanisms/calls';
 import { marks } from '../mechanisms/mark';
 import { hunts } from '../mechanisms/pack';
 
@@ -7,8 +7,8 @@ export const mamaWolf = role(
   'mama-wolf',
   hunts,
   firstNight({
-    say: 'Point to the player the Seer will mistake for a wolf.',
-    hint: TAP_PICK,
-    choice: marks(framed, 'framed'),
+    say: 'mamaWolf.call',
+    hint: 'hint.pick',
+    choice: marks(framed, 'log.framed'),
   }),
 );

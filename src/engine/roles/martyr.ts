@@ -1,26 +1,34 @@
-import { DEFENSE_RANK } from '../game/attacks';
-import { actor, who } from '../game/phrases';
-import { attack, each } from '../mechanisms/attack';
+import { attack, DEFENSE_RANK } from '../game/attacks';
+import { named, type RoleContext } from '../game/context';
+import type { PlayerId } from '../game/record';
+import { each } from '../mechanisms/attack';
 import { role } from '../mechanisms/calls';
-import { reprieve, stepsIn } from '../mechanisms/protect';
+import { reprieve, speaksUp } from '../mechanisms/intervene';
+import { privately } from '../messages/message';
+
+function volunteer(actor: RoleContext, target: PlayerId): void {
+  const { self } = actor;
+  reprieve(actor, target, privately('log.martyr.steppedForward', named(actor)));
+  attack(actor, self, privately('log.martyr.died', { actor: self, target }), {
+    kind: 'fate',
+    blame: 'village',
+  });
+}
 
 export const martyr = role(
   'martyr',
-  stepsIn({
+  speaksUp({
     rank: DEFENSE_RANK.volunteer,
-    when: ({ self }, { kind, target }) => kind === 'vote' && target !== self,
-    say: () => null,
-    hint: 'may offer to die instead. Pause a moment before any card is shown.',
-    passLabel: 'No offer',
+    against: ({ kind }) => kind === 'vote',
+    hint: 'martyr.hint',
+    guide: 'martyr.guide',
+    passLabel: 'martyr.pass',
     choice: {
       id: 'volunteer',
-      label: 'Steps forward',
+      label: 'martyr.volunteer',
       icon: 'hand-heart',
-      once: 'sacrifice',
-      act: each((turn, seat) => {
-        reprieve(turn, seat, `${actor(turn)} stepped forward.`);
-        attack(turn, turn.self, `${who(turn.self)} took the place of ${who(seat)}.`, 'fate', 'village');
-      }),
+      once: 'martyr.sacrifice',
+      act: each(volunteer),
     },
   }),
 );

@@ -1,25 +1,25 @@
 import { addMark } from '../game/marking';
-import { who } from '../game/phrases';
 import { nextNight } from '../game/time';
 import { doomed } from '../marks/fates';
 import { each } from '../mechanisms/attack';
 import { deadOrAlive, innate, role } from '../mechanisms/calls';
 import { meets } from '../mechanisms/learn';
 import { notYet } from '../mechanisms/mark';
+import { privately } from '../messages/message';
 
 export const mason = role(
   'mason',
-  meets('Masons', 'Give them a moment. From now on, anyone who mentions the Masons dies that night.'),
+  meets('mason.hint'),
   innate(
     deadOrAlive({
       dayChoice: {
         id: 'mention',
-        label: 'Masons mentioned',
+        label: 'mason.mentioned',
         targets: { self: true, bar: notYet(doomed) },
-        act: each((turn, seat) =>
-          addMark(turn, doomed, seat, {
-            until: nextNight(turn.table),
-            text: `${who(seat)} mentioned the Masons, and dies tonight.`,
+        act: each((actor, player) =>
+          addMark(actor, doomed, player, {
+            until: nextNight(actor.game),
+            deed: privately('log.mason.mentioned', { player }),
           }),
         ),
       },

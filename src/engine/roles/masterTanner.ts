@@ -1,4 +1,4 @@
-import { ownSeat } from '../game/seats';
+import { holderOf } from '../game/players';
 import { dayTick } from '../game/time';
 import { deadOrAlive, role } from '../mechanisms/calls';
 import { wolvesDealt } from '../mechanisms/cards';
@@ -7,9 +7,9 @@ import { banksWin } from '../mechanisms/win';
 export const masterTanner = role(
   'master-tanner',
   deadOrAlive(
-    banksWin('lasted long enough, and then died.', (turn) => {
-      const { life, death } = ownSeat(turn);
-      return life === 'dead' && death !== null && death.tick > dayTick(wolvesDealt(turn) + 1);
+    banksWin('log.masterTanner.won', (actor) => {
+      const { life, death } = holderOf(actor);
+      return life === 'dead' && death !== null && death.tick > dayTick(wolvesDealt(actor) + 1);
     }),
   ),
 );

@@ -1,7 +1,7 @@
 import { role } from '../mechanisms/calls';
 import { reminds } from '../mechanisms/day';
 
-export const mayor = role('mayor', reminds('vote', 'counts twice, in secret. The tally adds that for you.'), {
+export const mayor = role('mayor', reminds('vote', 'mayor.reminder'), {
   ballot: {
     watch: ({ self }) => [self],
     recount: ({ self }, raised) => ({

@@ -1,11 +1,11 @@
 import { everyNight, role } from '../mechanisms/calls';
-import { comparesTeams, TEAM_SIGNAL } from '../mechanisms/inspect';
+import { comparesTeams } from '../mechanisms/inspect';
 
 export const mentalist = role(
   'mentalist',
   everyNight({
-    say: 'Point to two players, and learn whether they share a team.',
-    hint: TEAM_SIGNAL,
+    say: 'mentalist.call',
+    hint: 'hint.team',
     choice: comparesTeams,
   }),
 );

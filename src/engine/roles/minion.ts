@@ -5,11 +5,9 @@ import { shows } from '../mechanisms/learn';
 export const minion = role(
   'minion',
   firstNight({
-    say: 'I will point to the wolves you serve.',
-    hint: 'Point to each in turn.',
-    show: shows('The wolves', ({ wolf }) => wolf),
+    say: 'minion.call',
+    hint: 'minion.hint',
+    show: shows('wolves', ({ wolf }) => wolf),
   }),
-  innate(
-    reminds('hunt', 'serves the pack. Point them out to the wolves.', ({ table }) => table.state.round === 1),
-  ),
+  innate(reminds('hunt', 'minion.reminder', ({ game }) => game.state.round === 1)),
 );

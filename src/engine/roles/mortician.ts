@@ -1,17 +1,17 @@
+import { isOwn } from '../game/context';
 import { kills } from '../mechanisms/attack';
-import { everyNight, role, TAP_OR_PASS } from '../mechanisms/calls';
+import { everyNight, role } from '../mechanisms/calls';
+import { privately } from '../messages/message';
 
 export const mortician = role(
   'mortician',
   everyNight({
-    say: 'Will you bury someone tonight? If so, point.',
-    hint: TAP_OR_PASS,
-    idle: (turn) =>
-      turn.table.state.seats.some(
-        ({ wolf, death }) => wolf && death?.by === turn.self && death.roleId === turn.role.id,
-      )
-        ? 'They have buried a wolf, so their work is done.'
+    say: 'mortician.call',
+    hint: 'hint.pickOrPass',
+    idle: (actor) =>
+      actor.game.state.players.some(({ wolf, death }) => wolf && death !== null && isOwn(actor, death.cause))
+        ? privately('mortician.idle')
         : null,
-    choice: kills('buried'),
+    choice: kills('log.mortician.buried'),
   }),
 );

@@ -7,8 +7,8 @@ export const mountainWolf = role(
   'mountain-wolf',
   hunts,
   firstNight({
-    say: 'Point to a group, and learn whether the Seer is in it.',
-    hint: 'Tap each pick, then give one answer for all.',
+    say: 'mountainWolf.call',
+    hint: 'mountainWolf.hint',
     choice: { ...checksForSeer, targets: { count: wolvesLess(1) } },
   }),
 );

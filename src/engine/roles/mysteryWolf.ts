@@ -1,5 +1,5 @@
 import { framed } from '../marks/sight';
-import { everyNight, role, TAP_PICK } from '../mechanisms/calls';
+import { everyNight, role } from '../mechanisms/calls';
 import { marks } from '../mechanisms/mark';
 import { hunts } from '../mechanisms/pack';
 
@@ -8,8 +8,8 @@ export const mysteryWolf = role(
   hunts,
   everyNight({
     nights: [2, 3],
-    say: 'Point to a player the Seer will mistake for a wolf.',
-    hint: TAP_PICK,
-    choice: marks(framed, 'framed'),
+    say: 'mysteryWolf.call',
+    hint: 'hint.pick',
+    choice: marks(framed, 'log.framed'),
   }),
 );

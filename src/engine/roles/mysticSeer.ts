@@ -1,11 +1,11 @@
 import { everyNight, role } from '../mechanisms/calls';
-import { checksRole, ROLE_SIGNAL } from '../mechanisms/inspect';
+import { checksRole } from '../mechanisms/inspect';
 
 export const mysticSeer = role(
   'mystic-seer',
   everyNight({
-    say: 'Point to the player whose role you want to see.',
-    hint: ROLE_SIGNAL,
+    say: 'mysticSeer.call',
+    hint: 'hint.role',
     choice: checksRole,
   }),
 );

@@ -6,8 +6,8 @@ import { marks } from '../mechanisms/mark';
 export const necromancer = role(
   'necromancer',
   everyNight({
-    say: 'Point to two players who share one fate tonight.',
-    hint: 'Tap both.',
-    choice: marks(bound, 'bound', { count: () => 2, exact: true, self: true, until: now }),
+    say: 'necromancer.call',
+    hint: 'necromancer.hint',
+    choice: marks(bound, 'log.necromancer.bound', { count: () => 2, exact: true, self: true, until: now }),
   }),
 );

@@ -1,27 +1,26 @@
-import { TEAM_NAMES } from '../../data/catalog';
 import type { Team } from '../../data/types';
+import { named, type RoleContext } from '../game/context';
 import { addMark } from '../game/marking';
-import { actor } from '../game/phrases';
-import type { Turn } from '../game/powers';
 import { pledged } from '../marks/claims';
 import { deadOrAlive, firstNight, role } from '../mechanisms/calls';
 import { namesTeam } from '../mechanisms/convert';
 import { pledgeOf } from '../mechanisms/mark';
 import { winsAlongside } from '../mechanisms/win';
+import { privately } from '../messages/message';
 
-function foretell(turn: Turn, team: Team): void {
-  addMark(turn, pledged, turn.self, {
+function foretell(actor: RoleContext, team: Team): void {
+  addMark(actor, pledged, actor.self, {
     value: team,
-    text: `${actor(turn)} foretold a win for the ${TEAM_NAMES[team].toLowerCase()}.`,
+    deed: privately('log.nostradamus.foretold', { ...named(actor), team }),
   });
 }
 
 export const nostradamus = role(
   'nostradamus',
   firstNight({
-    say: 'Who will win? Thumbs up for the village, down for the werewolves, sideways for the vampires.',
-    hint: 'Tap the team they name.',
+    say: 'nostradamus.call',
+    hint: 'nostradamus.hint',
     choice: namesTeam(['village', 'werewolf', 'vampire'], foretell),
   }),
-  deadOrAlive(winsAlongside('saw it coming.', (turn, { winner }) => winner === pledgeOf(turn))),
+  deadOrAlive(winsAlongside('log.nostradamus.won', (actor, { winner }) => winner === pledgeOf(actor))),
 );

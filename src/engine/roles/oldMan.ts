@@ -1,12 +1,8 @@
-import { livingWolves } from '../game/seats';
+import { livingWolves } from '../game/players';
 import { role } from '../mechanisms/calls';
 import { diesOnSchedule } from '../mechanisms/death';
 
 export const oldMan = role(
   'old-man',
-  diesOnSchedule(
-    'nightEnd',
-    'reached the end of his days.',
-    ({ table }) => table.state.round > livingWolves(table).length,
-  ),
+  diesOnSchedule('nightEnd', 'log.oldMan.died', ({ game }) => game.state.round > livingWolves(game).length),
 );

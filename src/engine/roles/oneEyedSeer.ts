@@ -1,22 +1,22 @@
-import { whoAll } from '../game/phrases';
-import { isAlive } from '../game/seats';
+import { isAlive } from '../game/players';
 import { each } from '../mechanisms/attack';
 import { everyNight, role } from '../mechanisms/calls';
-import { checks, tellIfWolf, WOLF_SIGNAL } from '../mechanisms/inspect';
+import { checks, tellIfWolf } from '../mechanisms/inspect';
 import { recall, remember } from '../mechanisms/memory';
+import { privately } from '../messages/message';
 
 export const oneEyedSeer = role(
   'one-eyed-seer',
   everyNight({
-    say: 'Point to the player you will turn your eye on.',
-    hint: WOLF_SIGNAL,
-    idle(turn) {
-      const found = recall(turn).filter((seat) => isAlive(turn.table, seat));
-      return found.length > 0 ? `No answer while ${whoAll(found)} lives.` : null;
+    say: 'oneEyedSeer.call',
+    hint: 'hint.wolf',
+    idle(actor) {
+      const found = recall(actor).filter((player) => isAlive(actor.game, player));
+      return found.length > 0 ? privately('oneEyedSeer.idle', { players: found }) : null;
     },
     choice: checks(
-      each((turn, seat) => {
-        if (tellIfWolf(turn, seat)) remember(turn, seat);
+      each((actor, player) => {
+        if (tellIfWolf(actor, player)) remember(actor, player);
       }),
     ),
   }),

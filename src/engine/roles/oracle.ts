@@ -1,11 +1,11 @@
 import { everyNight, role } from '../mechanisms/calls';
-import { checksRole, ROLE_SIGNAL } from '../mechanisms/inspect';
+import { checksRole } from '../mechanisms/inspect';
 
 export const oracle = role(
   'oracle',
   everyNight({
-    say: 'Will you use your one vision tonight? If so, point.',
-    hint: `${ROLE_SIGNAL} They may pass.`,
-    choice: { ...checksRole, once: 'vision' },
+    say: 'oracle.call',
+    hint: 'oracle.hint',
+    choice: { ...checksRole, once: 'oracle.vision' },
   }),
 );

@@ -1,4 +1,4 @@
 import { innate, role } from '../mechanisms/calls';
 import { reminds } from '../mechanisms/day';
 
-export const pacifist = role('pacifist', innate(reminds('vote', 'must vote to spare.')));
+export const pacifist = role('pacifist', innate(reminds('vote', 'pacifist.reminder')));

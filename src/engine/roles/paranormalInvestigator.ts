@@ -1,4 +1,4 @@
-import { neighbors } from '../game/seats';
+import { neighbors } from '../game/players';
 import { each } from '../mechanisms/attack';
 import { everyNight, role } from '../mechanisms/calls';
 import { checks, tellIfWolfAmong } from '../mechanisms/inspect';
@@ -6,14 +6,14 @@ import { checks, tellIfWolfAmong } from '../mechanisms/inspect';
 export const paranormalInvestigator = role(
   'paranormal-investigator',
   everyNight({
-    say: 'Will you investigate tonight? If so, point, and learn whether a wolf is there or next door.',
-    hint: 'Tap the middle player. Thumbs up means a wolf among the three. They may pass.',
+    say: 'paranormalInvestigator.call',
+    hint: 'paranormalInvestigator.hint',
     choice: {
       ...checks(
-        each((turn, seat) => tellIfWolfAmong(turn, [seat, ...neighbors(turn.table, seat)])),
+        each((actor, player) => tellIfWolfAmong(actor, [player, ...neighbors(actor.game, player)])),
         { self: true },
       ),
-      once: 'investigation',
+      once: 'paranormalInvestigator.investigation',
     },
   }),
 );

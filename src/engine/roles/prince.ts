@@ -1,25 +1,18 @@
-import { addMark, hasSpent, spent } from '../game/marking';
-import { who } from '../game/phrases';
-import type { Turn } from '../game/powers';
+import type { RoleContext } from '../game/context';
+import { hasSpent, spend } from '../game/marking';
 import { role } from '../mechanisms/calls';
 import { immune } from '../mechanisms/protect';
+import { announce } from '../mechanisms/remarks';
+import { aloud } from '../messages/message';
 
-const USE = 'pardon';
+const USE = 'prince.pardon';
 
-function showCrown(turn: Turn): void {
-  addMark(turn, spent, turn.self, { value: USE });
-  turn.table.record({
-    kind: 'remark',
-    seat: turn.self,
-    say: `${who(turn.self)} is the Prince, and is pardoned this once.`,
-  });
+function showCrown(actor: RoleContext): void {
+  spend(actor, USE);
+  announce(actor, aloud('log.prince.pardoned', { player: actor.self }));
 }
 
 export const prince = role(
   'prince',
-  immune(
-    'A Prince survives one vote.',
-    (turn, { kind }) => kind === 'vote' && !hasSpent(turn, USE),
-    showCrown,
-  ),
+  immune('log.prince.survived', (actor, { kind }) => kind === 'vote' && !hasSpent(actor, USE), showCrown),
 );

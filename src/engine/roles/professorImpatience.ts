@@ -4,5 +4,5 @@ import { leavesBehind } from '../mechanisms/death';
 
 export const professorImpatience = role(
   'professor-impatience',
-  leavesBehind(impatient, 'From now on: two eliminations a day, and two victims a night.'),
+  leavesBehind(impatient, 'log.professorImpatience.gone'),
 );

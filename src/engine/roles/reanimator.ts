@@ -1,45 +1,45 @@
-import { DEFENSE_RANK } from '../game/attacks';
+import { attack, DEFENSE_RANK } from '../game/attacks';
+import { named, type RoleContext } from '../game/context';
 import { hasSpent } from '../game/marking';
-import { actor, who } from '../game/phrases';
-import { isAlive } from '../game/seats';
-import { attack, each } from '../mechanisms/attack';
-import { deadOrAlive, innate, role } from '../mechanisms/calls';
+import type { PlayerId } from '../game/record';
+import { each } from '../mechanisms/attack';
+import { innate, role } from '../mechanisms/calls';
 import { joinTeam } from '../mechanisms/convert';
 import { onOwnDeath } from '../mechanisms/death';
-import { reprieve, stepsIn } from '../mechanisms/protect';
+import { reprieve, speaksUp } from '../mechanisms/intervene';
+import { aloud, privately } from '../messages/message';
 
-const USE = 'revival';
+const USE = 'reanimator.revival';
+
+function bringBack(actor: RoleContext, target: PlayerId): void {
+  const { self } = actor;
+  reprieve(actor, target, privately('log.reanimator.revived', named(actor)));
+  attack(actor, self, privately('log.reanimator.died', { actor: self, target }), {
+    kind: 'fate',
+    blame: null,
+  });
+}
 
 export const reanimator = role(
   'reanimator',
-  deadOrAlive(
-    stepsIn({
-      rank: DEFENSE_RANK.restore,
-      // The line is read for as long as the table can't tell that nobody is left to answer it.
-      when: ({ table, self }) => isAlive(table, self) || table.setup.rules.reveal !== 'role',
-      say: (_, seat) => `${who(seat)} is at death’s door. Show no card yet.`,
-      hint: 'may speak up now, and die to bring them back.',
-      passLabel: 'Nobody speaks',
-      choice: {
-        id: 'revive',
-        label: 'Brings them back',
-        icon: 'heart-pulse',
-        once: USE,
-        barred: ({ table, self }) =>
-          isAlive(table, self) &&
-          table.state.tasks.every(({ subject, attackId }) => attackId === null || subject !== self)
-            ? null
-            : 'The Reanimator can’t help here.',
-        act: each((turn, seat) => {
-          reprieve(turn, seat, `${actor(turn)} brought them back.`);
-          attack(turn, turn.self, `${who(turn.self)} gave their life for ${who(seat)}.`, 'fate', null);
-        }),
-      },
-    }),
-  ),
+  speaksUp({
+    rank: DEFENSE_RANK.restore,
+    against: () => true,
+    say: (_, player) => aloud('reanimator.ask', { player }),
+    hint: 'reanimator.hint',
+    guide: 'reanimator.guide',
+    passLabel: 'reanimator.pass',
+    choice: {
+      id: 'revive',
+      label: 'reanimator.revive',
+      icon: 'heart-pulse',
+      once: USE,
+      act: each(bringBack),
+    },
+  }),
   innate(
-    onOwnDeath((turn) => {
-      if (hasSpent(turn, USE)) joinTeam(turn, 'village');
+    onOwnDeath((actor) => {
+      if (hasSpent(actor, USE)) joinTeam(actor, 'village');
     }),
   ),
 );

@@ -1,20 +1,22 @@
-import type { Claim, Turn } from '../game/powers';
-import { living, seatsWhere } from '../game/seats';
-import type { Seat } from '../game/state';
+import { causeOf, type RoleContext } from '../game/context';
+import { living, playersWhere } from '../game/players';
+import type { Claim } from '../game/powers';
+import type { Player } from '../game/state';
 import { atParity, WIN_RANK } from '../game/winning';
 import { kills } from '../mechanisms/attack';
 import { everyNight, innate, role } from '../mechanisms/calls';
+import { privately } from '../messages/message';
 
-function claim({ table, role: { id } }: Turn): Claim | null {
-  const isRed = ({ roleId }: Seat): boolean => roleId === id;
-  const rivals = living(table, (player) => !isRed(player) && (player.wolf || player.team === 'vampire'));
-  if (rivals.length > 0 || !atParity(table, isRed)) return null;
+function claim(actor: RoleContext): Claim | null {
+  const { game } = actor;
+  const isRed = ({ roleId }: Player): boolean => roleId === actor.role.id;
+  const rivals = living(game, (player) => !isRed(player) && (player.wolf || player.team === 'vampire'));
+  if (rivals.length > 0 || !atParity(game, isRed)) return null;
   return {
     winner: 'solo',
-    roleId: id,
-    title: 'The Red Wolves win',
-    reason: 'Their pack can no longer be outvoted.',
-    seats: seatsWhere(table, isRed),
+    cause: causeOf(actor),
+    reason: privately('log.redWolf.won'),
+    players: playersWhere(game, isRed),
     rank: WIN_RANK.team,
   };
 }
@@ -23,12 +25,11 @@ export const redWolf = role(
   'red-wolf',
   innate(
     everyNight({
-      title: 'Red Wolves',
       together: true,
-      say: 'Point to your victim.',
-      sayInTruce: 'Look around, and know your pack.',
-      hint: 'Tap the victim once all agree.',
-      choice: kills('attacked', { kind: 'wolf', self: true }),
+      say: 'redWolf.call',
+      sayInTruce: 'call.knowPack',
+      hint: 'hint.agree',
+      choice: kills('log.attacked', { kind: 'wolf', self: true }),
     }),
   ),
   innate({ claim, veto: (_, { winner }) => winner === 'werewolf' }),

@@ -1,26 +1,27 @@
-import { addMark, spent } from '../game/marking';
-import type { Turn } from '../game/powers';
+import type { RoleContext } from '../game/context';
+import { spend } from '../game/marking';
+import type { PlayerId } from '../game/record';
 import { each } from '../mechanisms/attack';
 import { firstNight, role } from '../mechanisms/calls';
-import { become, cardAt } from '../mechanisms/convert';
+import { become, cardHeldBy } from '../mechanisms/convert';
 import { tellNewRole, tellRole } from '../mechanisms/learn';
 
-const USE = 'theft';
+const USE = 'robber.theft';
 
-function rob(turn: Turn, victim: number): void {
-  const own = cardAt(turn.table, turn.self);
-  become(turn, cardAt(turn.table, victim));
-  become(turn, own, victim);
-  addMark({ ...turn, self: victim }, spent, victim, { value: USE });
-  tellRole(turn, turn.self);
-  tellNewRole(turn, victim);
+function rob(actor: RoleContext, victim: PlayerId): void {
+  const own = cardHeldBy(actor.game, actor.self);
+  become(actor, cardHeldBy(actor.game, victim));
+  become(actor, own, victim);
+  spend({ ...actor, self: victim }, USE);
+  tellRole(actor, actor.self);
+  tellNewRole(actor, victim);
 }
 
 export const robber = role(
   'robber',
   firstNight({
-    say: 'Point to the player whose card you will steal. I will tap their shoulder.',
-    hint: 'Tap their pick, then swap the two cards.',
-    choice: { id: 'rob', label: 'Rob', once: USE, targets: {}, act: each(rob) },
+    say: 'robber.call',
+    hint: 'robber.hint',
+    choice: { id: 'rob', label: 'choice.rob', once: USE, targets: {}, act: each(rob) },
   }),
 );

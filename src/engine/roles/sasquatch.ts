@@ -7,12 +7,12 @@ export const sasquatch = role(
   'sasquatch',
   huntsOnceTurned,
   innate({
-    dusk(turn) {
-      const { table } = turn;
-      const eliminated = table.state.seats.some(
-        ({ life, death }) => life === 'dead' && death?.stage === 'talk' && death.tick === now(table),
+    dusk(actor) {
+      const { game } = actor;
+      const eliminated = game.state.players.some(
+        ({ life, death }) => life === 'dead' && death?.stage === 'talk' && death.tick === now(game),
       );
-      if (!eliminated) turnWolf(turn);
+      if (!eliminated) turnWolf(actor);
     },
   }),
 );

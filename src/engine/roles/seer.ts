@@ -1,25 +1,26 @@
+import type { RoleContext } from '../game/context';
+import { DISGUISE_LAYER } from '../game/disguises';
 import { amountOf, listeners } from '../game/listeners';
 import { addMark } from '../game/marking';
-import type { Turn } from '../game/powers';
+import type { PlayerId } from '../game/record';
 import { now } from '../game/time';
 import { checked } from '../marks/sight';
 import { each } from '../mechanisms/attack';
 import { everyNight, role } from '../mechanisms/calls';
-import { DISGUISE_LAYER } from '../mechanisms/disguise';
-import { checks, tellIfWolf, WOLF_SIGNAL } from '../mechanisms/inspect';
+import { checks, tellIfWolf } from '../mechanisms/inspect';
 
-function look(turn: Turn, seat: number): void {
-  const { table } = turn;
-  const value = tellIfWolf(turn, seat, DISGUISE_LAYER.blindness);
-  addMark(turn, checked, seat, { value, until: now(table) });
-  for (const listener of listeners(table, 'checked')) listener.hook(listener.turn, seat, turn.self);
+function look(actor: RoleContext, player: PlayerId): void {
+  const { game } = actor;
+  const value = tellIfWolf(actor, player, DISGUISE_LAYER.blindness);
+  addMark(actor, checked, player, { value, until: now(game) });
+  for (const listener of listeners(game, 'checked')) listener.hook(listener.actor, player, actor.self);
 }
 
 export const seer = role(
   'seer',
   everyNight({
-    say: 'Point to the player you want to know about.',
-    hint: WOLF_SIGNAL,
-    choice: checks(each(look), { count: ({ table }) => amountOf(table, 'seerChecks', 1) }),
+    say: 'seer.call',
+    hint: 'hint.wolf',
+    choice: checks(each(look), { count: ({ game }) => amountOf(game, 'seerChecks', 1) }),
   }),
 );

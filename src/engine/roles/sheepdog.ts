@@ -1,7 +1,4 @@
 import { innate, role } from '../mechanisms/calls';
 import { clockBeatTheVote, reminds } from '../mechanisms/day';
 
-export const sheepdog = role(
-  'sheepdog',
-  innate(reminds('vote', 'must vote to eliminate, as the clock ran out.', clockBeatTheVote)),
-);
+export const sheepdog = role('sheepdog', innate(reminds('vote', 'sheepdog.reminder', clockBeatTheVote)));

@@ -1,11 +1,11 @@
 import { firstNight, role } from '../mechanisms/calls';
-import { comparesTeams, TEAM_SIGNAL } from '../mechanisms/inspect';
+import { comparesTeams } from '../mechanisms/inspect';
 
 export const soothsayer = role(
   'soothsayer',
   firstNight({
-    say: 'Point to two players, and learn whether they are on one side.',
-    hint: TEAM_SIGNAL,
+    say: 'soothsayer.call',
+    hint: 'hint.team',
     choice: comparesTeams,
   }),
 );

@@ -1,4 +1,4 @@
-import { seatAt } from '../game/seats';
+import { playerOf } from '../game/players';
 import { innate, role } from '../mechanisms/calls';
 import { isLastWolf } from '../mechanisms/cards';
 import { turnWolf } from '../mechanisms/convert';
@@ -8,8 +8,8 @@ export const spawn = role(
   'spawn',
   huntsOnceTurned,
   innate({
-    death(turn, seat) {
-      if (seatAt(turn.table, seat).wolf && isLastWolf(turn)) turnWolf(turn);
+    death(actor, player) {
+      if (playerOf(actor.game, player).wolf && isLastWolf(actor)) turnWolf(actor);
     },
   }),
 );

@@ -1,12 +1,12 @@
-import { everyNight, role, TAP_PICK } from '../mechanisms/calls';
+import { everyNight, role } from '../mechanisms/calls';
 import { silences } from '../mechanisms/day';
 import { nobodyTwice } from '../mechanisms/memory';
 
 export const spellcaster = role(
   'spellcaster',
   everyNight({
-    say: 'Point to the player who will lose their voice tomorrow.',
-    hint: `${TAP_PICK} Nobody twice in a game.`,
+    say: 'spellcaster.call',
+    hint: 'spellcaster.hint',
     choice: nobodyTwice(silences),
   }),
 );

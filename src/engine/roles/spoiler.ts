@@ -4,12 +4,12 @@ import { amendsEnding, soloClaim } from '../mechanisms/win';
 
 export const spoiler = role(
   'spoiler',
-  amendsEnding(AMEND_ORDER.usurp, (turn, claims) =>
+  amendsEnding(AMEND_ORDER.usurp, (actor, claims) =>
     claims.some(({ rank }) => rank === WIN_RANK.deathWish)
       ? claims
       : [
           ...claims.filter(({ rank }) => rank === WIN_RANK.usurper),
-          soloClaim(turn, 'lived to the end, and steals the win.', WIN_RANK.usurper),
+          soloClaim(actor, 'log.spoiler.won', WIN_RANK.usurper),
         ],
   ),
 );

@@ -1,21 +1,22 @@
-import type { Turn } from '../game/powers';
+import type { RoleContext } from '../game/context';
 import { now } from '../game/time';
 import { kills } from '../mechanisms/attack';
-import { everyNight, role, TAP_OR_PASS } from '../mechanisms/calls';
+import { everyNight, role } from '../mechanisms/calls';
 import { besidePackVictim, hunts, withoutPackVictim } from '../mechanisms/pack';
+import { privately } from '../messages/message';
 
-function isHungry({ table }: Turn): boolean {
-  const { round, seats } = table.state;
-  return round > 1 && !seats.some(({ death }) => death?.kind === 'vote' && death.tick === now(table) - 1);
+function isHungry({ game }: RoleContext): boolean {
+  const { round, players } = game.state;
+  return round > 1 && !players.some(({ death }) => death?.kind === 'vote' && death.tick === now(game) - 1);
 }
 
 export const starvingWolf = role(
   'starving-wolf',
   hunts,
   everyNight({
-    say: 'If nobody was voted out yesterday, you may point to a neighbor of the pack’s victim.',
-    hint: TAP_OR_PASS,
-    idle: (turn) => (isHungry(turn) ? withoutPackVictim(turn) : 'It takes a day with nobody voted out.'),
-    choice: kills('also attacked', { kind: 'pack', bar: besidePackVictim }),
+    say: 'starvingWolf.call',
+    hint: 'hint.pickOrPass',
+    idle: (actor) => (isHungry(actor) ? withoutPackVictim(actor) : privately('starvingWolf.idle')),
+    choice: kills('log.starvingWolf.attacked', { kind: 'pack', bar: besidePackVictim }),
   }),
 );

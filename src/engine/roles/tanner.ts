@@ -1,4 +1,4 @@
-import { ownSeat } from '../game/seats';
+import { holderOf } from '../game/players';
 import { WIN_RANK } from '../game/winning';
 import { deadOrAlive, innate, role } from '../mechanisms/calls';
 import { soloClaim } from '../mechanisms/win';
@@ -8,11 +8,9 @@ export const tanner = role(
   deadOrAlive(
     innate({
       houseRule: 'tannerEndsGame',
-      claim(turn) {
-        const rank = turn.table.setup.rules.tannerEndsGame ? WIN_RANK.deathWish : WIN_RANK.banked;
-        return ownSeat(turn).life === 'dead'
-          ? soloClaim(turn, 'wanted nothing more than to die.', rank)
-          : null;
+      claim(actor) {
+        const rank = actor.game.setup.rules.tannerEndsGame ? WIN_RANK.deathWish : WIN_RANK.banked;
+        return holderOf(actor).life === 'dead' ? soloClaim(actor, 'log.tanner.won', rank) : null;
       },
     }),
   ),

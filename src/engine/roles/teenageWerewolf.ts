@@ -1,36 +1,39 @@
 import { ask } from '../game/attacks';
-import { actor } from '../game/phrases';
-import type { Turn } from '../game/powers';
-import { absentees } from '../game/seats';
+import type { RoleContext } from '../game/context';
+import { bearers } from '../game/marking';
+import { isAlive, isAway } from '../game/players';
 import { silenced } from '../marks/day';
-import { attack } from '../mechanisms/attack';
 import { innate, role } from '../mechanisms/calls';
 import { reminds } from '../mechanisms/day';
-import { bearers } from '../mechanisms/mark';
+import { succumb } from '../mechanisms/death';
+import { isToBeAsked } from '../mechanisms/intervene';
 import { hunts } from '../mechanisms/pack';
+import { privately } from '../messages/message';
 
-function canSpeak({ table, self }: Turn): boolean {
-  return ![...bearers(table, silenced), ...absentees(table)].includes(self);
+function canSpeak({ game, self }: RoleContext): boolean {
+  return isAlive(game, self) && !isAway(game, self) && !bearers(game, silenced).includes(self);
 }
 
 export const teenageWerewolf = role(
   'teenage-werewolf',
   hunts,
-  innate(reminds('day', 'must say “wolf” or “werewolf” today. Listen for it.', canSpeak)),
+  innate(reminds('day', 'teenageWerewolf.reminder', canSpeak)),
   innate({
-    dusk(turn) {
-      if (canSpeak(turn)) ask(turn, turn.self);
+    posthumous: true,
+    dusk(actor) {
+      if (isToBeAsked(actor, canSpeak)) ask(actor, actor.self);
     },
     question: {
-      say: () => null,
-      hint: 'had to say “wolf” or “werewolf” today. Did they?',
-      passLabel: 'They said it',
+      hint: 'teenageWerewolf.hint',
+      guide: 'teenageWerewolf.guide',
+      passLabel: 'teenageWerewolf.pass',
       choices: [
         {
           id: 'forgot',
-          label: 'They forgot',
+          label: 'teenageWerewolf.forgot',
           icon: 'comment-off',
-          act: (turn) => attack(turn, turn.self, `${actor(turn)} never said the word.`, 'fate', null),
+          barred: (actor) => (canSpeak(actor) ? null : privately('teenageWerewolf.excused')),
+          act: (actor) => succumb(actor, 'log.teenageWerewolf.died'),
         },
       ],
     },

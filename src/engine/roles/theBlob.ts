@@ -1,29 +1,29 @@
-import { addMark } from '../game/marking';
-import type { Turn } from '../game/powers';
-import { livingAround } from '../game/seats';
+import type { RoleContext } from '../game/context';
+import { addMark, bearers } from '../game/marking';
+import { livingAround } from '../game/players';
 import { absorbed, pledged } from '../marks/claims';
 import { deadOrAlive, firstNight, innate, role } from '../mechanisms/calls';
 import { wolvesLess } from '../mechanisms/cards';
-import { bearers, markAll, pledgeOf } from '../mechanisms/mark';
+import { markAll, pledgeOf } from '../mechanisms/mark';
 import { eitherWay } from '../mechanisms/seating';
 import { winsByClaimingAll } from '../mechanisms/win';
 
-function spread(turn: Turn): void {
-  const { table, self } = turn;
-  const direction = pledgeOf(turn);
+function spread(actor: RoleContext): void {
+  const { game, self } = actor;
+  const direction = pledgeOf(actor);
   if (typeof direction !== 'number') return;
-  const inside = bearers(table, absorbed);
-  const next = livingAround(table, self, direction).filter((seat) => !inside.includes(seat));
-  markAll(turn, absorbed, next.slice(0, wolvesLess(1)(turn)), 'absorbed');
+  const inside = bearers(game, absorbed);
+  const next = livingAround(game, self, direction).filter((player) => !inside.includes(player));
+  markAll(actor, absorbed, next.slice(0, wolvesLess(1)(actor)), 'log.theBlob.absorbed');
 }
 
 export const theBlob = role(
   'the-blob',
   firstNight({
-    say: 'Which way will you spread? Point to your left or to your right.',
-    hint: 'Tap the way they point. The board does the rest each night.',
-    choice: eitherWay((turn, value) => addMark(turn, pledged, turn.self, { value })),
+    say: 'theBlob.call',
+    hint: 'theBlob.hint',
+    choice: eitherWay((actor, value) => addMark(actor, pledged, actor.self, { value })),
   }),
   innate({ nightEnd: spread }),
-  deadOrAlive(winsByClaimingAll(absorbed, 'has absorbed everyone.')),
+  deadOrAlive(winsByClaimingAll(absorbed, 'log.theBlob.won')),
 );

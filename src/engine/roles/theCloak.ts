@@ -1,10 +1,10 @@
-import { neighbors } from '../game/seats';
+import { DISGUISE_LAYER } from '../game/disguises';
+import { neighbors } from '../game/players';
 import { role } from '../mechanisms/calls';
-import { DISGUISE_LAYER } from '../mechanisms/disguise';
 
 export const theCloak = role('the-cloak', {
   disguise: {
     layer: DISGUISE_LAYER.cloak,
-    looksWolf: ({ table, self }, target, soFar) => soFar && !neighbors(table, self).includes(target),
+    looksWolf: ({ game, self }, target, soFar) => soFar && !neighbors(game, self).includes(target),
   },
 });

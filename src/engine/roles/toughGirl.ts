@@ -1,20 +1,21 @@
-import { actor } from '../game/phrases';
-import { living, livingWolves } from '../game/seats';
+import { named } from '../game/context';
+import { living, livingWolves } from '../game/players';
 import { teamClaim, WIN_RANK } from '../game/winning';
 import { innate, role } from '../mechanisms/calls';
 import { diesANightLate } from '../mechanisms/protect';
+import { privately } from '../messages/message';
 
 export const toughGirl = role(
   'tough-girl',
   diesANightLate,
   innate({
-    claim(turn) {
-      const { table } = turn;
+    claim(actor) {
+      const { game } = actor;
       const faceToFace =
-        table.state.stage === 'morning' && living(table).length === 2 && livingWolves(table).length === 1;
+        game.state.stage === 'morning' && living(game).length === 2 && livingWolves(game).length === 1;
       return faceToFace
         ? {
-            ...teamClaim(table, 'village', `${actor(turn)} faced down the last wolf.`),
+            ...teamClaim(game, 'village', privately('log.toughGirl.won', named(actor))),
             rank: WIN_RANK.lastStand,
           }
         : null;

@@ -1,23 +1,24 @@
+import { named } from '../game/context';
 import { addMark } from '../game/marking';
-import { actor } from '../game/phrases';
 import { comingDay } from '../game/time';
 import { stirred } from '../marks/day';
 import { everyNight, role } from '../mechanisms/calls';
+import { privately } from '../messages/message';
 
 export const troublemaker = role(
   'troublemaker',
   everyNight({
-    say: 'Will you stir up trouble tomorrow? Nod or shake your head.',
-    hint: 'A nod gives tomorrow two eliminations.',
+    say: 'troublemaker.call',
+    hint: 'troublemaker.hint',
     choice: {
       id: 'stir',
-      label: 'They nod',
+      label: 'troublemaker.nod',
       icon: 'bullhorn',
-      once: 'trouble',
-      act: (turn) =>
-        addMark(turn, stirred, turn.self, {
-          until: comingDay(turn.table),
-          text: `${actor(turn)} stirred up a second elimination.`,
+      once: 'troublemaker.trouble',
+      act: (actor) =>
+        addMark(actor, stirred, actor.self, {
+          until: comingDay(actor.game),
+          deed: privately('log.troublemaker.stirred', named(actor)),
         }),
     },
   }),

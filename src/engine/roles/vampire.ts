@@ -1,8 +1,8 @@
+import { isWolfAttack } from '../game/attacks';
 import { comingDay } from '../game/time';
 import { bitten } from '../marks/fates';
-import { isWolfAttack } from '../mechanisms/attack';
 import { everyNight, innate, role } from '../mechanisms/calls';
-import { readsAsWolf } from '../mechanisms/disguise';
+import { readsAsWolf } from '../mechanisms/inspect';
 import { marks } from '../mechanisms/mark';
 import { immune } from '../mechanisms/protect';
 
@@ -10,14 +10,13 @@ export const vampire = role(
   'vampire',
   innate(
     everyNight({
-      title: 'Vampires',
       together: true,
-      say: 'Point to the player you will bite.',
-      sayInTruce: 'Look around, and know your kin.',
-      hint: 'Tap the victim once all agree.',
-      choice: { ...marks(bitten, 'bit', { self: true, until: comingDay }), lethal: true },
+      say: 'vampire.call',
+      sayInTruce: 'vampire.knowKin',
+      hint: 'hint.agree',
+      choice: { ...marks(bitten, 'log.bit', { self: true, until: comingDay }), lethal: true },
     }),
   ),
-  innate(immune('Wolves can’t kill a Vampire.', (_, cause) => isWolfAttack(cause))),
+  innate(immune('log.vampire.immune', (_, attack) => isWolfAttack(attack))),
   readsAsWolf(true),
 );

@@ -1,21 +1,18 @@
-import { living, seatAt } from '../game/seats';
+import { living, playerOf } from '../game/players';
 import { kills } from '../mechanisms/attack';
-import { everyNight, role, TAP_PICKS } from '../mechanisms/calls';
+import { everyNight, role } from '../mechanisms/calls';
 import { isSpecial, wolvesLess } from '../mechanisms/cards';
 import { banksWin } from '../mechanisms/win';
 
 export const vanillacabra = role(
   'vanillacabra',
   everyNight({
-    say: 'Point to those you will feed on.',
-    hint: `${TAP_PICKS} Only plain Villagers and Werewolves die.`,
-    choice: kills('fed on', {
+    say: 'vanillacabra.call',
+    hint: 'vanillacabra.hint',
+    choice: kills('log.fedOn', {
       count: wolvesLess(1),
-      only: ({ table }, seat) => !isSpecial(seatAt(table, seat)),
+      only: ({ game }, player) => !isSpecial(playerOf(game, player)),
     }),
   }),
-  banksWin(
-    'outlived every plain card.',
-    ({ table }) => living(table, (player) => !isSpecial(player)).length === 0,
-  ),
+  banksWin('log.vanillacabra.won', ({ game }) => living(game, (player) => !isSpecial(player)).length === 0),
 );

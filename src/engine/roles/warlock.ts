@@ -1,34 +1,35 @@
+import { named } from '../game/context';
 import { addMark } from '../game/marking';
-import { actor, who } from '../game/phrases';
 import { now } from '../game/time';
 import { exchanged } from '../marks/protection';
 import { everyNight, role } from '../mechanisms/calls';
 import { showVictims } from '../mechanisms/learn';
 import { onlyVictims } from '../mechanisms/protect';
+import { privately } from '../messages/message';
 
 export const warlock = role(
   'warlock',
   everyNight({
-    say: 'If you will trade a life tonight, point to the one who lives, then to the one who dies.',
-    hint: 'Tap the victim to save, then who dies instead. They may pass.',
+    say: 'warlock.call',
+    hint: 'warlock.hint',
     show: showVictims,
     choice: {
       id: 'trade',
-      label: 'Trade',
-      once: 'trade',
+      label: 'warlock.trade',
+      once: 'warlock.trade',
       lethal: true,
       targets: {
         count: () => 2,
         exact: true,
         self: true,
-        bar: (turn, seat, picked) => (picked.length === 0 ? onlyVictims(turn, seat, picked) : null),
+        bar: (actor, player, picked) => (picked.length === 0 ? onlyVictims(actor, player, picked) : null),
       },
-      act(turn, [saved, value]) {
+      act(actor, [saved, value]) {
         if (saved === undefined || value === undefined) return;
-        addMark(turn, exchanged, saved, {
+        addMark(actor, exchanged, saved, {
           value,
-          until: now(turn.table),
-          text: `${actor(turn)} traded ${who(value)}’s life for ${who(saved)}’s.`,
+          until: now(actor.game),
+          deed: privately('log.warlock.traded', { ...named(actor), target: value, other: saved }),
         });
       },
     },

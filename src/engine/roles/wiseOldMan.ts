@@ -7,13 +7,13 @@ import { packAttacks } from '../mechanisms/pack';
 export const wiseOldMan = role(
   'wise-old-man',
   firstNight({
-    say: 'I will point to everyone with a special role on the village’s side.',
-    hint: 'Point to each, without showing roles.',
-    show: shows('Special villagers', isVillageSpecial),
+    say: 'wiseOldMan.call',
+    hint: 'wiseOldMan.hint',
+    show: shows('specialVillagers', isVillageSpecial),
   }),
-  diesOnSchedule('dusk', 'has said all he came to say.', ({ table }) => table.state.round === 2),
+  diesOnSchedule('dusk', 'log.wiseOldMan.died', ({ game }) => game.state.round === 2),
   {
-    seerChecks: ({ table, self }, usual) =>
-      usual + Number(packAttacks(table).some(({ target }) => target === self)),
+    seerChecks: ({ game, self }, usual) =>
+      usual + Number(packAttacks(game).some(({ target }) => target === self)),
   },
 );

@@ -1,11 +1,11 @@
 import type { Choice } from '../game/powers';
 import type { HouseRules } from '../game/record';
 import { kills } from '../mechanisms/attack';
-import { everyNight, role, TAP_OR_PASS } from '../mechanisms/calls';
+import { everyNight, role } from '../mechanisms/calls';
 import { showVictims } from '../mechanisms/learn';
 import { saves } from '../mechanisms/protect';
 
-const poisons: Choice = { ...kills('poisoned'), label: 'Poison' };
+const poisons: Choice = { ...kills('log.witch.poisoned'), label: 'witch.poison' };
 const oneEach = ({ witchUses }: HouseRules): boolean => witchUses === 'one-each';
 
 export const witch = role(
@@ -13,25 +13,27 @@ export const witch = role(
   { houseRule: 'witchUses' },
   everyNight({
     under: (rules) => !oneEach(rules),
-    say: 'Will you save the victim, or poison someone else?',
-    hint: TAP_OR_PASS,
+    say: 'witch.call',
+    hint: 'hint.pickOrPass',
     show: showVictims,
     choice: [
-      { ...saves, once: 'potion' },
-      { ...poisons, once: 'potion' },
+      { ...saves, once: 'witch.potion' },
+      { ...poisons, once: 'witch.potion' },
     ],
   }),
   everyNight({
     under: oneEach,
-    say: 'Here is who was attacked. To use your cure, point to them.',
-    hint: TAP_OR_PASS,
+    name: 'cure',
+    say: 'witch.cure.call',
+    hint: 'hint.pickOrPass',
     show: showVictims,
-    choice: { ...saves, once: 'cure' },
+    choice: { ...saves, once: 'witch.cure' },
   }),
   everyNight({
     under: oneEach,
-    say: 'To use your poison, point to its victim.',
-    hint: TAP_OR_PASS,
-    choice: { ...poisons, once: 'poison' },
+    name: 'poison',
+    say: 'witch.poison.call',
+    hint: 'hint.pickOrPass',
+    choice: { ...poisons, once: 'witch.poison' },
   }),
 );

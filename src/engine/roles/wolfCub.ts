@@ -4,8 +4,4 @@ import { role } from '../mechanisms/calls';
 import { leavesBehind } from '../mechanisms/death';
 import { hunts } from '../mechanisms/pack';
 
-export const wolfCub = role(
-  'wolf-cub',
-  hunts,
-  leavesBehind(enraged, 'The pack takes two victims on the coming night.', nextNight),
-);
+export const wolfCub = role('wolf-cub', hunts, leavesBehind(enraged, 'log.wolfCub.gone', nextNight));

@@ -1,5 +1,5 @@
 import { role } from '../mechanisms/calls';
-import { readsAsWolf } from '../mechanisms/disguise';
+import { readsAsWolf } from '../mechanisms/inspect';
 import { hunts } from '../mechanisms/pack';
 
 export const wolfMan = role('wolf-man', hunts, readsAsWolf(false));

@@ -1,14 +1,14 @@
 import { mindless } from '../marks/day';
-import { everyNight, role, TAP_PICK } from '../mechanisms/calls';
+import { everyNight, role } from '../mechanisms/calls';
 import { marks, notYet } from '../mechanisms/mark';
 import { winsByClaimingAll } from '../mechanisms/win';
 
 export const zombie = role(
   'zombie',
   everyNight({
-    say: 'Point to the player whose brain you will eat.',
-    hint: TAP_PICK,
-    choice: marks(mindless, 'ate the brain of', { bar: notYet(mindless) }),
+    say: 'zombie.call',
+    hint: 'hint.pick',
+    choice: marks(mindless, 'log.zombie.ate', { bar: notYet(mindless) }),
   }),
-  winsByClaimingAll(mindless, 'has eaten every brain in the village.'),
+  winsByClaimingAll(mindless, 'log.zombie.won'),
 );

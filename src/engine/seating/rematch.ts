@@ -2,6 +2,7 @@ import { MIN_PLAYERS } from '../../data/catalog';
 import type { Collection } from '../deck';
 import type { Game } from '../game/history';
 import type { SeatSetup } from '../game/record';
+import { playerIn, type Player } from '../game/state';
 import { seatName } from '../names';
 import { newSeating, redeal } from './deal';
 import { withOwnRoles } from './ownDeck';
@@ -14,23 +15,28 @@ interface RematchChoices {
   requiredRoleIds: string[];
 }
 
-/** A game's players, under the names that they have now. "Seat N" is no name, since seats can move. */
-export function playersOf({ setup, state }: Game): SeatSetup[] {
-  return state.seats.map(({ name }, at) => ({
+function seated({ state }: Game): Player[] {
+  return state.chairs.map((id) => playerIn(state, id));
+}
+
+/** A game's players as they sit now, under the names that they have now. "Seat N" is no name, since seats can move. */
+export function playersOf(game: Game): SeatSetup[] {
+  return seated(game).map(({ id, name, photoId, personId }, seat) => ({
     ...EMPTY_SEAT,
-    name: name === seatName('', at) ? '' : name,
-    photoId: setup.seats[at]?.photoId ?? null,
+    name: [id, seat].some((at) => name === seatName('', at)) ? '' : name,
+    photoId,
+    ...(personId && { personId }),
   }));
 }
 
-export function namesGoneHome({ state }: Game): string[] {
-  return state.seats.flatMap(({ name, life }) => (life === 'left' ? name : []));
+export function namesGoneHome(game: Game): string[] {
+  return seated(game).flatMap(({ name, life }) => (life === 'left' ? name : []));
 }
 
 /** The cards that were really on the table, as corrected. An unfinished roll call has corrected none. */
-function trueCards({ setup, state }: Game): string[] {
-  const dealt = state.seats.flatMap(({ dealtRoleId }) => dealtRoleId ?? []);
-  return dealt.length === state.seats.length ? dealt : setup.roleIds;
+function trueCards(game: Game): string[] {
+  const dealt = seated(game).flatMap(({ dealtRoleId }) => dealtRoleId ?? []);
+  return dealt.length === game.state.players.length ? dealt : game.setup.roleIds;
 }
 
 export function rematchOf(
@@ -41,7 +47,8 @@ export function rematchOf(
 ): Seating {
   const deck = { ...game.setup, roleIds: trueCards(game), requiredRoleIds };
   const full = { ...newSeating(deck, game.setup.mode, seed, playersOf(game)), rematch: true };
-  const seats = full.seats.filter((_, at) => everyone || game.state.seats[at]?.life !== 'left');
+  const players = seated(game);
+  const seats = full.seats.filter((_, at) => everyone || players[at]?.life !== 'left');
   const scan = { ...full.scan, returning: [...seats.keys()] };
   while (seats.length < MIN_PLAYERS) seats.push(EMPTY_SEAT);
   const own = withOwnRoles(collection, full.customRoles);

@@ -1,58 +1,53 @@
-import { roleOf } from '../../data/catalog';
+import { openContext, type GameContext } from '../game/context';
 import { openPrompt } from '../game/flow';
-import { hasDraft, undoableAction, type Game } from '../game/history';
+import { hasPublicAction, hasTaps, undoableAction, type Game } from '../game/history';
 import { amountOf, notices } from '../game/listeners';
-import { withNames } from '../game/phrases';
-import type { Table } from '../game/powers';
-import { living } from '../game/seats';
-import { PHASE_OF, seatIn } from '../game/state';
-import { openTable } from '../game/table';
+import { PHASE_OF } from '../game/state';
 import { eliminationsLeft, votesNeeded } from '../game/votes';
-import { remembered } from '../memo';
+import { phrasesFor, type Viewer } from './audience';
 import { endingView } from './ending';
-import { promptView } from './prompt';
+import { promptView, stepShownTo, WITHHELD, type ShownStep } from './prompt';
+import { graveyardOf, rolesInPlay } from './square';
 import { tileViews } from './tiles';
-import type { BoardView, DayView, PlayerView } from './types';
+import type { BoardView, DayView } from './types';
 
-function dayView(table: Table): DayView {
-  const limit = amountOf(table, 'clockLimitMs', Infinity);
+function dayView(game: GameContext, viewer: Viewer): DayView {
+  const { eliminations, accusations } = game.state.today;
+  const limit = amountOf(game, 'clockLimitMs', Infinity);
   return {
-    votesNeeded: votesNeeded(table),
-    eliminations: table.state.today.eliminations,
-    eliminationsLeft: eliminationsLeft(table),
-    notices: notices(table).map((text) => withNames(table.state, text)),
+    votesNeeded: votesNeeded(game),
+    eliminations,
+    eliminationsLeft: viewer === 'moderator' ? eliminationsLeft(game) : null,
+    accusations,
+    notices: phrasesFor(game, viewer, notices(game)),
     clockLimitMs: Number.isFinite(limit) ? limit : null,
   };
 }
 
-const boards = new WeakMap<Game, BoardView>();
-
-/** All that the board draws. The same game gives the same object. */
-export function boardView(game: Game): BoardView {
-  return remembered(boards, game, () => {
-    const table = openTable(game);
-    const prompt = openPrompt(table);
-    const phase = PHASE_OF[game.state.stage];
-    return {
-      phase,
-      round: game.state.round,
-      alive: living(table).length,
-      tiles: tileViews(game, table, prompt),
-      prompt: prompt && promptView(game, table, prompt),
-      day: phase === 'day' ? dayView(table) : null,
-      ending: phase === 'over' ? endingView(game) : null,
-      canUndo: hasDraft(game) || undoableAction(game) !== null,
-    };
-  });
+function canUndo(game: Game, viewer: Viewer, step: ShownStep | null): boolean {
+  if (step && hasTaps(step.draft)) return true;
+  if (viewer === 'moderator' || game.state.stage === 'over') return undoableAction(game) !== null;
+  return step !== null && hasPublicAction(game);
 }
 
-export function playerView(game: Game, seat: number): PlayerView {
-  const { dealtRoleId, roleId, gained } = seatIn(game.state, seat);
-  const tile = boardView(game).tiles[seat];
-  if (!tile) throw new Error(`There is no tile ${seat}`);
+export function boardView(game: Game, viewer: BoardView['viewer']): BoardView {
+  const context = openContext(game);
+  const prompt = openPrompt(context);
+  const step = prompt && stepShownTo(game, viewer, prompt);
+  const phase = PHASE_OF[game.state.stage];
+  const tiles = tileViews(context, viewer, step);
+  const graveyard = graveyardOf(game);
   return {
-    tile,
-    dealtRole: dealtRoleId && dealtRoleId !== roleId ? roleOf(game.roles, dealtRoleId) : null,
-    gainedRoles: gained.map((id) => roleOf(game.roles, id)),
+    viewer,
+    phase,
+    round: game.state.round,
+    alive: tiles.filter(({ life }) => life === 'alive').length,
+    tiles,
+    prompt: prompt && (step ? promptView(context, viewer, step) : WITHHELD),
+    day: phase === 'day' ? dayView(context, viewer) : null,
+    ending: phase === 'over' && viewer === 'moderator' ? endingView(game) : null,
+    canUndo: canUndo(game, viewer, step),
+    graveyard,
+    rolesInPlay: rolesInPlay(game, graveyard),
   };
 }

@@ -1,13 +1,16 @@
 import { roleOf } from '../../data/catalog';
 import type { Team } from '../../data/types';
-import type { Win, Winner } from '../game/facts';
+import type { Win } from '../game/facts';
 import type { Game } from '../game/history';
-import { withNames } from '../game/phrases';
-import type { GameState } from '../game/state';
-import { headlineOf } from '../game/winning';
+import { phraseOf } from '../game/naming';
+import { resultOf, titleOf, winnerOf } from '../game/narration/endings';
+import { news } from '../game/narration/news';
+import type { Winner } from '../game/record';
+import { soloRoleOf } from '../game/winning';
+import { aloud } from '../messages/message';
 import type { EndingView, WinView } from './types';
 
-const EMBLEMS: Record<Winner, { icon: string; team: Team }> = {
+export const WINNER_LOOKS: Record<Winner, { icon: string; team: Team }> = {
   village: { icon: 'home-group', team: 'village' },
   werewolf: { icon: 'paw', team: 'werewolf' },
   vampire: { icon: 'bat', team: 'vampire' },
@@ -16,27 +19,30 @@ const EMBLEMS: Record<Winner, { icon: string; team: Team }> = {
   nobody: { icon: 'grave-stone', team: 'neutral' },
 };
 
-export function winnerOf({ wins }: GameState): Winner | null {
-  return wins && (wins[0]?.winner ?? 'nobody');
-}
-
-function winView({ state, roles }: Game, { winner, roleId, title, reason, seats }: Win): WinView {
-  const own = winner === 'solo' && roleId ? { icon: roleOf(roles, roleId).icon } : null;
-  return { title, reason: withNames(state, reason), seats, ...EMBLEMS[winner], ...own };
+function winView(game: Game, win: Win): WinView {
+  const { winner, reason, players } = win;
+  const roleId = soloRoleOf(win);
+  return {
+    winner,
+    title: phraseOf(game, titleOf(game, [win])),
+    reason: phraseOf(game, reason),
+    players,
+    ...WINNER_LOOKS[winner],
+    ...(roleId && { icon: roleOf(game.roles, roleId).icon }),
+  };
 }
 
 export function endingView(game: Game): EndingView {
-  const { state } = game;
-  const headline = headlineOf(state.wins);
-  const wins = [...(state.wins ?? []), ...state.banked].map((win) => winView(game, win));
+  const { wins, banked } = game.state;
+  const all = [...(wins ?? []), ...banked];
+  const results = [
+    ...(wins?.length ? [] : [resultOf(game, wins)]),
+    ...all.map((win) => aloud('win.proclaim', { label: titleOf(game, [win]), parts: [win.reason] })),
+  ];
   return {
-    winner: winnerOf(state),
-    headline,
-    say: [
-      ...state.news.map((line) => withNames(state, line)),
-      ...(state.wins?.length ? [] : [`${headline}.`]),
-      ...wins.map(({ title, reason }) => `${title}! ${reason}`),
-    ],
-    wins,
+    winner: winnerOf(wins),
+    headline: phraseOf(game, titleOf(game, wins)),
+    say: [...news(game), ...results].map((line) => phraseOf(game, { ...line, audience: 'aloud' })),
+    wins: all.map((win) => winView(game, win)),
   };
 }

@@ -1,87 +1,136 @@
+import { openContext, type GameContext, type GameSnapshot } from '../game/context';
 import { answer, chosenOffer, pickingOffers, takenOffer, unfinished } from '../game/drafting';
-import type { Fact } from '../game/facts';
+import type { Fact, FactOf } from '../game/facts';
 import { openPrompt, promptId } from '../game/flow';
 import type { Game } from '../game/history';
 import { reminders } from '../game/listeners';
-import { withNames } from '../game/phrases';
-import type { Table } from '../game/powers';
+import { phraseOf } from '../game/naming';
+import { lineOf } from '../game/narration/lines';
+import { gestureOf, meaningOf } from '../game/narration/signals';
+import { voters } from '../game/players';
 import type { Offer, Prompt } from '../game/prompts/prompt';
+import { isPublicStep, mayWeighVotes } from '../game/publicKnowledge';
 import { EMPTY_DRAFT, type Draft } from '../game/record';
-import { seatAt, voters } from '../game/seats';
-import { openTable } from '../game/table';
 import { countVotes, watchedVoters } from '../game/votes';
-import { hasWords, lineView } from './lines';
-import type { OptionView, PromptView, TallyView } from './types';
+import { privately, publicly } from '../messages/message';
+import { paragraph, phrase } from '../messages/phrase';
+import { linesFor, mayKnow, phrasesFor, type Viewer } from './audience';
+import type { GestureView, OptionView, PromptView, TallyView } from './types';
 
-/** What answering with this draft would record, before anything follows from it. */
-function rehearse(game: Game, draft: Draft): Fact[] {
-  const table = openTable(game);
-  const prompt = openPrompt(table);
-  if (prompt) answer(table, prompt, draft);
-  return table.recorded.map(({ fact }) => fact).filter((fact) => fact.kind !== 'answered');
+/** The open prompt and the taps on it, as far as a viewer may see them. */
+export interface ShownStep {
+  prompt: Prompt;
+  draft: Draft;
 }
 
-function tallyView(table: Table, { hands, seats }: Draft): TallyView {
+/** One card for every secret step, so that the table can't count them or tell them apart. */
+export const WITHHELD: PromptView = {
+  id: 'withheld',
+  kind: 'withheld',
+  role: null,
+  title: phrase('withheld.title'),
+  icon: 'lock',
+  progress: null,
+  say: [],
+  sayAfter: null,
+  notes: [],
+  signals: [],
+  gestures: [],
+  options: [],
+  pick: null,
+  tally: null,
+  pretend: false,
+  decoy: false,
+  confirmLabel: phrase('withheld.show'),
+  unfinished: null,
+};
+
+/** Null when the viewer may not see the step at all. */
+export function stepShownTo(game: Game, viewer: Viewer, prompt: Prompt): ShownStep | null {
+  if (viewer === 'moderator') return { prompt, draft: game.draft };
+  if (!isPublicStep(prompt.step)) return null;
+  const shown = { ...prompt, offers: prompt.offers.filter(({ label }) => mayKnow(viewer, label)) };
+  const chosen = chosenOffer(shown, game.draft);
+  // The deck decides this, since the count itself would tell whether such a role is alive.
+  if (chosen?.countsHands && mayWeighVotes(game)) return null;
+  return { prompt: shown, draft: chosen ? game.draft : EMPTY_DRAFT };
+}
+
+/** What answering with this draft would record, before anything follows from it. */
+function rehearse(game: GameSnapshot, draft: Draft): Fact[] {
+  const scratch = openContext(game);
+  const prompt = openPrompt(scratch);
+  if (prompt) answer(scratch, prompt, draft);
+  return scratch.recorded.map(({ fact }) => fact).filter((fact) => fact.kind !== 'answered');
+}
+
+function tallyView(game: GameContext, draft: Draft): TallyView {
   return {
-    hands,
-    maxHands: voters(table).length,
-    watched: watchedVoters(table).map((seat) => ({
-      seat,
-      question: `Is ${seatAt(table, seat).name}’s hand up?`,
-      raised: seats.includes(seat),
+    hands: draft.hands,
+    maxHands: voters(game).length,
+    voters: draft.players,
+    watched: watchedVoters(game).map((id) => ({
+      id,
+      question: phraseOf(game, privately('defense.handUp', { player: id })),
+      raised: draft.players.includes(id),
     })),
-    ...countVotes(table, hands, seats),
+    ...countVotes(game, draft),
   };
 }
 
-function optionViews({ state }: Game, prompt: Prompt, chosen: Offer | undefined): OptionView[] {
-  if (prompt.offers.length === 1 && prompt.offers[0]?.pick) return [];
-  return prompt.offers.map((offer) => ({
+function optionViews(game: GameSnapshot, { offers }: Prompt, chosen: Offer | undefined): OptionView[] {
+  if (offers.length === 1 && offers[0]?.pick) return [];
+  return offers.map((offer) => ({
     id: offer.id,
-    label: withNames(state, offer.label),
+    label: phraseOf(game, offer.label),
     icon: offer.icon ?? null,
     needsInput: offer.pick !== undefined,
     chosen: offer === chosen,
-    barred: offer.barred ? withNames(state, offer.barred) : null,
-    secret: (offer.role ?? prompt.role) !== undefined,
+    barred: offer.barred ? phraseOf(game, offer.barred) : null,
   }));
 }
 
-export function promptView(game: Game, table: Table, prompt: Prompt): PromptView {
-  const { state, draft } = game;
-  const named = (text: string): string => withNames(state, text);
+function gestureView(game: GameSnapshot, told: FactOf<'told'>): GestureView {
+  const { icon, gesture } = gestureOf(game, told);
+  const meaning = paragraph(meaningOf(told).map((sentence) => phraseOf(game, sentence)));
+  return { icon, gesture: phraseOf(game, gesture), meaning };
+}
+
+export function promptView(game: GameContext, viewer: Viewer, { prompt, draft }: ShownStep): PromptView {
+  const { kind } = prompt.step;
+  const script = prompt.script();
   const chosen = chosenOffer(prompt, draft);
-  const missing = unfinished(table, prompt, draft);
-  const facts =
-    (prompt.role ?? (chosen?.role && !missing)) ? rehearse(game, missing ? EMPTY_DRAFT : draft) : [];
-  const effects = facts.filter(hasWords).filter((fact) => fact.kind !== 'told');
+  const missing = unfinished(game, prompt, draft);
+  const roleActs =
+    kind === 'nightfall' || prompt.role !== undefined || (chosen?.role !== undefined && !missing);
+  const facts = viewer === 'moderator' && roleActs ? rehearse(game, missing ? EMPTY_DRAFT : draft) : [];
+  const told = facts.filter((fact) => fact.kind === 'told');
+  const effects = facts.filter((fact) => fact.kind !== 'told').map((fact) => lineOf(game, fact));
   // Eliminate without Accuse is a vote all the same.
-  const voting = prompt.kind === 'day' && chosen?.id === 'eliminate' ? reminders(table, 'vote') : [];
+  const voting = kind === 'day' && chosen?.id === 'eliminate' ? reminders(game, 'vote') : [];
+  const cover = viewer !== 'moderator' && script.cover ? { text: [script.cover] } : null;
   const pick = chosen?.countsHands ? undefined : (chosen ?? pickingOffers(prompt, draft)[0])?.pick;
+  const confirmLabel =
+    chosen?.confirmLabel?.(draft) ?? (takenOffer(prompt, draft) ? publicly('button.next') : script.passLabel);
   return {
-    id: promptId(table, prompt),
-    kind: prompt.kind,
+    id: promptId(game, prompt),
+    kind,
     role: prompt.role ?? null,
-    title: named(prompt.title),
-    icon: prompt.icon,
-    progress: prompt.progress ?? null,
-    say: prompt.say.map(named),
-    sayAfter: prompt.sayAfter ? named(prompt.sayAfter) : null,
-    secrets: [...prompt.notes, ...voting, ...effects].map((line) => lineView(game, line)),
-    signals: facts.flatMap((fact) =>
-      fact.kind === 'told'
-        ? { ...fact.signal, gesture: named(fact.signal.gesture), meaning: named(fact.signal.meaning) }
-        : [],
-    ),
+    title: phraseOf(game, script.title),
+    icon: script.icon,
+    progress: script.progress ?? null,
+    say: phrasesFor(game, viewer, script.say),
+    sayAfter: script.sayAfter ? phraseOf(game, script.sayAfter) : null,
+    notes: linesFor(game, viewer, [...script.notes, ...voting, ...effects, cover]),
+    signals: told.map(({ player, signal }) => ({ to: player, signal })),
+    // At nightfall the notes already say whom to tap.
+    gestures: kind === 'nightfall' ? [] : told.map((fact) => gestureView(game, fact)),
     options: optionViews(game, prompt, chosen),
-    pick: pick ? { count: pick.count, picked: draft.seats.length } : null,
-    tally: chosen?.countsHands ? tallyView(table, draft) : null,
+    pick: pick ? { count: pick.count, picked: draft.players.length } : null,
+    tally: chosen?.countsHands ? tallyView(game, draft) : null,
     pretend: prompt.pretend === true,
     decoy: prompt.decoy === true,
-    confirmLabel: named(
-      chosen?.confirmLabel?.(draft.seats, draft.hands) ??
-        (takenOffer(prompt, draft) ? 'Next' : prompt.passLabel),
-    ),
-    unfinished: missing,
+    confirmLabel: phraseOf(game, confirmLabel),
+    unfinished: missing && phraseOf(game, missing),
   };
 }

@@ -1,98 +1,133 @@
 // The events, told: as a log, as one player's story, as a recap, and ahead of time.
-import { roleOf } from '../../data/catalog';
 import type { Command } from '../game/commands';
-import type { Fact, Line } from '../game/facts';
+import { openContext } from '../game/context';
+import type { Fact } from '../game/facts';
 import { openPrompt, promptId } from '../game/flow';
 import type { Game } from '../game/history';
-import { actor, mentions } from '../game/phrases';
+import { phraseOf } from '../game/naming';
+import { titleOf } from '../game/narration/endings';
+import { lineOf, type Line } from '../game/narration/lines';
 import { play } from '../game/play';
-import type { GameEvent, Phase } from '../game/record';
-import { openTable } from '../game/table';
-import { headlineOf } from '../game/winning';
-import { capitalized } from '../wording';
-import { hasWords, isResult, lineView } from './lines';
+import type { GameEvent, Phase, PlayerId } from '../game/record';
+import { mentions, privately } from '../messages/message';
+import { phrase, type Phrase } from '../messages/phrase';
+import { linesFor, type Viewer } from './audience';
 import type { Forecast, LogEntry, RecapChapter } from './types';
 
-const PHASE_ICONS: Partial<Record<Phase, string>> = { night: 'weather-night', dawn: 'weather-sunset-up' };
+const PHASE_ICONS = { night: 'weather-night', dawn: 'weather-sunset-up', day: 'white-balance-sunny' };
 
-type Place = Pick<LogEntry, 'seq' | 'actionId' | 'round' | 'phase'>;
+type Entry = Omit<LogEntry, 'index'>;
 
-function titleOf(phase: Phase, round: number): string {
-  return `${capitalized(phase)} ${round}`;
+function timeOfDay(phase: Phase): keyof typeof PHASE_ICONS {
+  return phase === 'day' || phase === 'dawn' ? phase : 'night';
 }
 
-function heading({ seq, actionId, round, phase }: Place): LogEntry {
-  const icon = PHASE_ICONS[phase] ?? 'white-balance-sunny';
+/** "Night 2" */
+export function phaseTitle(phase: Phase, round: number): Phrase {
+  return phrase(`phase.${timeOfDay(phase)}`, { count: round });
+}
+
+function heading({ actionId, round, phase }: Pick<Entry, 'actionId' | 'round' | 'phase'>): Entry {
+  const icon = PHASE_ICONS[timeOfDay(phase)];
   return {
-    seq,
     actionId,
     round,
     phase,
     icon,
     team: null,
-    text: titleOf(phase, round),
+    text: phaseTitle(phase, round),
     outcome: null,
     heading: true,
-    secret: false,
   };
 }
 
-function entry(game: Game, { seq, actionId, round, phase }: GameEvent, fact: Fact & Line): LogEntry {
-  return { seq, actionId, round, phase, heading: false, secret: !fact.open, ...lineView(game, fact) };
+function entry(
+  game: Game,
+  viewer: Viewer,
+  { actionId, round, phase }: GameEvent,
+  line: Line | null,
+): Entry[] {
+  return linesFor(game, viewer, [line]).map((shown) => ({
+    actionId,
+    round,
+    phase,
+    heading: false,
+    ...shown,
+  }));
+}
+
+/** An event's number counts the secret ones before it, so only the moderator gets it. */
+function numbered(viewer: Viewer, entries: Entry[]): LogEntry[] {
+  return entries.map((shown, index) => ({
+    ...shown,
+    index,
+    actionId: viewer === 'moderator' ? shown.actionId : null,
+  }));
+}
+
+/** An attack is told again with its result, so a story needs only that. */
+function resultLine(game: Game, fact: Fact): Line | null {
+  return fact.kind === 'attacked' || fact.kind === 'answered' ? null : lineOf(game, fact);
 }
 
 /** Oldest first. Rewinding to a heading returns to the end of the phase before it. */
-export function logOf(game: Game): LogEntry[] {
-  const log = [heading({ seq: -1, actionId: game.events[0]?.actionId ?? null, round: 1, phase: 'night' })];
-  for (const event of game.events) {
+export function logFor(game: Game, viewer: Viewer): LogEntry[] {
+  const entries = game.events.flatMap((event) => {
     const { fact } = event;
-    if (fact.kind === 'stage' && fact.stage !== 'talk' && fact.stage !== 'dusk') log.push(heading(event));
-    else if (hasWords(fact) && (fact.kind !== 'attacked' || fact.attack.night))
-      log.push(entry(game, event, fact));
-  }
-  return log;
+    if (fact.kind === 'stage') return fact.stage === 'talk' || fact.stage === 'dusk' ? [] : heading(event);
+    return fact.kind === 'attacked' && !fact.attack.night
+      ? []
+      : entry(game, viewer, event, lineOf(game, fact));
+  });
+  return numbered(viewer, [
+    heading({ actionId: game.events[0]?.actionId ?? null, round: 1, phase: 'night' }),
+    ...entries,
+  ]);
 }
 
-export function storyOf(game: Game, seat: number): LogEntry[] {
-  return game.events.flatMap((event) =>
-    isResult(event.fact) && mentions(event.fact.text, seat) ? entry(game, event, event.fact) : [],
-  );
+/** The results that name this player. */
+export function storyFor(game: Game, viewer: Viewer, player: PlayerId): LogEntry[] {
+  const entries = game.events.flatMap((event) => {
+    const line = resultLine(game, event.fact);
+    return line?.text.some((sentence) => mentions(sentence, player)) ? entry(game, viewer, event, line) : [];
+  });
+  return numbered(viewer, entries);
 }
 
-/** What happened, night by night, without the moderator's own notes. */
+/** What happened, night by night, with every secret, but without the moderator's own notes. */
 export function recapOf(game: Game): RecapChapter[] {
   const chapters: RecapChapter[] = [];
   for (const { fact, round, phase: part } of game.events) {
-    if (!isResult(fact) || fact.kind === 'note' || fact.kind === 'ended') continue;
+    const [line] = linesFor(game, 'moderator', [resultLine(game, fact)]);
+    if (!line || fact.kind === 'note' || fact.kind === 'ended') continue;
     const phase = part === 'day' ? 'day' : 'night';
-    const title = titleOf(phase, round);
-    if (chapters.at(-1)?.title !== title) chapters.push({ title, phase, lines: [] });
-    chapters.at(-1)?.lines.push(lineView(game, fact));
+    const last = chapters.at(-1);
+    if (last?.round === round && last.phase === phase) last.lines.push(line);
+    else chapters.push({ title: phaseTitle(phase, round), round, phase, lines: [line] });
   }
   return chapters;
 }
 
-function foretold(game: Game, fact: Fact): Line[] {
-  if (fact.kind !== 'asked') return isResult(fact) && fact.kind !== 'ended' ? [fact] : [];
-  const { seat, roleId } = fact.task;
-  return [{ text: `${actor({ self: seat, role: roleOf(game.roles, roleId) })} gets a choice.`, roleId }];
+function foretold(game: Game, fact: Fact): Line | null {
+  if (fact.kind !== 'asked') return fact.kind === 'ended' ? null : resultLine(game, fact);
+  const { by, roleId } = fact.task.cause;
+  return { text: [privately('event.getsChoice', { actor: by, role: roleId })], roleId };
 }
 
+/** For the moderator alone. */
 export function forecast(game: Game, command: Command): Forecast {
   const { game: after, refusal } = play(game, command, game.setup.startedAt);
-  const facts = after.events.slice(game.events.length).map(({ fact }) => fact);
-  return {
-    refusal,
-    lines: facts.flatMap((fact) => foretold(after, fact)).map((line) => lineView(after, line)),
-    ending: endingAhead(after),
-  };
+  const lines = after.events.slice(game.events.length).map(({ fact }) => foretold(after, fact));
+  return { refusal, lines: linesFor(after, 'moderator', lines), ending: endingAhead(after) };
 }
 
 /** At dawn the win check waits for Confirm, so a correction made then is judged one step on. */
-function endingAhead(game: Game): string | null {
-  const table = openTable(game);
-  const prompt = openPrompt(table);
-  const confirm = prompt?.kind === 'dawn' && { type: 'answer' as const, promptId: promptId(table, prompt) };
+function endingAhead(game: Game): Phrase | null {
+  const prompt = openPrompt(openContext(game));
+  const confirm = prompt?.step.kind === 'dawn' && {
+    type: 'answer' as const,
+    promptId: promptId(game, prompt),
+  };
   const { state } = confirm ? play(game, confirm, game.setup.startedAt).game : game;
-  return state.stage === 'over' ? headlineOf(state.wins) : null;
+  return state.stage === 'over' ? phraseOf(game, titleOf(game, state.wins)) : null;
 }

@@ -1,28 +1,45 @@
+import type { Role } from '../../data/types';
 import type { Game } from '../game/history';
-import type { GameSummary } from '../game/record';
+import { headlineOf, winnerOf } from '../game/narration/endings';
+import { playerOf } from '../game/players';
+import type { GameSummary, Winner } from '../game/record';
 import { PHASE_OF } from '../game/state';
-import { headlineOf } from '../game/winning';
-import { winnerOf } from './ending';
+import { soloRoleOf } from '../game/winning';
+import type { Phrase } from '../messages/phrase';
 
-export function summarize({ state, events, rulebook }: Game): GameSummary {
-  const over = state.stage === 'over';
+export function summarize(game: Game): GameSummary {
+  const { state, events, rulebook } = game;
   const statuses = Object.entries({
     targeted: state.attacks.map((attack) => attack.target),
-    protected: state.marks.filter((mark) => rulebook.marks.get(mark.kind)?.protects).map((mark) => mark.seat),
+    protected: state.marks
+      .filter((mark) => rulebook.marks.get(mark.kind)?.protects)
+      .map((mark) => mark.bearer),
     accused: [state.today.accused],
   });
   return {
     phase: PHASE_OF[state.stage],
     round: state.round,
     stepIndex: state.answers,
-    winner: winnerOf(state),
-    headline: over ? headlineOf(state.wins) : null,
-    endedAt: over ? (events.at(-1)?.createdAt ?? null) : null,
-    players: state.seats.map((player, seat) => ({
-      name: player.name,
-      roleId: player.dealtRoleId && player.roleId,
-      alive: player.life === 'alive',
-      statuses: statuses.filter(([, seats]) => seats.includes(seat)).map(([status]) => status),
-    })),
+    winner: winnerOf(state.wins),
+    winnerRoleId: soloRoleOf(state.wins?.[0]),
+    endedAt: state.stage === 'over' ? (events.at(-1)?.createdAt ?? null) : null,
+    players: state.chairs.map((id) => {
+      const { name, photoId, cardCode, personId, dealtRoleId, roleId, life } = playerOf(game, id);
+      return {
+        id,
+        name,
+        photoId,
+        cardCode,
+        personId,
+        roleId: dealtRoleId && roleId,
+        alive: life === 'alive',
+        statuses: statuses.filter(([, players]) => players.includes(id)).map(([status]) => status),
+      };
+    }),
   };
+}
+
+/** "The village wins", for a list that holds no more of a finished game than this. */
+export function listedHeadline(winner: Winner | null, soloRole: Role | undefined): Phrase {
+  return { key: headlineOf(winner, soloRole).key, ...(soloRole && { args: { role: soloRole } }) };
 }

@@ -1,101 +1,138 @@
 import { roleOf } from '../../data/catalog';
-import { pickingOffers, tapSeat } from '../game/drafting';
-import type { Game } from '../game/history';
-import { withNames } from '../game/phrases';
-import type { Table } from '../game/powers';
-import { diedTonight } from '../game/prompts/dawn';
-import type { Prompt } from '../game/prompts/prompt';
-import type { GameSetup } from '../game/record';
+import { markContext, type GameContext, type GameSnapshot } from '../game/context';
+import { isRefusal, pickingOffers, tapPlayer } from '../game/drafting';
+import { phraseOf } from '../game/naming';
+import { diedTonight, playerOf } from '../game/players';
+import type { GameSetup, PlayerId } from '../game/record';
+import type { Player } from '../game/state';
 import { now } from '../game/time';
-import type { Badge, TileView } from './types';
+import type { Message, PlainKey } from '../messages/message';
+import { paragraph } from '../messages/phrase';
+import { mayKnow, type Viewer } from './audience';
+import type { ShownStep } from './prompt';
+import type { Badge, BoardView, TileView } from './types';
 
-function badgesBySeat(table: Table): Badge[][] {
-  const { state, roles, rulebook } = table;
-  const badges = state.seats.map((): Badge[] => []);
-  for (const { target, text, night } of state.attacks) {
-    const explanation = withNames(state, text);
-    if (night)
-      badges[target]?.push({
-        kind: 'targeted',
-        icon: 'crosshairs',
-        team: 'werewolf',
-        label: 'Targeted',
-        explanation,
-        secret: true,
-      });
-  }
-  for (const mark of state.marks) {
-    const badge = rulebook.marks.get(mark.kind)?.badge;
-    if (!badge) continue;
-    const role = roleOf(roles, mark.roleId);
-    badges[mark.seat]?.push({
+interface BadgeSource extends Omit<Badge, 'label' | 'explanation'> {
+  bearer: PlayerId;
+  label: PlainKey;
+  explanation: Message;
+}
+
+function badgeSources(game: GameContext, viewer: Viewer): BadgeSource[] {
+  const { attacks, marks } = game.state;
+  const targeted = attacks
+    .filter(({ night }) => night)
+    .map(({ target, deed }): BadgeSource => ({
+      kind: 'targeted',
+      bearer: target,
+      icon: 'crosshairs',
+      team: 'werewolf',
+      label: 'mark.targeted',
+      explanation: deed,
+    }));
+  const marked = marks.flatMap((mark): BadgeSource | [] => {
+    const badge = game.rulebook.marks.get(mark.kind)?.badge;
+    // Even a public mark is a secret until the dawn that announces it.
+    if (!badge || (viewer !== 'moderator' && mark.made === now(game))) return [];
+    const maker = markContext(game, mark);
+    const explanation = badge.explain(maker);
+    const team = mayKnow('table', explanation) ? null : maker.role.team;
+    return {
       kind: mark.kind,
-      icon: badge.icon ?? role.icon,
-      team: badge.open ? null : role.team,
+      bearer: mark.bearer,
+      icon: badge.icon ?? maker.role.icon,
+      team,
       label: badge.label,
-      explanation: withNames(state, badge.explain({ table, self: mark.by, role, mark })),
-      // Even a public mark is a secret until the dawn that announces it.
-      secret: !badge.open || mark.made === now(table),
-    });
-  }
-  return badges.map(mergeAlike);
+      explanation,
+    };
+  });
+  return [...targeted, ...marked].filter(({ explanation }) => mayKnow(viewer, explanation));
 }
 
 /** One badge of each kind, which explains all of them. */
-function mergeAlike(badges: Badge[]): Badge[] {
-  if (badges.length < 2) return badges;
-  const byKind = new Map<string, Badge>();
-  for (const badge of badges) {
-    const first = byKind.get(badge.kind);
-    byKind.set(
-      badge.kind,
-      first ? { ...first, explanation: `${first.explanation} ${badge.explanation}` } : badge,
-    );
-  }
-  return [...byKind.values()];
+function badgesOf(game: GameSnapshot, sources: readonly BadgeSource[]): Badge[] {
+  return sources
+    .filter((source) => source === sources.find(({ kind }) => kind === source.kind))
+    .map(({ kind, icon, team, label }) => {
+      const reasons = sources.filter((source) => source.kind === kind).map(({ explanation }) => explanation);
+      const distinct = reasons.filter((reason) => reason === reasons.find((other) => isAlike(reason, other)));
+      return {
+        kind,
+        icon,
+        team,
+        label: { key: label },
+        explanation: paragraph(distinct.map((reason) => phraseOf(game, reason))),
+      };
+    });
 }
 
-function isSameBadge(a: Badge, b: Badge | undefined): boolean {
-  return a.explanation === b?.explanation && a.secret === b.secret;
+/** The dead were never announced with their marks, and the order of marks would tell who made them. */
+function asAnnounced(sources: BadgeSource[], life: Player['life']): BadgeSource[] {
+  return life === 'alive' ? sources.sort((a, b) => (a.kind < b.kind ? -1 : 1)) : [];
 }
 
-function isSameTile(a: TileView, b: TileView): boolean {
-  const sameBadges =
-    a.badges.length === b.badges.length &&
-    a.badges.every((badge, index) => isSameBadge(badge, b.badges[index]));
-  return (
-    sameBadges && (Object.keys(a) as (keyof TileView)[]).every((key) => key === 'badges' || a[key] === b[key])
-  );
+function isAlike(a: unknown, b: unknown): boolean {
+  if (a === b) return true;
+  if (typeof a !== 'object' || typeof b !== 'object' || !a || !b) return false;
+  const keys = Object.keys(a) as (keyof typeof a)[];
+  return keys.length === Object.keys(b).length && keys.every((key) => isAlike(a[key], b[key]));
 }
 
-const lastTiles = new WeakMap<GameSetup, TileView[]>();
+type HeldCard = Pick<TileView, 'role' | 'team' | 'wolf' | 'dealtRole' | 'gainedRoles'>;
 
-export function tileViews(game: Game, table: Table, prompt: Prompt | null): TileView[] {
-  const { state, setup, draft } = game;
-  const badges = badgesBySeat(table);
-  const unannounced = diedTonight(table);
-  const picking = prompt && pickingOffers(prompt, draft).some((offer) => !offer.countsHands) ? prompt : null;
-  const previous = lastTiles.get(setup);
-  const tiles = state.seats.map((player, seat) => {
-    const known = player.dealtRoleId !== null;
-    const tapped = picking && tapSeat(picking, draft, seat);
+const FACE_DOWN: HeldCard = { role: null, team: null, wolf: false, dealtRole: null, gainedRoles: [] };
+
+function faceUp({ roles }: GameSnapshot, { roleId, dealtRoleId, team, wolf, gained }: Player): HeldCard {
+  if (dealtRoleId === null) return FACE_DOWN;
+  const dealtRole = dealtRoleId === roleId ? null : roleOf(roles, dealtRoleId);
+  return {
+    role: roleOf(roles, roleId),
+    team,
+    wolf,
+    dealtRole,
+    gainedRoles: gained.map((id) => roleOf(roles, id)),
+  };
+}
+
+const lastTiles = {
+  moderator: new WeakMap<GameSetup, TileView[]>(),
+  table: new WeakMap<GameSetup, TileView[]>(),
+};
+
+export function tileViews(
+  game: GameContext,
+  viewer: BoardView['viewer'],
+  step: ShownStep | null,
+): TileView[] {
+  const { state, setup } = game;
+  const seesAll = viewer === 'moderator';
+  const sources = badgeSources(game, viewer);
+  const picking =
+    step && pickingOffers(step.prompt, step.draft).some((offer) => !offer.countsHands) ? step : null;
+  const previous = lastTiles[viewer].get(setup);
+  const tiles = state.chairs.map((id, chair) => {
+    const player = playerOf(game, id);
+    const unannounced = diedTonight(game, player);
+    const life = unannounced && !seesAll ? 'alive' : player.life;
+    const own = sources.filter(({ bearer }) => bearer === id);
+    const tapped = picking && tapPlayer(picking.prompt, picking.draft, id);
     const tile: TileView = {
-      seat,
+      id,
+      seat: chair + 1,
       name: player.name,
-      photoId: setup.seats[seat]?.photoId ?? null,
-      role: known ? roleOf(game.roles, player.roleId) : null,
-      team: known ? player.team : null,
-      life: player.life,
-      unannounced: unannounced.includes(seat),
-      badges: badges[seat] ?? [],
-      accused: state.today.accused === seat,
-      awake: prompt?.awake?.includes(seat) === true,
-      picked: picking !== null && draft.seats.includes(seat),
-      barred: typeof tapped === 'string' ? withNames(state, tapped) : null,
+      photoId: player.photoId,
+      ...(seesAll ? faceUp(game, player) : FACE_DOWN),
+      life,
+      unannounced: unannounced && seesAll,
+      badges: badgesOf(game, seesAll ? own : asAnnounced(own, life)),
+      accused: state.today.accused === id,
+      awake: step?.prompt.awake?.includes(id) === true,
+      picked: picking?.draft.players.includes(id) === true,
+      barred: tapped && isRefusal(tapped) && mayKnow(viewer, tapped) ? phraseOf(game, tapped) : null,
     };
-    const old = previous?.[seat];
-    return old && isSameTile(old, tile) ? old : tile;
+    const old = previous?.[chair];
+    return old && isAlike(old, tile) ? old : tile;
   });
-  lastTiles.set(setup, tiles);
+  lastTiles[viewer].set(setup, tiles);
   return tiles;
 }

@@ -1,29 +1,34 @@
-// What the screens draw. All text is final, with names filled in.
+// What the screens draw. A view holds only what its viewer may know, so a screen can't show a secret by mistake.
+// A field marked "Secret" is null, false or empty in the table's view.
 import type { Role, Team } from '../../data/types';
-import type { Signal } from '../game/facts';
-import type { PromptKind } from '../game/prompts/prompt';
-import type { Phase, Winner } from '../game/record';
+import type { Identity, PromptKind, Win } from '../game/facts';
+import type { VoteCount } from '../game/powers';
+import type { RoleCount } from '../game/prompts/opening';
+import type { Phase, PlayerId, Winner } from '../game/record';
+import type { Signal } from '../game/signals';
+import type { Player } from '../game/state';
+import type { Phrase } from '../messages/phrase';
 
-/** A line that only the moderator may see. */
-export interface SecretLine {
+export interface LineView {
   icon: string;
   team: Team | null;
-  text: string;
+  text: Phrase;
   /** A short verdict to set in bold after the text: "Cy lives." */
-  outcome: string | null;
+  outcome: Phrase | null;
 }
 
 export interface Badge {
   kind: string;
   icon: string;
+  /** Null for a mark that the table knows of, or will at dawn. */
   team: Team | null;
-  label: string;
-  explanation: string;
-  /** Gone while secrets are hidden. */
-  secret: boolean;
+  label: Phrase;
+  explanation: Phrase;
 }
 
 export interface TileView {
+  id: PlayerId;
+  /** Where the player sits now, counting clockwise from 1. */
   seat: number;
   name: string;
   photoId: string | null;
@@ -31,61 +36,78 @@ export interface TileView {
   role: Role | null;
   /** Secret. The side that the player is on now. */
   team: Team | null;
-  life: 'alive' | 'dead' | 'left';
-  /** Secret. Died tonight, and the table has not been told yet. */
+  /** Secret. Counts as a wolf now. */
+  wolf: boolean;
+  /** Secret. The card as dealt, when the player now holds another. */
+  dealtRole: Role | null;
+  /** Secret. Roles whose abilities the player has gained. */
+  gainedRoles: Role[];
+  life: Player['life'];
+  /** Secret. Died tonight, and is alive as far as the table knows. */
   unannounced: boolean;
   badges: Badge[];
   accused: boolean;
   /** Secret. Has their eyes open for this prompt. */
   awake: boolean;
-  /** Secret unless the prompt's chosen option is public. */
   picked: boolean;
-  /** Secret. Why the open pick can't take this seat. */
-  barred: string | null;
+  /** Secret. Why the open pick can't take this player. */
+  barred: Phrase | null;
 }
 
 export interface OptionView {
   id: string;
-  label: string;
+  label: Phrase;
   icon: string | null;
-  /** Choosing it opens a pick of seats or a tally; otherwise it is a whole answer. */
+  /** Choosing it opens a pick of players or a tally; otherwise it is a whole answer. */
   needsInput: boolean;
   chosen: boolean;
   /** Why it can't be chosen now. */
-  barred: string | null;
-  /** Its label gives a role away. */
-  secret: boolean;
+  barred: Phrase | null;
 }
 
-export type { PromptKind, Signal };
-
-export interface TallyView {
+export interface TallyView extends VoteCount {
   hands: number;
   maxHands: number;
-  /** Secret. Players whose own hand changes the count; `tapSeat` toggles one. */
-  watched: { seat: number; question: string; raised: boolean }[];
-  /** Secret, as they include the weight of hidden roles. */
-  votesFor: number;
-  votesAgainst: number;
+  /** The raised hands that have been named; `tapPlayer` toggles one. */
+  voters: PlayerId[];
+  /** Secret. Players whose own hand changes the count. */
+  watched: { id: PlayerId; question: Phrase; raised: boolean }[];
   eliminates: boolean;
+}
+
+export interface SignalView {
+  to: PlayerId;
+  signal: Signal;
+}
+
+/** A signal as the moderator gives it by hand. */
+export interface GestureView {
+  icon: string;
+  /** "Thumbs up" */
+  gesture: Phrase;
+  /** "Ann seems to be a wolf." It may say more than the player is to learn. */
+  meaning: Phrase;
 }
 
 export interface PromptView {
   id: string;
-  kind: PromptKind;
-  /** The role being called; with `title`, `icon` and `say`, it names that role. */
+  /** `withheld` stands in the table's view for every step that it may not see. It can't be answered. */
+  kind: PromptKind | 'withheld';
   role: Role | null;
-  title: string;
+  title: Phrase;
   icon: string;
   /** Among tonight's calls. */
   progress: { step: number; of: number } | null;
   /** Sentences to read aloud. */
-  say: string[];
+  say: Phrase[];
   /** To read once the choice is made: "Seer, close your eyes." */
-  sayAfter: string | null;
-  secrets: SecretLine[];
-  /** Secret. Follows the draft, so it shows before the answer is confirmed. */
-  signals: Signal[];
+  sayAfter: Phrase | null;
+  /** The table's view has at most a reminder to peek. */
+  notes: LineView[];
+  /** Secret. What players are to be shown. It follows the draft, so it is there before the answer is confirmed. */
+  signals: SignalView[];
+  /** Secret. */
+  gestures: GestureView[];
   /** Empty when the prompt is a plain pick, or needs only Next. */
   options: OptionView[];
   /** Present while tapping a tile picks it. At night the first tap also chooses the option that fits. */
@@ -93,12 +115,12 @@ export interface PromptView {
   tally: TallyView | null;
   /** Secret. Nobody wakes for this call. */
   pretend: boolean;
-  /** Secret. Nobody can act: taps are taken as usual and change nothing. `secrets` suggests a pause. */
+  /** Secret. Nobody can act: taps are taken as usual and change nothing. `notes` suggests a pause. */
   decoy: boolean;
   /** The label of a plain `answer`: "Next", "No choice", "Confirm", "Accuse Ann", "End day". */
-  confirmLabel: string;
-  /** Why a plain `answer` would be refused: "Pick one more player." */
-  unfinished: string | null;
+  confirmLabel: Phrase;
+  /** Why a plain `answer` would be refused: "Pick 1 more player." */
+  unfinished: Phrase | null;
 }
 
 export interface DayView {
@@ -107,91 +129,99 @@ export interface DayView {
   /** Verdicts to eliminate so far today. */
   eliminations: number;
   /** Secret. */
-  eliminationsLeft: number;
-  /** Public: "Cy is silenced." */
-  notices: string[];
+  eliminationsLeft: number | null;
+  /** Today's accusations, in order. */
+  accusations: readonly PlayerId[];
+  /** "Cy may not speak, accuse or vote today." */
+  notices: Phrase[];
   /** The longest that a role lets the discussion clock be. */
   clockLimitMs: number | null;
 }
 
 export interface WinView {
-  title: string;
-  reason: string;
+  winner: Win['winner'];
+  title: Phrase;
+  reason: Phrase;
   icon: string;
   team: Team;
-  seats: number[];
+  players: PlayerId[];
 }
 
 export interface EndingView {
   /** Null when the moderator ended the game early. */
   winner: Winner | null;
-  headline: string;
+  headline: Phrase;
   /** The last deaths and the result, to read aloud. */
-  say: string[];
+  say: Phrase[];
   /** The wins that ended the game, then those banked along the way. */
   wins: WinView[];
 }
 
+/** A player whom the table knows to be out, with as much of their card as the house rule shows. */
+export interface Grave {
+  id: PlayerId;
+  name: string;
+  life: Player['life'];
+  round: number;
+  phase: 'night' | 'day';
+  role: Role | null;
+  team: Team | null;
+}
+
 export interface BoardView {
+  viewer: 'moderator' | 'table';
   phase: Phase;
   round: number;
   alive: number;
-  /** A tile that a command left unchanged keeps its identity, for `memo`. */
+  /** In seat order. A tile that a command left unchanged keeps its identity, for `memo`. */
   tiles: TileView[];
   /** Null once the game is over. */
   prompt: PromptView | null;
   day: DayView | null;
+  /** Secret, since a wrong tap may have caused it. */
   ending: EndingView | null;
+  /** For the table, send `undo` with `publicOnly`. */
   canUndo: boolean;
+  /** Oldest first, and by seat within a night or a day. The same for every viewer. */
+  graveyard: Grave[];
+  /** The cards that the opening named, less those revealed since. The same for every viewer. */
+  rolesInPlay: RoleCount[];
 }
 
-export interface LogEntry extends SecretLine {
-  seq: number;
-  /** For `rewind`; null when there is no earlier moment. */
+/** What one player knows, beyond the table's view. */
+export interface PlayerView {
+  id: PlayerId;
+  /** Who they believe they are. Null until a roll call has found their card. */
+  identity: Identity | null;
+  /** Each call at which they opened their eyes, and who else did. */
+  wakings: { round: number; roleId: string; call: string | null; others: PlayerId[] }[];
+  /** What they were shown, oldest first, and at which role's call. */
+  told: { round: number; roleId: string | null; signal: Signal }[];
+}
+
+export interface LogEntry extends LineView {
+  /** The entry's place in this viewer's list. */
+  index: number;
+  /** Secret. For `rewind`; null when there is no earlier moment. */
   actionId: number | null;
   round: number;
   phase: Phase;
   /** The start of a phase: "Night 2". */
   heading: boolean;
-  /** The table has not heard this. */
-  secret: boolean;
-}
-
-/** For a player's sheet and "Who's who". */
-export interface PlayerView {
-  tile: TileView;
-  /** The card as dealt, when the player now holds another. */
-  dealtRole: Role | null;
-  /** Roles whose abilities the player has gained. */
-  gainedRoles: Role[];
 }
 
 export interface RecapChapter {
   /** "Night 2" */
-  title: string;
+  title: Phrase;
+  round: number;
   phase: 'night' | 'day';
-  lines: SecretLine[];
+  lines: LineView[];
 }
 
 /** What a command would do, to show before it is confirmed. */
 export interface Forecast {
-  refusal: string | null;
-  lines: SecretLine[];
+  refusal: Phrase | null;
+  lines: LineView[];
   /** The headline, when it would end the game. */
-  ending: string | null;
-}
-
-/** A role's part in the night, for the role guide. */
-export interface RoleScript {
-  /** "Every night, with the pack" */
-  wakes: string;
-  /** Its night calls, then what the board asks about it. `say` is null where no set words are read. */
-  calls: { say: string | null; signal: string }[];
-}
-
-export interface NightOrderEntry {
-  roleId: string;
-  /** "Werewolves" */
-  title: string;
-  firstNightOnly: boolean;
+  ending: Phrase | null;
 }

@@ -2,9 +2,10 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Appear, Icon, IconButton, Row, Text } from '../../components/kit';
 import { ClockPill } from '../../components/timer';
+import { phaseTitle } from '../../engine';
 import type { Phase } from '../../engine/game/record';
-import { counted } from '../../engine/wording';
 import { useSaving } from '../../services/storage/saveQueue';
+import { t, words } from '../../services/words';
 import { openSheet } from '../../stores/board';
 import { colors, space } from '../../theme';
 import { lookOf } from './phases';
@@ -23,7 +24,7 @@ interface Props {
 /** Its height never changes, or the seats would move. */
 const PhaseBanner = memo(function PhaseBanner({ phase, round, alive, votes, narrow }: Props): ReactElement {
   const unsaved = useSaving((saving) => saving.unsaved);
-  const { name, icon } = lookOf(phase);
+  const { icon } = lookOf(phase);
   return (
     <Row gap={space.xs} style={styles.banner}>
       {!narrow && (
@@ -39,16 +40,16 @@ const PhaseBanner = memo(function PhaseBanner({ phase, round, alive, votes, narr
           maxFontSizeMultiplier={1.1}
           style={unsaved && styles.squeezed}
         >
-          {name} {round}
+          {words(phaseTitle(phase, round))}
         </Text>
         <Text variant="caption" numberOfLines={1} adjustsFontSizeToFit maxFontSizeMultiplier={1.2}>
-          {alive} alive{votes === undefined ? '' : ` · ${counted(votes, 'vote')}`}
+          {votes === undefined ? t('board.alive', { alive }) : t('board.aliveAndVotes', { alive, votes })}
         </Text>
         {unsaved && (
           <Row role="status" gap={space.xs}>
             <Icon name="content-save-alert" size={13} color={colors.red} />
             <Text variant="tiny" color={colors.red} maxFontSizeMultiplier={1.1}>
-              Unsaved
+              {t('board.unsaved')}
             </Text>
           </Row>
         )}
@@ -56,7 +57,7 @@ const PhaseBanner = memo(function PhaseBanner({ phase, round, alive, votes, narr
       <ClockPill />
       <SecretsButton />
       {!narrow && <LogButton />}
-      <IconButton icon="dots-vertical" label="Game menu" onPress={() => openSheet({ kind: 'menu' })} />
+      <IconButton icon="dots-vertical" label={t('board.menu')} onPress={() => openSheet({ kind: 'menu' })} />
     </Row>
   );
 });
@@ -67,7 +68,7 @@ export function Banner({ narrow }: Pick<Props, 'narrow'>): ReactElement {
 }
 
 export function LogButton(): ReactElement {
-  return <IconButton icon="script-text" label="Game log" onPress={() => openSheet({ kind: 'log' })} />;
+  return <IconButton icon="script-text" label={t('board.log')} onPress={() => openSheet({ kind: 'log' })} />;
 }
 
 const styles = StyleSheet.create({

@@ -10,7 +10,7 @@ import { GameOver } from './over/GameOver';
 import { lookOf } from './phases';
 import { BoardSheets } from './sheets/BoardSheets';
 import { useShownBoard } from './useShownBoard';
-import { useTableManners } from './useTableManners';
+import { useInGameDeviceEffects } from './useInGameDeviceEffects';
 
 export function BoardScreen(): ReactElement {
   const game = useLiveGame((live) => live.game);
@@ -19,7 +19,7 @@ export function BoardScreen(): ReactElement {
 
 function OpenGame({ game }: { game: Game }): ReactElement {
   const board = useShownBoard();
-  useTableManners(board.phase);
+  useInGameDeviceEffects(board.phase);
   useEffect(() => closeSheets, []);
   return (
     <>

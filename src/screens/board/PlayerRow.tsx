@@ -2,11 +2,10 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Row, Tag, Tap, Text, textRoom } from '../../components/kit';
 import { Face } from '../../components/players/Face';
-import { TEAM_NAMES } from '../../data/catalog';
 import type { TileView } from '../../engine/view/types';
+import { roleName, t } from '../../services/words';
 import { colors, space } from '../../theme';
 import { tintOf } from './StoryLine';
-import { LIFE_NAMES } from './table/tileLabel';
 
 export const PLAYER_ROW_HEIGHT = 60;
 const FACE = 40;
@@ -22,17 +21,19 @@ interface Props {
 export function PlayerRow({ tile, note, won, onPress }: Props): ReactElement {
   const { seat, name, role, team, life } = tile;
   const standing = [
-    role?.name,
-    team && team !== role?.team && `Side: ${TEAM_NAMES[team]}`,
-    life !== 'alive' && LIFE_NAMES[life],
+    role && roleName(role),
+    team && team !== role?.team && t('board.side', { team: t(`team.${team}`) }),
+    life !== 'alive' && t(`board.life.${life}`),
   ].filter(Boolean);
   return (
     <View style={styles.row}>
       <View style={[styles.face, life !== 'alive' && styles.faded]}>
-        <Face name={name} seat={seat} photoId={tile.photoId} size={FACE} />
+        <Face name={name} seat={seat - 1} photoId={tile.photoId} size={FACE} />
       </View>
       <Tap
-        aria-label={[name, `seat ${seat + 1}`, ...standing, note, won && 'won'].filter(Boolean).join(', ')}
+        aria-label={[name, t('board.tile.seat', { seat }), ...standing, note, won && t('board.tile.won')]
+          .filter(Boolean)
+          .join(', ')}
         onPress={onPress}
         style={styles.target}
       >
@@ -42,7 +43,7 @@ export function PlayerRow({ tile, note, won, onPress }: Props): ReactElement {
               {name}
             </Text>
             <Text variant="caption">
-              Seat {seat + 1}
+              {t('board.seat', { seat })}
               {standing.length > 0 && (
                 <Text variant="label" color={team ? tintOf(team) : colors.muted}>
                   {'  '}
@@ -56,7 +57,7 @@ export function PlayerRow({ tile, note, won, onPress }: Props): ReactElement {
               </Text>
             ) : null}
           </View>
-          {won && <Tag icon="trophy" label="Won" color={colors.cream} />}
+          {won && <Tag icon="trophy" label={t('board.won')} color={colors.cream} />}
         </Row>
 
         {role && <Icon name={role.icon} size={24} color={tintOf(team)} />}

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { IconButton } from '../../components/kit';
+import { t } from '../../services/words';
 import { hideSecrets, useBoard } from '../../stores/board';
 
 const HOLD_MS = 300;
@@ -10,8 +11,8 @@ export function SecretsButton(): ReactElement {
   return (
     <IconButton
       icon={hidden ? 'eye-lock' : 'eye-off-outline'}
-      label={hidden ? 'Show secrets' : 'Hide secrets'}
-      accessibilityHint={hidden ? 'Hold to peek' : undefined}
+      label={hidden ? t('board.showSecrets') : t('board.hideSecrets')}
+      accessibilityHint={hidden ? t('board.holdToPeek') : undefined}
       active={hidden}
       delayLongPress={HOLD_MS}
       onPress={() => hideSecrets(!hidden)}

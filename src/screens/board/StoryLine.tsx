@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Icon, Row, Text } from '../../components/kit';
 import type { Team } from '../../data/types';
-import type { SecretLine } from '../../engine/view/types';
+import type { LineView } from '../../engine/view/types';
+import { words } from '../../services/words';
 import { colors, fonts, maxTextScale, teamColors } from '../../theme';
 
 export function tintOf(team: Team | null): string {
@@ -12,23 +13,23 @@ export function tintOf(team: Team | null): string {
 /** Keeps the lesser lines of a step card from outgrowing its speech. */
 export const SMALL_PRINT = { maxFontSizeMultiplier: maxTextScale.control };
 
-export function LineText({ line, small }: { line: SecretLine; small?: boolean }): ReactElement {
+export function LineText({ line, small }: { line: LineView; small?: boolean }): ReactElement {
   const size = small && styles.small;
   const limit = small && SMALL_PRINT;
   return (
     <Text {...limit} style={[styles.text, size]}>
-      {line.text}
+      {words(line.text)}
       {line.outcome ? (
         <Text {...limit} style={[styles.outcome, size]}>
           {' '}
-          {line.outcome}
+          {words(line.outcome)}
         </Text>
       ) : null}
     </Text>
   );
 }
 
-export function StoryLine({ line }: { line: SecretLine }): ReactElement {
+export function StoryLine({ line }: { line: LineView }): ReactElement {
   return (
     <Row gap={10} style={styles.row}>
       <Icon name={line.icon} color={tintOf(line.team)} />

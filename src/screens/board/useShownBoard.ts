@@ -1,16 +1,12 @@
-import type { Game } from '../../engine';
-import { remembered } from '../../engine/memo';
-import { isVeiled, useBoard } from '../../stores/board';
+import { viewFor } from '../../engine';
+import type { BoardView } from '../../engine/view/types';
+import { useBoard, viewerOf } from '../../stores/board';
 import { useLiveGame } from '../../stores/liveGame';
-import { shownBoard, type ShownBoard } from './veil';
-
-const openBoards = new WeakMap<Game, ShownBoard>();
-const veiledBoards = new WeakMap<Game, ShownBoard>();
 
 /** Each part that follows the game reads it here, so that a tap redraws nothing around them. */
-export function useShownBoard(): ShownBoard {
+export function useShownBoard(): BoardView {
   const game = useLiveGame((live) => live.game);
-  const veiled = useBoard(isVeiled);
+  const viewer = useBoard(viewerOf);
   if (!game) throw new Error('No game is open');
-  return remembered(veiled ? veiledBoards : openBoards, game, () => shownBoard(game, veiled));
+  return viewFor(game, viewer);
 }

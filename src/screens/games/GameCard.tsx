@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
+import { phaseTitle } from '../../engine';
 import type { GameListing } from '../../services/storage/types';
-import { t } from '../../services/words';
+import { words } from '../../services/words';
 import { colors } from '../../theme';
 import { lookOf } from '../board/phases';
 import { tableCaption } from '../seating';
@@ -11,11 +12,11 @@ import { useOpenGame } from './useOpenGame';
 import { WINNERS, type Emblem } from './winners';
 
 function emblemOf({ phase, round, winner, headline }: GameListing): Emblem {
-  if (phase === 'over') {
+  if (headline) {
     const look = winner ? WINNERS[winner] : { icon: 'flag-checkered', color: colors.muted };
-    return { ...look, label: headline ?? t('games.over') };
+    return { ...look, label: words(headline) };
   }
-  return { label: t('games.phase', { phase, round }), icon: lookOf(phase).icon, color: colors.cream };
+  return { label: words(phaseTitle(phase, round)), icon: lookOf(phase).icon, color: colors.cream };
 }
 
 export function GameCard({ game, next }: { game: GameListing; next: boolean }): ReactElement {

@@ -4,7 +4,7 @@ import { cycleHouseRule, summaryOf } from '../../components/houseRules';
 import { Pill } from '../../components/kit';
 import { houseRulesFor } from '../../engine';
 import { rolesOf } from '../../engine/deck/cards';
-import { t } from '../../services/words';
+import { t, words } from '../../services/words';
 import { useSetUpCollection } from '../../stores/seating';
 import { useSettings } from '../../stores/settings';
 import { colors } from '../../theme';
@@ -22,7 +22,7 @@ export const HouseRuleChips = memo(function HouseRuleChips({
       {houseRulesFor(rolesOf(roleIds, index)).map((rule) => (
         <Pill
           key={rule}
-          label={summaryOf(rules, rule)}
+          label={words(summaryOf(rules, rule))}
           icon="swap-horizontal"
           iconColor={colors.cream}
           accessibilityHint={t('seating.houseRuleHint')}

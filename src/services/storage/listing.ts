@@ -1,14 +1,19 @@
-import type { GameListing, SavedGame } from './types';
+import type { Row } from './sqlite/database';
+import type { SavedGame } from './types';
 
-export function listingOf({ record: { setup }, summary }: SavedGame): GameListing {
+/** The cells from which a game is listed. */
+export function listingCells({ record: { setup }, summary }: SavedGame): Row {
+  const { phase, round, winner, winnerRoleId, players } = summary;
+  // A list doesn't read a game's setup, so a moderator's own role is copied out of it.
+  const winnerRole = setup.customRoles.find(({ id }) => id === winnerRoleId) ?? winnerRoleId;
   return {
     id: setup.id,
     deckName: setup.deckName,
-    playerCount: setup.seats.length,
-    phase: summary.phase,
-    round: summary.round,
-    winner: summary.winner,
-    headline: summary.headline,
+    playerCount: players.length,
+    phase,
+    round,
+    winner,
+    winnerRole: winnerRole && JSON.stringify(winnerRole),
     startedAt: setup.startedAt,
   };
 }

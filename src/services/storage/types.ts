@@ -1,5 +1,6 @@
 import type { Deck, Role } from '../../data/types';
 import type { GameRecord, GameSummary, Phase, Winner } from '../../engine/game/record';
+import type { Phrase } from '../../engine/messages/phrase';
 import type { Seating } from '../../engine/seating/types';
 
 export interface BoxEntry {
@@ -65,7 +66,8 @@ export interface GameListing {
   phase: Phase;
   round: number;
   winner: Winner | null;
-  headline: string | null;
+  /** "The village wins"; null while the game runs. */
+  headline: Phrase | null;
   startedAt: string;
 }
 

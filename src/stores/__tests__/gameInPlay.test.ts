@@ -1,8 +1,8 @@
-import { liveGame, openOnSql, restartStores } from '../../../test/storage/storeHarness';
 import { answerTo } from '../../../test/quietGame';
 import { bytesOf, columnOf } from '../../../test/storage/nodeSql';
 import { setupFor, SEVEN_ROLES } from '../../../test/storage/samples';
-import { boardView, summarize } from '../../engine';
+import { liveGame, openOnSql, restartStores } from '../../../test/storage/storeHarness';
+import { summarize, viewFor } from '../../engine';
 import { isClockEvent } from '../../engine/game/history';
 import { formatClock } from '../../engine/timer/clockText';
 import type { Preset } from '../../engine/timer/timer';
@@ -15,9 +15,9 @@ import { useTimer } from '../timer';
 const { begin, open, reopen, send } = useLiveGame.getState();
 const { start, tick, clear } = useTimer.getState();
 
-const prompt = () => boardView(liveGame()).prompt!;
-const choose = (optionId?: string, seats?: number[]) =>
-  expect(send(answerTo(liveGame(), optionId, seats))).toBeNull();
+const prompt = () => viewFor(liveGame(), 'moderator').prompt!;
+const choose = (optionId?: string, players?: number[]) =>
+  expect(send(answerTo(liveGame(), optionId, players))).toBeNull();
 const undo = () => expect(send({ type: 'undo' })).toBeNull();
 const hidden = () => useBoard.getState().hidden;
 const clockEvents = () => liveGame().events.filter(isClockEvent).length;
@@ -194,16 +194,16 @@ describe('a day clock that has run for a minute', () => {
     expect([face('day'), clockEvents()]).toEqual(['4:00 paused', 0]);
     expect(feedback.sound.play).not.toHaveBeenCalled();
     undo();
-    expect([face('day'), boardView(liveGame()).alive]).toEqual(['4:00 running', 7]);
+    expect([face('day'), viewFor(liveGame(), 'moderator').alive]).toEqual(['4:00 running', 7]);
   });
 
   it('runs out, and Undo then takes back what the moderator last did', async () => {
     await aMinuteIn();
-    send({ type: 'rename', seat: 3, name: 'Dee' });
+    send({ type: 'rename', player: 3, name: 'Dee' });
     pass(240);
     undo();
     expect([summarize(liveGame()).players[3]!.name === 'Dee', clockEvents()]).toEqual([false, 1]);
-    expect(boardView(liveGame()).canUndo).toBe(false);
+    expect(viewFor(liveGame(), 'moderator').canUndo).toBe(false);
     send({ type: 'rewind', actionId: liveGame().events.findIndex(isClockEvent) });
     expect(clockEvents()).toBe(0);
   });

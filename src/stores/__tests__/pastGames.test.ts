@@ -14,7 +14,7 @@ it('lists games a page at a time, while counting the wins of all', async () => {
   ];
   for (let number = 0; number < 50; number++) {
     useLiveGame.getState().begin(setupFor({ id: `g${number}`, roles: SEVEN_ROLES }));
-    useLiveGame.getState().send({ type: 'eliminate', seat: 0, quietly: true });
+    useLiveGame.getState().send({ type: 'eliminate', player: 0, quietly: true });
   }
   await saveNow();
 

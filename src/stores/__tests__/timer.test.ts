@@ -2,7 +2,8 @@ import { fakeFeedback } from '../../../test/fakeFeedback';
 import { answerTo, quietGameOnDay } from '../../../test/quietGame';
 import { fakeStorage } from '../../../test/storage/fakeStorage';
 import { sqliteFile } from '../../../test/storage/nodeSql';
-import { logOf, type Game } from '../../engine';
+import type { Game } from '../../engine';
+import { isClockEvent } from '../../engine/game/history';
 import { formatClock } from '../../engine/timer/clockText';
 import type { Preset } from '../../engine/timer/timer';
 import { provideServices, type Services } from '../../services';
@@ -170,9 +171,9 @@ describe('the lock-screen alarm', () => {
 describe('in a game', () => {
   const putInPlay = (game: Game) => useLiveGame.setState({ game, inPlay: game });
   const game = () => useLiveGame.getState().game!;
-  const choose = (optionId: string, seats?: number[]) =>
-    expect(useLiveGame.getState().send(answerTo(game(), optionId, seats))).toBeNull();
-  const timesRunOut = () => logOf(game()).filter(({ text }) => text.includes('clock ran out')).length;
+  const choose = (optionId: string, players?: number[]) =>
+    expect(useLiveGame.getState().send(answerTo(game(), optionId, players))).toBeNull();
+  const timesRunOut = () => game().events.filter(isClockEvent).length;
 
   beforeEach(() => putInPlay(quietGameOnDay(1)));
 

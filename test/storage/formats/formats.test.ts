@@ -1,6 +1,6 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
-import { boardView, logOf, recapOf, summarize } from '../../../src/engine';
+import { recapOf, summarize, viewFor } from '../../../src/engine';
 import { seededRandom } from '../../../src/engine/random';
 import { migrate, MIGRATIONS } from '../../../src/services/storage/sqlite/migrations';
 import { useBox } from '../../../src/stores/box';
@@ -13,6 +13,7 @@ import { useTaughtCards } from '../../../src/stores/taughtCards';
 import { bytesOf, nodeSql, rowsOf, sqliteFile } from '../nodeSql';
 import { recordOf, SEVEN_NAMES } from '../samples';
 import { liveGame, openOnSql, playToEnd, restartStores, takeToasts } from '../storeHarness';
+import { logOf } from './shown';
 
 const SAVED = readdirSync(__dirname).filter((name) => /^format-\d+\.db$/.test(name));
 const bytesIn = (name: string) => readFileSync(path.join(__dirname, name));
@@ -63,21 +64,19 @@ describe.each(SAVED)('the database saved as %s', (name) => {
       expect(players.map(({ roleId, alive }) => ({ roleId, alive: Number(alive) }))).toEqual(
         rowsOf(file, 'SELECT roleId, alive FROM players WHERE gameId = ? ORDER BY seat', [id]),
       );
-      expect(recapOf(liveGame())[0]?.title).toBe('Night 1');
+      expect(recapOf(liveGame())[0]).toMatchObject({ phase: 'night', round: 1 });
     },
   );
 
   it('resumes in the middle of night 2, and plays on to a winner', async () => {
     await openCopy();
-    expect(boardView(liveGame())).toMatchObject({
+    expect(viewFor(liveGame(), 'moderator')).toMatchObject({
       phase: 'night',
       round: 2,
       prompt: { role: { id: 'werewolf' }, pick: { picked: 1 } },
     });
-    expect(boardView(liveGame()).tiles[6]?.name).toBe('Gus 🐺');
-    expect(logOf(liveGame()).map((entry) => entry.text)).toContainEqual(
-      expect.stringContaining(`"it's not me"`),
-    );
+    expect(viewFor(liveGame(), 'moderator').tiles[6]?.name).toBe('Gus 🐺');
+    expect(logOf(liveGame())).toContainEqual(expect.stringContaining(`"it's not me"`));
 
     playToEnd(seededRandom(1));
     const finished = recordOf(liveGame());

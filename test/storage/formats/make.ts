@@ -4,7 +4,7 @@ import path from 'node:path';
 import { botAnswer, playBotGame } from '../../../scripts/playtest/bot';
 import { PLAYED_AT } from '../../../scripts/tableSetup';
 import { ROLES } from '../../../src/data/catalog';
-import { boardView, play, startGame, type Command, type Game } from '../../../src/engine';
+import { play, startGame, viewFor, type Command, type Game } from '../../../src/engine';
 import { seededRandom } from '../../../src/engine/random';
 import { newSeating } from '../../../src/engine/seating/deal';
 import { MIGRATIONS } from '../../../src/services/storage/sqlite/migrations';
@@ -24,13 +24,17 @@ function midNightGame(): Game {
     const played = play(game, command, PLAYED_AT);
     if (played.refusal) throw new Error(played.refusal);
     game = played.game;
-    return boardView(game);
+    return viewFor(game, 'moderator');
   }
 
-  send({ type: 'rename', seat: 6, name: 'Gus 🐺' });
-  let board = send({ type: 'note', seat: 0, text: `Says "it's not me"` });
+  send({ type: 'rename', player: 6, name: 'Gus 🐺' });
+  let board = send({ type: 'note', player: 0, text: `Says "it's not me"` });
   while (board.round < 2 || board.prompt?.role?.id !== 'werewolf') board = send(botAnswer(game, random));
-  send({ type: 'tapSeat', promptId: board.prompt.id, seat: board.tiles.findIndex((tile) => !tile.barred) });
+  send({
+    type: 'tapPlayer',
+    promptId: board.prompt.id,
+    player: board.tiles.findIndex((tile) => !tile.barred),
+  });
   return game;
 }
 

@@ -8,8 +8,4 @@ export const common = {
   'common.delete': 'Delete',
   'common.discard': 'Discard',
   'common.retry': 'Retry',
-  'team.village': 'Village',
-  'team.werewolf': 'Werewolves',
-  'team.vampire': 'Vampires',
-  'team.neutral': 'Solo',
 } as const;

@@ -11,8 +11,6 @@ export const games = {
   'games.new': 'New game',
   'games.playAgain': 'Play again',
 
-  'games.phase': '{phase, select, day {Day {round}} dawn {Dawn {round}} other {Night {round}}}',
-  'games.over': 'Game over',
   'games.settingUp': 'Setting up',
   'games.scanned': '{deal} · {count, number} scanned',
   'games.named': '{deal} · {count, number} named',

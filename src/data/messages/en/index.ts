@@ -1,29 +1,43 @@
 import { alarm } from './alarm';
 import { art } from './art';
 import { board } from './board';
+import { briefing } from './briefing';
 import { common } from './common';
 import { decks } from './decks';
 import { games } from './games';
 import { help } from './help';
 import { kit } from './kit';
+import { marks } from './marks';
+import { mechanisms } from './mechanisms';
+import { narration } from './narration';
+import { prompts } from './prompts';
+import { roles } from './roles';
 import { roleScreens } from './roleScreens';
+import { rulings } from './rulings';
 import { scan } from './scan';
 import { seating } from './seating';
 import { settings } from './settings';
+import { signals } from './signals';
 import { storage } from './storage';
 import { timer } from './timer';
 
+/** What a game can say. The names of their arguments are those of `ARGUMENT_KINDS`. */
+export const GAME_MESSAGES = { ...marks, ...mechanisms, ...narration, ...prompts, ...roles, ...signals };
+
 /** Every sentence of the app, as an ICU message. Its keys and arguments type every use. */
 export const ENGLISH = {
+  ...GAME_MESSAGES,
   ...alarm,
   ...art,
   ...board,
+  ...briefing,
   ...common,
   ...decks,
   ...games,
   ...help,
   ...kit,
   ...roleScreens,
+  ...rulings,
   ...scan,
   ...seating,
   ...settings,
@@ -32,3 +46,8 @@ export const ENGLISH = {
 };
 
 export type MessageKey = keyof typeof ENGLISH;
+
+/** A key whose message takes no arguments, for tables of labels. */
+export type LabelKey = {
+  [Key in MessageKey]: (typeof ENGLISH)[Key] extends `${string}{${string}` ? never : Key;
+}[MessageKey];

@@ -2,7 +2,7 @@
 import { gameOf } from '../../../../test/games';
 
 function afterBoLeaves(game) {
-  game.send({ type: 'sendHome', seat: 1, quietly: false });
+  game.send({ type: 'sendHome', player: 1, quietly: false });
   return game;
 }
 
@@ -39,7 +39,7 @@ test('a wounded Tough Guy who went home is not mourned at dawn', () => {
 
 test('a player who goes home at night and comes straight back is announced, and plays on', () => {
   const game = afterBoLeaves(gameOf('werewolf').upTo('werewolf'));
-  game.send({ type: 'revive', seat: 1 });
+  game.send({ type: 'revive', player: 1 });
   expect([game.pick().prompt.say.at(-1), game.out]).toEqual(['Bo is back in the game.', []]);
 });
 

@@ -32,7 +32,7 @@ test.each(ROLES.map(({ id }) => id))('a night sounds the same with the %s alive,
     while (used.prompt.kind !== 'day') used.send(botAnswer(used.game, random));
 
     const dead = deal().night();
-    if (dead.out.length === 0) dead.send({ type: 'eliminate', seat: 0, quietly: false });
+    if (dead.out.length === 0) dead.send({ type: 'eliminate', player: 0, quietly: false });
 
     const [first, ...others] = [unused, used, dead].map((game) => [overheard(game), overheard(game)]);
     expect(others).toEqual([first, first]);

@@ -30,7 +30,7 @@ test('a roll call finds every card before anyone acts', () => {
     say: ['Keep your eyes closed. If you hold the Hunter card, raise your hand.'],
     sayAfter: 'Thank you. Hands down.',
     progress: { step: 1, of: 4 },
-    secrets: [{ text: 'Tap the player with this card.' }],
+    notes: [{ text: 'Tap the player with this card.' }],
     unfinished: 'Tap the player with this card.',
     confirmLabel: 'Next',
   });
@@ -39,7 +39,7 @@ test('a roll call finds every card before anyone acts', () => {
     null,
     null,
   ]);
-  expect(game.refusalOf({ type: 'sendHome', seat: 0, quietly: true })).toBe('Finish the roll call first.');
+  expect(game.refusalOf({ type: 'sendHome', player: 0, quietly: true })).toBe('Finish the roll call first.');
   game.pick('Hal');
   expect(() => game.tap('Hal')).toThrow('Hal is already the Hunter.');
   game.pick('Gus').pick('Ann');
@@ -49,7 +49,7 @@ test('a roll call finds every card before anyone acts', () => {
   game.tap('Ed');
   expect(game.secrets.slice(1)).toEqual(['Di is a Werewolf.', 'Ed is a Werewolf.']);
   game.pick().upTo('seer').tap('Gus');
-  expect([game.prompt.signals[0].value, game.tile('Bo').role.id]).toEqual([true, 'villager']);
+  expect([game.prompt.signals[0].signal.yes, game.tile('Bo').role.id]).toEqual([true, 'villager']);
 });
 
 test.each([
@@ -67,7 +67,7 @@ test('skipping dead roles never drops a call that the table can’t rule out', (
     rules: { callDeadRoles: false },
   });
   game.night({ werewolf: 'Cy' }).day({ eliminate: 'Ann' });
-  game.send({ type: 'eliminate', seat: 3, quietly: true });
+  game.send({ type: 'eliminate', player: 3, quietly: true });
   expect(callsOf(game)).toEqual(['Cursed', 'Werewolves', 'Vampires', 'Blind Mary', 'Witch', 'Seer']);
 });
 

@@ -1,13 +1,12 @@
 // Which line is read at which moment. The words themselves are held by test/printouts/board.txt.
 import { gameOf } from '../../../../test/games';
-import { logOf } from '../..';
 
 const awake = (game) => game.board.tiles.filter((tile) => tile.awake).map(({ name }) => name);
 
 describe('the evening', () => {
   test('the opening offers to be skipped, and mentions no spare card when there is none', () => {
     const game = gameOf('werewolf');
-    expect(game.prompt).toMatchObject({ secrets: [], options: [{ id: 'skip', label: 'Skip opening' }] });
+    expect(game.prompt).toMatchObject({ notes: [], options: [{ id: 'skip', label: 'Skip opening' }] });
     expect(game.pick().prompt.say).toEqual(['In play: Villager (7 cards) and Werewolf.']);
     expect(game.pick().prompt.kind).toBe('nightfall');
   });
@@ -33,7 +32,7 @@ describe('the evening', () => {
 
   test('a death at dusk is read at nightfall, and not again at dawn', () => {
     const game = gameOf('werewolf wise-old-man').night().day().night().day();
-    expect(game.prompt.say[0]).toBe('Bo is out of the game. Bo was the Wise Old Man.');
+    expect(game.prompt.say.slice(0, 2).join(' ')).toBe('Bo is out of the game. Bo was the Wise Old Man.');
     expect(game.upTo('dawn').prompt.say.slice(1)).toEqual(['Nobody died in the night.']);
   });
 });
@@ -51,7 +50,7 @@ describe('a call', () => {
     const packOf = (size) => gameOf(Array(size).fill('werewolf').join(' '), { players: 12 }).upTo('werewolf');
     expect(packOf(4).secrets[0]).toMatch(/^Ann, Bo, Cy and Di wake\./);
     expect(packOf(5).secrets[0]).toMatch(/^5 players wake\./);
-    expect(logOf(packOf(5).pick().game)[1].text).toBe('Ann, Bo, Cy, Di and Ed woke at the Werewolves call.');
+    expect(packOf(5).pick().log()[1].text).toBe('Ann, Bo, Cy, Di and Ed woke at the Werewolves call.');
   });
 
   test('the pack’s reminders show at its call alone', () => {
@@ -121,7 +120,7 @@ describe('a question', () => {
   test('by day it carries the news, which is then not read again', () => {
     const game = gameOf('werewolf hunter').night();
     game.answer('eliminate', 'Bo');
-    expect([game.prompt.say[0], game.secrets[0], awake(game)]).toEqual([
+    expect([game.prompt.say.slice(0, 2).join(' '), game.secrets[0], awake(game)]).toEqual([
       'Bo is out of the game. Bo was the Hunter.',
       'Bo, the Hunter, chooses now. Tap the player they point to.',
       ['Bo'],
@@ -178,8 +177,12 @@ describe('the day', () => {
   test('a death during a defense is read once, and the trial goes on', () => {
     const game = gameOf('werewolf').night();
     game.answer('accuse', 'Cy');
-    game.send({ type: 'eliminate', seat: 3, quietly: false });
-    expect(game.prompt.say).toEqual(['Di is out of the game. Di was a Villager.', 'Cy, make your defense.']);
+    game.send({ type: 'eliminate', player: 3, quietly: false });
+    expect(game.prompt.say).toEqual([
+      'Di is out of the game.',
+      'Di was a Villager.',
+      'Cy, make your defense.',
+    ]);
     game.answer('spare');
     expect(game.prompt.say[0]).toBe('Cy is spared.');
   });
@@ -200,7 +203,7 @@ describe('the day', () => {
   test('a trial ends when the accused goes home', () => {
     const game = gameOf('werewolf').night();
     game.answer('accuse', 'Cy');
-    game.send({ type: 'sendHome', seat: 2, quietly: true });
+    game.send({ type: 'sendHome', player: 2, quietly: true });
     expect(game.prompt.kind).toBe('day');
   });
 
@@ -226,13 +229,13 @@ describe('the day', () => {
 
   test('a player saved from two attacks is said to live only after the second', () => {
     const game = gameOf('werewolf bodyguard huntress').upTo('bodyguard').pick('Di').pick('Di').pick('Di');
-    expect(game.prompt.secrets.map(({ outcome }) => outcome)).toEqual([null, 'Di lives.']);
+    expect(game.prompt.notes.map(({ outcome }) => outcome)).toEqual([null, 'Di lives.']);
   });
 
   test('a banked win is told to the moderator, once', () => {
     const game = gameOf('werewolf tanner', { rules: { tannerEndsGame: false } }).night();
     game.answer('eliminate', 'Bo');
-    expect(game.prompt.secrets).toMatchObject([{ outcome: 'The Tanner wins.' }]);
+    expect(game.prompt.notes).toMatchObject([{ outcome: 'The Tanner wins.' }]);
     expect(game.day().secrets).toEqual([]);
   });
 });

@@ -1,136 +1,118 @@
-import { seededRandom } from '../../random';
-import type { Line } from '../facts';
-import { reminders, thwartsOf } from '../listeners';
-import { holdersOf, stepsLeft, tonightsSteps, wakersOf, type Step } from '../night';
-import { who, whoAll } from '../phrases';
-import type { Call, Table, Turn } from '../powers';
-import { holderKey } from '../state';
-import { decoyOf, isTruce, offerOf } from './offers';
-import type { Offer, Prompt } from './prompt';
-
-const SHORTEST_PAUSE_S = 3;
-const PAUSE_SPREAD_S = 6;
-/** More wakers than this are only counted: their tiles are lit. */
-const MOST_NAMED = 4;
+import { privately, type LogMessage, type Message } from '../../messages/message';
+import { causeOf, roleContext, type GameContext, type RoleContext } from '../context';
+import { thwartsOf } from '../listeners';
+import { holdersOf, isStepOf, tonightsCalls, wakersOf, wasCalled, type RoleCall } from '../night';
+import type { Call } from '../powers';
+import type { PlayerId } from '../record';
+import { callScript, onlyMeets, pauseAdvice, type CallScene } from './callScript';
+import { decoyOf, offerOf } from './offers';
+import type { Answer, Offer, Prompt } from './prompt';
 
 /** What one holder can do at a call tonight. */
 interface Standing {
-  turn: Turn;
+  actor: RoleContext;
   offers: Offer[];
   /** Why no choice is taken. */
-  idle: string | null;
+  idle: Message | null;
   /** Why the choice that is taken comes to nothing. */
-  futile: string | null;
+  futile: LogMessage | null;
 }
 
-function standingOf(table: Table, { call, role }: Step, self: number): Standing {
-  const turn = { table, self, role };
-  const offers = (call.choices ?? []).map((choice) => offerOf(turn, choice));
-  const thwarts = call.certain ? [] : thwartsOf(turn);
+function standingOf(game: GameContext, { call, role }: RoleCall, self: PlayerId): Standing {
+  const actor = roleContext(game, self, role);
+  const offers = (call.choices ?? []).map((choice) => offerOf(actor, choice));
+  const thwarts = call.certain ? [] : thwartsOf(actor);
   const allBarred = offers.every((offer) => offer.barred) ? offers[0]?.barred : null;
-  const idle = call.idle?.(turn) ?? allBarred ?? thwarts.find((thwart) => thwart.known)?.why ?? null;
-  return { turn, offers, idle, futile: thwarts[0]?.why ?? null };
+  const idle = call.idle?.(actor) ?? allBarred ?? thwarts.find((thwart) => thwart.known)?.why ?? null;
+  return { actor, offers, idle, futile: thwarts[0]?.why ?? null };
 }
 
 /** The holders still to choose at this call. Heirs to one role wake together and choose in turn. */
-function standingsLeft(table: Table, step: Step): Standing[] {
-  return wakersOf(table, step)
-    .slice(0, step.call.together ? 1 : undefined)
-    .filter((self) => !table.state.steps.includes(holderKey(step.key, self)))
-    .map((self) => standingOf(table, step, self));
+function standingsLeft(game: GameContext, called: RoleCall): Standing[] {
+  return wakersOf(game, called)
+    .slice(0, called.call.together ? 1 : undefined)
+    .filter(
+      (self) => !game.state.answered.some(({ step }) => step.chooser === self && isStepOf(called, step)),
+    )
+    .map((self) => standingOf(game, called, self));
 }
 
-function unfinishedStep(table: Table, steps: readonly Step[]): Step | undefined {
-  const lastKey = table.state.steps.at(-1);
-  const last = steps.find((step) => step.key === lastKey);
-  return last && !last.call.together && standingsLeft(table, last).some(({ idle }) => !idle)
+function unfinishedCall(game: GameContext, calls: readonly RoleCall[]): RoleCall | undefined {
+  const lastStep = game.state.answered.findLast(({ step }) => step.kind === 'call')?.step;
+  const last = lastStep && calls.find((called) => isStepOf(called, lastStep));
+  return last && !last.call.together && standingsLeft(game, last).some(({ idle }) => !idle)
     ? last
     : undefined;
 }
 
-export function nextStep(table: Table, steps = tonightsSteps(table)): Step | undefined {
-  return unfinishedStep(table, steps) ?? stepsLeft(table, steps)[0];
+export function nextCall(game: GameContext, calls = tonightsCalls(game)): RoleCall | undefined {
+  return unfinishedCall(game, calls) ?? calls.find((called) => !wasCalled(game, called));
 }
 
-type Play = Pick<Prompt, 'offers' | 'decoy' | 'open' | 'pass'> & { hint: string };
+type Play = Pick<Prompt, 'offers' | 'decoy' | 'open' | 'pass'> & Pick<CallScene, 'advice'>;
 
-function decoyPlay(turn: Turn, call: Call, why: string): Play {
-  const { setup, state } = turn.table;
-  const seconds = SHORTEST_PAUSE_S + seededRandom(setup.seed + state.answers)(PAUSE_SPREAD_S);
-  const offers = (call.choices ?? []).map((choice) => decoyOf(turn, choice));
-  const advice = `Wait about ${seconds} seconds${offers.length > 0 ? ', and tap as if they had chosen' : ''}.`;
-  return { decoy: true, offers, hint: `${why} ${advice}` };
+function decoyPlay(actor: RoleContext, call: Call, why: Message): Play {
+  const offers = (call.choices ?? []).map((choice) => decoyOf(actor, choice));
+  return { decoy: true, offers, advice: () => [why, pauseAdvice(actor.game, offers.length > 0)] };
 }
 
-function futilePlay({ turn, offers }: Standing, title: string, why: string): Play {
-  const act = (seats: readonly number[]): void => {
-    const text = `${title} ${seats.length > 0 ? `chose ${whoAll(seats)}` : 'acted'} in vain. ${why}`;
-    turn.table.record({ kind: 'remark', seat: turn.self, roleId: turn.role.id, text, aside: true });
+function futilePlay({ actor, offers }: Standing, call: Call, why: LogMessage): Play {
+  const act = ({ players }: Answer): void => {
+    const inVain = privately(call.together ? 'log.groupInVain' : 'log.inVain', {
+      role: actor.role.id,
+      targets: players,
+    });
+    actor.game.record({ kind: 'explained', cause: causeOf(actor), text: [inVain, why] });
   };
   return {
     offers: offers.map((offer) => ({ ...offer, act })),
-    hint: `${why} Play along, and signal nothing.`,
+    advice: () => [why, privately('call.playAlong')],
   };
 }
 
-function realPlay({ turn, offers }: Standing, call: Call): Play {
-  const pick = offers[0]?.pick;
-  const several =
-    pick && pick.count > 1 && !pick.exact ? ` Up to ${pick.count} tonight: hold up that many fingers.` : '';
-  return { offers, hint: call.hint + several, open: () => call.show?.(turn), pass: () => call.pass?.(turn) };
+function realPlay({ actor, offers }: Standing, call: Call): Play {
+  const advice = (): Message[] => {
+    const pick = offers[0]?.pick;
+    const several =
+      pick && pick.count > 1 && !pick.exact ? [privately('call.upTo', { count: pick.count })] : [];
+    return [privately(call.hint), ...several];
+  };
+  return { offers, advice, open: () => call.show?.(actor), pass: () => call.pass?.(actor) };
 }
 
-function playOf(standing: Standing, { call, title }: Step): Play {
-  if (standing.idle) return decoyPlay(standing.turn, call, standing.idle);
-  return standing.futile ? futilePlay(standing, title, standing.futile) : realPlay(standing, call);
+function playOf(standing: Standing, call: Call): Play {
+  if (onlyMeets(standing.actor.game, call))
+    return { offers: [], advice: () => [privately('call.truceHint')] };
+  if (standing.idle) return decoyPlay(standing.actor, call, standing.idle);
+  return standing.futile ? futilePlay(standing, call, standing.futile) : realPlay(standing, call);
 }
 
-function pretendStanding(table: Table, step: Step): Standing {
-  const turn = { table, self: holdersOf(table, step)[0]?.self ?? 0, role: step.role };
-  return { turn, offers: [], idle: 'Pretend: nobody will wake.', futile: null };
+function pretendStanding(game: GameContext, called: RoleCall): Standing {
+  const actor = roleContext(game, holdersOf(game, called)[0]?.self ?? 0, called.role);
+  return { actor, offers: [], idle: privately('call.pretend'), futile: null };
 }
 
-export function callPrompt(table: Table): Prompt | null {
-  const steps = tonightsSteps(table);
-  const step = nextStep(table, steps);
-  if (!step) return null;
-  const { call, role, title, key } = step;
-  const index = steps.indexOf(step);
-
-  const standings = standingsLeft(table, step);
+export function callPrompt(game: GameContext): Prompt | null {
+  const calls = tonightsCalls(game);
+  const called = nextCall(game, calls);
+  if (!called) return null;
+  const { call, role } = called;
+  const standings = standingsLeft(game, called);
   const able = standings.filter(({ idle }) => !idle);
-  const standing = able[0] ?? standings[0] ?? pretendStanding(table, step);
-  const { turn } = standing;
-  const awake = call.audience?.(turn) ?? wakersOf(table, step);
-  const onlyMeets = isTruce(table) && call.choices?.every((choice) => choice.lethal);
-  const { hint, ...play }: Play = onlyMeets
-    ? { offers: [], hint: 'Nobody attacks tonight.' }
-    : playOf(standing, step);
-
-  const opener = steps[index - 1]?.title === title ? [] : [`${title}, open your eyes.`];
-  const words = onlyMeets ? (call.sayInTruce ?? 'Nobody dies by your hand tonight.') : call.say;
-  const continues = table.state.steps.includes(key);
-  const staysAwake = able.length > 1 || steps[index + 1]?.title === title;
-  const chooser = continues || able.length > 1 ? ` It is ${who(turn.self)}’s turn.` : '';
-  const wakers = awake.length > MOST_NAMED ? `${awake.length} players` : whoAll(awake);
-  const whoIsAwake = awake.length > 0 ? `${wakers} ${awake.length > 1 ? 'wake' : 'wakes'}.${chooser} ` : '';
-  const notes: Line[] = [{ text: whoIsAwake + hint, roleId: role.id }];
-
+  const standing = able[0] ?? standings[0] ?? pretendStanding(game, called);
+  const chooser = standing.actor.self;
+  const awake = call.wakers?.(standing.actor) ?? wakersOf(game, called);
+  const { advice, offers, decoy, open, pass } = playOf(standing, call);
   return {
-    kind: 'call',
-    steps: [holderKey(key, turn.self), key],
+    step: { kind: 'call', roleId: role.id, name: call.name ?? null, chooser },
     role,
-    title,
-    icon: role.icon,
-    progress: { step: index + 1, of: steps.length },
-    say: continues ? [] : [call.lead ?? '', ...opener, words].filter(Boolean),
-    ...(!staysAwake && { sayAfter: `${title}, close your eyes.` }),
-    notes: call.sharedAs ? [...notes, ...reminders(table, 'hunt')] : notes,
+    script: () =>
+      callScript(game, { calls, called, awake, chooser, othersWait: able.length > 1, offers, advice }),
     awake,
     pretend: awake.length === 0,
-    text:
-      awake.length > 0 ? `${whoAll(awake)} woke at the ${title} call.` : `Nobody woke at the ${title} call.`,
-    passLabel: play.offers.length > 0 ? 'No choice' : 'Next',
-    ...play,
+    offers,
+    decoy,
+    open,
+    pass,
   };
 }

@@ -1,52 +1,45 @@
-import { revelation } from '../attacks';
+import { aloud, privately, publicly, type Speech } from '../../messages/message';
+import type { GameContext, GameSnapshot } from '../context';
 import { notices } from '../listeners';
-import { whoAll } from '../phrases';
-import type { Table } from '../powers';
-import { seatsWhere } from '../seats';
+import { news, privateNotes, revelation } from '../narration/news';
+import { diedTonight, playersWhere } from '../players';
+import type { PlayerId } from '../record';
 import { beginDay } from '../stages';
-import { isNight, now } from '../time';
-import type { Prompt } from './prompt';
-
-export const SUNRISE_STEP = 'sunrise';
+import { areEyesClosed } from '../time';
+import { tableStep, type Prompt, type Script } from './prompt';
 
 /** The line that wakes the table, unless it has been read already. */
-export function sunrise({ state }: Table): string[] {
-  return state.stage === 'dawn' && !state.steps.includes(SUNRISE_STEP)
-    ? ['The sun rises. Everyone, open your eyes.']
-    : [];
+export function sunrise(game: GameSnapshot): Speech[] {
+  return game.state.stage === 'dawn' && areEyesClosed(game) ? [aloud('dawn.sunrise')] : [];
 }
 
-/** The deaths that the table has yet to hear of, in seat order. */
-export function diedTonight(table: Table): number[] {
-  return seatsWhere(
-    table,
-    ({ life, death }) => life === 'dead' && isNight(table) && death?.tick === now(table),
-  );
-}
-
-export function dawnPrompt(table: Table): Prompt {
-  const { news, asides } = table.state;
-  const dead = diedTonight(table);
+function dawnScript(game: GameContext, dead: PlayerId[]): Script {
+  const notes = privateNotes(game);
   return {
-    kind: 'dawn',
-    steps: [],
-    title: 'Dawn',
+    title: publicly('dawn.title'),
     icon: 'weather-sunset-up',
     say: [
-      ...sunrise(table),
-      dead.length > 0 ? `${whoAll(dead)} did not live through the night.` : 'Nobody died in the night.',
-      ...dead.flatMap((seat) => revelation(table, seat)),
-      ...news,
-      ...notices(table),
+      ...sunrise(game),
+      dead.length > 0 ? aloud('dawn.deaths', { players: dead }) : aloud('dawn.noDeaths'),
+      ...dead.flatMap((id) => revelation(game, id)),
+      ...news(game),
+      ...notices(game),
     ],
-    notes: asides.length > 0 ? asides : [{ text: 'Nobody was attacked.', icon: 'sleep' }],
+    notes: notes.length > 0 ? notes : [{ text: [privately('dawn.noAttacks')], icon: 'sleep' }],
+    passLabel: publicly('button.confirm'),
+  };
+}
+
+export function dawnPrompt(game: GameContext): Prompt {
+  const dead = playersWhere(game, (player) => diedTonight(game, player));
+  return {
+    step: tableStep('dawn'),
+    script: () => dawnScript(game, dead),
     carriesNews: true,
     offers: [],
-    passLabel: 'Confirm',
     pass() {
-      if (dead.length === 0)
-        table.record({ kind: 'remark', seat: null, text: 'Nobody died.', icon: 'sleep', open: true });
-      beginDay(table);
+      if (dead.length === 0) game.record({ kind: 'nobodyDied' });
+      beginDay(game);
     },
   };
 }

@@ -1,132 +1,129 @@
-import { counted } from '../../wording';
+import { aloud, privately, publicly, type Speech } from '../../messages/message';
+import { roleContext, type GameContext } from '../context';
 import { holdings, reminders } from '../listeners';
-import { who, whoAll } from '../phrases';
-import type { Table } from '../powers';
-import { absentees, whyAway } from '../seats';
+import { news, privateNotes } from '../narration/news';
+import { isAway, voters, whyAway } from '../players';
+import type { PlayerId } from '../record';
 import { beginDusk } from '../stages';
-import { holderKey } from '../state';
-import { accuse, countVotes, eliminationsLeft, spare, voteOut, votesNeeded, watchedVoters } from '../votes';
-import { offerOf, livingPick } from './offers';
-import type { Offer, Prompt } from './prompt';
+import { accuse, countVotes, eliminationsLeft, holdBallot, spare, voteOut, votesNeeded } from '../votes';
+import { livingPick, offerOf } from './offers';
+import { tableStep, type Answer, type Offer, type Prompt } from './prompt';
+
+/** The options that every day has. Any other is a day power. */
+export const DAY_OPTIONS = ['accuse', 'eliminate', 'spare', 'tally', 'end-day'] as const;
+export type DayOption = (typeof DAY_OPTIONS)[number];
+
+type DayOffer = Offer & { id: DayOption };
 
 /** A power that works from the grave is a rule of the table, so it is offered once for all its holders. */
-function dayPowers(table: Table): Offer[] {
+function dayPowers(game: GameContext): Offer[] {
   const offers = new Map<string, Offer>();
-  for (const { self, role, power, active } of holdings(table, 'dayChoice')) {
-    if (!active || !power.dayChoice || (!power.posthumous && absentees(table).includes(self))) continue;
-    const offer = offerOf({ table, self, role }, power.dayChoice);
-    const id = power.posthumous ? role.id : holderKey(role.id, self);
-    const label = power.posthumous ? offer.label : `${who(self)}: ${offer.label}`;
+  for (const { self, role, power, active } of holdings(game, 'dayChoice')) {
+    if (!active || !power.dayChoice || (!power.posthumous && isAway(game, self))) continue;
+    const offer = offerOf(roleContext(game, self, role), power.dayChoice);
+    const id = power.posthumous ? role.id : `${role.id}@${self}`;
     if (!offer.barred)
-      offers.set(id, { ...offer, id, label, role, icon: role.icon, confirmLabel: () => 'Confirm' });
+      offers.set(id, { ...offer, id, role, icon: role.icon, confirmLabel: () => publicly('button.confirm') });
   }
   return [...offers.values()];
 }
 
-function endDay(table: Table): Offer {
+function endDay(game: GameContext): DayOffer {
+  const label = publicly('day.end');
   return {
     id: 'end-day',
-    label: 'End day',
-    icon: 'weather-night',
-    confirmLabel: () => 'End day',
-    act: () => beginDusk(table),
-  };
-}
-
-function nameOne(
-  table: Table,
-  id: string,
-  label: string,
-  icon: string,
-  act: (table: Table, seat: number) => void,
-): Offer {
-  return {
-    id,
     label,
+    icon: 'weather-night',
+    confirmLabel: () => label,
+    act: () => beginDusk(game),
+  };
+}
+
+function invitation(game: GameContext): Speech {
+  const { round, today } = game.state;
+  if (eliminationsLeft(game) === 0) return aloud('day.done');
+  if (today.eliminations > 0) return aloud('day.another');
+  if (today.verdicts > 0) return aloud('day.floorOpen');
+  return aloud(round === 1 ? 'day.firstTalk' : 'day.talk');
+}
+
+function discussion(game: GameContext): Prompt {
+  const barred = eliminationsLeft(game) > 0 ? null : publicly('barred.voted');
+  const pick = livingPick(game, 1, true, (player) => whyAway(game, player));
+  const nameOne = (
+    id: 'accuse' | 'eliminate',
+    icon: string,
+    act: (player: PlayerId, given: Answer) => void,
+  ): DayOffer => ({
+    id,
+    label: publicly(`day.${id}`),
     icon,
-    barred: eliminationsLeft(table) > 0 ? null : 'The village has had its vote today.',
-    pick: livingPick(table, 1, true, (seat) => whyAway(table, seat)),
-    confirmLabel: (seats) => `${label} ${whoAll(seats)}`.trim(),
-    act: (seats) => seats.forEach((seat) => act(table, seat)),
-  };
-}
-
-function invitation(table: Table): string {
-  const { round, today } = table.state;
-  if (eliminationsLeft(table) === 0) return 'The village has spoken, and the day is done.';
-  if (today.eliminations > 0) return 'The village may vote out another player today.';
-  if (today.verdicts > 0) return 'The floor is open again.';
-  return round === 1
-    ? 'Talk it over; the dead stay silent. To accuse someone, point and say so. If another player agrees, we vote.'
-    : 'Talk it over. Whom do you accuse today?';
-}
-
-function discussion(table: Table): Prompt {
-  const { news, asides } = table.state;
+    barred,
+    pick,
+    confirmLabel: ({ players: [player] }) =>
+      player === undefined ? publicly(`day.${id}`) : publicly(`day.${id}Player`, { player }),
+    act: (given) => given.players.forEach((player) => act(player, given)),
+  });
   return {
-    kind: 'day',
-    steps: [],
-    title: 'Discussion',
-    icon: 'forum',
-    say: [...news, invitation(table)],
-    notes: [...asides, ...reminders(table, 'day')],
+    step: tableStep('day'),
+    script: () => ({
+      title: publicly('day.title'),
+      icon: 'forum',
+      say: [...news(game), invitation(game)],
+      notes: [...privateNotes(game), ...reminders(game, 'day')],
+      passLabel: publicly('day.end'),
+    }),
     carriesNews: true,
     offers: [
-      nameOne(table, 'accuse', 'Accuse', 'hand-pointing-right', accuse),
-      nameOne(table, 'eliminate', 'Eliminate', 'skull', voteOut),
-      endDay(table),
-      ...dayPowers(table),
+      nameOne('accuse', 'hand-pointing-right', (player, { accuser = null }) => accuse(game, player, accuser)),
+      nameOne('eliminate', 'skull', (player) => voteOut(game, player)),
+      endDay(game),
+      ...dayPowers(game),
     ],
-    passLabel: 'End day',
-    pass: () => beginDusk(table),
+    pass: () => beginDusk(game),
   };
 }
 
-function tally(table: Table, accused: number): Offer {
-  const watched = watchedVoters(table);
-  return {
-    id: 'tally',
-    label: 'Count votes',
-    icon: 'hand-back-right',
-    countsHands: true,
-    pick: livingPick(table, watched.length, false, (seat) =>
-      watched.includes(seat) ? null : `${who(seat)}’s hand counts like any other.`,
-    ),
-    confirmLabel: (raised, hands) =>
-      `${countVotes(table, hands, raised).eliminates ? 'Eliminate' : 'Spare'} ${who(accused)}`,
-    act(raised, hands) {
-      const { votesFor, votesAgainst, eliminates } = countVotes(table, hands, raised);
-      const text = `The vote on ${who(accused)} was ${votesFor} to ${votesAgainst}.`;
-      table.record({ kind: 'remark', seat: null, text, icon: 'hand-back-right' });
-      (eliminates ? voteOut : spare)(table, accused);
+function verdicts(game: GameContext, accused: PlayerId): DayOffer[] {
+  const voting = voters(game);
+  return [
+    { id: 'spare', label: publicly('day.spare'), icon: 'hand-heart', act: () => spare(game, accused) },
+    { id: 'eliminate', label: publicly('day.eliminate'), icon: 'skull', act: () => voteOut(game, accused) },
+    {
+      id: 'tally',
+      label: publicly('day.tally'),
+      icon: 'hand-back-right',
+      countsHands: true,
+      pick: livingPick(game, voting.length, false, (player) =>
+        voting.includes(player) ? null : privately('barred.noVote', { player }),
+      ),
+      confirmLabel: (draft) =>
+        publicly(countVotes(game, draft).eliminates ? 'day.eliminatePlayer' : 'day.sparePlayer', {
+          player: accused,
+        }),
+      act: (draft) => holdBallot(game, accused, draft),
     },
-  };
+  ];
 }
 
-function defense(table: Table, accused: number): Prompt {
-  const { news, asides } = table.state;
+function defense(game: GameContext, player: PlayerId): Prompt {
   return {
-    kind: 'defense',
-    steps: [],
-    title: `${who(accused)} is accused`,
-    icon: 'gavel',
-    say: [...news, `${who(accused)}, make your defense.`],
-    sayAfter: `Hands up to eliminate. It takes ${counted(votesNeeded(table), 'vote')}.`,
-    notes: [...asides, ...reminders(table, 'vote')],
+    step: tableStep('defense'),
+    script: () => ({
+      title: publicly('defense.title', { player }),
+      icon: 'gavel',
+      say: [...news(game), aloud('defense.speak', { player })],
+      sayAfter: aloud('defense.vote', { count: votesNeeded(game) }),
+      notes: [...privateNotes(game), ...reminders(game, 'vote')],
+      passLabel: publicly('button.confirm'),
+    }),
     carriesNews: true,
-    offers: [
-      { id: 'spare', label: 'Spare', icon: 'hand-heart', act: () => spare(table, accused) },
-      { id: 'eliminate', label: 'Eliminate', icon: 'skull', act: () => voteOut(table, accused) },
-      tally(table, accused),
-      endDay(table),
-      ...dayPowers(table),
-    ],
-    demand: 'Give the verdict first.',
-    passLabel: 'Confirm',
+    offers: [...verdicts(game, player), endDay(game), ...dayPowers(game)],
+    demand: publicly('defense.verdictFirst'),
   };
 }
 
-export function dayPrompt(table: Table): Prompt {
-  const { accused } = table.state.today;
-  return accused === null ? discussion(table) : defense(table, accused);
+export function dayPrompt(game: GameContext): Prompt {
+  const { accused } = game.state.today;
+  return accused === null ? discussion(game) : defense(game, accused);
 }

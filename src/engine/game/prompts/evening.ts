@@ -1,43 +1,41 @@
-import { roleOf } from '../../../data/catalog';
-import { marksOf, untold } from '../marking';
-import { who } from '../phrases';
-import type { Table } from '../powers';
-import { isAlive } from '../seats';
+import { aloud, publicly } from '../../messages/message';
+import type { GameContext } from '../context';
+import { marksOf, pendingRoleNotice } from '../marking';
+import { roleNotice } from '../narration/conversions';
+import { news, privateNotes } from '../narration/news';
+import { isAlive, playerOf } from '../players';
+import { castHas } from '../publicKnowledge';
+import { identityOf } from '../state';
 import { openingPrompt } from './opening';
-import type { Prompt } from './prompt';
+import { tableStep, wasAnswered, type Prompt } from './prompt';
 import { rollCallPrompt } from './rollCall';
 
-function nightfall(table: Table): Prompt {
-  const { state, roles } = table;
-  const mayChange =
-    state.round > 1 && state.cast.some((id) => roleOf(roles, id).mechanisms.includes('convert'));
-  const whispers = marksOf(table, untold)
-    .filter((mark) => isAlive(table, mark.seat))
-    .map(({ seat, value, roleId }) => ({
-      text: `Tap ${who(seat)} and show that they are now ${String(value)}.`,
-      roleId,
-    }));
+function nightfall(game: GameContext): Prompt {
+  const changed = marksOf(game, pendingRoleNotice).filter(({ bearer }) => isAlive(game, bearer));
+  const mayChange = (): boolean =>
+    game.state.round > 1 && castHas(game, (role) => role.mechanisms.includes('convert'));
   return {
-    kind: 'nightfall',
-    steps: ['nightfall'],
-    title: 'Nightfall',
-    icon: 'weather-night',
-    say: [
-      ...state.news,
-      'Night falls. Everyone, close your eyes.',
-      ...(mayChange ? ['If I tap your shoulder, look at me for a moment.'] : []),
-    ],
-    notes: [...state.asides, ...whispers],
+    step: tableStep('nightfall'),
+    script: () => ({
+      title: publicly('nightfall.title'),
+      icon: 'weather-night',
+      say: [...news(game), aloud('nightfall.closeEyes'), ...(mayChange() ? [aloud('nightfall.taps')] : [])],
+      notes: [...privateNotes(game), ...changed.map((mark) => roleNotice(game, mark))],
+      ...(mayChange() && { cover: publicly('nightfall.cover') }),
+      passLabel: publicly('button.next'),
+    }),
     carriesNews: true,
     offers: [],
-    passLabel: 'Next',
+    open() {
+      for (const { bearer } of changed) {
+        const signal = { kind: 'youAre', identity: identityOf(playerOf(game, bearer)) } as const;
+        game.record({ kind: 'told', player: bearer, roleId: null, signal, misleading: false });
+      }
+    },
   };
 }
 
 /** What comes before a night's first call. */
-export function eveningPrompt(table: Table): Prompt | null {
-  return (
-    openingPrompt(table) ??
-    (table.state.steps.includes('nightfall') ? rollCallPrompt(table) : nightfall(table))
-  );
+export function eveningPrompt(game: GameContext): Prompt | null {
+  return wasAnswered(game, 'nightfall') ? rollCallPrompt(game) : (openingPrompt(game) ?? nightfall(game));
 }

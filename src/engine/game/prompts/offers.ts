@@ -1,68 +1,78 @@
-import { addMark, hasSpent, spent } from '../marking';
-import { who } from '../phrases';
-import type { Choice, Table, Targets, Turn } from '../powers';
-import { isAlive } from '../seats';
-import type { Offer, SeatPick } from './prompt';
+import { privately, type Message } from '../../messages/message';
+import type { GameContext, GameSnapshot, RoleContext } from '../context';
+import { hasSpent, spend } from '../marking';
+import { isAlive } from '../players';
+import type { Choice, Targets } from '../powers';
+import type { PlayerId } from '../record';
+import type { Offer, PlayerPick } from './prompt';
 
 /** A pick among the living. */
-export function livingPick(table: Table, count: number, exact: boolean, bar?: SeatPick['barred']): SeatPick {
+export function livingPick(
+  game: GameContext,
+  count: number,
+  exact: boolean,
+  bar?: PlayerPick['barred'],
+): PlayerPick {
   return {
     count,
     exact,
-    barred(seat, picked) {
-      if (!isAlive(table, seat)) return `${who(seat)} is out of the game.`;
-      return bar?.(seat, picked) ?? null;
-    },
+    barred: (player, picked) =>
+      isAlive(game, player) ? (bar?.(player, picked) ?? null) : privately('barred.out', { player }),
   };
 }
 
-export function hasTarget(table: Table, pick: SeatPick, picked: readonly number[]): boolean {
+export function hasTarget(game: GameSnapshot, pick: PlayerPick, picked: readonly PlayerId[]): boolean {
   return (
     picked.length < pick.count &&
-    table.state.seats.some((_, seat) => !picked.includes(seat) && !pick.barred(seat, picked))
+    game.state.chairs.some((id) => !picked.includes(id) && !pick.barred(id, picked))
   );
 }
 
 /** The house rule that keeps the first night free of attacks. */
-export function isTruce({ state, setup }: Table): boolean {
+export function isTruce({ state, setup }: GameSnapshot): boolean {
   return !setup.rules.firstNightKill && state.round === 1 && state.stage === 'calls';
 }
 
-function pickOf(turn: Turn, targets: Targets, bar?: SeatPick['barred']): SeatPick {
-  return livingPick(turn.table, targets.count?.(turn) ?? 1, targets.exact === true, bar);
+function pickOf(actor: RoleContext, targets: Targets, bar?: PlayerPick['barred']): PlayerPick {
+  return livingPick(actor.game, targets.count?.(actor) ?? 1, targets.exact === true, bar);
 }
 
-function whyBarred(turn: Turn, choice: Choice, pick: SeatPick | undefined): string | null {
-  if (choice.once && hasSpent(turn, choice.once)) return `The ${choice.once} is spent.`;
-  if (choice.lethal && isTruce(turn.table)) return 'Nobody attacks on the first night.';
+function whyBarred(actor: RoleContext, choice: Choice, pick: PlayerPick | undefined): Message | null {
+  if (choice.once && hasSpent(actor, choice.once)) return privately(`${choice.once}.spent`);
+  if (choice.lethal && isTruce(actor.game)) return privately('barred.truce');
   return (
-    choice.barred?.(turn) ?? (pick && !hasTarget(turn.table, pick, []) ? 'There is nobody to pick.' : null)
+    choice.barred?.(actor) ?? (pick && !hasTarget(actor.game, pick, []) ? privately('barred.nobody') : null)
   );
 }
 
-export function offerOf(turn: Turn, choice: Choice): Offer {
-  const { id, label, icon, targets, once } = choice;
+function labelOf({ self }: RoleContext, { label }: Choice): Message {
+  return privately(label, { actor: self });
+}
+
+export function offerOf(actor: RoleContext, choice: Choice): Offer {
+  const { id, icon, targets, once } = choice;
   const pick =
     targets &&
-    pickOf(turn, targets, (seat, picked) =>
-      seat === turn.self && !targets.self
-        ? `${who(seat)} must pick someone else.`
-        : (targets.bar?.(turn, seat, picked) ?? null),
+    pickOf(actor, targets, (player, picked) =>
+      player === actor.self && !targets.self
+        ? privately('barred.self', { player })
+        : (targets.bar?.(actor, player, picked) ?? null),
     );
   return {
     id,
-    label,
+    label: labelOf(actor, choice),
     icon,
     pick,
-    barred: whyBarred(turn, choice, pick),
-    act(seats) {
-      if (once) addMark(turn, spent, turn.self, { value: once });
-      choice.act(turn, seats);
+    barred: whyBarred(actor, choice, pick),
+    act({ players }) {
+      if (once) spend(actor, once);
+      choice.act(actor, players);
     },
   };
 }
 
 /** Takes the same taps as the real choice, and does nothing. */
-export function decoyOf(turn: Turn, { id, label, icon, targets }: Choice): Offer {
-  return { id, label, icon, pick: targets && pickOf(turn, targets), act() {} };
+export function decoyOf(actor: RoleContext, choice: Choice): Offer {
+  const { id, icon, targets } = choice;
+  return { id, label: labelOf(actor, choice), icon, pick: targets && pickOf(actor, targets), act() {} };
 }

@@ -1,52 +1,68 @@
 import { roleOf } from '../../../data/catalog';
 import { TEAMS, type Role } from '../../../data/types';
-import { listOf } from '../../wording';
-import type { Table } from '../powers';
-import type { Offer, Prompt } from './prompt';
+import { aloud, publicly, type Speech } from '../../messages/message';
+import type { GameContext, GameSnapshot } from '../context';
+import { tableStep, wasAnswered, type Offer, type Prompt } from './prompt';
+
+export const OPENING_CARDS = ['welcome', 'cast', 'lesson'] as const;
+type OpeningCard = (typeof OPENING_CARDS)[number];
+
+export interface RoleCount {
+  role: Role;
+  count: number;
+}
 
 /** In an order that owes nothing to the seats. */
-export function rolesWithCounts(table: Table, roleIds: readonly string[]): { role: Role; count: number }[] {
+export function rolesWithCounts({ roles }: GameSnapshot, roleIds: readonly string[]): RoleCount[] {
   return [...new Set(roleIds)]
     .sort()
-    .map((id) => ({ role: roleOf(table.roles, id), count: roleIds.filter((other) => other === id).length }))
+    .map((id) => ({ role: roleOf(roles, id), count: roleIds.filter((other) => other === id).length }))
     .sort((a, b) => TEAMS.indexOf(a.role.team) - TEAMS.indexOf(b.role.team));
 }
 
-const WELCOME = [
-  'Look at your card, and show it to nobody.',
-  'Killers hide among you and strike each night. Each day you may vote one player out.',
-];
+/** The cards that the opening tells the table of. */
+export function announcedCards(game: GameSnapshot): RoleCount[] {
+  const { roleIds, spareRoleId } = game.setup;
+  return rolesWithCounts(game, spareRoleId ? [...roleIds, spareRoleId] : roleIds);
+}
 
-function card(step: string, title: string, icon: string, say: string[], offers: Offer[] = []): Prompt {
-  return { kind: 'opening', steps: [step], title, icon, say, notes: [], offers, passLabel: 'Next' };
+function card(name: OpeningCard, icon: string, say: () => Speech[], offers: Offer[] = []): Prompt {
+  return {
+    step: tableStep('opening', name),
+    script: () => ({
+      title: publicly(`opening.${name}`),
+      icon,
+      say: say(),
+      notes: [],
+      passLabel: publicly('button.next'),
+    }),
+    offers,
+  };
+}
+
+function castWords(game: GameSnapshot): Speech[] {
+  const parts = announcedCards(game).map(({ role, count }) =>
+    aloud('opening.card', { role: role.id, count }),
+  );
+  return [aloud('opening.inPlay', { parts }), ...(game.setup.spareRoleId ? [aloud('opening.spare')] : [])];
 }
 
 /** A welcome, the roles in play and, if the moderator asks, what each does. */
-export function openingPrompt(table: Table): Prompt | null {
-  const { round, steps } = table.state;
-  if (round > 1 || steps.includes('lesson')) return null;
-  const skip = (): void => table.record({ kind: 'answered', steps: ['lesson'], awake: [], heard: false });
-  if (!steps.includes('welcome')) {
-    return card('welcome', 'Welcome', 'book-open-variant', WELCOME, [
-      { id: 'skip', label: 'Skip opening', act: skip },
+export function openingPrompt(game: GameContext): Prompt | null {
+  const isPast = (name: OpeningCard): boolean => wasAnswered(game, 'opening', name);
+  if (game.state.round > 1 || isPast('lesson')) return null;
+  const skip = (): void =>
+    game.record({ kind: 'answered', step: tableStep('opening', 'lesson'), awake: [], heard: false });
+  if (!isPast('welcome')) {
+    return card('welcome', 'book-open-variant', () => [aloud('opening.look'), aloud('opening.goal')], [
+      { id: 'skip', label: publicly('opening.skip'), act: skip },
     ]);
   }
-
-  const { roleIds, spareRoleId } = table.setup;
-  const cards = rolesWithCounts(table, spareRoleId ? [...roleIds, spareRoleId] : roleIds);
-  if (steps.includes('cast')) {
-    return card(
-      'lesson',
-      'What each does',
-      'school',
-      cards.map(({ role }) => `${role.name}: ${role.description}`),
-    );
+  if (!isPast('cast')) {
+    const explain = { id: 'explain', label: publicly('opening.explain'), act(): void {} };
+    return { ...card('cast', 'cards', () => castWords(game), [explain]), pass: skip };
   }
-  const names = cards.map(({ role, count }) => (count > 1 ? `${role.name} (${count} cards)` : role.name));
-  const say = [
-    `In play: ${listOf(names)}.`,
-    ...(spareRoleId ? ['One of these cards is set aside for now.'] : []),
-  ];
-  const explain = { id: 'explain', label: 'Explain roles', act(): void {} };
-  return { ...card('cast', 'Roles in play', 'cards', say, [explain]), pass: skip };
+  return card('lesson', 'school', () =>
+    announcedCards(game).map(({ role }) => aloud('opening.role', { role: role.id })),
+  );
 }

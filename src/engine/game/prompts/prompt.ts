@@ -1,61 +1,75 @@
 import type { Role } from '../../../data/types';
-import type { Line } from '../facts';
+import type { Message, Speech } from '../../messages/message';
+import type { GameSnapshot } from '../context';
+import type { PromptKind, StepId } from '../facts';
+import type { Line } from '../narration/lines';
+import type { Draft, PlayerId } from '../record';
 
-/**
- * - `opening`: its first card has the option `skip`, its second `explain`.
- * - `trigger`: a choice that a death, a verdict or dusk sets off.
- * - `day`: the options `accuse`, `eliminate` and `end-day`, then any day powers.
- * - `defense`: the options `spare`, `eliminate`, `tally` and `end-day`, then any day powers.
- */
-export type PromptKind =
-  'opening' | 'nightfall' | 'rollCall' | 'call' | 'dawn' | 'trigger' | 'day' | 'defense';
-
-export interface SeatPick {
+export interface PlayerPick {
   count: number;
   exact: boolean;
-  barred(seat: number, picked: readonly number[]): string | null;
+  barred(player: PlayerId, picked: readonly PlayerId[]): Message | null;
 }
 
-/** One way to answer a prompt. */
+/** A draft as it is confirmed. */
+export interface Answer extends Draft {
+  accuser?: PlayerId;
+}
+
+/** One way to answer a prompt. It is shown to its label's audience. */
 export interface Offer {
   id: string;
-  label: string;
+  label: Message;
   icon?: string;
   /** The role that a day power belongs to. */
   role?: Role;
-  barred?: string | null;
-  pick?: SeatPick;
-  /** Takes a count of raised hands. */
+  barred?: Message | null;
+  pick?: PlayerPick;
+  /** Takes a count of raised hands, and its picks name them. */
   countsHands?: boolean;
-  confirmLabel?(seats: readonly number[], hands: number): string;
-  act(seats: readonly number[], hands: number): void;
+  confirmLabel?(draft: Draft): Message;
+  act(answer: Answer): void;
 }
 
-/** What the game waits for. Its functions act on the table that it was made for. */
-export interface Prompt {
-  kind: PromptKind;
-  /** Recorded as answered. */
-  steps: string[];
-  role?: Role;
-  title: string;
+/** A prompt's words. */
+export interface Script {
+  title: Message;
   icon: string;
   progress?: { step: number; of: number };
-  say: string[];
-  sayAfter?: string;
-  notes: readonly Line[];
-  /** It shows the waiting news and asides, so answering it clears them. */
+  say: Speech[];
+  sayAfter?: Speech;
+  notes: Line[];
+  /** Stands in for the notes in the table's view. Only what the table knows may decide it. */
+  cover?: Message;
+  /** The label of an answer with nothing chosen. */
+  passLabel: Message;
+}
+
+/** What the game waits for. Its functions act on the context that it was made for. */
+export interface Prompt {
+  step: StepId;
+  role?: Role;
+  /** Only a view asks for this, so a bot's game spends nothing on words. */
+  script(): Script;
+  /** It shows the waiting news and private notes, so answering it clears them. */
   carriesNews?: boolean;
-  awake?: number[];
+  awake?: PlayerId[];
   pretend?: boolean;
   decoy?: boolean;
-  /** For the log. */
-  text?: string;
   offers: Offer[];
   /** Why the prompt can't be answered with nothing chosen. */
-  demand?: string;
-  /** The label and the effect of an answer with nothing chosen. */
-  passLabel: string;
+  demand?: Message;
+  /** The effect of an answer with nothing chosen. */
   pass?(): void;
   /** What happens whatever the answer. */
   open?(): void;
+}
+
+/** The step of a prompt that is no role's. */
+export function tableStep(kind: PromptKind, name: string | null = null): StepId {
+  return { kind, roleId: null, name, chooser: null };
+}
+
+export function wasAnswered({ state }: GameSnapshot, kind: PromptKind, name: string | null = null): boolean {
+  return state.answered.some(({ step }) => step.kind === kind && step.name === name);
 }

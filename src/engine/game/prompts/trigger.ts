@@ -1,40 +1,60 @@
-import { roleOf } from '../../../data/catalog';
-import { actor } from '../phrases';
-import type { Table } from '../powers';
-import { isNight } from '../time';
-import { sunrise, SUNRISE_STEP } from './dawn';
+import type { Role } from '../../../data/types';
+import { privately } from '../../messages/message';
+import { contextOf, named, type GameContext, type GameSnapshot } from '../context';
+import type { Task } from '../facts';
+import { news, privateNotes } from '../narration/news';
+import type { Question, Rulebook } from '../powers';
+import { ASKED_ALOUD, isNight } from '../time';
+import { sunrise } from './dawn';
 import { offerOf } from './offers';
-import type { Prompt } from './prompt';
+import type { Offer, Prompt, Script } from './prompt';
+
+export function questionOf(rulebook: Rulebook, role: Role): Question | undefined {
+  return rulebook.powersOf(role).find((power) => power.question)?.question;
+}
 
 /** A defender's question comes at once. Any other waits until the table has heard of the death. */
-export function triggerPrompt(table: Table): Prompt | null {
-  const { tasks, news, asides } = table.state;
-  const byDay = !isNight(table);
-  const task = tasks.find(({ attackId }) => attackId !== null) ?? (byDay ? tasks[0] : undefined);
-  if (!task) return null;
-  const role = roleOf(table.roles, task.roleId);
-  const question = table.rulebook.powersOf(role).find((power) => power.question)?.question;
-  if (!question) throw new Error(`${role.name} has no question to ask`);
+function nextTask(game: GameSnapshot): Task | undefined {
+  const { tasks } = game.state;
+  return tasks.find(({ attackId }) => attackId !== null) ?? (isNight(game) ? undefined : tasks[0]);
+}
 
-  const turn = { table, self: task.seat, role };
-  const all = question.choices.map((choice) => offerOf(turn, choice));
+export function triggerPrompt(game: GameContext): Prompt | null {
+  const task = nextTask(game);
+  if (!task) return null;
+  const actor = contextOf(game, task.cause);
+  const { role, self } = actor;
+  const question = questionOf(game.rulebook, role);
+  if (!question) throw new Error(`${role.id} has no question to ask`);
+
+  const byDay = !isNight(game);
+  const all = question.choices.map((choice) => offerOf(actor, choice));
   const offers = all
     .filter((offer) => !offer.barred)
-    .map((offer) => (offer.pick ? offer : { ...offer, act: (): void => offer.act([task.subject], 0) }));
-  const words = question.say(turn, task.subject);
-  const hint = offers.length > 0 ? `${actor(turn)} ${question.hint}` : `${all[0]?.barred} Move on.`;
+    .map((offer): Offer =>
+      offer.pick ? offer : { ...offer, act: (given) => offer.act({ ...given, players: [task.subject] }) },
+    );
+  const words = question.say?.(actor, task.subject);
+
+  function script({ hint, passLabel }: Question): Script {
+    const whyNot = offers.length === 0 && all[0]?.barred;
+    const advice = whyNot ? [whyNot, privately('question.moveOn')] : [privately(hint, named(actor))];
+    return {
+      title: privately('grammar.role', { role: role.id }),
+      icon: role.icon,
+      say: [...(byDay ? news(game) : []), ...(words ? [...sunrise(game), words] : [])],
+      notes: [...(byDay ? privateNotes(game) : []), { text: advice, roleId: role.id }],
+      passLabel: privately(whyNot ? 'button.next' : passLabel),
+    };
+  }
+
   return {
-    kind: 'trigger',
-    steps: words ? [SUNRISE_STEP] : [],
+    step: { kind: 'trigger', roleId: role.id, name: words ? ASKED_ALOUD : null, chooser: self },
     role,
-    title: role.name,
-    icon: role.icon,
-    say: [...(byDay ? news : []), ...(words ? [...sunrise(table), words] : [])],
-    notes: [...(byDay ? asides : []), { text: hint, roleId: role.id }],
+    script: () => script(question),
     carriesNews: byDay,
-    awake: [task.seat],
+    awake: [self],
     offers,
-    passLabel: offers.length > 0 ? question.passLabel : 'Next',
-    open: () => table.record({ kind: 'dismissed', id: task.id }),
+    open: () => game.record({ kind: 'dismissed', id: task.id }),
   };
 }

@@ -38,5 +38,5 @@ test('the Furry’s hand is asked about only once the clock has run out', () => 
   game.choose('tally');
   expect(game.prompt.tally.watched).toEqual([]);
   game.send({ type: 'dayClockRanOut' });
-  expect(game.prompt.tally.watched).toMatchObject([{ seat: 0 }]);
+  expect(game.prompt.tally.watched).toMatchObject([{ id: 0 }]);
 });

@@ -36,7 +36,7 @@ test('a custom protector guards, but not twice running', () => {
 test('a custom inspector finds a wolf', () => {
   const game = withOwl({ power: 'inspect' }).upTo('owl');
   game.tap('Ann');
-  expect(game.prompt.signals).toMatchObject([{ value: true }]);
+  expect(game.prompt.signals).toMatchObject([{ signal: { yes: true } }]);
 });
 
 test('a first-night mark lasts, and its call does not come again', () => {
@@ -74,7 +74,7 @@ test('a custom role plays for its team', () => {
 
   const vampire = withOwl(none, { team: 'vampire' }).upTo('seer');
   vampire.tap('Bo');
-  expect(vampire.prompt.signals).toMatchObject([{ value: true }]);
+  expect(vampire.prompt.signals).toMatchObject([{ signal: { yes: true } }]);
   expect(vampire.night().day({ eliminate: 'Ann' }).board.phase).toBe('night');
 
   const { ending } = withOwl(none, { team: 'neutral' }).night().day({ eliminate: 'Ann' }).board;
@@ -95,6 +95,6 @@ test('a custom avenger is told aloud what it may do', () => {
 test('a plain custom villager seems no wolf, and dies without a last act', () => {
   const game = withOwl({ power: 'none', wakes: 'never' }).upTo('werewolf').pick('Bo');
   game.tap('Bo');
-  expect(game.prompt.signals).toMatchObject([{ value: false }]);
+  expect(game.prompt.signals).toMatchObject([{ signal: { yes: false } }]);
   expect(game.upTo('dawn').pick().prompt.kind).toBe('day');
 });

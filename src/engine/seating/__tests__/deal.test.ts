@@ -239,9 +239,9 @@ describe('Play again', () => {
     mode: 'scan',
   });
   const game = [
-    { type: 'rename', seat: 1, name: 'Benji' },
-    { type: 'changeRole', seat: SEVEN_ROLES.indexOf('bodyguard'), roleId: 'hunter' },
-    { type: 'sendHome', seat: 3, quietly: true },
+    { type: 'rename', player: 1, name: 'Benji' },
+    { type: 'changeRole', player: SEVEN_ROLES.indexOf('bodyguard'), roleId: 'hunter' },
+    { type: 'sendHome', player: 3, quietly: true },
   ].reduce((before, command) => play(before, command, START.startedAt).game, startGame(setup));
   const rematch = (everyone: boolean) => rematchOf(game, { everyone, requiredRoleIds: [] }, OWNED, 2);
 

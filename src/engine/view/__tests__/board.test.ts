@@ -1,19 +1,20 @@
 import { gameOf } from '../../../../test/games';
-import { boardView, startGame, summarize } from '../..';
+import { startGame, summarize, viewFor } from '../..';
 
 test('a tile has its player’s photo', () => {
   const { setup } = gameOf('werewolf').game;
   const seats = setup.seats.map((seat, at) => ({ ...seat, photoId: at === 0 ? 'ann.jpg' : null }));
-  const [ann, bo] = boardView(startGame({ ...setup, seats })).tiles;
+  const [ann, bo] = viewFor(startGame({ ...setup, seats }), 'moderator').tiles;
   expect([ann.photoId, bo.photoId]).toEqual(['ann.jpg', null]);
 });
 
 test('a tile with badges stays the same object until a badge changes', () => {
   const game = gameOf('werewolf bodyguard huntress seer').upTo('bodyguard').pick('Ed').pick('Ed');
-  const before = game.tile('Ed');
+  const ed = () => viewFor(game.game, 'moderator').tiles[4];
+  const before = ed();
   game.tap('Flo');
-  expect(game.tile('Ed')).toBe(before);
-  game.send({ type: 'rename', seat: 1, name: 'Bob' });
+  expect(ed()).toBe(before);
+  game.send({ type: 'rename', player: 1, name: 'Bob' });
   expect(game.tile('Ed').badges[1].explanation).toBe('Bob, the Bodyguard, guards Ed until dawn.');
 });
 
@@ -36,12 +37,13 @@ test('the day’s own options are public, and a day power is secret', () => {
     decoy: false,
     progress: null,
     options: [
-      { id: 'accuse', label: 'Accuse', icon: 'hand-pointing-right', needsInput: true, secret: false },
-      { id: 'eliminate', label: 'Eliminate', icon: 'skull', needsInput: true, secret: false },
-      { id: 'end-day', label: 'End day', icon: 'weather-night', needsInput: false, secret: false },
-      { label: 'Bo: deadly look', needsInput: true, secret: true },
+      { id: 'accuse', label: 'Accuse', icon: 'hand-pointing-right', needsInput: true },
+      { id: 'eliminate', label: 'Eliminate', icon: 'skull', needsInput: true },
+      { id: 'end-day', label: 'End day', icon: 'weather-night', needsInput: false },
+      { label: 'Bo: deadly look', needsInput: true },
     ],
   });
+  expect(game.tableBoard.prompt.options).toEqual(game.prompt.options.slice(0, 3));
 });
 
 test('a lone option with no pick is shown as a button', () => {
@@ -56,7 +58,7 @@ test('half a pair shows no answer yet', () => {
   game.tap('Cy');
   expect(game.prompt.signals).toEqual([]);
   game.tap('Di');
-  expect(game.prompt.signals).toMatchObject([{ value: true }]);
+  expect(game.prompt.signals).toMatchObject([{ signal: { yes: true } }]);
   expect(game.secrets).toHaveLength(1);
 });
 
@@ -68,7 +70,7 @@ test('a solo winner has their role’s icon, and the lovers have hearts', () => 
     .night({ cupid: ['Ann', 'Bo'], werewolf: 'Cy' })
     .day({ eliminate: 'Di' })
     .night({ werewolf: 'Ed' });
-  expect(lovers.board.ending.wins).toMatchObject([{ icon: 'heart-multiple', seats: [0, 1] }]);
+  expect(lovers.board.ending.wins).toMatchObject([{ icon: 'heart-multiple', players: [0, 1] }]);
 });
 
 test('a mark that protects nobody is no protected status', () => {

@@ -1,21 +1,24 @@
 import { gameOf } from '../../../../test/games';
-import { forecast, logOf, play, summarize } from '../..';
+import { play, summarize } from '../..';
 
-const told = ({ game }) => logOf(game).map(({ text }) => text);
+const told = (game) => game.log().map(({ text }) => text);
 
 test('each heading of the log has the icon of its phase, and dusk has no heading', () => {
-  const headings = logOf(gameOf('werewolf').night().day().game).filter(({ heading }) => heading);
+  const headings = gameOf('werewolf')
+    .night()
+    .day()
+    .log()
+    .filter(({ heading }) => heading);
   expect(headings.map(({ text, icon }) => [text, icon])).toEqual([
     ['Night 1', 'weather-night'],
     ['Dawn 1', 'weather-sunset-up'],
     ['Day 1', 'white-balance-sunny'],
     ['Night 2', 'weather-night'],
   ]);
-  expect(headings[0].seq).toBeLessThan(0);
 });
 
 test('a line of the log has its role’s color, or none', () => {
-  const log = logOf(gameOf('werewolf').night({ werewolf: 'Bo' }).day({ accuse: 'Cy' }).game);
+  const log = gameOf('werewolf').night({ werewolf: 'Bo' }).day({ accuse: 'Cy' }).log();
   const teamOf = (words) => log.find(({ text }) => text === words).team;
   expect([teamOf('The werewolves attacked Bo.'), teamOf('Cy was accused.')]).toEqual(['werewolf', null]);
 });
@@ -28,7 +31,7 @@ test('the log has a pretend call, a clock that ran out and the count of a vote',
   expect(told(game.night())).toEqual(
     expect.arrayContaining([
       'The day clock ran out.',
-      'The vote on Cy was 2 to 5.',
+      'The vote on Cy was 2 to 5. Hands up: Ann and Di.',
       'Nobody woke at the Seer call.',
     ]),
   );
@@ -40,16 +43,16 @@ test('the log of a roll call names no Villager', () => {
 });
 
 test('a forecast gives the ending apart from its lines', () => {
-  const { game } = gameOf('werewolf').night();
-  expect(forecast(game, { type: 'eliminate', seat: 0, quietly: false })).toMatchObject({
+  const game = gameOf('werewolf').night();
+  expect(game.forecast({ type: 'eliminate', player: 0, quietly: false })).toMatchObject({
     lines: [{ text: 'The moderator eliminated Ann.' }],
     ending: 'The village wins',
   });
 });
 
 test('a forecast by day does not end the day', () => {
-  const { game } = gameOf('werewolf sasquatch', { players: 5 }).night();
-  expect(forecast(game, { type: 'sendHome', seat: 4, quietly: true }).ending).toBeNull();
+  const game = gameOf('werewolf sasquatch', { players: 5 }).night();
+  expect(game.forecast({ type: 'sendHome', player: 4, quietly: true }).ending).toBeNull();
 });
 
 test('a game ends at the time of its last command', () => {

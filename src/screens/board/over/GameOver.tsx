@@ -1,6 +1,5 @@
 import { useState, type ReactElement } from 'react';
 import { Button, IconButton, Row, Screen } from '../../../components/kit';
-import { counted } from '../../../engine/wording';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { services } from '../../../services';
 import { useSaving } from '../../../services/storage/saveQueue';
@@ -37,12 +36,16 @@ export function GameOver({ game, board }: GameProps): ReactElement {
     services().haptics.buzz('success');
   }
 
-  const again = { label: 'Play again', onPress: () => playAgain() };
+  const again = { label: t('board.playAgain'), onPress: () => playAgain() };
   return (
     <>
       <Screen
-        title="Game Over"
-        subtitle={unsaved ? 'Unsaved' : `${board.tiles.length} players · ${counted(board.round, 'night')}`}
+        title={t('board.gameOver')}
+        subtitle={
+          unsaved
+            ? t('board.unsaved')
+            : t('board.gameLength', { players: board.tiles.length, nights: board.round })
+        }
         scroll={false}
         onBack={() => navigation.popTo('GameHome')}
         actions={
@@ -60,12 +63,12 @@ export function GameOver({ game, board }: GameProps): ReactElement {
           </>
         }
         footer={
-          <Row role="group" aria-label="Next step">
+          <Row role="group" aria-label={t('board.nextStep')}>
             <UndoButton enabled={board.canUndo} />
             <Button
               oneLine
               flex={1}
-              {...(awaitsFanfare ? { label: 'Announce', onPress: announce } : again)}
+              {...(awaitsFanfare ? { label: t('board.announce'), onPress: announce } : again)}
             />
           </Row>
         }

@@ -1,14 +1,15 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { cardStyle, Icon, Row, Text } from '../../../components/kit';
-import type { RecapChapter, SecretLine } from '../../../engine/view/types';
+import type { LineView, RecapChapter } from '../../../engine/view/types';
+import { words } from '../../../services/words';
 import { colors, space } from '../../../theme';
 import { lookOf } from '../phases';
 import { StoryLine } from '../StoryLine';
 
 export interface RecapLine {
   chapter: RecapChapter;
-  line: SecretLine;
+  line: LineView;
   place: number;
 }
 
@@ -28,7 +29,7 @@ export function RecapRow({ chapter: { title, phase, lines }, line, place }: Reca
         <Row gap={10}>
           <Icon name={lookOf(phase).icon} color={colors.cream} />
           <Text variant="eyebrow" role="heading" aria-level={3}>
-            {title}
+            {words(title)}
           </Text>
         </Row>
       )}

@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Appear, Medal, ReadAloudCard, Text } from '../../../components/kit';
+import { paragraph } from '../../../engine/messages/phrase';
 import type { EndingView } from '../../../engine/view/types';
+import { t, words } from '../../../services/words';
 import { space } from '../../../theme';
 import { tintOf } from '../StoryLine';
 
@@ -15,11 +17,11 @@ export function Verdict({ ending }: { ending: EndingView | null }): ReactElement
           <Medal icon={win?.icon ?? 'flag-checkered'} color={tintOf(win?.team ?? null)} size={88} />
         </Appear>
         <Text variant="display" role="heading" aria-level={2} center style={styles.headline}>
-          {ending?.headline ?? 'It is decided'}
+          {ending ? words(ending.headline) : t('board.decided')}
         </Text>
-        {!ending && <Text center>Secrets are hidden. Hold the eye to peek.</Text>}
+        {!ending && <Text center>{t('board.hiddenEnding')}</Text>}
       </View>
-      {ending && <ReadAloudCard compact words={ending.say.join(' ')} />}
+      {ending && <ReadAloudCard compact words={words(paragraph(ending.say))} />}
     </>
   );
 }

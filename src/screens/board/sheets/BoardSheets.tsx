@@ -8,7 +8,7 @@ import { PlayerSheet } from './PlayerSheet';
 import { ChangeRoleSheet } from './ChangeRoleSheet';
 import { ReopenSheet } from './ReopenSheet';
 import { SwapSheet, WhosWhoSheet } from './RosterSheet';
-import { RulingSheet } from './RulingSheet';
+import { CorrectionSheet } from './CorrectionSheet';
 import { NoteSheet, RenameSheet } from './TypedCorrections';
 import type { GameProps } from './types';
 
@@ -36,16 +36,16 @@ const OpenSheet = memo(function OpenSheet({
     case 'endDay':
       return prompt && <EndDaySheet prompt={prompt} />;
     case 'note':
-      return <NoteSheet tile={tiles.find(({ seat }) => seat === sheet.seat)} />;
-    case 'ruling':
-      return <RulingSheet {...shown} ruling={sheet.ruling} />;
+      return <NoteSheet tile={tiles.find(({ id }) => id === sheet.player)} />;
+    case 'correction':
+      return <CorrectionSheet {...shown} correction={sheet.correction} />;
     case 'rewind':
       return <RewindSheet {...sheet} />;
     case 'reopen':
       return <ReopenSheet command={sheet.command} />;
     default: {
       const About = ABOUT_A_PLAYER[sheet.kind];
-      const tile = tiles[sheet.seat];
+      const tile = tiles.find(({ id }) => id === sheet.player);
       return tile ? <About {...shown} tile={tile} /> : null;
     }
   }

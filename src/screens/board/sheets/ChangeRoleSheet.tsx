@@ -3,6 +3,7 @@ import { Sheet } from '../../../components/kit';
 import { RolePicker } from '../../../components/roles';
 import { offeredRoles } from '../../../engine/catalog';
 import { countCards } from '../../../engine/deck';
+import { t } from '../../../services/words';
 import { closeSheet, openSheet } from '../../../stores/board';
 import { useSettings } from '../../../stores/settings';
 import type { PlayerProps } from './types';
@@ -17,13 +18,18 @@ export function ChangeRoleSheet({ game: { setup, roles }, tile }: PlayerProps): 
     [setup, roles, ownedSetIds],
   );
   return (
-    <Sheet fill title="Change role" subtitle={`Which card does ${tile.name} hold?`} onClose={closeSheet}>
+    <Sheet
+      fill
+      title={t('board.changeRole')}
+      subtitle={t('board.whichCard', { name: tile.name })}
+      onClose={closeSheet}
+    >
       <RolePicker
         roles={deckFirst}
         selectedId={tile.role?.id}
-        detailOf={({ id }) => (setup.roleIds.includes(id) ? 'In deck' : undefined)}
+        detailOf={({ id }) => (setup.roleIds.includes(id) ? t('board.inDeck') : undefined)}
         onPick={({ id }) =>
-          openSheet({ kind: 'ruling', ruling: { type: 'changeRole', seat: tile.seat, roleId: id } })
+          openSheet({ kind: 'correction', correction: { type: 'changeRole', player: tile.id, roleId: id } })
         }
       />
     </Sheet>

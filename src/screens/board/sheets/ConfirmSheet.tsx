@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { Button, Sheet, Text } from '../../../components/kit';
 import type { Command } from '../../../engine';
 import type { PromptView } from '../../../engine/view/types';
+import { t } from '../../../services/words';
 import { act, closeSheet, closeSheets, type BoardSheet } from '../../../stores/board';
 
 interface Props {
@@ -43,7 +44,7 @@ export function ConfirmSheet({
             disabled={disabled}
             onPress={confirm}
           />
-          <Button label="Cancel" tone="quiet" onPress={closeSheet} />
+          <Button label={t('common.cancel')} tone="quiet" onPress={closeSheet} />
         </>
       }
     >
@@ -55,11 +56,11 @@ export function ConfirmSheet({
 export function EndDaySheet({ prompt }: { prompt: PromptView }): ReactElement {
   return (
     <ConfirmSheet
-      title="End the day?"
-      confirmLabel="End day"
+      title={t('board.endDayQuestion')}
+      confirmLabel={t('day.end')}
       command={{ type: 'answer', promptId: prompt.id, optionId: 'end-day' }}
     >
-      <Text>Nobody has been voted out today.</Text>
+      <Text>{t('board.nobodyVotedOut')}</Text>
     </ConfirmSheet>
   );
 }
@@ -70,7 +71,12 @@ export function RewindSheet({
   message,
 }: Extract<BoardSheet, { kind: 'rewind' }>): ReactElement {
   return (
-    <ConfirmSheet danger title={title} confirmLabel="Rewind" command={{ type: 'rewind', actionId }}>
+    <ConfirmSheet
+      danger
+      title={title}
+      confirmLabel={t('board.rewind')}
+      command={{ type: 'rewind', actionId }}
+    >
       <Text>{message}</Text>
     </ConfirmSheet>
   );

@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Pill, Row, textRoom } from '../../../components/kit';
 import type { TileView } from '../../../engine/view/types';
-import { hideSecrets, openSheet, type BoardSheet, type Ruling } from '../../../stores/board';
+import { t } from '../../../services/words';
+import { hideSecrets, openSheet, type BoardSheet, type GameCorrection } from '../../../stores/board';
 import { colors } from '../../../theme';
 
 interface Offer {
@@ -12,48 +13,48 @@ interface Offer {
   sheet: BoardSheet;
 }
 
-function forecastOf(ruling: Ruling): BoardSheet {
-  return { kind: 'ruling', ruling };
+function forecastOf(correction: GameCorrection): BoardSheet {
+  return { kind: 'correction', correction };
 }
 
 /** These name roles, or forecast what a role sets off. */
-function secretOffers({ seat, life }: TileView): Offer[] {
+function secretOffers({ id: player, life }: TileView): Offer[] {
   const ofLife: Offer[] =
     life === 'alive'
       ? [
           {
-            label: 'Gone home',
+            label: t('board.goneHome'),
             icon: 'exit-run',
-            sheet: forecastOf({ type: 'sendHome', seat, quietly: false }),
+            sheet: forecastOf({ type: 'sendHome', player, quietly: false }),
           },
           {
-            label: 'Eliminate',
+            label: t('board.eliminate'),
             icon: 'skull',
             color: colors.red,
-            sheet: forecastOf({ type: 'eliminate', seat, quietly: false }),
+            sheet: forecastOf({ type: 'eliminate', player, quietly: false }),
           },
         ]
       : [
           {
-            label: 'Revive',
+            label: t('board.revive'),
             icon: 'heart-pulse',
             color: colors.green,
-            sheet: forecastOf({ type: 'revive', seat }),
+            sheet: forecastOf({ type: 'revive', player }),
           },
         ];
   return [
-    { label: 'Change role', icon: 'cards', sheet: { kind: 'changeRole', seat } },
-    { label: 'Swap roles', icon: 'swap-horizontal', sheet: { kind: 'swapRoles', seat } },
+    { label: t('board.changeRole'), icon: 'cards', sheet: { kind: 'changeRole', player } },
+    { label: t('board.swapRoles'), icon: 'swap-horizontal', sheet: { kind: 'swapRoles', player } },
     ...ofLife,
   ];
 }
 
-export function Corrections({ tile, veiled }: { tile: TileView; veiled: boolean }): ReactElement {
-  const { seat } = tile;
+export function Corrections({ tile, hidden }: { tile: TileView; hidden: boolean }): ReactElement {
+  const player = tile.id;
   const offers: Offer[] = [
-    { label: 'Rename', icon: 'pencil', sheet: { kind: 'rename', seat } },
-    { label: 'Add a note', icon: 'note-plus', sheet: { kind: 'note', seat } },
-    ...(veiled ? [] : secretOffers(tile)),
+    { label: t('board.rename'), icon: 'pencil', sheet: { kind: 'rename', player } },
+    { label: t('board.addNote'), icon: 'note-plus', sheet: { kind: 'note', player } },
+    ...(hidden ? [] : secretOffers(tile)),
   ];
   return (
     <Row wrap>
@@ -67,9 +68,9 @@ export function Corrections({ tile, veiled }: { tile: TileView; veiled: boolean 
           style={styles.half}
         />
       ))}
-      {veiled && (
+      {hidden && (
         <Pill
-          label="Show secrets for more"
+          label={t('board.showSecretsForMore')}
           icon="eye-lock"
           iconColor={colors.cream}
           onPress={() => hideSecrets(false)}

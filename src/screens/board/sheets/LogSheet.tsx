@@ -1,13 +1,14 @@
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, List, Pill, Row, Sheet, Tap, Text, useScreenfulFirst } from '../../../components/kit';
-import { logOf } from '../../../engine';
+import { logFor } from '../../../engine';
+import { paragraph } from '../../../engine/messages/phrase';
 import type { LogEntry } from '../../../engine/view/types';
+import { t, words } from '../../../services/words';
 import { closeSheet } from '../../../stores/board';
 import { colors, space, TOUCH } from '../../../theme';
 import { StoryLine } from '../StoryLine';
-import { veilLog } from '../veil';
-import { askToRewind, phaseBefore } from './rewinding';
+import { askToRewind, backLabel } from './rewinding';
 import type { GameProps } from './types';
 
 const ROW_HEIGHT = 56;
@@ -23,28 +24,25 @@ function latestFirst(log: readonly LogEntry[]): LogEntry[] {
   return phases.reverse().flat();
 }
 
-export function LogSheet({ game, board: { veiled } }: GameProps): ReactElement {
-  const entries = useMemo(
-    () => latestFirst(veiled ? veilLog(game, logOf(game)) : logOf(game)),
-    [game, veiled],
-  );
+export function LogSheet({ game, board: { viewer } }: GameProps): ReactElement {
+  const entries = useMemo(() => latestFirst(logFor(game, viewer)), [game, viewer]);
   // The list works out a place for every row that it is given, in view or not.
   const listed = useScreenfulFirst(entries, SCREENFUL);
   return (
     <Sheet
       fill
-      title="Game log"
-      subtitle={veiled ? 'Secrets are hidden' : 'Tap a line to rewind to it'}
+      title={t('board.log')}
+      subtitle={viewer === 'table' ? t('withheld.title') : t('board.tapToRewind')}
       onClose={closeSheet}
     >
       <List
         data={listed}
-        keyExtractor={({ seq }) => String(seq)}
+        keyExtractor={({ index }) => String(index)}
         getItemType={({ heading }) => (heading ? 'heading' : 'line')}
         renderItem={({ item }) => (item.heading ? <PhaseRow entry={item} /> : <EventRow entry={item} />)}
         estimatedItemSize={ROW_HEIGHT}
 
-        ListFooterComponent={entries.length === 1 ? <Text>Nothing to tell yet.</Text> : null}
+        ListFooterComponent={entries.length === 1 ? <Text>{t('board.emptyLog')}</Text> : null}
       />
     </Sheet>
   );
@@ -55,20 +53,27 @@ function PhaseRow({ entry }: { entry: LogEntry }): ReactElement {
     <Row wrap style={styles.phase}>
       <Icon name={entry.icon} color={colors.cream} />
       <Text variant="heading" role="heading" aria-level={3} style={styles.title}>
-        {entry.text}
+        {words(entry.text)}
       </Text>
-      {entry.actionId !== null && (
-        <Pill label={`Back to ${phaseBefore(entry)}`} onPress={() => askToRewind(entry)} />
-      )}
+      {entry.actionId !== null && <Pill label={backLabel(entry)} onPress={() => askToRewind(entry)} />}
     </Row>
   );
 }
 
 function EventRow({ entry }: { entry: LogEntry }): ReactElement {
+  if (entry.actionId === null) {
+    return (
+      <View style={styles.event}>
+        <View style={styles.fill}>
+          <StoryLine line={entry} />
+        </View>
+      </View>
+    );
+  }
   return (
     <Tap
-      aria-label={`${entry.text} ${entry.outcome ?? ''}`.trim()}
-      accessibilityHint="Rewinds to just before this"
+      aria-label={words(paragraph(entry.outcome ? [entry.text, entry.outcome] : [entry.text]))}
+      accessibilityHint={t('board.rewindHint')}
       onPress={() => askToRewind(entry)}
       style={styles.event}
     >

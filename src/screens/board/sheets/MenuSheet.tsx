@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { LinkRow, RowsCard, Segmented, Sheet, SwitchRow } from '../../../components/kit';
+import type { LabelKey } from '../../../data/messages/en';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { saveNow, useSaving } from '../../../services/storage/saveQueue';
 import { t } from '../../../services/words';
@@ -10,16 +11,13 @@ import { askToDeleteGame } from '../../games/askToDeleteGame';
 import { MOST_IN_RING } from '../table/ring';
 import type { GameProps } from './types';
 
-const LAYOUTS = [
-  { value: 'grid', label: 'Grid' },
-  { value: 'ring', label: 'Ring' },
-] as const;
+const LAYOUTS = ['grid', 'ring'] as const;
 
-const SHEETS: { icon: string; label: string; sheet: BoardSheet }[] = [
-  { icon: 'card-account-details', label: 'Who’s who', sheet: { kind: 'whosWho' } },
-  { icon: 'script-text', label: 'Game log', sheet: { kind: 'log' } },
-  { icon: 'note-plus', label: 'Add a note', sheet: { kind: 'note', seat: null } },
-  { icon: 'fullscreen', label: 'Full-screen clock', sheet: { kind: 'clock' } },
+const SHEETS: { icon: string; label: LabelKey; sheet: BoardSheet }[] = [
+  { icon: 'card-account-details', label: 'board.whosWho', sheet: { kind: 'whosWho' } },
+  { icon: 'script-text', label: 'board.log', sheet: { kind: 'log' } },
+  { icon: 'note-plus', label: 'board.addNote', sheet: { kind: 'note', player: null } },
+  { icon: 'fullscreen', label: 'board.tableClock', sheet: { kind: 'clock' } },
 ];
 
 function swapFor(sheet: BoardSheet): void {
@@ -39,34 +37,39 @@ export function MenuSheet({ game, board }: GameProps): ReactElement {
 
   return (
     <Sheet
-      title="Game menu"
-      subtitle={board.veiled ? undefined : (game.setup.deckName ?? undefined)}
+      title={t('board.menu')}
+      subtitle={board.viewer === 'table' ? undefined : (game.setup.deckName ?? undefined)}
       onClose={closeSheet}
     >
       {board.tiles.length <= MOST_IN_RING && (
         <Segmented
-          label="Seats"
+          label={t('board.seats')}
           hideLabel
-          options={LAYOUTS}
+          options={LAYOUTS.map((value) => ({ value, label: t(`board.layout.${value}`) }))}
           value={boardLayout}
           onChange={(value) => closeAnd(() => update({ boardLayout: value }))}
         />
       )}
       <RowsCard>
         {unsaved && (
-          <LinkRow icon="content-save-alert" label="Try saving again" color={colors.red} onPress={saveNow} />
+          <LinkRow
+            icon="content-save-alert"
+            label={t('board.saveAgain')}
+            color={colors.red}
+            onPress={saveNow}
+          />
         )}
-        {SHEETS.map(({ sheet, ...row }) => (
-          <LinkRow key={row.label} {...row} onPress={() => swapFor(sheet)} />
+        {SHEETS.map(({ icon, label, sheet }) => (
+          <LinkRow key={label} icon={icon} label={t(label)} onPress={() => swapFor(sheet)} />
         ))}
         <LinkRow
           icon="book-open-variant"
-          label="Role guide"
+          label={t('board.roleGuide')}
           onPress={() => closeAnd(() => navigation.navigate('RoleGuide'))}
         />
         <SwitchRow
           icon="eye-lock"
-          label="Hide secrets at daybreak"
+          label={t('board.hideAtDaybreak')}
           value={hideAtDaybreak}
           onChange={(value) => update({ hideAtDaybreak: value })}
         />
@@ -74,15 +77,15 @@ export function MenuSheet({ game, board }: GameProps): ReactElement {
       <RowsCard>
         <LinkRow
           icon="view-list"
-          label="All games"
-          hint="This one stays saved"
+          label={t('board.allGames')}
+          hint={t('board.staysSaved')}
           onPress={() => closeAnd(() => navigation.popTo('GameHome'))}
         />
         <LinkRow
           icon="flag-checkered"
-          label="End game early"
+          label={t('board.endEarly')}
           color={colors.red}
-          onPress={() => swapFor({ kind: 'ruling', ruling: { type: 'endEarly' } })}
+          onPress={() => swapFor({ kind: 'correction', correction: { type: 'endEarly' } })}
         />
         <LinkRow
           icon="trash-can"

@@ -3,17 +3,14 @@ import { StyleSheet } from 'react-native';
 import { Card, Icon, Pill, Row, RowLabel, RowsCard, Section, Sheet, Text } from '../../../components/kit';
 import { Face } from '../../../components/players/Face';
 import { RoleRow } from '../../../components/roles';
-import { TEAM_NAMES } from '../../../data/catalog';
-import { playerView, storyOf } from '../../../engine';
+import { phaseTitle, storyFor } from '../../../engine';
 import type { Badge } from '../../../engine/view/types';
+import { t, words } from '../../../services/words';
 import { closeSheet, closeSheets, useBoard } from '../../../stores/board';
 import { useSettings } from '../../../stores/settings';
 import { colors, space } from '../../../theme';
-import { lookOf } from '../phases';
 import { StoryLine, tintOf } from '../StoryLine';
 import { isRing } from '../table/layout';
-import { LIFE_NAMES } from '../table/tileLabel';
-import { veilLog } from '../veil';
 import { Corrections } from './Corrections';
 import type { PlayerProps } from './types';
 
@@ -25,22 +22,24 @@ export function PlayerSheet(props: PlayerProps): ReactElement {
   const inRing = useSettings(({ boardLayout }) => isRing(boardLayout, props.board.tiles.length));
 
   function standHere(): void {
-    useBoard.setState({ standingAt: seat });
+    useBoard.setState({ standingAt: seat - 1 });
     closeSheets();
   }
 
   return (
     <Sheet
       title={name}
-      subtitle={[`Seat ${seat + 1}`, LIFE_NAMES[life], team && TEAM_NAMES[team]].filter(Boolean).join(' · ')}
-      leading={<Face name={name} seat={seat} photoId={photoId} size={52} />}
+      subtitle={[t('board.seat', { seat }), t(`board.life.${life}`), team && t(`team.${team}`)]
+        .filter(Boolean)
+        .join(' · ')}
+      leading={<Face name={name} seat={seat - 1} photoId={photoId} size={52} />}
       onClose={closeSheet}
     >
       <Marks badges={badges} />
       <Roles {...props} />
-      {running && <Corrections tile={props.tile} veiled={props.board.veiled} />}
+      {running && <Corrections tile={props.tile} hidden={props.board.viewer === 'table'} />}
       {running && inRing && (
-        <Pill label="I’m standing here" icon="map-marker" iconColor={colors.cream} onPress={standHere} />
+        <Pill label={t('board.standHere')} icon="map-marker" iconColor={colors.cream} onPress={standHere} />
       )}
       <Story {...props} />
     </Sheet>
@@ -50,48 +49,44 @@ export function PlayerSheet(props: PlayerProps): ReactElement {
 function Marks({ badges }: { badges: readonly Badge[] }): ReactElement | null {
   if (badges.length === 0) return null;
   return (
-    <Card role="group" aria-label="Marks">
+    <Card role="group" aria-label={t('board.marks')}>
       {badges.map(({ kind, icon, team, label, explanation }) => (
         <Row key={kind} gap={space.md}>
           <Icon name={icon} size={24} color={tintOf(team)} />
-          <RowLabel label={label} hint={explanation} style={styles.fill} />
+          <RowLabel label={words(label)} hint={words(explanation)} style={styles.fill} />
         </Row>
       ))}
     </Card>
   );
 }
 
-function Roles({ game, tile: { seat, role } }: PlayerProps): ReactElement | null {
+function Roles({ tile: { role, dealtRole, gainedRoles } }: PlayerProps): ReactElement | null {
   if (!role) return null;
-  const { dealtRole, gainedRoles } = playerView(game, seat);
   return (
     <RowsCard>
       <RoleRow role={role} showDescription />
-      {dealtRole && <RoleRow role={dealtRole} note="The card that was dealt" />}
+      {dealtRole && <RoleRow role={dealtRole} note={t('board.dealtCard')} />}
       {gainedRoles.map((gained) => (
-        <RoleRow key={gained.id} role={gained} note="An ability gained in play" />
+        <RoleRow key={gained.id} role={gained} note={t('board.gainedAbility')} />
       ))}
     </RowsCard>
   );
 }
 
-function Story({ game, board: { veiled }, tile: { seat } }: PlayerProps): ReactElement | null {
-  const story = useMemo(
-    () => (veiled ? veilLog(game, storyOf(game, seat)) : storyOf(game, seat)),
-    [game, seat, veiled],
-  );
+function Story({ game, board: { viewer }, tile: { id } }: PlayerProps): ReactElement | null {
+  const story = useMemo(() => storyFor(game, viewer, id), [game, viewer, id]);
   if (story.length === 0) return null;
   const latest = story
     .slice(-LONGEST_STORY)
-    .map((line) => ({ line, when: `${lookOf(line.phase).name} ${line.round}` }));
+    .map((line) => ({ line, when: words(phaseTitle(line.phase, line.round)) }));
   return (
     <Section
-      title="Story"
-      hint={story.length > LONGEST_STORY ? 'Earlier events are in the game log.' : undefined}
+      title={t('board.story')}
+      hint={story.length > LONGEST_STORY ? t('board.earlierInLog') : undefined}
     >
       <Card>
         {latest.map(({ line, when }, index) => (
-          <Fragment key={line.seq}>
+          <Fragment key={line.index}>
             {when !== latest[index - 1]?.when && <Text variant="caption">{when}</Text>}
             <StoryLine line={line} />
           </Fragment>

@@ -1,6 +1,9 @@
 import type { ReactElement } from 'react';
 import { Divider, List, Sheet } from '../../../components/kit';
+import type { PlayerId } from '../../../engine';
+import { paragraph } from '../../../engine/messages/phrase';
 import type { TileView } from '../../../engine/view/types';
+import { t, words } from '../../../services/words';
 import { closeSheet, openSheet } from '../../../stores/board';
 import { PLAYER_ROW_HEIGHT, PlayerRow } from '../PlayerRow';
 import type { PlayerProps } from './types';
@@ -9,7 +12,7 @@ interface Props {
   title: string;
   subtitle: string;
   tiles: readonly TileView[];
-  onPick: (seat: number) => void;
+  onPick: (player: PlayerId) => void;
 }
 
 function RosterSheet({ tiles, onPick, ...titles }: Props): ReactElement {
@@ -17,12 +20,12 @@ function RosterSheet({ tiles, onPick, ...titles }: Props): ReactElement {
     <Sheet fill onClose={closeSheet} {...titles}>
       <List
         data={tiles}
-        keyExtractor={({ seat }) => String(seat)}
+        keyExtractor={({ id }) => String(id)}
         renderItem={({ item }) => (
           <PlayerRow
             tile={item}
-            note={item.badges.map(({ label, explanation }) => explanation || label).join(' ')}
-            onPress={() => onPick(item.seat)}
+            note={words(paragraph(item.badges.map(({ explanation }) => explanation)))}
+            onPress={() => onPick(item.id)}
           />
         )}
         ItemSeparatorComponent={Divider}
@@ -35,21 +38,23 @@ function RosterSheet({ tiles, onPick, ...titles }: Props): ReactElement {
 export function WhosWhoSheet({ tiles }: Pick<Props, 'tiles'>): ReactElement {
   return (
     <RosterSheet
-      title="Who’s who"
-      subtitle="Tap a player for more"
+      title={t('board.whosWho')}
+      subtitle={t('board.tapForMore')}
       tiles={tiles}
-      onPick={(seat) => openSheet({ kind: 'player', seat })}
+      onPick={(player) => openSheet({ kind: 'player', player })}
     />
   );
 }
 
-export function SwapSheet({ board, tile: { seat, name } }: PlayerProps): ReactElement {
+export function SwapSheet({ board, tile: { id, name } }: PlayerProps): ReactElement {
   return (
     <RosterSheet
-      title="Swap roles"
-      subtitle={`Who was mixed up with ${name}?`}
-      tiles={board.tiles.filter((tile) => tile.seat !== seat)}
-      onPick={(other) => openSheet({ kind: 'ruling', ruling: { type: 'swapRoles', seat, other } })}
+      title={t('board.swapRoles')}
+      subtitle={t('board.mixedUpWith', { name })}
+      tiles={board.tiles.filter((tile) => tile.id !== id)}
+      onPick={(other) =>
+        openSheet({ kind: 'correction', correction: { type: 'swapRoles', player: id, other } })
+      }
     />
   );
 }

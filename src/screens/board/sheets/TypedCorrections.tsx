@@ -1,20 +1,21 @@
-import { type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { TextSheet } from '../../../components/kit';
 import type { Correction } from '../../../engine';
 import type { TileView } from '../../../engine/view/types';
+import { t } from '../../../services/words';
 import { closeSheet } from '../../../stores/board';
 import { useLiveGame } from '../../../stores/liveGame';
 
 const correct = (correction: Correction): string | null => useLiveGame.getState().send(correction);
 
-export function RenameSheet({ tile: { seat, name } }: { tile: TileView }): ReactElement {
+export function RenameSheet({ tile: { id, name } }: { tile: TileView }): ReactElement {
   return (
     <TextSheet
-      title={`Rename ${name}`}
-      label="Name"
+      title={t('board.renameTitle', { name })}
+      label={t('board.name')}
       initial={name}
       onClose={closeSheet}
-      onSave={(text) => correct({ type: 'rename', seat, name: text })}
+      onSave={(text) => correct({ type: 'rename', player: id, name: text })}
     />
   );
 }
@@ -23,11 +24,11 @@ export function NoteSheet({ tile }: { tile: TileView | undefined }): ReactElemen
   return (
     <TextSheet
       multiline
-      title={tile ? `A note on ${tile.name}` : 'Add a note'}
-      label="Note"
+      title={tile ? t('board.noteOn', { name: tile.name }) : t('board.addNote')}
+      label={t('board.note')}
       initial=""
       onClose={closeSheet}
-      onSave={(text) => correct({ type: 'note', seat: tile?.seat ?? null, text })}
+      onSave={(text) => correct({ type: 'note', player: tile?.id ?? null, text })}
     />
   );
 }

@@ -1,12 +1,17 @@
-import { logOf } from '../../../engine';
+import { logFor } from '../../../engine';
 import type { LogEntry } from '../../../engine/view/types';
+import { t } from '../../../services/words';
 import { openSheet } from '../../../stores/board';
 import { useLiveGame } from '../../../stores/liveGame';
 
 /** Where a rewind to this phase's heading lands. */
-export function phaseBefore({ phase, round }: LogEntry): string {
-  if (phase === 'night') return round === 1 ? 'the start' : `Day ${round - 1}`;
-  return `${phase === 'dawn' ? 'Night' : 'Dawn'} ${round}`;
+function phaseBefore({ phase, round }: Pick<LogEntry, 'phase' | 'round'>): { phase: string; round: number } {
+  if (phase === 'night') return { phase: round === 1 ? 'start' : 'day', round: round - 1 };
+  return { phase: phase === 'dawn' ? 'night' : 'dawn', round };
+}
+
+export function backLabel(heading: Pick<LogEntry, 'phase' | 'round'>): string {
+  return t('board.backTo', phaseBefore(heading));
 }
 
 export function askToRewind(entry: LogEntry): void {
@@ -15,13 +20,13 @@ export function askToRewind(entry: LogEntry): void {
   openSheet({
     kind: 'rewind',
     actionId,
-    title: heading ? `Go back to ${phaseBefore(entry)}?` : 'Rewind the game?',
-    message: `${heading ? '' : `Play goes back to just before: “${text}” `}Everything since then is taken back for good.`,
+    title: heading ? t('board.backToQuestion', phaseBefore(entry)) : t('board.rewindQuestion'),
+    message: heading ? t('board.backToDetail') : t('board.rewindDetail', { text }),
   });
 }
 
 export function askToLeavePhase(): void {
   const { game } = useLiveGame.getState();
-  const start = game && logOf(game).findLast(({ heading }) => heading);
+  const start = game && logFor(game, 'moderator').findLast(({ heading }) => heading);
   if (start) askToRewind(start);
 }

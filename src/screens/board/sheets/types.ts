@@ -1,10 +1,9 @@
 import type { Game } from '../../../engine';
-import type { TileView } from '../../../engine/view/types';
-import type { ShownBoard } from '../veil';
+import type { BoardView, TileView } from '../../../engine/view/types';
 
 export interface GameProps {
   game: Game;
-  board: ShownBoard;
+  board: BoardView;
 }
 
 export interface PlayerProps extends GameProps {

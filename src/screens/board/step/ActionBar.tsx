@@ -1,5 +1,6 @@
 import type { ComponentProps, ReactElement } from 'react';
 import { Button, Row } from '../../../components/kit';
+import { t, words } from '../../../services/words';
 import { hideSecrets } from '../../../stores/board';
 import { UndoButton } from '../UndoButton';
 import { useShownBoard } from '../useShownBoard';
@@ -10,24 +11,25 @@ type Action = ComponentProps<typeof Button>;
 
 /** The big button, then any that stands beside it. */
 function actionsOf({ board, prompt }: StepProps, discussion: Action | null): [Action, Action?] {
-  if (board.withheld === 'all') return [{ label: 'Show this step', onPress: () => hideSecrets(false) }];
+  const label = words(prompt.confirmLabel);
+  if (prompt.kind === 'withheld') return [{ label, onPress: () => hideSecrets(false) }];
   const undecided = !prompt.options.some(({ chosen }) => chosen);
   if (undecided && prompt.kind === 'day') {
-    return [discussion ?? { label: prompt.confirmLabel, onPress: () => endDay({ board, prompt }) }];
+    return [discussion ?? { label, onPress: () => endDay({ board, prompt }) }];
   }
   if (undecided && prompt.kind === 'defense') {
     return [
-      { label: 'Eliminate', tone: 'danger', onPress: () => answerWith(prompt, 'eliminate') },
-      { label: 'Spare', tone: 'quiet', onPress: () => answerWith(prompt, 'spare') },
+      { label: t('day.eliminate'), tone: 'danger', onPress: () => answerWith(prompt, 'eliminate') },
+      { label: t('day.spare'), tone: 'quiet', onPress: () => answerWith(prompt, 'spare') },
     ];
   }
   const lethal = standingOption(prompt, 'eliminate')?.chosen || prompt.tally?.eliminates;
   return [
     {
-      label: prompt.confirmLabel,
+      label,
       tone: lethal ? 'danger' : 'primary',
       disabled: prompt.unfinished !== null,
-      accessibilityHint: prompt.unfinished ?? undefined,
+      accessibilityHint: prompt.unfinished ? words(prompt.unfinished) : undefined,
       onPress: () => answerWith(prompt),
     },
   ];
@@ -39,7 +41,7 @@ export function ActionBar(): ReactElement | null {
   if (!board.prompt) return null;
   const [main, second] = actionsOf({ board, prompt: board.prompt }, discussion);
   return (
-    <Row role="group" aria-label="Next step">
+    <Row role="group" aria-label={t('board.nextStep')}>
       <UndoButton enabled={board.canUndo} />
       {second && <Button oneLine flex={2} {...second} />}
       <Button oneLine flex={3} {...main} />

@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button, Row } from '../../../components/kit';
 import type { OptionView } from '../../../engine/view/types';
-import { askToLeavePhase } from '../sheets/rewinding';
+import { t, words } from '../../../services/words';
+import { askToLeavePhase, backLabel } from '../sheets/rewinding';
 import { answerWith, endDay, isDaytime, standingOption, toggleOption, type StepProps } from './options';
 import { RoleChoices } from './RoleChoices';
 import { useDiscussion } from './useDiscussion';
@@ -19,26 +20,29 @@ interface Action {
 }
 
 function dayActions({ board, prompt, chosen }: Props, discussing: boolean): Action[] {
-  if (chosen) return [{ label: 'Cancel', onPress: () => toggleOption(prompt, chosen) }];
+  if (chosen) return [{ label: t('common.cancel'), onPress: () => toggleOption(prompt, chosen) }];
   const defense = prompt.kind === 'defense';
   const options = (defense ? (['tally'] as const) : (['accuse', 'eliminate'] as const)).flatMap(
     (id) => standingOption(prompt, id) ?? [],
   );
   return [
     ...options.map((option) => ({
-      label: option.label,
+      label: words(option.label),
       disabled: option.barred !== null,
       onPress: () => toggleOption(prompt, option),
     })),
-    ...(defense || discussing ? [{ label: 'End day', onPress: () => endDay({ board, prompt }) }] : []),
+    ...(defense || discussing ? [{ label: t('day.end'), onPress: () => endDay({ board, prompt }) }] : []),
   ];
 }
 
 function eveningActions({ board, prompt }: Props): Action[] {
   if (prompt.kind === 'opening')
-    return prompt.options.map(({ id, label }) => ({ label, onPress: () => answerWith(prompt, id) }));
+    return prompt.options.map(({ id, label }) => ({
+      label: words(label),
+      onPress: () => answerWith(prompt, id),
+    }));
   if (prompt.kind !== 'nightfall' || board.round === 1) return [];
-  return [{ label: `Back to Day ${board.round - 1}`, icon: 'history', onPress: askToLeavePhase }];
+  return [{ label: backLabel(board), icon: 'history', onPress: askToLeavePhase }];
 }
 
 /** The lesser buttons, pinned at the foot of the step card. */

@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ReadAloudCard, SecretCard, useScreenfulFirst } from '../../../components/kit';
+import { paragraph } from '../../../engine/messages/phrase';
 import type { PromptView } from '../../../engine/view/types';
+import { t, words } from '../../../services/words';
 import { space } from '../../../theme';
 import { CuedScroll } from '../CuedScroll';
 import { StoryLine } from '../StoryLine';
@@ -16,12 +18,12 @@ interface Props {
 
 /** What to tell the table, and under it, why each player lived or died. */
 export function DawnCards({ prompt, room, narrow }: Props): ReactElement {
-  const words = prompt.say.join(' ');
-  const secrets = useScreenfulFirst(prompt.secrets);
+  const speech = words(paragraph(prompt.say));
+  const secrets = useScreenfulFirst(prompt.notes);
   return (
-    <View role="region" aria-label="Step" style={{ maxHeight: room.height }}>
-      <CuedScroll more="More" contentStyle={styles.cards}>
-        <ReadAloudCard live words={words} compact={narrow || words.length > LONG_SPEECH} />
+    <View role="region" aria-label={t('board.step')} style={{ maxHeight: room.height }}>
+      <CuedScroll more={t('board.more')} contentStyle={styles.cards}>
+        <ReadAloudCard live words={speech} compact={narrow || speech.length > LONG_SPEECH} />
         <SecretCard>
           {secrets.map((line, index) => (
             <StoryLine key={index} line={line} />

@@ -2,8 +2,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Notice, Row, Text } from '../../../components/kit';
 import { ClockRing } from '../../../components/timer';
+import { paragraph } from '../../../engine/messages/phrase';
 import type { OptionView, PromptView } from '../../../engine/view/types';
-import { counted, listOf } from '../../../engine/wording';
+import { t, words } from '../../../services/words';
 import { colors, space } from '../../../theme';
 import { SMALL_PRINT } from '../StoryLine';
 import { roleOptions, type StepProps } from './options';
@@ -17,8 +18,8 @@ interface Props extends StepProps {
 }
 
 export function DayScript({ board, prompt, chosen, compact }: Props): ReactElement {
-  const notes = <PrivateNotes lines={prompt.secrets} withheld={board.withheld} />;
-  const crowded = prompt.secrets.length + roleOptions(prompt).length > 0;
+  const notes = <PrivateNotes lines={prompt.notes} viewer={board.viewer} />;
+  const crowded = prompt.notes.length + roleOptions(prompt).length > 0;
   if (chosen) {
     return (
       <>
@@ -27,7 +28,7 @@ export function DayScript({ board, prompt, chosen, compact }: Props): ReactEleme
         ) : (
           <Instruction board={board} prompt={prompt} chosen={chosen} />
         )}
-        <Signals signals={prompt.signals} />
+        <Signals signals={prompt.gestures} />
         {!prompt.tally && chosen.id !== 'accuse' && notes}
       </>
     );
@@ -37,10 +38,10 @@ export function DayScript({ board, prompt, chosen, compact }: Props): ReactEleme
       {prompt.kind === 'defense' ? (
         <Defense prompt={prompt} />
       ) : (
-        <Speech words={prompt.say.join(' ')} compact={compact || crowded} />
+        <Speech words={words(paragraph(prompt.say))} compact={compact || crowded} />
       )}
-      <LaterSpeech words={prompt.sayAfter} />
-      <Notice tone="info" text={board.day?.notices.join(' ')} />
+      <LaterSpeech line={prompt.sayAfter} />
+      <Notice tone="info" text={board.day && words(paragraph(board.day.notices))} />
       <RoleChoices prompt={prompt} />
       {notes}
     </>
@@ -60,9 +61,9 @@ function Defense({ prompt }: { prompt: PromptView }): ReactElement {
           aria-level={2}
           aria-live="polite"
         >
-          {prompt.title}
+          {words(prompt.title)}
         </Text>
-        <Speech words={prompt.say.join(' ')} compact />
+        <Speech words={words(paragraph(prompt.say))} compact />
       </View>
     </Row>
   );
@@ -71,14 +72,18 @@ function Defense({ prompt }: { prompt: PromptView }): ReactElement {
 function Instruction({ board, prompt: { pick }, chosen }: StepProps & { chosen: OptionView }): ReactElement {
   const names = board.tiles.filter(({ picked }) => picked).map(({ name }) => name);
   const left = pick ? pick.count - pick.picked : 0;
-  const more = pick?.picked ? counted(left, 'more player') : left > 1 ? `${left} players` : 'a player';
+  const ask = pick?.picked ? 'board.tapMore' : 'board.tapPlayers';
   return (
     <View>
       <Text variant="heading" role="heading" aria-level={2}>
-        {chosen.label}
+        {words(chosen.label)}
       </Text>
       <Text aria-live="polite">
-        {left > 0 ? `Tap ${more}.` : names.length > 0 ? `You picked ${listOf(names)}.` : 'Confirm below.'}
+        {left > 0
+          ? t(ask, { count: left })
+          : names.length > 0
+            ? t('board.youPicked', { names })
+            : t('board.confirmBelow')}
       </Text>
     </View>
   );

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Pill, Row } from '../../../components/kit';
 import type { OptionView, PromptView } from '../../../engine/view/types';
+import { t, words } from '../../../services/words';
 import { colors } from '../../../theme';
 import { roleOptions, toggleOption } from './options';
 
@@ -18,12 +19,16 @@ export function RoleChoices({ prompt }: { prompt: PromptView }): ReactElement | 
   // A role's choices are pinned, so on a small phone further rows would leave no room for its words.
   const tight = prompt.role !== null && options.length > MOST_WITH_ICONS;
   return (
-    <Row role="group" aria-label="Choices" wrap gap={tight ? 4 : 6}>
+    <Row role="group" aria-label={t('board.choices')} wrap gap={tight ? 4 : 6}>
       {options.map((option) => (
         <Pill
           key={option.id}
-          label={option.label}
-          aria-label={option.barred ? `${option.label}, barred: ${option.barred}` : option.label}
+          label={words(option.label)}
+          aria-label={
+            option.barred
+              ? t('board.barredChoice', { choice: option.label, why: option.barred })
+              : words(option.label)
+          }
           icon={tight ? undefined : iconOf(option)}
           iconColor={option.barred ? colors.muted : colors.cream}
           selected={option.chosen}

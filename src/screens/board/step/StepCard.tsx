@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Card, Icon, Row, Text } from '../../../components/kit';
 import type { PromptView } from '../../../engine/view/types';
+import { t, words } from '../../../services/words';
 import { colors, space } from '../../../theme';
 import { CuedScroll } from '../CuedScroll';
 import { tintOf } from '../StoryLine';
@@ -24,12 +25,12 @@ export function StepCard({ board, prompt, room, narrow }: Props): ReactElement {
   return (
     <Card
       role="region"
-      aria-label="Step"
+      aria-label={t('board.step')}
       style={[compact && styles.compact, room.fixed ? { height: room.height } : { maxHeight: room.height }]}
     >
       {(!daytime || (prompt.kind === 'day' && !chosen && !compact)) && <StepTitle prompt={prompt} />}
       <CuedScroll
-        more="More"
+        more={t('board.more')}
         fadeTo={colors.surface}
         page={`${prompt.id}/${chosen?.id}/${decided}`}
         contentStyle={compact ? styles.tight : styles.loose}
@@ -47,8 +48,8 @@ export function StepCard({ board, prompt, room, narrow }: Props): ReactElement {
 
 function StepTitle({ prompt: { role, icon, title, progress, pick } }: { prompt: PromptView }): ReactElement {
   const asides = [
-    pick && pick.count > 1 && `${pick.picked}/${pick.count} picked`,
-    progress && `Step ${progress.step} of ${progress.of}`,
+    pick && pick.count > 1 && t('board.picked', pick),
+    progress && t('board.progress', progress),
   ];
   return (
     <Row>
@@ -61,7 +62,7 @@ function StepTitle({ prompt: { role, icon, title, progress, pick } }: { prompt: 
         maxFontSizeMultiplier={1.3}
         style={styles.title}
       >
-        {title}
+        {words(title)}
       </Text>
       <Text variant="caption" maxFontSizeMultiplier={1.3}>
         {asides.find(Boolean)}

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CheckRow, IconButton, Pill, Row, SecretCard, Text } from '../../../components/kit';
 import type { TallyView } from '../../../engine/view/types';
+import { t, words } from '../../../services/words';
 import { act } from '../../../stores/board';
 import { space } from '../../../theme';
 import { SMALL_PRINT } from '../StoryLine';
@@ -18,16 +19,16 @@ export function Tally({ board, prompt, tally }: StepProps & { tally: TallyView }
       <Row gap={space.xs}>
         <View style={styles.fill}>
           <Text variant="strong" {...SMALL_PRINT}>
-            Hands up
+            {t('board.handsUp')}
           </Text>
           <Text variant="caption" {...SMALL_PRINT}>
-            {board.day?.votesNeeded} of {maxHands} needed
+            {t('board.handsNeeded', { count: board.day?.votesNeeded ?? 0, maxHands })}
           </Text>
         </View>
         <IconButton
           repeats
           icon="minus"
-          label="One hand fewer"
+          label={t('board.handFewer')}
           disabled={hands === 0}
           onPress={() => count(-1)}
         />
@@ -37,7 +38,7 @@ export function Tally({ board, prompt, tally }: StepProps & { tally: TallyView }
         <IconButton
           repeats
           icon="plus"
-          label="One more hand"
+          label={t('board.handMore')}
           disabled={hands === maxHands}
           onPress={() => count(1)}
         />
@@ -45,7 +46,7 @@ export function Tally({ board, prompt, tally }: StepProps & { tally: TallyView }
           <Pill
             repeats
             label={`+${HANDFUL}`}
-            aria-label={`${HANDFUL} more hands`}
+            aria-label={t('board.moreHands', { count: HANDFUL })}
             disabled={hands === maxHands}
             onPress={() => count(HANDFUL)}
             style={styles.handful}
@@ -54,17 +55,15 @@ export function Tally({ board, prompt, tally }: StepProps & { tally: TallyView }
       </Row>
       {watched.length > 0 && (
         <SecretCard compact>
-          {watched.map(({ seat, question, raised }) => (
+          {watched.map(({ id, question, raised }) => (
             <CheckRow
-              key={seat}
-              label={question}
+              key={id}
+              label={words(question)}
               value={raised}
-              onChange={() => act({ type: 'tapSeat', promptId: prompt.id, seat })}
+              onChange={() => act({ type: 'tapPlayer', promptId: prompt.id, player: id })}
             />
           ))}
-          <Text variant="label">
-            That makes {votesFor} for and {votesAgainst} against.
-          </Text>
+          <Text variant="label">{t('board.weighedVotes', { votesFor, votesAgainst })}</Text>
         </SecretCard>
       )}
     </>

@@ -1,13 +1,9 @@
-import type { OptionView, PromptView } from '../../../engine/view/types';
+import { DAY_OPTIONS, type DayOption } from '../../../engine';
+import type { BoardView, OptionView, PromptView } from '../../../engine/view/types';
 import { act, openSheet } from '../../../stores/board';
-import type { ShownBoard } from '../veil';
-
-/** The options that every day has, each with a place of its own on the board. */
-const STANDING = ['accuse', 'eliminate', 'spare', 'tally', 'end-day'] as const;
-type StandingId = (typeof STANDING)[number];
 
 export interface StepProps {
-  board: ShownBoard;
+  board: BoardView;
   prompt: PromptView;
 }
 
@@ -15,7 +11,8 @@ export function isDaytime({ kind }: PromptView): boolean {
   return kind === 'day' || kind === 'defense';
 }
 
-export function standingOption(prompt: PromptView, id: StandingId): OptionView | undefined {
+/** One of the options that every day has, each with a place of its own on the board. */
+export function standingOption(prompt: PromptView, id: DayOption): OptionView | undefined {
   return prompt.role ? undefined : prompt.options.find((option) => option.id === id);
 }
 
@@ -23,7 +20,7 @@ export function standingOption(prompt: PromptView, id: StandingId): OptionView |
 export function roleOptions(prompt: PromptView): OptionView[] {
   return prompt.role
     ? prompt.options
-    : prompt.options.filter(({ id }) => !STANDING.some((standing) => standing === id));
+    : prompt.options.filter(({ id }) => !DAY_OPTIONS.some((standing) => standing === id));
 }
 
 export function toggleOption(prompt: PromptView, { id, chosen }: OptionView): void {

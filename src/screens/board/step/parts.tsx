@@ -2,31 +2,32 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Row, SecretCard, Text } from '../../../components/kit';
-import type { SecretLine, Signal } from '../../../engine/view/types';
+import type { Phrase } from '../../../engine/messages/phrase';
+import type { BoardView, GestureView, LineView } from '../../../engine/view/types';
+import { t, words } from '../../../services/words';
 import { colors, fonts, radius, space } from '../../../theme';
 import { LineText, SMALL_PRINT } from '../StoryLine';
-import type { ShownBoard } from '../veil';
 
 /** A speech longer than this is set small, wherever it is. */
 export const LONG_SPEECH = 130;
 
-export function Speech({ words, compact }: { words: string; compact: boolean }): ReactElement | null {
-  if (words === '') return null;
+export function Speech({ words: speech, compact }: { words: string; compact: boolean }): ReactElement | null {
+  if (speech === '') return null;
   return (
-    <Text variant="speech" style={(compact || words.length > LONG_SPEECH) && styles.smallSpeech}>
-      “{words}”
+    <Text variant="speech" style={(compact || speech.length > LONG_SPEECH) && styles.smallSpeech}>
+      {t('board.quoted', { speech })}
     </Text>
   );
 }
 
 /** Words whose turn has not come yet. */
-export function LaterSpeech({ words }: { words: string | null }): ReactElement | null {
-  if (!words) return null;
+export function LaterSpeech({ line }: { line: Phrase | null }): ReactElement | null {
+  if (!line) return null;
   return (
     <Text variant="caption" {...SMALL_PRINT}>
-      Then{' '}
+      {t('board.then')}{' '}
       <Text {...SMALL_PRINT} style={styles.later}>
-        “{words}”
+        {t('board.quoted', { speech: line })}
       </Text>
     </Text>
   );
@@ -34,15 +35,15 @@ export function LaterSpeech({ words }: { words: string | null }): ReactElement |
 
 export function PrivateNotes({
   lines,
-  withheld,
+  viewer,
 }: {
-  lines: readonly SecretLine[];
-  withheld: ShownBoard['withheld'];
+  lines: readonly LineView[];
+  viewer: BoardView['viewer'];
 }): ReactElement | null {
-  if (withheld !== 'none') {
+  if (viewer === 'table') {
     return (
       <Text variant="caption" {...SMALL_PRINT}>
-        {withheld === 'some' && 'There is more for you. '}Hold the eye to peek.
+        {lines[0] ? words(lines[0].text) : t('board.peek')}
       </Text>
     );
   }
@@ -57,16 +58,16 @@ export function PrivateNotes({
 }
 
 /** Every answer has the same color and size, and is never spoken unasked: either would tell the table. */
-export function Signals({ signals }: { signals: readonly Signal[] }): ReactElement[] {
+export function Signals({ signals }: { signals: readonly GestureView[] }): ReactElement[] {
   return signals.map(({ icon, gesture, meaning }, index) => (
     <Row key={index} role="status" aria-live="off" gap={space.md} style={styles.signal}>
       <Icon name={icon} size={38} color={colors.cream} />
       <View style={styles.fill}>
         <Text variant="title" {...SMALL_PRINT} color={colors.cream} style={styles.gesture}>
-          {gesture}
+          {words(gesture)}
         </Text>
         <Text variant="label" {...SMALL_PRINT} color={colors.soft}>
-          {meaning}
+          {words(meaning)}
         </Text>
       </View>
       <Icon name="lock" size={16} color={colors.soft} />

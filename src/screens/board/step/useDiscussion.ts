@@ -1,5 +1,5 @@
+import type { BoardView } from '../../../engine/view/types';
 import { useTimer } from '../../../stores/timer';
-import type { ShownBoard } from '../veil';
 
 const LABELS = { idle: 'Start discussion', running: 'Pause discussion', paused: 'Resume discussion' };
 
@@ -10,7 +10,7 @@ interface DiscussionButton {
 }
 
 /** The day clock's button, until the vote or the clock has ended the talking. */
-export function useDiscussion({ day }: ShownBoard): DiscussionButton | null {
+export function useDiscussion({ day }: BoardView): DiscussionButton | null {
   const status = useTimer(({ clocks }) => clocks.day.status);
   if (status === 'done' || day?.eliminations !== 0) return null;
   const running = status === 'running';

@@ -26,7 +26,7 @@ function stateStyle({ chosen, tint, life, design }: Props): ViewStyle | null {
 /** A tile's frame, face and seat number. */
 export const Plate = memo(function Plate(props: Props): ReactElement {
   const { seat, name, photoId, life, design, place } = props;
-  const player = { seat, name, photoId };
+  const player = { seat: seat - 1, name, photoId };
   const { face, inset, round } = design;
   const out = life !== 'alive';
   // A dense tile has room for a photo only in place of the seat's number.
@@ -49,7 +49,7 @@ export const Plate = memo(function Plate(props: Props): ReactElement {
       )}
       {!round && !cornerPhoto && (
         <Text aria-hidden allowFontScaling={false} style={[styles.seat, { top: inset - 1, left: inset + 1 }]}>
-          {seat + 1}
+          {seat}
         </Text>
       )}
     </View>

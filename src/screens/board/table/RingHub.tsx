@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, IconButton, Row, Text } from '../../../components/kit';
 import type { TileView } from '../../../engine/view/types';
+import { t } from '../../../services/words';
 import { useBoard } from '../../../stores/board';
 import { colors, radius, space } from '../../../theme';
 import type { TableLayout } from './geometry';
@@ -26,22 +27,22 @@ export function RingHub({ tiles, foot, direction, layout }: Props): ReactElement
       style={[styles.hub, { left: width + RIM, right: width + RIM, top: height + RIM, bottom: height + RIM }]}
     >
       <Row gap={space.xs}>
-        <IconButton repeats icon="rotate-left" label="Turn the ring left" onPress={() => turn(direction)} />
+        <IconButton repeats icon="rotate-left" label={t('board.turnLeft')} onPress={() => turn(direction)} />
         <IconButton
           bare
           icon="flip-horizontal"
-          label="Mirror the ring"
+          label={t('board.mirror')}
           onPress={() => useBoard.setState({ clockwise: direction < 0 })}
         />
         <IconButton
           repeats
           icon="rotate-right"
-          label="Turn the ring right"
+          label={t('board.turnRight')}
           onPress={() => turn(-direction)}
         />
       </Row>
       <Text variant="caption" center numberOfLines={1} maxFontSizeMultiplier={1.2}>
-        You’re behind {tiles[foot]?.name}
+        {t('board.behind', { name: tiles[foot]?.name ?? '' })}
       </Text>
       <Icon
         name="menu-down"

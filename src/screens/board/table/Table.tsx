@@ -1,5 +1,6 @@
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { t } from '../../../services/words';
 import { useBoard } from '../../../stores/board';
 import { GUTTER } from '../../../theme';
 import { CuedScroll } from '../CuedScroll';
@@ -14,8 +15,8 @@ export function Table({ layout }: { layout: TableLayout }): ReactElement {
   const { width, height } = layout;
   return (
     <View style={[styles.table, { height: height + 2 * TABLE_MARGIN }]}>
-      <CuedScroll more="More players" contentStyle={styles.content}>
-        <View role="group" aria-label="Players" style={{ width, height }}>
+      <CuedScroll more={t('board.morePlayers')} contentStyle={styles.content}>
+        <View role="group" aria-label={t('board.players')} style={{ width, height }}>
           <Seats layout={layout} />
         </View>
       </CuedScroll>
@@ -39,11 +40,11 @@ function Seats({ layout }: { layout: TableLayout }): ReactElement {
       {ring && <RingHub tiles={tiles} foot={foot} direction={direction} layout={layout} />}
       {tiles.map((tile) => (
         <Tile
-          key={tile.seat}
+          key={tile.id}
           tile={tile}
           design={design}
           flagged={fewBarred && isDimmed(tile)}
-          place={layout.places[(direction * (tile.seat - foot) + seats) % seats]}
+          place={layout.places[(direction * (tile.seat - 1 - foot) + seats) % seats]}
         />
       ))}
     </>

@@ -35,7 +35,7 @@ export function isDimmed({ barred, life, awake, accused }: TileView): boolean {
 
 /** Two layers. What can change on every tile at once is on the upper, and leaves the plate alone. */
 function SeatTile({ tile, design, place, flagged }: Props): ReactElement {
-  const { seat, name, photoId, role, team } = tile;
+  const { id, seat, name, photoId, role, team } = tile;
   // Until a death is announced its face stays, since the moderator must find it in the circle.
   const life = tile.unannounced ? 'alive' : tile.life;
   const out = life !== 'alive';
@@ -49,8 +49,8 @@ function SeatTile({ tile, design, place, flagged }: Props): ReactElement {
       {/* The name is its only word, and so the one for voice control. */}
       <Tap
         aria-label={tileLabel(tile)}
-        onPress={() => tapTile(seat)}
-        onLongPress={() => openSheet({ kind: 'player', seat })}
+        onPress={() => tapTile(id)}
+        onLongPress={() => openSheet({ kind: 'player', player: id })}
         style={[styles.target, design.target, place, isDimmed(tile) && styles.dimmed]}
         pressedStyle={styles.pressed}
       >

@@ -1,11 +1,11 @@
-import { act, isVeiled, openSheet, useBoard } from '../../../stores/board';
+import { viewFor, type PlayerId } from '../../../engine';
+import { act, openSheet, useBoard, viewerOf } from '../../../stores/board';
 import { useLiveGame } from '../../../stores/liveGame';
-import { shownBoard } from '../veil';
 
-/** Picks the seat while a pick is open, and otherwise opens its player. Tiles needn't redraw when that changes. */
-export function tapTile(seat: number): void {
+/** Picks the player while a pick is open, and otherwise opens their sheet. Tiles needn't redraw when that changes. */
+export function tapTile(player: PlayerId): void {
   const { game } = useLiveGame.getState();
-  const prompt = game && shownBoard(game, isVeiled(useBoard.getState())).prompt;
-  if (prompt?.pick) act({ type: 'tapSeat', promptId: prompt.id, seat });
-  else openSheet({ kind: 'player', seat });
+  const prompt = game && viewFor(game, viewerOf(useBoard.getState())).prompt;
+  if (prompt?.pick) act({ type: 'tapPlayer', promptId: prompt.id, player });
+  else openSheet({ kind: 'player', player });
 }

@@ -1,21 +1,20 @@
 import type { TileView } from '../../../engine/view/types';
-
-export const LIFE_NAMES = { alive: 'Alive', dead: 'Dead', left: 'Gone home' } as const;
+import { roleName, t, words } from '../../../services/words';
 
 /** All that a tile shows, in words: "Ann, seat 1, Seer, Protected, picked". */
 export function tileLabel(tile: TileView): string {
   const alive = tile.life === 'alive';
   return [
     tile.name,
-    `seat ${tile.seat + 1}`,
-    tile.role?.name,
-    !alive && LIFE_NAMES[tile.life].toLowerCase(),
-    tile.unannounced && 'not yet announced',
-    ...tile.badges.map(({ label }) => label),
-    tile.accused && 'accused',
-    tile.awake && 'awake',
-    tile.picked && 'picked',
-    alive && tile.barred && `barred: ${tile.barred}`,
+    t('board.tile.seat', { seat: tile.seat }),
+    tile.role && roleName(tile.role),
+    tile.life !== 'alive' && t(`board.tile.${tile.life}`),
+    tile.unannounced && t('board.tile.unannounced'),
+    ...tile.badges.map(({ label }) => words(label)),
+    tile.accused && t('board.tile.accused'),
+    tile.awake && t('board.tile.awake'),
+    tile.picked && t('board.tile.picked'),
+    alive && tile.barred && t('board.tile.barred', { why: tile.barred }),
   ]
     .filter(Boolean)
     .join(', ');

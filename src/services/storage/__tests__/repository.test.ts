@@ -32,7 +32,7 @@ const EMPTY = { decks: [], records: noRecords(), runningGameId: null, damage: []
 
 const begun = (table: Partial<Table> = {}) => startGame(setupFor({ roles: SEVEN_ROLES, ...table }));
 const wonByVillage = (table: Partial<Table>) =>
-  play(begun(table), { type: 'eliminate', seat: 0, quietly: true }, NOW).game;
+  play(begun(table), { type: 'eliminate', player: 0, quietly: true }, NOW).game;
 const onDay = (day: number) => `2027-01-0${day}T20:00:00.000Z`;
 
 describe('the repository', () => {
@@ -88,7 +88,7 @@ describe('the repository', () => {
   it('keeps the taps that are not confirmed yet', async () => {
     const repository = await opened();
     const game = begun();
-    const draft = { optionId: 'accuse', seats: [3, 1], hands: 2 };
+    const draft = { optionId: 'accuse', players: [3, 1], hands: 2 };
     await repository.write([gameChange(game)]);
     await repository.write([gameChange({ ...game, draft })]);
     expect((await repository.readGame(game.setup.id)).draft).toEqual(draft);

@@ -30,7 +30,7 @@ async function withBigGame() {
 
 it('saves a death with three statements, and writes only the rows that changed', async () => {
   const { repository, game, statements, rowsWritten } = await withBigGame();
-  const after = play(game, { type: 'eliminate', seat: 2, quietly: true }, NOW).game;
+  const after = play(game, { type: 'eliminate', player: 2, quietly: true }, NOW).game;
   const before = rowsWritten();
   await repository.write([gameChange(after)]);
   expect(statements.map(([source]) => source.split(' ')[0])).toEqual([
@@ -45,7 +45,7 @@ it('saves a death with three statements, and writes only the rows that changed',
 
 it('does not write the events of a resumed game again', async () => {
   const { repository, game, statements } = await withBigGame();
-  await repository.write([gameChange(play(game, { type: 'note', seat: 2, text: 'Shifty' }, NOW).game)]);
+  await repository.write([gameChange(play(game, { type: 'note', player: 2, text: 'Shifty' }, NOW).game)]);
   const resumed = resumeGame(await repository.readGame('g'));
   statements.length = 0;
   await repository.write([gameChange(resumed)]);
@@ -54,7 +54,7 @@ it('does not write the events of a resumed game again', async () => {
 
 it('has the Game, Player and GameEvent records with their fields', async () => {
   const { file, repository, game } = await withBigGame();
-  await repository.write([gameChange(play(game, { type: 'eliminate', seat: 0, quietly: true }, NOW).game)]);
+  await repository.write([gameChange(play(game, { type: 'eliminate', player: 0, quietly: true }, NOW).game)]);
   expect(rowsOf(file, 'SELECT * FROM games')[0]).toMatchObject({
     id: 'g',
     deckId: null,
@@ -69,7 +69,9 @@ it('has the Game, Player and GameEvent records with their fields', async () => {
   expect(rowsOf(file, 'SELECT * FROM players WHERE seat = 0')[0]).toEqual({
     id: 'g/0',
     gameId: 'g',
+    number: 0,
     seat: 0,
+    personId: null,
     name: 'Zebedee',
     photoUri: 'z.jpg',
     roleId: 'werewolf',

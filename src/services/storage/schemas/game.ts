@@ -1,43 +1,111 @@
 import * as v from 'valibot';
+import { MAX_PLAYERS, type RoleIndex } from '../../../data/catalog';
+import { rolesAsDealt } from '../../../engine/game/deal';
 import {
   DEFAULT_HOUSE_RULES,
-  type Draft,
-  type GameSetup,
+  EMPTY_DRAFT,
+  type GameEvent,
+  type GameRecord,
   type HouseRules,
+  type RecordedSetup,
 } from '../../../engine/game/record';
-import { optionalText, strings, whole, type Schema } from './common';
+import { castOf } from '../../../engine/game/state';
+import { optionalText, strings, whole, wholeBetween, type Schema } from './common';
+import { cardSchema, factSchema } from './fact';
+import type { References } from './message';
 import { RoleSchema } from './role';
 
 export const PhaseSchema = v.picklist(['setup', 'night', 'dawn', 'day', 'over']);
 export const WinnerSchema = v.picklist(['village', 'werewolf', 'vampire', 'lovers', 'solo', 'nobody']);
 
-export const HouseRulesSchema: Schema<HouseRules> = v.object({
-  firstNightKill: v.fallback(v.boolean(), DEFAULT_HOUSE_RULES.firstNightKill),
-  witchUses: v.fallback(v.picklist(['one', 'one-each']), DEFAULT_HOUSE_RULES.witchUses),
-  guardSelf: v.fallback(v.boolean(), DEFAULT_HOUSE_RULES.guardSelf),
-  tannerEndsGame: v.fallback(v.boolean(), DEFAULT_HOUSE_RULES.tannerEndsGame),
-  reveal: v.fallback(v.picklist(['role', 'team', 'none']), DEFAULT_HOUSE_RULES.reveal),
-  callDeadRoles: v.fallback(v.boolean(), DEFAULT_HOUSE_RULES.callDeadRoles),
-});
+const RULE_VALUES: { [Rule in keyof HouseRules]: Schema<HouseRules[Rule]> } = {
+  firstNightKill: v.boolean(),
+  witchUses: v.picklist(['one', 'one-each']),
+  guardSelf: v.boolean(),
+  tannerEndsGame: v.boolean(),
+  reveal: v.picklist(['role', 'team', 'none']),
+  callDeadRoles: v.boolean(),
+};
 
-export const GameSetupSchema: Schema<GameSetup> = v.looseObject({
+function rulesSchema(
+  orDefault: (value: Schema<unknown>, usual: unknown) => Schema<unknown>,
+): Schema<HouseRules> {
+  const rules = Object.keys(RULE_VALUES) as (keyof HouseRules)[];
+  const entries = rules.map((rule) => [rule, orDefault(RULE_VALUES[rule], DEFAULT_HOUSE_RULES[rule])]);
+  return v.object(Object.fromEntries(entries) as typeof RULE_VALUES);
+}
+
+/** In the settings, a bad rule falls back to its default. */
+export const HouseRulesSchema = rulesSchema((value, usual) => v.fallback(value, usual));
+
+const SetupSchema: Schema<RecordedSetup> = v.object({
+  id: v.string(),
   deckId: optionalText,
   deckName: optionalText,
   mode: v.picklist(['quick', 'scan', 'rollCall']),
   roleIds: strings,
-  seats: v.array(
-    v.object({ name: v.string(), roleId: optionalText, photoId: optionalText, cardCode: optionalText }),
-  ),
-  seed: whole,
-  id: v.string(),
   spareRoleId: optionalText,
   customRoles: v.array(RoleSchema),
-  rules: HouseRulesSchema,
+  // A game that is older than a rule was played by its default.
+  rules: rulesSchema((value, usual) => v.optional(value, usual)),
+  seats: v.array(
+    v.object({
+      name: v.string(),
+      roleId: optionalText,
+      photoId: optionalText,
+      cardCode: optionalText,
+      personId: v.exactOptional(optionalText),
+    }),
+  ),
+  seed: whole,
   startedAt: v.string(),
+  deal: v.array(cardSchema({ roleId: v.string() })),
 });
 
-export const DraftSchema: Schema<Draft> = v.object({
-  optionId: optionalText,
-  seats: v.array(whole),
-  hands: whole,
-});
+function eventsSchema(references: References, roles: RoleIndex): Schema<GameEvent[]> {
+  const { player } = references;
+  const event = v.object({
+    seq: whole,
+    actionId: whole,
+    round: whole,
+    phase: PhaseSchema,
+    type: v.picklist(['wake', 'target', 'protect', 'inspect', 'eliminate', 'revive', 'ability', 'note']),
+    actor: v.nullable(player),
+    target: v.nullable(player),
+    fact: factSchema(references, roles),
+    createdAt: v.string(),
+  });
+  const isInOrder = (events: GameEvent[]): boolean =>
+    events.every(
+      ({ seq, actionId }, at) => seq === at && (actionId === at || actionId === events[at - 1]?.actionId),
+    );
+  return v.pipe(v.array(event), v.check(isInOrder));
+}
+
+const Outline = v.object({ setup: SetupSchema, events: v.array(v.any()), draft: v.unknown() });
+
+/** A game from its stored JSON. Throws unless every player, role, mark, call and message that it names exists. */
+export function parseGame(stored: unknown): GameRecord {
+  const { setup, events, draft } = v.parse(Outline, stored);
+  const roles = rolesAsDealt(setup);
+  if (
+    setup.seats.length !== setup.roleIds.length ||
+    !castOf(setup).every((id) => setup.deal.some(({ roleId }) => roleId === id))
+  ) {
+    throw new Error('The deal does not match the deck');
+  }
+  const latecomers = events.filter((event) => event?.fact?.kind === 'joined').length;
+  const player = wholeBetween(0, setup.seats.length + latecomers - 1);
+  const roleId = v.custom<string>((id) => roles.has(id as string));
+  const taps = v.object({
+    optionId: optionalText,
+    players: v.array(player),
+    hands: wholeBetween(0, MAX_PLAYERS),
+  });
+  return {
+    setup,
+    events: v.parse(eventsSchema({ player, roleId }, roles), events, { abortEarly: true }),
+    // Taps that were never confirmed are not worth a whole game.
+    draft: v.parse(v.fallback(taps, EMPTY_DRAFT), draft),
+  };
+}

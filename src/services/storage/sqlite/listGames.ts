@@ -1,7 +1,10 @@
 import * as v from 'valibot';
-import { listingOf } from '../listing';
-import { optionalText, timestamp, whole } from '../schemas/common';
+import { BUNDLED_ROLES } from '../../../data/catalog';
+import { listedHeadline } from '../../../engine';
+import { listingCells } from '../listing';
+import { json, optionalText, timestamp, whole } from '../schemas/common';
 import { PhaseSchema, WinnerSchema } from '../schemas/game';
+import { RoleSchema } from '../schemas/role';
 import type { Change, GameListing, WinCounts } from '../types';
 import type { Cell, Sql } from './database';
 
@@ -13,9 +16,14 @@ const ListingRow = v.object({
   phase: v.fallback(PhaseSchema, 'over'),
   round: v.fallback(whole, 1),
   winner: v.fallback(v.nullable(WinnerSchema), null),
-  headline: v.fallback(optionalText, null),
+  winnerRole: v.fallback(v.nullable(json(v.union([v.string(), RoleSchema]))), null),
   startedAt: v.fallback(timestamp, new Date(0).toISOString()),
 });
+
+function listingOf({ winnerRole, ...row }: v.InferOutput<typeof ListingRow>): GameListing {
+  const role = typeof winnerRole === 'string' ? BUNDLED_ROLES.get(winnerRole) : (winnerRole ?? undefined);
+  return { ...row, headline: row.phase === 'over' ? listedHeadline(row.winner, role) : null };
+}
 
 const COLUMNS = Object.keys(ListingRow.entries);
 
@@ -31,13 +39,14 @@ function unsavedParams(unsaved: readonly Change[]): Cell[] {
   return [
     Number(unsaved.some((change) => change.place === 'everything')),
     JSON.stringify(games.map(({ key }) => key)),
-    JSON.stringify(games.flatMap(({ value }) => (value ? listingOf(value) : []))),
+    JSON.stringify(games.flatMap(({ value }) => (value ? [listingCells(value)] : []))),
   ];
 }
 
 export async function listGames(sql: Sql, limit: number, unsaved: readonly Change[]): Promise<GameListing[]> {
   const query = `${CURRENT_GAMES} ORDER BY finished, startedAt DESC LIMIT ?`;
-  return v.parse(v.array(ListingRow), await sql.getAllAsync(query, [...unsavedParams(unsaved), limit]));
+  const rows = await sql.getAllAsync(query, [...unsavedParams(unsaved), limit]);
+  return v.parse(v.array(ListingRow), rows).map(listingOf);
 }
 
 export async function countWins(sql: Sql, unsaved: readonly Change[]): Promise<WinCounts> {

@@ -1,48 +1,37 @@
 import * as v from 'valibot';
-import { EMPTY_DRAFT, type GameEvent, type GameRecord } from '../../../engine/game/record';
-import { json, whole, type Schema } from '../schemas/common';
-import { DraftSchema, GameSetupSchema, PhaseSchema } from '../schemas/game';
-import type { Sql } from './database';
+import type { GameRecord } from '../../../engine/game/record';
+import { json, whole } from '../schemas/common';
+import { parseGame } from '../schemas/game';
+import { checksumOf, EVENT_COLUMNS, eventChecksum } from './checksum';
+import type { Row, Sql } from './database';
 
-const GameRow = v.object({
-  setup: json(GameSetupSchema),
-  eventCount: whole,
-  // Taps that were never confirmed are not worth a whole game.
-  draft: v.fallback(json(DraftSchema), EMPTY_DRAFT),
-});
-
-const EventLog: Schema<GameEvent[]> = json(
-  v.array(
-    v.object({
-      seq: v.number(),
-      actionId: v.number(),
-      round: v.number(),
-      phase: PhaseSchema,
-      type: v.picklist(['wake', 'target', 'protect', 'inspect', 'eliminate', 'revive', 'ability', 'note']),
-      actor: v.nullable(v.number()),
-      target: v.nullable(v.number()),
-      // The engine checks what a fact says as it replays the game.
-      fact: v.custom<GameEvent['fact']>((fact) => typeof fact === 'object' && fact !== null),
-      createdAt: v.string(),
-    }),
-  ),
+const GameRow = v.pipe(
+  v.object({
+    setup: v.string(),
+    setupChecksum: whole,
+    eventCount: whole,
+    draft: v.fallback(json(v.unknown()), null),
+  }),
+  v.check(({ setup, setupChecksum }) => checksumOf(setup) === setupChecksum),
 );
 
+// As one JSON text: fetching thousands of rows one by one takes several times as long.
+const EVENTS = `SELECT json_group_array(json_object(${[...EVENT_COLUMNS, 'checksum'].map((column) => `'${column}', ${column}`).join()}))
+  AS events FROM (SELECT * FROM events WHERE gameId = ? ORDER BY seq)`;
+
 export async function readGame(sql: Sql, id: string): Promise<GameRecord> {
-  const [row] = await sql.getAllAsync('SELECT setup, eventCount, draft FROM games WHERE id = ?', [id]);
-  const { setup, eventCount, draft } = v.parse(GameRow, row);
-  // As one JSON text: fetching thousands of rows one by one takes several times as long.
-  const [log] = await sql.getAllAsync<{ events: string }>(
-    `SELECT json_group_array(json_object(
-       'seq', seq, 'actionId', actionId, 'round', round, 'phase', phase, 'type', type,
-       'actor', actor, 'target', target, 'fact', json(fact), 'createdAt', createdAt
-     )) AS events FROM (SELECT * FROM events WHERE gameId = ? ORDER BY seq)`,
+  const [game] = await sql.getAllAsync(
+    'SELECT setup, setupChecksum, eventCount, draft FROM games WHERE id = ?',
     [id],
   );
-  const events = v.parse(EventLog, log?.events);
-  if (events.length !== eventCount)
-    throw new Error(`Game ${id} has ${events.length} of ${eventCount} events`);
-  return { setup, events, draft };
+  const { setup, eventCount, draft } = v.parse(GameRow, game);
+  const [log] = await sql.getAllAsync<{ events: string }>(EVENTS, [id]);
+  const rows: Row[] = JSON.parse(log?.events ?? '[]');
+  const intact = rows.filter((row) => eventChecksum(row) === row.checksum).length;
+  if (intact !== eventCount || intact !== rows.length)
+    throw new Error(`Game ${id} has ${intact} of ${eventCount} events`);
+  const events = rows.map((row) => ({ ...row, fact: JSON.parse(String(row.fact)) }));
+  return parseGame({ setup: JSON.parse(setup), events, draft });
 }
 
 export async function runningGameId(sql: Sql): Promise<string | null> {

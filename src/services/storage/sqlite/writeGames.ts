@@ -1,6 +1,7 @@
 import type { GameEvent, GameRecord } from '../../../engine/game/record';
-import { listingOf } from '../listing';
+import { listingCells } from '../listing';
 import type { SavedGame } from '../types';
+import { checksumOf, withEventChecksum } from './checksum';
 import { putRows, type Row, type Sql } from './database';
 
 /** What the database is known to hold of a game, so that a save can write just the difference. */
@@ -9,49 +10,37 @@ export interface StoredGame {
   players: readonly Row[];
 }
 
-function progressCells({ record, summary, playedAt }: SavedGame): Row {
-  const { phase, round, stepIndex, winner, headline, endedAt } = summary;
-  const draft = JSON.stringify(record.draft);
+function progressCells(game: SavedGame): Row {
+  const { record, summary, playedAt } = game;
+  const { id: _id, deckName: _deckName, startedAt: _startedAt, ...standing } = listingCells(game);
+  const { stepIndex, endedAt } = summary;
   return {
-    phase,
-    round,
+    ...standing,
     stepIndex,
-    winner,
-    headline,
     endedAt,
     playedAt,
-    draft,
+    draft: JSON.stringify(record.draft),
     eventCount: record.events.length,
   };
 }
 
 function playerRows({ record: { setup }, summary }: SavedGame): Row[] {
-  return summary.players.map((player, seat) => ({
+  return summary.players.map(({ id, name, photoId, roleId, cardCode, personId, alive, statuses }, seat) => ({
     gameId: setup.id,
+    number: id,
     seat,
-    name: player.name,
-    photoUri: setup.seats[seat]?.photoId ?? null,
-    roleId: player.roleId,
-    cardCode: setup.seats[seat]?.cardCode ?? null,
-    alive: Number(player.alive),
-    statuses: JSON.stringify(player.statuses),
+    name,
+    photoUri: photoId,
+    roleId,
+    cardCode,
+    personId,
+    alive: Number(alive),
+    statuses: JSON.stringify(statuses),
   }));
 }
 
 function eventRow(gameId: string, event: GameEvent): Row {
-  const { seq, actionId, round, phase, type, actor, target, createdAt } = event;
-  return {
-    gameId,
-    seq,
-    actionId,
-    round,
-    phase,
-    type,
-    actor,
-    target,
-    createdAt,
-    fact: JSON.stringify(event.fact),
-  };
+  return withEventChecksum({ gameId, ...event, fact: JSON.stringify(event.fact) });
 }
 
 /** An event is only ever kept with all those before it, so the search can start at the end. */
@@ -81,13 +70,15 @@ async function writeGameRow(sql: Sql, game: SavedGame, exists: boolean): Promise
       setup.id,
     ]);
   } else {
+    const setupJson = JSON.stringify(setup);
     await putRows(sql, 'games', [
       {
-        ...listingOf(game),
+        ...listingCells(game),
         ...progress,
         deckId: setup.deckId,
         mode: setup.mode,
-        setup: JSON.stringify(setup),
+        setup: setupJson,
+        setupChecksum: checksumOf(setupJson),
       },
     ]);
   }

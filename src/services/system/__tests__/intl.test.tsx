@@ -3,7 +3,7 @@ import { loadLocaleData } from '../intl';
 
 const CATALOG = { sample: '{count, plural, one {one} other {other}}: {names}' };
 const sample = (locale, count) =>
-  renderer(locale, CATALOG)({ key: 'sample', args: { count, names: ['A', 'B', 'C'] } });
+  renderer({ locale, messages: CATALOG })({ key: 'sample', args: { count, names: ['A', 'B', 'C'] } });
 
 test.each([
   ['en', 'en-GB', 1, 'one: A, B and C'],

@@ -1,5 +1,6 @@
 import type { Sql } from '../../database';
 import { giveCustomRolesEmblems } from './emblems';
+import { giveGamesIdsForWords } from './games';
 import { renameKeyValueTable } from './keyValueRecords';
 import { giveSetUpItsOwnDeck } from './seating';
 
@@ -7,4 +8,5 @@ export async function toFormat2(sql: Sql): Promise<void> {
   await renameKeyValueTable(sql);
   await giveCustomRolesEmblems(sql);
   await giveSetUpItsOwnDeck(sql);
+  await giveGamesIdsForWords(sql);
 }

@@ -4,7 +4,7 @@ import { services } from '../../services';
 import { useSettings } from '../../stores/settings';
 
 /** During a game the phone stays awake, shows nothing in the app switcher, and can cover the night's rustling. */
-export function useTableManners(phase: Phase): void {
+export function useInGameDeviceEffects(phase: Phase): void {
   const running = phase !== 'over';
   const ambient = useSettings(({ ambience }) => ambience) && phase === 'night';
   useEffect(() => (running ? services().display.keepAwake() : undefined), [running]);

@@ -1,0 +1,444 @@
+// Each role's own words, under the name of its file in src/engine/roles. Shared words are in mechanisms.ts.
+export const roles = {
+  'alphaWolf.call': 'If you can, will you turn the victim instead of killing? If so, point to them.',
+  'alphaWolf.hint': 'Tap the victim to turn them. They may pass.',
+  'alphaWolf.bite.spent': 'The bite is spent.',
+  'alphaWolf.bite.used': '{actor} has used {role_the}’s bite.',
+  'alphaWolf.idle': 'No wolf died yesterday.',
+  'alphaWolf.turn': 'Turn',
+  'alphaWolf.notVictim': '{player} is not the pack’s victim.',
+
+  'assassin.onceADay': 'Once a day.',
+
+  'assassinWolf.ask': 'Silence, please. {actor}, you may take one neighbor with you.',
+  'log.assassinWolf.tookDown': '{actor}, {role_the}, took down {target}.',
+
+  'auraSeer.call': 'Whose aura will you read? Point to them.',
+  'auraSeer.hint': 'Tap their pick. Thumbs up means a special role.',
+
+  'auracabra.call': 'Point to those you will feed on.',
+  'auracabra.hint': 'Tap each player they point to. Only special roles die.',
+
+  'beholder.call': 'I will point to the Seer.',
+  'beholder.hint': 'Point clearly, and stay where you are.',
+
+  'bigBadWolf.reminder': '{actor}, {role_the}, lets the pack add a neighbor of its first victim.',
+
+  'blackCat.ask': 'Silence, please. {actor}, point to someone on the side that killed you.',
+  'log.blackCat.jinxed': '{actor}, {role_the}, brought bad luck on {target}.',
+
+  'blighted.call': 'If you have turned, point to your victim.',
+  'blighted.idle': 'They have not turned.',
+
+  'blindMary.call': 'If you are dead, point to your victim.',
+
+  'bloodyMary.call': 'If you are dead, point to someone on the side that killed you.',
+  'log.bloodyMary.won': '{actor} survived with the village.',
+
+  'bodyguard.call': 'Point to the player you will guard tonight.',
+  'bodyguard.hint': 'Tap the player they point to. Nobody two nights running.',
+
+  'bogeyman.call': 'Point to your victim, in case the pack was too slow.',
+  'bogeyman.hint': 'Tap the player they point to. It counts only if the pack made no choice.',
+  'log.bogeyman.setPackOn': '{actor}, {role_the}, set the slow pack on {target}.',
+  'log.bogeyman.won': '{actor} has the night to themselves.',
+
+  'chupacabra.call': 'Point to your prey.',
+  'chupacabra.hint': 'Tap the player they point to. While a wolf lives, only a wolf dies.',
+
+  'copycat.call': 'Point to the player you will copy.',
+  'log.copycat.followed': '{actor}, {role_the}, followed {target} to the grave.',
+
+  'countDracula.call': 'Point to your next bride.',
+  'log.countDracula.courted': '{actor}, {role_the}, courted {targets}.',
+  'log.countDracula.won': '{actor} kept three brides alive for a day and a night.',
+
+  'countLycanthrope.call':
+    'I will show you how many wolves sit on each side of you, then which side the Seer is on.',
+  'countLycanthrope.hint': 'Show where the circle is cut, then give both signals.',
+
+  'cultLeader.call': 'Point to those you will recruit tonight.',
+  'cultLeader.hint': 'Tap each player they point to. Recruits are not told.',
+  'log.cultLeader.recruited': '{actor}, {role_the}, recruited {targets}.',
+  'log.cultLeader.won': '{actor} has drawn everyone into the cult.',
+
+  'cupid.call': 'Point to two players who will fall in love.',
+  'cupid.hint': 'Tap both. Cupid may be one of them.',
+  'cupid.lovers': 'Lovers',
+  'cupid.lovers.lead': 'I will tap the two lovers.',
+  'cupid.lovers.call': 'Look at each other.',
+  'cupid.lovers.hint': 'Walk the whole circle, and tap both shoulders.',
+  'log.cupid.paired': '{actor}, {role_the}, paired {targets}.',
+
+  'cursed.call': 'I will show you whether you are a wolf.',
+  'cursed.hint': 'Thumbs up means that they now wake with the pack.',
+
+  'cutthroat.kill.spent': 'The kill is spent.',
+  'cutthroat.kill.used': '{actor} has used {role_the}’s kill.',
+
+  'denMother.call': 'I will show you whether the Seer found a wolf tonight.',
+  'denMother.hint': 'Thumbs up for a wolf found, down for none, crossed arms for a dead Seer.',
+
+  'devotee.call': 'I will point to a wolf you have not seen yet, if there is one.',
+  'devotee.hint': 'The wolf is drawn for you.',
+
+  'direWolf.call': 'Point to your companion. If they die, so do you.',
+  'log.direWolf.chose': '{actor}, {role_the}, chose a companion: {targets}.',
+
+  'doppelganger.call': 'Point to the player whose role you will take when they die.',
+
+  'dreamwolf.reminder': '{actor}, {role_the}, hunts now. Tap their shoulder if their eyes stay closed.',
+  'log.dreamwolf.woke': 'That only woke the Dreamwolf, who now joins the pack.',
+
+  'drunk.call': 'You have sobered up. This is who you really are.',
+  'drunk.hint': 'Show them the card that was set aside.',
+
+  'elusiveSeer.call': 'I will point to every plain Villager.',
+  'elusiveSeer.hint': 'Point to each in turn.',
+
+  'empath.call': 'I will show you whether a wolf sits beside the Seer.',
+  'empath.hint': 'Thumbs up means that one does.',
+
+  'exposer.call': 'Will you expose someone in the morning? If so, point to them.',
+  'exposer.exposure.spent': 'The exposure is spent.',
+  'exposer.exposure.used': '{actor} has used {role_the}’s exposure.',
+  'log.exposer.chose': '{actor}, {role_the}, chose to expose {targets}.',
+
+  'log.eyeOfTheSeer.gone': '{actor}, {role_the}, is gone. The Seer will find no more wolves.',
+
+  'fangFace.reminder': '{actor}, {role_the}, is the last wolf. Tap their shoulder if their eyes stay closed.',
+
+  'fatherTime.reminder': '{actor}, {role_the}, needs timed days: run the discussion clock.',
+  'log.fatherTime.won': '{actor} saw the day clock run out three times.',
+
+  'flipper.call': 'Pick a side: thumbs up for the village, down for the werewolves.',
+  'flipper.hint': 'Tap the side they pick.',
+
+  'log.fruitBrute.alone': 'The Fruit Brute does not kill alone.',
+
+  'furry.reminder': '{actor}, {role_the}, must vote to spare, as the clock ran out.',
+
+  'gemini.hint': 'Give them a moment to find each other.',
+
+  'ghost.reminder': '{actor}, {role_the}, may give the table one letter today: no names or initials.',
+  'log.ghost.died': '{actor}, {role_the}, was never long for this world.',
+
+  'gladys.call': 'If you have just lost a neighbor, I will show you whether either neighbor woke tonight.',
+  'gladys.hint': 'Thumbs up means that one did.',
+  'gladys.idle': 'No neighbor has just died, so signal nothing.',
+
+  'graveRobber.ask': '{actor}, point to the player who takes your place.',
+  'graveRobber.hint':
+    '{actor}, {role_the}, is about to die. Have them point to someone else; at night, wake them with a tap.',
+  'graveRobber.guide':
+    '{role_The} is about to die. Have them point to someone else; at night, wake them with a tap.',
+  'graveRobber.escape.spent': 'The escape is spent.',
+  'graveRobber.escape.used': '{actor} has used {role_the}’s escape.',
+  'log.graveRobber.escaped': 'The Grave Robber put {target} in the grave instead.',
+  'log.graveRobber.robbed': '{actor}, {role_the}, took the place of {target}.',
+
+  'hoodlum.call': 'Point to those you mean to outlive.',
+  'hoodlum.hint': 'They mark one player for each wolf: hold up that many fingers. Tap each.',
+  'log.hoodlum.won': '{actor} outlived every mark.',
+
+  'hunter.ask': 'Silence, please. {actor}, you may take one player with you. Point to them now.',
+
+  'huntress.call': 'Will you take your one shot tonight? If so, point.',
+  'huntress.shot.spent': 'The shot is spent.',
+  'huntress.shot.used': '{actor} has used {role_the}’s shot.',
+
+  'illusionArtist.call': 'Point to the player you will veil from the Seer tonight.',
+  'log.illusionArtist.veiled': '{actor}, {role_the}, veiled {targets}.',
+
+  'log.infected.won': '{actor}, {role_the}, lived, and the sickness spreads.',
+
+  'influencer.eliminates': '{actor}, {role_the}, adds one vote to eliminate.',
+  'influencer.spares': '{actor}, {role_the}, adds one vote to spare.',
+
+  'log.innocent.gone':
+    '{actor}, {role_the}, is gone. For a day, the village votes until someone on the werewolves’ side is out.',
+
+  'insomniac.call': 'I will show you whether either of your neighbors woke tonight.',
+  'insomniac.hint': 'Thumbs up means that one did.',
+
+  'investigator.call': 'Point to three players who sit in a row.',
+  'investigator.hint': 'Tap all three. Thumbs up: they join the village. Down: the werewolves.',
+  'investigator.inARow': 'The three must sit in a row. Pick them one beside another.',
+
+  'log.kamikazeWolf.struck': '{actor}, {role_the}, felt the check, and fell upon {target}.',
+  'log.kamikazeWolf.fell': '{actor}, {role_the}, went down with {target}.',
+
+  'leprechaun.call':
+    'This is the pack’s victim. Will you send the wolves to a neighbor instead? If so, point.',
+  'leprechaun.divert': 'Divert',
+  'log.leprechaun.diverted': '{actor}, {role_the}, led the werewolves from {other} to {target}.',
+
+  'log.loneWolf.won': '{actor} is the last wolf, and can’t be outvoted.',
+
+  'madDestroyer.ask': 'Silence, please. {actor}, point to your left or to your right.',
+  'madDestroyer.hint':
+    '{actor}, {role_the}, takes one player fewer than there are wolves. Tap the way they point.',
+  'madDestroyer.guide': '{role_The} takes one player fewer than there are wolves. Tap the way they point.',
+  'log.madDestroyer.destroyed': '{actor}, {role_the}, destroyed {target}.',
+
+  'magician.call':
+    'Show me your trick: one finger to check, two to guard, three to save, four to kill, five to silence. Then point.',
+  'magician.hint': 'Tap the trick, then the player. Each works once. For a save, point out who was attacked.',
+  'magician.check.spent': 'The check trick is spent.',
+  'magician.check.used': '{actor} has used {role_the}’s check trick.',
+  'magician.guard.spent': 'The guard trick is spent.',
+  'magician.guard.used': '{actor} has used {role_the}’s guard trick.',
+  'magician.save.spent': 'The save trick is spent.',
+  'magician.save.used': '{actor} has used {role_the}’s save trick.',
+  'magician.kill.spent': 'The kill trick is spent.',
+  'magician.kill.used': '{actor} has used {role_the}’s kill trick.',
+  'magician.silence.spent': 'The silence trick is spent.',
+  'magician.silence.used': '{actor} has used {role_the}’s silence trick.',
+  'log.magician.vanished': '{actor}, {role_the}, vanished {target}.',
+
+  'magistrate.hint': '{actor}, {role_the}, may overturn this vote. Pause a moment for them to speak up.',
+  'magistrate.guide': '{role_The} may overturn this vote. Pause a moment for them to speak up.',
+  'magistrate.overturn': 'Overturned',
+  'magistrate.pass': 'Vote stands',
+  'magistrate.ruling.spent': 'The ruling is spent.',
+  'magistrate.ruling.used': '{actor} has used {role_the}’s ruling.',
+  'log.magistrate.overturned': '{actor}, {role_the}, overturned the vote.',
+
+  'mamaWolf.call': 'Point to the player the Seer will mistake for a wolf.',
+
+  'martyr.hint': '{actor}, {role_the}, may offer to die instead. Pause a moment before any card is shown.',
+  'martyr.guide': '{role_The} may offer to die instead. Pause a moment before any card is shown.',
+  'martyr.volunteer': 'Steps forward',
+  'martyr.pass': 'No offer',
+  'martyr.sacrifice.spent': 'The sacrifice is spent.',
+  'martyr.sacrifice.used': '{actor} has used {role_the}’s sacrifice.',
+  'log.martyr.steppedForward': '{actor}, {role_the}, stepped forward.',
+  'log.martyr.died': '{actor} took the place of {target}.',
+
+  'mason.hint': 'Give them a moment. From now on, anyone who mentions the Masons dies that night.',
+  'mason.mentioned': 'Masons mentioned',
+  'log.mason.mentioned': '{player} mentioned the Masons, and dies tonight.',
+  'log.mason.spokeOf': '{target} spoke of the Masons.',
+
+  'log.masterTanner.won': '{actor} lasted long enough, and then died.',
+
+  'matchmaker.call': 'Point to those whose fates you will tie together.',
+  'matchmaker.hint': 'Tap each player they point to. The tie holds through tomorrow night.',
+  'log.matchmaker.tied': '{actor}, {role_the}, tied together {targets}.',
+
+  'mayor.reminder': '{actor}, {role_the}, counts twice, in secret. The tally adds that for you.',
+
+  'mentalist.call': 'Point to two players, and learn whether they share a team.',
+
+  'minion.call': 'I will point to the wolves you serve.',
+  'minion.hint': 'Point to each in turn.',
+  'minion.reminder': '{actor}, {role_the}, serves the pack. Point them out to the wolves.',
+
+  'mortician.call': 'Will you bury someone tonight? If so, point.',
+  'mortician.idle': 'They have buried a wolf, so their work is done.',
+  'log.mortician.buried': '{actor}, {role_the}, buried {target}.',
+
+  'mountainWolf.call': 'Point to a group, and learn whether the Seer is in it.',
+  'mountainWolf.hint': 'Tap each pick, then give one answer for all.',
+
+  'mummer.call': 'Point to the player who must copy your votes tomorrow.',
+
+  'mysteryWolf.call': 'Point to a player the Seer will mistake for a wolf.',
+
+  'mysticSeer.call': 'Point to the player whose role you want to see.',
+
+  'necromancer.call': 'Point to two players who share one fate tonight.',
+  'necromancer.hint': 'Tap both.',
+  'log.necromancer.bound': '{actor}, {role_the}, bound {targets}.',
+
+  'nosferatu.call': 'Point to those you will bite.',
+
+  'nostradamus.call':
+    'Who will win? Thumbs up for the village, down for the werewolves, sideways for the vampires.',
+  'nostradamus.hint': 'Tap the team they name.',
+  'log.nostradamus.won': '{actor} saw it coming.',
+  'log.nostradamus.foretold':
+    '{actor}, {role_the}, foretold a win for {team, select, village {the village} werewolf {the werewolves} other {the vampires}}.',
+
+  'log.oldMan.died': '{actor}, {role_the}, reached the end of his days.',
+
+  'oldWoman.call': 'Point to the player who must leave the village tomorrow.',
+  'log.oldWoman.sentAway': '{actor}, {role_the}, sent away {targets}.',
+
+  'oneEyedSeer.call': 'Point to the player you will turn your eye on.',
+  'oneEyedSeer.idle': 'No answer while {players} {players_count, plural, one {lives} other {live}}.',
+
+  'oracle.call': 'Will you use your one vision tonight? If so, point.',
+  'oracle.hint': 'Tap their pick, then show them that role. They may pass.',
+  'oracle.vision.spent': 'The vision is spent.',
+  'oracle.vision.used': '{actor} has used {role_the}’s vision.',
+
+  'oracleWolf.call': 'If a wolf has just died, point to the player whose role you want to see.',
+  'oracleWolf.idle': 'No wolf has just died.',
+
+  'log.outcast.gone': '{actor}, {role_the}, is gone. No village power works on the coming night.',
+
+  'outsiderWolf.call': 'Point to a victim of your own.',
+
+  'pacifist.reminder': '{actor}, {role_the}, must vote to spare.',
+
+  'paranormalInvestigator.call':
+    'Will you investigate tonight? If so, point, and learn whether a wolf is there or next door.',
+  'paranormalInvestigator.hint':
+    'Tap the middle player. Thumbs up means a wolf among the three. They may pass.',
+  'paranormalInvestigator.investigation.spent': 'The investigation is spent.',
+  'paranormalInvestigator.investigation.used': '{actor} has used {role_the}’s investigation.',
+
+  'petWolf.call': 'Point to your owner. If you die, so do they.',
+  'log.petWolf.chose': '{actor}, {role_the}, chose an owner: {targets}.',
+
+  'prairieWolf.call': 'Point to the player you take for the Seer.',
+
+  'priest.call': 'Will you give your blessing tonight? If so, point.',
+  'priest.blessing.spent': 'The blessing is spent.',
+  'priest.blessing.used': '{actor} has used {role_the}’s blessing.',
+  'log.priest.blessed': '{actor}, {role_the}, blessed {targets}.',
+
+  'prince.pardon.spent': 'The pardon is spent.',
+  'prince.pardon.used': '{actor} has used {role_the}’s pardon.',
+  'log.prince.pardoned': '{player} is the Prince, and is pardoned this once.',
+  'log.prince.survived': 'A Prince survives one vote.',
+
+  'log.professorImpatience.gone':
+    '{actor}, {role_the}, is gone. From now on: two eliminations a day, and two victims a night.',
+
+  'reactiveSeer.call': 'If the village lost one of its own yesterday, you may point to a player to check.',
+  'reactiveSeer.idle': 'Nobody on the village’s side died yesterday.',
+
+  'reanimator.ask': '{player} is at death’s door. Show no card yet.',
+  'reanimator.hint': '{actor}, {role_the}, may speak up now, and die to bring them back.',
+  'reanimator.guide': '{role_The} may speak up now, and die to bring them back.',
+  'reanimator.revive': 'Brings them back',
+  'reanimator.pass': 'Nobody speaks',
+  'reanimator.revival.spent': 'The revival is spent.',
+  'reanimator.revival.used': '{actor} has used {role_the}’s revival.',
+  'log.reanimator.revived': '{actor}, {role_the}, brought them back.',
+  'log.reanimator.died': '{actor} gave their life for {target}.',
+
+  'redWolf.call': 'Point to your victim.',
+  'log.redWolf.won': 'Their pack can no longer be outvoted.',
+
+  'revealer.call': 'Will you stake your life on a wolf tonight? If so, point.',
+  'log.revealer.unmasked': '{actor}, {role_the}, unmasked {target}.',
+
+  'reviler.call': 'Will you stake your life on a special villager tonight? If so, point.',
+  'log.reviler.struck': '{actor}, {role_the}, struck down {target}.',
+
+  'robber.call': 'Point to the player whose card you will steal. I will tap their shoulder.',
+  'robber.hint': 'Tap their pick, then swap the two cards.',
+  'robber.theft.spent': 'The theft is spent.',
+  'robber.theft.used': '{actor} has used {role_the}’s theft.',
+
+  'savant.call': 'You may point to plain Villagers to be rid of.',
+  'savant.idle': 'The Savant kills only when three wolves or more were dealt.',
+  'savant.notPlain': '{player} is not a plain Villager.',
+  'log.savant.killed': '{actor}, {role_the}, did away with {target}.',
+
+  'seer.call': 'Point to the player you want to know about.',
+
+  'sheepdog.reminder': '{actor}, {role_the}, must vote to eliminate, as the clock ran out.',
+
+  'soothsayer.call': 'Point to two players, and learn whether they are on one side.',
+
+  'sorcererWolf.call': 'If no wolf has died, point to the player you take for the Seer.',
+  'sorcererWolf.idle': 'A wolf has died, so the search is over.',
+
+  'sorceress.call': 'Point to the player you think is the Seer.',
+
+  'spellcaster.call': 'Point to the player who will lose their voice tomorrow.',
+  'spellcaster.hint': 'Tap the player they point to. Nobody twice in a game.',
+
+  'log.spoiler.won': '{actor} lived to the end, and steals the win.',
+
+  'spy.call': 'I will point to the player the Seer checked tonight, if any.',
+  'spy.hint': 'Give away neither the answer nor the Seer.',
+
+  'starvingWolf.call': 'If nobody was voted out yesterday, you may point to a neighbor of the pack’s victim.',
+  'starvingWolf.idle': 'It takes a day with nobody voted out.',
+  'log.starvingWolf.attacked': '{actor}, {role_the}, also attacked {target}.',
+
+  'log.tanner.won': '{actor} wanted nothing more than to die.',
+
+  'teenageWerewolf.reminder': '{actor}, {role_the}, must say “wolf” or “werewolf” today. Listen for it.',
+  'teenageWerewolf.hint': '{actor}, {role_the}, had to say “wolf” or “werewolf” today. Did they?',
+  'teenageWerewolf.guide': '{role_The} had to say “wolf” or “werewolf” today. Did they?',
+  'teenageWerewolf.forgot': 'They forgot',
+  'teenageWerewolf.pass': 'They said it',
+  'teenageWerewolf.excused': 'Nobody had to say the word today.',
+  'log.teenageWerewolf.died': '{actor}, {role_the}, never said the word.',
+
+  'theBlob.call': 'Which way will you spread? Point to your left or to your right.',
+  'theBlob.hint': 'Tap the way they point. The board does the rest each night.',
+  'log.theBlob.won': '{actor} has absorbed everyone.',
+  'log.theBlob.absorbed': '{actor}, {role_the}, absorbed {targets}.',
+
+  'theCount.call': 'I will show you how many wolves sit on your left, and how many on your right.',
+  'theCount.hint': 'Show where the circle is cut, then hold up fingers on each side.',
+
+  'theMummy.call': 'Point to the player who will vote as you do tomorrow.',
+
+  'theThing.call': 'You may reach out and tap one of your neighbors.',
+  'theThing.hint': 'Give them a moment. There is nothing to record.',
+
+  'log.timeBandit.hurried': '{actor}, {role_the}, stole time: the pack now has 5 seconds to pick.',
+  'log.timeBandit.shortened': '{actor}, {role_the}, stole time: later days last 60 seconds.',
+
+  'log.toughGirl.won': '{actor}, {role_the}, faced down the last wolf.',
+
+  'troublemaker.call': 'Will you stir up trouble tomorrow? Nod or shake your head.',
+  'troublemaker.hint': 'A nod gives tomorrow two eliminations.',
+  'troublemaker.trouble.spent': 'The trouble is spent.',
+  'troublemaker.trouble.used': '{actor} has used {role_the}’s trouble.',
+  'troublemaker.nod': 'They nod',
+  'log.troublemaker.stirred': '{actor}, {role_the}, stirred up a second elimination.',
+
+  'vampire.call': 'Point to the player you will bite.',
+  'vampire.knowKin': 'Look around, and know your kin.',
+  'log.vampire.immune': 'Wolves can’t kill a Vampire.',
+
+  'vanillacabra.call': 'Point to those you will feed on.',
+  'vanillacabra.hint': 'Tap each player they point to. Only plain Villagers and Werewolves die.',
+  'log.vanillacabra.won': '{actor} outlived every plain card.',
+
+  'villageIdiot.reminder': '{actor}, {role_the}, must vote to eliminate.',
+
+  'virginiaWoolf.call': 'Point to the player who should fear your death.',
+  'log.virginiaWoolf.frightened': '{actor}, {role_the}, frightened {targets}.',
+
+  'warlock.call': 'If you will trade a life tonight, point to the one who lives, then to the one who dies.',
+  'warlock.hint': 'Tap the victim to save, then who dies instead. They may pass.',
+  'warlock.trade.spent': 'The trade is spent.',
+  'warlock.trade.used': '{actor} has used {role_the}’s trade.',
+  'warlock.trade': 'Trade',
+  'log.warlock.traded': '{actor}, {role_the}, traded {target}’s life for {other}’s.',
+
+  'werewolf.call': 'Point to tonight’s victim.',
+  'log.werewolf.attacked': 'The werewolves attacked {target}.',
+
+  'wiseOldMan.call': 'I will point to everyone with a special role on the village’s side.',
+  'wiseOldMan.hint': 'Point to each, without showing roles.',
+  'log.wiseOldMan.died': '{actor}, {role_the}, has said all he came to say.',
+
+  'witch.call': 'Will you save the victim, or poison someone else?',
+  'witch.potion.spent': 'The potion is spent.',
+  'witch.potion.used': '{actor} has used {role_the}’s potion.',
+  'witch.cure.spent': 'The cure is spent.',
+  'witch.cure.used': '{actor} has used {role_the}’s cure.',
+  'witch.poison.spent': 'The poison is spent.',
+  'witch.poison.used': '{actor} has used {role_the}’s poison.',
+  'witch.poison': 'Poison',
+  'witch.cure.call': 'Here is who was attacked. To use your cure, point to them.',
+  'witch.poison.call': 'To use your poison, point to its victim.',
+  'log.witch.poisoned': '{actor}, {role_the}, poisoned {target}.',
+
+  'log.wolfCub.gone': '{actor}, {role_the}, is gone. The pack takes two victims on the coming night.',
+
+  'zombie.call': 'Point to the player whose brain you will eat.',
+  'log.zombie.ate': '{actor}, {role_the}, ate the brain of {targets}.',
+  'log.zombie.won': '{actor} has eaten every brain in the village.',
+} as const;

@@ -1,0 +1,95 @@
+// A key names the roles whose page in the guide shows the ruling.
+export const rulings = {
+  'ruling.alpha-wolf': 'The victim turns at once, guarded or not.',
+  'ruling.apprentice-exposer': 'Naming a wolf spends the use.',
+  'ruling.apprentice-illusionist+illusionist':
+    'The check on this player gets a true answer; the illusion begins with the next check.',
+  'ruling.illusionist': 'A second check on the Illusionist does not end the illusion.',
+  'ruling.apprentice-seer':
+    'Once promoted, the Apprentice is the Seer for every role that looks for one. With no Seer in the deck there is no promotion.',
+  'ruling.assassin+cutthroat': 'The kill is made by day, and does not use up the village’s vote.',
+  'ruling.auracabra+matchmaker+nosferatu':
+    'Wins as the only survivor, and no team wins while this player lives.',
+  'ruling.big-bad-wolf': 'The neighbor comes on top of any other extra victim.',
+  'ruling.black-cat':
+    'The Black Cat picks the victim, and picks again after naming someone outside the team. A survivor does not win.',
+  'ruling.black-cat+blind-mary+bloody-mary':
+    'If neither the village nor the werewolves are to blame for the death, there is no new team and no kill.',
+  'ruling.blighted+outsider-wolf':
+    'This kill comes on top of the pack’s, and either may hit the other’s wolves.',
+  'ruling.blind-mary': 'Outside her own call she keeps her eyes closed. If she survives, she does not win.',
+  'ruling.bloody-mary': 'If she survives, she wins when the village does.',
+  'ruling.bogeyman':
+    'Record “No choice” for a pack that is too slow; the Bogeyman’s pick then counts as the pack’s attack. The win is banked, dead or alive, once no other living player holds a role that is called after night 1.',
+  'ruling.copycat': 'A death after dawn has been announced counts as a death by day.',
+  'ruling.count-dracula': 'The win is tested at dawn, on brides chosen before the previous day.',
+  'ruling.count-lycanthrope+the-count':
+    'The circle is cut opposite the player, and someone exactly opposite is on the left.',
+  'ruling.cult-leader+the-blob':
+    'An heir carries on the same list. A dead holder still wins if everyone alive is on it.',
+  'ruling.cupid': 'The lovers’ teams are compared when the game ends, not when they are paired.',
+  'ruling.cursed+blighted+diseased+infected+tough-guy+tough-girl':
+    'An attack that a guard, a rescue or a shield stops has no effect on this role.',
+  'ruling.den-mother': 'She is told what the Seer was shown, true or not.',
+  'ruling.devotee': 'The wolf is drawn at random from the living.',
+  'ruling.diseased+infected': 'Only the wolves who made the kill fall sick. They lose any extra victim too.',
+  'ruling.drunk':
+    'The true card is a Werewolf, or a village card that is still of use on night 3. It is named with the roles in play and called from night 1. Until night 3 only wolf checks see it.',
+  'ruling.empath+evil-empath': 'The answer goes by true wolves, and is no once the Seer is dead.',
+  'ruling.father-time': 'Only the discussion clock counts, once a day. The win is banked, dead or alive.',
+  'ruling.flipper': 'A dead Flipper shares the result of the side picked. One who is alive at the end loses.',
+  'ruling.frankensteins-monster':
+    'Gained abilities add up and are used at the dead role’s call. Teams, ways to win, disguises, duties and the pack’s hunt do not pass on. The deck builder counts the card as +2.',
+  'ruling.furry+sheepdog': 'The duty binds every vote of a day whose clock ran out before its first verdict.',
+  'ruling.gladys+oracle-wolf+reactive-seer': 'Each death gives one night of the power: the next.',
+  'ruling.grave-robber':
+    'The substitute dies past any protection, and is announced with their own role. At night the Grave Robber is woken by a tap.',
+  'ruling.hoodlum': 'The win is banked as soon as the last marked player dies with the Hoodlum alive.',
+  'ruling.illuminati+savant': 'The win is banked with three or fewer alive.',
+  'ruling.infected': 'If the village would win while this player lives, the werewolves win instead.',
+  'ruling.investigator': 'May be one of the three, and is told which team resulted.',
+  'ruling.leprechaun': 'Is shown the victims first, and moves one attack a night.',
+  'ruling.magician':
+    'The tricks are a wolf check, a guard, a save, a kill and a silence, once each, chosen by the player.',
+  'ruling.magistrate':
+    'The ruling flips a verdict either way, before any card is shown. After an elimination is overturned, the village may vote again.',
+  'ruling.mama-wolf+mystery-wolf':
+    'A framed player keeps role and team, is not told, and stays framed for the game.',
+  'ruling.mason': 'Whoever mentions the Masons dies that night, and still shares their team’s result.',
+  'ruling.master-tanner': 'The win is banked, and play goes on.',
+  'ruling.matchmaker': 'A group has room for at least two.',
+  'ruling.mentalist+soothsayer': 'Solo players share a team only with holders of the same role.',
+  'ruling.minion': 'The wolves are shown the Minion at their first call.',
+  'ruling.mummer+the-mummy': 'The hold lasts for the next day, and its target is shown whom to follow.',
+  'ruling.old-man': 'He dies on the first night whose number is greater than the count of living wolves.',
+  'ruling.old-woman':
+    'A shot, a bite or an explosion by day does nothing to the absent player. A linked death still reaches them.',
+  'ruling.outcast':
+    'Village roles are called as usual, get no answer and spend nothing. The hex has lapsed by the time that dawn’s deaths set anything off, and it stops no change of side.',
+  'ruling.reanimator': 'Is asked before each death is final, at dawn or by day.',
+  'ruling.red-wolf':
+    'Red Wolves seem to be wolves, must be dead for the village to win, and win together at parity once no other wolf lives.',
+  'ruling.robber':
+    'The Robber is called first. The victim gets the Robber card, is told at once, and is a village player with no power.',
+  'ruling.sasquatch': 'Any death during the discussion keeps the Sasquatch human that day.',
+  'ruling.seer': 'The Seer checks someone else.',
+  'ruling.teenage-werewolf': 'The moderator is asked at dusk. A silenced or absent player is excused.',
+  'ruling.the-blob': 'Absorbing starts on night 1 and stops when the Blob dies.',
+  'ruling.the-cloak': 'Hides its neighbors only while it lives.',
+  'ruling.time-bandit':
+    'On dying, joins the team that is not to blame. A pack that is too slow kills nobody.',
+  'ruling.tough-girl':
+    'Her last stand is tested at dawn only. If a vote leaves her alone with a wolf, the wolves win.',
+  'ruling.vampire+nosferatu':
+    'A bite that nothing sets off lapses at dusk. A guard does not stop it; a shield does.',
+  'ruling.vanillacabra':
+    'Plain Werewolves die as well as plain Villagers. The win is banked when neither is left.',
+  'ruling.virginia-woolf': 'The link lapses at the end of its last day.',
+  'ruling.warlock': 'The other player dies only if nothing else has saved the first.',
+  'ruling.wise-old-man':
+    'He sees the players, not their roles. A pack attack still kills him, and the Seer’s extra check comes that night.',
+  'ruling.witch+warlock':
+    'Is shown everyone attacked so far that night, guarded or not. A save stops all of that night’s attacks on the player.',
+  'ruling.wolverine':
+    'Distance is counted in living seats, the shorter way round. A tie makes the noise. Only the pack’s own pick counts, wherever the attack ends up.',
+} as const;

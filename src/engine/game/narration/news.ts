@@ -1,0 +1,57 @@
+// What has happened since the last card that was read: for the table, and for the moderator alone.
+import type { Team } from '../../../data/types';
+import { aloud, type Speech } from '../../messages/message';
+import type { GameSnapshot } from '../context';
+import type { Fact } from '../facts';
+import { playerOf } from '../players';
+import type { PlayerId } from '../record';
+import { isNightStage } from '../time';
+import { lineOf, type Line } from './lines';
+
+/** What the house rule lets the table learn of a player who is out. */
+export function revealedCard(game: GameSnapshot, id: PlayerId): { roleId: string | null; team: Team | null } {
+  const { roleId, death } = playerOf(game, id);
+  const reveal = death ? game.setup.rules.reveal : 'none';
+  return { roleId: reveal === 'role' ? roleId : null, team: reveal === 'team' && death ? death.team : null };
+}
+
+export function revelation(game: GameSnapshot, player: PlayerId): Speech[] {
+  const { roleId, team } = revealedCard(game, player);
+  if (roleId) return [aloud('news.role', { player, role: roleId })];
+  return team ? [aloud('news.team', { player, team })] : [];
+}
+
+function newsOf(game: GameSnapshot, fact: Fact): Speech[] {
+  switch (fact.kind) {
+    case 'died': {
+      const { player, life, death } = fact;
+      // Dawn announces the night's dead together.
+      if (life === 'dead' && isNightStage(death.stage)) return [];
+      return [aloud(life === 'left' ? 'news.goneHome' : 'news.out', { player }), ...revelation(game, player)];
+    }
+    case 'stopped':
+      return fact.attack.kind === 'vote' ? [aloud('news.stays', { player: fact.attack.target })] : [];
+    case 'verdict':
+      if (fact.verdict === 'annulled') return [aloud('log.overturned')];
+      return fact.verdict === 'spared' ? [aloud('news.spared', { player: fact.player })] : [];
+    case 'announced':
+      return [fact.speech];
+    case 'revived':
+      return fact.announced ? [aloud('news.back', { player: fact.player })] : [];
+    case 'joined':
+      return [aloud('news.joined', { player: fact.player })];
+    default:
+      return [];
+  }
+}
+
+export function news(game: GameSnapshot): Speech[] {
+  return game.state.unheard.flatMap((fact) => newsOf(game, fact));
+}
+
+/** Why things turned out as they did, where the table is not to know. */
+export function privateNotes(game: GameSnapshot): Line[] {
+  return game.state.unheard
+    .flatMap((fact) => (fact.kind === 'announced' ? [] : (lineOf(game, fact) ?? [])))
+    .filter(({ text }) => text.some(({ audience }) => audience === 'moderator'));
+}

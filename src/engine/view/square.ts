@@ -1,0 +1,34 @@
+// What a town square shows. All of it is public.
+import { roleOf } from '../../data/catalog';
+import type { Game } from '../game/history';
+import { revealedCard } from '../game/narration/news';
+import { isKnownOut, playerOf } from '../game/players';
+import { announcedCards, type RoleCount } from '../game/prompts/opening';
+import type { GameSetup } from '../game/record';
+import { isNightStage, roundOf } from '../game/time';
+import { memoized } from '../memo';
+import type { Grave } from './types';
+
+export function graveyardOf(game: Game): Grave[] {
+  return game.state.chairs
+    .map((id) => playerOf(game, id))
+    .flatMap((player) => (player.death && isKnownOut(game, player) ? { player, death: player.death } : []))
+    .sort((a, b) => a.death.tick - b.death.tick)
+    .map(({ player: { id, name, life }, death }) => {
+      const { roleId, team } = revealedCard(game, id);
+      const role = roleId === null ? null : roleOf(game.roles, roleId);
+      const phase = isNightStage(death.stage) ? 'night' : 'day';
+      return { id, name, life, round: roundOf(death.tick), phase, role, team: role?.team ?? team };
+    });
+}
+
+const decks = new WeakMap<GameSetup, RoleCount[]>();
+
+export function rolesInPlay(game: Game, graveyard: readonly Grave[]): RoleCount[] {
+  return memoized(decks, game.setup, () => announcedCards(game))
+    .map(({ role, count }) => ({
+      role,
+      count: count - graveyard.filter((grave) => grave.role?.id === role.id).length,
+    }))
+    .filter(({ count }) => count > 0);
+}
