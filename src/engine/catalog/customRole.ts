@@ -153,7 +153,7 @@ function spokenWords({ words, power }: CustomRules, render: Render): string {
   );
 }
 
-/** Like its name, the role's own text stays in the language that it was written in. */
+/** `render` words its description, and its call if the moderator wrote none. */
 export function buildCustomRole(id: string, form: CustomRoleForm, render: Render = inEnglish): Role {
   const { ability, nightOrder, mechanisms, lengthEffect } = POWERS[form.power];
   const wakes = wakingOf(form);

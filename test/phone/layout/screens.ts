@@ -30,7 +30,7 @@ export const SCREENS = [
   { route: 'DeckList' },
   { route: 'DeckList', prepare: deck },
   { route: 'DeckBuilder', steps: ['Starters', 'Close', /^Required roles/] },
-  { route: 'DeckResult', prepare: draft, steps: ['Seer', 'Swap Seer', 'Close', 'Save'] },
+  { route: 'DeckResult', steps: [draft, 'Seer', 'Swap Seer', 'Close', 'Save'] },
   { route: 'DeckDetail', prepare: deck, params: { deckId: DECK.id }, steps: ['Start game'] },
   { route: 'Arrange', prepare: quickPlay, steps: ['Pull list', 'Close', 'Players'] },
   { route: 'Arrange', prepare: rollCall, steps: [pasteNames] },

@@ -37,8 +37,6 @@ export function DeckBuilderScreen(): ReactElement {
   /** A starter fills in the whole form, so the fields start afresh, without any text that they had refused. */
   function showStarter(): void {
     setStartersChosen(startersChosen + 1);
-    setPlayersProblem(null);
-    setTargetProblem(null);
     showCards();
   }
 
