@@ -1,5 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, Text, type Role as AriaRole } from 'react-native';
+import { VILLAGER_ID } from '../../data/catalog';
 import type { Role } from '../../data/types';
 import { signed } from '../../engine/deck/cards';
 import { roleName, t } from '../../services/words';
@@ -22,7 +23,7 @@ interface Props extends Omit<PlayingCardProps, 'icon' | 'tint' | 'role'> {
 }
 
 export function roleTint({ id, team }: Pick<Role, 'id' | 'team'>): TintName {
-  return id === 'villager' ? 'plain' : team;
+  return id === VILLAGER_ID ? 'plain' : team;
 }
 
 /** A role, at any size. `title` puts a player's name in place of the role's. */

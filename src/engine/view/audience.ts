@@ -20,11 +20,7 @@ export function phrasesFor(game: GameSnapshot, viewer: Viewer, messages: readonl
 }
 
 /** Null when none of the line is for this viewer. */
-export function lineFor(
-  game: GameSnapshot,
-  viewer: Viewer,
-  { text, outcome, roleId, icon }: Line,
-): LineView | null {
+function lineFor(game: GameSnapshot, viewer: Viewer, { text, outcome, roleId, icon }: Line): LineView | null {
   const sentences = phrasesFor(game, viewer, text);
   if (sentences.length === 0) return null;
   const role = roleId && viewer === 'moderator' ? roleOf(game.roles, roleId) : null;
