@@ -22,6 +22,8 @@ export interface ScreenSnapshot {
   controls: Control[];
 }
 
+declare function skipASecond(): void;
+
 function installDriver() {
   const CONTROLS =
     'input, textarea, [role=button], [role=checkbox], [role=radio], [role=switch], [role=tab], [role=link]';
@@ -47,13 +49,14 @@ function installDriver() {
         role: control.role ?? 'textbox',
         label: control.ariaLabel ?? control.textContent,
         area: control.closest('[role=group], [role=region], [role=radiogroup]')?.ariaLabel ?? '',
-        checked: control.ariaChecked === 'true',
+        checked: (control.ariaChecked ?? control.ariaSelected) === 'true',
       })),
     };
   }
 
   /** Scrolls to a control, and finds a spot on it that nothing covers. */
   function spotOn(control: HTMLElement) {
+    skipASecond();
     for (const block of ['nearest', 'center'] as const) {
       control.scrollIntoView({ block, inline: 'nearest' });
       const { x, y, width, height } = control.getBoundingClientRect();

@@ -65,3 +65,9 @@ test('a database from a newer version gets a screen, and is left as it was', asy
   expect(screen.getByText('Update Duskcaller')).toBeOnTheScreen();
   expect(bytesOf(disk.database).equals(before)).toBe(true);
 });
+
+test('only a drag from the edge goes back', async () => {
+  await launch();
+  await press('Build deck');
+  expect(screen.UNSAFE_queryAllByProps({ fullScreenSwipeEnabled: false })).not.toEqual([]);
+});
