@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { PlayerId } from '../../src/engine';
-import type { FactOf } from '../../src/engine/game/facts';
+import type { Fact, FactOf } from '../../src/engine/game/facts';
 import type { GameEvent } from '../../src/engine/game/record';
 import type { Expectations } from './format';
 import type { Board, Moderator } from './moderator';
@@ -44,6 +44,16 @@ function writtenForm({ player, signal }: FactOf<'told'>): boolean | string | Pla
     case 'follow':
       return [player];
   }
+}
+
+/** Going home is no death, and neither is one that Revive took back. */
+function deadOf(facts: readonly Fact[]): PlayerId[] {
+  const dead = new Set<PlayerId>();
+  for (const fact of facts) {
+    if (fact.kind === 'died' && fact.life === 'dead') dead.add(fact.player);
+    if (fact.kind === 'revived') dead.delete(fact.player);
+  }
+  return [...dead];
 }
 
 /** Each expectation that a phase's boards and events do not meet. */
@@ -95,11 +105,16 @@ export function unmet(
   );
   const called = calls.map(({ id }) => id);
 
-  check(
-    'deaths',
-    known(expected.deaths),
-    moderator.namesOf(facts.flatMap((fact) => (fact.kind === 'died' ? fact.player : []))),
-  );
+  /** The entries for roles that had a prompt. Any other fails, as nothing tested it. */
+  const prompted = <Value>(key: string, byRole: Record<string, Value> = {}): [string, Value][] =>
+    Object.entries(byRole).filter(([id]) => {
+      if (promptsOf(id).length === 0) failures.push(`${key} ${id}: that role had no prompt`);
+      return promptsOf(id).length > 0;
+    });
+  const living = board.tiles.filter(({ life }) => life === 'alive').map(({ id }) => id);
+
+  check('deaths', known(expected.deaths), moderator.namesOf(deadOf(facts)));
+  check('alive', known(expected.alive), moderator.namesOf(living));
   check('calls', expected.calls, called, isInOrder(expected.calls ?? [], called));
   among('uncalled', called, false);
   among(
@@ -107,7 +122,7 @@ export function unmet(
     calls.filter(({ pretend }) => pretend).map(({ id }) => id),
     true,
   );
-  for (const [id, names] of Object.entries(expected.barred ?? {})) {
+  for (const [id, names] of prompted('barred', expected.barred)) {
     const open = promptsOf(id).flatMap(({ prompt, tiles }) =>
       prompt?.pick && !prompt.decoy ? tiles.filter((tile) => !tile.barred) : [],
     );
@@ -117,7 +132,11 @@ export function unmet(
       known(names.filter((name) => !open.some((tile) => tile.name === name))),
     );
   }
-  for (const [id, names] of Object.entries(expected.awake ?? {})) {
+  for (const [id, count] of prompted('picks', expected.picks)) {
+    const first = promptsOf(id)[0]?.prompt;
+    check(`picks ${id}`, count, first?.pick && !first.decoy ? first.pick.count : 0);
+  }
+  for (const [id, names] of prompted('awake', expected.awake)) {
     check(
       `awake ${id}`,
       known(names),
@@ -125,7 +144,7 @@ export function unmet(
         promptsOf(id)[0]
           ?.tiles.filter((tile) => tile.awake)
           .map((tile) => tile.name),
-      ) ?? null,
+      ),
     );
   }
   for (const [id, answer] of Object.entries(expected.told ?? {})) {
@@ -147,7 +166,8 @@ export function unmet(
   within('unhinted', hints, false);
   check('votesNeeded', expected.votesNeeded, board.day?.votesNeeded);
   check('eliminationsLeft', expected.eliminationsLeft, board.day?.eliminationsLeft);
-  check('clockLimit', expected.clockLimit, board.day?.clockLimitMs ? board.day.clockLimitMs / 1000 : null);
+  const limitMs = board.day?.clockLimitMs;
+  check('clockLimit', expected.clockLimit, limitMs && limitMs / 1000);
   check('over', expected.over ?? false, board.phase === 'over');
   const winners = [...(game.state.wins ?? []), ...game.state.banked].flatMap(({ players }) => players);
   check('winners', known(expected.winners), moderator.namesOf([...new Set(winners)]));

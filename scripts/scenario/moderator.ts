@@ -14,7 +14,7 @@ const boards = new WeakMap<Game, Board>();
 
 /** Plays a game by name, through the same view and commands as the board. A refusal throws. */
 export class Moderator {
-  /** Every board that was on the screen, oldest first. */
+  /** Every board that was on the screen, oldest first, but for those of a card that a correction rewrote. */
   readonly seen: Board[] = [];
 
   constructor(public game: Game) {}
@@ -54,6 +54,13 @@ export class Moderator {
     const { game, refusal } = play(this.game, command, PLAYED_AT);
     if (refusal) throw new Error(inEnglish(refusal));
     this.game = game;
+  }
+
+  /** A card counts as read only once the moderator has moved past it. */
+  correct(command: Command): void {
+    const open = this.board.prompt?.id;
+    while (this.seen.length > 0 && this.seen.at(-1)?.prompt?.id === open) this.seen.pop();
+    this.send(command);
   }
 
   choose(optionId: string | null): void {

@@ -1,6 +1,7 @@
 import { viewFor } from '../../src/engine';
 import { voters } from '../../src/engine/game/players';
-import { readChoices, type PhasePlan } from './format';
+import { commandsOf } from './corrections';
+import { readChoices, type PhasePlan, type WrittenCorrection } from './format';
 import type { Moderator } from './moderator';
 
 /** One written choice: a name, an option, a yes or no, or an option with a name. */
@@ -10,8 +11,8 @@ interface Entry {
   value: string | boolean;
 }
 
-function entriesOf(written: unknown): Entry[] {
-  return Object.entries(readChoices(written)).flatMap(([roleId, choices]) =>
+function entriesOf(plan: PhasePlan): Entry[] {
+  return Object.entries(readChoices(plan)).flatMap(([roleId, choices]) =>
     choices.flatMap((choice): Entry[] =>
       typeof choice === 'object'
         ? Object.entries(choice).flatMap(([optionId, names]) =>
@@ -51,8 +52,31 @@ function answerTriggers(moderator: Moderator, entries: Entry[]): void {
   while (moderator.board.prompt?.kind === 'trigger') answerFrom(moderator, entries);
 }
 
-function playNight(moderator: Moderator, entries: Entry[]): void {
-  while (moderator.board.prompt && moderator.prompt.kind !== 'day') answerFrom(moderator, entries);
+function voteOut(moderator: Moderator, names: string[] = [], entries: Entry[]): void {
+  for (const name of names) {
+    moderator.answer('eliminate', name);
+    answerTriggers(moderator, entries);
+  }
+}
+
+function makeCorrections(moderator: Moderator, mend: WrittenCorrection[] = [], entries: Entry[]): void {
+  for (const correction of mend) {
+    if (correction.eliminate && moderator.board.phase === 'dawn') throw new Error('there is no vote at dawn');
+    voteOut(moderator, correction.eliminate, entries);
+    for (const command of commandsOf(moderator, correction)) {
+      moderator.correct(command);
+      answerTriggers(moderator, entries);
+    }
+  }
+}
+
+function playNight(moderator: Moderator, mend: WrittenCorrection[] | undefined, entries: Entry[]): void {
+  const playUntil = (kind: 'dawn' | 'day'): void => {
+    while (moderator.board.prompt && moderator.prompt.kind !== kind) answerFrom(moderator, entries);
+  };
+  playUntil('dawn');
+  makeCorrections(moderator, mend, entries);
+  playUntil('day');
 }
 
 function playDay(moderator: Moderator, day: NonNullable<PhasePlan['day']>, entries: Entry[]): void {
@@ -78,20 +102,21 @@ function playDay(moderator: Moderator, day: NonNullable<PhasePlan['day']>, entri
     const voting = voters(moderator.game);
     act(undefined, ...hands.filter((name) => voting.includes(moderator.idOf(name))));
   }
-  for (const name of day.eliminate ?? []) act('eliminate', name);
+  voteOut(moderator, day.eliminate, entries);
+  makeCorrections(moderator, day.mend, entries);
   if (moderator.board.prompt) act('end-day');
 }
 
 /** Plays one night or day. Throws when a choice is refused, or is left over. */
-export function playPhase(moderator: Moderator, { night, day }: PhasePlan): void {
+export function playPhase(moderator: Moderator, plan: PhasePlan): void {
+  const { night, day } = plan;
   const { phase } = viewFor(moderator.game, 'moderator');
   const wanted = day ? 'day' : 'night';
   if (phase !== wanted) throw new Error(`expected ${wanted}, actual ${phase}`);
 
-  const { clock, accuse, vote, eliminate, ...byRole } = day ?? {};
-  const entries = entriesOf(night ?? byRole);
-  if (day) playDay(moderator, { clock, accuse, vote, eliminate }, entries);
-  else playNight(moderator, entries);
+  const entries = entriesOf(plan);
+  if (day) playDay(moderator, day, entries);
+  else playNight(moderator, night?.mend, entries);
 
   const [unused] = entries;
   if (unused) throw new Error(`no prompt took ${unused.roleId}: ${String(unused.value)}`);
