@@ -1,7 +1,8 @@
-import type { ReactElement } from 'react';
+import { useLayoutEffect, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
+import { create } from 'zustand';
 import { colors, radius, space } from '../../theme';
 import { Icon } from './Icon';
 import { Row } from './Layout';
@@ -9,9 +10,20 @@ import { NOTICE_LOOKS, type NoticeTone } from './Notice';
 import { RowLabel } from './Rows';
 import { useAnnouncement } from './useAnnouncement';
 
-function Message({ type, text1 = '', text2 }: ToastConfigParams<unknown>): ReactElement {
+const useToastsHidden = create(() => false);
+
+/** While `hidden`, no toast is drawn. */
+export function useWithoutToasts(hidden: boolean): void {
+  useLayoutEffect(() => {
+    useToastsHidden.setState(hidden);
+    return () => useToastsHidden.setState(false);
+  }, [hidden]);
+}
+
+function Message({ type, text1 = '', text2 }: ToastConfigParams<unknown>): ReactElement | null {
   const { icon, color } = NOTICE_LOOKS[type as NoticeTone];
   useAnnouncement(text1);
+  if (useToastsHidden()) return null;
   return (
     <Row role="alert" aria-live="assertive" gap={space.md} style={[styles.toast, { borderColor: color }]}>
       <Icon name={icon} size={24} color={color} />

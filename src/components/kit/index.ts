@@ -27,6 +27,7 @@ export { Text } from './Text';
 export { SearchBox, TextField } from './TextField';
 export { textRoom } from './textRoom';
 export { TextSheet } from './TextSheet';
+export { useWithoutToasts } from './ToastHost';
 export { useLeaveGuard } from './useLeaveGuard';
 export { useScreenfulFirst } from './useScreenfulFirst';
 export { useSize } from './useSize';

@@ -10,6 +10,7 @@ import { kit } from './kit';
 import { marks } from './marks';
 import { mechanisms } from './mechanisms';
 import { narration } from './narration';
+import { over } from './over';
 import { prompts } from './prompts';
 import { roles } from './roles';
 import { roleScreens } from './roleScreens';
@@ -17,7 +18,9 @@ import { rulings } from './rulings';
 import { scan } from './scan';
 import { seating } from './seating';
 import { settings } from './settings';
+import { show } from './show';
 import { signals } from './signals';
+import { square } from './square';
 import { storage } from './storage';
 import { timer } from './timer';
 
@@ -36,11 +39,14 @@ export const ENGLISH = {
   ...games,
   ...help,
   ...kit,
+  ...over,
   ...roleScreens,
   ...rulings,
   ...scan,
   ...seating,
   ...settings,
+  ...show,
+  ...square,
   ...storage,
   ...timer,
 };

@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import type { Role, Team } from '../../data/types';
+import { roleDescription, roleName, t } from '../../services/words';
+import { CardStage } from './CardStage';
+import { PlayingCard, type PlayingCardProps } from './PlayingCard';
+import { TurningCard } from './TurningCard';
+
+interface Props extends Pick<PlayingCardProps, 'icon' | 'title' | 'caption'> {
+  lead: string;
+  detail?: string;
+}
+
+/** For `HoldToShow`: a card that turns face up, with words above and below. */
+export function ShownCard({ lead, detail, ...face }: Props): ReactElement {
+  return (
+    <CardStage lead={lead} below={detail}>
+      {(width) => (
+        <TurningCard faceUp width={width}>
+          <PlayingCard width={width} tint="secret" {...face} />
+        </TurningCard>
+      )}
+    </CardStage>
+  );
+}
+
+interface OwnProps extends Partial<Pick<Props, 'lead' | 'detail'>> {
+  name: string;
+  role: Role;
+  /** The side that they are on, if not the card's. */
+  team?: Team;
+}
+
+/** For `HoldToShow`: a player's own card, with their side and what it does. */
+export function OwnCard({ name, role, team = role.team, lead, detail }: OwnProps): ReactElement {
+  return (
+    <ShownCard
+      lead={lead ?? t('show.yourCard', { name })}
+      icon={role.icon}
+      title={roleName(role)}
+      caption={t('show.side', { team })}
+      detail={detail ?? roleDescription(role)}
+    />
+  );
+}

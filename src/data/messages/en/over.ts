@@ -1,0 +1,4 @@
+// Game Over, and the moments that it tells.
+export const over = {
+  'over.page.moments': 'Moments',
+} as const;
