@@ -8,6 +8,8 @@ export const MAX_CLOCK_MS = 3_600_000;
 export const MAX_SHRINK_MS = 300_000;
 /** Shrinking stops here. */
 export const SHORTEST_DAY_MS = 60_000;
+/** No night call can be made in less. */
+export const SHORTEST_CALL_MS = 15_000;
 
 export interface TimerSettings {
   dayMs: number;
@@ -59,6 +61,10 @@ function withClock(timer: Timer, preset: Preset, clock: Clock): Timer {
 
 export function dayLengthMs(round: number, { dayMs, dayShrinkMs }: TimerSettings): number {
   return Math.min(dayMs, Math.max(SHORTEST_DAY_MS, dayMs - (round - 1) * dayShrinkMs));
+}
+
+export function nightLengthMs(calls: number, { nightMs }: Pick<TimerSettings, 'nightMs'>): number {
+  return Math.max(nightMs, calls * SHORTEST_CALL_MS);
 }
 
 function wound(preset: Preset, moment: GameMoment | null, settings: TimerSettings): Clock {
