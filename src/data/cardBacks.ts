@@ -6,5 +6,5 @@ export interface CardBackCode {
   setId: string;
 }
 
-/** The codes on Duskcaller's own labels. `npm run codes` writes the table. */
+/** The codes on Duskcaller's own labels. scripts/roleTables.ts writes the table. */
 export const CARD_BACK_CODES: readonly CardBackCode[] = codes;

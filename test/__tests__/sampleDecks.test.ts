@@ -6,7 +6,7 @@ import { rolesOf } from '../../src/engine/deck/cards';
 import { expectedDuration } from '../../src/engine/deck/duration';
 import { inEnglish } from '../../src/engine/messages/render';
 import { drawOne, seededRandom } from '../../src/engine/random';
-import { expectPrintout } from '../printouts/printout';
+import { expectPrintout, isInPrintouts } from '../printouts/printout';
 
 const listed = (roleIds) =>
   countCards(roleIds, BUNDLED_ROLES)
@@ -16,7 +16,7 @@ const listed = (roleIds) =>
 function sample(seed, setId) {
   const random = seededRandom(seed);
   const any = (items) => drawOne(items, random);
-  const offered = offeredRoles([setId], []);
+  const offered = offeredRoles([setId], []).filter(({ id }) => isInPrintouts(id));
   const box = any([
     {},
     {},

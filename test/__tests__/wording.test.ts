@@ -5,10 +5,11 @@ import { seatScenario } from '../../scripts/scenario/run';
 import { ROLES } from '../../src/data/catalog';
 import { DAY_OPTIONS, logFor } from '../../src/engine';
 import { SCENARIOS } from '../scenarioGames';
-import { expectPrintout, readPrintout } from '../printouts/printout';
+import { expectPrintout, isInPrintouts, readPrintout } from '../printouts/printout';
 
 const roleNames = new RegExp(
-  `(?:(?:the|a) )?\\b(?:${ROLES.map(({ name }) => name.replace(/^The /, ''))
+  `(?:(?:the|a) )?\\b(?:${ROLES.filter(({ id }) => isInPrintouts(id))
+    .map(({ name }) => name.replace(/^The /, ''))
     .sort((a, b) => b.length - a.length)
     .join('|')})\\b`,
   'g',
@@ -62,14 +63,14 @@ function wordsOf(input) {
   );
 }
 
+const games = SCENARIOS.filter(({ seats }) => Object.values(seats).every(isInPrintouts));
 const script = new Set(readPrintout('board.txt').split('\n'));
 
 // With REWRITE=1 the script is made anew from all the scenarios, which also drops lines that none uses.
 if (process.env.REWRITE) {
-  test('the script is rewritten', () =>
-    expectPrintout('board.txt', new Set(SCENARIOS.flatMap(wordsOf).sort())));
+  test('the script is rewritten', () => expectPrintout('board.txt', new Set(games.flatMap(wordsOf).sort())));
 } else {
-  test.each(SCENARIOS)('$name: its words are in the script', (scenario) => {
+  test.each(games)('$name: its words are in the script', (scenario) => {
     expect(wordsOf(scenario).filter((text) => !script.has(text))).toEqual([]);
   });
 }

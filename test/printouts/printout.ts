@@ -3,6 +3,11 @@ import { join } from 'node:path';
 
 export const readPrintout = (name) => readFileSync(join(__dirname, name), 'utf8');
 
+const covered = new Set(readPrintout('roles.txt').split('\n'));
+
+/** A new role changes no printout until it is listed in roles.txt. */
+export const isInPrintouts = (roleId) => covered.has(roleId);
+
 /**
  * Holds output to a file beside this one, which is there to be read. REWRITE=1 saves new output.
  * `entries` may be a generator: the check stops at the first that differs.

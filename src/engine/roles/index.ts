@@ -1,3 +1,4 @@
+// Written by scripts/roleTables.ts.
 export * from './alphaWolf';
 export * from './apprenticeExposer';
 export * from './apprenticeIllusionist';

@@ -5,21 +5,36 @@ const found = (query) => searchRoles(ROLES, query).map((role) => role.id);
 
 describe('offeredRoles', () => {
   test.each([
-    [[], 0],
-    [['base'], 14],
-    [['extreme'], 39],
-    [['base', 'extreme'], 39],
-    [['base', 'bonus'], 63],
-    [['base', 'pro'], 68],
-    [['crowdfunded'], 140],
-    [['base', 'a-set-from-the-future'], 14],
-  ])('%j holds %i roles', (sets, count) => {
-    expect(offeredRoles(sets, [])).toHaveLength(count);
+    [[], []],
+    [['base'], ['base']],
+    [['extreme'], ['base', 'extreme']],
+    [
+      ['base', 'extreme'],
+      ['base', 'extreme'],
+    ],
+    [
+      ['base', 'bonus'],
+      ['base', 'bonus'],
+    ],
+    [
+      ['base', 'pro'],
+      ['base', 'pro'],
+    ],
+    [['crowdfunded'], ['base', 'extreme', 'bonus', 'pro']],
+    [['base', 'a-set-from-the-future'], ['base']],
+  ])('%j holds each role of %j once', (boxes, sets) => {
+    expect(offeredRoles(boxes, [])).toEqual(
+      ROLES.filter(({ setIds }) => setIds.some((id) => sets.includes(id))),
+    );
+  });
+
+  test('the largest box holds every role', () => {
+    expect(offeredRoles(['crowdfunded'], [])).toEqual(ROLES);
   });
 
   test('the moderator’s own roles come with any box', () => {
     const own = { ...ROLES[0], id: 'own', setIds: [] };
-    expect(offeredRoles(['base'], [own]).slice(14)).toEqual([own]);
+    expect(offeredRoles(['base'], [own])).toEqual([...offeredRoles(['base'], []), own]);
   });
 });
 

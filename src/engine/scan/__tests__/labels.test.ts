@@ -16,7 +16,7 @@ const ownRole = {
 };
 
 describe('the label table', () => {
-  it('is what `npm run codes` writes', () => {
+  it('has every copy of every role', () => {
     expect(CARD_BACK_CODES).toEqual(ROLES.flatMap(labelCodesFor));
   });
 
