@@ -47,6 +47,9 @@ export function randomRules(random: Random): HouseRules {
     tannerEndsGame: toss(),
     reveal: drawOne(['role', 'team', 'none'] as const, random) ?? 'role',
     callDeadRoles: toss(),
+    doubleUntil: null,
+    voting: 'majority',
+    witchSeesVictim: true,
   };
 }
 

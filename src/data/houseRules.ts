@@ -8,7 +8,7 @@ export interface RuleChoice<Value> {
 }
 
 function yesOrNo(
-  rule: 'firstNightKill' | 'callDeadRoles' | 'guardSelf' | 'tannerEndsGame',
+  rule: 'firstNightKill' | 'callDeadRoles' | 'guardSelf' | 'tannerEndsGame' | 'witchSeesVictim',
 ): RuleChoice<boolean> {
   return {
     label: `houseRule.${rule}`,
@@ -20,8 +20,30 @@ function yesOrNo(
   };
 }
 
+/** The numbers that are offered for `doubleUntil`. */
+export const QUICK_PACES = [8, 12, 16, 24];
+
 export const HOUSE_RULE_CHOICES = {
   firstNightKill: yesOrNo('firstNightKill'),
+  voting: {
+    label: 'houseRule.voting',
+    hint: 'houseRule.voting.hint',
+    options: [
+      { value: 'majority', label: 'houseRule.voting.majority', summary: 'houseRule.voting.majority.summary' },
+      {
+        value: 'plurality',
+        label: 'houseRule.voting.plurality',
+        summary: 'houseRule.voting.plurality.summary',
+      },
+    ],
+  },
+  doubleUntil: {
+    label: 'houseRule.doubleUntil',
+    hint: 'houseRule.doubleUntil.hint',
+    options: [
+      { value: null, label: 'houseRule.doubleUntil.none', summary: 'houseRule.doubleUntil.none.summary' },
+    ],
+  },
   reveal: {
     label: 'houseRule.reveal',
     hint: 'houseRule.reveal.hint',
@@ -44,6 +66,7 @@ export const HOUSE_RULE_CHOICES = {
       },
     ],
   },
+  witchSeesVictim: yesOrNo('witchSeesVictim'),
   guardSelf: yesOrNo('guardSelf'),
   tannerEndsGame: yesOrNo('tannerEndsGame'),
 } as const;

@@ -1,5 +1,6 @@
 // What can be told about roles before a game begins.
 import { BUNDLED_ROLES, WEREWOLF_ID } from '../data/catalog';
+import { QUICK_PACES } from '../data/houseRules';
 import type { Role } from '../data/types';
 import { copiesIn, unmetNeeds } from './deck/cards';
 import { phraseOf } from './game/naming';
@@ -90,7 +91,8 @@ export function nightOrder(roles: readonly Role[]): NightOrderEntry[] {
 /** The house rules that change a game with these roles. */
 export function houseRulesFor(roles: readonly Role[]): (keyof HouseRules)[] {
   const own = powersOf(roles).flatMap((power) => power.houseRule ?? []);
-  return ['firstNightKill', ...[...new Set(own)].sort(), 'reveal', 'callDeadRoles'];
+  const pace = QUICK_PACES.some((count) => roles.length > count) ? (['doubleUntil'] as const) : [];
+  return ['firstNightKill', ...[...new Set(own)].sort(), 'reveal', 'voting', ...pace, 'callDeadRoles'];
 }
 
 /** A card still has to be worth holding when it is first seen on night 3. */

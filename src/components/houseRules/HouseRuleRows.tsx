@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
-import type { RuleChoice } from '../../data/houseRules';
-import { HOUSE_RULES, type RuleKey, type RuleValue } from '../../engine/houseRules';
-import { t } from '../../services/words';
+import { HOUSE_RULES, optionsOf, type RuleKey } from '../../engine/houseRules';
+import { t, words } from '../../services/words';
 import { setHouseRule } from '../../stores/houseRules';
 import { useSettings } from '../../stores/settings';
 import { RowsCard, Segmented, SwitchRow } from '../kit';
@@ -10,13 +9,16 @@ const ALL_RULES = Object.keys(HOUSE_RULES) as RuleKey[];
 
 function RuleRow({ rule }: { rule: RuleKey }): ReactElement {
   const value = useSettings((settings) => settings.houseRules[rule]);
-  const choice: RuleChoice<RuleValue> = HOUSE_RULES[rule];
-  const words = { label: t(choice.label), hint: t(choice.hint) };
-  const options = choice.options.map((option) => ({ value: option.value, label: t(option.label) }));
+  const choice = HOUSE_RULES[rule];
+  const heading = { label: t(choice.label), hint: t(choice.hint) };
+  const options = optionsOf(rule, value).map((option) => ({
+    value: option.value,
+    label: words(option.label),
+  }));
   return typeof value === 'boolean' ? (
-    <SwitchRow {...words} value={value} onChange={(next) => setHouseRule(rule, next)} />
+    <SwitchRow {...heading} value={value} onChange={(next) => setHouseRule(rule, next)} />
   ) : (
-    <Segmented {...words} options={options} value={value} onChange={(next) => setHouseRule(rule, next)} />
+    <Segmented {...heading} options={options} value={value} onChange={(next) => setHouseRule(rule, next)} />
   );
 }
 

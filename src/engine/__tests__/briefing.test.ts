@@ -55,13 +55,21 @@ test('the guide has the words and the hint for a role that is asked, not called'
 });
 
 test('only the house rules that a deck can feel are listed', () => {
-  expect(houseRulesFor(roles('werewolf seer'))).toEqual(['firstNightKill', 'reveal', 'callDeadRoles']);
+  expect(houseRulesFor(roles('werewolf seer'))).toEqual([
+    'firstNightKill',
+    'reveal',
+    'voting',
+    'callDeadRoles',
+  ]);
+  expect(houseRulesFor(roles(`werewolf${' villager'.repeat(8)}`))).toContain('doubleUntil');
   expect(houseRulesFor(roles('werewolf witch tanner bodyguard'))).toEqual([
     'firstNightKill',
     'guardSelf',
     'tannerEndsGame',
+    'witchSeesVictim',
     'witchUses',
     'reveal',
+    'voting',
     'callDeadRoles',
   ]);
 });

@@ -5,6 +5,9 @@ test.each([
   ['reveal', 'role', 'team'],
   ['reveal', 'team', 'none'],
   ['reveal', 'none', 'role'],
+  ['doubleUntil', null, 8],
+  ['doubleUntil', 10, 12],
+  ['doubleUntil', 24, null],
   ['guardSelf', false, true],
   ['guardSelf', true, false],
 ])('a tap takes %s from %j to %j', (key, value, next) => {

@@ -5,8 +5,6 @@ export interface AnswerCommand {
   type: 'answer';
   optionId?: string;
   players?: PlayerId[];
-  /** For an accusation. */
-  accuser?: PlayerId;
 }
 
 /** Taps on the open prompt. Each names that prompt, so a stale tap is refused. */
@@ -38,6 +36,10 @@ export type Command =
   | Correction
   | SeatingChange
   | { type: 'dayClockRanOut' }
+  /** Says who made the open accusation; null takes that back. */
+  | { type: 'nameAccuser'; player: PlayerId | null }
+  /** Changes the house rule from the next night or day on. */
+  | { type: 'setPace'; doubleUntil: number | null }
   /**
    * Clears the draft if there is one; otherwise takes back the last action of this phase.
    * With `publicOnly`, it refuses to take back what a board with secrets hidden does not show.

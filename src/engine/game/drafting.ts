@@ -1,7 +1,6 @@
 // How taps build up an answer to the open prompt.
 import { privately, publicly, type Message } from '../messages/message';
 import type { GameContext } from './context';
-import { voters } from './players';
 import { hasTarget } from './prompts/offers';
 import type { Answer, Offer, PlayerPick, Prompt } from './prompts/prompt';
 import { EMPTY_DRAFT, type Draft, type PlayerId } from './record';
@@ -46,9 +45,13 @@ function legalPart(pick: PlayerPick | undefined, players: readonly PlayerId[]): 
 
 /** The draft after a tap on a player, or why that player can't be picked. */
 export function tapPlayer(prompt: Prompt, draft: Draft, player: PlayerId): Draft | Message {
+  const own = draft.optionId === null && prompt.offers.find(({ tile }) => tile === player);
+  if (own) return chooseOption(prompt, draft, own.id);
   if (draft.players.includes(player)) {
     const rest = draft.players.filter((other) => other !== player);
-    return { ...draft, players: legalPart(chosenOffer(prompt, draft)?.pick, rest) };
+    // A hand that is lowered leaves a count by name, but not a bare number.
+    const hands = draft.hands === draft.players.length ? rest.length : draft.hands;
+    return { ...draft, hands, players: legalPart(chosenOffer(prompt, draft)?.pick, rest) };
   }
   let refusal: Message | null = null;
   for (const { pick, countsHands } of pickingOffers(prompt, draft)) {
@@ -80,9 +83,9 @@ export function chooseOption(prompt: Prompt, draft: Draft, optionId: string | nu
   );
 }
 
-export function countHands(game: GameContext, prompt: Prompt, draft: Draft, hands: number): Draft | Message {
-  if (!chosenOffer(prompt, draft)?.countsHands) return privately('refusal.noVote');
-  const count = voters(game).length;
+export function countHands(prompt: Prompt, draft: Draft, hands: number): Draft | Message {
+  const count = chosenOffer(prompt, draft)?.countsHands?.most;
+  if (count === undefined) return privately('refusal.noVote');
   if (!Number.isInteger(hands) || hands < 0 || hands > count) return privately('refusal.hands', { count });
   return { ...draft, hands, players: draft.players.slice(0, hands) };
 }

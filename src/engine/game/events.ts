@@ -18,6 +18,8 @@ function headingOf(fact: Fact, rulebook: Rulebook): Heading {
     case 'attacked':
       return ['target', fact.attack.cause.by, fact.attack.target];
     case 'accused':
+      return ['target', null, fact.player];
+    case 'accuserNamed':
       return ['target', fact.accuser, fact.player];
     case 'marked': {
       const { kind, cause, bearer } = fact.mark;

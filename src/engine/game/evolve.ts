@@ -11,6 +11,7 @@ const NEWSWORTHY = new Set<Fact['kind']>([
   'died',
   'explained',
   'joined',
+  'paced',
   'revived',
   'stopped',
   'verdict',
@@ -48,6 +49,10 @@ function withoutAttack({ attacks, tasks }: GameState, id: number): Partial<GameS
 
 const ELIMINATIONS_USED = { eliminated: 1, spared: 0, annulled: -1 };
 
+function phaseStartOf({ players, doubleUntil }: GameState): GameState['phaseStart'] {
+  return { alive: players.filter(({ life }) => life === 'alive').length, doubleUntil };
+}
+
 function changesOf(state: GameState, fact: Fact): Partial<GameState> | null {
   const { today, chairs } = state;
   switch (fact.kind) {
@@ -56,7 +61,8 @@ function changesOf(state: GameState, fact: Fact): Partial<GameState> | null {
         stage: fact.stage,
         round: fact.round,
         answered: [],
-        today: fact.round === state.round ? { ...today, accused: null } : NEW_DAY,
+        today: fact.round === state.round ? { ...today, accused: null, pointing: null } : NEW_DAY,
+        phaseStart: fact.stage === 'dawn' || fact.stage === 'dusk' ? state.phaseStart : phaseStartOf(state),
       };
     case 'answered':
       return {
@@ -104,12 +110,34 @@ function changesOf(state: GameState, fact: Fact): Partial<GameState> | null {
       };
     case 'deathResolved':
       return { pendingDeaths: state.pendingDeaths.filter((id) => id !== fact.player) };
-    case 'accused':
-      return { today: { ...today, accused: fact.player, accusations: [...today.accusations, fact.player] } };
-    case 'verdict': {
-      const eliminations = today.eliminations + ELIMINATIONS_USED[fact.verdict];
-      return { today: { ...today, accused: null, verdicts: today.verdicts + 1, eliminations } };
+    case 'accused': {
+      const accusations = [...today.accusations, fact.player];
+      return { today: { ...today, accused: fact.player, accuser: null, accusations } };
     }
+    case 'accuserNamed':
+      return { today: { ...today, accuser: fact.accuser } };
+    case 'pointing':
+      return { today: { ...today, pointing: { runoff: fact.runoff, counts: [] } } };
+    case 'pointedAt': {
+      if (!today.pointing) throw new Error('Nobody is pointing');
+      const others = today.pointing.counts.filter(({ accused }) => accused !== fact.count.accused);
+      return { today: { ...today, pointing: { ...today.pointing, counts: [...others, fact.count] } } };
+    }
+    case 'verdict': {
+      const unaccused = fact.verdict === 'eliminated' && today.accused !== fact.player;
+      return {
+        today: {
+          ...today,
+          accused: null,
+          pointing: null,
+          accusations: unaccused ? [...today.accusations, fact.player] : today.accusations,
+          verdicts: today.verdicts + 1,
+          eliminations: today.eliminations + ELIMINATIONS_USED[fact.verdict],
+        },
+      };
+    }
+    case 'paced':
+      return { doubleUntil: fact.doubleUntil, unheard: state.unheard.filter(({ kind }) => kind !== 'paced') };
     case 'clock':
       return { clocksRunOut: state.clocksRunOut + 1, today: { ...today, verdictsAtZero: today.verdicts } };
     case 'banked':
@@ -117,7 +145,7 @@ function changesOf(state: GameState, fact: Fact): Partial<GameState> | null {
     case 'unbanked':
       return { banked: state.banked.filter((win) => !win.players.includes(fact.player)) };
     case 'ended':
-      return { stage: 'over', wins: fact.wins };
+      return { stage: 'over', wins: fact.wins, banked: fact.reason ? [] : state.banked };
     case 'dealt':
     case 'corrected':
       return withPlayer(state, fact.player, { ...fact.card, dealtRoleId: fact.card.roleId, gained: [] });

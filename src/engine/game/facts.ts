@@ -14,6 +14,7 @@ export type Stage = (typeof STAGES)[number];
  * - `trigger`: a choice that a death, a verdict or dusk sets off.
  * - `day`: the options `accuse`, `eliminate` and `end-day`, then any day powers.
  * - `defense`: the options `spare`, `eliminate`, `tally` and `end-day`, then any day powers.
+ * Where everyone points, both have `point`, which opens a `day` prompt that counts the fingers.
  */
 export const PROMPT_KINDS = [
   'opening',
@@ -126,11 +127,15 @@ export interface StepId {
   chooser: PlayerId | null;
 }
 
-export interface Ballot {
+/** The votes against one player, as the table saw them. */
+export interface Hands {
   accused: PlayerId;
   /** All the raised hands. A bare count names few of them in `voters`, or none. */
   hands: number;
   voters: PlayerId[];
+}
+
+export interface Ballot extends Hands {
   /** After hidden roles have been weighed. */
   votesFor: number;
   votesAgainst: number;
@@ -169,15 +174,24 @@ type Change =
     }
   | { kind: 'deathResolved'; player: PlayerId }
   | { kind: 'nobodyDied' }
-  | { kind: 'accused'; player: PlayerId; accuser: PlayerId | null }
+  | { kind: 'accused'; player: PlayerId }
+  /** For the open accusation. It replaces any accuser who was named before. */
+  | { kind: 'accuserNamed'; player: PlayerId; accuser: PlayerId | null }
+  /** Everyone is asked to point: at anyone, or in a runoff at one of the tied. */
+  | { kind: 'pointing'; runoff: PlayerId[] }
+  /** It replaces an earlier count for the same player. */
+  | { kind: 'pointedAt'; count: Hands }
   | { kind: 'ballot'; ballot: Ballot }
   /** `annulled` gives the day its elimination back. */
   | { kind: 'verdict'; player: PlayerId; verdict: 'eliminated' | 'spared' | 'annulled' }
   | { kind: 'clock' }
+  /** It holds from the next night or day. */
+  | { kind: 'paced'; doubleUntil: number | null }
   | { kind: 'banked'; win: Win }
   /** Takes back this player's banked wins. */
   | { kind: 'unbanked'; player: PlayerId }
-  | { kind: 'ended'; wins: Win[] | null }
+  /** With a `reason`, no win ended the game, and `wins` are those that had been banked. */
+  | { kind: 'ended'; wins: Win[] | null; reason?: LogMessage }
   /** A roll call found the card. */
   | { kind: 'dealt'; player: PlayerId; card: Card }
   | { kind: 'corrected'; player: PlayerId; card: Card; wrongRoleId: string }

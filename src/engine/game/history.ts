@@ -69,10 +69,12 @@ export function undoableAction(game: Game): GameEvent | null {
     : lastActionOfPhase(game, () => true);
 }
 
+const PUBLIC_ACTIONS = new Set<Fact['kind']>(['accuserNamed', 'changedChairs', 'paced', 'renamed']);
+
 /** Whether an action that opens with this fact can be made with secrets hidden. */
 export function isPublicAction(first: Fact): boolean {
   if (first.kind === 'answered') return isPublicStep(first.step) && first.step.roleId === null;
-  return first.kind === 'renamed' || first.kind === 'changedChairs';
+  return PUBLIC_ACTIONS.has(first.kind);
 }
 
 export function hasPublicAction(game: Game): boolean {

@@ -1,4 +1,4 @@
-import { privately, type Message } from '../messages/message';
+import type { Message } from '../messages/message';
 import { phrase, type Phrase } from '../messages/phrase';
 import type { Command, PromptCommand } from './commands';
 import { openContext, type GameContext } from './context';
@@ -8,10 +8,12 @@ import { eventsOf } from './events';
 import { advance, openPrompt, promptId } from './flow';
 import { before, beginsPhase, hasTaps, isPublicAction, undoableAction, type Game } from './history';
 import { phraseOf } from './naming';
-import { isAlive, voters, whyAway } from './players';
+import { setPace } from './pace';
+import { voters } from './players';
 import { isPublicStep } from './publicKnowledge';
-import { EMPTY_DRAFT, type Draft, type PlayerId } from './record';
+import { EMPTY_DRAFT, type Draft } from './record';
 import { changeSeating } from './seatingChanges';
+import { nameAccuser } from './votes';
 
 export interface Played {
   /** The same game as before when the command was refused. */
@@ -33,11 +35,6 @@ function redraft(game: Game, draft: Draft | Message): Outcome {
   return isRefusal(draft) ? phraseOf(game, draft) : { ...game, draft };
 }
 
-function whyNoAccuser(game: Game, player: PlayerId, { players }: Draft): Message | null {
-  if (!isAlive(game, player)) return privately('barred.out', { player });
-  return players.includes(player) ? privately('barred.self', { player }) : whyAway(game, player);
-}
-
 function respond(game: Game, context: GameContext, command: PromptCommand, at: string): Outcome {
   const prompt = openPrompt(context);
   if (!prompt || promptId(game, prompt) !== command.promptId) return phrase('refusal.stale');
@@ -47,16 +44,13 @@ function respond(game: Game, context: GameContext, command: PromptCommand, at: s
     case 'chooseOption':
       return redraft(game, chooseOption(prompt, game.draft, command.optionId));
     case 'countHands':
-      return redraft(game, countHands(context, prompt, game.draft, command.hands));
+      return redraft(game, countHands(prompt, game.draft, command.hands));
     case 'answer': {
-      const { accuser } = command;
       const draft = draftAtOnce(prompt, game.draft, command);
       if (isRefusal(draft)) return phraseOf(game, draft);
-      const problem =
-        unfinished(context, prompt, draft) ??
-        (accuser === undefined ? null : whyNoAccuser(game, accuser, draft));
+      const problem = unfinished(context, prompt, draft);
       if (problem) return phraseOf(game, problem);
-      answer(context, prompt, { ...draft, accuser });
+      answer(context, prompt, draft);
       return commit(game, context, at);
     }
   }
@@ -88,6 +82,10 @@ function decide(game: Game, command: Command, at: string): Outcome {
       if (game.state.stage !== 'talk' || game.state.today.verdictsAtZero !== null) return game;
       context.record({ kind: 'clock' });
       return commit(game, context, at, game.draft);
+    case 'nameAccuser':
+      return nameAccuser(context, command.player) ?? commit(game, context, at, game.draft);
+    case 'setPace':
+      return setPace(context, command.doubleUntil) ?? commit(game, context, at, game.draft);
     case 'join':
     case 'changeChairs':
       return changeSeating(context, command) ?? commit(game, context, at);

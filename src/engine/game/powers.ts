@@ -107,6 +107,16 @@ export interface Thwart {
 
 export type VoteCount = Pick<Ballot, 'votesFor' | 'votesAgainst'>;
 
+/** What a role does to a vote. Each kind is explained by its message, `log.vote.KIND`. */
+export type VoteRule =
+  /** The voter must vote as the role's holder does. */
+  | { kind: 'copies'; voter: PlayerId }
+  /** The voter's own vote is never one to eliminate. */
+  | { kind: 'spares'; voter: PlayerId }
+  | { kind: 'doubles'; voter: PlayerId }
+  /** A vote from nobody's hand, on an accusation. */
+  | { kind: 'addsFor' | 'addsAgainst' };
+
 export type Amount = 'packVictims' | 'sideVictims' | 'seerChecks' | 'eliminations' | 'clockLimitMs';
 export type Moment = 'nightEnd' | 'dusk';
 export type PlayerMoment = 'death' | 'accusation' | 'spared' | 'hunted';
@@ -124,8 +134,7 @@ export type Hooks<T> = { [K in Moment]?: (actor: T) => void } & {
   reminder?(actor: T, occasion: Occasion): Message | null;
   /** For the table, at dawn and through the day. */
   notice?(actor: T): Speech | null;
-  /** `watch` gives the voters whose own hands `recount` must know. */
-  ballot?: { watch(actor: T): PlayerId[]; recount(actor: T, raised: readonly PlayerId[]): VoteCount };
+  ballot?(actor: T): VoteRule | null;
   claim?(actor: T): Claim | null;
   /** Holds up a team's win. */
   veto?(actor: T, claim: Claim): boolean;

@@ -9,6 +9,10 @@ export interface HouseRules {
   tannerEndsGame: boolean;
   reveal: 'role' | 'team' | 'none';
   callDeadRoles: boolean;
+  /** While more than this many live as a night or day begins, it has one more victim or vote. */
+  doubleUntil: number | null;
+  voting: 'majority' | 'plurality';
+  witchSeesVictim: boolean;
 }
 
 export const DEFAULT_HOUSE_RULES: HouseRules = {
@@ -18,6 +22,9 @@ export const DEFAULT_HOUSE_RULES: HouseRules = {
   tannerEndsGame: true,
   reveal: 'role',
   callDeadRoles: true,
+  doubleUntil: null,
+  voting: 'majority',
+  witchSeesVictim: true,
 };
 
 export type DealMode = 'quick' | 'scan' | 'rollCall';

@@ -1,6 +1,19 @@
 import { roleOf, VILLAGER_ID, type RoleIndex } from '../../data/catalog';
 import type { Role } from '../../data/types';
-import type { Attack, Card, Death, Fact, FactOf, Identity, Mark, Newcomer, Stage, Task, Win } from './facts';
+import type {
+  Attack,
+  Card,
+  Death,
+  Fact,
+  FactOf,
+  Hands,
+  Identity,
+  Mark,
+  Newcomer,
+  Stage,
+  Task,
+  Win,
+} from './facts';
 import type { GameSetup, Phase, PlayerId, SeatSetup } from './record';
 
 export interface Player extends Identity, Newcomer {
@@ -11,9 +24,18 @@ export interface Player extends Identity, Newcomer {
   death: Death | null;
 }
 
+/** A vote in which everyone points, while it is counted. */
+export interface Pointing {
+  /** The tied players; empty in the first round. */
+  runoff: readonly PlayerId[];
+  counts: readonly Hands[];
+}
+
 interface Today {
   accused: PlayerId | null;
-  /** Each accusation's player, in order. */
+  accuser: PlayerId | null;
+  pointing: Pointing | null;
+  /** Each accusation's player, in order. A vote with no accusation before it counts as one. */
   accusations: readonly PlayerId[];
   verdicts: number;
   eliminations: number;
@@ -45,6 +67,10 @@ export interface GameState {
   /** What has happened since the last card that carried news. It is worded only when such a card is drawn. */
   unheard: readonly Fact[];
   today: Today;
+  /** The house rule, or what the moderator has since made of it. */
+  doubleUntil: number | null;
+  /** How things stood as this night or day began. */
+  phaseStart: { alive: number; doubleUntil: number | null };
   clocksRunOut: number;
   banked: readonly Win[];
   /** Null while the game runs, and when it was ended early. */
@@ -53,6 +79,8 @@ export interface GameState {
 
 export const NEW_DAY: Today = {
   accused: null,
+  accuser: null,
+  pointing: null,
   accusations: [],
   verdicts: 0,
   eliminations: 0,
@@ -101,6 +129,7 @@ export function castOf({ roleIds, spareRoleId, seats }: GameSetup): string[] {
 }
 
 export function initialState(setup: GameSetup, roles: RoleIndex): GameState {
+  const { doubleUntil } = setup.rules;
   return {
     count: 0,
     answers: 0,
@@ -119,6 +148,8 @@ export function initialState(setup: GameSetup, roles: RoleIndex): GameState {
     answered: [],
     unheard: [],
     today: NEW_DAY,
+    doubleUntil,
+    phaseStart: { alive: setup.seats.length, doubleUntil },
     clocksRunOut: 0,
     banked: [],
     wins: null,

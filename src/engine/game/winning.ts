@@ -1,5 +1,5 @@
 import type { Team } from '../../data/types';
-import { privately, type LogMessage } from '../messages/message';
+import { privately, publicly, type LogMessage } from '../messages/message';
 import type { GameContext, GameSnapshot } from './context';
 import { NO_CARD, type Win } from './facts';
 import { listeners } from './listeners';
@@ -7,7 +7,7 @@ import { living, playersWhere } from './players';
 import type { Claim } from './powers';
 import type { PlayerId } from './record';
 import type { Player } from './state';
-import { now } from './time';
+import { dayTick, now } from './time';
 
 /** When endings coincide, the lowest rank stands. A banked win ends nothing. */
 export const WIN_RANK = {
@@ -81,6 +81,26 @@ function bank(game: GameContext, claim: Claim): void {
   const win = winOf(claim);
   if (cause.by !== null) win.cause = { ...cause, death: decisiveDeath(game, cause.by) ?? cause.death };
   game.record({ kind: 'banked', win });
+}
+
+/** When no win ends the game, it goes to those who have banked one. */
+function endUnclaimed(game: GameContext, reason: LogMessage): void {
+  game.record({ kind: 'ended', wins: [...game.state.banked], reason });
+}
+
+const STALLED_TICKS = 4;
+
+/** Whether two whole nights and days have gone by with no death. */
+export function isStalled(game: GameSnapshot): boolean {
+  const since = now(game) - STALLED_TICKS;
+  return (
+    since > dayTick(0) &&
+    game.state.players.every(({ life, death }) => life !== 'dead' || Number(death?.tick) < since)
+  );
+}
+
+export function endInDraw(game: GameContext): void {
+  endUnclaimed(game, publicly('log.drawn'));
 }
 
 /** Claim, veto, amend: banks the wins that let play go on, and ends the game on any other. */

@@ -5,6 +5,7 @@ import { isDue } from '../game/marking';
 import { holderOf, isAlive, playerOf } from '../game/players';
 import type { MarkRule } from '../game/powers';
 import { isNight, now } from '../game/time';
+import { leaderOf } from '../game/weighing';
 import { aloud, privately, publicly, type Speech } from '../messages/message';
 import { makerAndBearer } from './badges';
 
@@ -58,16 +59,8 @@ export const swayed: MarkRule = {
   kind: 'swayed',
   badge: { label: 'mark.swayed', explain: swayRule },
   reminder: (maker, occasion) =>
-    occasion === 'vote' && isAlive(maker.game, maker.self) && isAlive(maker.game, maker.mark.bearer)
-      ? swayRule(maker)
-      : null,
-  ballot: {
-    watch: ({ self, mark }) => [self, mark.bearer],
-    recount({ self, mark }, raised) {
-      const moved = Number(raised.includes(self)) - Number(raised.includes(mark.bearer));
-      return { votesFor: moved, votesAgainst: -moved };
-    },
-  },
+    occasion === 'vote' && leaderOf(maker.game, maker.mark.bearer) === maker.self ? swayRule(maker) : null,
+  ballot: ({ mark }) => ({ kind: 'copies', voter: mark.bearer }),
 };
 
 export const stirred: MarkRule = {

@@ -2,6 +2,7 @@ import { named, type RoleContext } from '../game/context';
 import { voters } from '../game/players';
 import type { Choice, MarkRule, Occasion, Power } from '../game/powers';
 import { comingDay, now } from '../game/time';
+import { leaderOf } from '../game/weighing';
 import { silenced, swayed } from '../marks/day';
 import { privately, type KeyWith } from '../messages/message';
 import { kills } from './attack';
@@ -40,6 +41,11 @@ export const killsWithALook: Choice = {
   label: 'choice.deadlyLook',
 };
 
+function votesFreely({ game, self }: RoleContext): boolean {
+  return voters(game).includes(self) && leaderOf(game, self) === undefined;
+}
+
+/** A duty to vote one way gives way to a hold on that vote. */
 export function reminds(
   on: Occasion,
   reminder: KeyWith<'actor' | 'role'>,
@@ -47,10 +53,7 @@ export function reminds(
 ): Power {
   return {
     reminder(actor, occasion) {
-      const due =
-        occasion === on &&
-        when?.(actor) !== false &&
-        (on !== 'vote' || voters(actor.game).includes(actor.self));
+      const due = occasion === on && when?.(actor) !== false && (on !== 'vote' || votesFreely(actor));
       return due ? privately(reminder, named(actor)) : null;
     },
   };

@@ -1,9 +1,10 @@
 import { WEREWOLF_ID } from '../../data/catalog';
 import { attack } from '../game/attacks';
-import type { GameSnapshot, RoleContext } from '../game/context';
+import type { GameContext, GameSnapshot, RoleContext } from '../game/context';
 import type { Attack } from '../game/facts';
 import { amountOf, runPlayerMoment } from '../game/listeners';
 import { addMark } from '../game/marking';
+import { paceBonus } from '../game/pace';
 import { holderOf, neighbors } from '../game/players';
 import type { Bar, Call, Power } from '../game/powers';
 import type { PlayerId } from '../game/record';
@@ -12,10 +13,14 @@ import { undecided } from '../marks/pack';
 import { aloud, privately, type Message } from '../messages/message';
 import { each } from './attack';
 
+function freePicks(game: GameContext): number {
+  return amountOf(game, 'packVictims', 1) + paceBonus(game);
+}
+
 /** The pack's free picks come first; one beyond them must sit beside the first victim. */
 const sideVictimBar: Bar = ({ game }, player, picked) => {
   const [first, ...rest] = picked;
-  if (first === undefined || picked.length < amountOf(game, 'packVictims', 1)) return null;
+  if (first === undefined || picked.length < freePicks(game)) return null;
   const beside = [...rest, player].some((victim) => neighbors(game, first).includes(victim));
   return beside ? null : privately('barred.sideVictim', { target: first });
 };
@@ -34,7 +39,7 @@ const PACK_CALL: Call = {
       lethal: true,
       targets: {
         self: true,
-        count: ({ game }) => amountOf(game, 'packVictims', 1) + amountOf(game, 'sideVictims', 0),
+        count: ({ game }) => freePicks(game) + amountOf(game, 'sideVictims', 0),
         bar: sideVictimBar,
       },
       act: each((actor, target) => {

@@ -6,13 +6,5 @@ export const furry = role(
   'furry',
   hunts,
   innate(reminds('vote', 'furry.reminder', clockBeatTheVote)),
-  innate({
-    ballot: {
-      watch: (actor) => (clockBeatTheVote(actor) ? [actor.self] : []),
-      recount(actor, raised) {
-        const moved = Number(clockBeatTheVote(actor) && raised.includes(actor.self));
-        return { votesFor: -moved, votesAgainst: moved };
-      },
-    },
-  }),
+  innate({ ballot: (actor) => (clockBeatTheVote(actor) ? { kind: 'spares', voter: actor.self } : null) }),
 );

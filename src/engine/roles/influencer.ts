@@ -1,22 +1,23 @@
 import { named, type RoleContext } from '../game/context';
 import { holderOf } from '../game/players';
-import type { VoteCount } from '../game/powers';
+import type { VoteRule } from '../game/powers';
 import { deadOrAlive, role } from '../mechanisms/calls';
 import { privately } from '../messages/message';
 
-function extraVote(actor: RoleContext): VoteCount {
+function extraVote(actor: RoleContext): VoteRule | null {
   const { life } = holderOf(actor);
-  return { votesFor: Number(life === 'alive'), votesAgainst: Number(life === 'dead') };
+  if (life === 'left' || actor.game.setup.rules.voting === 'plurality') return null;
+  return { kind: life === 'alive' ? 'addsFor' : 'addsAgainst' };
 }
 
 export const influencer = role(
   'influencer',
   deadOrAlive({
-    ballot: { watch: () => [], recount: extraVote },
+    ballot: extraVote,
     reminder(actor, occasion) {
-      const { votesFor, votesAgainst } = extraVote(actor);
-      return occasion === 'vote' && votesFor + votesAgainst > 0
-        ? privately(votesFor > 0 ? 'influencer.eliminates' : 'influencer.spares', named(actor))
+      const vote = occasion === 'vote' && extraVote(actor);
+      return vote
+        ? privately(vote.kind === 'addsFor' ? 'influencer.eliminates' : 'influencer.spares', named(actor))
         : null;
     },
   }),

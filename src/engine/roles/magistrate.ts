@@ -1,7 +1,7 @@
 import { ask, attacksOn, DEFENSE_RANK } from '../game/attacks';
 import { named, type RoleContext } from '../game/context';
 import type { PlayerId } from '../game/record';
-import { voteOut } from '../game/votes';
+import { condemn } from '../game/votes';
 import { each } from '../mechanisms/attack';
 import { deadOrAlive, role } from '../mechanisms/calls';
 import { canStepIn, isToBeAsked, reprieve, speaksUp } from '../mechanisms/intervene';
@@ -18,7 +18,7 @@ function overturn(actor: RoleContext, player: PlayerId): void {
     reprieve(actor, player, deed);
   } else {
     announce(actor, aloud('log.overturned'), deed);
-    voteOut(game, player);
+    condemn(game, player);
   }
 }
 

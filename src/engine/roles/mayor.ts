@@ -1,12 +1,12 @@
+import { named } from '../game/context';
+import { voters } from '../game/players';
 import { role } from '../mechanisms/calls';
-import { reminds } from '../mechanisms/day';
+import { privately } from '../messages/message';
 
-export const mayor = role('mayor', reminds('vote', 'mayor.reminder'), {
-  ballot: {
-    watch: ({ self }) => [self],
-    recount: ({ self }, raised) => ({
-      votesFor: Number(raised.includes(self)),
-      votesAgainst: Number(!raised.includes(self)),
-    }),
-  },
+export const mayor = role('mayor', {
+  ballot: ({ self }) => ({ kind: 'doubles', voter: self }),
+  reminder: (actor, occasion) =>
+    occasion === 'vote' && voters(actor.game).includes(actor.self)
+      ? privately('mayor.reminder', named(actor))
+      : null,
 });

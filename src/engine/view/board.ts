@@ -3,7 +3,7 @@ import { openPrompt } from '../game/flow';
 import { hasPublicAction, hasTaps, undoableAction, type Game } from '../game/history';
 import { amountOf, notices } from '../game/listeners';
 import { PHASE_OF } from '../game/state';
-import { eliminationsLeft, votesNeeded } from '../game/votes';
+import { eliminationsLeft, standingCounts, votesNeeded } from '../game/votes';
 import { phrasesFor, type Viewer } from './audience';
 import { endingView } from './ending';
 import { promptView, stepShownTo, WITHHELD, type ShownStep } from './prompt';
@@ -12,12 +12,15 @@ import { tileViews } from './tiles';
 import type { BoardView, DayView } from './types';
 
 function dayView(game: GameContext, viewer: Viewer): DayView {
-  const { eliminations, accusations } = game.state.today;
+  const { eliminations, accusations, accused, accuser, pointing } = game.state.today;
   const limit = amountOf(game, 'clockLimitMs', Infinity);
   return {
-    votesNeeded: votesNeeded(game),
+    votesNeeded: game.setup.rules.voting === 'majority' ? votesNeeded(game) : null,
+    accuser: accused === null ? null : accuser,
+    pointing: pointing && { ...pointing, counts: standingCounts(game) },
     eliminations,
     eliminationsLeft: viewer === 'moderator' ? eliminationsLeft(game) : null,
+    voteLeft: eliminationsLeft(game) > 0,
     accusations,
     notices: phrasesFor(game, viewer, notices(game)),
     clockLimitMs: Number.isFinite(limit) ? limit : null,
@@ -42,6 +45,7 @@ export function boardView(game: Game, viewer: BoardView['viewer']): BoardView {
     phase,
     round: game.state.round,
     alive: tiles.filter(({ life }) => life === 'alive').length,
+    doubleUntil: game.state.doubleUntil,
     tiles,
     prompt: prompt && (step ? promptView(context, viewer, step) : WITHHELD),
     day: phase === 'day' ? dayView(context, viewer) : null,

@@ -35,13 +35,17 @@ function winView(game: Game, win: Win): WinView {
 export function endingView(game: Game): EndingView {
   const { wins, banked } = game.state;
   const all = [...(wins ?? []), ...banked];
+  const last = game.events.at(-1)?.fact;
+  const reason = last?.kind === 'ended' ? last.reason : undefined;
   const results = [
+    ...(reason ? [reason] : []),
     ...(wins?.length ? [] : [resultOf(game, wins)]),
     ...all.map((win) => aloud('win.proclaim', { label: titleOf(game, [win]), parts: [win.reason] })),
   ];
   return {
     winner: winnerOf(wins),
     headline: phraseOf(game, titleOf(game, wins)),
+    reason: reason ? phraseOf(game, reason) : null,
     say: [...news(game), ...results].map((line) => phraseOf(game, { ...line, audience: 'aloud' })),
     wins: all.map((win) => winView(game, win)),
   };

@@ -7,11 +7,11 @@ import { reminders } from '../game/listeners';
 import { phraseOf } from '../game/naming';
 import { lineOf } from '../game/narration/lines';
 import { gestureOf, meaningOf } from '../game/narration/signals';
-import { voters } from '../game/players';
 import type { Offer, Prompt } from '../game/prompts/prompt';
 import { isPublicStep, mayWeighVotes } from '../game/publicKnowledge';
 import { EMPTY_DRAFT, type Draft } from '../game/record';
-import { countVotes, watchedVoters } from '../game/votes';
+import { handsIn, standingCounts } from '../game/votes';
+import { countVotes, watchedVoters, whySwung } from '../game/weighing';
 import { privately, publicly } from '../messages/message';
 import { paragraph, phrase } from '../messages/phrase';
 import { linesFor, mayKnow, phrasesFor, type Viewer } from './audience';
@@ -52,7 +52,7 @@ export function stepShownTo(game: Game, viewer: Viewer, prompt: Prompt): ShownSt
   const shown = { ...prompt, offers: prompt.offers.filter(({ label }) => mayKnow(viewer, label)) };
   const chosen = chosenOffer(shown, game.draft);
   // The deck decides this, since the count itself would tell whether such a role is alive.
-  if (chosen?.countsHands && mayWeighVotes(game)) return null;
+  if ((chosen?.countsHands || standingCounts(game).length > 0) && mayWeighVotes(game)) return null;
   return { prompt: shown, draft: chosen ? game.draft : EMPTY_DRAFT };
 }
 
@@ -64,30 +64,43 @@ function rehearse(game: GameSnapshot, draft: Draft): Fact[] {
   return scratch.recorded.map(({ fact }) => fact).filter((fact) => fact.kind !== 'answered');
 }
 
-function tallyView(game: GameContext, draft: Draft): TallyView {
+function tallyView(game: GameContext, { countsHands, label }: Offer, draft: Draft): TallyView | null {
+  if (!countsHands) return null;
+  const result = game.state.today.pointing
+    ? { votesFor: draft.hands, votesAgainst: 0, eliminates: false, swungBy: [] }
+    : countVotes(game, handsIn(game, countsHands.against, draft));
+  const { votesFor, votesAgainst, eliminates } = result;
+  const why = phrasesFor(game, 'moderator', whySwung(result));
   return {
+    target: countsHands.against,
+    title: phraseOf(game, label),
     hands: draft.hands,
-    maxHands: voters(game).length,
+    maxHands: countsHands.most,
     voters: draft.players,
     watched: watchedVoters(game).map((id) => ({
       id,
       question: phraseOf(game, privately('defense.handUp', { player: id })),
       raised: draft.players.includes(id),
     })),
-    ...countVotes(game, draft),
+    votesFor,
+    votesAgainst,
+    eliminates,
+    why: why.length > 0 ? paragraph(why) : null,
   };
 }
 
 function optionViews(game: GameSnapshot, { offers }: Prompt, chosen: Offer | undefined): OptionView[] {
   if (offers.length === 1 && offers[0]?.pick) return [];
-  return offers.map((offer) => ({
-    id: offer.id,
-    label: phraseOf(game, offer.label),
-    icon: offer.icon ?? null,
-    needsInput: offer.pick !== undefined,
-    chosen: offer === chosen,
-    barred: offer.barred ? phraseOf(game, offer.barred) : null,
-  }));
+  return offers
+    .filter(({ tile }) => tile === undefined)
+    .map((offer) => ({
+      id: offer.id,
+      label: phraseOf(game, offer.label),
+      icon: offer.icon ?? null,
+      needsInput: offer.pick !== undefined,
+      chosen: offer === chosen,
+      barred: offer.barred ? phraseOf(game, offer.barred) : null,
+    }));
 }
 
 function gestureView(game: GameSnapshot, told: FactOf<'told'>): GestureView {
@@ -127,7 +140,7 @@ export function promptView(game: GameContext, viewer: Viewer, { prompt, draft }:
     gestures: kind === 'nightfall' ? [] : told.map((fact) => gestureView(game, fact)),
     options: optionViews(game, prompt, chosen),
     pick: pick ? { count: pick.count, picked: draft.players.length } : null,
-    tally: chosen?.countsHands ? tallyView(game, draft) : null,
+    tally: chosen ? tallyView(game, chosen, draft) : null,
     pretend: prompt.pretend === true,
     decoy: prompt.decoy === true,
     confirmLabel: phraseOf(game, confirmLabel),

@@ -8,8 +8,9 @@ import { phraseOf } from '../game/naming';
 import { titleOf } from '../game/narration/endings';
 import { lineOf, type Line } from '../game/narration/lines';
 import { play } from '../game/play';
+import { inSeatOrder } from '../game/players';
 import type { GameEvent, Phase, PlayerId } from '../game/record';
-import { mentions, privately } from '../messages/message';
+import { mentions, privately, publicly } from '../messages/message';
 import { phrase, type Phrase } from '../messages/phrase';
 import { linesFor, type Viewer } from './audience';
 import type { Forecast, LogEntry, RecapChapter } from './types';
@@ -70,14 +71,47 @@ function resultLine(game: Game, fact: Fact): Line | null {
   return fact.kind === 'attacked' || fact.kind === 'answered' ? null : lineOf(game, fact);
 }
 
+/** Whether a later fact of the same accusation or vote says this one again, better. */
+function isRetold(fact: Fact, later: Fact): boolean {
+  if (fact.kind !== 'pointedAt') return later.kind === 'accuserNamed';
+  return later.kind === 'pointedAt' && later.count.accused === fact.count.accused;
+}
+
+/** The events, less each accusation and count that was amended afterwards. */
+function finalEvents({ events }: Game): GameEvent[] {
+  return events.filter(({ fact, seq }) => {
+    if (fact.kind !== 'accused' && fact.kind !== 'accuserNamed' && fact.kind !== 'pointedAt') return true;
+    const opener = fact.kind === 'pointedAt' ? 'pointing' : 'accused';
+    const next = events
+      .slice(seq + 1)
+      .find((later) => later.fact.kind === opener || isRetold(fact, later.fact));
+    return !next || next.fact.kind === opener;
+  });
+}
+
+/** The deaths whose own lines are secret, as the table heard of them: a night's together, by seat. */
+function heardDeaths(game: Game, viewer: Viewer, { fact, seq, round, phase }: GameEvent): Line | null {
+  if (viewer === 'moderator') return null;
+  if (fact.kind === 'died' && phase === 'day' && fact.deed?.audience === 'moderator')
+    return { text: [publicly('news.out', { player: fact.player })], icon: 'skull' };
+  if (fact.kind !== 'answered' || fact.step.kind !== 'dawn') return null;
+  const dead = new Set<PlayerId>();
+  for (const { fact: earlier } of game.events.slice(0, seq).filter((event) => event.round === round)) {
+    if (earlier.kind === 'died' && earlier.life === 'dead') dead.add(earlier.player);
+    if (earlier.kind === 'revived') dead.delete(earlier.player);
+  }
+  const players = inSeatOrder(game, [...dead]);
+  return players.length > 0 ? { text: [publicly('dawn.deaths', { players })], icon: 'skull' } : null;
+}
+
 /** Oldest first. Rewinding to a heading returns to the end of the phase before it. */
 export function logFor(game: Game, viewer: Viewer): LogEntry[] {
-  const entries = game.events.flatMap((event) => {
+  const entries = finalEvents(game).flatMap((event) => {
     const { fact } = event;
     if (fact.kind === 'stage') return fact.stage === 'talk' || fact.stage === 'dusk' ? [] : heading(event);
     return fact.kind === 'attacked' && !fact.attack.night
       ? []
-      : entry(game, viewer, event, lineOf(game, fact));
+      : entry(game, viewer, event, heardDeaths(game, viewer, event) ?? lineOf(game, fact));
   });
   return numbered(viewer, [
     heading({ actionId: game.events[0]?.actionId ?? null, round: 1, phase: 'night' }),
@@ -87,8 +121,8 @@ export function logFor(game: Game, viewer: Viewer): LogEntry[] {
 
 /** The results that name this player. */
 export function storyFor(game: Game, viewer: Viewer, player: PlayerId): LogEntry[] {
-  const entries = game.events.flatMap((event) => {
-    const line = resultLine(game, event.fact);
+  const entries = finalEvents(game).flatMap((event) => {
+    const line = heardDeaths(game, viewer, event) ?? resultLine(game, event.fact);
     return line?.text.some((sentence) => mentions(sentence, player)) ? entry(game, viewer, event, line) : [];
   });
   return numbered(viewer, entries);
@@ -97,7 +131,7 @@ export function storyFor(game: Game, viewer: Viewer, player: PlayerId): LogEntry
 /** What happened, night by night, with every secret, but without the moderator's own notes. */
 export function recapOf(game: Game): RecapChapter[] {
   const chapters: RecapChapter[] = [];
-  for (const { fact, round, phase: part } of game.events) {
+  for (const { fact, round, phase: part } of finalEvents(game)) {
     const [line] = linesFor(game, 'moderator', [resultLine(game, fact)]);
     if (!line || fact.kind === 'note' || fact.kind === 'ended') continue;
     const phase = part === 'day' ? 'day' : 'night';

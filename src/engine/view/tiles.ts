@@ -1,11 +1,12 @@
 import { roleOf } from '../../data/catalog';
 import { markContext, type GameContext, type GameSnapshot } from '../game/context';
-import { isRefusal, pickingOffers, tapPlayer } from '../game/drafting';
+import { chosenOffer, isRefusal, pickingOffers, tapPlayer } from '../game/drafting';
 import { phraseOf } from '../game/naming';
 import { diedTonight, playerOf } from '../game/players';
 import type { GameSetup, PlayerId } from '../game/record';
 import type { Player } from '../game/state';
 import { now } from '../game/time';
+import { standingCounts } from '../game/votes';
 import type { Message, PlainKey } from '../messages/message';
 import { paragraph } from '../messages/phrase';
 import { mayKnow, type Viewer } from './audience';
@@ -108,7 +109,9 @@ export function tileViews(
   const seesAll = viewer === 'moderator';
   const sources = badgeSources(game, viewer);
   const picking =
-    step && pickingOffers(step.prompt, step.draft).some((offer) => !offer.countsHands) ? step : null;
+    step && (state.today.pointing || pickingOffers(step.prompt, step.draft).length > 0) ? step : null;
+  const tallying = step !== null && chosenOffer(step.prompt, step.draft)?.countsHands !== undefined;
+  const counts = standingCounts(game);
   const previous = lastTiles[viewer].get(setup);
   const tiles = state.chairs.map((id, chair) => {
     const player = playerOf(game, id);
@@ -116,6 +119,7 @@ export function tileViews(
     const life = unannounced && !seesAll ? 'alive' : player.life;
     const own = sources.filter(({ bearer }) => bearer === id);
     const tapped = picking && tapPlayer(picking.prompt, picking.draft, id);
+    const inDraft = picking?.draft.players.includes(id) === true;
     const tile: TileView = {
       id,
       seat: chair + 1,
@@ -126,8 +130,11 @@ export function tileViews(
       unannounced: unannounced && seesAll,
       badges: badgesOf(game, seesAll ? own : asAnnounced(own, life)),
       accused: state.today.accused === id,
+      accusedToday: state.today.accusations.includes(id),
+      handUp: inDraft && tallying,
+      votes: counts.find(({ accused }) => accused === id)?.hands ?? null,
       awake: step?.prompt.awake?.includes(id) === true,
-      picked: picking?.draft.players.includes(id) === true,
+      picked: inDraft && !tallying,
       barred: tapped && isRefusal(tapped) && mayKnow(viewer, tapped) ? phraseOf(game, tapped) : null,
     };
     const old = previous?.[chair];

@@ -6,7 +6,7 @@ import type { VoteCount } from '../game/powers';
 import type { RoleCount } from '../game/prompts/opening';
 import type { Phase, PlayerId, Winner } from '../game/record';
 import type { Signal } from '../game/signals';
-import type { Player } from '../game/state';
+import type { Player, Pointing } from '../game/state';
 import type { Phrase } from '../messages/phrase';
 
 export interface LineView {
@@ -47,10 +47,16 @@ export interface TileView {
   unannounced: boolean;
   badges: Badge[];
   accused: boolean;
+  /** Has been accused today, now or earlier. */
+  accusedToday: boolean;
+  /** Is named in the open tally. */
+  handUp: boolean;
+  /** The hands counted against this player so far, while everyone points. */
+  votes: number | null;
   /** Secret. Has their eyes open for this prompt. */
   awake: boolean;
   picked: boolean;
-  /** Secret. Why the open pick can't take this player. */
+  /** Why the open pick or tally can't take this player. Mostly secret. */
   barred: Phrase | null;
 }
 
@@ -66,13 +72,19 @@ export interface OptionView {
 }
 
 export interface TallyView extends VoteCount {
+  target: PlayerId;
+  /** "Count votes", "Who points at Bo?" */
+  title: Phrase;
   hands: number;
   maxHands: number;
   /** The raised hands that have been named; `tapPlayer` toggles one. */
   voters: PlayerId[];
   /** Secret. Players whose own hand changes the count. */
   watched: { id: PlayerId; question: Phrase; raised: boolean }[];
+  /** Never while everyone points: that vote is closed once all are counted. */
   eliminates: boolean;
+  /** Secret. Why the votes decide otherwise than the hands. */
+  why: Phrase | null;
 }
 
 export interface SignalView {
@@ -124,12 +136,18 @@ export interface PromptView {
 }
 
 export interface DayView {
-  /** Raised hands that eliminate, as the table knows it. */
-  votesNeeded: number;
+  /** Raised hands that eliminate, as the table knows it. Null where the most votes do. */
+  votesNeeded: number | null;
+  /** Who made the open accusation, if that was recorded. */
+  accuser: PlayerId | null;
+  /** While this is there and no option is chosen, `tapPlayer` opens a tally for that player. */
+  pointing: Pointing | null;
   /** Verdicts to eliminate so far today. */
   eliminations: number;
   /** Secret. */
   eliminationsLeft: number | null;
+  /** The village may still vote, as the day card tells the table. */
+  voteLeft: boolean;
   /** Today's accusations, in order. */
   accusations: readonly PlayerId[];
   /** "Cy may not speak, accuse or vote today." */
@@ -151,6 +169,8 @@ export interface EndingView {
   /** Null when the moderator ended the game early. */
   winner: Winner | null;
   headline: Phrase;
+  /** Why the game ended, when no win ended it. */
+  reason: Phrase | null;
   /** The last deaths and the result, to read aloud. */
   say: Phrase[];
   /** The wins that ended the game, then those banked along the way. */
@@ -173,6 +193,8 @@ export interface BoardView {
   phase: Phase;
   round: number;
   alive: number;
+  /** The pace, as last set. */
+  doubleUntil: number | null;
   /** In seat order. A tile that a command left unchanged keeps its identity, for `memo`. */
   tiles: TileView[];
   /** Null once the game is over. */

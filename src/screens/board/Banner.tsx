@@ -64,7 +64,15 @@ const PhaseBanner = memo(function PhaseBanner({ phase, round, alive, votes, narr
 
 export function Banner({ narrow }: Pick<Props, 'narrow'>): ReactElement {
   const { phase, round, alive, day } = useShownBoard();
-  return <PhaseBanner phase={phase} round={round} alive={alive} votes={day?.votesNeeded} narrow={narrow} />;
+  return (
+    <PhaseBanner
+      phase={phase}
+      round={round}
+      alive={alive}
+      votes={day?.votesNeeded ?? undefined}
+      narrow={narrow}
+    />
+  );
 }
 
 export function LogButton(): ReactElement {

@@ -23,9 +23,18 @@ import { signals } from './signals';
 import { square } from './square';
 import { storage } from './storage';
 import { timer } from './timer';
+import { voting } from './voting';
 
 /** What a game can say. The names of their arguments are those of `ARGUMENT_KINDS`. */
-export const GAME_MESSAGES = { ...marks, ...mechanisms, ...narration, ...prompts, ...roles, ...signals };
+export const GAME_MESSAGES = {
+  ...marks,
+  ...mechanisms,
+  ...narration,
+  ...prompts,
+  ...roles,
+  ...signals,
+  ...voting,
+};
 
 /** Every sentence of the app, as an ICU message. Its keys and arguments type every use. */
 export const ENGLISH = {

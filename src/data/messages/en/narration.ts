@@ -36,7 +36,6 @@ export const narration = {
   'event.accused': '{player} was accused.',
   'event.accusedBy': '{actor} accused {player}.',
   'event.ballot': 'The vote on {player} was {votesFor} to {votesAgainst}.',
-  'event.voters': 'Hands up: {players}.',
   'event.spared': '{player} was spared.',
   'event.clock': 'The day clock ran out.',
   'event.holds': '{player} is {role_the}.',

@@ -163,6 +163,7 @@ test('a game ended early has no winner, and can be taken up again', () => {
   expect(game.board.ending).toEqual({
     winner: null,
     headline: 'The game was ended early',
+    reason: null,
     say: ['The game was ended early.'],
     wins: [],
   });

@@ -111,6 +111,9 @@ test('a tie spares, and the next day starts clean', () => {
   expect(game.prompt.confirmLabel).toBe('Eliminate Bo');
   game.countHands(4);
   expect(game.prompt.tally).toEqual({
+    target: 1,
+    title: 'Count votes',
+    why: null,
     hands: 4,
     maxHands: 8,
     voters: [],

@@ -2,8 +2,9 @@
 import { roleOf, VILLAGER_ID } from '../../../data/catalog';
 import { privately, publicly, type Message } from '../../messages/message';
 import type { GameSnapshot } from '../context';
-import type { Attack, Ballot, Fact, FactOf } from '../facts';
+import type { Attack, Ballot, Fact, FactOf, Hands } from '../facts';
 import { callNamed, callTitle } from '../night';
+import { paceNews } from '../pace';
 import { isNightStage } from '../time';
 import { conversionLine } from './conversions';
 import { resultOf } from './endings';
@@ -55,15 +56,31 @@ function attackLine({ deed, cause }: Attack): Line {
   return cause.roleId ? { text: [deed], roleId: cause.roleId } : { text: [deed], icon: 'gavel' };
 }
 
-function ballotLine({ accused, voters, votesFor, votesAgainst, hands }: Ballot): Line {
-  // A bare count names only the hands that hidden roles make special.
-  const byName = hands > 0 && voters.length === hands;
+/** A bare count names only the hands that hidden roles make special, so those names are secret. */
+function someVoters({ voters }: Hands): Message[] {
+  return voters.length > 0 ? [privately('event.someVoters', { players: voters })] : [];
+}
+
+function ballotLine(ballot: Ballot): Line {
+  const { accused: player, voters: players, votesFor, votesAgainst, hands } = ballot;
+  const byName = hands > 0 && players.length === hands;
   return {
     text: [
-      privately('event.ballot', { player: accused, votesFor, votesAgainst }),
-      ...(byName ? [privately('event.voters', { players: voters })] : []),
+      privately('event.ballot', { player, votesFor, votesAgainst }),
+      ...(byName ? [publicly('event.voters', { players, player })] : someVoters(ballot)),
     ],
     icon: 'hand-back-right',
+  };
+}
+
+function pointedLine(count: Hands): Line {
+  const { accused: player, voters: players, hands } = count;
+  return {
+    text:
+      hands > 0 && players.length === hands
+        ? [publicly('event.pointedBy', { players, player })]
+        : [publicly('event.pointedAt', { player, count: hands }), ...someVoters(count)],
+    icon: 'hand-pointing-right',
   };
 }
 
@@ -98,7 +115,9 @@ function narrate(game: GameSnapshot, fact: Fact): Line | null {
       return deathLine(fact);
     case 'nobodyDied':
       return { text: [publicly('event.nobodyDied')], icon: 'sleep' };
-    case 'accused': {
+    case 'accused':
+      return { text: [publicly('event.accused', { player: fact.player })], icon: 'hand-pointing-right' };
+    case 'accuserNamed': {
       const { player, accuser } = fact;
       const text =
         accuser === null
@@ -106,6 +125,14 @@ function narrate(game: GameSnapshot, fact: Fact): Line | null {
           : publicly('event.accusedBy', { player, actor: accuser });
       return { text: [text], icon: 'hand-pointing-right' };
     }
+    case 'pointing':
+      return fact.runoff.length > 0
+        ? { text: [publicly('event.tied', { players: fact.runoff })], icon: 'scale-balance' }
+        : null;
+    case 'pointedAt':
+      return pointedLine(fact.count);
+    case 'paced':
+      return { text: [{ ...paceNews(fact.doubleUntil), audience: 'table' }], icon: 'fast-forward' };
     case 'ballot':
       return ballotLine(fact.ballot);
     case 'verdict':
@@ -117,7 +144,7 @@ function narrate(game: GameSnapshot, fact: Fact): Line | null {
     case 'banked':
       return { text: [fact.win.reason], outcome: resultOf(game, [fact.win]), roleId: fact.win.cause.roleId };
     case 'ended':
-      return { text: [resultOf(game, fact.wins)], icon: 'trophy' };
+      return { text: [...(fact.reason ? [fact.reason] : []), resultOf(game, fact.wins)], icon: 'trophy' };
     case 'dealt': {
       const { roleId } = fact.card;
       return roleId === VILLAGER_ID

@@ -3,6 +3,7 @@ import type { Team } from '../../../data/types';
 import { aloud, type Speech } from '../../messages/message';
 import type { GameSnapshot } from '../context';
 import type { Fact } from '../facts';
+import { paceNews } from '../pace';
 import { playerOf } from '../players';
 import type { PlayerId } from '../record';
 import { isNightStage } from '../time';
@@ -34,6 +35,8 @@ function newsOf(game: GameSnapshot, fact: Fact): Speech[] {
     case 'verdict':
       if (fact.verdict === 'annulled') return [aloud('log.overturned')];
       return fact.verdict === 'spared' ? [aloud('news.spared', { player: fact.player })] : [];
+    case 'paced':
+      return [paceNews(fact.doubleUntil)];
     case 'announced':
       return [fact.speech];
     case 'revived':

@@ -1,16 +1,29 @@
-import { aloud, privately, publicly, type Speech } from '../../messages/message';
+import { aloud, publicly, type Message, type Speech } from '../../messages/message';
 import { roleContext, type GameContext } from '../context';
 import { holdings, reminders } from '../listeners';
 import { news, privateNotes } from '../narration/news';
+import { paceBonus } from '../pace';
 import { isAway, voters, whyAway } from '../players';
 import type { PlayerId } from '../record';
 import { beginDusk } from '../stages';
-import { accuse, countVotes, eliminationsLeft, holdBallot, spare, voteOut, votesNeeded } from '../votes';
+import { accuse, eliminationsLeft, handsIn, holdBallot, spare, voteOut, votesNeeded } from '../votes';
+import { countVotes } from '../weighing';
+import { endInDraw, isStalled } from '../winning';
 import { livingPick, offerOf } from './offers';
-import { tableStep, type Answer, type Offer, type Prompt } from './prompt';
+import { pointingPrompt, voterPick } from './pointing';
+import { tableStep, type Offer, type Prompt } from './prompt';
 
-/** The options that every day has. Any other is a day power. */
-export const DAY_OPTIONS = ['accuse', 'eliminate', 'spare', 'tally', 'end-day'] as const;
+/** The day's own options. Any other is a day power. */
+export const DAY_OPTIONS = [
+  'accuse',
+  'eliminate',
+  'spare',
+  'tally',
+  'point',
+  'most',
+  'draw',
+  'end-day',
+] as const;
 export type DayOption = (typeof DAY_OPTIONS)[number];
 
 type DayOffer = Offer & { id: DayOption };
@@ -39,22 +52,46 @@ function endDay(game: GameContext): DayOffer {
   };
 }
 
-function invitation(game: GameContext): Speech {
+function everyonePoints({ setup }: GameContext): boolean {
+  return setup.rules.voting === 'plurality';
+}
+
+function whyNoVote(game: GameContext): Message | null {
+  return eliminationsLeft(game) > 0 ? null : publicly('barred.voted');
+}
+
+function point(game: GameContext): DayOffer {
+  return {
+    id: 'point',
+    label: publicly('pointing.title'),
+    icon: 'gesture-tap',
+    barred: whyNoVote(game),
+    act: () => game.record({ kind: 'pointing', runoff: [] }),
+  };
+}
+
+function draw(game: GameContext): DayOffer {
+  const label = publicly('day.draw');
+  return { id: 'draw', label, icon: 'handshake', confirmLabel: () => label, act: () => endInDraw(game) };
+}
+
+function invitation(game: GameContext): Speech[] {
   const { round, today } = game.state;
-  if (eliminationsLeft(game) === 0) return aloud('day.done');
-  if (today.eliminations > 0) return aloud('day.another');
-  if (today.verdicts > 0) return aloud('day.floorOpen');
-  return aloud(round === 1 ? 'day.firstTalk' : 'day.talk');
+  if (eliminationsLeft(game) === 0) return [aloud('day.done')];
+  if (today.eliminations > 0) return [aloud('day.another')];
+  if (today.verdicts > 0) return [aloud('day.floorOpen')];
+  const usual = round === 1 ? 'day.firstTalk' : 'day.talk';
+  return [
+    aloud(everyonePoints(game) ? 'day.talkThenPoint' : usual),
+    ...(paceBonus(game) ? [aloud('day.extraVote')] : []),
+  ];
 }
 
 function discussion(game: GameContext): Prompt {
-  const barred = eliminationsLeft(game) > 0 ? null : publicly('barred.voted');
+  const barred = whyNoVote(game);
+  const stalled = isStalled(game);
   const pick = livingPick(game, 1, true, (player) => whyAway(game, player));
-  const nameOne = (
-    id: 'accuse' | 'eliminate',
-    icon: string,
-    act: (player: PlayerId, given: Answer) => void,
-  ): DayOffer => ({
+  const nameOne = (id: 'accuse' | 'eliminate', icon: string, act: typeof accuse): DayOffer => ({
     id,
     label: publicly(`day.${id}`),
     icon,
@@ -62,21 +99,23 @@ function discussion(game: GameContext): Prompt {
     pick,
     confirmLabel: ({ players: [player] }) =>
       player === undefined ? publicly(`day.${id}`) : publicly(`day.${id}Player`, { player }),
-    act: (given) => given.players.forEach((player) => act(player, given)),
+    act: (given) => given.players.forEach((player) => act(game, player)),
   });
   return {
     step: tableStep('day'),
     script: () => ({
       title: publicly('day.title'),
       icon: 'forum',
-      say: [...news(game), invitation(game)],
+      say: [...news(game), ...invitation(game), ...(stalled ? [aloud('day.stalled')] : [])],
       notes: [...privateNotes(game), ...reminders(game, 'day')],
       passLabel: publicly('day.end'),
     }),
     carriesNews: true,
     offers: [
-      nameOne('accuse', 'hand-pointing-right', (player, { accuser = null }) => accuse(game, player, accuser)),
-      nameOne('eliminate', 'skull', (player) => voteOut(game, player)),
+      nameOne('accuse', 'hand-pointing-right', accuse),
+      nameOne('eliminate', 'skull', voteOut),
+      ...(everyonePoints(game) ? [point(game)] : []),
+      ...(stalled ? [draw(game)] : []),
       endDay(game),
       ...dayPowers(game),
     ],
@@ -84,25 +123,27 @@ function discussion(game: GameContext): Prompt {
   };
 }
 
-function verdicts(game: GameContext, accused: PlayerId): DayOffer[] {
+function tally(game: GameContext, player: PlayerId): DayOffer {
   const voting = voters(game);
+  return {
+    id: 'tally',
+    label: publicly('day.tally'),
+    icon: 'hand-back-right',
+    countsHands: { against: player, most: voting.length },
+    pick: voterPick(game, voting),
+    confirmLabel(draft) {
+      const { eliminates } = countVotes(game, handsIn(game, player, draft));
+      return publicly(eliminates ? 'day.eliminatePlayer' : 'day.sparePlayer', { player });
+    },
+    act: (draft) => holdBallot(game, handsIn(game, player, draft)),
+  };
+}
+
+function verdicts(game: GameContext, accused: PlayerId): DayOffer[] {
   return [
     { id: 'spare', label: publicly('day.spare'), icon: 'hand-heart', act: () => spare(game, accused) },
     { id: 'eliminate', label: publicly('day.eliminate'), icon: 'skull', act: () => voteOut(game, accused) },
-    {
-      id: 'tally',
-      label: publicly('day.tally'),
-      icon: 'hand-back-right',
-      countsHands: true,
-      pick: livingPick(game, voting.length, false, (player) =>
-        voting.includes(player) ? null : privately('barred.noVote', { player }),
-      ),
-      confirmLabel: (draft) =>
-        publicly(countVotes(game, draft).eliminates ? 'day.eliminatePlayer' : 'day.sparePlayer', {
-          player: accused,
-        }),
-      act: (draft) => holdBallot(game, accused, draft),
-    },
+    everyonePoints(game) ? point(game) : tally(game, accused),
   ];
 }
 
@@ -113,7 +154,7 @@ function defense(game: GameContext, player: PlayerId): Prompt {
       title: publicly('defense.title', { player }),
       icon: 'gavel',
       say: [...news(game), aloud('defense.speak', { player })],
-      sayAfter: aloud('defense.vote', { count: votesNeeded(game) }),
+      ...(!everyonePoints(game) && { sayAfter: aloud('defense.vote', { count: votesNeeded(game) }) }),
       notes: [...privateNotes(game), ...reminders(game, 'vote')],
       passLabel: publicly('button.confirm'),
     }),
@@ -124,6 +165,7 @@ function defense(game: GameContext, player: PlayerId): Prompt {
 }
 
 export function dayPrompt(game: GameContext): Prompt {
-  const { accused } = game.state.today;
+  const { accused, pointing } = game.state.today;
+  if (pointing) return pointingPrompt(game, pointing, endDay(game));
   return accused === null ? discussion(game) : defense(game, accused);
 }

@@ -2,6 +2,8 @@ import { roleOf } from '../../../data/catalog';
 import { TEAMS, type Role } from '../../../data/types';
 import { aloud, publicly, type Speech } from '../../messages/message';
 import type { GameContext, GameSnapshot } from '../context';
+import { paceBonus } from '../pace';
+import { DEFAULT_HOUSE_RULES } from '../record';
 import { tableStep, wasAnswered, type Offer, type Prompt } from './prompt';
 
 export const OPENING_CARDS = ['welcome', 'cast', 'lesson'] as const;
@@ -40,11 +42,38 @@ function card(name: OpeningCard, icon: string, say: () => Speech[], offers: Offe
   };
 }
 
+/** The house rules that every player has to know, where they are not the usual ones. */
+function tableRules(game: GameSnapshot): Speech[] {
+  const { firstNightKill, reveal, voting, doubleUntil } = game.setup.rules;
+  return [
+    voting === 'plurality' && aloud('opening.rule.voting'),
+    doubleUntil !== null && paceBonus(game) > 0 && aloud('opening.rule.doubleUntil', { count: doubleUntil }),
+    !firstNightKill && aloud('opening.rule.firstNightKill'),
+    reveal !== 'role' && aloud(`opening.rule.reveal.${reveal}`),
+  ].filter((line) => line !== false);
+}
+
+const ROLE_RULES = ['witchUses', 'witchSeesVictim', 'guardSelf', 'tannerEndsGame'] as const;
+
+/** The house rules that change a role in play. */
+function roleRules(game: GameSnapshot): Speech[] {
+  const powers = announcedCards(game).flatMap(({ role }) => game.rulebook.powersOf(role));
+  return ROLE_RULES.filter(
+    (rule) =>
+      game.setup.rules[rule] !== DEFAULT_HOUSE_RULES[rule] &&
+      powers.some(({ houseRule }) => houseRule === rule),
+  ).map((rule) => aloud(`opening.rule.${rule}`));
+}
+
 function castWords(game: GameSnapshot): Speech[] {
   const parts = announcedCards(game).map(({ role, count }) =>
     aloud('opening.card', { role: role.id, count }),
   );
-  return [aloud('opening.inPlay', { parts }), ...(game.setup.spareRoleId ? [aloud('opening.spare')] : [])];
+  return [
+    aloud('opening.inPlay', { parts }),
+    ...(game.setup.spareRoleId ? [aloud('opening.spare')] : []),
+    ...roleRules(game),
+  ];
 }
 
 /** A welcome, the roles in play and, if the moderator asks, what each does. */
@@ -54,9 +83,12 @@ export function openingPrompt(game: GameContext): Prompt | null {
   const skip = (): void =>
     game.record({ kind: 'answered', step: tableStep('opening', 'lesson'), awake: [], heard: false });
   if (!isPast('welcome')) {
-    return card('welcome', 'book-open-variant', () => [aloud('opening.look'), aloud('opening.goal')], [
-      { id: 'skip', label: publicly('opening.skip'), act: skip },
-    ]);
+    return card(
+      'welcome',
+      'book-open-variant',
+      () => [aloud('opening.look'), aloud('opening.goal'), ...tableRules(game)],
+      [{ id: 'skip', label: publicly('opening.skip'), act: skip }],
+    );
   }
   if (!isPast('cast')) {
     const explain = { id: 'explain', label: publicly('opening.explain'), act(): void {} };

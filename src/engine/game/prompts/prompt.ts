@@ -12,9 +12,7 @@ export interface PlayerPick {
 }
 
 /** A draft as it is confirmed. */
-export interface Answer extends Draft {
-  accuser?: PlayerId;
-}
+export type Answer = Draft;
 
 /** One way to answer a prompt. It is shown to its label's audience. */
 export interface Offer {
@@ -25,8 +23,10 @@ export interface Offer {
   role?: Role;
   barred?: Message | null;
   pick?: PlayerPick;
-  /** Takes a count of raised hands, and its picks name them. */
-  countsHands?: boolean;
+  /** Takes a count of the hands against a player, and its picks name them. */
+  countsHands?: { against: PlayerId; most: number };
+  /** It is chosen by a tap on this player, and has no button. */
+  tile?: PlayerId;
   confirmLabel?(draft: Draft): Message;
   act(answer: Answer): void;
 }

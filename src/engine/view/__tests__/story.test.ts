@@ -31,7 +31,7 @@ test('the log has a pretend call, a clock that ran out and the count of a vote',
   expect(told(game.night())).toEqual(
     expect.arrayContaining([
       'The day clock ran out.',
-      'The vote on Cy was 2 to 5. Hands up: Ann and Di.',
+      'The vote on Cy was 2 to 5. Ann and Di voted to eliminate Cy.',
       'Nobody woke at the Seer call.',
     ]),
   );

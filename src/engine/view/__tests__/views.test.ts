@@ -114,6 +114,9 @@ test('a silence is public, and takes a vote away', () => {
   expect(game.pick().tableBoard.tiles[2].badges).toMatchObject([{ label: 'Silenced', team: null }]);
   expect(game.board.day).toMatchObject({
     votesNeeded: 4,
+    accuser: null,
+    voteLeft: true,
+    pointing: null,
     notices: ['Cy may not speak, accuse or vote today.'],
   });
 });

@@ -121,6 +121,7 @@ export function factSchema(references: References, roles: RoleIndex): Schema<Fac
     asked: v.array(cardCause),
   });
   const death = v.object({ ...harm, id: count, tick: count, stage: v.picklist(STAGES), team });
+  const hands = { accused: player, hands: count, voters: players };
   const winner = v.picklist(['village', 'werewolf', 'vampire', 'lovers', 'solo']);
   const win = v.object({ winner, cause, reason: message, players });
   const task = v.pipe(
@@ -156,21 +157,17 @@ export function factSchema(references: References, roles: RoleIndex): Schema<Fac
     died: { player, life: v.picklist(['dead', 'left']), death, deed, quietly: flag },
     deathResolved: { player },
     nobodyDied: {},
-    accused: { player, accuser: v.nullable(player) },
-    ballot: {
-      ballot: v.object({
-        accused: player,
-        hands: count,
-        voters: players,
-        votesFor: whole,
-        votesAgainst: whole,
-      }),
-    },
+    accused: { player },
+    accuserNamed: { player, accuser: v.nullable(player) },
+    pointing: { runoff: players },
+    pointedAt: { count: v.object(hands) },
+    ballot: { ballot: v.object({ ...hands, votesFor: whole, votesAgainst: whole }) },
     verdict: { player, verdict: v.picklist(['eliminated', 'spared', 'annulled']) },
     clock: {},
+    paced: { doubleUntil: v.nullable(count) },
     banked: { win },
     unbanked: { player },
-    ended: { wins: v.nullable(v.array(win)) },
+    ended: { wins: v.nullable(v.array(win)), reason: v.optional(message) },
     dealt: { player, card },
     corrected: { player, card, wrongRoleId: roleId },
     revived: { player, announced: flag },

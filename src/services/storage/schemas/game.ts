@@ -25,6 +25,9 @@ const RULE_VALUES: { [Rule in keyof HouseRules]: Schema<HouseRules[Rule]> } = {
   tannerEndsGame: v.boolean(),
   reveal: v.picklist(['role', 'team', 'none']),
   callDeadRoles: v.boolean(),
+  doubleUntil: v.nullable(wholeBetween(0, MAX_PLAYERS)),
+  voting: v.picklist(['majority', 'plurality']),
+  witchSeesVictim: v.boolean(),
 };
 
 function rulesSchema(

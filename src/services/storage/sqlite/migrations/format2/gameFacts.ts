@@ -281,7 +281,7 @@ function convert(old: OldFact, around: Surroundings): Fact {
       return { kind: 'asked', task: { id, cause: causeAt(around, seat, roleId), subject, attackId } };
     }
     case 'accused':
-      return { kind: 'accused', player: old.seat, accuser: null };
+      return { kind: 'accused', player: old.seat };
     case 'verdict':
       return { kind: 'verdict', player: old.seat, verdict: VERDICTS[old.eliminations as 0] };
     case 'banked':
