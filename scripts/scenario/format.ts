@@ -76,6 +76,7 @@ const dayPlan = {
   clock: v.optional(v.boolean()),
   accuse: v.optional(words),
   vote: v.optional(oneOrMore(v.strictObject({ on: word, hands: words }))),
+  point: v.optional(oneOrMore(v.record(v.string(), words))),
   eliminate: v.optional(words),
 };
 

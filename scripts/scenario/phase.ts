@@ -85,6 +85,17 @@ function playDay(moderator: Moderator, day: NonNullable<PhasePlan['day']>, entri
     answerTriggers(moderator, entries);
   };
   const onTrial = (): boolean => moderator.board.prompt?.kind === 'defense';
+  const raise = (hands: string[]): void => {
+    moderator.choose('tally');
+    moderator.countHands(hands.length);
+    const voting = voters(moderator.game);
+    act(undefined, ...hands.filter((name) => voting.includes(moderator.idOf(name))));
+  };
+  const point = (fingers: Record<string, string[]>): void => {
+    if (!moderator.board.day?.pointing) act('point');
+    for (const [target, pointing] of Object.entries(fingers)) act(undefined, target, ...pointing);
+    act();
+  };
 
   if (day.clock) moderator.send({ type: 'dayClockRanOut' });
   for (const entry of [...entries]) {
@@ -97,11 +108,10 @@ function playDay(moderator: Moderator, day: NonNullable<PhasePlan['day']>, entri
   }
   for (const { on, hands } of day.vote ?? []) {
     act('accuse', on);
-    moderator.choose('tally');
-    moderator.countHands(hands.length);
-    const voting = voters(moderator.game);
-    act(undefined, ...hands.filter((name) => voting.includes(moderator.idOf(name))));
+    if (onTrial() && moderator.offerIds().includes('point')) point({ [on]: hands });
+    else raise(hands);
   }
+  day.point?.forEach(point);
   voteOut(moderator, day.eliminate, entries);
   makeCorrections(moderator, day.mend, entries);
   if (moderator.board.prompt) act('end-day');
