@@ -6,21 +6,18 @@ import { offeredRoles } from '../../src/engine/catalog';
 import { generateDeck, setsProblem, type Collection } from '../../src/engine/deck';
 import { inEnglish } from '../../src/engine/messages/render';
 import { seededRandom } from '../../src/engine/random';
+import { lineReader } from '../jsonLines';
 
-const RequestLine = v.pipe(
-  v.string(),
-  v.parseJson(),
-  v.object({
-    playerCount: v.number(),
-    targetBalance: v.number(),
-    length: v.picklist(GAME_LENGTHS),
-    difficulty: v.picklist(DIFFICULTIES),
-    ownedSetIds: v.array(v.picklist(CARD_SETS.map((set) => set.id))),
-    requiredRoleIds: v.optional(v.array(v.string()), []),
-    wildCards: v.optional(v.boolean(), false),
-    seed: v.optional(v.pipe(v.number(), v.integer()), () => randomInt(2 ** 31)),
-  }),
-);
+const Request = v.object({
+  playerCount: v.number(),
+  targetBalance: v.number(),
+  length: v.picklist(GAME_LENGTHS),
+  difficulty: v.picklist(DIFFICULTIES),
+  ownedSetIds: v.array(v.picklist(CARD_SETS.map((set) => set.id))),
+  requiredRoleIds: v.optional(v.array(v.string()), []),
+  wildCards: v.optional(v.boolean(), false),
+  seed: v.optional(v.pipe(v.number(), v.integer()), () => randomInt(2 ** 31)),
+});
 
 type AnswerLine = { roleIds: string[]; balance: number; warning: string | null } | { error: string };
 
@@ -37,15 +34,9 @@ function collectionOf(ownedSetIds: readonly string[]): Collection {
   return collection;
 }
 
-export function answerLine(line: string): AnswerLine {
-  const parsed = v.safeParse(RequestLine, line, { abortEarly: true });
-  if (!parsed.success) {
-    const [issue] = parsed.issues;
-    return { error: `${v.getDotPath(issue) ?? 'request'}: ${issue.message}` };
-  }
-  const { ownedSetIds, seed, ...request } = parsed.output;
+export const answerLine = lineReader(Request, ({ ownedSetIds, seed, ...request }): AnswerLine => {
   const error = setsProblem(ownedSetIds);
   const answer = error ? { error } : generateDeck(request, collectionOf(ownedSetIds), seededRandom(seed));
   if ('error' in answer) return { error: inEnglish(answer.error) };
   return { ...answer, warning: answer.warning && inEnglish(answer.warning) };
-}
+});

@@ -86,7 +86,7 @@ const phase = v.strictObject({
   expect: v.nullish(expectations, {}),
 });
 
-const houseRules = v.strictObject({
+export const houseRules = v.strictObject({
   firstNightKill: v.boolean(),
   witchUses: v.picklist(['one', 'one-each']),
   guardSelf: v.boolean(),

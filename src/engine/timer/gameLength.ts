@@ -1,5 +1,5 @@
 // The one reckoning of how long a game takes by its clocks.
-import type { GameRecord } from '../game/record';
+import type { GameEvent, GameSetup } from '../game/record';
 import { dayLengthMs, nightLengthMs, type TimerSettings } from './timer';
 
 export const MINUTE_MS = 60_000;
@@ -14,16 +14,21 @@ export interface PhaseLength {
   steps: number;
 }
 
+interface PlayedGame {
+  setup: GameSetup;
+  events: readonly Pick<GameEvent, 'fact'>[];
+}
+
 /** A day counts only if the game outlasts its morning. */
-export function phasesOf({ setup, events }: GameRecord): PhaseLength[] {
+export function phasesOf({ setup, events }: PlayedGame): PhaseLength[] {
   let alive = setup.seats.length;
   let latest: PhaseLength = { phase: 'night', round: 1, alive, steps: 0 };
   const phases = [latest];
-  for (const { fact, round } of events) {
+  for (const { fact } of events) {
     if (fact.kind === 'died') alive -= 1;
     if (fact.kind === 'verdict' || (fact.kind === 'answered' && fact.step.kind === 'call')) latest.steps += 1;
     if (fact.kind === 'stage' && (fact.stage === 'calls' || fact.stage === 'talk')) {
-      latest = { phase: fact.stage === 'calls' ? 'night' : 'day', round, alive, steps: 0 };
+      latest = { phase: fact.stage === 'calls' ? 'night' : 'day', round: fact.round, alive, steps: 0 };
       phases.push(latest);
     }
   }

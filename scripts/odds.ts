@@ -1,0 +1,4 @@
+import { answerEachLine } from './jsonLines';
+import { answerLine } from './odds/answer';
+
+answerEachLine(answerLine);

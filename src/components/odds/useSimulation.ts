@@ -1,0 +1,14 @@
+import { useIsFocused } from '@react-navigation/native';
+import { use, useEffect } from 'react';
+import type { SimulatedDeck } from '../../engine/bots';
+import { GAMES_A_DECK, NO_SIMULATION, simulationOf, type SimulationStore } from '../../stores/simulations';
+import { Hushed } from '../kit/useAnnouncement';
+
+/** Has the bots play a deck for as long as the caller is in view. Read the games with zustand's `useStore`. */
+export function useSimulation(deck: SimulatedDeck | null, count: number = GAMES_A_DECK): SimulationStore {
+  const store = deck ? simulationOf(deck) : NO_SIMULATION;
+  const underSheet = use(Hushed);
+  const inView = useIsFocused() && !underSheet;
+  useEffect(() => (inView ? store.getState().playUpTo(count) : undefined), [store, inView, count]);
+  return store;
+}
