@@ -1,6 +1,7 @@
 // How the board is being looked at. `viewpoints.ts` saves the part that outlasts a restart.
 import { create } from 'zustand';
 import type { Command, Correction, PlayerId } from '../engine';
+import type { Showing } from '../engine/view/showings';
 import type { BoardView } from '../engine/view/types';
 import type { Viewpoint } from '../services/storage/types';
 import { isLookingBack, useLiveGame } from './liveGame';
@@ -13,6 +14,7 @@ export type BoardSheet =
   | { kind: 'player' | 'rename' | 'changeRole' | 'swapRoles'; player: PlayerId }
   | { kind: 'note'; player: PlayerId | null }
   | { kind: 'correction'; correction: GameCorrection }
+  | { kind: 'showCard'; showings: readonly Showing[] }
   | { kind: 'reopen'; command: Command }
   | { kind: 'rewind'; actionId: number; title: string; message: string };
 

@@ -72,18 +72,17 @@ test('pause, more time, and a phone locked past zero', async ({ page }) => {
   await expect(ring(page)).toHaveText('1:00');
 });
 
-test('the board, the Timer tab and the full-screen clock show one clock', async ({ page }) => {
+test('the board, the Timer tab and the town square show one clock', async ({ page }) => {
   await storeGame(page, quietGameOnDay(1));
   await tap(page, 'Day clock, 5:00');
   await shot(page, 'timer-sheet');
-  await tap(page, 'Full-screen clock');
+  await tap(page, 'Town square');
   await expect(ring(page)).toHaveText('5:00');
   await expectAccessible(page);
   await holdTime(page);
   await tap(page, 'Start');
   await page.keyboard.press('Escape');
-  await expect(page.getByRole('dialog')).toHaveAccessibleName('Timer');
-  await tap(page, 'Close');
+  await expect(page.getByRole('dialog')).toBeHidden();
 
   await openTab(page, 'Decks');
   await page.clock.runFor(30_000);

@@ -1,22 +1,28 @@
-import type { ReactElement } from 'react';
-import type { Role, Team } from '../../data/types';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import type { Role, Size, Team } from '../../data/types';
 import { roleDescription, roleName, t } from '../../services/words';
 import { CardStage } from './CardStage';
+import { cardShape } from './measures';
 import { PlayingCard, type PlayingCardProps } from './PlayingCard';
 import { TurningCard } from './TurningCard';
 
 interface Props extends Pick<PlayingCardProps, 'icon' | 'title' | 'caption'> {
   lead: string;
   detail?: string;
+  /** A face of your own, given the room inside the frame. */
+  children?: (room: Size) => ReactNode;
 }
 
 /** For `HoldToShow`: a card that turns face up, with words above and below. */
-export function ShownCard({ lead, detail, ...face }: Props): ReactElement {
+export function ShownCard({ lead, detail, children, ...face }: Props): ReactElement {
   return (
     <CardStage lead={lead} below={detail}>
       {(width) => (
         <TurningCard faceUp width={width}>
-          <PlayingCard width={width} tint="secret" {...face} />
+          <PlayingCard width={width} tint="secret" {...face} style={children && styles.centered}>
+            {children?.({ width: width * 0.8, height: cardShape(width).height - width * 0.2 })}
+          </PlayingCard>
         </TurningCard>
       )}
     </CardStage>
@@ -42,3 +48,5 @@ export function OwnCard({ name, role, team = role.team, lead, detail }: OwnProps
     />
   );
 }
+
+const styles = StyleSheet.create({ centered: { justifyContent: 'center' } });

@@ -1,4 +1,5 @@
 export { CardBack } from './CardBack';
+export { FittedText } from './FittedText';
 export { HoldToShow } from './HoldToShow';
 export { CARD_GAP, cardShape, spreadIn } from './measures';
 export { PlayingCard } from './PlayingCard';

@@ -11,7 +11,7 @@ import { useClockFace } from './useClockFace';
 const ROOMY = 140;
 
 /** Each digit has a cell of its own, as the typeface's differ in width and would jiggle. */
-function Digits({ digits, fontSize }: { digits: string; fontSize: number }): ReactElement {
+export function Digits({ digits, fontSize }: { digits: string; fontSize: number }): ReactElement {
   return (
     <View style={styles.digits}>
       {[...digits].map((digit, place) => (

@@ -1,20 +1,26 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { t } from '../../services/words';
+import { openSheet } from '../../stores/board';
 import { useTimer } from '../../stores/timer';
-import { Sheet } from '../kit';
+import { IconButton, Sheet } from '../kit';
 import { ClockControls } from './ClockControls';
 import { ClockRing } from './ClockRing';
 import { PresetPicker } from './PresetPicker';
-import { TableClockButton } from './TableClockButton';
 
 export function ClockSheet({ onClose }: { onClose: () => void }): ReactElement {
   const preset = useTimer((timer) => timer.preset);
+
+  function openSquare(): void {
+    onClose();
+    openSheet({ kind: 'clock' });
+  }
+
   return (
     <Sheet
       title={t('timer.title')}
       onClose={onClose}
-      actions={<TableClockButton />}
+      actions={<IconButton icon="fullscreen" label={t('square.title')} onPress={openSquare} />}
       footer={<ClockControls preset={preset} />}
     >
       <PresetPicker />

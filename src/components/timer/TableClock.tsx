@@ -7,7 +7,7 @@ import { IconButton, Overlay, Screen } from '../kit';
 import { ClockControls } from './ClockControls';
 import { FittedClockRing } from './ClockRing';
 
-/** The clock alone, covering every secret, to turn to the table. */
+/** The clock alone, to turn to the table when no game is running. */
 export function TableClock({ onClose }: { onClose: () => void }): ReactElement {
   const preset = useTimer((timer) => timer.preset);
   return (

@@ -7,7 +7,7 @@ import { announcedCards, type RoleCount } from '../game/prompts/opening';
 import type { GameSetup } from '../game/record';
 import { isNightStage, roundOf } from '../game/time';
 import { memoized } from '../memo';
-import type { Grave } from './types';
+import type { BoardView, Grave } from './types';
 
 export function graveyardOf(game: Game): Grave[] {
   return game.state.chairs
@@ -31,4 +31,9 @@ export function rolesInPlay(game: Game, graveyard: readonly Grave[]): RoleCount[
       count: count - graveyard.filter((grave) => grave.role?.id === role.id).length,
     }))
     .filter(({ count }) => count > 0);
+}
+
+/** Whether the roles in play are the cards of the living. An unshown card, a spare or a latecomer's makes them less sure. */
+export function accountsForTheLiving({ alive, graveyard, rolesInPlay: roles }: BoardView): boolean {
+  return graveyard.every(({ role }) => role) && roles.reduce((sum, { count }) => sum + count, 0) === alive;
 }

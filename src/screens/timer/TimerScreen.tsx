@@ -1,16 +1,36 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement } from 'react';
-import { Pill, Screen, Sheet } from '../../components/kit';
+import { IconButton, Pill, Screen, Sheet } from '../../components/kit';
 import {
   ClockControls,
   ClockLengths,
   FittedClockRing,
   PresetPicker,
-  TableClockButton,
+  TableClock,
 } from '../../components/timer';
 import { services } from '../../services';
 import { t } from '../../services/words';
+import { useLiveGame } from '../../stores/liveGame';
 import { useTimer } from '../../stores/timer';
+import { TownSquare } from '../board/square/TownSquare';
+
+/** The town square during a game, and the clock alone without one. */
+function FullScreenButton(): ReactElement {
+  const running = useTimer((timer) => timer.moment !== null);
+  const game = useLiveGame((live) => (running ? live.inPlay : null));
+  const [open, setOpen] = useState(false);
+  const close = (): void => setOpen(false);
+  return (
+    <>
+      <IconButton
+        icon="fullscreen"
+        label={t(game ? 'square.title' : 'timer.fullScreen')}
+        onPress={() => setOpen(true)}
+      />
+      {open && (game ? <TownSquare game={game} onClose={close} /> : <TableClock onClose={close} />)}
+    </>
+  );
+}
 
 export function TimerScreen(): ReactElement {
   const preset = useTimer((timer) => timer.preset);
@@ -31,7 +51,7 @@ export function TimerScreen(): ReactElement {
             aria-label={t('timer.editSpoken')}
             onPress={() => setEditing(true)}
           />
-          <TableClockButton />
+          <FullScreenButton />
         </>
       }
       footer={<ClockControls preset={preset} />}

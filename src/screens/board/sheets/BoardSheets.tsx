@@ -1,6 +1,7 @@
 import { memo, type ReactElement } from 'react';
-import { TableClock } from '../../../components/timer';
-import { closeSheets, useBoard, type BoardSheet } from '../../../stores/board';
+import { useBoard, type BoardSheet } from '../../../stores/board';
+import { ShowCard } from '../show/ShowCard';
+import { TownSquare } from '../square/TownSquare';
 import { EndDaySheet, RewindSheet } from './ConfirmSheet';
 import { LogSheet } from './LogSheet';
 import { MenuSheet } from './MenuSheet';
@@ -32,7 +33,9 @@ const OpenSheet = memo(function OpenSheet({
     case 'whosWho':
       return <WhosWhoSheet tiles={tiles} />;
     case 'clock':
-      return <TableClock onClose={closeSheets} />;
+      return <TownSquare game={shown.game} />;
+    case 'showCard':
+      return <ShowCard showings={sheet.showings} />;
     case 'endDay':
       return prompt && <EndDaySheet prompt={prompt} />;
     case 'note':

@@ -9,6 +9,7 @@ import { t, words } from '../../../services/words';
 import { closeSheet, closeSheets, useBoard } from '../../../stores/board';
 import { useSettings } from '../../../stores/settings';
 import { colors, space } from '../../../theme';
+import { OwnCardButton } from '../show/ShowCardButton';
 import { StoryLine, tintOf } from '../StoryLine';
 import { isRing } from '../table/layout';
 import { Corrections } from './Corrections';
@@ -37,6 +38,7 @@ export function PlayerSheet(props: PlayerProps): ReactElement {
     >
       <Marks badges={badges} />
       <Roles {...props} />
+      {running && <OwnCardButton game={props.game} player={props.tile.id} />}
       {running && <Corrections tile={props.tile} hidden={props.board.viewer === 'table'} />}
       {running && inRing && (
         <Pill label={t('board.standHere')} icon="map-marker" iconColor={colors.cream} onPress={standHere} />

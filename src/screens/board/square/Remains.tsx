@@ -1,0 +1,127 @@
+// Who is gone, and which cards are left.
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { FittedText, roleTint } from '../../../components/cards';
+import { Icon, Row, Section, Text, useScreenfulFirst } from '../../../components/kit';
+import { cardLabel } from '../../../components/roles';
+import { EMBLEMS } from '../../../data/emblems';
+import { phaseTitle } from '../../../engine';
+import { accountsForTheLiving } from '../../../engine/view/square';
+import type { BoardView, Grave } from '../../../engine/view/types';
+import { roleName, t, words } from '../../../services/words';
+import { colors, goldRim, maxTextScale, radius, shaded, space, tints } from '../../../theme';
+
+const STONES_IN_A_ROW = 3;
+/** Any more would push the roles out of sight, so they go below them. */
+const NEWEST = 2 * STONES_IN_A_ROW;
+/** With more kinds of card than this, their names are set smaller. */
+const FEW_ROLES = 9;
+
+function epitaphOf({ role, team, life, phase, round }: Grave): string {
+  if (role) return roleName(role);
+  if (team) return t(`team.${team}`);
+  return life === 'left' ? t('square.goneHome') : words(phaseTitle(phase, round));
+}
+
+function Stone({ grave, width }: { grave: Grave; width: number }): ReactElement {
+  const { name, role, team } = grave;
+  const { ink } = tints[role ? roleTint(role) : (team ?? 'dead')];
+  const height = Math.min(Math.round(width * 0.88), 150);
+  const line = { width: width - space.md, largest: height };
+  return (
+    <View accessible style={[styles.stone, { width, height }]}>
+      <Icon name={role?.icon ?? EMBLEMS.grave} size={Math.round(height * 0.32)} color={ink} />
+      <FittedText {...line} bold height={height * 0.32}>
+        {name}
+      </FittedText>
+      <FittedText {...line} height={height * 0.21} color={ink}>
+        {epitaphOf(grave)}
+      </FittedText>
+    </View>
+  );
+}
+
+function Graves({
+  title,
+  graves,
+  width,
+}: {
+  title: string;
+  graves: readonly Grave[];
+  width: number;
+}): ReactElement | null {
+  if (graves.length === 0) return null;
+  const stone = Math.floor((width + space.sm) / STONES_IN_A_ROW - space.sm);
+  return (
+    <Section title={title}>
+      <Row wrap role="group" aria-label={title}>
+        {graves.map((grave) => (
+          <Stone key={grave.id} grave={grave} width={stone} />
+        ))}
+      </Row>
+    </Section>
+  );
+}
+
+function RolesInPlay({ board }: { board: BoardView }): ReactElement | null {
+  const roles = useScreenfulFirst(board.rolesInPlay, FEW_ROLES);
+  if (roles.length === 0) return null;
+  const title = t(accountsForTheLiving(board) ? 'square.stillAmongYou' : 'square.notYetSeen');
+  const few = board.rolesInPlay.length <= FEW_ROLES;
+  return (
+    <Section title={title}>
+      <Row wrap gap={6} role="group" aria-label={title}>
+        {roles.map(({ role, count }) => (
+          <View key={role.id} style={styles.role}>
+            <Icon name={role.icon} size={few ? 26 : 20} color={tints[roleTint(role)].ink} />
+            <Text
+              variant={few ? 'heading' : 'strong'}
+              maxFontSizeMultiplier={maxTextScale.title}
+              style={styles.roleName}
+            >
+              {cardLabel(role, count)}
+            </Text>
+          </View>
+        ))}
+      </Row>
+    </Section>
+  );
+}
+
+export function Remains({ board, width }: { board: BoardView; width: number }): ReactElement {
+  const graves = useScreenfulFirst([...board.graveyard].reverse(), NEWEST);
+  return (
+    <>
+      <Graves title={t('square.graveyard')} graves={graves.slice(0, NEWEST)} width={width} />
+      <RolesInPlay board={board} />
+      <Graves title={t('square.olderGraves')} graves={graves.slice(NEWEST)} width={width} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  stone: {
+    ...shaded(tints.dead),
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingTop: space.sm,
+    paddingBottom: space.xs,
+    borderWidth: 1,
+    borderColor: colors.line,
+    borderRadius: radius.sm,
+    borderTopLeftRadius: space.huge,
+    borderTopRightRadius: space.huge,
+  },
+  role: {
+    ...goldRim,
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingHorizontal: 10,
+    paddingVertical: 5,
+    borderRadius: radius.xl,
+    backgroundColor: colors.well,
+  },
+  roleName: { flexShrink: 1 },
+});
