@@ -51,6 +51,19 @@ export function seatName(raw: string, seat: number): string {
   return cleanText(raw) || inEnglish(phrase('seating.seatName', { seat: seat + 1 }));
 }
 
+const SEAT_NAME = /^seat (\d+)$/i;
+
+/** "Seat 4" is no name. It is stored in English whatever the language, so that it can always be recognized. */
+export function isNameless(name: string): boolean {
+  return name === '' || SEAT_NAME.test(name);
+}
+
+/** A player's name as an argument of a message, in which a nameless seat follows the language. */
+export function shownName(name: string): string | Phrase {
+  const seat = SEAT_NAME.exec(name)?.[1];
+  return seat ? phrase('seating.seatName', { seat: Number(seat) }) : name;
+}
+
 /** Why a cleaned name can't join these others, or null. */
 export function nameProblem(name: string, otherNames: readonly string[]): Phrase | null {
   if (characterCount(name) > MAX_NAME_LENGTH) return phrase('seating.nameTooLong', { most: MAX_NAME_LENGTH });

@@ -18,9 +18,10 @@ import { useBox } from './box';
 import { useBuilder } from './builder';
 import { customRolesOf, useCustomRoles } from './customRoles';
 import { useDecks } from './decks';
+import { useGroups } from './groups';
 import { useLiveGame } from './liveGame';
 import { usePastGames } from './pastGames';
-import { usePastNames } from './pastNames';
+import { unloadPeople } from './people';
 import { usePhotoUris } from './photos';
 import { useScan } from './scan';
 import { useSeating } from './seating';
@@ -42,7 +43,7 @@ function fillStores(library: Library): void {
     custom.flatMap(({ role, retired }) => (retired ? [] : role)),
     custom.flatMap(({ role, retired }) => (retired ? role : [])),
   );
-  const { box, taughtCards, pastNames, seating } = library.records;
+  const { box, taughtCards, groups, seating } = library.records;
 
   useLiveGame.setState(useLiveGame.getInitialState());
   useBoard.setState(useBoard.getInitialState());
@@ -54,7 +55,8 @@ function fillStores(library: Library): void {
   useDecks.setState({ decks: library.decks });
   useBox.setState({ box: Object.fromEntries(box) });
   useTaughtCards.setState({ cards: taughtCards });
-  usePastNames.setState({ names: pastNames.get(SINGLETON_KEY) ?? [] });
+  useGroups.setState({ groups });
+  unloadPeople();
   useCustomRoles.setState(customRoles);
   useSeating.getState().open(seating.get(SINGLETON_KEY) ?? null);
   usePhotoUris.setState({}, true);

@@ -6,6 +6,7 @@ import { services } from '../services';
 import { toast } from '../services/feedback/toast';
 import { saveChange, unsavedChanges } from '../services/storage/saveQueue';
 import { t, words } from '../services/words';
+import { rememberPlayers, withPeople, withPerson } from './playersAsPeople';
 
 interface LiveGameStore {
   /** The game on the board: the one in play, or a past one that is being looked at. */
@@ -23,6 +24,8 @@ interface LiveGameStore {
   /** Puts the past game on the board back in play. */
   reopen: () => void;
   close: (id: string) => void;
+  /** Saves a game whose record was changed outside of play, and shows the change wherever the game is open. */
+  rewrite: (game: Game, playedAt: string) => void;
 }
 
 export function isLookingBack({ game, inPlay }: LiveGameStore): boolean {
@@ -35,12 +38,17 @@ async function loadGame(id: string): Promise<Game> {
   return resumeGame(record ?? (await services().repository.readGame(id)));
 }
 
+function saveGame(game: Game, playedAt: string): void {
+  const { setup, events, draft } = game;
+  const value = { record: { setup, events, draft }, summary: summarize(game), playedAt };
+  saveChange({ place: 'games', key: setup.id, value });
+}
+
 export const useLiveGame = create<LiveGameStore>((set, get) => {
-  function keep(game: Game, playedAt: string, onBoard: boolean): void {
-    const { setup, events, draft } = game;
-    const value = { record: { setup, events, draft }, summary: summarize(game), playedAt };
+  function keep(game: Game, before: Game | null, playedAt: string, onBoard: boolean): void {
     // Queued first, since a listener may answer with a command of its own.
-    saveChange({ place: 'games', key: setup.id, value });
+    saveGame(game, playedAt);
+    void rememberPlayers(game, before);
     set(onBoard ? { game, inPlay: game } : { inPlay: game });
   }
 
@@ -54,12 +62,12 @@ export const useLiveGame = create<LiveGameStore>((set, get) => {
       const before = get().inPlay;
       if (!before) return t('games.notInPlay');
       const now = new Date().toISOString();
-      const { game, refusal } = play(before, command, now);
-      if (game !== before) keep(game, now, !isLookingBack(get()));
+      const { game, refusal } = play(before, withPerson(command, before), now);
+      if (game !== before) keep(game, before, now, !isLookingBack(get()));
       return refusal && words(refusal);
     },
 
-    begin: (setup) => keep(startGame(setup), setup.startedAt, true),
+    begin: (setup) => keep(startGame(withPeople(setup)), null, setup.startedAt, true),
 
     async open(id) {
       try {
@@ -76,6 +84,12 @@ export const useLiveGame = create<LiveGameStore>((set, get) => {
     },
 
     reopen: () => set({ inPlay: get().game }),
+
+    rewrite(game, playedAt) {
+      saveGame(game, playedAt);
+      const latest = (held: Game | null): Game | null => (held?.setup.id === game.setup.id ? game : held);
+      set({ game: latest(get().game), inPlay: latest(get().inPlay) });
+    },
 
     close(id) {
       const unlessClosed = (game: Game | null): Game | null => (game?.setup.id === id ? null : game);

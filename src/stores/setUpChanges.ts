@@ -3,7 +3,7 @@ import type { Deck } from '../data/types';
 import type { Game } from '../engine';
 import { deckBalance } from '../engine/deck';
 import type { Phrase } from '../engine/messages/phrase';
-import { beginProblem, deckFollowing, setupOf, typedNames } from '../engine/seating/begin';
+import { beginProblem, deckFollowing, setupOf } from '../engine/seating/begin';
 import { proposeChange, type SetUpChange } from '../engine/seating/changes';
 import { newSeating } from '../engine/seating/deal';
 import { rematchOf } from '../engine/seating/rematch';
@@ -13,7 +13,6 @@ import { ownedCollection } from './collection';
 import { useCustomRoles } from './customRoles';
 import { useDecks } from './decks';
 import { useLiveGame } from './liveGame';
-import { usePastNames } from './pastNames';
 import { useSeating } from './seating';
 import { useSettings } from './settings';
 
@@ -70,7 +69,6 @@ export function beginGame({ updateSavedDeck }: { updateSavedDeck: boolean }): bo
   useLiveGame
     .getState()
     .begin(setupOf(seating, { id: newId(), seed: newSeed(), startedAt: new Date().toISOString(), rules }));
-  usePastNames.getState().remember(typedNames(seating.seats));
   replace(null, { isDelete: false });
   return true;
 }

@@ -37,7 +37,7 @@ test('names with quotes, markup, right-to-left text and emoji stay text everywhe
   await board.press('Play again');
   await expect.poll(() => arrange.names()).toEqual(AWKWARD_NAMES);
   await expect(page.getByText(`${AWKWARD_NAMES[1]} · 7 players`).last()).toBeVisible();
-  for (const label of ['Players', 'Past names']) await tap(page, label);
+  await tap(page, 'Players');
   await expectEveryName(board.sheet);
 });
 

@@ -102,7 +102,6 @@ for (const scale of [1, 2]) {
       await tap(page, 'Start game');
       await tap(page, /^Roll call/);
       await look('roll-call');
-      await visit('Edit past names', 'past-names');
     });
 
     test('the timer, settings and roles', async ({ page }) => {

@@ -17,7 +17,7 @@ export type PromptCommand = { promptId: string } & (
 
 /** The moderator's last word. With `quietly`, a departure sets nothing off. */
 export type Correction =
-  | { type: 'rename'; player: PlayerId; name: string }
+  | { type: 'rename'; player: PlayerId; name: string; personId?: string | null }
   | { type: 'changeRole'; player: PlayerId; roleId: string }
   | { type: 'swapRoles'; player: PlayerId; other: PlayerId }
   | { type: 'eliminate'; player: PlayerId; quietly: boolean }

@@ -15,7 +15,12 @@ const MAX_NOTE_LENGTH = 280;
 
 const BY_MODERATOR: Harm = { kind: 'fate', cause: NO_CARD, blame: null };
 
-function rename(game: GameContext, player: PlayerId, raw: string): Phrase | null {
+function rename(
+  game: GameContext,
+  player: PlayerId,
+  raw: string,
+  personId: string | null = null,
+): Phrase | null {
   const { players, chairs } = game.state;
   const name = seatName(raw, chairs.indexOf(player));
   const problem = nameProblem(
@@ -23,7 +28,7 @@ function rename(game: GameContext, player: PlayerId, raw: string): Phrase | null
     players.filter(({ id }) => id !== player).map((other) => other.name),
   );
   const oldName = playerOf(game, player).name;
-  if (!problem && name !== oldName) game.record({ kind: 'renamed', player, name, oldName });
+  if (!problem && name !== oldName) game.record({ kind: 'renamed', player, name, oldName, personId });
   return problem;
 }
 
@@ -94,7 +99,7 @@ function alterPlayer(
 export function correct(game: GameContext, correction: Correction): Phrase | null {
   switch (correction.type) {
     case 'rename':
-      return rename(game, correction.player, correction.name);
+      return rename(game, correction.player, correction.name, correction.personId);
     case 'note':
       return note(game, correction.player, correction.text);
     case 'endEarly':

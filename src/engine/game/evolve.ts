@@ -152,7 +152,7 @@ function changesOf(state: GameState, fact: Fact): Partial<GameState> | null {
     case 'revived':
       return withPlayer(state, fact.player, { life: 'alive', death: null });
     case 'renamed':
-      return withPlayer(state, fact.player, { name: fact.name });
+      return withPlayer(state, fact.player, { name: fact.name, personId: fact.personId });
     case 'joined': {
       const { player, newcomer, card } = fact;
       if (player !== state.players.length) throw new Error(`Player ${player} joins out of turn`);

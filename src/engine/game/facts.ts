@@ -197,7 +197,7 @@ type Change =
   | { kind: 'corrected'; player: PlayerId; card: Card; wrongRoleId: string }
   /** `announced`: the table had heard that the player was out. */
   | { kind: 'revived'; player: PlayerId; announced: boolean }
-  | { kind: 'renamed'; player: PlayerId; name: string; oldName: string }
+  | { kind: 'renamed'; player: PlayerId; name: string; oldName: string; personId: string | null }
   /** The newcomer takes the next free id, and the chair clockwise from `after`. */
   | { kind: 'joined'; player: PlayerId; newcomer: Newcomer; card: Card; after: PlayerId }
   | { kind: 'changedChairs'; player: PlayerId; other: PlayerId }

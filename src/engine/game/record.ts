@@ -104,10 +104,21 @@ export interface GameRecord {
 
 export type Winner = Exclude<Team, 'neutral'> | 'lovers' | 'solo' | 'nobody';
 
+/** How a game went for one player. */
+export interface PlayerResult {
+  /** Their side at the end. */
+  team: Team;
+  dealtRoleId: string | null;
+  won: boolean;
+  diedFirst: boolean;
+}
+
 export interface PlayerSummary extends Required<SeatSetup> {
   id: PlayerId;
   alive: boolean;
   statuses: string[];
+  /** Null unless the game was played to its end. */
+  result: PlayerResult | null;
 }
 
 /** What the events add up to, for lists and for the Game and Player rows. */

@@ -3,6 +3,7 @@ import type { Game } from '../game/history';
 import { headlineOf, winnerOf } from '../game/narration/endings';
 import { playerOf } from '../game/players';
 import type { GameSummary, Winner } from '../game/record';
+import { resultsOf } from '../game/results';
 import { PHASE_OF } from '../game/state';
 import { soloRoleOf } from '../game/winning';
 import type { Phrase } from '../messages/phrase';
@@ -16,6 +17,7 @@ export function summarize(game: Game): GameSummary {
       .map((mark) => mark.bearer),
     accused: [state.today.accused],
   });
+  const results = resultsOf(state);
   return {
     phase: PHASE_OF[state.stage],
     round: state.round,
@@ -34,6 +36,7 @@ export function summarize(game: Game): GameSummary {
         roleId: dealtRoleId && roleId,
         alive: life === 'alive',
         statuses: statuses.filter(([, players]) => players.includes(id)).map(([status]) => status),
+        result: results?.[id] ?? null,
       };
     }),
   };

@@ -1,12 +1,11 @@
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import type { ScrollView, StyleProp, ViewStyle } from 'react-native';
 import { ChipStrip } from '../../components/chips/ChipStrip';
-import { IconButton, Pill } from '../../components/kit';
+import { Pill } from '../../components/kit';
 import { suggestNames } from '../../engine/seating/naming';
 import { t } from '../../services/words';
-import { usePastNames } from '../../stores/pastNames';
+import { useKnownNames } from '../../stores/people';
 import { useSeating } from '../../stores/seating';
-import { PastNamesSheet } from './PastNamesSheet';
 
 interface Props {
   /** Names that start this way come first. */
@@ -19,10 +18,9 @@ interface Props {
 const MOST_CHIPS = 20;
 
 /** Names from earlier games that nobody in this set-up has. */
-export function PastNameChips({ typed, onPick, style }: Props): ReactElement {
-  const pastNames = usePastNames((store) => store.names);
+export function PastNameChips({ typed, onPick, style }: Props): ReactElement | null {
+  const pastNames = useKnownNames();
   const seats = useSeating((store) => store.seating?.seats);
-  const [forgetting, setForgetting] = useState(false);
   const strip = useRef<ScrollView>(null);
   const names = suggestNames(pastNames, seats ?? [], typed).slice(0, MOST_CHIPS);
 
@@ -30,22 +28,12 @@ export function PastNameChips({ typed, onPick, style }: Props): ReactElement {
     strip.current?.scrollTo({ x: 0, animated: false });
   }, [typed]);
 
+  if (names.length === 0) return null;
   return (
-    <>
-      {names.length > 0 && (
-        <ChipStrip label={t('seating.pastNames')} ref={strip} style={style}>
-          <IconButton
-            bare
-            icon="account-edit"
-            label={t('seating.editPastNames')}
-            onPress={() => setForgetting(true)}
-          />
-          {names.map((name) => (
-            <Pill key={name} label={name} onPress={() => onPick(name)} />
-          ))}
-        </ChipStrip>
-      )}
-      {forgetting && <PastNamesSheet onClose={() => setForgetting(false)} />}
-    </>
+    <ChipStrip label={t('seating.pastNames')} ref={strip} style={style}>
+      {names.map((name) => (
+        <Pill key={name} label={name} onPress={() => onPick(name)} />
+      ))}
+    </ChipStrip>
   );
 }

@@ -2,10 +2,10 @@ import { phrase } from '../../engine/messages/phrase';
 import { toast } from '../feedback/toast';
 import { t } from '../words';
 import { saveChange } from './saveQueue';
-import type { Damage, Library } from './types';
+import type { Damage, StoredRecords } from './types';
 
 /** Tells of each damaged row once. The row itself is left as it is. */
-export function reportDamage({ damage, records }: Library): void {
+export function reportDamage({ damage, records }: StoredRecords<'reported'>): void {
   const keyOf = ({ place, key }: Damage): string => `${place}/${key}`;
   const news = damage.filter((row) => !records.reported.has(keyOf(row)));
   const losses = [...new Set(news.map((row) => row.place))].flatMap((place) =>

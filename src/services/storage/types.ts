@@ -1,6 +1,8 @@
 import type { Deck, Role } from '../../data/types';
 import type { GameRecord, GameSummary, Phase, Winner } from '../../engine/game/record';
 import type { Phrase } from '../../engine/messages/phrase';
+import type { Group, Person, PersonRecord } from '../../engine/people/directory';
+import type { PersonTally, RoleTally } from '../../engine/people/standings';
 import type { Seating } from '../../engine/seating/types';
 
 export interface BoxEntry {
@@ -23,7 +25,8 @@ export interface KeyValueRecords {
   customRoles: { role: Role; retired: boolean };
   /** A role id, under the card's code. */
   taughtCards: string;
-  pastNames: string[];
+  people: PersonRecord;
+  groups: Group;
   seating: Seating;
   /** Under the id of an unfinished game. */
   viewpoints: Viewpoint;
@@ -43,11 +46,16 @@ export interface Damage {
   key: string;
 }
 
-/** Everything that is read at the start. It does not grow with the number of games. */
+export interface StoredRecords<Kind extends RecordKind> {
+  records: Pick<RecordsByKind, Kind>;
+  damage: Damage[];
+}
+
+/** Everything that is read at the start. It does not grow with the number of games or people. */
 export interface Library {
   /** Last changed first. */
   decks: Deck[];
-  records: RecordsByKind;
+  records: Omit<RecordsByKind, 'people'>;
   /** The game that was played last, unless it is over. */
   runningGameId: string | null;
   damage: Damage[];
@@ -68,10 +76,30 @@ export interface GameListing {
   winner: Winner | null;
   /** "The village wins"; null while the game runs. */
   headline: Phrase | null;
+  /** Under the names that they played by. */
+  winners: { name: string; personId: string | null }[];
   startedAt: string;
 }
 
 export type WinCounts = Partial<Record<Winner, number>>;
+
+/** Some people and their games, or null for everyone and every game. */
+export type Circle = readonly Person[] | null;
+
+/** What the kept games say of people. Only a game that was played to its end has a result. */
+export interface Figures {
+  /** The latest photo under each id, oldest first. */
+  faces(): Promise<{ personId: string; photoId: string }[]>;
+  /** The ids of those who played the circle's last game, clockwise. */
+  lastTable(circle: Circle): Promise<string[]>;
+  /** Newest first. */
+  latestResults(circle: Circle, limit: number): Promise<{ winner: Winner; startedAt: string }[]>;
+  /** Over the games that began at the ISO time `since`, or later. */
+  tallies(circle: Circle, since: string): Promise<{ games: number; tallies: PersonTally[] }>;
+  rolesOf(person: Person): Promise<RoleTally[]>;
+  /** In unfinished games too. */
+  seatsOf(person: Person): Promise<{ gameId: string; photoId: string | null }[]>;
+}
 
 export type RecordChange = {
   [Kind in RecordKind]: { place: Kind; key: string; value: KeyValueRecords[Kind] | null };
@@ -96,6 +124,11 @@ export interface Repository {
   /** Unfinished games, then finished ones, each newest first; as if `unsaved` had been written. */
   listGames(limit: number, unsaved: readonly Change[]): Promise<GameListing[]>;
   countWins(unsaved: readonly Change[]): Promise<WinCounts>;
+  readPeople(): Promise<StoredRecords<'people' | 'reported'>>;
+  /** As if `unsaved` had been written. */
+  figures(unsaved: readonly Change[]): Figures;
+  /** The stored games that hold any of these ids of people and photos, if only with a name that was later changed. */
+  gamesNaming(ids: readonly string[]): Promise<{ id: string; playedAt: string }[]>;
   /** The photos that a saved game or the saved set-up shows. */
   photosInUse(): Promise<string[]>;
 }

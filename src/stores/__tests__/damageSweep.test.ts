@@ -3,11 +3,11 @@ import { bytesOf, rowsOf, sqliteFile } from '../../../test/storage/nodeSql';
 import { OWL, sampleDeck, SEVEN_ROLES } from '../../../test/storage/samples';
 import { services } from '../../services';
 import { DEFAULT_SETTINGS, parseSettings } from '../../services/storage/settings';
-import { SINGLETON_KEY } from '../../services/storage/types';
 import { useBox } from '../box';
 import { useCustomRoles } from '../customRoles';
 import { useDecks } from '../decks';
-import { usePastNames } from '../pastNames';
+import { useGroups } from '../groups';
+import { loadPeople, usePeople } from '../people';
 import { useTaughtCards } from '../taughtCards';
 import { useViewpoints } from '../viewpoints';
 
@@ -40,7 +40,8 @@ const memory = () => ({
   customRoles: useCustomRoles.getState().roles,
   box: Object.entries(useBox.getState().box),
   taughtCards: [...useTaughtCards.getState().cards],
-  pastNames: usePastNames.getState().names,
+  people: [...usePeople.getState().records],
+  groups: [...useGroups.getState().groups],
   viewpoints: [...useViewpoints.getState().saved],
 });
 
@@ -55,10 +56,12 @@ it('one wrong field costs nothing, or its own record with a message, unless it i
     { place: 'customRoles', key: OWL.id, value: { role: OWL, retired: false } },
     { place: 'box', key: 'seer', value: { suggest: false, owned: 1 } },
     { place: 'taughtCards', key: '0042', value: 'seer' },
-    { place: 'pastNames', key: SINGLETON_KEY, value: ['Ada'] },
+    { place: 'people', key: 'ada', value: { name: 'Ada', mergedIds: [] } },
+    { place: 'groups', key: 'club', value: { name: 'Club', memberIds: [] } },
     { place: 'viewpoints', key: 'g', value: { hidden: true, standingAt: 0, clockwise: true } },
   ]);
   await restartStores();
+  await loadPeople();
   const sound = { bytes: bytesOf(file), memory: memory() };
   const believed: string[] = [];
   let tried = 0;
@@ -70,6 +73,7 @@ it('one wrong field costs nothing, or its own record with a message, unless it i
           const damaged = await sqliteFile(sound.bytes);
           damaged.run(`UPDATE ${table} SET ${column} = ? WHERE rowid = ${rowid}`, [wrong]);
           const opened = await openOnSql(bytesOf(damaged));
+          await loadPeople();
           expect([name, opened.outcome]).toEqual([name, 'ready']);
           if (takeToasts().length > 0)
             expect([name, memory()]).toEqual([name, { ...sound.memory, [String(kind)]: [] }]);
@@ -92,8 +96,14 @@ it('one wrong field costs nothing, or its own record with a message, unless it i
     'box.value.owned = null',
     'taughtCards.key = ""',
     'taughtCards.key = "dragon"',
-    'pastNames.value = ["dragon"]',
-    'pastNames.value.0 = "dragon"',
+    'people.key = ""',
+    'people.key = "dragon"',
+    'people.value.name = "dragon"',
+    'people.value.mergedIds = ["dragon"]',
+    'groups.key = ""',
+    'groups.key = "dragon"',
+    'groups.value.name = "dragon"',
+    'groups.value.memberIds = ["dragon"]',
     'viewpoints.key = ""',
     'viewpoints.key = "dragon"',
   ]);

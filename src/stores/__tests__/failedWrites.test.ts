@@ -17,10 +17,12 @@ import { saveNow, useSaving } from '../../services/storage/saveQueue';
 import { useBox } from '../box';
 import { useCustomRoles } from '../customRoles';
 import { useDecks } from '../decks';
+import { useGroups } from '../groups';
 import { deleteAllData, onAppStateChange } from '../lifecycle';
 import { useLiveGame } from '../liveGame';
 import { usePastGames } from '../pastGames';
-import { usePastNames } from '../pastNames';
+import { addPerson, knownAs, loadPeople, usePeople } from '../people';
+import { forgetPerson } from '../personEdits';
 import { useSeating } from '../seating';
 import { useSettings } from '../settings';
 import { useTaughtCards } from '../taughtCards';
@@ -118,7 +120,8 @@ describe('every kind of change', () => {
     'a card limit': () => useBox.getState().update('seer', { owned: 0 }),
     'a retired role': () => useCustomRoles.getState().remove(OWL.id),
     'a taught card': () => useTaughtCards.getState().teach('code', 'seer'),
-    'a forgotten name': () => usePastNames.getState().forget('Ada'),
+    'a forgotten person': () => forgetPerson(knownAs('Ada')!),
+    'a group': () => useGroups.getState().save('club', { name: 'Club', memberIds: [] }),
     'a photo': () => useSeating.getState().setFace(1, 'bmV3'),
     'an abandoned set-up': () => useSeating.getState().discard(),
     'a deleted game': () => usePastGames.getState().remove('g'),
@@ -128,8 +131,17 @@ describe('every kind of change', () => {
   };
 
   async function memory(): Promise<unknown> {
-    await usePastGames.getState().refresh();
-    const stores = [useDecks, useSettings, useBox, useTaughtCards, usePastNames, useSeating, usePastGames];
+    await Promise.all([usePastGames.getState().refresh(), loadPeople()]);
+    const stores = [
+      useDecks,
+      useSettings,
+      useBox,
+      useTaughtCards,
+      usePeople,
+      useGroups,
+      useSeating,
+      usePastGames,
+    ];
     return [...stores.map((store) => store.getState()), useCustomRoles.getState().retired];
   }
 
@@ -137,7 +149,8 @@ describe('every kind of change', () => {
     const opened = await openOnSql();
     useDecks.getState().save(sampleDeck(1), 'd');
     useCustomRoles.getState().save(OWL);
-    usePastNames.getState().remember(['Ada', 'Ben']);
+    await loadPeople();
+    for (const name of ['Ada', 'Ben']) addPerson(name);
     useSettings.getState().update({ sound: false });
     useLiveGame.getState().begin(SETUP);
     useSeating.getState().replace(newSeating(SETUP, 'scan', 1));

@@ -7,7 +7,7 @@ import { useBox } from '../../../src/stores/box';
 import { useCustomRoles } from '../../../src/stores/customRoles';
 import { useDecks } from '../../../src/stores/decks';
 import { useLiveGame } from '../../../src/stores/liveGame';
-import { usePastNames } from '../../../src/stores/pastNames';
+import { faceOf, knownAs, refreshPeople, usePeople } from '../../../src/stores/people';
 import { useSeating } from '../../../src/stores/seating';
 import { useTaughtCards } from '../../../src/stores/taughtCards';
 import { bytesOf, nodeSql, rowsOf, sqliteFile } from '../nodeSql';
@@ -48,7 +48,12 @@ describe.each(SAVED)('the database saved as %s', (name) => {
       OWL: 'custom-owl',
     });
     expect(useBox.getState().box).toEqual({ villager: { suggest: true, owned: 9 } });
-    expect(usePastNames.getState().names).toEqual(SEVEN_NAMES);
+    await refreshPeople();
+    expect(usePeople.getState().directory.everyone.map((person) => person.name)).toEqual([
+      ...SEVEN_NAMES,
+      'Gus 🐺',
+    ]);
+    expect(faceOf(knownAs('Ada')!)).toBe('ada.jpg');
     expect(useSeating.getState().seating?.seats[0]).toMatchObject({ name: 'Ada', photoId: 'ada.jpg' });
   });
 

@@ -18,7 +18,9 @@ const OWL_DECK = [...SEVEN_ROLES, 'werewolf', 'hunter', 'witch', 'villager', OWL
 function midNightGame(): Game {
   const random = seededRandom(1);
   const table = { roles: OWL_DECK, names: SEVEN_NAMES, photoIds: ['ada.jpg'], customRoles: [OWL] };
-  let game = startGame(setupFor({ ...table, id: 'mid-night', mode: 'rollCall', startedAt: PLAYED_AT }));
+  const setup = setupFor({ ...table, id: 'mid-night', mode: 'rollCall', startedAt: PLAYED_AT });
+  SEVEN_NAMES.forEach((name, seat) => (setup.seats[seat].personId = name));
+  let game = startGame(setup);
 
   function send(command: Command) {
     const played = play(game, command, PLAYED_AT);
@@ -27,7 +29,7 @@ function midNightGame(): Game {
     return viewFor(game, 'moderator');
   }
 
-  send({ type: 'rename', player: 6, name: 'Gus 🐺' });
+  send({ type: 'rename', player: 6, name: 'Gus 🐺', personId: 'Gus 🐺' });
   let board = send({ type: 'note', player: 0, text: `Says "it's not me"` });
   while (board.round < 2 || board.prompt?.role?.id !== 'werewolf') board = send(botAnswer(game, random));
   send({
@@ -57,7 +59,12 @@ async function make(): Promise<void> {
     { place: 'taughtCards', key: '0042', value: 'seer' },
     { place: 'taughtCards', key: 'OWL', value: OWL.id },
     { place: 'box', key: 'villager', value: { suggest: true, owned: 9 } },
-    { place: 'pastNames', key: SINGLETON_KEY, value: SEVEN_NAMES },
+    ...[...SEVEN_NAMES, 'Gus 🐺'].map((name) => ({
+      place: 'people',
+      key: name,
+      value: { name, mergedIds: [] },
+    })),
+    { place: 'groups', key: 'club', value: { name: 'Club', memberIds: SEVEN_NAMES } },
     {
       place: 'seating',
       key: SINGLETON_KEY,

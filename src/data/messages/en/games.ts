@@ -32,4 +32,9 @@ export const games = {
     'Its ending is taken back for good, and its result leaves the totals until it ends again.',
   'games.reopenSetsAside': 'Your unfinished game stays in the Game tab.',
   'games.reopen': 'Reopen',
+
+  'people.nameMissing': 'Type a name.',
+  'people.nameTaken': 'Someone else is called {name}. Add an initial to tell them apart, or merge the two.',
+  'people.groupNameTaken': 'You have a group called {name}.',
+  'people.playedTogether': '{names} have played in the same game, so they are two people.',
 } as const;

@@ -152,7 +152,7 @@ describe('the repository', () => {
     await repository.write([
       deckChange(sampleDeck(1)),
       gameChange(game),
-      { place: 'pastNames', key: SINGLETON_KEY, value: ['Ada'] },
+      { place: 'people', key: 'ada', value: { name: 'Ada', mergedIds: [] } },
     ]);
     await repository.write([
       { place: 'everything', key: SINGLETON_KEY, value: null },
@@ -160,5 +160,6 @@ describe('the repository', () => {
     ]);
     expect(await repository.open()).toEqual({ ...EMPTY, decks: [sampleDeck(2)] });
     expect(await repository.listGames(10, [])).toEqual([]);
+    expect((await repository.readPeople()).records.people.size).toBe(0);
   });
 });

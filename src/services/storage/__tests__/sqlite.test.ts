@@ -78,6 +78,11 @@ it('has the Game, Player and GameEvent records with their fields', async () => {
     cardCode: null,
     alive: 0,
     statuses: '[]',
+    startedAt: game.setup.startedAt,
+    team: null,
+    dealtRoleId: null,
+    won: null,
+    diedFirst: null,
   });
   expect(rowsOf(file, "SELECT * FROM events WHERE type = 'eliminate'")[0]).toMatchObject({
     id: expect.stringMatching(/^g#\d+$/),
@@ -103,7 +108,7 @@ it('neither scans nor sorts the games to start, or to list a page of them', asyn
     expect.stringContaining('json_each'),
   ]);
   const reads = plan.filter((detail) => / (games|events|players)\b/.test(detail));
-  expect(reads).toEqual(Array(4).fill(expect.stringMatching(/USING (INDEX|PRIMARY KEY)/)));
+  expect(reads).toEqual(Array(5).fill(expect.stringMatching(/USING (INDEX|PRIMARY KEY)/)));
 });
 
 it.each([

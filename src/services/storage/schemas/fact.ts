@@ -171,7 +171,7 @@ export function factSchema(references: References, roles: RoleIndex): Schema<Fac
     dealt: { player, card },
     corrected: { player, card, wrongRoleId: roleId },
     revived: { player, announced: flag },
-    renamed: { player, name: v.string(), oldName: v.string() },
+    renamed: { player, name: v.string(), oldName: v.string(), personId: optionalText },
     joined: {
       player,
       newcomer: v.object({

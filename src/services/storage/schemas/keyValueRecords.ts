@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { MAX_PLAYERS } from '../../../data/catalog';
 import type { KeyValueRecords, RecordKind, RecordsByKind } from '../types';
-import { typedName, wholeBetween, type Schema } from './common';
+import { strings, typedName, wholeBetween, type Schema } from './common';
 import { CustomRoleSchema } from './role';
 import { SeatingSchema } from './seating';
 
@@ -11,7 +11,8 @@ export const RECORD_SCHEMAS: { [Kind in RecordKind]: Schema<KeyValueRecords[Kind
   box: v.object({ suggest: v.boolean(), owned: v.nullable(wholeBetween(0, MOST_OWNED)) }),
   customRoles: v.object({ role: CustomRoleSchema, retired: v.boolean() }),
   taughtCards: v.string(),
-  pastNames: v.array(typedName),
+  people: v.object({ name: typedName, mergedIds: strings }),
+  groups: v.object({ name: typedName, memberIds: strings }),
   seating: SeatingSchema,
   viewpoints: v.object({
     // In doubt, secrets stay hidden.

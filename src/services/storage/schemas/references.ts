@@ -1,18 +1,18 @@
 import { indexRoles } from '../../../data/catalog';
 import { deckBalance } from '../../../engine/deck';
-import { SINGLETON_KEY, type KeyValueRecords, type Library, type RecordKind } from '../types';
+import { SINGLETON_KEY, type KeyValueRecords, type Library, type RecordsByKind } from '../types';
 import { roleIdsOfSeating } from './seating';
 
 /** A record that names a role which doesn't exist is damaged too, since no screen could draw it. */
 export function withSoundReferences(library: Library): Library {
   const damage = [...library.damage];
 
-  function sound<Kind extends RecordKind>(
+  function sound<Kind extends keyof Library['records']>(
     place: Kind,
     isSound: (record: KeyValueRecords[Kind], key: string) => boolean,
   ): Map<string, KeyValueRecords[Kind]> {
     const kept = new Map<string, KeyValueRecords[Kind]>();
-    for (const [key, record] of library.records[place]) {
+    for (const [key, record] of library.records[place] as RecordsByKind[Kind]) {
       if (isSound(record, key)) kept.set(key, record);
       else damage.push({ place, key });
     }
@@ -33,7 +33,6 @@ export function withSoundReferences(library: Library): Library {
     customRoles,
     box: sound('box', (_, roleId) => isKnown(roleId)),
     taughtCards: sound('taughtCards', isKnown),
-    pastNames: sound('pastNames', (_, key) => key === SINGLETON_KEY),
     seating: sound(
       'seating',
       (seating, key) => key === SINGLETON_KEY && roleIdsOfSeating(seating).every(isKnown),

@@ -1,7 +1,14 @@
 import * as v from 'valibot';
 import { json } from '../schemas/common';
 import { noRecords, RECORD_SCHEMAS } from '../schemas/keyValueRecords';
-import type { Damage, KeyValueRecords, Library, RecordChange, RecordKind, RecordsByKind } from '../types';
+import type {
+  Damage,
+  KeyValueRecords,
+  RecordChange,
+  RecordKind,
+  RecordsByKind,
+  StoredRecords,
+} from '../types';
 import { putRows, type Sql } from './database';
 
 interface RecordRow<Kind extends RecordKind> {
@@ -21,12 +28,17 @@ function addIfSound<Kind extends RecordKind>(records: RecordsByKind, row: Record
   return true;
 }
 
-export async function readRecords(sql: Sql): Promise<Pick<Library, 'records' | 'damage'>> {
+export const RECORD_KINDS = Object.keys(RECORD_SCHEMAS) as RecordKind[];
+
+export async function readRecords<Kind extends RecordKind>(
+  sql: Sql,
+  kinds: readonly Kind[],
+): Promise<StoredRecords<Kind>> {
   const records = noRecords();
   const damage: Damage[] = [];
   const rows = await sql.getAllAsync<RecordRow<RecordKind>>(
     'SELECT * FROM keyValueRecords WHERE kind IN (SELECT value FROM json_each(?)) ORDER BY rowid',
-    [JSON.stringify(Object.keys(records))],
+    [JSON.stringify(kinds)],
   );
   for (const row of rows) if (!addIfSound(records, row)) damage.push({ place: row.kind, key: row.key });
   return { records, damage };

@@ -1,12 +1,12 @@
 import * as v from 'valibot';
 import { BUNDLED_ROLES } from '../../../data/catalog';
 import { listedHeadline } from '../../../engine';
-import { listingCells } from '../listing';
 import { json, optionalText, timestamp, whole } from '../schemas/common';
 import { PhaseSchema, WinnerSchema } from '../schemas/game';
 import { RoleSchema } from '../schemas/role';
 import type { Change, GameListing, WinCounts } from '../types';
-import type { Cell, Sql } from './database';
+import { currentTables, GAME_COLUMNS } from './currentTables';
+import type { Sql } from './database';
 
 /** A damaged game stays in the list, so that it can be deleted. */
 const ListingRow = v.object({
@@ -20,41 +20,38 @@ const ListingRow = v.object({
   startedAt: v.fallback(timestamp, new Date(0).toISOString()),
 });
 
-function listingOf({ winnerRole, ...row }: v.InferOutput<typeof ListingRow>): GameListing {
+function listingOf({ winnerRole, ...row }: v.InferOutput<typeof ListingRow>): Omit<GameListing, 'winners'> {
   const role = typeof winnerRole === 'string' ? BUNDLED_ROLES.get(winnerRole) : (winnerRole ?? undefined);
   return { ...row, headline: row.phase === 'over' ? listedHeadline(row.winner, role) : null };
 }
 
-const COLUMNS = Object.keys(ListingRow.entries);
-
-/** The games as they will stand once the unsaved changes are written. `unsavedParams` fills it in. */
-const CURRENT_GAMES = `
-  SELECT ${COLUMNS.join()}, phase = 'over' AS finished FROM games
-  WHERE NOT ? AND id NOT IN (SELECT value FROM json_each(?))
-  UNION ALL
-  SELECT ${COLUMNS.map((column) => `value ->> '${column}'`).join()}, value ->> 'phase' = 'over' FROM json_each(?)`;
-
-function unsavedParams(unsaved: readonly Change[]): Cell[] {
-  const games = unsaved.filter((change) => change.place === 'games');
-  return [
-    Number(unsaved.some((change) => change.place === 'everything')),
-    JSON.stringify(games.map(({ key }) => key)),
-    JSON.stringify(games.flatMap(({ value }) => (value ? [listingCells(value)] : []))),
-  ];
-}
-
 export async function listGames(sql: Sql, limit: number, unsaved: readonly Change[]): Promise<GameListing[]> {
-  const query = `${CURRENT_GAMES} ORDER BY finished, startedAt DESC LIMIT ?`;
-  const rows = await sql.getAllAsync(query, [...unsavedParams(unsaved), limit]);
-  return v.parse(v.array(ListingRow), rows).map(listingOf);
+  const query = currentTables(sql, unsaved);
+  const rows = await query(
+    ({ games }) => `SELECT ${GAME_COLUMNS}, phase = 'over' AS finished FROM ${games}`,
+    [limit],
+    'ORDER BY finished, startedAt DESC LIMIT ?4',
+  );
+  const listed = new Map<string, GameListing>(
+    v.parse(v.array(ListingRow), rows).map((row) => [row.id, { ...listingOf(row), winners: [] }]),
+  );
+  const winners = await query<{ gameId: string; name: string; personId: string | null }>(
+    ({ players }) => `
+      SELECT gameId, name, personId FROM ${players}
+      WHERE won AND gameId IN (SELECT value FROM json_each(?4))`,
+    [JSON.stringify([...listed.keys()])],
+  );
+  for (const { gameId, name, personId } of winners) listed.get(gameId)?.winners.push({ name, personId });
+  return [...listed.values()];
 }
 
 export async function countWins(sql: Sql, unsaved: readonly Change[]): Promise<WinCounts> {
-  const rows = await sql.getAllAsync<{ winner: unknown; wins: number }>(
-    `SELECT winner, count(*) AS wins FROM (${CURRENT_GAMES}) GROUP BY winner`,
-    unsavedParams(unsaved),
+  const query = currentTables(sql, unsaved);
+  const rows = await query<{ winner: unknown; wins: number }>(
+    ({ games }) => `SELECT winner, count(*) AS wins FROM ${games} GROUP BY winner`,
   );
   const counts: WinCounts = {};
-  for (const { winner, wins } of rows) if (v.is(WinnerSchema, winner)) counts[winner] = wins;
+  for (const { winner, wins } of rows)
+    if (v.is(WinnerSchema, winner)) counts[winner] = (counts[winner] ?? 0) + wins;
   return counts;
 }

@@ -42,6 +42,18 @@ export async function runningGameId(sql: Sql): Promise<string | null> {
   return last && last.phase !== 'over' ? last.id : null;
 }
 
+/** Reads every game through, so it is only for a rare use. A damaged game is found by its players' rows. */
+export function gamesNaming(sql: Sql, ids: readonly string[]): Promise<{ id: string; playedAt: string }[]> {
+  const holdsOne = (column: string): string =>
+    `EXISTS (SELECT 1 FROM json_each(?1) WHERE instr(${column}, '"' || value || '"'))`;
+  return sql.getAllAsync(
+    `SELECT id, playedAt FROM games WHERE ${holdsOne('setup')}
+    OR id IN (SELECT gameId FROM events WHERE instr(fact, '"personId"') AND ${holdsOne('fact')})
+    OR id IN (SELECT gameId FROM players WHERE personId IN (SELECT value FROM json_each(?1)))`,
+    [JSON.stringify(ids)],
+  );
+}
+
 export async function playersPhotos(sql: Sql): Promise<string[]> {
   const rows = await sql.getAllAsync<{ photoUri: string }>(
     'SELECT DISTINCT photoUri FROM players WHERE photoUri IS NOT NULL',

@@ -2,11 +2,14 @@ import { photoIdsOf } from '../../../engine/seating/seats';
 import { SINGLETON_KEY, type Change, type Repository } from '../types';
 import type { Database, Sql } from './database';
 import { readDecks, writeDeck } from './decks';
-import { readRecords, writeRecord } from './keyValueRecords';
+import { sqliteFigures } from './figures';
+import { readRecords, RECORD_KINDS, writeRecord } from './keyValueRecords';
 import { countWins, listGames } from './listGames';
 import { migrate, MIGRATIONS, recreateTables } from './migrations';
-import { playersPhotos, readGame, runningGameId } from './readGames';
+import { gamesNaming, playersPhotos, readGame, runningGameId } from './readGames';
 import { deleteGame, writeGame, type StoredGame } from './writeGames';
+
+const KINDS_AT_START = RECORD_KINDS.filter((kind) => kind !== 'people');
 
 /** Applies one change, and gives what is then known of the game in hand. */
 async function apply(sql: Sql, change: Change, known: StoredGame | null): Promise<StoredGame | null> {
@@ -35,7 +38,7 @@ export function sqliteRepository(database: Database): Repository {
       database(async (sql) => {
         await migrate(sql, MIGRATIONS);
         const { decks, damage: damagedDecks } = await readDecks(sql);
-        const { records, damage } = await readRecords(sql);
+        const { records, damage } = await readRecords(sql, KINDS_AT_START);
         return {
           decks,
           records,
@@ -65,9 +68,15 @@ export function sqliteRepository(database: Database): Repository {
 
     countWins: (unsaved) => database((sql) => countWins(sql, unsaved)),
 
+    readPeople: () => database((sql) => readRecords(sql, ['people', 'reported'])),
+
+    figures: (unsaved) => sqliteFigures(database, unsaved),
+
+    gamesNaming: (ids) => database((sql) => gamesNaming(sql, ids)),
+
     photosInUse: () =>
       database(async (sql) => {
-        const { records } = await readRecords(sql);
+        const { records } = await readRecords(sql, ['seating']);
         return [
           ...(await playersPhotos(sql)),
           ...photoIdsOf(records.seating.get(SINGLETON_KEY)?.seats ?? []),

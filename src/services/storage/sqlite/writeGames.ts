@@ -1,8 +1,8 @@
 import type { GameEvent, GameRecord } from '../../../engine/game/record';
-import { listingCells } from '../listing';
 import type { SavedGame } from '../types';
 import { checksumOf, withEventChecksum } from './checksum';
 import { putRows, type Row, type Sql } from './database';
+import { listingCells, playerRows } from './gameRows';
 
 /** What the database is known to hold of a game, so that a save can write just the difference. */
 export interface StoredGame {
@@ -22,21 +22,6 @@ function progressCells(game: SavedGame): Row {
     draft: JSON.stringify(record.draft),
     eventCount: record.events.length,
   };
-}
-
-function playerRows({ record: { setup }, summary }: SavedGame): Row[] {
-  return summary.players.map(({ id, name, photoId, roleId, cardCode, personId, alive, statuses }, seat) => ({
-    gameId: setup.id,
-    number: id,
-    seat,
-    name,
-    photoUri: photoId,
-    roleId,
-    cardCode,
-    personId,
-    alive: Number(alive),
-    statuses: JSON.stringify(statuses),
-  }));
 }
 
 function eventRow(gameId: string, event: GameEvent): Row {
@@ -98,6 +83,9 @@ export async function writeGame(sql: Sql, game: SavedGame, known: StoredGame | n
   await putRows(sql, 'events', newEvents);
 
   const players = playerRows(game);
+  // An undo or a rewind can take a latecomer back.
+  if (players.length !== stored?.players.length)
+    await sql.runAsync('DELETE FROM players WHERE gameId = ? AND number >= ?', [setup.id, players.length]);
   const changedPlayers = players.filter((row, seat) => differs(row, stored?.players[seat]));
   await putRows(sql, 'players', changedPlayers);
   return { record: game.record, players };

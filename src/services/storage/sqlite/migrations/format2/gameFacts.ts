@@ -180,7 +180,13 @@ function settlementOf({ id, text, outcome, roleId }: OldFactOf<'settled'>, aroun
 function changeOf({ seat: player, to, roleId }: OldFactOf<'changed'>, around: Surroundings): Fact {
   const was = required(around.held[player]);
   if (to.name !== undefined)
-    return { kind: 'renamed', player, name: to.name, oldName: required(around.names[player]) };
+    return {
+      kind: 'renamed',
+      player,
+      name: to.name,
+      oldName: required(around.names[player]),
+      personId: null,
+    };
   const card = { roleId: to.roleId ?? was.roleId, team: to.team ?? was.team, wolf: to.wolf ?? was.wolf };
   if (to.dealtRoleId)
     return to.gained

@@ -2,6 +2,7 @@ import type { Sql } from '../../database';
 import { giveCustomRolesEmblems } from './emblems';
 import { giveGamesIdsForWords } from './games';
 import { renameKeyValueTable } from './keyValueRecords';
+import { turnNamesIntoPeople } from './people';
 import { giveSetUpItsOwnDeck } from './seating';
 
 export async function toFormat2(sql: Sql): Promise<void> {
@@ -9,4 +10,5 @@ export async function toFormat2(sql: Sql): Promise<void> {
   await giveCustomRolesEmblems(sql);
   await giveSetUpItsOwnDeck(sql);
   await giveGamesIdsForWords(sql);
+  await turnNamesIntoPeople(sql);
 }

@@ -1,0 +1,115 @@
+// The use cases that rename, merge and forget a person, and all that follows from them elsewhere.
+import { resumeGame, type Game } from '../engine';
+import { phrase, type Phrase } from '../engine/messages/phrase';
+import { cleanText, nameKey } from '../engine/names';
+import { personNamed, unusableName, type Person } from '../engine/people/directory';
+import { withoutPerson } from '../engine/people/erasure';
+import { services } from '../services';
+import { dropUnusedPhotos, saveNow, unsavedChanges } from '../services/storage/saveQueue';
+import { useLiveGame } from './liveGame';
+import { knownAs, mergeIds, readFigures, refreshPeople, savePerson, usePeople } from './people';
+import { useSeating } from './seating';
+
+/** A set-up knows its players by name, so their seats follow a change of names. */
+function withSeatsFollowing(changePeople: () => void): void {
+  const before = usePeople.getState().directory;
+  changePeople();
+  useSeating.getState().seating?.seats.forEach((seat, at) => {
+    const was = personNamed(before, seat.name);
+    const name = was && usePeople.getState().directory.byId.get(was.id)?.name;
+    if (name && name !== was.name) useSeating.getState().updateSeat(at, { name });
+  });
+}
+
+/** Gives the reason when the name is refused. A game keeps the name that it was played under. */
+export function renamePerson(person: Person, typed: string): Phrase | null {
+  const holder = knownAs(typed) ?? person;
+  if (holder.id !== person.id) return phrase('people.nameTaken', { name: holder.name });
+  const problem = unusableName(typed);
+  const record = { name: cleanText(typed), mergedIds: person.ids.slice(1) };
+  if (!problem) withSeatsFollowing(() => savePerson(person.id, record));
+  return problem;
+}
+
+/** Why these can't be one person, or null. */
+export async function mergeProblem(one: Person, other: Person): Promise<Phrase | null> {
+  const seats = await readFigures((figures) => Promise.all([one, other].map(figures.seatsOf)));
+  if (!seats) return phrase('storage.gamesUnread');
+  const games = seats.flat().map(({ gameId }) => gameId);
+  const names = [one.name, other.name];
+  return new Set(games).size < games.length ? phrase('people.playedTogether', { names }) : null;
+}
+
+export function mergePeople(kept: Person, merged: Person): void {
+  withSeatsFollowing(() => mergeIds(kept, merged.ids));
+}
+
+export function forgetPerson(person: Person): void {
+  withSeatsFollowing(() => person.ids.forEach((id) => savePerson(id, null)));
+}
+
+function eraseFromSetUp(person: Person, photoIds: readonly string[]): void {
+  const isTheirs = (name: string): boolean => nameKey(name) === nameKey(person.name);
+  useSeating.getState().change(({ seats, scan, ...seating }) => ({
+    ...seating,
+    seats: seats.map((seat) => {
+      if (isTheirs(seat.name)) return { ...seat, name: '', photoId: null };
+      return photoIds.includes(seat.photoId ?? '') ? { ...seat, photoId: null } : seat;
+    }),
+    scan: {
+      ...scan,
+      turns: scan.turns.map((turn) => (isTheirs(turn.formerName) ? { ...turn, formerName: '' } : turn)),
+    },
+  }));
+}
+
+interface Traces {
+  photoIds: string[];
+  /** By id. */
+  games: Map<string, { game: Game; playedAt: string }>;
+  damaged: number;
+}
+
+function readTraces(person: Person): Promise<Traces | null> {
+  return readFigures(async (figures) => {
+    const { repository } = services();
+    const waitingAtFirst = unsavedChanges();
+    const photoIds = [...new Set((await figures.seatsOf(person)).flatMap(({ photoId }) => photoId ?? []))];
+    const traces: Traces = { photoIds, games: new Map(), damaged: 0 };
+    for (const { id, playedAt } of await repository.gamesNaming([...person.ids, ...photoIds])) {
+      try {
+        traces.games.set(id, { game: resumeGame(await repository.readGame(id)), playedAt });
+      } catch {
+        traces.damaged += 1;
+      }
+    }
+    for (const { place, key, value } of [...waitingAtFirst, ...unsavedChanges()]) {
+      if (place !== 'games') continue;
+      if (value) traces.games.set(key, { game: resumeGame(value.record), playedAt: value.playedAt });
+      else traces.games.delete(key);
+    }
+    return traces;
+  });
+}
+
+/**
+ * Forgets a person, and takes their name and face out of every game and the set-up, in one write. Gives the number
+ * of damaged games, which can't be changed, or null when the games could not be read and nothing was done.
+ */
+export async function erasePerson(person: Person): Promise<number | null> {
+  const traces = await readTraces(person);
+  if (!traces) return null;
+  const { photoIds, games, damaged } = traces;
+  const { inPlay, rewrite } = useLiveGame.getState();
+  for (const [id, { game, playedAt }] of games) {
+    // A clock may have moved the game in play while the others were being read.
+    const latest = inPlay?.setup.id === id ? inPlay : game;
+    rewrite(resumeGame(withoutPerson(latest, person, photoIds)), playedAt);
+  }
+  eraseFromSetUp(person, photoIds);
+  forgetPerson(person);
+  dropUnusedPhotos();
+  await saveNow();
+  await refreshPeople();
+  return damaged;
+}

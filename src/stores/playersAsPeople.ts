@@ -1,0 +1,67 @@
+// Whoever is named in a game is a person: the one of that name, or else a new one.
+import type { Command, Game } from '../engine';
+import type { GameSetup } from '../engine/game/record';
+import { cleanText, isNameless } from '../engine/names';
+import { newId } from '../services/entropy';
+import { useGroups } from './groups';
+import { addPerson, knownAs, loadPeople, mergeIds, readFigures, savePerson, usePeople } from './people';
+
+/** Nobody sits twice at one table, so a person who is `seated` already has a namesake. */
+function personIdFor(name: string, seated: readonly (string | null)[] = []): string | null {
+  if (isNameless(cleanText(name))) return null;
+  const known = knownAs(name);
+  return known && !known.ids.some((id) => seated.includes(id)) ? known.id : newId();
+}
+
+export function withPeople(setup: GameSetup): GameSetup {
+  return { ...setup, seats: setup.seats.map((seat) => ({ ...seat, personId: personIdFor(seat.name) })) };
+}
+
+/** A command that names a player also says which person that is. */
+export function withPerson(command: Command, { state }: Game): Command {
+  const seatedBut = (player?: number): (string | null)[] =>
+    state.players.map(({ id, personId }) => (id === player ? null : personId));
+  if (command.type === 'rename')
+    return { ...command, personId: personIdFor(command.name, seatedBut(command.player)) };
+  if (command.type !== 'join') return command;
+  return { ...command, seat: { ...command.seat, personId: personIdFor(command.seat.name, seatedBut()) } };
+}
+
+function namesByPerson(game: Game | null): Map<string, string> {
+  return new Map(game?.state.players.flatMap(({ personId, name }) => (personId ? [[personId, name]] : [])));
+}
+
+/** Those whose other games are being looked for. An Undo can seat them again meanwhile. */
+const leaving = new Set<string>();
+
+/** A misspelled name that has been mended, or a latecomer who was taken back, leaves no person behind. */
+async function dropIfInNoGame(id: string): Promise<void> {
+  const person = usePeople.getState().directory.byId.get(id);
+  const inGroups = [...useGroups.getState().groups.values()].flatMap(({ memberIds }) => memberIds);
+  if (!person || person.ids.some((own) => inGroups.includes(own))) return;
+  leaving.add(id);
+  const seats = await readFigures((figures) => figures.seatsOf(person));
+  if (leaving.delete(id) && seats?.length === 0) savePerson(person.id, null);
+}
+
+/** Remembers whoever a move has named; with no game `before`, all who were named at the start. */
+export async function rememberPlayers(game: Game, before: Game | null): Promise<void> {
+  if (game.state.players === before?.state.players) return;
+  const [now, earlier] = [namesByPerson(game), namesByPerson(before)];
+  const arrivals = [...now].filter(([id]) => !earlier.has(id));
+  const departures = [...earlier.keys()].filter((id) => !now.has(id));
+  if (arrivals.length + departures.length === 0) return;
+
+  // Until people have been read, a name that is known gets a new id like any other.
+  const unread = !usePeople.getState().loaded;
+  if (unread) await loadPeople();
+  if (!usePeople.getState().loaded) return;
+  for (const [id, name] of arrivals) {
+    leaving.delete(id);
+    if (usePeople.getState().directory.byId.has(id)) continue;
+    const known = unread ? knownAs(name) : undefined;
+    if (known && !known.ids.some((own) => now.has(own))) mergeIds(known, [id]);
+    else addPerson(name, id);
+  }
+  await Promise.all(departures.map(dropIfInNoGame));
+}
