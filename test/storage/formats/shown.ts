@@ -26,7 +26,7 @@ export function boardOf(game) {
           accused,
           awake,
           picked,
-          barred !== null,
+          barred !== null && !prompt?.tally,
         ],
         badges.map(({ kind }) => kind),
       ],
@@ -36,7 +36,10 @@ export function boardOf(game) {
       role: prompt.role?.id ?? null,
       pick: prompt.pick,
       decoy: prompt.decoy,
-      options: prompt.options.map(({ id, chosen, barred }) => [id, chosen, barred !== null]),
+      // Format 1 offered no draw.
+      options: prompt.options
+        .filter(({ id }) => id !== 'draw')
+        .map(({ id, chosen, barred }) => [id, chosen, barred !== null]),
       tally: prompt.tally && [prompt.tally.hands, prompt.tally.votesFor, prompt.tally.votesAgainst],
     },
     day: day && [day.votesNeeded, day.eliminations, day.eliminationsLeft, day.clockLimitMs],
@@ -44,10 +47,13 @@ export function boardOf(game) {
   };
 }
 
+/** The table's own lines for deaths whose causes are secret. Format 1 had none. */
+const HEARD_DEATHS = ['dawn.deaths', 'news.out'];
+
 /** Each line of the log, with whether the table is shown it. */
 export function logOf(game) {
   const [all, open] = ['moderator', 'table'].map((viewer) =>
-    inWords(logFor(game, viewer)).filter(({ heading }) => !heading),
+    inWords(logFor(game, viewer).filter(({ heading, text }) => !heading && !HEARD_DEATHS.includes(text.key))),
   );
   const isSame = (a, b) => a.round === b?.round && a.phase === b.phase && lineText(a) === lineText(b);
   return all.map((entry) => {
