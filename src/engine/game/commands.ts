@@ -15,14 +15,31 @@ export type PromptCommand = { promptId: string } & (
   | AnswerCommand
 );
 
-/** The moderator's last word. With `quietly`, a departure sets nothing off. */
-export type Correction =
-  | { type: 'rename'; player: PlayerId; name: string; personId?: string | null }
+/** A correction of the past. It can be made after the game is over, too. */
+export type Mending = (
   | { type: 'changeRole'; player: PlayerId; roleId: string }
   | { type: 'swapRoles'; player: PlayerId; other: PlayerId }
+  | { type: 'revive'; player: PlayerId }
+) & {
+  /** What should have happened, and did not, is left undone. */
+  quietly?: boolean;
+  /**
+   * Brings back everyone else who died of the mistake. Left out, Revive does so,
+   * and a corrected card brings back only those whose deaths the table has not heard of.
+   */
+  othersToo?: boolean;
+};
+
+export function isMending(command: Command): command is Mending {
+  return command.type === 'changeRole' || command.type === 'swapRoles' || command.type === 'revive';
+}
+
+/** The moderator's last word. With `quietly`, a departure sets nothing off. */
+export type Correction =
+  | Mending
+  | { type: 'rename'; player: PlayerId; name: string; personId?: string | null }
   | { type: 'eliminate'; player: PlayerId; quietly: boolean }
   | { type: 'sendHome'; player: PlayerId; quietly: boolean }
-  | { type: 'revive'; player: PlayerId }
   | { type: 'note'; player: PlayerId | null; text: string }
   | { type: 'endEarly' };
 

@@ -1,15 +1,16 @@
-import { roleOf } from '../../data/catalog';
-import type { Role } from '../../data/types';
 import { phrase, type Phrase } from '../messages/phrase';
 import { characterCount, cleanText, nameProblem, seatName } from '../names';
-import type { Correction } from './commands';
-import type { GameContext } from './context';
+import { attacksOn } from './attacks';
+import type { Correction, Mending } from './commands';
+import type { GameContext, GameSnapshot } from './context';
 import { NO_CARD, type Harm } from './facts';
-import { removeMarks } from './marking';
-import { isKnownOut, playerOf, undealt } from './players';
-import type { PlayerId } from './record';
+import { mend } from './mending/mend';
+import { playerOf, undealt } from './players';
+import type { GameEvent, PlayerId } from './record';
 import { takeOut } from './resolver';
-import { cardOf, type Player } from './state';
+import { endInDraw } from './winning';
+
+type CorrectionOf<Type> = Extract<Correction, { type: Type }>;
 
 const MAX_NOTE_LENGTH = 280;
 
@@ -17,9 +18,7 @@ const BY_MODERATOR: Harm = { kind: 'fate', cause: NO_CARD, blame: null };
 
 function rename(
   game: GameContext,
-  player: PlayerId,
-  raw: string,
-  personId: string | null = null,
+  { player, name: raw, personId = null }: CorrectionOf<'rename'>,
 ): Phrase | null {
   const { players, chairs } = game.state;
   const name = seatName(raw, chairs.indexOf(player));
@@ -40,72 +39,70 @@ function note(game: GameContext, player: PlayerId | null, raw: string): Phrase |
   return null;
 }
 
-/** Withdraws the questions and banked wins that rested on a mistake. A win that still holds is claimed again. */
-function withdraw(game: GameContext, player: PlayerId): void {
-  const { tasks, banked } = game.state;
-  for (const task of tasks) if (task.cause.by === player) game.record({ kind: 'dismissed', id: task.id });
-  if (banked.some((win) => win.players.includes(player))) game.record({ kind: 'unbanked', player });
-}
-
-function recast(game: GameContext, { id, roleId }: Player, role: Role): void {
-  withdraw(game, id);
-  game.record({ kind: 'corrected', player: id, card: cardOf(role), wrongRoleId: roleId });
-}
-
-function revive(game: GameContext, player: Player): void {
-  const { id } = player;
-  withdraw(game, id);
-  removeMarks(game, ({ cause }) => cause.by === id && cause.death === id);
-  game.record({ kind: 'revived', player: id, announced: isKnownOut(game, player) });
-}
-
-function alterPlayer(
+function remove(
   game: GameContext,
-  correction: Exclude<Correction, { type: 'rename' | 'note' | 'endEarly' }>,
+  { type, player, quietly }: CorrectionOf<'eliminate' | 'sendHome'>,
 ): Phrase | null {
-  const player = playerOf(game, correction.player);
-  const { name, life, roleId } = player;
+  const { name, life } = playerOf(game, player);
+  // What a departure sets off depends on every card.
+  if (undealt(game).length > 0) return phrase('refusal.rollCall');
+  if (life !== 'alive') return phrase('refusal.alreadyOut', { player: name });
+  takeOut(game, player, BY_MODERATOR, { life: type === 'sendHome' ? 'left' : 'dead', deed: null, quietly });
+  // Nobody is to be shown an empty chair, or to spend a potion on it.
+  for (const { id } of attacksOn(game, player)) game.record({ kind: 'settled', id });
+  return null;
+}
+
+function whyNeedless(game: GameSnapshot, correction: Mending): Phrase | null {
+  const { name, life, roleId, dealtRoleId, team } = playerOf(game, correction.player);
   switch (correction.type) {
     case 'changeRole': {
       const role = game.roles.get(correction.roleId);
       if (!role) return phrase('refusal.unknownRole');
-      if (role.id === roleId) return phrase('barred.hasRole', { player: name, role });
-      recast(game, player, role);
-      return null;
+      const isSo = role.id === roleId && role.id === dealtRoleId && role.team === team;
+      return isSo ? phrase('barred.hasRole', { player: name, role }) : null;
     }
-    case 'swapRoles': {
-      const other = playerOf(game, correction.other);
-      if (other.roleId === roleId) return phrase('refusal.sameRole');
-      recast(game, player, roleOf(game.roles, other.roleId));
-      recast(game, other, roleOf(game.roles, roleId));
-      return null;
-    }
+    case 'swapRoles':
+      if (playerOf(game, correction.other).dealtRoleId !== dealtRoleId) return null;
+      return phrase(dealtRoleId ? 'refusal.sameRole' : 'corrections.noCardYet');
     case 'revive':
-      if (life === 'alive') return phrase('refusal.stillIn', { player: name });
-      revive(game, player);
-      return null;
-    default:
-      if (life !== 'alive') return phrase('refusal.alreadyOut', { player: name });
-      takeOut(game, player.id, BY_MODERATOR, {
-        life: correction.type === 'sendHome' ? 'left' : 'dead',
-        deed: null,
-        quietly: correction.quietly,
-      });
-      return null;
+      return life === 'alive' ? phrase('refusal.stillIn', { player: name }) : null;
   }
 }
 
-/** Makes the correction, or says why not. */
-export function correct(game: GameContext, correction: Correction): Phrase | null {
+/** A game that the rules ended is judged again. One that the moderator ended stays so. */
+function mendPast(game: GameContext, events: readonly GameEvent[], correction: Mending): void {
+  const ending = events.at(-1)?.fact;
+  if (ending?.kind !== 'ended') return mend(game, events, correction);
+  const stage = events.flatMap(({ fact }) => (fact.kind === 'stage' ? fact.stage : [])).at(-1) ?? 'calls';
+  const drawn = ending.reason?.key === 'log.drawn';
+  game.record({ kind: 'reopened', stage });
+  mend(game, events, drawn || !ending.wins ? { ...correction, quietly: true } : correction);
+  if (drawn) endInDraw(game);
+  else if (!ending.wins) game.record({ kind: 'ended', wins: null });
+}
+
+/** Makes the correction to the game that these events led to, or says why not. */
+export function correct(
+  game: GameContext,
+  events: readonly GameEvent[],
+  correction: Correction,
+): Phrase | null {
   switch (correction.type) {
     case 'rename':
-      return rename(game, correction.player, correction.name, correction.personId);
+      return rename(game, correction);
     case 'note':
       return note(game, correction.player, correction.text);
     case 'endEarly':
       game.record({ kind: 'ended', wins: null });
       return null;
-    default:
-      return undealt(game).length > 0 ? phrase('refusal.rollCall') : alterPlayer(game, correction);
+    case 'eliminate':
+    case 'sendHome':
+      return remove(game, correction);
+    default: {
+      const refusal = whyNeedless(game, correction);
+      if (!refusal) mendPast(game, events, correction);
+      return refusal;
+    }
   }
 }

@@ -1,4 +1,5 @@
-import type { Fact } from './facts';
+import type { Fact, FactOf } from './facts';
+import { handedTo, moveOf } from './mending/effects';
 import { isPublicStep } from './publicKnowledge';
 import type { PlayerId } from './record';
 import { NEW_DAY, newPlayer, playerIn, type GameState, type Player } from './state';
@@ -11,6 +12,7 @@ const NEWSWORTHY = new Set<Fact['kind']>([
   'died',
   'explained',
   'joined',
+  'mended',
   'paced',
   'revived',
   'stopped',
@@ -22,7 +24,7 @@ const NEWSWORTHY = new Set<Fact['kind']>([
 export function evolve(state: GameState, fact: Fact): GameState {
   const next = Object.assign({ ...state }, changesOf(state, fact));
   next.count += 1;
-  if (NEWSWORTHY.has(fact.kind)) next.unheard = [...next.unheard, fact];
+  if (NEWSWORTHY.has(fact.kind)) next.unheard = [...next.unheard, { ...fact, seq: state.count }];
   return next;
 }
 
@@ -47,6 +49,23 @@ function withoutAttack({ attacks, tasks }: GameState, id: number): Partial<GameS
   };
 }
 
+export function withChair(state: GameState, { player, after }: FactOf<'joined'>): PlayerId[] {
+  const next = state.chairs.indexOf(playerIn(state, after).id) + 1;
+  return [...state.chairs.slice(0, next), player, ...state.chairs.slice(next)];
+}
+
+function asMended(state: GameState, fact: FactOf<'mended'>): Partial<GameState> {
+  const { players, today, ...rest } = fact.state;
+  return {
+    ...rest,
+    players: state.players.map((player) => ({ ...player, ...players.find(({ id }) => id === player.id) })),
+    today: { ...state.today, ...today },
+    unheard: state.unheard
+      .filter(({ seq }) => !fact.withdrawn.includes(seq) && !fact.setAside.includes(seq))
+      .map((unread) => ({ ...handedTo(unread, moveOf(unread, fact.moves)?.to), seq: unread.seq })),
+  };
+}
+
 const ELIMINATIONS_USED = { eliminated: 1, spared: 0, annulled: -1 };
 
 function phaseStartOf({ players, doubleUntil }: GameState): GameState['phaseStart'] {
@@ -61,6 +80,7 @@ function changesOf(state: GameState, fact: Fact): Partial<GameState> | null {
         stage: fact.stage,
         round: fact.round,
         answered: [],
+        heldCall: null,
         today: fact.round === state.round ? { ...today, accused: null, pointing: null } : NEW_DAY,
         phaseStart: fact.stage === 'dawn' || fact.stage === 'dusk' ? state.phaseStart : phaseStartOf(state),
       };
@@ -151,15 +171,20 @@ function changesOf(state: GameState, fact: Fact): Partial<GameState> | null {
       return withPlayer(state, fact.player, { ...fact.card, dealtRoleId: fact.card.roleId, gained: [] });
     case 'revived':
       return withPlayer(state, fact.player, { life: 'alive', death: null });
+    case 'mended':
+      return asMended(state, fact);
+    case 'reopened':
+      return { stage: fact.stage, wins: null };
+    case 'callHeld':
+      return { heldCall: fact.step };
     case 'renamed':
       return withPlayer(state, fact.player, { name: fact.name, personId: fact.personId });
     case 'joined': {
       const { player, newcomer, card } = fact;
       if (player !== state.players.length) throw new Error(`Player ${player} joins out of turn`);
-      const next = chairs.indexOf(playerIn(state, fact.after).id) + 1;
       return {
         players: [...state.players, newPlayer(player, { ...newcomer, roleId: card.roleId }, card)],
-        chairs: [...chairs.slice(0, next), player, ...chairs.slice(next)],
+        chairs: withChair(state, fact),
         cast: withRole(state, card.roleId),
       };
     }

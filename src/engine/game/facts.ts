@@ -143,6 +143,26 @@ export interface Ballot extends Hands {
 
 export type Newcomer = Omit<Required<SeatSetup>, 'roleId'>;
 
+/** A card that a correction hands on. Null is the box. */
+export interface CardMove {
+  roleId: string;
+  from: PlayerId | null;
+  to: PlayerId | null;
+}
+
+/** The part of a game's state that a correction works out afresh. */
+export interface MendedState {
+  /** Only those who have changed. */
+  players: readonly (Identity & { id: PlayerId; dealtRoleId: string | null; death: Death | null })[];
+  cast: readonly string[];
+  deck: readonly string[];
+  marks: readonly Mark[];
+  attacks: readonly Attack[];
+  tasks: readonly Task[];
+  banked: readonly Win[];
+  today: { accusations: readonly PlayerId[]; verdicts: number; eliminations: number };
+}
+
 type Change =
   | { kind: 'stage'; stage: Stage; round: number }
   /** `heard`: the prompt carried the waiting news and private notes. A day power's role is in `step`. */
@@ -188,7 +208,7 @@ type Change =
   /** It holds from the next night or day. */
   | { kind: 'paced'; doubleUntil: number | null }
   | { kind: 'banked'; win: Win }
-  /** Takes back this player's banked wins. */
+  /** Takes back this player's banked wins, in a game from format 1. */
   | { kind: 'unbanked'; player: PlayerId }
   /** With a `reason`, no win ended the game, and `wins` are those that had been banked. */
   | { kind: 'ended'; wins: Win[] | null; reason?: LogMessage }
@@ -197,6 +217,22 @@ type Change =
   | { kind: 'corrected'; player: PlayerId; card: Card; wrongRoleId: string }
   /** `announced`: the table had heard that the player was out. */
   | { kind: 'revived'; player: PlayerId; announced: boolean }
+  /** What the corrections and revivals just before it come to. See `standingEvents`. */
+  | {
+      kind: 'mended';
+      moves: CardMove[];
+      /** The events that no longer count. */
+      withdrawn: number[];
+      /** All the events that don't count for as long as their cards are out of the game. */
+      setAside: number[];
+      /** The dead whose wrong role or team the table has heard. */
+      misnamed: PlayerId[];
+      state: MendedState;
+    }
+  /** A correction came after the ending, so the game is judged again. */
+  | { kind: 'reopened'; stage: Stage }
+  /** The night goes on from this call, whatever a correction has done to the wake order. */
+  | { kind: 'callHeld'; step: StepId }
   | { kind: 'renamed'; player: PlayerId; name: string; oldName: string; personId: string | null }
   /** The newcomer takes the next free id, and the chair clockwise from `after`. */
   | { kind: 'joined'; player: PlayerId; newcomer: Newcomer; card: Card; after: PlayerId }

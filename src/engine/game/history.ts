@@ -48,6 +48,22 @@ export function before(game: Game, actionId: number): Game {
   return { ...game, events, draft: EMPTY_DRAFT, state: replay(checkpoint, events, actionId) };
 }
 
+/** Whether the moderator moved past a card here that told the table of all that came before. */
+export function isHearing({ fact }: GameEvent): boolean {
+  return fact.kind === 'answered' && fact.heard;
+}
+
+/** The events that still count: all but those that a correction has withdrawn. */
+export function standingEvents(events: readonly GameEvent[]): readonly GameEvent[] {
+  const mendings = events.flatMap(({ fact }) => (fact.kind === 'mended' ? fact : []));
+  const latest = mendings.at(-1);
+  if (!latest) return events;
+  const withdrawn = new Set([...mendings.flatMap((fact) => fact.withdrawn), ...latest.setAside]);
+  return events.filter(
+    ({ seq, fact }) => !withdrawn.has(seq) && (fact.kind !== 'ended' || seq === events.length - 1),
+  );
+}
+
 export function isClockEvent({ fact }: GameEvent): boolean {
   return fact.kind === 'clock';
 }

@@ -69,6 +69,7 @@ export function isDue({ game, mark }: MarkContext): boolean {
 /** A once-a-game use, named by its value. */
 export const spent: MarkRule = {
   kind: 'spent',
+  needsCard: true,
   value: 'use',
   badge: {
     label: 'mark.spent',
@@ -88,5 +89,6 @@ export function hasSpent(actor: RoleContext, use: Use): boolean {
 /** The bearer is to be shown a change at the next nightfall. Its value is the kind of `Conversion`. */
 export const pendingRoleNotice: MarkRule = {
   kind: 'pending-role-notice',
+  needsCard: true,
   value: ['card', 'wolf', 'team', 'abilities'],
 };

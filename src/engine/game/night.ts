@@ -63,8 +63,18 @@ export function holdersOf(game: GameSnapshot, { call, role }: RoleCall): Holding
   );
 }
 
+/** Whether the call was over when a correction came, so that a new holder has missed it. */
+function isClosed(game: GameSnapshot, called: RoleCall): boolean {
+  const { heldCall, answered } = game.state;
+  if (!heldCall || !wasCalled(game, called)) return false;
+  return !answered.some(
+    ({ step }) => step.kind === 'call' && step.roleId === heldCall.roleId && step.name === heldCall.name,
+  );
+}
+
 /** The holders who answer this call tonight. */
 export function wakersOf(game: GameContext, called: RoleCall): PlayerId[] {
+  if (isClosed(game, called)) return [];
   return holdersOf(game, called)
     .filter(
       ({ active, power, self, role }) => active && power.wakes?.(roleContext(game, self, role)) !== false,
@@ -92,10 +102,13 @@ export function tonightsCalls(game: GameContext): RoleCall[] {
       setup.rules,
     ),
   );
-  return all.filter(
-    (called) =>
-      called.call.nights?.includes(state.round) !== false &&
-      (setup.rules.callDeadRoles || !isKnownDead(game, called)),
+  const { heldCall } = state;
+  const held = heldCall ? all.findIndex((called) => isStepOf(called, heldCall)) : -1;
+  return all.filter((called, index) =>
+    index <= held
+      ? index === held || wasCalled(game, called)
+      : called.call.nights?.includes(state.round) !== false &&
+        (setup.rules.callDeadRoles || !isKnownDead(game, called)),
   );
 }
 

@@ -1,15 +1,26 @@
 import type { Message } from '../messages/message';
 import { phrase, type Phrase } from '../messages/phrase';
-import type { Command, PromptCommand } from './commands';
+import { isMending, type Command, type PromptCommand } from './commands';
 import { openContext, type GameContext } from './context';
 import { correct } from './corrections';
-import { answer, chooseOption, countHands, draftAtOnce, isRefusal, tapPlayer, unfinished } from './drafting';
+import {
+  answer,
+  chooseOption,
+  chosenOffer,
+  countHands,
+  draftAtOnce,
+  isRefusal,
+  tapPlayer,
+  unfinished,
+} from './drafting';
 import { eventsOf } from './events';
 import { advance, openPrompt, promptId } from './flow';
 import { before, beginsPhase, hasTaps, isPublicAction, undoableAction, type Game } from './history';
 import { phraseOf } from './naming';
 import { setPace } from './pace';
 import { voters } from './players';
+import { nextCall } from './prompts/call';
+import type { Prompt } from './prompts/prompt';
 import { isPublicStep } from './publicKnowledge';
 import { EMPTY_DRAFT, type Draft } from './record';
 import { changeSeating } from './seatingChanges';
@@ -29,6 +40,32 @@ function commit(game: Game, context: GameContext, at: string, draft = EMPTY_DRAF
   const events = eventsOf(context, at);
   const checkpoint = events.some(beginsPhase) ? game.state : game.checkpoint;
   return { ...game, events: game.events.concat(events), draft, state: context.state, checkpoint };
+}
+
+/** The same taps again, less those that the prompt no longer takes. */
+function tapsThatHold(prompt: Prompt, { optionId, players, hands }: Draft): Draft {
+  const unlessRefused = (draft: Draft, next: Draft | Message): Draft => (isRefusal(next) ? draft : next);
+  const chosen = chooseOption(prompt, EMPTY_DRAFT, optionId);
+  if (isRefusal(chosen)) return EMPTY_DRAFT;
+  const tapped = players.reduce((draft, id) => unlessRefused(draft, tapPlayer(prompt, draft, id)), chosen);
+  const most = chosenOffer(prompt, tapped)?.countsHands?.most ?? 0;
+  return { ...tapped, hands: Math.max(0, Math.min(most, hands - players.length + tapped.players.length)) };
+}
+
+/** Commits a change to the table, and leaves the open call open, with its taps. */
+function carryOn(game: Game, context: GameContext, at: string): Game {
+  if (context.recorded.length === 0) return game;
+  const open = openPrompt(openContext(game))?.step;
+  const calling = open?.kind === 'call' || game.state.answered.some(({ step }) => step.kind === 'call');
+  const held = calling && nextCall(openContext(game));
+  if (held) {
+    const step = { kind: 'call', roleId: held.role.id, name: held.call.name ?? null, chooser: null } as const;
+    if (context.state.stage === 'calls') context.record({ kind: 'callHeld', step });
+  }
+  const next = commit(game, context, at);
+  const prompt = openPrompt(openContext(next));
+  const same = prompt && prompt.step.kind === open?.kind && prompt.step.roleId === open.roleId;
+  return same ? { ...next, draft: tapsThatHold(prompt, game.draft) } : next;
 }
 
 function redraft(game: Game, draft: Draft | Message): Outcome {
@@ -74,7 +111,7 @@ function decide(game: Game, command: Command, at: string): Outcome {
     const known = game.events[command.actionId]?.actionId === command.actionId;
     return known ? before(game, command.actionId) : phrase('refusal.noSuchMoment');
   }
-  if (game.state.stage === 'over') return phrase('refusal.over');
+  if (game.state.stage === 'over' && !isMending(command)) return phrase('refusal.over');
   const context = openContext(game);
   if ('promptId' in command) return respond(game, context, command, at);
   switch (command.type) {
@@ -88,12 +125,12 @@ function decide(game: Game, command: Command, at: string): Outcome {
       return setPace(context, command.doubleUntil) ?? commit(game, context, at, game.draft);
     case 'join':
     case 'changeChairs':
-      return changeSeating(context, command) ?? commit(game, context, at);
+      return changeSeating(context, command) ?? carryOn(game, context, at);
     case 'rename':
     case 'note':
-      return correct(context, command) ?? commit(game, context, at, game.draft);
+      return correct(context, game.events, command) ?? commit(game, context, at, game.draft);
     default:
-      return correct(context, command) ?? commit(game, context, at);
+      return correct(context, game.events, command) ?? carryOn(game, context, at);
   }
 }
 

@@ -167,6 +167,8 @@ export type MarkRule = Hooks<MarkContext> & {
   value?: 'player' | 'role' | 'use' | readonly Mark['value'][];
   /** The mark has its explanation's audience. With no badge, it is shown to nobody. */
   badge?: { label: PlainKey; icon?: string; explain(maker: MarkContext): Message };
+  /** It means nothing without its maker's card, so it goes when a correction takes that card away. */
+  needsCard?: boolean;
   protects?: boolean;
   voteless?: boolean;
   /** Away from the table by day. */

@@ -23,7 +23,7 @@ export function takeOut(
 
 type Defender = Listener<'defense'>;
 
-function defenderOf(game: GameContext, attack: Attack): Defender | undefined {
+export function defenderOf(game: GameContext, attack: Attack): Defender | undefined {
   return listeners(game, 'defense')
     .filter(
       ({ hook, actor, power }) =>
@@ -58,6 +58,8 @@ function nextClash(game: GameContext): Clash | undefined {
       continue;
     if (!isAlive(game, attack.target)) return { attack };
     const clash = { attack, defender: defenderOf(game, attack) };
+    // A correction can set an attack off during the calls, but no question may break into them.
+    if (stage === 'calls' && clash.defender && !clash.defender.hook.stop) continue;
     if (!isAskedAloud(clash)) return clash;
     spoken.push(clash);
   }

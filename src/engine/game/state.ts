@@ -11,6 +11,7 @@ import type {
   Mark,
   Newcomer,
   Stage,
+  StepId,
   Task,
   Win,
 } from './facts';
@@ -57,6 +58,8 @@ export interface GameState {
   chairs: readonly PlayerId[];
   /** Every role that is or has been in the game. */
   cast: readonly string[];
+  /** The cards that the table takes to have been dealt. A latecomer's is not among them. */
+  deck: readonly string[];
   marks: readonly Mark[];
   attacks: readonly Attack[];
   /** Deaths that have yet to set off what follows from them. */
@@ -65,7 +68,9 @@ export interface GameState {
   /** The prompts answered in this stage. */
   answered: readonly FactOf<'answered'>[];
   /** What has happened since the last card that carried news. It is worded only when such a card is drawn. */
-  unheard: readonly Fact[];
+  unheard: readonly (Fact & { seq: number })[];
+  /** Tonight's calls before this one are over. */
+  heldCall: StepId | null;
   today: Today;
   /** The house rule, or what the moderator has since made of it. */
   doubleUntil: number | null;
@@ -141,12 +146,14 @@ export function initialState(setup: GameSetup, roles: RoleIndex): GameState {
     ),
     chairs: setup.seats.map((_, id) => id),
     cast: castOf(setup),
+    deck: setup.roleIds,
     marks: [],
     attacks: [],
     pendingDeaths: [],
     tasks: [],
     answered: [],
     unheard: [],
+    heldCall: null,
     today: NEW_DAY,
     doubleUntil,
     phaseStart: { alive: setup.seats.length, doubleUntil },

@@ -7,6 +7,7 @@ import { privately } from '../messages/message';
 function listed(kind: 'recruited' | 'absorbed' | 'bride' | 'hated' | 'marked'): MarkRule {
   return {
     kind,
+    needsCard: true,
     badge: {
       label: `mark.${kind}`,
       explain: ({ mark, role }) => privately(`mark.${kind}.why`, { player: mark.bearer, role: role.id }),
@@ -21,7 +22,7 @@ export const hated = listed('hated');
 export const marked = listed('marked');
 
 /** A choice of side or direction. */
-export const pledged: MarkRule = { kind: 'pledged', value: [...TEAMS, LEFT, RIGHT] };
+export const pledged: MarkRule = { kind: 'pledged', needsCard: true, value: [...TEAMS, LEFT, RIGHT] };
 
 /** A player whom its maker keeps in mind. */
-export const memory: MarkRule = { kind: 'memory' };
+export const memory: MarkRule = { kind: 'memory', needsCard: true };

@@ -57,6 +57,7 @@ const swayRule = makerAndBearer('mark.swayed.why');
 
 export const swayed: MarkRule = {
   kind: 'swayed',
+  needsCard: true,
   badge: { label: 'mark.swayed', explain: swayRule },
   reminder: (maker, occasion) =>
     occasion === 'vote' && leaderOf(maker.game, maker.mark.bearer) === maker.self ? swayRule(maker) : null,

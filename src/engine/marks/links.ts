@@ -79,6 +79,7 @@ export const bound: MarkRule = {
 /** The maker dies with the bearer. */
 export const companion: MarkRule = {
   kind: 'companion',
+  needsCard: true,
   badge: { label: 'mark.companion', explain: makerAndBearer('mark.companion.why') },
   death(maker, dead) {
     const stillHeld = holderOf(maker).roleId === maker.role.id;
@@ -89,6 +90,7 @@ export const companion: MarkRule = {
 /** The bearer dies with the maker. */
 export const tethered: MarkRule = {
   kind: 'tethered',
+  needsCard: true,
   badge: { label: 'mark.tethered', explain: makerAndBearer('mark.tethered.why') },
   death(maker, dead) {
     if (dead === maker.self) follow(maker, dead, maker.mark.bearer, 'log.draggedDown');
@@ -97,5 +99,6 @@ export const tethered: MarkRule = {
 
 export const chosen: MarkRule = {
   kind: 'chosen',
+  needsCard: true,
   badge: { label: 'mark.chosen', explain: makerAndBearer('mark.chosen.why') },
 };

@@ -23,12 +23,13 @@ import { explain } from './remarks';
 /** A sentence that begins "Ann, the Ghost,". */
 type OwnDeedKey = KeyWith<'actor' | 'role', LogKey>;
 
+/** Going home is not dying: it sets nothing of the leaver's own off. */
 export function onOwnDeath(effect: (actor: RoleContext, death: Death) => void): Power {
   return {
     posthumous: true,
     death(actor, dead) {
-      const { death } = holderOf(actor);
-      if (dead === actor.self && death) effect(actor, death);
+      const { life, death } = holderOf(actor);
+      if (dead === actor.self && life === 'dead' && death) effect(actor, death);
     },
   };
 }

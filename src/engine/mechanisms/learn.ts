@@ -31,7 +31,8 @@ export function tellRole(actor: RoleContext, about: PlayerId): void {
   tell(actor, { kind: 'role', about, roleId: playerOf(actor.game, about).roleId });
 }
 
-export function pointOut(actor: RoleContext, topic: PointingTopic, players: PlayerId[]): void {
+export function pointOut(actor: RoleContext, topic: PointingTopic, found: PlayerId[]): void {
+  const players = found.filter((id) => playerOf(actor.game, id).life !== 'left');
   tell(actor, { kind: 'players', topic, players });
 }
 

@@ -1,4 +1,5 @@
 import { bearers } from '../game/marking';
+import { playerOf } from '../game/players';
 import { lover } from '../marks/links';
 import { firstNight, role } from '../mechanisms/calls';
 import { marks } from '../mechanisms/mark';
@@ -17,6 +18,6 @@ export const cupid = role(
     say: 'cupid.lovers.call',
     hint: 'cupid.lovers.hint',
     together: true,
-    wakers: ({ game }) => bearers(game, lover),
+    wakers: ({ game }) => bearers(game, lover).filter((id) => playerOf(game, id).life !== 'left'),
   }),
 );

@@ -4,7 +4,6 @@ import type { Game } from '../game/history';
 import { revealedCard } from '../game/narration/news';
 import { isKnownOut, playerOf } from '../game/players';
 import { announcedCards, type RoleCount } from '../game/prompts/opening';
-import type { GameSetup } from '../game/record';
 import { isNightStage, roundOf } from '../game/time';
 import { memoized } from '../memo';
 import type { BoardView, Grave } from './types';
@@ -22,13 +21,15 @@ export function graveyardOf(game: Game): Grave[] {
     });
 }
 
-const decks = new WeakMap<GameSetup, RoleCount[]>();
+const decks = new WeakMap<readonly string[], RoleCount[]>();
 
 export function rolesInPlay(game: Game, graveyard: readonly Grave[]): RoleCount[] {
-  return memoized(decks, game.setup, () => announcedCards(game))
+  // A latecomer's card was never among them.
+  const dealtIn = graveyard.filter(({ id }) => id < game.setup.seats.length);
+  return memoized(decks, game.state.deck, () => announcedCards(game))
     .map(({ role, count }) => ({
       role,
-      count: count - graveyard.filter((grave) => grave.role?.id === role.id).length,
+      count: count - dealtIn.filter((grave) => grave.role?.id === role.id).length,
     }))
     .filter(({ count }) => count > 0);
 }

@@ -1,21 +1,16 @@
-// The events, told: as a log, as one player's story, as a recap, and ahead of time.
-import type { Command } from '../game/commands';
-import { openContext } from '../game/context';
+// The events, told: as a log, as one player's story, and as a recap.
+import { EMBLEMS } from '../../data/emblems';
 import type { Fact } from '../game/facts';
-import { openPrompt, promptId } from '../game/flow';
-import type { Game } from '../game/history';
-import { phraseOf } from '../game/naming';
-import { titleOf } from '../game/narration/endings';
+import { isHearing, standingEvents, type Game } from '../game/history';
 import { lineOf, type Line } from '../game/narration/lines';
-import { play } from '../game/play';
 import { inSeatOrder } from '../game/players';
 import type { GameEvent, Phase, PlayerId } from '../game/record';
-import { mentions, privately, publicly } from '../messages/message';
+import { mentions, publicly } from '../messages/message';
 import { phrase, type Phrase } from '../messages/phrase';
 import { linesFor, type Viewer } from './audience';
-import type { Forecast, LogEntry, RecapChapter } from './types';
+import type { LogEntry, RecapChapter } from './types';
 
-const PHASE_ICONS = { night: 'weather-night', dawn: 'weather-sunset-up', day: 'white-balance-sunny' };
+const PHASE_ICONS = { night: EMBLEMS.moon, dawn: EMBLEMS.dawn, day: EMBLEMS.sun };
 
 type Entry = Omit<LogEntry, 'index'>;
 
@@ -78,8 +73,8 @@ function isRetold(fact: Fact, later: Fact): boolean {
 }
 
 /** The events, less each accusation and count that was amended afterwards. */
-function finalEvents({ events }: Game): GameEvent[] {
-  return events.filter(({ fact, seq }) => {
+function finalEvents({ events }: Game, among = standingEvents(events)): GameEvent[] {
+  return among.filter(({ fact, seq }) => {
     if (fact.kind !== 'accused' && fact.kind !== 'accuserNamed' && fact.kind !== 'pointedAt') return true;
     const opener = fact.kind === 'pointedAt' ? 'pointing' : 'accused';
     const next = events
@@ -93,7 +88,7 @@ function finalEvents({ events }: Game): GameEvent[] {
 function heardDeaths(game: Game, viewer: Viewer, { fact, seq, round, phase }: GameEvent): Line | null {
   if (viewer === 'moderator') return null;
   if (fact.kind === 'died' && phase === 'day' && fact.deed?.audience === 'moderator')
-    return { text: [publicly('news.out', { player: fact.player })], icon: 'skull' };
+    return { text: [publicly('news.out', { player: fact.player })], icon: EMBLEMS.grave };
   if (fact.kind !== 'answered' || fact.step.kind !== 'dawn') return null;
   const dead = new Set<PlayerId>();
   for (const { fact: earlier } of game.events.slice(0, seq).filter((event) => event.round === round)) {
@@ -101,17 +96,26 @@ function heardDeaths(game: Game, viewer: Viewer, { fact, seq, round, phase }: Ga
     if (earlier.kind === 'revived') dead.delete(earlier.player);
   }
   const players = inSeatOrder(game, [...dead]);
-  return players.length > 0 ? { text: [publicly('dawn.deaths', { players })], icon: 'skull' } : null;
+  return players.length > 0 ? { text: [publicly('dawn.deaths', { players })], icon: EMBLEMS.grave } : null;
+}
+
+/** Whether the table was told of a withdrawn event before it was taken back. */
+function wasHeard({ events }: Game, { seq }: GameEvent): boolean {
+  const withdrawal = events.find(({ fact }) => fact.kind === 'mended' && fact.withdrawn.includes(seq));
+  return events.slice(seq, withdrawal?.seq).some(isHearing);
 }
 
 /** Oldest first. Rewinding to a heading returns to the end of the phase before it. */
 export function logFor(game: Game, viewer: Viewer): LogEntry[] {
-  const entries = finalEvents(game).flatMap((event) => {
+  const standing = new Set(standingEvents(game.events));
+  const entries = finalEvents(game, game.events).flatMap((event) => {
     const { fact } = event;
     if (fact.kind === 'stage') return fact.stage === 'talk' || fact.stage === 'dusk' ? [] : heading(event);
-    return fact.kind === 'attacked' && !fact.attack.night
-      ? []
-      : entry(game, viewer, event, heardDeaths(game, viewer, event) ?? lineOf(game, fact));
+    if (fact.kind === 'attacked' && !fact.attack.night) return [];
+    const told = entry(game, viewer, event, heardDeaths(game, viewer, event) ?? lineOf(game, fact));
+    if (standing.has(event)) return told;
+    if (viewer === 'moderator') return told.map((line) => ({ ...line, withdrawn: true }));
+    return wasHeard(game, event) ? told : [];
   });
   return numbered(viewer, [
     heading({ actionId: game.events[0]?.actionId ?? null, round: 1, phase: 'night' }),
@@ -142,26 +146,4 @@ export function recapOf(game: Game): RecapChapter[] {
   return chapters;
 }
 
-function foretold(game: Game, fact: Fact): Line | null {
-  if (fact.kind !== 'asked') return fact.kind === 'ended' ? null : resultLine(game, fact);
-  const { by, roleId } = fact.task.cause;
-  return { text: [privately('event.getsChoice', { actor: by, role: roleId })], roleId };
-}
-
-/** For the moderator alone. */
-export function forecast(game: Game, command: Command): Forecast {
-  const { game: after, refusal } = play(game, command, game.setup.startedAt);
-  const lines = after.events.slice(game.events.length).map(({ fact }) => foretold(after, fact));
-  return { refusal, lines: linesFor(after, 'moderator', lines), ending: endingAhead(after) };
-}
-
-/** At dawn the win check waits for Confirm, so a correction made then is judged one step on. */
-function endingAhead(game: Game): Phrase | null {
-  const prompt = openPrompt(openContext(game));
-  const confirm = prompt?.step.kind === 'dawn' && {
-    type: 'answer' as const,
-    promptId: promptId(game, prompt),
-  };
-  const { state } = confirm ? play(game, confirm, game.setup.startedAt).game : game;
-  return state.stage === 'over' ? phraseOf(game, titleOf(game, state.wins)) : null;
-}
+export { forecast } from './forecast';

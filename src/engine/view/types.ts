@@ -230,6 +230,8 @@ export interface LogEntry extends LineView {
   phase: Phase;
   /** The start of a phase: "Night 2". */
   heading: boolean;
+  /** Secret. A correction has taken it back. */
+  withdrawn?: boolean;
 }
 
 export interface RecapChapter {
@@ -243,7 +245,12 @@ export interface RecapChapter {
 /** What a command would do, to show before it is confirmed. */
 export interface Forecast {
   refusal: Phrase | null;
+  /** What would no longer count. */
+  withdrawn: LineView[];
+  /** What would happen now. */
   lines: LineView[];
+  revived: PlayerId[];
+  voteGivenBack: boolean;
   /** The headline, when it would end the game. */
   ending: Phrase | null;
 }

@@ -3,6 +3,7 @@ import { art } from './art';
 import { board } from './board';
 import { briefing } from './briefing';
 import { common } from './common';
+import { corrections } from './corrections';
 import { decks } from './decks';
 import { games } from './games';
 import { help } from './help';
@@ -44,6 +45,7 @@ export const ENGLISH = {
   ...board,
   ...briefing,
   ...common,
+  ...corrections,
   ...decks,
   ...games,
   ...help,

@@ -24,6 +24,7 @@ export const narration = {
   'news.spared': '{player} is spared.',
   'news.stays': '{player} stays in the game.',
   'news.back': '{player} is back in the game.',
+  'news.wrongCard': 'I had the wrong card for {player}.',
   'news.joined': '{player} joins the game, with one unknown card.',
 
   'event.woke': '{players} woke at the {label} call.',

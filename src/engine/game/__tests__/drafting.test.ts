@@ -167,10 +167,10 @@ test('an answer that names its own players ignores the draft, and is refused for
   expect(game.refusalOf({ ...answer, optionId: 'fly', players: [0] })).toBe('That choice is not open now.');
 });
 
-test('a tap is stale once a correction has put another call first', () => {
+test('a tap is stale once a correction has given the call to another player', () => {
   const game = gameOf('werewolf').upTo('werewolf');
   const tap = { type: 'tapPlayer', promptId: game.prompt.id, player: 3 };
-  game.send({ type: 'changeRole', player: 1, roleId: 'bodyguard' });
+  game.send({ type: 'swapRoles', player: 0, other: 1 });
   expect(game.refusalOf(tap)).toBe('That step has already been answered.');
 });
 

@@ -53,7 +53,7 @@ test('an option chosen at the start of a day can be undone', () => {
 
 test('undo on Game Over returns to the day, or to the dawn, that ended it', () => {
   const byDay = gameOf('werewolf').night().day({ eliminate: 'Ann' });
-  expect(byDay.refusalOf({ type: 'revive', player: 0 })).toBe('The game is over.');
+  expect(byDay.refusalOf({ type: 'sendHome', player: 1, quietly: true })).toBe('The game is over.');
   byDay.send(undo);
   expect([byDay.board.phase, byDay.board.round, byDay.out]).toEqual(['day', 1, []]);
 

@@ -1,5 +1,6 @@
 // Each fact as a line of the log.
 import { roleOf, VILLAGER_ID } from '../../../data/catalog';
+import { EMBLEMS } from '../../../data/emblems';
 import { privately, publicly, type Message } from '../../messages/message';
 import type { GameSnapshot } from '../context';
 import type { Attack, Ballot, Fact, FactOf, Hands } from '../facts';
@@ -42,18 +43,18 @@ function deathLine({ player, life, death, deed }: FactOf<'died'>): Line {
   if (life === 'left') return { text: [publicly('event.wentHome', { player })], icon: 'exit-run' };
   if (!deed) {
     const say = isNightStage(death.stage) ? privately : publicly;
-    return { text: [say('event.removed', { player })], icon: 'skull' };
+    return { text: [say('event.removed', { player })], icon: EMBLEMS.grave };
   }
   const { roleId } = death.cause;
   return {
     text: [deed],
     outcome: publicly('event.dies', { player }),
-    ...(roleId ? { roleId } : { icon: 'skull' }),
+    ...(roleId ? { roleId } : { icon: EMBLEMS.grave }),
   };
 }
 
 function attackLine({ deed, cause }: Attack): Line {
-  return cause.roleId ? { text: [deed], roleId: cause.roleId } : { text: [deed], icon: 'gavel' };
+  return cause.roleId ? { text: [deed], roleId: cause.roleId } : { text: [deed], icon: EMBLEMS.verdict };
 }
 
 /** A bare count names only the hands that hidden roles make special, so those names are secret. */
@@ -69,7 +70,7 @@ function ballotLine(ballot: Ballot): Line {
       privately('event.ballot', { player, votesFor, votesAgainst }),
       ...(byName ? [publicly('event.voters', { players, player })] : someVoters(ballot)),
     ],
-    icon: 'hand-back-right',
+    icon: EMBLEMS.hand,
   };
 }
 
@@ -80,7 +81,7 @@ function pointedLine(count: Hands): Line {
       hands > 0 && players.length === hands
         ? [publicly('event.pointedBy', { players, player })]
         : [publicly('event.pointedAt', { player, count: hands }), ...someVoters(count)],
-    icon: 'hand-pointing-right',
+    icon: EMBLEMS.accused,
   };
 }
 
@@ -116,18 +117,18 @@ function narrate(game: GameSnapshot, fact: Fact): Line | null {
     case 'nobodyDied':
       return { text: [publicly('event.nobodyDied')], icon: 'sleep' };
     case 'accused':
-      return { text: [publicly('event.accused', { player: fact.player })], icon: 'hand-pointing-right' };
+      return { text: [publicly('event.accused', { player: fact.player })], icon: EMBLEMS.accused };
     case 'accuserNamed': {
       const { player, accuser } = fact;
       const text =
         accuser === null
           ? publicly('event.accused', { player })
           : publicly('event.accusedBy', { player, actor: accuser });
-      return { text: [text], icon: 'hand-pointing-right' };
+      return { text: [text], icon: EMBLEMS.accused };
     }
     case 'pointing':
       return fact.runoff.length > 0
-        ? { text: [publicly('event.tied', { players: fact.runoff })], icon: 'scale-balance' }
+        ? { text: [publicly('event.tied', { players: fact.runoff })], icon: EMBLEMS.verdict }
         : null;
     case 'pointedAt':
       return pointedLine(fact.count);
@@ -144,7 +145,10 @@ function narrate(game: GameSnapshot, fact: Fact): Line | null {
     case 'banked':
       return { text: [fact.win.reason], outcome: resultOf(game, [fact.win]), roleId: fact.win.cause.roleId };
     case 'ended':
-      return { text: [...(fact.reason ? [fact.reason] : []), resultOf(game, fact.wins)], icon: 'trophy' };
+      return {
+        text: [...(fact.reason ? [fact.reason] : []), resultOf(game, fact.wins)],
+        icon: EMBLEMS.trophy,
+      };
     case 'dealt': {
       const { roleId } = fact.card;
       return roleId === VILLAGER_ID
@@ -168,7 +172,7 @@ function narrate(game: GameSnapshot, fact: Fact): Line | null {
         icon: 'pencil',
       };
     case 'joined':
-      return { text: [publicly('event.joined', { player: fact.player })], icon: 'account-plus' };
+      return { text: [publicly('event.joined', { player: fact.player })], icon: EMBLEMS.people };
     case 'changedChairs':
       return {
         text: [publicly('event.changedChairs', { player: fact.player, other: fact.other })],
@@ -183,8 +187,11 @@ function narrate(game: GameSnapshot, fact: Fact): Line | null {
       };
     }
     case 'asked':
+    case 'callHeld':
     case 'deathResolved':
     case 'dismissed':
+    case 'mended':
+    case 'reopened':
     case 'settled':
     case 'stage':
     case 'unbanked':

@@ -4,7 +4,7 @@ import { aloud, type Speech } from '../../messages/message';
 import type { GameSnapshot } from '../context';
 import type { Fact } from '../facts';
 import { paceNews } from '../pace';
-import { playerOf } from '../players';
+import { isAlive, playerOf } from '../players';
 import type { PlayerId } from '../record';
 import { isNightStage } from '../time';
 import { lineOf, type Line } from './lines';
@@ -20,6 +20,10 @@ export function revelation(game: GameSnapshot, player: PlayerId): Speech[] {
   const { roleId, team } = revealedCard(game, player);
   if (roleId) return [aloud('news.role', { player, role: roleId })];
   return team ? [aloud('news.team', { player, team })] : [];
+}
+
+function lastToRename({ state }: GameSnapshot, player: PlayerId): Fact | undefined {
+  return state.unheard.findLast((fact) => fact.kind === 'mended' && fact.misnamed.includes(player));
 }
 
 function newsOf(game: GameSnapshot, fact: Fact): Speech[] {
@@ -41,6 +45,10 @@ function newsOf(game: GameSnapshot, fact: Fact): Speech[] {
       return [fact.speech];
     case 'revived':
       return fact.announced ? [aloud('news.back', { player: fact.player })] : [];
+    case 'mended':
+      return fact.misnamed
+        .filter((player) => !isAlive(game, player) && fact === lastToRename(game, player))
+        .flatMap((player) => [aloud('news.wrongCard', { player }), ...revelation(game, player)]);
     case 'joined':
       return [aloud('news.joined', { player: fact.player })];
     default:

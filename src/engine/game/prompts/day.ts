@@ -33,7 +33,7 @@ function dayPowers(game: GameContext): Offer[] {
   const offers = new Map<string, Offer>();
   for (const { self, role, power, active } of holdings(game, 'dayChoice')) {
     if (!active || !power.dayChoice || (!power.posthumous && isAway(game, self))) continue;
-    const offer = offerOf(roleContext(game, self, role), power.dayChoice);
+    const offer = offerOf({ ...roleContext(game, self, role), setOffBy: null }, power.dayChoice);
     const id = power.posthumous ? role.id : `${role.id}@${self}`;
     if (!offer.barred)
       offers.set(id, { ...offer, id, role, icon: role.icon, confirmLabel: () => publicly('button.confirm') });

@@ -3,6 +3,7 @@ import { privately } from '../../messages/message';
 import { contextOf, named, type GameContext, type GameSnapshot } from '../context';
 import type { Task } from '../facts';
 import { news, privateNotes } from '../narration/news';
+import { playerOf } from '../players';
 import type { Question, Rulebook } from '../powers';
 import { ASKED_ALOUD, isNight } from '../time';
 import { sunrise } from './dawn';
@@ -53,7 +54,7 @@ export function triggerPrompt(game: GameContext): Prompt | null {
     role,
     script: () => script(question),
     carriesNews: byDay,
-    awake: [self],
+    awake: playerOf(game, self).life === 'left' ? [] : [self],
     offers,
     open: () => game.record({ kind: 'dismissed', id: task.id }),
   };

@@ -10,10 +10,10 @@ test('each heading of the log has the icon of its phase, and dusk has no heading
     .log()
     .filter(({ heading }) => heading);
   expect(headings.map(({ text, icon }) => [text, icon])).toEqual([
-    ['Night 1', 'weather-night'],
-    ['Dawn 1', 'weather-sunset-up'],
-    ['Day 1', 'white-balance-sunny'],
-    ['Night 2', 'weather-night'],
+    ['Night 1', 'emblem:moon'],
+    ['Dawn 1', 'emblem:sunrise'],
+    ['Day 1', 'emblem:sun'],
+    ['Night 2', 'emblem:moon'],
   ]);
 });
 

@@ -138,12 +138,36 @@ export function factSchema(references: References, roles: RoleIndex): Schema<Fac
     ofKind('abilities', { to: v.object({ gained: v.array(roleId) }) }),
   ]);
 
+  const stage = v.picklist(STAGES.filter((name) => name !== 'over'));
+  const step = stepSchema(references, roles);
+  const mark = markSchema(references, cardCause);
+  const mendedState = v.object({
+    players: v.array(
+      v.object({
+        id: player,
+        dealtRoleId: v.nullable(roleId),
+        death: v.nullable(death),
+        roleId,
+        team,
+        wolf: flag,
+        gained: v.array(roleId),
+      }),
+    ),
+    cast: v.array(roleId),
+    deck: v.array(roleId),
+    marks: v.array(mark),
+    attacks: v.array(attack),
+    tasks: v.array(task),
+    banked: v.array(win),
+    today: v.object({ accusations: players, verdicts: count, eliminations: whole }),
+  });
+
   // The type makes a new kind of fact, or a new field, fail to compile until it is listed here.
   const fields: { [Kind in Fact['kind']]: FieldSchemas<FactOf<Kind>> } = {
-    stage: { stage: v.picklist(STAGES.filter((stage) => stage !== 'over')), round: count },
-    answered: { step: stepSchema(references, roles), awake: players, heard: flag },
+    stage: { stage, round: count },
+    answered: { step, awake: players, heard: flag },
     told: { player, roleId: v.nullable(roleId), signal: signalSchema(references), misleading: flag },
-    marked: { mark: markSchema(references, cardCause), deed },
+    marked: { mark, deed },
     unmarked: { ids: v.array(count) },
     converted: { player, conversion, cause: cardCause, told: flag },
     explained: { cause: cardCause, text: v.array(message) },
@@ -171,6 +195,15 @@ export function factSchema(references: References, roles: RoleIndex): Schema<Fac
     dealt: { player, card },
     corrected: { player, card, wrongRoleId: roleId },
     revived: { player, announced: flag },
+    mended: {
+      moves: v.array(v.object({ roleId, from: v.nullable(player), to: v.nullable(player) })),
+      withdrawn: v.array(count),
+      setAside: v.array(count),
+      misnamed: players,
+      state: mendedState,
+    },
+    reopened: { stage },
+    callHeld: { step },
     renamed: { player, name: v.string(), oldName: v.string(), personId: optionalText },
     joined: {
       player,

@@ -1,0 +1,3 @@
+export const corrections = {
+  'corrections.noCardYet': 'Neither of them has a card yet.',
+} as const;
