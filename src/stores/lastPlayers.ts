@@ -4,6 +4,7 @@ import { playersOf } from '../engine/seating/rematch';
 import { services } from '../services';
 import { useLiveGame } from './liveGame';
 import { usePastGames } from './pastGames';
+import { withTodaysNames } from './playersAsPeople';
 
 /** The players of the game that began last, read from that game so that their faces go when it is deleted. */
 export async function readLastPlayers(): Promise<SeatSetup[]> {
@@ -13,9 +14,10 @@ export async function readLastPlayers(): Promise<SeatSetup[]> {
   );
   if (!latest) return [];
   const { game } = useLiveGame.getState();
-  if (game?.setup.id === latest.id) return playersOf(game);
   try {
-    return playersOf(resumeGame(await services().repository.readGame(latest.id)));
+    const last =
+      game?.setup.id === latest.id ? game : resumeGame(await services().repository.readGame(latest.id));
+    return playersOf(await withTodaysNames(last));
   } catch {
     // A damaged game is reported when the moderator opens it.
     return [];

@@ -1,7 +1,7 @@
 // Whoever is named in a game is a person: the one of that name, or else a new one.
 import type { Command, Game } from '../engine';
 import type { GameSetup } from '../engine/game/record';
-import { cleanText, isNameless } from '../engine/names';
+import { cleanText, isNameless, nameKey } from '../engine/names';
 import { newId } from '../services/entropy';
 import { useGroups } from './groups';
 import { addPerson, knownAs, loadPeople, mergeIds, readFigures, savePerson, usePeople } from './people';
@@ -25,6 +25,17 @@ export function withPerson(command: Command, { state }: Game): Command {
     return { ...command, personId: personIdFor(command.name, seatedBut(command.player)) };
   if (command.type !== 'join') return command;
   return { ...command, seat: { ...command.seat, personId: personIdFor(command.seat.name, seatedBut()) } };
+}
+
+/** For seating a game's players again: under the name that they played by, one who has been renamed would be a stranger. */
+export async function withTodaysNames(game: Game): Promise<Game> {
+  await loadPeople();
+  const { byId } = usePeople.getState().directory;
+  const players = game.state.players.map((player) => {
+    const { name } = byId.get(player.personId ?? '') ?? player;
+    return nameKey(name) === nameKey(player.name) ? player : { ...player, name };
+  });
+  return { ...game, state: { ...game.state, players } };
 }
 
 function namesByPerson(game: Game | null): Map<string, string> {

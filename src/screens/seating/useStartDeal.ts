@@ -2,9 +2,10 @@ import { ask } from '../../components/kit';
 import type { DealMode } from '../../engine/game/record';
 import type { SetUpChange } from '../../engine/seating/changes';
 import { namesGoneHome } from '../../engine/seating/rematch';
-import type { DealtDeck } from '../../engine/seating/types';
+import type { DealtDeck, Seating } from '../../engine/seating/types';
 import { t } from '../../services/words';
 import { useLiveGame } from '../../stores/liveGame';
+import { withTodaysNames } from '../../stores/playersAsPeople';
 import { playAgainChange } from '../../stores/setUpChanges';
 import { DEALS } from './deals';
 import { requestChange } from './requestChange';
@@ -27,6 +28,16 @@ function mayLeaveOut(names: readonly string[]): Promise<boolean> {
   });
 }
 
+/** The game on the board, dealt again to the same players, after a question about any who went home. */
+export async function askForRematch(): Promise<Seating | null> {
+  const { game } = useLiveGame.getState();
+  if (!game) return null;
+  const gone = namesGoneHome(game);
+  const everyone = gone.length === 0 || !(await mayLeaveOut(gone));
+  const change = playAgainChange(await withTodaysNames(game), everyone);
+  return change.type === 'playAgain' ? change.rematch : null;
+}
+
 export function useStartDeal(): StartDeal {
   const show = useGameTab();
 
@@ -38,11 +49,8 @@ export function useStartDeal(): StartDeal {
     start: (deck, mode) => open({ type: 'start', deck, mode }, mode),
 
     async playAgain() {
-      const { game } = useLiveGame.getState();
-      if (!game) return;
-      const gone = namesGoneHome(game);
-      const everyone = gone.length === 0 || !(await mayLeaveOut(gone));
-      await open(playAgainChange(game, everyone), game.setup.mode);
+      const rematch = await askForRematch();
+      if (rematch) await open({ type: 'playAgain', rematch }, rematch.mode);
     },
   };
 }

@@ -15,6 +15,9 @@ export const games = {
   'games.scanned': '{deal} · {count, number} scanned',
   'games.named': '{deal} · {count, number} named',
 
+  'games.tableAndTime': '{table} · {time}',
+  'games.winners': '{names}',
+  'games.moreWinners': '{count, plural, one {# other} other {# others}}',
   'games.wins': 'Wins by team',
   'games.winsOf': '{team}: {count, plural, one {# win} other {# wins}}',
   'games.winner.lovers': 'Lovers',
@@ -32,9 +35,4 @@ export const games = {
     'Its ending is taken back for good, and its result leaves the totals until it ends again.',
   'games.reopenSetsAside': 'Your unfinished game stays in the Game tab.',
   'games.reopen': 'Reopen',
-
-  'people.nameMissing': 'Type a name.',
-  'people.nameTaken': 'Someone else is called {name}. Add an initial to tell them apart, or merge the two.',
-  'people.groupNameTaken': 'You have a group called {name}.',
-  'people.playedTogether': '{names} have played in the same game, so they are two people.',
 } as const;

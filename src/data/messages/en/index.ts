@@ -12,6 +12,7 @@ import { marks } from './marks';
 import { mechanisms } from './mechanisms';
 import { narration } from './narration';
 import { over } from './over';
+import { people } from './people';
 import { prompts } from './prompts';
 import { roles } from './roles';
 import { roleScreens } from './roleScreens';
@@ -50,6 +51,7 @@ export const ENGLISH = {
   ...games,
   ...help,
   ...kit,
+  ...people,
   ...over,
   ...roleScreens,
   ...rulings,
