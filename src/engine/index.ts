@@ -3,6 +3,7 @@ import { recordDeal } from './game/deal';
 import { restore, type Game } from './game/history';
 import { withLegalDraft } from './game/play';
 import { EMPTY_DRAFT, type GameRecord, type GameSetup } from './game/record';
+import { cardsFoundAwake } from './game/rollCallPlan';
 import { RULEBOOK } from './rulebook';
 
 export { drawSpareCard, houseRulesFor, nightOrder, roleScript, type RoleScript } from './briefing';
@@ -10,7 +11,8 @@ export type { Command, Correction } from './game/commands';
 export { play } from './game/play';
 export { DAY_OPTIONS, type DayOption } from './game/prompts/day';
 export type { PlayerId } from './game/record';
-export { forecast, logFor, phaseTitle, recapOf, storyFor } from './view/story';
+export { forecast } from './view/forecast';
+export { logFor, phaseTitle, recapOf, storyFor } from './view/story';
 export { listedHeadline, summarize } from './view/summary';
 export { viewFor } from './view/viewFor';
 export type { Game };
@@ -21,5 +23,7 @@ export function resumeGame(record: GameRecord): Game {
 }
 
 export function startGame(setup: GameSetup, rulebook = RULEBOOK): Game {
-  return restore({ setup: recordDeal(setup), events: [], draft: EMPTY_DRAFT }, rulebook);
+  const game = restore({ setup: recordDeal(setup), events: [], draft: EMPTY_DRAFT }, rulebook);
+  if (setup.mode !== 'rollCall') return game;
+  return { ...game, setup: { foundAwake: cardsFoundAwake(game), ...game.setup } };
 }

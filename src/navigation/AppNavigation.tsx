@@ -1,5 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { DarkTheme, NavigationContainer } from '@react-navigation/native';
+import { DarkTheme, NavigationContainer, type InitialState } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ComponentType, ReactElement } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -34,11 +34,14 @@ function TabStack({ route }: { route: { name: TabName } }): ReactElement {
   );
 }
 
+function overGameHome(name: string): InitialState {
+  return { routes: [{ name: 'GameTab', state: { index: 1, routes: [{ name: 'GameHome' }, { name }] } }] };
+}
+
 const FIRST_STATES = {
   decks: undefined,
-  board: {
-    routes: [{ name: 'GameTab', state: { index: 1, routes: [{ name: 'GameHome' }, { name: 'Board' }] } }],
-  },
+  board: overGameHome('Board'),
+  walk: overGameHome('Arrange'),
   settings: { routes: [{ name: 'SettingsTab' }] },
 };
 

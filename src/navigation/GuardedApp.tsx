@@ -7,9 +7,11 @@ import { startTimeFormat } from '../screens/games/startTime';
 import { CrashScreen } from '../screens/recovery/CrashScreen';
 import { onAppStateChange, useErasures } from '../stores/lifecycle';
 import { useLiveGame } from '../stores/liveGame';
+import { useSeating } from '../stores/seating';
 import { AppNavigation, type FirstScreen } from './AppNavigation';
 
 const inGame = (): boolean => useLiveGame.getState().game !== null;
+const isWalking = (): boolean => typeof useSeating.getState().seating?.walkAt === 'number';
 
 function useAppState(): void {
   useEffect(() => {
@@ -39,6 +41,7 @@ export function GuardedApp(): ReactElement {
 function Screens({ erased }: { erased: boolean }): ReactElement {
   const [first, setFirst] = useState<FirstScreen>(() => {
     if (erased) return 'settings';
+    if (isWalking()) return 'walk';
     return inGame() ? 'board' : 'decks';
   });
   return (

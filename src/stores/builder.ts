@@ -17,7 +17,7 @@ import { cleanText } from '../engine/names';
 import { seededRandom } from '../engine/random';
 import { newSeed } from '../services/entropy';
 import { DEFAULT_SETTINGS } from '../services/storage/settings';
-import { ownedCollection } from './collection';
+import { deckCollection } from './collection';
 import { useDecks, type DeckFields } from './decks';
 import { useSettings } from './settings';
 
@@ -117,7 +117,7 @@ export const useBuilder = create<BuilderStore>((set, get) => ({
 
   generate() {
     const { draft, seen, change } = get();
-    const collection = ownedCollection();
+    const collection = deckCollection();
     const request = requestOf(draft, useSettings.getState().wildCards, collection);
     const answer = generateDeck(request, collection, seededRandom(newSeed()), seen);
     if ('error' in answer) return answer;
@@ -128,7 +128,7 @@ export const useBuilder = create<BuilderStore>((set, get) => ({
   },
 
   chooseStarter({ roleIds, unpinned }) {
-    const balance = deckBalance(roleIds, ownedCollection().index);
+    const balance = deckBalance(roleIds, deckCollection().index);
     const targetBalance = Math.max(-MAX_TARGET, Math.min(MAX_TARGET, balance));
     get().change({ ...STARTER_STYLE, playerCount: roleIds.length, targetBalance });
     get().setCards(roleIds, unpinned);
@@ -141,7 +141,7 @@ export const useBuilder = create<BuilderStore>((set, get) => ({
     const takenNames = decks.filter(({ id }) => id !== deckId).map((deck) => deck.name);
     const problem = deckNameProblem(name, takenNames);
     if (problem) return problem;
-    const balance = deckBalance(draft.roleIds, ownedCollection().index);
+    const balance = deckBalance(draft.roleIds, deckCollection().index);
     const fields = { ...draft, name: cleanText(name), requiredRoleIds: pinsHeld(draft), balance };
     const deck = save(fields, deckId ?? undefined);
     set({ draft: deck, deckId: deck.id, progress: 'saved' });

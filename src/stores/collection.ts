@@ -1,6 +1,6 @@
 import { shallow } from 'zustand/shallow';
 import { offeredRoles } from '../engine/catalog';
-import type { Collection } from '../engine/deck';
+import { withoutBox, type Collection } from '../engine/deck/collection';
 import { useBox } from './box';
 import { useCustomRoles, type CustomRoles } from './customRoles';
 import { useSettings } from './settings';
@@ -30,4 +30,14 @@ export function useCollection(): Collection {
   const ownedSetIds = useSettings((settings) => settings.ownedSetIds);
   const box = useBox((store) => store.box);
   return collectionOf(ownedSetIds, box, useCustomRoles());
+}
+
+/** The cards that decks are built from. */
+export function deckCollection(): Collection {
+  return useSettings.getState().noCards ? withoutBox(ownedCollection()) : ownedCollection();
+}
+
+export function useDeckCollection(): Collection {
+  const owned = useCollection();
+  return useSettings((settings) => settings.noCards) ? withoutBox(owned) : owned;
 }

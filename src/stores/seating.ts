@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { create } from 'zustand';
 import type { Collection } from '../engine/deck';
 import type { SeatSetup } from '../engine/game/record';
-import { completeDeck, withOwnRoles } from '../engine/seating/ownDeck';
+import { collectionFor, completeDeck } from '../engine/seating/ownDeck';
 import { patchSeat, photoIdsOf } from '../engine/seating/seats';
 import type { Seating } from '../engine/seating/types';
 import { dropUnusedPhotos, saveChange } from '../services/storage/saveQueue';
@@ -21,6 +21,8 @@ interface SeatingStore {
   updateSeat: (seat: number, patch: Partial<SeatSetup>) => void;
   /** Null removes the face. */
   setFace: (seat: number, jpegBase64: string | null) => void;
+  /** Null ends the walk round the table. */
+  walkTo: (seat: number | null) => void;
   discard: () => void;
 }
 
@@ -53,16 +55,23 @@ export const useSeating = create<SeatingStore>((set, get) => ({
     if (!get().seating?.seats[seat]) dropUnusedPhotos();
   },
 
+  walkTo: (walkAt) => get().change((seating) => ({ ...seating, walkAt })),
+
   discard: () => get().replace(null),
 }));
 
 /** The moderator's cards as the set-up sees them, with its own copies of custom roles. */
 export function setUpCollection(): Collection {
-  return withOwnRoles(ownedCollection(), useSeating.getState().seating?.customRoles ?? []);
+  const { seating } = useSeating.getState();
+  return seating ? collectionFor(seating, ownedCollection()) : ownedCollection();
 }
 
 export function useSetUpCollection(): Collection {
   const collection = useCollection();
-  const copies = useSeating((store) => store.seating?.customRoles);
-  return useMemo(() => withOwnRoles(collection, copies ?? []), [collection, copies]);
+  const mode = useSeating((store) => store.seating?.mode);
+  const customRoles = useSeating((store) => store.seating?.customRoles);
+  return useMemo(
+    () => (mode && customRoles ? collectionFor({ mode, customRoles }, collection) : collection),
+    [collection, mode, customRoles],
+  );
 }

@@ -3,12 +3,13 @@ import type { Deck } from '../data/types';
 import type { Game } from '../engine';
 import { deckBalance } from '../engine/deck';
 import type { Phrase } from '../engine/messages/phrase';
-import { beginProblem, deckFollowing, setupOf } from '../engine/seating/begin';
+import { deckFollowing, isReady, setupOf } from '../engine/seating/begin';
 import { proposeChange, type SetUpChange } from '../engine/seating/changes';
 import { newSeating } from '../engine/seating/deal';
 import { rematchOf } from '../engine/seating/rematch';
 import type { Seating } from '../engine/seating/types';
 import { newId, newSeed } from '../services/entropy';
+import { hideSecrets } from './board';
 import { ownedCollection } from './collection';
 import { useCustomRoles } from './customRoles';
 import { useDecks } from './decks';
@@ -59,7 +60,7 @@ export function savedDeckUpdate(seating: Seating): Deck | null {
 /** Turns the set-up into the game on the board, and tells whether it was ready. */
 export function beginGame({ updateSavedDeck }: { updateSavedDeck: boolean }): boolean {
   const { seating, replace } = useSeating.getState();
-  if (!seating || beginProblem(seating)) return false;
+  if (!seating || !isReady(seating)) return false;
   const deck = updateSavedDeck && savedDeckUpdate(seating);
   if (deck) {
     const balance = deckBalance(deck.roleIds, useCustomRoles.getState().index);
@@ -69,6 +70,8 @@ export function beginGame({ updateSavedDeck }: { updateSavedDeck: boolean }): bo
   useLiveGame
     .getState()
     .begin(setupOf(seating, { id: newId(), seed: newSeed(), startedAt: new Date().toISOString(), rules }));
+  // The phone has just been facing the players.
+  if (seating.mode === 'noCards') hideSecrets(true);
   replace(null, { isDelete: false });
   return true;
 }

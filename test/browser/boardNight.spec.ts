@@ -106,7 +106,7 @@ test('an undone guard protects nobody, and only the guard that stood bars the ne
 
 test('a roll call puts the Hunter and the Lycan on record before the Seer checks', async ({ page }) => {
   const board = new Board(page);
-  const holders: Record<string, string> = { Hunter: 'Gus', Lycan: 'Fay', Seer: 'Ed', Werewolf: 'Di' };
+  const holders: Record<string, string> = { Hunter: 'Gus', Lycan: 'Fay', Werewolves: 'Di' };
   await startGameWith(page, {
     ...SEVEN,
     roles: SEVEN_ROLES.with(2, 'hunter').with(3, 'lycan'),
@@ -114,10 +114,12 @@ test('a roll call puts the Hunter and the Lycan on record before the Seer checks
   });
   await board.skipOpening();
   await expect(board.tile('Ada')).toHaveAccessibleName('Ada, seat 1');
-  for (let call = 0; call < 4; call++) await board.pick(holders[(await board.title.textContent())!]!);
+  for (let call = 0; call < 3; call++) await board.pick(holders[(await board.title.textContent())!]!);
   await expect(board.tile('Gus')).toHaveAccessibleName(/Hunter/);
-  await expect(board.tile('Ada')).toHaveAccessibleName(/Villager/);
   await board.pick('Ada');
+  await expect(board.secrets).toContainText('Tap the player who wakes with the Seer card.');
+  await board.pick('Ed');
+  await expect(board.tile('Ada')).toHaveAccessibleName(/Villager/);
   await board.tile('Fay').click();
   await expect(board.step.getByRole('status')).toContainText('Thumbs up');
 });

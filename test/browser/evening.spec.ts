@@ -48,13 +48,12 @@ test('Three games in a row', async ({ page }) => {
     await press('Begin');
     await board.skipOpening();
     await expect(board.tile('Gus')).toHaveAccessibleName('Gus, seat 7');
-    const tapped: Record<string, string> = { Werewolf: 'Gus', Seer: 'Ada' };
-    for (let call = 0; call < 2; call++) await board.pick(tapped[(await board.title.textContent())!]);
+    // The wolf, their victim, and the Seer.
+    for (const name of ['Gus', 'Ada', 'Ada']) await board.pick(name);
 
     await board.openPlayer('Ada');
     await press('Swap roles', /^Ben, seat 2/, 'Swap roles');
     await expect(board.tile('Ada')).toHaveAccessibleName(/^Ada, seat 1, Villager/);
-    await board.pick('Ada');
     await expect(board.secrets).toContainText('Ben wakes');
     for (const [day, hanged, eaten] of [
       [1, 'Ben', 'Cy'],

@@ -1,5 +1,6 @@
-import type { RoleIndex } from '../../data/catalog';
+import { ROLES, type RoleIndex } from '../../data/catalog';
 import type { Role } from '../../data/types';
+import { memoized } from '../memo';
 import { phrase, type Phrase } from '../messages/phrase';
 import { countCards } from './cards';
 
@@ -18,6 +19,19 @@ export interface Collection {
   /** The roles of the owned sets, and the moderator's own. */
   offered: readonly Role[];
   box: Box;
+}
+
+const boxless = new WeakMap<Collection, Collection>();
+
+/** For a game with no cards: every role, as often as its rules allow. Those that are never wanted stay so. */
+export function withoutBox(collection: Collection): Collection {
+  return memoized(boxless, collection, () => ({
+    index: collection.index,
+    offered: [...ROLES, ...collection.offered.filter((role) => role.custom)],
+    box: Object.fromEntries(
+      Object.entries(collection.box).map(([id, limit]) => [id, limit && { ...limit, owned: null }]),
+    ),
+  }));
 }
 
 /** Best first. An unwanted card is owned, and joins a deck only when the moderator asks for it. */

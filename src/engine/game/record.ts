@@ -27,7 +27,16 @@ export const DEFAULT_HOUSE_RULES: HouseRules = {
   witchSeesVictim: true,
 };
 
-export type DealMode = 'quick' | 'scan' | 'rollCall';
+export const DEAL_MODES = ['quick', 'noCards', 'scan', 'rollCall'] as const;
+export type DealMode = (typeof DEAL_MODES)[number];
+
+/** The time that the table has, from the start of the game, and the clocks that take the place of the settings'. */
+export interface TimePlan {
+  minutes: number;
+  dayMs: number;
+  nightMs: number;
+  defenseMs: number;
+}
 export type Phase = 'setup' | 'night' | 'dawn' | 'day' | 'over';
 
 /** Players are numbered from 0 as they enter a game. The number says nothing of where they sit now. */
@@ -59,6 +68,10 @@ export interface GameSetup {
   seats: SeatSetup[];
   seed: number;
   startedAt: string;
+  /** The one part that can be replaced during the game, as no rule reads it. */
+  plan?: TimePlan;
+  /** The cards that a roll call finds at their own first calls, as `startGame` works out. It asks hands of the rest. */
+  foundAwake?: string[];
 }
 
 export interface RecordedSetup extends GameSetup {

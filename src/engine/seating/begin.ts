@@ -6,6 +6,7 @@ import { phrase, type Phrase } from '../messages/phrase';
 import { cleanText, nameKey, nameProblem, seatName } from '../names';
 import { pinsIn, sameCards, spareCardOf } from './ownDeck';
 import type { Seating } from './types';
+import { unseenSeats } from './walk';
 
 /** What is wrong with each seat's name, or null. Of two that clash, the one typed last is at fault. */
 export function nameProblems(
@@ -26,7 +27,7 @@ export function nameProblems(
   return problems;
 }
 
-/** Why the game can't begin yet, or null. */
+/** What the moderator must put right before the cards are shown or the game begins, or null. */
 export function beginProblem({ roleIds, customRoles, mode, seats }: Seating): Phrase | null {
   const count = mode === 'rollCall' ? 0 : seats.filter((seat) => seat.roleId === null).length;
   if (count > 0) return phrase('seating.needCards', { count });
@@ -35,6 +36,10 @@ export function beginProblem({ roleIds, customRoles, mode, seats }: Seating): Ph
     startProblem(roleIds, indexRoles(customRoles)) ??
     (seat > 0 ? phrase('seating.checkName', { seat }) : null)
   );
+}
+
+export function isReady(seating: Seating): boolean {
+  return beginProblem(seating) === null && unseenSeats(seating).length === 0;
 }
 
 /** The saved deck with the set-up's cards. Null when they are the same, or the set-up began with other cards. */
@@ -49,9 +54,10 @@ export function setupOf(
   seating: Seating,
   start: Pick<GameSetup, 'id' | 'seed' | 'startedAt' | 'rules'>,
 ): GameSetup {
-  const { deckId, deckName, mode, roleIds } = seating;
+  const { deckId, deckName, mode, roleIds, timing } = seating;
   return {
     ...start,
+    ...(timing && { plan: timing.plan, rules: { ...start.rules, doubleUntil: timing.doubleUntil } }),
     deckId,
     deckName,
     mode,
@@ -65,8 +71,4 @@ export function setupOf(
       cardCode,
     })),
   };
-}
-
-export function typedNames(seats: readonly SeatSetup[]): string[] {
-  return seats.flatMap((seat) => cleanText(seat.name) || []);
 }

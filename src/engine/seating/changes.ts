@@ -4,12 +4,12 @@ import { rolesOf, without, type Collection } from '../deck';
 import type { DealMode } from '../game/record';
 import { phrase, type Phrase } from '../messages/phrase';
 import { seatName } from '../names';
-import { finishDeal, inMode, newSeating, redeal } from './deal';
-import { completeDeck, pinsIn, sameCards, spareCardOf, withoutSpareCard, withOwnRoles } from './ownDeck';
+import { finishDeal, inMode, isDealtByApp, newSeating, redeal } from './deal';
+import { collectionFor, completeDeck, pinsIn, sameCards, spareCardOf, withoutSpareCard } from './ownDeck';
 import { placeNames, type Placing } from './placing';
 import { firstDeckFor, grownDeck, shrunkDeck, withCards } from './players';
-import { closeSeat, heldCards, isTaken } from './seats';
-import { EMPTY_SEAT, type DealtDeck, type Seating } from './types';
+import { closeSeat, heldCards, isTaken, patchSeat } from './seats';
+import { EMPTY_SEAT, NO_CARD, type DealtDeck, type Seating } from './types';
 
 export type SetUpChange =
   | { type: 'add'; names: readonly string[] }
@@ -18,6 +18,7 @@ export type SetUpChange =
   | { type: 'drop'; seat: number; roleId?: string }
   | { type: 'switch'; mode: DealMode }
   | { type: 'shuffle' }
+  | { type: 'swap'; seat: number; other: number }
   | { type: 'rebalance' }
   | { type: 'start'; deck: DealtDeck; mode: DealMode }
   | { type: 'playAgain'; rematch: Seating };
@@ -35,6 +36,8 @@ interface Outcome {
   result: Seating;
   /** The game could not start without the card of a player who leaves. */
   cardMustStay?: boolean;
+  /** What else the moderator would have to put right at the table. */
+  warning?: Phrase | false;
 }
 
 function add(seating: Seating, names: readonly string[], collection: Collection, seed: number): Outcome {
@@ -63,16 +66,40 @@ function drop(
 function switchMode(seating: Seating, mode: DealMode, seed: number): Outcome {
   const asked = inMode(seating, mode);
   const result = finishDeal(asked, seed);
-  // Scanned cards are in the players' hands, so Quick Play can give out others only by dealing again.
+  // Scanned cards are in the players' hands, so the app can give out others only by dealing again.
   const scanned = inMode(seating, 'scan');
-  if (mode === 'quick' && cardChangesHands(scanned, result))
+  if (isDealtByApp(mode) && cardChangesHands(scanned, result))
     return { asked: scanned, result: redeal(asked, seed) };
-  return { asked, result };
+  const leavesWalk =
+    seating.mode === 'noCards' && mode !== 'noCards' && seating.seats.some(({ seen }) => seen);
+  return { asked, result, warning: leavesWalk && phrase('seating.cardsSeen') };
+}
+
+function shuffle(seating: Seating, seed: number): Outcome {
+  if (seating.mode !== 'noCards') return { asked: shownDeal(seating), result: redeal(seating, seed) };
+  const asked = { ...seating, seats: seating.seats.map(({ seen, ...seat }) => ({ ...seat, ...NO_CARD })) };
+  const anySeen = seating.seats.some(({ seen }) => seen);
+  return { asked, result: finishDeal(asked, seed), warning: anySeen && phrase('seating.showAgain') };
+}
+
+function swap(seating: Seating, seat: number, other: number): Outcome {
+  const [first, second] = [seating.seats[seat], seating.seats[other]];
+  if (!first || !second || first.roleId === second.roleId || !isDealtByApp(seating.mode))
+    return { asked: seating, result: seating };
+  const onPhone = seating.mode === 'noCards';
+  const give = (table: Seating, to: number, roleId: string | null): Seating =>
+    patchSeat(table, to, { roleId, ...(onPhone && { seen: false }) });
+  const result = give(give(seating, seat, second.roleId), other, first.roleId);
+  const names = { name: seatName(first.name, seat), other: seatName(second.name, other) };
+  const warning = onPhone
+    ? (first.seen || second.seen) && phrase('seating.swapSeen', names)
+    : phrase('seating.swapDealt', names);
+  return { asked: result, result, warning };
 }
 
 /** The table in a way to deal that has shown its cards, if any has. */
 function shownDeal(seating: Seating): Seating {
-  const deals = [seating, inMode(seating, 'scan'), inMode(seating, 'quick')];
+  const deals = [seating, inMode(seating, 'scan'), inMode(seating, 'quick'), inMode(seating, 'noCards')];
   return deals.find(({ seats }) => heldCards(seats).length > 0) ?? seating;
 }
 
@@ -102,7 +129,9 @@ function outcomeOf(seating: Seating, change: SetUpChange, collection: Collection
     case 'switch':
       return switchMode(seating, change.mode, seed);
     case 'shuffle':
-      return { asked: shownDeal(seating), result: redeal(seating, seed) };
+      return shuffle(seating, seed);
+    case 'swap':
+      return swap(seating, change.seat, change.other);
     case 'rebalance': {
       const roleIds = firstDeckFor(seating.seats.length, seating, collection);
       return { asked: shownDeal(seating), result: redeal(withCards(seating, roleIds), seed) };
@@ -118,7 +147,7 @@ function cardChangesHands(before: Seating, after: Seating): boolean {
   return before.seats.some(({ roleId }, seat) => roleId !== null && roleId !== after.seats[seat]?.roleId);
 }
 
-function consequencesOf({ asked, result, cardMustStay }: Outcome, { index }: Collection): Phrase[] {
+function consequencesOf({ asked, result, cardMustStay, warning }: Outcome, { index }: Collection): Phrase[] {
   const names = asked.seats.flatMap((player, seat) => {
     const stays = result.seats.some(
       ({ name, photoId }) => name === player.name && photoId === player.photoId,
@@ -131,7 +160,9 @@ function consequencesOf({ asked, result, cardMustStay }: Outcome, { index }: Col
     names.length > 0 && phrase('seating.playersLeave', { names, count: names.length }),
     roles.length > 0 && phrase('seating.pinsLeave', { roles, count: roles.length }),
     cardMustStay && phrase('seating.cardMustStay'),
-    (cardMustStay || cardChangesHands(asked, result)) && phrase('seating.dealAgain'),
+    (cardMustStay || cardChangesHands(asked, result)) &&
+      phrase(asked.mode === 'noCards' ? 'seating.showAgain' : 'seating.dealAgain'),
+    warning,
     oldSpare && spare && oldSpare !== spare && phrase('seating.spareChanges'),
   ].flatMap((consequence) => consequence || []);
 }
@@ -143,7 +174,7 @@ export function proposeChange(
   collection: Collection,
   seed: number,
 ): Proposal {
-  const own = withoutSpareCard(withOwnRoles(collection, seating.customRoles), seating);
+  const own = withoutSpareCard(collectionFor(seating, collection), seating);
   const outcome = outcomeOf(seating, change, own, seed);
   const result = completeDeck(outcome.result, collection);
   return { seating: result, consequences: consequencesOf({ ...outcome, result }, own) };

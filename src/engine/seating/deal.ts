@@ -4,26 +4,31 @@ import { seededRandom, shuffled } from '../random';
 import { NO_SCAN_PROGRESS } from '../scan/progress';
 import { pinsIn } from './ownDeck';
 import { heldCards } from './seats';
-import { EMPTY_SEAT, NO_CARD, type DealtDeck, type Seating } from './types';
+import { EMPTY_SEAT, NO_CARD, type DealtDeck, type Seating, type SetUpSeat } from './types';
 
-function withoutCards({ name, photoId }: SeatSetup): SeatSetup {
-  return { name, photoId, ...NO_CARD };
+/** Whether the app says who gets which card, and doesn't learn it. */
+export function isDealtByApp(mode: DealMode): boolean {
+  return mode === 'quick' || mode === 'noCards';
 }
 
-/** Takes back every card, in every way to deal. Quick Play then gives each seat one from a fresh shuffle. */
+function withoutCards({ otherDeals, seen, ...player }: SetUpSeat): SeatSetup {
+  return { ...player, ...NO_CARD };
+}
+
+/** Takes back every card, in every way to deal. Where the app deals, it shuffles afresh. */
 export function redeal(seating: Seating, seed: number): Seating {
   const scan = { ...NO_SCAN_PROGRESS, returning: seating.scan.returning };
   return finishDeal({ ...seating, seats: seating.seats.map(withoutCards), scan }, seed);
 }
 
 /**
- * Everyone keeps their card, and Quick Play gives out the rest. When the deck lacks a card that somebody holds,
+ * Everyone keeps their card, and where the app deals it gives out the rest. When the deck lacks a card that somebody holds,
  * all are dealt again: handing one player another card would tell the table what it is.
  */
 export function finishDeal(seating: Seating, seed: number): Seating {
   const held = heldCards(seating.seats);
   if (without(held, seating.roleIds).length > 0) return redeal(seating, seed);
-  if (seating.mode !== 'quick') return seating;
+  if (!isDealtByApp(seating.mode)) return seating;
   const stack = shuffled(without(seating.roleIds, held), seededRandom(seed));
   const seats = seating.seats.map((seat) =>
     seat.roleId === null ? { ...seat, roleId: stack.shift() ?? null } : seat,
@@ -40,7 +45,7 @@ export function inMode(seating: Seating, mode: DealMode): Seating {
     };
     return { ...seat, ...card, otherDeals };
   });
-  return { ...seating, mode, seats };
+  return { ...seating, mode, seats, walkAt: null };
 }
 
 /** Seats as many of `players` as the deck has cards for. */
@@ -64,6 +69,8 @@ export function newSeating(
     rematch: false,
     pulled: [],
     scan: NO_SCAN_PROGRESS,
+    walkAt: null,
+    timing: null,
   };
   return redeal(seating, seed);
 }

@@ -3,7 +3,7 @@ import { indexRoles, roleOf, ROLES } from '../../data/catalog';
 import type { Role } from '../../data/types';
 import { drawSpareCard } from '../briefing';
 import { copiesIn, countCards, rolesOf, without, type Collection } from '../deck';
-import { copiesOwned, copiesToSuggest } from '../deck/collection';
+import { copiesOwned, copiesToSuggest, withoutBox } from '../deck/collection';
 import { phrase, type Phrase } from '../messages/phrase';
 import { seededRandom } from '../random';
 import type { Seating } from './types';
@@ -23,8 +23,12 @@ export function pinsIn({ requiredRoleIds, roleIds }: Pick<Seating, 'requiredRole
   return without(requiredRoleIds, without(requiredRoleIds, roleIds));
 }
 
-/** The moderator's cards, with a set-up's copies in the place of custom roles that may have changed since. */
-export function withOwnRoles(collection: Collection, copies: readonly Role[]): Collection {
+/** The cards that a set-up can draw on, with its copies in the place of custom roles that may have changed since. */
+export function collectionFor(
+  { mode, customRoles: copies }: Pick<Seating, 'mode' | 'customRoles'>,
+  owned: Collection,
+): Collection {
+  const collection = mode === 'noCards' ? withoutBox(owned) : owned;
   if (copies.length === 0) return collection;
   const index = new Map([...collection.index, ...copies.map((role) => [role.id, role] as const)]);
   return { ...collection, index, offered: collection.offered.map(({ id }) => roleOf(index, id)) };
@@ -61,7 +65,7 @@ function spareRoleIdOf(
 
 /** Copies in any custom role that is new to the set-up, and draws a spare card if it needs one and has none. */
 export function completeDeck(seating: Seating, collection: Collection): Seating {
-  const own = withOwnRoles(collection, seating.customRoles);
+  const own = collectionFor(seating, collection);
   const named = new Set([...seating.roleIds, ...seating.firstRoleIds]);
   const uncopied = rolesOf([...named], own.index).filter(
     (role) => role.custom && !seating.customRoles.includes(role),

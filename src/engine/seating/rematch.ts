@@ -5,7 +5,7 @@ import type { SeatSetup } from '../game/record';
 import { playerIn, type Player } from '../game/state';
 import { seatName } from '../names';
 import { newSeating, redeal } from './deal';
-import { withOwnRoles } from './ownDeck';
+import { collectionFor } from './ownDeck';
 import { firstDeckFor } from './players';
 import { EMPTY_SEAT, type Seating } from './types';
 
@@ -51,7 +51,7 @@ export function rematchOf(
   const seats = full.seats.filter((_, at) => everyone || players[at]?.life !== 'left');
   const scan = { ...full.scan, returning: [...seats.keys()] };
   while (seats.length < MIN_PLAYERS) seats.push(EMPTY_SEAT);
-  const own = withOwnRoles(collection, full.customRoles);
+  const own = collectionFor(full, collection);
   const roleIds = seats.length === full.seats.length ? full.roleIds : firstDeckFor(seats.length, full, own);
   return redeal({ ...full, seats, roleIds, scan }, seed);
 }

@@ -1,6 +1,6 @@
 import type { SeatSetup } from '../game/record';
 import { withoutSeat, withSeatMoved } from '../scan/progress';
-import { EMPTY_SEAT, type Seating } from './types';
+import { EMPTY_SEAT, type Seating, type SetUpSeat } from './types';
 
 /** Somebody has been named or photographed for this seat. */
 export function isTaken(seat: SeatSetup): boolean {
@@ -11,7 +11,7 @@ export function isEmptySeat(seat: SeatSetup): boolean {
   return !isTaken(seat) && seat.roleId === null;
 }
 
-export function patchSeat(seating: Seating, seat: number, patch: Partial<SeatSetup>): Seating {
+export function patchSeat(seating: Seating, seat: number, patch: Partial<SetUpSeat>): Seating {
   return { ...seating, seats: seating.seats.map((old, at) => (at === seat ? { ...old, ...patch } : old)) };
 }
 

@@ -1,5 +1,5 @@
 import type { Role } from '../../data/types';
-import type { DealMode, SeatSetup } from '../game/record';
+import type { DealMode, SeatSetup, TimePlan } from '../game/record';
 import type { ScanProgress } from '../scan/progress';
 
 export interface DealtDeck {
@@ -16,6 +16,8 @@ export type HeldCard = Pick<SeatSetup, 'roleId' | 'cardCode'>;
 export interface SetUpSeat extends SeatSetup {
   /** The card that this player had in each other way to deal, for when the moderator switches back. */
   otherDeals?: Partial<Record<DealMode, HeldCard>>;
+  /** This player has been shown the card that they hold with no cards. */
+  seen?: boolean;
 }
 
 /** A game being set up, with its own copy of its deck, pins and custom roles. It has one seat for each card. */
@@ -34,6 +36,10 @@ export interface Seating extends Required<DealtDeck> {
   /** The roles ticked off the pull list. */
   pulled: string[];
   scan: ScanProgress;
+  /** The seat that the moderator stands at, while they walk round to show the cards. */
+  walkAt: number | null;
+  /** The clocks and pace that fit the time that the table has, and for how many they were worked out. */
+  timing: { plan: TimePlan; doubleUntil: number | null; players: number } | null;
 }
 
 export const NO_CARD: HeldCard = { roleId: null, cardCode: null };

@@ -3,6 +3,7 @@ import {
   eachClock,
   newTimer,
   pauseClock,
+  PRESETS,
   refitClocks,
   resetClock,
   startClock,
@@ -21,6 +22,13 @@ function samePhase(a: GameMoment | null, b: GameMoment | null): boolean {
 /** Nothing between the two moments starts, stops or resets a clock. */
 function sameStretch(a: GameMoment | null, b: GameMoment | null): boolean {
   return samePhase(a, b) && a?.floor === b?.floor && a?.eliminations === b?.eliminations;
+}
+
+function sameLengths(a: GameMoment, b: GameMoment): boolean {
+  return (
+    a.dayLimitMs === b.dayLimitMs &&
+    PRESETS.every((preset) => a.lengths?.[`${preset}Ms`] === b.lengths?.[`${preset}Ms`])
+  );
 }
 
 function followFloor(
@@ -47,7 +55,7 @@ function moveTo(timer: Timer, moment: GameMoment | null, conditions: Conditions)
   const last = timer.moment;
   if (!last || !moment || !samePhase(last, moment)) return newTimer(moment, conditions.settings);
   const moved = { ...timer, moment };
-  const fitted = last.dayLimitMs === moment.dayLimitMs ? moved : refitClocks(moved, conditions);
+  const fitted = sameLengths(last, moment) ? moved : refitClocks(moved, conditions);
   return sameStretch(last, moment) ? fitted : followFloor(fitted, last, moment, conditions);
 }
 

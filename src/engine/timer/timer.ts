@@ -30,6 +30,8 @@ export interface GameMoment {
   floor: 'open' | 'defense' | 'closed' | null;
   eliminations: number;
   dayLimitMs: number | null;
+  /** The game's own, in place of the settings'. */
+  lengths?: Partial<TimerSettings>;
 }
 
 export interface TimerSnapshot {
@@ -67,7 +69,8 @@ export function nightLengthMs(calls: number, { nightMs }: Pick<TimerSettings, 'n
   return Math.max(nightMs, calls * SHORTEST_CALL_MS);
 }
 
-function wound(preset: Preset, moment: GameMoment | null, settings: TimerSettings): Clock {
+function wound(preset: Preset, moment: GameMoment | null, usual: TimerSettings): Clock {
+  const settings = { ...usual, ...moment?.lengths };
   if (preset !== 'day' || !moment) return freshClock(settings[`${preset}Ms`]);
   return freshClock(Math.min(dayLengthMs(moment.round, settings), moment.dayLimitMs ?? Infinity));
 }

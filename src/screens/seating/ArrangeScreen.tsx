@@ -1,25 +1,31 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
-import { EmptyState, IconButton, Screen, Text } from '../../components/kit';
+import { EmptyState, Pill, Screen, Text } from '../../components/kit';
 import { useShownRole } from '../../components/roles/shownRole';
+import { isDealtByApp } from '../../engine/seating/deal';
 import type { Seating } from '../../engine/seating/types';
 import { services } from '../../services';
 import { t } from '../../services/words';
 import { useSeating } from '../../stores/seating';
 import { colors, GUTTER, space } from '../../theme';
 import { BeginBar } from './BeginBar';
+import { endSwap, useCardSwap } from './cardSwap';
+import { CardTools } from './CardTools';
 import { DEALS, tableCaption } from './deals';
 import { DealSwitch } from './DealSwitch';
 import { DeckNotices } from './DeckNotices';
+import { discardSetUp } from './discardSetUp';
 import { LastPlayersButton } from './LastPlayersButton';
 import { NameSuggestions } from './NameSuggestions';
 import { PlayersSheet } from './PlayersSheet';
-import { PullListSheet } from './PullListSheet';
 import { SeatList } from './SeatList';
-import { SetUpActions } from './SetUpActions';
 import { SpareCardNote } from './SpareCardNote';
+import { SwapBar } from './SwapBar';
+import { useGameTab } from './useGameTab';
 import { useNameEntry } from './useNameEntry';
+import { Walk } from './Walk';
 
 /** Room above the keyboard for the field's error, or for the next seat. */
 const KEYBOARD_CLEARANCE = 76;
@@ -28,8 +34,15 @@ function Table({ seating }: { seating: Seating }): ReactElement {
   // A role's sheet may be held up to its player, so the deal must not show around it.
   const roleShown = useShownRole(({ role }) => role !== null);
   const entry = useNameEntry();
-  const stacked = seating.mode === 'quick';
-  useEffect(() => (stacked ? services().display.hideFromAppSwitcher() : undefined), [stacked]);
+  const show = useGameTab();
+  const { mode } = seating;
+  useEffect(() => (isDealtByApp(mode) ? services().display.hideFromAppSwitcher() : undefined), [mode]);
+  useEffect(() => endSwap, [mode]);
+  useFocusEffect(useCallback(() => endSwap, []));
+
+  async function discard(): Promise<void> {
+    if (await discardSetUp()) show();
+  }
 
   return (
     <KeyboardAwareScrollView
@@ -43,8 +56,9 @@ function Table({ seating }: { seating: Seating }): ReactElement {
       <View style={styles.block}>
         <DealSwitch />
         <Text variant="caption" color={colors.soft} center>
-          {t(stacked ? 'seating.quickSteps' : 'seating.rollCallSteps')}
+          {t(mode === 'scan' ? 'seating.scanHint' : `seating.${mode}Steps`)}
         </Text>
+        <CardTools mode={mode} />
         <DeckNotices />
         <LastPlayersButton />
       </View>
@@ -52,18 +66,30 @@ function Table({ seating }: { seating: Seating }): ReactElement {
         <NameSuggestions seats={seating.seats} entry={entry} />
       </View>
       <View style={styles.block}>
-        <SeatList seats={seating.seats} entry={entry} />
+        <SeatList seating={seating} entry={entry} />
         <SpareCardNote />
-        <SetUpActions canShuffle={stacked} />
+        <Pill
+          icon="trash-can-outline"
+          label={t('seating.discardSetUp')}
+          onPress={discard}
+          style={styles.discard}
+        />
       </View>
     </KeyboardAwareScrollView>
   );
 }
 
-/** Quick Play and the roll call. All of it is saved as it is entered, so leaving loses nothing. */
+/** Every way to deal but scanning. All of it is saved as it is entered, so leaving loses nothing. */
 export function ArrangeScreen(): ReactElement {
   const seating = useSeating((store) => store.seating);
-  const [sheet, setSheet] = useState<'pullList' | 'players' | null>(null);
+  const swapping = useCardSwap((swap) => swap.open);
+  const [editingPlayers, setEditingPlayers] = useState(false);
+
+  function editPlayers(): void {
+    // Seats may move, so nothing may point at one.
+    endSwap();
+    setEditingPlayers(true);
+  }
 
   if (!seating) {
     return (
@@ -78,31 +104,19 @@ export function ArrangeScreen(): ReactElement {
       scroll={false}
       title={t(DEALS[seating.mode].label)}
       subtitle={tableCaption(seating.deckName, seating.seats.length)}
-      actions={
-        <>
-          <IconButton
-            icon="format-list-checks"
-            label={t('seating.pullList')}
-            onPress={() => setSheet('pullList')}
-          />
-          <IconButton
-            icon="account-multiple-plus"
-            label={t('seating.players')}
-            onPress={() => setSheet('players')}
-          />
-        </>
-      }
-      footer={<BeginBar />}
+      actions={<Pill icon="account-multiple" label={t('seating.players')} onPress={editPlayers} />}
+      footer={swapping ? <SwapBar /> : <BeginBar />}
     >
       <Table seating={seating} />
-      {sheet === 'pullList' && <PullListSheet onClose={() => setSheet(null)} />}
-      {sheet === 'players' && <PlayersSheet onClose={() => setSheet(null)} />}
+      {editingPlayers && <PlayersSheet onClose={() => setEditingPlayers(false)} />}
+      {seating.walkAt !== null && <Walk seating={seating} seat={seating.walkAt} />}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
   scroller: { flex: 1, marginHorizontal: -GUTTER },
+  discard: { alignSelf: 'center' },
   unseen: { opacity: 0 },
   block: { gap: 10, paddingHorizontal: GUTTER, paddingTop: 2, paddingBottom: space.sm },
 });

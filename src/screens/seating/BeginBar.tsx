@@ -3,6 +3,7 @@ import { Button, Text } from '../../components/kit';
 import { summarize } from '../../engine';
 import { beginProblem } from '../../engine/seating/begin';
 import { spareCardOf } from '../../engine/seating/ownDeck';
+import { nextStop, unseenSeats } from '../../engine/seating/walk';
 import { t, words } from '../../services/words';
 import { useLiveGame } from '../../stores/liveGame';
 import { useSeating } from '../../stores/seating';
@@ -29,10 +30,23 @@ export function BeginBar(): ReactElement | null {
   const changedDeck = savedDeckUpdate(seating);
   // Scanning keeps roles off the screen, so the spare card may not have been seen yet.
   const needsCheck = changedDeck !== null || (seating.mode === 'scan' && spareCardOf(seating) !== null);
+  const unseen = unseenSeats(seating).length;
+  const remark =
+    (problem && words(problem)) ||
+    (setsGameAside && t('seating.gameSetAside')) ||
+    (seating.mode === 'noCards' && unseen === 0 && t('seating.walkOver'));
+  const next =
+    unseen > 0
+      ? {
+          label: t('seating.showCards'),
+          detail: t('seating.cardsToShow', { count: unseen }),
+          onPress: () => useSeating.getState().walkTo(nextStop(seating)),
+        }
+      : { label: t('seating.begin'), onPress: () => (needsCheck ? setChecking(true) : begin(false)) };
   return (
     <>
       <HouseRuleChips roleIds={seating.roleIds} />
-      {(problem !== null || setsGameAside) && (
+      {remark && (
         <Text
           variant="caption"
           color={colors.cream}
@@ -40,14 +54,10 @@ export function BeginBar(): ReactElement | null {
           aria-live="polite"
           maxFontSizeMultiplier={maxTextScale.control}
         >
-          {problem ? words(problem) : t('seating.gameSetAside')}
+          {remark}
         </Text>
       )}
-      <Button
-        label={t('seating.begin')}
-        disabled={problem !== null}
-        onPress={() => (needsCheck ? setChecking(true) : begin(false))}
-      />
+      <Button {...next} disabled={problem !== null} />
       {checking && (
         <BeginSheet deckName={changedDeck?.name} onBegin={begin} onClose={() => setChecking(false)} />
       )}

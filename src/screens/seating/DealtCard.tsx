@@ -1,29 +1,59 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { PlayingCard, RoleCard } from '../../components/cards';
 import { Tap, Text } from '../../components/kit';
-import { RoleIcon, showRole } from '../../components/roles';
+import { showRole } from '../../components/roles';
+import { EMBLEMS } from '../../data/emblems';
 import type { Role } from '../../data/types';
 import { roleName, t } from '../../services/words';
-import { space, TOUCH } from '../../theme';
+import { useSeating } from '../../stores/seating';
+import { colors, space, TOUCH } from '../../theme';
+import { chooseToSwap, useCardSwap } from './cardSwap';
 
-/** One card of the Quick Play stack. */
-export function DealtCard({ seat, role }: { seat: number; role: Role }): ReactElement {
+interface Props {
+  seat: number;
+  role: Role;
+  /** Whether its holder has been shown it on the phone. Such a card lies face down. */
+  seen: boolean | undefined;
+}
+
+const WIDTH = 38;
+
+/** One card of the deal. A tap reads about it, shows it to its holder, or chooses it for a swap. */
+export function DealtCard({ seat, role, seen }: Props): ReactElement {
+  const faceDown = useCardSwap(({ open }) => seen !== undefined && !open);
+  const chosen = useCardSwap(({ first }) => first === seat);
+  const number = seat + 1;
+  const [name, spoken] = faceDown
+    ? [
+        t(seen ? 'seating.seen' : 'seating.notSeen'),
+        t(seen ? 'seating.cardSeen' : 'seating.cardNotSeen', { number }),
+      ]
+    : [roleName(role), t('seating.dealtCard', { number, role })];
+
+  function press(): void {
+    if (useCardSwap.getState().open) void chooseToSwap(seat);
+    else if (faceDown) useSeating.getState().walkTo(seat);
+    else showRole(role);
+  }
+
   return (
-    <Tap
-      aria-label={t('seating.dealtCard', { number: seat + 1, role })}
-      onPress={() => showRole(role)}
-      style={styles.card}
-    >
-      <RoleIcon role={role} size={24} />
-      <Text variant="strong" style={styles.words}>
-        <Text variant="caption">{t('seating.cardNumber', { number: seat + 1 })}</Text>
-        {`\n${roleName(role)}`}
+    <Tap aria-label={spoken} onPress={press} style={styles.card}>
+      {faceDown ? (
+        <PlayingCard width={WIDTH} tint="back" icon={seen ? 'check-bold' : EMBLEMS.moon} />
+      ) : (
+        <RoleCard role={role} width={WIDTH} chosen={chosen} style={chosen && styles.lifted} />
+      )}
+      <Text variant="strong" color={chosen ? colors.orange : undefined} style={styles.words}>
+        <Text variant="caption">{t('seating.cardNumber', { number })}</Text>
+        {`\n${name}`}
       </Text>
     </Tap>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { minHeight: TOUCH + 3, flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  card: { minHeight: TOUCH, flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  lifted: { transform: [{ rotate: '-8deg' }, { scale: 1.08 }] },
   words: { flexShrink: 1, minWidth: 0, fontSize: 15, lineHeight: 19 },
 });

@@ -17,7 +17,9 @@ export const DeckNotices = memo(function DeckNotices(): ReactElement | null {
 
   const spare = spareCardOf(seating);
   const needed = spare ? [...roleIds, spare.card.id] : roleIds;
-  const notices = [...deckChanges(seating), ...lackingCards(needed, collection)];
+  // With no cards, a notice would only give away the role of whoever came or went.
+  const notices =
+    seating.mode === 'noCards' ? [] : [...deckChanges(seating), ...lackingCards(needed, collection)];
   return (
     <>
       <Notice tone="warning" text={notices.map(words).join('\n')} />

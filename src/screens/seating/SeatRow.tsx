@@ -22,6 +22,8 @@ interface Props {
   photoId: string | null;
   /** Missing in a roll call. */
   role: Role | undefined;
+  /** Missing unless the cards are shown on the phone. */
+  seen: boolean | undefined;
   last: boolean;
   problem: string | null;
   fields: NameFields;
@@ -35,6 +37,7 @@ export const SeatRow = memo(function SeatRow({
   name,
   photoId,
   role,
+  seen,
   last,
   problem,
   fields,
@@ -45,7 +48,7 @@ export const SeatRow = memo(function SeatRow({
       <Row wrap>
         {role ? (
           <View style={stacked ? styles.cardAbove : styles.cardBeside}>
-            <DealtCard seat={seat} role={role} />
+            <DealtCard seat={seat} role={role} seen={seen} />
           </View>
         ) : (
           <Text variant="heading" color={colors.cream} center style={styles.number}>
@@ -77,7 +80,7 @@ export const SeatRow = memo(function SeatRow({
 const styles = StyleSheet.create({
   seat: { gap: space.xs, paddingVertical: space.xs },
   ruled: { borderBottomWidth: 1, borderBottomColor: colors.line },
-  cardBeside: { width: '44%', minWidth: 132 },
+  cardBeside: { width: '46%', minWidth: 146 },
   cardAbove: { width: '100%' },
   number: { minWidth: 30 },
   field: { flex: 1 },

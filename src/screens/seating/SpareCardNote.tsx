@@ -5,8 +5,11 @@ import { spareCardOf } from '../../engine/seating/ownDeck';
 import { t } from '../../services/words';
 import { useSeating } from '../../stores/seating';
 
+/** With no cards there is nothing to set aside, and players may see the screen. */
 export function SpareCardNote(): ReactElement | null {
-  const spare = useSeating(useShallow(({ seating }) => seating && spareCardOf(seating)));
+  const spare = useSeating(
+    useShallow(({ seating }) => seating && seating.mode !== 'noCards' && spareCardOf(seating)),
+  );
   if (!spare) return null;
   return (
     <SecretCard compact>

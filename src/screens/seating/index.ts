@@ -1,5 +1,6 @@
 export { BeginBar } from './BeginBar';
-export { DEAL_MODES, DEALS, tableCaption } from './deals';
+export { DealChoices } from './DealChoices';
+export { DEALS, tableCaption } from './deals';
 export { DealSwitch } from './DealSwitch';
 export { DeckNotices } from './DeckNotices';
 export { discardSetUp } from './discardSetUp';

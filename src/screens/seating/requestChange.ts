@@ -9,6 +9,7 @@ const QUESTIONS = {
   drop: 'changeDeal',
   switch: 'switch',
   shuffle: 'shuffle',
+  swap: 'swap',
   rebalance: 'rebalance',
   start: 'replace',
   playAgain: 'replace',

@@ -1,10 +1,9 @@
 import * as v from 'valibot';
 import { CARD_SETS, MAX_PLAYERS, MIN_PLAYERS } from '../../data/catalog';
 import { json, wholeBetween } from './schemas/common';
-import { HouseRulesSchema } from './schemas/game';
+import { clockLength, HouseRulesSchema } from './schemas/game';
 
 const HOUR_MS = 3_600_000;
-const clockLength = wholeBetween(1000, 2 * HOUR_MS);
 const off = v.fallback(v.boolean(), (): boolean => false);
 const on = v.fallback(v.boolean(), (): boolean => true);
 
@@ -30,6 +29,8 @@ const SettingsSchema = v.object({
   takeFaces: on,
   boardLayout: v.fallback(v.picklist(['grid', 'ring']), 'grid'),
   wildCards: off,
+  /** Decks are built to be dealt on the phone, so the cards owned are no limit. */
+  noCards: off,
   /** The size that a new deck starts at. */
   playerCount: v.fallback(wholeBetween(MIN_PLAYERS, MAX_PLAYERS), 12),
 });

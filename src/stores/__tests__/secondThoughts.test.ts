@@ -3,9 +3,12 @@ import { rowsOf } from '../../../test/storage/nodeSql';
 import { OWL, plainRoles, sampleDeck, setupFor, SEVEN_ROLES } from '../../../test/storage/samples';
 import { liveGame, openOnSql, restartStores, takeToasts } from '../../../test/storage/storeHarness';
 import { deckBalance, without } from '../../engine/deck';
+import { DEAL_MODES } from '../../engine/game/record';
 import { seededRandom } from '../../engine/random';
 import { heldCards, moveSeat, patchSeat } from '../../engine/seating/seats';
+import { unseenSeats, withCardSeen } from '../../engine/seating/walk';
 import * as entropy from '../../services/entropy';
+import { useBoard } from '../board';
 import { useBox } from '../box';
 import { useCustomRoles } from '../customRoles';
 import { useDecks } from '../decks';
@@ -13,7 +16,6 @@ import { useLiveGame } from '../liveGame';
 import { useSeating } from '../seating';
 import { beginGame, changeSetUp, playAgainChange, savedDeckUpdate } from '../setUpChanges';
 
-const MODES = ['quick', 'scan', 'rollCall'] as const;
 const ROLES = ['werewolf', 'drunk', OWL.id, ...SEVEN_ROLES];
 
 const seating = () => useSeating.getState().seating!;
@@ -41,6 +43,8 @@ async function moderator(seed: number) {
   const past = pastRows();
 
   const shown = new Map<string, unknown>();
+  /** What each player was last shown on the phone. */
+  const believed = new Map<string, unknown>();
   let names = 0;
   let asked: string[] = [];
 
@@ -53,7 +57,10 @@ async function moderator(seed: number) {
     for (const [seat, { name }] of seating().seats.entries())
       if (name === '') useSeating.getState().updateSeat(seat, { name: `P${names++}` });
     const { mode, seats, spareRoleId, customRoles } = seating();
-    for (const { name, roleId } of seats) see(`card of ${name} by ${mode}`, roleId);
+    for (const { name, roleId, seen } of seats) {
+      see(`card of ${name} by ${mode}`, mode !== 'noCards' || seen ? roleId : null);
+      if (mode === 'noCards' && seen) expect(roleId).toBe(believed.get(name));
+    }
     see('spare card', spareRoleId);
     see('custom role', customRoles[0]);
   }
@@ -68,8 +75,14 @@ async function moderator(seed: number) {
     if (isNewGame && asked.length > 0) shown.clear();
     for (const what of shown.keys()) {
       const isCard = what.startsWith('card');
-      if (isCard ? asked.includes('seating.dealAgain') : isNewGame) shown.delete(what);
+      if (isCard ? asked.some((key) => /(deal|show)Again/.test(key)) : isNewGame) shown.delete(what);
     }
+    if (change.type === 'swap' && asked.length > 0) {
+      for (const seat of [change.seat, change.other])
+        shown.delete(`card of ${before.seats[seat].name} by ${before.mode}`);
+    }
+    if (before?.mode === 'noCards' && seating().mode !== 'noCards' && before.seats.some(({ seen }) => seen))
+      expect(asked).not.toEqual([]);
     const pinned = before?.requiredRoleIds.filter((id) => before.roleIds.includes(id)) ?? [];
     if (!isNewGame && !asked.includes('seating.pinsLeave'))
       expect(without(pinned, seating().roleIds)).toEqual([]);
@@ -77,7 +90,7 @@ async function moderator(seed: number) {
 
   const start = (cards) =>
     request(
-      { type: 'start', deck: cards, mode: any(MODES) },
+      { type: 'start', deck: cards, mode: any(DEAL_MODES) },
       cards.roleIds.length !== seating()?.firstRoleIds.length,
     );
   const anySeat = () => random(seating().seats.length);
@@ -86,6 +99,22 @@ async function moderator(seed: number) {
     const seat = seating().seats.findIndex(({ roleId }) => roleId === null);
     if (seating().mode === 'scan' && seat >= 0)
       useSeating.getState().change((it) => patchSeat(it, seat, { roleId: any(unheld()) }));
+  }
+
+  async function restart() {
+    const before = seating();
+    await restartStores();
+    expect([seating(), takeToasts()]).toEqual([before, []]);
+  }
+
+  async function walk(stops: number[]) {
+    for (const seat of seating().mode === 'noCards' ? stops : []) {
+      useSeating.getState().walkTo(seat);
+      if (random(10) === 0) await restart();
+      believed.set(seating().seats[seat].name, seating().seats[seat].roleId);
+      useSeating.getState().change(withCardSeen);
+    }
+    useSeating.getState().walkTo(null);
   }
 
   const thoughts = {
@@ -98,8 +127,10 @@ async function moderator(seed: number) {
       }),
     drop: () => request({ type: 'drop', seat: anySeat(), roleId: any([undefined, ...unheld()]) }),
     move: () => useSeating.getState().change((it) => moveSeat(it, anySeat(), anySeat())),
-    switch: () => request({ type: 'switch', mode: any(MODES) }),
+    switch: () => request({ type: 'switch', mode: any(DEAL_MODES) }),
     scan: () => [scanNext(), scanNext(), scanNext()],
+    walk: () => walk([anySeat(), anySeat(), anySeat()]),
+    swap: () => request({ type: 'swap', seat: anySeat(), other: anySeat() }),
     redeal: () => request({ type: any(['shuffle', 'rebalance']) }),
     sameDeck: () => start(deck),
     newGame: () =>
@@ -108,11 +139,7 @@ async function moderator(seed: number) {
         : request(playAgainChange(pastGame, true), true),
     editRole: () => useCustomRoles.getState().save({ ...OWL, weight: random(5) }),
     loseCard: () => useBox.getState().update(seating().spareRoleId ?? 'villager', { owned: 0 }),
-    async restart() {
-      const before = seating();
-      await restartStores();
-      expect([seating(), takeToasts()]).toEqual([before, []]);
-    },
+    restart,
   };
 
   async function think(thought: keyof typeof thoughts) {
@@ -123,11 +150,14 @@ async function moderator(seed: number) {
 
   async function begin() {
     for (let seat = 0; seat < seating().seats.length; seat++) scanNext();
+    if (unseenSeats(seating()).length > 0) expect(beginGame({ updateSavedDeck: false })).toBe(false);
+    await walk(unseenSeats(seating()));
     const last = seating();
     const updateSavedDeck = random(2) === 0 && savedDeckUpdate(last) !== null;
     expect(beginGame({ updateSavedDeck })).toBe(true);
     await restartStores();
     expect(liveGame().setup.seats).toMatchObject(last.seats.map(({ name, roleId }) => ({ name, roleId })));
+    expect(useBoard.getState().hidden).toBe(last.mode === 'noCards');
     expect(liveGame().setup.spareRoleId).toBe(last.roleIds.includes('drunk') ? last.spareRoleId : null);
     const kept = updateSavedDeck ? { roleIds: last.roleIds } : saved;
     const balance = deckBalance(kept.roleIds, useCustomRoles.getState().index);
@@ -140,7 +170,7 @@ async function moderator(seed: number) {
 
 it('changes no shown card, saved deck or past game without a question that was answered', async () => {
   const thought = fc.constantFrom(
-    ...'add paste drop drop drop move switch switch switch scan scan redeal sameDeck newGame editRole loseCard restart'.split(
+    ...'add paste drop drop drop move switch switch switch scan scan walk walk walk swap redeal sameDeck newGame editRole loseCard restart'.split(
       ' ',
     ),
   );

@@ -8,6 +8,7 @@ export const prompts = {
 
   'opening.welcome': 'Welcome',
   'opening.look': 'Look at your card, and show it to nobody.',
+  'opening.remember': 'Remember your card, and keep it to yourself.',
   'opening.goal': 'Killers hide among you and strike each night. Each day you may vote one player out.',
   'opening.skip': 'Skip opening',
   'opening.cast': 'Roles in play',
@@ -32,6 +33,11 @@ export const prompts = {
   'rollCall.handsUp': 'Keep your eyes closed. If you hold the {role_bare} card, raise your hand.',
   'rollCall.handsDown': 'Thank you. Hands down.',
   'rollCall.hint': 'Tap the {count, plural, one {player} other {# players}} with this card.',
+  'rollCall.wakeHint':
+    'Tap the {count, plural, one {player who wakes} other {# players who wake}} with the {role_bare} card.',
+  'rollCall.skipHint': 'Whoever holds a skipped card counts as a Villager until you change their role.',
+  'rollCall.skip': 'Skip card',
+  'rollCall.skipRest': 'Skip {count, plural, one {# card} other {# cards}}',
 
   'call.open.one': '{role_bare}, open your eyes.',
   'call.open.group': '{label}, open your eyes.',

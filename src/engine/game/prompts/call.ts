@@ -7,6 +7,7 @@ import type { PlayerId } from '../record';
 import { callScript, onlyMeets, pauseAdvice, type CallScene } from './callScript';
 import { decoyOf, offerOf } from './offers';
 import type { Answer, Offer, Prompt } from './prompt';
+import { wakingPrompt } from './rollCall';
 
 /** What one holder can do at a call tonight. */
 interface Standing {
@@ -96,6 +97,8 @@ export function callPrompt(game: GameContext): Prompt | null {
   const calls = tonightsCalls(game);
   const called = nextCall(game, calls);
   if (!called) return null;
+  const waking = wakingPrompt(game, called, calls);
+  if (waking) return waking;
   const { call, role } = called;
   const standings = standingsLeft(game, called);
   const able = standings.filter(({ idle }) => !idle);

@@ -7,6 +7,7 @@ import type { Call } from '../powers';
 import type { PlayerId } from '../record';
 import { isTruce } from './offers';
 import type { Offer, Script } from './prompt';
+import { wasJustWoken } from './rollCall';
 
 const SHORTEST_PAUSE_S = 3;
 const PAUSE_SPREAD_S = 6;
@@ -44,7 +45,7 @@ function openingWords(game: GameSnapshot, called: RoleCall, previous: RoleCall |
   const { lead, say, sayInTruce = 'call.truce' } = called.call;
   return [
     lead ? aloud(lead) : null,
-    isSameAddress(called, previous) ? null : eyesLine(called, 'open'),
+    isSameAddress(called, previous) || wasJustWoken(game) ? null : eyesLine(called, 'open'),
     onlyMeets(game, called.call) ? aloud(sayInTruce) : say,
   ].filter((line) => line !== null);
 }

@@ -8,7 +8,7 @@ import { castHas } from '../publicKnowledge';
 import { identityOf } from '../state';
 import { openingPrompt } from './opening';
 import { tableStep, wasAnswered, type Prompt } from './prompt';
-import { rollCallPrompt } from './rollCall';
+import { handsUpPrompt } from './rollCall';
 
 function nightfall(game: GameContext): Prompt {
   const changed = marksOf(game, pendingRoleNotice).filter(({ bearer }) => isAlive(game, bearer));
@@ -37,5 +37,5 @@ function nightfall(game: GameContext): Prompt {
 
 /** What comes before a night's first call. */
 export function eveningPrompt(game: GameContext): Prompt | null {
-  return wasAnswered(game, 'nightfall') ? rollCallPrompt(game) : (openingPrompt(game) ?? nightfall(game));
+  return wasAnswered(game, 'nightfall') ? handsUpPrompt(game) : (openingPrompt(game) ?? nightfall(game));
 }

@@ -24,8 +24,9 @@ export function rolesWithCounts({ roles }: GameSnapshot, roleIds: readonly strin
 
 /** The cards that the opening tells the table of. */
 export function announcedCards(game: GameSnapshot): RoleCount[] {
-  const { roleIds, spareRoleId } = game.setup;
-  return rolesWithCounts(game, spareRoleId ? [...roleIds, spareRoleId] : roleIds);
+  const { spareRoleId } = game.setup;
+  const { deck } = game.state;
+  return rolesWithCounts(game, spareRoleId ? [...deck, spareRoleId] : deck);
 }
 
 function card(name: OpeningCard, icon: string, say: () => Speech[], offers: Offer[] = []): Prompt {
@@ -86,7 +87,11 @@ export function openingPrompt(game: GameContext): Prompt | null {
     return card(
       'welcome',
       'book-open-variant',
-      () => [aloud('opening.look'), aloud('opening.goal'), ...tableRules(game)],
+      () => [
+        aloud(game.setup.mode === 'noCards' ? 'opening.remember' : 'opening.look'),
+        aloud('opening.goal'),
+        ...tableRules(game),
+      ],
       [{ id: 'skip', label: publicly('opening.skip'), act: skip }],
     );
   }

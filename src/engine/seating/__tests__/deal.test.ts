@@ -12,6 +12,7 @@ import { completeDeck, deckChanges, spareCardOf } from '../ownDeck';
 import { namesGoneHome, rematchOf } from '../rematch';
 import { moveSeat, patchSeat } from '../seats';
 import { EMPTY_SEAT, type Seating } from '../types';
+import { nextStop, unseenSeats, withCardSeen } from '../walk';
 
 const index = indexRoles([OWL]);
 const OWNED = { index, offered: offeredRoles(['extreme'], [OWL]), box: {} };
@@ -257,5 +258,42 @@ describe('Play again', () => {
       ['Ada', 'Benji', 'Cy', '', '', ''],
       ['Take out of the deck: Villager × 1.'],
     ]);
+  });
+});
+
+it('swaps two cards of Quick Play after a question, and no others', () => {
+  const before = seated('quick');
+  const [seat, other] = [holderOf(before, 'seer'), holderOf(before, 'werewolf')];
+  const { seating, consequences } = proposeChange(before, { type: 'swap', seat, other }, OWNED, 2);
+  expect(cards(seating)).toEqual(cards(before).with(seat, 'werewolf').with(other, 'seer'));
+  expect(consequences.map(inEnglish)).toEqual([expect.stringContaining('swap the real cards too')]);
+});
+
+describe('with no cards', () => {
+  const shownTo = (...seats: number[]) =>
+    seats.reduce((seating, walkAt) => withCardSeen({ ...seating, walkAt }), seated('noCards'));
+
+  it('walks round, and comes back for whoever was skipped', () => {
+    const walks = [[], [0], [0, 1, 2, 1], [0, 2, 3, 4, 5, 6], [0, 2, 3, 4, 5, 6, 1]];
+    expect(walks.map((seats) => nextStop(shownTo(...seats)))).toEqual([0, 1, 3, 1, null]);
+  });
+
+  it('asks before a shuffle, a swap or another way to deal only once a card has been seen', () => {
+    const [seat, other] = ['seer', 'werewolf'].map((id) => holderOf(shownTo(), id));
+    const swap = { type: 'swap', seat, other } as const;
+    for (const change of [{ type: 'shuffle' }, swap, { type: 'switch', mode: 'quick' }] as const) {
+      expect(questionOf(shownTo(), change)).toEqual([]);
+      expect(questionOf(shownTo(seat), change)).toHaveLength(1);
+    }
+    const swapped = proposeChange(shownTo(...PLAYERS.keys()), swap, OWNED, 2).seating;
+    expect(unseenSeats(swapped)).toEqual([seat, other].sort());
+  });
+
+  it('grows the deck as if the box had no end', () => {
+    const bare = { ...OWNED, box: { villager: { suggest: true, owned: 0 } } };
+    const add = { type: 'add', names: ['Hal', 'Ivy', 'Jo', 'Kit'] } as const;
+    const grown = (mode: DealMode, owned = OWNED) => after(seated(mode), [add], owned).roleIds;
+    expect(grown('noCards', bare)).toEqual(grown('noCards'));
+    expect(grown('quick', bare)).not.toEqual(grown('quick'));
   });
 });

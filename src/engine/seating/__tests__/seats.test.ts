@@ -1,5 +1,4 @@
 import { NO_SCAN_PROGRESS } from '../../scan/progress';
-import { typedNames } from '../begin';
 import { isEmptySeat, isTaken, moveSeat, photoIdsOf, seatPlayers, vacateSeat } from '../seats';
 import { EMPTY_SEAT } from '../types';
 
@@ -34,7 +33,7 @@ it('seats other players at the same cards, and clears the seats left over', () =
   ]);
 });
 
-it('lists only the names and faces that were given', () => {
+it('lists only the faces that were taken', () => {
   const seats = [ada, EMPTY_SEAT, ben];
-  expect([typedNames(seats), photoIdsOf(seats)]).toEqual([['Ada', 'Ben'], ['ada.jpg']]);
+  expect(photoIdsOf(seats)).toEqual(['ada.jpg']);
 });

@@ -1,20 +1,32 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { LinkRow, Notice, Pill, Row, RowLabel, RowsCard } from '../../../components/kit';
+import { LinkRow, Notice, Pill, Row, RowLabel, RowsCard, SwitchRow } from '../../../components/kit';
 import { useOwnedSets } from '../../../components/roles/useOwnedSets';
 import { CARD_SETS } from '../../../data/catalog';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { t } from '../../../services/words';
 import { useCollection } from '../../../stores/collection';
+import { useSettings } from '../../../stores/settings';
 import { space } from '../../../theme';
 
 export function CardSetsField(): ReactElement {
   const navigation = useAppNavigation();
   const { ownedSetIds, refusal, setOwned } = useOwnedSets();
   const limits = Object.keys(useCollection().box).length;
+  const noCards = useSettings((settings) => settings.noCards);
 
+  const boxSwitch = (
+    <SwitchRow
+      label={t('seating.withoutCards')}
+      hint={t('seating.withoutCardsHint')}
+      value={noCards}
+      onChange={(on) => useSettings.getState().update({ noCards: on })}
+    />
+  );
+  if (noCards) return <RowsCard>{boxSwitch}</RowsCard>;
   return (
     <RowsCard>
+      {boxSwitch}
       <View role="group" aria-label={t('decks.cardSets')} style={styles.sets}>
         <RowLabel label={t('decks.cardSets')} />
         <Notice text={refusal} />

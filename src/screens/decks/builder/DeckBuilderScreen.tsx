@@ -5,7 +5,7 @@ import { checkRequest, MAX_TARGET, signed } from '../../../engine/deck';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { t, words } from '../../../services/words';
 import { useBuilder } from '../../../stores/builder';
-import { useCollection } from '../../../stores/collection';
+import { useDeckCollection } from '../../../stores/collection';
 import { useDeckRequest } from '../useDeckRequest';
 import { BuilderFooter } from './BuilderFooter';
 import { CardSetsField } from './CardSetsField';
@@ -23,7 +23,7 @@ export function DeckBuilderScreen(): ReactElement {
   const change = useBuilder((builder) => builder.change);
   const generate = useBuilder((builder) => builder.generate);
   const savedName = useBuilder((builder) => builder.draft.name);
-  const collection = useCollection();
+  const collection = useDeckCollection();
   const request = useDeckRequest(collection);
   const { error, warning } = useMemo(() => checkRequest(request, collection), [request, collection]);
   const [playersProblem, setPlayersProblem] = useState<string | null>(null);

@@ -11,7 +11,7 @@ import {
 } from '../../../engine/deck';
 import { t, words } from '../../../services/words';
 import { useBuilder } from '../../../stores/builder';
-import { useCollection } from '../../../stores/collection';
+import { useDeckCollection } from '../../../stores/collection';
 import { cardList } from '../cardList';
 import { mayUnpin } from '../confirmCards';
 import { BalanceBadge } from '../summary/BalanceBadge';
@@ -27,7 +27,7 @@ const SCREENFUL = 7;
 
 export function StarterSheet({ onChosen, onClose }: Props): ReactElement {
   const chooseStarter = useBuilder((builder) => builder.chooseStarter);
-  const collection = useCollection();
+  const collection = useDeckCollection();
   const { requiredRoleIds } = useDeckRequest(collection);
   const starters = useMemo(() => starterDecks(requiredRoleIds, collection), [requiredRoleIds, collection]);
   const shown = useScreenfulFirst(starters, SCREENFUL);

@@ -5,7 +5,7 @@ import type { Deck } from '../../../data/types';
 import { startProblem } from '../../../engine/deck';
 import type { ScreenProps } from '../../../navigation/useAppNavigation';
 import { t, words } from '../../../services/words';
-import { useCollection } from '../../../stores/collection';
+import { useDeckCollection } from '../../../stores/collection';
 import { useDecks } from '../../../stores/decks';
 import { BalanceCard } from '../summary/BalanceCard';
 import { CardSpread } from '../summary/CardSpread';
@@ -22,7 +22,7 @@ export function DeckDetailScreen({ route }: ScreenProps<'DeckDetail'>): ReactEle
 }
 
 function DeckDetail({ deck }: { deck: Deck }): ReactElement {
-  const collection = useCollection();
+  const collection = useDeckCollection();
   const { subtitle, days } = useDuration(deck);
   const [dealing, setDealing] = useState(false);
   const problem = startProblem(deck.roleIds, collection.index, deck.playerCount);

@@ -4,7 +4,7 @@ import type { Role } from '../../../data/types';
 import { without } from '../../../engine/deck';
 import { t, words } from '../../../services/words';
 import { useBuilder } from '../../../stores/builder';
-import { useCollection } from '../../../stores/collection';
+import { useDeckCollection } from '../../../stores/collection';
 import { BalanceCard } from '../summary/BalanceCard';
 import { CardSpread } from '../summary/CardSpread';
 import { NightOrder } from '../summary/NightOrder';
@@ -28,7 +28,7 @@ function generateAgain(): void {
 
 export function DeckResultScreen(): ReactElement {
   const { draft, warning, progress } = useBuilder();
-  const collection = useCollection();
+  const collection = useDeckCollection();
   const request = useDeckRequest(collection);
   const { subtitle, days } = useDuration(draft);
   const [opened, setOpened] = useState<Role | null>(null);

@@ -12,6 +12,7 @@ import {
 import { phrase, type Phrase } from '../../../engine/messages/phrase';
 import { t, words } from '../../../services/words';
 import { useBuilder } from '../../../stores/builder';
+import { useSettings } from '../../../stores/settings';
 import { useStartDeal } from '../../seating';
 import { cardList } from '../cardList';
 import { mayRefit } from '../confirmCards';
@@ -89,6 +90,7 @@ function Choices({ problem, children }: { problem: Phrase | null; children: Reac
 function SaveOrPlay({ problem }: { problem: Phrase | null }): ReactElement {
   const { draft, deckId, save } = useBuilder();
   const { start } = useStartDeal();
+  const noCards = useSettings((settings) => settings.noCards);
   const [naming, setNaming] = useState(false);
   const { name, roleIds, requiredRoleIds } = draft;
   const deck = { deckId, deckName: name || null, roleIds, requiredRoleIds };
@@ -103,9 +105,9 @@ function SaveOrPlay({ problem }: { problem: Phrase | null }): ReactElement {
       <Button flex={2} tone="quiet" label={t('common.save')} onPress={() => setNaming(true)} />
       <Button
         flex={3}
-        label={t('decks.quickPlay')}
+        label={t(noCards ? 'seating.dealOnPhone' : 'decks.quickPlay')}
         disabled={problem !== null}
-        onPress={() => start(deck, 'quick')}
+        onPress={() => start(deck, noCards ? 'noCards' : 'quick')}
       />
       {naming && (
         <TextSheet

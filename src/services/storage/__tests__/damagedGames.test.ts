@@ -12,6 +12,7 @@ function eventfulGame() {
   const game = gameOf(roles, {
     players: 12,
     mode: 'rollCall',
+    foundAwake: [],
     customRoles: [OWL],
     rules: { tannerEndsGame: false },
   }).upTo('rollCall');

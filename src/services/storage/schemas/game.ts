@@ -2,6 +2,7 @@ import * as v from 'valibot';
 import { MAX_PLAYERS, type RoleIndex } from '../../../data/catalog';
 import { rolesAsDealt } from '../../../engine/game/deal';
 import {
+  DEAL_MODES,
   DEFAULT_HOUSE_RULES,
   EMPTY_DRAFT,
   type GameEvent,
@@ -10,6 +11,7 @@ import {
   type RecordedSetup,
 } from '../../../engine/game/record';
 import { castOf } from '../../../engine/game/state';
+import { MAX_CLOCK_MS } from '../../../engine/timer/timer';
 import { optionalText, strings, whole, wholeBetween, type Schema } from './common';
 import { cardSchema, factSchema } from './fact';
 import type { References } from './message';
@@ -41,11 +43,20 @@ function rulesSchema(
 /** In the settings, a bad rule falls back to its default. */
 export const HouseRulesSchema = rulesSchema((value, usual) => v.fallback(value, usual));
 
+export const clockLength = wholeBetween(1000, 2 * MAX_CLOCK_MS);
+
+export const TimePlanSchema = v.object({
+  minutes: wholeBetween(1, Number.MAX_SAFE_INTEGER),
+  dayMs: clockLength,
+  nightMs: clockLength,
+  defenseMs: clockLength,
+});
+
 const SetupSchema: Schema<RecordedSetup> = v.object({
   id: v.string(),
   deckId: optionalText,
   deckName: optionalText,
-  mode: v.picklist(['quick', 'scan', 'rollCall']),
+  mode: v.picklist(DEAL_MODES),
   roleIds: strings,
   spareRoleId: optionalText,
   customRoles: v.array(RoleSchema),
@@ -62,7 +73,9 @@ const SetupSchema: Schema<RecordedSetup> = v.object({
   ),
   seed: whole,
   startedAt: v.string(),
+  plan: v.exactOptional(TimePlanSchema),
   deal: v.array(cardSchema({ roleId: v.string() })),
+  foundAwake: v.exactOptional(strings),
 });
 
 function eventsSchema(references: References, roles: RoleIndex): Schema<GameEvent[]> {

@@ -1,13 +1,15 @@
 import * as v from 'valibot';
 import { MAX_PLAYERS, MIN_PLAYERS } from '../../../data/catalog';
 import { without } from '../../../engine/deck';
+import { DEAL_MODES } from '../../../engine/game/record';
 import { heldCards } from '../../../engine/seating/seats';
 import type { Seating } from '../../../engine/seating/types';
 import { scanProgressSchema } from '../scanProgressSchema';
-import { optionalText, strings, whole, type Schema } from './common';
+import { optionalText, strings, whole, wholeBetween, type Schema } from './common';
+import { TimePlanSchema } from './game';
 import { RoleSchema } from './role';
 
-const ModeSchema = v.picklist(['quick', 'scan', 'rollCall']);
+const ModeSchema = v.picklist(DEAL_MODES);
 const heldCard = { roleId: optionalText, cardCode: optionalText };
 
 const SeatSchema = v.object({
@@ -15,11 +17,12 @@ const SeatSchema = v.object({
   photoId: optionalText,
   ...heldCard,
   otherDeals: v.optional(v.record(ModeSchema, v.object(heldCard))),
+  seen: v.optional(v.boolean()),
 });
 
 function dealMatchesDeck({ mode, seats, roleIds }: Seating): boolean {
   const held = heldCards(seats);
-  const expected = { quick: seats.length, rollCall: 0, scan: held.length }[mode];
+  const expected = { quick: seats.length, noCards: seats.length, rollCall: 0, scan: held.length }[mode];
   return seats.length === roleIds.length && held.length === expected && without(held, roleIds).length === 0;
 }
 
@@ -38,9 +41,18 @@ export const SeatingSchema: Schema<Seating> = v.pipe(
     rematch: v.boolean(),
     pulled: strings,
     scan: scanProgressSchema,
+    walkAt: v.nullable(whole),
+    timing: v.nullable(
+      v.object({
+        plan: TimePlanSchema,
+        doubleUntil: v.nullable(wholeBetween(0, MAX_PLAYERS)),
+        players: whole,
+      }),
+    ),
   }),
   v.check((seating) => dealMatchesDeck(seating)),
   v.check(({ scan, seats }) => scan.turns.every(({ seat }) => seat < seats.length)),
+  v.check(({ walkAt, mode, seats }) => walkAt === null || (mode === 'noCards' && walkAt in seats)),
 );
 
 /** The roles that must be in the app's catalog for the set-up to be drawn. */

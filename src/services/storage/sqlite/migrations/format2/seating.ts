@@ -22,6 +22,8 @@ export async function giveSetUpItsOwnDeck(sql: Sql): Promise<void> {
       requiredRoleIds: unlessDamaged(() => v.parse(json(strings), pins)) ?? [],
       customRoles: [],
       spareRoleId: null,
+      walkAt: null,
+      timing: null,
       scan: { turns: [], substitutions: [], returning: old.rematch ? [...old.seats.keys()] : [] },
     };
   });

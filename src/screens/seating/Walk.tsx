@@ -1,0 +1,56 @@
+import { useEffect, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { HoldToShow, OwnCard } from '../../components/cards';
+import { Button, Row } from '../../components/kit';
+import { seatName } from '../../engine/names';
+import { EMPTY_SEAT, type Seating } from '../../engine/seating/types';
+import { nextStop, withCardSeen } from '../../engine/seating/walk';
+import { services } from '../../services';
+import { t } from '../../services/words';
+import { useSeating, useSetUpCollection } from '../../stores/seating';
+
+/** One stop of the walk round the table. The cards on Arrange, which lies underneath, are face down. */
+export function Walk({ seating, seat }: { seating: Seating; seat: number }): ReactElement {
+  const { index } = useSetUpCollection();
+  const { walkTo, change } = useSeating.getState();
+  useEffect(() => services().display.keepAwake(), []);
+
+  const { seats } = seating;
+  const { name: typed, roleId } = seats[seat] ?? EMPTY_SEAT;
+  const name = seatName(typed, seat);
+  const role = index.get(roleId ?? '');
+  const seen = seats[seat]?.seen;
+  const next = nextStop(seating);
+  const onward = next === null ? 'common.done' : 'seating.walkNext';
+  return (
+    <HoldToShow
+      title={name}
+      hint={t(seen ? 'seating.walkSeatSeen' : 'seating.walkSeat', { seat: seat + 1, count: seats.length })}
+      actions={
+        <Row style={styles.steps}>
+          <Button
+            small
+            flex={2}
+            tone="quiet"
+            label={t('seating.walkBack')}
+            disabled={seat === 0}
+            onPress={() => walkTo(seat - 1)}
+          />
+          <Button
+            small
+            flex={3}
+            tone={seen ? 'done' : 'quiet'}
+            label={t(seen ? onward : 'seating.walkSkip')}
+            onPress={() => walkTo(next)}
+          />
+        </Row>
+      }
+      onShown={() => change(withCardSeen)}
+      onClose={() => walkTo(null)}
+    >
+      {role && <OwnCard name={name} role={role} />}
+    </HoldToShow>
+  );
+}
+
+const styles = StyleSheet.create({ steps: { alignSelf: 'stretch' } });
