@@ -24,8 +24,12 @@ export function isWolfAttack({ kind }: Pick<Harm, 'kind'>): boolean {
   return kind === 'pack' || kind === 'wolf';
 }
 
-export function queueAttack(game: GameContext, details: Omit<Attack, 'id' | 'asked'>): void {
-  game.record({ kind: 'attacked', attack: { ...details, id: game.state.count, asked: [] } });
+export function queueAttack(
+  game: GameContext,
+  { target, kind, deed, night, blame, cause }: Omit<Attack, 'id' | 'asked'>,
+): void {
+  const id = game.state.count;
+  game.record({ kind: 'attacked', attack: { target, kind, deed, night, blame, cause, id, asked: [] } });
 }
 
 /** An attack made during the night's calls waits for dawn; any other lands at once. */

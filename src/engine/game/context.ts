@@ -69,7 +69,8 @@ export function contextOf(game: GameContext, { by, roleId, death }: CardCause): 
 }
 
 export function markContext(game: GameContext, mark: Mark): MarkContext {
-  return { ...contextOf(game, mark.cause), mark };
+  const { self, role, setOffBy } = contextOf(game, mark.cause);
+  return { game, self, role, setOffBy, mark };
 }
 
 export function isOwn({ self, role }: RoleContext, cause: Cause): boolean {

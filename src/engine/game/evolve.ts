@@ -20,11 +20,39 @@ const NEWSWORTHY = new Set<Fact['kind']>([
   'wasted',
 ]);
 
+/** Spelled out, since spreading this many fields took up to half of a simulated game's time. */
+function copyOf(state: GameState): GameState {
+  return {
+    count: state.count,
+    answers: state.answers,
+    publicAnswers: state.publicAnswers,
+    stage: state.stage,
+    round: state.round,
+    players: state.players,
+    chairs: state.chairs,
+    cast: state.cast,
+    deck: state.deck,
+    marks: state.marks,
+    attacks: state.attacks,
+    pendingDeaths: state.pendingDeaths,
+    tasks: state.tasks,
+    answered: state.answered,
+    unheard: state.unheard,
+    heldCall: state.heldCall,
+    today: state.today,
+    doubleUntil: state.doubleUntil,
+    phaseStart: state.phaseStart,
+    clocksRunOut: state.clocksRunOut,
+    banked: state.banked,
+    wins: state.wins,
+  };
+}
+
 /** Applies one fact. This is bookkeeping only: the rules ran when the fact was recorded. */
 export function evolve(state: GameState, fact: Fact): GameState {
-  const next = Object.assign({ ...state }, changesOf(state, fact));
+  const next = Object.assign(copyOf(state), changesOf(state, fact));
   next.count += 1;
-  if (NEWSWORTHY.has(fact.kind)) next.unheard = [...next.unheard, { ...fact, seq: state.count }];
+  if (NEWSWORTHY.has(fact.kind)) next.unheard = [...next.unheard, Object.assign({ seq: state.count }, fact)];
   return next;
 }
 
@@ -124,7 +152,7 @@ function changesOf(state: GameState, fact: Fact): Partial<GameState> | null {
       return withoutAttack(state, fact.attack.id);
     case 'died':
       return {
-        ...withPlayer(state, fact.player, { life: fact.life, death: fact.death }),
+        players: withPlayer(state, fact.player, { life: fact.life, death: fact.death }).players,
         pendingDeaths: fact.quietly ? state.pendingDeaths : [...state.pendingDeaths, fact.player],
         today: today.accused === fact.player ? { ...today, accused: null } : today,
       };

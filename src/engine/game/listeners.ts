@@ -1,6 +1,5 @@
 import { roleOf } from '../../data/catalog';
 import type { Role } from '../../data/types';
-import { memoized } from '../memo';
 import type { Speech } from '../messages/message';
 import { markContext, roleContext, type GameContext, type GameSnapshot, type RoleContext } from './context';
 import type { Line } from './narration/lines';
@@ -17,28 +16,9 @@ export interface Holding {
   active: boolean;
 }
 
-const holdingsByPlayer = new WeakMap<Player, Holding[]>();
-
-function holdingsOf({ roles, rulebook }: GameSnapshot, player: Player): Holding[] {
-  return memoized(holdingsByPlayer, player, () =>
-    [...new Set([player.roleId, ...player.gained])].flatMap((id) => {
-      const role = roleOf(roles, id);
-      return rulebook
-        .powersOf(role)
-        .filter((power) => id === player.roleId || !power.innate)
-        .map((power) => ({
-          self: player.id,
-          role,
-          power,
-          active: player.life === 'alive' || power.posthumous === true,
-        }));
-    }),
-  );
-}
-
 interface HoldingIndex {
   chairs: GameState['chairs'];
-  byPart: Partial<Record<string, Holding[]>>;
+  byPart: Map<string, Holding[]>;
 }
 
 const indexes = new WeakMap<GameState['players'], HoldingIndex>();
@@ -46,11 +26,25 @@ const NONE: readonly Holding[] = [];
 
 function indexHoldings(game: GameSnapshot): HoldingIndex {
   const { players, chairs } = game.state;
-  const index: HoldingIndex = { chairs, byPart: {} };
-  for (const id of chairs) {
-    for (const holding of holdingsOf(game, playerOf(game, id))) {
-      for (const part in holding.power) (index.byPart[part] ??= []).push(holding);
+  const index: HoldingIndex = { chairs, byPart: new Map() };
+
+  function addPowers({ id: self, roleId, life }: Player, role: Role): void {
+    for (const power of game.rulebook.powersOf(role)) {
+      if (power.innate && role.id !== roleId) continue;
+      const holding = { self, role, power, active: life === 'alive' || power.posthumous === true };
+      for (const part in power) {
+        const others = index.byPart.get(part);
+        if (others) others.push(holding);
+        else index.byPart.set(part, [holding]);
+      }
     }
+  }
+
+  for (const id of chairs) {
+    const player = playerOf(game, id);
+    const { roleId, gained } = player;
+    addPowers(player, roleOf(game.roles, roleId));
+    for (const other of gained) if (other !== roleId) addPowers(player, roleOf(game.roles, other));
   }
   indexes.set(players, index);
   return index;
@@ -59,7 +53,7 @@ function indexHoldings(game: GameSnapshot): HoldingIndex {
 /** Every power at the table that has this part, in seat order. */
 export function holdings(game: GameSnapshot, part: keyof Power): readonly Holding[] {
   const known = indexes.get(game.state.players);
-  return (known?.chairs === game.state.chairs ? known : indexHoldings(game)).byPart[part] ?? NONE;
+  return (known?.chairs === game.state.chairs ? known : indexHoldings(game)).byPart.get(part) ?? NONE;
 }
 
 export interface Listener<K extends keyof Hooks<RoleContext>> {

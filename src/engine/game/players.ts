@@ -33,8 +33,8 @@ export function isKnownOut(game: GameSnapshot, player: Player): boolean {
 
 type PlayerTest = (player: Player) => boolean;
 
-export function playersWhere(game: GameSnapshot, test: PlayerTest): PlayerId[] {
-  return game.state.chairs.filter((id) => test(playerOf(game, id)));
+export function playersWhere({ state: { chairs, players } }: GameSnapshot, test: PlayerTest): PlayerId[] {
+  return chairs.filter((id) => test(players[id]!));
 }
 
 export function inSeatOrder({ state }: GameSnapshot, ids: readonly PlayerId[]): PlayerId[] {
