@@ -1,4 +1,5 @@
 import { BUNDLED_ROLES, ROLES } from '../../src/data/catalog';
+import { mechanismsOf } from '../../src/engine/roleMechanisms';
 import { SCENARIOS } from '../scenarioGames';
 
 const CANNOT_MEET = {
@@ -14,11 +15,16 @@ const pairsOf = (mechanisms) =>
 
 const tagged = SCENARIOS.filter(({ meets }) => meets);
 
+test('no catalog entry restates a mechanism that the role’s powers show', () => {
+  const restating = ROLES.filter((role) => new Set(mechanismsOf(role)).size < mechanismsOf(role).length);
+  expect(restating.map(({ id }) => id)).toEqual([]);
+});
+
 test('a scenario’s seats hold the mechanisms that it says meet', () => {
   const mistagged = tagged.filter(({ meets, seats, spare = [] }) => {
     const held = Object.values(seats)
       .concat(spare)
-      .flatMap((id) => BUNDLED_ROLES.get(id).mechanisms);
+      .flatMap((id) => mechanismsOf(BUNDLED_ROLES.get(id)));
     return meets.length < 2 || !meets.every((mechanism) => held.includes(mechanism));
   });
   expect(mistagged.map(({ name }) => name)).toEqual([]);
@@ -26,6 +32,6 @@ test('a scenario’s seats hold the mechanisms that it says meet', () => {
 
 test('each pair of mechanisms has either a scenario or a reason that it cannot meet', () => {
   const shown = new Set(tagged.flatMap(({ meets }) => pairsOf(meets)));
-  const unshown = pairsOf(ROLES.flatMap((role) => role.mechanisms)).filter((pair) => !shown.has(pair));
+  const unshown = pairsOf(ROLES.flatMap(mechanismsOf)).filter((pair) => !shown.has(pair));
   expect(unshown).toEqual(Object.keys(CANNOT_MEET).sort());
 });

@@ -6,7 +6,7 @@ import { TEAMS } from '../../src/data/types';
 // Two roles share their id with a team, and their name with the game's own vocabulary.
 const roles = ROLES.filter(({ id }) => !TEAMS.includes(id));
 
-test.each(['engine/game', 'engine/view', 'screens', 'components', 'stores'])(
+test.each(['engine/bots', 'engine/game', 'engine/view', 'screens', 'components', 'stores'])(
   'src/%s names no role',
   (part) => {
     const folder = join(__dirname, '../../src', part);

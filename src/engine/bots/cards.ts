@@ -3,6 +3,7 @@ import type { Role } from '../../data/types';
 import type { Choice } from '../game/powers';
 import { memoized } from '../memo';
 import { RULEBOOK } from '../rulebook';
+import { mechanismsOf } from '../roleMechanisms';
 
 /** These work through talk and clocks, which bots lack. */
 const OUT_OF_REACH = ['silence', 'timer'];
@@ -39,7 +40,7 @@ export function hasPower(role: Role): boolean {
 
 /** What the wolves gain by this card's death, where a stranger's is worth 0. */
 export function threatOf(role: Role): number {
-  if (role.mechanisms.includes('death-trigger')) return -role.weight;
+  if (mechanismsOf(role).includes('death-trigger')) return -role.weight;
   const keepsLooking = role.ability === 'inspect' && !role.firstNightOnly;
   return Math.max(1, role.weight) + (keepsLooking ? 5 : 0);
 }

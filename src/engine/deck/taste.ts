@@ -3,6 +3,7 @@ import type { Difficulty, GameLength, Role } from '../../data/types';
 import { isPlain } from './cards';
 import { isWildCard } from './collection';
 import type { DeckRequest } from './request';
+import { mechanismsOf } from '../roleMechanisms';
 
 /** What a deck can have too much or too little of. */
 const QUALITIES = [
@@ -73,7 +74,7 @@ const PACE_AT_TWELVE: Record<GameLength, Span> = {
 const PACK_ORDER = roleOf(BUNDLED_ROLES, WEREWOLF_ID).nightOrder;
 
 export function informs(role: Role): boolean {
-  return role.team === 'village' && role.mechanisms.some((mechanism) => INFORMING.includes(mechanism));
+  return role.team === 'village' && mechanismsOf(role).some((mechanism) => INFORMING.includes(mechanism));
 }
 
 /** A villager whose card harms the village. */
@@ -94,7 +95,7 @@ function doesJob(role: Role, job: string): boolean {
   if (job === 'handicap') return isHandicap(role);
   // The Seer's check and the pack's attack are in every game.
   if (role.id === SEER_ID || (role.wolf && job === 'attack')) return false;
-  return role.mechanisms.includes(job);
+  return mechanismsOf(role).includes(job);
 }
 
 export function loadsOf(role: Role, copies: number): Load[] {

@@ -8,6 +8,7 @@ import { openContext } from '../../game/context';
 import { openPrompt } from '../../game/flow';
 import { eliminationsLeft } from '../../game/votes';
 import { drawOne, seededRandom, shuffled } from '../../random';
+import { mechanismsOf } from '../../roleMechanisms';
 
 const PAIRS = Number(process.env.GAMES ?? ROLES.length);
 const PLAYERS = 16;
@@ -41,7 +42,7 @@ function tapsFor(game, order, own) {
   );
   const open = offers.filter((offer) => !offer.barred && !offer.role && offer.id !== 'end-day');
   const redrawn =
-    step.kind === 'call' && (!role.mechanisms.some((tag) => LOUD.includes(tag)) || shared(12) === 0);
+    step.kind === 'call' && (!mechanismsOf(role).some((tag) => LOUD.includes(tag)) || shared(12) === 0);
   const offer = step.kind === 'trigger' && shared(4) > 0 ? undefined : drawOne(open, redrawn ? own : shared);
   if (!offer) return [];
   const choice = { type: 'chooseOption', optionId: offer.id };
