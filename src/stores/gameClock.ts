@@ -1,5 +1,9 @@
 import { viewFor, type Game } from '../engine';
 import { isClockEvent } from '../engine/game/history';
+import { openContext } from '../engine/game/context';
+import { tonightsCalls } from '../engine/game/night';
+import { MINUTE_MS } from '../engine/timer/gameLength';
+import { lengthsOf, type Proposal } from '../engine/timer/pacing';
 import type { GameMoment, Timer } from '../engine/timer/timer';
 import type { BoardView } from '../engine/view/types';
 import { useLiveGame } from './liveGame';
@@ -16,6 +20,7 @@ function momentOf(game: Game | null): GameMoment | null {
   const board = viewFor(game, 'moderator');
   const { phase, round, day } = board;
   if (phase === 'over') return null;
+  const { plan } = game.setup;
   return {
     gameId: game.setup.id,
     eventCount: game.events.length,
@@ -24,6 +29,7 @@ function momentOf(game: Game | null): GameMoment | null {
     floor: floorOf(board),
     eliminations: day?.eliminations ?? 0,
     dayLimitMs: day?.clockLimitMs ?? null,
+    lengths: plan && lengthsOf(plan, tonightsCalls(openContext(game)).length),
   };
 }
 
@@ -42,4 +48,19 @@ export function moveClocksWithGame(game: Game | null, before: Game | null): void
 
 export function moveGameWithClocks({ moment }: Timer, before: Timer): void {
   if (before.clocks.day.status === 'running' && moment?.gameId === before.moment?.gameId) tellIfDayIsUp();
+}
+
+export function minutesPlayed({ setup }: Game): number {
+  return Math.max(0, Math.floor((Date.now() - Date.parse(setup.startedAt)) / MINUTE_MS));
+}
+
+/** The clocks change at once, unless they are running, and the pace with the next night or day. */
+export function planRestOfGame(
+  game: Game,
+  { clocks, doubleUntil }: Pick<Proposal, 'clocks' | 'doubleUntil'>,
+  minutesLeft: number,
+): void {
+  const { sendToGameInPlay, replan } = useLiveGame.getState();
+  sendToGameInPlay({ type: 'setPace', doubleUntil });
+  replan({ ...clocks, minutes: minutesPlayed(game) + minutesLeft });
 }

@@ -1,7 +1,7 @@
 import { create } from 'zustand';
 import { play, resumeGame, startGame, summarize, viewFor, type Game } from '../engine';
 import type { Command } from '../engine/game/commands';
-import type { GameSetup } from '../engine/game/record';
+import type { GameSetup, TimePlan } from '../engine/game/record';
 import { services } from '../services';
 import { toast } from '../services/feedback/toast';
 import { saveChange, unsavedChanges } from '../services/storage/saveQueue';
@@ -19,6 +19,8 @@ interface LiveGameStore {
   sendToGameInPlay: (command: Command) => string | null;
   /** The game that was in play stays saved, and can be opened again. */
   begin: (setup: GameSetup) => void;
+  /** Gives the game in play other clocks, or the settings' again. */
+  replan: (plan: TimePlan | null) => void;
   /** Puts a saved game on the board, and in play unless it is over. A damaged one gets a message, and false. */
   open: (id: string) => Promise<boolean>;
   /** Puts the past game on the board back in play. */
@@ -68,6 +70,18 @@ export const useLiveGame = create<LiveGameStore>((set, get) => {
     },
 
     begin: (setup) => keep(startGame(withPeople(setup)), null, setup.startedAt, true),
+
+    replan(plan) {
+      const game = get().inPlay;
+      if (!game) return;
+      const { plan: replaced, ...setup } = game.setup;
+      keep(
+        { ...game, setup: plan ? { ...setup, plan } : setup },
+        game,
+        new Date().toISOString(),
+        !isLookingBack(get()),
+      );
+    },
 
     async open(id) {
       try {

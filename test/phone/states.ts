@@ -40,6 +40,7 @@ function setUp(mode: string) {
 
 export const quickPlay = () => setUp('quick');
 export const rollCall = () => setUp('rollCall');
+export const noCards = () => setUp('noCards');
 export const scanning = () => setUp('scan');
 
 export function scanningWithoutCamera() {

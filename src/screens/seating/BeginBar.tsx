@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
-import { Button, Text } from '../../components/kit';
+import { StyleSheet } from 'react-native';
+import { Button, Row, Text } from '../../components/kit';
 import { summarize } from '../../engine';
 import { beginProblem } from '../../engine/seating/begin';
 import { spareCardOf } from '../../engine/seating/ownDeck';
@@ -9,6 +10,7 @@ import { useLiveGame } from '../../stores/liveGame';
 import { useSeating } from '../../stores/seating';
 import { beginGame, savedDeckUpdate } from '../../stores/setUpChanges';
 import { colors, maxTextScale } from '../../theme';
+import { TimeButton } from '../pacing/TimeButton';
 import { BeginSheet } from './BeginSheet';
 import { HouseRuleChips } from './HouseRuleChips';
 import { useGameTab } from './useGameTab';
@@ -30,9 +32,11 @@ export function BeginBar(): ReactElement | null {
   const changedDeck = savedDeckUpdate(seating);
   // Scanning keeps roles off the screen, so the spare card may not have been seen yet.
   const needsCheck = changedDeck !== null || (seating.mode === 'scan' && spareCardOf(seating) !== null);
+  const { roleIds, timing } = seating;
   const unseen = unseenSeats(seating).length;
   const remark =
     (problem && words(problem)) ||
+    (timing && timing.players !== roleIds.length && t('pacing.otherTable', { count: timing.players })) ||
     (setsGameAside && t('seating.gameSetAside')) ||
     (seating.mode === 'noCards' && unseen === 0 && t('seating.walkOver'));
   const next =
@@ -45,7 +49,7 @@ export function BeginBar(): ReactElement | null {
       : { label: t('seating.begin'), onPress: () => (needsCheck ? setChecking(true) : begin(false)) };
   return (
     <>
-      <HouseRuleChips roleIds={seating.roleIds} />
+      <HouseRuleChips roleIds={roleIds} paceIsPlanned={timing !== null} />
       {remark && (
         <Text
           variant="caption"
@@ -57,10 +61,15 @@ export function BeginBar(): ReactElement | null {
           {remark}
         </Text>
       )}
-      <Button {...next} disabled={problem !== null} />
+      <Row style={styles.buttons}>
+        <TimeButton roleIds={roleIds} timing={timing} disabled={problem !== null} />
+        <Button {...next} flex={1} disabled={problem !== null} />
+      </Row>
       {checking && (
         <BeginSheet deckName={changedDeck?.name} onBegin={begin} onClose={() => setChecking(false)} />
       )}
     </>
   );
 }
+
+const styles = StyleSheet.create({ buttons: { alignItems: 'stretch' } });

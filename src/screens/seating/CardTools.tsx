@@ -1,6 +1,7 @@
 import { memo, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { ask, Pill, Row, toast } from '../../components/kit';
+import { ChipStrip } from '../../components/chips/ChipStrip';
+import { ask, Pill, toast } from '../../components/kit';
 import type { DealMode } from '../../engine/game/record';
 import { isDealtByApp } from '../../engine/seating/deal';
 import { t } from '../../services/words';
@@ -31,7 +32,7 @@ export const CardTools = memo(function CardTools({ mode }: { mode: DealMode }): 
   }
 
   return (
-    <Row wrap gap={6}>
+    <ChipStrip label={t('seating.cardTools')}>
       {!faceDown && (
         <Pill
           icon="format-list-checks"
@@ -52,8 +53,8 @@ export const CardTools = memo(function CardTools({ mode }: { mode: DealMode }): 
         </>
       )}
       {pulling && <PullListSheet onClose={() => setPulling(false)} />}
-    </Row>
+    </ChipStrip>
   );
 });
 
-const styles = StyleSheet.create({ tool: { flexGrow: 1, gap: space.xs, paddingHorizontal: space.sm } });
+const styles = StyleSheet.create({ tool: { gap: space.xs, paddingHorizontal: space.md } });

@@ -54,7 +54,7 @@ const styles = StyleSheet.create({
   way: {
     ...goldRim,
     flexGrow: 1,
-    minWidth: '21%',
+    minWidth: '22%',
     alignItems: 'center',
     gap: 2,
     paddingHorizontal: space.xs,

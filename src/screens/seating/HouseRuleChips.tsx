@@ -12,14 +12,20 @@ import { colors } from '../../theme';
 /** Each chip states a rule that matters to this deck; a tap changes it. */
 export const HouseRuleChips = memo(function HouseRuleChips({
   roleIds,
+  paceIsPlanned,
 }: {
   roleIds: readonly string[];
+  /** The time plan then sets the pace, and the house rule doesn't. */
+  paceIsPlanned: boolean;
 }): ReactElement {
   const rules = useSettings((settings) => settings.houseRules);
   const { index } = useSetUpCollection();
+  const stated = houseRulesFor(rolesOf(roleIds, index)).filter(
+    (rule) => !paceIsPlanned || rule !== 'doubleUntil',
+  );
   return (
     <ChipStrip label={t('seating.houseRules')}>
-      {houseRulesFor(rolesOf(roleIds, index)).map((rule) => (
+      {stated.map((rule) => (
         <Pill
           key={rule}
           label={words(summaryOf(rules, rule))}

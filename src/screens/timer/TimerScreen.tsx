@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement } from 'react';
-import { IconButton, Pill, Screen, Sheet } from '../../components/kit';
+import { IconButton, Notice, Pill, Screen, Sheet } from '../../components/kit';
 import {
   ClockControls,
   ClockLengths,
@@ -35,6 +35,7 @@ function FullScreenButton(): ReactElement {
 export function TimerScreen(): ReactElement {
   const preset = useTimer((timer) => timer.preset);
   const running = useTimer((timer) => timer.clocks[preset].status === 'running');
+  const planned = useTimer((timer) => timer.moment?.lengths !== undefined);
   const watched = useIsFocused() && running;
   const [editing, setEditing] = useState(false);
 
@@ -64,6 +65,7 @@ export function TimerScreen(): ReactElement {
         subtitle={t('timer.lengthsHint')}
         onClose={() => setEditing(false)}
       >
+        {planned && <Notice tone="info" text={t('pacing.ownClocks')} />}
         <ClockLengths />
       </Sheet>
     </Screen>

@@ -13,6 +13,7 @@ import { mechanisms } from './mechanisms';
 import { narration } from './narration';
 import { over } from './over';
 import { people } from './people';
+import { pacing } from './pacing';
 import { prompts } from './prompts';
 import { roles } from './roles';
 import { roleScreens } from './roleScreens';
@@ -53,6 +54,7 @@ export const ENGLISH = {
   ...kit,
   ...people,
   ...over,
+  ...pacing,
   ...roleScreens,
   ...rulings,
   ...scan,

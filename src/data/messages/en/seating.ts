@@ -35,6 +35,7 @@ export const seating = {
   'seating.pullList': 'Pull list',
   'seating.pulled': '{found, number} of {count, plural, one {# card} other {# cards}} taken from the box',
 
+  'seating.cardTools': 'Before the deal',
   'seating.shuffleAgain': 'Shuffle again',
   'seating.shuffleTitle': 'Shuffle again?',
   'seating.shuffle': 'Shuffle',

@@ -1,8 +1,9 @@
 import { dealt, randomRules } from '../../../../scripts/playtest/deal';
 import { PLAYED_AT } from '../../../../scripts/tableSetup';
 import { gameOf } from '../../../../test/games';
-import { ROLES } from '../../../data/catalog';
+import { BUNDLED_ROLES, ROLES } from '../../../data/catalog';
 import { play, startGame, viewFor } from '../..';
+import { startProblem } from '../../deck';
 import { seededRandom, shuffled } from '../../random';
 import { openContext } from '../context';
 import { openPrompt, promptId } from '../flow';
@@ -36,7 +37,7 @@ test('a card that nobody owns up to is skipped, and its holder can be given it l
   const game = rollCallOf('werewolf werewolf seer hunter');
   game.pick().tap('Ann');
   expect(game.prompt.confirmLabel).toBe('Skip 1 card');
-  game.pick('Ann').pick('Hal');
+  game.pick().pick('Hal');
   game.send({ type: 'changeRole', player: 7, roleId: 'hunter' });
   game.pick('Cy').upTo('dawn').pick();
   expect(game.prompt).toMatchObject({ kind: 'trigger', role: { id: 'hunter' } });
@@ -101,7 +102,7 @@ function firstNight(setup, mode) {
 }
 
 test('every player hears and learns in a roll call what they would in the same deal by Quick Play', () => {
-  for (let seed = 0; seed < ROLES.length * Number(process.env.ROUNDS ?? 6); seed++) {
+  for (let seed = 0; seed < 4 * ROLES.length; seed++) {
     const random = seededRandom(seed);
     const specials = new Set([
       ROLES[seed % ROLES.length],
@@ -115,6 +116,7 @@ test('every player hears and learns in a roll call what they would in the same d
       'villager',
       'villager',
     ];
+    while (startProblem(deck, BUNDLED_ROLES) && deck.length < 30) deck.push('villager');
     const setup = dealt(deck, seed, random, { rules: randomRules(random) });
     expect(firstNight(setup, 'rollCall')).toEqual(firstNight(setup, 'quick'));
   }

@@ -1,0 +1,107 @@
+// How a running game stands against its time: a row of the board's menu, and the sheet that it opens.
+import { useState, type ReactElement } from 'react';
+import { LinkRow, Notice } from '../../components/kit';
+import { VILLAGER_ID } from '../../data/catalog';
+import type { Game } from '../../engine';
+import { isNight } from '../../engine/game/time';
+import {
+  lengthsOf,
+  minutesLeft,
+  standingOf,
+  type MinutesLeft,
+  type Proposal,
+} from '../../engine/timer/pacing';
+import type { TimerSettings } from '../../engine/timer/timer';
+import { t } from '../../services/words';
+import { closeSheets } from '../../stores/board';
+import { minutesPlayed, planRestOfGame } from '../../stores/gameClock';
+import { useLiveGame } from '../../stores/liveGame';
+import { useSettings } from '../../stores/settings';
+import { PlanSheet } from './PlanSheet';
+import { usePaceSample, type TimedGame } from './usePaceSample';
+
+function timedGame(game: Game): TimedGame {
+  const { setup, state, roles } = game;
+  // The table doesn't know a latecomer's card.
+  const roleIds = state.players.map(({ id }) => setup.roleIds[id] ?? VILLAGER_ID);
+  return {
+    deck: { roleIds, index: roles, rules: { ...setup.rules, doubleUntil: state.doubleUntil } },
+    progress: { phase: isNight(game) ? 'night' : 'day', alive: state.phaseStart.alive },
+  };
+}
+
+function useClocksOf({ setup: { plan } }: Game): TimerSettings {
+  return { ...useSettings(), ...(plan && lengthsOf(plan)) };
+}
+
+function useMinutesLeft(game: Game, wanted: boolean): MinutesLeft | null {
+  const clocks = useClocksOf(game);
+  const sample = usePaceSample(timedGame(game), wanted ? game.state.doubleUntil : undefined);
+  return sample && minutesLeft(sample, clocks);
+}
+
+function timePlayed(game: Game): string {
+  const played = minutesPlayed(game);
+  const { plan } = game.setup;
+  return plan ? t('pacing.playedOf', { played, minutes: plan.minutes }) : t('pacing.played', { played });
+}
+
+export function PaceRow({ game }: { game: Game }): ReactElement {
+  const [open, setOpen] = useState(false);
+  const { plan } = game.setup;
+  const left = useMinutesLeft(game, plan !== undefined);
+  const standing = plan && left && standingOf(left, plan.minutes - minutesPlayed(game));
+  return (
+    <>
+      <LinkRow
+        icon="run-fast"
+        label={t('pacing.title')}
+        hint={timePlayed(game)}
+        value={standing ? t(`pacing.${standing}`) : undefined}
+        onPress={() => setOpen(true)}
+      />
+      {open && <PaceSheet game={game} />}
+    </>
+  );
+}
+
+function Forecast({ game }: { game: Game }): ReactElement {
+  const left = useMinutesLeft(game, true);
+  return <Notice tone="info" text={left && t('pacing.asItGoes', left)} />;
+}
+
+function PaceSheet({ game }: { game: Game }): ReactElement {
+  const { plan } = game.setup;
+  const { dayMs } = useClocksOf(game);
+
+  function labelFor({ clocks, doubleUntil }: Proposal): string {
+    const quicker = clocks.dayMs < dayMs || doubleUntil !== game.state.doubleUntil;
+    return t(quicker ? 'pacing.quicken' : 'pacing.use');
+  }
+
+  function adopt(proposal: Proposal, minutes: number): void {
+    closeSheets();
+    planRestOfGame(game, proposal, minutes);
+  }
+
+  function drop(): void {
+    closeSheets();
+    useLiveGame.getState().replan(null);
+  }
+
+  return (
+    <PlanSheet
+      title={t('pacing.title')}
+      subtitle={timePlayed(game)}
+      game={timedGame(game)}
+      minutesLabel={t('pacing.minutesLeft')}
+      firstMinutes={plan && plan.minutes - minutesPlayed(game)}
+      labelFor={labelFor}
+      onUse={adopt}
+      onDrop={plan && drop}
+      onClose={closeSheets}
+    >
+      <Forecast game={game} />
+    </PlanSheet>
+  );
+}

@@ -1,0 +1,56 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Button } from '../../components/kit';
+import type { Seating } from '../../engine/seating/types';
+import { t } from '../../services/words';
+import { useSeating, useSetUpCollection } from '../../stores/seating';
+import { useSettings } from '../../stores/settings';
+import { PlanSheet } from './PlanSheet';
+
+interface Props extends Pick<Seating, 'roleIds' | 'timing'> {
+  disabled: boolean;
+}
+
+/** Beside Begin: the time that the table has for this game. */
+export function TimeButton({ roleIds, timing, disabled }: Props): ReactElement {
+  const { index } = useSetUpCollection();
+  const rules = useSettings((settings) => settings.houseRules);
+  const [open, setOpen] = useState(false);
+  const players = roleIds.length;
+  const planned = timing && { minutes: timing.plan.minutes };
+
+  function keep(next: Seating['timing']): void {
+    useSeating.getState().change((seating) => ({ ...seating, timing: next }));
+    setOpen(false);
+  }
+
+  return (
+    <>
+      <Button
+        small
+        tone="quiet"
+        icon="timer-sand"
+        label={planned ? t('pacing.shortMinutes', planned) : t('pacing.time')}
+        disabled={disabled}
+        style={styles.button}
+        onPress={() => setOpen(true)}
+      />
+      {open && (
+        <PlanSheet
+          title={t('pacing.setUpTitle')}
+          subtitle={t('pacing.thisGameOnly')}
+          game={{ deck: { roleIds, index, rules }, progress: { phase: 'night', alive: players } }}
+          minutesLabel={t('pacing.minutes')}
+          firstMinutes={planned?.minutes}
+          onUse={({ clocks, doubleUntil }, minutes) =>
+            keep({ plan: { ...clocks, minutes }, doubleUntil, players })
+          }
+          onDrop={timing ? () => keep(null) : undefined}
+          onClose={() => setOpen(false)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ button: { minWidth: 96 } });
