@@ -40,7 +40,7 @@ test('Three games in a row', async ({ page }) => {
   });
 
   await test.step('A roll call, with a late arrival and a wrong role corrected', async () => {
-    await press('Play again', 'Players');
+    await press('Announce', 'Play again', 'Players');
     await arrange.addPlayer('Gus');
     await expect(board.sheet).toContainText('Add to the deck: Villager × 1.');
     await press('Done');
@@ -66,6 +66,10 @@ test('Three games in a row', async ({ page }) => {
     }
     await board.passUntil('Game Over');
     await expectEnding('The werewolves win');
+    await press('Announce');
+    await page.getByRole('radio', { name: 'Every role' }).click();
+    await board.tile(NAMES[2]!).hover();
+    await page.mouse.wheel(0, 600);
     await expect(board.tile('Gus')).toHaveAccessibleName('Gus, seat 7, Werewolf, won');
   });
 

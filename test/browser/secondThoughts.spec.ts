@@ -93,7 +93,7 @@ test('Second thoughts: a saved deck is left alone by latecomers, and Play again 
   await board.eliminate('Gus');
   await expect(page.getByRole('heading', { name: 'The village wins' })).toBeVisible();
 
-  await tap(page, 'Play again');
+  await taps(page, 'Announce', 'Play again');
   await expect(board.sheet).toContainText('Play again without Fay?');
   await shot(page, 'gone-home');
   await tap(page, 'Leave out');

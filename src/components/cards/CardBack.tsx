@@ -49,4 +49,9 @@ export function CardBack(
   );
 }
 
+/** A back for a player who waits for an answer, and could take the wolf on the usual one for it. */
+export function BlankBack({ width }: Pick<PlayingCardProps, 'width'>): ReactElement {
+  return <PlayingCard tint="back" icon="eye-closed" width={width} />;
+}
+
 const styles = StyleSheet.create({ seal: { position: 'absolute', inset: 0, pointerEvents: 'none' } });

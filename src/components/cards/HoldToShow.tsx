@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { t } from '../../services/words';
 import { colors, contentColumn, GUTTER, maxTextScale, space } from '../../theme';
 import { HoldButton, IconButton, Overlay, Text, useSize, useWithoutToasts } from '../kit';
-import { CardBack } from './CardBack';
+import { BlankBack } from './CardBack';
 import { CardStage, ShowingRoom } from './CardStage';
 
 interface Props {
@@ -54,7 +54,7 @@ function Cover({ title, hint, actions, onShown, onClose, children }: Props): Rea
   );
   const back = (
     <CardStage lead={title} below={below}>
-      {(width) => <CardBack width={width} />}
+      {(width) => <BlankBack width={width} />}
     </CardStage>
   );
   return (

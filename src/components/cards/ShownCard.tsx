@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Role, Size, Team } from '../../data/types';
 import { roleDescription, roleName, t } from '../../services/words';
+import { BlankBack } from './CardBack';
 import { CardStage } from './CardStage';
 import { cardShape } from './measures';
 import { PlayingCard, type PlayingCardProps } from './PlayingCard';
@@ -19,7 +20,7 @@ export function ShownCard({ lead, detail, children, ...face }: Props): ReactElem
   return (
     <CardStage lead={lead} below={detail}>
       {(width) => (
-        <TurningCard faceUp width={width}>
+        <TurningCard faceUp width={width} Back={BlankBack}>
           <PlayingCard width={width} tint="secret" {...face} style={children && styles.centered}>
             {children?.({ width: width * 0.8, height: cardShape(width).height - width * 0.2 })}
           </PlayingCard>

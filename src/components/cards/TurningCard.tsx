@@ -8,6 +8,7 @@ interface Props {
   faceUp: boolean;
   /** Milliseconds, for cards that turn one after another. */
   delay?: number;
+  Back?: (props: { width: number }) => ReactElement;
   /** Its face: a card of the same width. */
   children: ReactNode;
 }
@@ -22,9 +23,9 @@ const BACK_LEAVES = css.keyframes({ from: { opacity: 1, ...turned(0) }, to: { op
 const FACE_COMES = css.keyframes({ from: turned(-90), to: turned(0) });
 
 /** Turns face up. Face down is at once, and then the face is not drawn at all, so no secret lingers. */
-export function TurningCard({ width, faceUp, delay = 0, children }: Props): ReactElement {
+export function TurningCard({ width, faceUp, delay = 0, Back = CardBack, children }: Props): ReactElement {
   const still = useReducedMotion();
-  if (!faceUp) return <CardBack width={width} />;
+  if (!faceUp) return <Back width={width} />;
   if (still) return <>{children}</>;
   const half = { animationDuration: HALF_TURN_MS, animationFillMode: 'backwards' } as const;
   return (
@@ -46,7 +47,7 @@ export function TurningCard({ width, faceUp, delay = 0, children }: Props): Reac
           { ...half, animationName: BACK_LEAVES, animationDelay: delay, animationTimingFunction: 'ease-in' },
         ]}
       >
-        <CardBack width={width} />
+        <Back width={width} />
       </Animated.View>
     </View>
   );

@@ -3,7 +3,7 @@ import { fitText } from '../../theme/textFit';
 export const CARD_GAP = 10;
 
 /** A narrower card shows its emblem alone. */
-const NAMED_FROM = 60;
+export const NAMED_FROM = 60;
 /** A wider card has a playing card's shape, an inner frame and rays. */
 const ORNATE_FROM = 120;
 /** The longest word of a bundled role's name can be read on a card this wide. */

@@ -1,4 +1,5 @@
 import { roleOf } from '../../data/catalog';
+import { EMBLEMS } from '../../data/emblems';
 import type { Team } from '../../data/types';
 import type { Win } from '../game/facts';
 import type { Game } from '../game/history';
@@ -11,12 +12,12 @@ import { aloud } from '../messages/message';
 import type { EndingView, WinView } from './types';
 
 export const WINNER_LOOKS: Record<Winner, { icon: string; team: Team }> = {
-  village: { icon: 'home-group', team: 'village' },
-  werewolf: { icon: 'paw', team: 'werewolf' },
-  vampire: { icon: 'bat', team: 'vampire' },
-  lovers: { icon: 'heart-multiple', team: 'neutral' },
-  solo: { icon: 'trophy', team: 'neutral' },
-  nobody: { icon: 'grave-stone', team: 'neutral' },
+  village: { icon: EMBLEMS.village, team: 'village' },
+  werewolf: { icon: EMBLEMS.werewolves, team: 'werewolf' },
+  vampire: { icon: EMBLEMS.vampires, team: 'vampire' },
+  lovers: { icon: EMBLEMS.lovers, team: 'neutral' },
+  solo: { icon: EMBLEMS.solo, team: 'neutral' },
+  nobody: { icon: EMBLEMS.nobody, team: 'neutral' },
 };
 
 function winView(game: Game, win: Win): WinView {

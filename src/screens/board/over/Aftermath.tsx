@@ -1,69 +1,87 @@
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { List, Segmented, Text } from '../../../components/kit';
-import { recapOf } from '../../../engine';
-import type { TileView } from '../../../engine/view/types';
+import { recapOf, type Game } from '../../../engine';
+import { momentsOf, type Moment } from '../../../engine/moments';
+import type { BoardView, TileView } from '../../../engine/view/types';
 import { t } from '../../../services/words';
 import { openSheet } from '../../../stores/board';
-import { colors, goldRim, radius, space } from '../../../theme';
+import { colors, contentColumn, goldRim, GUTTER, radius, space } from '../../../theme';
 import { PLAYER_ROW_HEIGHT, PlayerRow } from '../PlayerRow';
-import type { GameProps } from '../sheets/types';
+import { Moments } from './Moments';
 import { recapLines, RecapRow, type RecapLine } from './RecapRow';
 
-const PAGES = ['roles', 'recap'] as const;
+const PAGES = ['moments', 'roles', 'story'] as const;
 
-type Item = { tile: TileView; won: boolean } | RecapLine;
+type Item = { moments: Moment[] } | { tile: TileView; won: boolean } | RecapLine;
 
-/** Every role, or the game told night by night, under its children. */
-export function Aftermath({
-  game,
-  board: { tiles, ending },
-  children,
-}: GameProps & { children: ReactNode }): ReactElement {
-  const [page, setPage] = useState<(typeof PAGES)[number]>('roles');
-  const items = useMemo((): Item[] => {
-    if (!ending) return [];
-    if (page === 'recap') return recapLines(recapOf(game));
-    return tiles.map((tile) => ({ tile, won: ending.wins.some(({ players }) => players.includes(tile.id)) }));
-  }, [game, tiles, ending, page]);
-  return (
-    <List
-      data={items}
-      keyExtractor={(item) =>
-        'tile' in item ? String(item.tile.id) : `${item.chapter.phase}/${item.chapter.round}/${item.place}`
-      }
-      renderItem={({ item }) => ('tile' in item ? <Player {...item} /> : <RecapRow {...item} />)}
-      estimatedItemSize={PLAYER_ROW_HEIGHT + space.sm}
-
-      ListHeaderComponent={
-        <View style={styles.header}>
-          {children}
-          {ending && (
-            <Segmented
-              label={t('board.afterwards')}
-              hideLabel
-              options={PAGES.map((value) => ({ value, label: t(`board.page.${value}`) }))}
-              value={page}
-              onChange={setPage}
-            />
-          )}
-        </View>
-      }
-      ListEmptyComponent={ending && <Text center>{t('board.emptyRecap')}</Text>}
-    />
-  );
+interface Props {
+  game: Game;
+  board: BoardView;
+  /** False leaves out the pages. */
+  told: boolean;
+  children: ReactNode;
 }
 
-function Player({ tile, won }: { tile: TileView; won: boolean }): ReactElement {
+function keyOf(item: Item): string {
+  if ('moments' in item) return 'moments';
+  return 'tile' in item ? String(item.tile.id) : `${item.chapter.phase}/${item.chapter.round}/${item.place}`;
+}
+
+function Entry({ item }: { item: Item }): ReactElement {
+  if ('moments' in item) return <Moments {...item} />;
+  if (!('tile' in item)) return <RecapRow {...item} />;
   return (
     <View style={styles.player}>
-      <PlayerRow tile={tile} won={won} onPress={() => openSheet({ kind: 'player', player: tile.id })} />
+      <PlayerRow {...item} onPress={() => openSheet({ kind: 'player', player: item.tile.id })} />
     </View>
   );
 }
 
+/** The game's moments, every role, or its story night by night, under its children. */
+export function Aftermath({ game, board: { tiles, ending }, told, children }: Props): ReactElement {
+  const moments = useMemo(() => (told ? momentsOf(game) : []), [game, told]);
+  const pages = PAGES.slice(moments.length > 0 ? 0 : 1);
+  const [chosen, choose] = useState<(typeof PAGES)[number]>('moments');
+  const page = pages.includes(chosen) ? chosen : 'roles';
+  const items = useMemo((): Item[] => {
+    if (!told || !ending) return [];
+    if (page === 'moments') return [{ moments }];
+    if (page === 'story') return recapLines(recapOf(game));
+    return tiles.map((tile) => ({ tile, won: ending.wins.some(({ players }) => players.includes(tile.id)) }));
+  }, [game, tiles, ending, told, page, moments]);
+  return (
+    <List
+      data={items}
+      keyExtractor={keyOf}
+      renderItem={({ item }) => (
+        <View style={styles.column}>
+          <Entry item={item} />
+        </View>
+      )}
+      estimatedItemSize={PLAYER_ROW_HEIGHT + space.sm}
+      ListHeaderComponent={
+        <View style={[styles.column, styles.header]}>
+          {children}
+          {told && (
+            <Segmented
+              label={t('over.pages')}
+              hideLabel
+              options={pages.map((value) => ({ value, label: t(`over.page.${value}`) }))}
+              value={page}
+              onChange={choose}
+            />
+          )}
+        </View>
+      }
+      ListEmptyComponent={told ? <Text center>{t('over.emptyStory')}</Text> : null}
+    />
+  );
+}
+
 const styles = StyleSheet.create({
-  header: { gap: space.md, paddingBottom: space.md },
+  column: { ...contentColumn, marginHorizontal: 'auto', paddingHorizontal: GUTTER },
+  header: { gap: space.md, paddingBottom: space.sm },
   player: {
     ...goldRim,
     marginBottom: 6,

@@ -6,16 +6,17 @@ import { Icon, Row, Section, Text, useScreenfulFirst } from '../../../components
 import { cardLabel } from '../../../components/roles';
 import { EMBLEMS } from '../../../data/emblems';
 import { phaseTitle } from '../../../engine';
+import type { RoleCount } from '../../../engine/game/prompts/opening';
 import { accountsForTheLiving } from '../../../engine/view/square';
 import type { BoardView, Grave } from '../../../engine/view/types';
 import { roleName, t, words } from '../../../services/words';
 import { colors, goldRim, maxTextScale, radius, shaded, space, tints } from '../../../theme';
 
-const STONES_IN_A_ROW = 3;
-/** Any more would push the roles out of sight, so they go below them. */
-const NEWEST = 2 * STONES_IN_A_ROW;
-/** With more kinds of card than this, their names are set smaller. */
-const FEW_ROLES = 9;
+const MOST_IN_A_ROW = 4;
+/** With more graves and kinds of card than this, the cards' names are set smaller. */
+const FEW = 10;
+/** More kinds of card than this leave room above them for only one row of graves. */
+const MANY_ROLES = 12;
 
 function epitaphOf({ role, team, life, phase, round }: Grave): string {
   if (role) return roleName(role);
@@ -26,7 +27,7 @@ function epitaphOf({ role, team, life, phase, round }: Grave): string {
 function Stone({ grave, width }: { grave: Grave; width: number }): ReactElement {
   const { name, role, team } = grave;
   const { ink } = tints[role ? roleTint(role) : (team ?? 'dead')];
-  const height = Math.min(Math.round(width * 0.88), 150);
+  const height = Math.min(Math.round(width * 0.9), 150);
   const line = { width: width - space.md, largest: height };
   return (
     <View accessible style={[styles.stone, { width, height }]}>
@@ -41,17 +42,15 @@ function Stone({ grave, width }: { grave: Grave; width: number }): ReactElement 
   );
 }
 
-function Graves({
-  title,
-  graves,
-  width,
-}: {
+interface GravesProps {
   title: string;
   graves: readonly Grave[];
-  width: number;
-}): ReactElement | null {
+  /** The width of each. */
+  stone: number;
+}
+
+function Graves({ title, graves, stone }: GravesProps): ReactElement | null {
   if (graves.length === 0) return null;
-  const stone = Math.floor((width + space.sm) / STONES_IN_A_ROW - space.sm);
   return (
     <Section title={title}>
       <Row wrap role="group" aria-label={title}>
@@ -64,10 +63,11 @@ function Graves({
 }
 
 function RolesInPlay({ board }: { board: BoardView }): ReactElement | null {
-  const roles = useScreenfulFirst(board.rolesInPlay, FEW_ROLES);
+  const isHarmless = ({ role }: RoleCount): number => Number(role.team === 'village');
+  const roles = useScreenfulFirst([...board.rolesInPlay].sort((a, b) => isHarmless(a) - isHarmless(b)));
   if (roles.length === 0) return null;
   const title = t(accountsForTheLiving(board) ? 'square.stillAmongYou' : 'square.notYetSeen');
-  const few = board.rolesInPlay.length <= FEW_ROLES;
+  const few = board.rolesInPlay.length + board.graveyard.length <= FEW;
   return (
     <Section title={title}>
       <Row wrap gap={6} role="group" aria-label={title}>
@@ -89,12 +89,16 @@ function RolesInPlay({ board }: { board: BoardView }): ReactElement | null {
 }
 
 export function Remains({ board, width }: { board: BoardView; width: number }): ReactElement {
-  const graves = useScreenfulFirst([...board.graveyard].reverse(), NEWEST);
+  const columns = board.graveyard.length < MOST_IN_A_ROW ? MOST_IN_A_ROW - 1 : MOST_IN_A_ROW;
+  const stone = Math.floor((width + space.sm) / columns - space.sm);
+  // Any more would push the roles out of sight, so they go below them.
+  const newest = columns * (board.rolesInPlay.length > MANY_ROLES ? 1 : 2);
+  const graves = useScreenfulFirst([...board.graveyard].reverse(), newest);
   return (
     <>
-      <Graves title={t('square.graveyard')} graves={graves.slice(0, NEWEST)} width={width} />
+      <Graves title={t('square.graveyard')} graves={graves.slice(0, newest)} stone={stone} />
       <RolesInPlay board={board} />
-      <Graves title={t('square.olderGraves')} graves={graves.slice(NEWEST)} width={width} />
+      <Graves title={t('square.olderGraves')} graves={graves.slice(newest)} stone={stone} />
     </>
   );
 }
@@ -104,8 +108,8 @@ const styles = StyleSheet.create({
     ...shaded(tints.dead),
     alignItems: 'center',
     justifyContent: 'space-between',
-    paddingTop: space.sm,
-    paddingBottom: space.xs,
+    paddingTop: 6,
+    paddingBottom: 2,
     borderWidth: 1,
     borderColor: colors.line,
     borderRadius: radius.sm,
