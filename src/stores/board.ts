@@ -10,9 +10,9 @@ import { isLookingBack, useLiveGame } from './liveGame';
 export type GameCorrection = Exclude<Correction, { type: 'rename' | 'note' }>;
 
 export type BoardSheet =
-  | { kind: 'menu' | 'log' | 'whosWho' | 'clock' | 'endDay' }
+  | { kind: 'menu' | 'latecomer' | 'log' | 'whosWho' | 'clock' | 'endDay' }
   | { kind: 'player' | 'rename' | 'changeRole' | 'swapRoles'; player: PlayerId }
-  | { kind: 'note'; player: PlayerId | null }
+  | { kind: 'note' | 'chairs'; player: PlayerId | null }
   | { kind: 'correction'; correction: GameCorrection }
   | { kind: 'showCard'; showings: readonly Showing[] }
   | { kind: 'reopen'; command: Command }

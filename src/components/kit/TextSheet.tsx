@@ -15,7 +15,7 @@ interface FormProps {
   onClose: () => void;
 }
 
-function askToDiscard(): Promise<boolean> {
+export function askToDiscard(): Promise<boolean> {
   return ask({
     title: t('kit.discardTyped'),
     confirmLabel: t('common.discard'),

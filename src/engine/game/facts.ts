@@ -160,7 +160,12 @@ export interface MendedState {
   attacks: readonly Attack[];
   tasks: readonly Task[];
   banked: readonly Win[];
-  today: { accusations: readonly PlayerId[]; verdicts: number; eliminations: number };
+  today: {
+    accused: PlayerId | null;
+    accusations: readonly PlayerId[];
+    verdicts: number;
+    eliminations: number;
+  };
 }
 
 type Change =

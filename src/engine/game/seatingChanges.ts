@@ -2,22 +2,27 @@ import { MAX_PLAYERS } from '../../data/catalog';
 import { phrase, type Phrase } from '../messages/phrase';
 import { nameProblem, seatName } from '../names';
 import type { SeatingChange } from './commands';
-import type { GameContext } from './context';
+import type { GameContext, GameSnapshot } from './context';
 import { undealt } from './players';
 import { cardOf } from './state';
+
+export function whyNoLatecomer(game: GameSnapshot): Phrase | null {
+  if (game.state.players.length >= MAX_PLAYERS) return phrase('refusal.tableFull', { count: MAX_PLAYERS });
+  return undealt(game).length > 0 ? phrase('refusal.rollCall') : null;
+}
 
 function join(game: GameContext, { seat, after }: Extract<SeatingChange, { type: 'join' }>): Phrase | null {
   const { players } = game.state;
   const { roleId, photoId, cardCode, personId = null } = seat;
   const role = game.roles.get(roleId);
   if (!role) return phrase('refusal.unknownRole');
-  if (players.length >= MAX_PLAYERS) return phrase('refusal.tableFull', { count: MAX_PLAYERS });
-  if (undealt(game).length > 0) return phrase('refusal.rollCall');
   const name = seatName(seat.name, players.length);
-  const problem = nameProblem(
-    name,
-    players.map((player) => player.name),
-  );
+  const problem =
+    whyNoLatecomer(game) ??
+    nameProblem(
+      name,
+      players.map((player) => player.name),
+    );
   if (problem) return problem;
   const newcomer = { name, photoId, cardCode, personId };
   game.record({ kind: 'joined', player: players.length, newcomer, card: cardOf(role), after });

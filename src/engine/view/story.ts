@@ -73,7 +73,7 @@ function isRetold(fact: Fact, later: Fact): boolean {
 }
 
 /** The events, less each accusation and count that was amended afterwards. */
-function finalEvents({ events }: Game, among = standingEvents(events)): GameEvent[] {
+export function finalEvents({ events }: Game, among = standingEvents(events)): GameEvent[] {
   return among.filter(({ fact, seq }) => {
     if (fact.kind !== 'accused' && fact.kind !== 'accuserNamed' && fact.kind !== 'pointedAt') return true;
     const opener = fact.kind === 'pointedAt' ? 'pointing' : 'accused';
@@ -145,5 +145,3 @@ export function recapOf(game: Game): RecapChapter[] {
   }
   return chapters;
 }
-
-export { forecast } from './forecast';

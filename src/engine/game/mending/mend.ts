@@ -65,6 +65,14 @@ function trueDeck(game: GameSnapshot, mended: GameSnapshot): string[] {
   return deck;
 }
 
+/** A defense goes on if only the accused's death had closed it. A withdrawn verdict leaves the floor open. */
+function trueDay(game: GameSnapshot, mended: GameSnapshot): MendedState['today'] {
+  const { today } = game.state;
+  const { accused, accusations, verdicts, eliminations } = mended.state.today;
+  const resumes = accused !== null && !isAlive(game, accused) && verdicts === today.verdicts;
+  return { accused: resumes ? accused : today.accused, accusations, verdicts, eliminations };
+}
+
 /** The tick until which a late effect holds: its own if that is still to come, or else the next like it. */
 function nextChance(game: GameContext, until: number): number {
   const hunted = tonightsCalls(game).some((called) => called.call.sharedAs && wasCalled(game, called));
@@ -134,7 +142,7 @@ export function mend(game: GameContext, events: readonly GameEvent[], correction
       misnamed.push(player);
   }
 
-  const { players, marks, attacks, tasks, banked, today } = mended.state;
+  const { players, marks, attacks, tasks, banked } = mended.state;
   game.record({
     kind: 'mended',
     moves,
@@ -149,7 +157,7 @@ export function mend(game: GameContext, events: readonly GameEvent[], correction
       attacks,
       tasks,
       banked,
-      today: { accusations: today.accusations, verdicts: today.verdicts, eliminations: today.eliminations },
+      today: trueDay(before, mended),
     },
   });
   for (const fact of overdue) happenNow(game, fact);

@@ -3,12 +3,13 @@ import { useBoard, type BoardSheet } from '../../../stores/board';
 import { ShowCard } from '../show/ShowCard';
 import { TownSquare } from '../square/TownSquare';
 import { EndDaySheet, RewindSheet } from './ConfirmSheet';
+import { LatecomerSheet } from './LatecomerSheet';
 import { LogSheet } from './LogSheet';
 import { MenuSheet } from './MenuSheet';
 import { PlayerSheet } from './PlayerSheet';
 import { ChangeRoleSheet } from './ChangeRoleSheet';
 import { ReopenSheet } from './ReopenSheet';
-import { SwapSheet, WhosWhoSheet } from './RosterSheet';
+import { ChairsSheet, SwapSheet, WhosWhoSheet } from './RosterSheet';
 import { CorrectionSheet } from './CorrectionSheet';
 import { NoteSheet, RenameSheet } from './TypedCorrections';
 import type { GameProps } from './types';
@@ -40,6 +41,10 @@ const OpenSheet = memo(function OpenSheet({
       return prompt && <EndDaySheet prompt={prompt} />;
     case 'note':
       return <NoteSheet tile={tiles.find(({ id }) => id === sheet.player)} />;
+    case 'latecomer':
+      return <LatecomerSheet {...shown} />;
+    case 'chairs':
+      return <ChairsSheet tiles={tiles} player={sheet.player} />;
     case 'correction':
       return <CorrectionSheet {...shown} correction={sheet.correction} />;
     case 'rewind':

@@ -26,7 +26,7 @@ export function ChangeRoleSheet({ game: { setup, roles }, tile }: PlayerProps): 
     >
       <RolePicker
         roles={deckFirst}
-        selectedId={tile.role?.id}
+        selectedId={(tile.dealtRole ?? tile.role)?.id}
         detailOf={({ id }) => (setup.roleIds.includes(id) ? t('board.inDeck') : undefined)}
         onPick={({ id }) =>
           openSheet({ kind: 'correction', correction: { type: 'changeRole', player: tile.id, roleId: id } })

@@ -70,15 +70,25 @@ function EventRow({ entry }: { entry: LogEntry }): ReactElement {
       </View>
     );
   }
+  const line = words(paragraph(entry.outcome ? [entry.text, entry.outcome] : [entry.text]));
   return (
     <Tap
-      aria-label={words(paragraph(entry.outcome ? [entry.text, entry.outcome] : [entry.text]))}
+      aria-label={entry.withdrawn ? t('corrections.withdrawnLine', { line }) : line}
       accessibilityHint={t('board.rewindHint')}
       onPress={() => askToRewind(entry)}
       style={styles.event}
     >
       <View style={styles.fill}>
-        <StoryLine line={entry} />
+        {entry.withdrawn ? (
+          <Row gap={10}>
+            <Icon name="cancel" color={colors.muted} />
+            <Text color={colors.muted} style={styles.withdrawn}>
+              {line}
+            </Text>
+          </Row>
+        ) : (
+          <StoryLine line={entry} />
+        )}
       </View>
       <Icon name="history" size={18} color={colors.secretLine} />
     </Tap>
@@ -88,6 +98,7 @@ function EventRow({ entry }: { entry: LogEntry }): ReactElement {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   phase: { paddingTop: space.md, paddingBottom: space.sm },
+  withdrawn: { flex: 1, textDecorationLine: 'line-through' },
   title: { flexGrow: 1 },
   event: {
     minHeight: TOUCH,

@@ -1,50 +1,59 @@
-import { Fragment, useMemo, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import { Card, Icon, Pill, Row, RowLabel, RowsCard, Section, Sheet, Text } from '../../../components/kit';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { RoleCard } from '../../../components/cards';
+import { Card, Icon, Row, RowLabel, RowsCard, Sheet, Text, textRoom } from '../../../components/kit';
 import { Face } from '../../../components/players/Face';
-import { RoleRow } from '../../../components/roles';
-import { phaseTitle, storyFor } from '../../../engine';
+import { RoleRow, showRole } from '../../../components/roles';
 import type { Badge } from '../../../engine/view/types';
-import { t, words } from '../../../services/words';
-import { closeSheet, closeSheets, useBoard } from '../../../stores/board';
-import { useSettings } from '../../../stores/settings';
-import { colors, space } from '../../../theme';
-import { OwnCardButton } from '../show/ShowCardButton';
-import { StoryLine, tintOf } from '../StoryLine';
-import { isRing } from '../table/layout';
-import { Corrections } from './Corrections';
+import { roleDescription, roleName, t, words } from '../../../services/words';
+import { closeSheet } from '../../../stores/board';
+import { space } from '../../../theme';
+import { tintOf } from '../StoryLine';
+import { Corrections, TableActions } from './PlayerActions';
+import { Story, Votes } from './PlayerHistory';
 import type { PlayerProps } from './types';
 
-const LONGEST_STORY = 20;
+const CARD_WIDTH = 120;
 
 export function PlayerSheet(props: PlayerProps): ReactElement {
-  const { seat, name, photoId, life, team, badges } = props.tile;
-  const running = props.board.phase !== 'over';
-  const inRing = useSettings(({ boardLayout }) => isRing(boardLayout, props.board.tiles.length));
-
-  function standHere(): void {
-    useBoard.setState({ standingAt: seat - 1 });
-    closeSheets();
-  }
-
+  const { seat, name, photoId, life, badges } = props.tile;
   return (
     <Sheet
       title={name}
-      subtitle={[t('board.seat', { seat }), t(`board.life.${life}`), team && t(`team.${team}`)]
-        .filter(Boolean)
-        .join(' · ')}
+      subtitle={[t('board.seat', { seat }), t(`board.life.${life}`)].join(' · ')}
       leading={<Face name={name} seat={seat - 1} photoId={photoId} size={52} />}
       onClose={closeSheet}
     >
+      <HeldCard {...props} />
+      <OtherRoles {...props} />
       <Marks badges={badges} />
-      <Roles {...props} />
-      {running && <OwnCardButton game={props.game} player={props.tile.id} />}
-      {running && <Corrections tile={props.tile} hidden={props.board.viewer === 'table'} />}
-      {running && inRing && (
-        <Pill label={t('board.standHere')} icon="map-marker" iconColor={colors.cream} onPress={standHere} />
-      )}
+      {props.board.phase !== 'over' && <TableActions {...props} />}
+      {props.board.viewer === 'moderator' && <Corrections {...props} />}
+      <Votes {...props} />
       <Story {...props} />
     </Sheet>
+  );
+}
+
+/** It takes the color of the side that they are on now. */
+function HeldCard({ tile: { role, team } }: PlayerProps): ReactElement | null {
+  if (!role || !team) return null;
+  return (
+    <Row wrap gap={space.lg}>
+      <RoleCard
+        role={role}
+        width={CARD_WIDTH}
+        tint={team === role.team ? undefined : team}
+        aria-label={roleName(role)}
+        onPress={() => showRole(role)}
+      />
+      <View style={styles.about}>
+        <Text variant="strong" color={tintOf(team)}>
+          {t('board.side', { team: t(`team.${team}`) })}
+        </Text>
+        <Text>{roleDescription(role)}</Text>
+      </View>
+    </Row>
   );
 }
 
@@ -62,11 +71,10 @@ function Marks({ badges }: { badges: readonly Badge[] }): ReactElement | null {
   );
 }
 
-function Roles({ tile: { role, dealtRole, gainedRoles } }: PlayerProps): ReactElement | null {
-  if (!role) return null;
+function OtherRoles({ tile: { dealtRole, gainedRoles } }: PlayerProps): ReactElement | null {
+  if (!dealtRole && gainedRoles.length === 0) return null;
   return (
     <RowsCard>
-      <RoleRow role={role} showDescription />
       {dealtRole && <RoleRow role={dealtRole} note={t('board.dealtCard')} />}
       {gainedRoles.map((gained) => (
         <RoleRow key={gained.id} role={gained} note={t('board.gainedAbility')} />
@@ -75,27 +83,7 @@ function Roles({ tile: { role, dealtRole, gainedRoles } }: PlayerProps): ReactEl
   );
 }
 
-function Story({ game, board: { viewer }, tile: { id } }: PlayerProps): ReactElement | null {
-  const story = useMemo(() => storyFor(game, viewer, id), [game, viewer, id]);
-  if (story.length === 0) return null;
-  const latest = story
-    .slice(-LONGEST_STORY)
-    .map((line) => ({ line, when: words(phaseTitle(line.phase, line.round)) }));
-  return (
-    <Section
-      title={t('board.story')}
-      hint={story.length > LONGEST_STORY ? t('board.earlierInLog') : undefined}
-    >
-      <Card>
-        {latest.map(({ line, when }, index) => (
-          <Fragment key={line.index}>
-            {when !== latest[index - 1]?.when && <Text variant="caption">{when}</Text>}
-            <StoryLine line={line} />
-          </Fragment>
-        ))}
-      </Card>
-    </Section>
-  );
-}
-
-const styles = StyleSheet.create({ fill: { flex: 1 } });
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  about: { flexGrow: 1, flexShrink: 1, flexBasis: textRoom(150), gap: space.xs },
+});

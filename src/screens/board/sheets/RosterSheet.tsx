@@ -4,7 +4,7 @@ import type { PlayerId } from '../../../engine';
 import { paragraph } from '../../../engine/messages/phrase';
 import type { TileView } from '../../../engine/view/types';
 import { t, words } from '../../../services/words';
-import { closeSheet, openSheet } from '../../../stores/board';
+import { act, closeSheet, closeSheets, openSheet } from '../../../stores/board';
 import { PLAYER_ROW_HEIGHT, PlayerRow } from '../PlayerRow';
 import type { PlayerProps } from './types';
 
@@ -13,11 +13,12 @@ interface Props {
   subtitle: string;
   tiles: readonly TileView[];
   onPick: (player: PlayerId) => void;
+  onClose?: () => void;
 }
 
-function RosterSheet({ tiles, onPick, ...titles }: Props): ReactElement {
+export function RosterSheet({ tiles, onPick, onClose = closeSheet, ...titles }: Props): ReactElement {
   return (
-    <Sheet fill onClose={closeSheet} {...titles}>
+    <Sheet fill onClose={onClose} {...titles}>
       <List
         data={tiles}
         keyExtractor={({ id }) => String(id)}
@@ -55,6 +56,30 @@ export function SwapSheet({ board, tile: { id, name } }: PlayerProps): ReactElem
       onPick={(other) =>
         openSheet({ kind: 'correction', correction: { type: 'swapRoles', player: id, other } })
       }
+    />
+  );
+}
+
+/** Asks who is moving, unless that is known, and then whose chair they take. */
+export function ChairsSheet({
+  tiles,
+  player,
+}: Pick<Props, 'tiles'> & { player: PlayerId | null }): ReactElement {
+  const mover = tiles.find(({ id }) => id === player);
+
+  function pick(other: PlayerId): void {
+    if (!mover) return openSheet({ kind: 'chairs', player: other });
+    closeSheets();
+    act({ type: 'changeChairs', player: mover.id, other });
+  }
+
+  return (
+    <RosterSheet
+      key={player}
+      title={t('chairs.title')}
+      subtitle={mover ? t('chairs.withWhom', { name: mover.name }) : t('chairs.who')}
+      tiles={tiles.filter((tile) => tile !== mover)}
+      onPick={pick}
     />
   );
 }

@@ -159,7 +159,12 @@ export function factSchema(references: References, roles: RoleIndex): Schema<Fac
     attacks: v.array(attack),
     tasks: v.array(task),
     banked: v.array(win),
-    today: v.object({ accusations: players, verdicts: count, eliminations: whole }),
+    today: v.object({
+      accused: v.nullable(player),
+      accusations: players,
+      verdicts: count,
+      eliminations: whole,
+    }),
   });
 
   // The type makes a new kind of fact, or a new field, fail to compile until it is listed here.

@@ -1,0 +1,97 @@
+import { gameOf } from '../../../test/games';
+import { BUNDLED_ROLES, ROLES } from '../../data/catalog';
+import { flawOf, suggestedCards } from '../latecomer';
+import { rematchOf } from '../seating/rematch';
+
+const owning = (box = {}) => ({ index: BUNDLED_ROLES, offered: ROLES, box });
+const join = (name, roleId, after = 0) => ({
+  type: 'join',
+  seat: { name, roleId, photoId: null, cardCode: null },
+  after,
+});
+const suggested = ({ game }, box) => suggestedCards(game, owning(box));
+
+/** All that is read to closed eyes in the next two nights. */
+function heardNext(game) {
+  const from = game.seen.length;
+  game.day().night().day().night();
+  return game.seen.slice(from).flatMap(({ phase, prompt }) => (phase === 'night' ? prompt.say : []));
+}
+
+test('a Villager is suggested first, unless My box has none to spare', () => {
+  const game = gameOf('werewolf seer').night();
+  expect(suggested(game)[0].id).toBe('villager');
+  const others = suggested(game, { villager: { suggest: true, owned: 6 } });
+  expect(others.map(({ id, weight }) => id !== 'villager' && Math.abs(weight) <= 2)).toEqual([
+    true,
+    true,
+    true,
+  ]);
+  expect(suggested(game, { [others[0].id]: { suggest: false, owned: null } })).not.toContain(others[0]);
+});
+
+test('after several Villagers, the next card leans the other way', () => {
+  const game = gameOf('werewolf seer').night();
+  for (const name of ['W', 'X', 'Y', 'Z']) game.send(join(name, 'villager'));
+  expect(suggested(game)[0].id).toBe('werewolf');
+});
+
+test.each([
+  ['seer', null],
+  ['hunter', null],
+  ['wolf-cub', null],
+  ['witch', 'showsItself'],
+  ['drunk', 'showsItself'],
+  ['martyr', 'showsItself'],
+  ['cupid', 'missesCall'],
+])('the flaw of a late %s is %s', (roleId, flaw) => {
+  expect(flawOf(gameOf('werewolf seer').night().game, BUNDLED_ROLES.get(roleId))).toBe(flaw);
+});
+
+test('a card gives itself away by bringing back a call that had stopped', () => {
+  const { game } = gameOf('werewolf seer', { rules: { callDeadRoles: false } }).night({ werewolf: 'Bo' });
+  expect(flawOf(game, BUNDLED_ROLES.get('seer'))).toBe('showsItself');
+});
+
+test('any card that is not warned of sounds to the table like a Villager', () => {
+  const heardWith = (roleId) => {
+    const game = gameOf('werewolf seer').night();
+    game.send(join('Zed', roleId));
+    return heardNext(game).join(' ');
+  };
+  const { game } = gameOf('werewolf seer').night();
+  const usual = heardWith('villager');
+  expect(
+    ROLES.filter((role) => !flawOf(game, role) && heardWith(role.id) !== usual).map(({ id }) => id),
+  ).toEqual([]);
+});
+
+test('a latecomer is one unknown card to the table, alive or dead', () => {
+  const game = gameOf('werewolf seer').night();
+  const { rolesInPlay } = game.tableBoard;
+  game.send(join('Zed', 'seer'));
+  expect(game.prompt.say[0]).toBe('Zed joins the game, with one unknown card.');
+  expect(game.day({ eliminate: 'Zed' }).tableBoard.rolesInPlay).toEqual(rolesInPlay);
+});
+
+test('a latecomer misses the calls that are over, and the open one goes on', () => {
+  const game = gameOf('werewolf').upTo('werewolf');
+  game.tap('Bo');
+  game.send(join('Zed', 'cupid'));
+  expect([game.prompt.title, game.pick().prompt.kind, game.out]).toEqual(['Werewolves', 'dawn', ['Bo']]);
+});
+
+test('a wolf who would end the game is foreseen, by day and by night', () => {
+  const game = gameOf('werewolf werewolf', { players: 5 }).night();
+  expect(game.forecast(join('Zed', 'werewolf')).ending).toBe('The werewolves win');
+  expect(game.day().upTo('werewolf').forecast(join('Zed', 'werewolf')).ending).toBe('The werewolves win');
+});
+
+test('Play again keeps the final seating, and the latecomer’s card', () => {
+  const game = gameOf('werewolf', { players: 5 }).night();
+  game.send(join('Zed', 'lycan', 1));
+  game.send({ type: 'changeChairs', player: 0, other: 4 });
+  const { seats, roleIds } = rematchOf(game.game, { everyone: true, requiredRoleIds: [] }, owning(), 1);
+  expect(seats.map(({ name }) => name)).toEqual(['Ed', 'Bo', 'Zed', 'Cy', 'Di', 'Ann']);
+  expect(roleIds).toContain('lycan');
+});
