@@ -248,7 +248,7 @@
     - night: {werewolf: Ed}
       expect: {deaths: [Ed], over: true, winners: [Bo]}
 
-- name: A Drunk who sobers into parity ends the game before the hunt
+- name: A Drunk who sobers into parity ends the game at dawn, after every call
   spare: werewolf
   seats: {Ann: werewolf, Bo: drunk, Cy: villager, Di: villager, Ed: villager}
   play:
@@ -257,7 +257,7 @@
     - night: {}
     - day: {}
     - night: {}
-      expect: {over: true, winners: [Ann, Bo], uncalled: [werewolf]}
+      expect: {over: true, winners: [Ann, Bo], calls: [drunk, werewolf], said: [The sun rises]}
 
 - name: A turned victim brings no parity while a wolf is under attack
   seats: {Ann: alpha-wolf, Bo: wolf-cub, Cy: werewolf, Di: villager, Ed: villager, Flo: villager, Gus: villager}

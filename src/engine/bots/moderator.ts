@@ -220,7 +220,6 @@ function draftFor(played: BotGame, prompt: Prompt, random: Random): Draft {
 /** Has the bots answer the open prompt, and gives their answer. */
 export function playStep(played: BotGame, random: Random): Draft {
   const { game } = played;
-  const before = game.state;
   const prompt = openPrompt(game);
   if (!prompt) throw new Error('The game has no prompt to answer');
   // Players are shown a call's signal before they choose.
@@ -231,7 +230,7 @@ export function playStep(played: BotGame, random: Random): Draft {
   }
   const draft = draftFor(played, prompt, random);
   answer(game, prompt, draft);
-  advance(game, before);
+  advance(game);
   showPlayers(played);
   return draft;
 }

@@ -92,3 +92,8 @@ export const pendingRoleNotice: MarkRule = {
   needsCard: true,
   value: ['card', 'wolf', 'team', 'abilities'],
 };
+
+/** False, by day, for an heir who has yet to be shown the new card. */
+export function knowsOwnCard({ game, self }: RoleContext): boolean {
+  return !bearers(game, pendingRoleNotice).includes(self);
+}

@@ -7,7 +7,7 @@ import type { StepId } from './facts';
 import { holdings, type Holding } from './listeners';
 import { playerOf } from './players';
 import type { Call, Rulebook } from './powers';
-import { isKnownGone } from './publicKnowledge';
+import { hasSeenAll, isKnownGone } from './publicKnowledge';
 import type { HouseRules, PlayerId } from './record';
 import { now } from './time';
 
@@ -57,10 +57,12 @@ export function isStepOf({ role, call }: RoleCall, step: StepId): boolean {
   return step.roleId === role.id && step.kind === 'call' && step.name === (call.name ?? null);
 }
 
-export function holdersOf(game: GameSnapshot, { call, role }: RoleCall): Holding[] {
-  return holdings(game, 'call').filter(
-    (held) => held.power.call === call && (call.sharedAs || held.role === role),
-  );
+function isOwnCall(called: RoleCall, role: Role, call: Call | undefined): boolean {
+  return call === called.call && (call.sharedAs !== undefined || role === called.role);
+}
+
+export function holdersOf(game: GameSnapshot, called: RoleCall): Holding[] {
+  return holdings(game, 'call').filter(({ role, power }) => isOwnCall(called, role, power.call));
 }
 
 /** Whether the call was over when a correction came, so that a new holder has missed it. */
@@ -86,7 +88,12 @@ function isKnownDead(game: GameContext, called: RoleCall): boolean {
   const holders = holdersOf(game, called);
   const shown = ({ self }: Holding): boolean =>
     isKnownGone(game, self) && playerOf(game, self).death?.tick !== now(game);
-  return holders.length > 0 && holders.every(shown) && wakersOf(game, called).length === 0;
+  return (
+    holders.length > 0 &&
+    holders.every(shown) &&
+    wakersOf(game, called).length === 0 &&
+    hasSeenAll(game, ({ call, heirTo }, role) => heirTo === called.role.id || isOwnCall(called, role, call))
+  );
 }
 
 const wakeOrders = new WeakMap<readonly string[], RoleCall[]>();

@@ -36,7 +36,7 @@ export interface Played {
 type Outcome = Game | Phrase;
 
 function commit(game: Game, context: GameContext, at: string, draft = EMPTY_DRAFT): Game {
-  advance(context, game.state);
+  advance(context);
   const events = eventsOf(context, at);
   const checkpoint = events.some(beginsPhase) ? game.state : game.checkpoint;
   return { ...game, events: game.events.concat(events), draft, state: context.state, checkpoint };

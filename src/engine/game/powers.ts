@@ -37,6 +37,8 @@ export interface Choice {
   leaves?: MarkRule;
   /** Barred on a first night without killing. */
   lethal?: boolean;
+  /** Whom a lethal choice can kill; anyone, when left out. */
+  harms?(actor: RoleContext, target: PlayerId): boolean;
   barred?(actor: RoleContext): Message | null;
   /** A question that has no targets gets its subject as the one player. */
   act(actor: RoleContext, targets: readonly PlayerId[]): void;
@@ -155,6 +157,10 @@ export type Power = Hooks<RoleContext> & {
   innate?: boolean;
   /** May pass any dead player's role or abilities to its holder, unknown to the table. */
   inherits?: boolean;
+  /** May come to hold this role, unknown to the table. */
+  heirTo?: string;
+  /** Takes over from a dead player, once the dying is done. */
+  succeed?(actor: RoleContext, dead: PlayerId): void;
   houseRule?: keyof HouseRules;
   /** Needs a card set aside at the deal. */
   usesSpareCard?: boolean;

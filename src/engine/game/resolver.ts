@@ -5,6 +5,7 @@ import type { Attack, FactOf, Harm } from './facts';
 import { listeners, runPlayerMoment, thwartsOf, type Listener } from './listeners';
 import { isAlive, playerOf } from './players';
 import type { PlayerId } from './record';
+import { settleSuccessions } from './succession';
 import { now } from './time';
 
 type Departure = Pick<FactOf<'died'>, 'life' | 'deed' | 'quietly'>;
@@ -81,7 +82,7 @@ function awaitsDefender(game: GameContext): boolean {
 }
 
 /**
- * Lands the waiting attacks together, then runs what each death sets off, until nothing is left.
+ * Lands the waiting attacks together, then runs what each death sets off, and last the successions.
  * False when it had to stop for a defender's answer.
  */
 export function settleAttacks(game: GameContext): boolean {
@@ -94,6 +95,7 @@ export function settleAttacks(game: GameContext): boolean {
       runPlayerMoment(game, 'death', player);
       game.record({ kind: 'deathResolved', player });
     } else {
+      settleSuccessions(game);
       return true;
     }
   }

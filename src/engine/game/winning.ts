@@ -20,7 +20,7 @@ export const WIN_RANK = {
   banked: 6,
 } as const;
 
-export const AMEND_ORDER = { replace: 0, join: 1, leave: 2, usurp: 3 } as const;
+export const AMEND_ORDER = { replace: 0, lovers: 1, join: 2, leave: 3, usurp: 4 } as const;
 
 export function teamClaim(game: GameSnapshot, team: Exclude<Team, 'neutral'>, reason: LogMessage): Claim {
   const players = playersWhere(game, (player) => player.team === team);
@@ -103,6 +103,16 @@ export function endInDraw(game: GameContext): void {
   endUnclaimed(game, publicly('log.drawn'));
 }
 
+function hasWinners({ players }: Claim): boolean {
+  return players.length > 0;
+}
+
+function amended(game: GameContext, claims: Claim[], order: number): Claim[] {
+  return listeners(game, 'amend')
+    .filter(({ hook }) => hook.order === order)
+    .reduce((soFar, { hook, actor }) => hook.ending(actor, soFar), claims);
+}
+
 /** Claim, veto, amend: banks the wins that let play go on, and ends the game on any other. */
 export function checkWins(game: GameContext): void {
   const vetoes = listeners(game, 'veto');
@@ -116,8 +126,14 @@ export function checkWins(game: GameContext): void {
   const ending = claims
     .filter((claim) => claim.rank === best && best !== WIN_RANK.banked)
     .filter((claim, index, all) => !all.slice(0, index).some((earlier) => isSameWin(earlier, claim)));
-  const amended = listeners(game, 'amend')
-    .sort((a, b) => a.hook.order - b.hook.order)
-    .reduce((soFar, { hook, actor }) => hook.ending(actor, soFar), ending);
-  game.record({ kind: 'ended', wins: amended.filter((claim) => claim.players.length > 0).map(winOf) });
+  const claimed = amended(game, ending, AMEND_ORDER.replace);
+  const shared = amended(game, claimed, AMEND_ORDER.lovers);
+  // A team of nothing but mixed lovers has no win to end the game with.
+  if (claimed.some(hasWinners) && !shared.some(hasWinners)) return;
+  const { join, leave, usurp } = AMEND_ORDER;
+  const wins = [join, leave, usurp]
+    .reduce((soFar, order) => amended(game, soFar, order), shared)
+    .filter(hasWinners);
+  if (wins.length > 0) game.record({ kind: 'ended', wins: wins.map(winOf) });
+  else endUnclaimed(game, publicly(living(game).length === 0 ? 'log.allOut' : 'log.noWinnerLeft'));
 }

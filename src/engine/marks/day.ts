@@ -71,18 +71,25 @@ export const stirred: MarkRule = {
     occasion === 'day' && game.state.today.eliminations === 0 ? privately('mark.stirred.reminder') : null,
 };
 
+/** How many were voted out today, up to the first on the werewolves' side; 0 until there is one. */
+function votesToAvenge({ game }: MarkContext): number {
+  const deaths = game.state.players
+    .flatMap(({ death }) => (death?.kind === 'vote' && death.tick === now(game) ? death : []))
+    .sort((a, b) => a.id - b.id);
+  return deaths.findIndex(({ team }) => team === 'werewolf') + 1;
+}
+
 function isAvenging(maker: MarkContext): boolean {
-  const { game } = maker;
-  const avenged = game.state.players.some(
-    ({ death }) => death?.kind === 'vote' && death.tick === now(game) && death.team === 'werewolf',
-  );
-  return isDue(maker) && !avenged;
+  return isDue(maker) && votesToAvenge(maker) === 0;
 }
 
 export const outraged: MarkRule = {
   kind: 'outraged',
   eliminations: (maker, eliminations) =>
-    Math.max(eliminations, isAvenging(maker) ? maker.game.state.today.eliminations + 1 : 0),
+    Math.max(
+      eliminations,
+      isDue(maker) ? votesToAvenge(maker) || maker.game.state.today.eliminations + 1 : 0,
+    ),
   notice: (maker) => (isAvenging(maker) ? aloud('mark.outraged.notice') : null),
 };
 

@@ -2,7 +2,7 @@
 import type { Team } from '../../data/types';
 import { attack } from '../game/attacks';
 import type { MarkContext } from '../game/context';
-import { dropMark, isDue } from '../game/marking';
+import { dropMark, isDue, marksOf } from '../game/marking';
 import { isAlive } from '../game/players';
 import type { MarkRule } from '../game/powers';
 import { privately, type KeyWith, type LogKey } from '../messages/message';
@@ -39,6 +39,10 @@ export const bitten: MarkRule = {
   badge: {
     label: 'mark.bitten',
     explain: ({ mark }) => privately('mark.bitten.why', { player: mark.bearer }),
+  },
+  reminder({ game, mark }, occasion) {
+    const first = marksOf(game, mark).find(({ bearer }) => isAlive(game, bearer));
+    return occasion === 'day' && mark === first ? privately('day.biteWaits') : null;
   },
   accusation(maker, accused) {
     const { game, mark, role } = maker;

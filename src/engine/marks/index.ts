@@ -1,4 +1,5 @@
 export { pendingRoleNotice, spent } from '../game/marking';
+export { bequest } from '../game/succession';
 export * from './claims';
 export * from './day';
 export * from './fates';

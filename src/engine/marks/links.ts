@@ -32,8 +32,8 @@ function diesWithCircle(grief: Grief): (maker: MarkContext, dead: PlayerId) => v
 
 function isMixedPair(maker: MarkContext): boolean {
   const pair = circle(maker).map((id) => playerOf(maker.game, id));
-  // A lover who outlives the other, by the moderator's word, goes back to their own team.
-  const parted = new Set(pair.map(({ life }) => life === 'alive')).size > 1;
+  // A lover who outlives the other goes back to their own team.
+  const parted = new Set(pair.map(({ death }) => death?.tick)).size > 1;
   return !parted && !shareTeam(pair);
 }
 
@@ -58,7 +58,7 @@ export const lover: MarkRule = {
     };
   },
   amend: {
-    order: AMEND_ORDER.leave,
+    order: AMEND_ORDER.lovers,
     ending: (maker, claims) =>
       claims.map((claim) =>
         claim.rank >= WIN_RANK.lastStand && isMixedPair(maker) ? leftOut(claim, maker.mark.bearer) : claim,

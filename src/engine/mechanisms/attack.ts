@@ -46,5 +46,5 @@ export function kills(deed: DeedKey, { once, kind, only, backfires, ...targets }
     else if (backfires) attack(actor, actor.self, deedOf(actor, 'log.wrongAbout', target));
     else explain(actor, deedOf(actor, 'log.noEffect', target));
   });
-  return { id: 'kill', label: 'choice.kill', icon: 'skull', lethal: true, once, targets, act };
+  return { id: 'kill', label: 'choice.kill', icon: 'skull', lethal: true, harms: only, once, targets, act };
 }

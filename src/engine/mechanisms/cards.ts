@@ -28,6 +28,11 @@ export function isVillageSpecial(player: Player): boolean {
   return player.team === 'village' && isSpecial(player);
 }
 
+/** A wolf whom the werewolves' allies serve: any but their rivals. */
+export function isPackWolf({ wolf, roleId }: Player): boolean {
+  return wolf && roleId !== 'red-wolf';
+}
+
 export function isSeer({ roleId }: Player): boolean {
   return roleId === SEER_ID;
 }

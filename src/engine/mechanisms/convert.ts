@@ -7,8 +7,9 @@ import { addMark, ownMarks, pendingRoleNotice, removeMarks } from '../game/marki
 import { holderOf, playerOf } from '../game/players';
 import type { Choice, Power } from '../game/powers';
 import type { PlayerId } from '../game/record';
-import { cardOf } from '../game/state';
-import { nextNight } from '../game/time';
+import { cardOf, type Player } from '../game/state';
+import { bequest } from '../game/succession';
+import { nextNight, now } from '../game/time';
 import { chosen } from '../marks/links';
 import { privately } from '../messages/message';
 import { innate } from './calls';
@@ -17,8 +18,8 @@ import { onOwnDeath, opposedTo } from './death';
 /** A player who changes during their own call is told there; any other, at the next nightfall. */
 export function convert(actor: RoleContext, player: PlayerId, conversion: Conversion): void {
   const { game } = actor;
-  const { stage, answered, pendingDeaths } = game.state;
-  const told = stage === 'calls' && answered.length > 0 && pendingDeaths.length === 0;
+  const { stage, answered } = game.state;
+  const told = stage === 'calls' && answered.length > 0 && actor.setOffBy === null;
   game.record({ kind: 'converted', player, conversion, cause: causeOf(actor), told });
   if (told) return;
   removeMarks(game, ({ kind, bearer }) => kind === pendingRoleNotice.kind && bearer === player);
@@ -48,11 +49,19 @@ export function joinTeam(actor: RoleContext, team: Team): void {
   convert(actor, actor.self, { kind: 'team', to: { team } });
 }
 
+/** The night's attacks land together, so a second one finds its victim as the first did. */
+function wasHumanTonight(actor: RoleContext): boolean {
+  const turning = ownMarks(actor, pendingRoleNotice).some(
+    ({ made, value }) => value === 'wolf' && made === now(actor.game),
+  );
+  return turning || !holderOf(actor).wolf;
+}
+
 export const turnsWhenAttacked: Power = {
   innate: true,
   defense: {
     rank: DEFENSE_RANK.transform,
-    applies: (actor, { target, kind }) => target === actor.self && kind === 'pack' && !holderOf(actor).wolf,
+    applies: (actor, { target, kind }) => target === actor.self && kind === 'pack' && wasHumanTonight(actor),
     stop(actor) {
       turnWolf(actor);
       return privately('log.biteTurns', { role: actor.role.id });
@@ -67,14 +76,31 @@ export const turnsOnKillers = innate(
   }),
 );
 
-/** Takes over from the player whom the holder named, at that player's death. */
-export function whenChosenDies(effect: (actor: RoleContext, dead: PlayerId) => void): Power {
+type Succession = NonNullable<Power['succeed']>;
+
+/** Changes at a death that `concerns` the holder, unless that death takes the holder too. */
+export function heir(concerns: (actor: RoleContext, dead: Player) => boolean, succeed: Succession): Power {
   return {
     innate: true,
-    inherits: true,
     death(actor, dead) {
-      if (ownMarks(actor, chosen).some((mark) => mark.bearer === dead)) effect(actor, dead);
+      if (concerns(actor, playerOf(actor.game, dead))) addMark(actor, bequest, dead);
     },
+    succeed,
+  };
+}
+
+export function hasChosen(actor: RoleContext, player: PlayerId): boolean {
+  return ownMarks(actor, chosen).some((mark) => mark.bearer === player);
+}
+
+/** Takes the card of the player whom the holder named, at that player's death. */
+export function inheritsFromChosen(when?: (actor: RoleContext) => boolean): Power {
+  return {
+    ...heir(
+      (actor, { id }) => hasChosen(actor, id) && when?.(actor) !== false,
+      (actor, dead) => become(actor, cardHeldBy(actor.game, dead)),
+    ),
+    inherits: true,
   };
 }
 

@@ -1,4 +1,5 @@
 import { named, type RoleContext } from '../game/context';
+import { knowsOwnCard } from '../game/marking';
 import { voters } from '../game/players';
 import type { Choice, MarkRule, Occasion, Power } from '../game/powers';
 import { comingDay, now } from '../game/time';
@@ -41,11 +42,12 @@ export const killsWithALook: Choice = {
   label: 'choice.deadlyLook',
 };
 
-function votesFreely({ game, self }: RoleContext): boolean {
-  return voters(game).includes(self) && leaderOf(game, self) === undefined;
+function owesVote(actor: RoleContext): boolean {
+  const { game, self } = actor;
+  return knowsOwnCard(actor) && voters(game).includes(self) && leaderOf(game, self) === undefined;
 }
 
-/** A duty to vote one way gives way to a hold on that vote. */
+/** A duty to vote one way waits until an heir is told, and gives way to a hold on that vote. */
 export function reminds(
   on: Occasion,
   reminder: KeyWith<'actor' | 'role'>,
@@ -53,7 +55,7 @@ export function reminds(
 ): Power {
   return {
     reminder(actor, occasion) {
-      const due = occasion === on && when?.(actor) !== false && (on !== 'vote' || votesFreely(actor));
+      const due = occasion === on && when?.(actor) !== false && (on !== 'vote' || owesVote(actor));
       return due ? privately(reminder, named(actor)) : null;
     },
   };

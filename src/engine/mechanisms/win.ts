@@ -1,7 +1,10 @@
-import { causeOf, type RoleContext } from '../game/context';
+import { roleOf } from '../../data/catalog';
+import { causeOf, roleContext, type RoleContext } from '../game/context';
+import { holdings, thwartsOf } from '../game/listeners';
 import { bearers } from '../game/marking';
-import { living } from '../game/players';
+import { isAlive, living } from '../game/players';
 import type { Claim, MarkRule, Power } from '../game/powers';
+import { offerOf } from '../game/prompts/offers';
 import { AMEND_ORDER, WIN_RANK } from '../game/winning';
 import { privately, type KeyWith, type LogKey } from '../messages/message';
 
@@ -30,6 +33,32 @@ export function banksWin(feat: Feat, when: (actor: RoleContext) => boolean): Pow
 export const winsAsSoleSurvivor: Power = {
   ...winsAlone('log.outlivedAll', ({ game }) => living(game).length === 1),
   veto: () => true,
+};
+
+/** Whether another living player has a call to come at which they could kill this one. */
+function isHunted({ game, self: prey }: RoleContext): boolean {
+  return holdings(game, 'call').some(({ self, role, power: { call, wakes } }) => {
+    if (!call || self === prey || !isAlive(game, self)) return false;
+    if (call.under?.(game.setup.rules) === false || call.nights?.every((night) => night <= game.state.round))
+      return false;
+    const hunter = roleContext(game, self, roleOf(game.roles, call.sharedAs ?? role.id));
+    if (wakes?.({ ...hunter, role }) === false || call.idle?.(hunter) || thwartsOf(hunter).length > 0)
+      return false;
+    return call.choices?.some((choice) => {
+      const { barred, pick } = offerOf(hunter, choice);
+      return choice.lethal && !barred && !pick?.barred(prey, []) && choice.harms?.(hunter, prey) !== false;
+    });
+  });
+}
+
+/** For a role that can't be sure of killing the last other player. */
+export const winsAmongLastTwo: Power = {
+  ...winsAsSoleSurvivor,
+  claim(actor) {
+    const alive = living(actor.game).length;
+    if (alive === 1) return soloClaim(actor, 'log.outlivedAll');
+    return alive === 2 && !isHunted(actor) ? soloClaim(actor, 'log.lastTwo') : null;
+  },
 };
 
 export const winsAmongLastThree = banksWin('log.lastThree', ({ game }) => living(game).length <= 3);

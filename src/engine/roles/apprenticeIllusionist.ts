@@ -1,9 +1,12 @@
 import { addMark } from '../game/marking';
 import { dazzling } from '../marks/sight';
-import { role } from '../mechanisms/calls';
+import { innate, role } from '../mechanisms/calls';
 
-export const apprenticeIllusionist = role('apprentice-illusionist', {
-  checked(actor, target) {
-    if (target === actor.self) addMark(actor, dazzling, target);
-  },
-});
+export const apprenticeIllusionist = role(
+  'apprentice-illusionist',
+  innate({
+    checked(actor, target) {
+      if (target === actor.self) addMark(actor, dazzling, target);
+    },
+  }),
+);

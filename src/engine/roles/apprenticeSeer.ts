@@ -1,8 +1,8 @@
 import { SEER_ID } from '../../data/catalog';
 import type { RoleContext } from '../game/context';
-import { innate, role } from '../mechanisms/calls';
+import { role } from '../mechanisms/calls';
 import { isSeer } from '../mechanisms/cards';
-import { become, freshCard } from '../mechanisms/convert';
+import { become, freshCard, heir } from '../mechanisms/convert';
 
 function succeed(actor: RoleContext): void {
   const { game } = actor;
@@ -11,4 +11,8 @@ function succeed(actor: RoleContext): void {
 }
 
 // Dusk catches an Apprentice who came by the role after the Seer was gone.
-export const apprenticeSeer = role('apprentice-seer', innate({ death: succeed, dusk: succeed }));
+export const apprenticeSeer = role('apprentice-seer', {
+  ...heir(({ role: own }, dead) => isSeer(dead) || dead.roleId === own.id, succeed),
+  heirTo: SEER_ID,
+  dusk: succeed,
+});

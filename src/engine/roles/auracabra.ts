@@ -2,7 +2,7 @@ import { playerOf } from '../game/players';
 import { kills } from '../mechanisms/attack';
 import { everyNight, role } from '../mechanisms/calls';
 import { isSpecial, wolvesLess } from '../mechanisms/cards';
-import { winsAsSoleSurvivor } from '../mechanisms/win';
+import { winsAmongLastTwo } from '../mechanisms/win';
 
 export const auracabra = role(
   'auracabra',
@@ -14,5 +14,5 @@ export const auracabra = role(
       only: ({ game }, player) => isSpecial(playerOf(game, player)),
     }),
   }),
-  winsAsSoleSurvivor,
+  winsAmongLastTwo,
 );

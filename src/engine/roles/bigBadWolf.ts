@@ -1,10 +1,10 @@
-import { role } from '../mechanisms/calls';
+import { innate, role } from '../mechanisms/calls';
 import { reminds } from '../mechanisms/day';
 import { hunts } from '../mechanisms/pack';
 
 export const bigBadWolf = role(
   'big-bad-wolf',
   hunts,
-  { sideVictims: () => 1 },
-  reminds('hunt', 'bigBadWolf.reminder'),
+  innate({ sideVictims: () => 1 }),
+  innate(reminds('hunt', 'bigBadWolf.reminder')),
 );

@@ -4,7 +4,7 @@ import { marksOf } from '../game/marking';
 import { living } from '../game/players';
 import { undecided } from '../marks/pack';
 import { kills } from '../mechanisms/attack';
-import { deadOrAlive, everyNight, role } from '../mechanisms/calls';
+import { deadOrAlive, everyNight, innate, role } from '../mechanisms/calls';
 import { banksWin } from '../mechanisms/win';
 
 function actsAtNight({ nightOrder, firstNightOnly }: Role): boolean {
@@ -13,14 +13,16 @@ function actsAtNight({ nightOrder, firstNightOnly }: Role): boolean {
 
 export const bogeyman = role(
   'bogeyman',
-  everyNight({
-    say: 'bogeyman.call',
-    hint: 'bogeyman.hint',
-    choice: kills('log.bogeyman.setPackOn', {
-      kind: 'pack',
-      only: ({ game }) => marksOf(game, undecided).length > 0,
+  innate(
+    everyNight({
+      say: 'bogeyman.call',
+      hint: 'bogeyman.hint',
+      choice: kills('log.bogeyman.setPackOn', {
+        kind: 'pack',
+        only: ({ game }) => marksOf(game, undecided).length > 0,
+      }),
     }),
-  }),
+  ),
   deadOrAlive(
     banksWin(
       'log.bogeyman.won',

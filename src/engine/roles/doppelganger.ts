@@ -1,6 +1,6 @@
 import { chosen } from '../marks/links';
 import { firstNight, role } from '../mechanisms/calls';
-import { become, cardHeldBy, whenChosenDies } from '../mechanisms/convert';
+import { inheritsFromChosen } from '../mechanisms/convert';
 import { marks } from '../mechanisms/mark';
 
 export const doppelganger = role(
@@ -10,5 +10,5 @@ export const doppelganger = role(
     hint: 'hint.pick',
     choice: marks(chosen, 'log.chose'),
   }),
-  whenChosenDies((actor, player) => become(actor, cardHeldBy(actor.game, player))),
+  inheritsFromChosen(),
 );

@@ -1,13 +1,22 @@
 import type { RoleContext } from '../game/context';
+import { ownMarks } from '../game/marking';
+import { now } from '../game/time';
+import { memory } from '../marks/claims';
 import { innate, role } from '../mechanisms/calls';
-import { wolfDied } from '../mechanisms/cards';
 import { reminds } from '../mechanisms/day';
-import { recall, remember } from '../mechanisms/memory';
+import { remember } from '../mechanisms/memory';
 import { huntsWhen } from '../mechanisms/pack';
 import { immune } from '../mechanisms/protect';
 
+/** Nothing that happens at this dawn counts yet: the night's attacks land together. */
 function isAwake(actor: RoleContext): boolean {
-  return wolfDied(actor) || recall(actor).length > 0;
+  const { game } = actor;
+  const tonight = now(game);
+  return (
+    game.state.players.some(
+      ({ wolf, death }) => wolf && death && (death.tick < tonight || death.stage !== 'dawn'),
+    ) || ownMarks(actor, memory).some(({ made }) => made < tonight)
+  );
 }
 
 export const dreamwolf = role(

@@ -1,4 +1,5 @@
 import { attack } from '../game/attacks';
+import { isTruce } from '../game/prompts/offers';
 import { deedOf, strike } from '../mechanisms/attack';
 import { innate, role } from '../mechanisms/calls';
 import { isLastWolf } from '../mechanisms/cards';
@@ -9,7 +10,7 @@ export const kamikazeWolf = role(
   hunts,
   innate({
     checked(actor, target, checker) {
-      if (target !== actor.self || isLastWolf(actor)) return;
+      if (target !== actor.self || isLastWolf(actor) || isTruce(actor.game)) return;
       strike(actor, checker, 'log.kamikazeWolf.struck');
       attack(actor, target, deedOf(actor, 'log.kamikazeWolf.fell', checker));
     },

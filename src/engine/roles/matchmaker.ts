@@ -3,7 +3,7 @@ import { bound } from '../marks/links';
 import { everyNight, role } from '../mechanisms/calls';
 import { wolvesLess } from '../mechanisms/cards';
 import { marks } from '../mechanisms/mark';
-import { winsAsSoleSurvivor } from '../mechanisms/win';
+import { winsAmongLastTwo } from '../mechanisms/win';
 
 export const matchmaker = role(
   'matchmaker',
@@ -12,5 +12,5 @@ export const matchmaker = role(
     hint: 'matchmaker.hint',
     choice: marks(bound, 'log.matchmaker.tied', { count: wolvesLess(0, 2), self: true, until: nextNight }),
   }),
-  winsAsSoleSurvivor,
+  winsAmongLastTwo,
 );

@@ -1,4 +1,5 @@
 import { firstNight, innate, role } from '../mechanisms/calls';
+import { isPackWolf } from '../mechanisms/cards';
 import { reminds } from '../mechanisms/day';
 import { shows } from '../mechanisms/learn';
 
@@ -7,7 +8,7 @@ export const minion = role(
   firstNight({
     say: 'minion.call',
     hint: 'minion.hint',
-    show: shows('wolves', ({ wolf }) => wolf),
+    show: shows('wolves', isPackWolf),
   }),
   innate(reminds('hunt', 'minion.reminder', ({ game }) => game.state.round === 1)),
 );

@@ -3,7 +3,7 @@ import { bitten } from '../marks/fates';
 import { everyNight, role } from '../mechanisms/calls';
 import { wolvesLess } from '../mechanisms/cards';
 import { marks } from '../mechanisms/mark';
-import { winsAsSoleSurvivor } from '../mechanisms/win';
+import { winsAmongLastTwo } from '../mechanisms/win';
 
 export const nosferatu = role(
   'nosferatu',
@@ -12,5 +12,5 @@ export const nosferatu = role(
     hint: 'hint.picks',
     choice: { ...marks(bitten, 'log.bit', { count: wolvesLess(1), until: comingDay }), lethal: true },
   }),
-  winsAsSoleSurvivor,
+  winsAmongLastTwo,
 );

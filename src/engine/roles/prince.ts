@@ -1,5 +1,6 @@
 import type { RoleContext } from '../game/context';
 import { hasSpent, spend } from '../game/marking';
+import { holderOf } from '../game/players';
 import { role } from '../mechanisms/calls';
 import { immune } from '../mechanisms/protect';
 import { announce } from '../mechanisms/remarks';
@@ -9,7 +10,9 @@ const USE = 'prince.pardon';
 
 function showCrown(actor: RoleContext): void {
   spend(actor, USE);
-  announce(actor, aloud('log.prince.pardoned', { player: actor.self }));
+  // Whoever has only gained the pardon has no title to show.
+  if (holderOf(actor).roleId === actor.role.id)
+    announce(actor, aloud('log.prince.pardoned', { player: actor.self }));
 }
 
 export const prince = role(

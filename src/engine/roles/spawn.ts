@@ -1,15 +1,15 @@
-import { playerOf } from '../game/players';
-import { innate, role } from '../mechanisms/calls';
-import { isLastWolf } from '../mechanisms/cards';
-import { turnWolf } from '../mechanisms/convert';
+import { role } from '../mechanisms/calls';
+import { isLastWolf, wolfDied } from '../mechanisms/cards';
+import { heir, turnWolf } from '../mechanisms/convert';
 import { huntsOnceTurned } from '../mechanisms/pack';
 
 export const spawn = role(
   'spawn',
   huntsOnceTurned,
-  innate({
-    death(actor, player) {
-      if (playerOf(actor.game, player).wolf && isLastWolf(actor)) turnWolf(actor);
+  heir(
+    (actor, { wolf, roleId }) => wolf || roleId === actor.role.id,
+    (actor) => {
+      if (wolfDied(actor) && isLastWolf(actor)) turnWolf(actor);
     },
-  }),
+  ),
 );

@@ -1,6 +1,6 @@
 import { ask } from '../game/attacks';
 import type { RoleContext } from '../game/context';
-import { bearers } from '../game/marking';
+import { bearers, knowsOwnCard } from '../game/marking';
 import { isAlive, isAway } from '../game/players';
 import { silenced } from '../marks/day';
 import { innate, role } from '../mechanisms/calls';
@@ -10,18 +10,24 @@ import { isToBeAsked } from '../mechanisms/intervene';
 import { hunts } from '../mechanisms/pack';
 import { privately } from '../messages/message';
 
-function canSpeak({ game, self }: RoleContext): boolean {
-  return isAlive(game, self) && !isAway(game, self) && !bearers(game, silenced).includes(self);
+function owesTheWord(actor: RoleContext): boolean {
+  const { game, self } = actor;
+  return (
+    knowsOwnCard(actor) &&
+    isAlive(game, self) &&
+    !isAway(game, self) &&
+    !bearers(game, silenced).includes(self)
+  );
 }
 
 export const teenageWerewolf = role(
   'teenage-werewolf',
   hunts,
-  innate(reminds('day', 'teenageWerewolf.reminder', canSpeak)),
+  innate(reminds('day', 'teenageWerewolf.reminder', owesTheWord)),
   innate({
     posthumous: true,
     dusk(actor) {
-      if (isToBeAsked(actor, canSpeak)) ask(actor, actor.self);
+      if (isToBeAsked(actor, owesTheWord)) ask(actor, actor.self);
     },
     question: {
       hint: 'teenageWerewolf.hint',
@@ -32,7 +38,7 @@ export const teenageWerewolf = role(
           id: 'forgot',
           label: 'teenageWerewolf.forgot',
           icon: 'comment-off',
-          barred: (actor) => (canSpeak(actor) ? null : privately('teenageWerewolf.excused')),
+          barred: (actor) => (owesTheWord(actor) ? null : privately('teenageWerewolf.excused')),
           act: (actor) => succumb(actor, 'log.teenageWerewolf.died'),
         },
       ],

@@ -1,6 +1,7 @@
 // A key names the roles whose page in the guide shows the ruling.
 export const rulings = {
-  'ruling.alpha-wolf': 'The victim turns at once, guarded or not.',
+  'ruling.alpha-wolf':
+    'The victim turns at once, guarded or not. A Vampire does not turn, and the bite is spent all the same.',
   'ruling.apprentice-exposer': 'Naming a wolf spends the use.',
   'ruling.apprentice-illusionist+illusionist':
     'The check on this player gets a true answer; the illusion begins with the next check.',
@@ -9,7 +10,7 @@ export const rulings = {
     'Once promoted, the Apprentice is the Seer for every role that looks for one. With no Seer in the deck there is no promotion.',
   'ruling.assassin+cutthroat': 'The kill is made by day, and does not use up the village’s vote.',
   'ruling.auracabra+matchmaker+nosferatu':
-    'Wins as the only survivor, and no team wins while this player lives.',
+    'Wins as one of the last two, unless the other can still kill this player at night; a bite counts. No team wins while this player lives.',
   'ruling.big-bad-wolf': 'The neighbor comes on top of any other extra victim.',
   'ruling.black-cat':
     'The Black Cat picks the victim, and picks again after naming someone outside the team. A survivor does not win.',
@@ -27,7 +28,10 @@ export const rulings = {
     'The circle is cut opposite the player, and someone exactly opposite is on the left.',
   'ruling.cult-leader+the-blob':
     'An heir carries on the same list. A dead holder still wins if everyone alive is on it.',
-  'ruling.cupid': 'The lovers’ teams are compared when the game ends, not when they are paired.',
+  'ruling.cupid':
+    'The lovers’ teams are compared when the game ends, not when they are paired. A lover who outlives the other goes back to their own team.',
+  'ruling.cursed+blighted':
+    'The turn comes at dawn, however many of the pack’s attacks land, so a check on the night of the bite finds no wolf.',
   'ruling.cursed+blighted+diseased+infected+tough-guy+tough-girl':
     'An attack that a guard, a rescue or a shield stops has no effect on this role.',
   'ruling.den-mother': 'She is told what the Seer was shown, true or not.',
@@ -39,20 +43,23 @@ export const rulings = {
   'ruling.father-time': 'Only the discussion clock counts, once a day. The win is banked, dead or alive.',
   'ruling.flipper': 'A dead Flipper shares the result of the side picked. One who is alive at the end loses.',
   'ruling.frankensteins-monster':
-    'Gained abilities add up and are used at the dead role’s call. Teams, ways to win, disguises, duties and the pack’s hunt do not pass on. The deck builder counts the card as +2.',
+    'Gained abilities add up and are used at the dead role’s call. Teams, ways to win, disguises, duties and any part in the wolves’ hunt do not pass on. The Prince’s pardon passes on without the title. The deck builder counts the card as +2.',
   'ruling.furry+sheepdog': 'The duty binds every vote of a day whose clock ran out before its first verdict.',
   'ruling.gladys+oracle-wolf+reactive-seer': 'Each death gives one night of the power: the next.',
   'ruling.grave-robber':
     'The substitute dies past any protection, and is announced with their own role. At night the Grave Robber is woken by a tap.',
   'ruling.hoodlum': 'The win is banked as soon as the last marked player dies with the Hoodlum alive.',
   'ruling.illuminati+savant': 'The win is banked with three or fewer alive.',
-  'ruling.infected': 'If the village would win while this player lives, the werewolves win instead.',
+  'ruling.infected':
+    'If the village would win while this player lives, the killers that the deck had win instead: the werewolves and the vampires, or failing both, the wolves who play alone.',
+  'ruling.influencer': 'When everyone points, no vote is added.',
   'ruling.investigator': 'May be one of the three, and is told which team resulted.',
+  'ruling.kamikaze-wolf': 'On a first night with no attacks, the check kills nobody.',
   'ruling.leprechaun': 'Is shown the victims first, and moves one attack a night.',
   'ruling.magician':
     'The tricks are a wolf check, a guard, a save, a kill and a silence, once each, chosen by the player.',
   'ruling.magistrate':
-    'The ruling flips a verdict either way, before any card is shown. After an elimination is overturned, the village may vote again.',
+    'The ruling flips a verdict either way, before any card is shown. After an elimination is overturned, the village may vote again. A silenced Magistrate may still rule, by a gesture.',
   'ruling.mama-wolf+mystery-wolf':
     'A framed player keeps role and team, is not told, and stays framed for the game.',
   'ruling.mason': 'Whoever mentions the Masons dies that night, and still shares their team’s result.',
@@ -60,7 +67,9 @@ export const rulings = {
   'ruling.matchmaker': 'A group has room for at least two.',
   'ruling.mentalist+soothsayer': 'Solo players share a team only with holders of the same role.',
   'ruling.minion': 'The wolves are shown the Minion at their first call.',
-  'ruling.mummer+the-mummy': 'The hold lasts for the next day, and its target is shown whom to follow.',
+  'ruling.minion+devotee': 'Is not shown the Red Wolves, who are the pack’s rivals.',
+  'ruling.mummer+the-mummy':
+    'The hold lasts for the next day, and its target is shown whom to follow. Of two holds on one voter, or on each other, the later stands. A hold overrides a duty to vote one way.',
   'ruling.old-man': 'He dies on the first night whose number is greater than the count of living wolves.',
   'ruling.old-woman':
     'A shot, a bite or an explosion by day does nothing to the absent player. A linked death still reaches them.',
@@ -68,12 +77,17 @@ export const rulings = {
     'Village roles are called as usual, get no answer and spend nothing. The hex has lapsed by the time that dawn’s deaths set anything off, and it stops no change of side.',
   'ruling.reanimator': 'Is asked before each death is final, at dawn or by day.',
   'ruling.red-wolf':
-    'Red Wolves seem to be wolves, must be dead for the village to win, and win together at parity once no other wolf lives.',
+    'Red Wolves seem to be wolves, must be dead for the village to win, and win together at parity once no other wolf lives. A living Vampire holds up their win, as it does the pack’s.',
   'ruling.robber':
     'The Robber is called first. The victim gets the Robber card, is told at once, and is a village player with no power.',
   'ruling.sasquatch': 'Any death during the discussion keeps the Sasquatch human that day.',
   'ruling.seer': 'The Seer checks someone else.',
-  'ruling.teenage-werewolf': 'The moderator is asked at dusk. A silenced or absent player is excused.',
+  'ruling.spawn+doppelganger':
+    'Cards pass on first, so the Spawn does not turn if the last wolf has an heir. An heir to the Spawn turns at once if no wolf is left.',
+  'ruling.starving-wolf+martyr':
+    'A Martyr who dies for the condemned counts as voted out, so the Starving Wolf gets no second victim.',
+  'ruling.teenage-werewolf':
+    'The moderator is asked at dusk. A silenced or absent player is excused, and so is an heir who has not been told.',
   'ruling.the-blob': 'Absorbing starts on night 1 and stops when the Blob dies.',
   'ruling.the-cloak': 'Hides its neighbors only while it lives.',
   'ruling.time-bandit':

@@ -18,8 +18,8 @@ export const voting = {
   'day.extraVote': 'Today has an extra vote.',
   'day.stalled': 'Nobody has died for two rounds. If you all agree, we can call it a draw.',
   'day.draw': 'Call a draw',
-  'day.recordAccusations':
-    'A bite is waiting, so record every accusation: a player’s second one sets it off.',
+  'day.recordAccusations': 'Record every accusation.',
+  'day.biteWaits': 'A bite is waiting, so record every accusation: a player’s second one sets it off.',
 
   'pointing.title': 'Everyone points',
   'pointing.runoff': 'Runoff',
@@ -56,6 +56,7 @@ export const voting = {
   'log.vote.addsFor': '{actor}, {role_the}, adds a vote to eliminate.',
   'log.vote.addsAgainst': '{actor}, {role_the}, adds a vote to spare.',
   'log.drawn': 'After two rounds with no death, the game is a draw.',
+  'log.lastTwo': '{actor} is one of the last two, with nothing left to fear at night.',
   'log.allOut': 'No player is left alive.',
   'log.noWinnerLeft': 'The side that prevailed has no player who can share its win.',
 } as const;

@@ -6,6 +6,7 @@ import { listeners, runMoment, runPlayerMoment } from '../listeners';
 import { pendingRoleNotice } from '../marking';
 import { callNamed } from '../night';
 import { isAlive, playerOf } from '../players';
+import { bequest, settleSuccessions } from '../succession';
 import { now } from '../time';
 import { causeIn, handedTo, moveOf, signatureOf } from './effects';
 import { afterMoves, type Decision, type Entry } from './ledger';
@@ -47,6 +48,7 @@ function hooksBefore({ opens }: Entry): Hooks | null {
   if (opens === 'nightEnd') return (game) => runMoment(game, opens);
   return (game) => {
     if (!isAlive(game, opens.death)) runPlayerMoment(game, 'death', opens.death);
+    settleSuccessions(game);
   };
 }
 
@@ -76,16 +78,25 @@ function canHappenLate(walk: Walk, fact: Fact): boolean {
   return true;
 }
 
+/** An heir whom the same death attacks is owed only a place in line; any other, the change itself. */
+function suitsHeir(fact: Fact, due: readonly Fact[]): boolean {
+  const isAttacked = (heir: number): boolean =>
+    due.some((other) => other.kind === 'attacked' && other.attack.target === heir);
+  if (fact.kind === 'marked' && fact.mark.kind === bequest.kind) return isAttacked(fact.mark.cause.by);
+  return fact.kind !== 'converted' || !isAttacked(fact.player);
+}
+
 function compare(walk: Walk, hooks: Hooks | null): void {
   if (!hooks) return;
   const made = rehearse(walk.recorded, hooks)
     .filter(causeIn)
     .map((fact) => signatureOf(handedTo(fact, moveOf(fact, walk.moves)?.to)));
   for (const signature of made) walk.lapsed.add(signature);
-  for (const fact of rehearse(walk.mended, hooks).filter(causeIn)) {
+  const due = rehearse(walk.mended, hooks).filter(causeIn);
+  for (const fact of due) {
     const signature = signatureOf(fact);
     if (made.includes(signature)) walk.lapsed.delete(signature);
-    else if (!walk.quietly && canHappenLate(walk, fact)) owe(walk, fact);
+    else if (!walk.quietly && canHappenLate(walk, fact) && suitsHeir(fact, due)) owe(walk, fact);
   }
 }
 

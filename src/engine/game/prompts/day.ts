@@ -4,6 +4,7 @@ import { holdings, reminders } from '../listeners';
 import { news, privateNotes } from '../narration/news';
 import { paceBonus } from '../pace';
 import { isAway, voters, whyAway } from '../players';
+import { mayBeBitten } from '../publicKnowledge';
 import type { PlayerId } from '../record';
 import { beginDusk } from '../stages';
 import { accuse, eliminationsLeft, handsIn, holdBallot, spare, voteOut, votesNeeded } from '../votes';
@@ -108,6 +109,7 @@ function discussion(game: GameContext): Prompt {
       icon: 'forum',
       say: [...news(game), ...invitation(game), ...(stalled ? [aloud('day.stalled')] : [])],
       notes: [...privateNotes(game), ...reminders(game, 'day')],
+      ...(mayBeBitten(game) && !barred && { cover: publicly('day.recordAccusations') }),
       passLabel: publicly('day.end'),
     }),
     carriesNews: true,
