@@ -68,15 +68,22 @@ export function botAnswer(game: Game, random: Random): Command {
 /** Something that a moderator might do besides answering. It may be refused. */
 export function botMeddling({ state, events }: Game, random: Random): Command {
   const player = random(state.players.length);
+  const other = random(state.players.length);
   const quietly = random(2) === 0;
+  const roleId = drawOne(ROLES, random)?.id ?? WEREWOLF_ID;
+  const name = `Guest ${random(100)}`;
   const commands: Command[] = [
-    { type: 'rename', player, name: `Guest ${random(100)}` },
-    { type: 'changeRole', player, roleId: drawOne(ROLES, random)?.id ?? WEREWOLF_ID },
-    { type: 'swapRoles', player, other: random(state.players.length) },
+    { type: 'rename', player, name },
+    { type: 'changeRole', player, roleId },
+    { type: 'swapRoles', player, other },
     { type: 'eliminate', player, quietly },
     { type: 'sendHome', player, quietly },
     { type: 'revive', player },
     { type: 'note', player, text: 'Looks nervous' },
+    { type: 'join', seat: { name, roleId, photoId: null, cardCode: null }, after: player },
+    { type: 'changeChairs', player, other },
+    { type: 'nameAccuser', player },
+    { type: 'setPace', doubleUntil: quietly ? null : other },
     { type: 'dayClockRanOut' },
     { type: 'undo' },
     { type: 'rewind', actionId: drawOne(events.slice(-60), random)?.actionId ?? 0 },

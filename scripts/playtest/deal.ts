@@ -23,11 +23,16 @@ export function dealt(
   return tableSetup(shuffled(roleIds, random), { id: `game-${seed}`, seed, spareRoleId, ...changes });
 }
 
-/** Any startable deck, from one special role to nothing else. */
-function randomDeck(random: Random): string[] {
+/** Most tables are small, since that is where roles meet each other and games end in odd ways. */
+const LARGEST_TABLES = [9, 12, 16, 24, MAX_PLAYERS];
+
+/** Any startable deck, from one special role to nothing else. Each role takes its turn to be in it. */
+function randomDeck(seed: number, random: Random): string[] {
+  const featured = ROLES[seed % ROLES.length];
   for (;;) {
-    const size = MIN_PLAYERS + random(MAX_PLAYERS - MIN_PLAYERS + 1);
+    const size = MIN_PLAYERS + random((drawOne(LARGEST_TABLES, random) ?? MAX_PLAYERS) - MIN_PLAYERS + 1);
     const specials = shuffled(ROLES, random)
+      .sort((a, b) => Number(b === featured) - Number(a === featured))
       .flatMap((role) => Array<string>(1 + random(Math.min(role.maxCopies, 3))).fill(role.id))
       .slice(0, 1 + random(size));
     const plain = Array.from({ length: size - specials.length }, () =>
@@ -47,14 +52,14 @@ export function randomRules(random: Random): HouseRules {
     tannerEndsGame: toss(),
     reveal: drawOne(['role', 'team', 'none'] as const, random) ?? 'role',
     callDeadRoles: toss(),
-    doubleUntil: null,
-    voting: 'majority',
-    witchSeesVictim: true,
+    doubleUntil: toss() ? null : 4 + random(20),
+    voting: toss() ? 'majority' : 'plurality',
+    witchSeesVictim: toss(),
   };
 }
 
-export function randomSetup(seed: number, random: Random): GameSetup {
-  return dealt(randomDeck(random), seed, random, {
+export function randomSetup(seed: number, random: Random, cards?: readonly string[]): GameSetup {
+  return dealt(cards ?? randomDeck(seed, random), seed, random, {
     rules: randomRules(random),
     mode: random(8) === 0 ? 'rollCall' : 'quick',
   });

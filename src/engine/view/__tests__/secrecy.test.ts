@@ -40,13 +40,18 @@ function tapsFor(game, order, own) {
   const shared = seededRandom(
     game.setup.seed * 1e4 + round * 1e3 + today.verdicts * 150 + ROLES.indexOf(role),
   );
+  // One count closes a vote in which everyone points.
+  if (step.kind === 'day' && today.pointing?.counts.length) return [];
   const open = offers.filter((offer) => !offer.barred && !offer.role && offer.id !== 'end-day');
   const redrawn =
     step.kind === 'call' && (!mechanismsOf(role).some((tag) => LOUD.includes(tag)) || shared(12) === 0);
   const offer = step.kind === 'trigger' && shared(4) > 0 ? undefined : drawOne(open, redrawn ? own : shared);
   if (!offer) return [];
   const choice = { type: 'chooseOption', optionId: offer.id };
-  if (offer.countsHands) return [choice, { type: 'countHands', hands: shared(offer.pick.count + 1) }];
+  if (offer.countsHands) {
+    const hands = Math.max(today.pointing ? 1 : 0, shared(offer.pick.count + 1));
+    return [choice, { type: 'countHands', hands }];
+  }
   const picked = [];
   const candidates = redrawn ? shuffled(order, own) : order;
   for (let left = offer.pick?.count ?? 0; left > 0; left--) {
