@@ -1,4 +1,5 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { getFocusedRouteNameFromRoute } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Tap, Text } from '../components/kit';
@@ -34,7 +35,10 @@ const Tab = memo(function Tab({ name, routeKey, active, navigation }: TabProps):
   );
 });
 
-export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement | null {
+  const tab = state.routes[state.index];
+  // The board needs the room, and a thumb that misses its big button must not leave the game.
+  if (tab && getFocusedRouteNameFromRoute(tab) === 'Board') return null;
   return (
     <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
       <View role="tablist" style={styles.tabs}>

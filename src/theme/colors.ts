@@ -66,6 +66,8 @@ type Gradient = readonly [top: string, middle: string, bottom: string];
 export const buttonFaces = {
   primary: { stops: ['#ffbd66', '#ff8c00', '#dd7400'], ink: colors.ink, glow: 'rgba(255,140,0,0.38)' },
   quiet: { stops: ['#3a4f7c', '#1b2946', '#101828'], ink: colors.text, glow: 'rgba(0,0,0,0.3)' },
+  /** The big button, until there is something to confirm. */
+  waiting: { stops: [colors.well, colors.well, colors.well], ink: colors.cream, glow: 'transparent' },
   danger: { stops: ['#e8604f', '#c53225', '#962419'], ink: colors.text, glow: 'rgba(231,76,60,0.35)' },
   done: { stops: ['#8be89b', '#3cc553', '#27ae3d'], ink: colors.ink, glow: 'rgba(39,174,61,0.35)' },
 } as const satisfies Record<string, { stops: Gradient; ink: string; glow: string }>;

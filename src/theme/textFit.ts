@@ -2,17 +2,19 @@
 
 /** In ems: for each letter, the wider of Fredoka and Outfit in semi-bold. */
 const LETTER_WIDTHS: [letters: string, ems: number][] = [
-  [' ijlI.,’!', 0.29],
-  ['frst1-', 0.45],
-  ['cekxzJ', 0.54],
-  ['abdghnopquvyßLSZ23456789', 0.59],
+  [' ijlI.,:;·’!', 0.29],
+  ['frst1-“”(){}/\\"\'', 0.45],
+  ['cekxzJ?', 0.54],
+  ['abdghnopquvyßLSZ23456789<>=+$', 0.59],
   ['BEFPRT0', 0.65],
   ['ACDHKNUVXY', 0.74],
-  ['wGOQ', 0.8],
+  ['wGOQ…#', 0.8],
   ['mM', 0.87],
 ];
 const EMS = new Map(LETTER_WIDTHS.flatMap(([letters, ems]) => [...letters].map((letter) => [letter, ems])));
 
+/** Greek, Cyrillic, Hebrew and Arabic. Any other letter is taken for a square. */
+const ALPHABETIC = /[\u0370-\u06ff]/;
 const ACCENTS = /[\u0300-\u036f]/g;
 /** What stays on one line, with the space after it: a Chinese character, or a word as far as its hyphen. */
 const UNBROKEN = /[\u2e80-\u9fff]\s*|[^\s\u2e80-\u9fff-]*[-\s]*/g;
@@ -20,20 +22,26 @@ const UNBROKEN = /[\u2e80-\u9fff]\s*|[^\s\u2e80-\u9fff-]*[-\s]*/g;
 /** In ems, and rather too much than too little. */
 export function textWidth(text: string): number {
   return [...text.normalize('NFD').replace(ACCENTS, '')].reduce(
-    (sum, letter) => sum + (EMS.get(letter) ?? 1),
+    (sum, letter) => sum + (EMS.get(letter) ?? (ALPHABETIC.test(letter) ? 0.7 : 1)),
     0,
   );
 }
 
-/** Infinity if a word would have to break. */
-function linesOf(text: string, emsPerLine: number): number {
-  let lines = 1;
-  let used = 0;
-  for (const word of text.match(UNBROKEN) ?? []) {
-    const width = textWidth(word.trimEnd());
-    if (width > emsPerLine) return Infinity;
-    if (width > 0 && used + width > emsPerLine) [lines, used] = [lines + 1, 0];
-    used += textWidth(word);
+const SPACE = textWidth(' ');
+
+/** A word that is wider than the line adds `ifBroken` lines. */
+export function lineCount(text: string, emsPerLine: number, ifBroken = 1): number {
+  let lines = 0;
+  for (const paragraph of text.split('\n')) {
+    let used = 0;
+    lines++;
+    for (const word of paragraph.match(UNBROKEN) ?? []) {
+      const letters = word.trimEnd();
+      const width = textWidth(letters);
+      if (width > emsPerLine) lines += ifBroken;
+      if (width > 0 && used > 0 && used + width > emsPerLine) [lines, used] = [lines + 1, 0];
+      used += width + (word.length - letters.length) * SPACE;
+    }
   }
   return lines;
 }
@@ -48,7 +56,7 @@ interface Room {
 /** The largest size at which the text fits with its words whole, and how many lines it then takes. */
 export function fitText(text: string, room: Room): { fontSize: number; lines: number } {
   for (let fontSize = room.largest; fontSize >= room.smallest; fontSize -= 0.5) {
-    const lines = linesOf(text, room.width / fontSize);
+    const lines = lineCount(text, room.width / fontSize, Infinity);
     if (lines <= room.lines) return { fontSize, lines };
   }
   return { fontSize: room.smallest, lines: room.lines };

@@ -27,4 +27,4 @@ export const textStyles = {
 export type TextVariant = keyof typeof textStyles;
 
 /** How far text follows the system's size where it can't scroll away or take another line. */
-export const maxTextScale = { title: 1.2, control: 1.4 } as const;
+export const maxTextScale = { title: 1.2, control: 1.4, large: 1.5 } as const;

@@ -51,6 +51,11 @@ export class Board {
     return this.page.getByRole('button', { name: new RegExp(`^${literal(name)}, seat \\d+`) });
   }
 
+  /** What is printed under a tile's name: its number, photo, emblem and role. */
+  face(name: string) {
+    return this.tile(name).locator('xpath=preceding-sibling::*[1]');
+  }
+
   button(name: string | RegExp) {
     return this.page.getByRole('button', { name, exact: true });
   }
@@ -59,8 +64,19 @@ export class Board {
     return (typeof target === 'string' || target instanceof RegExp ? this.button(target) : target).click();
   }
 
-  next() {
-    return this.press(this.bigButton);
+  /** Turns to the last page of a long reading. */
+  async readOn() {
+    while ((await this.bigButton.getAttribute('aria-label')) === 'Read on') await this.bigButton.click();
+  }
+
+  /** Moves on with the big button; while that waits for a choice, with the small one beside it. */
+  async next() {
+    await this.readOn();
+    await this.page
+      .getByRole('group', { name: 'Next step' })
+      .getByRole('button', { disabled: false })
+      .last()
+      .click();
   }
 
   /** Answers a prompt: taps these players, then the big button. */
@@ -77,12 +93,12 @@ export class Board {
 
   /** Makes no choice at every step until the banner reads `phase`. */
   async passUntil(phase: string) {
-    while ((await this.banner.textContent()) !== phase) await this.press(/^(Next|No choice|Confirm)$/);
+    while ((await this.banner.textContent()) !== phase) await this.next();
   }
 
   async accuse(name: string) {
     await this.press('Accuse');
-    await this.pick(name);
+    await this.tile(name).click();
   }
 
   async eliminate(name: string) {
@@ -92,6 +108,7 @@ export class Board {
 
   /** Also answers the question that follows a day with no elimination. */
   async endDay() {
+    await this.readOn();
     await this.press('End day');
     if (await this.sheet.isVisible()) await this.press('End day');
   }

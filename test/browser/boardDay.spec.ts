@@ -31,6 +31,8 @@ test('Acceptance 10: with 2 werewolves and 3 others, eliminating a villager is a
   await board.eliminate('Cy');
   await expect(board.banner).toHaveText('Game Over');
   await expect(page.getByRole('heading', { name: 'The werewolves win' })).toBeVisible();
+  await board.press('Announce');
+  await page.getByRole('radio', { name: 'Every role' }).click();
   await expect(board.tile('Ada')).toHaveAccessibleName('Ada, seat 1, Werewolf, won');
   await expectAccessible(page);
   await board.press('Game log');
@@ -94,7 +96,7 @@ test('a tied vote spares, the next day starts clean, and a day ended by mistake 
   await board.press('Save');
   await restart(page);
   await expect(board.banner).toHaveText('Day 2');
-  await board.press('Game log');
+  await board.menu('Game log');
   await expect(board.sheet).toContainText('Hal <b>is</b> quiet');
   await board.press('Ada was spared.');
   await board.press('Rewind');

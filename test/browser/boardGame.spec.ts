@@ -64,7 +64,7 @@ test('a game of 12 is played by taps alone, through a reload at night, and then 
 
   await expect(page.getByRole('heading', { name: 'The village wins' })).toBeVisible();
   await board.press('Announce');
-  await page.getByRole('radio', { name: 'Recap' }).click();
+  await page.getByRole('radio', { name: 'The story' }).click();
   await expect(page.getByText('Cy lives.').first()).toBeVisible();
 
   await board.press('Play again');
@@ -121,7 +121,7 @@ test('with secrets hidden, no role, team color, night mark or unannounced death 
   const announced = 'Gus is out of the game. Gus was the Wolf Cub.';
   await expect(board.step).toContainText(announced);
   await expect(board.step).not.toContainText('two victims');
-  await board.press('Game log');
+  await board.menu('Game log');
   await expect(board.sheet).toContainText('The village voted Gus out.');
   await expectNoSecrets(page, announced);
   await board.press('Close');

@@ -138,7 +138,7 @@ test('a role corrected at night keeps name, seat and face, and the call follows 
   await expect(board.title).toHaveText('Seer');
   await expect(board.secrets).toContainText('Ben wakes');
   await expect(board.tile('Ben')).toHaveAccessibleName(/^Ben, seat 2, Seer/);
-  await expect(board.tile('Ben').locator('xpath=preceding-sibling::*[1]//img')).toBeVisible();
+  await expect(board.face('Ben').locator('img')).toBeVisible();
 });
 
 test('seats never move between steps, and the ring turns to the moderator', async ({ page }) => {
@@ -158,14 +158,16 @@ test('seats never move between steps, and the ring turns to the moderator', asyn
   await expect.poll(boxes).toEqual(first);
 
   await board.press('Game menu');
-  await page.getByRole('radio', { name: 'Ring' }).click();
+  await page.getByRole('radio', { name: 'Room' }).click();
+  await expect(page.getByText('7 · Maximiliana Woodward')).toBeVisible();
+  await board.press('Cancel');
   await expect(page.getByText('You’re behind Ada')).toBeVisible();
   const ring = await boxes();
-  await board.press('Turn the ring left');
+  await board.press('Turn the room left');
   await expect(page.getByText('You’re behind Ben')).toBeVisible();
   expect(await boxes()).toEqual([ring.at(-1), ...ring.slice(0, -1)]);
   await board.openPlayer('Ed');
   await board.press('I’m standing here');
-  await board.press('Mirror the ring');
+  await board.press('Mirror the room');
   expect((await boxes()).slice(3, 5)).toEqual([ring[1], ring[0]]);
 });

@@ -31,7 +31,7 @@ test('Three games in a row', async ({ page }) => {
     await board.endDay();
     await expect(board.tile(scapegoat)).toHaveAccessibleName(/, dead/);
 
-    await press('Game log', new RegExp(`voted ${scapegoat} out.*dies`), 'Rewind');
+    await press('Game menu', 'Game log', new RegExp(`voted ${scapegoat} out.*dies`), 'Rewind');
     await expect(board.banner).toHaveText('Day 1');
     await expect(board.tile(scapegoat)).toHaveAccessibleName(/Villager$/);
     await expect(board.tile(victim)).toHaveAccessibleName(/, dead/);

@@ -9,6 +9,8 @@ export interface Control {
   /** The label of the group or region that it lies in. */
   area: string;
   checked: boolean;
+  /** Nothing follows it in its row. */
+  last: boolean;
 }
 
 export interface ScreenSnapshot {
@@ -50,6 +52,7 @@ function installDriver() {
         label: control.ariaLabel ?? control.textContent,
         area: control.closest('[role=group], [role=region], [role=radiogroup]')?.ariaLabel ?? '',
         checked: (control.ariaChecked ?? control.ariaSelected) === 'true',
+        last: !control.nextElementSibling,
       })),
     };
   }

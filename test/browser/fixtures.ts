@@ -70,18 +70,27 @@ export const test = base.extend<Fixtures>({
   ],
 });
 
+/** The board takes the tab bar's room. */
+const tabsOrBoard = (page: Page) =>
+  page.getByRole('tablist').or(page.getByRole('group', { name: 'Next step' }));
+
 /** Starts the app, or restarts it with its data kept. */
 export async function openApp(page: Page) {
   await page.goto('/');
-  await page.getByRole('tablist').waitFor();
+  await tabsOrBoard(page)
+    .or(page.getByRole('dialog', { name: 'Show a card' }))
+    .first()
+    .waitFor();
 }
 
 export const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
 
 export const tap = (page: Page, name: string | RegExp) => button(page, name).click();
 
-export const openTab = (page: Page, name: 'Decks' | 'Game' | 'Timer' | 'Settings') =>
-  page.getByRole('tab', { name }).click();
+export async function openTab(page: Page, name: 'Decks' | 'Game' | 'Timer' | 'Settings') {
+  if ((await tabsOrBoard(page).getAttribute('role')) !== 'tablist') await tap(page, 'Back');
+  await page.getByRole('tab', { name }).click();
+}
 
 const SIZES = {
   phone: { width: 390, height: 844 },

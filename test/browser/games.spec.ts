@@ -68,7 +68,7 @@ test('a force-quit reopens on the same step with every choice, also after writes
   await expect(board.banner).toHaveText('Night 2');
   await expect(board.step).toContainText(/Seer.*3 of 3/);
   await expect(board.tile('Ada')).toHaveAccessibleName(/picked/);
-  await board.press('Game log');
+  await board.menu('Game log');
   await expect(board.sheet).toContainText('Gus is too quiet');
 });
 
@@ -93,7 +93,7 @@ test('past games show wins by team, and a shared photo goes with the last of its
   const board = new Board(page);
   await startGameWith(page, { ...TABLE, faces: 2 });
   await sendCommand(page, { type: 'eliminate', player: 0, quietly: true });
-  await board.press('Play again');
+  for (const label of ['Announce', 'Play again']) await board.press(label);
   await tap(page, 'Begin');
   await sendCommand(page, { type: 'endEarly' });
   await restart(page);
@@ -125,7 +125,7 @@ test('a look at a past game changes nothing, and reopening it asks first', async
   await seedSamples(page, { games: 1 });
   await storeGame(page, quietGameOnDay(1));
   for (const label of ['Start discussion', 'Hide secrets']) await board.press(label);
-  await board.menu('All games');
+  await board.press('Back');
   await tap(page, /\bwins?, /);
   await shot(page, 'past-game');
   await board.press('Undo');

@@ -34,7 +34,7 @@ const AWKWARD_TEXTS = [
 ];
 
 const CRASHED = 'Something went wrong';
-const WAYS_OUT = [/^All games/, /^(Discard|Leave)$/, /^Close$/, /^Back$/, /^Game menu$/];
+const WAYS_OUT = [/^(Discard|Leave)$/, /^Close$/, /^Back$/];
 const HOMES = /^(Decks|Games?|Timer|Settings)$/;
 const LONGEST_WAY_HOME = 40;
 const TRAIL_LENGTH = 25;

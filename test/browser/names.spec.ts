@@ -26,7 +26,7 @@ test('names with quotes, markup, right-to-left text and emoji stay text everywhe
   await board.menu('Add a note');
   await page.getByRole('textbox', { name: 'Note' }).fill(AWKWARD_NAMES.join(' / '));
   await board.press('Save');
-  await board.press('Game log');
+  await board.menu('Game log');
   await expectEveryName(board.sheet);
   await board.press('Close');
 

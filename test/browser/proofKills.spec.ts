@@ -29,13 +29,12 @@ async function launch(profile: string) {
   return { page, faults, kill: await killSwitchOf(context), driver: await FastDriver.on(page) };
 }
 
-/** All that the board says of the game, also from under a sheet. Clocks and decoration are not saved. */
+/** All that the board says of the game, also from under a sheet. Clocks and turned pages are not saved. */
 function momentOn(page: Page) {
-  return page.evaluate(async () => {
+  return page.evaluate(() => {
     const all = (selector: string) => [...document.querySelectorAll(selector)];
     const banner = all('h1').find(({ textContent }) => /^(Night|Dawn|Day) \d|^Game Over/.test(textContent));
-    // The end of a long dawn is drawn after the rest.
-    if (banner?.textContent.startsWith('Dawn')) await new Promise((idle) => requestIdleCallback(idle));
+    if (document.querySelector('[aria-label="Previous page"]')) return null;
     const words = all('[aria-label=Step] [dir]').filter(
       (text) => !text.closest('[aria-label=Step] :is([role=timer], button, [aria-hidden=true])'),
     );
@@ -48,7 +47,7 @@ function momentOn(page: Page) {
 async function reopen(page: Page) {
   const board = new Board(page);
   await openApp(page);
-  if (await page.getByRole('tab', { name: 'Game', selected: true }).isVisible()) return board.step.waitFor();
+  if (await board.step.isVisible()) return;
   await openTab(page, 'Game');
   await board
     .button(/\bwins?\b/)
@@ -83,7 +82,7 @@ for (const run of numbered(profiles)) {
         let saved = 0;
         for (let taps = 2 + dice(MOST_TAPS); taps > 0 && !isOver(snapshot); taps--) {
           snapshot = await driver.tap((dice(12) === 0 && undoIn(snapshot)) || nextTap(snapshot, dice));
-          const at = moments.push(await momentOn(page)) - 1;
+          const at = moments.push((await momentOn(page)) ?? moments.at(-1)!) - 1;
           // Only watched, never asked for. After the first tap, play doesn't wait for the disk.
           const seen = savingEnded(page).then(
             () => (saved = at),

@@ -49,7 +49,8 @@ for (const [at, cast] of CASTS.entries()) {
         const player = snapshot.controls.filter(({ area }) => area === 'Players')[dice(cast.length)]!.label;
         for (const label of [player, 'Close', 'Game log', 'Close', 'Who’s who', 'Close']) {
           // The menu itself is passed over: its danger red is also the wolves' color.
-          if (label === 'Who’s who') snapshot = await driver.tap(labeled(snapshot, 'Game menu'));
+          if (/^(Game log|Who’s who)$/.test(label))
+            snapshot = await driver.tap(labeled(snapshot, 'Game menu'));
           await driver.tap(labeled(snapshot, label));
           snapshot = await check(await driver.lookOnceLaidOut());
         }

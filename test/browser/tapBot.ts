@@ -16,23 +16,25 @@ export function nextTap(snapshot: ScreenSnapshot, dice: Dice): Control {
     controls.filter(({ area, label }) => area === name && !unless.test(label));
   const named = (pattern: RegExp) => controls.filter(({ label }) => pattern.test(label));
 
-  const tiles = within('Players', /, (dead|gone home|picked|barred)/);
+  const tiles = within('Players', /^(Turn|Mirror) the|, (dead|gone home|picked|hand up|barred)/);
   const choices = within('Choices', /, barred: /).filter(({ checked }) => !checked);
-  const bigButtons = within('Next step', /^Undo$|discussion$/);
-  const votes = named(/^(Accuse|Eliminate|Count votes)$/).filter(({ area }) => area === 'Step');
+  const bar = within('Next step', /^(Undo$|Previous page$|Show a card$|Back to )|discussion$/);
+  // The big button is missing while it waits for a choice.
+  const [big, beside] = [bar.filter(({ last }) => last), bar.filter(({ last }) => !last)];
+  const votes = named(/^(Accuse|Spare|Eliminate|Most votes)$/);
   const hands = [...named(/more hands?$/), ...within('Only for you', /^$/)];
+  const pointedAt = named(/^Most votes$/).length > 0 ? tiles : [];
 
   function choose() {
     if (inSheet) return any(named(/^End day$/)) ?? named(/^Close$/).at(-1);
-    if (votes.length > 0) return oneIn(3, choices) ?? oneIn(5, votes) ?? any(bigButtons) ?? any(votes);
-    if (hands.length > 0) return oneIn(4, bigButtons) ?? any(hands);
-    if (bigButtons.length === 0) return any(named(/^End day$/)) ?? any(tiles) ?? any(choices);
-    if (bigButtons[0]!.label !== 'No choice') return oneIn(4, choices) ?? any(bigButtons);
-    return oneIn(8, bigButtons) ?? oneIn(2, choices) ?? any(tiles) ?? any(bigButtons);
+    if (big[0]?.label === 'Read on') return big[0];
+    if (votes.length > 0) return oneIn(3, choices) ?? oneIn(2, pointedAt) ?? oneIn(2, big) ?? any(votes);
+    if (hands.length > 0) return oneIn(4, big) ?? oneIn(3, tiles) ?? any(hands);
+    if (big.length > 0) return oneIn(4, choices) ?? oneIn(6, beside) ?? big[0];
+    return oneIn(8, beside) ?? oneIn(2, choices) ?? any(tiles) ?? any(choices) ?? any(beside);
   }
 
-  const stuck = bigButtons.length === 0 && !inSheet ? oneIn(6, choices) : undefined;
-  const choice = stuck ?? choose();
+  const choice = choose();
   if (!choice) throw new Error(`A dead end: ${JSON.stringify(snapshot)}`);
   return choice;
 }

@@ -177,7 +177,8 @@ for (const scale of [1, 2]) {
       await board.press('Cancel');
       await board.press('Eliminate');
       await look('game-over', NO_AXE);
-      await page.getByRole('radio', { name: 'Recap' }).click();
+      await board.press('Announce');
+      await page.getByRole('radio', { name: 'The story' }).click();
       await look('recap');
       await board.press('Play again');
       await look('play-again', NO_AXE);
@@ -195,7 +196,7 @@ for (const scale of [1, 2]) {
         await board.press('Hide secrets');
         if (players === 5) {
           await board.press('Game menu');
-          await page.getByRole('radio', { name: 'Ring' }).click();
+          await page.getByRole('radio', { name: 'Room' }).click();
         }
         await look(`day-of-${players}`, { axe: players === 5 });
       });

@@ -3,6 +3,7 @@ import { StyleSheet, View, type ViewStyle } from 'react-native';
 import Animated, { cubicBezier, useReducedMotion } from 'react-native-reanimated';
 import {
   buttonFaces,
+  colors,
   goldRim,
   gradient,
   maxTextScale,
@@ -63,7 +64,13 @@ export const ButtonFace = memo(function ButtonFace(props: ButtonLook & { pressed
   );
   return (
     <Animated.View
-      style={[styles.face, tones[tone], small && styles.smallFace, !still && (pressed ? DOWN : UP)]}
+      style={[
+        styles.face,
+        tones[tone],
+        tone === 'waiting' && styles.waiting,
+        small && styles.smallFace,
+        !still && (pressed ? DOWN : UP),
+      ]}
     >
       {icon && <Icon name={icon} size={small ? 18 : 22} color={ink} />}
       {detail ? (
@@ -98,6 +105,7 @@ const styles = StyleSheet.create({
     paddingVertical: space.xs,
     borderRadius: radius.lg,
   },
+  waiting: { borderStyle: 'dashed', borderColor: colors.brass, paddingHorizontal: space.xs },
   smallFace: { minHeight: TOUCH, minWidth: TOUCH, paddingHorizontal: space.sm },
   words: { flexShrink: 1 },
   smallLabel: { fontSize: 13, lineHeight: 16, letterSpacing: 0.6 },

@@ -1,6 +1,6 @@
 import { Children, isValidElement, use, type ReactElement, type ReactNode } from 'react';
 import { Text as NativeText, Platform, StyleSheet, type TextProps } from 'react-native';
-import { textStyles, type TextVariant } from '../../theme';
+import { maxTextScale, textStyles, type TextVariant } from '../../theme';
 import { hasRightToLeft, inReadingOrder } from './readingOrder';
 import { Hushed, useAnnouncement } from './useAnnouncement';
 
@@ -34,7 +34,7 @@ export function Text({ variant = 'body', color, center, style, children, ...rest
   const Drawn = rest['aria-live'] ? LiveText : NativeText;
   return (
     <Drawn
-      maxFontSizeMultiplier={textStyles[variant].fontSize >= LARGE_TYPE ? 1.5 : 2}
+      maxFontSizeMultiplier={textStyles[variant].fontSize >= LARGE_TYPE ? maxTextScale.large : 2}
       style={[
         variants[variant],
         rightToLeft && styles.left,

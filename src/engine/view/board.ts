@@ -1,8 +1,11 @@
 import { openContext, type GameContext } from '../game/context';
+import type { StepId } from '../game/facts';
 import { openPrompt } from '../game/flow';
 import { hasPublicAction, hasTaps, undoableAction, type Game } from '../game/history';
 import { amountOf, notices } from '../game/listeners';
+import { isPublicStep } from '../game/publicKnowledge';
 import { PHASE_OF } from '../game/state';
+import { areEyesClosed, ASKED_ALOUD } from '../game/time';
 import { eliminationsLeft, standingCounts, votesNeeded } from '../game/votes';
 import { phrasesFor, type Viewer } from './audience';
 import { endingView } from './ending';
@@ -33,12 +36,17 @@ function canUndo(game: Game, viewer: Viewer, step: ShownStep | null): boolean {
   return step !== null && hasPublicAction(game);
 }
 
+function keepsEyesClosed(game: Game, step: StepId): boolean {
+  return areEyesClosed(game) && !isPublicStep(step) && step.kind !== 'dawn' && step.name !== ASKED_ALOUD;
+}
+
 export function boardView(game: Game, viewer: BoardView['viewer']): BoardView {
   const context = openContext(game);
   const prompt = openPrompt(context);
   const step = prompt && stepShownTo(game, viewer, prompt);
   const phase = PHASE_OF[game.state.stage];
-  const tiles = tileViews(context, viewer, step);
+  const shown = prompt && (step ? promptView(context, viewer, step) : WITHHELD);
+  const tiles = tileViews(context, viewer, step, shown?.signals ?? []);
   const graveyard = graveyardOf(game);
   return {
     viewer,
@@ -47,7 +55,8 @@ export function boardView(game: Game, viewer: BoardView['viewer']): BoardView {
     alive: tiles.filter(({ life }) => life === 'alive').length,
     doubleUntil: game.state.doubleUntil,
     tiles,
-    prompt: prompt && (step ? promptView(context, viewer, step) : WITHHELD),
+    prompt: shown,
+    eyesClosed: step !== null && keepsEyesClosed(game, step.prompt.step),
     day: phase === 'day' ? dayView(context, viewer) : null,
     ending: phase === 'over' && viewer === 'moderator' ? endingView(game) : null,
     canUndo: canUndo(game, viewer, step),

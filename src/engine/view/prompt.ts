@@ -15,6 +15,7 @@ import { countVotes, watchedVoters, whySwung } from '../game/weighing';
 import { privately, publicly } from '../messages/message';
 import { paragraph, phrase } from '../messages/phrase';
 import { linesFor, mayKnow, phrasesFor, type Viewer } from './audience';
+import { passLabel, whatIsRecorded, whatToTap } from './decision';
 import type { GestureView, OptionView, PromptView, TallyView } from './types';
 
 /** The open prompt and the taps on it, as far as a viewer may see them. */
@@ -34,11 +35,16 @@ export const WITHHELD: PromptView = {
   say: [],
   sayAfter: null,
   notes: [],
+  covered: false,
+  dayAhead: [],
   signals: [],
   gestures: [],
   options: [],
   pick: null,
+  lastPicked: null,
   tally: null,
+  decision: null,
+  records: null,
   pretend: false,
   decoy: false,
   confirmLabel: phrase('withheld.show'),
@@ -125,6 +131,8 @@ export function promptView(game: GameContext, viewer: Viewer, { prompt, draft }:
   const pick = chosen?.countsHands ? undefined : (chosen ?? pickingOffers(prompt, draft)[0])?.pick;
   const confirmLabel =
     chosen?.confirmLabel?.(draft) ?? (takenOffer(prompt, draft) ? publicly('button.next') : script.passLabel);
+  const ask = whatToTap(game, prompt, draft);
+  const dayAhead = kind === 'dawn' ? [...reminders(game, 'day'), ...reminders(game, 'vote')] : [];
   return {
     id: promptId(game, prompt),
     kind,
@@ -135,12 +143,17 @@ export function promptView(game: GameContext, viewer: Viewer, { prompt, draft }:
     say: phrasesFor(game, viewer, script.say),
     sayAfter: script.sayAfter ? phraseOf(game, script.sayAfter) : null,
     notes: linesFor(game, viewer, [...script.notes, ...voting, ...effects, cover]),
+    covered: cover !== null,
+    dayAhead: linesFor(game, viewer, dayAhead),
     signals: told.map(({ player, signal }) => ({ to: player, signal })),
     // At nightfall the notes already say whom to tap.
     gestures: kind === 'nightfall' ? [] : told.map((fact) => gestureView(game, fact)),
     options: optionViews(game, prompt, chosen),
     pick: pick ? { count: pick.count, picked: draft.players.length } : null,
     tally: chosen ? tallyView(game, chosen, draft) : null,
+    lastPicked: draft.players.at(-1) ?? null,
+    decision: ask && { ask, pass: missing ? null : passLabel(game, prompt, draft, script.passLabel) },
+    records: whatIsRecorded(game, prompt, draft),
     pretend: prompt.pretend === true,
     decoy: prompt.decoy === true,
     confirmLabel: phraseOf(game, confirmLabel),

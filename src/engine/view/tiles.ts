@@ -11,7 +11,7 @@ import type { Message, PlainKey } from '../messages/message';
 import { paragraph } from '../messages/phrase';
 import { mayKnow, type Viewer } from './audience';
 import type { ShownStep } from './prompt';
-import type { Badge, BoardView, TileView } from './types';
+import type { Badge, BoardView, SignalView, TileView } from './types';
 
 interface BadgeSource extends Omit<Badge, 'label' | 'explanation'> {
   bearer: PlayerId;
@@ -95,6 +95,13 @@ function faceUp({ roles }: GameSnapshot, { roleId, dealtRoleId, team, wolf, gain
   };
 }
 
+function pointedAtBy({ to, signal }: SignalView): readonly PlayerId[] {
+  if (signal.kind === 'players') return signal.players;
+  if (signal.kind === 'everyRole') return signal.cards.map(({ player }) => player);
+  if (signal.kind === 'follow') return [to, signal.leader];
+  return signal.kind === 'youAre' ? [to] : [];
+}
+
 const lastTiles = {
   moderator: new WeakMap<GameSetup, TileView[]>(),
   table: new WeakMap<GameSetup, TileView[]>(),
@@ -104,6 +111,7 @@ export function tileViews(
   game: GameContext,
   viewer: BoardView['viewer'],
   step: ShownStep | null,
+  signals: readonly SignalView[],
 ): TileView[] {
   const { state, setup } = game;
   const seesAll = viewer === 'moderator';
@@ -112,6 +120,7 @@ export function tileViews(
     step && (state.today.pointing || pickingOffers(step.prompt, step.draft).length > 0) ? step : null;
   const tallying = step !== null && chosenOffer(step.prompt, step.draft)?.countsHands !== undefined;
   const counts = standingCounts(game);
+  const pointedAt = signals.flatMap(pointedAtBy);
   const previous = lastTiles[viewer].get(setup);
   const tiles = state.chairs.map((id, chair) => {
     const player = playerOf(game, id);
@@ -134,6 +143,7 @@ export function tileViews(
       handUp: inDraft && tallying,
       votes: counts.find(({ accused }) => accused === id)?.hands ?? null,
       awake: step?.prompt.awake?.includes(id) === true,
+      pointedAt: pointedAt.includes(id),
       picked: inDraft && !tallying,
       barred: tapped && isRefusal(tapped) && mayKnow(viewer, tapped) ? phraseOf(game, tapped) : null,
     };

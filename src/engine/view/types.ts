@@ -55,6 +55,8 @@ export interface TileView {
   votes: number | null;
   /** Secret. Has their eyes open for this prompt. */
   awake: boolean;
+  /** Secret. The moderator must point to them, or tap them, at this prompt. */
+  pointedAt: boolean;
   picked: boolean;
   /** Why the open pick or tally can't take this player. Mostly secret. */
   barred: Phrase | null;
@@ -116,6 +118,10 @@ export interface PromptView {
   sayAfter: Phrase | null;
   /** The table's view has at most a reminder to peek. */
   notes: LineView[];
+  /** In the table's view: there may be something to do here that it doesn't show. The deck alone decides. */
+  covered: boolean;
+  /** Secret. At dawn, what to watch for in the coming day. */
+  dayAhead: LineView[];
   /** Secret. What players are to be shown. It follows the draft, so it is there before the answer is confirmed. */
   signals: SignalView[];
   /** Secret. */
@@ -124,7 +130,12 @@ export interface PromptView {
   options: OptionView[];
   /** Present while tapping a tile picks it. At night the first tap also chooses the option that fits. */
   pick: { count: number; picked: number } | null;
+  lastPicked: PlayerId | null;
   tally: TallyView | null;
+  /** Present while a plain `answer` would pass up a choice: what to tap, and the label of passing if that is allowed. */
+  decision: { ask: Phrase; pass: Phrase | null } | null;
+  /** Secret. What a plain `answer` would record of a role's choice: "Attack: Cy". */
+  records: Phrase | null;
   /** Secret. Nobody wakes for this call. */
   pretend: boolean;
   /** Secret. Nobody can act: taps are taken as usual and change nothing. `notes` suggests a pause. */
@@ -193,6 +204,8 @@ export interface BoardView {
   phase: Phase;
   round: number;
   alive: number;
+  /** Secret. The players' eyes are closed, and this step's words don't open them. */
+  eyesClosed: boolean;
   /** The pace, as last set. */
   doubleUntil: number | null;
   /** In seat order. A tile that a command left unchanged keeps its identity, for `memo`. */

@@ -1,87 +1,120 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Appear, Icon, IconButton, Row, Text } from '../../components/kit';
+import { Text as NativeText, StyleSheet, View } from 'react-native';
+import { IconButton, Row, Text, textRoom } from '../../components/kit';
 import { ClockPill } from '../../components/timer';
 import { phaseTitle } from '../../engine';
-import type { Phase } from '../../engine/game/record';
+import type { BoardView } from '../../engine/view/types';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useSaving } from '../../services/storage/saveQueue';
 import { t, words } from '../../services/words';
-import { openSheet } from '../../stores/board';
-import { colors, space } from '../../theme';
-import { lookOf } from './phases';
+import { openSheet, useBoard } from '../../stores/board';
+import { colors, fitText, fonts, GUTTER, tints, TOUCH } from '../../theme';
 import { SecretsButton } from './SecretsButton';
 import { useShownBoard } from './useShownBoard';
 
-interface Props {
-  phase: Phase;
-  round: number;
-  alive: number;
-  votes: number | undefined;
-  /** Leaves the log to the menu. */
-  narrow: boolean;
+/** It never changes, or the seats would move. */
+export const BANNER_HEIGHT = 52;
+const BUTTONS = 3 * TOUCH + 64;
+const DOT = ' · ';
+
+/** The killers, then the rest. Null while any card is unknown. */
+function sidesOf({ tiles }: BoardView): [killers: string, others: string] | null {
+  const living = tiles.filter(({ life }) => life === 'alive');
+  if (living.some(({ role }) => role === null)) return null;
+  const wolves = living.filter(({ wolf }) => wolf).length;
+  const vampires = wolves > 0 ? 0 : living.filter(({ team }) => team === 'vampire').length;
+  return [
+    vampires > 0 ? t('board.vampires', { count: vampires }) : t('board.wolves', { count: wolves }),
+    t('board.others', { count: living.length - wolves - vampires }),
+  ];
 }
 
-/** Its height never changes, or the seats would move. */
-const PhaseBanner = memo(function PhaseBanner({ phase, round, alive, votes, narrow }: Props): ReactElement {
-  const unsaved = useSaving((saving) => saving.unsaved);
-  const { icon } = lookOf(phase);
+function headcount({ alive, day }: BoardView): string {
+  const votes = day?.votesNeeded;
+  return votes ? t('board.aliveAndVotes', { alive, votes }) : t('board.alive', { alive });
+}
+
+interface TitleProps {
+  title: string;
+  /** In red, before the rest. */
+  warning: string | null;
+  count: string;
+  width: number;
+}
+
+const Titles = memo(function Titles({ title, warning, count, width }: TitleProps): ReactElement {
+  const sized = (text: string, largest: number): { fontSize: number } => ({
+    fontSize: fitText(text, { width, lines: 1, largest, smallest: 9 }).fontSize,
+  });
   return (
-    <Row gap={space.xs} style={styles.banner}>
-      {!narrow && (
-        <Appear key={phase} motion="turn" style={styles.emblem}>
-          <Icon name={icon} size={30} color={colors.cream} />
-        </Appear>
-      )}
-      <View style={styles.titles}>
-        <Text
-          variant="title"
-          role="heading"
-          numberOfLines={1}
-          maxFontSizeMultiplier={1.1}
-          style={unsaved && styles.squeezed}
-        >
-          {words(phaseTitle(phase, round))}
-        </Text>
-        <Text variant="caption" numberOfLines={1} adjustsFontSizeToFit maxFontSizeMultiplier={1.2}>
-          {votes === undefined ? t('board.alive', { alive }) : t('board.aliveAndVotes', { alive, votes })}
-        </Text>
-        {unsaved && (
-          <Row role="status" gap={space.xs}>
-            <Icon name="content-save-alert" size={13} color={colors.red} />
-            <Text variant="tiny" color={colors.red} maxFontSizeMultiplier={1.1}>
-              {t('board.unsaved')}
-            </Text>
-          </Row>
+    <View style={styles.titles}>
+      <Text
+        variant="title"
+        role="heading"
+        numberOfLines={1}
+        allowFontScaling={false}
+        style={sized(title, 26)}
+      >
+        {title}
+      </Text>
+      <Text
+        variant="caption"
+        color={colors.soft}
+        numberOfLines={1}
+        allowFontScaling={false}
+        style={sized(warning ? warning + DOT + count : count, Math.min(15, Math.round(textRoom(13))))}
+      >
+        {warning && (
+          <NativeText allowFontScaling={false} style={styles.warning}>
+            {warning}
+          </NativeText>
         )}
-      </View>
-      <ClockPill />
-      <SecretsButton />
-      {!narrow && <LogButton />}
-      <IconButton icon="dots-vertical" label={t('board.menu')} onPress={() => openSheet({ kind: 'menu' })} />
-    </Row>
+        {warning && DOT}
+        <NativeText allowFontScaling={false}>{count}</NativeText>
+      </Text>
+    </View>
   );
 });
 
-export function Banner({ narrow }: Pick<Props, 'narrow'>): ReactElement {
-  const { phase, round, alive, day } = useShownBoard();
+function Standing({ width }: { width: number }): ReactElement {
+  const board = useShownBoard();
+  const peeking = useBoard((state) => state.peeking);
+  const unsaved = useSaving((saving) => saving.unsaved);
+  const sides = !unsaved && (board.eyesClosed || peeking) ? sidesOf(board) : null;
+  const [warning, count] = sides ?? [unsaved ? t('board.unsaved') : null, headcount(board)];
+  return <Titles title={words(phaseTitle(board.phase, board.round))} {...{ warning, count, width }} />;
+}
+
+/** On a narrow phone its outer buttons move into the gutters. */
+export function Banner({ width, narrow }: { width: number; narrow: boolean }): ReactElement {
+  const navigation = useAppNavigation();
+  const gap = narrow ? 2 : 6;
   return (
-    <PhaseBanner
-      phase={phase}
-      round={round}
-      alive={alive}
-      votes={day?.votesNeeded ?? undefined}
-      narrow={narrow}
-    />
+    <Row gap={gap} style={[styles.banner, narrow && styles.wide]}>
+      <IconButton
+        bare={narrow}
+        color={colors.text}
+        icon="chevron-left"
+        label={t('common.back')}
+        onPress={() => navigation.popTo('GameHome')}
+      />
+      <Standing width={width + (narrow ? 2 * GUTTER : 0) - BUTTONS - 4 * gap} />
+      <ClockPill />
+      <SecretsButton />
+      <IconButton
+        bare={narrow}
+        color={colors.text}
+        icon="dots-vertical"
+        label={t('board.menu')}
+        onPress={() => openSheet({ kind: 'menu' })}
+      />
+    </Row>
   );
 }
 
-export function LogButton(): ReactElement {
-  return <IconButton icon="script-text" label={t('board.log')} onPress={() => openSheet({ kind: 'log' })} />;
-}
-
 const styles = StyleSheet.create({
-  banner: { height: 60, paddingTop: space.xs },
-  emblem: { marginRight: space.xs },
+  banner: { height: BANNER_HEIGHT, paddingTop: 4 },
+  wide: { marginHorizontal: -GUTTER },
   titles: { flex: 1 },
-  squeezed: { fontSize: 19, lineHeight: 22 },
+  warning: { fontFamily: fonts.strong, color: tints.werewolf.ink },
 });

@@ -1,5 +1,4 @@
-import { LinearGradient } from 'expo-linear-gradient';
-import { useEffect, useLayoutEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { useEffectEvent, useLayoutEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Icon, Text } from '../../components/kit';
 import { colors, radius, space } from '../../theme';
@@ -7,10 +6,10 @@ import { colors, radius, space } from '../../theme';
 interface Props {
   /** The cue's words. */
   more: string;
-  /** The color behind the content, as #rrggbb, for its last line to fade into. */
-  fadeTo?: string;
-  /** A new page starts at the top. */
-  page?: string;
+  /** Whenever this changes, it scrolls to `wanted`. */
+  turn: string;
+  wanted: { top: number; bottom: number } | null;
+  style?: StyleProp<ViewStyle>;
   contentStyle?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
@@ -19,13 +18,10 @@ interface Props {
 const SLACK = 4;
 
 /** Scrolls, and says so for as long as there is more below. */
-export function CuedScroll({ more, fadeTo, page, contentStyle, children }: Props): ReactElement {
+export function CuedScroll({ more, turn, wanted, style, contentStyle, children }: Props): ReactElement {
   const measures = useRef({ frame: Infinity, content: 0, offset: 0 });
   const [cued, setCued] = useState(false);
   const scroller = useRef<ScrollView>(null);
-  useEffect(() => {
-    if (measures.current.offset > 0) scroller.current?.scrollTo({ y: 0, animated: false });
-  }, [page]);
 
   function measure(change: Partial<typeof measures.current>): void {
     const { frame, content, offset } = Object.assign(measures.current, change);
@@ -38,8 +34,17 @@ export function CuedScroll({ more, fadeTo, page, contentStyle, children }: Props
     if (view) measure({ frame: view.clientHeight, content: view.scrollHeight });
   }, []);
 
+  const reveal = useEffectEvent(() => {
+    const { frame, offset } = measures.current;
+    if (!wanted || (wanted.top >= offset && wanted.bottom <= offset + frame)) return;
+    const spare = Math.max(0, frame - (wanted.bottom - wanted.top));
+    // At once, so that nothing is still sliding when the thumb arrives.
+    scroller.current?.scrollTo({ y: Math.max(0, wanted.top - spare / 2), animated: false });
+  });
+  useLayoutEffect(() => reveal(), [turn]);
+
   return (
-    <View style={styles.frame}>
+    <View style={[styles.frame, style]}>
       <ScrollView
         ref={scroller}
         tabIndex={0}
@@ -53,7 +58,6 @@ export function CuedScroll({ more, fadeTo, page, contentStyle, children }: Props
       >
         {children}
       </ScrollView>
-      {cued && fadeTo && <LinearGradient colors={[`${fadeTo}00`, fadeTo]} style={styles.fade} />}
       {cued && (
         <View aria-hidden style={styles.cue}>
           <Text variant="tiny" color={colors.cream} maxFontSizeMultiplier={1.2}>
@@ -67,8 +71,7 @@ export function CuedScroll({ more, fadeTo, page, contentStyle, children }: Props
 }
 
 const styles = StyleSheet.create({
-  frame: { flexGrow: 1, flexShrink: 1 },
-  fade: { position: 'absolute', left: 0, right: 0, bottom: 0, height: 20, pointerEvents: 'none' },
+  frame: { flexShrink: 1 },
   cue: {
     position: 'absolute',
     bottom: 0,

@@ -1,35 +1,34 @@
 import { memo, useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Screen, useSize } from '../../components/kit';
+import type { Size } from '../../data/types';
 import { useSettings } from '../../stores/settings';
 import type { SkyName } from '../../theme';
-import { Banner } from './Banner';
-import { ActionBar } from './step/ActionBar';
+import { Banner, BANNER_HEIGHT } from './Banner';
+import { actionBarHeight } from './step/ActionBar';
 import { Step } from './step/Step';
-import { layOutTable } from './table/layout';
+import { layOutTable, TABLE_MARGIN } from './table/layout';
 import { Refusal } from './table/Refusal';
 import { Table } from './table/Table';
 
 const NARROW = 340;
+/** The village stands between the table and a usual step card. */
+const HORIZON = 0.66;
 
-const Stage = memo(function Stage({ seats }: { seats: number }): ReactElement {
-  const [stage, measured] = useSize();
+const Stage = memo(function Stage({ seats, size }: { seats: number; size: Size }): ReactElement {
   const shape = useSettings(({ boardLayout }) => boardLayout);
-  const layout = useMemo(() => stage && layOutTable(shape, seats, stage), [shape, seats, stage]);
-  const narrow = stage !== null && stage.width < NARROW;
+  const { width } = size;
+  const height = size.height - BANNER_HEIGHT - actionBarHeight();
+  const layout = useMemo(() => layOutTable(shape, seats, { width, height }), [shape, seats, width, height]);
+  const belowFirstRow = height - layout.tile.height - 2 * TABLE_MARGIN;
+  const narrow = width < NARROW;
   return (
-    <View style={styles.fill}>
-      <Banner narrow={narrow} />
-      <View style={styles.fill} {...measured}>
-        {stage && layout && (
-          <>
-            <Table layout={layout} />
-            <Refusal />
-            <Step layout={layout} stage={stage} narrow={narrow} />
-          </>
-        )}
-      </View>
-    </View>
+    <>
+      <Banner width={width} narrow={narrow} />
+      <Table plan={layout} height={height - layout.cardHeight} />
+      <Refusal />
+      <Step room={{ width, height: layout.cardHeight, mostHeight: belowFirstRow }} narrow={narrow} />
+    </>
   );
 });
 
@@ -40,9 +39,12 @@ export const GameBoard = memo(function GameBoard({
   sky: SkyName;
   seats: number;
 }): ReactElement {
+  const [size, measured] = useSize();
   return (
-    <Screen sky={sky} scroll={false} footer={<ActionBar />}>
-      <Stage seats={seats} />
+    <Screen sky={sky} horizon={HORIZON} scroll={false} aboveHomeBar>
+      <View style={styles.fill} {...measured}>
+        {size && <Stage seats={seats} size={size} />}
+      </View>
     </Screen>
   );
 });

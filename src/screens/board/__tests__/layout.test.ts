@@ -1,13 +1,13 @@
 import { TOUCH } from '../../../theme';
-import type { TableLayout } from '../table/geometry';
-import { cardRoom, layOutTable } from '../table/layout';
+import { isFullTile } from '../table/geometry';
+import { layOutTable, type TableLayout } from '../table/layout';
 import { MOST_IN_RING } from '../table/ring';
 
 // What is left between the banner and the big button.
-const SMALL = { width: 292, height: 376 };
-const PHONE = { width: 362, height: 652 };
-const NOTCHED = { width: 362, height: 571 };
-const TABLET = { width: 612, height: 988 };
+const SMALL = { width: 292, height: 428 };
+const PHONE = { width: 362, height: 724 };
+const NOTCHED = { width: 362, height: 643 };
+const TABLET = { width: 612, height: 1016 };
 
 const from = (first: number, last: number) => Array.from({ length: last - first + 1 }, (_, at) => first + at);
 
@@ -44,19 +44,22 @@ describe.each([SMALL, PHONE, NOTCHED, TABLET])('on a stage of $width × $height'
   });
 });
 
-const scrolls = (kind: string, shape: 'grid' | 'ring', seats: number, stage: typeof PHONE) =>
-  cardRoom({ kind } as never, layOutTable(shape, seats, stage), stage).fixed;
+function scrolls(shape: 'grid' | 'ring', seats: number, stage: typeof PHONE) {
+  const { height, cardHeight } = layOutTable(shape, seats, stage);
+  return height + cardHeight > stage.height;
+}
 
-test('every table fits a phone by day, notch and all', () => {
-  expect(from(5, 68).filter((seats) => scrolls('day', 'grid', seats, NOTCHED))).toEqual([]);
+test('every table fits a phone, notch and all', () => {
+  expect(from(5, 68).filter((seats) => scrolls('grid', seats, NOTCHED))).toEqual([]);
+  expect(from(5, 34).filter((seats) => scrolls('ring', seats, NOTCHED))).toEqual([]);
 });
 
-test('a ring of 30 fits a phone at night', () => {
-  expect(scrolls('call', 'ring', 30, PHONE)).toBe(false);
+test('up to 36 tiles have room for a role’s name', () => {
+  expect(from(5, 36).filter((seats) => !isFullTile(layOutTable('grid', seats, NOTCHED).tile))).toEqual([]);
 });
 
 test('the largest table scrolls on a small phone', () => {
-  expect(scrolls('day', 'grid', 68, SMALL)).toBe(true);
+  expect(scrolls('grid', 68, SMALL)).toBe(true);
 });
 
 test('a table too large for a ring gets a grid', () => {

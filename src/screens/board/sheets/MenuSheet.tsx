@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { LinkRow, RowsCard, Segmented, Sheet, SwitchRow } from '../../../components/kit';
+import { EMBLEMS } from '../../../data/emblems';
 import type { LabelKey } from '../../../data/messages/en';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { saveNow, useSaving } from '../../../services/storage/saveQueue';
@@ -17,7 +18,9 @@ const SHEETS: { icon: string; label: LabelKey; sheet: BoardSheet }[] = [
   { icon: 'card-account-details', label: 'board.whosWho', sheet: { kind: 'whosWho' } },
   { icon: 'script-text', label: 'board.log', sheet: { kind: 'log' } },
   { icon: 'note-plus', label: 'board.addNote', sheet: { kind: 'note', player: null } },
-  { icon: 'fullscreen', label: 'board.tableClock', sheet: { kind: 'clock' } },
+  { icon: 'account-plus', label: 'latecomer.title', sheet: { kind: 'latecomer' } },
+  { icon: 'seat', label: 'chairs.title', sheet: { kind: 'chairs', player: null } },
+  { icon: EMBLEMS.village, label: 'square.title', sheet: { kind: 'clock' } },
 ];
 
 function swapFor(sheet: BoardSheet): void {
@@ -75,12 +78,6 @@ export function MenuSheet({ game, board }: GameProps): ReactElement {
         />
       </RowsCard>
       <RowsCard>
-        <LinkRow
-          icon="view-list"
-          label={t('board.allGames')}
-          hint={t('board.staysSaved')}
-          onPress={() => closeAnd(() => navigation.popTo('GameHome'))}
-        />
         <LinkRow
           icon="flag-checkered"
           label={t('board.endEarly')}

@@ -3,30 +3,31 @@ import type { StyleProp, ViewStyle } from 'react-native';
 import { Button, Pill } from '../../../components/kit';
 import { EMBLEMS } from '../../../data/emblems';
 import type { Game, PlayerId } from '../../../engine';
-import { ownCardOf, showingsFor } from '../../../engine/view/showings';
+import { ownCardOf, type Showing } from '../../../engine/view/showings';
 import { t } from '../../../services/words';
-import { openSheet, useBoard, viewerOf } from '../../../stores/board';
-import { useLiveGame } from '../../../stores/liveGame';
+import { openSheet } from '../../../stores/board';
 import { colors } from '../../../theme';
 
 interface Props {
   style?: StyleProp<ViewStyle>;
 }
 
-/** For the open step. Nothing, when it has nothing to show and nothing to pretend. */
-export function ShowCardButton({ style }: Props): ReactElement | null {
-  const game = useLiveGame((live) => live.game);
-  const viewer = useBoard(viewerOf);
-  const showings = useMemo(() => (game ? showingsFor(game, viewer) : []), [game, viewer]);
-  if (showings.length === 0) return null;
+/** For a step that has something to show, or to pretend. */
+export function ShowCardButton({
+  showings,
+  iconOnly,
+}: {
+  showings: readonly Showing[];
+  iconOnly: boolean;
+}): ReactElement {
   return (
     <Button
       small
       tone="quiet"
       icon={EMBLEMS.cards}
+      iconOnly={iconOnly}
       label={t('show.title')}
       onPress={() => openSheet({ kind: 'showCard', showings })}
-      style={style}
     />
   );
 }

@@ -1,50 +1,59 @@
-import type { ComponentProps, ReactElement } from 'react';
-import { Button, Row } from '../../../components/kit';
-import { t, words } from '../../../services/words';
-import { hideSecrets } from '../../../stores/board';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button, textRoom } from '../../../components/kit';
+import { t } from '../../../services/words';
+import { space } from '../../../theme';
 import { UndoButton } from '../UndoButton';
-import { useShownBoard } from '../useShownBoard';
-import { answerWith, endDay, standingOption, type StepProps } from './options';
-import { useDiscussion } from './useDiscussion';
+import type { Action } from './actions';
 
-type Action = ComponentProps<typeof Button>;
-
-/** The big button, then any that stands beside it. */
-function actionsOf({ board, prompt }: StepProps, discussion: Action | null): [Action, Action?] {
-  const label = words(prompt.confirmLabel);
-  if (prompt.kind === 'withheld') return [{ label, onPress: () => hideSecrets(false) }];
-  const undecided = !prompt.options.some(({ chosen }) => chosen);
-  if (undecided && prompt.kind === 'day') {
-    return [discussion ?? { label, onPress: () => endDay({ board, prompt }) }];
-  }
-  if (undecided && prompt.kind === 'defense') {
-    return [
-      { label: t('day.eliminate'), tone: 'danger', onPress: () => answerWith(prompt, 'eliminate') },
-      { label: t('day.spare'), tone: 'quiet', onPress: () => answerWith(prompt, 'spare') },
-    ];
-  }
-  const lethal = standingOption(prompt, 'eliminate')?.chosen || prompt.tally?.eliminates;
-  return [
-    {
-      label,
-      tone: lethal ? 'danger' : 'primary',
-      disabled: prompt.unfinished !== null,
-      accessibilityHint: prompt.unfinished ? words(prompt.unfinished) : undefined,
-      onPress: () => answerWith(prompt),
-    },
-  ];
+interface Props {
+  main: Action;
+  side: Action | null;
+  canUndo: boolean;
+  /** Takes Undo's place past a reading's first page. */
+  onPageBack: (() => void) | null;
+  narrow: boolean;
 }
 
-export function ActionBar(): ReactElement | null {
-  const board = useShownBoard();
-  const discussion = useDiscussion(board);
-  if (!board.prompt) return null;
-  const [main, second] = actionsOf({ board, prompt: board.prompt }, discussion);
+const SHORT_LABEL = 6;
+const wait = (): void => {};
+
+/** Enough for a button of two lines, so that it never changes. */
+export function actionBarHeight(): number {
+  return Math.ceil(textRoom(38)) + 14 + 2 * space.sm;
+}
+
+export function ActionBar({ main, side, canUndo, onPageBack, narrow }: Props): ReactElement {
+  const waiting = !main.onPress;
+  const cramped = narrow && side !== null;
   return (
-    <Row role="group" aria-label={t('board.nextStep')}>
-      <UndoButton enabled={board.canUndo} />
-      {second && <Button oneLine flex={2} {...second} />}
-      <Button oneLine flex={3} {...main} />
-    </Row>
+    <View role="group" aria-label={t('board.nextStep')} style={[styles.bar, { height: actionBarHeight() }]}>
+      {onPageBack ? (
+        <Button iconOnly icon="chevron-left" label={t('board.pageBack')} tone="quiet" onPress={onPageBack} />
+      ) : (
+        <UndoButton enabled={canUndo} />
+      )}
+      {side && (
+        <Button
+          small
+          tone="quiet"
+          label={side.label}
+          onPress={side.onPress ?? wait}
+          style={{ width: Math.max(textRoom(84), narrow ? 0 : 102) }}
+        />
+      )}
+      <Button
+        flex={1}
+        small={cramped && main.label.length > SHORT_LABEL}
+        oneLine={!cramped || main.tone !== undefined}
+        label={main.label}
+        detail={cramped ? undefined : main.detail}
+        tone={waiting ? 'waiting' : main.tone}
+        locked={waiting}
+        onPress={main.onPress ?? wait}
+      />
+    </View>
   );
 }
+
+const styles = StyleSheet.create({ bar: { flexDirection: 'row', gap: 6, paddingVertical: space.sm } });

@@ -1,79 +1,159 @@
-import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import { Card, Icon, Row, Text } from '../../../components/kit';
+import { memo, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button, Icon, Row, Text, textRoom } from '../../../components/kit';
+import { ClockRing } from '../../../components/timer';
+import type { PlayerId } from '../../../engine';
 import type { PromptView } from '../../../engine/view/types';
 import { t, words } from '../../../services/words';
-import { colors, space } from '../../../theme';
+import { colors, goldRim, radius, shaded, TOUCH } from '../../../theme';
 import { CuedScroll } from '../CuedScroll';
-import { tintOf } from '../StoryLine';
-import { ROOMY_CARD, type CardRoom } from '../table/layout';
-import { CardActions } from './CardActions';
-import { DayScript } from './DayScript';
-import { NightScript } from './NightScript';
-import { isDaytime, type StepProps } from './options';
+import { ShowCardButton } from '../show/ShowCardButton';
+import { SMALL_PRINT, tintOf } from '../StoryLine';
+import { takeOption } from './actions';
+import { CARD_PADDING, showsDefenseClock, showsFromCard, type CardContents } from './cardLayout';
+import { Choices } from './Choices';
+import { chosenOption, dayButtons, hasChoices, isUnderWay, type StepProps } from './options';
+import { GAP } from './pages';
+import { Tally } from './Tally';
 
-interface Props extends StepProps {
-  room: CardRoom;
+interface Props extends CardContents {
+  /** Changes with each page. */
+  turn: string;
+  maxHeight: number;
   narrow: boolean;
+  children: ReactNode;
 }
 
-export function StepCard({ board, prompt, room, narrow }: Props): ReactElement {
-  const compact = narrow || room.height < ROOMY_CARD;
-  const chosen = prompt.options.find((option) => option.chosen);
-  const decided = prompt.pick ? prompt.pick.picked >= prompt.pick.count : chosen !== undefined;
-  const daytime = isDaytime(prompt);
-  return (
-    <Card
-      role="region"
-      aria-label={t('board.step')}
-      style={[compact && styles.compact, room.fixed ? { height: room.height } : { maxHeight: room.height }]}
-    >
-      {(!daytime || (prompt.kind === 'day' && !chosen && !compact)) && <StepTitle prompt={prompt} />}
-      <CuedScroll
-        more={t('board.more')}
-        fadeTo={colors.surface}
-        page={`${prompt.id}/${chosen?.id}/${decided}`}
-        contentStyle={compact ? styles.tight : styles.loose}
-      >
-        {daytime ? (
-          <DayScript board={board} prompt={prompt} chosen={chosen} compact={compact} />
-        ) : (
-          <NightScript board={board} prompt={prompt} decided={decided} compact={compact} />
-        )}
-      </CuedScroll>
-      <CardActions board={board} prompt={prompt} chosen={chosen} />
-    </Card>
-  );
+interface Heading {
+  title: string;
+  aside: string | null;
+  icon: string;
+  color: string;
+  clock: boolean;
 }
 
-function StepTitle({ prompt: { role, icon, title, progress, pick } }: { prompt: PromptView }): ReactElement {
-  const asides = [
-    pick && pick.count > 1 && t('board.picked', pick),
-    progress && t('board.progress', progress),
-  ];
+const TOP = { top: 0, bottom: 0 };
+const ONE_LINE = { ...SMALL_PRINT, numberOfLines: 1, adjustsFontSizeToFit: true };
+
+function headingOf({ board, prompt }: StepProps): Heading {
+  const { tally, progress, role } = prompt;
+  const nameOf = (player: PlayerId | null | undefined): string | undefined =>
+    board.tiles.find(({ id }) => id === player)?.name;
+  const chosen = isUnderWay(prompt) ? chosenOption(prompt) : undefined;
+  const clock = showsDefenseClock({ prompt });
+  const accuser = nameOf(board.day?.accuser);
+  const accusation = accuser ? t('board.accusedBy', { name: accuser }) : t('board.tapAccuser');
+  return {
+    title:
+      tally && prompt.kind === 'defense'
+        ? t('board.voteOn', { name: nameOf(tally.target) ?? '' })
+        : words(tally?.title ?? chosen?.label ?? prompt.title),
+    aside: clock ? accusation : progress && t('board.progress', progress),
+    icon: chosen?.icon ?? prompt.icon,
+    color: tintOf(role?.team ?? null),
+    clock,
+  };
+}
+
+const Title = memo(function Title({ title, aside, icon, color, clock }: Heading): ReactElement {
   return (
     <Row>
-      <Icon name={icon} size={18} color={tintOf(role?.team ?? null)} />
-      <Text
-        variant="eyebrow"
-        role="heading"
-        aria-level={2}
-        aria-live="polite"
-        maxFontSizeMultiplier={1.3}
-        style={styles.title}
-      >
-        {words(title)}
-      </Text>
-      <Text variant="caption" maxFontSizeMultiplier={1.3}>
-        {asides.find(Boolean)}
-      </Text>
+      {clock ? <ClockRing preset="defense" size={TOUCH} /> : <Icon name={icon} size={18} color={color} />}
+      <View style={clock ? styles.stacked : styles.inLine}>
+        <Text
+          variant="eyebrow"
+          role="heading"
+          aria-level={2}
+          aria-live="polite"
+          {...ONE_LINE}
+          style={styles.title}
+        >
+          {title}
+        </Text>
+        {aside !== null && (
+          <Text variant="caption" {...ONE_LINE} style={styles.aside}>
+            {aside}
+          </Text>
+        )}
+      </View>
+    </Row>
+  );
+});
+
+function DayButtons({ prompt }: { prompt: PromptView }): ReactElement | null {
+  const options = dayButtons(prompt);
+  if (options.length === 0) return null;
+  return (
+    <Row gap={GAP}>
+      {options.map((option, index) => (
+        <Button
+          key={index}
+          oneLine
+          small
+          style={styles.button}
+          tone={option.id === 'eliminate' && !option.needsInput ? 'danger' : 'quiet'}
+          label={words(option.label)}
+          onPress={() => takeOption(prompt, option)}
+        />
+      ))}
     </Row>
   );
 }
 
+export function StepCard({
+  board,
+  prompt,
+  showings,
+  turn,
+  maxHeight,
+  narrow,
+  children,
+}: Props): ReactElement {
+  const choosing = hasChoices(prompt);
+  const showing = showsFromCard({ board, prompt, showings });
+  return (
+    <View role="region" aria-label={t('board.step')} style={[styles.card, { maxHeight }]}>
+      <Title {...headingOf({ board, prompt })} />
+      {/* A page is set to fit. This is for letters that turn out wider than they were measured. */}
+      <CuedScroll more={t('board.more')} turn={turn} wanted={TOP} contentStyle={styles.page}>
+        {children}
+      </CuedScroll>
+      {(choosing || showing) && (
+        <Row gap={GAP}>
+          {choosing && <Choices prompt={prompt} />}
+          {showing && (
+            <ShowCardButton
+              showings={showings}
+              iconOnly={choosing && (narrow || textRoom(1) > 1 || prompt.options.length > 2)}
+            />
+          )}
+        </Row>
+      )}
+      {prompt.tally && (
+        <Tally
+          promptId={prompt.id}
+          tally={prompt.tally}
+          needed={board.day?.votesNeeded ?? null}
+          narrow={narrow}
+        />
+      )}
+      <DayButtons prompt={prompt} />
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
-  compact: { paddingHorizontal: space.md, paddingVertical: 10, gap: 6 },
-  tight: { gap: 6 },
-  loose: { gap: space.sm },
-  title: { flex: 1 },
+  card: {
+    ...goldRim,
+    ...CARD_PADDING,
+    ...shaded({ top: colors.raised, bottom: colors.surface }),
+    gap: GAP,
+    borderRadius: radius.xl,
+  },
+  button: { flexGrow: 1, flexShrink: 1 },
+  page: { gap: GAP },
+  inLine: { flex: 1, flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: GAP },
+  stacked: { flex: 1, gap: 2 },
+  title: { flexShrink: 1 },
+  aside: { flexShrink: 0 },
 });

@@ -1,29 +1,54 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { CheckRow, IconButton, Pill, Row, SecretCard, Text } from '../../../components/kit';
+import { IconButton, Pill, Row, Text, textRoom } from '../../../components/kit';
 import type { TallyView } from '../../../engine/view/types';
-import { t, words } from '../../../services/words';
+import { t } from '../../../services/words';
 import { act } from '../../../stores/board';
-import { space } from '../../../theme';
+import { colors, radius, space } from '../../../theme';
 import { SMALL_PRINT } from '../StoryLine';
-import type { StepProps } from './options';
+import { PIPS } from './cardLayout';
+
+interface Props {
+  promptId: string;
+  tally: TallyView;
+  needed: number | null;
+  narrow: boolean;
+}
 
 const HANDFUL = 5;
+const MOST_PIPS = 20;
 
-export function Tally({ board, prompt, tally }: StepProps & { tally: TallyView }): ReactElement {
-  const { hands, maxHands, watched, votesFor, votesAgainst } = tally;
+/** A pip for each voter: raised, still needed, or to spare. At a large table they run together. */
+function Pips({ hands, needed, voters }: Record<'hands' | 'needed' | 'voters', number>): ReactElement {
+  const runs = [
+    { style: styles.raised, length: hands },
+    { style: styles.needed, length: needed - hands },
+    { style: styles.spare, length: voters - Math.max(hands, needed) },
+  ].filter(({ length }) => length > 0);
+  const pips =
+    voters > MOST_PIPS ? runs : runs.flatMap((run) => Array.from(run, () => ({ ...run, length: 1 })));
+  return (
+    <Row aria-hidden gap={3}>
+      {pips.map(({ style, length }, index) => (
+        <View key={index} style={[styles.pip, style, { flex: length }]} />
+      ))}
+    </Row>
+  );
+}
+
+/** The raised hands so far, and a counter for a moderator who would rather not tap each. */
+export function Tally({ promptId, tally: { hands, maxHands }, needed, narrow }: Props): ReactElement {
   const count = (by: number): void =>
-    act({ type: 'countHands', promptId: prompt.id, hands: Math.min(maxHands, hands + by) });
+    act({ type: 'countHands', promptId, hands: Math.min(maxHands, hands + by) });
   return (
     <>
+      <Pips hands={hands} needed={needed ?? 0} voters={maxHands} />
       <Row gap={space.xs}>
         <View style={styles.fill}>
-          <Text variant="strong" {...SMALL_PRINT}>
-            {t('board.handsUp')}
+          <Text variant="strong" numberOfLines={1} adjustsFontSizeToFit {...SMALL_PRINT}>
+            {needed === null ? t('board.handsUp') : t('board.handsNeeded', { count: needed })}
           </Text>
-          <Text variant="caption" {...SMALL_PRINT}>
-            {t('board.handsNeeded', { count: board.day?.votesNeeded ?? 0, maxHands })}
-          </Text>
+          {!narrow && textRoom(1) <= 1 && <Text variant="caption">{t('board.tapOrCount')}</Text>}
         </View>
         <IconButton
           repeats
@@ -32,7 +57,14 @@ export function Tally({ board, prompt, tally }: StepProps & { tally: TallyView }
           disabled={hands === 0}
           onPress={() => count(-1)}
         />
-        <Text variant="title" role="status" aria-live="polite" center style={styles.count}>
+        <Text
+          variant="title"
+          role="status"
+          aria-live="polite"
+          center
+          maxFontSizeMultiplier={1.2}
+          style={styles.count}
+        >
           {hands}
         </Text>
         <IconButton
@@ -53,25 +85,16 @@ export function Tally({ board, prompt, tally }: StepProps & { tally: TallyView }
           />
         )}
       </Row>
-      {watched.length > 0 && (
-        <SecretCard compact>
-          {watched.map(({ id, question, raised }) => (
-            <CheckRow
-              key={id}
-              label={words(question)}
-              value={raised}
-              onChange={() => act({ type: 'tapPlayer', promptId: prompt.id, player: id })}
-            />
-          ))}
-          <Text variant="label">{t('board.weighedVotes', { votesFor, votesAgainst })}</Text>
-        </SecretCard>
-      )}
     </>
   );
 }
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  count: { minWidth: 36 },
+  count: { minWidth: 32 },
   handful: { paddingHorizontal: 0 },
+  pip: { height: PIPS, borderRadius: radius.round },
+  raised: { backgroundColor: colors.cream },
+  needed: { borderWidth: 1, borderColor: colors.brass, backgroundColor: colors.well },
+  spare: { backgroundColor: colors.well },
 });

@@ -1,57 +1,70 @@
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { TileView } from '../../../engine/view/types';
 import { t } from '../../../services/words';
 import { useBoard } from '../../../stores/board';
 import { GUTTER } from '../../../theme';
 import { CuedScroll } from '../CuedScroll';
 import { useShownBoard } from '../useShownBoard';
-import type { TableLayout } from './geometry';
+import type { Place, SeatPlan } from './geometry';
 import { TABLE_MARGIN } from './layout';
-import { RingHub } from './RingHub';
-import { isDimmed, Tile } from './Tile';
-import { designTile } from './tileDesign';
+import { RingMiddle } from './RingMiddle';
+import { shortNames } from './shortNames';
+import { Tile } from './Tile';
+import { designTile, emsIn } from './tileDesign';
 
-export function Table({ layout }: { layout: TableLayout }): ReactElement {
-  const { width, height } = layout;
-  return (
-    <View style={[styles.table, { height: height + 2 * TABLE_MARGIN }]}>
-      <CuedScroll more={t('board.morePlayers')} contentStyle={styles.content}>
-        <View role="group" aria-label={t('board.players')} style={{ width, height }}>
-          <Seats layout={layout} />
-        </View>
-      </CuedScroll>
-    </View>
-  );
+/** Whom the moderator must find in the circle at this step. */
+function sought(tiles: readonly TileView[]): TileView[] {
+  const pointedAt = tiles.filter((tile) => tile.pointedAt);
+  return pointedAt.length > 0 ? pointedAt : tiles.filter(({ awake, unannounced }) => awake || unannounced);
 }
 
-/** With more seats barred than this, the few bright ones say it better than a dot on each. */
-const MOST_FLAGGED = 8;
-
-function Seats({ layout }: { layout: TableLayout }): ReactElement {
-  const { tiles } = useShownBoard();
-  const ring = layout.shape === 'ring';
-  const design = useMemo(() => designTile(layout.tile, ring), [layout, ring]);
+export function Table({ plan, height }: { plan: SeatPlan; height: number }): ReactElement {
+  const { tiles, prompt, graveyard, eyesClosed } = useShownBoard();
+  const ring = plan.shape === 'ring';
   const seats = tiles.length;
+  const peeking = useBoard((board) => board.peeking);
   const foot = useBoard(({ standingAt }) => (ring ? standingAt % seats : 0));
   const direction = useBoard(({ clockwise }) => (clockwise || !ring ? 1 : -1));
-  const fewBarred = tiles.filter(isDimmed).length <= MOST_FLAGGED;
+  const design = useMemo(() => designTile(plan.tile), [plan]);
+  const roll = tiles.map(({ name }) => name).join('\n');
+  const names = useMemo(() => shortNames(roll.split('\n'), emsIn(design.name)), [roll, design]);
+
+  const placeOf = ({ seat }: TileView): Place | undefined =>
+    plan.places[(direction * (seat - 1 - foot) + seats) % seats];
+  const tops = sought(tiles).map((tile) => placeOf(tile)?.top ?? 0);
+  const bottom = Math.max(...tops) + plan.tile.height + 2 * TABLE_MARGIN;
   return (
-    <>
-      {ring && <RingHub tiles={tiles} foot={foot} direction={direction} layout={layout} />}
-      {tiles.map((tile) => (
-        <Tile
-          key={tile.id}
-          tile={tile}
-          design={design}
-          flagged={fewBarred && isDimmed(tile)}
-          place={layout.places[(direction * (tile.seat - 1 - foot) + seats) % seats]}
-        />
-      ))}
-    </>
+    <CuedScroll
+      more={t('board.morePlayers')}
+      turn={prompt?.id ?? ''}
+      wanted={tops.length > 0 ? { top: Math.min(...tops), bottom } : null}
+      style={[styles.table, { height }]}
+      contentStyle={styles.content}
+    >
+      <View role="group" aria-label={t('board.players')} style={{ width: plan.width, height: plan.height }}>
+        {ring && <RingMiddle foot={foot} direction={direction} plan={plan} />}
+        {tiles.map((tile, chair) => (
+          <Tile
+            key={tile.id}
+            tile={tile}
+            design={design}
+            place={placeOf(tile)}
+            shortName={names[chair] ?? tile.name}
+            eyesClosed={eyesClosed}
+            peeking={peeking}
+            counted={tile.id === prompt?.tally?.target}
+            revealed={
+              tile.life !== 'alive' && graveyard.some(({ id, role }) => id === tile.id && role !== null)
+            }
+          />
+        ))}
+      </View>
+    </CuedScroll>
   );
 }
 
 const styles = StyleSheet.create({
-  table: { flexShrink: 1, marginBottom: 'auto', marginHorizontal: -GUTTER },
-  content: { alignItems: 'center', paddingVertical: TABLE_MARGIN },
+  table: { marginBottom: 'auto', marginHorizontal: -GUTTER },
+  content: { alignItems: 'center', paddingVertical: TABLE_MARGIN, userSelect: 'none' },
 });

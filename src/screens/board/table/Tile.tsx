@@ -1,84 +1,180 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, Text } from 'react-native';
-import { Tap } from '../../../components/kit';
+import { StyleSheet, Text, View, type StyleProp, type ViewStyle } from 'react-native';
+import { shallow } from 'zustand/vanilla/shallow';
+import { roleTint } from '../../../components/cards';
+import { Icon, Tap } from '../../../components/kit';
 import type { TileView } from '../../../engine/view/types';
+import { roleName, words } from '../../../services/words';
 import { openSheet } from '../../../stores/board';
-import { colors, fonts } from '../../../theme';
-import { tintOf } from '../StoryLine';
+import { colors, fonts, litRim, radius, tints } from '../../../theme';
+import { badgesOn, type BadgeLook } from './badges';
 import type { Place } from './geometry';
-import { Plate } from './Plate';
 import { tapTile } from './tapTile';
-import { RoleBadge, TileBadges } from './TileBadges';
-import { nameFit, type TileDesign } from './tileDesign';
+import { sizeFor, type TileDesign } from './tileDesign';
+import { TileFace } from './TileFace';
 import { tileLabel } from './tileLabel';
 
 interface Props {
   tile: TileView;
   design: TileDesign;
   place: Place | undefined;
-  /** Adds a dot to the dimming of a barred seat. */
-  flagged: boolean;
+  shortName: string;
+  eyesClosed: boolean;
+  peeking: boolean;
+  /** The hands against this player are being counted. */
+  counted: boolean;
+  /** The table has been told this player's role. */
+  revealed: boolean;
 }
 
-const Name = memo(function Name(props: { name: string; design: TileDesign; out: boolean }): ReactElement {
-  const { lines, ...size } = nameFit(props.name, props.design);
+/** Too faint to make out from a chair. */
+const MUTED_EMBLEM = '#7480c0';
+
+function rimOf(tile: TileView, { full }: TileDesign): StyleProp<ViewStyle> {
+  if (tile.picked || tile.accused) return rims.chosen;
+  if (tile.handUp) return rims.raised;
+  if (tile.unannounced) return rims.dying;
+  // A crowded table can have a dozen awake, and a glow is slow to draw.
+  if (tile.awake || tile.pointedAt) return full ? rims.glowing : rims.lit;
+  return tile.barred && tile.life === 'alive' ? rims.dimmed : rims.plain;
+}
+
+function Badges({ badges, design }: { badges: readonly BadgeLook[]; design: TileDesign }): ReactElement[] {
+  const { badge, badgeSpots } = design;
+  const size = Math.round(badge * 0.72);
+  return badges.map(({ sign, shape, color }, index) => {
+    const style = [design.styles.badge, shapes[shape], badgeSpots[index], { backgroundColor: color }];
+    return typeof sign === 'string' ? (
+      <Icon key={index} name={sign} size={size} color={colors.night} style={style} />
+    ) : (
+      <Text
+        key={index}
+        aria-hidden
+        allowFontScaling={false}
+        style={[style, styles.count, { fontSize: size }]}
+      >
+        {sign}
+      </Text>
+    );
+  });
+}
+
+const Name = memo(function Name({
+  text,
+  design,
+  out,
+}: {
+  text: string;
+  design: TileDesign;
+  out: boolean;
+}): ReactElement {
   return (
-    <Text numberOfLines={lines} allowFontScaling={false} style={[styles.name, size, props.out && styles.out]}>
-      {props.name}
+    <Text
+      numberOfLines={1}
+      allowFontScaling={false}
+      style={[
+        design.styles.name,
+        styles.name,
+        out && styles.struck,
+        { fontSize: sizeFor(text, design.name) },
+      ]}
+    >
+      {text}
     </Text>
   );
 });
 
-export function isDimmed({ barred, life, awake, accused }: TileView): boolean {
-  return barred !== null && life === 'alive' && !awake && !accused;
-}
-
-/** Two layers. What can change on every tile at once is on the upper, and leaves the plate alone. */
-function SeatTile({ tile, design, place, flagged }: Props): ReactElement {
+/** Two views, and a third for any badges. A step changes the upper ones, and leaves the face alone. */
+function SeatTile({
+  tile,
+  design,
+  place,
+  shortName,
+  eyesClosed,
+  peeking,
+  counted,
+  revealed,
+}: Props): ReactElement {
   const { id, seat, name, photoId, role, team } = tile;
-  // Until a death is announced its face stays, since the moderator must find it in the circle.
+  // Until a death is announced the player stays, since the moderator must find them in the circle.
   const life = tile.unannounced ? 'alive' : tile.life;
-  const out = life !== 'alive';
+  const secrets = eyesClosed || peeking;
+  const told = role !== null && (secrets || revealed);
+  const side = role && team ? (team === role.team ? roleTint(role) : team) : 'plain';
+  const ban = tile.barred && tile.badges.find((badge) => badge.team === null);
+  const worded = design.full || peeking;
+  const caption = worded && told ? roleName(role) : worded && ban ? words(ban.label) : null;
+  // Between a face and a caption, the emblem takes the last badge's spot.
+  const cornered = design.full && caption !== null && (photoId !== null || !eyesClosed);
+  const badges = badgesOn(tile, secrets, design.badgeSpots.length - Number(cornered));
   return (
     <>
-      <Plate
+      <TileFace
         {...{ seat, name, photoId, life, design, place }}
-        chosen={tile.picked || tile.accused || tile.unannounced}
-        tint={tile.awake ? tintOf(team) : null}
+        tint={life !== 'alive' ? 'dead' : eyesClosed ? side : 'plain'}
+        emblem={role?.icon ?? null}
+        bold={eyesClosed}
+        caption={caption}
+        ink={told ? tints[side].ink : ban ? colors.text : MUTED_EMBLEM}
       />
       {/* The name is its only word, and so the one for voice control. */}
       <Tap
         aria-label={tileLabel(tile)}
         onPress={() => tapTile(id)}
         onLongPress={() => openSheet({ kind: 'player', player: id })}
-        style={[styles.target, design.target, place, isDimmed(tile) && styles.dimmed]}
+        style={[design.styles.frame, counted ? rims.chosen : rimOf(tile, design), place]}
         pressedStyle={styles.pressed}
       >
-        {role && <RoleBadge icon={role.icon} color={tintOf(team)} faded={out} design={design} />}
-        <TileBadges tile={tile} design={design} flagged={flagged} />
-        <Name name={name} design={design} out={out} />
+        {(design.full || caption === null) && (
+          <Name text={shortName} design={design} out={life !== 'alive'} />
+        )}
       </Tap>
+      {badges.length > 0 && (
+        <View aria-hidden style={[design.styles.frame, styles.badges, place]}>
+          <Badges badges={badges} design={design} />
+        </View>
+      )}
     </>
   );
 }
 
 /** The dead are barred afresh at every pick, which changes nothing that can be seen. */
-function looksSame(a: Props, b: Props): boolean {
-  if (a.design !== b.design || a.place !== b.place || a.flagged !== b.flagged) return false;
-  return a.tile === b.tile || (a.tile.team === b.tile.team && tileLabel(a.tile) === tileLabel(b.tile));
+function looksSame({ tile: a, ...before }: Props, { tile: b, ...after }: Props): boolean {
+  if (!shallow(before, after)) return false;
+  return a === b || (a.life !== 'alive' && a.team === b.team && tileLabel(a) === tileLabel(b));
 }
 
 export const Tile = memo(SeatTile, looksSame);
 
-const styles = StyleSheet.create({
-  target: { position: 'absolute', userSelect: 'none' },
-  dimmed: { backgroundColor: `${colors.night}cc`, opacity: 0.62 },
-  pressed: { backgroundColor: colors.orangeWash },
-  name: {
-    paddingHorizontal: 2,
-    fontFamily: fonts.strong,
-    color: colors.text,
-    textAlign: 'center',
+const thick = (color: string): ViewStyle => ({ borderColor: color, boxShadow: `0 0 0 1.5px ${color}` });
+
+const rims = StyleSheet.create({
+  plain: { borderColor: 'transparent' },
+  dimmed: {
+    borderColor: colors.secretLine,
+    borderStyle: 'dashed',
+    backgroundColor: `${colors.night}99`,
+    opacity: 0.75,
   },
-  out: { fontFamily: fonts.regular, color: colors.muted, textDecorationLine: 'line-through' },
+  chosen: thick(colors.orange),
+  raised: thick(colors.cream),
+  dying: thick(colors.red),
+  lit: thick(colors.text),
+  glowing: litRim,
+});
+
+const shapes = StyleSheet.create({
+  disc: { borderRadius: radius.round },
+  drop: { borderRadius: radius.lg, borderTopRightRadius: 2 },
+  shield: { borderRadius: radius.lg, borderTopLeftRadius: 4, borderTopRightRadius: 4 },
+  square: { borderRadius: 4 },
+  leaf: { borderRadius: radius.sm, borderTopLeftRadius: 1, borderBottomRightRadius: 1 },
+});
+
+const styles = StyleSheet.create({
+  pressed: { backgroundColor: colors.orangeWash },
+  name: { fontFamily: fonts.strong, color: colors.text },
+  struck: { color: tints.dead.ink, textDecorationLine: 'line-through' },
+  badges: { borderColor: 'transparent', pointerEvents: 'none' },
+  count: { fontFamily: fonts.heavy, color: colors.night },
 });

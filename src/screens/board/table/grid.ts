@@ -1,47 +1,39 @@
 import type { Size } from '../../../data/types';
 import { TOUCH } from '../../../theme';
-import type { TableLayout } from './geometry';
+import { roomiest, TALLEST_TILE, type SeatPlan } from './geometry';
 
 const FEWEST_COLUMNS = 3;
-const TALLEST_TILE = 168;
-const TALLEST_SHAPE = 1.28;
+const MOST_HEIGHT = 168;
 
 function gapFor(cell: number): number {
-  return cell >= 80 ? 8 : cell >= 62 ? 5 : 3;
+  return cell >= 80 ? 7 : cell >= 56 ? 5 : 3;
 }
 
-function gridOf(seats: number, columns: number, room: Size): TableLayout {
+function gridOf(seats: number, columns: number, room: Size): SeatPlan {
   const rows = Math.ceil(seats / columns);
   const gap = gapFor(Math.min(room.width / columns, room.height / rows));
-  const width = (room.width + gap) / columns - gap;
+  const width = Math.floor((room.width + gap) / columns - gap);
   const share = Math.floor((room.height + gap) / rows - gap);
-  const height = Math.max(TOUCH, Math.min(share, Math.round(width * TALLEST_SHAPE), TALLEST_TILE));
+  const height = Math.max(TOUCH, Math.min(share, Math.round(width * TALLEST_TILE), MOST_HEIGHT));
   return {
     shape: 'grid',
     width: room.width,
     height: rows * (height + gap) - gap,
     tile: { width, height },
     places: Array.from({ length: seats }, (_, seat) => ({
-      left: (seat % columns) * (width + gap),
+      left: Math.round(((seat % columns) * (room.width - width)) / (columns - 1)),
       top: Math.floor(seat / columns) * (height + gap),
     })),
   };
 }
 
-/** Favors upright tiles, which suit a face over a name, and rows that come out full. */
-function roominess({ tile }: TableLayout): number {
-  return Math.min(tile.width * TALLEST_SHAPE, tile.height) + Math.sqrt(tile.width * tile.height);
-}
-
 /** The roomiest grid that fits; failing that, the densest that a thumb can still hit. */
-export function layOutGrid(seats: number, room: Size): TableLayout {
-  const grids: TableLayout[] = [];
+export function layOutGrid(seats: number, room: Size): SeatPlan {
+  const grids: SeatPlan[] = [];
   for (let columns = FEWEST_COLUMNS; ; columns++) {
     const grid = gridOf(seats, columns, room);
-    if (grid.tile.width < TOUCH) {
-      const fitting = grids.filter(({ height }) => height <= room.height);
-      return fitting.sort((a, b) => roominess(b) - roominess(a))[0] ?? grids.at(-1) ?? grid;
-    }
+    if (grid.tile.width < TOUCH)
+      return roomiest(grids.filter(({ height }) => height <= room.height)) ?? grids.at(-1) ?? grid;
     grids.push(grid);
   }
 }

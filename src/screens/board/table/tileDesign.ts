@@ -1,88 +1,150 @@
-import type { ViewStyle } from 'react-native';
+import { StyleSheet, type TextStyle, type ViewStyle } from 'react-native';
 import type { Size } from '../../../data/types';
-import type { Place } from './geometry';
+import { colors, fonts, textWidth } from '../../../theme';
+import { isFullTile, type Place } from './geometry';
 
-/** The measures that all the tiles of one table share. */
-export interface TileDesign extends Size {
-  round: boolean;
-  box: ViewStyle;
-  target: ViewStyle;
-  /** Zero when there is no room for one. */
-  face: number;
-  icon: number;
-  inset: number;
-  nameSize: number;
-  nameLines: number;
-  nameHeight: number;
-  badge: number;
-  /** Where each badge goes; the last stands for any that are left over. */
-  badgeSpots: Place[];
+/** One line of words, which shrinks before it is cut short. */
+export interface TileLine {
+  width: number;
+  largest: number;
+  smallest: number;
 }
 
-const SMALLEST_TEXT = 11;
-const FACELESS_BELOW = 54;
-/** Of the font size, for a typical letter. */
-const LETTER_WIDTH = 0.54;
+/** The measures that all the tiles of one table share. Each part has a place of its own, so none covers another. */
+export interface TileDesign {
+  full: boolean;
+  /** The sizes of what is in the middle, of the emblem when it is elsewhere, and of a badge. */
+  middle: number;
+  small: number;
+  badge: number;
+  name: TileLine;
+  caption: TileLine;
+  badgeSpots: Place[];
+  styles: Record<'frame' | 'face', ViewStyle> &
+    Record<'seat' | 'middle' | 'corner' | 'foot' | 'name' | 'caption' | 'badge', TextStyle>;
+}
+
+const BORDER = 1;
 
 function within(least: number, value: number, most: number): number {
   return Math.round(Math.min(most, Math.max(least, value)));
 }
 
-function faceSize({ width, height }: Size, round: boolean): number {
-  if (round) return Math.min(width - 10, Math.round(height * 0.72) - 2);
-  if (Math.min(width, height) < FACELESS_BELOW) return 0;
-  return Math.round(Math.min(width * 0.62, height * 0.5, width - 24));
+const at = (left: number, top: number): Place & { position: 'absolute' } => ({
+  position: 'absolute',
+  left,
+  top,
+});
+
+function line(top: number, lineHeight: number): TextStyle {
+  return { ...at(0, top), right: 0, lineHeight, textAlign: 'center' };
 }
 
-/** On either side of the face's chin; with no face, along the top edge. */
-function badgeSpotsFor(width: number, face: number, chin: number, badge: number): Place[] {
-  const middle = (width - badge) / 2;
-  if (face === 0) return [middle, middle - badge].map((left) => ({ top: -1, left }));
-  const reach = Math.min(middle - 2, face / 2);
-  return [middle + reach, middle - reach].map((left) => ({ top: chin - badge + 3, left }));
+function frameOf(size: Size): ViewStyle {
+  const borderRadius = within(9, Math.min(size.width, size.height) * 0.17, 20);
+  return { ...size, position: 'absolute', borderRadius, borderWidth: BORDER };
 }
 
-export function designTile(size: Size, round: boolean): TileDesign {
-  const { width, height } = size;
-  const least = Math.min(width, height);
-  const face = faceSize(size, round);
-  const badge = within(15, least * 0.27, 28);
-  const nameSize = within(round ? SMALLEST_TEXT : 12, least * 0.19, 18);
-  const nameLines = !round && height >= 100 ? 2 : 1;
-  const nameHeight = round ? nameSize + 3 : within(16, height * 0.28, 44);
-  const top = round ? 1 : Math.round((height - face - nameHeight) * 0.72) - 2;
-  const borderRadius = within(9, least * 0.19, 20);
+function badgeOf(size: number): TextStyle {
+  return { position: 'absolute', width: size, lineHeight: size, textAlign: 'center', overflow: 'hidden' };
+}
+
+/** An emblem or a face over a name and a role, with the badges beside it. */
+function fullTile(size: Size, { width, height }: Size): TileDesign {
+  const nameSize = within(12, Math.min(width * 0.2, height * 0.185), 21);
+  const captionSize = within(10, nameSize * 0.8, 16);
+  const badge = within(14, Math.min(width, height) * 0.23, 28);
+  const words = nameSize + 3 + captionSize + 3;
+  const middle = Math.floor(Math.min(width - 2 * badge - 4, (height - words) * 0.76));
+  const top = Math.round((height - words - middle) * 0.56);
+  const nameTop = top + middle + 1;
+  const captionTop = nameTop + nameSize + 3;
+  const inset = within(1, (width - middle) / 2 - badge, 4);
+  const lower = Math.min(inset + badge + 1, nameTop - badge + 1);
+  const small = captionSize + 2;
   return {
-    ...size,
-    round,
-    face,
+    full: true,
+    middle,
+    small,
     badge,
-    badgeSpots: badgeSpotsFor(width, face, top + face, badge),
-    icon: within(round ? 11 : 13, least * 0.22, 26),
-    inset: round ? 0 : within(2, least * 0.055, 8),
-    nameSize,
-    nameLines,
-    nameHeight,
-    box: { width, height, borderRadius, paddingTop: top },
-    target: {
-      width,
-      height,
-      borderRadius,
-      paddingTop: face === 0 ? Math.round(height / 2) + 1 : top + face + 1,
-    },
+    name: { width: width - 4, largest: nameSize, smallest: 11 },
+    caption: { width: width - 2, largest: captionSize, smallest: 9 },
+    badgeSpots: [
+      { left: width - badge - inset, top: Math.min(inset, lower - badge) },
+      { left: width - badge - inset, top: lower },
+      { left: inset, top: lower },
+    ],
+    styles: StyleSheet.create({
+      frame: frameOf(size),
+      seat: {
+        ...at(inset + 2, inset),
+        fontFamily: fonts.regular,
+        fontSize: captionSize,
+        lineHeight: captionSize + 3,
+        color: colors.soft,
+      },
+      face: at((width - middle) / 2, top),
+      middle: at((width - middle) / 2, top),
+      corner: at(inset + 1, lower + 2),
+      foot: at((width - small) / 2, captionTop + 1),
+      name: line(nameTop, nameSize + 3),
+      caption: line(captionTop, captionSize + 3),
+      badge: badgeOf(badge),
+    }),
   };
 }
 
-interface NameFit {
-  fontSize: number;
-  lineHeight: number;
-  lines: number;
+/** A number and an emblem over a name, with the badges along its foot. */
+function denseTile(size: Size, { width, height }: Size): TileDesign {
+  const middle = within(16, Math.min(width, height) * 0.39, 24);
+  const nameSize = within(12, Math.min(width, height) * 0.26, 14);
+  const badge = 13;
+  const top = Math.max(1, Math.round((height - middle - nameSize - 11) / 2));
+  const half = Math.round(width / 2);
+  const muted = at(half + 2, top + 2);
+  return {
+    full: false,
+    middle,
+    small: middle - 3,
+    badge,
+    name: { width: width - 1, largest: nameSize, smallest: 10 },
+    caption: { width: width - 1, largest: 11, smallest: 9 },
+    badgeSpots: [0, 1, -1].map((step) => ({
+      left: half - badge / 2 + step * (badge + 1),
+      top: top + middle + nameSize + 1,
+    })),
+    styles: StyleSheet.create({
+      frame: frameOf(size),
+      seat: {
+        ...at(0, top),
+        width: half - 1,
+        textAlign: 'right',
+        fontFamily: fonts.heavy,
+        fontSize: nameSize + 2,
+        lineHeight: middle,
+        color: colors.text,
+      },
+      face: at(half - middle - 1, top),
+      middle: at(half + 1, top),
+      corner: muted,
+      foot: muted,
+      name: line(top + middle, nameSize + 2),
+      caption: line(top + middle, nameSize + 2),
+      badge: badgeOf(badge),
+    }),
+  };
 }
 
-/** A long name shrinks, then takes a second line where there is one, before it is cut short. */
-export function nameFit(name: string, { width, nameSize, nameLines, nameHeight }: TileDesign): NameFit {
-  const onOneLine = Math.floor((width - 6) / (name.length * LETTER_WIDTH));
-  const lines = onOneLine < SMALLEST_TEXT ? nameLines : 1;
-  const fontSize = lines > 1 ? nameSize - 4 : within(SMALLEST_TEXT, onOneLine, nameSize);
-  return { fontSize, lineHeight: nameHeight / lines, lines };
+export function designTile(size: Size): TileDesign {
+  const inside = { width: size.width - 2 * BORDER, height: size.height - 2 * BORDER };
+  return (isFullTile(size) ? fullTile : denseTile)(size, inside);
+}
+
+/** How much the line holds at its smallest. */
+export function emsIn({ width, smallest }: TileLine): number {
+  return width / smallest;
+}
+
+export function sizeFor(text: string, { width, largest, smallest }: TileLine): number {
+  return Math.max(smallest, Math.min(largest, Math.floor(width / textWidth(text))));
 }

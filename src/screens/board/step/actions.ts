@@ -1,0 +1,94 @@
+// What the buttons under a step do. The big one never passes up a decision: it waits, and says what to tap.
+import { ask } from '../../../components/kit';
+import type { Clock } from '../../../engine/timer/clock';
+import type { OptionView, PromptView } from '../../../engine/view/types';
+import { t, words } from '../../../services/words';
+import { act, hideSecrets, openSheet } from '../../../stores/board';
+import { useTimer } from '../../../stores/timer';
+import type { ButtonTone } from '../../../theme';
+import { askToLeavePhase, backLabel } from '../sheets/rewinding';
+import { showsFromCard, type CardContents } from './cardLayout';
+import { isStanding, isUnderWay, isVotingOver, standingOption, type StepProps } from './options';
+
+export interface Action {
+  label: string;
+  detail?: string;
+  tone?: ButtonTone;
+  /** Absent while the button waits for something else to be tapped. */
+  onPress?: () => void;
+}
+
+function answerWith(prompt: PromptView, optionId?: string): void {
+  act({ type: 'answer', promptId: prompt.id, optionId });
+}
+
+function choose(prompt: PromptView, optionId: string | null): void {
+  act({ type: 'chooseOption', promptId: prompt.id, optionId });
+}
+
+async function askToDraw(prompt: PromptView, { id, label }: OptionView): Promise<void> {
+  const question = {
+    title: t('board.drawQuestion'),
+    message: t('board.drawDetail'),
+    confirmLabel: words(label),
+  };
+  if (await ask(question)) answerWith(prompt, id);
+}
+
+export function takeOption(prompt: PromptView, option: OptionView): void {
+  if (option.needsInput || !isStanding(prompt, option)) choose(prompt, option.chosen ? null : option.id);
+  else if (option.id === 'draw') void askToDraw(prompt, option);
+  else if (option.id === 'end-day') openSheet({ kind: 'endDay' });
+  else answerWith(prompt, option.id);
+}
+
+function optionAction(prompt: PromptView, option: OptionView): Action {
+  return { label: words(option.label), onPress: () => takeOption(prompt, option) };
+}
+
+function discussionAction(clock: Clock['status']): Action {
+  if (clock === 'done') return { label: t('board.ask.vote'), detail: t('board.ask.choose') };
+  const running = clock === 'running';
+  return {
+    label: t(`board.discussion.${clock}`),
+    tone: running ? 'quiet' : 'primary',
+    onPress: () => useTimer.getState()[running ? 'pause' : 'start']('day'),
+  };
+}
+
+export function mainAction({ board, prompt }: StepProps, dayClock: Clock['status']): Action {
+  const label = words(prompt.confirmLabel);
+  const showSecrets = (): void => hideSecrets(false);
+  if (prompt.kind === 'withheld') return { label, onPress: showSecrets };
+  if (prompt.covered)
+    return { label: t('board.eyesClosed'), detail: t('board.eyesClosedDetail'), onPress: showSecrets };
+  if (prompt.decision) return { label: words(prompt.decision.ask) };
+  if (!isUnderWay(prompt)) {
+    const vote = standingOption(prompt, 'tally') ?? standingOption(prompt, 'point');
+    if (prompt.kind === 'defense' && vote) return optionAction(prompt, vote);
+    if (prompt.kind === 'day' && !isVotingOver(prompt) && !board.day?.pointing)
+      return discussionAction(dayClock);
+  }
+  if (prompt.unfinished) return { label: t('board.ask.players', { count: 1 }) };
+  return {
+    label,
+    detail: prompt.records ? words(prompt.records) : undefined,
+    tone: prompt.confirmLabel.key === 'day.eliminatePlayer' ? 'danger' : 'primary',
+    onPress: () => answerWith(prompt),
+  };
+}
+
+/** The small button beside the big one. */
+export function sideAction(step: CardContents): Action | null {
+  const { board, prompt, showings } = step;
+  if (showings.length > 0 && !showsFromCard(step))
+    return { label: t('show.title'), onPress: () => openSheet({ kind: 'showCard', showings }) };
+  const [option] = prompt.options;
+  if (isUnderWay(prompt)) return { label: t('common.cancel'), onPress: () => choose(prompt, null) };
+  if (prompt.decision?.pass) return { label: words(prompt.decision.pass), onPress: () => answerWith(prompt) };
+  if (prompt.kind === 'opening' && option)
+    return { label: words(option.label), onPress: () => answerWith(prompt, option.id) };
+  return prompt.kind === 'nightfall' && board.round > 1
+    ? { label: backLabel(board), onPress: askToLeavePhase }
+    : null;
+}
