@@ -11,16 +11,8 @@ import { keepPhoto } from '../src/stores/photos';
 import { useSeating } from '../src/stores/seating';
 import { useSettings } from '../src/stores/settings';
 import { countPhotoRows } from './photoTable';
+import { sampleHistory } from './sampleHistory';
 import { disk } from './storage';
-
-const HOUR_MS = 3_600_000;
-
-function copyOf(game: SavedGame, at: number): Change {
-  const id = `sample-game-${at}`;
-  const startedAt = new Date(Date.now() - (at + 1) * HOUR_MS).toISOString();
-  const record = { ...game.record, setup: { ...game.record.setup, id, startedAt } };
-  return { place: 'games', key: id, value: { ...game, record, playedAt: startedAt } };
-}
 
 const workbench = {
   disk,
@@ -35,8 +27,8 @@ const workbench = {
   setSettings: (patch: Partial<Settings>): void => useSettings.getState().update(patch),
   /** Goes straight to the database, so the app sees it after a restart. */
   store: (changes: Change[]): Promise<void> => services().repository.write(changes),
-  storeCopies: (games: SavedGame[], count: number): Promise<void> =>
-    workbench.store(Array.from({ length: count }, (_, at) => copyOf(games[at % games.length]!, at))),
+  storeCopies: (games: SavedGame[], count: number, people = 0): Promise<void> =>
+    workbench.store(sampleHistory(games, count, people)),
 };
 
 export type Workbench = typeof workbench;

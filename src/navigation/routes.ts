@@ -3,6 +3,7 @@ import { boardScreens, type BoardRoutes } from '../screens/board/routes';
 import { decksScreens, type DecksRoutes } from '../screens/decks/routes';
 import { gamesScreens, type GamesRoutes } from '../screens/games/routes';
 import { helpScreens, type HelpRoutes } from '../screens/help/routes';
+import { peopleScreens, type PeopleRoutes } from '../screens/people/routes';
 import { rolesScreens, type RolesRoutes } from '../screens/roles/routes';
 import { scanScreens, type ScanRoutes } from '../screens/scan/routes';
 import { seatingScreens, type SeatingRoutes } from '../screens/seating/routes';
@@ -14,6 +15,7 @@ export type StackRoutes = BoardRoutes &
   DecksRoutes &
   GamesRoutes &
   HelpRoutes &
+  PeopleRoutes &
   RolesRoutes &
   ScanRoutes &
   SeatingRoutes &
@@ -31,7 +33,7 @@ const inEveryTab = { ...rolesScreens, ...scanScreens, ...helpScreens };
 
 export const SCREENS_BY_TAB = {
   DecksTab: { ...decksScreens, ...inEveryTab },
-  GameTab: { ...gamesScreens, ...seatingScreens, ...boardScreens, ...inEveryTab },
+  GameTab: { ...gamesScreens, ...peopleScreens, ...seatingScreens, ...boardScreens, ...inEveryTab },
   TimerTab: timerScreens,
   SettingsTab: { ...settingsScreens, ...inEveryTab },
 };

@@ -25,8 +25,8 @@ interface People {
   directory: Directory;
   /** The latest photo under each id, oldest first. */
   faces: readonly { personId: string; photoId: string }[];
-  /** The ids of those who played the last game, clockwise. */
-  lastTable: readonly string[];
+  /** The ids of those who played the last game, clockwise. Null until it is first read. */
+  lastTable: readonly string[] | null;
 }
 
 const UNREAD: People = {
@@ -34,7 +34,7 @@ const UNREAD: People = {
   records: new Map(),
   directory: directoryOf(new Map()),
   faces: [],
-  lastTable: [],
+  lastTable: null,
 };
 
 export const usePeople = create<People>(() => UNREAD);
@@ -125,7 +125,8 @@ export function useKnownNames(): string[] {
   const { directory, lastTable } = usePeople();
   useEffect(() => void refreshPeople(), []);
   return useMemo(
-    () => [...new Set([...peopleOf(directory, lastTable), ...directory.everyone])].map(({ name }) => name),
+    () =>
+      [...new Set([...peopleOf(directory, lastTable ?? []), ...directory.everyone])].map(({ name }) => name),
     [directory, lastTable],
   );
 }

@@ -5,7 +5,7 @@ import { cleanText, nameKey } from '../engine/names';
 import { personNamed, unusableName, type Person } from '../engine/people/directory';
 import { withoutPerson } from '../engine/people/erasure';
 import { services } from '../services';
-import { dropUnusedPhotos, saveNow, unsavedChanges } from '../services/storage/saveQueue';
+import { dropAllTraces, saveNow, unsavedChanges } from '../services/storage/saveQueue';
 import { useLiveGame } from './liveGame';
 import { knownAs, mergeIds, readFigures, refreshPeople, savePerson, usePeople } from './people';
 import { useSeating } from './seating';
@@ -108,7 +108,7 @@ export async function erasePerson(person: Person): Promise<number | null> {
   }
   eraseFromSetUp(person, photoIds);
   forgetPerson(person);
-  dropUnusedPhotos();
+  dropAllTraces();
   await saveNow();
   await refreshPeople();
   return damaged;

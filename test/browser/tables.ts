@@ -114,16 +114,17 @@ export async function storeChanges(page: Page, changes: Change[]) {
 export const storeGame = (page: Page, game: Game) =>
   storeChanges(page, [gameChange(game, new Date().toISOString())]);
 
-/** Fills the open app's database with saved decks and finished games, and restarts. */
-export async function seedSamples(page: Page, { decks = 0, games = 0 }) {
+/** Fills the open app's database with saved decks, finished games and the people who played them, and restarts. */
+export async function seedSamples(page: Page, { decks = 0, games = 0, people = 0 }) {
   const changes = Array.from({ length: decks }, (_, at) => deckChange(sampleDeck(at + 1)));
   await page.evaluate((it) => workbench.store(it), changes);
   const originals = JSON.stringify(
     [1, 2, 3, 4, 5].map((seed) => savedGame(playBotGame({ roleIds: plainRoles(8), seed }))),
   );
-  await page.evaluate(([json, count]) => workbench.storeCopies(JSON.parse(json), count), [
+  await page.evaluate(([json, ...counts]) => workbench.storeCopies(JSON.parse(json), ...counts), [
     originals,
     games,
+    people,
   ] as const);
   await restart(page);
 }

@@ -4,7 +4,9 @@ import { newSeating } from '../../src/engine/seating/deal';
 import { useBuilder } from '../../src/stores/builder';
 import { useCustomRoles } from '../../src/stores/customRoles';
 import { useDecks } from '../../src/stores/decks';
+import { useGroups } from '../../src/stores/groups';
 import { useLiveGame } from '../../src/stores/liveGame';
+import { addPerson, knownAs, loadPeople } from '../../src/stores/people';
 import { useSeating } from '../../src/stores/seating';
 import { useSettings } from '../../src/stores/settings';
 import { answerTo } from '../quietGame';
@@ -79,4 +81,16 @@ export const endGame = () => send({ type: 'endEarly' });
 export function gameOver() {
   day();
   endGame();
+}
+
+/** A group with a saved deck and a won game. */
+export async function club() {
+  await loadPeople();
+  addPerson(NAMES[0], 'first');
+  deck();
+  day();
+  for (const player of [3, 0, 2]) send({ type: 'eliminate', player, quietly: true });
+  useGroups
+    .getState()
+    .save('club', { name: 'The Friday mill club', memberIds: NAMES.map((name) => knownAs(name).id) });
 }

@@ -80,6 +80,28 @@ export function peopleOf({ byId }: Directory, ids: readonly string[]): Person[] 
   return [...new Set(ids.flatMap((id) => byId.get(id) ?? []))];
 }
 
+/** These ids with the person if they lack them, and else without. */
+export function toggled(ids: readonly string[], person: Person): string[] {
+  const others = ids.filter((id) => !person.ids.includes(id));
+  return others.length < ids.length ? others : [...ids, person.id];
+}
+
+/** The id of the group that holds most of a table; of two that hold as many, the smaller. */
+export function groupOfTable(
+  groups: ReadonlyMap<string, Group>,
+  tableIds: readonly string[],
+  directory: Directory,
+): string | null {
+  const table = peopleOf(directory, tableIds);
+  const [best] = [...groups]
+    .map(([id, { memberIds }]) => {
+      const members = peopleOf(directory, memberIds);
+      return { id, size: members.length, seated: table.filter((person) => members.includes(person)).length };
+    })
+    .sort((a, b) => b.seated - a.seated || a.size - b.size);
+  return best && 2 * best.seated > table.length ? best.id : null;
+}
+
 /** Those whose names hold what was typed, whatever its case and accents. */
 export function searchPeople(people: readonly Person[], query: string): readonly Person[] {
   const wanted = withoutAccents(nameKey(query));

@@ -1,10 +1,12 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState, type ReactElement } from 'react';
 import { EmptyState, IconButton, Pill, Screen } from '../../components/kit';
+import { EMBLEMS } from '../../data/emblems';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import type { GameListing } from '../../services/storage/types';
 import { t } from '../../services/words';
 import { usePastGames } from '../../stores/pastGames';
+import { refreshPeople, usePeople } from '../../stores/people';
 import { useSeating } from '../../stores/seating';
 import { GameList } from './GameList';
 import { NextStep } from './NextStep';
@@ -14,10 +16,7 @@ function useGamesInView(): GameListing[] | null {
   const [seen, setSeen] = useState(false);
   useFocusEffect(
     useCallback(() => {
-      void usePastGames
-        .getState()
-        .refresh()
-        .then(() => setSeen(true));
+      void Promise.all([usePastGames.getState().refresh(), refreshPeople()]).then(() => setSeen(true));
     }, []),
   );
   return usePastGames((store) => (seen ? store.games : null));
@@ -27,6 +26,7 @@ export function GameHomeScreen(): ReactElement {
   const navigation = useAppNavigation();
   const games = useGamesInView();
   const settingUp = useSeating((store) => store.seating !== null);
+  const anyPeople = usePeople((people) => people.directory.everyone.length > 0);
 
   if (!games) return <Screen title={t('games.title')} />;
   const empty = games.length === 0 && !settingUp;
@@ -40,14 +40,21 @@ export function GameHomeScreen(): ReactElement {
       title={t('games.title')}
       scroll={empty}
       actions={!empty && <IconButton {...help} />}
-      footer={<NextStep games={games} />}
+      footer={<NextStep games={games} anyPeople={anyPeople} />}
     >
       {empty ? (
-        <EmptyState icon="weather-night" title={t('games.none')} message={t('games.noneDetail')}>
+        <EmptyState icon={EMBLEMS.moon} title={t('games.none')} message={t('games.noneDetail')}>
           <Pill {...help} />
+          {anyPeople && (
+            <Pill
+              icon={EMBLEMS.people}
+              label={t('people.title')}
+              onPress={() => navigation.navigate('People')}
+            />
+          )}
         </EmptyState>
       ) : (
-        <GameList games={games} settingUp={settingUp} />
+        <GameList games={games} settingUp={settingUp} anyPeople={anyPeople} />
       )}
     </Screen>
   );

@@ -9,8 +9,18 @@ import { DEALS, useStartDeal } from '../seating';
 import { useGameToResume } from './useGameToResume';
 import { useOpenGame } from './useOpenGame';
 
-/** The Game tab's one big button. */
-export function NextStep({ games }: { games: readonly GameListing[] }): ReactElement {
+interface Props {
+  games: readonly GameListing[];
+  anyPeople: boolean;
+}
+
+interface Step {
+  label: string;
+  onPress: () => void;
+}
+
+/** The Game tab's one big button, and beside it the way to another game. */
+export function NextStep({ games, anyPeople }: Props): ReactElement {
   const navigation = useAppNavigation();
   const openGame = useOpenGame();
   const { playAgain } = useStartDeal();
@@ -18,22 +28,27 @@ export function NextStep({ games }: { games: readonly GameListing[] }): ReactEle
   const mode = useSeating((store) => store.seating?.mode);
   const lastFinished = games.find((game) => game.phase === 'over');
 
-  const chooseDeck = (): void => navigation.navigate('DecksTab');
-
   async function replay(id: string): Promise<void> {
     if (await useLiveGame.getState().open(id)) playAgain();
   }
 
-  if (resumeId !== undefined) return <Button label={t('games.resume')} onPress={() => openGame(resumeId)} />;
-  if (mode)
-    return (
-      <Button label={t('games.continueSetUp')} onPress={() => navigation.navigate(DEALS[mode].screen)} />
-    );
-  if (!lastFinished) return <Button label={t('games.chooseDeck')} onPress={chooseDeck} />;
+  function goOn(): Step | undefined {
+    if (resumeId !== undefined) return { label: t('games.resume'), onPress: () => openGame(resumeId) };
+    if (mode)
+      return { label: t('games.continueSetUp'), onPress: () => navigation.navigate(DEALS[mode].screen) };
+    return lastFinished && { label: t('games.playAgain'), onPress: () => replay(lastFinished.id) };
+  }
+
+  const next = goOn();
+  const another: Step = anyPeople
+    ? { label: t('people.whosHere'), onPress: () => navigation.navigate('WhosHere') }
+    : { label: t(next ? 'games.new' : 'games.chooseDeck'), onPress: () => navigation.navigate('DecksTab') };
+  const underWay = resumeId !== undefined || mode !== undefined;
+  if (!next || (underWay && !anyPeople)) return <Button {...(next ?? another)} />;
   return (
     <Row>
-      <Button label={t('games.new')} tone="quiet" flex={1} onPress={chooseDeck} />
-      <Button label={t('games.playAgain')} flex={1} onPress={() => replay(lastFinished.id)} />
+      <Button {...another} tone="quiet" flex={1} />
+      <Button {...next} flex={1} />
     </Row>
   );
 }

@@ -1,13 +1,28 @@
-let format: Intl.DateTimeFormat | undefined;
+let formats: Record<'time' | 'dateAndTime' | 'evening', Intl.DateTimeFormat> | undefined;
 
 /** The first call loads the locale's data, which is too slow to do as the app starts or a screen opens. */
-export function startTimeFormat(): Intl.DateTimeFormat {
-  format ??= new Intl.DateTimeFormat(undefined, {
-    year: 'numeric',
-    month: 'short',
-    day: 'numeric',
-    hour: 'numeric',
-    minute: '2-digit',
-  });
-  return format;
+export function startTimeFormat(): NonNullable<typeof formats> {
+  const date = { year: 'numeric', month: 'short', day: 'numeric' } as const;
+  const time = { hour: 'numeric', minute: '2-digit' } as const;
+  formats ??= {
+    time: new Intl.DateTimeFormat(undefined, time),
+    dateAndTime: new Intl.DateTimeFormat(undefined, { ...date, ...time }),
+    evening: new Intl.DateTimeFormat(undefined, { ...date, weekday: 'long' }),
+  };
+  return formats;
+}
+
+/** A game that begins before this hour, by the phone's clock, belongs to the evening before. */
+const DAY_BEGINS_AT = 6;
+
+/** The ISO time at which the evening of this one began. */
+export function eveningOf(isoTime: string): string {
+  const start = new Date(isoTime);
+  if (start.getHours() < DAY_BEGINS_AT) start.setDate(start.getDate() - 1);
+  start.setHours(DAY_BEGINS_AT, 0, 0, 0);
+  return start.toISOString();
+}
+
+export function isTonight(isoTime: string): boolean {
+  return eveningOf(isoTime) === eveningOf(new Date().toISOString());
 }

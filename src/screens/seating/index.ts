@@ -9,5 +9,7 @@ export { NameInput } from './NameInput';
 export { PastNameChips } from './PastNameChips';
 export { PlayersSheet } from './PlayersSheet';
 export { PullListSheet } from './PullListSheet';
+export { requestChange } from './requestChange';
 export { SpareCardNote } from './SpareCardNote';
-export { useStartDeal } from './useStartDeal';
+export { useGameTab } from './useGameTab';
+export { askForRematch, useStartDeal } from './useStartDeal';

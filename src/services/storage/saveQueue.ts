@@ -25,6 +25,7 @@ const fileWrites = new Map<string, FileWrite>();
 const deletes = new WeakSet<Change>();
 const inTurn = pLimit(1);
 let sweepDue = false;
+let compactionDue = false;
 let timer: ReturnType<typeof setTimeout> | undefined;
 let retryTimer: typeof timer;
 let retryMs = FIRST_RETRY_MS;
@@ -53,14 +54,16 @@ async function writeChanges(): Promise<void> {
   for (const [key, change] of batch) markWritten(changes, key, change);
 }
 
-async function sweepPhotos(): Promise<void> {
+async function sweep(): Promise<void> {
   if (!sweepDue) return;
   const { repository, photos } = services();
   const inUse = await repository.photosInUse();
   // The database can only say which photos are in use while it matches memory.
   if (changes.size > 0) return;
   await photos.keepOnly(inUse);
+  if (compactionDue) await repository.compact();
   sweepDue = changes.size > 0;
+  compactionDue &&= sweepDue;
 }
 
 function noteOutcome(saving: Saving): void {
@@ -81,7 +84,7 @@ async function catchUp(warn: boolean): Promise<boolean> {
   // Photos go first, so that a kill never leaves a row that names a photo not yet written.
   const files = await Promise.all([...fileWrites].map(writeFile).map(succeeds));
   const written = await succeeds(writeChanges());
-  const swept = written && (await succeeds(sweepPhotos()));
+  const swept = written && (await succeeds(sweep()));
   const unsaved = !swept || files.includes(false);
   const undeleted = written ? !swept : unsavedChanges().some((change) => deletes.has(change));
   noteOutcome({ unsaved, undeleted });
@@ -126,6 +129,12 @@ export function dropUnusedPhotos(): void {
   saveSoon();
 }
 
+/** As `dropUnusedPhotos`, and then leaves nothing in the database's file but its rows. */
+export function dropAllTraces(): void {
+  compactionDue = true;
+  dropUnusedPhotos();
+}
+
 /** What memory holds and the database doesn't yet, oldest first. */
 export function unsavedChanges(): Change[] {
   return [...changes.values()];
@@ -136,5 +145,6 @@ export function forgetWaiting(): void {
   changes.clear();
   fileWrites.clear();
   sweepDue = false;
+  compactionDue = false;
   noteOutcome(useSaving.getInitialState());
 }

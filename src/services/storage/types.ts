@@ -129,6 +129,8 @@ export interface Repository {
   figures(unsaved: readonly Change[]): Figures;
   /** The stored games that hold any of these ids of people and photos, if only with a name that was later changed. */
   gamesNaming(ids: readonly string[]): Promise<{ id: string; playedAt: string }[]>;
+  /** Rebuilds the file. Moving a row between pages can leave a copy of it, which deleting the row doesn't reach. */
+  compact(): Promise<void>;
   /** The photos that a saved game or the saved set-up shows. */
   photosInUse(): Promise<string[]>;
 }

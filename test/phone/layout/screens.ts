@@ -3,6 +3,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { camera } from '../fakes/camera';
 import {
+  club,
   customRole,
   dawn,
   day,
@@ -44,6 +45,15 @@ export const SCREENS = [
   { route: 'Labels', prepare: deck, params: { deckId: DECK.id } },
   { route: 'GameHome' },
   { route: 'GameHome', prepare: gameOver },
+  { route: 'WhosHere', prepare: club, steps: ['Add someone', 'Close', 'Saved deck'] },
+  { route: 'Standings', prepare: club },
+  { route: 'People', prepare: club },
+  {
+    route: 'Person',
+    prepare: club,
+    params: { personId: 'first' },
+    steps: ['Edit', /^Merge,/, 'Close', 'Edit', 'Forget'],
+  },
   { route: 'Board', prepare: opening, steps: ['Game menu', 'Who’s who'] },
   { route: 'Board', prepare: night, steps: ['Game menu', 'Add a note'] },
   { route: 'Board', prepare: nightOf68 },

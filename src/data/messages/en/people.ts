@@ -85,7 +85,7 @@ export const people = {
   'people.forget': 'Forget',
   'people.forgetTitle': 'Forget {name}?',
   'people.forgetDetail': '{name} leaves your people, groups and standings. This can’t be undone.',
-  'people.erase': 'Remove from past games too',
+  'people.erase': 'Remove their name and face from past games',
   'people.whatStays': 'Past games keep this name and face, and all that happened.',
   'people.whatGoes':
     'In every game, finished or not, a seat number takes the place of the name, in your notes too. The photos are deleted. Roles, votes and results stay.',

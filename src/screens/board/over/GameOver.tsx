@@ -12,6 +12,7 @@ import { chime } from '../../../stores/chime';
 import { isLookingBack, useLiveGame } from '../../../stores/liveGame';
 import { gradient, GUTTER, MAX_CONTENT_WIDTH, skies, space } from '../../../theme';
 import { askToDeleteGame } from '../../games/askToDeleteGame';
+import { ChangeDeckButton } from '../../people/ChangeDeckButton';
 import { useStartDeal } from '../../seating';
 import { SecretsButton } from '../SecretsButton';
 import type { GameProps } from '../sheets/types';
@@ -89,10 +90,11 @@ export function GameOver({ game, board }: GameProps): ReactElement {
         footer={
           <Row role="group" aria-label={t('board.nextStep')}>
             <UndoButton enabled={board.canUndo} />
+            {!awaitsFanfare && <ChangeDeckButton />}
             {awaitsFanfare ? (
               <Button oneLine flex={1} label={t('over.announce')} onPress={announce} />
             ) : (
-              <Button oneLine flex={1} label={t('over.playAgain')} onPress={() => playAgain()} />
+              <Button flex={1} label={t('over.playAgain')} onPress={() => playAgain()} />
             )}
           </Row>
         }

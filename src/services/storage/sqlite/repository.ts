@@ -74,6 +74,8 @@ export function sqliteRepository(database: Database): Repository {
 
     gamesNaming: (ids) => database((sql) => gamesNaming(sql, ids)),
 
+    compact: () => database((sql) => sql.execAsync('VACUUM')),
+
     photosInUse: () =>
       database(async (sql) => {
         const { records } = await readRecords(sql, ['seating']);

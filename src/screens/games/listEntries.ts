@@ -1,0 +1,39 @@
+import type { GameListing } from '../../services/storage/types';
+import { eveningOf } from './startTime';
+
+/** A row of the Game tab. An evening's key is the ISO time at which it began. */
+export type Entry =
+  | { kind: 'people' | 'inProgress' | 'past' | 'evening'; key: string }
+  | { kind: 'game'; key: string; game: GameListing };
+
+function gameEntry(game: GameListing): Entry {
+  return { kind: 'game', key: game.id, game };
+}
+
+function partIf(isShown: boolean, kind: 'people' | 'inProgress' | 'past'): Entry[] {
+  return isShown ? [{ kind, key: kind }] : [];
+}
+
+function byEvening(games: readonly GameListing[]): Entry[] {
+  const evenings = new Map<string, Entry[]>();
+  for (const game of games) {
+    const key = eveningOf(game.startedAt);
+    evenings.set(key, [...(evenings.get(key) ?? [{ kind: 'evening', key }]), gameEntry(game)]);
+  }
+  return [...evenings.values()].flat();
+}
+
+export function entriesOf(
+  games: readonly GameListing[],
+  { settingUp, anyPeople }: { settingUp: boolean; anyPeople: boolean },
+): Entry[] {
+  const unfinished = games.filter((game) => game.phase !== 'over');
+  const finished = games.filter((game) => game.phase === 'over');
+  return [
+    ...partIf(anyPeople, 'people'),
+    ...partIf(settingUp || unfinished.length > 0, 'inProgress'),
+    ...unfinished.map(gameEntry),
+    ...partIf(finished.length > 0, 'past'),
+    ...byEvening(finished),
+  ];
+}
