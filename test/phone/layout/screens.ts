@@ -60,6 +60,7 @@ export const SCREENS = [
   { route: 'Board', prepare: ring, steps: ['Game menu', 'End game early'] },
   { route: 'Board', prepare: dawn, steps: ['Game menu', 'Game log'] },
   { route: 'Board', prepare: day, steps: [/^Day clock/, 'Close', /^Cy, seat/, 'Change role'] },
+  { route: 'Board', prepare: day, steps: ['Game menu', 'Seat a latecomer', 'Another card'] },
   { route: 'Board', prepare: defense, steps: ['Count votes'] },
   { route: 'Board', prepare: day, steps: [endGame, 'Recap'] },
   { route: 'Timer', steps: ['Edit lengths', 'Close', 'Full-screen clock'] },
