@@ -117,5 +117,6 @@ test('a tweaked deck, a namesake, a group and a saved deck; then renaming, mergi
   expect([await photoCount(page), await page.evaluate('workbench.saveNow()')]).toEqual([1, true]);
   await tap(page, 'Back');
   await tap(page, /^The village wins, Cyrus, Di, Ed,? and 3 others/);
+  await page.getByRole('radio', { name: 'Every role' }).click();
   await expect(new Board(page).tile('Seat 2')).toBeVisible();
 });

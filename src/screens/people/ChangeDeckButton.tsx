@@ -36,7 +36,7 @@ export function ChangeDeckButton(): ReactElement {
         tone="quiet"
         label={t('people.changeDeck')}
         onPress={() => setOpen(true)}
-        style={{ width: textRoom(WIDTH) }}
+        style={{ width: textRoom(WIDTH), alignSelf: 'stretch' }}
       />
       <Sheet open={open} title={t('people.nextGame')} onClose={() => setOpen(false)}>
         <RowsCard>
