@@ -32,7 +32,10 @@ function recount(state: GameState, counts: readonly Hands[]): number[] | null {
       if (hops > holds.length) return null;
       decider = holds.findLast(({ bearer }) => bearer === decider)?.cause.by ?? decider;
     }
-    const mustSpare = who(state, decider).roleId === 'furry' && state.today.verdictsAtZero === 0;
+    const mustSpare =
+      who(state, decider).roleId === 'furry' &&
+      state.today.verdictsAtZero === 0 &&
+      !marked(state, 'pending-role-notice', decider);
     const index = counts.findIndex(({ voters }) => voters.includes(decider));
     if (index >= 0 && !mustSpare) votes[index] = Number(votes[index]) + weightOf(who(state, voter));
   }
@@ -113,7 +116,7 @@ export function checkPace(step: Step): void {
   const pace = hunt || discussion ? paceOf(step) : null;
   if (!card || pace === null) return;
   if (hunt) {
-    const beside = survivors(after).filter((player) => can(player, 'big-bad-wolf')).length;
+    const beside = survivors(after).filter(({ roleId }) => roleId === 'big-bad-wolf').length;
     const victims = (isDoubled(after, 'enraged') ? 2 : 1) + pace + beside;
     insist(hunt.picks === victims, `the pack may take ${hunt.picks} victims, not ${victims}`);
   } else {
