@@ -99,6 +99,7 @@ export class Board {
   async accuse(name: string) {
     await this.press('Accuse');
     await this.tile(name).click();
+    await this.readOn();
   }
 
   async eliminate(name: string) {

@@ -14,7 +14,7 @@ import { useShownBoard } from './useShownBoard';
 
 /** It never changes, or the seats would move. */
 export const BANNER_HEIGHT = 52;
-const BUTTONS = 3 * TOUCH + 64;
+const BUTTONS = 3 * TOUCH + 68;
 const DOT = ' · ';
 
 /** The killers, then the rest. Null while any card is unknown. */
@@ -46,6 +46,7 @@ const Titles = memo(function Titles({ title, warning, count, width }: TitleProps
   const sized = (text: string, largest: number): { fontSize: number } => ({
     fontSize: fitText(text, { width, lines: 1, largest, smallest: 9 }).fontSize,
   });
+  const small = sized(warning ? warning + DOT + count : count, Math.min(15, Math.round(textRoom(13))));
   return (
     <View style={styles.titles}>
       <Text
@@ -57,20 +58,16 @@ const Titles = memo(function Titles({ title, warning, count, width }: TitleProps
       >
         {title}
       </Text>
-      <Text
-        variant="caption"
-        color={colors.soft}
-        numberOfLines={1}
-        allowFontScaling={false}
-        style={sized(warning ? warning + DOT + count : count, Math.min(15, Math.round(textRoom(13))))}
-      >
+      <Text variant="caption" color={colors.soft} numberOfLines={1} allowFontScaling={false} style={small}>
         {warning && (
-          <NativeText allowFontScaling={false} style={styles.warning}>
+          <NativeText allowFontScaling={false} style={[styles.warning, small]}>
             {warning}
           </NativeText>
         )}
         {warning && DOT}
-        <NativeText allowFontScaling={false}>{count}</NativeText>
+        <NativeText allowFontScaling={false} style={small}>
+          {count}
+        </NativeText>
       </Text>
     </View>
   );

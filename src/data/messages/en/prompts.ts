@@ -10,6 +10,7 @@ export const prompts = {
   'opening.look': 'Look at your card, and show it to nobody.',
   'opening.remember': 'Remember your card, and keep it to yourself.',
   'opening.goal': 'Killers hide among you and strike each night. Each day you may vote one player out.',
+  'opening.countOff': 'Count off clockwise, starting here with one, and remember your number.',
   'opening.skip': 'Skip opening',
   'opening.cast': 'Roles in play',
   'opening.inPlay': 'In play: {parts}.',

@@ -1,8 +1,10 @@
 import { roleOf } from '../../../data/catalog';
 import { TEAMS, type Role } from '../../../data/types';
 import { aloud, publicly, type Speech } from '../../messages/message';
+import { seatName } from '../../names';
 import type { GameContext, GameSnapshot } from '../context';
 import { paceBonus } from '../pace';
+import { playerOf } from '../players';
 import { DEFAULT_HOUSE_RULES } from '../record';
 import { tableStep, wasAnswered, type Offer, type Prompt } from './prompt';
 
@@ -77,6 +79,12 @@ function castWords(game: GameSnapshot): Speech[] {
   ];
 }
 
+/** So that "Seat 22" means something to the table. */
+function countOff(game: GameSnapshot): Speech[] {
+  const unnamed = game.state.chairs.some((id, chair) => playerOf(game, id).name === seatName('', chair));
+  return unnamed ? [aloud('opening.countOff')] : [];
+}
+
 /** A welcome, the roles in play and, if the moderator asks, what each does. */
 export function openingPrompt(game: GameContext): Prompt | null {
   const isPast = (name: OpeningCard): boolean => wasAnswered(game, 'opening', name);
@@ -91,6 +99,7 @@ export function openingPrompt(game: GameContext): Prompt | null {
         aloud(game.setup.mode === 'noCards' ? 'opening.remember' : 'opening.look'),
         aloud('opening.goal'),
         ...tableRules(game),
+        ...countOff(game),
       ],
       [{ id: 'skip', label: publicly('opening.skip'), act: skip }],
     );

@@ -84,3 +84,13 @@ test('before a day with secrets hidden, dawn says what to watch for', () => {
   expect(said(true)).toMatch(/must say “wolf”.*must vote to eliminate/);
   expect(said(false)).not.toMatch(/must/);
 });
+
+test('the welcome counts the table off only if somebody has no name', () => {
+  const roles = ['werewolf', ...Array(4).fill('villager')];
+  const welcome = (...names: string[]) =>
+    promptOf(startGame(setupFor({ roles, names })))
+      .say.map(words)
+      .join();
+  expect(welcome('Ada', 'Ben', 'Cy', 'Di')).toContain('Count off');
+  expect(welcome('Ada', 'Ben', 'Cy', 'Di', 'Ed')).not.toContain('Count off');
+});

@@ -60,7 +60,7 @@ export function EndDaySheet({ prompt }: { prompt: PromptView }): ReactElement {
       confirmLabel={t('day.end')}
       command={{ type: 'answer', promptId: prompt.id, optionId: 'end-day' }}
     >
-      <Text>{t('board.nobodyVotedOut')}</Text>
+      <Text>{t('board.voteLeft')}</Text>
     </ConfirmSheet>
   );
 }

@@ -107,6 +107,10 @@ function SeatTile({
   // Between a face and a caption, the emblem takes the last badge's spot.
   const cornered = design.full && caption !== null && (photoId !== null || !eyesClosed);
   const badges = badgesOn(tile, secrets, design.badgeSpots.length - Number(cornered));
+  const shownName = (design.full || caption === null) && (
+    <Name text={shortName} design={design} out={life !== 'alive'} />
+  );
+  const whole = shortName === name;
   return (
     <>
       <TileFace
@@ -117,7 +121,7 @@ function SeatTile({
         caption={caption}
         ink={told ? tints[side].ink : ban ? colors.text : MUTED_EMBLEM}
       />
-      {/* The name is its only word, and so the one for voice control. */}
+      {/* A whole name is its only word, and so the one for voice control. */}
       <Tap
         aria-label={tileLabel(tile)}
         onPress={() => tapTile(id)}
@@ -125,12 +129,11 @@ function SeatTile({
         style={[design.styles.frame, counted ? rims.chosen : rimOf(tile, design), place]}
         pressedStyle={styles.pressed}
       >
-        {(design.full || caption === null) && (
-          <Name text={shortName} design={design} out={life !== 'alive'} />
-        )}
+        {whole && shownName}
       </Tap>
-      {badges.length > 0 && (
+      {(badges.length > 0 || !whole) && (
         <View aria-hidden style={[design.styles.frame, styles.badges, place]}>
+          {!whole && shownName}
           <Badges badges={badges} design={design} />
         </View>
       )}
