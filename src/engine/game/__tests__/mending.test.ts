@@ -19,6 +19,13 @@ describe('the open call goes on', () => {
     expect(game.pick().day().upTo('bodyguard').tile('Cy').awake).toBe(true);
   });
 
+  test('as a pretence, when its role leaves the game at its very first call', () => {
+    const game = gameOf('werewolf seer').upTo('seer');
+    game.send(changeRole(1, 'soothsayer'));
+    expect([game.prompt.title, game.prompt.pretend]).toEqual(['Seer', true]);
+    expect(game.pick().prompt.title).toBe('Soothsayer');
+  });
+
   test('when the card of the call before it changes hands', () => {
     const game = gameOf('werewolf bodyguard').upTo('bodyguard').pick('Di');
     game.send(swap(1, 2));

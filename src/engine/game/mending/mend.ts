@@ -2,8 +2,9 @@
 import { roleOf } from '../../../data/catalog';
 import { queueAttack } from '../attacks';
 import type { Mending } from '../commands';
-import { contextOf, type GameContext, type GameSnapshot } from '../context';
+import { openContext, contextOf, type GameContext, type GameSnapshot } from '../context';
 import type { CardMove, Fact, MendedState } from '../facts';
+import { openPrompt } from '../flow';
 import { addMark, bearers, pendingRoleNotice } from '../marking';
 import { revealedCard } from '../narration/news';
 import { isStepOf, tonightsCalls, wakeOrder, wasCalled } from '../night';
@@ -38,7 +39,12 @@ function trueCast(
   const held = mended.state.players.flatMap(({ dealtRoleId, roleId }) =>
     dealtRoleId ? [dealtRoleId, roleId] : [],
   );
-  const steps = [state.heldCall, ...events.map(({ fact }) => (fact.kind === 'answered' ? fact.step : null))];
+  const open = openPrompt(openContext(game))?.step;
+  const steps = [
+    open,
+    state.heldCall,
+    ...events.map(({ fact }) => (fact.kind === 'answered' ? fact.step : null)),
+  ];
   const isMissed = (id: string): boolean =>
     wakeOrder([roleOf(roles, id)], roles, rulebook, setup.rules).some((called) =>
       steps.some((step) => step && isStepOf(called, step)),
