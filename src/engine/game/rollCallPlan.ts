@@ -15,10 +15,16 @@ const HOLDER = 1;
 
 /**
  * Holders of one card sit wherever a power could notice them: first among the picks, paired with a Villager, beside
- * the caller and the Seer, and in numbers enough to change any count.
+ * the caller and the Seer, and in numbers enough to change any count. The deck's cards that an attack sets off sit there too.
  */
 function rehearsalTable(game: GameSnapshot, cardId: string): GameSnapshot {
-  const roleIds = [VILLAGER_ID, VILLAGER_ID, SEER_ID, WEREWOLF_ID].flatMap((id) => [id, cardId]);
+  const onlookers = game.state.cast
+    .filter((id) => game.rulebook.powersOf(roleOf(game.roles, id)).some(({ hunted }) => hunted))
+    .sort();
+  const roleIds = [VILLAGER_ID, VILLAGER_ID, SEER_ID, WEREWOLF_ID, ...onlookers].flatMap((id) => [
+    id,
+    cardId,
+  ]);
   const seats = roleIds.map((roleId) => ({ name: '', roleId, photoId: null, cardCode: null }));
   const setup = { ...game.setup, roleIds, seats };
   return { ...game, setup, state: initialState(setup, game.roles) };

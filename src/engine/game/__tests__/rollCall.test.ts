@@ -51,6 +51,8 @@ test.each([
   ['werewolf alpha-wolf dire-wolf dreamwolf', 'alpha-wolf dreamwolf'],
   ['werewolf aura-seer seer spellcaster', 'spellcaster'],
   ['werewolf mentalist sorceress spellcaster', 'sorceress'],
+  ['werewolf outsider-wolf', ''],
+  ['werewolf wolverine outsider-wolf', 'outsider-wolf wolverine'],
   ['werewolf seer robber', 'seer werewolf'],
 ])('with %s, hands are asked of: %s', (roles, hands) => {
   const game = rollCallOf(roles, 12);

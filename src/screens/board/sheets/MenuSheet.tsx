@@ -9,6 +9,7 @@ import { closeSheet, closeSheets, openSheet, type BoardSheet } from '../../../st
 import { useSettings } from '../../../stores/settings';
 import { colors } from '../../../theme';
 import { askToDeleteGame } from '../../games/askToDeleteGame';
+import { PaceRow } from '../../pacing/PaceRow';
 import { MOST_IN_RING } from '../table/ring';
 import type { GameProps } from './types';
 
@@ -65,6 +66,7 @@ export function MenuSheet({ game, board }: GameProps): ReactElement {
         {SHEETS.map(({ icon, label, sheet }) => (
           <LinkRow key={label} icon={icon} label={t(label)} onPress={() => swapFor(sheet)} />
         ))}
+        <PaceRow game={game} />
         <LinkRow
           icon="book-open-variant"
           label={t('board.roleGuide')}
