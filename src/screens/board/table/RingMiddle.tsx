@@ -99,5 +99,5 @@ export function RingMiddle({ foot, direction, plan }: Props): ReactElement {
 const styles = StyleSheet.create({
   middle: { position: 'absolute', alignItems: 'center', justifyContent: 'center', gap: 4 },
   turners: { width: 3 * TOUCH, borderRadius: radius.lg, backgroundColor: colors.well },
-  behind: { marginTop: -4, marginBottom: 6, marginHorizontal: 6, pointerEvents: 'none' },
+  behind: { marginBottom: 4, marginHorizontal: 6 },
 });
