@@ -92,6 +92,8 @@ test('a new game leaves the unfinished one in the Game tab', async ({ page }) =>
 test('past games show wins by team, and a shared photo goes with the last of its games', async ({ page }) => {
   const board = new Board(page);
   await startGameWith(page, { ...TABLE, faces: 2 });
+  await board.skipOpening();
+  await board.passUntil('Day 1');
   await sendCommand(page, { type: 'eliminate', player: 0, quietly: true });
   for (const label of ['Announce', 'Play again']) await board.press(label);
   await tap(page, 'Begin');

@@ -30,6 +30,8 @@ test('Next week: 12 of the same 14 reach night 1 with a new deck in 7 taps, and 
   for (const wolvesWin of [false, true]) {
     if (wolvesWin) for (const label of ['Announce', 'Play again', 'Begin']) await tap(page, label);
     const players = await playersOn(board, 14);
+    await board.skipOpening();
+    await board.passUntil('Day 1');
     for (const { id, name, wolf } of players) {
       if (wolf === wolvesWin) wins[name] += 1;
       else await sendCommand(page, { type: 'eliminate', player: id, quietly: true });
@@ -75,9 +77,11 @@ test('Next week: 12 of the same 14 reach night 1 with a new deck in 7 taps, and 
 test('a tweaked deck, a namesake, a group and a saved deck; then renaming, merging and forgetting', async ({
   page,
 }) => {
-  const arrange = new Arrange(page);
+  const [arrange, board] = [new Arrange(page), new Board(page)];
   await startGameWith(page, { roles: SEVEN_ROLES, names: SEVEN_NAMES, faces: 2 });
   await seedSamples(page, { decks: 3 });
+  await board.skipOpening();
+  await board.passUntil('Day 1');
   await sendCommand(page, { type: 'eliminate', player: 0, quietly: true });
   await tap(page, 'Announce');
   await shot(page, 'game-over');
@@ -118,5 +122,5 @@ test('a tweaked deck, a namesake, a group and a saved deck; then renaming, mergi
   await tap(page, 'Back');
   await tap(page, /^The village wins, Cyrus, Di, Ed,? and 3 others/);
   await page.getByRole('radio', { name: 'Every role' }).click();
-  await expect(new Board(page).tile('Seat 2')).toBeVisible();
+  await expect(board.tile('Seat 2')).toBeVisible();
 });

@@ -9,6 +9,7 @@ import { openStores } from '../../src/stores/lifecycle';
 import { useLiveGame } from '../../src/stores/liveGame';
 import { useTimer } from '../../src/stores/timer';
 import { fakeFeedback } from '../fakeFeedback';
+import { answerTo } from '../quietGame';
 import { fakeStorage } from './fakeStorage';
 import { sqliteFile } from './nodeSql';
 
@@ -55,6 +56,12 @@ export const isOver = () => summarize(liveGame()).phase === 'over';
 export function answerPrompt(random: Random): void {
   const refusal = useLiveGame.getState().send(botAnswer(liveGame(), random));
   if (refusal) throw new Error(refusal);
+}
+
+/** Nobody does anything until the day, in which a game can be won. */
+export function skipNight(): void {
+  while (summarize(liveGame()).phase !== 'day')
+    expect(useLiveGame.getState().send(answerTo(liveGame()))).toBeNull();
 }
 
 export function playToEnd(random: Random): void {

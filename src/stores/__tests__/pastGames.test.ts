@@ -1,4 +1,4 @@
-import { openOnSql } from '../../../test/storage/storeHarness';
+import { openOnSql, skipNight } from '../../../test/storage/storeHarness';
 import { setupFor, SEVEN_ROLES } from '../../../test/storage/samples';
 import { saveNow } from '../../services/storage/saveQueue';
 import { useLiveGame } from '../liveGame';
@@ -14,6 +14,7 @@ it('lists games a page at a time, while counting the wins of all', async () => {
   ];
   for (let number = 0; number < 50; number++) {
     useLiveGame.getState().begin(setupFor({ id: `g${number}`, roles: SEVEN_ROLES }));
+    skipNight();
     useLiveGame.getState().send({ type: 'eliminate', player: 0, quietly: true });
   }
   await saveNow();

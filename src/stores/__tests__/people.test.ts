@@ -3,7 +3,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { gunzipSync } from 'node:zlib';
 import { bytesOf, columnOf, rowsOf } from '../../../test/storage/nodeSql';
 import { savedGame, setupFor, SEVEN_NAMES, SEVEN_ROLES, type Table } from '../../../test/storage/samples';
-import { liveGame, openOnSql, restartStores } from '../../../test/storage/storeHarness';
+import { liveGame, openOnSql, restartStores, skipNight } from '../../../test/storage/storeHarness';
 import type { Command } from '../../engine';
 import { inEnglish } from '../../engine/messages/render';
 import { directoryOf, searchPeople } from '../../engine/people/directory';
@@ -45,6 +45,7 @@ function begin(day: number, table: Partial<Table> = {}) {
 
 function playOn(day: number, table: Partial<Table> = {}) {
   begin(day, table);
+  skipNight();
   send({ type: 'eliminate', player: 0, quietly: true });
 }
 

@@ -1,7 +1,7 @@
 import { botAnswer, botMeddling } from '../../../scripts/playtest/bot';
 import { rowsOf } from '../../../test/storage/nodeSql';
 import { setupFor, SEVEN_NAMES, SEVEN_ROLES } from '../../../test/storage/samples';
-import { isOver, liveGame, openOnSql } from '../../../test/storage/storeHarness';
+import { isOver, liveGame, openOnSql, skipNight } from '../../../test/storage/storeHarness';
 import { viewFor, type Game } from '../../engine';
 import { careerOf, standingsOf, unluckiest } from '../../engine/people/standings';
 import { seededRandom, shuffled } from '../../engine/random';
@@ -38,6 +38,7 @@ function countedByHand(games: Game[]) {
 function playOn(day: number, names: string[]) {
   const { begin, send } = useLiveGame.getState();
   begin(setupFor({ id: `day-${day}`, startedAt: onDay(day), roles: SEVEN_ROLES, names }));
+  skipNight();
   send({ type: 'sendHome', player: 6, quietly: true });
   for (const player of [1, 0]) send({ type: 'eliminate', player, quietly: true });
 }

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
-import { Tap, Text } from '../../../components/kit';
+import { Tap, Text, textRoom } from '../../../components/kit';
 import type { Standing } from '../../../engine/people/standings';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { t } from '../../../services/words';
@@ -9,6 +9,7 @@ import { PersonFace } from '../PersonFace';
 import { ShareBar } from '../ShareBar';
 
 export const STANDING_ROW_HEIGHT = 48;
+const NAME_WIDTH = 72;
 
 interface LinkProps {
   standing: Standing;
@@ -48,7 +49,11 @@ export function StandingRow({ standing, first, last }: Props): ReactElement {
         {place}
       </Text>
       <PersonFace person={person} size={32} />
-      <Text variant="strong" maxFontSizeMultiplier={maxTextScale.control} style={styles.name}>
+      <Text
+        variant="strong"
+        maxFontSizeMultiplier={maxTextScale.control}
+        style={[styles.name, { width: textRoom(NAME_WIDTH) }]}
+      >
         {person.name}
       </Text>
       <ShareBar share={wins / games} color={colors.teal} style={styles.bar} />
@@ -77,7 +82,7 @@ const styles = StyleSheet.create({
   last: { borderBottomWidth: rim, borderBottomLeftRadius: radius.xl, borderBottomRightRadius: radius.xl },
   pressed: { backgroundColor: colors.raised },
   place: { minWidth: 18 },
-  name: { flex: 1, minWidth: 0, textAlign: 'left' },
-  bar: { width: '28%' },
+  name: { flexGrow: 1, textAlign: 'left' },
+  bar: { width: '28%', flexShrink: 1 },
   share: { minWidth: 54, textAlign: 'right' },
 });
