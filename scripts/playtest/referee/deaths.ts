@@ -95,6 +95,21 @@ export function checkDeaths({ before, after, entries, history }: Step): void {
   for (const death of ofKind(standing, 'died')) if (!death.fact.quietly) checkDeath(death, chain, after);
 }
 
+export function checkRevived({ entries }: Step): void {
+  for (const { fact, state } of entries) {
+    const made =
+      fact.kind === 'marked'
+        ? fact.mark
+        : fact.kind === 'asked'
+          ? fact.task
+          : fact.kind === 'attacked'
+            ? fact.attack
+            : fact;
+    const dead = 'cause' in made ? made.cause.death : null;
+    insist(dead === null || who(state, dead).life !== 'alive', 'a living player’s death set something off');
+  }
+}
+
 /** With no question between the two, the death was already certain. */
 export function checkDyingHeirs({ entries }: Step): void {
   entries.forEach(({ fact }, index) => {

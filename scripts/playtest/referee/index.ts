@@ -1,5 +1,5 @@
 import { checkDefenses, checkGuardPicks, checkTiming } from './attacks';
-import { checkDeaths, checkDyingHeirs } from './deaths';
+import { checkDeaths, checkDyingHeirs, checkRevived } from './deaths';
 import { checkAbsent, checkCallOrder, checkSeer, checkSpeech } from './secrets';
 import type { Step } from './step';
 import { checkOnceOnly, checkSwappedUses } from './uses';
@@ -14,6 +14,7 @@ const CHECKS = [
   checkTiming,
   checkDeaths,
   checkDyingHeirs,
+  checkRevived,
   checkOnceOnly,
   checkSwappedUses,
   checkBallots,

@@ -92,7 +92,8 @@ export function settleAttacks(game: GameContext): boolean {
     if (clash) {
       resolve(game, clash);
     } else if (player !== undefined) {
-      runPlayerMoment(game, 'death', player);
+      // A death that waited behind a question may have been taken back meanwhile.
+      if (!isAlive(game, player)) runPlayerMoment(game, 'death', player);
       game.record({ kind: 'deathResolved', player });
     } else {
       settleSuccessions(game);

@@ -154,3 +154,11 @@ test('a correction at Game Over can change the winners and be undone, and leaves
   for (const command of [revive(0), { type: 'endEarly' }, swap(1, 2)]) game.send(command);
   expect([game.board.ending.winner, game.tile('Cy').role.id]).toEqual([null, 'minion']);
 });
+
+test('a death that is taken back while a question is open sets nothing off', () => {
+  const game = gameOf('werewolf reanimator mad-bomber').upTo('werewolf').pick('Ed');
+  expect(game.prompt.kind).toBe('trigger');
+  game.send({ type: 'eliminate', player: 2, quietly: false });
+  game.send({ type: 'revive', player: 2 });
+  expect([game.pick().prompt.kind, game.out]).toEqual(['dawn', ['Ed']]);
+});
