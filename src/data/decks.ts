@@ -1,3 +1,4 @@
+import oddsFit from './oddsFit.json';
 import smallestTables from './smallestTables.json';
 import starterDecks from './starterDecks.json';
 
@@ -8,3 +9,17 @@ export const STARTER_DECKS: readonly (readonly string[])[] = starterDecks.map((c
 
 /** The fewest players with whom a role is still fun. A role that is left out suits any table. */
 export const SMALLEST_TABLES: ReadonlyMap<string, number> = new Map(Object.entries(smallestTables));
+
+/** The cards that players hope to be dealt. The generator draws them more often. */
+export const FAVORITE_IDS: readonly string[] = [
+  'bodyguard',
+  'cupid',
+  'hunter',
+  'minion',
+  'sorceress',
+  'tanner',
+  'witch',
+];
+
+/** Written by `npm run odds:fit`, and read by `engine/deck/fairness.ts`. */
+export const ODDS_FIT: ReadonlyMap<string, readonly number[]> = new Map(Object.entries(oddsFit));

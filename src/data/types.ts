@@ -10,6 +10,10 @@ export type Difficulty = (typeof DIFFICULTIES)[number];
 export const GAME_LENGTHS = ['short', 'medium', 'long'] as const;
 export type GameLength = (typeof GAME_LENGTHS)[number];
 
+/** How much the village can learn. */
+export const INFORMATION_LEVELS = ['low', 'normal', 'high'] as const;
+export type Information = (typeof INFORMATION_LEVELS)[number];
+
 export const CUSTOM_POWERS = ['none', 'kill', 'protect', 'inspect', 'mark', 'revenge'] as const;
 export const CUSTOM_WAKINGS = ['never', 'first-night', 'every-night'] as const;
 
@@ -71,6 +75,7 @@ export interface Deck {
   targetBalance: number;
   length: GameLength;
   difficulty: Difficulty;
+  information: Information;
   showRoleInfo: boolean;
   requiredRoleIds: string[];
   roleIds: string[];

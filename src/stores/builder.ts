@@ -1,16 +1,17 @@
 import { create } from 'zustand';
+import type { ReadyMadeDeck } from '../data/readyMadeDecks';
 import type { Deck } from '../data/types';
 import {
   deckBalance,
   deckNameProblem,
+  fairnessAdvice,
   generateDeck,
-  MAX_TARGET,
   without,
   type Collection,
   type DeckAnswer,
   type DeckRequest,
   type DeckStyle,
-  type Refit,
+  type FittedDeck,
 } from '../engine/deck';
 import type { Phrase } from '../engine/messages/phrase';
 import { cleanText } from '../engine/names';
@@ -33,6 +34,8 @@ interface Building {
   progress: 'untouched' | 'changed' | 'saved';
   /** The generator's warning, until something is changed by hand. */
   warning: Phrase | null;
+  /** What would help when it found no even deck, for as long. */
+  advice: Phrase | null;
   /** The latest decks generated, which the next should differ from. */
   seen: string[][];
 }
@@ -45,14 +48,13 @@ interface BuilderStore extends Building {
   /** Requires exactly this many copies of a role. */
   pin: (roleId: string, copies: number) => void;
   generate: () => DeckAnswer;
-  chooseStarter: (starter: Refit) => void;
+  chooseReadyMade: (deck: ReadyMadeDeck, fitted: FittedDeck) => void;
   /** Gives the reason when the name is refused. */
   save: (name: string) => Phrase | null;
 }
 
 const DECKS_REMEMBERED = 20;
-const USUAL_STYLE: DeckStyle = { length: 'medium', difficulty: 'medium' };
-const STARTER_STYLE: DeckStyle = { length: 'medium', difficulty: 'easy' };
+const USUAL_STYLE: DeckStyle = { length: 'medium', difficulty: 'medium', information: 'normal' };
 
 const FRESH: Building = {
   draft: {
@@ -68,18 +70,19 @@ const FRESH: Building = {
   deckId: null,
   progress: 'untouched',
   warning: null,
+  advice: null,
   seen: [],
 };
 
 /** What the form asks for. Required roles from sets that aren't owned are left out. */
 export function requestOf(form: DeckForm, wildCards: boolean, { offered }: Collection): DeckRequest {
-  const { playerCount, targetBalance, length, difficulty } = form;
+  const { playerCount, targetBalance } = form;
   const requiredRoleIds = form.requiredRoleIds.filter((id) => offered.some((role) => role.id === id));
-  return { playerCount, targetBalance, length, difficulty, requiredRoleIds, wildCards };
+  return { playerCount, targetBalance, ...styleOf(form), requiredRoleIds, wildCards };
 }
 
-function styleOf({ length, difficulty }: DeckStyle): DeckStyle {
-  return { length, difficulty };
+function styleOf({ length, difficulty, information }: DeckStyle): DeckStyle {
+  return { length, difficulty, information };
 }
 
 /** A required role from a set that isn't owned is hidden, and may not be among the cards. */
@@ -96,7 +99,7 @@ export const useBuilder = create<BuilderStore>((set, get) => ({
   },
 
   change(patch) {
-    set({ draft: { ...get().draft, ...patch }, progress: 'changed', warning: null });
+    set({ draft: { ...get().draft, ...patch }, progress: 'changed', warning: null, advice: null });
     if (patch.playerCount) useSettings.getState().update({ playerCount: patch.playerCount });
   },
 
@@ -123,16 +126,15 @@ export const useBuilder = create<BuilderStore>((set, get) => ({
     if ('error' in answer) return answer;
     const { roleIds, warning } = answer;
     change({ roleIds });
-    set({ pickedFor: styleOf(request), warning, seen: [...seen, roleIds].slice(-DECKS_REMEMBERED) });
+    const advice = fairnessAdvice(answer, request, collection);
+    set({ pickedFor: styleOf(request), warning, advice, seen: [...seen, roleIds].slice(-DECKS_REMEMBERED) });
     return answer;
   },
 
-  chooseStarter({ roleIds, unpinned }) {
-    const balance = deckBalance(roleIds, deckCollection().index);
-    const targetBalance = Math.max(-MAX_TARGET, Math.min(MAX_TARGET, balance));
-    get().change({ ...STARTER_STYLE, playerCount: roleIds.length, targetBalance });
+  chooseReadyMade({ style }, { roleIds, targetBalance, unpinned }) {
+    get().change({ ...style, playerCount: roleIds.length, targetBalance });
     get().setCards(roleIds, unpinned);
-    set({ pickedFor: STARTER_STYLE });
+    set({ pickedFor: style });
   },
 
   save(name) {

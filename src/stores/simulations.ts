@@ -13,6 +13,8 @@ export interface SimulatedGames {
 export type SimulationStore = StoreApi<SimulatedGames>;
 
 export const GAMES_A_DECK = 1000;
+/** By this many, a share is within about five points of where it will settle. */
+export const GAMES_TO_JUDGE = 400;
 /** The longest that a tap can be kept waiting. */
 const SLICE_MS = 5;
 /** Each report redraws a screen, so one is made only after this many games or this long. */

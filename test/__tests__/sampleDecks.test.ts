@@ -1,9 +1,8 @@
 import { BUNDLED_ROLES } from '../../src/data/catalog';
-import { DIFFICULTIES, GAME_LENGTHS } from '../../src/data/types';
+import { DIFFICULTIES, GAME_LENGTHS, INFORMATION_LEVELS } from '../../src/data/types';
 import { offeredRoles } from '../../src/engine/catalog';
-import { countCards, generateDeck, refitDeck } from '../../src/engine/deck';
+import { countCards, estimatedLean, generateDeck, refitDeck } from '../../src/engine/deck';
 import { rolesOf } from '../../src/engine/deck/cards';
-import { expectedDuration } from '../../src/engine/deck/duration';
 import { inEnglish } from '../../src/engine/messages/render';
 import { drawOne, seededRandom } from '../../src/engine/random';
 import { expectPrintout, isInPrintouts } from '../printouts/printout';
@@ -30,11 +29,12 @@ function sample(seed, setId) {
     targetBalance: any([0, 0, 0, -4, 3, 10, -10]),
     length: any(GAME_LENGTHS),
     difficulty: any(DIFFICULTIES),
+    information: any(INFORMATION_LEVELS),
     requiredRoleIds: any([[], [], [any(offered).id]]),
     wildCards: random(4) === 0,
   };
   const heading = [
-    ...Object.values(request).slice(0, 4),
+    ...Object.values(request).slice(0, 5),
     ...request.requiredRoleIds,
     request.wildCards ? 'wild' : [],
     Object.keys(box).map((id) => `few-${id}`),
@@ -46,17 +46,10 @@ function sample(seed, setId) {
 
   const again = generateDeck(request, collection, random, [roleIds]).roleIds;
   const { add, remove } = refitDeck(roleIds, roleIds.length + (roleIds.length < 12 ? 4 : -4), collection);
-  const clocks = {
-    dayMs: 300_000,
-    nightMs: 120_000,
-    defenseMs: 60_000,
-    dayShrinkMs: any([0, 30_000]),
-    clockRunsInDefense: any([true, false]),
-  };
-  const { days, minutes } = expectedDuration(rolesOf(roleIds, BUNDLED_ROLES), clocks);
+  const lean = estimatedLean(rolesOf(roleIds, BUNDLED_ROLES));
   return [
     heading,
-    `${listed(roleIds)} = ${balance}; ${days} days, ${minutes} minutes`,
+    `${listed(roleIds)} = ${balance}; lean ${lean.toFixed(1)}`,
     warning ? inEnglish(warning) : [],
     `again: ${listed(again)}`,
     `refit: +[${listed(add)}] -[${listed(remove)}]`,

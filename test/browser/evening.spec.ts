@@ -18,7 +18,9 @@ test('Three games in a row', async ({ page }) => {
   await openApp(page);
 
   await test.step('Quick Play, with a rewind to a day that ended on the wrong verdict', async () => {
-    await press('Build deck', 'Starters', /^6 players/, 'Quick Play');
+    await press('Build deck');
+    await page.getByRole('textbox', { name: 'Players' }).fill('6');
+    await press('Ready-made', /^First Howl,/, 'Quick Play');
     await arrange.seatList(NAMES);
     const order = await arrange.order(6);
     const holders = (role: string) => NAMES.filter((_, seat) => order[seat] === role);

@@ -3,6 +3,7 @@ import { SEVEN_NAMES } from '../storage/samples';
 import { Arrange } from './arrange';
 import { Board } from './board';
 import { button, expect, openApp, openTab, shot, tap, test } from './fixtures';
+import { chooseReadyMade } from './readyMade';
 import { restart } from './tables';
 
 async function taps(page: Page, ...labels: (string | RegExp)[]) {
@@ -20,7 +21,9 @@ const NAMES = SEVEN_NAMES.slice(0, 6);
 test('Second thoughts: a Quick Play deal holds while the table changes, up to the win', async ({ page }) => {
   const [arrange, board] = [new Arrange(page), new Board(page)];
   await openApp(page);
-  await taps(page, 'Build deck', 'Starters', /^6 players/, 'Quick Play');
+  await tap(page, 'Build deck');
+  await chooseReadyMade(page, 6);
+  await taps(page, 'Quick Play');
   await arrange.seatList(NAMES);
   const dealt = await dealOn(arrange, 6);
   const holder = (role: string) => dealt.find(([, card]) => card === role)![0];
@@ -62,7 +65,9 @@ test('Second thoughts: a Quick Play deal holds while the table changes, up to th
   await expect(page.getByRole('heading', { name: 'The village wins' })).toBeVisible();
 
   await restart(page);
-  await taps(page, 'Build deck', 'Starters', /^6 players/, 'Quick Play', 'Seat last game’s players');
+  await tap(page, 'Build deck');
+  await chooseReadyMade(page, 6);
+  await taps(page, 'Quick Play', 'Seat last game’s players');
   await expect.poll(() => arrange.names()).toEqual(table.map(([name]) => name));
 });
 
@@ -71,7 +76,9 @@ test('Second thoughts: a saved deck is left alone by latecomers, and Play again 
 }) => {
   const [arrange, board] = [new Arrange(page), new Board(page)];
   await openApp(page);
-  await taps(page, 'Build deck', 'Starters', /^6 players/, 'Save');
+  await tap(page, 'Build deck');
+  await chooseReadyMade(page, 6);
+  await taps(page, 'Save');
   await board.sheet.getByRole('textbox').fill('Friday');
   await taps(page, 'Save', /^Friday, 6 players/, 'Start game', /^Roll call/);
   await arrange.seatList(NAMES);

@@ -8,7 +8,7 @@ const inTest = (name) => `test/__tests__/${name}.test.ts`;
 const files = [
   ...['wordingOfGuide', 'sampleDecks'].map(inTest),
   ...readdirSync('src/engine', { recursive: true })
-    .filter((file) => file.endsWith('.test.ts') && !/leaks|sweep|taste/.test(file))
+    .filter((file) => file.endsWith('.test.ts') && !/leaks|sweep|qualities|fairness/.test(file))
     .map((file) => `src/engine/${file}`),
   ...['forbiddenChoices', 'scenarios', 'wording'].map(inTest),
 ];

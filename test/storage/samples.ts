@@ -66,6 +66,7 @@ export function sampleDeck(number: number, fields: Partial<Deck> = {}): Deck {
     targetBalance: 0,
     length: 'medium',
     difficulty: 'easy',
+    information: 'normal',
     showRoleInfo: false,
     requiredRoleIds: [],
     roleIds,

@@ -4,7 +4,7 @@ import type { Role } from '../../data/types';
 import type { Choice } from '../game/powers';
 import type { PlayerId } from '../game/record';
 import type { PlayerView } from '../view/types';
-import { hasPower, threatOf } from './cards';
+import { hasPower, isBurden, threatOf } from './cards';
 import { beliefsOf, CERTAIN, cluesIn, group, type Beliefs, type Clue, type CommonKnowledge } from './clues';
 
 export interface Bot {
@@ -60,15 +60,26 @@ function hasFoundWolf(bot: Bot, table: CommonKnowledge): boolean {
   return wolves.some((player) => beliefsOf(table).suspicion[player]! < CERTAIN);
 }
 
+function isLastWolfLeft(table: CommonKnowledge): boolean {
+  const buried = beliefsOf(table).suspicion.filter(
+    (chance, player) => chance === 1 && !table.living.includes(player),
+  );
+  return table.hunters - buried.length <= 1;
+}
+
 /** In the morning. */
 export function speakUp(bot: Bot, table: CommonKnowledge): void {
-  if (!isVillager(bot) || !bot.secrets.some(isForTheTable)) return;
+  if (!isVillager(bot)) return;
+  if (isBurden(cardOf(bot, table)) && isLastWolfLeft(table)) return comeOut(bot, table);
+  if (!bot.secrets.some(isForTheTable)) return;
   if (bot.talksFreely || cardOf(bot, table).firstNightOnly || hasFoundWolf(bot, table)) comeOut(bot, table);
 }
 
-/** A suspect's defense. False when it has no power to claim. */
+/** A suspect's defense. False when it has no power to claim, or the table has heard the claim and still suspects it. */
 export function claimPower(bot: Bot, table: CommonKnowledge): boolean {
-  const able = isVillager(bot) && (hasPower(cardOf(bot, table)) || bot.view.identity?.gained.length !== 0);
+  const { id, identity } = bot.view;
+  const isNews = table.said.findLast(({ players }) => players.includes(id))?.kind !== 'card';
+  const able = isNews && isVillager(bot) && (hasPower(cardOf(bot, table)) || identity?.gained.length !== 0);
   if (able) comeOut(bot, table);
   return able;
 }
@@ -121,8 +132,12 @@ function enemyRating(bot: Bot, table: CommonKnowledge): Rating {
   const { id, identity } = bot.view;
   const alive = table.living.includes(id);
   if (isVillager(bot)) return suspectRating(bot, table, alive ? WORTH_A_SHOT : 0);
-  if (identity?.team === 'neutral' && !identity.wolf) return anyoneRating(bot);
   const beliefs = beliefsOf(table, bot.secrets);
+  if (identity?.team === 'neutral' && !identity.wolf) {
+    // A loner whose card counts for the village preys on wolves.
+    const [fresh, huntsWolves] = [anyoneRating(bot), cardOf(bot, table).weight > 0];
+    return (player) => fresh(player) * (huntsWolves && beliefs.suspicion[player]! > 0 ? 1.5 : 1);
+  }
   // An ally who doesn't know the pack waits for a card to be claimed.
   const waits = alive && identity?.team === 'werewolf' && !identity.wolf;
   return (player) =>

@@ -5,14 +5,10 @@ import { memoized } from '../memo';
 import { RULEBOOK } from '../rulebook';
 import { mechanismsOf } from '../roleMechanisms';
 
-/** These work through talk and clocks, which bots lack. */
-const OUT_OF_REACH = ['silence', 'timer'];
-/** Bots all vote alike, and never slip up. */
-const IDLE = ['vote', 'table-rule'];
+/** Bots all vote alike, never slip up, and lose nothing by keeping quiet. */
+const IDLE = ['vote', 'table-rule', 'silence'];
 /** Outside the village and the pack, knowledge is only good for a bluff. */
 const KNOWLEDGE = ['learn', 'inspect'];
-/** These say when or where a power works, and not what it does. */
-const QUALIFIERS = ['seating', 'death-trigger'];
 
 const choices = new WeakMap<Role, Choice[]>();
 
@@ -33,14 +29,22 @@ export function isFoe(role: Role): boolean {
   return isHunter(role) || (role.team === 'neutral' && role.ability === 'kill');
 }
 
+/** A village card that spoils the village's win by living to see it. */
+export function isBurden(role: Role): boolean {
+  return role.team === 'village' && RULEBOOK.powersOf(role).some((power) => power.amend);
+}
+
 /** Whether a suspect who holds this card has anything to claim. */
 export function hasPower(role: Role): boolean {
-  return role.ability === 'inspect' || RULEBOOK.powersOf(role).some((power) => !power.innate);
+  if (isBurden(role)) return false;
+  return (
+    role.ability === 'inspect' || RULEBOOK.powersOf(role).some((power) => power.question ?? !power.innate)
+  );
 }
 
 /** What the wolves gain by this card's death, where a stranger's is worth 0. */
 export function threatOf(role: Role): number {
-  if (mechanismsOf(role).includes('death-trigger')) return -role.weight;
+  if (mechanismsOf(role).includes('death-trigger')) return role.weight < 0 && role.lengthEffect >= 0 ? 1 : -3;
   const keepsLooking = role.ability === 'inspect' && !role.firstNightOnly;
   return Math.max(1, role.weight) + (keepsLooking ? 5 : 0);
 }
@@ -52,11 +56,13 @@ export function feedsOnAccusations(role: Role): boolean {
 
 /** False for a card whose power does its work in ways that bots don't play. */
 export function canJudge(role: Role): boolean {
-  const { mechanisms } = role;
+  const mechanisms = mechanismsOf(role);
   const outsider = role.wolf ? ['attack', 'reveal'] : KNOWLEDGE;
-  const unplayed = [...IDLE, ...QUALIFIERS, ...(role.team === 'village' ? [] : outsider)];
+  const unplayed = [...IDLE, 'seating', ...(role.team === 'village' ? [] : outsider)];
   const own = mechanisms.filter((mechanism) => !role.wolf || mechanism !== 'attack');
   if (role.custom) return role.custom.power !== 'mark' && (own.length > 0 || role.custom.wakes === 'never');
-  if (own.some((mechanism) => OUT_OF_REACH.includes(mechanism))) return false;
+  if (own.includes('timer')) return false;
+  // Only a table that reads faces can tell who wants to be voted out.
+  if (own.includes('solo-win') && own.includes('death-trigger')) return false;
   return own.length === 0 || !own.every((mechanism) => unplayed.includes(mechanism));
 }

@@ -5,7 +5,7 @@ import { isPlain } from '../deck/cards';
 import type { PlayerId } from '../game/record';
 import type { Signal } from '../game/signals';
 import type { PlayerView } from '../view/types';
-import { isFoe } from './cards';
+import { isBurden, isFoe } from './cards';
 
 export type Clue =
   | { kind: 'card'; players: readonly PlayerId[]; role: Role }
@@ -36,6 +36,7 @@ export interface Beliefs {
 export const TRUSTED = -1;
 /** The most that reasoning can give. Only a wolf who was seen stands higher. */
 export const CERTAIN = 0.99;
+const FIRST_TO_GO = 2;
 /** Of those who wake at night, about this share are wolves. */
 const WOLVES_AMONG_WAKERS = 0.4;
 
@@ -122,10 +123,11 @@ export function cluesIn(
 
 function standingOf(role: Role): number {
   if (isFoe(role)) return 1;
+  if (isBurden(role)) return FIRST_TO_GO;
   return role.team === 'village' ? TRUSTED : 0;
 }
 
-const UNKNOWN = 2;
+const UNKNOWN = 9;
 
 /** What follows for certain, a later clue overruling an earlier one. It gives back the clues that leave doubt. */
 function settle(clues: readonly Clue[], { suspicion, cards }: Beliefs): Clue[] {

@@ -8,7 +8,8 @@ import type { GameSetup, HouseRules, Winner } from '../game/record';
 import { initialState } from '../game/state';
 import { seededRandom, shuffled, type Random } from '../random';
 import { RULEBOOK } from '../rulebook';
-import { phasesOf, type PhaseLength } from '../timer/gameLength';
+import { clockedMs, MINUTE_MS, phasesOf, type PhaseLength } from '../timer/gameLength';
+import type { TimerSettings } from '../timer/timer';
 import { playStep, seatBots, type BotGame } from './moderator';
 
 export { canJudge } from './cards';
@@ -84,4 +85,23 @@ export function winShares(games: readonly SimulatedGame[]): WinShares {
   for (const { winner } of games) shares[winner] = (shares[winner] ?? 0) + 1;
   for (const winner of Object.keys(shares) as Winner[]) shares[winner]! /= Math.max(1, games.length);
   return shares;
+}
+
+function meanOf(games: readonly SimulatedGame[], measure: (phases: PhaseLength[]) => number): number {
+  return games.reduce((sum, { phases }) => sum + measure(phases), 0) / games.length;
+}
+
+export function expectedDays(games: readonly SimulatedGame[]): number {
+  return Math.max(
+    1,
+    Math.round(meanOf(games, (phases) => phases.filter(({ phase }) => phase === 'day').length)),
+  );
+}
+
+const MINUTES_A_STEP = 5;
+
+/** If every clock runs to zero, rounded up. */
+export function expectedMinutes(games: readonly SimulatedGame[], clocks: TimerSettings): number {
+  const minutes = meanOf(games, (phases) => clockedMs(phases, clocks)) / MINUTE_MS;
+  return Math.ceil(minutes / MINUTES_A_STEP) * MINUTES_A_STEP;
 }

@@ -73,3 +73,25 @@ export function without<T>(items: readonly T[], taken: readonly T[]): T[] {
   }
   return rest;
 }
+
+/** The required cards, and those that they need. */
+export function requiredCards(requiredRoleIds: readonly string[], index: RoleIndex): Role[] {
+  const cards = rolesOf(requiredRoleIds, index);
+  for (const role of cards) {
+    for (const { roleId, count } of unmetNeeds(role, cards)) {
+      while (roleId !== null && copiesIn(cards, roleId) < count) cards.push(roleOf(index, roleId));
+    }
+  }
+  return cards;
+}
+
+export interface WolfRange {
+  fewest: number;
+  most: number;
+}
+
+/** The fewest and most wolves that the generator deals: about one in five, and never one death from a win. */
+export function wolfRange(playerCount: number): WolfRange {
+  const usual = Math.round(playerCount / 5);
+  return { fewest: Math.max(1, usual - 1), most: Math.min(usual + 1, Math.floor(playerCount / 2) - 1) };
+}

@@ -9,13 +9,20 @@ export {
   type CardCount,
 } from './cards';
 export { boxStanding, lackingCards, type BoxLimit, type Collection } from './collection';
-export { expectedDuration } from './duration';
-export { fitToRequest, starterDecks, styleProblem, type DeckStyle } from './followRequest';
-export { checkRequest, generateDeck, type DeckAnswer } from './generate';
+export { estimatedLean, FAIR_LEAN, measuredLean, suggestedTarget } from './fairness';
+export { checkRequest, fairnessAdvice, generateDeck, type DeckAnswer } from './generator/generate';
 export { copyName, deckNameProblem } from './naming';
 export { deckNotes } from './notes';
 export { rankedBy } from './ranking';
-export { cardsLost, refitDeck, type Refit } from './refit';
-export { MAX_TARGET, playerCountProblem, setsProblem, type DeckRequest } from './request';
+export { fitReadyMade, readyMadeStanding, type FittedDeck } from './readyMade';
+export { cardsLost, fitToRequest, refitDeck, type Refit } from './refit';
+export {
+  MAX_TARGET,
+  playerCountProblem,
+  setsProblem,
+  styleProblem,
+  type DeckRequest,
+  type DeckStyle,
+} from './request';
 export { startProblem } from './startProblem';
-export { rankChoices } from './swaps';
+export { evenOut, rankChoices, type EvenedDeck } from './swaps';

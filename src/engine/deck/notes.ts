@@ -2,11 +2,10 @@ import { roleOf, SEER_ID, VILLAGER_ID, type RoleIndex } from '../../data/catalog
 import { SMALLEST_TABLES } from '../../data/decks';
 import type { Role, RoleNeed } from '../../data/types';
 import { phrase, type Phrase } from '../messages/phrase';
-import { copiesIn, countCards, rolesOf, unmetNeeds, vampiresIn, wolvesIn } from './cards';
+import { copiesIn, countCards, rolesOf, unmetNeeds, vampiresIn, wolfRange, wolvesIn } from './cards';
 import { lackingCards, type Collection } from './collection';
+import { informs } from './generator/qualities';
 import { contestProblem } from './startProblem';
-import { informs } from './taste';
-import { wolfRange } from './wolves';
 
 /** A table this much smaller than a role likes is worth a note. */
 const TABLE_SLACK = 3;

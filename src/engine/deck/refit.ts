@@ -1,11 +1,22 @@
-import { roleOf, SEER_ID, VILLAGER_ID } from '../../data/catalog';
+import { roleOf, SEER_ID, VILLAGER_ID, WEREWOLF_ID } from '../../data/catalog';
 import type { Role } from '../../data/types';
-import { copiesIn, isPlain, rolesOf, unmetNeeds, vampiresIn, weightOf, without, wolvesIn } from './cards';
+import {
+  copiesIn,
+  deckBalance,
+  isPlain,
+  requiredCards,
+  rolesOf,
+  unmetNeeds,
+  vampiresIn,
+  weightOf,
+  without,
+  wolfRange,
+  wolvesIn,
+} from './cards';
 import { boxStanding, isWildCard, type Collection } from './collection';
-import { requiredCards } from './frames';
 import { rankedBy } from './ranking';
+import type { DeckRequest } from './request';
 import { contestProblem } from './startProblem';
-import { wolfRange } from './wolves';
 
 /** `keep` and `pinned` stay whatever My box says, unless the deck could not start. They hold an id for each copy. */
 interface Wishes {
@@ -39,13 +50,13 @@ interface Goal {
 /** In points of balance: a special card changes the game more than its weight says. */
 const SPECIAL_CARD_PRICE = 2;
 
-function offPackSize(cards: readonly Role[]): number {
+export function offPackSize(cards: readonly Role[]): number {
   const { fewest, most } = wolfRange(cards.length);
   const hunters = wolvesIn(cards) || vampiresIn(cards);
   return Math.max(fewest - hunters, hunters - most, 0);
 }
 
-function inNeed(cards: readonly Role[]): Role[] {
+export function inNeed(cards: readonly Role[]): Role[] {
   return cards.filter((role) => unmetNeeds(role, cards).length > 0);
 }
 
@@ -153,4 +164,20 @@ export function cardsLost(
   after: readonly string[],
 ): string[] {
   return without(without(wanted, after), without(wanted, before));
+}
+
+/** Works the required roles into a deck, and fits it to the players and to My box. */
+export function fitToRequest(
+  roleIds: readonly string[],
+  { playerCount, requiredRoleIds }: Pick<DeckRequest, 'playerCount' | 'requiredRoleIds'>,
+  collection: Collection,
+): Refit {
+  const { index } = collection;
+  const joining = without(requiredCards(requiredRoleIds, index), rolesOf(roleIds, index));
+  const grown = [...roleIds, ...joining.map((role) => role.id)];
+  // Aiming here makes each take a plain card's place on its own side, so the pack keeps its size.
+  const plain = joining.map((role) => (role.wolf ? WEREWOLF_ID : VILLAGER_ID));
+  const balance = deckBalance(grown, index) - deckBalance(plain, index);
+  const refit = refitDeck(grown, playerCount, collection, { pinned: requiredRoleIds, balance });
+  return { ...refit, add: without(refit.roleIds, roleIds), remove: without(roleIds, refit.roleIds) };
 }

@@ -1,7 +1,13 @@
-import type { Role } from '../../data/types';
-import { copiesIn, rolesOf, unmetNeeds, weightOf } from './cards';
+import { SEER_ID } from '../../data/catalog';
+import { SMALLEST_TABLES } from '../../data/decks';
+import { DIFFICULTIES, type Role } from '../../data/types';
+import { canJudge } from '../bots/cards';
+import { copiesIn, requiredCards, rolesOf, unmetNeeds, weightOf, without, wolvesIn } from './cards';
 import { BOX_STANDINGS, boxStanding, isWildCard, type Collection } from './collection';
+import { canClaim, estimatedLean, estimateWith, FAIR_LEAN, rowOf } from './fairness';
 import { rankedBy } from './ranking';
+import { inNeed, offPackSize, type Refit } from './refit';
+import { missOf } from './request';
 import { contestProblem } from './startProblem';
 
 /** The roles that could join the `keptIds` cards, best first: in My box, leaving a game, and nearest to the target. */
@@ -22,4 +28,97 @@ export function rankChoices(
       isWildCard(role),
     ];
   });
+}
+
+export type EvenedDeck = Pick<Refit, 'roleIds' | 'add' | 'remove'>;
+
+const WAYS_OFFERED = 3;
+const MOST_SWAPS = 4;
+const NEAR_EVEN = FAIR_LEAN / 2;
+/** Leans closer than this can't be told apart. */
+const LEAN_STEP = 0.1;
+
+interface LeaningDeck {
+  cards: Role[];
+  lean: number;
+}
+
+/** The best few decks that are one swap away and nearer to even, each by another card. */
+function nearerDecks(
+  { cards, lean }: LeaningDeck,
+  pinned: readonly Role[],
+  collection: Collection,
+  count: number,
+): LeaningDeck[] {
+  // Part of what the estimate misses is due to house rules, and stays. The rest goes with the cards.
+  const unexplained = 0.6 * (lean - estimatedLean(cards));
+  const balance = weightOf(cards);
+  const spare = collection.offered.filter(
+    (role) =>
+      !isWildCard(role) &&
+      (SMALLEST_TABLES.get(role.id) ?? 0) <= cards.length &&
+      boxStanding(role, copiesIn(cards, role.id) + 1, collection) === 'available',
+  );
+  const swaps = [...new Set(without(cards, pinned))].flatMap((removed) => {
+    const rest = without(cards, [removed]);
+    const estimates = [0, 1].map((wolf) => estimateWith(rest, cards.length, wolvesIn(rest) + wolf));
+    return spare.flatMap((added) => {
+      const estimate = estimates[Number(added.wolf)]!;
+      estimate.add(rowOf(added), canClaim(added), 1);
+      const after = estimate.lean() + unexplained;
+      estimate.add(rowOf(added), canClaim(added), -1);
+      return Math.abs(after) < Math.abs(lean) - LEAN_STEP ? { removed, added, rest, lean: after } : [];
+    });
+  });
+
+  const found: LeaningDeck[] = [];
+  for (const swap of rankedBy(swaps, ({ removed, added, lean: after }) => [
+    Math.ceil(Math.max(0, Math.abs(after) - NEAR_EVEN) / LEAN_STEP),
+    !canJudge(added),
+    missOf(balance - removed.weight + added.weight, 0),
+    DIFFICULTIES.indexOf(added.difficulty),
+    Math.abs(after),
+  ])) {
+    if (found.length === count) break;
+    const swapped = [...swap.rest, swap.added];
+    const isSound =
+      !contestProblem(swapped) &&
+      offPackSize(swapped) <= offPackSize(cards) &&
+      inNeed(swapped).length <= inNeed(cards).length;
+    if (isSound && !found.some((other) => other.cards.at(-1) === swap.added))
+      found.push({ cards: swapped, lean: swap.lean });
+  }
+  return found;
+}
+
+/** A few ways to bring a deck with this `lean` nearer to even, each with as few swaps as will do. */
+export function evenOut(
+  roleIds: readonly string[],
+  lean: number,
+  pinnedIds: readonly string[],
+  collection: Collection,
+): EvenedDeck[] {
+  const pinned = requiredCards([SEER_ID, ...pinnedIds], collection.index);
+  const firsts = nearerDecks(
+    { cards: rolesOf(roleIds, collection.index), lean },
+    pinned,
+    collection,
+    WAYS_OFFERED,
+  );
+  const ways = firsts.map((first) => {
+    let deck = first;
+    for (let swaps = 1; swaps < MOST_SWAPS && Math.abs(deck.lean) > NEAR_EVEN; swaps++)
+      deck = nearerDecks(deck, pinned, collection, 1)[0] ?? deck;
+    const evened = deck.cards.map((role) => role.id);
+    return {
+      roleIds: evened,
+      add: without(evened, roleIds),
+      remove: without(roleIds, evened),
+      lean: deck.lean,
+    };
+  });
+  const distinct = ways.filter(
+    (way) => ways.find((other) => without(other.roleIds, way.roleIds).length === 0) === way,
+  );
+  return rankedBy(distinct, ({ add, lean: after }) => [Math.max(NEAR_EVEN, Math.abs(after)), add.length]);
 }

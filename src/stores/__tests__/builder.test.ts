@@ -1,5 +1,6 @@
 import { openOnSql, restartStores } from '../../../test/storage/storeHarness';
-import { starterDecks, styleProblem } from '../../engine/deck';
+import { READY_MADE_DECKS } from '../../data/readyMadeDecks';
+import { fitReadyMade, styleProblem } from '../../engine/deck';
 import { inEnglish } from '../../engine/messages/render';
 import { useBuilder } from '../builder';
 import { ownedCollection } from '../collection';
@@ -13,6 +14,14 @@ function generateWith(form = {}) {
   builder().open();
   builder().change(form);
   builder().generate();
+}
+
+function chooseStarter(playerCount, requiredRoleIds) {
+  const [starter] = READY_MADE_DECKS;
+  builder().chooseReadyMade(
+    starter,
+    fitReadyMade(starter, { playerCount, requiredRoleIds }, ownedCollection()),
+  );
 }
 
 beforeEach(() => openOnSql());
@@ -44,13 +53,15 @@ it('knows when the form has left its cards behind, until new ones are generated'
   expect(inEnglish(problem())).toBe('These cards were picked with Length at Medium, not Short.');
   builder().change({ length: 'medium', difficulty: 'easy' });
   expect(inEnglish(problem())).toBe('These cards were picked with Difficulty at Hard, not Easy.');
+  builder().change({ difficulty: 'hard', information: 'low' });
+  expect(inEnglish(problem())).toBe('These cards were picked with Information at Normal, not Low.');
   builder().generate();
   expect(problem()).toBeNull();
 });
 
 it('keeps a required Tanner, and the requirement, through a starter', () => {
   generateWith({ requiredRoleIds: ['tanner'], length: 'long' });
-  builder().chooseStarter(starterDecks(['tanner'], ownedCollection())[0]);
+  chooseStarter(6, ['tanner']);
   expect(builder().draft).toMatchObject({
     playerCount: 6,
     requiredRoleIds: ['tanner'],
@@ -61,7 +72,7 @@ it('keeps a required Tanner, and the requirement, through a starter', () => {
 
 it('gives a lopsided starter a target that can be saved', () => {
   const required = ['witch', 'hunter', 'bodyguard', 'seer'];
-  builder().chooseStarter(starterDecks(required, ownedCollection())[2]);
+  chooseStarter(8, required);
   expect(builder().draft.targetBalance).toBe(10);
 });
 

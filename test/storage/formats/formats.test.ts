@@ -39,7 +39,10 @@ describe.each(SAVED)('the database saved as %s', (name) => {
 
   it('opens whole', async () => {
     expect([(await openCopy()).outcome, takeToasts()]).toEqual(['ready', []]);
-    expect(useDecks.getState().decks).toMatchObject([{ name: 'Owls', playerCount: 12 }, { name: 'Friday' }]);
+    expect(useDecks.getState().decks).toMatchObject([
+      { name: 'Owls', playerCount: 12, information: 'normal' },
+      { name: 'Friday' },
+    ]);
     expect(useCustomRoles.getState().roles).toMatchObject([
       { name: 'Night Owl', custom: { power: 'inspect' } },
     ]);

@@ -12,9 +12,11 @@ import { marks } from './marks';
 import { mechanisms } from './mechanisms';
 import { narration } from './narration';
 import { over } from './over';
+import { odds } from './odds';
 import { people } from './people';
 import { pacing } from './pacing';
 import { prompts } from './prompts';
+import { readyMade } from './readyMade';
 import { roles } from './roles';
 import { roleScreens } from './roleScreens';
 import { rulings } from './rulings';
@@ -52,9 +54,11 @@ export const ENGLISH = {
   ...games,
   ...help,
   ...kit,
+  ...odds,
   ...people,
   ...over,
   ...pacing,
+  ...readyMade,
   ...roleScreens,
   ...rulings,
   ...scan,

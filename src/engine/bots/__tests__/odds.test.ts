@@ -42,6 +42,11 @@ test('a village in which everyone can claim a power never votes out its own', ()
   expect(village('werewolf mason*3 mayor', 50)).toBe(1);
 });
 
+test('a claim that convinces nobody is not made for ever', () => {
+  // An Investigator who joins the village still holds a solo card, and may be the last suspect left.
+  expect(village('wolf-man seer investigator mason*2', 100)).toBeGreaterThan(0.5);
+});
+
 test('one seed gives one answer, in whatever order the cards come, and its shares add up', () => {
   const roleIds = cards('werewolf*2 vampire tanner cupid seer villager*6');
   const answer = ask({ roleIds, games: 60, seed: 4 });
@@ -67,8 +72,10 @@ test.each([
 });
 
 test('cards that work through hands, clocks, talk or a bluff are not judged', () => {
-  const unjudged = cards('mayor spellcaster ghost father-time minion sorceress teenage-werewolf');
-  const judged = cards('villager werewolf seer prince mason tanner mystic-wolf illusionist troublemaker');
+  const unjudged = cards('mayor spellcaster ghost father-time minion sorceress tanner teenage-werewolf');
+  const judged = cards(
+    'villager werewolf seer prince mason mad-bomber hunter-wolf mystic-wolf illusionist troublemaker',
+  );
   expect([...unjudged, ...judged].filter((id) => !canJudge(BUNDLED_ROLES.get(id)))).toEqual(unjudged);
   expect([{ power: 'kill' }, {}, { wakes: 'every-night' }].map((form) => canJudge(custom(form)))).toEqual([
     true,

@@ -2,7 +2,7 @@ import { indexRoles } from '../../../data/catalog';
 import { offeredRoles } from '../../catalog';
 import { inEnglish } from '../../messages/render';
 import { seededRandom } from '../../random';
-import { generateDeck } from '../generate';
+import { generateDeck } from '..';
 
 export const owning = (setIds, box = {}, customRoles = []) => ({
   index: indexRoles(customRoles),
@@ -19,6 +19,7 @@ export const asking = (changes) => ({
   targetBalance: 0,
   length: 'medium',
   difficulty: 'medium',
+  information: 'normal',
   requiredRoleIds: [],
   wildCards: false,
   ...changes,

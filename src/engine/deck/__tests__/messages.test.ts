@@ -1,6 +1,5 @@
 import { inEnglish } from '../../messages/render';
-import { checkRequest } from '../generate';
-import { missWarning } from '../remedy';
+import { checkRequest, missWarning } from '../generator/generate';
 import { setsProblem } from '../request';
 import { asking, BASE, cards, EVERYTHING, EXTREME, generate, NEVER, only, owning, worded } from './helpers';
 

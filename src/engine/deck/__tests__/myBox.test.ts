@@ -1,8 +1,17 @@
 import { BUNDLED_ROLES } from '../../../data/catalog';
 import { inEnglish } from '../../messages/render';
 import { drawOne, seededRandom } from '../../random';
-import { boxStanding, countCards, lackingCards, rankChoices, refitDeck, startProblem, without } from '..';
-import { BASE, cards, generate, NEVER, only, owning, times } from './helpers';
+import {
+  boxStanding,
+  countCards,
+  fitToRequest,
+  lackingCards,
+  rankChoices,
+  refitDeck,
+  startProblem,
+  without,
+} from '..';
+import { BASE, cards, EXTREME, generate, NEVER, only, owning, times } from './helpers';
 
 const NO_SEER_OR_WITCH = owning(['base'], { seer: only(0), witch: NEVER });
 const SIX_VILLAGERS = owning(['base'], { villager: only(6) });
@@ -102,4 +111,28 @@ describe('a refit', () => {
       ]);
     });
   });
+});
+
+const NINE = cards('werewolf*2 seer villager*6');
+
+test.each([
+  ['cupid', 'cupid', 'villager'],
+  ['mason', 'mason*2', 'villager*2'],
+  ['wolf-cub', 'wolf-cub', 'werewolf'],
+])('a newly required %s comes in as %s, for %s', (required, add, remove) => {
+  expect(fitToRequest(NINE, { playerCount: 9, requiredRoleIds: [required] }, EXTREME)).toMatchObject({
+    add: cards(add),
+    remove: cards(remove),
+    unpinned: [],
+  });
+});
+
+test('a fit names the cards that My box bars, and not those that only followed them out', () => {
+  const deck = cards('werewolf sorceress seer villager*4');
+  const refit = fitToRequest(
+    deck,
+    { playerCount: 8, requiredRoleIds: [] },
+    owning(['base'], { seer: only(0) }),
+  );
+  expect(refit).toMatchObject({ remove: cards('sorceress seer'), barred: ['seer'] });
 });

@@ -20,6 +20,7 @@ function tableOf(playerCount: number, set = 'base') {
     targetBalance: 0,
     length: 'medium',
     difficulty: 'medium',
+    information: 'normal',
     requiredRoleIds: [],
     wildCards: false,
   };

@@ -9,9 +9,10 @@ import { useDeckCollection } from '../../../stores/collection';
 import { useDeckRequest } from '../useDeckRequest';
 import { BuilderFooter } from './BuilderFooter';
 import { CardSetsField } from './CardSetsField';
+import { ReadyMadeSheet } from './ReadyMadeSheet';
 import { RequiredRolesField } from './RequiredRolesField';
-import { StarterSheet } from './StarterSheet';
-import { StyleFields, SwitchFields } from './StyleFields';
+import { RoleInfoField, StyleFields, WildCardsField } from './StyleFields';
+import { TargetSuggestion } from './TargetSuggestion';
 
 function leaning(targetBalance: number): string {
   if (targetBalance === 0) return t('decks.evenGame');
@@ -28,15 +29,15 @@ export function DeckBuilderScreen(): ReactElement {
   const { error, warning } = useMemo(() => checkRequest(request, collection), [request, collection]);
   const [playersProblem, setPlayersProblem] = useState<string | null>(null);
   const [targetProblem, setTargetProblem] = useState<string | null>(null);
-  const [showStarters, setShowStarters] = useState(false);
-  const [startersChosen, setStartersChosen] = useState(0);
+  const [browsing, setBrowsing] = useState(false);
+  const [decksChosen, setDecksChosen] = useState(0);
   const hasBadField = !!(playersProblem ?? targetProblem);
 
   const showCards = (): void => navigation.navigate('DeckResult');
 
-  /** A starter fills in the whole form, so the fields start afresh, without any text that they had refused. */
-  function showStarter(): void {
-    setStartersChosen(startersChosen + 1);
+  /** A ready-made deck fills in the whole form, so the fields start afresh, without any text that they had refused. */
+  function showReadyMade(): void {
+    setDecksChosen(decksChosen + 1);
     showCards();
   }
 
@@ -46,7 +47,7 @@ export function DeckBuilderScreen(): ReactElement {
       title={t(savedName ? 'decks.editDeck' : 'decks.newDeck')}
       subtitle={savedName}
       actions={
-        <Pill icon="star-four-points" label={t('decks.starters')} onPress={() => setShowStarters(true)} />
+        <Pill icon="star-four-points" label={t('readyMade.short')} onPress={() => setBrowsing(true)} />
       }
       footer={
         <BuilderFooter
@@ -60,7 +61,7 @@ export function DeckBuilderScreen(): ReactElement {
         />
       }
     >
-      <RowsCard key={startersChosen}>
+      <RowsCard key={decksChosen}>
         <Stepper
           label={t('decks.players')}
           value={request.playerCount}
@@ -69,27 +70,31 @@ export function DeckBuilderScreen(): ReactElement {
           onChange={(playerCount) => change({ playerCount })}
           onProblem={setPlayersProblem}
         />
-        <Stepper
-          label={t('decks.targetBalance')}
-          hint={leaning(request.targetBalance)}
-          value={request.targetBalance}
-          min={-MAX_TARGET}
-          max={MAX_TARGET}
-          format={signed}
-          onChange={(targetBalance) => change({ targetBalance })}
-          onProblem={setTargetProblem}
-        />
+        <>
+          <Stepper
+            label={t('decks.targetBalance')}
+            hint={leaning(request.targetBalance)}
+            value={request.targetBalance}
+            min={-MAX_TARGET}
+            max={MAX_TARGET}
+            format={signed}
+            onChange={(targetBalance) => change({ targetBalance })}
+            onProblem={setTargetProblem}
+          />
+          <TargetSuggestion />
+        </>
         <RequiredRolesField
           roleIds={request.requiredRoleIds}
           collection={collection}
           error={error && words(error)}
           warning={warning && words(warning)}
         />
+        <WildCardsField />
       </RowsCard>
       <StyleFields />
       <CardSetsField />
-      <SwitchFields />
-      {showStarters && <StarterSheet onClose={() => setShowStarters(false)} onChosen={showStarter} />}
+      <RoleInfoField />
+      {browsing && <ReadyMadeSheet onClose={() => setBrowsing(false)} onChosen={showReadyMade} />}
     </Screen>
   );
 }

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { RowsCard, Segmented, SwitchRow } from '../../../components/kit';
-import { DIFFICULTIES, GAME_LENGTHS } from '../../../data/types';
+import { DIFFICULTIES, GAME_LENGTHS, INFORMATION_LEVELS } from '../../../data/types';
 import { t } from '../../../services/words';
 import { useBuilder } from '../../../stores/builder';
 import { useSettings } from '../../../stores/settings';
@@ -9,6 +9,7 @@ export function StyleFields(): ReactElement {
   const change = useBuilder((builder) => builder.change);
   const length = useBuilder((builder) => builder.draft.length);
   const difficulty = useBuilder((builder) => builder.draft.difficulty);
+  const information = useBuilder((builder) => builder.draft.information);
   return (
     <RowsCard>
       <Segmented
@@ -25,22 +26,34 @@ export function StyleFields(): ReactElement {
         value={difficulty}
         onChange={(value) => change({ difficulty: value })}
       />
+      <Segmented
+        label={t('decks.information')}
+        hint={t(`decks.informationHint.${information}`)}
+        options={INFORMATION_LEVELS.map((value) => ({ value, label: t(`decks.information.${value}`) }))}
+        value={information}
+        onChange={(value) => change({ information: value })}
+      />
     </RowsCard>
   );
 }
 
-export function SwitchFields(): ReactElement {
+export function WildCardsField(): ReactElement {
+  const wildCards = useSettings((settings) => settings.wildCards);
+  return (
+    <SwitchRow
+      label={t('decks.wildCards')}
+      hint={t('decks.wildCardsHint')}
+      value={wildCards}
+      onChange={(on) => useSettings.getState().update({ wildCards: on })}
+    />
+  );
+}
+
+export function RoleInfoField(): ReactElement {
   const change = useBuilder((builder) => builder.change);
   const showRoleInfo = useBuilder((builder) => builder.draft.showRoleInfo);
-  const { wildCards, update } = useSettings();
   return (
     <RowsCard>
-      <SwitchRow
-        label={t('decks.wildCards')}
-        hint={t('decks.wildCardsHint')}
-        value={wildCards}
-        onChange={(on) => update({ wildCards: on })}
-      />
       <SwitchRow
         label={t('decks.roleInfo')}
         hint={t('decks.roleInfoHint')}

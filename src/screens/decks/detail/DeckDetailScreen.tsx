@@ -3,14 +3,15 @@ import { Button, Notice, Screen } from '../../../components/kit';
 import { showRole } from '../../../components/roles';
 import type { Deck } from '../../../data/types';
 import { startProblem } from '../../../engine/deck';
-import type { ScreenProps } from '../../../navigation/useAppNavigation';
+import { useAppNavigation, type ScreenProps } from '../../../navigation/useAppNavigation';
 import { t, words } from '../../../services/words';
+import { useBuilder, type DeckDraft } from '../../../stores/builder';
 import { useDeckCollection } from '../../../stores/collection';
 import { useDecks } from '../../../stores/decks';
-import { BalanceCard } from '../summary/BalanceCard';
+import { OddsCard } from '../odds/OddsCard';
+import { useDeckSubtitle } from '../odds/useSimulatedDeck';
 import { CardSpread } from '../summary/CardSpread';
 import { NightOrder } from '../summary/NightOrder';
-import { useDuration } from '../summary/useDuration';
 import { useBackToList } from '../useBackToList';
 import { DealSheet } from './DealSheet';
 import { DeckActions } from './DeckActions';
@@ -22,10 +23,20 @@ export function DeckDetailScreen({ route }: ScreenProps<'DeckDetail'>): ReactEle
 }
 
 function DeckDetail({ deck }: { deck: Deck }): ReactElement {
+  const navigation = useAppNavigation();
   const collection = useDeckCollection();
-  const { subtitle, days } = useDuration(deck);
+  const subtitle = useDeckSubtitle(deck);
   const [dealing, setDealing] = useState(false);
   const problem = startProblem(deck.roleIds, collection.index, deck.playerCount);
+
+  /** The saved deck stays as it is until the edit is saved. */
+  function editWith(changes: Partial<DeckDraft>): void {
+    useBuilder.getState().open(deck);
+    useBuilder.getState().change(changes);
+    navigation.navigate('DeckBuilder');
+    navigation.navigate('DeckResult');
+  }
+
   return (
     <Screen
       back
@@ -38,7 +49,7 @@ function DeckDetail({ deck }: { deck: Deck }): ReactElement {
         </>
       }
     >
-      <BalanceCard deck={deck} collection={collection} days={days} />
+      <OddsCard deck={deck} collection={collection} onEven={editWith} />
       <DeckActions deck={deck} />
       <CardSpread deck={deck} pinnedIds={deck.requiredRoleIds} onOpen={showRole} />
       <NightOrder roleIds={deck.roleIds} />

@@ -6,7 +6,7 @@ import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { t } from '../../../services/words';
 import { useBuilder } from '../../../stores/builder';
 import { maxTextScale } from '../../../theme';
-import { StarterSheet } from '../builder/StarterSheet';
+import { ReadyMadeSheet } from '../builder/ReadyMadeSheet';
 
 /** What a new user sees first, in the place of the list of decks. */
 export function Greeting(): ReactElement {
@@ -14,7 +14,7 @@ export function Greeting(): ReactElement {
   const openBuilder = useBuilder((builder) => builder.open);
   const [choosing, setChoosing] = useState(false);
 
-  function showStarters(): void {
+  function browse(): void {
     openBuilder();
     setChoosing(true);
   }
@@ -41,14 +41,14 @@ export function Greeting(): ReactElement {
         <Text center>{t('decks.noneHint')}</Text>
       </View>
       <Row wrap style={styles.ways}>
-        <Pill label={t('decks.readyMade')} onPress={showStarters} style={styles.way} />
+        <Pill label={t('readyMade.title')} onPress={browse} style={styles.way} />
         <Pill
           label={t('decks.howToModerate')}
           onPress={() => navigation.navigate('HowToModerate')}
           style={styles.way}
         />
       </Row>
-      {choosing && <StarterSheet onChosen={showCards} onClose={() => setChoosing(false)} />}
+      {choosing && <ReadyMadeSheet onChosen={showCards} onClose={() => setChoosing(false)} />}
     </>
   );
 }

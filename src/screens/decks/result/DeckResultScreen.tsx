@@ -5,10 +5,10 @@ import { without } from '../../../engine/deck';
 import { t, words } from '../../../services/words';
 import { useBuilder } from '../../../stores/builder';
 import { useDeckCollection } from '../../../stores/collection';
-import { BalanceCard } from '../summary/BalanceCard';
+import { OddsCard } from '../odds/OddsCard';
+import { useDeckSubtitle } from '../odds/useSimulatedDeck';
 import { CardSpread } from '../summary/CardSpread';
 import { NightOrder } from '../summary/NightOrder';
-import { useDuration } from '../summary/useDuration';
 import { useBackToList } from '../useBackToList';
 import { useDeckRequest } from '../useDeckRequest';
 import { CardSheet } from './CardSheet';
@@ -27,10 +27,10 @@ function generateAgain(): void {
 }
 
 export function DeckResultScreen(): ReactElement {
-  const { draft, warning, progress } = useBuilder();
+  const { draft, warning, advice, progress, change } = useBuilder();
   const collection = useDeckCollection();
   const request = useDeckRequest(collection);
-  const { subtitle, days } = useDuration(draft);
+  const subtitle = useDeckSubtitle(draft);
   const [opened, setOpened] = useState<Role | null>(null);
   const [swap, setSwap] = useState<{ leaving: Role | null } | null>(null);
   useBackToList(progress === 'saved' || draft.roleIds.length === 0);
@@ -55,7 +55,7 @@ export function DeckResultScreen(): ReactElement {
       }
       footer={<ResultFooter request={request} collection={collection} onGenerate={generateAgain} />}
     >
-      <BalanceCard deck={draft} collection={collection} days={days} warning={warning} />
+      <OddsCard deck={draft} collection={collection} warning={warning} advice={advice} onEven={change} />
       <CardSpread
         deck={draft}
         pinnedIds={request.requiredRoleIds}

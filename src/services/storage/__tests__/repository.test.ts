@@ -46,6 +46,7 @@ describe('the repository', () => {
     const repository = await opened();
     const edited = sampleDeck(1, {
       showRoleInfo: true,
+      information: 'high',
       requiredRoleIds: ['seer'],
       targetBalance: -3,
       updatedAt: NOW,

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { MAX_PLAYERS, MIN_PLAYERS } from '../../../data/catalog';
-import { DIFFICULTIES, GAME_LENGTHS, type Deck } from '../../../data/types';
+import { DIFFICULTIES, GAME_LENGTHS, INFORMATION_LEVELS, type Deck } from '../../../data/types';
 import { MAX_TARGET } from '../../../engine/deck';
 import { strings, timestamp, typedName, whole, wholeBetween, type Schema } from './common';
 
@@ -12,6 +12,7 @@ export const DeckSchema: Schema<Deck> = v.pipe(
     targetBalance: wholeBetween(-MAX_TARGET, MAX_TARGET),
     length: v.picklist(GAME_LENGTHS),
     difficulty: v.picklist(DIFFICULTIES),
+    information: v.picklist(INFORMATION_LEVELS),
     showRoleInfo: v.boolean(),
     requiredRoleIds: strings,
     roleIds: strings,

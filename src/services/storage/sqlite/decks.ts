@@ -38,6 +38,7 @@ export async function writeDeck(sql: Sql, id: string, deck: Deck | null): Promis
       targetBalance: deck.targetBalance,
       length: deck.length,
       difficulty: deck.difficulty,
+      information: deck.information,
       showRoleInfo: Number(deck.showRoleInfo),
       requiredRoleIds: JSON.stringify(deck.requiredRoleIds),
       roleIds: JSON.stringify(deck.roleIds),

@@ -8,6 +8,7 @@ import { giveSetUpItsOwnDeck } from './seating';
 export async function toFormat2(sql: Sql): Promise<void> {
   await renameKeyValueTable(sql);
   await giveCustomRolesEmblems(sql);
+  await sql.execAsync("ALTER TABLE decks ADD COLUMN information TEXT NOT NULL DEFAULT 'normal'");
   await giveSetUpItsOwnDeck(sql);
   await giveGamesIdsForWords(sql);
   await turnNamesIntoPeople(sql);

@@ -1,9 +1,11 @@
-import { BUNDLED_ROLES, roleOf, SEER_ID, WEREWOLF_ID } from '../../data/catalog';
-import type { Difficulty, GameLength, Role } from '../../data/types';
-import { isPlain } from './cards';
-import { isWildCard } from './collection';
-import type { DeckRequest } from './request';
-import { mechanismsOf } from '../roleMechanisms';
+// What makes a deck play well, as gauges that each have a span to stay in.
+import { BUNDLED_ROLES, roleOf, SEER_ID, WEREWOLF_ID } from '../../../data/catalog';
+import { FAVORITE_IDS } from '../../../data/decks';
+import type { Difficulty, GameLength, Information, Role } from '../../../data/types';
+import { mechanismsOf } from '../../roleMechanisms';
+import { isPlain } from '../cards';
+import { isWildCard } from '../collection';
+import type { DeckRequest } from '../request';
 
 /** What a deck can have too much or too little of. */
 const QUALITIES = [
@@ -11,7 +13,7 @@ const QUALITIES = [
   'villagersLost',
   'specialWolves',
   'wildCards',
-  'champions',
+  'favorites',
   'calls',
   'information',
   'pace',
@@ -41,8 +43,6 @@ const JOBS = [
   'timer',
 ];
 const INFORMING = ['inspect', 'learn', 'reveal'];
-/** A village card of this weight has a power that is fun to hold. */
-const CHAMPION_WEIGHT = 3;
 
 type Span = readonly [low: number, high: number];
 
@@ -67,9 +67,15 @@ const SPECIALS_PER_PLAYER: Record<Difficulty, Span> = {
 };
 const CALLS_AT_TWELVE: Record<Difficulty, Span> = { easy: [0, 2], medium: [2, 3.5], hard: [3.5, 5] };
 const PACE_AT_TWELVE: Record<GameLength, Span> = {
-  short: [-Infinity, -2.5],
+  short: [-Infinity, -3],
   medium: [-1, -1],
-  long: [1, Infinity],
+  long: [1.5, Infinity],
+};
+/** The weight of the cards that inform the village. The Seer alone is 7. */
+const INFORMATION: Record<Information, (wolves: number) => Gauge> = {
+  low: (wolves) => gauge([0, Math.max(7, 1.5 * wolves)], 3),
+  normal: (wolves) => gauge([2.25 * wolves, 5 + 2.5 * wolves], 0.75),
+  high: (wolves) => gauge([7 + 2.5 * wolves, Infinity], 3),
 };
 const PACK_ORDER = roleOf(BUNDLED_ROLES, WEREWOLF_ID).nightOrder;
 
@@ -98,6 +104,15 @@ function doesJob(role: Role, job: string): boolean {
   return mechanismsOf(role).includes(job);
 }
 
+/** The most deaths that a card can add to the pack's first. */
+export function firstNightDeathsOf(role: Role): number {
+  const has = (mechanism: string): boolean => mechanismsOf(role).includes(mechanism);
+  const isDeadly = role.wolf
+    ? has('link') || (has('extra-kill') && !has('death-trigger'))
+    : has('attack') || has('link') || (has('death-trigger') && !has('vote') && role.lengthEffect < -1);
+  return isDeadly ? Math.max(1, -role.lengthEffect) : 0;
+}
+
 export function loadsOf(role: Role, copies: number): Load[] {
   if (isPlain(role)) return [];
   const amounts: Record<Quality, number> = {
@@ -105,7 +120,7 @@ export function loadsOf(role: Role, copies: number): Load[] {
     villagersLost: role.wolf ? 0 : copies,
     specialWolves: role.wolf ? copies : 0,
     wildCards: isWildCard(role) ? copies : 0,
-    champions: Number(role.team === 'village' && role.weight >= CHAMPION_WEIGHT),
+    favorites: Number(role.weight > 0 && FAVORITE_IDS.includes(role.id)),
     calls: callsOf(role),
     information: informs(role) ? role.weight * copies : 0,
     pace: role.lengthEffect,
@@ -122,7 +137,7 @@ function gauge([low, high]: Span, price: number, scale = 1): Gauge {
 }
 
 export function gaugesFor(
-  { playerCount, length, difficulty, wildCards }: DeckRequest,
+  { playerCount, length, difficulty, information, wildCards }: DeckRequest,
   wolves: number,
 ): Gauge[] {
   const tableSize = (playerCount + 6) / 18;
@@ -131,13 +146,16 @@ export function gaugesFor(
     specials: gauge(SPECIALS_PER_PLAYER[difficulty], 2, playerCount),
     villagersLost: gauge([0, playerCount - wolves - Math.ceil(playerCount / 4)], 8),
     specialWolves: gauge([0, SPECIALS_PER_PLAYER[difficulty][1]], 2, wolves),
-    wildCards: gauge([wildCards ? 1 + Math.floor(playerCount / 20) : 0, playerCount / 9], 8),
-    champions: gauge([1 + Math.floor(playerCount / 9), Infinity], 3),
+    wildCards: gauge([wildCards ? 1 + Math.floor(playerCount / 20) : 0, playerCount / 9], 35),
+    favorites: gauge([Math.min(2, Math.floor(playerCount / 6)), Infinity], 7),
     calls: gauge(CALLS_AT_TWELVE[difficulty], 2, tableSize),
-    information: gauge([2.25 * wolves, 5 + 3 * wolves], 0.75),
-    pace: gauge(PACE_AT_TWELVE[length], 2.5, tableSize),
+    information: INFORMATION[information](wolves),
+    pace: gauge(PACE_AT_TWELVE[length], 5, tableSize),
     haste: gauge([0, spareDeaths], 6),
   };
   const perJob: Span = [0, playerCount / 14];
-  return [...QUALITIES.map((quality) => gauges[quality]), ...JOBS.map(() => gauge(perJob, 3))];
+  return [
+    ...QUALITIES.map((quality) => gauges[quality]),
+    ...JOBS.map((job) => gauge(perJob, information === 'high' && INFORMING.includes(job) ? 0 : 3)),
+  ];
 }

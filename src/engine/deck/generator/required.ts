@@ -1,10 +1,10 @@
-import { MAX_PLAYERS } from '../../data/catalog';
-import type { Role } from '../../data/types';
-import { phrase, type Phrase } from '../messages/phrase';
-import { copiesIn, wolvesIn } from './cards';
-import { boxStanding, copiesOwned, type Collection } from './collection';
-import { requiredCards, wolfRangeWith, wolvesNeededBy } from './frames';
-import type { DeckRequest } from './request';
+import { MAX_PLAYERS } from '../../../data/catalog';
+import type { Role } from '../../../data/types';
+import { phrase, type Phrase } from '../../messages/phrase';
+import { copiesIn, requiredCards, wolvesIn } from '../cards';
+import { boxStanding, copiesOwned, type Collection } from '../collection';
+import { wolfRangeWith, wolvesNeededBy } from './outlines';
+import type { DeckRequest } from '../request';
 
 function copiesProblem(
   role: Role,

@@ -1,0 +1,145 @@
+// An instant estimate of how a deck's simulated games would go, from a table that `npm run odds:fit` makes.
+// A deck's `lean` is the log of the village's odds against its hunters: 0 is even, and ±0.4 is 60 to 40.
+import { BUNDLED_ROLES, roleOf, VILLAGER_ID, WEREWOLF_ID } from '../../data/catalog';
+import { ODDS_FIT } from '../../data/decks';
+import type { Role } from '../../data/types';
+import type { WinShares } from '../bots';
+import { hasPower } from '../bots/cards';
+import type { Winner } from '../game/record';
+import { phrase, type Phrase } from '../messages/phrase';
+import { isPlain, wolvesIn } from './cards';
+
+export const FAIR_LEAN = Math.log(60 / 40);
+/** Tables up to this size are fitted one by one, and the estimate is at its best there. */
+export const CLOSELY_FITTED = 20;
+
+/** Each row of the fit has a number for each of these: small tables, large ones, odd or even, and a big pack. */
+export function tableTerms(players: number, wolves: number): number[] {
+  const smallness = Math.sqrt(12 / players);
+  const evenness = (players % 2 === 0 ? 3 : -3) / Math.max(1, players - 2 * wolves);
+  return [smallness, 1 - smallness, evenness, Math.log((4.5 * Math.max(0.5, wolves)) / players)];
+}
+
+/** The rows that count for a table whatever its cards, each with how much. */
+export function tableRows(players: number, wolves: number): [row: string, amount: number][] {
+  const [, largeness = 0, evenness = 0, pack = 0] = tableTerms(players, wolves);
+  return [
+    ['(any table)', 1],
+    ['(large table)', largeness],
+    ['(narrow lead)', Math.abs(evenness)],
+    ['(big pack)', pack],
+    [`(${wolves} of ${players})`, Number(players <= CLOSELY_FITTED)],
+  ];
+}
+
+/** The first row counts by the square of `narrowing`, and the others by it. */
+export function claimRows(players: number, wolves: number): [squared: string, ...plain: string[]] {
+  const ownRow = players <= CLOSELY_FITTED ? [`(claims, ${wolves} of ${players})`] : [];
+  return ['(claims squared)', '(claims)', ...ownRow];
+}
+
+/** How far the players who can claim a power narrow the field of suspects. */
+export function narrowing(players: number, wolves: number, claims: number): number {
+  return Math.log((players - wolves + 0.5) / (Math.max(0, players - wolves - claims) + 0.5));
+}
+
+export function canClaim(role: Role): boolean {
+  return role.team === 'village' && hasPower(role);
+}
+
+/** About what a point of weight is worth, for a card that was not fitted. */
+const LEAN_A_POINT = 0.05;
+
+/** What a card does, besides claiming, that the plain card in its place would not. */
+export function rowOf(role: Role): readonly number[] {
+  if (isPlain(role)) return [];
+  const plain = roleOf(BUNDLED_ROLES, role.wolf ? WEREWOLF_ID : VILLAGER_ID);
+  return ODDS_FIT.get(role.id) ?? [LEAN_A_POINT * (role.weight - plain.weight)];
+}
+
+/** The lean of a deck as cards come and go. It begins with plain cards. */
+export class LeanEstimate {
+  private readonly terms: number[];
+  private readonly claimFactors: number[];
+  private sum = 0;
+  private claims = 0;
+
+  constructor(
+    private readonly players: number,
+    private readonly wolves: number,
+  ) {
+    this.terms = tableTerms(players, wolves);
+    const [squared = 0, shared = 0, own = 0] = claimRows(players, wolves).map((row) =>
+      this.worthOf(ODDS_FIT.get(row)),
+    );
+    this.claimFactors = [shared + own, squared];
+    for (const [row, amount] of tableRows(players, wolves))
+      this.sum += amount * this.worthOf(ODDS_FIT.get(row));
+  }
+
+  add(row: readonly number[], claims: boolean, copies: number): void {
+    this.sum += copies * this.worthOf(row);
+    if (claims) this.claims += copies;
+  }
+
+  lean(): number {
+    const narrowed = narrowing(this.players, this.wolves, this.claims);
+    return this.sum + narrowed * (this.claimFactors[0]! + narrowed * this.claimFactors[1]!);
+  }
+
+  private worthOf(row: readonly number[] = []): number {
+    let worth = 0;
+    for (let place = 0; place < row.length; place++) worth += row[place]! * this.terms[place]!;
+    return worth;
+  }
+}
+
+/** For a table that holds these cards, and plain ones in any seats that are left. */
+export function estimateWith(cards: readonly Role[], players: number, wolves: number): LeanEstimate {
+  const estimate = new LeanEstimate(players, wolves);
+  for (const role of cards) if (!isPlain(role)) estimate.add(rowOf(role), canClaim(role), 1);
+  return estimate;
+}
+
+export function estimatedLean(cards: readonly Role[]): number {
+  return estimateWith(cards, cards.length, wolvesIn(cards)).lean();
+}
+
+/** Keeps a side that never won from an endless lean. */
+const LEAST_SHARE = 0.005;
+
+export function measuredLean({ village, werewolf, vampire = 0 }: WinShares): number {
+  return Math.log(Math.max(LEAST_SHARE, village) / Math.max(LEAST_SHARE, werewolf + vampire));
+}
+
+/** Two thirds of `FAIR_LEAN` are left for the estimate's error. */
+const AIM = 0.14;
+
+/** The estimated leans that suit a target: near even at 0, and further out for each point. */
+export function suitableLeans(
+  players: number,
+  targetBalance: number,
+): { low: number; high: number; slack: number } {
+  const slack = AIM * Math.max(1, players / CLOSELY_FITTED) ** 2;
+  const [least, most] = [0.06 * targetBalance, 0.35 * targetBalance];
+  return { low: Math.min(least, most) - slack, high: Math.max(least, most) + slack, slack };
+}
+
+const GAMES_CONSIDERED = 6;
+/** The lead, in games, at which a run is more than luck is likely to give. */
+const TELLING_LEAD = 3;
+
+/** A target that helps the side that keeps losing, or null. `winners` are a group's latest, newest first. */
+export function suggestedTarget(
+  winners: readonly (Winner | null)[],
+): { targetBalance: number; why: Phrase } | null {
+  const latest = winners.filter((winner) => winner !== null).slice(0, GAMES_CONSIDERED);
+  const winsOf = (side: Winner): number => latest.filter((winner) => winner === side).length;
+  const lead = winsOf('werewolf') - winsOf('village');
+  if (Math.abs(lead) < TELLING_LEAD) return null;
+  const args = { wins: winsOf(lead > 0 ? 'werewolf' : 'village'), games: latest.length };
+  return {
+    targetBalance: lead,
+    why: phrase(lead > 0 ? 'decks.wolvesKeepWinning' : 'decks.villageKeepsWinning', args),
+  };
+}

@@ -1,0 +1,202 @@
+// The one optimiser: random trades of cards, kept when they do no harm, and the best deck that they pass.
+import { DIFFICULTIES } from '../../../data/types';
+import { drawOne, type Random } from '../../random';
+import { rolesOf } from '../cards';
+import type { Collection } from '../collection';
+import { missOf, type DeckRequest } from '../request';
+import { Candidate } from './candidate';
+import { filledWith, outlinesFor, type Outline } from './outlines';
+import { fingerprintOf, poolOf, type Offer, type Shelf } from './pool';
+
+/** The generator's priorities. Each price outweighs all that those below it can add up to. */
+const PRICES = {
+  pointBeyondTolerance: 1e11,
+  canEndOnFirstNight: 1e10,
+  noSeer: 1e9,
+  stepFromFair: 1e7,
+  seenLately: 1e5,
+  otherWolves: 1e4,
+  pointOffTarget: 1e3,
+};
+
+/** A round tries an outline only if that could save this much. Later ones try longer, and with harder roles. */
+const ROUNDS = [
+  { ifGaining: 6, trades: 1, levelsOver: 0 },
+  { ifGaining: 30, trades: 2, levelsOver: 0 },
+  { ifGaining: PRICES.pointOffTarget / 2, trades: 2, levelsOver: 1 },
+  { ifGaining: PRICES.stepFromFair / 2, trades: 3, levelsOver: 1 },
+  { ifGaining: PRICES.stepFromFair / 2, trades: 3, levelsOver: 2 },
+  // Fresh starts get out of the corners that a nearly empty box has.
+  ...Array.from({ length: 6 }, () => ({ ifGaining: PRICES.noSeer / 2, trades: 2, levelsOver: 2 })),
+];
+
+const TRADES = 80;
+const TRADES_AN_OFFER = 7;
+const TRADES_AN_EMPTY_SLOT = 30;
+const OPENING_DRAWS = 5;
+const OPENING_OFFERS = 3;
+/** Decks with no more flaws than this are all as good, which leaves room for variety. */
+const GOOD_ENOUGH = 3;
+/** How hard the priorities pull at the first trade and at the last: playing well leads, and they take over. */
+const FIRST_PULL = 0.4;
+const LAST_PULL = 12;
+
+interface Found {
+  outline: Outline;
+  offers: readonly Offer[];
+  balance: number;
+  cost: number;
+}
+
+interface Search {
+  request: DeckRequest;
+  random: Random;
+  /** Fingerprints, the latest last. */
+  seen: readonly number[];
+  best: Found | null;
+}
+
+/** Among the preferred, it favors the nearer number of wolves, and a pack that leaves room for a mistake. */
+function outlineCost(
+  { hasSeer, neededLeftOut, wolves, wolvesOff }: Outline,
+  { playerCount }: DeckRequest,
+): number {
+  const priorities = (hasSeer ? 0 : PRICES.noSeer) + (wolvesOff < 1 ? 0 : PRICES.otherWolves);
+  return priorities + 100 * neededLeftOut + 12 * wolvesOff + 30 * Math.max(0, wolves - 0.3 * playerCount);
+}
+
+function priorityCost(deck: Candidate, { request: { targetBalance }, seen }: Search): number {
+  return (
+    PRICES.pointBeyondTolerance * missOf(deck.balance, targetBalance) +
+    PRICES.canEndOnFirstNight * Number(deck.canEndOnFirstNight()) +
+    PRICES.stepFromFair * Math.min(99, Math.ceil(deck.unfairness())) +
+    PRICES.seenLately * (seen.lastIndexOf(deck.fingerprint) + 1) +
+    PRICES.pointOffTarget * deck.offTarget()
+  );
+}
+
+/** The priorities as a slope that trades can walk down, where their prices would be cliffs. */
+function walkingCost(deck: Candidate, { request: { targetBalance }, seen }: Search, pull: number): number {
+  const strain =
+    deck.offTarget() +
+    1.5 * deck.unfairness() +
+    3 * Number(seen.includes(deck.fingerprint)) +
+    pull * (2 * missOf(deck.balance, targetBalance) + Number(deck.canEndOnFirstNight()));
+  return 1e5 * deck.slotFaults() + Math.max(deck.flaws, GOOD_ENOUGH) + pull * strain;
+}
+
+/** A few cards drawn with no thought for the target. Building around them makes each deck different. */
+function drawOpening(deck: Candidate, { offers }: Shelf, random: Random): Offer[] {
+  for (let draw = 0; draw < OPENING_DRAWS && deck.offers.length < OPENING_OFFERS; draw++) {
+    const offer = drawOne(offers, random);
+    if (!deck.mayTake(offer)) continue;
+    const [flaws, faults] = [deck.flaws, deck.slotFaults()];
+    deck.trade(undefined, offer);
+    if (deck.flaws >= flaws + GOOD_ENOUGH || deck.slotFaults() > faults) deck.trade(offer, undefined);
+  }
+  return [...deck.offers];
+}
+
+function walk(search: Search, outline: Outline, shelf: Shelf, effort: number): void {
+  const { request, random } = search;
+  const deck = new Candidate(outline, request);
+  const trades =
+    effort *
+    (Math.min(TRADES + request.playerCount / 2, TRADES_AN_OFFER * shelf.offers.length) +
+      TRADES_AN_EMPTY_SLOT * Math.min(shelf.offers.length, deck.slotFaults()));
+  const ownCost = outlineCost(outline, request);
+  let leastCost = Infinity;
+
+  function keepIfBest(): void {
+    if (deck.slotFaults() > 0 || PRICES.pointOffTarget * deck.offTarget() > leastCost) return;
+    const cost = priorityCost(deck, search) + Math.min(deck.flaws, PRICES.pointOffTarget / 2);
+    leastCost = Math.min(leastCost, cost);
+    if (search.best && search.best.cost <= cost + ownCost) return;
+    const { offers, balance } = deck;
+    search.best = { outline, offers: [...offers], balance, cost: cost + ownCost };
+  }
+
+  keepIfBest();
+  let kept = drawOpening(deck, shelf, random);
+  keepIfBest();
+
+  /** One time in three it is plain cards that give way. */
+  function drawLeaving(): Offer | undefined {
+    const place = random(Math.ceil(deck.offers.length * 1.5) + 1);
+    const offer = place < deck.offers.length ? deck.offers[place] : undefined;
+    return offer && kept.includes(offer) ? undefined : offer;
+  }
+
+  /** A trade that does harm gets one more, aimed at the target, to make up for it. */
+  function tryTrade(limit: number, pull: number, isSecond: boolean): boolean {
+    const removed = drawLeaving();
+    const wanted = request.targetBalance - deck.balance + (removed?.swing ?? 0);
+    const staysPlain = removed && ((isSecond && wanted === 0) || random(6) === 0);
+    const added = staysPlain
+      ? undefined
+      : drawOne(isSecond && deck.slotFaults() === 0 ? shelf.near(wanted) : shelf.offers, random);
+    if (!deck.mayTake(added, removed)) return false;
+    deck.trade(removed, added);
+    keepIfBest();
+    if (walkingCost(deck, search, pull) <= limit) return true;
+    const isWorthMending = deck.flaws < limit + GOOD_ENOUGH;
+    if (!isSecond && isWorthMending && tryTrade(limit, pull, true)) return true;
+    deck.trade(added, removed);
+    return false;
+  }
+
+  const growth = (LAST_PULL / FIRST_PULL) ** (1 / trades);
+  for (let trade = 0, pull = FIRST_PULL; trade < trades; trade++, pull *= growth) {
+    // Halfway, it lets the opening go, and settles for any deck that meets the priorities.
+    const isLate = trade > trades / 2;
+    if (leastCost <= (isLate ? PRICES.pointOffTarget / 2 : GOOD_ENOUGH)) return;
+    if (isLate && kept.length > 0) kept = [];
+    tryTrade(walkingCost(deck, search, pull), pull, false);
+  }
+
+  // The last point may take one card in a hundred, so a deck that still misses tries every single trade.
+  for (const removed of leastCost < PRICES.pointBeyondTolerance ? [] : [undefined, ...deck.offers]) {
+    const off = deck.offTarget();
+    for (const added of shelf.offers.filter((offer) => deck.mayTake(offer, removed))) {
+      deck.trade(removed, added);
+      keepIfBest();
+      if (deck.slotFaults() === 0 && deck.offTarget() < off) break;
+      deck.trade(added, removed);
+    }
+  }
+}
+
+export interface BestDeck {
+  roleIds: string[];
+  balance: number;
+}
+
+/** Null when the box has too few cards. The decks already `seen` come latest last. */
+export function bestDeck(
+  request: DeckRequest,
+  collection: Collection,
+  random: Random,
+  seen: readonly (readonly string[])[] = [],
+): BestDeck | null {
+  const { index } = collection;
+  const pool = poolOf(collection, request.wildCards);
+  const costOf = (outline: Outline): number => outlineCost(outline, request);
+  const outlines = outlinesFor(request, collection, pool).sort((a, b) => costOf(a) - costOf(b));
+  const fingerprints = seen.map((roleIds) => fingerprintOf(rolesOf(roleIds, index)));
+  const search: Search = { request, random, seen: fingerprints, best: null };
+  const level = DIFFICULTIES.indexOf(request.difficulty);
+
+  // A large deck always has some, which another try would not mend.
+  const usualFlaws = 3 * Math.max(0, request.playerCount - 18);
+
+  for (const { ifGaining, trades, levelsOver } of ROUNDS) {
+    const shelf = pool.shelves[level + levelsOver] ?? pool.shelves.at(-1)!;
+    for (const outline of outlines) {
+      const toGain = (search.best?.cost ?? Infinity) - costOf(outline);
+      if (toGain > ifGaining + usualFlaws) walk(search, outline, shelf, trades);
+    }
+  }
+  if (!search.best) return null;
+  const { outline, offers, balance } = search.best;
+  return { roleIds: filledWith(outline, offers), balance };
+}
