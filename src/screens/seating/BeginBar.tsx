@@ -38,12 +38,11 @@ export function BeginBar(): ReactElement | null {
     (problem && words(problem)) ||
     (timing && timing.players !== roleIds.length && t('pacing.otherTable', { count: timing.players })) ||
     (setsGameAside && t('seating.gameSetAside')) ||
-    (seating.mode === 'noCards' && unseen === 0 && t('seating.walkOver'));
+    (seating.mode === 'noCards' && t('seating.cardsToShow', { count: unseen }));
   const next =
     unseen > 0
       ? {
           label: t('seating.showCards'),
-          detail: t('seating.cardsToShow', { count: unseen }),
           onPress: () => useSeating.getState().walkTo(nextStop(seating)),
         }
       : { label: t('seating.begin'), onPress: () => (needsCheck ? setChecking(true) : begin(false)) };

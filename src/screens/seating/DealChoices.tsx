@@ -14,8 +14,7 @@ export function DealChoices({ onChoose }: { onChoose: (mode: DealMode) => void }
       {ALL_DEALS.map(({ mode, label, hint, tint }) => (
         <Tap
           key={mode}
-          aria-label={t(label)}
-          accessibilityHint={t(hint)}
+          aria-label={[t(label), t(hint)].join(', ')}
           onPress={() => onChoose(mode)}
           style={[cardStyle, shaded(tints[tint]), styles.choice]}
         >

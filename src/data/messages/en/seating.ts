@@ -73,13 +73,13 @@ export const seating = {
   'seating.spareChanges': 'Another card must be set aside.',
 
   'seating.showCards': 'Show cards',
-  'seating.cardsToShow': '{count, plural, one {# player} other {# players}} to go',
+  'seating.cardsToShow':
+    '{count, plural, =0 {Everyone has seen their card.} one {# player has yet to see their card.} other {# players have yet to see their cards.}}',
   'seating.walkSeat': 'Seat {seat, number} of {count, number}',
   'seating.walkSeatSeen': 'Seat {seat, number} of {count, number} · card seen',
   'seating.walkBack': 'Previous',
   'seating.walkNext': 'Next player',
   'seating.walkSkip': 'Skip for now',
-  'seating.walkOver': 'Everyone has seen their card.',
 
   'seating.seatName': 'Seat {seat, number}',
   'seating.nameForSeat': 'Name for seat {seat, number}',
