@@ -2,6 +2,7 @@ import { ROLES } from '../../src/data/catalog';
 import { Arrange } from './arrange';
 import { Board } from './board';
 import { button, expect, expectAccessible, openApp, shot, tap, test } from './fixtures';
+import { chooseReadyMade } from './readyMade';
 import { restart } from './tables';
 
 const NAMES = ['Ada', 'Ben', 'Cy', 'Di', 'Ed', 'Noah'];
@@ -29,7 +30,8 @@ test('No box: each player is shown their card and no other, and the game reaches
   await openApp(page);
   await tap(page, 'Build deck');
   await page.getByRole('switch', { name: /^Play without cards/ }).click();
-  for (const label of ['Starters', /^6 players/, 'Deal on phone']) await tap(page, label);
+  await chooseReadyMade(page, 6);
+  await tap(page, 'Deal on phone');
   await arrange.seatList(NAMES);
   await tap(page, 'Show cards');
 
