@@ -147,6 +147,12 @@ for (const scale of [1, 2]) {
       await board.next();
       await board.tile(LONG).click();
       await look('signal');
+      await tap(page, 'Show a card');
+      await look('show-cover', NO_AXE);
+      await board.button('Hold to show').press('Enter');
+      await look('shown-card');
+      await page.keyboard.press('Enter');
+      await tap(page, 'Done');
       await board.passUntil('Dawn 1');
       await look('dawn');
       await board.next();
@@ -172,6 +178,8 @@ for (const scale of [1, 2]) {
       }
       await board.accuse(LONG);
       await look('defense');
+      await tap(page, /^Defense clock/);
+      await visit('Town square', 'square', NO_AXE);
       await board.press('Count votes');
       await look('tally');
       await board.press('Cancel');

@@ -76,6 +76,9 @@ export function defense() {
   send(answerTo(game(), 'accuse', [0]));
 }
 
+const eliminate = (player: number) => send({ type: 'eliminate', player, quietly: true });
+export const someoneDies = () => eliminate(1);
+export const villageWins = () => [0, 2].forEach(eliminate);
 export const endGame = () => send({ type: 'endEarly' });
 
 export function gameOver() {

@@ -72,7 +72,10 @@ function Cover({ title, hint, actions, onShown, onClose, children }: Props): Rea
           <IconButton icon="close" label={t('common.close')} onPress={onClose} style={styles.close} />
         )}
       </View>
-      <HoldButton oneLine label={t('show.hold')} detail={t('show.letGo')} onHold={hold} style={styles.hold} />
+      <Text variant="caption" center allowFontScaling={false} style={styles.letGo}>
+        {held && t('show.letGo')}
+      </Text>
+      <HoldButton oneLine label={t('show.hold')} onHold={hold} style={styles.hold} />
     </View>
   );
 }
@@ -82,6 +85,7 @@ const styles = StyleSheet.create({
   room: { ...contentColumn, flex: 1 },
   centered: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center' },
   close: { alignSelf: 'flex-end' },
+  letGo: { height: space.xl },
   // Tall, as it is held without looking.
   hold: { ...contentColumn, height: 68 },
 });

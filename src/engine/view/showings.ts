@@ -85,7 +85,9 @@ function facesOf(game: GameSnapshot, { to, signal }: SignalView): ShownFace[] {
     case 'yesOrNo': {
       const answer = signal.yes ? 'yes' : 'no';
       const lead: Phrase = { key: `show.ask.${signal.topic}`, args: { names: signal.about.map(nameOf) } };
-      return [{ kind: 'answer', lead, icon: EMBLEMS[answer], title: phrase(`show.${answer}`) }];
+      // One drawing turned over, so that both give the same light.
+      const icon = signal.yes ? 'thumb-up' : 'thumb-down';
+      return [{ kind: 'answer', lead, icon, title: phrase(`show.${answer}`) }];
     }
     case 'role': {
       const role = roleOf(game.roles, signal.roleId);

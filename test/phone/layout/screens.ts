@@ -22,10 +22,13 @@ import {
   rollCall,
   scanning,
   scanningWithoutCamera,
+  someoneDies,
+  villageWins,
 } from '../states';
 
 const pasteNames = () =>
   fireEvent.changeText(screen.getByLabelText('Name for seat 1'), 'Student, Grade\nAnn, 4\nBo, 5');
+const holdOwnCard = () => fireEvent(screen.getByLabelText('Hold to show'), 'accessibilityTap');
 const showUnknownCard = () => camera.see({ data: '7731' });
 
 export const SCREENS = [
@@ -62,7 +65,10 @@ export const SCREENS = [
   { route: 'Board', prepare: day, steps: [/^Day clock/, 'Close', /^Cy, seat/, 'Change role'] },
   { route: 'Board', prepare: day, steps: ['Game menu', 'Seat a latecomer', 'Another card'] },
   { route: 'Board', prepare: defense, steps: ['Count votes'] },
-  { route: 'Board', prepare: day, steps: [endGame, 'Recap'] },
+  { route: 'Board', prepare: day, steps: [endGame, 'The story'] },
+  { route: 'Board', prepare: day, steps: [villageWins, 'Announce', 'Every role'] },
+  { route: 'Board', prepare: day, steps: [/^Cy, seat/, 'Show their card', holdOwnCard] },
+  { route: 'Board', prepare: defense, steps: [someoneDies, 'Game menu', 'Town square'] },
   { route: 'Timer', steps: ['Edit lengths', 'Close', 'Full-screen clock'] },
   { route: 'Settings', steps: ['Delete all data'] },
   { route: 'RoleGuide', steps: [/^Alpha Wolf/] },

@@ -1,5 +1,5 @@
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { List, Segmented, Text } from '../../../components/kit';
 import { recapOf, type Game } from '../../../engine';
 import { momentsOf, type Moment } from '../../../engine/moments';
@@ -50,6 +50,13 @@ export function Aftermath({ game, board: { tiles, ending }, told, children }: Pr
     if (page === 'story') return recapLines(recapOf(game));
     return tiles.map((tile) => ({ tile, won: ending.wins.some(({ players }) => players.includes(tile.id)) }));
   }, [game, tiles, ending, told, page, moments]);
+  if (!told) {
+    return (
+      <ScrollView indicatorStyle="white" tabIndex={0} contentContainerStyle={[styles.column, styles.header]}>
+        {children}
+      </ScrollView>
+    );
+  }
   return (
     <List
       data={items}
@@ -63,18 +70,16 @@ export function Aftermath({ game, board: { tiles, ending }, told, children }: Pr
       ListHeaderComponent={
         <View style={[styles.column, styles.header]}>
           {children}
-          {told && (
-            <Segmented
-              label={t('over.pages')}
-              hideLabel
-              options={pages.map((value) => ({ value, label: t(`over.page.${value}`) }))}
-              value={page}
-              onChange={choose}
-            />
-          )}
+          <Segmented
+            label={t('over.pages')}
+            hideLabel
+            options={pages.map((value) => ({ value, label: t(`over.page.${value}`) }))}
+            value={page}
+            onChange={choose}
+          />
         </View>
       }
-      ListEmptyComponent={told ? <Text center>{t('over.emptyStory')}</Text> : null}
+      ListEmptyComponent={<Text center>{t('over.emptyStory')}</Text>}
     />
   );
 }

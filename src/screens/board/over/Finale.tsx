@@ -24,6 +24,8 @@ interface Props {
 const FACE_DOWN = 3;
 /** What shows of the moon above the cards, and of the village below. */
 const SCENERY = 96;
+/** Any lower, and the sky would show again under the village. */
+const LEAST_HEIGHT = 280;
 
 /** A card for each winner. When they are too many to name, those with the same role make one stack. */
 function stacksOf({ tiles, ending }: Pick<BoardView, 'tiles' | 'ending'>, width: number): TileView[][] {
@@ -54,12 +56,9 @@ export function Finale({ board: { tiles, ending, alive }, mood, sky, width, low 
   }
 
   const shown = cards();
+  const height = low ? fan.height + SCENERY / 2 : Math.max(LEAST_HEIGHT, fan.height + SCENERY);
   return (
-    <Moonrise
-      sky={sky}
-      wolf={!shown}
-      style={{ marginTop: space.sm, height: fan.height + (low ? SCENERY / 2 : SCENERY) }}
-    >
+    <Moonrise sky={sky} wolf={!shown} style={{ marginTop: space.sm, height }}>
       {shown}
     </Moonrise>
   );
