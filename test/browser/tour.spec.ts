@@ -73,7 +73,7 @@ for (const scale of [1, 2]) {
       await openTab(page, 'Decks');
       await tap(page, 'Build deck');
       await look('builder', NO_AXE);
-      await visit('Starters', 'starters');
+      await visit('Ready-made', 'starters');
       await visit(/^Required roles/, 'required');
 
       await tap(page, 'Generate');

@@ -34,7 +34,7 @@ const showUnknownCard = () => camera.see({ data: '7731' });
 export const SCREENS = [
   { route: 'DeckList' },
   { route: 'DeckList', prepare: deck },
-  { route: 'DeckBuilder', steps: ['Starters', 'Close', /^Required roles/] },
+  { route: 'DeckBuilder', steps: ['Ready-made', 'Close', /^Required roles/] },
   { route: 'DeckResult', steps: [draft, 'Seer', 'Swap Seer', 'Close', 'Save'] },
   { route: 'DeckDetail', prepare: deck, params: { deckId: DECK.id }, steps: ['Start game'] },
   { route: 'Arrange', prepare: quickPlay, steps: ['Pull list', 'Close', 'Players'] },
