@@ -3,7 +3,7 @@ import { copiesIn, isPlain } from '../cards';
 import { LeanEstimate, suitableLeans } from '../fairness';
 import type { DeckRequest } from '../request';
 import { fits, type Outline, type Side } from './outlines';
-import { fingerprintOf, offerOf, type Offer } from './pool';
+import { fingerprintOf, fixedOffer, type Offer } from './pool';
 import { gaugesFor, type Gauge } from './qualities';
 
 const FLAW_BY_LEVELS_OVER = [0, 8, 40];
@@ -52,7 +52,7 @@ export class Candidate {
     this.level = DIFFICULTIES.indexOf(difficulty);
     for (const gauge of this.gauges) this.flaws += costOf(gauge);
     for (const role of new Set(fixed))
-      if (!isPlain(role)) this.count(offerOf(role, copiesIn(fixed, role.id)), 1);
+      if (!isPlain(role)) this.count(fixedOffer(role, copiesIn(fixed, role.id)), 1);
   }
 
   mayTake(added: Offer | undefined, removed?: Offer): boolean {

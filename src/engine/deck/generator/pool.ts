@@ -54,7 +54,7 @@ export function fingerprintOf(cards: readonly Role[]): number {
   return cards.reduce((sum, role) => sum + memoized(fingerprints, role, () => drawFingerprint(2 ** 31)), 0);
 }
 
-export function offerOf(role: Role, copies: number, supply: number = copies): Offer {
+function offerOf(role: Role, copies: number, supply: number = copies): Offer {
   const plain = roleOf(BUNDLED_ROLES, role.wolf ? WEREWOLF_ID : VILLAGER_ID);
   return {
     role,
@@ -69,6 +69,13 @@ export function offerOf(role: Role, copies: number, supply: number = copies): Of
     claims: canClaim(role),
     loads: loadsOf(role, copies),
   };
+}
+
+const singles = new WeakMap<Role, Offer>();
+
+/** For cards that an outline holds. Nearly every outline has the same one, so that is kept. */
+export function fixedOffer(role: Role, copies: number): Offer {
+  return copies === 1 ? memoized(singles, role, () => offerOf(role, 1)) : offerOf(role, copies);
 }
 
 function shelfOf(distinct: readonly Offer[]): Shelf {

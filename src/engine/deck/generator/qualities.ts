@@ -75,7 +75,7 @@ const PACE_AT_TWELVE: Record<GameLength, Span> = {
 const INFORMATION: Record<Information, (wolves: number) => Gauge> = {
   low: (wolves) => gauge([0, Math.max(7, 1.5 * wolves)], 3),
   normal: (wolves) => gauge([2.25 * wolves, 5 + 2.5 * wolves], 0.75),
-  high: (wolves) => gauge([7 + 2.5 * wolves, Infinity], 3),
+  high: (wolves) => gauge([7 + 2.5 * wolves, Infinity], 5),
 };
 const PACK_ORDER = roleOf(BUNDLED_ROLES, WEREWOLF_ID).nightOrder;
 
@@ -143,11 +143,11 @@ export function gaugesFor(
   const tableSize = (playerCount + 6) / 18;
   const spareDeaths = Math.max(0, playerCount - 2 * wolves - 3);
   const gauges: Record<Quality, Gauge> = {
-    specials: gauge(SPECIALS_PER_PLAYER[difficulty], 2, playerCount),
-    villagersLost: gauge([0, playerCount - wolves - Math.ceil(playerCount / 4)], 8),
+    specials: gauge(SPECIALS_PER_PLAYER[difficulty], Math.max(2, playerCount / 6), playerCount),
+    villagersLost: gauge([0, playerCount - wolves - Math.ceil(playerCount / 4)], 35),
     specialWolves: gauge([0, SPECIALS_PER_PLAYER[difficulty][1]], 2, wolves),
     wildCards: gauge([wildCards ? 1 + Math.floor(playerCount / 20) : 0, playerCount / 9], 35),
-    favorites: gauge([Math.min(2, Math.floor(playerCount / 6)), Infinity], 7),
+    favorites: gauge([Math.min(information === 'high' ? 0 : 2, Math.floor(playerCount / 6)), Infinity], 7),
     calls: gauge(CALLS_AT_TWELVE[difficulty], 2, tableSize),
     information: INFORMATION[information](wolves),
     pace: gauge(PACE_AT_TWELVE[length], 5, tableSize),

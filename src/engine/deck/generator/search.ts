@@ -85,6 +85,11 @@ function walkingCost(deck: Candidate, { request: { targetBalance }, seen }: Sear
   return 1e5 * deck.slotFaults() + Math.max(deck.flaws, GOOD_ENOUGH) + pull * strain;
 }
 
+/** A large deck always has some, which more trades would not mend. */
+function usualFlaws({ playerCount }: DeckRequest): number {
+  return Math.max(0, playerCount - 18);
+}
+
 /** A few cards drawn with no thought for the target. Building around them makes each deck different. */
 function drawOpening(deck: Candidate, { offers }: Shelf, random: Random): Offer[] {
   for (let draw = 0; draw < OPENING_DRAWS && deck.offers.length < OPENING_OFFERS; draw++) {
@@ -149,7 +154,7 @@ function walk(search: Search, outline: Outline, shelf: Shelf, effort: number): v
   for (let trade = 0, pull = FIRST_PULL; trade < trades; trade++, pull *= growth) {
     // Halfway, it lets the opening go, and settles for any deck that meets the priorities.
     const isLate = trade > trades / 2;
-    if (leastCost <= (isLate ? PRICES.pointOffTarget / 2 : GOOD_ENOUGH)) return;
+    if (leastCost <= (isLate ? PRICES.pointOffTarget / 2 : GOOD_ENOUGH + usualFlaws(request))) return;
     if (isLate && kept.length > 0) kept = [];
     tryTrade(walkingCost(deck, search, pull), pull, false);
   }
@@ -186,14 +191,11 @@ export function bestDeck(
   const search: Search = { request, random, seen: fingerprints, best: null };
   const level = DIFFICULTIES.indexOf(request.difficulty);
 
-  // A large deck always has some, which another try would not mend.
-  const usualFlaws = 3 * Math.max(0, request.playerCount - 18);
-
   for (const { ifGaining, trades, levelsOver } of ROUNDS) {
     const shelf = pool.shelves[level + levelsOver] ?? pool.shelves.at(-1)!;
     for (const outline of outlines) {
       const toGain = (search.best?.cost ?? Infinity) - costOf(outline);
-      if (toGain > ifGaining + usualFlaws) walk(search, outline, shelf, trades);
+      if (toGain > ifGaining + 3 * usualFlaws(request)) walk(search, outline, shelf, trades);
     }
   }
   if (!search.best) return null;
