@@ -2,6 +2,7 @@ import { play, type Command, type Game } from '../../src/engine';
 import { openContext } from '../../src/engine/game/context';
 import { openPrompt } from '../../src/engine/game/flow';
 import { phraseOf } from '../../src/engine/game/naming';
+import { inStory } from '../../src/engine/game/narration/story';
 import type { Prompt } from '../../src/engine/game/prompts/prompt';
 import type { Phrase } from '../../src/engine/messages/phrase';
 import { inEnglish } from '../../src/engine/messages/render';
@@ -15,8 +16,8 @@ function cardOf(game: Game, prompt: Prompt | null): Card | null {
   const open = prompt.decoy ? [] : prompt.offers.filter(({ barred }) => !barred);
   return {
     step: prompt.step,
-    spoken: say
-      .concat(sayAfter)
+    // The referee hears both styles.
+    spoken: [...new Set(say.concat(inStory(game, game.events, say), sayAfter))]
       .map((line) => inEnglish(phraseOf(game, line)))
       .join(' '),
     options: open.map(({ id, pick }) => ({ id, picks: pick?.count ?? 0 })),

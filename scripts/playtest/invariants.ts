@@ -37,7 +37,12 @@ export function checkStored(game: Game): void {
     'the stored game reopened in another state',
   );
   const told = JSON.stringify(
-    inWords([viewFor(reopened, 'moderator').ending, logFor(reopened, 'moderator'), recapOf(reopened)]),
+    inWords([
+      viewFor(reopened, 'moderator').ending,
+      logFor(reopened, 'moderator'),
+      recapOf(reopened),
+      recapOf(reopened, 'story'),
+    ]),
   );
   insist(!/undefined|NaN/.test(told), 'the story has a gap in its words');
 }

@@ -6,6 +6,7 @@ import { copiesIn, unmetNeeds } from './deck/cards';
 import { phraseOf } from './game/naming';
 import { callTitle, eyesLine, wakeOrder, type RoleCall } from './game/night';
 import type { Call, Power } from './game/powers';
+import { signsOf } from './game/prompts/teaching';
 import { DEFAULT_HOUSE_RULES, type HouseRules } from './game/record';
 import type { Message } from './messages/message';
 import { paragraph, phrase, type Phrase } from './messages/phrase';
@@ -62,8 +63,8 @@ export function roleScript(role: Role): RoleScript {
   const powers = powersOf([role]);
   const atNight = callsOf([role]).map((called) => ({
     say: paragraph(
-      [eyesLine(called, 'open'), called.call.say].flatMap((line) =>
-        line ? aboutRole(called.role, line) : [],
+      [eyesLine(called, 'open'), called.call.say, ...signsOf(called.call, called.call.choices)].flatMap(
+        (line) => (line ? aboutRole(called.role, line) : []),
       ),
     ),
     signal: { key: called.call.hint },

@@ -1,5 +1,6 @@
 import { useBoard } from './board';
 import { moveClocksWithGame, moveGameWithClocks } from './gameClock';
+import { soundTurnOfGame } from './gameSounds';
 import { useLiveGame } from './liveGame';
 import { useSettings } from './settings';
 import { fitClocksToSettings, useTimer } from './timer';
@@ -13,7 +14,9 @@ export function wireStores(): void {
   subscriptions = [
     useLiveGame.subscribe(({ game, inPlay }, before) => {
       if (game !== before.game) followGameOnBoard(game, before.game);
-      if (inPlay !== before.inPlay) moveClocksWithGame(inPlay, before.inPlay);
+      if (inPlay === before.inPlay) return;
+      soundTurnOfGame(inPlay, before.inPlay);
+      moveClocksWithGame(inPlay, before.inPlay);
     }),
     useTimer.subscribe(moveGameWithClocks),
     useSettings.subscribe(fitClocksToSettings),

@@ -33,7 +33,7 @@ function wordsOn({ prompt, tiles, ending }) {
     `title: ${prompt.kind}: ${drawn(prompt.icon)}${prompt.title}`,
     `button: ${prompt.kind}: ${prompt.confirmLabel}`,
     ...[...prompt.say, prompt.sayAfter]
-      .filter((text) => text && !text.startsWith('In play'))
+      .filter((text) => text && !text.includes(', we have '))
       .map((text) => `aloud: ${text}`),
     ...prompt.notes.map((secret) => `private: ${line(secret)}`),
     ...prompt.gestures.map(({ icon, gesture, meaning }) => `signal: ${drawn(icon)}${gesture}: ${meaning}`),

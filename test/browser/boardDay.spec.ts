@@ -56,7 +56,7 @@ test('Double tap: End day, Next, Confirm or Eliminate moves on once', async ({ p
 
   await board.pick('Di');
   await board.pick('Ada');
-  await expect(board.step).toContainText('Di did not live');
+  await expect(board.step).toContainText('Di was a Villager');
 
   await doubleTap(board.button('Confirm'));
   await expect(board.bigButton).toHaveAccessibleName('Start discussion');

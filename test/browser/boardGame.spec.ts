@@ -58,7 +58,7 @@ test('a game of 12 is played by taps alone, through a reload at night, and then 
   await call('Witch', 'Bob');
   await restart(page);
   await call('Seer', 'Bob');
-  await expect(board.step).toContainText('Fay and Hana did not live through the night.');
+  await expect(board.step).toContainText(/Fay was the Hunter\..+Hana was a Villager\./s);
   await board.press('Confirm');
   await call('Hunter', 'Bob');
 
@@ -118,7 +118,7 @@ test('with secrets hidden, no role, team color, night mark or unannounced death 
   await board.press('Confirm');
   await expect(board.tile('Ed')).toHaveAccessibleName('Ed, seat 5, dead');
   await board.eliminate('Gus');
-  const announced = 'Gus is out of the game. Gus was the Wolf Cub.';
+  const announced = 'Gus was the Wolf Cub.';
   await expect(board.step).toContainText(announced);
   await expect(board.step).not.toContainText('two victims');
   await board.menu('Game log');

@@ -38,7 +38,7 @@ test('Acceptance 9: a protected target lives, even after a force-quit before daw
   await expect(board.tile('Di')).toHaveAccessibleName(/Targeted, Protected/);
   await expectAccessible(page);
   await board.passUntil('Dawn 1');
-  await expect(board.step).toContainText('Nobody died in the night.');
+  await expect(board.step).toContainText('Nobody died.');
   await expect(board.secrets).toContainText('Di lives.');
   await board.press('Confirm');
   await expect(page.getByText('7 alive · 4 votes')).toBeVisible();
@@ -85,7 +85,7 @@ test('Tap count: a night call with one target takes 2 taps, and the table hears 
 
 test('an undone guard protects nobody, and only the guard that stood bars the next', async ({ page }) => {
   const board = new Board(page);
-  await startGameWith(page, { ...SEVEN, rules: { reveal: 'none' } });
+  await startGameWith(page, { ...SEVEN, rules: { reveal: 'none' }, settings: { scriptStyle: 'plain' } });
   await board.skipOpening();
   await board.pick('Ben');
   await board.press('Undo');

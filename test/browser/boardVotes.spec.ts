@@ -7,6 +7,7 @@ const NAMES = ['Ada', 'Ben', 'Cy', 'Di', 'Ed', 'Fay', 'Gus', 'Hal'];
 const tableWith = (...roles: string[]) => ({
   roles: NAMES.map((_, seat) => roles[seat] ?? 'villager'),
   names: NAMES,
+  settings: { scriptStyle: 'plain' as const },
 });
 
 test('Votes by name: hands, an accuser and a Mayor’s hidden weight, through a restart, to the village’s win', async ({

@@ -21,6 +21,15 @@ const EARS = `
 
 const noisesSince = (page: Page) => page.evaluate<string>('noises.splice(0).join()');
 
+const cardOn = (page: Page) =>
+  page.evaluate<string>("document.querySelector('[aria-label=Step]')?.textContent ?? ''");
+
+/** The only sounds of a night come with the words that begin and end it. */
+const TURNS = [
+  { words: /Nightfall/, sound: /,sound [^,]*howl[^,]*/ },
+  { words: /Everyone, open your eyes/, sound: /,sound [^,]*morning[^,]*/ },
+];
+
 /** Uses every power at once, so that it is spent by the next night, and sometimes tries a barred seat. */
 function eagerTap(snapshot: ScreenSnapshot, dice: Random) {
   const endDay = snapshot.controls.find(({ label }) => label === 'End day');
@@ -34,12 +43,17 @@ async function overhear(driver: FastDriver, dice: Random, atNightfall: () => Pro
   const heard: Record<string, string[]> = {};
   await new Board(driver.page).step.waitFor();
   let snapshot = await driver.look();
+  let card = '';
   while (snapshot.heading !== LAST_DAWN && !isOver(snapshot)) {
     if (snapshot.step === 'Nightfall') snapshot = await atNightfall().then(() => driver.look());
     const { heading, step } = snapshot;
+    const lastCard = card;
     snapshot = await driver.tap(eagerTap(snapshot, dice));
+    card = await cardOn(driver.page);
     const noises = await noisesSince(driver.page);
-    if (heading.startsWith('Night')) (heard[step] ??= []).push(noises);
+    const turn = TURNS.find(({ words }) => words.test(card) && !words.test(lastCard));
+    if (turn) expect(noises).toMatch(turn.sound);
+    if (heading.startsWith('Night')) (heard[step] ??= []).push(noises.replace(turn?.sound ?? '', ''));
   }
   return heard;
 }

@@ -195,7 +195,7 @@ test('A custom role is made, dealt, played and deleted, and its game plays on', 
   const wolf = await seatOf(/, Werewolf/);
   await strike(wolf);
   await board.passUntil('Dawn 2');
-  await expect(page.getByText(`${wolf} did not live through the night.`)).toBeVisible();
+  await expect(board.step).toContainText(`${wolf} was a Werewolf.`);
 });
 
 test('An edit never takes away a saved deck’s only wolf', async ({ page }) => {

@@ -96,11 +96,16 @@ export function thwartsOf(thwarted: RoleContext): Thwart[] {
   return listeners(thwarted.game, 'thwart').flatMap(({ hook, actor }) => hook(actor, thwarted) ?? []);
 }
 
-export function reminders(game: GameContext, occasion: Occasion): Line[] {
+export function reminders(game: GameContext, occasion: Occasion, holders?: readonly PlayerId[]): Line[] {
   return listeners(game, 'reminder').flatMap(({ hook, actor }) => {
-    const reminder = hook(actor, occasion);
+    const reminder = holders?.includes(actor.self) !== false && hook(actor, occasion);
     return reminder ? { text: [reminder], roleId: actor.role.id } : [];
   });
+}
+
+/** What the moderator should know before a verdict on these players. */
+export function warningsAbout(game: GameContext, players: readonly PlayerId[]): Line[] {
+  return reminders(game, 'verdict', players);
 }
 
 /** Each once, and by the seat that it is about: the order in which they were made would tell who made them. */

@@ -40,6 +40,10 @@ export function callNamed(rulebook: Rulebook, role: Role, name: string | null): 
   return rulebook.powersOf(role).find(({ call }) => call && (call.name ?? null) === name)?.call;
 }
 
+export function onlyKills({ choices }: Call): boolean {
+  return choices?.every((choice) => choice.lethal) === true;
+}
+
 /** "Seer", "Werewolves", "Lovers" */
 export function callTitle({ role, call }: RoleCall): Message {
   if (call.title) return publicly(call.title);

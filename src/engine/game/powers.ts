@@ -30,6 +30,10 @@ export interface Choice {
   id: string;
   label: PlainKey | KeyWith<'actor'>;
   icon?: string;
+  /** How the player shows that this is their choice. */
+  sign?: PlainKey;
+  /** It is offered only where the deck has such a card. */
+  needs?(card: Role): boolean;
   targets?: Targets;
   /** Choices with the same use share it. */
   once?: Use;
@@ -55,6 +59,8 @@ export interface Call {
   lead?: PlainKey;
   /** Fixed words, so that they can't give anything away. */
   say: Speech | null;
+  /** Read the first time that `say` is: how to answer, and what the moderator's signs mean. */
+  signs?: readonly PlainKey[];
   /** Read instead on a first night without killing, when every choice is lethal. */
   sayInTruce?: PlainKey;
   /** What the moderator should do or signal. */
@@ -119,10 +125,18 @@ export type VoteRule =
   /** A vote from nobody's hand, on an accusation. */
   | { kind: 'addsFor' | 'addsAgainst' };
 
-export type Amount = 'packVictims' | 'sideVictims' | 'seerChecks' | 'eliminations' | 'clockLimitMs';
+export type Amount =
+  | 'packVictims'
+  | 'sideVictims'
+  | 'seerChecks'
+  | 'eliminations'
+  | 'votesOwed'
+  | 'clockLimitMs'
+  | 'huntSeconds';
 export type Moment = 'nightEnd' | 'dusk';
 export type PlayerMoment = 'death' | 'accusation' | 'spared' | 'hunted';
-export type Occasion = 'hunt' | 'day' | 'vote';
+/** `verdict` comes only when the vote is on the holder. */
+export type Occasion = 'hunt' | 'dawn' | 'day' | 'vote' | 'verdict';
 
 export type Hooks<T> = { [K in Moment]?: (actor: T) => void } & {
   [K in PlayerMoment]?: (actor: T, player: PlayerId) => void;
@@ -161,6 +175,8 @@ export type Power = Hooks<RoleContext> & {
   heirTo?: string;
   /** Takes over from a dead player, once the dying is done. */
   succeed?(actor: RoleContext, dead: PlayerId): void;
+  /** A sign that another role's call needs once this card is in the deck. */
+  teaches?: { roleId: string; sign: PlainKey };
   houseRule?: keyof HouseRules;
   /** Needs a card set aside at the deal. */
   usesSpareCard?: boolean;

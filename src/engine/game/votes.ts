@@ -19,6 +19,11 @@ export function eliminationsLeft(game: GameContext): number {
   return Math.max(0, amountOf(game, 'eliminations', 1) + paceBonus(game) - game.state.today.eliminations);
 }
 
+/** Whether a role has bound the village to go on voting today. */
+export function isVoteOwed(game: GameContext): boolean {
+  return amountOf(game, 'votesOwed', 0) > 0;
+}
+
 export function accuse(game: GameContext, player: PlayerId): void {
   game.record({ kind: 'accused', player });
   runPlayerMoment(game, 'accusation', player);

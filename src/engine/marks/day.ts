@@ -9,7 +9,7 @@ import { leaderOf } from '../game/weighing';
 import { aloud, privately, publicly, type Speech } from '../messages/message';
 import { makerAndBearer } from './badges';
 
-const SHORT_DAY_MS = 60_000;
+const SHORT_DAY = { seconds: 60 };
 
 /** A mark that the whole table is told of. */
 function announced(kind: 'silenced' | 'banished' | 'mindless', icon: string): MarkRule {
@@ -90,11 +90,16 @@ export const outraged: MarkRule = {
       eliminations,
       isDue(maker) ? votesToAvenge(maker) || maker.game.state.today.eliminations + 1 : 0,
     ),
+  votesOwed: (maker, owed) => owed + Number(isAvenging(maker)),
   notice: (maker) => (isAvenging(maker) ? aloud('mark.outraged.notice') : null),
 };
 
+function isShortDay(maker: MarkContext): boolean {
+  return maker.mark.made < now(maker.game) || holderOf(maker).death?.stage === 'morning';
+}
+
 export const shortened: MarkRule = {
   kind: 'shortened',
-  clockLimitMs: (maker, limit) =>
-    maker.mark.made < now(maker.game) || holderOf(maker).death?.stage === 'morning' ? SHORT_DAY_MS : limit,
+  clockLimitMs: (maker, limit) => (isShortDay(maker) ? SHORT_DAY.seconds * 1000 : limit),
+  notice: (maker) => (isShortDay(maker) ? aloud('mark.shortened.notice', SHORT_DAY) : null),
 };

@@ -3,7 +3,7 @@ import type { Team } from '../../data/types';
 import { attack } from '../game/attacks';
 import type { MarkContext } from '../game/context';
 import { dropMark, isDue, marksOf } from '../game/marking';
-import { isAlive } from '../game/players';
+import { isAlive, living } from '../game/players';
 import type { MarkRule } from '../game/powers';
 import { privately, type KeyWith, type LogKey } from '../messages/message';
 
@@ -41,8 +41,11 @@ export const bitten: MarkRule = {
     explain: ({ mark }) => privately('mark.bitten.why', { player: mark.bearer }),
   },
   reminder({ game, mark }, occasion) {
-    const first = marksOf(game, mark).find(({ bearer }) => isAlive(game, bearer));
-    return occasion === 'day' && mark === first ? privately('day.biteWaits') : null;
+    const waiting = marksOf(game, mark).filter(({ bearer }) => isAlive(game, bearer));
+    if (mark !== waiting[0]) return null;
+    if (occasion !== 'dawn') return occasion === 'day' ? privately('day.biteWaits') : null;
+    const players = living(game, ({ id }) => waiting.some(({ bearer }) => bearer === id));
+    return privately('mark.bitten.reminder', { players });
   },
   accusation(maker, accused) {
     const { game, mark, role } = maker;

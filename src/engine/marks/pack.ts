@@ -2,7 +2,8 @@
 import { isDue } from '../game/marking';
 import { holderOf } from '../game/players';
 import type { MarkRule } from '../game/powers';
-import { privately } from '../messages/message';
+import { now } from '../game/time';
+import { aloud, privately } from '../messages/message';
 
 export const enraged: MarkRule = {
   kind: 'enraged',
@@ -35,9 +36,17 @@ export const impatient: MarkRule = {
   eliminations: (_, eliminations) => Math.max(eliminations, 2),
 };
 
+const HURRY = { seconds: 5 };
+
 export const hurried: MarkRule = {
   kind: 'hurried',
-  reminder: (_, occasion) => (occasion === 'hunt' ? privately('mark.hurried.reminder') : null),
+  reminder: (_, occasion) => (occasion === 'hunt' ? privately('mark.hurried.reminder', HURRY) : null),
+  huntSeconds: () => HURRY.seconds,
+  // Where cards stay hidden, the pack learns of it from the moderator's fingers alone.
+  notice: ({ game, mark }) =>
+    game.setup.rules.reveal === 'role' && mark.made === now(game)
+      ? aloud('mark.hurried.notice', HURRY)
+      : null,
 };
 
 export const hexed: MarkRule = {

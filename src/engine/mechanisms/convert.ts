@@ -104,6 +104,16 @@ export function inheritsFromChosen(when?: (actor: RoleContext) => boolean): Powe
   };
 }
 
-export function namesTeam(teams: readonly Team[], act: (actor: RoleContext, team: Team) => void): Choice[] {
-  return teams.map((team) => ({ id: team, label: `team.${team}`, act: (actor) => act(actor, team) }));
+/** Only the sides that the deck has are offered. */
+export function namesTeam(
+  teams: readonly Exclude<Team, 'neutral'>[],
+  act: (actor: RoleContext, team: Team) => void,
+): Choice[] {
+  return teams.map((team) => ({
+    id: team,
+    label: `team.${team}`,
+    sign: `signs.side.${team}`,
+    needs: (card) => card.team === team,
+    act: (actor) => act(actor, team),
+  }));
 }

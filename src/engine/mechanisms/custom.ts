@@ -12,11 +12,17 @@ import { hunts } from './pack';
 import { guards } from './protect';
 import { winsBySurviving } from './win';
 
-const NIGHT_POWERS: Partial<Record<CustomRules['power'], { choice: Choice; hint: PlainKey }>> = {
-  kill: { choice: kills('log.attacked'), hint: 'hint.pickOrPass' },
-  protect: { choice: notTwiceRunning(guards), hint: 'hint.pickOrPass' },
-  inspect: { choice: checksForWolf, hint: 'hint.wolf' },
-  mark: { choice: nobodyTwice(marks(marked, 'log.marked', { self: true })), hint: 'hint.pickOrPass' },
+const NIGHT_POWERS: Partial<
+  Record<CustomRules['power'], { choice: Choice; signs: PlainKey[]; hint: PlainKey }>
+> = {
+  kill: { choice: kills('log.attacked'), signs: ['signs.pass'], hint: 'hint.pickOrPass' },
+  protect: { choice: notTwiceRunning(guards), signs: ['signs.notTwiceRunning'], hint: 'hint.pickOrPass' },
+  inspect: { choice: checksForWolf, signs: ['signs.wolf'], hint: 'hint.wolf' },
+  mark: {
+    choice: nobodyTwice(marks(marked, 'log.marked', { self: true })),
+    signs: ['signs.nobodyTwice'],
+    hint: 'hint.pickOrPass',
+  },
 };
 
 /** A moderator's own role, built from the same mechanisms as the bundled ones. */

@@ -1,7 +1,8 @@
 import { named, type RoleContext } from '../game/context';
 import { knowsOwnCard } from '../game/marking';
-import { voters } from '../game/players';
+import { isAway, voters } from '../game/players';
 import type { Choice, MarkRule, Occasion, Power } from '../game/powers';
+import { offerOf } from '../game/prompts/offers';
 import { comingDay, now } from '../game/time';
 import { leaderOf } from '../game/weighing';
 import { silenced, swayed } from '../marks/day';
@@ -22,6 +23,7 @@ export const silences: Choice = {
 export function exposes(rule: MarkRule): Power {
   return everyNight({
     say: 'exposer.call',
+    signs: ['signs.once'],
     hint: 'hint.pickOrPass',
     choice: marks(rule, 'log.exposer.chose', { self: true, once: 'exposer.exposure', until: now }),
   });
@@ -41,6 +43,13 @@ export const killsWithALook: Choice = {
   ...kills('log.caughtEye', { bar: onlyNeighbors }),
   label: 'choice.deadlyLook',
 };
+
+/** A deadly look is only seen by a moderator who is watching for it. */
+export function watchedFor(dayChoice: Choice): Power {
+  const isOpen = (actor: RoleContext): boolean =>
+    knowsOwnCard(actor) && !isAway(actor.game, actor.self) && !offerOf(actor, dayChoice).barred;
+  return { dayChoice, ...reminds('day', 'deadlyLook.reminder', isOpen) };
+}
 
 function owesVote(actor: RoleContext): boolean {
   const { game, self } = actor;

@@ -5,7 +5,8 @@ import { named, type GameSnapshot, type RoleContext } from '../game/context';
 import type { Death } from '../game/facts';
 import { addMark } from '../game/marking';
 import { holderOf, neighbors, playerOf } from '../game/players';
-import type { Bar, Choice, MarkRule, Moment, Power, Question } from '../game/powers';
+import type { Bar, Call, Choice, MarkRule, Moment, Power, Question } from '../game/powers';
+import { offerOf } from '../game/prompts/offers';
 import { nextNight } from '../game/time';
 import { sickened } from '../marks/pack';
 import {
@@ -15,6 +16,7 @@ import {
   type LogKey,
   type Message,
   type PlainKey,
+  type Speech,
 } from '../messages/message';
 import { strike } from './attack';
 import { everyNight } from './calls';
@@ -46,21 +48,26 @@ export function leavesBehind(
   });
 }
 
+interface LastWords extends Partial<Pick<Question, 'hint' | 'guide'>> {
+  /** What the holder has to be told in order to choose. */
+  detail?(actor: RoleContext): Speech;
+}
+
 /** A choice made in the open, on dying. */
 export function lastAct(
   address: KeyWith<'actor'>,
   choices: Choice[],
-  advice: Pick<Question, 'hint' | 'guide'> = { hint: 'lastAct.hint', guide: 'lastAct.guide' },
+  { hint = 'lastAct.hint', guide = 'lastAct.guide', detail }: LastWords = {},
 ): Power {
+  function say(actor: RoleContext): Speech {
+    if (choices.every((choice) => offerOf(actor, choice).barred))
+      return aloud('lastAct.nobody', { actor: actor.self });
+    const words = aloud(address, { actor: actor.self });
+    return detail ? aloud('grammar.paragraph', { parts: [words, detail(actor)] }) : words;
+  }
   return {
     ...onOwnDeath((actor) => ask(actor, actor.self)),
-    question: {
-      say: ({ self }) => aloud(address, { actor: self }),
-      address,
-      ...advice,
-      choices,
-      passLabel: 'button.noChoice',
-    },
+    question: { say, address, hint, guide, choices, passLabel: 'button.noChoice' },
   };
 }
 
@@ -91,14 +98,19 @@ export const onlyCulprits: Bar = (actor, player) => {
 };
 
 /** A nightly call that is answered only from the grave, once a team is to blame. */
-export function haunts(say: PlainKey, choice: Choice): Power {
+export function haunts(say: PlainKey, choice: Choice, shown: Pick<Call, 'signs' | 'show'> = {}): Power {
   const idle = (actor: RoleContext): Message | null => {
     const { life, team } = holderOf(actor);
     if (life === 'alive') return privately('idle.stillAlive');
     return team === 'neutral' ? privately('idle.atRest') : null;
   };
   const wakes = (actor: RoleContext): boolean => holderOf(actor).life !== 'left';
-  return { ...everyNight({ say, hint: 'hint.pick', idle, choice }), wakes, posthumous: true, innate: true };
+  return {
+    ...everyNight({ say, hint: 'hint.pick', idle, choice, ...shown }),
+    wakes,
+    posthumous: true,
+    innate: true,
+  };
 }
 
 /** A death that nothing stops and nobody is blamed for. */

@@ -61,6 +61,7 @@ export const comparesTeams = checks(
 
 export const sensesWolfBesideSeer: Power = everyNight({
   say: 'empath.call',
+  signs: ['signs.yesOrNo'],
   hint: 'empath.hint',
   show(actor) {
     const { game } = actor;

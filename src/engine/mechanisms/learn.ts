@@ -49,8 +49,8 @@ export function showVictims(actor: RoleContext): void {
   pointOut(actor, 'attacked', underAttack(actor.game));
 }
 
-export function meets(hint: PlainKey): Power {
-  return firstNight({ together: true, say: 'call.meet', hint });
+export function meets(hint: PlainKey, ...signs: PlainKey[]): Power {
+  return firstNight({ together: true, say: 'call.meet', signs, hint });
 }
 
 export const seesEveryRole: Power = firstNight({

@@ -10,7 +10,7 @@ import type { Bar, Call, Power } from '../game/powers';
 import type { PlayerId } from '../game/record';
 import { now } from '../game/time';
 import { undecided } from '../marks/pack';
-import { aloud, privately, type Message } from '../messages/message';
+import { aloud, privately, type Message, type PlainKey } from '../messages/message';
 import { each } from './attack';
 
 function freePicks(game: GameContext): number {
@@ -30,6 +30,7 @@ const PACK_CALL: Call = {
   sharedAs: WEREWOLF_ID,
   together: true,
   say: aloud('werewolf.call'),
+  signs: ['signs.agree'],
   sayInTruce: 'call.knowPack',
   hint: 'hint.agree',
   choices: [
@@ -52,6 +53,11 @@ const PACK_CALL: Call = {
 };
 
 export const hunts: Power = { call: PACK_CALL, innate: true };
+
+/** A sign that the pack needs only with this role in the deck. */
+export function teachesPack(sign: PlainKey): Power {
+  return { innate: true, teaches: { roleId: WEREWOLF_ID, sign } };
+}
 
 export function huntsWhen(wakes: (actor: RoleContext) => boolean): Power {
   return { ...hunts, wakes };

@@ -15,6 +15,7 @@ export const alphaWolf = role(
   innate(
     everyNight({
       say: 'alphaWolf.call',
+      signs: ['signs.once'],
       hint: 'alphaWolf.hint',
       idle: (actor) => (wolfDied(actor, 1) ? withoutPackVictim(actor) : privately('alphaWolf.idle')),
       choice: {

@@ -9,6 +9,7 @@ export const auraSeer = role(
   'aura-seer',
   everyNight({
     say: 'auraSeer.call',
+    signs: ['signs.yesOrNo'],
     hint: 'auraSeer.hint',
     choice: checks(
       each((actor, player) => {

@@ -8,6 +8,7 @@ export const auracabra = role(
   'auracabra',
   everyNight({
     say: 'auracabra.call',
+    signs: ['signs.more'],
     hint: 'auracabra.hint',
     choice: kills('log.fedOn', {
       count: wolvesLess(1),

@@ -6,6 +6,7 @@ export const beholder = role(
   'beholder',
   firstNight({
     say: 'beholder.call',
+    signs: ['signs.nobody'],
     hint: 'beholder.hint',
     show: shows('seer', isSeer),
   }),

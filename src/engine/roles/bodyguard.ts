@@ -5,6 +5,7 @@ import { guards } from '../mechanisms/protect';
 export const bodyguard = role('bodyguard', {
   ...everyNight({
     say: 'bodyguard.call',
+    signs: ['signs.notTwiceRunning'],
     hint: 'bodyguard.hint',
     choice: notTwiceRunning(guards),
   }),

@@ -2,9 +2,11 @@ import { roleOf } from '../../data/catalog';
 import type { Role } from '../../data/types';
 import { marksOf } from '../game/marking';
 import { living } from '../game/players';
+import { isTruce } from '../game/prompts/offers';
 import { undecided } from '../marks/pack';
 import { kills } from '../mechanisms/attack';
 import { deadOrAlive, everyNight, innate, role } from '../mechanisms/calls';
+import { reminds } from '../mechanisms/day';
 import { banksWin } from '../mechanisms/win';
 
 function actsAtNight({ nightOrder, firstNightOnly }: Role): boolean {
@@ -23,6 +25,7 @@ export const bogeyman = role(
       }),
     }),
   ),
+  innate(reminds('hunt', 'bogeyman.reminder', ({ game }) => !isTruce(game))),
   deadOrAlive(
     banksWin(
       'log.bogeyman.won',

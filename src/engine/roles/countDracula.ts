@@ -13,6 +13,7 @@ export const countDracula = role(
   innate(
     everyNight({
       say: 'countDracula.call',
+      signs: ['signs.nobodyTwice'],
       hint: 'hint.pick',
       choice: marks(bride, 'log.countDracula.courted', { bar: notYet(bride) }),
     }),

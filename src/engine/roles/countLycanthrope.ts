@@ -7,6 +7,7 @@ export const countLycanthrope = role(
   'count-lycanthrope',
   firstNight({
     say: 'countLycanthrope.call',
+    signs: ['signs.halves'],
     hint: 'countLycanthrope.hint',
     show(actor) {
       tellWolvesByHalf(actor);

@@ -9,6 +9,7 @@ export const cultLeader = role(
   innate(
     everyNight({
       say: 'cultLeader.call',
+      signs: ['signs.more'],
       hint: 'cultLeader.hint',
       choice: marks(recruited, 'log.cultLeader.recruited', { count: wolvesLess(1), bar: notYet(recruited) }),
     }),

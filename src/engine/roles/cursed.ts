@@ -11,6 +11,7 @@ export const cursed = role(
   innate(
     everyNight({
       say: 'cursed.call',
+      signs: ['cursed.signs'],
       hint: 'cursed.hint',
       show: (actor) => tellYesOrNo(actor, 'turned', holderOf(actor).wolf, [actor.self]),
     }),

@@ -1,4 +1,4 @@
 import { role } from '../mechanisms/calls';
-import { killsWithALook } from '../mechanisms/day';
+import { killsWithALook, watchedFor } from '../mechanisms/day';
 
-export const cutthroat = role('cutthroat', { dayChoice: { ...killsWithALook, once: 'cutthroat.kill' } });
+export const cutthroat = role('cutthroat', watchedFor({ ...killsWithALook, once: 'cutthroat.kill' }));

@@ -8,6 +8,7 @@ export const denMother = role(
   'den-mother',
   everyNight({
     say: 'denMother.call',
+    signs: ['denMother.signs'],
     hint: 'denMother.hint',
     show(actor) {
       const found = marksOf(actor.game, checked).some(({ value }) => value === true);

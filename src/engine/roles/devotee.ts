@@ -9,6 +9,7 @@ export const devotee = role(
   'devotee',
   everyNight({
     say: 'devotee.call',
+    signs: ['signs.nobody'],
     hint: 'devotee.hint',
     show(actor) {
       const { game } = actor;

@@ -5,7 +5,7 @@ import { memory } from '../marks/claims';
 import { innate, role } from '../mechanisms/calls';
 import { reminds } from '../mechanisms/day';
 import { remember } from '../mechanisms/memory';
-import { huntsWhen } from '../mechanisms/pack';
+import { huntsWhen, teachesPack } from '../mechanisms/pack';
 import { immune } from '../mechanisms/protect';
 
 /** Nothing that happens at this dawn counts yet: the night's attacks land together. */
@@ -22,6 +22,7 @@ function isAwake(actor: RoleContext): boolean {
 export const dreamwolf = role(
   'dreamwolf',
   huntsWhen(isAwake),
+  teachesPack('dreamwolf.signs'),
   innate(
     immune(
       'log.dreamwolf.woke',

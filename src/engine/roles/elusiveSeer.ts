@@ -6,6 +6,7 @@ export const elusiveSeer = role(
   'elusive-seer',
   firstNight({
     say: 'elusiveSeer.call',
+    signs: ['signs.nobody'],
     hint: 'elusiveSeer.hint',
     show: shows('villagers', isVillager),
   }),

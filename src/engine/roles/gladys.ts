@@ -14,6 +14,7 @@ export const gladys = role(
   },
   everyNight({
     say: 'gladys.call',
+    signs: ['signs.yesOrNo'],
     hint: 'gladys.hint',
     idle: (actor) => (recall(actor).length > 0 ? null : privately('gladys.idle')),
     show: tellIfNeighborWoke,

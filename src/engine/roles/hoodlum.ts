@@ -10,6 +10,7 @@ export const hoodlum = role(
   'hoodlum',
   firstNight({
     say: 'hoodlum.call',
+    signs: ['signs.more'],
     hint: 'hoodlum.hint',
     choice: marks(hated, 'log.marked', { count: wolvesLess(0), exact: true }),
   }),

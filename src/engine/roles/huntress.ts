@@ -5,6 +5,7 @@ export const huntress = role(
   'huntress',
   everyNight({
     say: 'huntress.call',
+    signs: ['signs.once'],
     hint: 'hint.pickOrPass',
     choice: kills('log.shot', { once: 'huntress.shot' }),
   }),

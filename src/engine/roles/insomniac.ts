@@ -5,6 +5,7 @@ export const insomniac = role(
   'insomniac',
   everyNight({
     say: 'insomniac.call',
+    signs: ['signs.yesOrNo'],
     hint: 'insomniac.hint',
     show: tellIfNeighborWoke,
   }),

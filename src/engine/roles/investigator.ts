@@ -14,6 +14,7 @@ export const investigator = role(
   'investigator',
   firstNight({
     say: 'investigator.call',
+    signs: ['investigator.signs'],
     hint: 'investigator.hint',
     choice: checks(
       (actor, players) => {

@@ -10,6 +10,7 @@ export const leprechaun = role(
   'leprechaun',
   everyNight({
     say: 'leprechaun.call',
+    signs: ['signs.pass'],
     hint: 'hint.pickOrPass',
     idle: withoutPackVictim,
     show: (actor) =>

@@ -8,6 +8,7 @@ export const magician = role(
   'magician',
   everyNight({
     say: 'magician.call',
+    signs: ['magician.signs'],
     hint: 'magician.hint',
     choice: [
       { ...checksForWolf, once: 'magician.check' },

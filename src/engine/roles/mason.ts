@@ -9,7 +9,7 @@ import { privately } from '../messages/message';
 
 export const mason = role(
   'mason',
-  meets('mason.hint'),
+  meets('mason.hint', 'mason.signs'),
   innate(
     deadOrAlive({
       dayChoice: {

@@ -9,6 +9,7 @@ export const matchmaker = role(
   'matchmaker',
   everyNight({
     say: 'matchmaker.call',
+    signs: ['signs.more'],
     hint: 'matchmaker.hint',
     choice: marks(bound, 'log.matchmaker.tied', { count: wolvesLess(0, 2), self: true, until: nextNight }),
   }),

@@ -5,6 +5,7 @@ export const mentalist = role(
   'mentalist',
   everyNight({
     say: 'mentalist.call',
+    signs: ['signs.yesOrNo'],
     hint: 'hint.team',
     choice: comparesTeams,
   }),

@@ -7,6 +7,7 @@ export const mortician = role(
   'mortician',
   everyNight({
     say: 'mortician.call',
+    signs: ['signs.pass'],
     hint: 'hint.pickOrPass',
     idle: (actor) =>
       actor.game.state.players.some(({ wolf, death }) => wolf && death !== null && isOwn(actor, death.cause))

@@ -8,6 +8,7 @@ export const mountainWolf = role(
   hunts,
   firstNight({
     say: 'mountainWolf.call',
+    signs: ['signs.more', 'signs.yesOrNo'],
     hint: 'mountainWolf.hint',
     choice: { ...checksForSeer, targets: { count: wolvesLess(1) } },
   }),

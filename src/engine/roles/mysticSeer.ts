@@ -5,6 +5,7 @@ export const mysticSeer = role(
   'mystic-seer',
   everyNight({
     say: 'mysticSeer.call',
+    signs: ['signs.card'],
     hint: 'hint.role',
     choice: checksRole,
   }),

@@ -9,6 +9,7 @@ export const nosferatu = role(
   'nosferatu',
   everyNight({
     say: 'nosferatu.call',
+    signs: ['signs.more'],
     hint: 'hint.picks',
     choice: { ...marks(bitten, 'log.bit', { count: wolvesLess(1), until: comingDay }), lethal: true },
   }),

@@ -9,6 +9,7 @@ export const oneEyedSeer = role(
   'one-eyed-seer',
   everyNight({
     say: 'oneEyedSeer.call',
+    signs: ['signs.wolf', 'signs.noAnswer'],
     hint: 'hint.wolf',
     idle(actor) {
       const found = recall(actor).filter((player) => isAlive(actor.game, player));

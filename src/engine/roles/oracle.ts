@@ -5,6 +5,7 @@ export const oracle = role(
   'oracle',
   everyNight({
     say: 'oracle.call',
+    signs: ['signs.card', 'signs.once'],
     hint: 'oracle.hint',
     choice: { ...checksRole, once: 'oracle.vision' },
   }),

@@ -9,6 +9,7 @@ export const oracleWolf = role(
   hunts,
   everyNight({
     say: 'oracleWolf.call',
+    signs: ['signs.card'],
     hint: 'hint.role',
     idle: (actor) => (wolfDied(actor, 2) ? null : privately('oracleWolf.idle')),
     choice: checksRole,

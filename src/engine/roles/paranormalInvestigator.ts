@@ -7,6 +7,7 @@ export const paranormalInvestigator = role(
   'paranormal-investigator',
   everyNight({
     say: 'paranormalInvestigator.call',
+    signs: ['signs.yesOrNo', 'signs.once'],
     hint: 'paranormalInvestigator.hint',
     choice: {
       ...checks(

@@ -5,5 +5,5 @@ import { hunts } from '../mechanisms/pack';
 export const prairieWolf = role(
   'prairie-wolf',
   hunts,
-  firstNight({ say: 'prairieWolf.call', hint: 'hint.seer', choice: checksForSeer }),
+  firstNight({ say: 'prairieWolf.call', signs: ['signs.guess'], hint: 'hint.seer', choice: checksForSeer }),
 );

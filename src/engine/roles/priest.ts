@@ -6,6 +6,7 @@ export const priest = role(
   'priest',
   everyNight({
     say: 'priest.call',
+    signs: ['signs.once'],
     hint: 'hint.pickOrPass',
     choice: marks(shielded, 'log.priest.blessed', { once: 'priest.blessing' }),
   }),

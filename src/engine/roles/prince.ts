@@ -2,6 +2,7 @@ import type { RoleContext } from '../game/context';
 import { hasSpent, spend } from '../game/marking';
 import { holderOf } from '../game/players';
 import { role } from '../mechanisms/calls';
+import { reminds } from '../mechanisms/day';
 import { immune } from '../mechanisms/protect';
 import { announce } from '../mechanisms/remarks';
 import { aloud } from '../messages/message';
@@ -18,4 +19,5 @@ function showCrown(actor: RoleContext): void {
 export const prince = role(
   'prince',
   immune('log.prince.survived', (actor, { kind }) => kind === 'vote' && !hasSpent(actor, USE), showCrown),
+  reminds('verdict', 'prince.warning', (actor) => !hasSpent(actor, USE)),
 );

@@ -7,6 +7,7 @@ export const reactiveSeer = role(
   'reactive-seer',
   everyNight({
     say: 'reactiveSeer.call',
+    signs: ['signs.wolf', 'signs.noAnswer'],
     hint: 'hint.wolf',
     idle: ({ game }) =>
       game.state.players.some(({ death }) => death?.team === 'village' && death.tick === now(game) - 1)

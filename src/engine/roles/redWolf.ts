@@ -27,6 +27,7 @@ export const redWolf = role(
     everyNight({
       together: true,
       say: 'redWolf.call',
+      signs: ['signs.agree'],
       sayInTruce: 'call.knowPack',
       hint: 'hint.agree',
       choice: kills('log.attacked', { kind: 'wolf', self: true }),

@@ -6,6 +6,7 @@ export const revealer = role(
   'revealer',
   everyNight({
     say: 'revealer.call',
+    signs: ['signs.pass'],
     hint: 'hint.pickOrPass',
     choice: kills('log.revealer.unmasked', {
       only: ({ game }, player) => playerOf(game, player).wolf,

@@ -7,6 +7,7 @@ export const reviler = role(
   'reviler',
   everyNight({
     say: 'reviler.call',
+    signs: ['signs.pass'],
     hint: 'hint.pickOrPass',
     choice: kills('log.reviler.struck', {
       only: ({ game }, player) => isVillageSpecial(playerOf(game, player)),

@@ -12,6 +12,7 @@ export const savant = role(
   everyNight({
     name: 'kill',
     say: 'savant.call',
+    signs: ['signs.more', 'signs.pass'],
     hint: 'hint.pickOrPass',
     idle: (actor) => (wolvesDealt(actor) > 2 ? null : privately('savant.idle')),
     choice: kills('log.savant.killed', {

@@ -20,6 +20,7 @@ export const seer = role(
   'seer',
   everyNight({
     say: 'seer.call',
+    signs: ['signs.wolf'],
     hint: 'hint.wolf',
     choice: checks(each(look), { count: ({ game }) => amountOf(game, 'seerChecks', 1) }),
   }),

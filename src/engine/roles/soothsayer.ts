@@ -5,6 +5,7 @@ export const soothsayer = role(
   'soothsayer',
   firstNight({
     say: 'soothsayer.call',
+    signs: ['signs.yesOrNo'],
     hint: 'hint.team',
     choice: comparesTeams,
   }),

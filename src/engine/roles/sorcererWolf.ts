@@ -9,6 +9,7 @@ export const sorcererWolf = role(
   hunts,
   everyNight({
     say: 'sorcererWolf.call',
+    signs: ['signs.guess'],
     hint: 'hint.seer',
     idle: (actor) => (wolfDied(actor) ? privately('sorcererWolf.idle') : null),
     choice: checksForSeer,

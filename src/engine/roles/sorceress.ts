@@ -3,5 +3,5 @@ import { checksForSeer } from '../mechanisms/inspect';
 
 export const sorceress = role(
   'sorceress',
-  everyNight({ say: 'sorceress.call', hint: 'hint.seer', choice: checksForSeer }),
+  everyNight({ say: 'sorceress.call', signs: ['signs.guess'], hint: 'hint.seer', choice: checksForSeer }),
 );

@@ -6,6 +6,7 @@ export const spellcaster = role(
   'spellcaster',
   everyNight({
     say: 'spellcaster.call',
+    signs: ['signs.nobodyTwice'],
     hint: 'spellcaster.hint',
     choice: nobodyTwice(silences),
   }),

@@ -7,6 +7,7 @@ export const spy = role(
   'spy',
   everyNight({
     say: 'spy.call',
+    signs: ['signs.nobody'],
     hint: 'spy.hint',
     show: (actor) => pointOut(actor, 'checked', bearers(actor.game, checked)),
   }),

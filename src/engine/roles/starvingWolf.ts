@@ -22,6 +22,7 @@ export const starvingWolf = role(
   innate(
     everyNight({
       say: 'starvingWolf.call',
+      signs: ['signs.pass'],
       hint: 'hint.pickOrPass',
       idle: (actor) => (isHungry(actor) ? withoutPackVictim(actor) : privately('starvingWolf.idle')),
       choice: kills('log.starvingWolf.attacked', { kind: 'pack', bar: besidePackVictim }),

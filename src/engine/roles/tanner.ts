@@ -1,10 +1,12 @@
 import { holderOf } from '../game/players';
 import { WIN_RANK } from '../game/winning';
 import { deadOrAlive, innate, role } from '../mechanisms/calls';
+import { reminds } from '../mechanisms/day';
 import { soloClaim } from '../mechanisms/win';
 
 export const tanner = role(
   'tanner',
+  innate(reminds('verdict', 'tanner.warning')),
   deadOrAlive(
     innate({
       houseRule: 'tannerEndsGame',

@@ -5,6 +5,7 @@ export const theCount = role(
   'the-count',
   firstNight({
     say: 'theCount.call',
+    signs: ['signs.halves'],
     hint: 'theCount.hint',
     show: tellWolvesByHalf,
   }),

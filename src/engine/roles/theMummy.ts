@@ -6,6 +6,7 @@ export const theMummy = role(
   'the-mummy',
   everyNight({
     say: 'theMummy.call',
+    signs: ['signs.nobodyTwice'],
     hint: 'hint.sway',
     choice: nobodyTwice(swaysVote),
   }),

@@ -9,6 +9,7 @@ export const troublemaker = role(
   'troublemaker',
   everyNight({
     say: 'troublemaker.call',
+    signs: ['signs.once'],
     hint: 'troublemaker.hint',
     choice: {
       id: 'stir',

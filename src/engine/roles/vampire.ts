@@ -12,6 +12,7 @@ export const vampire = role(
     everyNight({
       together: true,
       say: 'vampire.call',
+      signs: ['signs.agree'],
       sayInTruce: 'vampire.knowKin',
       hint: 'hint.agree',
       choice: { ...marks(bitten, 'log.bit', { self: true, until: comingDay }), lethal: true },

@@ -8,6 +8,7 @@ export const vanillacabra = role(
   'vanillacabra',
   everyNight({
     say: 'vanillacabra.call',
+    signs: ['signs.more'],
     hint: 'vanillacabra.hint',
     choice: kills('log.fedOn', {
       count: wolvesLess(1),

@@ -11,6 +11,7 @@ export const warlock = role(
   'warlock',
   everyNight({
     say: 'warlock.call',
+    signs: ['signs.once'],
     hint: 'warlock.hint',
     show: showVictims,
     choice: {

@@ -18,6 +18,7 @@ function savingCalls(sees: boolean): Power[] {
       under: (rules) => rules.witchSeesVictim === sees && !oneEach(rules),
       ...(!sees && { name: 'blind' }),
       say: sees ? 'witch.call' : 'witch.blind.call',
+      signs: [sees ? 'witch.signs' : 'witch.blind.signs'],
       choice: [
         { ...save, once: 'witch.potion' },
         { ...poisons, once: 'witch.potion' },
@@ -28,6 +29,7 @@ function savingCalls(sees: boolean): Power[] {
       under: (rules) => rules.witchSeesVictim === sees && oneEach(rules),
       name: sees ? 'cure' : 'blind-cure',
       say: sees ? 'witch.cure.call' : 'witch.blind.cure.call',
+      signs: ['signs.once'],
       choice: { ...save, once: 'witch.cure' },
     }),
   ];
@@ -43,6 +45,7 @@ export const witch = role(
     under: oneEach,
     name: 'poison',
     say: 'witch.poison.call',
+    signs: ['signs.once'],
     hint: 'hint.pickOrPass',
     choice: { ...poisons, once: 'witch.poison' },
   }),

@@ -7,6 +7,7 @@ export const zombie = role(
   'zombie',
   everyNight({
     say: 'zombie.call',
+    signs: ['signs.nobodyTwice'],
     hint: 'hint.pick',
     choice: marks(mindless, 'log.zombie.ate', { bar: notYet(mindless) }),
   }),

@@ -6,7 +6,7 @@ import { amountOf, notices } from '../game/listeners';
 import { isPublicStep } from '../game/publicKnowledge';
 import { PHASE_OF } from '../game/state';
 import { areEyesClosed, ASKED_ALOUD } from '../game/time';
-import { eliminationsLeft, standingCounts, votesNeeded } from '../game/votes';
+import { eliminationsLeft, isVoteOwed, standingCounts, votesNeeded } from '../game/votes';
 import { phrasesFor, type Viewer } from './audience';
 import { endingView } from './ending';
 import { promptView, stepShownTo, WITHHELD, type ShownStep } from './prompt';
@@ -24,6 +24,7 @@ function dayView(game: GameContext, viewer: Viewer): DayView {
     eliminations,
     eliminationsLeft: viewer === 'moderator' ? eliminationsLeft(game) : null,
     voteLeft: eliminationsLeft(game) > 0,
+    voteOwed: isVoteOwed(game),
     accusations,
     notices: phrasesFor(game, viewer, notices(game)),
     clockLimitMs: Number.isFinite(limit) ? limit : null,
@@ -45,7 +46,7 @@ export function boardView(game: Game, viewer: BoardView['viewer']): BoardView {
   const prompt = openPrompt(context);
   const step = prompt && stepShownTo(game, viewer, prompt);
   const phase = PHASE_OF[game.state.stage];
-  const shown = prompt && (step ? promptView(context, viewer, step) : WITHHELD);
+  const shown = prompt && (step ? promptView(context, game.events, viewer, step) : WITHHELD);
   const tiles = tileViews(context, viewer, step, shown?.signals ?? []);
   const graveyard = graveyardOf(game);
   return {

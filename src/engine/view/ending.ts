@@ -6,9 +6,13 @@ import type { Game } from '../game/history';
 import { phraseOf } from '../game/naming';
 import { resultOf, titleOf, winnerOf } from '../game/narration/endings';
 import { news } from '../game/narration/news';
+import { inStory } from '../game/narration/story';
+import { tellerFor } from '../game/narration/teller';
 import type { Winner } from '../game/record';
+import { ASKED_ALOUD } from '../game/time';
 import { soloRoleOf } from '../game/winning';
-import { aloud } from '../messages/message';
+import { aloud, type Message } from '../messages/message';
+import type { Phrase } from '../messages/phrase';
 import type { EndingView, WinView } from './types';
 
 export const WINNER_LOOKS: Record<Winner, { icon: string; team: Team }> = {
@@ -33,6 +37,14 @@ function winView(game: Game, win: Win): WinView {
   };
 }
 
+function isTableAsleep({ events }: Game): boolean {
+  const steps = events.flatMap(({ fact }) => (fact.kind === 'answered' ? fact.step : []));
+  const last = steps.findLast(
+    ({ kind, name }) => kind === 'nightfall' || kind === 'dawn' || name === ASKED_ALOUD,
+  );
+  return last?.kind === 'nightfall';
+}
+
 export function endingView(game: Game): EndingView {
   const { wins, banked } = game.state;
   const all = [...(wins ?? []), ...banked];
@@ -43,11 +55,16 @@ export function endingView(game: Game): EndingView {
     ...(wins?.length ? [] : [resultOf(game, wins)]),
     ...all.map((win) => aloud('win.proclaim', { label: titleOf(game, [win]), parts: [win.reason] })),
   ];
+  const winner = winnerOf(wins);
+  const lastNews = [...(isTableAsleep(game) ? [aloud('everyone.openEyes')] : []), ...news(game)];
+  const flourish = winner ? [tellerFor(game.setup.seed)(`end.${winner}`)] : [];
+  const readOut = (line: Message): Phrase => phraseOf(game, { ...line, audience: 'aloud' });
   return {
-    winner: winnerOf(wins),
+    winner,
     headline: phraseOf(game, titleOf(game, wins)),
     reason: reason ? phraseOf(game, reason) : null,
-    say: [...news(game), ...results].map((line) => phraseOf(game, { ...line, audience: 'aloud' })),
+    say: [...lastNews, ...results].map(readOut),
+    story: [...inStory(game, game.events, lastNews), ...flourish, ...results].map(readOut),
     wins: all.map((win) => winView(game, win)),
   };
 }

@@ -3,10 +3,11 @@ import { answer, chosenOffer, pickingOffers, takenOffer, unfinished } from '../g
 import type { Fact, FactOf } from '../game/facts';
 import { openPrompt, promptId } from '../game/flow';
 import type { Game } from '../game/history';
-import { reminders } from '../game/listeners';
+import { reminders, warningsAbout } from '../game/listeners';
 import { phraseOf } from '../game/naming';
 import { lineOf } from '../game/narration/lines';
 import { gestureOf, meaningOf } from '../game/narration/signals';
+import { inStory } from '../game/narration/story';
 import type { Offer, Prompt } from '../game/prompts/prompt';
 import { isPublicStep, mayWeighVotes } from '../game/publicKnowledge';
 import { EMPTY_DRAFT, type Draft } from '../game/record';
@@ -33,6 +34,8 @@ export const WITHHELD: PromptView = {
   icon: 'lock',
   progress: null,
   say: [],
+  story: [],
+  seconds: null,
   sayAfter: null,
   notes: [],
   covered: false,
@@ -115,7 +118,12 @@ function gestureView(game: GameSnapshot, told: FactOf<'told'>): GestureView {
   return { icon, gesture: phraseOf(game, gesture), meaning };
 }
 
-export function promptView(game: GameContext, viewer: Viewer, { prompt, draft }: ShownStep): PromptView {
+export function promptView(
+  game: GameContext,
+  events: Game['events'],
+  viewer: Viewer,
+  { prompt, draft }: ShownStep,
+): PromptView {
   const { kind } = prompt.step;
   const script = prompt.script();
   const chosen = chosenOffer(prompt, draft);
@@ -127,6 +135,8 @@ export function promptView(game: GameContext, viewer: Viewer, { prompt, draft }:
   const effects = facts.filter((fact) => fact.kind !== 'told').map((fact) => lineOf(game, fact));
   // Eliminate without Accuse is a vote all the same.
   const voting = kind === 'day' && chosen?.id === 'eliminate' ? reminders(game, 'vote') : [];
+  const warnings =
+    chosen?.id === 'eliminate' || chosen?.id === 'most' ? warningsAbout(game, draft.players) : [];
   const cover = viewer !== 'moderator' && script.cover ? { text: [script.cover] } : null;
   const pick = chosen?.countsHands ? undefined : (chosen ?? pickingOffers(prompt, draft)[0])?.pick;
   const confirmLabel =
@@ -141,8 +151,10 @@ export function promptView(game: GameContext, viewer: Viewer, { prompt, draft }:
     icon: script.icon,
     progress: script.progress ?? null,
     say: phrasesFor(game, viewer, script.say),
+    story: phrasesFor(game, viewer, inStory(game, events, script.say)),
+    seconds: script.seconds ?? null,
     sayAfter: script.sayAfter ? phraseOf(game, script.sayAfter) : null,
-    notes: linesFor(game, viewer, [...script.notes, ...voting, ...effects, cover]),
+    notes: linesFor(game, viewer, [...script.notes, ...voting, ...warnings, ...effects, cover]),
     covered: cover !== null,
     dayAhead: linesFor(game, viewer, dayAhead),
     signals: told.map(({ player, signal }) => ({ to: player, signal })),

@@ -1,4 +1,4 @@
-// The events, told: as a log, as one player's story, and as a recap.
+// The events, told: as a log, and as one player's story.
 import { EMBLEMS } from '../../data/emblems';
 import type { Fact } from '../game/facts';
 import { isHearing, standingEvents, type Game } from '../game/history';
@@ -8,7 +8,7 @@ import type { GameEvent, Phase, PlayerId } from '../game/record';
 import { mentions, publicly } from '../messages/message';
 import { phrase, type Phrase } from '../messages/phrase';
 import { linesFor, type Viewer } from './audience';
-import type { LogEntry, RecapChapter } from './types';
+import type { LogEntry } from './types';
 
 const PHASE_ICONS = { night: EMBLEMS.moon, dawn: EMBLEMS.dawn, day: EMBLEMS.sun };
 
@@ -62,7 +62,7 @@ function numbered(viewer: Viewer, entries: Entry[]): LogEntry[] {
 }
 
 /** An attack is told again with its result, so a story needs only that. */
-function resultLine(game: Game, fact: Fact): Line | null {
+export function resultLine(game: Game, fact: Fact): Line | null {
   return fact.kind === 'attacked' || fact.kind === 'answered' ? null : lineOf(game, fact);
 }
 
@@ -130,18 +130,4 @@ export function storyFor(game: Game, viewer: Viewer, player: PlayerId): LogEntry
     return line?.text.some((sentence) => mentions(sentence, player)) ? entry(game, viewer, event, line) : [];
   });
   return numbered(viewer, entries);
-}
-
-/** What happened, night by night, with every secret, but without the moderator's own notes. */
-export function recapOf(game: Game): RecapChapter[] {
-  const chapters: RecapChapter[] = [];
-  for (const { fact, round, phase: part } of finalEvents(game)) {
-    const [line] = linesFor(game, 'moderator', [resultLine(game, fact)]);
-    if (!line || fact.kind === 'note' || fact.kind === 'ended') continue;
-    const phase = part === 'day' ? 'day' : 'night';
-    const last = chapters.at(-1);
-    if (last?.round === round && last.phase === phase) last.lines.push(line);
-    else chapters.push({ title: phaseTitle(phase, round), round, phase, lines: [line] });
-  }
-  return chapters;
 }

@@ -112,8 +112,12 @@ export interface PromptView {
   icon: string;
   /** Among tonight's calls. */
   progress: { step: number; of: number } | null;
-  /** Sentences to read aloud. */
+  /** Sentences to read aloud, in the Plain style. */
   say: Phrase[];
+  /** The same in the Story style, a beat at a time. */
+  story: Phrase[];
+  /** Secret. The time allowed for the choice. */
+  seconds: number | null;
   /** To read once the choice is made: "Seer, close your eyes." */
   sayAfter: Phrase | null;
   /** The table's view has at most a reminder to peek. */
@@ -159,6 +163,8 @@ export interface DayView {
   eliminationsLeft: number | null;
   /** The village may still vote, as the day card tells the table. */
   voteLeft: boolean;
+  /** It must, as the table has been told. */
+  voteOwed: boolean;
   /** Today's accusations, in order. */
   accusations: readonly PlayerId[];
   /** "Cy may not speak, accuse or vote today." */
@@ -182,8 +188,9 @@ export interface EndingView {
   headline: Phrase;
   /** Why the game ended, when no win ended it. */
   reason: Phrase | null;
-  /** The last deaths and the result, to read aloud. */
+  /** The last deaths and the result, to read aloud in the Plain style, and in the Story style. */
   say: Phrase[];
+  story: Phrase[];
   /** The wins that ended the game, then those banked along the way. */
   wins: WinView[];
 }

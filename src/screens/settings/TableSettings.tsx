@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { HouseRuleRows } from '../../components/houseRules';
 import { RowsCard, Section } from '../../components/kit';
+import { ScriptStylePicker } from '../../components/script/ScriptStylePicker';
 import { ClockLengths } from '../../components/timer';
 import { DEFAULT_HOUSE_RULES, type HouseRules } from '../../engine/game/record';
 import { formatClock } from '../../engine/timer/clockText';
@@ -47,6 +48,7 @@ export function TableSettings(): ReactElement {
           label={t('settings.hideAtDaybreak')}
           hint={t('settings.hideAtDaybreakHint')}
         />
+        <ScriptStylePicker />
       </RowsCard>
     </Section>
   );

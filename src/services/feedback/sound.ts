@@ -3,10 +3,13 @@ import alarm from '../../assets/sounds/alarm.wav';
 import ambience from '../../assets/sounds/ambience.wav';
 import blip from '../../assets/sounds/blip.wav';
 import fanfare from '../../assets/sounds/fanfare.wav';
+import howl from '../../assets/sounds/howl.wav';
+import morning from '../../assets/sounds/morning.wav';
+import toll from '../../assets/sounds/toll.wav';
 import { inTurn } from './attempt';
 import type { Sound } from './types';
 
-const FILES = { alarm, ambience, blip, fanfare };
+const FILES = { alarm, ambience, blip, fanfare, howl, morning, toll };
 type Name = keyof typeof FILES;
 
 export function createSound(): Sound {

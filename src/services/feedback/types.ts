@@ -1,6 +1,6 @@
 // Feedback is a courtesy: none of these calls throws, and play never waits for one.
 
-export type SoundName = 'alarm' | 'blip' | 'fanfare';
+export type SoundName = 'alarm' | 'blip' | 'fanfare' | 'howl' | 'morning' | 'toll';
 export type Buzz = 'tap' | 'success' | 'warning' | 'alarm';
 
 /** Ends what a call began. Made to be returned from an effect. */

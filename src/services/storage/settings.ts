@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import { CARD_SETS, MAX_PLAYERS, MIN_PLAYERS } from '../../data/catalog';
+import { SCRIPT_STYLES } from '../../engine/game/narration/teller';
 import { json, wholeBetween } from './schemas/common';
 import { clockLength, HouseRulesSchema } from './schemas/game';
 
@@ -20,6 +21,7 @@ const SettingsSchema = v.object({
   defenseMs: v.fallback(clockLength, 60_000),
   sound: on,
   houseRules: v.fallback(HouseRulesSchema, () => v.parse(HouseRulesSchema, {})),
+  scriptStyle: v.fallback(v.picklist(SCRIPT_STYLES), 'story'),
   hideAtDaybreak: off,
   ambience: off,
   dayShrinkMs: v.fallback(wholeBetween(0, HOUR_MS), 0),

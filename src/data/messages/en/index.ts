@@ -8,6 +8,7 @@ import { decks } from './decks';
 import { games } from './games';
 import { help } from './help';
 import { kit } from './kit';
+import { lessons } from './lessons';
 import { marks } from './marks';
 import { mechanisms } from './mechanisms';
 import { narration } from './narration';
@@ -27,17 +28,20 @@ import { show } from './show';
 import { signals } from './signals';
 import { square } from './square';
 import { storage } from './storage';
+import { story } from './story';
 import { timer } from './timer';
 import { voting } from './voting';
 
 /** What a game can say. The names of their arguments are those of `ARGUMENT_KINDS`. */
 export const GAME_MESSAGES = {
+  ...lessons,
   ...marks,
   ...mechanisms,
   ...narration,
   ...prompts,
   ...roles,
   ...signals,
+  ...story,
   ...voting,
 };
 

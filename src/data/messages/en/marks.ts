@@ -28,6 +28,7 @@ export const marks = {
   'mark.swayed.why': '{player} must vote as {actor}, {role_the}, does.',
   'mark.stirred.reminder': 'Today has two eliminations. Say so only after the first.',
   'mark.outraged.notice': 'Today the voting goes on until someone on the werewolves’ side is out.',
+  'mark.shortened.notice': 'Time has been stolen: today lasts only {seconds} seconds.',
 
   'mark.wounded': 'Wounded',
   'mark.wounded.why': '{player} dies one night after the wolves’ attack.',
@@ -36,6 +37,8 @@ export const marks = {
   'mark.doomed.why': '{player} said too much, and dies tonight.',
   'mark.bitten': 'Bitten',
   'mark.bitten.why': '{player} dies if anyone is accused twice before dusk.',
+  'mark.bitten.reminder':
+    '{players_count, plural, one {{players} was bitten, and dies today if anyone is accused twice.} other {{players} were bitten, and die today if anyone is accused twice.}}',
   'log.diedOfBite': '{target} was bitten by {role_the} last night.',
 
   'mark.lover': 'Lover',
@@ -61,7 +64,9 @@ export const marks = {
   'log.tooSick': 'The wolves are too sick to kill tonight.',
   'mark.impatient': 'Double pace',
   'mark.impatient.why': 'Each day has two eliminations, and the pack takes two victims a night.',
-  'mark.hurried.reminder': 'The pack has 5 seconds. If it is slower, record no choice.',
+  'mark.hurried.reminder':
+    'The pack has {seconds} seconds: count them down on your fingers. If it is slower, tap “No choice”.',
+  'mark.hurried.notice': 'Time has been stolen: from now on, the pack has only {seconds} seconds to choose.',
   'mark.hexed': 'Hex',
   'mark.hexed.why': 'No village power works on the night after {actor}’s death.',
   'log.hexed': 'No village power works tonight.',

@@ -10,10 +10,10 @@ export const mechanisms = {
   'hint.agree': 'Tap the victim once all agree.',
   'hint.wolf': 'Tap their pick. Thumbs up means wolf.',
   'hint.seer': 'Tap their pick. Thumbs up means the Seer.',
-  'hint.role': 'Tap their pick, then show them that role.',
+  'hint.role': 'Tap their pick, then show that card on your screen.',
   'hint.team': 'Tap both picks. Thumbs up means the same team.',
-  'hint.sway': 'Tap their pick, then let that player know.',
-  'hint.everyRole': 'Point to each player, and show their role.',
+  'hint.sway': 'Tap their pick here. Then tap that player’s shoulder.',
+  'hint.everyRole': 'Show the cards on your screen, a few at a time.',
   'hint.nothing': 'There is nothing to record.',
 
   'choice.attack': 'Attack',
@@ -27,8 +27,11 @@ export const mechanisms = {
   'choice.left': 'Their left',
   'choice.right': 'Their right',
   'choice.deadlyLook': '{actor}: deadly look',
+  'deadlyLook.reminder':
+    'Watch {actor}, {role_the}: catching a neighbor’s eye, then nodding to you, is a deadly look.',
 
-  'lastAct.revenge': 'Silence, please. {actor}, you may take one player with you.',
+  'lastAct.revenge': 'Silence, please. {actor}, you may take one player with you. Point to them now.',
+  'lastAct.nobody': '{actor}, there is nobody for you to take with you.',
   'lastAct.hint': '{actor}, {role_the}, chooses now. Tap the player they point to.',
   'lastAct.guide': '{role_The} chooses now. Tap the player they point to.',
 
@@ -66,7 +69,7 @@ export const mechanisms = {
   'log.sickened': '{actor}, {role_the}, made the wolves sick. They lose their next kill.',
   'log.biteTurns': 'The bite does not kill {role_the}.',
   'log.holdsOut': '{role_The} holds out for one night.',
-  'log.outlivedAll': '{actor} outlived everyone.',
+  'log.outlivedAll': '{actor} outlasted everyone.',
   'log.lastThree': '{actor} is among the last three alive.',
   'log.survived': '{actor} lived to see the end.',
 } as const;

@@ -1,6 +1,7 @@
 // Each role's own words, under the name of its file in src/engine/roles. Shared words are in mechanisms.ts.
 export const roles = {
-  'alphaWolf.call': 'If you can, will you turn the victim instead of killing? If so, point to them.',
+  'alphaWolf.call':
+    'If a wolf was lost yesterday, you may point to the pack’s victim to make them a wolf instead.',
   'alphaWolf.hint': 'Tap the victim to turn them. They may pass.',
   'alphaWolf.bite.spent': 'The bite is spent.',
   'alphaWolf.bite.used': '{actor} has used {role_the}’s bite.',
@@ -10,29 +11,33 @@ export const roles = {
 
   'assassin.onceADay': 'Once a day.',
 
-  'assassinWolf.ask': 'Silence, please. {actor}, you may take one neighbor with you.',
+  'assassinWolf.ask': 'Silence, please. {actor}, you may take one neighbor with you. Point to them now.',
   'log.assassinWolf.tookDown': '{actor}, {role_the}, took down {target}.',
 
-  'auraSeer.call': 'Whose aura will you read? Point to them.',
+  'auraSeer.call': 'Point to a player, and learn whether they have a special role.',
   'auraSeer.hint': 'Tap their pick. Thumbs up means a special role.',
 
-  'auracabra.call': 'Point to those you will feed on.',
+  'auracabra.call': 'Point to your prey.',
   'auracabra.hint': 'Tap each player they point to. Only special roles die.',
 
   'beholder.call': 'I will point to the Seer.',
   'beholder.hint': 'Point clearly, and stay where you are.',
 
   'bigBadWolf.reminder': '{actor}, {role_the}, lets the pack add a neighbor of its first victim.',
+  'bigBadWolf.signs': 'If I beckon, you may add a neighbor of your victim.',
 
-  'blackCat.ask': 'Silence, please. {actor}, point to someone on the side that killed you.',
+  'blackCat.ask': 'Silence, please. {actor}, point to someone on the side that put you out.',
+  'blackCat.blame':
+    '{team, select, werewolf {That was the werewolves’ side.} other {That was the village’s side.}}',
   'log.blackCat.jinxed': '{actor}, {role_the}, brought bad luck on {target}.',
 
-  'blighted.call': 'If you have turned, point to your victim.',
+  'blighted.call': 'If the pack has made you a wolf, point to your victim.',
   'blighted.idle': 'They have not turned.',
 
-  'blindMary.call': 'If you are dead, point to your victim.',
+  'blindMary.call': 'If you are out of the game, point to the player you will haunt.',
 
-  'bloodyMary.call': 'If you are dead, point to someone on the side that killed you.',
+  'bloodyMary.call': 'If you are out of the game, point to someone on the side that did it.',
+  'bloodyMary.signs': 'Thumbs up from me will mean the wolves did it; thumbs down, the village.',
   'log.bloodyMary.won': '{actor} survived with the village.',
 
   'bodyguard.call': 'Point to the player you will guard tonight.',
@@ -40,6 +45,7 @@ export const roles = {
 
   'bogeyman.call': 'Point to your victim, in case the pack was too slow.',
   'bogeyman.hint': 'Tap the player they point to. It counts only if the pack made no choice.',
+  'bogeyman.reminder': 'If the pack is slow, tap “No choice”: {actor}, {role_the}, then picks.',
   'log.bogeyman.setPackOn': '{actor}, {role_the}, set the slow pack on {target}.',
   'log.bogeyman.won': '{actor} has the night to themselves.',
 
@@ -54,8 +60,8 @@ export const roles = {
   'log.countDracula.won': '{actor} kept three brides alive for a day and a night.',
 
   'countLycanthrope.call':
-    'I will show you how many wolves sit on each side of you, then which side the Seer is on.',
-  'countLycanthrope.hint': 'Show where the circle is cut, then give both signals.',
+    'I will show you how many wolves sit in each half of the circle, and wave toward the Seer’s half.',
+  'countLycanthrope.hint': 'Point to where the halves meet, then give both signals.',
 
   'cultLeader.call': 'Point to those you will recruit tonight.',
   'cultLeader.hint': 'Tap each player they point to. Recruits are not told.',
@@ -65,32 +71,35 @@ export const roles = {
   'cupid.call': 'Point to two players who will fall in love.',
   'cupid.hint': 'Tap both. Cupid may be one of them.',
   'cupid.lovers': 'Lovers',
-  'cupid.lovers.lead': 'I will tap the two lovers.',
-  'cupid.lovers.call': 'Look at each other.',
+  'cupid.lovers.lead': 'If I tap your shoulder now, you are one of the two lovers.',
+  'cupid.lovers.call': 'Look at each other. If one of you goes out, so does the other.',
   'cupid.lovers.hint': 'Walk the whole circle, and tap both shoulders.',
   'log.cupid.paired': '{actor}, {role_the}, paired {targets}.',
 
-  'cursed.call': 'I will show you whether you are a wolf.',
+  'cursed.call': 'I will show you whether you have become a wolf.',
+  'cursed.signs': 'Thumbs down means not yet. Thumbs up means you now wake with the pack.',
   'cursed.hint': 'Thumbs up means that they now wake with the pack.',
 
   'cutthroat.kill.spent': 'The kill is spent.',
   'cutthroat.kill.used': '{actor} has used {role_the}’s kill.',
 
   'denMother.call': 'I will show you whether the Seer found a wolf tonight.',
+  'denMother.signs': 'Thumbs up means yes, thumbs down no, and crossed arms that the Seer is gone.',
   'denMother.hint': 'Thumbs up for a wolf found, down for none, crossed arms for a dead Seer.',
 
-  'devotee.call': 'I will point to a wolf you have not seen yet, if there is one.',
-  'devotee.hint': 'The wolf is drawn for you.',
+  'devotee.call': 'I will point to a wolf you have not seen yet.',
+  'devotee.hint': 'The board chooses which wolf to show.',
 
-  'direWolf.call': 'Point to your companion. If they die, so do you.',
+  'direWolf.call': 'Point to your companion. If they go out, so do you.',
   'log.direWolf.chose': '{actor}, {role_the}, chose a companion: {targets}.',
 
-  'doppelganger.call': 'Point to the player whose role you will take when they die.',
+  'doppelganger.call': 'Point to the player whose role you will take when they go out.',
 
   'dreamwolf.reminder': '{actor}, {role_the}, hunts now. Tap their shoulder if their eyes stay closed.',
+  'dreamwolf.signs': 'Anyone I ever tap at this call wakes and joins you.',
   'log.dreamwolf.woke': 'That only woke the Dreamwolf, who now joins the pack.',
 
-  'drunk.call': 'You have sobered up. This is who you really are.',
+  'drunk.call': 'Your head has cleared. Look: this is who you really are.',
   'drunk.hint': 'Show them the card that was set aside.',
 
   'elusiveSeer.call': 'I will point to every plain Villager.',
@@ -99,7 +108,7 @@ export const roles = {
   'empath.call': 'I will show you whether a wolf sits beside the Seer.',
   'empath.hint': 'Thumbs up means that one does.',
 
-  'exposer.call': 'Will you expose someone in the morning? If so, point to them.',
+  'exposer.call': 'Shall I tell everyone a player’s role in the morning? If so, point to them.',
   'exposer.exposure.spent': 'The exposure is spent.',
   'exposer.exposure.used': '{actor} has used {role_the}’s exposure.',
   'log.exposer.chose': '{actor}, {role_the}, chose to expose {targets}.',
@@ -111,7 +120,7 @@ export const roles = {
   'fatherTime.reminder': '{actor}, {role_the}, needs timed days: run the discussion clock.',
   'log.fatherTime.won': '{actor} saw the day clock run out three times.',
 
-  'flipper.call': 'Pick a side: thumbs up for the village, down for the werewolves.',
+  'flipper.call': 'Pick your side.',
   'flipper.hint': 'Tap the side they pick.',
 
   'log.fruitBrute.alone': 'The Fruit Brute does not kill alone.',
@@ -120,7 +129,8 @@ export const roles = {
 
   'gemini.hint': 'Give them a moment to find each other.',
 
-  'ghost.reminder': '{actor}, {role_the}, may give the table one letter today: no names or initials.',
+  'ghost.reminder':
+    '{actor}, {role_the}, may give the table one letter today: no names or initials. Ask for it.',
   'log.ghost.died': '{actor}, {role_the}, was never long for this world.',
 
   'gladys.call': 'If you have just lost a neighbor, I will show you whether either neighbor woke tonight.',
@@ -129,17 +139,17 @@ export const roles = {
 
   'graveRobber.ask': '{actor}, point to the player who takes your place.',
   'graveRobber.hint':
-    '{actor}, {role_the}, is about to die. Have them point to someone else; at night, wake them with a tap.',
+    '{actor}, {role_the}, is about to die. Have them point to someone else; at night, tap their shoulder first.',
   'graveRobber.guide':
-    '{role_The} is about to die. Have them point to someone else; at night, wake them with a tap.',
+    '{role_The} is about to die. Have them point to someone else; at night, tap their shoulder first.',
   'graveRobber.escape.spent': 'The escape is spent.',
   'graveRobber.escape.used': '{actor} has used {role_the}’s escape.',
   'log.graveRobber.escaped': 'The Grave Robber put {target} in the grave instead.',
   'log.graveRobber.robbed': '{actor}, {role_the}, took the place of {target}.',
 
-  'hoodlum.call': 'Point to those you mean to outlive.',
-  'hoodlum.hint': 'They mark one player for each wolf: hold up that many fingers. Tap each.',
-  'log.hoodlum.won': '{actor} outlived every mark.',
+  'hoodlum.call': 'Point to a player you mean to outlast: one for each wolf.',
+  'hoodlum.hint': 'Tap each pick, and beckon until there are enough.',
+  'log.hoodlum.won': '{actor} outlasted every mark.',
 
   'hunter.ask': 'Silence, please. {actor}, you may take one player with you. Point to them now.',
 
@@ -147,13 +157,14 @@ export const roles = {
   'huntress.shot.spent': 'The shot is spent.',
   'huntress.shot.used': '{actor} has used {role_the}’s shot.',
 
-  'illusionArtist.call': 'Point to the player you will veil from the Seer tonight.',
+  'illusionArtist.call': 'Point to a player. Tonight, the Seer will get the wrong answer about them.',
   'log.illusionArtist.veiled': '{actor}, {role_the}, veiled {targets}.',
 
   'log.infected.won': '{actor}, {role_the}, lived, and the sickness spreads.',
 
-  'influencer.eliminates': '{actor}, {role_the}, adds one vote to eliminate.',
-  'influencer.spares': '{actor}, {role_the}, adds one vote to spare.',
+  'influencer.eliminates':
+    '{actor}, {role_the}, adds one vote to eliminate. If you count in your head, add it.',
+  'influencer.spares': '{actor}, {role_the}, adds one vote to spare. If you count in your head, add it.',
 
   'log.innocent.gone':
     '{actor}, {role_the}, is gone. For a day, the village votes until someone on the werewolves’ side is out.',
@@ -162,6 +173,8 @@ export const roles = {
   'insomniac.hint': 'Thumbs up means that one did.',
 
   'investigator.call': 'Point to three players who sit in a row.',
+  'investigator.signs':
+    'Thumbs up from me: a wolf is among them, and you join the village. Thumbs down: you join the wolves.',
   'investigator.hint': 'Tap all three. Thumbs up: they join the village. Down: the werewolves.',
   'investigator.inARow': 'The three must sit in a row. Pick them one beside another.',
 
@@ -169,20 +182,22 @@ export const roles = {
   'log.kamikazeWolf.fell': '{actor}, {role_the}, went down with {target}.',
 
   'leprechaun.call':
-    'This is the pack’s victim. Will you send the wolves to a neighbor instead? If so, point.',
+    'If the pack has a victim, I will point to them. To send the wolves next door, point to that neighbor.',
   'leprechaun.divert': 'Divert',
   'log.leprechaun.diverted': '{actor}, {role_the}, led the werewolves from {other} to {target}.',
 
   'log.loneWolf.won': '{actor} is the last wolf, and can’t be outvoted.',
 
-  'madDestroyer.ask': 'Silence, please. {actor}, point to your left or to your right.',
+  'madDestroyer.ask':
+    'Silence, please. {actor}, point to your left or to your right. Players on that side may go with you.',
   'madDestroyer.hint':
     '{actor}, {role_the}, takes one player fewer than there are wolves. Tap the way they point.',
   'madDestroyer.guide': '{role_The} takes one player fewer than there are wolves. Tap the way they point.',
   'log.madDestroyer.destroyed': '{actor}, {role_the}, destroyed {target}.',
 
   'magician.call':
-    'Show me your trick: one finger to check, two to guard, three to save, four to kill, five to silence. Then point.',
+    'One finger to check, two to guard, three to save, four to remove, five to silence. Then point.',
+  'magician.signs': 'Each works once. Thumbs up from me means a wolf.',
   'magician.hint': 'Tap the trick, then the player. Each works once. For a save, point out who was attacked.',
   'magician.check.spent': 'The check trick is spent.',
   'magician.check.used': '{actor} has used {role_the}’s check trick.',
@@ -216,32 +231,35 @@ export const roles = {
   'log.martyr.died': '{actor} took the place of {target}.',
 
   'mason.hint': 'Give them a moment. From now on, anyone who mentions the Masons dies that night.',
+  'mason.signs': 'And all of you, hear this: whoever speaks of the Masons will be gone by the next morning.',
   'mason.mentioned': 'Masons mentioned',
   'log.mason.mentioned': '{player} mentioned the Masons, and dies tonight.',
   'log.mason.spokeOf': '{target} spoke of the Masons.',
 
-  'log.masterTanner.won': '{actor} lasted long enough, and then died.',
+  'log.masterTanner.won': '{actor} lasted just long enough, and then got out.',
 
   'matchmaker.call': 'Point to those whose fates you will tie together.',
   'matchmaker.hint': 'Tap each player they point to. The tie holds through tomorrow night.',
   'log.matchmaker.tied': '{actor}, {role_the}, tied together {targets}.',
 
-  'mayor.reminder': '{actor}, {role_the}, counts twice, in secret. The tally adds that for you.',
+  'mayor.reminder': '{actor}, {role_the}, counts twice, in secret. If you count in your head, add that vote.',
 
   'mentalist.call': 'Point to two players, and learn whether they share a team.',
 
   'minion.call': 'I will point to the wolves you serve.',
   'minion.hint': 'Point to each in turn.',
+  'minion.signs': 'Whoever I point to now is your helper.',
   'minion.reminder': '{actor}, {role_the}, serves the pack. Point them out to the wolves.',
 
-  'mortician.call': 'Will you bury someone tonight? If so, point.',
+  'mortician.call': 'If you will put someone out tonight, point to them.',
   'mortician.idle': 'They have buried a wolf, so their work is done.',
   'log.mortician.buried': '{actor}, {role_the}, buried {target}.',
 
-  'mountainWolf.call': 'Point to a group, and learn whether the Seer is in it.',
+  'mountainWolf.call': 'Point to your suspects, and learn whether the Seer is among them.',
   'mountainWolf.hint': 'Tap each pick, then give one answer for all.',
 
-  'mummer.call': 'Point to the player who must copy your votes tomorrow.',
+  'mummer.call':
+    'Point to the player who must copy your votes tomorrow. If I tap your shoulder, look up to see whom you must follow.',
 
   'mysteryWolf.call': 'Point to a player the Seer will mistake for a wolf.',
 
@@ -251,16 +269,15 @@ export const roles = {
   'necromancer.hint': 'Tap both.',
   'log.necromancer.bound': '{actor}, {role_the}, bound {targets}.',
 
-  'nosferatu.call': 'Point to those you will bite.',
+  'nosferatu.call': 'Point to the player you will bite.',
 
-  'nostradamus.call':
-    'Who will win? Thumbs up for the village, down for the werewolves, sideways for the vampires.',
-  'nostradamus.hint': 'Tap the team they name.',
+  'nostradamus.call': 'Who will win? Show me with your thumb.',
+  'nostradamus.hint': 'Tap the side that their thumb shows.',
   'log.nostradamus.won': '{actor} saw it coming.',
   'log.nostradamus.foretold':
     '{actor}, {role_the}, foretold a win for {team, select, village {the village} werewolf {the werewolves} other {the vampires}}.',
 
-  'log.oldMan.died': '{actor}, {role_the}, reached the end of his days.',
+  'log.oldMan.died': '{actor}, {role_the}, ran out of days.',
 
   'oldWoman.call': 'Point to the player who must leave the village tomorrow.',
   'log.oldWoman.sentAway': '{actor}, {role_the}, sent away {targets}.',
@@ -268,12 +285,12 @@ export const roles = {
   'oneEyedSeer.call': 'Point to the player you will turn your eye on.',
   'oneEyedSeer.idle': 'No answer while {players} {players_count, plural, one {lives} other {live}}.',
 
-  'oracle.call': 'Will you use your one vision tonight? If so, point.',
-  'oracle.hint': 'Tap their pick, then show them that role. They may pass.',
+  'oracle.call': 'Will you use your vision tonight, to see a player’s role? If so, point.',
+  'oracle.hint': 'Tap their pick, then show that card on your screen. They may pass.',
   'oracle.vision.spent': 'The vision is spent.',
   'oracle.vision.used': '{actor} has used {role_the}’s vision.',
 
-  'oracleWolf.call': 'If a wolf has just died, point to the player whose role you want to see.',
+  'oracleWolf.call': 'If a wolf has just been lost, point to the player whose role you want to see.',
   'oracleWolf.idle': 'No wolf has just died.',
 
   'log.outcast.gone': '{actor}, {role_the}, is gone. No village power works on the coming night.',
@@ -289,18 +306,20 @@ export const roles = {
   'paranormalInvestigator.investigation.spent': 'The investigation is spent.',
   'paranormalInvestigator.investigation.used': '{actor} has used {role_the}’s investigation.',
 
-  'petWolf.call': 'Point to your owner. If you die, so do they.',
+  'petWolf.call': 'Point to your owner. If you go out, so do they.',
   'log.petWolf.chose': '{actor}, {role_the}, chose an owner: {targets}.',
 
   'prairieWolf.call': 'Point to the player you take for the Seer.',
 
-  'priest.call': 'Will you give your blessing tonight? If so, point.',
+  'priest.call': 'Will you bless someone tonight, against the next attack? If so, point.',
   'priest.blessing.spent': 'The blessing is spent.',
   'priest.blessing.used': '{actor} has used {role_the}’s blessing.',
   'log.priest.blessed': '{actor}, {role_the}, blessed {targets}.',
 
   'prince.pardon.spent': 'The pardon is spent.',
   'prince.pardon.used': '{actor} has used {role_the}’s pardon.',
+  'prince.warning':
+    '{actor}, {role_the}, survives one vote. Record the verdict before you say that anyone is out.',
   'log.prince.pardoned': '{player} is the Prince, and is pardoned this once.',
   'log.prince.survived': 'A Prince survives one vote.',
 
@@ -323,18 +342,19 @@ export const roles = {
   'redWolf.call': 'Point to your victim.',
   'log.redWolf.won': 'Their pack can no longer be outvoted.',
 
-  'revealer.call': 'Will you stake your life on a wolf tonight? If so, point.',
+  'revealer.call': 'Will you risk it all to name a wolf tonight? If so, point.',
   'log.revealer.unmasked': '{actor}, {role_the}, unmasked {target}.',
 
-  'reviler.call': 'Will you stake your life on a special villager tonight? If so, point.',
+  'reviler.call': 'Will you risk it all to name a special villager tonight? If so, point.',
   'log.reviler.struck': '{actor}, {role_the}, struck down {target}.',
 
-  'robber.call': 'Point to the player whose card you will steal. I will tap their shoulder.',
-  'robber.hint': 'Tap their pick, then swap the two cards.',
+  'robber.call':
+    'Point to the player whose card you will steal. If I tap your shoulder, look up to see your new card.',
+  'robber.hint': 'Tap their pick here, then swap the two cards.',
   'robber.theft.spent': 'The theft is spent.',
   'robber.theft.used': '{actor} has used {role_the}’s theft.',
 
-  'savant.call': 'You may point to plain Villagers to be rid of.',
+  'savant.call': 'You may point to a plain Villager to be rid of.',
   'savant.idle': 'The Savant kills only when three wolves or more were dealt.',
   'savant.notPlain': '{player} is not a plain Villager.',
   'log.savant.killed': '{actor}, {role_the}, did away with {target}.',
@@ -345,7 +365,7 @@ export const roles = {
 
   'soothsayer.call': 'Point to two players, and learn whether they are on one side.',
 
-  'sorcererWolf.call': 'If no wolf has died, point to the player you take for the Seer.',
+  'sorcererWolf.call': 'If no wolf has been lost, point to the player you take for the Seer.',
   'sorcererWolf.idle': 'A wolf has died, so the search is over.',
 
   'sorceress.call': 'Point to the player you think is the Seer.',
@@ -355,14 +375,15 @@ export const roles = {
 
   'log.spoiler.won': '{actor} lived to the end, and steals the win.',
 
-  'spy.call': 'I will point to the player the Seer checked tonight, if any.',
+  'spy.call': 'I will point to the player the Seer checked tonight.',
   'spy.hint': 'Give away neither the answer nor the Seer.',
 
   'starvingWolf.call': 'If nobody was voted out yesterday, you may point to a neighbor of the pack’s victim.',
   'starvingWolf.idle': 'It takes a day with nobody voted out.',
   'log.starvingWolf.attacked': '{actor}, {role_the}, also attacked {target}.',
 
-  'log.tanner.won': '{actor} wanted nothing more than to die.',
+  'log.tanner.won': '{actor} wanted out all along.',
+  'tanner.warning': '{actor}, {role_the}, wins if voted out. Keep a straight face.',
 
   'teenageWerewolf.reminder': '{actor}, {role_the}, must say “wolf” or “werewolf” today. Listen for it.',
   'teenageWerewolf.hint': '{actor}, {role_the}, had to say “wolf” or “werewolf” today. Did they?',
@@ -377,20 +398,23 @@ export const roles = {
   'log.theBlob.won': '{actor} has absorbed everyone.',
   'log.theBlob.absorbed': '{actor}, {role_the}, absorbed {targets}.',
 
-  'theCount.call': 'I will show you how many wolves sit on your left, and how many on your right.',
-  'theCount.hint': 'Show where the circle is cut, then hold up fingers on each side.',
+  'theCount.call':
+    'I will show you how many wolves sit in each half of the circle: to your left, and to your right.',
+  'theCount.hint': 'Point to where the halves meet, then count each side off on your fingers.',
 
-  'theMummy.call': 'Point to the player who will vote as you do tomorrow.',
+  'theMummy.call':
+    'Point to the player who will vote as you do tomorrow. If I tap your shoulder, look up to see whom you must follow.',
 
-  'theThing.call': 'You may reach out and tap one of your neighbors.',
+  'theThing.call': 'You may reach out and tap one neighbor on the hand. Neighbors, keep your eyes closed.',
   'theThing.hint': 'Give them a moment. There is nothing to record.',
 
+  'timeBandit.signs': 'If I ever count down on my fingers, choose before I finish.',
   'log.timeBandit.hurried': '{actor}, {role_the}, stole time: the pack now has 5 seconds to pick.',
   'log.timeBandit.shortened': '{actor}, {role_the}, stole time: later days last 60 seconds.',
 
   'log.toughGirl.won': '{actor}, {role_the}, faced down the last wolf.',
 
-  'troublemaker.call': 'Will you stir up trouble tomorrow? Nod or shake your head.',
+  'troublemaker.call': 'Will you stir up a second vote tomorrow? If so, nod.',
   'troublemaker.hint': 'A nod gives tomorrow two eliminations.',
   'troublemaker.trouble.spent': 'The trouble is spent.',
   'troublemaker.trouble.used': '{actor} has used {role_the}’s trouble.',
@@ -401,16 +425,16 @@ export const roles = {
   'vampire.knowKin': 'Look around, and know your kin.',
   'log.vampire.immune': 'Wolves can’t kill a Vampire.',
 
-  'vanillacabra.call': 'Point to those you will feed on.',
+  'vanillacabra.call': 'Point to your prey.',
   'vanillacabra.hint': 'Tap each player they point to. Only plain Villagers and Werewolves die.',
-  'log.vanillacabra.won': '{actor} outlived every plain card.',
+  'log.vanillacabra.won': '{actor} outlasted every plain card.',
 
   'villageIdiot.reminder': '{actor}, {role_the}, must vote to eliminate.',
 
-  'virginiaWoolf.call': 'Point to the player who should fear your death.',
+  'virginiaWoolf.call': 'Point to a player. If you go out early, so do they.',
   'log.virginiaWoolf.frightened': '{actor}, {role_the}, frightened {targets}.',
 
-  'warlock.call': 'If you will trade a life tonight, point to the one who lives, then to the one who dies.',
+  'warlock.call': 'I will point to anyone in danger. To save them, point to them, then to who goes instead.',
   'warlock.hint': 'Tap the victim to save, then who dies instead. They may pass.',
   'warlock.trade.spent': 'The trade is spent.',
   'warlock.trade.used': '{actor} has used {role_the}’s trade.',
@@ -422,9 +446,10 @@ export const roles = {
 
   'wiseOldMan.call': 'I will point to everyone with a special role on the village’s side.',
   'wiseOldMan.hint': 'Point to each, without showing roles.',
-  'log.wiseOldMan.died': '{actor}, {role_the}, has said all he came to say.',
+  'log.wiseOldMan.died': '{actor}, {role_the}, had nothing more to say.',
 
-  'witch.call': 'Will you save the victim, or poison someone else?',
+  'witch.call': 'I will point to anyone in danger. Will you save them, or poison someone else?',
+  'witch.signs': 'Point to them to save, or to another to poison. To wait, shake your head.',
   'witch.potion.spent': 'The potion is spent.',
   'witch.potion.used': '{actor} has used {role_the}’s potion.',
   'witch.cure.spent': 'The cure is spent.',
@@ -432,13 +457,13 @@ export const roles = {
   'witch.poison.spent': 'The poison is spent.',
   'witch.poison.used': '{actor} has used {role_the}’s poison.',
   'witch.poison': 'Poison',
-  'witch.cure.call': 'Here is who was attacked. To use your cure, point to them.',
+  'witch.cure.call': 'I will point to anyone in danger. To use your cure, point to them.',
   'witch.poison.call': 'To use your poison, point to its victim.',
   'log.witch.poisoned': '{actor}, {role_the}, poisoned {target}.',
 
   'log.wolfCub.gone': '{actor}, {role_the}, is gone. The pack takes two victims on the coming night.',
 
-  'zombie.call': 'Point to the player whose brain you will eat.',
-  'log.zombie.ate': '{actor}, {role_the}, ate the brain of {targets}.',
-  'log.zombie.won': '{actor} has eaten every brain in the village.',
+  'zombie.call': 'Point to the player you will bite. They never vote again.',
+  'log.zombie.ate': '{actor}, {role_the}, took a bite of {targets}.',
+  'log.zombie.won': '{actor} has bitten everyone in the village.',
 } as const;

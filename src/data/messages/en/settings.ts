@@ -22,10 +22,14 @@ export const settings = {
   'settings.clockRunsInDefenseHint': 'When off, an accusation pauses it',
   'settings.hideAtDaybreak': 'Hide secrets at daybreak',
   'settings.hideAtDaybreakHint': 'Hold the eye button to peek',
+  'scriptStyle.title': 'Script',
+  'scriptStyle.hint': 'Story sets the scene. Plain is short and gentle',
+  'scriptStyle.story': 'Story',
+  'scriptStyle.plain': 'Plain',
 
   'settings.sounds': 'Sounds',
   'settings.sound': 'Sound',
-  'settings.soundHint': 'Timer, scans and the fanfare',
+  'settings.soundHint': 'The howl, the bells, the timer and scans',
   'settings.ambience': 'Night ambience',
   'settings.ambienceHint': 'Wind and crickets cover the rustling',
 

@@ -26,6 +26,7 @@ export const show = {
   'show.ask.wolfBesideSeer': 'Does a wolf sit beside the Seer?',
   'show.ask.seerFoundWolf': 'Did the Seer find a wolf?',
   'show.ask.neighborWoke': 'Did a neighbor wake tonight?',
+  'show.ask.wolvesToBlame': 'Did the werewolves’ side put you out?',
 
   'show.pointed.attacked': 'Attacked tonight',
   'show.pointed.packVictims': 'Attacked by the pack',

@@ -1,5 +1,23 @@
 // What the moderator signals to a player, and what it means.
 export const signals = {
+  // Read aloud at a role’s first call.
+  'signs.yesOrNo': 'Thumbs up from me means yes; thumbs down means no.',
+  'signs.wolf': 'Thumbs up from me means a wolf; thumbs down means not a wolf.',
+  'signs.guess': 'Thumbs up from me means you are right; thumbs down, wrong.',
+  'signs.noAnswer': 'No sign means no answer tonight.',
+  'signs.card': 'I will show you their card on my screen.',
+  'signs.nobody': 'If I shake my head, there is nobody.',
+  'signs.halves': 'I will point to where the halves meet, and count each on my fingers.',
+  'signs.pass': 'To pass, shake your head.',
+  'signs.once': 'It works once a game. To wait, shake your head.',
+  'signs.agree': 'No talking: find one another, and all point the same way.',
+  'signs.more': 'Whenever I beckon, point to one more.',
+  'signs.notTwiceRunning': 'Never the same player two nights running. If I shake my head, pick again.',
+  'signs.nobodyTwice': 'Someone new each night. If I shake my head, pick again.',
+  'signs.side.village': 'Thumbs up for the village.',
+  'signs.side.werewolf': 'Thumbs down for the werewolves.',
+  'signs.side.vampire': 'Thumb sideways for the vampires.',
+
   'gesture.yes': 'Thumbs up',
   'gesture.no': 'Thumbs down',
   'gesture.role': 'Show: {role}',
@@ -34,6 +52,8 @@ export const signals = {
   'answer.seerFoundWolf.no': 'The Seer found no wolf.',
   'answer.neighborWoke.yes': 'A neighbor woke tonight.',
   'answer.neighborWoke.no': 'Neither neighbor woke tonight.',
+  'answer.wolvesToBlame.yes': 'The werewolves’ side is to blame.',
+  'answer.wolvesToBlame.no': 'The village’s side is to blame.',
 
   'pointed.attacked': 'Attacked tonight: {players_count, plural, =0 {nobody} other {{players}}}.',
   'pointed.packVictims': 'The pack’s victim: {players_count, plural, =0 {nobody} other {{players}}}.',

@@ -1,6 +1,6 @@
 // Ways of voting, the pace, the draw, and house rules as the table hears them.
 export const voting = {
-  'opening.rule.voting': 'To vote, everyone points at once, and the most votes eliminate.',
+  'opening.rule.voting': 'To vote, everyone points at once, and whoever has the most votes is out.',
   'opening.rule.doubleUntil':
     'While more than {count} of you are alive, the pack takes an extra victim each night, and each day has an extra vote.',
   'opening.rule.firstNightKill': 'Nobody is attacked on the first night.',
@@ -11,10 +11,11 @@ export const voting = {
   'opening.rule.guardSelf': 'A protector may pick themselves.',
   'opening.rule.tannerEndsGame': 'If the Tanner wins, the rest of you play on.',
 
-  'witch.blind.call': 'To use your potion, point to a player: thumb up to save, thumb down to poison.',
+  'witch.blind.call': 'Will you use your potion tonight, to save someone or to poison them?',
+  'witch.blind.signs': 'Point, then thumbs up to save or down to poison. To wait, shake your head.',
   'witch.blind.cure.call': 'To use your cure, point to the player you would save tonight.',
 
-  'day.talkThenPoint': 'Talk it over; the dead stay silent. Then everyone points at once.',
+  'day.talkThenPoint': 'Talk it over; whoever is out stays silent. Then everyone points at once.',
   'day.extraVote': 'Today has an extra vote.',
   'day.stalled': 'Nobody has died for two rounds. If you all agree, we can call it a draw.',
   'day.draw': 'Call a draw',

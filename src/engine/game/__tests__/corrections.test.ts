@@ -163,6 +163,7 @@ test('a game ended early has no winner, and can be taken up again', () => {
     headline: 'The game was ended early',
     reason: null,
     say: ['The game was ended early.'],
+    story: ['The game was ended early.'],
     wins: [],
   });
   game.send({ type: 'undo' });

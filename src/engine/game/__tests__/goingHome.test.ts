@@ -29,7 +29,7 @@ test('a day on which someone only went home still turns the Sasquatch', () => {
 
 test('an heir made in the middle of the night’s calls is told at the next nightfall', () => {
   const game = afterBoLeaves(gameOf('werewolf seer apprentice-seer').upTo('werewolf'));
-  expect(game.night().day().secrets).toEqual(['Tap Cy and show that they are now the Seer.']);
+  expect(game.night().day().secrets).toEqual(['Tap Cy’s shoulder, and show that they are now the Seer.']);
 });
 
 test('a wounded Tough Guy who went home is not mourned at dawn', () => {

@@ -101,7 +101,7 @@ test.each(['time-bandit', 'black-cat', 'blind-mary', 'bloody-mary'])(
 test('an heir who was told of a promotion is told that it is withdrawn', () => {
   const game = gameOf('werewolf seer apprentice-seer').night({ werewolf: 'Bo' }).day().night();
   game.send(revive(1));
-  expect(game.day().secrets).toEqual(['Tap Cy and show that they are now the Apprentice Seer.']);
+  expect(game.day().secrets).toEqual(['Tap Cy’s shoulder, and show that they are now the Apprentice Seer.']);
 });
 
 test('a player who is given their own card again is no longer turned', () => {

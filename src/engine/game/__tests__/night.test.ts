@@ -10,12 +10,13 @@ function callsOf(game) {
 test('the opening names the roles, explains them when asked, and can be skipped', () => {
   const game = gameOf('werewolf seer drunk', { spareRoleId: 'hunter' }).pick();
   expect(game.prompt.say).toEqual([
-    'In play: Drunk, Hunter, Seer, Villager (5 cards) and Werewolf.',
+    'On the village’s side, we have 5 Villagers, the Seer, the Drunk and the Hunter.',
+    'Against the village, we have a Werewolf.',
     'One of these cards is set aside for now.',
   ]);
   game.answer('explain');
   expect(game.prompt).toMatchObject({ kind: 'opening', title: 'What each does', options: [] });
-  expect(game.prompt.say[2]).toBe(`Seer: ${game.tile('Bo').role.description}`);
+  expect(game.prompt.say[2]).toMatch(/^The Seer wakes each night/);
   expect(game.pick().prompt.kind).toBe('nightfall');
 
   const skipped = gameOf('werewolf');
@@ -47,8 +48,8 @@ test('two heirs wake at one call, and the table hears it once', () => {
     .night({ doppelganger: 'Bo', werewolf: 'Bo' })
     .day();
   expect(game.secrets).toEqual([
-    'Tap Cy and show that they are now the Seer.',
-    'Tap Di and show that they are now the Seer.',
+    'Tap Cy’s shoulder, and show that they are now the Seer.',
+    'Tap Di’s shoulder, and show that they are now the Seer.',
   ]);
   expect(game.upTo('seer').prompt).toMatchObject({ say: { length: 2 }, sayAfter: null });
   expect(game.secrets[0]).toMatch('Cy and Di wake. It is Cy’s turn.');

@@ -7,22 +7,31 @@ describe('the evening', () => {
   test('the opening offers to be skipped, and mentions no spare card when there is none', () => {
     const game = gameOf('werewolf');
     expect(game.prompt).toMatchObject({ notes: [], options: [{ id: 'skip', label: 'Skip opening' }] });
-    expect(game.pick().prompt.say).toEqual(['In play: Villager (7 cards) and Werewolf.']);
+    expect(game.pick().prompt.say).toEqual([
+      'On the village’s side, we have 7 Villagers.',
+      'Against the village, we have a Werewolf.',
+    ]);
     expect(game.pick().prompt.kind).toBe('nightfall');
   });
 
   test('the roles in play are read team by team', () => {
     expect(gameOf('werewolf minion tanner witch').pick().prompt.say).toEqual([
-      'In play: Villager (4 cards), Witch, Minion, Werewolf and Tanner.',
+      'On the village’s side, we have 4 Villagers and the Witch.',
+      'Against the village, we have a Werewolf and the Minion.',
+      'And with other plans entirely, we have the Tanner.',
     ]);
   });
 
   test.each([
     ['cursed', ['If I tap your shoulder, look at me for a moment.']],
     ['seer', []],
-  ])('with the %s in play, nightfall adds %j from night 2', (id, added) => {
+  ])('with the %s in play, nightfall adds %j', (id, added) => {
     const game = gameOf(`werewolf ${id}`).upTo('nightfall');
-    expect(game.prompt.say).toEqual(['Night falls. Everyone, close your eyes.']);
+    expect(game.prompt.say).toEqual([
+      'Night falls. Everyone, close your eyes.',
+      expect.stringMatching(/^Keep them closed/),
+      ...added,
+    ]);
     expect(game.night().day().prompt.say.slice(1)).toEqual(added);
   });
 
@@ -42,7 +51,7 @@ describe('a call', () => {
     const game = gameOf('werewolf wolf-cub').upTo('werewolf');
     expect(game.secrets).toEqual(['Ann and Bo wake. Tap the victim once all agree.']);
     expect(game.night().day({ eliminate: 'Bo' }).upTo('werewolf').secrets).toEqual([
-      'Ann wakes. Tap the victim once all agree. Up to 2 tonight: hold up that many fingers.',
+      'Ann wakes. Tap the victim once all agree. Up to 2 tonight: beckon for each further pick.',
     ]);
   });
 
@@ -61,8 +70,11 @@ describe('a call', () => {
   test('a Witch with two potions opens and closes her eyes once', () => {
     const game = gameOf('werewolf witch', { rules: { witchUses: 'one-each' } }).upTo('witch');
     expect([game.prompt, game.pick().prompt]).toMatchObject([
-      { say: ['Witch, open your eyes.', expect.any(String)], sayAfter: null },
-      { say: ['To use your poison, point to its victim.'], sayAfter: 'Witch, close your eyes.' },
+      { say: ['Witch, open your eyes.', expect.any(String), expect.any(String)], sayAfter: null },
+      {
+        say: ['To use your poison, point to its victim.', expect.any(String)],
+        sayAfter: 'Witch, close your eyes.',
+      },
     ]);
   });
 
@@ -111,7 +123,7 @@ describe('a call', () => {
       null,
       ['Ann wakes. Nobody attacks tonight.'],
     ]);
-    expect(game.upTo('huntress').prompt.say[1]).toBe('Nobody dies by your hand tonight.');
+    expect(game.upTo('huntress').prompt.say[1]).toBe('You harm nobody tonight.');
     expect(() => game.upTo('magician').choose('kill')).toThrow('Nobody attacks on the first night.');
   });
 });
@@ -154,7 +166,7 @@ describe('a question', () => {
 describe('the day', () => {
   test('its invitation follows what the village has done', () => {
     const game = gameOf('werewolf troublemaker').night({ troublemaker: true });
-    expect(game.prompt.say).toEqual([expect.stringMatching(/^Talk it over; the dead stay silent\./)]);
+    expect(game.prompt.say).toEqual([expect.stringMatching(/^Talk it over; whoever is out stays silent\./)]);
     game.answer('accuse', 'Cy');
     expect(game.prompt).toMatchObject({
       say: ['Cy, make your defense.'],

@@ -87,7 +87,7 @@ function firstNight(setup, mode) {
   while (game.state.stage === 'calls') {
     const prompt = openPrompt(openContext(game));
     const { say, sayAfter } = prompt.script();
-    heard.push(...[...say, sayAfter].filter((line) => line && !line.key.startsWith('rollCall.')));
+    if (sayAfter?.key !== 'rollCall.handsDown') heard.push(...[...say, sayAfter].filter(Boolean));
     const holders = chairs.filter((seat) => setup.seats[seat].roleId === prompt.step.roleId);
     game = answered(
       game,

@@ -1,12 +1,14 @@
 // What has happened since the last card that was read: for the table, and for the moderator alone.
+import { roleOf } from '../../../data/catalog';
 import type { Team } from '../../../data/types';
 import { aloud, type Speech } from '../../messages/message';
 import type { GameSnapshot } from '../context';
-import type { Fact } from '../facts';
+import type { Cause, Fact, FactOf } from '../facts';
 import { paceNews } from '../pace';
 import { isAlive, playerOf } from '../players';
+import type { Question } from '../powers';
 import type { PlayerId } from '../record';
-import { isNightStage } from '../time';
+import { ASKED_ALOUD, isNightStage } from '../time';
 import { lineOf, type Line } from './lines';
 
 /** What the house rule lets the table learn of a player who is out. */
@@ -26,6 +28,36 @@ function lastToRename({ state }: GameSnapshot, player: PlayerId): Fact | undefin
   return state.unheard.findLast((fact) => fact.kind === 'mended' && fact.misnamed.includes(player));
 }
 
+function questionsOf({ roles, rulebook }: GameSnapshot, { roleId }: Cause): Question[] {
+  return roleId === null
+    ? []
+    : rulebook.powersOf(roleOf(roles, roleId)).flatMap(({ question }) => question ?? []);
+}
+
+/** Whether the table saw the attack made or heard it stopped, and so waits to learn how it came out. */
+function wasInTheOpen(game: GameSnapshot, { attack, cause }: FactOf<'stopped'>): boolean {
+  const { stage, answered } = game.state;
+  if (attack.kind === 'vote') return true;
+  if (!isAlive(game, attack.target)) return false;
+  if (stage === 'dawn')
+    return answered.some(
+      ({ step }) => step.name === ASKED_ALOUD && step.chooser === cause.by && step.roleId === cause.roleId,
+    );
+  return (
+    questionsOf(game, cause).some(({ say }) => say) ||
+    questionsOf(game, attack.cause).some(
+      ({ address, choices }) => address && choices.some(({ targets }) => targets),
+    )
+  );
+}
+
+/** Only the first is told, or the table could count the attacks. */
+function openEscape(game: GameSnapshot, player: PlayerId): Fact | undefined {
+  return game.state.unheard.find(
+    (fact) => fact.kind === 'stopped' && fact.attack.target === player && wasInTheOpen(game, fact),
+  );
+}
+
 function newsOf(game: GameSnapshot, fact: Fact): Speech[] {
   switch (fact.kind) {
     case 'died': {
@@ -35,7 +67,9 @@ function newsOf(game: GameSnapshot, fact: Fact): Speech[] {
       return [aloud(life === 'left' ? 'news.goneHome' : 'news.out', { player }), ...revelation(game, player)];
     }
     case 'stopped':
-      return fact.attack.kind === 'vote' ? [aloud('news.stays', { player: fact.attack.target })] : [];
+      return fact === openEscape(game, fact.attack.target)
+        ? [aloud('news.stays', { player: fact.attack.target })]
+        : [];
     case 'verdict':
       if (fact.verdict === 'annulled') return [aloud('log.overturned')];
       return fact.verdict === 'spared' ? [aloud('news.spared', { player: fact.player })] : [];

@@ -8,6 +8,7 @@ import { callScript, onlyMeets, pauseAdvice, type CallScene } from './callScript
 import { decoyOf, offerOf } from './offers';
 import type { Answer, Offer, Prompt } from './prompt';
 import { wakingPrompt } from './rollCall';
+import { choicesInPlay } from './teaching';
 
 /** What one holder can do at a call tonight. */
 interface Standing {
@@ -21,7 +22,7 @@ interface Standing {
 
 function standingOf(game: GameContext, { call, role }: RoleCall, self: PlayerId): Standing {
   const actor = roleContext(game, self, role);
-  const offers = (call.choices ?? []).map((choice) => offerOf(actor, choice));
+  const offers = choicesInPlay(game, call).map((choice) => offerOf(actor, choice));
   const thwarts = call.certain ? [] : thwartsOf(actor);
   const allBarred = offers.every((offer) => offer.barred) ? offers[0]?.barred : null;
   const idle = call.idle?.(actor) ?? allBarred ?? thwarts.find((thwart) => thwart.known)?.why ?? null;
@@ -53,7 +54,7 @@ export function nextCall(game: GameContext, calls = tonightsCalls(game)): RoleCa
 type Play = Pick<Prompt, 'offers' | 'decoy' | 'open' | 'pass'> & Pick<CallScene, 'advice'>;
 
 function decoyPlay(actor: RoleContext, call: Call, why: Message): Play {
-  const offers = (call.choices ?? []).map((choice) => decoyOf(actor, choice));
+  const offers = choicesInPlay(actor.game, call).map((choice) => decoyOf(actor, choice));
   return { decoy: true, offers, advice: () => [why, pauseAdvice(actor.game, offers.length > 0)] };
 }
 

@@ -1,13 +1,14 @@
 import { aloud, privately, publicly, type Message, type Speech } from '../../messages/message';
 import { seededRandom } from '../../random';
 import type { GameContext, GameSnapshot } from '../context';
-import { reminders } from '../listeners';
-import { callTitle, eyesLine, wasCalled, type RoleCall } from '../night';
+import { amountOf, reminders } from '../listeners';
+import { callTitle, eyesLine, onlyKills, wasCalled, type RoleCall } from '../night';
 import type { Call } from '../powers';
 import type { PlayerId } from '../record';
 import { isTruce } from './offers';
 import type { Offer, Script } from './prompt';
 import { wasJustWoken } from './rollCall';
+import { signsTonight, wakingWords } from './teaching';
 
 const SHORTEST_PAUSE_S = 3;
 const PAUSE_SPREAD_S = 6;
@@ -27,8 +28,8 @@ export interface CallScene {
   advice(): Message[];
 }
 
-export function onlyMeets(game: GameSnapshot, { choices }: Call): boolean {
-  return isTruce(game) && choices?.every((choice) => choice.lethal) === true;
+export function onlyMeets(game: GameSnapshot, call: Call): boolean {
+  return isTruce(game) && onlyKills(call);
 }
 
 /** How long to make a call last when nobody can act. */
@@ -45,8 +46,9 @@ function openingWords(game: GameSnapshot, called: RoleCall, previous: RoleCall |
   const { lead, say, sayInTruce = 'call.truce' } = called.call;
   return [
     lead ? aloud(lead) : null,
-    isSameAddress(called, previous) || wasJustWoken(game) ? null : eyesLine(called, 'open'),
+    ...(isSameAddress(called, previous) || wasJustWoken(game) ? [] : wakingWords(game, called)),
     onlyMeets(game, called.call) ? aloud(sayInTruce) : say,
+    ...signsTonight(game, called),
   ].filter((line) => line !== null);
 }
 
@@ -66,12 +68,14 @@ export function callScript(game: GameContext, scene: CallScene): Script {
   const index = calls.indexOf(called);
   const continues = wasCalled(game, called);
   const staysAwake = othersWait || isSameAddress(called, calls[index + 1]);
+  const seconds = call.sharedAs ? amountOf(game, 'huntSeconds', 0) : 0;
   return {
     title: callTitle(called),
     icon: role.icon,
     progress: { step: index + 1, of: calls.length },
     say: continues ? [] : openingWords(game, called, calls[index - 1]),
     ...(!staysAwake && { sayAfter: eyesLine(called, 'close') }),
+    ...(seconds > 0 && { seconds }),
     notes: [
       { text: [...whoWakes(scene, continues || othersWait), ...scene.advice()], roleId: role.id },
       ...(call.sharedAs ? reminders(game, 'hunt') : []),

@@ -1,6 +1,6 @@
 import { aloud, privately, publicly, type Speech } from '../../messages/message';
 import type { GameContext, GameSnapshot } from '../context';
-import { notices } from '../listeners';
+import { notices, reminders } from '../listeners';
 import { news, privateNotes, revelation } from '../narration/news';
 import { diedTonight, playersWhere } from '../players';
 import type { PlayerId } from '../record';
@@ -14,7 +14,7 @@ export function sunrise(game: GameSnapshot): Speech[] {
 }
 
 function dawnScript(game: GameContext, dead: PlayerId[]): Script {
-  const notes = privateNotes(game);
+  const notes = [...privateNotes(game), ...reminders(game, 'dawn')];
   return {
     title: publicly('dawn.title'),
     icon: 'weather-sunset-up',

@@ -1,13 +1,22 @@
 import { aloud, publicly, type Message, type Speech } from '../../messages/message';
 import { roleContext, type GameContext } from '../context';
-import { holdings, reminders } from '../listeners';
+import { holdings, reminders, warningsAbout } from '../listeners';
 import { news, privateNotes } from '../narration/news';
 import { paceBonus } from '../pace';
 import { isAway, voters, whyAway } from '../players';
 import { mayBeBitten } from '../publicKnowledge';
 import type { PlayerId } from '../record';
 import { beginDusk } from '../stages';
-import { accuse, eliminationsLeft, handsIn, holdBallot, spare, voteOut, votesNeeded } from '../votes';
+import {
+  accuse,
+  eliminationsLeft,
+  handsIn,
+  holdBallot,
+  isVoteOwed,
+  spare,
+  voteOut,
+  votesNeeded,
+} from '../votes';
 import { countVotes } from '../weighing';
 import { endInDraw, isStalled } from '../winning';
 import { livingPick, offerOf } from './offers';
@@ -79,6 +88,7 @@ function draw(game: GameContext): DayOffer {
 function invitation(game: GameContext): Speech[] {
   const { round, today } = game.state;
   if (eliminationsLeft(game) === 0) return [aloud('day.done')];
+  if (today.verdicts > 0 && isVoteOwed(game)) return [aloud('day.voteOwed')];
   if (today.eliminations > 0) return [aloud('day.another')];
   if (today.verdicts > 0) return [aloud('day.floorOpen')];
   const usual = round === 1 ? 'day.firstTalk' : 'day.talk';
@@ -157,7 +167,7 @@ function defense(game: GameContext, player: PlayerId): Prompt {
       icon: 'gavel',
       say: [...news(game), aloud('defense.speak', { player })],
       ...(!everyonePoints(game) && { sayAfter: aloud('defense.vote', { count: votesNeeded(game) }) }),
-      notes: [...privateNotes(game), ...reminders(game, 'vote')],
+      notes: [...privateNotes(game), ...reminders(game, 'vote'), ...warningsAbout(game, [player])],
       passLabel: publicly('button.confirm'),
     }),
     carriesNews: true,

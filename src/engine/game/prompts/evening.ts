@@ -12,16 +12,21 @@ import { handsUpPrompt } from './rollCall';
 
 function nightfall(game: GameContext): Prompt {
   const changed = marksOf(game, pendingRoleNotice).filter(({ bearer }) => isAlive(game, bearer));
-  const mayChange = (): boolean =>
-    game.state.round > 1 && castHas(game, (role) => role.mechanisms.includes('convert'));
+  const isFirst = game.state.round === 1;
+  const mayChange = (): boolean => castHas(game, (role) => role.mechanisms.includes('convert'));
   return {
     step: tableStep('nightfall'),
     script: () => ({
       title: publicly('nightfall.title'),
       icon: 'weather-night',
-      say: [...news(game), aloud('nightfall.closeEyes'), ...(mayChange() ? [aloud('nightfall.taps')] : [])],
+      say: [
+        ...news(game),
+        aloud('nightfall.closeEyes'),
+        ...(isFirst ? [aloud('nightfall.first')] : []),
+        ...(mayChange() ? [aloud('nightfall.taps')] : []),
+      ],
       notes: [...privateNotes(game), ...changed.map((mark) => roleNotice(game, mark))],
-      ...(mayChange() && { cover: publicly('nightfall.cover') }),
+      ...(!isFirst && mayChange() && { cover: publicly('nightfall.cover') }),
       passLabel: publicly('button.next'),
     }),
     carriesNews: true,

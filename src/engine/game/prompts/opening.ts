@@ -1,8 +1,9 @@
-import { roleOf } from '../../../data/catalog';
+import { roleOf, SEER_ID, VILLAGER_ID, WEREWOLF_ID } from '../../../data/catalog';
 import { TEAMS, type Role } from '../../../data/types';
 import { aloud, publicly, type Speech } from '../../messages/message';
 import { seatName } from '../../names';
 import type { GameContext, GameSnapshot } from '../context';
+import { lessonOn } from '../narration/lessons';
 import { paceBonus } from '../pace';
 import { playerOf } from '../players';
 import { DEFAULT_HOUSE_RULES } from '../record';
@@ -68,12 +69,34 @@ function roleRules(game: GameSnapshot): Speech[] {
   ).map((rule) => aloud(`opening.rule.${rule}`));
 }
 
-function castWords(game: GameSnapshot): Speech[] {
-  const parts = announcedCards(game).map(({ role, count }) =>
-    aloud('opening.card', { role: role.id, count }),
-  );
+function welcome(game: GameSnapshot): Speech[] {
+  const cards = announcedCards(game);
+  const beside = cards.some(({ role }) => role.wolf) ? 'both' : 'vampire';
+  const threat = cards.some(({ role }) => role.team === 'vampire') ? beside : 'werewolf';
   return [
-    aloud('opening.inPlay', { parts }),
+    aloud(`opening.scene.${threat}`),
+    aloud(`opening.goal.${threat}`),
+    ...tableRules(game),
+    aloud(game.setup.mode === 'noCards' ? 'opening.remember' : 'opening.look'),
+    ...countOff(game),
+  ];
+}
+
+/** The cards that the others are explained by come first. */
+function inSpokenOrder(game: GameSnapshot): RoleCount[] {
+  const rank = ({ role }: RoleCount): number => [SEER_ID, WEREWOLF_ID, VILLAGER_ID].indexOf(role.id);
+  return announcedCards(game).sort((a, b) => rank(b) - rank(a));
+}
+
+function castWords(game: GameSnapshot): Speech[] {
+  const cards = inSpokenOrder(game);
+  return [
+    ...TEAMS.flatMap((team) => {
+      const parts = cards
+        .filter(({ role }) => role.team === team)
+        .map(({ role, count }) => aloud('opening.card', { role: role.id, count }));
+      return parts.length > 0 ? aloud(`opening.side.${team}`, { parts }) : [];
+    }),
     ...(game.setup.spareRoleId ? [aloud('opening.spare')] : []),
     ...roleRules(game),
   ];
@@ -92,23 +115,13 @@ export function openingPrompt(game: GameContext): Prompt | null {
   const skip = (): void =>
     game.record({ kind: 'answered', step: tableStep('opening', 'lesson'), awake: [], heard: false });
   if (!isPast('welcome')) {
-    return card(
-      'welcome',
-      'book-open-variant',
-      () => [
-        aloud(game.setup.mode === 'noCards' ? 'opening.remember' : 'opening.look'),
-        aloud('opening.goal'),
-        ...tableRules(game),
-        ...countOff(game),
-      ],
-      [{ id: 'skip', label: publicly('opening.skip'), act: skip }],
-    );
+    return card('welcome', 'book-open-variant', () => welcome(game), [
+      { id: 'skip', label: publicly('opening.skip'), act: skip },
+    ]);
   }
   if (!isPast('cast')) {
     const explain = { id: 'explain', label: publicly('opening.explain'), act(): void {} };
     return { ...card('cast', 'cards', () => castWords(game), [explain]), pass: skip };
   }
-  return card('lesson', 'school', () =>
-    announcedCards(game).map(({ role }) => aloud('opening.role', { role: role.id })),
-  );
+  return card('lesson', 'school', () => inSpokenOrder(game).map(({ role }) => lessonOn(role)));
 }

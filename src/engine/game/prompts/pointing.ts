@@ -2,7 +2,7 @@
 import { aloud, publicly, type Message } from '../../messages/message';
 import type { GameContext } from '../context';
 import type { Hands } from '../facts';
-import { reminders } from '../listeners';
+import { reminders, warningsAbout } from '../listeners';
 import { news, privateNotes } from '../narration/news';
 import { inSeatOrder, voters, whyAway } from '../players';
 import type { PlayerId } from '../record';
@@ -84,6 +84,7 @@ export function pointingPrompt(game: GameContext, pointing: Pointing, endDay: Of
       notes: [
         ...privateNotes(game),
         ...reminders(game, 'vote'),
+        ...warningsAbout(game, result.most),
         { text: whySwung(result), icon: 'scale-balance' },
       ],
       passLabel: resultLabel(pointing, result.most),

@@ -38,6 +38,8 @@ export interface Script {
   progress?: { step: number; of: number };
   say: Speech[];
   sayAfter?: Speech;
+  /** The time allowed for the choice. */
+  seconds?: number;
   notes: Line[];
   /** Stands in for the notes in the table's view. Only what the table knows may decide it. */
   cover?: Message;

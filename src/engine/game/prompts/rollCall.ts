@@ -2,13 +2,14 @@ import { roleOf, VILLAGER_ID } from '../../../data/catalog';
 import type { Role } from '../../../data/types';
 import { aloud, privately, publicly, type Message } from '../../messages/message';
 import type { GameContext, GameSnapshot } from '../context';
-import { callTitle, eyesLine, type RoleCall } from '../night';
+import { callTitle, type RoleCall } from '../night';
 import { playerOf, undealt } from '../players';
 import type { PlayerId } from '../record';
 import { cardOf } from '../state';
 import { livingPick } from './offers';
 import { rolesWithCounts, type RoleCount } from './opening';
 import type { Prompt, Script } from './prompt';
+import { namesakeWarning, wakingWords } from './teaching';
 
 /** The cards that are still to be asked for. Whoever holds none of them is a Villager. */
 function cardsLeft(game: GameSnapshot): RoleCount[] {
@@ -80,7 +81,7 @@ export function handsUpPrompt(game: GameContext): Prompt | null {
   return findHolders(game, card, () => ({
     title: publicly('grammar.role', { role }),
     progress: { step: of - left.length + 1, of },
-    say: [aloud('rollCall.handsUp', { role })],
+    say: [...namesakeWarning(game, card.role), aloud('rollCall.handsUp', { role })],
     sayAfter: aloud('rollCall.handsDown'),
     hint: privately('rollCall.hint', { count: card.count }),
   }));
@@ -97,7 +98,7 @@ export function wakingPrompt(game: GameContext, called: RoleCall, calls: readonl
   return findHolders(game, card, () => ({
     title: callTitle(called),
     progress: { step: calls.indexOf(called) + 1, of: calls.length },
-    say: [eyesLine(called, 'open')],
+    say: wakingWords(game, called),
     hint: privately('rollCall.wakeHint', { role: card.role.id, count: card.count }),
   }));
 }

@@ -17,7 +17,7 @@ function withOwl(custom, changes = {}) {
 
 test('a custom killer is called with its own words', () => {
   const game = withOwl({ power: 'kill' }).upTo('owl');
-  expect(game.prompt.say).toEqual(['Owl, open your eyes.', 'Hoot at someone.']);
+  expect(game.prompt.say).toEqual(['Owl, open your eyes.', 'Hoot at someone.', 'To pass, shake your head.']);
   expect(game.pick('Di').upTo('dawn').secrets).toEqual(['Bo, the Owl, attacked Di. Di dies.']);
   expect(houseRulesFor([game.tile('Bo').role])).not.toContain('guardSelf');
 });
@@ -85,7 +85,7 @@ test('a custom avenger is told aloud what it may do', () => {
   const game = withOwl({ power: 'revenge', wakes: 'never' }).upTo('werewolf').pick('Bo').upTo('trigger');
   game.tap('Di');
   expect([game.prompt.say, game.secrets]).toEqual([
-    ['Silence, please. Bo, you may take one player with you.'],
+    ['Silence, please. Bo, you may take one player with you. Point to them now.'],
     ['Bo, the Owl, chooses now. Tap the player they point to.', 'Bo, the Owl, took revenge on Di.'],
   ]);
   game.tap('Di');

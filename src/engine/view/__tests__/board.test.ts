@@ -70,7 +70,7 @@ test('a solo winner has their role’s icon, and the lovers have hearts', () => 
     .night({ cupid: ['Ann', 'Bo'], werewolf: 'Cy' })
     .day({ eliminate: 'Di' })
     .night({ werewolf: 'Ed' });
-  expect(lovers.board.ending.wins).toMatchObject([{ icon: 'heart-multiple', players: [0, 1] }]);
+  expect(lovers.board.ending.wins).toMatchObject([{ icon: 'emblem:lovers', players: [0, 1] }]);
 });
 
 test('a mark that protects nobody is no protected status', () => {

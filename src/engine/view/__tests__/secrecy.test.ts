@@ -94,6 +94,7 @@ function outcomeOf(game) {
       .filter(({ cause }) => cause.roleId === 'magistrate')
       .map(({ bearer }) => bearer),
     askedAloud: step?.name === 'aloud' && step.roleId !== 'reanimator' && [step.roleId, step.chooser],
+    blamed: step?.roleId === 'black-cat' && players[step.chooser].death.blame,
     announcements: game.events.filter(({ fact }) => fact.kind === 'announced').length,
     verdicts: [today.eliminations, today.eliminations > 0 && eliminationsLeft(openContext(game)) > 0],
   };
@@ -117,7 +118,7 @@ function* witnessed(setup, order, own) {
     if (eyesOpen) yield* ifChanged('outcome', outcomeOf(game));
     yield* look();
     if (!prompt) return;
-    for (const line of [...prompt.say, prompt.sayAfter ?? []].flat())
+    for (const line of [...prompt.say, ...prompt.story, prompt.sayAfter ?? []].flat())
       yield { kind: 'heard', text: written(line) };
     for (const tap of [...tapsFor(game, order, own), { type: 'answer' }]) {
       const played = play(game, { ...tap, promptId: prompt.id }, PLAYED_AT);

@@ -162,6 +162,7 @@ test('words to read aloud are told apart from the rest', () => {
     true,
     true,
     true,
+    true,
     undefined,
     undefined,
   ]);

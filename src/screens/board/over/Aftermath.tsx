@@ -6,6 +6,7 @@ import { momentsOf, type Moment } from '../../../engine/moments';
 import type { BoardView, TileView } from '../../../engine/view/types';
 import { t } from '../../../services/words';
 import { openSheet } from '../../../stores/board';
+import { useSettings } from '../../../stores/settings';
 import { colors, contentColumn, goldRim, GUTTER, radius, space } from '../../../theme';
 import { PLAYER_ROW_HEIGHT, PlayerRow } from '../PlayerRow';
 import { Moments } from './Moments';
@@ -40,6 +41,7 @@ function Entry({ item }: { item: Item }): ReactElement {
 
 /** The game's moments, every role, or its story night by night, under its children. */
 export function Aftermath({ game, board: { tiles, ending }, told, children }: Props): ReactElement {
+  const style = useSettings(({ scriptStyle }) => scriptStyle);
   const moments = useMemo(() => (told ? momentsOf(game) : []), [game, told]);
   const pages = PAGES.slice(moments.length > 0 ? 0 : 1);
   const [chosen, choose] = useState<(typeof PAGES)[number]>('moments');
@@ -47,9 +49,9 @@ export function Aftermath({ game, board: { tiles, ending }, told, children }: Pr
   const items = useMemo((): Item[] => {
     if (!told || !ending) return [];
     if (page === 'moments') return [{ moments }];
-    if (page === 'story') return recapLines(recapOf(game));
+    if (page === 'story') return recapLines(recapOf(game, style));
     return tiles.map((tile) => ({ tile, won: ending.wins.some(({ players }) => players.includes(tile.id)) }));
-  }, [game, tiles, ending, told, page, moments]);
+  }, [game, tiles, ending, told, page, moments, style]);
   if (!told) {
     return (
       <ScrollView indicatorStyle="white" tabIndex={0} contentContainerStyle={[styles.column, styles.header]}>

@@ -4,6 +4,7 @@ import { ReadAloudCard, Row, Tag, Text } from '../../../components/kit';
 import { paragraph } from '../../../engine/messages/phrase';
 import type { BoardView, EndingView } from '../../../engine/view/types';
 import { t, words } from '../../../services/words';
+import { useSettings } from '../../../stores/settings';
 import { colors, fitText, fonts, maxTextScale, space } from '../../../theme';
 import type { Mood } from './Finale';
 
@@ -36,8 +37,9 @@ function OtherWins({
 }
 
 function Account({ ending, mood }: { ending: EndingView | null; mood: Mood }): ReactElement | null {
+  const style = useSettings(({ scriptStyle }) => scriptStyle);
   if (!ending) return <Text center>{t('over.hidden')}</Text>;
-  const speech = words(paragraph(ending.say));
+  const speech = words(paragraph(style === 'story' ? ending.story : ending.say));
   if (mood === 'silent') return <ReadAloudCard compact words={speech} style={styles.card} />;
   if (mood === 'fresh') {
     return (

@@ -25,7 +25,7 @@ const OpenSheet = memo(function OpenSheet({
   sheet,
   ...shown
 }: GameProps & { sheet: BoardSheet }): ReactElement | null {
-  const { tiles, prompt } = shown.board;
+  const { tiles, prompt, day } = shown.board;
   switch (sheet.kind) {
     case 'menu':
       return <MenuSheet {...shown} />;
@@ -38,7 +38,7 @@ const OpenSheet = memo(function OpenSheet({
     case 'showCard':
       return <ShowCard showings={sheet.showings} />;
     case 'endDay':
-      return prompt && <EndDaySheet prompt={prompt} />;
+      return prompt && <EndDaySheet prompt={prompt} voteOwed={day?.voteOwed} />;
     case 'note':
       return <NoteSheet tile={tiles.find(({ id }) => id === sheet.player)} />;
     case 'latecomer':

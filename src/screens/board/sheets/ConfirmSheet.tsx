@@ -53,14 +53,15 @@ export function ConfirmSheet({
   );
 }
 
-export function EndDaySheet({ prompt }: { prompt: PromptView }): ReactElement {
+export function EndDaySheet({ prompt, voteOwed }: { prompt: PromptView; voteOwed?: boolean }): ReactElement {
   return (
     <ConfirmSheet
       title={t('board.endDayQuestion')}
+      danger={voteOwed}
       confirmLabel={t('day.end')}
       command={{ type: 'answer', promptId: prompt.id, optionId: 'end-day' }}
     >
-      <Text>{t('board.voteLeft')}</Text>
+      <Text>{t(voteOwed ? 'day.endTooSoon' : 'board.voteLeft')}</Text>
     </ConfirmSheet>
   );
 }

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { LinkRow, RowsCard, Segmented, Sheet, SwitchRow } from '../../../components/kit';
+import { ScriptStylePicker } from '../../../components/script/ScriptStylePicker';
 import { EMBLEMS } from '../../../data/emblems';
 import type { LabelKey } from '../../../data/messages/en';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
@@ -78,6 +79,7 @@ export function MenuSheet({ game, board }: GameProps): ReactElement {
           value={hideAtDaybreak}
           onChange={(value) => update({ hideAtDaybreak: value })}
         />
+        <ScriptStylePicker />
       </RowsCard>
       <RowsCard>
         <LinkRow

@@ -21,14 +21,15 @@ export function Step({ room, narrow }: { room: CardRoom; narrow: boolean }): Rea
   const game = useLiveGame((live) => live.game);
   const dayClock = useTimer(({ clocks }) => clocks.day.status);
   const briefed = useSettings(({ hideAtDaybreak }) => hideAtDaybreak);
+  const style = useSettings(({ scriptStyle }) => scriptStyle);
   const [turned, setTurned] = useState({ reading: '', to: 0 });
   const { prompt } = board;
   if (!prompt || !game) return null;
 
   const step = { board, prompt, showings: showingsFor(game, board.viewer) };
   const { maxHeight, words } = layOutCard(step, room, PixelRatio.getFontScale());
-  const { size, pages } = typeset(scriptOf(step, briefed), words);
-  const reading = [prompt.id, chosenOption(prompt)?.id, prompt.decision === null].join();
+  const { size, pages } = typeset(scriptOf(step, style, briefed), words);
+  const reading = [prompt.id, style, chosenOption(prompt)?.id, prompt.decision === null].join();
   const at = turned.reading === reading ? Math.min(turned.to, pages.length - 1) : 0;
   const turnBy = (by: number) => () => setTurned({ reading, to: at + by });
   const readOn = {

@@ -12,6 +12,7 @@ import { SMALL_PRINT, tintOf } from '../StoryLine';
 import { takeOption } from './actions';
 import { CARD_PADDING, showsDefenseClock, showsFromCard, type CardContents } from './cardLayout';
 import { Choices } from './Choices';
+import { Countdown } from './Countdown';
 import { chosenOption, dayButtons, hasChoices, isUnderWay, type StepProps } from './options';
 import { GAP } from './pages';
 import { Tally } from './Tally';
@@ -129,6 +130,7 @@ export function StepCard({
           )}
         </Row>
       )}
+      {prompt.seconds !== null && <Countdown key={prompt.id} seconds={prompt.seconds} />}
       {prompt.tally && (
         <Tally
           promptId={prompt.id}

@@ -32,6 +32,7 @@ function furnitureOf(step: CardContents, scale: number): number {
   const rows = [
     (showsDefenseClock(step) ? TOUCH : TITLE) * scale,
     hasChoices(prompt) || showsFromCard(step) ? TOUCH : 0,
+    prompt.seconds === null ? 0 : TOUCH,
     dayButtons(prompt).length > 0 ? TOUCH : 0,
     prompt.tally ? PIPS + GAP + TOUCH : 0,
   ].filter(Boolean);

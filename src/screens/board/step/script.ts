@@ -1,6 +1,7 @@
 // What a step card says, in the order in which the moderator needs it.
+import type { ScriptStyle } from '../../../engine/game/narration/teller';
 import { paragraph, type Phrase } from '../../../engine/messages/phrase';
-import type { GestureView, LineView } from '../../../engine/view/types';
+import type { GestureView, LineView, PromptView } from '../../../engine/view/types';
 import { t, words } from '../../../services/words';
 import { chosenOption, isDaytime, isUnderWay, type StepProps } from './options';
 
@@ -47,6 +48,14 @@ function lastWords(speech: Phrase, due: boolean): Passage {
     : { kind: 'later', text: t('board.then', { speech }) };
 }
 
+/** A story's beats, and what the table is to do between them, each begin a line. */
+function gapIn({ kind, say, story }: PromptView, style: ScriptStyle): string {
+  if (kind === 'opening') return say.length > MOST_IN_A_PARAGRAPH ? '\n\n' : '\n';
+  if (style === 'plain' || kind === 'call' || kind === 'rollCall') return ' ';
+  const deaths = story.filter(({ key }) => key === 'grammar.paragraph').length;
+  return kind === 'dawn' && deaths > 1 ? '\n\n' : '\n';
+}
+
 function hintsOf({ board, prompt }: StepProps): string[] {
   const chosen = chosenOption(prompt);
   if (prompt.tally) return [];
@@ -63,13 +72,14 @@ function hintsOf({ board, prompt }: StepProps): string[] {
 }
 
 /** `briefed` adds what to watch for in a day that will be played with secrets hidden. */
-export function scriptOf({ board, prompt }: StepProps, briefed: boolean): Passage[] {
-  const { kind, say, sayAfter, tally } = prompt;
+export function scriptOf({ board, prompt }: StepProps, style: ScriptStyle, briefed: boolean): Passage[] {
+  const { kind, sayAfter, tally } = prompt;
+  const say = style === 'story' ? prompt.story : prompt.say;
   const begun = isUnderWay(prompt) || (prompt.records !== null && !prompt.decision);
   // Once the choice is made, the opening words have been read.
   const read = begun && (isDaytime(prompt) || sayAfter !== null || prompt.gestures.length > 0);
   const answering = prompt.lastPicked !== null && prompt.gestures.length > 0;
-  const gap = kind === 'opening' && say.length > MOST_IN_A_PARAGRAPH ? '\n\n' : ' ';
+  const gap = gapIn(prompt, style);
   // A call's first note says whom to tap. At a pretend call, it also says how long to wait.
   const notes = prompt.notes.slice(Number(begun && kind === 'call' && !prompt.decoy));
   const closes = sayAfter && (tally || !isUnderWay(prompt));
