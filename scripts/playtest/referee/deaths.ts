@@ -31,7 +31,7 @@ function linkedTo(state: GameState, dead: PlayerId): PlayerId[] {
 }
 
 function seatedBeside(state: GameState, player: PlayerId): PlayerId[] {
-  const ring = state.chairs.filter((id) => who(state, id).life === 'alive');
+  const ring = state.chairs.filter((id) => id === player || who(state, id).life === 'alive');
   const place = ring.indexOf(player);
   return ring.filter((_, other) => [1, ring.length - 1].includes(Math.abs(other - place)));
 }
@@ -72,7 +72,9 @@ function checkDeath({ fact, state }: Entry<'died'>, chain: readonly Entry[], aft
   const nothing = `the death of the ${roleId} set nothing off`;
   const mark = LEAVES_MARK[roleId];
   if (mark) insist(leaves(mark), nothing);
-  if (EXPLODES.includes(roleId)) insist(seatedBeside(state, player).every(wasHit), nothing);
+  // Chairs can change while a death waits behind a question.
+  const blast = ofKind(chain, 'deathResolved').findLast((resolved) => resolved.fact.player === player);
+  if (EXPLODES.includes(roleId)) insist(seatedBeside(blast?.state ?? state, player).every(wasHit), nothing);
   if (['diseased', 'infected'].includes(roleId) && death.kind === 'pack') insist(leaves('sickened'), nothing);
   if (LAST_PICK.includes(roleId)) {
     const asked = ofKind(chain, 'answered').map((answer) => answer.fact.step);

@@ -116,7 +116,7 @@ export function checkPace(step: Step): void {
   const pace = hunt || discussion ? paceOf(step) : null;
   if (!card || pace === null) return;
   if (hunt) {
-    const beside = survivors(after).filter(({ roleId }) => roleId === 'big-bad-wolf').length;
+    const beside = survivors(after).some(({ roleId }) => roleId === 'big-bad-wolf') ? 1 : 0;
     const victims = (isDoubled(after, 'enraged') ? 2 : 1) + pace + beside;
     insist(hunt.picks === victims, `the pack may take ${hunt.picks} victims, not ${victims}`);
   } else {

@@ -111,7 +111,8 @@ function checkWin(state: GameState, { winner, cause, players }: Win): void {
 export function checkWinners({ entries, rules }: Step): void {
   for (const { fact, state } of ofKind(entries, 'banked')) checkWin(state, fact.win);
   for (const { fact, state } of ofKind(entries, 'ended')) {
-    for (const win of fact.wins ?? []) checkWin(state, win);
+    // A banked win was checked when it was earned.
+    for (const win of fact.wins ?? []) if (!state.banked.includes(win)) checkWin(state, win);
     if (
       rules.tannerEndsGame &&
       state.players.some(({ roleId, life }) => roleId === 'tanner' && life === 'dead')
