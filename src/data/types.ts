@@ -53,6 +53,7 @@ export interface Role {
   difficulty: Difficulty;
   /** Below zero the role shortens a game; above zero it lengthens one. */
   lengthEffect: number;
+  /** Only those that its powers can’t show. `mechanismsOf` gives them all. */
   mechanisms: string[];
   automation: 'full' | 'observed' | 'reminder';
   custom?: CustomRules;
