@@ -13,6 +13,13 @@ const SPACES = /[\s\p{Cc}\u2800\u3164\uffa0]+/gu;
 // Joiners and variation selectors stay: emoji and several scripts are spelled with them.
 const STRAY_FORMATTING = /[\u00ad\u061c\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
 const INVISIBLE = /\p{Default_Ignorable_Code_Point}/gu;
+/** Unicode's stream-safe format allows 30 accents on a letter. A joiner between them doesn't end the pile. */
+const PILED_ACCENTS = /([\p{M}\p{Join_Control}]{30})[\p{M}\p{Join_Control}]+/gu;
+
+/** Drawing a pile of accents takes seconds. */
+export function withoutAccentPiles(text: string): string {
+  return text.replace(PILED_ACCENTS, '$1');
+}
 
 /** Typed or pasted text as one tidy line; empty when none of it can be seen. */
 export function cleanText(raw: string): string {

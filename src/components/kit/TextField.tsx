@@ -8,6 +8,7 @@ import {
   type TextStyle,
   type ViewStyle,
 } from 'react-native';
+import { withoutAccentPiles } from '../../engine/names';
 import { LONGEST_PASTE } from '../../engine/seating/nameList';
 import { t } from '../../services/words';
 import { colors, fonts, maxTextScale, radius, space, TOUCH } from '../../theme';
@@ -38,8 +39,6 @@ interface Props extends Omit<TextInputProps, 'style' | 'maxLength'> {
 const LONGEST_TEXT = 2000;
 /** The system cuts a paste at a whole character, so it is given room to overshoot the limit. */
 const OVERSHOOT = 100;
-/** Drawing a pile of accents takes seconds. Unicode's stream-safe format allows 30. */
-const PILED_ACCENTS = /\p{M}{31}/u;
 
 /** An oversized paste is refused whole, before anything reads or draws it, and what was there stays. */
 export function TextField(props: Props): ReactElement {
@@ -64,7 +63,7 @@ export function TextField(props: Props): ReactElement {
 
   function type(text: string): void {
     const grew = text.length > (input.value?.length ?? 0);
-    const tooLong = grew && (text.length > limit || PILED_ACCENTS.test(text));
+    const tooLong = grew && (text.length > limit || withoutAccentPiles(text) !== text);
     setRefused(tooLong);
     if (tooLong) onTooLong?.();
     else input.onChangeText?.(text);

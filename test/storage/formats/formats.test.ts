@@ -34,6 +34,24 @@ it('leaves format 1 as it was, at whichever statement its migration is interrupt
   }
 });
 
+it('leaves 30 accents of a pile that format 1 let into a name or a note', async () => {
+  const old = await sqliteFile(bytesIn('format-1.db'));
+  const piled = (word: string, accents: number) => word + '\u0301'.repeat(accents);
+  const tablesOf = (file) => rowsOf(file, "SELECT name FROM sqlite_schema WHERE type = 'table'");
+  for (const { name: table } of tablesOf(old)) {
+    for (const { name } of rowsOf(old, `SELECT name FROM pragma_table_info('${table}') WHERE type = 'TEXT'`))
+      for (const word of ['Friday', 'Owl', 'Ada', 'not me'])
+        old.run(`UPDATE ${table} SET ${name} = replace(${name}, ?, ?)`, [word, piled(word, 5000)]);
+  }
+  const { file } = await openOnSql(bytesOf(old));
+  expect(takeToasts()).toEqual([]);
+  expect(useDecks.getState().decks[1]?.name).toBe(piled('Friday', 30));
+  expect(logOf(liveGame())).toContainEqual(expect.stringContaining(`${piled('not me', 30)}"`));
+  const holdsPile = ({ name }) =>
+    JSON.stringify(rowsOf(file, `SELECT * FROM ${name}`)).includes(piled('', 31));
+  expect(tablesOf(file).filter(holdsPile)).toEqual([]);
+});
+
 describe.each(SAVED)('the database saved as %s', (name) => {
   const openCopy = () => openOnSql(bytesIn(name));
 

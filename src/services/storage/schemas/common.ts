@@ -16,7 +16,7 @@ export function wholeBetween(least: number, most: number): Schema<number> {
   return v.pipe(whole, v.minValue(least), v.maxValue(most));
 }
 
-/** Far more than any field takes. Format 1 let through a letter with any number of accents on it. */
+/** Far more than any field takes. Format 1 took any run of joined emoji for one character. */
 const MOST_TEXT_UNITS = 2000;
 
 /** What somebody typed, cut off before its length can slow a screen. */

@@ -1,4 +1,5 @@
 import type { Sql } from '../../database';
+import { trimAccentPiles } from './accents';
 import { giveCustomRolesEmblems } from './emblems';
 import { giveGamesIdsForWords } from './games';
 import { renameKeyValueTable } from './keyValueRecords';
@@ -7,6 +8,7 @@ import { giveSetUpItsOwnDeck } from './seating';
 
 export async function toFormat2(sql: Sql): Promise<void> {
   await renameKeyValueTable(sql);
+  await trimAccentPiles(sql);
   await giveCustomRolesEmblems(sql);
   await sql.execAsync("ALTER TABLE decks ADD COLUMN information TEXT NOT NULL DEFAULT 'normal'");
   await giveSetUpItsOwnDeck(sql);
