@@ -12,6 +12,8 @@ export interface TapProps extends Omit<PressableProps, 'style' | 'onPress' | 'on
   locked?: boolean;
   /** Counts every tap, however quick, as a counter's plus must. */
   repeats?: boolean;
+  /** For a button that takes over part of another's place: a slow second tap on that one doesn't press it. */
+  cautious?: boolean;
 }
 
 /** Anything tappable. It dims while pressed, gives the same light buzz everywhere, and acts once for a double tap. */
@@ -22,13 +24,14 @@ export function Tap({
   pressedStyle = styles.pressed,
   locked,
   repeats,
+  cautious,
   ...rest
 }: TapProps): ReactElement {
   return (
     <Pressable
       role="button"
       onPress={(event) => {
-        if (!admitPress(event, repeats)) return;
+        if (!admitPress(event, { repeats, cautious })) return;
         services().haptics.buzz('tap');
         onPress();
       }}

@@ -5,6 +5,8 @@ import Animated, { makeMutable, useAnimatedStyle } from 'react-native-reanimated
 
 /** From one tap's lift to the next one's touch, as Android counts a double tap. */
 const DOUBLE_TAP_MS = 300;
+/** Less than it takes to read a button that has just appeared. */
+const UNREAD_MS = 900;
 /** Covers a control of the least size, and stops short of the middle of its neighbor. */
 const WOBBLE = 24;
 const PARKED: LayoutRectangle = { x: -1000, y: -1000, width: 2 * WOBBLE, height: 2 * WOBBLE };
@@ -16,7 +18,7 @@ interface Touch {
 }
 
 /** The last tap that acted. If it was on a counter, that one control may be tapped again. */
-let lastTap: (Touch & { counter: unknown }) | null = null;
+let lastTap: (Touch & { counter: unknown; cautious: boolean }) | null = null;
 /** Whether the touch under way must do nothing when it lifts. */
 let spent = false;
 
@@ -47,18 +49,22 @@ export function touchOf(event: GestureResponderEvent | undefined): Touch | null 
   return { x: native.pageX, y: native.pageY, at: native.timestamp ?? event.timeStamp };
 }
 
-function isSecondTap(touch: Touch | null): boolean {
+function isSecondTap(touch: Touch | null, withinMs = DOUBLE_TAP_MS): boolean {
   if (!touch || !lastTap) return false;
   const drift = Math.max(Math.abs(touch.x - lastTap.x), Math.abs(touch.y - lastTap.y));
-  return drift < WOBBLE && Math.abs(touch.at - lastTap.at) < DOUBLE_TAP_MS;
+  return drift < WOBBLE && Math.abs(touch.at - lastTap.at) < withinMs;
 }
 
 /** Whether a press may act. If it may, its spot is guarded from then on. */
-export function admitPress(event: GestureResponderEvent, repeats = false): boolean {
+export function admitPress(
+  event: GestureResponderEvent,
+  { repeats = false, cautious = false } = {},
+): boolean {
   const touch = touchOf(event);
   if (!touch) return true;
-  if (isSecondTap(touch) && lastTap?.counter !== event.currentTarget) return false;
-  lastTap = { ...touch, counter: repeats ? event.currentTarget : null };
+  const withinMs = cautious && !lastTap?.cautious ? UNREAD_MS : DOUBLE_TAP_MS;
+  if (isSecondTap(touch, withinMs) && lastTap?.counter !== event.currentTarget) return false;
+  lastTap = { ...touch, counter: repeats ? event.currentTarget : null, cautious };
   if (!repeats) raiseShield({ ...PARKED, x: touch.x - WOBBLE, y: touch.y - WOBBLE });
   return true;
 }

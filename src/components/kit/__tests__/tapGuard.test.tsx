@@ -38,8 +38,14 @@ beforeEach(() => {
 
 const BUTTONS = (
   <>
-    {['Accuse', 'Eliminate', 'More'].map((label) => (
-      <Button key={label} label={label} repeats={label === 'More'} onPress={() => pressed.push(label)} />
+    {['Accuse', 'Eliminate', 'More', 'Pass'].map((label) => (
+      <Button
+        key={label}
+        label={label}
+        repeats={label === 'More'}
+        cautious={label === 'Pass'}
+        onPress={() => pressed.push(label)}
+      />
     ))}
   </>
 );
@@ -52,6 +58,10 @@ test.each([
   ['More', 'More', 60, 0, 2],
   ['Accuse', 'Eliminate', 60, 44, 2],
   ['Accuse', 'Accuse', 300, 0, 2],
+  ['Accuse', 'Pass', 700, 0, 1],
+  ['Accuse', 'Pass', 900, 0, 2],
+  ['Accuse', 'Pass', 60, 44, 2],
+  ['Pass', 'Pass', 300, 0, 2],
 ])('%s, then %s %i ms later and %i pt away: %i act', (first, second, later, away, acting) => {
   show(BUTTONS);
   tapAt(button(first), { at: start });

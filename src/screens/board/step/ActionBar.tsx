@@ -36,6 +36,7 @@ export function ActionBar({ main, side, canUndo, onPageBack, narrow }: Props): R
       {side && (
         <Button
           small
+          cautious
           tone="quiet"
           label={side.label}
           onPress={side.onPress ?? wait}
