@@ -6,7 +6,7 @@ import { phrase, type Phrase } from '../messages/phrase';
 import { seatName } from '../names';
 import { finishDeal, inMode, isDealtByApp, newSeating, redeal } from './deal';
 import { collectionFor, completeDeck, pinsIn, sameCards, spareCardOf, withoutSpareCard } from './ownDeck';
-import { placeNames, type Placing } from './placing';
+import { inListOrder, placeNames, seatsMovedBy, type Placing } from './placing';
 import { firstDeckFor, grownDeck, shrunkDeck, withCards } from './players';
 import { closeSeat, heldCards, isTaken, patchSeat } from './seats';
 import { EMPTY_SEAT, NO_CARD, type DealtDeck, type Seating } from './types';
@@ -45,6 +45,25 @@ function add(seating: Seating, names: readonly string[], collection: Collection,
   if (seats.length === seating.seats.length) return { asked: seating, result: seating };
   const asked = { ...seating, seats };
   return { asked, result: finishDeal(withCards(asked, grownDeck(asked, collection)), seed) };
+}
+
+function seatList(
+  seating: Seating,
+  names: readonly string[],
+  placing: Placing,
+  collection: Collection,
+  seed: number,
+): Outcome {
+  const { named, newcomers } = placeNames(seating, names, placing);
+  if (!placing.replaceAll) return add(named, newcomers, collection, seed);
+  const { asked, result } = add(seating, Array(newcomers.length).fill(''), collection, seed);
+  // Quick Play deals to seats. A card that was scanned, or shown on the phone, is its player's.
+  const bySeat = seating.mode === 'quick';
+  const seated = (table: Seating): Seating =>
+    placeNames(bySeat ? table : inListOrder(table, names), names, placing).named;
+  const count = bySeat ? seatsMovedBy(asked, names).length : 0;
+  const warning = count > 0 && phrase('seating.cardsStayInSeats', { count });
+  return { asked: seated(asked), result: seated(result), warning };
 }
 
 function drop(
@@ -108,9 +127,9 @@ function replace(seating: Seating, result: Seating): Outcome {
   return { asked: { ...shownDeal(seating), requiredRoleIds: [], spareRoleId: null }, result };
 }
 
-/** The deck that is being set up already goes on with its deal. Any other keeps the players in their seats. */
+/** The deck that is being set up already goes on with its deal. Any other keeps the seats and the time plan. */
 function start(seating: Seating, deck: DealtDeck, mode: DealMode, seed: number): Outcome {
-  const fresh = newSeating(deck, mode, seed, seating.seats);
+  const fresh = { ...newSeating(deck, mode, seed, seating.seats), timing: seating.timing };
   if (!sameCards(deck.roleIds, seating.firstRoleIds)) return replace(seating, fresh);
   const { deckId, deckName, requiredRoleIds } = fresh;
   return switchMode({ ...seating, deckId, deckName, requiredRoleIds }, mode, seed);
@@ -120,10 +139,8 @@ function outcomeOf(seating: Seating, change: SetUpChange, collection: Collection
   switch (change.type) {
     case 'add':
       return add(seating, change.names, collection, seed);
-    case 'seatList': {
-      const { named, newcomers } = placeNames(seating, change.names, change.placing);
-      return add(named, newcomers, collection, seed);
-    }
+    case 'seatList':
+      return seatList(seating, change.names, change.placing, collection, seed);
     case 'drop':
       return drop(seating, change.seat, change.roleId ?? null, collection, seed);
     case 'switch':

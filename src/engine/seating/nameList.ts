@@ -3,8 +3,8 @@ import { parse } from 'papaparse';
 import { phrase, type Phrase } from '../messages/phrase';
 import { cleanText } from '../names';
 
-/** Room for a spreadsheet of 68 rows and several columns. */
-export const LONGEST_PASTE = 20_000;
+/** Room for a spreadsheet of 68 rows and several columns. A field draws this much before it can refuse it. */
+export const LONGEST_PASTE = 10_000;
 const MOST_COLUMNS = 26;
 /** Far more than a name may have, so that one which is too long can still be mended. */
 const LONGEST_NAME = 400;
@@ -34,6 +34,8 @@ const LIKE_A_COMMA = /[\t|;；؛，、،•]|, (?=")/g;
 const CODE_FENCE = /^\s*```/;
 const BOLD = /(\*{1,2})(\S[^*]*)\1$/;
 const QUOTED = /^["“„](.*)["“”]$/;
+/** A spreadsheet quotes a cell that holds a line break. */
+const QUOTED_CELL = /(?<=^|[\t,;])"(?:[^"\t]|"")*"(?=$|[\t,;])/gm;
 const BULLET = /^(?:(?:[-*+>–—•·◦‣⁃∙▪▫■□●○☐☑☒✓✔\uf0b7]\ufe0f?|\[[ xX]?\])\s*)+/;
 /** "1. ", "(1)", "#1", "1 -", "1 " or a keycap, but not the start of "2Pac". */
 const NUMBER = /^(?:[#(]?\p{Nd}{1,2}(?:\.0+$|\s*[.):．）：\-–—]+|\s|$)|(?:\d\ufe0f?\u20e3)+|🔟)\s*/u;
@@ -114,9 +116,20 @@ function readLines(lines: readonly string[]): Reading[] {
   ];
 }
 
+/** A line break inside a cell starts no row, unless that cell is all that was copied. */
+function linesOf(text: string): string[] {
+  return text
+    .replace(QUOTED_CELL, (cell) => {
+      const parts = cell.split(LINE_BREAKS);
+      return parts.length > 1 && cell === text.trim() ? cell.slice(1, -1) : parts.join(' ');
+    })
+    .split(LINE_BREAKS)
+    .filter((line) => cleanText(line) !== '' && !CODE_FENCE.test(line));
+}
+
 /** Null when the text holds no name. */
 function readNameList(text: string): NameList | null {
-  const lines = text.split(LINE_BREAKS).filter((line) => cleanText(line) !== '' && !CODE_FENCE.test(line));
+  const lines = linesOf(text);
   const readings = (lines.length > 1 ? readLines(lines) : lines.map(readOneLine)).filter(
     ({ names }) => names.length > 0,
   );
@@ -138,10 +151,16 @@ function isPastedList(before: string, text: string): boolean {
   return !oneKey && count(text) > count(before);
 }
 
-/** A list that is pasted straight after the name in a field would run into it. */
+/** A list that is pasted into the name in a field, or up against it, would run into it. */
 function pastedPart(before: string, text: string): string {
-  const rest = text.slice(before.length);
-  return text.startsWith(before) && /^[\p{Lu}\d•*-]/u.test(rest) ? rest : text;
+  for (let cursor = before.length; cursor >= 0; cursor--) {
+    const tail = before.slice(cursor);
+    if (!text.startsWith(before.slice(0, cursor)) || !text.endsWith(tail)) continue;
+    const pasted = text.slice(cursor, text.length - tail.length);
+    const runsOn = cursor === 0 || /^[\p{Lu}\d•*-]/u.test(pasted);
+    if (runsOn && (tail === '' || /\p{Ll}$/u.test(pasted))) return pasted;
+  }
+  return text;
 }
 
 /** What a name field that held `before` has been given. */

@@ -5,7 +5,7 @@ import { phrase, type Phrase } from '../messages/phrase';
 import { cleanText, nameKey, nameProblem } from '../names';
 import type { FoundName } from './nameList';
 import { unnamedSeats } from './naming';
-import { seatPlayers } from './seats';
+import { seatPlayers, swapSeats } from './seats';
 import { EMPTY_SEAT, type Seating } from './types';
 
 export interface Placing {
@@ -60,6 +60,23 @@ export function placeNames(
   });
   const newcomers = names.filter((_, at) => (places[at] ?? 0) >= seats.length);
   return { named: seatPlayers(seating, players), newcomers };
+}
+
+/** The seats of those whom a list of everyone would seat elsewhere. */
+export function seatsMovedBy({ seats }: Seating, names: readonly string[]): number[] {
+  const keys = names.slice(0, seats.length).map(nameKey);
+  return seats.flatMap(({ name }, seat) =>
+    keys.includes(nameKey(name)) && keys[seat] !== nameKey(name) ? seat : [],
+  );
+}
+
+/** Moves those who are seated to their places in a list of everyone, each with their card. */
+export function inListOrder(seating: Seating, names: readonly string[]): Seating {
+  const keys = names.slice(0, seating.seats.length).map(nameKey);
+  return keys.reduce((table, key, seat) => {
+    const from = table.seats.findIndex(({ name }, at) => keys[at] !== key && nameKey(name) === key);
+    return from < 0 ? table : swapSeats(table, from, seat);
+  }, seating);
 }
 
 function placeOf(seat: number | undefined, seats: readonly SeatSetup[]): Phrase {

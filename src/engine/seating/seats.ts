@@ -1,4 +1,5 @@
 import type { SeatSetup } from '../game/record';
+import { nameKey } from '../names';
 import { withoutSeat, withSeatMoved } from '../scan/progress';
 import { EMPTY_SEAT, type Seating, type SetUpSeat } from './types';
 
@@ -21,6 +22,10 @@ export function moveSeat(seating: Seating, from: number, to: number): Seating {
   const seats = [...seating.seats];
   seats.splice(to, 0, ...seats.splice(from, 1));
   return { ...seating, seats, scan: withSeatMoved(seating.scan, from, to) };
+}
+
+export function swapSeats(seating: Seating, one: number, other: number): Seating {
+  return moveSeat(moveSeat(seating, one, other), other + Math.sign(one - other), one);
 }
 
 /** The deck is left with a card too many. */
@@ -47,7 +52,8 @@ export function photoIdsOf(seats: readonly SeatSetup[]): string[] {
 export function seatPlayers(seating: Seating, players: readonly SeatSetup[]): Seating {
   const seats = seating.seats.map((seat, at) => {
     const { name, photoId } = players[at] ?? EMPTY_SEAT;
-    return { ...seat, name, photoId };
+    const isSomebodyElse = seat.name !== '' && name !== '' && nameKey(name) !== nameKey(seat.name);
+    return { ...seat, name, photoId, ...(seat.seen && isSomebodyElse && { seen: false }) };
   });
   return { ...seating, seats };
 }

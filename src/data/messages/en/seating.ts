@@ -70,6 +70,8 @@ export const seating = {
     'Cards that you have already stacked or dealt will no longer match. Collect them and deal again.',
   'seating.showAgain': 'Everyone gets a new card, and must be shown it.',
   'seating.cardsSeen': 'Players have already seen their cards. Another way to deal gives them other ones.',
+  'seating.cardsStayInSeats':
+    'Cards stay with their seats, so {count, plural, one {# player who moves gets} other {# players who move get}} another seat’s card. To keep a card with its holder, move them in Players.',
   'seating.spareChanges': 'Another card must be set aside.',
 
   'seating.showCards': 'Show cards',

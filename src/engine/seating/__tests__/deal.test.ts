@@ -297,3 +297,38 @@ describe('with no cards', () => {
     expect(grown('quick', bare)).not.toEqual(grown('quick'));
   });
 });
+
+describe('a list that replaces everyone, with some of the same players in other seats', () => {
+  const [first, second, third, , ...rest] = SEVEN_NAMES;
+  const list = [third, first, 'Zed', 'Yan', ...rest, second];
+  const change = {
+    type: 'seatList',
+    names: list,
+    placing: { from: 0, replaceAll: true, addSeats: true },
+  } as const;
+  const shownToAll = () =>
+    SEVEN_NAMES.reduce((table, _, seat) => patchSeat(table, seat, { seen: true }), seated('noCards'));
+
+  it.each([scanned, shownToAll])('leaves each the card that was theirs: %p', (table) => {
+    const [before, listed] = [table(), after(table(), [change])];
+    const held = (seating: Seating) =>
+      [first, second, third, ...rest].map((name) => cards(seating)[names(seating).indexOf(name)]);
+    expect([names(listed), held(listed)]).toEqual([list, held(before)]);
+  });
+
+  it('has the newcomers shown their cards', () => {
+    expect(unseenSeats(after(shownToAll(), [change]))).toEqual([2, 3]);
+  });
+
+  it('asks first in Quick Play, where cards are dealt by seat', () => {
+    expect(questionOf(seated('quick'), change)).toEqual([expect.stringContaining('3 players who move get')]);
+    after(seated('quick'), [{ ...change, names: ['Zed', ...SEVEN_NAMES.slice(1)] }]);
+  });
+});
+
+it('keeps the time plan when the table takes another deck', () => {
+  const plan = { minutes: 30, dayMs: 90_000, nightMs: 60_000, defenseMs: 20_000 };
+  const timing = { plan, doubleUntil: null, players: 7 };
+  const start = { type: 'start', deck: deck(plainRoles(8)), mode: 'quick' } as const;
+  expect(after({ ...seated('rollCall'), timing }, [start]).timing).toEqual(timing);
+});

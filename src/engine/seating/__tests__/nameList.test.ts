@@ -33,6 +33,9 @@ describe('a list of names', () => {
     '| # | Player |\n|---|---|\n| 1 | Ann |\n| 2 | Mary Jo |\n| 3 | Zoë |',
     '"Ann"; "Mary Jo";“Zoë”',
     'Club night\nPaid\tName\tNote\nyes\tAnn\t\n\tMary Jo\tlate\nno\tZoë\t',
+    'Ann\t"Late,\nsays ""sorry"""\n"Mary\r\nJo"\tyes\nZoë\tyes',
+    'Name,Note\r\nAnn,"Pays\n\nlater"\r\nMary Jo,\r\nZoë,',
+    '"Ann\nMary Jo\nZoë"\r\n',
     '1.0,Ann\n2.0,Mary Jo\n3.0,Zoë',
     '```text\n* **Ann**\n* *Mary Jo*\n* Zoë\n```',
     'Werewolf Friday 8pm\n1. Ann\n2. Mary Jo\n3. Zoë',
@@ -97,6 +100,15 @@ describe('a list of names', () => {
     expect([namesIn('Ann, Bo', 'Ann'), namesIn('Ann, Bo', 'Charlie'), namesIn('CyAnn\nBo', 'Cy')]).toEqual(
       Array(3).fill(['Ann', 'Bo']),
     );
+  });
+
+  it.each([
+    ['Ann\nBoEdna', 'Edna'],
+    ['EdAnn\nBona', 'Edna'],
+    ['Ann\nBo', 'Bo'],
+    ['Ann\nBo', 'Arlo'],
+  ])('is found in %j, wherever the cursor stood in %j', (text, before) => {
+    expect(namesIn(text, before)).toEqual(['Ann', 'Bo']);
   });
 
   it('is not a typed comma, or one copied cell', () => {
