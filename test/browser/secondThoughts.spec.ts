@@ -1,10 +1,13 @@
 import type { Page } from '@playwright/test';
+import { labelCode, labeledCard } from '../camera/pictures';
+import { pretendCamera } from '../camera/pretendCamera';
 import { SEVEN_NAMES } from '../storage/samples';
 import { Arrange } from './arrange';
 import { Board } from './board';
 import { button, expect, openApp, openTab, shot, tap, test } from './fixtures';
 import { chooseReadyMade } from './readyMade';
-import { restart } from './tables';
+import { prompt } from './scanning';
+import { restart, setSettings } from './tables';
 
 async function taps(page: Page, ...labels: (string | RegExp)[]) {
   for (const label of labels) await tap(page, label);
@@ -92,9 +95,8 @@ test('Second thoughts: a saved deck is left alone by latecomers, and Play again 
   await tap(page, 'Begin');
 
   await board.skipOpening();
-  const holders: Record<string, string> = { Werewolf: 'Gus', Seer: 'Ada' };
-  for (let call = 0; call < 2; call++) await board.pick(holders[(await board.title.textContent())!]!);
-  await board.pick('Ben');
+  const [wolf, victim, seer] = ['Gus', 'Ben', 'Ada'];
+  for (const name of [wolf, victim, seer]) await board.pick(name);
   await board.passUntil('Day 1');
   await taps(page, /^Fay, seat 6/, 'Gone home', 'Gone home');
   await board.eliminate('Gus');
@@ -107,4 +109,54 @@ test('Second thoughts: a saved deck is left alone by latecomers, and Play again 
   await expect.poll(() => arrange.names()).toEqual(['Ada', 'Ben', 'Cy', 'Di', 'Ed', 'Gus']);
   await restart(page);
   await expect(button(page, /^Friday, 6 players/)).toBeVisible();
+});
+
+test('Second thoughts: a swap for My box is declined, and scanned cards stay with their holders up to the win', async ({
+  page,
+}) => {
+  const [board, camera] = [new Board(page), await pretendCamera(page)];
+  await openApp(page);
+  await setSettings(page, { takeFaces: false });
+  await tap(page, 'Build deck');
+  await chooseReadyMade(page, 7);
+  await openTab(page, 'Settings');
+  await tap(page, /^My box/);
+  await page.getByRole('checkbox', { name: 'Suggest Seer', exact: true }).click();
+  await openTab(page, 'Decks');
+  await tap(page, 'Back');
+  await page.getByRole('textbox', { name: 'Players' }).fill('6');
+  await taps(page, 'Cards', 'Fit to 6');
+  await expect(board.sheet).toContainText('My box lacks or never suggests Seer.');
+  await taps(page, 'Cancel', '7 players', 'Quick Play');
+  await new Arrange(page).dealBy('Scan');
+
+  const cards = ['Villager', 'Villager', 'Villager', 'Villager', 'Villager', 'Seer', 'Werewolf'];
+  for (const [seat, card] of cards.entries()) {
+    await expect(prompt(page, `Seat ${seat + 1}’s card`)).toBeVisible();
+    await camera.show(labeledCard(labelCode(card.toLowerCase(), seat - cards.indexOf(card))));
+    await page.getByRole('textbox', { name: 'Name' }).fill(SEVEN_NAMES[seat]!);
+    await page.keyboard.press('Enter');
+  }
+  await taps(
+    page,
+    'Scan options',
+    'Add or drop players',
+    'Drop Fay',
+    'Drop',
+    'Move Gus',
+    'Move Gus to seat 1',
+    'Done',
+  );
+
+  await restart(page);
+  await openTab(page, 'Game');
+  await taps(page, 'Continue setup', 'Begin');
+  await expect(board.tiles).toHaveCount(6);
+  await expect(board.tile('Gus')).toHaveAccessibleName('Gus, seat 1, Werewolf');
+  await expect(board.button(/, Villager$/)).toHaveCount(5);
+  await board.skipOpening();
+  await board.pick('Ada');
+  await board.passUntil('Day 1');
+  await board.eliminate('Gus');
+  await expect(page.getByRole('heading', { name: 'The village wins' })).toBeVisible();
 });
