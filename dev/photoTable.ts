@@ -9,6 +9,13 @@ const database = queuedDatabase(async () => {
   return sql;
 });
 
+async function jpegOf(id: string): Promise<Uint8Array<ArrayBuffer> | undefined> {
+  const [row] = await database((sql) =>
+    sql.getAllAsync<{ jpeg: Uint8Array<ArrayBuffer> }>('SELECT jpeg FROM faces WHERE id = ?', [id]),
+  );
+  return row?.jpeg;
+}
+
 /** A browser has no app folder, so there the photos are rows. */
 export const photoTable: PhotoStore = {
   async save(id, jpegBase64) {
@@ -17,11 +24,17 @@ export const photoTable: PhotoStore = {
   },
 
   async uriOf(id) {
-    const [row] = await database((sql) =>
-      sql.getAllAsync<{ jpeg: Uint8Array<ArrayBuffer> }>('SELECT jpeg FROM faces WHERE id = ?', [id]),
-    );
-    return row ? URL.createObjectURL(new Blob([row.jpeg], { type: 'image/jpeg' })) : null;
+    const jpeg = await jpegOf(id);
+    return jpeg ? URL.createObjectURL(new Blob([jpeg], { type: 'image/jpeg' })) : null;
   },
+
+  async ids() {
+    const rows = await database((sql) => sql.getAllAsync<{ id: string }>('SELECT id FROM faces', []));
+    return rows.map(({ id }) => id);
+  },
+
+  read: async (id) =>
+    btoa(Array.from((await jpegOf(id)) ?? [], (byte) => String.fromCharCode(byte)).join('')),
 
   async keepOnly(ids) {
     await database((sql) =>
@@ -33,5 +46,5 @@ export const photoTable: PhotoStore = {
 };
 
 export async function countPhotoRows(): Promise<number> {
-  return (await database((sql) => sql.getAllAsync('SELECT id FROM faces', []))).length;
+  return (await photoTable.ids()).length;
 }

@@ -1,6 +1,7 @@
 import { Platform } from 'react-native';
 import { phoneStorage } from '../src/services/storage/phone';
 import type { StorageServices } from '../src/services/storage/types';
+import { browserBackupFiles } from './browser/backupFiles';
 import { photoTable } from './photoTable';
 
 /** A switch for trying the app with a full disk. */
@@ -11,9 +12,10 @@ function unlessFull<Args extends unknown[]>(write: (...args: Args) => Promise<vo
 }
 
 export function devStorage(): StorageServices {
-  const { repository, settingsStorage, photos: photoFiles } = phoneStorage();
-  const photos = Platform.OS === 'web' ? photoTable : photoFiles;
+  const standIns = Platform.OS === 'web' && { photos: photoTable, backupFiles: browserBackupFiles };
+  const { repository, settingsStorage, photos, ...others } = { ...phoneStorage(), ...standIns };
   return {
+    ...others,
     repository: { ...repository, write: unlessFull(repository.write) },
     settingsStorage: { ...settingsStorage, write: unlessFull(settingsStorage.write) },
     photos: { ...photos, save: unlessFull(photos.save) },

@@ -37,43 +37,54 @@ export type OpenOutcome = 'ready' | 'newer' | 'broken';
 /** How often all data has been deleted since the start. No screen outlives a change of it. */
 export const useErasures = create<number>(() => 0);
 
-function fillStores(library: Library): void {
-  const custom = [...library.records.customRoles.values()];
+/** Leaves alone whatever is under way: the game, its clocks and the builder's draft. */
+export function showLibrary({ decks, records }: Pick<Library, 'decks' | 'records'>): void {
+  const custom = [...records.customRoles.values()];
   const customRoles = customRolesOf(
     custom.flatMap(({ role, retired }) => (retired ? [] : role)),
     custom.flatMap(({ role, retired }) => (retired ? role : [])),
   );
-  const { box, taughtCards, groups, seating } = library.records;
+  useViewpoints.setState({ saved: records.viewpoints });
+  useDecks.setState({ decks });
+  useBox.setState({ box: Object.fromEntries(records.box) });
+  useTaughtCards.setState({ cards: records.taughtCards });
+  useGroups.setState({ groups: records.groups });
+  useCustomRoles.setState(customRoles);
+  useSeating.getState().open(records.seating.get(SINGLETON_KEY) ?? null);
+}
 
+function fillStores(library: Library): void {
   useLiveGame.setState(useLiveGame.getInitialState());
   useBoard.setState(useBoard.getInitialState());
   useBuilder.setState(useBuilder.getInitialState());
   useScan.setState(useScan.getInitialState());
   useTimer.getState().clear();
-  useViewpoints.setState({ saved: library.records.viewpoints });
   usePastGames.getState().unload();
-  useDecks.setState({ decks: library.decks });
-  useBox.setState({ box: Object.fromEntries(box) });
-  useTaughtCards.setState({ cards: taughtCards });
-  useGroups.setState({ groups });
   unloadPeople();
-  useCustomRoles.setState(customRoles);
-  useSeating.getState().open(seating.get(SINGLETON_KEY) ?? null);
   usePhotoUris.setState({}, true);
+  showLibrary(library);
   reportDamage(library);
 }
 
+/** Removes the unpacked backup, and the photos of a restore that did not finish. */
+export function clearAfterRestore(): void {
+  saveFile('scratchDatabase', () => services().scratchDatabase.discard());
+  dropUnusedPhotos();
+}
+
 export async function openStores(): Promise<OpenOutcome> {
-  const { repository, settingsStorage } = services();
+  const { repository, settingsStorage, scratchDatabase } = services();
   try {
-    const [library, settings] = await Promise.all([
+    const [library, settings, wasRestoring] = await Promise.all([
       repository.open(),
       settingsStorage.read().catch(() => null),
+      scratchDatabase.exists().catch(() => false),
     ]);
     wireStores();
     useErasures.setState(0);
     useSettings.setState(parseSettings(settings));
     fillStores(withSoundReferences(library));
+    if (wasRestoring) clearAfterRestore();
     if (library.runningGameId !== null) await useLiveGame.getState().open(library.runningGameId);
     return 'ready';
   } catch (error) {

@@ -59,14 +59,17 @@ export async function readFigures<T>(read: (figures: Figures) => Promise<T>): Pr
   }
 }
 
+export function showPeople(records: People['records']): void {
+  usePeople.setState({ loaded: true, records, directory: directoryOf(records) });
+}
+
 async function readPeople(): Promise<void> {
   const erased = unsavedChanges().some((change) => change.place === 'everything');
   if (erased) return usePeople.setState({ loaded: true });
   const askedIn = opening;
   const stored = await readFigures(() => services().repository.readPeople());
   if (stored) {
-    const records = stored.records.people;
-    usePeople.setState({ loaded: true, records, directory: directoryOf(records) });
+    showPeople(stored.records.people);
     reportDamage(stored);
   } else askedIn.loading = undefined;
 }

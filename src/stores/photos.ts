@@ -1,7 +1,7 @@
 import { create } from 'zustand';
 import { services } from '../services';
 import { toast } from '../services/feedback/toast';
-import { newId } from '../services/entropy';
+import { newPhotoId } from '../services/entropy';
 import { saveFile } from '../services/storage/saveQueue';
 import { t } from '../services/words';
 
@@ -18,7 +18,7 @@ export async function locatePhoto(id: string): Promise<void> {
 
 /** Gives the photo's id at once. Until it is saved, it is shown from memory. */
 export function keepPhoto(jpegBase64: string): string {
-  const id = `${newId()}.jpg`;
+  const id = newPhotoId();
   usePhotoUris.setState({ [id]: `data:image/jpeg;base64,${jpegBase64}` });
   saveFile(id, async () => {
     await services().photos.save(id, jpegBase64);

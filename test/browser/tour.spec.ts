@@ -5,6 +5,7 @@ import { labelCode, labeledCard, microQrCard } from '../camera/pictures';
 import { refuseCamera } from '../camera/pretendCamera';
 import { plainRoles } from '../storage/samples';
 import { Arrange } from './arrange';
+import { chooseBackup, saveBackup } from './backupFiles';
 import { Board } from './board';
 import { expect, expectAccessible, openApp, openTab, tap, test } from './fixtures';
 import { setFontScale } from './fontScale';
@@ -192,6 +193,14 @@ for (const scale of [1, 2]) {
       await look('play-again', NO_AXE);
       await tap(page, 'Back');
       await look('games', NO_AXE);
+      await openTab(page, 'Settings');
+      await tap(page, /^Backup/);
+      await look('backup');
+      const saved = await saveBackup(page);
+      await tap(page, 'Done');
+      await chooseBackup(page, await saved.path());
+      await board.button('Restore').waitFor();
+      await look('restore');
     });
 
     for (const players of [5, 68]) {

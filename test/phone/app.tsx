@@ -12,12 +12,13 @@ import { camera } from './fakes/camera';
 import { disk } from './fakes/disk';
 import { navigation } from './fakes/navigation';
 import { notifications } from './fakes/notifications';
+import { pickers } from './fakes/pickers';
 import { printer } from './fakes/printer';
 import { resetStores } from './fakes/stores';
 import { setDisplay, USUAL_DISPLAY } from './layout/display';
 import { allBoxes, layOut } from './layout/yoga';
 
-export { camera, disk, notifications, printer, speaker };
+export { camera, disk, notifications, pickers, printer, speaker };
 
 const [[App]] = jest.mocked(registerRootComponent).mock.calls;
 let running = null;
@@ -32,7 +33,7 @@ beforeEach(async () => {
   await disk.reset();
   await openStores();
   await deleteAllData();
-  for (const fake of [camera, notifications, printer, speaker]) fake.reset();
+  for (const fake of [camera, notifications, pickers, printer, speaker]) fake.reset();
   jest.mocked(Vibration.vibrate).mockClear();
 });
 

@@ -1,6 +1,7 @@
 import type { Database } from 'sql.js';
 import type { StorageServices } from '../../src/services/storage/types';
-import { nodeRepository } from './nodeSql';
+import { fakeBackupFiles } from './backupFiles';
+import { nodeRepository, nodeSql, sqliteFile } from './nodeSql';
 
 interface FakeStorage extends StorageServices {
   /** While one is true, writes of that kind throw. */
@@ -17,6 +18,7 @@ export function fakeStorage(file: Database): FakeStorage {
   const disk: FakeStorage['disk'] = { beforeStatement() {} };
   const photoFolder = new Map<string, string>();
   let settings: string | null = null;
+  let scratch: Database | null = null;
 
   function attempt(kind: keyof typeof faults): void {
     if (faults[kind]) throw new Error('The disk is full');
@@ -37,12 +39,24 @@ export function fakeStorage(file: Database): FakeStorage {
         settings = json;
       },
     },
+    backupFiles: fakeBackupFiles,
+    scratchDatabase: {
+      open: async () =>
+        nodeSql((scratch = await sqliteFile()), (...statement) => disk.beforeStatement(...statement)),
+      exists: async () => scratch !== null,
+      async discard() {
+        scratch?.close();
+        scratch = null;
+      },
+    },
     photos: {
       async save(id, jpegBase64) {
         attempt('photos');
         photoFolder.set(id, jpegBase64);
       },
       uriOf: async (id) => (photoFolder.has(id) ? `file:///faces/${id}` : null),
+      ids: async () => [...photoFolder.keys()],
+      read: async (id) => photoFolder.get(id)!,
       async keepOnly(ids) {
         attempt('photos');
         for (const id of photoFolder.keys()) if (!ids.includes(id)) photoFolder.delete(id);

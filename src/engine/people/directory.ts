@@ -30,7 +30,7 @@ export interface Directory {
 }
 
 /** "Sam", or else "Sam 2": the first that is free, cut to fit. */
-export function freeName(name: string, taken: Directory['byNameKey']): string {
+export function freeName(name: string, taken: { has(nameKey: string): boolean }): string {
   let candidate = name;
   for (let number = 2; taken.has(nameKey(candidate)); number++) {
     const suffix = ` ${number}`;

@@ -20,7 +20,10 @@ export function AboutScreen(): ReactElement {
         <Wordmark width={200} />
         <Text variant="caption">{t('help.version', { version: Constants.expoConfig?.version ?? '' })}</Text>
       </View>
-      <Topic icon="shield-lock" title={t('help.privacyTitle')} text={t('help.privacy')} />
+      <Topic icon="shield-lock" title={t('help.privacyTitle')} text={t('help.privacy')}>
+        <Text>{t('help.privacyPeople')}</Text>
+        <Text>{t('help.privacyBackup')}</Text>
+      </Topic>
       <Topic icon="cards" title={t('help.unofficialTitle')} text={t('help.unofficial')} />
       <Topic icon={EMBLEMS.werewolves} title={t('art.creditTitle')} text={t('art.credit')} />
       <RowsCard>

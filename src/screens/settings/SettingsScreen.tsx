@@ -1,8 +1,9 @@
 import { useDeferredValue, type ReactElement } from 'react';
 import { ask, LinkRow, Notice, RowsCard, Screen, Section, toast } from '../../components/kit';
+import { paragraph, phrase } from '../../engine/messages/phrase';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useSaving } from '../../services/storage/saveQueue';
-import { t } from '../../services/words';
+import { t, words } from '../../services/words';
 import { deleteAllData } from '../../stores/lifecycle';
 import { colors } from '../../theme';
 import { LockScreenAlarm } from './LockScreenAlarm';
@@ -24,6 +25,7 @@ export function SettingsScreen(): ReactElement {
         <>
           <Scanning />
           <ThisApp />
+          <MyData />
         </>
       )}
     </Screen>
@@ -93,7 +95,7 @@ function Scanning(): ReactElement {
 async function confirmDeleteAll(): Promise<void> {
   const confirmed = await ask({
     title: t('settings.deleteAllQuestion'),
-    message: t('settings.deleteAllDetail'),
+    message: words(paragraph([phrase('settings.deleteAllDetail'), phrase('backup.outOfReach')])),
     confirmLabel: t('settings.deleteAllConfirm'),
     danger: true,
   });
@@ -107,6 +109,22 @@ function ThisApp(): ReactElement {
       <RowsCard>
         <LinkRow icon="help-circle" label={t('settings.help')} onPress={() => navigate('HowToModerate')} />
         <LinkRow icon="information" label={t('settings.about')} onPress={() => navigate('About')} />
+      </RowsCard>
+    </Section>
+  );
+}
+
+function MyData(): ReactElement {
+  const { navigate } = useAppNavigation();
+  return (
+    <Section title={t('backup.section')}>
+      <RowsCard>
+        <LinkRow
+          icon="treasure-chest"
+          label={t('backup.title')}
+          hint={t('backup.rowHint')}
+          onPress={() => navigate('Backup')}
+        />
         <LinkRow
           icon="trash-can"
           label={t('settings.deleteAll')}

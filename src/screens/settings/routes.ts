@@ -1,5 +1,6 @@
+import { BackupScreen } from './backup/BackupScreen';
 import { SettingsScreen } from './SettingsScreen';
 
-export type SettingsRoutes = { Settings: undefined };
+export type SettingsRoutes = { Settings: undefined; Backup: undefined };
 
-export const settingsScreens = { Settings: SettingsScreen };
+export const settingsScreens = { Settings: SettingsScreen, Backup: BackupScreen };

@@ -1,6 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { openDatabaseAsync } from 'expo-sqlite';
+import { pickedBackupFiles } from '../backup/phone';
 import { photoFiles } from './photoFiles';
+import { scratchDatabase } from './scratchDatabase';
 import { queuedDatabase } from './sqlite/database';
 import { sqliteRepository } from './sqlite/repository';
 import type { StorageServices } from './types';
@@ -15,5 +17,7 @@ export function phoneStorage(): StorageServices {
       write: (json) => AsyncStorage.setItem(SETTINGS_KEY, json),
     },
     photos: photoFiles,
+    backupFiles: pickedBackupFiles,
+    scratchDatabase,
   };
 }

@@ -18,6 +18,13 @@ export const photoFiles: PhotoStore = {
     return file.exists ? file.uri : null;
   },
 
+  async ids() {
+    const faces = folder();
+    return faces.exists ? faces.list().map((file) => file.name) : [];
+  },
+
+  read: (id) => new File(folder(), id).base64(),
+
   async keepOnly(ids) {
     const faces = folder();
     if (!faces.exists) return;

@@ -110,6 +110,11 @@ export function saveQuietly(): Promise<boolean> {
   return save(failureIsNews);
 }
 
+/** Writes all that is waiting, and then holds back every save and sweep until `work` has ended. */
+export function whileSavesWait<T>(work: (allSaved: boolean) => Promise<T>): Promise<T> {
+  return inTurn(async () => work(await catchUp(false)));
+}
+
 /** `isDelete`: the moderator asked for something to be gone, and must be told if it isn't. */
 export function saveChange(change: Change, { isDelete = change.value === null } = {}): void {
   changes.set(`${change.place}/${change.key}`, change);

@@ -4,6 +4,8 @@ import type { Phrase } from '../../engine/messages/phrase';
 import type { Group, Person, PersonRecord } from '../../engine/people/directory';
 import type { PersonTally, RoleTally } from '../../engine/people/standings';
 import type { Seating } from '../../engine/seating/types';
+import type { BackupFiles } from '../backup/types';
+import type { Database, Sql } from './sqlite/database';
 
 export interface BoxEntry {
   suggest: boolean;
@@ -133,6 +135,8 @@ export interface Repository {
   compact(): Promise<void>;
   /** The photos that a saved game or the saved set-up shows. */
   photosInUse(): Promise<string[]>;
+  /** For a backup or a restore, which has the whole database to itself. */
+  withTables: Database;
 }
 
 export interface SettingsStorage {
@@ -144,11 +148,24 @@ export interface PhotoStore {
   save(id: string, jpegBase64: string): Promise<void>;
   /** Null when the photo is gone. The address holds only until the app is closed. */
   uriOf(id: string): Promise<string | null>;
+  ids(): Promise<string[]>;
+  /** In base 64. */
+  read(id: string): Promise<string>;
   keepOnly(ids: readonly string[]): Promise<void>;
+}
+
+/** Where a backup is unpacked while it is being restored. */
+export interface ScratchDatabase {
+  /** An empty one. */
+  open(): Promise<Sql>;
+  exists(): Promise<boolean>;
+  discard(): Promise<void>;
 }
 
 export interface StorageServices {
   repository: Repository;
   settingsStorage: SettingsStorage;
   photos: PhotoStore;
+  backupFiles: BackupFiles;
+  scratchDatabase: ScratchDatabase;
 }

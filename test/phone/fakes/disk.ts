@@ -8,25 +8,37 @@ const filesIn = (entry) => (entry instanceof Directory ? entry.list().flatMap(fi
 
 export const disk = {
   database: null,
+  /** The databases besides the app's own, by name. */
+  others: new Map(),
   /** Makes every statement fail. */
   broken: false,
   /** Every file in the app's documents and cache. */
   files: () => entries().flatMap(filesIn),
 
   async reset() {
-    Object.assign(disk, { database: await sqliteFile(), broken: false });
+    Object.assign(disk, { database: await sqliteFile(), others: new Map(), broken: false });
     for (const entry of entries()) entry.delete();
     await AsyncStorage.clear();
   },
 };
 
-function connection() {
-  return nodeSql(disk.database, () => {
+function connection(file = disk.database) {
+  return nodeSql(file, () => {
     if (disk.broken) throw new Error('Disk I/O error');
   });
 }
 
 export const expoSqlite = {
-  // The app opens it once, and each test has a database of its own.
-  openDatabaseAsync: async () => new Proxy({}, { get: (_, method) => connection()[method] }),
+  async openDatabaseAsync(name: string) {
+    // The app opens its own once, and each test has a new one.
+    if (name === 'duskcaller.db') return new Proxy({}, { get: (_, method) => connection()[method] });
+    const other = { file: disk.others.get(name)?.file ?? (await sqliteFile()), open: true };
+    disk.others.set(name, other);
+    return { ...connection(other.file), closeAsync: async () => void (other.open = false) };
+  },
+
+  async deleteDatabaseAsync(name: string) {
+    if (disk.others.get(name)?.open !== false) throw new Error(`${name} is open, or was not found`);
+    disk.others.delete(name);
+  },
 };

@@ -71,6 +71,7 @@ export const SCREENS = [
   { route: 'Board', prepare: defense, steps: [someoneDies, 'Game menu', 'Town square'] },
   { route: 'Timer', steps: ['Edit lengths', 'Close', 'Full-screen clock'] },
   { route: 'Settings', steps: ['Delete all data'] },
+  { route: 'Backup', prepare: club, steps: ['Save a backup', 'Done', 'Restore from a file', 'Restore'] },
   { route: 'RoleGuide', steps: [/^Alpha Wolf/] },
   { route: 'MyBox', steps: [/^Bodyguard cards owned/] },
   { route: 'CustomRoles', prepare: customRole },

@@ -1,4 +1,7 @@
+import { backup } from './backup';
+
 export const help = {
+  ...backup,
   'help.howTo': 'How to moderate',
   'help.gotIt': 'Got it',
   'help.gameTitle': 'The game',
@@ -28,7 +31,11 @@ export const help = {
   'help.emblem': 'A wolf howling at the moon',
   'help.privacyTitle': 'It all stays on this phone',
   'help.privacy':
-    'No account, no ads, no tracking. Duskcaller never sends your decks, games, names or photos anywhere, and asks the phone to leave them out of its backups. Moving straight to a new phone may still copy them.',
+    'No account, no ads, no tracking. Duskcaller never sends your decks, games, names or photos anywhere, and asks the phone to leave them out of its cloud backups. Moving straight to a new phone may still copy them.',
+  'help.privacyPeople':
+    'It remembers your players’ names and results until you forget them. A face photo is deleted with its games.',
+  'help.privacyBackup':
+    'A backup is saved only when you ask, in the folder that you pick, and has faces only if you tick them. If that folder is on a cloud drive, the file goes there too. Forgetting a person and Delete all data can’t reach it.',
   'help.unofficialTitle': 'An unofficial companion',
   'help.unofficial':
     'Duskcaller is an unofficial companion to Ultimate Werewolf. The game’s publisher has not made or endorsed it. You need your own cards to play.',

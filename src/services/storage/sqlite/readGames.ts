@@ -19,19 +19,28 @@ const GameRow = v.pipe(
 const EVENTS = `SELECT json_group_array(json_object(${[...EVENT_COLUMNS, 'checksum'].map((column) => `'${column}', ${column}`).join()}))
   AS events FROM (SELECT * FROM events WHERE gameId = ? ORDER BY seq)`;
 
-export async function readGame(sql: Sql, id: string): Promise<GameRecord> {
+function parseRows(game: unknown, log: string): GameRecord {
+  const { setup, eventCount, draft } = v.parse(GameRow, game);
+  const rows: Row[] = JSON.parse(log);
+  const intact = rows.filter((row) => eventChecksum(row) === row.checksum).length;
+  if (intact !== eventCount || intact !== rows.length)
+    throw new Error(`The game has ${intact} of ${eventCount} events`);
+  const events = rows.map((row) => ({ ...row, fact: JSON.parse(String(row.fact)) }));
+  return parseGame({ setup: JSON.parse(setup), events, draft });
+}
+
+/** Rejects when the disk fails. The function that it gives throws when the game is missing or damaged. */
+export async function fetchGame(sql: Sql, id: string): Promise<() => GameRecord> {
   const [game] = await sql.getAllAsync(
     'SELECT setup, setupChecksum, eventCount, draft FROM games WHERE id = ?',
     [id],
   );
-  const { setup, eventCount, draft } = v.parse(GameRow, game);
   const [log] = await sql.getAllAsync<{ events: string }>(EVENTS, [id]);
-  const rows: Row[] = JSON.parse(log?.events ?? '[]');
-  const intact = rows.filter((row) => eventChecksum(row) === row.checksum).length;
-  if (intact !== eventCount || intact !== rows.length)
-    throw new Error(`Game ${id} has ${intact} of ${eventCount} events`);
-  const events = rows.map((row) => ({ ...row, fact: JSON.parse(String(row.fact)) }));
-  return parseGame({ setup: JSON.parse(setup), events, draft });
+  return () => parseRows(game, log?.events ?? '[]');
+}
+
+export async function readGame(sql: Sql, id: string): Promise<GameRecord> {
+  return (await fetchGame(sql, id))();
 }
 
 export async function runningGameId(sql: Sql): Promise<string | null> {

@@ -1,5 +1,5 @@
 import { photoIdsOf } from '../../../engine/seating/seats';
-import { SINGLETON_KEY, type Change, type Repository } from '../types';
+import { SINGLETON_KEY, type Change, type Library, type Repository } from '../types';
 import type { Database, Sql } from './database';
 import { readDecks, writeDeck } from './decks';
 import { sqliteFigures } from './figures';
@@ -30,6 +30,22 @@ async function apply(sql: Sql, change: Change, known: StoredGame | null): Promis
   }
 }
 
+export async function readLibrary(sql: Sql): Promise<Library> {
+  const { decks, damage: damagedDecks } = await readDecks(sql);
+  const { records, damage } = await readRecords(sql, KINDS_AT_START);
+  return {
+    decks,
+    records,
+    runningGameId: await runningGameId(sql),
+    damage: [...damagedDecks, ...damage],
+  };
+}
+
+export async function photosInUse(sql: Sql): Promise<string[]> {
+  const { records } = await readRecords(sql, ['seating']);
+  return [...(await playersPhotos(sql)), ...photoIdsOf(records.seating.get(SINGLETON_KEY)?.seats ?? [])];
+}
+
 export function sqliteRepository(database: Database): Repository {
   let gameInHand: StoredGame | null = null;
 
@@ -37,14 +53,7 @@ export function sqliteRepository(database: Database): Repository {
     open: () =>
       database(async (sql) => {
         await migrate(sql, MIGRATIONS);
-        const { decks, damage: damagedDecks } = await readDecks(sql);
-        const { records, damage } = await readRecords(sql, KINDS_AT_START);
-        return {
-          decks,
-          records,
-          runningGameId: await runningGameId(sql),
-          damage: [...damagedDecks, ...damage],
-        };
+        return readLibrary(sql);
       }),
 
     write: (changes) =>
@@ -76,13 +85,12 @@ export function sqliteRepository(database: Database): Repository {
 
     compact: () => database((sql) => sql.execAsync('VACUUM')),
 
-    photosInUse: () =>
-      database(async (sql) => {
-        const { records } = await readRecords(sql, ['seating']);
-        return [
-          ...(await playersPhotos(sql)),
-          ...photoIdsOf(records.seating.get(SINGLETON_KEY)?.seats ?? []),
-        ];
+    photosInUse: () => database(photosInUse),
+
+    withTables: (work) =>
+      database((sql) => {
+        gameInHand = null;
+        return work(sql);
       }),
   };
 }
