@@ -65,7 +65,7 @@ test('a game of 12 is played by taps alone, through a reload at night, and then 
   await expect(page.getByRole('heading', { name: 'The village wins' })).toBeVisible();
   await board.press('Announce');
   await page.getByRole('radio', { name: 'The story' }).click();
-  await expect(page.getByText('Cy lives.').first()).toBeVisible();
+  await expect(page.getByText('came to the rescue').first()).toBeVisible();
 
   await board.press('Play again');
   await board.press('Begin');

@@ -6,7 +6,7 @@ export const mechanisms = {
 
   'hint.pick': 'Tap the player they point to.',
   'hint.picks': 'Tap each player they point to.',
-  'hint.pickOrPass': 'Tap the player they point to. They may pass.',
+  'hint.pickOrPass': 'Tap their pick, if any.',
   'hint.agree': 'Tap the victim once all agree.',
   'hint.wolf': 'Tap their pick. Thumbs up means wolf.',
   'hint.seer': 'Tap their pick. Thumbs up means the Seer.',

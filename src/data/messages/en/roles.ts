@@ -434,7 +434,7 @@ export const roles = {
   'virginiaWoolf.call': 'Point to a player. If you go out early, so do they.',
   'log.virginiaWoolf.frightened': '{actor}, {role_the}, frightened {targets}.',
 
-  'warlock.call': 'I will point to anyone in danger. To save them, point to them, then to who goes instead.',
+  'warlock.call': 'I will point to any victim. To save them, point to them, then to who goes instead.',
   'warlock.hint': 'Tap the victim to save, then who dies instead. They may pass.',
   'warlock.trade.spent': 'The trade is spent.',
   'warlock.trade.used': '{actor} has used {role_the}’s trade.',
@@ -448,8 +448,8 @@ export const roles = {
   'wiseOldMan.hint': 'Point to each, without showing roles.',
   'log.wiseOldMan.died': '{actor}, {role_the}, had nothing more to say.',
 
-  'witch.call': 'I will point to anyone in danger. Will you save them, or poison someone else?',
-  'witch.signs': 'Point to them to save, or to another to poison. To wait, shake your head.',
+  'witch.call': 'I will point to any victim. Will you save them, or poison another?',
+  'witch.signs': 'Point to choose, or shake your head to wait.',
   'witch.potion.spent': 'The potion is spent.',
   'witch.potion.used': '{actor} has used {role_the}’s potion.',
   'witch.cure.spent': 'The cure is spent.',
@@ -457,7 +457,7 @@ export const roles = {
   'witch.poison.spent': 'The poison is spent.',
   'witch.poison.used': '{actor} has used {role_the}’s poison.',
   'witch.poison': 'Poison',
-  'witch.cure.call': 'I will point to anyone in danger. To use your cure, point to them.',
+  'witch.cure.call': 'I will point to any victim. To use your cure, point to them.',
   'witch.poison.call': 'To use your poison, point to its victim.',
   'log.witch.poisoned': '{actor}, {role_the}, poisoned {target}.',
 

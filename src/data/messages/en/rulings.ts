@@ -11,7 +11,8 @@ export const rulings = {
   'ruling.assassin+cutthroat': 'The kill is made by day, and does not use up the village’s vote.',
   'ruling.auracabra+matchmaker+nosferatu':
     'Wins as one of the last two, unless the other can still kill this player at night; a bite counts. No team wins while this player lives.',
-  'ruling.big-bad-wolf': 'The neighbor comes on top of any other extra victim.',
+  'ruling.big-bad-wolf':
+    'The neighbor comes on top of any other extra victim. Two holders of this role still add only one.',
   'ruling.black-cat':
     'The Black Cat picks the victim, and picks again after naming someone outside the team. A survivor does not win.',
   'ruling.black-cat+blind-mary+bloody-mary':

@@ -62,9 +62,9 @@ test('no role is given a thumb, or may pass, or is beckoned, without having been
       const shown = [...game.secrets, ...gestures.map(({ gesture }) => gesture)].join();
       const signs = [
         [/Thumbs/, /Thumbs/],
-        [/may pass/, /shake your head/],
+        [/may pass|if any/, /shake your head/],
         [/beckon/, /beckon/],
-        [/Shake your head/, /shake my head|anyone in danger/],
+        [/Shake your head/, /shake my head|any victim/],
       ];
       if (kind === 'call')
         missing.push(

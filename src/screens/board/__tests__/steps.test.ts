@@ -53,6 +53,15 @@ test.each(SCRIPT_STYLES)('with 20 players under a notch, every role’s step is 
   expect(paged.map((step) => scriptOf(step, style, false).map(({ text }) => text))).toEqual([]);
 });
 
+test('the Witch’s first call leaves room for the signal in large type', () => {
+  let game = startGame(setupFor({ roles: ['werewolf', 'witch', ...Array(18).fill('villager')] }));
+  while (promptOf(game).role?.id !== 'witch')
+    game = play(game, answerTo(game, undefined, promptOf(game).pick ? [2] : []), PLAYED_AT).game;
+  const step = stepOf(game);
+  const { pages } = typeset(scriptOf(step, 'story', false), layOutCard(step, ROOM, 1).words);
+  expect(pages[0].gestures).toHaveLength(1);
+});
+
 test('a role’s step waits for as long as a player can still be picked or an option chosen', () => {
   for (const { board, prompt } of ROLE_STEPS.map(stepOf)) {
     const { pick, options, decision } = prompt;
