@@ -57,7 +57,15 @@ test('Tap count: a night call with one target takes 2 taps, and the table hears 
   `);
   await startGameWith(page, WOLF_AND_SEER);
   await board.skipOpening();
-  await board.next();
+  // The first night's calls also teach their signs.
+  await board.passUntil('Day 1');
+  await onToTheSeer();
+
+  async function onToTheSeer() {
+    await board.endDay();
+    await board.next();
+    await board.next();
+  }
 
   async function check(name: string, seen: RegExp) {
     const words = await board.step.getByText(/^“/).allTextContents();
@@ -66,20 +74,20 @@ test('Tap count: a night call with one target takes 2 taps, and the table hears 
     await expect(board.step).toContainText(seen);
     await board.next();
     await expect(board.banner).toHaveText(/Dawn/);
+    await expect.poll(() => noises).toContain('sound');
     return { words, noises: [...noises] };
   }
 
   const ofWolf = await check('Ada', /Thumbs up/);
   expect(ofWolf.words[0]).toMatch(/Seer, open your eyes/);
   expect(ofWolf.noises.filter((noise) => noise === 'tap')).toHaveLength(2);
-  await board.press('Undo');
+  await board.next();
+  await onToTheSeer();
   expect(await check('Di', /Thumbs down/)).toEqual(ofWolf);
 
   await board.next();
   await board.eliminate('Ben');
-  await board.endDay();
-  await board.next();
-  await board.next();
+  await onToTheSeer();
   expect(await check('Ada', /Pretend/)).toEqual(ofWolf);
 });
 
