@@ -68,7 +68,7 @@ async function gamesToKeep(phone: Side, backup: Side, onEach: () => void): Promi
 async function peopleSeated(sql: Sql, exceptGameIds: string[] = []): Promise<Set<string>> {
   const rows = await sql.getAllAsync<{ personId: string }>(
     `SELECT DISTINCT personId FROM players
-    WHERE personId IS NOT NULL AND gameId NOT IN (SELECT value FROM json_each(?))`,
+    WHERE personId IS NOT NULL AND gameId IN (SELECT id FROM games EXCEPT SELECT value FROM json_each(?))`,
     [JSON.stringify(exceptGameIds)],
   );
   return new Set(rows.map(({ personId }) => personId));
