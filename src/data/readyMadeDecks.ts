@@ -37,7 +37,7 @@ const RECIPES = {
   lastLaugh: {
     cards: ['tanner', 'village-idiot', 'werewolf'],
     extras: ['hunter', 'bodyguard', 'witch', 'wolf-cub', 'pacifist', 'prince'],
-    fewestPlayers: 7,
+    fewestPlayers: 8,
     style: { length: 'short', difficulty: 'easy', information: 'low' },
   },
   thingInTheWoods: {

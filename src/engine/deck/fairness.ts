@@ -4,7 +4,7 @@ import { BUNDLED_ROLES, roleOf, VILLAGER_ID, WEREWOLF_ID } from '../../data/cata
 import { ODDS_FIT } from '../../data/decks';
 import type { Role } from '../../data/types';
 import type { WinShares } from '../bots';
-import { hasPower } from '../bots/cards';
+import { canJudge, hasPower } from '../bots/cards';
 import type { Winner } from '../game/record';
 import { phrase, type Phrase } from '../messages/phrase';
 import { isPlain, wolvesIn } from './cards';
@@ -54,7 +54,9 @@ const LEAN_A_POINT = 0.05;
 export function rowOf(role: Role): readonly number[] {
   if (isPlain(role)) return [];
   const plain = roleOf(BUNDLED_ROLES, role.wolf ? WEREWOLF_ID : VILLAGER_ID);
-  return ODDS_FIT.get(role.id) ?? [LEAN_A_POINT * (role.weight - plain.weight)];
+  // Bots hand such a loner most long games, which says nothing of how the two sides stand.
+  const fitted = role.team === 'neutral' && !canJudge(role) ? undefined : ODDS_FIT.get(role.id);
+  return fitted ?? [LEAN_A_POINT * (role.weight - plain.weight)];
 }
 
 /** The lean of a deck as cards come and go. It begins with plain cards. */

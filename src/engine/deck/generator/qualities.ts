@@ -146,7 +146,7 @@ export function gaugesFor(
     specials: gauge(SPECIALS_PER_PLAYER[difficulty], Math.max(2, playerCount / 6), playerCount),
     villagersLost: gauge([0, playerCount - wolves - Math.ceil(playerCount / 4)], 35),
     specialWolves: gauge([0, SPECIALS_PER_PLAYER[difficulty][1]], 2, wolves),
-    wildCards: gauge([wildCards ? 1 + Math.floor(playerCount / 20) : 0, playerCount / 9], 35),
+    wildCards: gauge([wildCards ? 1 + Math.floor(playerCount / 20) : 0, playerCount / 9], 60),
     favorites: gauge([Math.min(information === 'high' ? 0 : 2, Math.floor(playerCount / 6)), Infinity], 7),
     calls: gauge(CALLS_AT_TWELVE[difficulty], 2, tableSize),
     information: INFORMATION[information](wolves),

@@ -66,11 +66,15 @@ function outlineCost(
 }
 
 function priorityCost(deck: Candidate, { request: { targetBalance }, seen }: Search): number {
+  const lateness = seen.lastIndexOf(deck.fingerprint) + 1;
+  const steps = Math.ceil(deck.unfairness());
+  // A new deck is worth a step from fair, and more where no deck is fair anyway.
+  const countedSteps = lateness > 0 ? 3 * steps + 1 : steps;
   return (
     PRICES.pointBeyondTolerance * missOf(deck.balance, targetBalance) +
     PRICES.canEndOnFirstNight * Number(deck.canEndOnFirstNight()) +
-    PRICES.stepFromFair * Math.min(99, Math.ceil(deck.unfairness())) +
-    PRICES.seenLately * (seen.lastIndexOf(deck.fingerprint) + 1) +
+    PRICES.stepFromFair * Math.min(99, countedSteps) +
+    PRICES.seenLately * lateness +
     PRICES.pointOffTarget * deck.offTarget()
   );
 }
