@@ -3,8 +3,8 @@ import path from 'node:path';
 import { chromium, type Page } from '@playwright/test';
 import { colors } from '../src/theme/colors';
 import { Board } from '../test/browser/board';
-import { openApp, tap } from '../test/browser/fixtures';
-import { setSettings, startGameWith } from '../test/browser/tables';
+import { openApp, spaceOutClicks, tap } from '../test/browser/fixtures';
+import { startGameWith } from '../test/browser/tables';
 import { ROOT } from './project';
 import { chromiumOptions } from './web/chromium';
 import { serveApp } from './web/serve';
@@ -36,6 +36,7 @@ async function playAndCapture(page: Page): Promise<Buffer[]> {
   }
 
   await openApp(page);
+  await capture();
   await tap(page, 'Build deck');
   await tap(page, 'Generate');
   await capture();
@@ -44,16 +45,15 @@ async function playAndCapture(page: Page): Promise<Buffer[]> {
   await startGameWith(page, { names: Object.keys(TABLE), roles: Object.values(TABLE) });
   await board.skipOpening();
   await board.pick('Cyrus');
+  await capture();
   await board.pick('Gus');
-  await board.tile('Hana').click();
-  await capture();
-  await board.next();
-  await capture();
-  await board.next();
-  await setSettings(page, { boardLayout: 'ring' });
+  await board.pick('Hana');
+  await board.passUntil('Day 1');
   await board.accuse('Hana');
+  await board.press('Count votes');
+  for (const name of ['Ann', 'Cyrus', 'Di', 'Fay', 'Jo', 'Lea']) await board.tile(name).click();
   await capture();
-  await board.press('Eliminate');
+  await board.next();
   await board.endDay();
   await board.passUntil('Day 2');
   await board.eliminate('Bob');
@@ -80,6 +80,7 @@ async function main(): Promise<void> {
       deviceScaleFactor: 2,
       reducedMotion: 'reduce',
     });
+    await phone.addInitScript(spaceOutClicks);
     const screens = await playAndCapture(phone);
     const easel = await browser.newPage({ viewport: { width: 1700, height: 800 } });
     await easel.setContent(gallery(screens));

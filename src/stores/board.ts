@@ -1,6 +1,6 @@
 // How the board is being looked at. `viewpoints.ts` saves the part that outlasts a restart.
 import { create } from 'zustand';
-import type { Command, Correction, PlayerId } from '../engine';
+import type { Command, Correction, Game, PlayerId } from '../engine';
 import type { Showing } from '../engine/view/showings';
 import type { BoardView } from '../engine/view/types';
 import type { Viewpoint } from '../services/storage/types';
@@ -20,6 +20,8 @@ export type BoardSheet =
 
 interface BoardStore extends Viewpoint {
   peeking: boolean;
+  /** The game as it stood when the moderator said that the table's eyes were closed. */
+  eyesClosedIn: Game | null;
   /** Why the last tap did nothing. */
   refusal: string | null;
   /** In the order they opened. */
@@ -32,6 +34,7 @@ const NO_SHEETS: readonly BoardSheet[] = [];
 export const useBoard = create<BoardStore>(() => ({
   hidden: false,
   peeking: false,
+  eyesClosedIn: null,
   refusal: null,
   sheets: NO_SHEETS,
   announced: false,
@@ -54,6 +57,11 @@ export function undo(): void {
 
 export function hideSecrets(hidden: boolean): void {
   useBoard.setState({ hidden, peeking: false, refusal: null });
+}
+
+export function confirmEyesClosed(): void {
+  useBoard.setState({ eyesClosedIn: useLiveGame.getState().game });
+  hideSecrets(false);
 }
 
 export function openSheet(sheet: BoardSheet): void {

@@ -85,9 +85,9 @@ test('blind presses skip no kill, shot, verdict, day or shoulder tap', async ({ 
     ...tableWith('werewolf', 'hunter', 'seer', 'apprentice-seer'),
     settings: { hideAtDaybreak: true },
   });
-  const { x, y, width, height } = (await board.bigButton.boundingBox())!;
   async function stallsAt(title: string) {
-    for (let press = 0; press < 6; press++) await page.mouse.click(x + width / 2, y + height / 2);
+    const { x, y, height } = (await board.bigButton.boundingBox())!;
+    for (let press = 0; press < 7; press++) await page.mouse.click(x + 8, y + height / 2);
     await expect(board.title).toHaveText(title);
   }
 
@@ -108,6 +108,7 @@ test('blind presses skip no kill, shot, verdict, day or shoulder tap', async ({ 
   await board.next();
   await expect(board.secrets).toContainText('Tap Di');
   await expect(board.tile('Di')).toHaveAccessibleName(/to be pointed at/);
+  await expect(board.face('Di')).toContainText('Seer');
 });
 
 test('with eyes open the tiles are one color and name no living role, until the eye is held', async ({
@@ -115,7 +116,9 @@ test('with eyes open the tiles are one color and name no living role, until the 
 }) => {
   const board = new Board(page);
   const grounds = () =>
-    board.tiles.evaluateAll((tiles) => new Set(tiles.map((tile) => getComputedStyle(tile).background)).size);
+    board.tiles.evaluateAll(
+      (tiles) => new Set(tiles.map((tile) => getComputedStyle(tile.previousElementSibling!).background)).size,
+    );
   await openApp(page);
   await storeGame(page, quietGameOnDay(1));
   expect(await grounds()).toBe(1);

@@ -20,6 +20,7 @@ export function HoldButton({ onHold, style, ...look }: Props): ReactElement {
   const navigation = use(NavigationContext);
   const [heldBy, setHeldBy] = useState<'touch' | 'switch' | null>(null);
   const held = heldBy !== null;
+  const face: ButtonLook = held ? { ...look, label: t('kit.holding'), tone: 'quiet' } : look;
   const report = useEffectEvent(onHold);
   const toggle = (): void => setHeldBy(held ? null : 'switch');
 
@@ -39,7 +40,7 @@ export function HoldButton({ onHold, style, ...look }: Props): ReactElement {
   return (
     <Pressable
       role="button"
-      aria-label={look.label}
+      aria-label={face.label}
       aria-expanded={held}
       accessibilityHint={t('kit.holdHint')}
       pressRetentionOffset={SLIDE}
@@ -52,7 +53,7 @@ export function HoldButton({ onHold, style, ...look }: Props): ReactElement {
       onBlur={() => setHeldBy(null)}
       style={[styles.target, style]}
     >
-      <ButtonFace {...look} {...(held && { label: t('kit.holding'), tone: 'quiet' })} pressed={held} />
+      <ButtonFace {...face} pressed={held} />
     </Pressable>
   );
 }

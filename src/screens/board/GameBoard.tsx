@@ -12,8 +12,9 @@ import { Refusal } from './table/Refusal';
 import { Table } from './table/Table';
 
 const NARROW = 340;
-/** The village stands between the table and a usual step card. */
-const HORIZON = 0.66;
+/** The village stands between the table and a usual step card, which is a smaller part of a tablet. */
+const HORIZON = { phone: 0.67, tablet: 0.8 };
+const TABLET_HEIGHT = 960;
 
 const Stage = memo(function Stage({ seats, size }: { seats: number; size: Size }): ReactElement {
   const shape = useSettings(({ boardLayout }) => boardLayout);
@@ -40,8 +41,9 @@ export const GameBoard = memo(function GameBoard({
   seats: number;
 }): ReactElement {
   const [size, measured] = useSize();
+  const horizon = size && size.height >= TABLET_HEIGHT ? HORIZON.tablet : HORIZON.phone;
   return (
-    <Screen sky={sky} horizon={HORIZON} scroll={false} aboveHomeBar>
+    <Screen sky={sky} horizon={horizon} scroll={false} aboveHomeBar>
       <View style={styles.fill} {...measured}>
         {size && <Stage seats={seats} size={size} />}
       </View>

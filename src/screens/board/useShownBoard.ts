@@ -7,6 +7,8 @@ import { useLiveGame } from '../../stores/liveGame';
 export function useShownBoard(): BoardView {
   const game = useLiveGame((live) => live.game);
   const viewer = useBoard(viewerOf);
+  const eyesClosed = useBoard(({ eyesClosedIn }) => eyesClosedIn === game);
   if (!game) throw new Error('No game is open');
-  return viewFor(game, viewer);
+  const board = viewFor(game, viewer);
+  return eyesClosed && viewer === 'moderator' ? { ...board, eyesClosed } : board;
 }

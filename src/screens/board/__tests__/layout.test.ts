@@ -58,6 +58,10 @@ test('up to 36 tiles have room for a role’s name', () => {
   expect(from(5, 36).filter((seats) => !isFullTile(layOutTable('grid', seats, NOTCHED).tile))).toEqual([]);
 });
 
+test('so have up to 10 on a small phone', () => {
+  expect(from(5, 10).filter((seats) => !isFullTile(layOutTable('grid', seats, SMALL).tile))).toEqual([]);
+});
+
 test('the largest table scrolls on a small phone', () => {
   expect(scrolls('grid', 68, SMALL)).toBe(true);
 });

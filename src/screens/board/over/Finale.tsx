@@ -56,7 +56,9 @@ export function Finale({ board: { tiles, ending, alive }, mood, sky, width, low 
   }
 
   const shown = cards();
-  const height = low ? fan.height + SCENERY / 2 : Math.max(LEAST_HEIGHT, fan.height + SCENERY);
+  const height = low
+    ? fan.height + SCENERY / 2
+    : Math.max(LEAST_HEIGHT, Math.round(width * 0.77), fan.height + SCENERY);
   return (
     <Moonrise sky={sky} wolf={!shown} style={{ marginTop: space.sm, height, minHeight: height }}>
       {shown}

@@ -13,8 +13,9 @@ export interface Fan {
   places: FanPlace[];
 }
 
-/** The widest card in a fan of one, of two, and of more. */
+/** The widest card in a fan of one, of two, and of more, on a phone. */
 const WIDEST = [156, 138, 124];
+const PHONE_WIDTH = 400;
 const MOST_ROWS = 3;
 const CROWD_CARD = 50;
 const GAP = 4;
@@ -29,12 +30,13 @@ export function fanOut(count: number, width: number): Fan {
   const perRow = Math.ceil(count / rows);
   // A large card has a margin that its neighbor can cover.
   const gap = count <= WIDEST.length ? -14 : GAP;
-  const widest = rows > 1 ? 92 : Math.min(...WIDEST.slice(0, count));
+  const scale = Math.max(1, width / PHONE_WIDTH);
+  const widest = scale * (rows > 1 ? 92 : Math.min(...WIDEST.slice(0, count)));
   const crowded = rows > 1 && perRow > mostNamed;
   const cardWidth = crowded ? CROWD_CARD : Math.floor(Math.min(widest, (room + gap) / perRow - gap));
   const step = Math.min(cardWidth + gap, (room - cardWidth) / Math.max(1, perRow - 1));
   const cardHeight = cardShape(cardWidth).height;
-  const radius = count <= WIDEST.length ? 680 : room * 3.2;
+  const radius = count <= WIDEST.length ? 680 * scale : room * 3.2;
 
   const places = Array.from({ length: rows }).flatMap((_, row) => {
     const length = Math.ceil(((row + 1) * count) / rows) - Math.ceil((row * count) / rows);

@@ -15,7 +15,8 @@ interface Props {
   narrow: boolean;
 }
 
-const SHORT_LABEL = 6;
+const SHORT_LABEL = 7;
+const GAP = 6;
 const wait = (): void => {};
 
 /** Enough for a button of two lines, so that it never changes. */
@@ -23,9 +24,12 @@ export function actionBarHeight(): number {
   return Math.ceil(textRoom(38)) + 14 + 2 * space.sm;
 }
 
+/** The small button's place is kept even when empty, so that a blind press never finds No choice there. */
 export function ActionBar({ main, side, canUndo, onPageBack, narrow }: Props): ReactElement {
   const waiting = !main.onPress;
-  const cramped = narrow && side !== null;
+  const cramped = narrow && !main.wide;
+  const small = cramped && main.label.length > SHORT_LABEL;
+  const sideWidth = Math.max(textRoom(84), narrow ? 0 : 102);
   return (
     <View role="group" aria-label={t('board.nextStep')} style={[styles.bar, { height: actionBarHeight() }]}>
       {onPageBack ? (
@@ -40,21 +44,22 @@ export function ActionBar({ main, side, canUndo, onPageBack, narrow }: Props): R
           tone="quiet"
           label={side.label}
           onPress={side.onPress ?? wait}
-          style={{ width: Math.max(textRoom(84), narrow ? 0 : 102) }}
+          style={{ width: sideWidth }}
         />
       )}
       <Button
         flex={1}
-        small={cramped && main.label.length > SHORT_LABEL}
+        small={small}
         oneLine={!cramped || main.tone !== undefined}
         label={main.label}
-        detail={cramped ? undefined : main.detail}
+        detail={cramped && textRoom(1) > 1 ? undefined : main.detail}
         tone={waiting ? 'waiting' : main.tone}
         locked={waiting}
         onPress={main.onPress ?? wait}
+        style={!side && !main.wide && { marginLeft: sideWidth + GAP }}
       />
     </View>
   );
 }
 
-const styles = StyleSheet.create({ bar: { flexDirection: 'row', gap: 6, paddingVertical: space.sm } });
+const styles = StyleSheet.create({ bar: { flexDirection: 'row', gap: GAP, paddingVertical: space.sm } });

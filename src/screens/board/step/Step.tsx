@@ -28,13 +28,19 @@ export function Step({ room, narrow }: { room: CardRoom; narrow: boolean }): Rea
 
   const step = { board, prompt, showings: showingsFor(game, board.viewer) };
   const { maxHeight, words } = layOutCard(step, room, PixelRatio.getFontScale());
-  const { size, pages } = typeset(scriptOf(step, style, briefed), words);
+  const script = scriptOf(step, style, briefed);
+  const whole = typeset(script, words);
+  // The closing words come back once the choice is made, so they are not worth a page before it.
+  const brief = whole.pages.length > 1 && prompt.decision && script.filter(({ kind }) => kind !== 'later');
+  const { size, pages } = brief ? typeset(brief, words) : whole;
+  const main = mainAction(step, dayClock);
   const reading = [prompt.id, style, chosenOption(prompt)?.id, prompt.decision === null].join();
   const at = turned.reading === reading ? Math.min(turned.to, pages.length - 1) : 0;
   const turnBy = (by: number) => () => setTurned({ reading, to: at + by });
   const readOn = {
     label: t('board.readOn'),
     detail: t('board.page', { page: at + 1, pages: pages.length }),
+    wide: main.wide,
     onPress: turnBy(1),
   };
   return (
@@ -43,7 +49,7 @@ export function Step({ room, narrow }: { room: CardRoom; narrow: boolean }): Rea
         <PageText page={pages[at] ?? pages[0]} size={size} live={prompt.kind === 'dawn'} />
       </StepCard>
       <ActionBar
-        main={at < pages.length - 1 ? readOn : mainAction(step, dayClock)}
+        main={at < pages.length - 1 ? readOn : main}
         side={sideAction(step)}
         canUndo={board.canUndo}
         onPageBack={at > 0 ? turnBy(-1) : null}

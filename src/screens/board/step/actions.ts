@@ -3,7 +3,7 @@ import { ask } from '../../../components/kit';
 import type { Clock } from '../../../engine/timer/clock';
 import type { OptionView, PromptView } from '../../../engine/view/types';
 import { t, words } from '../../../services/words';
-import { act, hideSecrets, openSheet } from '../../../stores/board';
+import { act, confirmEyesClosed, hideSecrets, openSheet } from '../../../stores/board';
 import { useTimer } from '../../../stores/timer';
 import type { ButtonTone } from '../../../theme';
 import { askToLeavePhase, backLabel } from '../sheets/rewinding';
@@ -14,6 +14,8 @@ export interface Action {
   label: string;
   detail?: string;
   tone?: ButtonTone;
+  /** No choice can be passed up right after it, so it may take the small button's place too. */
+  wide?: boolean;
   /** Absent while the button waits for something else to be tapped. */
   onPress?: () => void;
 }
@@ -42,10 +44,6 @@ export function takeOption(prompt: PromptView, option: OptionView): void {
   else answerWith(prompt, option.id);
 }
 
-function optionAction(prompt: PromptView, option: OptionView): Action {
-  return { label: words(option.label), onPress: () => takeOption(prompt, option) };
-}
-
 function discussionAction(clock: Clock['status']): Action {
   if (clock === 'done') return { label: t('board.ask.vote'), detail: t('board.ask.choose') };
   const running = clock === 'running';
@@ -58,16 +56,16 @@ function discussionAction(clock: Clock['status']): Action {
 
 export function mainAction({ board, prompt }: StepProps, dayClock: Clock['status']): Action {
   const label = words(prompt.confirmLabel);
-  const showSecrets = (): void => hideSecrets(false);
-  if (prompt.kind === 'withheld') return { label, onPress: showSecrets };
+  if (prompt.kind === 'withheld') return { label, onPress: () => hideSecrets(false) };
   if (prompt.covered)
-    return { label: t('board.eyesClosed'), detail: t('board.eyesClosedDetail'), onPress: showSecrets };
+    return { label: t('board.eyesClosed'), detail: t('board.eyesClosedDetail'), onPress: confirmEyesClosed };
   if (prompt.decision) return { label: words(prompt.decision.ask) };
   if (!isUnderWay(prompt)) {
     const vote = standingOption(prompt, 'tally') ?? standingOption(prompt, 'point');
-    if (prompt.kind === 'defense' && vote) return optionAction(prompt, vote);
+    if (prompt.kind === 'defense' && vote)
+      return { label: words(vote.label), onPress: () => takeOption(prompt, vote), wide: true };
     if (prompt.kind === 'day' && !isVotingOver(prompt) && !board.day?.pointing)
-      return discussionAction(dayClock);
+      return { ...discussionAction(dayClock), wide: true };
   }
   if (prompt.unfinished) return { label: t('board.ask.players', { count: 1 }) };
   return {

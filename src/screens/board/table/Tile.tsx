@@ -1,5 +1,5 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, Text, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, Text, View, type ViewStyle } from 'react-native';
 import { shallow } from 'zustand/vanilla/shallow';
 import { roleTint } from '../../../components/cards';
 import { Icon, Tap } from '../../../components/kit';
@@ -7,7 +7,7 @@ import type { TileView } from '../../../engine/view/types';
 import { roleName, words } from '../../../services/words';
 import { openSheet } from '../../../stores/board';
 import { colors, fonts, litRim, radius, tints } from '../../../theme';
-import { badgesOn, type BadgeLook } from './badges';
+import { badgesOn, rimOn, type BadgeLook } from './badges';
 import type { Place } from './geometry';
 import { tapTile } from './tapTile';
 import { sizeFor, type TileDesign } from './tileDesign';
@@ -29,15 +29,6 @@ interface Props {
 
 /** Too faint to make out from a chair. */
 const MUTED_EMBLEM = '#7480c0';
-
-function rimOf(tile: TileView, { full }: TileDesign): StyleProp<ViewStyle> {
-  if (tile.picked || tile.accused) return rims.chosen;
-  if (tile.handUp) return rims.raised;
-  if (tile.unannounced) return rims.dying;
-  // A crowded table can have a dozen awake, and a glow is slow to draw.
-  if (tile.awake || tile.pointedAt) return full ? rims.glowing : rims.lit;
-  return tile.barred && tile.life === 'alive' ? rims.dimmed : rims.plain;
-}
 
 function Badges({ badges, design }: { badges: readonly BadgeLook[]; design: TileDesign }): ReactElement[] {
   const { badge, badgeSpots } = design;
@@ -100,7 +91,8 @@ function SeatTile({
   const life = tile.unannounced ? 'alive' : tile.life;
   const secrets = eyesClosed || peeking;
   const told = role !== null && (secrets || revealed);
-  const side = role && team ? (team === role.team ? roleTint(role) : team) : 'plain';
+  // A card that was shown says nothing of a change of side.
+  const side = secrets && team && team !== role?.team ? team : role ? roleTint(role) : 'plain';
   const ban = tile.barred && tile.badges.find((badge) => badge.team === null);
   const worded = design.full || peeking;
   const caption = worded && told ? roleName(role) : worded && ban ? words(ban.label) : null;
@@ -111,6 +103,7 @@ function SeatTile({
     <Name text={shortName} design={design} out={life !== 'alive'} />
   );
   const whole = shortName === name;
+  const rim = counted ? 'chosen' : rimOn(tile, secrets);
   return (
     <>
       <TileFace
@@ -126,7 +119,8 @@ function SeatTile({
         aria-label={tileLabel(tile)}
         onPress={() => tapTile(id)}
         onLongPress={() => openSheet({ kind: 'player', player: id })}
-        style={[design.styles.frame, counted ? rims.chosen : rimOf(tile, design), place]}
+        // A crowded table can have a dozen awake, and a glow is slow to draw.
+        style={[design.styles.frame, rims[rim === 'lit' && design.full ? 'glowing' : rim], place]}
         pressedStyle={styles.pressed}
       >
         {whole && shownName}

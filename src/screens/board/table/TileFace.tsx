@@ -3,6 +3,7 @@ import { StyleSheet, Text, View } from 'react-native';
 import { Appear, Icon } from '../../../components/kit';
 import { Face } from '../../../components/players/Face';
 import { EMBLEMS } from '../../../data/emblems';
+import { isNameless } from '../../../engine/names';
 import type { TileView } from '../../../engine/view/types';
 import { colors, fonts, shaded, tints, type TintName } from '../../../theme';
 import type { Place } from './geometry';
@@ -40,26 +41,21 @@ export const TileFace = memo(function TileFace(props: Props): ReactElement {
   const [outAtFirst] = useState(out);
   const { full, styles: places } = design;
   const faced = !out && (photoId !== null || (full && !(bold && emblem)));
-  const large = bold && !faced;
+  // Such a player goes by the number that they counted off, wherever they sit now.
+  const nameless = isNameless(name);
+  const spot = bold && !faced ? 'middle' : caption === null ? 'foot' : 'corner';
   return (
     <View aria-hidden style={[places.frame, grounds[tint], place]}>
-      {(full || !faced) && (
+      {(full ? !nameless : !faced) && (
         <Text allowFontScaling={false} style={[places.seat, out && styles.faded]}>
-          {seat}
+          {nameless ? name.replace(/\D/g, '') : seat}
         </Text>
       )}
       {faced && (
         <Face name={name} seat={seat - 1} photoId={photoId} size={design.middle} style={places.face} />
       )}
       {out && <Grave life={life} design={design} fresh={!outAtFirst} />}
-      {!out && emblem !== null && (
-        <Icon
-          name={emblem}
-          size={large ? design.middle : design.small}
-          color={ink}
-          style={large ? places.middle : caption === null ? places.foot : places.corner}
-        />
-      )}
+      {!out && emblem !== null && <Icon name={emblem} size={design[spot]} color={ink} style={places[spot]} />}
       {caption !== null && (
         <Text
           numberOfLines={1}

@@ -54,13 +54,24 @@ function markLook({ kind, icon }: Badge): BadgeLook {
 
 const disc = (sign: BadgeLook['sign'], color: string): BadgeLook => ({ sign, shape: 'disc', color });
 
+export type Rim = 'chosen' | 'raised' | 'dying' | 'lit' | 'dimmed' | 'plain';
+
+/** With eyes open nobody is lit, as that would give away a Martyr who has not spoken up. */
+export function rimOn(tile: TileView, secrets: boolean): Rim {
+  if (tile.picked || tile.accused) return 'chosen';
+  if (tile.handUp) return 'raised';
+  if (tile.unannounced) return 'dying';
+  if (secrets && (tile.awake || tile.pointedAt)) return 'lit';
+  return tile.barred && tile.life === 'alive' ? 'dimmed' : 'plain';
+}
+
 /** The most pressing first. A state has one too, so that color is never its only sign. */
 export function badgesOn(tile: TileView, secrets: boolean, most: number): BadgeLook[] {
   const all = [
     tile.unannounced && disc('skull', colors.red),
     tile.picked && disc('check-bold', colors.orange),
     tile.handUp && disc(EMBLEMS.hand, colors.cream),
-    tile.pointedAt && disc('hand-pointing-left', colors.text),
+    secrets && tile.pointedAt && disc('hand-pointing-left', colors.text),
     !!tile.votes && disc(tile.votes, colors.orange),
     (tile.accused || (tile.accusedToday && tile.life === 'alive')) &&
       disc('gavel', tile.accused ? colors.orange : colors.muted),

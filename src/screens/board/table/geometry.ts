@@ -13,7 +13,7 @@ export interface SeatPlan extends Size {
 }
 
 /** Its height over its width. */
-export const TALLEST_TILE = 1.12;
+export const TALLEST_TILE = 1.2;
 
 /** Whether a tile has room for an emblem over a name and a role. */
 export function isFullTile({ width, height }: Size): boolean {

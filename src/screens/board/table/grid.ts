@@ -3,10 +3,10 @@ import { TOUCH } from '../../../theme';
 import { roomiest, TALLEST_TILE, type SeatPlan } from './geometry';
 
 const FEWEST_COLUMNS = 3;
-const MOST_HEIGHT = 168;
+const MOST_HEIGHT = 220;
 
 function gapFor(cell: number): number {
-  return cell >= 80 ? 7 : cell >= 56 ? 5 : 3;
+  return cell >= 96 ? 8 : cell >= 56 ? 5 : 3;
 }
 
 function gridOf(seats: number, columns: number, room: Size): SeatPlan {

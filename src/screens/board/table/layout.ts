@@ -8,7 +8,7 @@ import { layOutRing, MOST_IN_RING } from './ring';
 export const TABLE_MARGIN = 6;
 
 // The heights that a step card needs: for the longest call, for a usual one, and for a short one.
-const ROOMY_CARD = 312;
+const ROOMY_CARD = 304;
 const USUAL_CARD = 208;
 const LEAST_CARD = 140;
 
@@ -37,9 +37,10 @@ export function layOutTable(shape: SeatPlan['shape'], seats: number, stage: Size
 
   const roomy = above(ROOMY_CARD);
   const usual = above(USUAL_CARD);
-  const losesWords = seats > USUAL_TABLE && isFullTile(usual.tile) && !isFullTile(roomy.tile);
+  const tilesFirst = seats > USUAL_TABLE && isFullTile(usual.tile);
+  const losesWords = tilesFirst && !isFullTile(roomy.tile);
   if (roomy.cardHeight >= ROOMY_CARD && beside(ROOMY_CARD) >= USUAL_CARD && !losesWords) return roomy;
-  if (usual.cardHeight >= USUAL_CARD && isFullTile(usual.tile)) return usual;
+  if (usual.cardHeight >= USUAL_CARD && tilesFirst) return usual;
   const crowded = above((ROOMY_CARD + USUAL_CARD) / 2, stage.width + BORROWED);
   const least = crowded.shape === 'ring' ? LEAST_CARD : USUAL_CARD;
   return crowded.cardHeight >= least ? crowded : { ...crowded, cardHeight: USUAL_CARD };

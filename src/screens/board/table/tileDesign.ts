@@ -13,9 +13,10 @@ export interface TileLine {
 /** The measures that all the tiles of one table share. Each part has a place of its own, so none covers another. */
 export interface TileDesign {
   full: boolean;
-  /** The sizes of what is in the middle, of the emblem when it is elsewhere, and of a badge. */
+  /** The sizes of what is in the middle, of the emblem at the foot and in a corner, and of a badge. */
   middle: number;
-  small: number;
+  foot: number;
+  corner: number;
   badge: number;
   name: TileLine;
   caption: TileLine;
@@ -40,7 +41,7 @@ function line(top: number, lineHeight: number): TextStyle {
   return { ...at(0, top), right: 0, lineHeight, textAlign: 'center' };
 }
 
-function frameOf(size: Size): ViewStyle {
+function frameOf(size: Size): ViewStyle & { borderRadius: number } {
   const borderRadius = within(9, Math.min(size.width, size.height) * 0.17, 20);
   return { ...size, position: 'absolute', borderRadius, borderWidth: BORDER };
 }
@@ -51,21 +52,23 @@ function badgeOf(size: number): TextStyle {
 
 /** An emblem or a face over a name and a role, with the badges beside it. */
 function fullTile(size: Size, { width, height }: Size): TileDesign {
-  const nameSize = within(12, Math.min(width * 0.2, height * 0.185), 21);
-  const captionSize = within(10, nameSize * 0.8, 16);
-  const badge = within(14, Math.min(width, height) * 0.23, 28);
+  const nameSize = within(12, Math.min(width * 0.2, height * 0.19), 26);
+  const captionSize = within(10, nameSize * 0.76, 18);
+  const badge = within(14, Math.min(width, height) * 0.22, 34);
   const words = nameSize + 3 + captionSize + 3;
-  const middle = Math.floor(Math.min(width - 2 * badge - 4, (height - words) * 0.76));
+  const middle = Math.floor(Math.min(width - 2 * badge - 4, (height - words) * 0.84));
   const top = Math.round((height - words - middle) * 0.56);
   const nameTop = top + middle + 1;
   const captionTop = nameTop + nameSize + 3;
   const inset = within(1, (width - middle) / 2 - badge, 4);
   const lower = Math.min(inset + badge + 1, nameTop - badge + 1);
-  const small = captionSize + 2;
+  const foot = captionSize + 2;
+  const frame = frameOf(size);
   return {
     full: true,
     middle,
-    small,
+    foot,
+    corner: badge,
     badge,
     name: { width: width - 4, largest: nameSize, smallest: 11 },
     caption: { width: width - 2, largest: captionSize, smallest: 9 },
@@ -75,9 +78,9 @@ function fullTile(size: Size, { width, height }: Size): TileDesign {
       { left: inset, top: lower },
     ],
     styles: StyleSheet.create({
-      frame: frameOf(size),
+      frame,
       seat: {
-        ...at(inset + 2, inset),
+        ...at(Math.round(frame.borderRadius * 0.36), Math.round(frame.borderRadius * 0.2)),
         fontFamily: fonts.regular,
         fontSize: captionSize,
         lineHeight: captionSize + 3,
@@ -85,8 +88,8 @@ function fullTile(size: Size, { width, height }: Size): TileDesign {
       },
       face: at((width - middle) / 2, top),
       middle: at((width - middle) / 2, top),
-      corner: at(inset + 1, lower + 2),
-      foot: at((width - small) / 2, captionTop + 1),
+      corner: at(inset, lower),
+      foot: at((width - foot) / 2, captionTop + 1),
       name: line(nameTop, nameSize + 3),
       caption: line(captionTop, captionSize + 3),
       badge: badgeOf(badge),
@@ -105,7 +108,8 @@ function denseTile(size: Size, { width, height }: Size): TileDesign {
   return {
     full: false,
     middle,
-    small: middle - 3,
+    foot: middle - 3,
+    corner: middle - 3,
     badge,
     name: { width: width - 1, largest: nameSize, smallest: 10 },
     caption: { width: width - 1, largest: 11, smallest: 9 },
