@@ -1,5 +1,6 @@
 import { Platform } from 'react-native';
 import type * as Phone from '../src/services/system/phone';
+import { preferredLanguages } from '../src/services/system/preferredLanguages';
 import type { BackButton, SystemServices } from '../src/services/system/types';
 
 function escapeKey(): BackButton {
@@ -22,5 +23,10 @@ export function devSystem(): SystemServices {
     const { phoneSystem }: typeof Phone = require('../src/services/system/phone');
     return phoneSystem();
   }
-  return { backButton: escapeKey(), loadLocaleData: () => {}, restart: () => location.reload() };
+  return {
+    backButton: escapeKey(),
+    loadLocaleData: () => {},
+    preferredLanguages,
+    restart: () => location.reload(),
+  };
 }

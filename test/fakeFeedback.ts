@@ -19,6 +19,7 @@ export function fakeFeedback() {
       },
     },
     loadLocaleData: jest.fn(),
+    preferredLanguages: jest.fn(() => ['en']),
     restart: jest.fn(),
     pressBack: () => backListeners.at(-1)?.(),
   };

@@ -1,7 +1,8 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 import { App } from '../../App';
+import { useLanguages } from '../../src/services/words';
 import { colors } from '../../src/theme';
 import { OneTabOnly } from './OneTabOnly';
 
@@ -14,6 +15,9 @@ const DESKTOP_WIDTH = 900;
 export function AppInBrowser(): ReactElement {
   const { width, height } = useWindowDimensions();
   const desktop = width >= DESKTOP_WIDTH && width > height;
+  const locale = useLanguages(({ app }) => app.locale);
+  // A browser picks a screen reader's voice, and the shapes of Chinese characters, by this.
+  useEffect(() => document.documentElement.setAttribute('lang', locale), [locale]);
   return (
     <View style={styles.desk}>
       <View style={desktop ? styles.phone : StyleSheet.absoluteFill}>

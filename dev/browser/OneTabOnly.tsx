@@ -3,6 +3,8 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { FONT_FILES } from '../../src/assets/fontFiles';
 import { Button, KitProvider } from '../../src/components/kit';
 import { TroubleScreen } from '../../src/screens/recovery/TroubleScreen';
+import { t } from '../../src/services/words';
+import { loadSavedLanguages } from '../../src/stores/language';
 
 /** After a reload, the old page takes a moment to let go. */
 const PATIENCE_MS = 1000;
@@ -12,12 +14,8 @@ function OpenElsewhere(): ReactElement | null {
   if (!fontsLoaded) return null;
   return (
     <KitProvider>
-      <TroubleScreen
-        icon="tab"
-        title="Open in another tab"
-        message="Duskcaller runs in one tab at a time. Close the other, and this one takes over."
-      >
-        <Button label="Reload" onPress={() => location.reload()} />
+      <TroubleScreen icon="tab" title={t('system.otherTab')} message={t('system.otherTabDetail')}>
+        <Button label={t('system.reload')} onPress={() => location.reload()} />
       </TroubleScreen>
     </KitProvider>
   );
@@ -32,11 +30,12 @@ export function OneTabOnly({ children }: { children: ReactElement }): ReactEleme
   useEffect(() => {
     if (!isSecureContext) return;
     const { promise: unmounted, resolve: release } = Promise.withResolvers<void>();
+    const patience = setTimeout(() => loadSavedLanguages().then(() => setWaited(true)), PATIENCE_MS);
     void navigator.locks.request('duskcaller', () => {
+      clearTimeout(patience);
       setOurs(true);
       return unmounted;
     });
-    const patience = setTimeout(() => setWaited(true), PATIENCE_MS);
     return () => {
       clearTimeout(patience);
       release();

@@ -3,7 +3,7 @@ import roles from './roles.json';
 import type { CardSet, Role } from './types';
 
 export const ROLES = roles as readonly Role[];
-export const CARD_SETS: readonly CardSet[] = cardSets;
+export const CARD_SETS = cardSets as readonly CardSet[];
 
 export const MIN_PLAYERS = 5;
 export const MAX_PLAYERS = 68;

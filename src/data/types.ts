@@ -1,3 +1,5 @@
+import type { MessageKey } from './messages/en';
+
 export const TEAMS = ['village', 'werewolf', 'vampire', 'neutral'] as const;
 export type Team = (typeof TEAMS)[number];
 
@@ -61,7 +63,7 @@ export interface Role {
 
 export interface CardSet {
   id: string;
-  name: string;
+  label: Extract<MessageKey, `cardSet.${string}`>;
   scannable: boolean;
   /** Playable by itself; an expansion is not. */
   core: boolean;

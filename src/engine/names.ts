@@ -1,6 +1,5 @@
 import { splitGraphemes } from 'unicode-segmenter/grapheme';
 import { phrase, type Phrase } from './messages/phrase';
-import { inEnglish } from './messages/render';
 
 export const MAX_NAME_LENGTH = 20;
 
@@ -55,7 +54,7 @@ export function initialOf(name: string): string {
 
 /** The name that a seat plays under; `seat` counts from zero. */
 export function seatName(raw: string, seat: number): string {
-  return cleanText(raw) || inEnglish(phrase('seating.seatName', { seat: seat + 1 }));
+  return cleanText(raw) || `Seat ${seat + 1}`;
 }
 
 const SEAT_NAME = /^seat (\d+)$/i;
@@ -65,10 +64,10 @@ export function isNameless(name: string): boolean {
   return name === '' || SEAT_NAME.test(name);
 }
 
-/** A player's name as an argument of a message, in which a nameless seat follows the language. */
-export function shownName(name: string): string | Phrase {
-  const seat = SEAT_NAME.exec(name)?.[1];
-  return seat ? phrase('seating.seatName', { seat: Number(seat) }) : name;
+/** The number in a name that `seatName` gave, so that it can be said in any language. */
+export function seatNumberIn(name: string): number | null {
+  const seat = /^Seat ([1-9]\d?)$/.exec(name)?.[1];
+  return seat ? Number(seat) : null;
 }
 
 /** Why a cleaned name can't join these others, or null. */

@@ -3,7 +3,7 @@ import { DarkTheme, NavigationContainer, type InitialState } from '@react-naviga
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ComponentType, ReactElement } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
-import { TabSky } from '../components/kit';
+import { InLanguage, TabSky } from '../components/kit';
 import { colors } from '../theme';
 import { SCREENS_BY_TAB, type TabRoutes } from './routes';
 import { TabBar } from './TabBar';
@@ -20,12 +20,20 @@ const THEME = {
 /** From iOS 26 on, a rightward drag anywhere would go back, and so leave the board. */
 const STACKED = { headerShown: false, fullScreenGestureEnabled: false };
 
+const inLanguage = ({ children }: { children: ReactElement }): ReactElement => (
+  <InLanguage>{children}</InLanguage>
+);
+
 function TabStack({ route }: { route: { name: TabName } }): ReactElement {
   const { sky, home } = TABS[route.name];
   const animation = useReducedMotion() ? 'none' : 'default';
   return (
     <TabSky value={sky}>
-      <Stack.Navigator initialRouteName={home} screenOptions={{ ...STACKED, animation }}>
+      <Stack.Navigator
+        initialRouteName={home}
+        screenOptions={{ ...STACKED, animation }}
+        screenLayout={inLanguage}
+      >
         {Object.entries(SCREENS_BY_TAB[route.name]).map(([name, screen]) => (
           <Stack.Screen key={name} name={name} component={screen as ComponentType} />
         ))}
@@ -52,7 +60,7 @@ export function AppNavigation({ first }: { first: FirstScreen }): ReactElement {
     <NavigationContainer theme={THEME} initialState={FIRST_STATES[first]} documentTitle={{ enabled: false }}>
       <Tabs.Navigator
         backBehavior="history"
-        tabBar={(props) => <TabBar {...props} />}
+        tabBar={(props) => inLanguage({ children: <TabBar {...props} /> })}
         screenOptions={{ headerShown: false }}
       >
         {TAB_NAMES.map((name) => (

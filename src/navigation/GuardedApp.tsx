@@ -1,7 +1,7 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { AppState } from 'react-native';
-import { OverlayHost, QuestionHost } from '../components/kit';
+import { InLanguage, OverlayHost, QuestionHost } from '../components/kit';
 import { RoleSheetHost } from '../components/roles';
 import { startTimeFormat } from '../screens/games/startTime';
 import { CrashScreen } from '../screens/recovery/CrashScreen';
@@ -58,7 +58,9 @@ function Screens({ erased }: { erased: boolean }): ReactElement {
     >
       <OverlayHost>
         <AppNavigation first={first} />
-        <RoleSheetHost />
+        <InLanguage>
+          <RoleSheetHost />
+        </InLanguage>
         <QuestionHost />
       </OverlayHost>
     </ErrorBoundary>

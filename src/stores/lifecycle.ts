@@ -19,6 +19,7 @@ import { useBuilder } from './builder';
 import { customRolesOf, useCustomRoles } from './customRoles';
 import { useDecks } from './decks';
 import { useGroups } from './groups';
+import { loadSavedLanguages, switchLanguages } from './language';
 import { useLiveGame } from './liveGame';
 import { usePastGames } from './pastGames';
 import { unloadPeople } from './people';
@@ -74,11 +75,13 @@ export function clearAfterRestore(): void {
 
 export async function openStores(): Promise<OpenOutcome> {
   const { repository, settingsStorage, scratchDatabase } = services();
+  const languages = loadSavedLanguages();
   try {
     const [library, settings, wasRestoring] = await Promise.all([
       repository.open(),
       settingsStorage.read().catch(() => null),
       scratchDatabase.exists().catch(() => false),
+      languages,
     ]);
     wireStores();
     useErasures.setState(0);
@@ -88,6 +91,7 @@ export async function openStores(): Promise<OpenOutcome> {
     if (library.runningGameId !== null) await useLiveGame.getState().open(library.runningGameId);
     return 'ready';
   } catch (error) {
+    await languages;
     return error instanceof NewerFormatError ? 'newer' : 'broken';
   }
 }
@@ -96,6 +100,8 @@ export async function openStores(): Promise<OpenOutcome> {
 export function onAppStateChange(): void {
   useTimer.getState().tick();
   void saveQuietly();
+  // Android lets the app live on through a change of the phone's language.
+  void switchLanguages(useSettings.getState());
 }
 
 /** Empties memory at once, and tells whether the disk has followed. */

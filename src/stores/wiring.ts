@@ -1,9 +1,12 @@
+import { useLanguages } from '../services/words';
 import { useBoard } from './board';
 import { moveClocksWithGame, moveGameWithClocks } from './gameClock';
 import { soundTurnOfGame } from './gameSounds';
+import { followLanguageChoice } from './language';
 import { useLiveGame } from './liveGame';
 import { useSettings } from './settings';
 import { fitClocksToSettings, useTimer } from './timer';
+import { syncLockScreenAlarm } from './timerAlarm';
 import { followGameOnBoard, saveViewpoint } from './viewpoints';
 
 let subscriptions: (() => void)[] = [];
@@ -20,6 +23,8 @@ export function wireStores(): void {
     }),
     useTimer.subscribe(moveGameWithClocks),
     useSettings.subscribe(fitClocksToSettings),
+    useSettings.subscribe(followLanguageChoice),
+    useLanguages.subscribe(() => syncLockScreenAlarm(useTimer.getState())),
     useBoard.subscribe(saveViewpoint),
   ];
 }

@@ -2,10 +2,10 @@
 
 /** In ems: for each letter, the wider of Fredoka and Outfit in semi-bold. */
 const LETTER_WIDTHS: [letters: string, ems: number][] = [
-  [' ijlI.,:;·’!', 0.29],
-  ['frst1-“”(){}/\\"\'', 0.45],
-  ['cekxzJ?', 0.54],
-  ['abdghnopquvyßLSZ23456789<>=+$', 0.59],
+  [' \u00a0ijlI.,:;·‘’‚!¡', 0.29],
+  ['frst1-“”„(){}/\\"\'', 0.45],
+  ['cekxzJ?¿', 0.54],
+  ['abdghnopquvyßLSZ23456789<>=+$×–«»', 0.59],
   ['BEFPRT0', 0.65],
   ['ACDHKNUVXY', 0.74],
   ['wGOQ…#', 0.8],
@@ -16,12 +16,15 @@ const EMS = new Map(LETTER_WIDTHS.flatMap(([letters, ems]) => [...letters].map((
 /** Greek, Cyrillic, Hebrew and Arabic. Any other letter is taken for a square. */
 const ALPHABETIC = /[\u0370-\u06ff]/;
 const ACCENTS = /[\u0300-\u036f]/g;
+const CHINESE = '\\u2e80-\\u9fff\\uff00-\\uff60';
+/** No line begins with a mark that closes, or ends with one that opens. */
+const CHINESE_CHARACTER = `[“‘（「《]*[${CHINESE}][。，、；：！？…”’）」》]*`;
 /** What stays on one line, with the space after it: a Chinese character, or a word as far as its hyphen. */
-const UNBROKEN = /[\u2e80-\u9fff]\s*|[^\s\u2e80-\u9fff-]*[-\s]*/g;
+const UNBROKEN = new RegExp(`${CHINESE_CHARACTER} *|[^ ${CHINESE}-]*[。，、；：！？）」》]*[- ]*`, 'g');
 
 /** In ems, and rather too much than too little. */
 export function textWidth(text: string): number {
-  return [...text.normalize('NFD').replace(ACCENTS, '')].reduce(
+  return [...text.normalize('NFD').replace(ACCENTS, '').normalize('NFC')].reduce(
     (sum, letter) => sum + (EMS.get(letter) ?? (ALPHABETIC.test(letter) ? 0.7 : 1)),
     0,
   );

@@ -1,5 +1,6 @@
 import { dependencies, version } from '../../package.json';
 import { runExpo } from '../../scripts/project';
+import { LANGUAGE_IDS } from '../../scripts/words/folders';
 import { packages } from '../../src/assets/licenses/licenses.json';
 
 type Entry = { $: Record<string, string> };
@@ -40,6 +41,12 @@ test('iOS asks for the camera alone, and has no push or background mode', () => 
   expect(infoPlist.NSCameraUsageDescription).toContain('scan cards');
   expect(infoPlist.UIBackgroundModes).toBeUndefined();
   expect(entitlements).toEqual({});
+});
+
+test('iOS is given the reason for the camera in each language', () => {
+  const locales = Object.entries(release.config.locales);
+  expect(locales.map(([tag]) => new Intl.Locale(tag).language)).toEqual(LANGUAGE_IDS);
+  expect(new Set(locales.map(([, { ios }]) => ios.NSCameraUsageDescription)).size).toBe(LANGUAGE_IDS.length);
 });
 
 test('iOS has the scene manifest without which its newest SDK crashes at launch', () => {

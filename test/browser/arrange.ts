@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { said } from './language';
 
 /** Quick Play Arrange and the roll-call start. */
 export class Arrange {
@@ -15,7 +16,7 @@ export class Arrange {
 
   /** `seat` counts from one. */
   field(seat: number) {
-    return this.page.getByRole('textbox', { name: `Name for seat ${seat}`, exact: true });
+    return this.page.getByRole('textbox', { name: said('seating.nameForSeat', { seat }), exact: true });
   }
 
   names() {

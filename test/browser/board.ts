@@ -1,21 +1,26 @@
 // The Game Board as a moderator uses it: by what is on the screen, and nothing else.
 import type { Locator, Page } from '@playwright/test';
+import { literal, local, said, saidLike, translated } from './language';
 
 type Target = string | RegExp | Locator;
 
-const literal = (text: string) => text.replace(/[.*+?^${}()|[\]\\]/g, '\\$&');
+const inSeat = () => `, ${saidLike('board.tile.seat', { seat: 2 })}`;
 
 export class Board {
   constructor(readonly page: Page) {}
 
   /** "Night 2", "Dawn 2", "Day 2" or "Game Over". */
   get banner() {
-    return this.page.getByRole('heading', { level: 1, name: /^((Night|Dawn|Day) \d+|Game Over)$/ });
+    const phases = (['night', 'dawn', 'day'] as const).map((phase) =>
+      saidLike(`phase.${phase}`, { count: 2 }),
+    );
+    const name = new RegExp(`^(${[...phases, saidLike('over.title')].join('|')})$`);
+    return this.page.getByRole('heading', { level: 1, name });
   }
 
   /** The card with the words to read. */
   get step() {
-    return this.page.getByRole('region', { name: 'Step' });
+    return this.page.getByRole('region', { name: local('Step') });
   }
 
   /** "Seer", "Nightfall", "Ann is accused". */
@@ -24,21 +29,26 @@ export class Board {
   }
 
   get secrets() {
-    return this.step.getByRole('group', { name: 'Only for you' });
+    return this.step.getByRole('group', { name: local('Only for you') });
   }
 
   /** A role's options and the day powers. A label holds ", barred: " when it can't be chosen. */
   get choices() {
-    return this.step.getByRole('group', { name: 'Choices' }).getByRole('checkbox');
+    return this.step.getByRole('group', { name: local('Choices') }).getByRole('checkbox');
   }
 
   /** Each is named "Ann, seat 1, Seer", then any of "dead", "gone home", marks, "accused", "awake", "picked", "barred: …". */
   get tiles() {
-    return this.page.getByRole('group', { name: 'Players' }).getByRole('button', { name: /, seat \d+/ });
+    return this.page
+      .getByRole('group', { name: local('Players') })
+      .getByRole('button', { name: new RegExp(inSeat()) });
   }
 
   get bigButton() {
-    return this.page.getByRole('group', { name: 'Next step' }).getByRole('button').last();
+    return this.page
+      .getByRole('group', { name: local('Next step') })
+      .getByRole('button')
+      .last();
   }
 
   /** The top sheet. */
@@ -48,7 +58,7 @@ export class Board {
 
   /** A player's tile, or their row in the top sheet or on Game Over. */
   tile(name: string) {
-    return this.page.getByRole('button', { name: new RegExp(`^${literal(name)}, seat \\d+`) });
+    return this.page.getByRole('button', { name: new RegExp(`^${literal(name)}${inSeat()}`) });
   }
 
   /** What is printed under a tile's name: its number, photo, emblem and role. */
@@ -57,7 +67,7 @@ export class Board {
   }
 
   button(name: string | RegExp) {
-    return this.page.getByRole('button', { name, exact: true });
+    return this.page.getByRole('button', { name: local(name), exact: true });
   }
 
   press(target: Target) {
@@ -66,14 +76,15 @@ export class Board {
 
   /** Turns to the last page of a long reading. */
   async readOn() {
-    while ((await this.bigButton.getAttribute('aria-label')) === 'Read on') await this.bigButton.click();
+    while ((await this.bigButton.getAttribute('aria-label')) === said('board.readOn'))
+      await this.bigButton.click();
   }
 
   /** Moves on with the big button; while that waits for a choice, with the small one beside it. */
   async next() {
     await this.readOn();
     await this.page
-      .getByRole('group', { name: 'Next step' })
+      .getByRole('group', { name: local('Next step') })
       .getByRole('button', { disabled: false })
       .last()
       .click();
@@ -93,7 +104,7 @@ export class Board {
 
   /** Makes no choice at every step until the banner reads `phase`. */
   async passUntil(phase: string) {
-    while ((await this.banner.textContent()) !== phase) await this.next();
+    while ((await this.banner.textContent()) !== translated(phase)) await this.next();
   }
 
   async accuse(name: string) {

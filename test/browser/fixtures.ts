@@ -1,5 +1,6 @@
 import path from 'node:path';
 import { test as base, expect, type BrowserContext, type Page } from '@playwright/test';
+import { followLocale, local } from './language';
 
 export { expect };
 
@@ -55,7 +56,8 @@ interface Fixtures {
 
 export const test = base.extend<Fixtures>({
   spacedClicks: [true, { option: true }],
-  context: async ({ context, spacedClicks }, runTest) => {
+  context: async ({ context, locale, spacedClicks }, runTest) => {
+    followLocale(locale);
     if (spacedClicks) await context.addInitScript(spaceOutClicks);
     await runTest(context);
   },
@@ -72,24 +74,25 @@ export const test = base.extend<Fixtures>({
 
 /** The board takes the tab bar's room. */
 const tabsOrBoard = (page: Page) =>
-  page.getByRole('tablist').or(page.getByRole('group', { name: 'Next step' }));
+  page.getByRole('tablist').or(page.getByRole('group', { name: local('Next step') }));
 
 /** Starts the app, or restarts it with its data kept. */
 export async function openApp(page: Page) {
   await page.goto('/');
   await tabsOrBoard(page)
-    .or(page.getByRole('dialog', { name: 'Show a card' }))
+    .or(page.getByRole('dialog', { name: local('Show a card') }))
     .first()
     .waitFor();
 }
 
-export const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
+export const button = (page: Page, name: string | RegExp) =>
+  page.getByRole('button', { name: local(name), exact: true });
 
 export const tap = (page: Page, name: string | RegExp) => button(page, name).click();
 
 export async function openTab(page: Page, name: 'Decks' | 'Game' | 'Timer' | 'Settings') {
   if ((await tabsOrBoard(page).getAttribute('role')) !== 'tablist') await tap(page, 'Back');
-  await page.getByRole('tab', { name }).click();
+  await page.getByRole('tab', { name: local(name) }).click();
 }
 
 const SIZES = {

@@ -69,7 +69,7 @@ export async function layoutFaults(insets: Insets): Promise<string[]> {
 
     if (element.scrollWidth > element.clientWidth + 1) report('Cut short');
     for (const text of texts)
-      for (const { 0: word, index } of text.data.matchAll(/\p{L}{2,}/gu))
+      for (const { 0: word, index } of text.data.matchAll(/(?:(?!\p{sc=Han})\p{L}){2,}/gu))
         if (new Set(boxesOf(text, index, index + word.length).map(({ top }) => top)).size > 1)
           faults.push(`Broken word: ${word}`);
   }

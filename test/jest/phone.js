@@ -13,4 +13,4 @@ require('react-native').View.prototype.getBoundingClientRect = () => ({ width: 0
 
 // Intl is as on Hermes once the entry has run.
 delete Intl.Locale;
-jest.isolateModules(() => require('../../src/services/system/intl').loadLocaleData('en'));
+jest.isolateModules(() => require('../../src/services/system/intl').loadLocaleData('en-GB'));

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Role, Size, Team } from '../../data/types';
-import { roleDescription, roleName, t } from '../../services/words';
+import { forTable } from '../../services/words';
 import { BlankBack } from './CardBack';
 import { CardStage } from './CardStage';
 import { cardShape } from './measures';
@@ -39,6 +39,7 @@ interface OwnProps extends Partial<Pick<Props, 'lead' | 'detail'>> {
 
 /** For `HoldToShow`: a player's own card, with their side and what it does. */
 export function OwnCard({ name, role, team = role.team, lead, detail }: OwnProps): ReactElement {
+  const { t, roleName, roleDescription } = forTable;
   return (
     <ShownCard
       lead={lead ?? t('show.yourCard', { name })}

@@ -85,6 +85,20 @@ export function CheckRow({ value, onChange, ...row }: ToggleProps): ReactElement
   );
 }
 
+export function RadioRow({
+  chosen,
+  ...row
+}: RowProps & { chosen: boolean; onPress: () => void }): ReactElement {
+  return (
+    <TapRow role="radio" aria-checked={chosen} {...row}>
+      <Icon
+        name={chosen ? 'radiobox-marked' : 'radiobox-blank'}
+        color={chosen ? colors.orange : colors.muted}
+      />
+    </TapRow>
+  );
+}
+
 /** The box alone, for a row that is drawn elsewhere. */
 export function CheckMark({ checked }: { checked: boolean }): ReactElement {
   return (

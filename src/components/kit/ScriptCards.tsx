@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { t } from '../../services/words';
+import { quoted, t } from '../../services/words';
 import { colors, maxTextScale, radius, space } from '../../theme';
 import { Card } from './Card';
 import { Icon } from './Icon';
@@ -42,7 +42,7 @@ export function ReadAloudCard(props: ReadAloudProps): ReactElement {
         aria-live={props.live ? 'polite' : undefined}
         style={props.compact && styles.compactSpeech}
       >
-        {t('kit.quoted', { words: props.words })}
+        {quoted(props.words)}
       </Text>
       {props.children}
     </Card>

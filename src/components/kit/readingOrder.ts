@@ -3,11 +3,13 @@ import { Children, isValidElement, type ReactNode } from 'react';
 
 const LETTER = '[\\u0590-\\u08ff\\ufb1d-\\ufdff\\ufe70-\\ufefc\\u{10800}-\\u{10fff}\\u{1e800}-\\u{1efff}]';
 const NAME = `${LETTER}(?:[ \\d'’"\\u200c\\u200d-]*${LETTER})*`;
-const NOTE = `(?<=: )${LETTER}[^A-Za-z]*$`;
+/** Those of the app's languages. */
+const OUR_LETTERS = 'A-Za-z\\u3000-\\u9fff';
+const NOTE = `(?<=: |：)${LETTER}[^${OUR_LETTERS}]*$`;
 
 const RIGHT_TO_LEFT = new RegExp(LETTER, 'u');
 const PASSAGES = new RegExp(`${NOTE}|${NAME}`, 'gu');
-const ENGLISH = /[A-Za-z]/;
+const LEFT_TO_RIGHT = new RegExp(`[${OUR_LETTERS}]`);
 
 const LEFT_TO_RIGHT_MARK = '\u200e';
 const ISOLATED = '\u2067$&\u2069';
@@ -17,7 +19,7 @@ function isRightToLeft(part: ReactNode): part is string {
 }
 
 function fenced(part: ReactNode): ReactNode {
-  return isRightToLeft(part) && ENGLISH.test(part)
+  return isRightToLeft(part) && LEFT_TO_RIGHT.test(part)
     ? LEFT_TO_RIGHT_MARK + part.replace(PASSAGES, ISOLATED)
     : part;
 }
@@ -26,7 +28,7 @@ export function hasRightToLeft(children: ReactNode): boolean {
   return Array.isArray(children) ? children.some(isRightToLeft) : isRightToLeft(children);
 }
 
-/** Keeps an English sentence running left to right around the right-to-left words in it. */
+/** Keeps a sentence running left to right around the right-to-left words in it. */
 export function inReadingOrder(children: ReactNode): ReactNode {
   const parts = Children.toArray(children);
   return parts.some(isValidElement) ? parts.map(fenced) : fenced(parts.join(''));

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { TEAMS, type Role, type Team } from '../../data/types';
 import { searchRoles } from '../../engine/catalog';
-import { t } from '../../services/words';
+import { t, words } from '../../services/words';
 import { space } from '../../theme';
 import { Pill, SearchBox, Text } from '../kit';
 import { ChipFilter } from './ChipFilter';
@@ -27,6 +27,7 @@ export function RoleSearch({ roles, filter, children }: Props): ReactElement {
       searchRoles(
         roles.filter((role) => team === null || role.team === team),
         query,
+        words,
       ),
     [roles, team, query],
   );

@@ -5,7 +5,7 @@ import type { Role } from '../../data/types';
 import { roleScript, type RoleScript } from '../../engine';
 import { PRINTED_SETS } from '../../engine/catalog';
 import { signed } from '../../engine/deck';
-import { roleDescription, roleName, t, words } from '../../services/words';
+import { cardName, roleDescription, t, words } from '../../services/words';
 import { colors, space, teamColors } from '../../theme';
 import { RoleCard } from '../cards';
 import { Icon, ReadAloudCard, Row, SecretCard, Section, Sheet, Tag, Text } from '../kit';
@@ -28,7 +28,7 @@ export function RoleSheetHost(): ReactElement | null {
 function setsOf(role: Role): string {
   if (role.custom) return t('roleScreens.customRole');
   return PRINTED_SETS.filter((set) => role.setIds.includes(set.id))
-    .map((set) => set.name)
+    .map((set) => t(set.label))
     .join(' · ');
 }
 
@@ -36,7 +36,7 @@ export function RoleSheet({ role, footer, onClose }: Props): ReactElement {
   const script = roleScript(role);
   const rulings = rulingsFor(role.id);
   return (
-    <Sheet title={roleName(role)} subtitle={setsOf(role)} footer={footer} onClose={onClose}>
+    <Sheet title={cardName(role)} subtitle={setsOf(role)} footer={footer} onClose={onClose}>
       <Row wrap gap={space.lg} style={styles.portrait}>
         <RoleCard aria-hidden role={role} width={CARD_WIDTH} />
         <Text color={colors.text} style={styles.description}>

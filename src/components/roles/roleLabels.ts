@@ -1,10 +1,10 @@
 import type { Role } from '../../data/types';
 import { boxStanding, type Collection } from '../../engine/deck';
-import { roleName, t } from '../../services/words';
+import { cardName, t } from '../../services/words';
 
-/** "Seer", or "Villager × 4". */
+/** "Seer", or "Villager × 4"; in Spanish, "Vidente (Seer)". */
 export function cardLabel(role: Role, count: number): string {
-  return count > 1 ? t('roleScreens.copies', { role, count }) : roleName(role);
+  return count > 1 ? t('roleScreens.copies', { role, count }) : cardName(role);
 }
 
 /** What My box has against this many copies of a role, if anything. */

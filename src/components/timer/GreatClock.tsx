@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Size } from '../../data/types';
-import { t } from '../../services/words';
+import { forTable, t } from '../../services/words';
 import { useTimer } from '../../stores/timer';
 import { buttonFaces, colors, radius, space } from '../../theme';
 import { IconButton, Pill, Text } from '../kit';
@@ -17,7 +17,7 @@ export function GreatClock({ width, height }: Size): ReactElement {
       <Digits digits={digits} fontSize={fontSize} />
       {(clock.status === 'paused' || clock.status === 'done') && (
         <Text variant="button" allowFontScaling={false} style={styles.status}>
-          {t(`timer.status.${clock.status}`)}
+          {forTable.t(`timer.status.${clock.status}`)}
         </Text>
       )}
     </View>

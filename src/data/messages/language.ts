@@ -1,22 +1,25 @@
 import type { MessageKey } from './en';
 
-/**
- * A message asks for a form of a role's name as `{role_FORM}`; with a capital, as in `{role_The}`, it begins a
- * sentence. Every language has `name`, `printed` (as on the card), `bare` and `description`, and adds its own.
- * A list offers `{list_count}` and `{list_sentences}`, and passes any other form on to its items.
- */
+/** The tags that phones have plural rules and list formats for. */
+export type Locale = 'en-GB' | 'es' | 'de' | 'fr' | 'pt' | 'zh';
+
+/** docs/languages.md tells how messages ask for the forms of a role's name. */
 export interface Grammar {
-  locale: string;
+  locale: Locale;
   /** What stands between two sentences. */
   sentenceGap: string;
   /** An article that is part of a name, and that `bare` leaves off. */
   ownArticle: RegExp;
-  /** How each form is made, as an ICU message over the others. These alone serve a moderator's own roles. */
-  roleForms: Readonly<Record<string, string>>;
-  /** By role id, the forms that differ: a translated name, a gender, an irregular case. */
+  /**
+   * How each form is made, as an ICU message over the others. These alone serve a moderator's own roles.
+   * `aside` follows a translated name with the one on the card.
+   */
+  roleForms: Readonly<{ aside: string } & Record<string, string>>;
+  /** By role id, the forms that differ: a translated name and description, a gender, an irregular case. */
   roles: Readonly<Record<string, Readonly<Record<string, string>>>>;
 }
 
 export interface Language extends Grammar {
-  messages: Readonly<Record<MessageKey, string>>;
+  /** Tests let it lack only the words of a new role, which then stay in English. */
+  messages: Readonly<Partial<Record<MessageKey, string>>>;
 }

@@ -2,10 +2,10 @@ import { BUNDLED_ROLES, roleOf, ROLES, WEREWOLF_ID } from '../../data/catalog';
 import { CUSTOM_EMBLEMS } from '../../data/emblems';
 import type { Ability, CustomRules, Role, Team } from '../../data/types';
 import { signed } from '../deck/cards';
-import { phrase, type Phrase } from '../messages/phrase';
+import { paragraph, phrase, type Phrase } from '../messages/phrase';
 import { inEnglish, type Render } from '../messages/render';
 import { characterCount, cleanText } from '../names';
-import { roleKey } from './search';
+import { roleKey, roleKeys } from './search';
 
 export const MAX_ROLE_WEIGHT = 12;
 const MAX_ROLE_NAME_LENGTH = 24;
@@ -93,7 +93,7 @@ export function needsCall(power: Power): boolean {
 
 /** Read aloud when the moderator writes nothing. */
 export function usualWords(power: Power): Phrase {
-  return phrase(`roleScreens.call.${deedOf(power)}`);
+  return phrase(`usualCall.${deedOf(power)}`);
 }
 
 /** A weight that was left at its side's usual one follows the role to another side. */
@@ -117,20 +117,24 @@ export function formOf({ name, icon, team, wolf, weight, custom }: Role): Custom
   return { ...BLANK_ROLE_FORM, name, icon, team, hunts: wolf || team !== 'werewolf', weight, ...custom };
 }
 
-function nameProblem(name: string, ownRoles: readonly Role[]): Phrase | null {
+function nameProblem(name: string, ownRoles: readonly Role[], render: Render): Phrase | null {
   const key = roleKey(name);
   if (key === '') return phrase('roleScreens.nameMissing');
   if (characterCount(name) > MAX_ROLE_NAME_LENGTH)
     return phrase('roleScreens.nameTooLong', { most: MAX_ROLE_NAME_LENGTH });
-  const namesake = [...ROLES, ...ownRoles].find((role) => roleKey(role.name) === key);
+  const namesake = [...ROLES, ...ownRoles].find((role) => roleKeys(role, render).includes(key));
   return namesake ? phrase('roleScreens.nameTaken', { role: namesake }) : null;
 }
 
 /** `ownRoles` are the moderator's other roles, without the one being edited. */
-export function customRoleProblems(form: CustomRoleForm, ownRoles: readonly Role[]): CustomRoleProblems {
+export function customRoleProblems(
+  form: CustomRoleForm,
+  ownRoles: readonly Role[],
+  render: Render = inEnglish,
+): CustomRoleProblems {
   const tooManyWords = wakingOf(form) !== 'never' && characterCount(cleanText(form.words)) > MAX_WORDS_LENGTH;
   return {
-    name: nameProblem(cleanText(form.name), ownRoles),
+    name: nameProblem(cleanText(form.name), ownRoles, render),
     words: tooManyWords ? phrase('roleScreens.wordsTooLong', { most: MAX_WORDS_LENGTH }) : null,
   };
 }
@@ -144,17 +148,15 @@ export function describeCustomRole(form: CustomRoleForm): Phrase[] {
   return sentences;
 }
 
-/** The board adds quotation marks of its own. */
-function spokenWords({ words, power }: CustomRules, render: Render): string {
-  return (
-    cleanText(words)
-      .replace(/^["“]([^"“”]*)["”]$/, '$1')
-      .trim() || render(usualWords(power))
-  );
+/** The board adds quotation marks of its own. The usual words count as none, so that they follow the language. */
+function spokenWords({ words, power }: CustomRules): string {
+  const typed = cleanText(words)
+    .replace(/^["“„«「]([^"“”„«»「」]*)["“”»」]$/, '$1')
+    .trim();
+  return typed === inEnglish(usualWords(power)) ? '' : typed;
 }
 
-/** `render` words its description, and its call if the moderator wrote none. */
-export function buildCustomRole(id: string, form: CustomRoleForm, render: Render = inEnglish): Role {
+export function buildCustomRole(id: string, form: CustomRoleForm): Role {
   const { ability, nightOrder, mechanisms, lengthEffect } = POWERS[form.power];
   const wakes = wakingOf(form);
   const wolf = form.team === 'werewolf' && form.hunts;
@@ -168,9 +170,7 @@ export function buildCustomRole(id: string, form: CustomRoleForm, render: Render
     firstNightOnly: wakes === 'first-night' && !wolf,
     ability: wolf && ability === 'none' ? 'kill' : ability,
     setIds: [],
-    description: describeCustomRole(form)
-      .map((sentence) => render(sentence))
-      .join(' '),
+    description: inEnglish(paragraph(describeCustomRole(form))),
     icon: form.icon,
     wolf,
     maxCopies: 1,
@@ -179,6 +179,6 @@ export function buildCustomRole(id: string, form: CustomRoleForm, render: Render
     lengthEffect,
     mechanisms,
     automation: 'full',
-    custom: { power: form.power, wakes, words: wakes === 'never' ? '' : spokenWords(form, render) },
+    custom: { power: form.power, wakes, words: wakes === 'never' ? '' : spokenWords(form) },
   };
 }

@@ -47,7 +47,7 @@ export function readyMadeStanding(
   const leftOut = cardsLeftOut(deck, collection);
   const lockedBy = (note: Phrase): { locked: boolean; note: Phrase } => ({ locked: true, note });
   if (!collection.offered.includes(lead)) {
-    const set = CARD_SETS.find(({ id }) => lead.setIds.includes(id))?.name ?? '';
+    const [set = ''] = CARD_SETS.flatMap(({ id, label }) => (lead.setIds.includes(id) ? phrase(label) : []));
     return lockedBy(phrase('readyMade.needsSet', { set }));
   }
   if (playerCount < deck.fewestPlayers)

@@ -37,7 +37,7 @@ export function setsProblem(ownedSetIds: readonly string[]): Phrase | null {
   const coreSets = CARD_SETS.filter((set) => set.core);
   return coreSets.some((set) => ownedSetIds.includes(set.id))
     ? null
-    : phrase('decks.chooseCoreBox', { sets: coreSets.map((set) => set.name) });
+    : phrase('decks.chooseCoreBox', { sets: coreSets.map((set) => phrase(set.label)) });
 }
 
 /** How far a balance lies beyond the tolerance around its target. */

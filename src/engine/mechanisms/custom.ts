@@ -34,7 +34,9 @@ export function customPowers({ wolf, team }: Role, { power, wakes, words }: Cust
   if (power === 'protect') powers.push({ houseRule: 'guardSelf' });
   if (power === 'revenge') powers.push(lastAct('lastAct.revenge', [kills('log.tookRevenge')]));
   if (wakes !== 'never') {
-    const say = words ? aloud('grammar.text', { text: words }) : null;
+    const say = words
+      ? aloud('grammar.text', { text: words })
+      : aloud(`usualCall.${power === 'revenge' ? 'none' : power}`);
     const call = { say, hint: 'hint.nothing' as const, ...NIGHT_POWERS[power] };
     powers.push(wakes === 'first-night' ? firstNight(call) : everyNight(call));
   }

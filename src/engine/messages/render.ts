@@ -1,16 +1,20 @@
 // The one place where a phrase becomes words.
 import { IntlMessageFormat } from 'intl-messageformat';
-import { ENGLISH } from '../../data/messages/en';
-import { ENGLISH_GRAMMAR } from '../../data/messages/en/grammar';
 import type { Language } from '../../data/messages/language';
+import { ENGLISH_LANGUAGE } from '../../data/messages/languages';
 import type { Role } from '../../data/types';
-import type { Argument, Phrase } from './phrase';
+import { seatNumberIn } from '../names';
+import { phrase, type Argument, type Phrase } from './phrase';
 
 export type Render = (phrase: Phrase) => string;
 
 type Value = string | number;
 
-export function renderer({ locale, messages, sentenceGap, ownArticle, roleForms, roles }: Language): Render {
+/** `atTable` words whatever is read aloud, where the table has a language of its own. */
+export function renderer(
+  { locale, messages, sentenceGap, ownArticle, roleForms, roles }: Language,
+  atTable?: Render,
+): Render {
   const formats = new Map<string, IntlMessageFormat>();
   // Plural rules go by the bare language: matching a region to them needs Intl.Locale, which Hermes lacks.
   const [language] = locale.split('-');
@@ -34,13 +38,22 @@ export function renderer({ locale, messages, sentenceGap, ownArticle, roleForms,
     if (form === 'name' || form === 'printed') return role.name;
     if (form === 'description') return role.description;
     if (form === 'bare') return roleForm(role, 'name').replace(ownArticle, '');
+    if (form === 'aside' && roleForm(role, 'name') === role.name) return '';
     const pattern = roleForms[form];
     if (pattern === undefined) throw new Error(`A role has no form "${form}" in ${locale}`);
     return fill(pattern, (other) => roleForm(role, other));
   }
 
   function inForm(argument: Argument, form: string | undefined): Value {
-    if (typeof argument !== 'object') return argument;
+    if (form === 'quoted') {
+      const words = phrase('grammar.paragraph', { parts: argument });
+      return (atTable ?? render)(phrase('kit.quoted', { words }));
+    }
+    if (typeof argument === 'number') return argument;
+    if (typeof argument === 'string') {
+      const seat = seatNumberIn(argument);
+      return seat === null ? argument : render(phrase('seating.seatName', { seat }));
+    }
     if ('key' in argument) return render(argument);
     if ('name' in argument) return roleForm(argument, form ?? 'name');
     if (form === 'count') return argument.length;
@@ -50,8 +63,12 @@ export function renderer({ locale, messages, sentenceGap, ownArticle, roleForms,
     return lists.format(items);
   }
 
-  function render({ key, args }: Phrase): string {
-    return fill(messages[key], (placeholder) => {
+  function render(said: Phrase): string {
+    const { key, args, aloud } = said;
+    if (aloud && atTable) return atTable(said);
+    const pattern = messages[key];
+    if (pattern === undefined) return inEnglish(said);
+    return fill(pattern, (placeholder) => {
       const [name = '', form] = placeholder.split('_');
       const argument = args?.[name];
       if (argument === undefined) throw new Error(`${key} needs the argument "${name}"`);
@@ -62,4 +79,4 @@ export function renderer({ locale, messages, sentenceGap, ownArticle, roleForms,
   return render;
 }
 
-export const inEnglish = renderer({ ...ENGLISH_GRAMMAR, messages: ENGLISH });
+export const inEnglish: Render = renderer(ENGLISH_LANGUAGE);

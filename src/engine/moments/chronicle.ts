@@ -60,10 +60,15 @@ export interface Chronicle {
 
 export type Finder = (chronicle: Chronicle) => Moment[];
 
+export function timeOf({ tick }: { tick: number }): { phase: 'day' | 'night'; round: number } {
+  const round = roundOf(tick);
+  return { phase: tick === dayTick(round) ? 'day' : 'night', round };
+}
+
 /** "Night 2" */
-export function when({ tick }: { tick: number }): Phrase {
-  const count = roundOf(tick);
-  return phrase(tick === dayTick(count) ? 'phase.day' : 'phase.night', { count });
+export function when(event: { tick: number }): Phrase {
+  const { phase, round } = timeOf(event);
+  return phrase(`phase.${phase}`, { count: round });
 }
 
 export function groupedBy<Item>(items: readonly Item[], keyOf: (item: Item) => unknown): [Item, ...Item[]][] {

@@ -5,6 +5,7 @@ import { phrase, type Phrase } from '../messages/phrase';
 import {
   distinctBy,
   groupedBy,
+  timeOf,
   when,
   type Chronicle,
   type DeathScene,
@@ -104,7 +105,7 @@ const heartbreaks: Finder = ({ deaths, deathOf }) =>
 const bloodiest: Finder = ({ deaths }) => {
   const [worst, next = []] = groupedBy(deaths, ({ tick }) => tick).sort((a, b) => b.length - a.length);
   if (!worst || worst.length < 4 || worst.length === next.length) return [];
-  const title = phrase('moment.bloodiest', { time: when(worst[0]), count: worst.length });
+  const title = phrase('moment.bloodiest', { ...timeOf(worst[0]), count: worst.length });
   return [{ about: [], icon: EMBLEMS.nobody, title, detail: phrase('moment.bloodiestDetail'), appeal: 52 }];
 };
 

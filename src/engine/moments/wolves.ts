@@ -4,7 +4,15 @@ import { isAlive, playerOf } from '../game/players';
 import { roundOf } from '../game/time';
 import { lover } from '../marks/links';
 import { phrase } from '../messages/phrase';
-import { distinctBy, groupedBy, when, type Character, type Chronicle, type Finder } from './chronicle';
+import {
+  distinctBy,
+  groupedBy,
+  timeOf,
+  when,
+  type Character,
+  type Chronicle,
+  type Finder,
+} from './chronicle';
 
 interface Look {
   seer: Character;
@@ -132,7 +140,7 @@ const packFortunes: Finder = ({ game, atTheEnd, asDealt, deathOf, won }) => {
   const alone = fallen.length === pack.length - 1 && asDealt[last.id]?.wolf && won(last.id);
   if (!alone || game.state.round - roundOf(tick) < 2) return [];
   const title = phrase('moment.lastWolf', { name: last.name });
-  const detail = phrase('moment.lastWolfDetail', { time: when({ tick }) });
+  const detail = phrase('moment.lastWolfDetail', timeOf({ tick }));
   return [{ about: [last.id], icon: EMBLEMS.survivor, title, detail, appeal: 89 }];
 };
 

@@ -35,10 +35,10 @@ function escapeHtml(text: string): string {
   return text.replace(/[&<>"']/g, (character) => `&#${character.charCodeAt(0)};`);
 }
 
-function labelHtml({ code, roleName }: Label): string {
+function labelHtml({ code, role }: Label, render: Render): string {
   const { size, path } = qrDrawing(code);
   const symbol = `<svg viewBox="0 0 ${size} ${size}" shape-rendering="crispEdges"><path d="${path}"/></svg>`;
-  return `<figure>${symbol}<figcaption dir="auto">${escapeHtml(roleName)}</figcaption></figure>`;
+  return `<figure>${symbol}<figcaption dir="auto">${escapeHtml(render(phrase('grammar.card', { role })))}</figcaption></figure>`;
 }
 
 export function pageCount(labels: readonly Label[]): number {
@@ -52,9 +52,9 @@ export function labelSheetHtml(labels: readonly Label[], paper: Paper, render: R
     const onPage = labels.slice(page * LABELS_PER_PAGE, (page + 1) * LABELS_PER_PAGE);
     return `<section><header>
 <b>${text(phrase('scan.sheet.title'))}</b><p>${text(phrase('scan.sheet.advice'))}</p>
-<span>${text(phrase('scan.sheet.page', { page: page + 1, pages: total }))}</span></header><main>${onPage.map(labelHtml).join('')}</main></section>`;
+<span>${text(phrase('scan.sheet.page', { page: page + 1, pages: total }))}</span></header><main>${onPage.map((label) => labelHtml(label, render)).join('')}</main></section>`;
   });
-  return `<!doctype html><html lang="${text(phrase('scan.sheet.language'))}">
+  return `<!doctype html><html lang="${text(phrase('system.languageTag'))}">
 <head><meta charset="utf-8"><title>${text(phrase('scan.sheet.title'))}</title>
 <style>@page { size: ${paper}; margin: 0 }${STYLE}</style></head><body>${pages.join('')}</body></html>`;
 }

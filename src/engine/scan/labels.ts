@@ -4,8 +4,8 @@ import { labelTable } from './codeBook';
 
 export interface Label {
   code: string;
-  /** Printed outside the cut line, as it is on the card. */
-  roleName: string;
+  /** Named outside the cut line. */
+  role: Role;
 }
 
 /** Enough of each role for any deck of up to `players` cards. */
@@ -19,6 +19,6 @@ export function labelsFor(cards: readonly CardCount[]): Label[] {
     table
       .filter(({ roleId }) => roleId === role.id)
       .slice(0, count)
-      .map(({ code }) => ({ code, roleName: role.name })),
+      .map(({ code }) => ({ code, role })),
   );
 }

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, Row, Tag, Tap, Text, textRoom } from '../../components/kit';
 import { Face } from '../../components/players/Face';
 import type { TileView } from '../../engine/view/types';
-import { roleName, t } from '../../services/words';
+import { playerName, roleName, t } from '../../services/words';
 import { colors, space } from '../../theme';
 import { tintOf } from './StoryLine';
 
@@ -31,7 +31,13 @@ export function PlayerRow({ tile, note, won, onPress }: Props): ReactElement {
         <Face name={name} seat={seat - 1} photoId={tile.photoId} size={FACE} />
       </View>
       <Tap
-        aria-label={[name, t('board.tile.seat', { seat }), ...standing, note, won && t('board.tile.won')]
+        aria-label={[
+          playerName(name),
+          t('board.tile.seat', { seat }),
+          ...standing,
+          note,
+          won && t('board.tile.won'),
+        ]
           .filter(Boolean)
           .join(', ')}
         onPress={onPress}
@@ -40,7 +46,7 @@ export function PlayerRow({ tile, note, won, onPress }: Props): ReactElement {
         <Row wrap style={styles.middle}>
           <View style={styles.words}>
             <Text variant="strong" color={life === 'alive' ? undefined : colors.muted}>
-              {name}
+              {playerName(name)}
             </Text>
             <Text variant="caption">
               {t('board.seat', { seat })}

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Icon, Row, Text } from '../../components/kit';
 import type { Team } from '../../data/types';
 import type { LineView } from '../../engine/view/types';
-import { words } from '../../services/words';
+import { forTable, words } from '../../services/words';
 import { colors, fonts, maxTextScale, teamColors } from '../../theme';
 
 export function tintOf(team: Team | null): string {
@@ -13,27 +13,34 @@ export function tintOf(team: Team | null): string {
 /** Keeps the lesser lines of a step card from outgrowing its speech. */
 export const SMALL_PRINT = { maxFontSizeMultiplier: maxTextScale.control };
 
-export function LineText({ line, small }: { line: LineView; small?: boolean }): ReactElement {
+interface Props {
+  line: LineView;
+  /** In the table's language. */
+  aloud?: boolean;
+}
+
+export function LineText({ line, aloud, small }: Props & { small?: boolean }): ReactElement {
+  const say = aloud ? forTable.words : words;
   const size = small && styles.small;
   const limit = small && SMALL_PRINT;
   return (
     <Text {...limit} style={[styles.text, size]}>
-      {words(line.text)}
+      {say(line.text)}
       {line.outcome ? (
         <Text {...limit} style={[styles.outcome, size]}>
           {' '}
-          {words(line.outcome)}
+          {say(line.outcome)}
         </Text>
       ) : null}
     </Text>
   );
 }
 
-export function StoryLine({ line }: { line: LineView }): ReactElement {
+export function StoryLine({ line, aloud }: Props): ReactElement {
   return (
     <Row gap={10} style={styles.row}>
       <Icon name={line.icon} color={tintOf(line.team)} />
-      <LineText line={line} />
+      <LineText line={line} aloud={aloud} />
     </Row>
   );
 }

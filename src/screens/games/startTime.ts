@@ -1,15 +1,22 @@
-let formats: Record<'time' | 'dateAndTime' | 'evening', Intl.DateTimeFormat> | undefined;
+import { memoized } from '../../engine/memo';
+import { useLanguages } from '../../services/words';
+
+type Formats = Record<'time' | 'dateAndTime' | 'evening', Intl.DateTimeFormat>;
+
+const DATE = { year: 'numeric', month: 'short', day: 'numeric' } as const;
+const TIME = { hour: 'numeric', minute: '2-digit' } as const;
+
+const formats = new WeakMap<object, Formats>();
 
 /** The first call loads the locale's data, which is too slow to do as the app starts or a screen opens. */
-export function startTimeFormat(): NonNullable<typeof formats> {
-  const date = { year: 'numeric', month: 'short', day: 'numeric' } as const;
-  const time = { hour: 'numeric', minute: '2-digit' } as const;
-  formats ??= {
-    time: new Intl.DateTimeFormat(undefined, time),
-    dateAndTime: new Intl.DateTimeFormat(undefined, { ...date, ...time }),
-    evening: new Intl.DateTimeFormat(undefined, { ...date, weekday: 'long' }),
-  };
-  return formats;
+export function startTimeFormat(): Formats {
+  const languages = useLanguages.getState();
+  const { dateLocale } = languages;
+  return memoized(formats, languages, () => ({
+    time: new Intl.DateTimeFormat(dateLocale, TIME),
+    dateAndTime: new Intl.DateTimeFormat(dateLocale, { ...DATE, ...TIME }),
+    evening: new Intl.DateTimeFormat(dateLocale, { ...DATE, weekday: 'long' }),
+  }));
 }
 
 /** A game that begins before this hour, by the phone's clock, belongs to the evening before. */

@@ -3,7 +3,7 @@ import { ChipStrip } from '../../components/chips/ChipStrip';
 import { Pill } from '../../components/kit';
 import { groupOfTable, peopleOf } from '../../engine/people/directory';
 import type { Circle } from '../../services/storage/types';
-import { t } from '../../services/words';
+import { alphabetically, t } from '../../services/words';
 import { useGroups } from '../../stores/groups';
 import { usePeople } from '../../stores/people';
 
@@ -29,7 +29,9 @@ interface Props extends Omit<GroupChoice, 'circle'> {
 }
 
 export function GroupChips({ groupId, choose, children }: Props): ReactElement {
-  const groups = [...useGroups((store) => store.groups)].sort(([, a], [, b]) => a.name.localeCompare(b.name));
+  const groups = [...useGroups((store) => store.groups)].sort(([, a], [, b]) =>
+    alphabetically(a.name, b.name),
+  );
   return (
     <ChipStrip label={t('people.groups')}>
       {groups.map(([id, { name }]) => (

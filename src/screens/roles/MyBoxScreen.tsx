@@ -2,7 +2,7 @@ import { useCallback, useState, type ReactElement } from 'react';
 import { ask, Pill, Screen } from '../../components/kit';
 import { RoleList } from '../../components/roles';
 import type { Role } from '../../data/types';
-import { t } from '../../services/words';
+import { inNameOrder, t } from '../../services/words';
 import { useBox } from '../../stores/box';
 import { useCollection } from '../../stores/collection';
 import { BoxHeading, BoxRow } from './BoxRow';
@@ -34,7 +34,7 @@ export function MyBoxScreen(): ReactElement {
       scroll={false}
       actions={limited && <Pill label={t('roleScreens.reset')} onPress={resetBox} />}
     >
-      <RoleList roles={collection.offered} renderRow={renderRow} heading={<BoxHeading />} />
+      <RoleList roles={inNameOrder(collection.offered)} renderRow={renderRow} heading={<BoxHeading />} />
       {counting && <OwnedCardsSheet role={counting} onClose={() => setCounting(null)} />}
     </Screen>
   );

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { RoleCard } from '../../components/cards';
 import { Button, Row, Sheet, Stepper } from '../../components/kit';
 import type { Role } from '../../data/types';
-import { roleName, t } from '../../services/words';
+import { cardName, t } from '../../services/words';
 import { useBox } from '../../stores/box';
 
 const MOST_OWNED = 99;
@@ -17,7 +17,7 @@ interface Props {
 export function OwnedCardsSheet({ role, onClose }: Props): ReactElement {
   return (
     <Sheet
-      title={roleName(role)}
+      title={cardName(role)}
       subtitle={t('roleScreens.howManyOwned')}
       leading={<RoleCard role={role} width={44} />}
       onClose={onClose}

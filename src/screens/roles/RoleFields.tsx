@@ -21,6 +21,7 @@ import {
   weightWarning,
 } from '../../engine/catalog';
 import { signed } from '../../engine/deck';
+import { paragraph } from '../../engine/messages/phrase';
 import { t, words } from '../../services/words';
 import { space } from '../../theme';
 import { ChoiceGrid } from './ChoiceGrid';
@@ -57,7 +58,7 @@ export function IdentityFields({ editor, nameRef }: Props & { nameRef: Ref<TextI
           style={styles.name}
         />
       </Row>
-      <Text>{describeCustomRole(form).map(words).join(' ')}</Text>
+      <Text>{words(paragraph(describeCustomRole(form)))}</Text>
     </Card>
   );
 }

@@ -4,7 +4,7 @@ import { ChipFilter, RoleSearch } from '../../components/roles';
 import { ROLES } from '../../data/catalog';
 import type { Role } from '../../data/types';
 import { offeredRoles, PRINTED_SETS } from '../../engine/catalog';
-import { t } from '../../services/words';
+import { inNameOrder, t } from '../../services/words';
 import { useCollection } from '../../stores/collection';
 import { RoleCollection } from './RoleCollection';
 
@@ -21,11 +21,11 @@ function rolesIn(setId: string | null, owned: readonly Role[]): readonly Role[] 
 export function RoleGuideScreen(): ReactElement {
   const { offered } = useCollection();
   const [setId, chooseSet] = useState<string | null>(null);
-  const roles = useMemo(() => rolesIn(setId, offered), [setId, offered]);
+  const roles = useMemo(() => inNameOrder(rolesIn(setId, offered)), [setId, offered]);
   const owned = roles.filter((role) => offered.includes(role)).length;
   const sets = [
     { value: OWNED, label: t('roleScreens.mySets') },
-    ...PRINTED_SETS.map((set) => ({ value: set.id, label: set.name })),
+    ...PRINTED_SETS.map((set) => ({ value: set.id, label: t(set.label) })),
     ...(offered.some((role) => role.custom) ? [{ value: CUSTOM, label: t('roleScreens.custom') }] : []),
   ];
   return (

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { shallow } from 'zustand/shallow';
-import { useLeaveGuard } from '../../components/kit';
+import { useLastingState, useLeaveGuard } from '../../components/kit';
 import {
   BLANK_ROLE_FORM,
   buildCustomRole,
@@ -37,7 +37,7 @@ export function useRoleEditor(roleId: string | undefined): RoleEditor {
   const [id] = useState(() => roleId ?? newId());
   const [original] = useState(store.index.get(id));
   const untouched = original ? formOf(original) : BLANK_ROLE_FORM;
-  const [form, setForm] = useState(untouched);
+  const [form, setForm] = useLastingState('form', untouched);
   const [weightProblem, setWeightProblem] = useState<string | null>(null);
   const [stage, setStage] = useState<'editing' | 'refused' | 'finished'>('editing');
 
@@ -50,6 +50,7 @@ export function useRoleEditor(roleId: string | undefined): RoleEditor {
   const found = customRoleProblems(
     form,
     store.roles.filter((role) => role.id !== id),
+    words,
   );
   const problems = form.name === '' && stage === 'editing' ? { ...found, name: null } : found;
 
@@ -58,7 +59,7 @@ export function useRoleEditor(roleId: string | undefined): RoleEditor {
       setStage('refused');
       return 'badName';
     }
-    const role = buildCustomRole(id, form, words);
+    const role = buildCustomRole(id, form);
     if (!(await maySaveRole(role))) return 'declined';
     saveCustomRole(role);
     setStage('finished');

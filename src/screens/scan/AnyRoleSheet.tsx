@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Sheet } from '../../components/kit';
 import { RolePicker } from '../../components/roles';
-import { t } from '../../services/words';
+import { inNameOrder, t } from '../../services/words';
 import { useCollection } from '../../stores/collection';
 
 interface Props {
@@ -15,7 +15,7 @@ export function AnyRoleSheet({ title, onPick, onClose }: Props): ReactElement {
   return (
     <Sheet fill title={title} subtitle={t('scan.fromOwnedSets')} onClose={onClose}>
       <RolePicker
-        roles={offered}
+        roles={inNameOrder(offered)}
         onPick={(role) => {
           onClose();
           onPick(role.id);

@@ -5,7 +5,7 @@ import { Tap, Text } from '../../components/kit';
 import { showRole } from '../../components/roles';
 import { EMBLEMS } from '../../data/emblems';
 import type { Role } from '../../data/types';
-import { roleName, t } from '../../services/words';
+import { cardName, t } from '../../services/words';
 import { useSeating } from '../../stores/seating';
 import { colors, space, TOUCH } from '../../theme';
 import { chooseToSwap, useCardSwap } from './cardSwap';
@@ -29,7 +29,7 @@ export function DealtCard({ seat, role, seen }: Props): ReactElement {
         t(seen ? 'seating.seen' : 'seating.notSeen'),
         t(seen ? 'seating.cardSeen' : 'seating.cardNotSeen', { number }),
       ]
-    : [roleName(role), t('seating.dealtCard', { number, role })];
+    : [cardName(role), t('seating.dealtCard', { number, role })];
 
   function press(): void {
     if (useCardSwap.getState().open) void chooseToSwap(seat);

@@ -4,7 +4,7 @@ import { countCards, without } from '../../engine/deck';
 import { seatName } from '../../engine/names';
 import { heldCards } from '../../engine/seating/seats';
 import { EMPTY_SEAT, type Seating } from '../../engine/seating/types';
-import { roleName, t } from '../../services/words';
+import { cardName, t } from '../../services/words';
 import { useSetUpCollection } from '../../stores/seating';
 import { requestChange } from './requestChange';
 
@@ -43,7 +43,7 @@ export function DropSheet({ seating: { seats, roleIds }, seat, onClose }: Props)
           {countCards(without(roleIds, heldCards(seats)), index).map(({ role }) => (
             <Pill
               key={role.id}
-              label={roleName(role)}
+              label={cardName(role)}
               selected={role.id === handedBack}
               onPress={() => setHandedBack(role.id === handedBack ? undefined : role.id)}
             />

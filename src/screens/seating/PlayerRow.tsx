@@ -4,6 +4,7 @@ import { Row, Text } from '../../components/kit';
 import { Face } from '../../components/players/Face';
 import type { SeatSetup } from '../../engine/game/record';
 import { seatName } from '../../engine/names';
+import { playerName } from '../../services/words';
 import { colors, maxTextScale } from '../../theme';
 import { SHEET_ROW_HEIGHT } from './SheetList';
 
@@ -27,7 +28,7 @@ export function PlayerRow({ seat, player, lifted, children }: Props): ReactEleme
         color={lifted ? colors.orange : undefined}
         style={styles.name}
       >
-        {seatName(player.name, seat)}
+        {playerName(seatName(player.name, seat))}
       </Text>
       <Row gap={0}>{children}</Row>
     </Row>

@@ -3,7 +3,6 @@ import { PixelRatio, StyleSheet, View, type TextInput } from 'react-native';
 import { Notice, Row, Text } from '../../components/kit';
 import { Face } from '../../components/players/Face';
 import type { Role } from '../../data/types';
-import { seatName } from '../../engine/names';
 import { t } from '../../services/words';
 import { colors, space } from '../../theme';
 import { DealtCard } from './DealtCard';
@@ -60,7 +59,7 @@ export const SeatRow = memo(function SeatRow({
           ref={(field) => fields.attach(seat, field)}
           label={t('seating.nameForSeat', { seat: seat + 1 })}
           hideLabel
-          placeholder={seatName('', seat)}
+          placeholder={t('seating.seatName', { seat: seat + 1 })}
           value={name}
           invalid={problem !== null}
           leading={photoId !== null && <Face name={name} seat={seat} photoId={photoId} size={26} />}

@@ -6,7 +6,7 @@ import { seatName } from '../../engine/names';
 import { EMPTY_SEAT, type Seating } from '../../engine/seating/types';
 import { nextStop, withCardSeen } from '../../engine/seating/walk';
 import { services } from '../../services';
-import { t } from '../../services/words';
+import { forTable, t } from '../../services/words';
 import { useSeating, useSetUpCollection } from '../../stores/seating';
 
 /** One stop of the walk round the table. The cards on Arrange, which lies underneath, are face down. */
@@ -24,7 +24,7 @@ export function Walk({ seating, seat }: { seating: Seating; seat: number }): Rea
   const onward = next === null ? 'common.done' : 'seating.walkNext';
   return (
     <HoldToShow
-      title={name}
+      title={forTable.playerName(name)}
       hint={t(seen ? 'seating.walkSeatSeen' : 'seating.walkSeat', { seat: seat + 1, count: seats.length })}
       actions={
         <Row style={styles.steps}>

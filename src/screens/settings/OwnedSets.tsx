@@ -9,7 +9,7 @@ import { SheetRow } from './SheetRow';
 
 export function OwnedSets(): ReactElement {
   const ownedSetIds = useSettings((settings) => settings.ownedSetIds);
-  const sets = CARD_SETS.filter(({ id }) => ownedSetIds.includes(id)).map(({ name }) => name);
+  const sets = CARD_SETS.filter(({ id }) => ownedSetIds.includes(id)).map(({ label }) => t(label));
   return (
     <SheetRow
       icon="cards"
@@ -27,10 +27,10 @@ function SetChoices(): ReactElement {
   return (
     <>
       <RowsCard>
-        {CARD_SETS.map(({ id, name, core }) => (
+        {CARD_SETS.map(({ id, label, core }) => (
           <CheckRow
             key={id}
-            label={name}
+            label={t(label)}
             hint={t(core ? 'settings.coreBox' : 'settings.expansion', {
               count: offeredRoles([id], []).length,
             })}

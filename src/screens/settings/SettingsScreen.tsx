@@ -1,5 +1,6 @@
 import { useDeferredValue, type ReactElement } from 'react';
 import { ask, LinkRow, Notice, RowsCard, Screen, Section, toast } from '../../components/kit';
+import { LanguageRow } from '../../components/language/LanguageRow';
 import { paragraph, phrase } from '../../engine/messages/phrase';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useSaving } from '../../services/storage/saveQueue';
@@ -18,6 +19,7 @@ export function SettingsScreen(): ReactElement {
   return (
     <Screen title={t('settings.title')}>
       {undeleted && <Notice text={t('settings.notDeletedYet')} />}
+      <Languages />
       <MyCards />
       <TableSettings />
       <Sounds />
@@ -29,6 +31,18 @@ export function SettingsScreen(): ReactElement {
         </>
       )}
     </Screen>
+  );
+}
+
+/** First, so that it can be found by someone who can't read the rest. */
+function Languages(): ReactElement {
+  return (
+    <Section title={t('language.title')}>
+      <RowsCard>
+        <LanguageRow setting="language" />
+        <LanguageRow setting="tableLanguage" />
+      </RowsCard>
+    </Section>
   );
 }
 

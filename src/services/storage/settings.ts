@@ -8,6 +8,8 @@ const HOUR_MS = 3_600_000;
 const off = v.fallback(v.boolean(), (): boolean => false);
 const on = v.fallback(v.boolean(), (): boolean => true);
 
+const languageId = v.fallback(v.nullable(v.string()), (): string | null => null);
+
 const ownedSets = v.pipe(
   v.array(v.string()),
   v.filterItems((id) => CARD_SETS.some((set) => set.id === id)),
@@ -15,6 +17,9 @@ const ownedSets = v.pipe(
 );
 
 const SettingsSchema = v.object({
+  /** With none, the app follows the phone, and the table follows the app. */
+  language: languageId,
+  tableLanguage: languageId,
   ownedSetIds: v.fallback(ownedSets, (): string[] => ['base']),
   dayMs: v.fallback(clockLength, 300_000),
   nightMs: v.fallback(clockLength, 120_000),

@@ -2,11 +2,11 @@
 /* eslint-disable @typescript-eslint/no-require-imports -- a language's data runs only when it is in use */
 import '@formatjs/intl-listformat/polyfill-force.js';
 import '@formatjs/intl-pluralrules/polyfill-force.js';
-import type { Language } from './types';
+import type { Locale } from '../../data/messages/language';
 
 // Ask for exactly these tags: matching any other needs Intl.Locale, whose polyfill is large.
-const LOCALE_DATA: Record<Language, () => void> = {
-  en() {
+const LOCALE_DATA: Record<Locale, () => void> = {
+  'en-GB'() {
     require('@formatjs/intl-pluralrules/locale-data/en.js');
     require('@formatjs/intl-listformat/locale-data/en-GB.js');
   },
@@ -32,6 +32,6 @@ const LOCALE_DATA: Record<Language, () => void> = {
   },
 };
 
-export function loadLocaleData(language: Language): void {
-  LOCALE_DATA[language]();
+export function loadLocaleData(locale: Locale): void {
+  LOCALE_DATA[locale]();
 }

@@ -1,6 +1,7 @@
 import { reloadAppAsync } from 'expo';
 import { BackHandler } from 'react-native';
 import { loadLocaleData } from './intl';
+import { preferredLanguages } from './preferredLanguages';
 import type { BackButton, SystemServices } from './types';
 
 const backButton: BackButton = {
@@ -14,6 +15,6 @@ const backButton: BackButton = {
 };
 
 export function phoneSystem(): SystemServices {
-  loadLocaleData('en');
-  return { backButton, loadLocaleData, restart: () => void reloadAppAsync() };
+  loadLocaleData('en-GB');
+  return { backButton, loadLocaleData, preferredLanguages, restart: () => void reloadAppAsync() };
 }

@@ -1,6 +1,5 @@
+import type { Locale } from '../../data/messages/language';
 import type { Release } from '../feedback/types';
-
-export type Language = 'en' | 'es' | 'de' | 'fr' | 'pt' | 'zh';
 
 export interface BackButton {
   /** The latest listener alone hears a press. */
@@ -10,7 +9,9 @@ export interface BackButton {
 export interface SystemServices {
   backButton: BackButton;
   /** Must come before a language's first plural or list. English is loaded from the start. */
-  loadLocaleData(language: Language): void;
+  loadLocaleData(locale: Locale): void;
+  /** As codes without a region, the most preferred first. */
+  preferredLanguages(): string[];
   /** Starts the app afresh. */
   restart(): void;
 }

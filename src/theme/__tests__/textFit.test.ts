@@ -1,4 +1,4 @@
-import { fitText, textWidth } from '../textFit';
+import { fitText, lineCount, textWidth } from '../textFit';
 
 const room = { width: 72, lines: 2, largest: 14, smallest: 7 };
 
@@ -13,6 +13,11 @@ test('a long word shrinks until it is whole', () => {
 test('a line may end after a hyphen, or after any Chinese character', () => {
   expect(fitText('Loup-Garou', room)).toEqual({ fontSize: 14, lines: 2 });
   expect(fitText('弗兰肯斯坦的怪物', room)).toEqual({ fontSize: 14, lines: 2 });
+});
+
+test('a mark stays on the line of its word, in Chinese and in French', () => {
+  expect(['天黑了请闭眼', '天黑了，闭眼'].map((text) => lineCount(text, 3))).toEqual([2, 3]);
+  expect(['mm ?', 'mm\u00a0?'].map((text) => lineCount(text, 2, Infinity))).toEqual([2, Infinity]);
 });
 
 test('an accent takes no room, however it was typed', () => {

@@ -8,6 +8,7 @@ export const ENGLISH_GRAMMAR: Grammar = {
   sentenceGap: ' ',
   ownArticle: /^the /i,
   roleForms: {
+    aside: ' ({printed})',
     article: 'the',
     the: '{article, select, none {{name}} other {{article} {bare}}}',
     // Only roles that a deck may hold several of are named in the plural.

@@ -1,7 +1,4 @@
-import { backup } from './backup';
-
 export const help = {
-  ...backup,
   'help.howTo': 'How to moderate',
   'help.gotIt': 'Got it',
   'help.gameTitle': 'The game',

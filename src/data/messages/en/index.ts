@@ -1,5 +1,6 @@
 import { alarm } from './alarm';
 import { art } from './art';
+import { backup } from './backup';
 import { board } from './board';
 import { briefing } from './briefing';
 import { common } from './common';
@@ -8,6 +9,7 @@ import { decks } from './decks';
 import { games } from './games';
 import { help } from './help';
 import { kit } from './kit';
+import { language } from './language';
 import { lessons } from './lessons';
 import { marks } from './marks';
 import { mechanisms } from './mechanisms';
@@ -29,6 +31,7 @@ import { signals } from './signals';
 import { square } from './square';
 import { storage } from './storage';
 import { story } from './story';
+import { system } from './system';
 import { timer } from './timer';
 import { voting } from './voting';
 
@@ -50,6 +53,7 @@ export const ENGLISH = {
   ...GAME_MESSAGES,
   ...alarm,
   ...art,
+  ...backup,
   ...board,
   ...briefing,
   ...common,
@@ -58,6 +62,7 @@ export const ENGLISH = {
   ...games,
   ...help,
   ...kit,
+  ...language,
   ...odds,
   ...people,
   ...over,
@@ -71,6 +76,7 @@ export const ENGLISH = {
   ...show,
   ...square,
   ...storage,
+  ...system,
   ...timer,
 };
 

@@ -4,6 +4,13 @@ export const mechanisms = {
   'call.meet': 'Look around, and remember one another.',
   'call.everyRole': 'Watch closely. I will show you who everyone is.',
 
+  // For a custom role whose maker wrote no words.
+  'usualCall.none': 'Let me see who you are.',
+  'usualCall.kill': 'Point to your victim.',
+  'usualCall.protect': 'Point to the player you will protect.',
+  'usualCall.inspect': 'Point to the player you want to check.',
+  'usualCall.mark': 'Point to the player you want to mark.',
+
   'hint.pick': 'Tap the player they point to.',
   'hint.picks': 'Tap each player they point to.',
   'hint.pickOrPass': 'Tap their pick, if any.',

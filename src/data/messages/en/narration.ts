@@ -3,6 +3,7 @@ export const narration = {
   'grammar.paragraph': '{parts_sentences}',
   'grammar.text': '{text}',
   'grammar.role': '{role}',
+  'grammar.card': '{role}{role_aside}',
   'grammar.bareRole': '{role_bare}',
   'grammar.roles': '{role_plural}',
   'grammar.description': '{role_description}',
@@ -29,7 +30,7 @@ export const narration = {
 
   'event.woke': '{players} woke at the {label} call.',
   'event.nobodyWoke': 'Nobody woke at the {label} call.',
-  'event.told': '{actor}, {role_the}, was told, “{parts_sentences}”',
+  'event.told': '{actor}, {role_the}, was told, {parts_quoted}',
   'event.getsChoice': '{actor}, {role_the}, gets a choice.',
   'event.lives': '{player} lives.',
   'event.dies': '{player} dies.',

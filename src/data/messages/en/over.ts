@@ -34,7 +34,8 @@ export const over = {
   'moment.killedAlly': '{name} killed a teammate',
   'moment.killedWolf': '{name} brought down a wolf',
   'moment.heartbreak': '{name} couldn’t live without {other}',
-  'moment.bloodiest': '{time} took {count, plural, one {# life} other {# lives}}',
+  'moment.bloodiest':
+    '{phase, select, night {Night {round}} other {Day {round}}} took {count, plural, one {# life} other {# lives}}',
   'moment.bloodiestDetail': 'The deadliest of the game',
   'moment.firstToDie': '{name} was the first to die',
 
@@ -52,7 +53,7 @@ export const over = {
   'moment.wholePack': 'The pack didn’t lose a single wolf',
   'moment.wholePackDetail': '{count, plural, =2 {Both} other {All #}} lived to the end',
   'moment.lastWolf': '{name} won it as the last wolf',
-  'moment.lastWolfDetail': 'Alone since {time}',
+  'moment.lastWolfDetail': 'Alone since {phase, select, night {Night {round}} other {Day {round}}}',
 
   'moment.deathWish': '{name} was voted out, and won by it',
   'moment.wrongVerdict': 'The village voted out {role_the}',

@@ -25,8 +25,6 @@ export const people = {
   'people.fitted': '{count, plural, one {# card} other {# cards}}, to be fitted to {players, number}',
   'people.dropDraftTitle': 'Discard your unsaved deck?',
   'people.dropDraftDetail': 'The deck that you were building in the Decks tab makes way for this one.',
-  'people.thisGroup': 'This group',
-  'people.followAdvice': 'Lean the next deck',
 
   'people.groups': 'Groups',
   'people.everyone': 'Everyone',

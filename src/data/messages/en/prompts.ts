@@ -26,7 +26,7 @@ export const prompts = {
   'opening.side.werewolf': 'Against the village, we have {parts}.',
   'opening.side.vampire': 'On a side of their own, we have {parts}.',
   'opening.side.neutral': 'And with other plans entirely, we have {parts}.',
-  'opening.card': '{count, plural, one {{role_the}} other {# {role_plural}}}',
+  'opening.card': '{count, plural, =1 {{role_the}} other {# {role_plural}}}',
   'opening.spare': 'One of these cards is set aside for now.',
   'opening.explain': 'Explain roles',
   'opening.lesson': 'What each does',
@@ -45,11 +45,11 @@ export const prompts = {
     'Tap {player}’s shoulder, and show that they are now {team, select, village {on the side of the village} werewolf {on the side of the werewolves} vampire {on the side of the vampires} other {on nobody’s side}}.',
   'roleNotice.abilities': 'Tap {player}’s shoulder, and show that they are now able to act as {roles_the}.',
 
-  'rollCall.handsUp': 'Keep your eyes closed. If you hold the {role_bare} card, raise your hand.',
+  'rollCall.handsUp': 'Keep your eyes closed. If you hold the {role_bare}{role_aside} card, raise your hand.',
   'rollCall.handsDown': 'Thank you. Hands down.',
   'rollCall.hint': 'Tap the {count, plural, one {player} other {# players}} with this card.',
   'rollCall.wakeHint':
-    'Tap the {count, plural, one {player who wakes} other {# players who wake}} with the {role_bare} card.',
+    'Tap the {count, plural, one {player who wakes} other {# players who wake}} with the {role_bare}{role_aside} card.',
   'rollCall.skipHint': 'Whoever holds a skipped card counts as a Villager until you change their role.',
   'rollCall.skip': 'Skip card',
   'rollCall.skipRest': 'Skip {count, plural, one {# card} other {# cards}}',

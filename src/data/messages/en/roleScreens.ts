@@ -1,4 +1,10 @@
 export const roleScreens = {
+  'cardSet.base': 'Fourth Edition',
+  'cardSet.extreme': 'Extreme',
+  'cardSet.bonus': 'Bonus Roles',
+  'cardSet.pro': 'Pro',
+  'cardSet.crowdfunded': 'Crowdfunded printing',
+
   // Lists of roles, and the guide.
   'roleScreens.guide': 'Role guide',
   'roleScreens.guideCount': '{count, plural, one {# role} other {# roles}}, {owned} in your sets',
@@ -10,7 +16,7 @@ export const roleScreens = {
   'roleScreens.custom': 'Custom',
   'roleScreens.noMatch': 'No role matches',
   'roleScreens.showAll': 'Show all roles',
-  'roleScreens.copies': '{role} × {count}',
+  'roleScreens.copies': '{role}{role_aside} × {count, number}',
   'roleScreens.howMany': 'How many?',
   'roleScreens.oneFewer': 'One fewer {role}',
   'roleScreens.oneMore': 'One more {role}',
@@ -109,9 +115,4 @@ export const roleScreens = {
   'roleScreens.deed.mark':
     '{nights, select, first {On the first night} other {Each night}}, leaves a mark on one player.',
   'roleScreens.revenge': 'When killed, may take any player along.',
-  'roleScreens.call.none': 'Let me see who you are.',
-  'roleScreens.call.kill': 'Point to your victim.',
-  'roleScreens.call.protect': 'Point to the player you will protect.',
-  'roleScreens.call.inspect': 'Point to the player you want to check.',
-  'roleScreens.call.mark': 'Point to the player you want to mark.',
 } as const;

@@ -23,15 +23,15 @@ export const seating = {
   'seating.discardMessage': 'Its deal, names and photos will be deleted.',
 
   'seating.cardNumber': 'Card {number, number}:',
-  'seating.dealtCard': 'Card {number, number}: {role}',
+  'seating.dealtCard': 'Card {number, number}: {role}{role_aside}',
   'seating.seen': 'Seen',
   'seating.notSeen': 'Not seen',
   'seating.cardSeen': 'Card {number, number}: seen',
   'seating.cardNotSeen': 'Card {number, number}: not seen',
-  'seating.cardCount': '{role}\u00a0×\u00a0{count, number}',
+  'seating.cardCount': '{role}{role_aside}\u00a0×\u00a0{count, number}',
   'seating.addCards': 'Add to the deck: {cards}.',
   'seating.takeOutCards': 'Take out of the deck: {cards}.',
-  'seating.spareCard': 'Set one {card} card aside, unseen. It is the {heldFor}’s true role.',
+  'seating.spareCard': 'Set one {card}{card_aside} card aside, unseen. It is the {heldFor}’s true role.',
   'seating.pullList': 'Pull list',
   'seating.pulled': '{found, number} of {count, plural, one {# card} other {# cards}} taken from the box',
 

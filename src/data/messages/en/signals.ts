@@ -33,13 +33,13 @@ export const signals = {
   'gesture.noNoise': 'Make no noise',
 
   'answer.wolf.yes':
-    '{players_count, plural, one {{players} is a wolf.} other {There seems to be a wolf among {players}.}}',
+    '{players_count, plural, =1 {{players} is a wolf.} other {There seems to be a wolf among {players}.}}',
   'answer.wolf.no':
-    '{players_count, plural, one {{players} is not a wolf.} other {There seems to be no wolf among {players}.}}',
+    '{players_count, plural, =1 {{players} is not a wolf.} other {There seems to be no wolf among {players}.}}',
   'answer.seer.yes':
-    '{players_count, plural, one {{players} is the Seer.} other {The Seer is among {players}.}}',
+    '{players_count, plural, =1 {{players} is the Seer.} other {The Seer is among {players}.}}',
   'answer.seer.no':
-    '{players_count, plural, one {{players} is not the Seer.} other {The Seer is not among {players}.}}',
+    '{players_count, plural, =1 {{players} is not the Seer.} other {The Seer is not among {players}.}}',
   'answer.special.yes': '{players} has a special role.',
   'answer.special.no': '{players} has no special role.',
   'answer.sameTeam.yes': '{players} are on the same team.',

@@ -12,4 +12,5 @@ export const square = {
   'square.goneHome': 'Gone home',
   'square.stillAmongYou': 'Still among you',
   'square.notYetSeen': 'Cards not yet seen',
+  'square.copies': '{role} × {count, number}',
 } as const;

@@ -77,8 +77,10 @@ describe('the role that a form builds', () => {
     ['  Draw your\r\n sword. ', 'Draw your sword.'],
     ['“Draw your sword.”', 'Draw your sword.'],
     ['"Yes" or "no"', '"Yes" or "no"'],
-    [' ', 'Point to your victim.'],
-  ])('the words %j are read as %j', (words, spoken) => {
+    ['« Dégaine. »', 'Dégaine.'],
+    [' ', ''],
+    ['Point to your victim.', ''],
+  ])('the words %j are kept as %j', (words, spoken) => {
     expect(build({ power: 'kill', words }).custom.words).toBe(spoken);
   });
 

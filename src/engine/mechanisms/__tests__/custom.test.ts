@@ -61,7 +61,7 @@ test('a custom avenger sleeps, and strikes on dying', () => {
 test('a role with no power only wakes', () => {
   const game = withOwl({ power: 'none', words: '' }).upTo('owl');
   expect([game.prompt.say, game.prompt.pick, game.secrets]).toEqual([
-    ['Owl, open your eyes.'],
+    ['Owl, open your eyes.', 'Let me see who you are.'],
     null,
     ['Bo wakes. There is nothing to record.'],
   ]);

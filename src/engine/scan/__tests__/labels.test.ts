@@ -49,7 +49,7 @@ describe('the label table', () => {
   it('has a label for every card of the largest deck', () => {
     const labels = labelsFor(enoughFor(ROLES, MAX_PLAYERS));
     for (const role of ROLES) {
-      expect(labels.filter(({ roleName }) => roleName === role.name)).toHaveLength(role.maxCopies);
+      expect(labels.filter((label) => label.role === role)).toHaveLength(role.maxCopies);
     }
   });
 });
@@ -57,7 +57,7 @@ describe('the label table', () => {
 describe('a label sheet', () => {
   it('has one label for each card of a deck', () => {
     const labels = labelsFor(countCards(['villager', 'werewolf', 'villager'], BUNDLED_ROLES));
-    expect(labels.map(({ roleName }) => roleName)).toEqual(['Werewolf', 'Villager', 'Villager']);
+    expect(labels.map(({ role }) => role.name)).toEqual(['Werewolf', 'Villager', 'Villager']);
     expect(new Set(labels.map(({ code }) => code)).size).toBe(3);
   });
 
@@ -72,7 +72,10 @@ describe('a label sheet', () => {
   });
 
   it('fills numbered pages of 56 labels, with nothing else between them', () => {
-    const labels = Array.from({ length: 57 }, () => ({ code: 'DC-N39JGQPW', roleName: 'Seer' }));
+    const labels = Array.from({ length: 57 }, () => ({
+      code: 'DC-N39JGQPW',
+      role: BUNDLED_ROLES.get('seer'),
+    }));
     const outline = labelSheetHtml(labels, 'A4', inEnglish)
       .replace(/<figure>.*?<\/figure>/g, '#')
       .replace(/<header>[^]*?<span>(\S+ \/ \d+)<\/span><\/header>/g, '$1');
@@ -87,9 +90,9 @@ describe('a label sheet', () => {
     // The middle row of the finder pattern, which every QR symbol has at its top left.
     const row = Array.from({ length: 12 }, (_, x) => (path.includes(`M${x} 7h`) ? '#' : '.'));
     expect(row.join('')).toBe('....#.###.#.');
-    expect(labelSheetHtml([{ code: 'DC-N39JGQPW', roleName: 'Seer' }], 'A4', inEnglish)).toContain(
-      `<path d="${path}"/>`,
-    );
+    expect(
+      labelSheetHtml([{ code: 'DC-N39JGQPW', role: BUNDLED_ROLES.get('seer') }], 'A4', inEnglish),
+    ).toContain(`<path d="${path}"/>`);
   });
 
   it('keeps a custom name as text', () => {

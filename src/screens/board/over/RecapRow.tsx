@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { cardStyle, Icon, Row, Text } from '../../../components/kit';
 import type { LineView, RecapChapter } from '../../../engine/view/types';
-import { words } from '../../../services/words';
+import { forTable } from '../../../services/words';
 import { colors, space } from '../../../theme';
 import { lookOf } from '../phases';
 import { StoryLine } from '../StoryLine';
@@ -29,11 +29,11 @@ export function RecapRow({ chapter: { title, phase, lines }, line, place }: Reca
         <Row gap={10}>
           <Icon name={lookOf(phase).icon} color={colors.cream} />
           <Text variant="eyebrow" role="heading" aria-level={3}>
-            {words(title)}
+            {forTable.words(title)}
           </Text>
         </Row>
       )}
-      <StoryLine line={line} />
+      <StoryLine aloud line={line} />
     </View>
   );
 }

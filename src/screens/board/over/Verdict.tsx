@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { ReadAloudCard, Row, Tag, Text } from '../../../components/kit';
 import { paragraph } from '../../../engine/messages/phrase';
 import type { BoardView, EndingView } from '../../../engine/view/types';
-import { t, words } from '../../../services/words';
+import { quoted, t, words } from '../../../services/words';
 import { useSettings } from '../../../stores/settings';
 import { colors, fitText, fonts, maxTextScale, space } from '../../../theme';
 import type { Mood } from './Finale';
@@ -44,7 +44,7 @@ function Account({ ending, mood }: { ending: EndingView | null; mood: Mood }): R
   if (mood === 'fresh') {
     return (
       <Text center style={styles.speech}>
-        {t('kit.quoted', { words: speech })}
+        {quoted(speech)}
       </Text>
     );
   }

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { css, useReducedMotion } from 'react-native-reanimated';
 import { CardBack, RoleCard, TurningCard } from '../../../components/cards';
 import type { TileView } from '../../../engine/view/types';
-import { roleName, t } from '../../../services/words';
+import { playerName, roleName, t } from '../../../services/words';
 import type { Fan } from './fan';
 
 const SPREAD = {
@@ -66,10 +66,10 @@ export const WinnerCards = memo(function WinnerCards({ fan, stacks, fresh }: Pro
 
   function cardAt(index: number): ReactElement | null {
     const stack = stacks[index] ?? [];
-    const { name, role, team } = stack[0] ?? {};
+    const { name = '', role, team } = stack[0] ?? {};
     if (!role) return null;
     const own = stack.length === 1 && {
-      title: name,
+      title: playerName(name),
       caption: width >= CAPTIONED_FROM ? roleName(role) : undefined,
     };
     const card = (

@@ -3,7 +3,7 @@ import { Sheet } from '../../../components/kit';
 import { RolePicker } from '../../../components/roles';
 import { offeredRoles } from '../../../engine/catalog';
 import { countCards } from '../../../engine/deck';
-import { t } from '../../../services/words';
+import { inNameOrder, t } from '../../../services/words';
 import { closeSheet, openSheet } from '../../../stores/board';
 import { useSettings } from '../../../stores/settings';
 import type { PlayerProps } from './types';
@@ -13,7 +13,9 @@ export function ChangeRoleSheet({ game: { setup, roles }, tile }: PlayerProps): 
   const deckFirst = useMemo(
     () => [
       ...countCards(setup.roleIds, roles).map(({ role }) => role),
-      ...offeredRoles(ownedSetIds, setup.customRoles).filter(({ id }) => !setup.roleIds.includes(id)),
+      ...inNameOrder(offeredRoles(ownedSetIds, setup.customRoles)).filter(
+        ({ id }) => !setup.roleIds.includes(id),
+      ),
     ],
     [setup, roles, ownedSetIds],
   );

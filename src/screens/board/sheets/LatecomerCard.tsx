@@ -8,7 +8,7 @@ import type { Game } from '../../../engine';
 import { signed, type Collection } from '../../../engine/deck';
 import { withoutBox } from '../../../engine/deck/collection';
 import { cardsAtTable, flawOf } from '../../../engine/latecomer';
-import { roleDescription, roleName, t } from '../../../services/words';
+import { inNameOrder, roleDescription, roleName, t } from '../../../services/words';
 import { useCollection } from '../../../stores/collection';
 import { colors, space } from '../../../theme';
 
@@ -85,7 +85,7 @@ export function LatecomerCard({ game, suggested, role, onChange, children }: Pro
       {picking && (
         <Sheet fill title={t('latecomer.otherCard')} onClose={() => setPicking(false)}>
           <RolePicker
-            roles={collection.offered.filter(({ id }) => game.roles.has(id))}
+            roles={inNameOrder(collection.offered.filter(({ id }) => game.roles.has(id)))}
             selectedId={role?.id}
             detailOf={({ weight }) => signed(weight)}
             noteOf={noteOn}

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { LinkRow, RowsCard, Segmented, Sheet, SwitchRow } from '../../../components/kit';
+import { LanguageRow } from '../../../components/language/LanguageRow';
 import { ScriptStylePicker } from '../../../components/script/ScriptStylePicker';
 import { EMBLEMS } from '../../../data/emblems';
 import type { LabelKey } from '../../../data/messages/en';
@@ -79,6 +80,7 @@ export function MenuSheet({ game, board }: GameProps): ReactElement {
           value={hideAtDaybreak}
           onChange={(value) => update({ hideAtDaybreak: value })}
         />
+        <LanguageRow setting="tableLanguage" />
         <ScriptStylePicker />
       </RowsCard>
       <RowsCard>

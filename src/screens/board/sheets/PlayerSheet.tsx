@@ -5,7 +5,7 @@ import { Card, Icon, Row, RowLabel, RowsCard, Sheet, Text, textRoom } from '../.
 import { Face } from '../../../components/players/Face';
 import { RoleRow, showRole } from '../../../components/roles';
 import type { Badge } from '../../../engine/view/types';
-import { roleDescription, roleName, t, words } from '../../../services/words';
+import { playerName, roleDescription, roleName, t, words } from '../../../services/words';
 import { closeSheet } from '../../../stores/board';
 import { space } from '../../../theme';
 import { tintOf } from '../StoryLine';
@@ -19,7 +19,7 @@ export function PlayerSheet(props: PlayerProps): ReactElement {
   const { seat, name, photoId, life, badges } = props.tile;
   return (
     <Sheet
-      title={name}
+      title={playerName(name)}
       subtitle={[t('board.seat', { seat }), t(`board.life.${life}`)].join(' · ')}
       leading={<Face name={name} seat={seat - 1} photoId={photoId} size={52} />}
       onClose={closeSheet}

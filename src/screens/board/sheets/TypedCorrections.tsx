@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { TextSheet } from '../../../components/kit';
 import type { Correction } from '../../../engine';
+import { isNameless } from '../../../engine/names';
 import type { TileView } from '../../../engine/view/types';
 import { t } from '../../../services/words';
 import { closeSheet } from '../../../stores/board';
@@ -13,7 +14,7 @@ export function RenameSheet({ tile: { id, name } }: { tile: TileView }): ReactEl
     <TextSheet
       title={t('board.renameTitle', { name })}
       label={t('board.name')}
-      initial={name}
+      initial={isNameless(name) ? '' : name}
       onClose={closeSheet}
       onSave={(text) => correct({ type: 'rename', player: id, name: text })}
     />

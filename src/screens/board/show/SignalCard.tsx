@@ -4,9 +4,10 @@ import { FittedText, OwnCard, ShownCard } from '../../../components/cards';
 import { Icon, Row, Text } from '../../../components/kit';
 import type { Size } from '../../../data/types';
 import type { ShownFace, ShownPlayer } from '../../../engine/view/showings';
-import { roleName, t, words } from '../../../services/words';
+import { forTable } from '../../../services/words';
 import { colors, radius, space, tints } from '../../../theme';
 
+const { t, words, roleName, playerName } = forTable;
 const { ink } = tints.secret;
 
 function PlayerLine({ name, seat, role, width, height }: ShownPlayer & Size): ReactElement {
@@ -30,7 +31,7 @@ function PlayerLine({ name, seat, role, width, height }: ShownPlayer & Size): Re
       )}
       <View>
         <FittedText {...line} bold height={height * (role ? 0.54 : 0.9)} largest={width * 0.22}>
-          {name}
+          {playerName(name)}
         </FittedText>
         {role && (
           <FittedText {...line} height={height * 0.4} largest={width * 0.1} color={ink}>

@@ -6,7 +6,7 @@ import { Icon, Row } from '../../../components/kit';
 import { EMBLEMS } from '../../../data/emblems';
 import type { Size } from '../../../data/types';
 import type { BoardView } from '../../../engine/view/types';
-import { t } from '../../../services/words';
+import { forTable } from '../../../services/words';
 import { chosenRim, colors, radius, shaded, space, tints } from '../../../theme';
 
 interface Props extends Size {
@@ -24,10 +24,10 @@ export function Accused({ board: { tiles, day }, width, height }: Props): ReactE
       <Icon name={EMBLEMS.accused} size={emblem} color={colors.orange} />
       <View>
         <FittedText {...line} height={height * 0.26} largest={height} color={colors.cream}>
-          {t(runoff.length > 0 ? 'square.runoff' : 'square.accused')}
+          {forTable.t(runoff.length > 0 ? 'square.runoff' : 'square.accused')}
         </FittedText>
         <FittedText {...line} bold height={height * 0.66} largest={height}>
-          {t('grammar.text', { text: names })}
+          {forTable.t('grammar.text', { text: names })}
         </FittedText>
       </View>
     </Row>
@@ -53,7 +53,7 @@ export function Counts({ board: { alive, day, graveyard }, width, height }: Prop
             largest={height}
             color={colors.soft}
           >
-            {t(label, { count })}
+            {forTable.t(label, { count })}
           </FittedText>
         </View>
       ))}

@@ -3,14 +3,15 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { FittedText, roleTint } from '../../../components/cards';
 import { Icon, Row, Section, Text, useScreenfulFirst } from '../../../components/kit';
-import { cardLabel } from '../../../components/roles';
 import { EMBLEMS } from '../../../data/emblems';
 import { phaseTitle } from '../../../engine';
 import type { RoleCount } from '../../../engine/game/prompts/opening';
 import { accountsForTheLiving } from '../../../engine/view/square';
 import type { BoardView, Grave } from '../../../engine/view/types';
-import { roleName, t, words } from '../../../services/words';
+import { forTable } from '../../../services/words';
 import { colors, goldRim, maxTextScale, radius, shaded, space, tints } from '../../../theme';
+
+const { t, words, roleName, playerName } = forTable;
 
 const MOST_IN_A_ROW = 4;
 /** With more graves and kinds of card than this, the cards' names are set smaller. */
@@ -33,7 +34,7 @@ function Stone({ grave, width }: { grave: Grave; width: number }): ReactElement 
     <View accessible style={[styles.stone, { width, height }]}>
       <Icon name={role?.icon ?? EMBLEMS.grave} size={Math.round(height * 0.32)} color={ink} />
       <FittedText {...line} bold height={height * 0.32}>
-        {name}
+        {playerName(name)}
       </FittedText>
       <FittedText {...line} height={height * 0.21} color={ink}>
         {epitaphOf(grave)}
@@ -79,7 +80,7 @@ function RolesInPlay({ board }: { board: BoardView }): ReactElement | null {
               maxFontSizeMultiplier={maxTextScale.title}
               style={styles.roleName}
             >
-              {cardLabel(role, count)}
+              {count > 1 ? t('square.copies', { role, count }) : roleName(role)}
             </Text>
           </View>
         ))}

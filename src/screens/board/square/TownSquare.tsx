@@ -9,7 +9,7 @@ import type { Size } from '../../../data/types';
 import { phaseTitle, viewFor, type Game } from '../../../engine';
 import type { BoardView } from '../../../engine/view/types';
 import { services } from '../../../services';
-import { t, words } from '../../../services/words';
+import { forTable, t } from '../../../services/words';
 import { closeSheets, hideSecrets } from '../../../stores/board';
 import { useLiveGame } from '../../../stores/liveGame';
 import { contentColumn, gradient, GUTTER, MAX_CONTENT_WIDTH, skies, space, TOUCH } from '../../../theme';
@@ -80,7 +80,7 @@ function Scene({ board, onClose, ...screen }: SquareProps & Size): ReactElement 
               height={TOUCH}
               largest={36}
             >
-              {phase === 'over' ? t('over.title') : words(phaseTitle(phase, round))}
+              {phase === 'over' ? forTable.t('over.title') : forTable.words(phaseTitle(phase, round))}
             </FittedText>
           </View>
           <QuickClockControls />

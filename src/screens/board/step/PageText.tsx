@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Row, SecretCard, Text } from '../../../components/kit';
-import { t } from '../../../services/words';
+import { quoted } from '../../../services/words';
 import { colors, fonts, radius } from '../../../theme';
 import { SMALL_PRINT } from '../StoryLine';
 import { GESTURE_TYPE, SMALL_TYPE, speechType, type Page } from './pages';
@@ -10,7 +10,7 @@ import type { Gesture, Note } from './script';
 const Speech = memo(function Speech(props: { speech: string; size: number; live?: boolean }): ReactElement {
   return (
     <Text variant="speech" aria-live={props.live ? 'polite' : undefined} style={speechType(props.size)}>
-      {t('board.quoted', { speech: props.speech })}
+      {quoted(props.speech)}
     </Text>
   );
 });

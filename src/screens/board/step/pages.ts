@@ -1,5 +1,6 @@
 // Sets a script in the largest type that fits its card, and in pages if none does. It is worked out before
 // anything is drawn, so a step is right in its first frame.
+import { quoted } from '../../../services/words';
 import { lineCount, maxTextScale } from '../../../theme';
 import type { Gesture, Note, Passage } from './script';
 
@@ -34,7 +35,7 @@ const READING_SIZE = 19;
 const SMALLEST_SPEECH = 17;
 /** The measures are of semi-bold letters, and these are set lighter. */
 const LIGHTER = 0.94;
-const CLAUSES = /[^.,;:!?。，、]*[.,;:!?。，、]*\s*/g;
+const CLAUSES = /[^.,;:!?。，、；：！？]*(?:[.,;:!?。，、；：！？]+(?:\u00a0?[”’»)）」])*)?\s*/g;
 
 export function speechType(fontSize: number): typeof SMALL_TYPE {
   return { fontSize, lineHeight: Math.round(fontSize * 1.22) };
@@ -72,7 +73,7 @@ function heightOf(page: Page, size: number, { width, scale }: PageRoom): number 
       : 0;
   }
   const spoken = (text: string): number =>
-    lines(text && `“${text}”`, speechType(size), 0, maxTextScale.large);
+    lines(text && quoted(text), speechType(size), 0, maxTextScale.large);
   const notes = page.notes.map(({ text, outcome }) =>
     lines(`${text} ${outcome ?? ''}`, SMALL_TYPE, NOTES_BOX.width),
   );

@@ -2,7 +2,8 @@
 import type { ScriptStyle } from '../../../engine/game/narration/teller';
 import { paragraph, type Phrase } from '../../../engine/messages/phrase';
 import type { GestureView, LineView, PromptView } from '../../../engine/view/types';
-import { t, words } from '../../../services/words';
+import { t, useLanguages, words } from '../../../services/words';
+import { textWidth } from '../../../theme';
 import { chosenOption, isDaytime, isUnderWay, type StepProps } from './options';
 
 export interface Note {
@@ -26,8 +27,8 @@ export type Passage =
   | ({ kind: 'note'; seen: boolean } & Note);
 
 const MOST_IN_A_PARAGRAPH = 6;
-/** A longer meaning lists players whose tiles are lit. */
-const LONGEST_MEANING = 90;
+/** In ems. A longer meaning lists players whose tiles are lit. */
+const LONGEST_MEANING = 45;
 
 function noteOf({ text, outcome }: LineView, seen: boolean): Passage {
   return { kind: 'note', text: words(text), outcome: outcome && words(outcome), seen };
@@ -35,7 +36,7 @@ function noteOf({ text, outcome }: LineView, seen: boolean): Passage {
 
 function gesturePassages({ icon, gesture, meaning }: GestureView): Passage[] {
   const [title, text] = [words(gesture), words(meaning)];
-  if (text.length <= LONGEST_MEANING) return [{ kind: 'gesture', icon, title, text }];
+  if (textWidth(text) <= LONGEST_MEANING) return [{ kind: 'gesture', icon, title, text }];
   return [
     { kind: 'gesture', icon, title, text: '' },
     { kind: 'note', text, outcome: null, seen: true },
@@ -51,7 +52,8 @@ function lastWords(speech: Phrase, due: boolean): Passage {
 /** A story's beats, and what the table is to do between them, each begin a line. */
 function gapIn({ kind, say, story }: PromptView, style: ScriptStyle): string {
   if (kind === 'opening') return say.length > MOST_IN_A_PARAGRAPH ? '\n\n' : '\n';
-  if (style === 'plain' || kind === 'call' || kind === 'rollCall') return ' ';
+  if (style === 'plain' || kind === 'call' || kind === 'rollCall')
+    return useLanguages.getState().table.sentenceGap;
   const deaths = story.filter(({ key }) => key === 'grammar.paragraph').length;
   return kind === 'dawn' && deaths > 1 ? '\n\n' : '\n';
 }

@@ -1,7 +1,7 @@
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { TileView } from '../../../engine/view/types';
-import { t } from '../../../services/words';
+import { playerName, t } from '../../../services/words';
 import { useBoard } from '../../../stores/board';
 import { GUTTER } from '../../../theme';
 import { CuedScroll } from '../CuedScroll';
@@ -27,7 +27,7 @@ export function Table({ plan, height }: { plan: SeatPlan; height: number }): Rea
   const foot = useBoard(({ standingAt }) => (ring ? standingAt % seats : 0));
   const direction = useBoard(({ clockwise }) => (clockwise || !ring ? 1 : -1));
   const design = useMemo(() => designTile(plan.tile), [plan]);
-  const roll = tiles.map(({ name }) => name).join('\n');
+  const roll = tiles.map(({ name }) => playerName(name)).join('\n');
   const names = useMemo(() => shortNames(roll.split('\n'), emsIn(design.name)), [roll, design]);
 
   const placeOf = ({ seat }: TileView): Place | undefined =>

@@ -1,11 +1,11 @@
 import type { TileView } from '../../../engine/view/types';
-import { roleName, t, words } from '../../../services/words';
+import { playerName, roleName, t, words } from '../../../services/words';
 
 /** All that a tile shows, in words: "Ann, seat 1, Seer, Protected, picked". */
 export function tileLabel(tile: TileView): string {
   const alive = tile.life === 'alive';
   return [
-    tile.name,
+    playerName(tile.name),
     t('board.tile.seat', { seat: tile.seat }),
     tile.role && roleName(tile.role),
     tile.life !== 'alive' && t(`board.tile.${tile.life}`),

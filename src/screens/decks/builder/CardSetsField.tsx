@@ -31,12 +31,12 @@ export function CardSetsField(): ReactElement {
         <RowLabel label={t('decks.cardSets')} />
         <Notice text={refusal} />
         <Row wrap>
-          {CARD_SETS.map(({ id, name }) => {
+          {CARD_SETS.map(({ id, label }) => {
             const owned = ownedSetIds.includes(id);
             return (
               <Pill
                 key={id}
-                label={name}
+                label={t(label)}
                 icon={owned ? 'check-bold' : 'plus'}
                 selected={owned}
                 onPress={() => setOwned(id, !owned)}

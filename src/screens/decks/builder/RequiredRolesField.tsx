@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button, LinkRow, Notice, Pill, Sheet } from '../../../components/kit';
 import { boxNote, RolePicker } from '../../../components/roles';
 import { countCards, signed, type Collection } from '../../../engine/deck';
-import { t } from '../../../services/words';
+import { inNameOrder, t } from '../../../services/words';
 import { useBuilder } from '../../../stores/builder';
 import { space } from '../../../theme';
 import { cardList } from '../cardList';
@@ -50,7 +50,7 @@ export function RequiredRolesField({ roleIds, collection, error, warning }: Prop
         }
       >
         <RolePicker
-          roles={collection.offered}
+          roles={inNameOrder(collection.offered)}
           counts={Object.fromEntries(cards.map(({ role, count }) => [role.id, count]))}
           onCount={(role, count) => pin(role.id, count)}
           noteOf={(role) => boxNote(role, 1, collection)}

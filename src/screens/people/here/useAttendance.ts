@@ -1,4 +1,5 @@
 import { useCallback, useMemo, useState } from 'react';
+import { useLastingState } from '../../../components/kit';
 import { peopleOf, toggled, type Directory, type Person } from '../../../engine/people/directory';
 import type { Circle } from '../../../services/storage/types';
 import { useGroups } from '../../../stores/groups';
@@ -20,7 +21,7 @@ interface Attendance {
 }
 
 export function useAttendance(directory: Directory): Attendance {
-  const [tickedIds, setTickedIds] = useState(expectedTonight);
+  const [tickedIds, setTickedIds] = useLastingState('ticked', expectedTonight);
   const [everTickedIds, setEverTickedIds] = useState(tickedIds);
   const [firstIds, setFirstIds] = useState(tickedIds);
   const { groupId, circle, choose } = useGroupChoice(tickedIds);
@@ -36,10 +37,13 @@ export function useAttendance(directory: Directory): Attendance {
     return [...everyone.filter((person) => leading.has(person)), ...rest];
   }, [directory, circle, leadingIds]);
 
-  const toggle = useCallback((person: Person) => {
-    setEverTickedIds((old) => (old.includes(person.id) ? old : [...old, person.id]));
-    setTickedIds((old) => toggled(old, person));
-  }, []);
+  const toggle = useCallback(
+    (person: Person) => {
+      setEverTickedIds((old) => (old.includes(person.id) ? old : [...old, person.id]));
+      setTickedIds((old) => toggled(old, person));
+    },
+    [setTickedIds],
+  );
 
   return {
     groupId,

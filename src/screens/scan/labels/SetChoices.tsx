@@ -22,10 +22,10 @@ export function SetChoices({ value, hasCustomRoles, onChange }: Props): ReactEle
 
   return (
     <RowsCard>
-      {CARD_SETS.map(({ id, name }) => (
+      {CARD_SETS.map(({ id, label }) => (
         <CheckRow
           key={id}
-          label={name}
+          label={t(label)}
           value={value.setIds.includes(id)}
           onChange={(chosen) => choose(id, chosen)}
         />

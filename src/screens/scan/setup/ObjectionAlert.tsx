@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Pill, Row } from '../../../components/kit';
 import { roleOf } from '../../../data/catalog';
 import type { Objection } from '../../../engine/scan/verdict';
-import { t } from '../../../services/words';
+import { cardName, t } from '../../../services/words';
 import { useSetUpCollection } from '../../../stores/seating';
 import { useScan } from '../../../stores/scan';
 import { Alert, unreadableFrame, type AlertWords } from '../camera/Alert';
@@ -48,7 +48,7 @@ function WhichRole({ roleId }: { roleId: string }): ReactElement {
     <Row>
       <Pill
         icon={shown ? role.icon : 'eye'}
-        label={shown ? role.name : t('scan.whichRole')}
+        label={shown ? cardName(role) : t('scan.whichRole')}
         onPress={() => show(shown ? null : 'card')}
       />
     </Row>

@@ -3,7 +3,7 @@ import { LinkRow, RowsCard, Sheet, toast } from '../../../components/kit';
 import { seatName } from '../../../engine/names';
 import type { ScanTurn } from '../../../engine/scan/progress';
 import type { Seating } from '../../../engine/seating/types';
-import { t } from '../../../services/words';
+import { playerName, t } from '../../../services/words';
 import { useScan } from '../../../stores/scan';
 import { PlayerList } from './PlayerList';
 import { RolesLeft } from './RolesLeft';
@@ -19,7 +19,7 @@ interface Props {
 export function PickRoleSheet({ turn, cardCode, seating, onClose }: Props): ReactElement {
   const { pick, swap } = useScan.getState();
   const [swapping, setSwapping] = useState(false);
-  const nameAt = (seat: number): string => seatName(seating.seats[seat]?.name ?? '', seat);
+  const nameAt = (seat: number): string => playerName(seatName(seating.seats[seat]?.name ?? '', seat));
   const holders = seating.seats.flatMap(({ roleId }, seat) => (roleId === null ? [] : seat));
   const others = holders.includes(turn.seat) ? holders.filter((seat) => seat !== turn.seat) : [];
 

@@ -6,7 +6,7 @@ import type { ScanStep, ScanTurn } from '../../../engine/scan/progress';
 import { CARDS_ONLY, turnAt } from '../../../engine/scan/turn';
 import { isEmptySeat, moveSeat } from '../../../engine/seating/seats';
 import { EMPTY_SEAT, type Seating } from '../../../engine/seating/types';
-import { t } from '../../../services/words';
+import { playerName, t } from '../../../services/words';
 import { useScan } from '../../../stores/scan';
 import { useSeating } from '../../../stores/seating';
 import { useSettings } from '../../../stores/settings';
@@ -73,8 +73,8 @@ export function SeatSheet({ seat, seating, hasCamera, onMoved, onPickRole, onClo
 
   return (
     <Sheet
-      title={name}
-      subtitle={`Seat ${seat + 1} of ${seating.seats.length}`}
+      title={playerName(name)}
+      subtitle={t('scan.seat', { seat: seat + 1, seats: seating.seats.length })}
       leading={<Face name={player.name} seat={seat} photoId={player.photoId} size={56} />}
       onClose={onClose}
     >

@@ -5,7 +5,7 @@ import { Face } from '../../../components/players/Face';
 import type { Role } from '../../../data/types';
 import type { SeatSetup } from '../../../engine/game/record';
 import { seatName } from '../../../engine/names';
-import { roleName, t } from '../../../services/words';
+import { playerName, roleName, t } from '../../../services/words';
 import { chosenRim, colors, goldRim, radius, space, teamColors } from '../../../theme';
 
 export const TILE_MARGIN = 3;
@@ -31,7 +31,7 @@ export const SeatTile = memo(function SeatTile({
   current,
   onOpen,
 }: Props): ReactElement {
-  const name = seatName(player.name, seat);
+  const name = playerName(seatName(player.name, seat));
   const scanned = player.roleId !== null;
   const card = role ?? t(scanned ? 'scan.tile.scanned' : 'scan.tile.notScanned');
   return (

@@ -1,17 +1,17 @@
 import { useScreenfulFirst } from '../../../components/kit';
+import { cardLabel } from '../../../components/roles';
 import type { Role } from '../../../data/types';
 import { countCards } from '../../../engine/deck';
 import { isPlain } from '../../../engine/deck/cards';
 import { rankedBy } from '../../../engine/deck/ranking';
 import { unscannedRoles } from '../../../engine/scan/scannedCards';
 import type { Seating } from '../../../engine/seating/types';
-import { roleName, t } from '../../../services/words';
 import { useSetUpCollection } from '../../../stores/seating';
 
-/** The commonest cards first, then by name, as that is what the moderator reads off a card. */
+/** The commonest cards first, then by printed name, as that is what the moderator reads off a card. */
 export function useCardsLeft(seating: Seating, screenful: number): { role: Role; label: string }[] {
   const byName = countCards(unscannedRoles(seating), useSetUpCollection().index).sort((a, b) =>
-    roleName(a.role) < roleName(b.role) ? -1 : 1,
+    a.role.name < b.role.name ? -1 : 1,
   );
   const cards = useScreenfulFirst(
     rankedBy(byName, ({ role }) => [!isPlain(role)]),
@@ -19,6 +19,6 @@ export function useCardsLeft(seating: Seating, screenful: number): { role: Role;
   );
   return cards.map(({ role, count }) => ({
     role,
-    label: count > 1 ? t('scan.roleCopies', { role, count }) : roleName(role),
+    label: cardLabel(role, count),
   }));
 }

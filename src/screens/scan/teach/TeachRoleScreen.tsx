@@ -3,7 +3,7 @@ import { Button, Screen } from '../../../components/kit';
 import { RoleIcon } from '../../../components/roles';
 import { roleOf } from '../../../data/catalog';
 import type { ScreenProps } from '../../../navigation/useAppNavigation';
-import { roleName, t } from '../../../services/words';
+import { cardName, t } from '../../../services/words';
 import { useRoleIndex } from '../../../stores/customRoles';
 import { useTaughtCards } from '../../../stores/taughtCards';
 import { AnyRoleSheet } from '../AnyRoleSheet';
@@ -32,7 +32,7 @@ export function TeachRoleScreen({ route, navigation }: ScreenProps<'TeachRole'>)
 
   return (
     <Screen
-      title={roleName(role)}
+      title={cardName(role)}
       subtitle={next ? t('scan.teach.next', { role: next }) : t('scan.teach.last')}
       icon={<RoleIcon role={role} size={30} />}
       back

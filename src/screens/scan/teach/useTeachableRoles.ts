@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 import type { Role } from '../../../data/types';
+import { inNameOrder } from '../../../services/words';
 import { useCollection } from '../../../stores/collection';
 import { useTaughtCards } from '../../../stores/taughtCards';
 
@@ -8,7 +9,12 @@ export function useTeachableRoles(): Role[] {
   const { offered, index } = useCollection();
   const cards = useTaughtCards((store) => store.cards);
   return useMemo(
-    () => [...new Set([...offered, ...[...cards.values()].flatMap((roleId) => index.get(roleId) ?? [])])],
+    () => [
+      ...new Set([
+        ...inNameOrder(offered),
+        ...[...cards.values()].flatMap((roleId) => index.get(roleId) ?? []),
+      ]),
+    ],
     [offered, index, cards],
   );
 }

@@ -6,14 +6,14 @@ const sample = (locale, count) =>
   renderer({ locale, messages: CATALOG })({ key: 'sample', args: { count, names: ['A', 'B', 'C'] } });
 
 test.each([
-  ['en', 'en-GB', 1, 'one: A, B and C'],
-  ['es', 'es', 1, 'one: A, B y C'],
-  ['de', 'de', 0, 'other: A, B und C'],
-  ['fr', 'fr', 0, 'one: A, B et C'],
-  ['pt', 'pt', 0, 'one: A, B e C'],
-  ['zh', 'zh', 1, 'other: A、B和C'],
-])('%s has plurals and lists with only the Intl that Hermes has', (language, locale, count, said) => {
+  ['en-GB', 1, 'one: A, B and C'],
+  ['es', 1, 'one: A, B y C'],
+  ['de', 0, 'other: A, B und C'],
+  ['fr', 0, 'one: A, B et C'],
+  ['pt', 0, 'one: A, B e C'],
+  ['zh', 1, 'other: A、B和C'],
+])('%s has plurals and lists with only the Intl that Hermes has', (locale, count, said) => {
   expect(Intl.Locale).toBeUndefined();
-  loadLocaleData(language);
+  loadLocaleData(locale);
   expect(sample(locale, count)).toBe(said);
 });

@@ -1,0 +1,136 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import { OWL, setupFor } from '../../../test/storage/samples';
+import { liveGame, openOnSql, restartStores } from '../../../test/storage/storeHarness';
+import { BUNDLED_ROLES } from '../../data/catalog';
+import { LANGUAGES } from '../../data/messages/languages';
+import { roleScript, viewFor } from '../../engine';
+import { BLANK_ROLE_FORM, buildCustomRole, customRoleProblems, searchRoles } from '../../engine/catalog';
+import { startTimeFormat } from '../../screens/games/startTime';
+import { cardName, forTable, inNameOrder, playerName, roleDescription, t, words } from '../../services/words';
+import { deleteAllData, onAppStateChange } from '../lifecycle';
+import { useLiveGame } from '../liveGame';
+import { useSettings } from '../settings';
+import { useTimer } from '../timer';
+
+jest.mock('../../data/messages/languages', () => {
+  const { ENGLISH_LANGUAGE, LANGUAGES } = jest.requireActual('../../data/messages/languages');
+  function listed(id, messages, roles = {}) {
+    const language = { ...ENGLISH_LANGUAGE, locale: id, messages, roles };
+    return { id, name: id, load: jest.fn(async () => ({ default: language })) };
+  }
+  const spanish = {
+    ...ENGLISH_LANGUAGE.messages,
+    'common.done': 'Listo',
+    'kit.quoted': '«{words}»',
+    'alarm.day': 'Fin del día',
+    'seating.seatName': 'Asiento {seat}',
+    'defense.speak': '{player}, defiéndete.',
+    'opening.look': 'Mira tu carta.',
+    'usualCall.kill': 'Señala.',
+    'roleScreens.side.village': 'Juega con la aldea.',
+  };
+  return {
+    ENGLISH_LANGUAGE,
+    LANGUAGES: [
+      LANGUAGES[0],
+      listed('es', spanish, {
+        seer: { name: 'Vidente' },
+        witch: { name: 'Bruja' },
+        tanner: { name: 'Ánima' },
+      }),
+      listed('de', { 'common.done': 'Fertig' }),
+    ],
+  };
+});
+
+const [seer, tanner, witch] = ['seer', 'tanner', 'witch'].map((id) => BUNDLED_ROLES.get(id));
+let feedback;
+
+function choose(settings) {
+  useSettings.getState().update(settings);
+  return sleep(1);
+}
+
+beforeEach(async () => {
+  ({ feedback } = await openOnSql());
+});
+
+test.each([
+  [['ja', 'de', 'es'], 'Fertig', ['de']],
+  [['en', 'es'], 'Done', []],
+  [['tlh'], 'Done', []],
+])('a phone that prefers %j reads “%s”, and loads no other language', async (preferred, done, loaded) => {
+  jest.clearAllMocks();
+  feedback.preferredLanguages.mockReturnValue(preferred);
+  await restartStores();
+  expect(t('common.done')).toBe(done);
+  expect(LANGUAGES.filter(({ load }) => load.mock?.calls.length).map(({ id }) => id)).toEqual(loaded);
+  expect(feedback.loadLocaleData).toHaveBeenLastCalledWith(loaded[0] ?? 'en-GB');
+});
+
+test('the app follows the phone until it is told otherwise, and again once all data is deleted', async () => {
+  feedback.preferredLanguages.mockReturnValue(['de']);
+  onAppStateChange();
+  await sleep(1);
+  expect(t('common.done')).toBe('Fertig');
+  await choose({ language: 'es' });
+  await restartStores();
+  expect(t('common.done')).toBe('Listo');
+  expect(startTimeFormat().evening.format(new Date(2026, 0, 2))).toMatch(/^viernes/);
+  await deleteAllData();
+  expect(t('common.done')).toBe('Fertig');
+});
+
+test('the last choice stands, though an earlier one is slower to load', async () => {
+  const german = await LANGUAGES[2].load();
+  LANGUAGES[2].load.mockImplementationOnce(() => sleep(5, german));
+  void choose({ language: 'de' });
+  await choose({ language: 'es' });
+  await sleep(10);
+  expect(t('common.done')).toBe('Listo');
+});
+
+test('the table hears and sees its own language, in its own quotation marks', async () => {
+  useLiveGame.getState().begin(setupFor({ roles: ['werewolf', 'seer', 'villager', 'villager', 'villager'] }));
+  await choose({ tableLanguage: 'es' });
+  const { title, say } = viewFor(liveGame(), 'moderator').prompt;
+  expect([title, ...say].map(words)).toEqual(expect.arrayContaining(['Welcome', 'Mira tu carta.']));
+  const speech = { key: 'defense.speak', args: { player: 'Seat 4' }, aloud: true };
+  expect(t('board.then', { speech })).toBe('Then: «Asiento 4, defiéndete.»');
+  expect([playerName('Seat 4'), forTable.playerName('Seat 4'), forTable.roleName(seer)]).toEqual([
+    'Seat 4',
+    'Asiento 4',
+    'Vidente',
+  ]);
+});
+
+test('a role is shown, found and kept from namesakes under both its names, and sorted by the new one', async () => {
+  expect(cardName(seer)).toBe('Seer');
+  await choose({ language: 'es' });
+  const roles = [OWL, seer, tanner, witch];
+  expect(inNameOrder(roles).map(cardName)).toEqual([
+    OWL.name,
+    'Ánima (Tanner)',
+    'Bruja (Witch)',
+    'Vidente (Seer)',
+  ]);
+  for (const typed of ['vid', 'seer', 'Vidente (Seer)'])
+    expect(searchRoles(roles, typed, words)).toEqual([seer]);
+  expect(customRoleProblems({ ...BLANK_ROLE_FORM, name: 'bruja' }, [], words).name.args.role).toBe(witch);
+});
+
+test('a custom role that was made in English is described and called in the new language', async () => {
+  const form = { ...BLANK_ROLE_FORM, name: 'Owl', power: 'kill' };
+  const roles = ['', 'Point to your victim.'].map((words) => buildCustomRole('owl', { ...form, words }));
+  await choose({ language: 'es' });
+  for (const role of roles) {
+    expect(roleDescription(role)).toMatch(/^Juega con la aldea\./);
+    expect(words(roleScript(role).calls[0].say)).toContain('Señala.');
+  }
+});
+
+test('a waiting alarm is worded again', async () => {
+  useTimer.getState().start('day');
+  await choose({ language: 'es' });
+  expect(feedback.alarm.set).toHaveBeenLastCalledWith(expect.objectContaining({ title: 'Fin del día' }));
+});
