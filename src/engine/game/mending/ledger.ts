@@ -119,6 +119,21 @@ export function afterMoves(entry: Entry, moves: readonly CardMove[]): Entry {
   };
 }
 
+/** Hooks ran at their moment even if all that they made is withdrawn, so the next entry opens them. */
+function without(ledger: readonly Entry[], withdrawn: readonly number[]): Entry[] {
+  const kept: Entry[] = [];
+  let opens: Entry['opens'];
+  for (const entry of ledger) {
+    if (withdrawn.includes(entry.seq)) {
+      opens ??= entry.opens;
+    } else {
+      kept.push(opens ? { ...entry, opens } : entry);
+      opens = undefined;
+    }
+  }
+  return kept;
+}
+
 export function ledgerOf(events: readonly GameEvent[]): Entry[] {
   let ledger: Entry[] = [];
   for (const action of actionsOf(events)) {
@@ -127,11 +142,8 @@ export function ledgerOf(events: readonly GameEvent[]): Entry[] {
     // What comes before `mended` in its action only tells of the correction.
     const start = action.findIndex(({ fact }) => fact.kind === 'mended');
     const mended = action[start]?.fact;
-    if (mended?.kind === 'mended') {
-      ledger = ledger
-        .filter(({ seq }) => !mended.withdrawn.includes(seq))
-        .map((entry) => afterMoves(entry, mended.moves));
-    }
+    if (mended?.kind === 'mended')
+      ledger = without(ledger, mended.withdrawn).map((entry) => afterMoves(entry, mended.moves));
     ledger.push(...action.slice(start + 1).filter(({ fact }) => !SPENT_AT_ONCE.has(fact.kind)));
   }
   return ledger;
