@@ -17,6 +17,9 @@ export const storage = {
   'storage.lost.groups': '{count, plural, one {# group} other {# groups}}',
   'storage.lost.seating': '{count, plural, one {# unfinished setup} other {# unfinished setups}}',
   'storage.lost.viewpoints': '{count, plural, one {# view of a board} other {# views of a board}}',
+  'storage.opening': 'Opening your games',
+  'storage.openingDetail':
+    'After an update, a long history can take a few minutes, just once. Keep Duskcaller open.',
   'storage.broken': 'Your data won’t open',
   'storage.brokenDetail':
     'Nothing has been deleted. If the phone is low on storage, free some and try again.',
