@@ -5,7 +5,7 @@ import type { Correction, Mending } from './commands';
 import type { GameContext, GameSnapshot } from './context';
 import { NO_CARD, type Harm } from './facts';
 import { mend } from './mending/mend';
-import { playerOf, undealt } from './players';
+import { diedTonight, playerOf, undealt } from './players';
 import type { GameEvent, PlayerId } from './record';
 import { takeOut } from './resolver';
 import { endInDraw } from './winning';
@@ -53,6 +53,11 @@ function remove(
   return null;
 }
 
+/** A victim whose chair turns out to be empty at dawn was never there to be killed. */
+export function isUnannouncedVictim(game: GameSnapshot, player: PlayerId): boolean {
+  return game.state.stage === 'dawn' && diedTonight(game, playerOf(game, player));
+}
+
 function whyNeedless(game: GameSnapshot, correction: Mending): Phrase | null {
   const { name, life, roleId, dealtRoleId, team } = playerOf(game, correction.player);
   switch (correction.type) {
@@ -97,7 +102,10 @@ export function correct(
       game.record({ kind: 'ended', wins: null });
       return null;
     case 'eliminate':
+      return remove(game, correction);
     case 'sendHome':
+      if (isUnannouncedVictim(game, correction.player))
+        mend(game, events, { type: 'revive', player: correction.player });
       return remove(game, correction);
     default: {
       const refusal = whyNeedless(game, correction);

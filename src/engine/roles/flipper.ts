@@ -1,5 +1,6 @@
+import { holderOf } from '../game/players';
 import { AMEND_ORDER, leftOut } from '../game/winning';
-import { firstNight, role } from '../mechanisms/calls';
+import { deadOrAlive, firstNight, role } from '../mechanisms/calls';
 import { joinTeam, namesTeam } from '../mechanisms/convert';
 import { amendsEnding } from '../mechanisms/win';
 
@@ -10,5 +11,9 @@ export const flipper = role(
     hint: 'flipper.hint',
     choice: namesTeam(['village', 'werewolf'], joinTeam),
   }),
-  amendsEnding(AMEND_ORDER.leave, ({ self }, claims) => claims.map((claim) => leftOut(claim, self))),
+  deadOrAlive(
+    amendsEnding(AMEND_ORDER.leave, (actor, claims) =>
+      holderOf(actor).life === 'dead' ? claims : claims.map((claim) => leftOut(claim, actor.self)),
+    ),
+  ),
 );

@@ -3,6 +3,7 @@ import { inWords } from '../../../../scripts/inWords';
 import { botAnswer } from '../../../../scripts/playtest/bot';
 import { dealt, randomRules } from '../../../../scripts/playtest/deal';
 import { PLAYED_AT } from '../../../../scripts/tableSetup';
+import { gameOf } from '../../../../test/games';
 import { ROLES } from '../../../data/catalog';
 import { play, startGame, viewFor } from '../..';
 import { drawOne, seededRandom, shuffled } from '../../random';
@@ -105,26 +106,43 @@ test('a card corrected before the first call gives the same game as the right de
   }
 });
 
-test('so do two cards that are swapped later, if no call or pick has involved either', () => {
-  let afterNightOne = 0;
-  for (const seed of SEEDS) {
-    const random = seededRandom(seed);
-    const { setup, player } = tableOf(seed, random);
-    const roleId = setup.roleIds[player];
-    const other = setup.roleIds.indexOf(roleId === 'villager' ? 'werewolf' : 'villager');
-    const cards = { [player]: setup.roleIds[other], [other]: roleId };
-    let [wrong, right] = [startGame(withCards(setup, cards)), startGame(setup)];
-    // A death that the table has heard of stands, so it may hear of none that the mix-up caused.
-    while (promptOf(right) && promptOf(wrong) && livesIn(wrong) === livesIn(right)) {
-      const answer = botAnswer(right, random);
-      if ([wrong, right].some((game) => involves(game, answer, [player, other]))) break;
-      if (play(wrong, answer, PLAYED_AT).refusal) break;
-      [wrong, right] = [send(wrong, answer), send(right, answer)];
+const changeTo = ({ roleIds }, player) => ({ type: 'changeRole', player, roleId: roleIds[player] });
+const LATE_CORRECTIONS = {
+  swapped: (_, player, other) => [{ type: 'swapRoles', player, other }],
+  'swapped three times': (_, player, other) => Array(3).fill({ type: 'swapRoles', player, other }),
+  'changed one by one': (setup, player, other) => [changeTo(setup, player), changeTo(setup, other)],
+};
+
+test.each(Object.keys(LATE_CORRECTIONS))(
+  'so do two cards %s later, if nothing has involved either',
+  (way) => {
+    let afterNightOne = 0;
+    for (const seed of SEEDS) {
+      const random = seededRandom(seed);
+      const { setup, player } = tableOf(seed, random);
+      const roleId = setup.roleIds[player];
+      const other = setup.roleIds.indexOf(roleId === 'villager' ? 'werewolf' : 'villager');
+      const cards = { [player]: setup.roleIds[other], [other]: roleId };
+      let [wrong, right] = [startGame(withCards(setup, cards)), startGame(setup)];
+      // A death that the table has heard of stands, so it may hear of none that the mix-up caused.
+      while (promptOf(right) && promptOf(wrong) && livesIn(wrong) === livesIn(right)) {
+        const answer = botAnswer(right, random);
+        if ([wrong, right].some((game) => involves(game, answer, [player, other]))) break;
+        if (play(wrong, answer, PLAYED_AT).refusal) break;
+        [wrong, right] = [send(wrong, answer), send(right, answer)];
+      }
+      afterNightOne += Number(right.state.round > 1);
+      expectSameGame(LATE_CORRECTIONS[way](setup, player, other).reduce(send, wrong), right, random);
     }
-    afterNightOne += Number(right.state.round > 1);
-    expectSameGame(send(wrong, { type: 'swapRoles', player, other }), right, random);
-  }
-  expect(afterNightOne).toBeGreaterThan(SEEDS.length / 20);
+    expect(afterNightOne).toBeGreaterThan(SEEDS.length / 20);
+  },
+);
+
+test('a condemned player who is not the Grave Robber after all is asked no more, and dies', () => {
+  const table = gameOf('werewolf grave-robber').night();
+  table.answer('eliminate', 'Bo');
+  table.send({ type: 'swapRoles', player: 1, other: 2 });
+  expect([table.prompt.kind, table.tile('Bo').life]).toEqual(['day', 'dead']);
 });
 
 test('a death followed by Revive leaves the game as it was', () => {

@@ -73,12 +73,28 @@ function mixedUpCards(game: GameSnapshot, one: PlayerId, other: PlayerId): Findi
   return { moves: [...move(one, other), ...move(other, one)] };
 }
 
+function attackIn(ledger: readonly Entry[], id: number | undefined): Entry | undefined {
+  return ledger.find(({ fact }) => fact.kind === 'attacked' && fact.attack.id === id);
+}
+
+/** For a death in the place of the condemned: the choice that made it so, and the vote that it stopped. */
+function substitution(ledger: readonly Entry[], attack: Entry | undefined): (Entry | undefined)[] {
+  const choice = ledger.filter(({ decision }) => decision && decision === attack?.decision);
+  const votes = choice.flatMap(({ fact }) =>
+    fact.kind === 'stopped' && fact.attack.kind === 'vote' ? attackIn(ledger, fact.attack.id) : [],
+  );
+  return votes.length > 0 ? [...choice, ...votes] : [];
+}
+
 /** The death, the attack that caused it, and the verdict behind that. */
 function wrongDeath(ledger: readonly Entry[], player: PlayerId): Finding {
   const death = ledger.findLast(({ fact }) => fact.kind === 'died' && fact.player === player);
-  const attack = ledger.find(({ fact }) => fact.kind === 'attacked' && fact.attack.id === death?.outcomeOf);
-  const verdict = attack && ledger.find(({ follows }) => follows === attack.seq);
-  return { undone: [verdict, attack, death].flatMap((entry) => entry?.seq ?? []) };
+  const attack = attackIn(ledger, death?.outcomeOf);
+  const undone = [death, attack, ...substitution(ledger, attack)].flatMap((entry) => entry?.seq ?? []);
+  const verdict = ledger.find(
+    ({ fact, follows = -1 }) => fact.kind === 'verdict' && undone.includes(follows),
+  );
+  return { undone: verdict ? [...undone, verdict.seq] : undone };
 }
 
 function findingOf(

@@ -20,6 +20,7 @@ import {
   picksAllowed,
   rehearse,
   startTimeline,
+  wouldAsk,
   type Timeline,
 } from './timeline';
 
@@ -101,15 +102,17 @@ function compare(walk: Walk, hooks: Hooks | null): void {
 }
 
 /** Until the table hears how an attack ended, it is resolved afresh against its target's true card. */
-function outcomeFalls(walk: Walk, { seq, fact, decision }: Entry, attackId: number): boolean {
+function outcomeFalls(walk: Walk, { seq, fact, decision, cardOut }: Entry, attackId: number): boolean {
   const { recorded, mended, outcomes } = walk;
   if (!outcomes.has(attackId)) {
     const isOpen = seq > walk.heardUpTo && walk.moves.length > 0 && !walk.quietly && !decision;
+    // A side that the card turned to goes with the card.
+    const isTurn = fact.kind === 'converted' && !cardOut;
     const differs = (): boolean =>
       fact.kind === 'wasted'
-        ? isAlive(mended, fact.attack.target)
+        ? isAlive(mended, fact.attack.target) && !isAlive(recorded, fact.attack.target)
         : ownDefense(recorded, attackId) !== ownDefense(mended, attackId);
-    outcomes.set(attackId, isOpen && differs());
+    outcomes.set(attackId, isOpen && !isTurn && differs());
   }
   return outcomes.get(attackId) === true;
 }
@@ -169,6 +172,8 @@ function restsOnMistake(walk: Walk, old: Entry, entry: Entry): boolean {
   if (!cause) return false;
   if (fact.kind === 'banked' && old.fact.kind === 'banked')
     return isClaimed(recorded, old.fact.win) && !isClaimed(mended, fact.win);
+  if (fact.kind === 'asked' && old.fact.kind === 'asked' && wouldAsk(recorded, old.fact.task))
+    return !wouldAsk(mended, fact.task);
   if (cause.death !== null && isAlive(mended, cause.death) && !isAlive(recorded, cause.death)) return true;
   return decision ? decisionFalls(walk, old, entry, decision, cause) : walk.lapsed.delete(signatureOf(fact));
 }
@@ -202,7 +207,14 @@ export function retrace(game: GameSnapshot, ledger: readonly Entry[], mistake: M
   for (const { seq, fact, outcomeOf } of ledger) {
     if (fact.kind === 'died' && outcomeOf !== undefined) walk.deaths.set(outcomeOf, seq);
   }
+  // With the deal unchanged, the two games are one until the first event that is undone.
+  const partsAt = mistake.moves.length > 0 ? 0 : Math.min(...mistake.undone);
   for (const old of ledger) {
+    if (old.seq < partsAt) {
+      if (!isSetAside(game, old)) extend(walk.recorded, old.fact);
+      walk.mended.state = walk.recorded.state;
+      continue;
+    }
     const entry = afterMoves(old, mistake.moves);
     compare(walk, hooksBefore(old));
     judge(walk, old, entry);

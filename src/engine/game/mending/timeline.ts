@@ -1,8 +1,8 @@
 // A ledger played through from one deal, so that the rules can be asked about any moment of it.
 import { roleOf, VILLAGER_ID } from '../../../data/catalog';
-import { contextOf, openContext, type GameContext, type GameSnapshot } from '../context';
+import { contextOf, isOwn, openContext, type GameContext, type GameSnapshot } from '../context';
 import { evolve, withChair } from '../evolve';
-import type { CardCause, Fact, Win } from '../facts';
+import type { CardCause, Fact, Task, Win } from '../facts';
 import { listeners } from '../listeners';
 import { isAlive, playerOf } from '../players';
 import type { Call } from '../powers';
@@ -84,6 +84,13 @@ export function isClaimed(line: Timeline, { cause }: Win): boolean {
   return listeners(openContext(line), 'claim').some(
     ({ hook, actor }) => actor.self === cause.by && actor.role.id === cause.roleId && hook(actor) !== null,
   );
+}
+
+/** Whether this question's card is the one to meet its attack. */
+export function wouldAsk(line: Timeline, { attackId, cause }: Task): boolean {
+  const attack = line.state.attacks.find(({ id }) => id === attackId);
+  const defender = attack && defenderOf(openContext(line), attack);
+  return defender !== undefined && isOwn(defender.actor, cause);
 }
 
 /** The role with which its own target would meet this attack, if any. */

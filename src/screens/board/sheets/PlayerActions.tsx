@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Pill, Row, Section, textRoom } from '../../../components/kit';
 import { EMBLEMS } from '../../../data/emblems';
 import type { LabelKey } from '../../../data/messages/en';
+import { isUnannouncedVictim } from '../../../engine/game/corrections';
 import { t } from '../../../services/words';
 import { closeSheets, hideSecrets, openSheet, useBoard, type GameCorrection } from '../../../stores/board';
 import { useSettings } from '../../../stores/settings';
@@ -50,8 +51,9 @@ export function TableActions({ game, board, tile: { id: player, seat } }: Player
 }
 
 /** These name roles, or forecast what a role sets off. */
-export function Corrections({ board, tile: { id: player, life } }: PlayerProps): ReactElement {
+export function Corrections({ game, board, tile: { id: player, life } }: PlayerProps): ReactElement {
   const over = board.phase === 'over';
+  const playing = life === 'alive' && !over;
   return (
     <Section title={t('corrections.title')} hint={over ? t('corrections.afterTheEnd') : undefined}>
       <Row wrap>
@@ -73,20 +75,20 @@ export function Corrections({ board, tile: { id: player, life } }: PlayerProps):
             onPress={() => preview({ type: 'revive', player })}
           />
         )}
-        {life === 'alive' && !over && (
-          <>
-            <Action
-              label="board.goneHome"
-              icon="exit-run"
-              onPress={() => preview({ type: 'sendHome', player, quietly: false })}
-            />
-            <Action
-              label="corrections.markDead"
-              icon={EMBLEMS.grave}
-              color={colors.red}
-              onPress={() => preview({ type: 'eliminate', player, quietly: false })}
-            />
-          </>
+        {(playing || isUnannouncedVictim(game, player)) && (
+          <Action
+            label="board.goneHome"
+            icon="exit-run"
+            onPress={() => preview({ type: 'sendHome', player, quietly: false })}
+          />
+        )}
+        {playing && (
+          <Action
+            label="corrections.markDead"
+            icon={EMBLEMS.grave}
+            color={colors.red}
+            onPress={() => preview({ type: 'eliminate', player, quietly: false })}
+          />
         )}
       </Row>
     </Section>
