@@ -1,6 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import Animated, { cubicBezier, useReducedMotion } from 'react-native-reanimated';
+import { t } from '../../services/words';
 import {
   buttonFaces,
   colors,
@@ -17,7 +18,7 @@ import { Text } from './Text';
 
 export interface ButtonLook {
   label: string;
-  /** A smaller line under the label: what the press will do. */
+  /** A smaller line under the label: what the press will do. In brackets, as it is no part of the name to speak. */
   detail?: string;
   tone?: ButtonTone;
   icon?: string;
@@ -77,7 +78,7 @@ export const ButtonFace = memo(function ButtonFace(props: ButtonLook & { pressed
         <View style={styles.words}>
           {title}
           <Text variant="label" {...line} style={styles.detail}>
-            {detail}
+            {t('kit.aside', { text: detail })}
           </Text>
         </View>
       ) : (

@@ -123,6 +123,8 @@ export const board = {
   'board.turnLeft': 'Turn the room left',
   'board.mirror': 'Mirror the room',
   'board.turnRight': 'Turn the room right',
+  'board.turnShort': 'Turn',
+  'board.mirrorShort': 'Mirror',
   'board.standHere': 'I’m standing here',
   'board.morePlayers': 'More players',
   'board.players': 'Players',

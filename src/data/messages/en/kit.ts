@@ -12,6 +12,7 @@ export const kit = {
   'kit.discardChanges': 'Discard your changes?',
   'kit.changesNotSaved': 'They have not been saved.',
   'kit.keepEditing': 'Keep editing',
+  'kit.aside': '({text})',
   'kit.holding': 'Holding…',
   'kit.holdHint': 'Shows it until you activate this again.',
   'kit.tabDecks': 'Decks',

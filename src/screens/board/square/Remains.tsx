@@ -108,9 +108,7 @@ const styles = StyleSheet.create({
   stone: {
     ...shaded(tints.dead),
     alignItems: 'center',
-    justifyContent: 'space-between',
-    paddingTop: 6,
-    paddingBottom: 2,
+    justifyContent: 'center',
     borderWidth: 1,
     borderColor: colors.line,
     borderRadius: radius.sm,
