@@ -15,16 +15,10 @@ const HOLDER = 1;
 
 /**
  * Holders of one card sit wherever a power could notice them: first among the picks, paired with a Villager, beside
- * the caller and the Seer, and in numbers enough to change any count. The deck's cards that an attack sets off sit there too.
+ * the caller and the Seer, and in numbers enough to change any count.
  */
 function rehearsalTable(game: GameSnapshot, cardId: string): GameSnapshot {
-  const onlookers = game.state.cast
-    .filter((id) => game.rulebook.powersOf(roleOf(game.roles, id)).some(({ hunted }) => hunted))
-    .sort();
-  const roleIds = [VILLAGER_ID, VILLAGER_ID, SEER_ID, WEREWOLF_ID, ...onlookers].flatMap((id) => [
-    id,
-    cardId,
-  ]);
+  const roleIds = [VILLAGER_ID, VILLAGER_ID, SEER_ID, WEREWOLF_ID].flatMap((id) => [id, cardId]);
   const seats = roleIds.map((roleId) => ({ name: '', roleId, photoId: null, cardCode: null }));
   const setup = { ...game.setup, roleIds, seats };
   return { ...game, setup, state: initialState(setup, game.roles) };
@@ -63,9 +57,10 @@ export function cardsFoundAwake(game: GameSnapshot): string[] {
     // Those who wake together can't be told apart, so all but one of their cards are asked for beforehand.
     const own = waking.includes(called.role) ? called.role : waking[0];
     if (own && !called.call.wakers) found.push(own.id);
-    waiting = waiting.filter(
-      (role) => !waking.includes(role) && outcomeOf(tableOf(role), called) === plainOutcomes[at],
-    );
+    waiting = waiting
+      // The hunt can turn on who else is a wolf, as for a last wolf, which no table of one card shows.
+      .filter((role) => !waking.includes(role) && !(role.wolf && called.call.sharedAs))
+      .filter((role) => outcomeOf(tableOf(role), called) === plainOutcomes[at]);
   }
   return found;
 }

@@ -10,6 +10,7 @@ export const voting = {
   'opening.rule.witchSeesVictim': 'The Witch is not shown who was attacked.',
   'opening.rule.guardSelf': 'A protector may pick themselves.',
   'opening.rule.tannerEndsGame': 'If the Tanner wins, the rest of you play on.',
+  'rollCall.needed': 'There is no game without it: if nobody has it, end the game and deal again.',
 
   'witch.blind.call': 'Will you use your potion tonight, to save someone or to poison them?',
   'witch.blind.signs': 'Point, then thumbs up to save or down to poison. To wait, shake your head.',

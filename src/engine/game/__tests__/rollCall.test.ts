@@ -44,6 +44,22 @@ test('a card that nobody owns up to is skipped, and its holder can be given it l
   expect(game.tile('Bo').role.id).toBe('villager');
 });
 
+test('the last wolf card can’t be skipped while nobody is a wolf', () => {
+  const game = rollCallOf('werewolf werewolf wolf-cub seer').pick();
+  expect(game.prompt.decision.pass).toBeNull();
+  expect(() => game.pick()).toThrow('There is no game without it');
+  game.tap('Ann');
+  expect(game.prompt.decision.pass).toBe('Skip 1 card');
+
+  expect(rollCallOf('werewolf wolf-cub seer').pick('Hal').prompt.decision.pass).toBe('Skip card');
+});
+
+test('a Fruit Brute is not taken for the last wolf while a wolf outside the pack has yet to wake', () => {
+  const game = rollCallOf('fruit-brute outsider-wolf');
+  game.pick('Bo').pick('Ann').pick('Cy').upTo('day');
+  expect(game.tile('Cy').life).toBe('dead');
+});
+
 test.each([
   ['werewolf seer bodyguard witch spellcaster sorceress mason mason cupid', ''],
   ['werewolf seer minion', 'werewolf'],
@@ -51,13 +67,17 @@ test.each([
   ['werewolf alpha-wolf dire-wolf dreamwolf', 'alpha-wolf dreamwolf'],
   ['werewolf aura-seer seer spellcaster', 'spellcaster'],
   ['werewolf mentalist sorceress spellcaster', 'sorceress'],
-  ['werewolf outsider-wolf', ''],
+  ['werewolf outsider-wolf', 'outsider-wolf'],
   ['werewolf wolverine outsider-wolf', 'outsider-wolf wolverine'],
   ['werewolf seer robber', 'seer werewolf'],
 ])('with %s, hands are asked of: %s', (roles, hands) => {
   const game = rollCallOf(roles, 12);
   const asked: string[] = [];
-  for (; game.prompt.sayAfter === 'Thank you. Hands down.'; game.pick()) asked.push(game.prompt.role.id);
+  for (const name of ['Ann', 'Bo', 'Cy']) {
+    if (game.prompt.sayAfter !== 'Thank you. Hands down.') break;
+    asked.push(game.prompt.role.id);
+    game.pick(name);
+  }
   expect(asked.join(' ')).toBe(hands);
 });
 

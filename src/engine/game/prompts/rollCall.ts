@@ -3,10 +3,10 @@ import type { Role } from '../../../data/types';
 import { aloud, privately, publicly, type Message } from '../../messages/message';
 import type { GameContext, GameSnapshot } from '../context';
 import { callTitle, type RoleCall } from '../night';
-import { playerOf, undealt } from '../players';
+import { living, playerOf, undealt } from '../players';
 import type { PlayerId } from '../record';
 import { cardOf } from '../state';
-import { livingPick } from './offers';
+import { hasTarget, livingPick } from './offers';
 import { rolesWithCounts, type RoleCount } from './opening';
 import type { Prompt, Script } from './prompt';
 import { namesakeWarning, wakingWords } from './teaching';
@@ -26,6 +26,17 @@ function isFoundAwake({ setup }: GameSnapshot, roleId: string | null): boolean {
   return setup.foundAwake?.some((id) => id === roleId) === true;
 }
 
+const isThreat = ({ wolf, team }: Pick<Role, 'wolf' | 'team'>): boolean => wolf || team === 'vampire';
+
+/** Whether skipping this card would leave the village nobody to find, and so hand it the game. */
+function isLastThreat(game: GameSnapshot, role: Role): boolean {
+  return (
+    isThreat(role) &&
+    living(game, isThreat).length === 0 &&
+    cardsLeft(game).every((card) => card.role.id === role.id || !isThreat(card.role))
+  );
+}
+
 type Words = Pick<Script, 'title' | 'progress' | 'say' | 'sayAfter'> & { hint: Message };
 
 function findHolders(game: GameContext, { role, count }: RoleCount, words: () => Words): Prompt {
@@ -35,6 +46,9 @@ function findHolders(game: GameContext, { role, count }: RoleCount, words: () =>
       ? null
       : privately('barred.hasRole', { player, role: held });
   });
+
+  const demand =
+    isLastThreat(game, role) && hasTarget(game, pick, []) ? privately('rollCall.needed') : undefined;
 
   function deal(players: readonly PlayerId[], held: Role): void {
     for (const player of players) game.record({ kind: 'dealt', player, card: cardOf(held) });
@@ -47,7 +61,7 @@ function findHolders(game: GameContext, { role, count }: RoleCount, words: () =>
 
   function script(): Script {
     const { hint, ...spoken } = words();
-    const notes = [{ text: [hint, privately('rollCall.skipHint')], roleId: role.id }];
+    const notes = [{ text: [hint, demand ?? privately('rollCall.skipHint')], roleId: role.id }];
     return { ...spoken, icon: role.icon, notes, passLabel: publicly('rollCall.skip') };
   }
 
@@ -67,6 +81,7 @@ function findHolders(game: GameContext, { role, count }: RoleCount, words: () =>
         act: ({ players }) => find(players),
       },
     ],
+    demand,
     pass: () => find([]),
   };
 }
