@@ -7,6 +7,7 @@ import { lengthsOf, type Proposal } from '../engine/timer/pacing';
 import type { GameMoment, Timer } from '../engine/timer/timer';
 import type { BoardView } from '../engine/view/types';
 import { useLiveGame } from './liveGame';
+import { useSettings } from './settings';
 import { useTimer } from './timer';
 
 /** The table sees the clock, and learns whether a vote is left only from the day's card. */
@@ -63,4 +64,11 @@ export function planRestOfGame(
   const { sendToGameInPlay, replan } = useLiveGame.getState();
   sendToGameInPlay({ type: 'setPace', doubleUntil });
   replan({ ...clocks, minutes: minutesPlayed(game) + minutesLeft });
+}
+
+/** Back to the settings' clocks and pace. */
+export function dropPlan(): void {
+  const { sendToGameInPlay, replan } = useLiveGame.getState();
+  sendToGameInPlay({ type: 'setPace', doubleUntil: useSettings.getState().houseRules.doubleUntil });
+  replan(null);
 }

@@ -11,6 +11,8 @@ const LEAST_DAY_MS = 120_000;
 const LEAST_DEFENSE_MS = 20_000;
 /** A quicker pace is better than a day shorter than this. */
 const ROOMY_DAY_MS = 180_000;
+/** Bots eliminate whoever they accuse, but a real table often spares someone first. */
+const DEFENSES_A_VOTE = 2;
 /** The steps from the usual clocks down to the shortest. */
 const NOTCHES = 24;
 
@@ -59,8 +61,9 @@ export function restOf(phases: readonly PhaseLength[], { phase, alive }: Progres
 }
 
 export function minutesLeft({ games }: PaceSample, clocks: TimerSettings): MinutesLeft {
+  const withSpares = { ...clocks, defenseMs: DEFENSES_A_VOTE * clocks.defenseMs };
   const minutes = games
-    .map((phases) => Math.ceil(clockedMs(phases, clocks) / MINUTE_MS))
+    .map((phases) => Math.ceil(clockedMs(phases, withSpares) / MINUTE_MS))
     .sort((a, b) => a - b);
   return { likely: minutes[Math.floor(minutes.length / 2)] ?? 0, most: minutes.at(-1) ?? 0 };
 }

@@ -14,8 +14,7 @@ import {
 import type { TimerSettings } from '../../engine/timer/timer';
 import { t } from '../../services/words';
 import { closeSheets } from '../../stores/board';
-import { minutesPlayed, planRestOfGame } from '../../stores/gameClock';
-import { useLiveGame } from '../../stores/liveGame';
+import { dropPlan, minutesPlayed, planRestOfGame } from '../../stores/gameClock';
 import { useSettings } from '../../stores/settings';
 import { PlanSheet } from './PlanSheet';
 import { usePaceSample, type TimedGame } from './usePaceSample';
@@ -86,7 +85,7 @@ function PaceSheet({ game }: { game: Game }): ReactElement {
 
   function drop(): void {
     closeSheets();
-    useLiveGame.getState().replan(null);
+    dropPlan();
   }
 
   return (

@@ -2,7 +2,7 @@ import { plainRoles } from '../../../test/storage/samples';
 import { liveGame, openOnSql, restartStores, takeToasts } from '../../../test/storage/storeHarness';
 import { newSeating } from '../../engine/seating/deal';
 import { DEFAULT_SETTINGS } from '../../services/storage/settings';
-import { planRestOfGame } from '../gameClock';
+import { dropPlan, planRestOfGame } from '../gameClock';
 import { useLiveGame } from '../liveGame';
 import { useSeating } from '../seating';
 import { useSettings } from '../settings';
@@ -11,7 +11,7 @@ import { useTimer } from '../timer';
 
 const seconds = () => Object.values(useTimer.getState().clocks).map(({ totalMs }) => totalMs / 1000);
 
-async function expectOverRestart(clocks: number[], doubleUntil: number) {
+async function expectOverRestart(clocks: number[], doubleUntil: number | null) {
   expect(seconds()).toEqual(clocks);
   await restartStores();
   expect([seconds(), liveGame().state.doubleUntil, takeToasts()]).toEqual([clocks, doubleUntil, []]);
@@ -35,8 +35,8 @@ it('gives a plan’s clocks and pace to its game alone, until they are changed o
   );
   await expectOverRestart([120, 45, 20], 8);
 
-  useLiveGame.getState().replan(null);
-  await expectOverRestart([300, 120, 60], 8);
+  dropPlan();
+  await expectOverRestart([300, 120, 60], null);
 
   useLiveGame.getState().replan(plan);
   useLiveGame.getState().send({ type: 'endEarly' });

@@ -40,12 +40,14 @@ function tableOf(playerCount: number, set = 'base') {
 }
 
 test.each(['base', 'extreme'])(
-  '35 players with 60 minutes and a %s deck finish in time in 9 games of 10',
+  '35 players with 60 minutes and a %s deck finish in time in 9 games of 10, with two defenses a vote',
   (set) => {
     const { play, planFor } = tableOf(35, set);
     const { fits, clocks, doubleUntil } = planFor(60);
     const msOf = ({ phase, steps }) =>
-      phase === 'night' ? Math.max(clocks.nightMs, steps * 15_000) : clocks.dayMs + steps * clocks.defenseMs;
+      phase === 'night'
+        ? Math.max(clocks.nightMs, steps * 15_000)
+        : clocks.dayMs + 2 * steps * clocks.defenseMs;
     const unseen = play(doubleUntil, 100, 2027).map(
       (phases) => phases.reduce((sum, phase) => sum + msOf(phase), 0) / 60_000,
     );
