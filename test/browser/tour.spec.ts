@@ -98,6 +98,13 @@ for (const scale of [1, 2]) {
       await look('arrange', NO_AXE);
       await visit('Pull list', 'pull-list');
       await visit('Players', 'players', NO_AXE);
+      await tap(page, 'Time');
+      await page.getByText(/^About \d+ minutes/).waitFor();
+      await look('time', NO_AXE);
+      await tap(page, 'Use this plan');
+      await page.getByRole('radio', { name: 'No cards' }).click();
+      await visit('Show cards', 'walk');
+      await new Arrange(page).dealBy('Quick Play');
       await tap(page, 'Begin');
       await openTab(page, 'Decks');
       await tap(page, 'Start game');
@@ -172,6 +179,9 @@ for (const scale of [1, 2]) {
         'Who’s who': 'whos-who',
         'Game log': 'log',
         'Add a note': 'note',
+        'Seat a latecomer': 'latecomer',
+        'Change chairs': 'chairs',
+        'Time and pace': 'pace',
       })) {
         await board.menu(item);
         await look(screen);

@@ -1,7 +1,7 @@
 import { Image } from 'expo-image';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, Text, View, type StyleProp, type ViewStyle } from 'react-native';
-import { initialOf, seatName } from '../../engine/names';
+import { initialOf, isNameless, seatName } from '../../engine/names';
 import { colors, fonts, radius } from '../../theme';
 import { usePhotoUri } from './usePhotoUri';
 
@@ -29,13 +29,13 @@ function Photo({ id }: { id: string }): ReactElement | null {
   );
 }
 
-/** A player's photo, or else their initial; the seat's number if they have no name. It never hints at a role. */
+/** A player's photo, or else their initial; the number that they go by, wherever they sit, if they have no name. It never hints at a role. */
 export const Face = memo(function Face({ name, seat, photoId, size, style }: Props): ReactElement {
   const shown = seatName(name, seat);
   return (
     <View aria-hidden style={[styles.disc, { width: size, height: size }, style]}>
       <Text allowFontScaling={false} style={[styles.initial, { fontSize: Math.max(11, size * 0.46) }]}>
-        {shown === seatName('', seat) ? seat + 1 : initialOf(shown)}
+        {isNameless(shown) ? shown.replace(/\D/g, '') : initialOf(shown)}
       </Text>
       {photoId !== null && <Photo id={photoId} />}
     </View>

@@ -2,7 +2,7 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
-import { EmptyState, Pill, Screen, Text } from '../../components/kit';
+import { EmptyState, Pill, Row, Screen, Section, Text, textRoom } from '../../components/kit';
 import { useShownRole } from '../../components/roles/shownRole';
 import { isDealtByApp } from '../../engine/seating/deal';
 import type { Seating } from '../../engine/seating/types';
@@ -17,9 +17,11 @@ import { DEALS, tableCaption } from './deals';
 import { DealSwitch } from './DealSwitch';
 import { DeckNotices } from './DeckNotices';
 import { discardSetUp } from './discardSetUp';
+import { HouseRuleChips } from './HouseRuleChips';
 import { LastPlayersButton } from './LastPlayersButton';
 import { NameSuggestions } from './NameSuggestions';
 import { PlayersSheet } from './PlayersSheet';
+import { PullListSheet } from './PullListSheet';
 import { SeatList } from './SeatList';
 import { SpareCardNote } from './SpareCardNote';
 import { SwapBar } from './SwapBar';
@@ -29,6 +31,21 @@ import { Walk } from './Walk';
 
 /** Room above the keyboard for the field's error, or for the next seat. */
 const KEYBOARD_CLEARANCE = 76;
+
+function Steps({ mode }: Pick<Seating, 'mode'>): ReactElement {
+  const [pulling, setPulling] = useState(false);
+  return (
+    <Row wrap>
+      <Text variant="caption" color={colors.soft} style={[styles.steps, { flexBasis: textRoom(150) }]}>
+        {t(mode === 'scan' ? 'seating.scanHint' : `seating.${mode}Steps`)}
+      </Text>
+      {mode !== 'noCards' && (
+        <Pill icon="format-list-checks" label={t('seating.pullList')} onPress={() => setPulling(true)} />
+      )}
+      {pulling && <PullListSheet onClose={() => setPulling(false)} />}
+    </Row>
+  );
+}
 
 function Table({ seating }: { seating: Seating }): ReactElement {
   // A role's sheet may be held up to its player, so the deal must not show around it.
@@ -55,10 +72,7 @@ function Table({ seating }: { seating: Seating }): ReactElement {
     >
       <View style={styles.block}>
         <DealSwitch />
-        <Text variant="caption" color={colors.soft} center>
-          {t(mode === 'scan' ? 'seating.scanHint' : `seating.${mode}Steps`)}
-        </Text>
-        <CardTools mode={mode} />
+        <Steps mode={mode} />
         <DeckNotices />
         <LastPlayersButton />
       </View>
@@ -68,6 +82,10 @@ function Table({ seating }: { seating: Seating }): ReactElement {
       <View style={styles.block}>
         <SeatList seating={seating} entry={entry} />
         <SpareCardNote />
+        {isDealtByApp(mode) && <CardTools faceDown={mode === 'noCards'} />}
+        <Section title={t('seating.houseRules')}>
+          <HouseRuleChips roleIds={seating.roleIds} timing={seating.timing} />
+        </Section>
         <Pill
           icon="trash-can-outline"
           label={t('seating.discardSetUp')}
@@ -116,7 +134,8 @@ export function ArrangeScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   scroller: { flex: 1, marginHorizontal: -GUTTER },
-  discard: { alignSelf: 'center' },
+  steps: { flexGrow: 1, paddingLeft: space.xs },
+  discard: { alignSelf: 'center', marginTop: space.md },
   unseen: { opacity: 0 },
   block: { gap: 10, paddingHorizontal: GUTTER, paddingTop: 2, paddingBottom: space.sm },
 });

@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { ChipStrip } from '../../components/chips/ChipStrip';
 import { Button, Row, Text } from '../../components/kit';
 import { summarize } from '../../engine';
 import { beginProblem } from '../../engine/seating/begin';
@@ -15,7 +16,7 @@ import { BeginSheet } from './BeginSheet';
 import { HouseRuleChips } from './HouseRuleChips';
 import { useGameTab } from './useGameTab';
 
-/** The house rules and the Begin button for the set-up in progress. */
+/** Time and Begin for the set-up in progress. Scanning has no other room for the house rules. */
 export function BeginBar(): ReactElement | null {
   const seating = useSeating((store) => store.seating);
   const setsGameAside = useLiveGame(({ inPlay }) => inPlay !== null && summarize(inPlay).phase !== 'over');
@@ -48,7 +49,11 @@ export function BeginBar(): ReactElement | null {
       : { label: t('seating.begin'), onPress: () => (needsCheck ? setChecking(true) : begin(false)) };
   return (
     <>
-      <HouseRuleChips roleIds={roleIds} paceIsPlanned={timing !== null} />
+      {seating.mode === 'scan' && (
+        <ChipStrip label={t('seating.houseRules')}>
+          <HouseRuleChips roleIds={roleIds} timing={timing} />
+        </ChipStrip>
+      )}
       {remark && (
         <Text
           variant="caption"

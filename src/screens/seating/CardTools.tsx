@@ -1,13 +1,8 @@
-import { memo, useState, type ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { ChipStrip } from '../../components/chips/ChipStrip';
-import { ask, Pill, toast } from '../../components/kit';
-import type { DealMode } from '../../engine/game/record';
-import { isDealtByApp } from '../../engine/seating/deal';
+import { ask, Pill, Row, toast } from '../../components/kit';
 import { t } from '../../services/words';
-import { space } from '../../theme';
 import { beginSwap } from './cardSwap';
-import { PullListSheet } from './PullListSheet';
 import { requestChange } from './requestChange';
 
 function mayTurnFaceUp(): Promise<boolean> {
@@ -18,11 +13,8 @@ function mayTurnFaceUp(): Promise<boolean> {
   });
 }
 
-/** What can be done with the cards before the deal. */
-export const CardTools = memo(function CardTools({ mode }: { mode: DealMode }): ReactElement {
-  const [pulling, setPulling] = useState(false);
-  const faceDown = mode === 'noCards';
-
+/** Second thoughts about a deal that the app made. */
+export const CardTools = memo(function CardTools({ faceDown }: { faceDown: boolean }): ReactElement {
   async function shuffle(): Promise<void> {
     if ((await requestChange({ type: 'shuffle' })) && faceDown) toast.success(t('seating.shuffled'));
   }
@@ -32,29 +24,11 @@ export const CardTools = memo(function CardTools({ mode }: { mode: DealMode }): 
   }
 
   return (
-    <ChipStrip label={t('seating.cardTools')}>
-      {!faceDown && (
-        <Pill
-          icon="format-list-checks"
-          label={t('seating.pullList')}
-          onPress={() => setPulling(true)}
-          style={styles.tool}
-        />
-      )}
-      {isDealtByApp(mode) && (
-        <>
-          <Pill
-            icon="shuffle-variant"
-            label={t('seating.shuffleAgain')}
-            onPress={shuffle}
-            style={styles.tool}
-          />
-          <Pill icon="swap-vertical" label={t('seating.swapCards')} onPress={swap} style={styles.tool} />
-        </>
-      )}
-      {pulling && <PullListSheet onClose={() => setPulling(false)} />}
-    </ChipStrip>
+    <Row wrap role="group" aria-label={t('seating.cardTools')}>
+      <Pill icon="shuffle-variant" label={t('seating.shuffleAgain')} onPress={shuffle} style={styles.tool} />
+      <Pill icon="swap-vertical" label={t('seating.swapCards')} onPress={swap} style={styles.tool} />
+    </Row>
   );
 });
 
-const styles = StyleSheet.create({ tool: { gap: space.xs, paddingHorizontal: space.md } });
+const styles = StyleSheet.create({ tool: { flexGrow: 1 } });

@@ -1,9 +1,9 @@
 import { memo, type ReactElement } from 'react';
-import { ChipStrip } from '../../components/chips/ChipStrip';
 import { cycleHouseRule, summaryOf } from '../../components/houseRules';
 import { Pill } from '../../components/kit';
 import { houseRulesFor } from '../../engine';
 import { rolesOf } from '../../engine/deck/cards';
+import type { Seating } from '../../engine/seating/types';
 import { t, words } from '../../services/words';
 import { useSetUpCollection } from '../../stores/seating';
 import { useSettings } from '../../stores/settings';
@@ -12,29 +12,20 @@ import { colors } from '../../theme';
 /** Each chip states a rule that matters to this deck; a tap changes it. */
 export const HouseRuleChips = memo(function HouseRuleChips({
   roleIds,
-  paceIsPlanned,
-}: {
-  roleIds: readonly string[];
-  /** The time plan then sets the pace, and the house rule doesn't. */
-  paceIsPlanned: boolean;
-}): ReactElement {
+  timing,
+}: Pick<Seating, 'roleIds' | 'timing'>): ReactElement[] {
   const rules = useSettings((settings) => settings.houseRules);
   const { index } = useSetUpCollection();
-  const stated = houseRulesFor(rolesOf(roleIds, index)).filter(
-    (rule) => !paceIsPlanned || rule !== 'doubleUntil',
-  );
-  return (
-    <ChipStrip label={t('seating.houseRules')}>
-      {stated.map((rule) => (
-        <Pill
-          key={rule}
-          label={words(summaryOf(rules, rule))}
-          icon="swap-horizontal"
-          iconColor={colors.cream}
-          accessibilityHint={t('seating.houseRuleHint')}
-          onPress={() => cycleHouseRule(rule)}
-        />
-      ))}
-    </ChipStrip>
-  );
+  // A time plan sets the pace, in the house rule's place.
+  const stated = houseRulesFor(rolesOf(roleIds, index)).filter((rule) => !timing || rule !== 'doubleUntil');
+  return stated.map((rule) => (
+    <Pill
+      key={rule}
+      label={words(summaryOf(rules, rule))}
+      icon="swap-horizontal"
+      iconColor={colors.cream}
+      accessibilityHint={t('seating.houseRuleHint')}
+      onPress={() => cycleHouseRule(rule)}
+    />
+  ));
 });

@@ -59,6 +59,8 @@ export const SCREENS = [
   },
   { route: 'Board', prepare: opening, steps: ['Game menu', 'Who’s who'] },
   { route: 'Board', prepare: night, steps: ['Game menu', 'Add a note'] },
+  { route: 'Board', prepare: night, steps: ['Game menu', /^Time and pace/] },
+  { route: 'Board', prepare: day, steps: ['Game menu', 'Change chairs'] },
   { route: 'Board', prepare: nightOf68 },
   { route: 'Board', prepare: ring, steps: ['Game menu', 'End game early'] },
   { route: 'Board', prepare: dawn, steps: ['Game menu', 'Game log'] },

@@ -82,6 +82,7 @@ function LatecomerForm({ game, board }: GameProps): ReactElement {
     >
       <TextField
         label={t('board.name')}
+        placeholder={t('seating.seatName', { seat: game.state.players.length + 1 })}
         value={name}
         error={error}
         autoCapitalize="words"
