@@ -61,9 +61,8 @@ export function restOf(phases: readonly PhaseLength[], { phase, alive }: Progres
 }
 
 export function minutesLeft({ games }: PaceSample, clocks: TimerSettings): MinutesLeft {
-  const withSpares = { ...clocks, defenseMs: DEFENSES_A_VOTE * clocks.defenseMs };
   const minutes = games
-    .map((phases) => Math.ceil(clockedMs(phases, withSpares) / MINUTE_MS))
+    .map((phases) => Math.ceil(clockedMs(phases, clocks) / MINUTE_MS))
     .sort((a, b) => a - b);
   return { likely: minutes[Math.floor(minutes.length / 2)] ?? 0, most: minutes.at(-1) ?? 0 };
 }
@@ -80,7 +79,7 @@ function clocksAt(notch: number, usual: TimerSettings, nightlyCalls: number): Pl
   };
 }
 
-/** The longest clocks that fit at this pace, or else the shortest that there are. */
+/** The longest clocks that fit at this pace with room to spare players, or else the shortest that there are. */
 function proposalAt(sample: PaceSample, minutes: number, usual: TimerSettings): Proposal {
   const laterNights = sample.games.flatMap(
     (phases) => phases.find(({ phase, round }) => phase === 'night' && round > 1) ?? [],
@@ -88,10 +87,13 @@ function proposalAt(sample: PaceSample, minutes: number, usual: TimerSettings): 
   const nightlyCalls = Math.max(1, ...laterNights.map(({ steps }) => steps));
   for (let notch = 0; ; notch++) {
     const clocks = clocksAt(notch, usual, nightlyCalls);
-    const left = minutesLeft(sample, { ...usual, ...lengthsOf(clocks) });
+    const lengths = { ...usual, ...lengthsOf(clocks) };
+    const withSparing = minutesLeft(sample, { ...lengths, defenseMs: DEFENSES_A_VOTE * clocks.defenseMs });
+    if (withSparing.most > minutes && notch < NOTCHES) continue;
+    const left = minutesLeft(sample, lengths);
     const fits = left.most <= minutes;
     const roomy = fits && clocks.dayMs >= Math.min(ROOMY_DAY_MS, usual.dayMs);
-    if (fits || notch === NOTCHES) return { ...left, clocks, doubleUntil: sample.doubleUntil, fits, roomy };
+    return { ...left, clocks, doubleUntil: sample.doubleUntil, fits, roomy };
   }
 }
 
