@@ -1,6 +1,8 @@
 // Every screen and sheet, on three devices and at two text sizes. With SHOTS set to a folder, it saves a picture of each.
+// With TOUR set to a language's code, it is in that language, on the small phone.
 import path from 'node:path';
 import type { Page } from '@playwright/test';
+import { BUNDLED_ROLES } from '../../src/data/catalog';
 import { labelCode, labeledCard, microQrCard } from '../camera/pictures';
 import { refuseCamera } from '../camera/pretendCamera';
 import { plainRoles } from '../storage/samples';
@@ -9,6 +11,7 @@ import { chooseBackup, saveBackup } from './backupFiles';
 import { Board } from './board';
 import { expect, expectAccessible, openApp, openTab, tap, test } from './fixtures';
 import { setFontScale } from './fontScale';
+import { local, said, saidLike, translated } from './language';
 import { layoutFaults } from './layoutFaults';
 import { FIVE_ROLES, startScanning } from './scanning';
 import { startGameWith, startSetUpWith } from './tables';
@@ -25,10 +28,20 @@ const ROLES = ['werewolf', 'seer', 'werewolf', 'bodyguard', 'witch', 'hunter', .
 /** A name that is wider than its place can only be cut or broken. */
 const FORGIVEN = new RegExp(`^(Cut short|Broken word): .*(${[...LONG.split(' '), UNBROKEN].join('|')})`, 'i');
 
-async function startTour(page: Page, scale: number) {
-  // Pictures take every pairing; a plain run gives large text to the phone with the least room.
-  const sample = scale === 1 ? [TABLET, PHONE] : [SMALL];
-  const devices = process.env.SHOTS ? [TABLET, SMALL, PHONE] : sample;
+const TOURS = process.env.TOUR
+  ? [{ locale: process.env.TOUR, scale: 1 }]
+  : [
+      { locale: 'en', scale: 1 },
+      { locale: 'en', scale: 2 },
+    ];
+
+const beginning = (...message: Parameters<typeof saidLike>) => new RegExp(`^${saidLike(...message)}`);
+
+async function startTour(page: Page, locale: string, scale: number) {
+  // Pictures take every pairing; a plain run gives large text and translations to the phone with the least room.
+  const usual = locale === 'en' && scale === 1;
+  const sample = usual ? [TABLET, PHONE] : [SMALL];
+  const devices = process.env.SHOTS && locale === 'en' ? [TABLET, SMALL, PHONE] : sample;
   const browser = await page.context().newCDPSession(page);
   await setFontScale(page, scale);
 
@@ -40,24 +53,29 @@ async function startTour(page: Page, scale: number) {
       await page.setViewportSize(size);
       const faults = async () =>
         (await page.evaluate(layoutFaults, insets)).filter((fault) => !FORGIVEN.test(fault));
+      // A new translation has too many faults to wait for each to pass.
+      if (process.env.TOUR) expect.soft(await faults(), screen).toEqual([]);
       // New insets reach the app a moment after the new size.
-      await expect.configure({ soft: true }).poll(faults, `${screen}, ${name}`).toEqual([]);
+      else await expect.configure({ soft: true }).poll(faults, `${screen}, ${name}`).toEqual([]);
       if (process.env.SHOTS)
-        await page.screenshot({ path: path.join(process.env.SHOTS, `${name}-${scale}-${screen}.jpg`) });
+        await page.screenshot({
+          path: path.join(process.env.SHOTS, `${name}-${locale === 'en' ? scale : locale}-${screen}.jpg`),
+        });
     }
-    if (axe && scale === 1) await expectAccessible(page);
+    if (axe && usual) await expectAccessible(page);
   };
 }
 
 const NO_AXE = { axe: false };
 
-for (const scale of [1, 2]) {
-  test.describe(`Tour, with text at ${scale * 100}%:`, () => {
+for (const { locale, scale } of TOURS) {
+  test.describe(`Tour in ${locale}, with text at ${scale * 100}%:`, () => {
+    test.use({ locale });
     let look: Awaited<ReturnType<typeof startTour>>;
     let visit: (opener: string | RegExp, screen: string, options?: typeof NO_AXE) => Promise<void>;
 
     test.beforeEach(async ({ page }) => {
-      look = await startTour(page, scale);
+      look = await startTour(page, locale, scale);
       visit = async (opener, screen, options) => {
         await tap(page, opener);
         await look(screen, options);
@@ -81,9 +99,11 @@ for (const scale of [1, 2]) {
       await look('deck', NO_AXE);
       await tap(page, 'Seer');
       await look('card');
-      await visit('Swap Seer', 'swap');
+      await visit(said('decks.swapRole', { role: BUNDLED_ROLES.get('seer') }), 'swap');
       await tap(page, 'Save');
-      await page.getByRole('textbox', { name: 'Deck name' }).fill('Friday night at the old mill, with pizza');
+      await page
+        .getByRole('textbox', { name: local('Deck name') })
+        .fill('Friday night at the old mill, with pizza');
       await look('save');
       await tap(page, 'Save');
       await look('decks', NO_AXE);
@@ -94,7 +114,7 @@ for (const scale of [1, 2]) {
       await tap(page, /^Quick Play/);
       await new Arrange(page).paste(1, NAMES.join('\n'));
       await look('pasted-list', NO_AXE);
-      await tap(page, /^Seat \d+ players$/);
+      await tap(page, said('seating.listConfirm', { count: NAMES.length }));
       await look('arrange', NO_AXE);
       await visit('Pull list', 'pull-list');
       await visit('Players', 'players', NO_AXE);
@@ -102,7 +122,7 @@ for (const scale of [1, 2]) {
       await page.getByText(/^About \d+ minutes/).waitFor();
       await look('time', NO_AXE);
       await tap(page, 'Use this plan');
-      await page.getByRole('radio', { name: 'No cards' }).click();
+      await page.getByRole('radio', { name: local('No cards') }).click();
       await visit('Show cards', 'walk');
       await new Arrange(page).dealBy('Quick Play');
       await tap(page, 'Begin');
@@ -113,6 +133,7 @@ for (const scale of [1, 2]) {
     });
 
     test('the timer, settings and roles', async ({ page }) => {
+      const search = (role: string) => page.getByLabel(local('Search roles')).fill(role);
       await openApp(page);
       await openTab(page, 'Timer');
       await look('timer', NO_AXE);
@@ -122,13 +143,18 @@ for (const scale of [1, 2]) {
       await look('settings', NO_AXE);
       await tap(page, 'My box');
       await look('box', NO_AXE);
-      await visit(/^Bodyguard cards owned/, 'cards-owned');
+      await search('Bodyguard');
+      await visit(
+        said('roleScreens.cardsOwnedOf', { role: BUNDLED_ROLES.get('bodyguard'), owned: 1 }),
+        'cards-owned',
+      );
       await tap(page, 'Back');
       await visit('Teach my cards', 'teach');
       await visit('Print card labels', 'labels', NO_AXE);
       await visit('Delete all data', 'question');
       await tap(page, 'Role guide');
       await look('guide', NO_AXE);
+      await search('Alpha Wolf');
       await visit('Alpha Wolf', 'role', NO_AXE);
       await tap(page, 'Back');
       await tap(page, 'Custom roles');
@@ -168,7 +194,7 @@ for (const scale of [1, 2]) {
       await board.pick('Cy');
       await board.passUntil('Day 1');
       await look('day');
-      await visit(/^Day clock/, 'clock');
+      await visit(beginning('timer.face.day', { time: '5:00' }), 'clock');
       await board.tile(LONG).click();
       await look('player', NO_AXE);
       await visit('Change role', 'change-role');
@@ -189,7 +215,7 @@ for (const scale of [1, 2]) {
       }
       await board.accuse(LONG);
       await look('defense');
-      await tap(page, /^Defense clock/);
+      await tap(page, beginning('timer.face.defense', { time: '1:00' }));
       await visit('Town square', 'square', NO_AXE);
       await board.press('Count votes');
       await look('tally');
@@ -197,7 +223,7 @@ for (const scale of [1, 2]) {
       await board.press('Eliminate');
       await look('game-over', NO_AXE);
       await board.press('Announce');
-      await page.getByRole('radio', { name: 'The story' }).click();
+      await page.getByRole('radio', { name: local('The story') }).click();
       await look('recap');
       await board.press('Play again');
       await look('play-again', NO_AXE);
@@ -223,7 +249,7 @@ for (const scale of [1, 2]) {
         await board.press('Hide secrets');
         if (players === 5) {
           await board.press('Game menu');
-          await page.getByRole('radio', { name: 'Room' }).click();
+          await page.getByRole('radio', { name: local('Room') }).click();
         }
         await look(`day-of-${players}`, { axe: players === 5 });
       });
@@ -233,7 +259,7 @@ for (const scale of [1, 2]) {
       const board = new Board(page);
       await startGameWith(page, { roles: [...ROLES.slice(0, 2), 'magician', ...Array(9).fill('villager')] });
       await board.skipOpening();
-      while ((await board.title.textContent()) !== 'Magician') await board.next();
+      while ((await board.title.textContent()) !== translated('Magician')) await board.next();
       await look('five-choices', NO_AXE);
     });
 
@@ -242,19 +268,19 @@ for (const scale of [1, 2]) {
       await look('scan');
       await visit('Scan options', 'scan-options');
       await camera.show(labeledCard(labelCode('seer')));
-      await page.getByRole('textbox', { name: 'Name' }).fill(LONG);
+      await page.getByRole('textbox', { name: local('Name') }).fill(LONG);
       await look('scan-name');
       await tap(page, 'Use name');
       await tap(page, 'Take photo');
-      await visit(/^1\. /, 'scan-seat');
+      await visit(new RegExp(`^1\\D+${LONG}`), 'scan-seat');
       await camera.show(microQrCard('7731'));
-      await expect(page.getByText('Card not recognised')).toBeVisible();
+      await expect(page.getByText(local('Card not recognised'))).toBeVisible();
       await look('scan-unknown', NO_AXE);
       await visit('Pick role', 'scan-pick');
 
       await refuseCamera(page);
       await startSetUpWith(page, { roles: FIVE_ROLES, mode: 'scan' });
-      await expect(page.getByText('No camera access')).toBeVisible();
+      await expect(page.getByText(local('No camera access'))).toBeVisible();
       await look('scan-denied', NO_AXE);
     });
   });
