@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { said } from './language';
+import { local, said } from './language';
 
 /** Quick Play Arrange and the roll-call start. */
 export class Arrange {
@@ -43,7 +43,7 @@ export class Arrange {
   }
 
   dealBy(way: 'Quick Play' | 'Scan' | 'Roll call') {
-    return this.page.getByRole('radio', { name: way, exact: true }).click();
+    return this.page.getByRole('radio', { name: local(way), exact: true }).click();
   }
 
   async addPlayer(name: string) {

@@ -119,7 +119,7 @@ for (const { locale, scale } of TOURS) {
       await visit('Pull list', 'pull-list');
       await visit('Players', 'players', NO_AXE);
       await tap(page, 'Time');
-      await page.getByText(/^About \d+ minutes/).waitFor();
+      await page.getByText(beginning('pacing.fits', { likely: 20, most: 30 })).waitFor();
       await look('time', NO_AXE);
       await tap(page, 'Use this plan');
       await page.getByRole('radio', { name: local('No cards') }).click();
