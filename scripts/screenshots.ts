@@ -3,7 +3,7 @@ import path from 'node:path';
 import { chromium, type Page } from '@playwright/test';
 import { colors } from '../src/theme/colors';
 import { Board } from '../test/browser/board';
-import { openApp, spaceOutClicks, tap } from '../test/browser/fixtures';
+import { button, openApp, spaceOutClicks, tap } from '../test/browser/fixtures';
 import { startGameWith } from '../test/browser/tables';
 import { ROOT } from './project';
 import { chromiumOptions } from './web/chromium';
@@ -39,6 +39,7 @@ async function playAndCapture(page: Page): Promise<Buffer[]> {
   await capture();
   await tap(page, 'Build deck');
   await tap(page, 'Generate');
+  await button(page, 'Quick Play').waitFor();
   await capture();
 
   const board = new Board(page);
