@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Row, Tag, Tap, Text, textRoom } from '../../components/kit';
 import { Face } from '../../components/players/Face';
+import { isNameless } from '../../engine/names';
 import type { TileView } from '../../engine/view/types';
 import { playerName, roleName, t } from '../../services/words';
 import { colors, space } from '../../theme';
@@ -20,6 +21,8 @@ interface Props {
 
 export function PlayerRow({ tile, note, won, onPress }: Props): ReactElement {
   const { seat, name, role, team, life } = tile;
+  // They go by a number already, which their chair may no longer match.
+  const nameless = isNameless(name);
   const standing = [
     role && roleName(role),
     team && team !== role?.team && t('board.side', { team: t(`team.${team}`) }),
@@ -49,10 +52,10 @@ export function PlayerRow({ tile, note, won, onPress }: Props): ReactElement {
               {playerName(name)}
             </Text>
             <Text variant="caption">
-              {t('board.seat', { seat })}
+              {!nameless && t('board.seat', { seat })}
               {standing.length > 0 && (
                 <Text variant="label" color={team ? tintOf(team) : colors.muted}>
-                  {'  '}
+                  {!nameless && '  '}
                   {standing.join(' · ')}
                 </Text>
               )}
