@@ -327,7 +327,7 @@
     - day: {accuse: [Hal, Hal]}
       expect: {deaths: [Bo], teams: {Bo: neutral}}
     - night: {}
-      expect: {hinted: "Neither team killed her, so she rests."}
+      expect: {hinted: "Neither side put them out, so there is no revenge."}
 
 - name: A surviving Bloody Mary loses with the village
   seats: {Ann: werewolf, Bo: werewolf, Cy: bloody-mary, Di: villager, Ed: villager}

@@ -175,8 +175,8 @@ export type Power = Hooks<RoleContext> & {
   heirTo?: string;
   /** Takes over from a dead player, once the dying is done. */
   succeed?(actor: RoleContext, dead: PlayerId): void;
-  /** A sign that another role's call needs once this card is in the deck. */
-  teaches?: { roleId: string; sign: PlainKey };
+  /** A sign that another role's call needs once this card is in the deck. One `onMeeting` can't wait out a truce. */
+  teaches?: { roleId: string; sign: PlainKey; onMeeting?: boolean };
   houseRule?: keyof HouseRules;
   /** Needs a card set aside at the deal. */
   usesSpareCard?: boolean;

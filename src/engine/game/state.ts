@@ -67,6 +67,8 @@ export interface GameState {
   tasks: readonly Task[];
   /** The prompts answered in this stage. */
   answered: readonly FactOf<'answered'>[];
+  /** Those answered in the last night whose calls are over. */
+  answeredLastNight: readonly FactOf<'answered'>[];
   /** What has happened since the last card that carried news. It is worded only when such a card is drawn. */
   unheard: readonly (Fact & { seq: number })[];
   /** Tonight's calls before this one are over. */
@@ -152,6 +154,7 @@ export function initialState(setup: GameSetup, roles: RoleIndex): GameState {
     pendingDeaths: [],
     tasks: [],
     answered: [],
+    answeredLastNight: [],
     unheard: [],
     heldCall: null,
     today: NEW_DAY,

@@ -1,8 +1,8 @@
+import { WEREWOLF_ID } from '../../data/catalog';
 import { firstNight, innate, role } from '../mechanisms/calls';
 import { isPackWolf } from '../mechanisms/cards';
 import { reminds } from '../mechanisms/day';
 import { shows } from '../mechanisms/learn';
-import { teachesPack } from '../mechanisms/pack';
 
 export const minion = role(
   'minion',
@@ -12,6 +12,6 @@ export const minion = role(
     hint: 'minion.hint',
     show: shows('wolves', isPackWolf),
   }),
-  teachesPack('minion.signs'),
+  innate({ teaches: { roleId: WEREWOLF_ID, sign: 'minion.signs', onMeeting: true } }),
   innate(reminds('hunt', 'minion.reminder', ({ game }) => game.state.round === 1)),
 );

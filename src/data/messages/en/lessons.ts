@@ -20,13 +20,13 @@ export const lessons = {
   'lesson.role.black-cat':
     'Cross {role_the} at your peril. Whichever side puts the cat out loses a player too, and the cat joins the other.',
   'lesson.role.blighted':
-    '{role_The} starts with the village, but if the pack attacks, becomes a wolf who hunts alone.',
+    '{role_The} starts with the village, but if attacked by the pack, becomes a wolf who hunts alone.',
   'lesson.role.blind-mary':
     '{role_The} has no side until she is out. Then she turns against those to blame, and takes any one player each night.',
   'lesson.role.bloody-mary':
     '{role_The} plays for the village while she lives. Once she is out, she takes a player each night from the side to blame.',
   'lesson.role.bodyguard':
-    '{role_The} keeps one player safe each night, but never the same one twice running.',
+    '{role_The} keeps one player safe each night, but never the same one twice in a row.',
   'lesson.role.bogeyman':
     'When the wolves are slow to agree, {role_the} chooses for them, and wins once nobody else is left to wake at night.',
   'lesson.role.chupacabra':
@@ -40,8 +40,9 @@ export const lessons = {
   'lesson.role.cult-leader':
     '{role_The} recruits in secret each night, and wins alone once everyone left is in the cult.',
   'lesson.role.cupid':
-    '{role_The} makes two of you fall in love. If one goes, so does the other. Lovers from different sides win only as the last two.',
-  'lesson.role.cursed': '{role_The} starts with the village, but if the pack attacks, becomes one of them.',
+    '{role_The} makes two of you fall in love. If one is out, so is the other. Lovers from different sides win only as the last two.',
+  'lesson.role.cursed':
+    '{role_The} starts with the village, but if attacked by the wolves, becomes one of them.',
   'lesson.role.cutthroat':
     'Once a game, by day, {role_the} can put a neighbor out by catching their eye, and then nodding to me.',
   'lesson.role.den-mother':
@@ -55,7 +56,7 @@ export const lessons = {
   'lesson.role.dreamwolf':
     '{role_The} is a wolf who sleeps through the pack’s call, until another wolf is lost and I tap their shoulder.',
   'lesson.role.drunk':
-    '{role_The} plays as a Villager until the third night, and then learns their true role, on either side.',
+    '{role_The} plays as a Villager until the third night, and then learns their true role, which may be on either side.',
   'lesson.role.elusive-seer': '{role_The} learns on the first night who all the plain Villagers are.',
   'lesson.role.empath': '{role_The} senses each night whether a wolf sits beside the Seer.',
   'lesson.role.evil-empath':
@@ -86,7 +87,8 @@ export const lessons = {
     '{role_The} cheats death once, by pointing at someone to go instead, and taking their role. At night, my tap is the cue.',
   'lesson.role.hoodlum':
     '{role_The} marks one player for each wolf on the first night, and wins by outlasting them all.',
-  'lesson.role.hunter': '{role_The} never goes quietly, and may take any one player along.',
+  'lesson.role.hunter':
+    '{role_The} never goes quietly, and when put out of the game, may take any one player along.',
   'lesson.role.hunter-wolf':
     '{role_The} hunts with the pack, and on going out may take any one player along.',
   'lesson.role.huntress': '{role_The} has a single shot, to use on any night.',
@@ -104,7 +106,7 @@ export const lessons = {
     'The day after you lose {role_the}, you must keep voting until you catch someone on the wolves’ side.',
   'lesson.role.insomniac': '{role_The} lies awake, and learns each night whether a neighbor was up.',
   'lesson.role.investigator':
-    '{role_The} checks three players in a row on the first night: with a wolf among them, joins the village, and with none, the wolves.',
+    '{role_The} checks three players in a row on the first night, and joins the village if one is a wolf, or the wolves if none is.',
   'lesson.role.kamikaze-wolf':
     '{role_The} hunts with the pack. If the Seer checks this wolf, both go out, unless it is the last wolf.',
   'lesson.role.leprechaun':
@@ -157,14 +159,14 @@ export const lessons = {
   'lesson.role.outcast': 'Lose {role_the}, and every village power fails for a night.',
   'lesson.role.outsider-wolf':
     '{role_The} sleeps through the pack’s call, and wakes alone to take an extra victim.',
-  'lesson.role.pacifist': '{role_The} must always vote to spare.',
+  'lesson.role.pacifist': '{role_The} may never vote to put anyone out.',
   'lesson.role.paranormal-investigator':
     'Once a game, {role_the} learns whether there is a wolf among one player and their two neighbors.',
   'lesson.role.pet-wolf':
     '{role_The} hunts with the pack, and picks an owner on the first night. If the pet goes, so does the owner.',
   'lesson.role.prairie-wolf':
     '{role_The} hunts with the pack, and gets one guess at the Seer on the first night.',
-  'lesson.role.priest': 'Once a game, {role_the} blesses another player, and the next attempt on them fails.',
+  'lesson.role.priest': 'Once a game, {role_the} blesses another player, and the next attack on them fails.',
   'lesson.role.prince':
     'Vote {role_the} out, and you get a royal surprise: the first time, it doesn’t count.',
   'lesson.role.professor-impatience':
@@ -180,7 +182,7 @@ export const lessons = {
   'lesson.role.reviler':
     '{role_The} helps the wolves, and may curse one player each night. A special villager goes out; on anyone else, the curse rebounds.',
   'lesson.role.robber':
-    '{role_The} steals a card on the first night, and its role and side. Whoever is robbed plays on for the village, with no power.',
+    '{role_The} steals someone’s card on the first night, and takes their role and side. Whoever is robbed plays on for the village, with no power.',
   'lesson.role.sasquatch':
     '{role_The} starts with the village, but joins the pack if a day ever ends with nobody out.',
   'lesson.role.savant':
@@ -201,11 +203,12 @@ export const lessons = {
   'lesson.role.spy': '{role_The} helps the wolves, and learns each night whom the Seer has checked.',
   'lesson.role.starving-wolf':
     '{role_The} hunts with the pack, and after a day with nobody voted out, may also take a neighbor of the victim.',
-  'lesson.role.tanner': '{role_The} wants out, and wins only by being put out, by day or by night.',
+  'lesson.role.tanner':
+    '{role_The} wants to look guilty, and wins only by being put out, by day or by night.',
   'lesson.role.teenage-werewolf':
     '{role_The} hunts with the pack, and must say ‘wolf’ or ‘werewolf’ aloud every day, or be out at dusk.',
   'lesson.role.the-blob':
-    '{role_The} oozes round the circle night by night. You won’t feel a thing, but once it has you all, it wins.',
+    '{role_The} oozes around the circle night by night. You won’t feel a thing, but once it has you all, it wins.',
   'lesson.role.the-cloak': '{role_The} helps the wolves. A wolf in the next seat looks harmless to the Seer.',
   'lesson.role.the-count':
     '{role_The} learns on the first night how many wolves sit in each half of the circle.',
@@ -214,7 +217,7 @@ export const lessons = {
   'lesson.role.the-thing':
     '{role_The} may reach out at night and tap a neighbor, who then knows there is a friend next door.',
   'lesson.role.time-bandit':
-    'Lose {role_the} by day, and every later day lasts one minute. By night, and the wolves get only five seconds to choose.',
+    'Lose {role_the} by day, and every later day lasts one minute. If it happens at night, the wolves get only five seconds to choose.',
   'lesson.role.tough-girl':
     '{role_The} holds on for a day after the wolves attack, and wins it for the village if dawn finds her alone with one.',
   'lesson.role.tough-guy': '{role_The} holds on for one more day after the wolves attack.',
@@ -231,11 +234,11 @@ export const lessons = {
   'lesson.role.warlock':
     '{role_The} sees who has been attacked, and once a game may save them by naming someone to go instead.',
   'lesson.role.werewolf':
-    'The {role_plural} wake together each night to choose a victim, and spend the day acting like everyone else.',
+    'The {role_plural} are the pack. They wake each night to choose a victim, and spend the day acting like everyone else.',
   'lesson.role.wise-old-man':
     '{role_The} learns which villagers have special roles, but is gone when the second day ends.',
   'lesson.role.witch':
-    '{role_The} sees who has been attacked, and can brew a potion to save them, or to poison someone else.',
+    '{role_The} sees who has been attacked, and once a game may save them, or poison someone else.',
   'lesson.role.wolf-cub':
     '{role_The} hunts with the pack. If the cub is lost, the pack takes two victims the next night.',
   'lesson.role.wolf-man': '{role_The} hunts with the pack, but looks harmless to the Seer.',

@@ -18,7 +18,7 @@ export const marks = {
   'mark.silenced.why': '{player} may not speak, accuse or vote today.',
   'mark.banished': 'Away',
   'mark.banished.why': '{player} is away today, and can’t speak, vote or be accused.',
-  'log.outOfReach': '{player} is away, and out of reach.',
+  'log.outOfReach': '{player} was away, and out of reach.',
   'mark.mindless': 'No vote',
   'mark.mindless.why': '{player} has no vote for the rest of the game.',
   'mark.exposed': 'Exposed',
@@ -32,14 +32,14 @@ export const marks = {
 
   'mark.wounded': 'Wounded',
   'mark.wounded.why': '{player} dies one night after the wolves’ attack.',
-  'log.diedOfWounds': '{target} gave in to last night’s wounds.',
+  'log.diedOfWounds': '{target} gave in to the wounds of the night before.',
   'mark.doomed': 'Doomed',
   'mark.doomed.why': '{player} said too much, and dies tonight.',
   'mark.bitten': 'Bitten',
   'mark.bitten.why': '{player} dies if anyone is accused twice before dusk.',
   'mark.bitten.reminder':
     '{players_count, plural, one {{players} was bitten, and dies today if anyone is accused twice.} other {{players} were bitten, and die today if anyone is accused twice.}}',
-  'log.diedOfBite': '{target} was bitten by {role_the} last night.',
+  'log.diedOfBite': '{target} gave in to {role_the}’s bite.',
 
   'mark.lover': 'Lover',
   'mark.lover.why': '{players} are lovers: if one dies, so does the other.',

@@ -43,8 +43,8 @@ export const mechanisms = {
   'lastAct.guide': '{role_The} chooses now. Tap the player they point to.',
 
   'idle.noVictim': 'The pack has no victim tonight.',
-  'idle.stillAlive': 'She has no power while she lives.',
-  'idle.atRest': 'Neither team killed her, so she rests.',
+  'idle.stillAlive': 'They have no power until they are out.',
+  'idle.atRest': 'Neither side put them out, so there is no revenge.',
 
   'barred.pickedAlready': '{player} has been picked already.',
   'barred.pickedBefore': '{player} has been picked before.',
@@ -54,7 +54,7 @@ export const mechanisms = {
   'barred.notBeside': '{player} does not sit beside {actor}.',
   'barred.notBesideVictim': '{player} does not sit beside the pack’s victim.',
   'barred.sideVictim': 'The extra victim must sit beside {target}.',
-  'barred.blameless': '{player} is not on the team responsible. Have them pick again.',
+  'barred.blameless': '{player} is not on the side to blame. Have them pick again.',
 
   'log.attacked': '{actor}, {role_the}, attacked {target}.',
   'log.shot': '{actor}, {role_the}, shot {target}.',
@@ -72,11 +72,11 @@ export const mechanisms = {
   'log.guarded': '{actor}, {role_the}, guarded {targets}.',
   'log.choseToSave': '{actor}, {role_the}, chose to save {targets}.',
   'log.silenced': '{actor}, {role_the}, silenced {targets}.',
-  'log.swayed': '{actor}, {role_the}, took the vote of {targets}.',
-  'log.sickened': '{actor}, {role_the}, made the wolves sick. They lose their next kill.',
-  'log.biteTurns': 'The bite does not kill {role_the}.',
-  'log.holdsOut': '{role_The} holds out for one night.',
+  'log.swayed': '{actor}, {role_the}, took control of {targets}’s vote.',
+  'log.sickened': '{actor}, {role_the}, made the wolves sick, which cost them their next kill.',
+  'log.biteTurns': 'The bite did not kill {role_the}.',
+  'log.holdsOut': '{role_The} had strength for one more day.',
   'log.outlivedAll': '{actor} outlasted everyone.',
-  'log.lastThree': '{actor} is among the last three alive.',
+  'log.lastThree': '{actor} made it to the last three.',
   'log.survived': '{actor} lived to see the end.',
 } as const;

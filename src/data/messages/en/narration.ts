@@ -71,11 +71,11 @@ export const narration = {
   'win.proclaim': '{label}! {parts_sentences}',
 
   'log.literal': '{literal}',
-  'log.inVain': '{role_bare} {targets_count, plural, =0 {acted} other {chose {targets}}} in vain.',
-  'log.groupInVain': '{role_plural} {targets_count, plural, =0 {acted} other {chose {targets}}} in vain.',
+  'log.inVain': '{role_The} {targets_count, plural, =0 {acted} other {chose {targets}}} in vain.',
+  'log.groupInVain': 'The {role_plural} {targets_count, plural, =0 {acted} other {chose {targets}}} in vain.',
   'log.votedOut': 'The village voted {target} out.',
   'log.overturned': 'The vote is overturned.',
-  'log.villageWon': 'Nothing is left to hunt them at night.',
+  'log.villageWon': 'There is nothing left to fear at night.',
   'log.werewolvesWon': 'The pack can no longer be outvoted.',
   'log.vampiresWon': 'They can no longer be outvoted.',
 } as const;

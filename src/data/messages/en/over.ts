@@ -27,7 +27,7 @@ export const over = {
   'moment.saved':
     '{count, plural, =1 {{name} saved {other}’s life} =2 {{name} saved {other} twice} other {{name} saved {other} # times}}',
   'moment.diedInstead': '{name} died in {other}’s place',
-  'moment.outlivedVote': '{name} was voted out, and stayed',
+  'moment.outlivedVote': '{name} survived being voted out',
   'moment.outlivedAttack': '{name} walked away from an attack',
   'moment.backfired': '{name} paid for a wrong guess',
   'moment.tookAlong': '{name} took {other} to the grave',

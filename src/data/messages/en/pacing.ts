@@ -24,7 +24,7 @@ export const pacing = {
   'pacing.tight': 'Tight',
   'pacing.late': 'Running late',
   'pacing.asItGoes':
-    'As it goes now, it needs about {likely, plural, one {# more minute} other {# more minutes}}, and rarely over {most, number}.',
+    'At this pace, it needs about {likely, plural, one {# more minute} other {# more minutes}}, and rarely over {most, number}.',
   'pacing.ownClocks': 'The game in play keeps its own clocks. Change those under Time and pace, in its menu.',
   'pacing.quicken': 'Quicken the pace',
 } as const;

@@ -12,11 +12,11 @@ export const prompts = {
   'opening.scene.both':
     'Welcome to our quiet little village, where anyone could be a werewolf, or a vampire.',
   'opening.goal.werewolf':
-    'Each night the wolves choose a victim, and each day you may vote a suspect out. Catch every wolf and the village wins; but once they are as many as the rest of you, they win.',
+    'Each night the wolves choose a victim, and each day you may vote a suspect out. Catch every wolf and the village wins; but once half of those left are wolves, the wolves win.',
   'opening.goal.vampire':
-    'Each night the vampires bite someone, and each day you may vote a suspect out. Catch every vampire and the village wins; but once they are as many as the rest of you, they win.',
+    'Each night the vampires bite someone, and each day you may vote a suspect out. Catch every vampire and the village wins; but once half of those left are vampires, the vampires win.',
   'opening.goal.both':
-    'Each night both go hunting, and each day you may vote a suspect out. The village must catch them all; wolves and vampires must be rid of each other, and be as many as the rest of you.',
+    'Each night they go hunting, and each day you may vote a suspect out. Catch them all and the village wins; but wolves or vampires win once their rivals are gone, and they are half of those left.',
   'opening.look': 'Now look at your card, and show it to nobody.',
   'opening.remember': 'Remember your card, and keep it to yourself.',
   'opening.countOff': 'Count off clockwise, starting here with one, and remember your number.',
@@ -33,7 +33,7 @@ export const prompts = {
 
   'nightfall.title': 'Nightfall',
   'nightfall.closeEyes': 'Night falls. Everyone, close your eyes.',
-  'nightfall.first': 'Keep them closed until I call on you, and answer with your hands, never aloud.',
+  'nightfall.first': 'Keep them closed until I call your role, and answer with your hands, never aloud.',
   'nightfall.taps': 'If I tap your shoulder, look at me for a moment.',
   'nightfall.cover': 'Once eyes are closed, hold the eye to see whether anyone needs a tap.',
   'everyone.closeEyes': 'Everyone, close your eyes.',
@@ -58,7 +58,7 @@ export const prompts = {
   'call.open.group': '{label}, open your eyes.',
   'call.close.one': '{role_bare}, close your eyes.',
   'call.close.group': '{label}, close your eyes.',
-  'call.namesake': 'This is only for the card that says just ‘{role_printed}’.',
+  'call.namesake': 'This next call is for the card that says just ‘{role_printed}’.',
   'call.truce': 'You harm nobody tonight.',
   'call.truceHint': 'Nobody attacks tonight.',
   'call.wake': '{players} {players_count, plural, one {wakes} other {wake}}.',
@@ -83,11 +83,11 @@ export const prompts = {
 
   'day.title': 'Discussion',
   'day.firstTalk':
-    'Talk it over; whoever is out stays silent. To accuse someone, point and say so. If another player agrees, we vote.',
-  'day.talk': 'Talk it over. Whom do you accuse today?',
+    'Talk it over, but stay silent if you are out. To accuse someone, point and say so. If another player agrees, we vote.',
+  'day.talk': 'Talk it over. Who do you suspect today?',
   'day.floorOpen': 'The floor is open again.',
   'day.another': 'The village may vote out another player today.',
-  'day.voteOwed': 'The voting must go on. Whom do you accuse next?',
+  'day.voteOwed': 'The voting must go on. Who do you accuse next?',
   'day.done': 'The village has spoken, and the day is done.',
   'day.accuse': 'Accuse',
   'day.accusePlayer': 'Accuse {player}',

@@ -41,13 +41,13 @@ export const roles = {
   'log.bloodyMary.won': '{actor} survived with the village.',
 
   'bodyguard.call': 'Point to the player you will guard tonight.',
-  'bodyguard.hint': 'Tap the player they point to. Nobody two nights running.',
+  'bodyguard.hint': 'Tap the player they point to. Never the same twice in a row.',
 
   'bogeyman.call': 'Point to your victim, in case the pack was too slow.',
   'bogeyman.hint': 'Tap the player they point to. It counts only if the pack made no choice.',
   'bogeyman.reminder': 'If the pack is slow, tap “No choice”: {actor}, {role_the}, then picks.',
   'log.bogeyman.setPackOn': '{actor}, {role_the}, set the slow pack on {target}.',
-  'log.bogeyman.won': '{actor} has the night to themselves.',
+  'log.bogeyman.won': 'The night was left to {actor} alone.',
 
   'chupacabra.call': 'Point to your prey.',
   'chupacabra.hint': 'Tap the player they point to. While a wolf lives, only a wolf dies.',
@@ -72,9 +72,9 @@ export const roles = {
   'cupid.hint': 'Tap both. Cupid may be one of them.',
   'cupid.lovers': 'Lovers',
   'cupid.lovers.lead': 'If I tap your shoulder now, you are one of the two lovers.',
-  'cupid.lovers.call': 'Look at each other. If one of you goes out, so does the other.',
-  'cupid.lovers.hint': 'Walk the whole circle, and tap both shoulders.',
-  'log.cupid.paired': '{actor}, {role_the}, paired {targets}.',
+  'cupid.lovers.call': 'Look at each other. If one of you is ever out of the game, so is the other.',
+  'cupid.lovers.hint': 'Walk the whole circle, and tap each lover’s shoulder.',
+  'log.cupid.paired': '{actor}, {role_the}, made {targets} fall in love.',
 
   'cursed.call': 'I will show you whether you have become a wolf.',
   'cursed.signs': 'Thumbs down means not yet. Thumbs up means you now wake with the pack.',
@@ -90,14 +90,14 @@ export const roles = {
   'devotee.call': 'I will point to a wolf you have not seen yet.',
   'devotee.hint': 'The board chooses which wolf to show.',
 
-  'direWolf.call': 'Point to your companion. If they go out, so do you.',
-  'log.direWolf.chose': '{actor}, {role_the}, chose a companion: {targets}.',
+  'direWolf.call': 'Point to your companion. If they are ever out of the game, so are you.',
+  'log.direWolf.chose': '{actor}, {role_the}, chose {targets} as a companion.',
 
-  'doppelganger.call': 'Point to the player whose role you will take when they go out.',
+  'doppelganger.call': 'Point to a player. Once they are out, you will take their role.',
 
   'dreamwolf.reminder': '{actor}, {role_the}, hunts now. Tap their shoulder if their eyes stay closed.',
-  'dreamwolf.signs': 'Anyone I ever tap at this call wakes and joins you.',
-  'log.dreamwolf.woke': 'That only woke the Dreamwolf, who now joins the pack.',
+  'dreamwolf.signs': 'If I ever tap a sleeper, that wolf wakes and joins you.',
+  'log.dreamwolf.woke': 'That only woke the Dreamwolf, who joined the pack.',
 
   'drunk.call': 'Your head has cleared. Look: this is who you really are.',
   'drunk.hint': 'Show them the card that was set aside.',
@@ -113,14 +113,14 @@ export const roles = {
   'exposer.exposure.used': '{actor} has used {role_the}’s exposure.',
   'log.exposer.chose': '{actor}, {role_the}, chose to expose {targets}.',
 
-  'log.eyeOfTheSeer.gone': '{actor}, {role_the}, is gone. The Seer will find no more wolves.',
+  'log.eyeOfTheSeer.gone': 'Losing {actor}, {role_the}, left the Seer blind to wolves for good.',
 
   'fangFace.reminder': '{actor}, {role_the}, is the last wolf. Tap their shoulder if their eyes stay closed.',
 
   'fatherTime.reminder': '{actor}, {role_the}, needs timed days: run the discussion clock.',
   'log.fatherTime.won': '{actor} saw the day clock run out three times.',
 
-  'flipper.call': 'Pick your side.',
+  'flipper.call': 'Pick your side, and show me with your thumb.',
   'flipper.hint': 'Tap the side they pick.',
 
   'log.fruitBrute.alone': 'The Fruit Brute does not kill alone.',
@@ -149,25 +149,25 @@ export const roles = {
 
   'hoodlum.call': 'Point to a player you mean to outlast: one for each wolf.',
   'hoodlum.hint': 'Tap each pick, and beckon until there are enough.',
-  'log.hoodlum.won': '{actor} outlasted every mark.',
+  'log.hoodlum.won': '{actor} outlasted every marked player.',
 
   'hunter.ask': 'Silence, please. {actor}, you may take one player with you. Point to them now.',
 
-  'huntress.call': 'Will you take your one shot tonight? If so, point.',
+  'huntress.call': 'Will you take your shot tonight? If so, point.',
   'huntress.shot.spent': 'The shot is spent.',
   'huntress.shot.used': '{actor} has used {role_the}’s shot.',
 
   'illusionArtist.call': 'Point to a player. Tonight, the Seer will get the wrong answer about them.',
   'log.illusionArtist.veiled': '{actor}, {role_the}, veiled {targets}.',
 
-  'log.infected.won': '{actor}, {role_the}, lived, and the sickness spreads.',
+  'log.infected.won': '{actor}, {role_the}, lived, and the sickness spread.',
 
   'influencer.eliminates':
     '{actor}, {role_the}, adds one vote to eliminate. If you count in your head, add it.',
   'influencer.spares': '{actor}, {role_the}, adds one vote to spare. If you count in your head, add it.',
 
   'log.innocent.gone':
-    '{actor}, {role_the}, is gone. For a day, the village votes until someone on the werewolves’ side is out.',
+    'Losing {actor}, {role_the}, forced a day of voting, to last until someone on the werewolves’ side was out.',
 
   'insomniac.call': 'I will show you whether either of your neighbors woke tonight.',
   'insomniac.hint': 'Thumbs up means that one did.',
@@ -197,7 +197,7 @@ export const roles = {
 
   'magician.call':
     'One finger to check, two to guard, three to save, four to remove, five to silence. Then point.',
-  'magician.signs': 'Each works once. Thumbs up from me means a wolf.',
+  'magician.signs': 'Each works once. To wait, shake your head. Thumbs up means a wolf.',
   'magician.hint': 'Tap the trick, then the player. Each works once. For a save, point out who was attacked.',
   'magician.check.spent': 'The check trick is spent.',
   'magician.check.used': '{actor} has used {role_the}’s check trick.',
@@ -209,7 +209,7 @@ export const roles = {
   'magician.kill.used': '{actor} has used {role_the}’s kill trick.',
   'magician.silence.spent': 'The silence trick is spent.',
   'magician.silence.used': '{actor} has used {role_the}’s silence trick.',
-  'log.magician.vanished': '{actor}, {role_the}, vanished {target}.',
+  'log.magician.vanished': '{actor}, {role_the}, made {target} vanish.',
 
   'magistrate.hint': '{actor}, {role_the}, may overturn this vote. Pause a moment for them to speak up.',
   'magistrate.guide': '{role_The} may overturn this vote. Pause a moment for them to speak up.',
@@ -233,25 +233,25 @@ export const roles = {
   'mason.hint': 'Give them a moment. From now on, anyone who mentions the Masons dies that night.',
   'mason.signs': 'And all of you, hear this: whoever speaks of the Masons will be gone by the next morning.',
   'mason.mentioned': 'Masons mentioned',
-  'log.mason.mentioned': '{player} mentioned the Masons, and dies tonight.',
-  'log.mason.spokeOf': '{target} spoke of the Masons.',
+  'log.mason.mentioned': '{player} mentioned the Masons, and was doomed to die in the night.',
+  'log.mason.spokeOf': '{target} paid for speaking of the Masons.',
 
   'log.masterTanner.won': '{actor} lasted just long enough, and then got out.',
 
   'matchmaker.call': 'Point to those whose fates you will tie together.',
   'matchmaker.hint': 'Tap each player they point to. The tie holds through tomorrow night.',
-  'log.matchmaker.tied': '{actor}, {role_the}, tied together {targets}.',
+  'log.matchmaker.tied': '{actor}, {role_the}, tied {targets} together.',
 
   'mayor.reminder': '{actor}, {role_the}, counts twice, in secret. If you count in your head, add that vote.',
 
-  'mentalist.call': 'Point to two players, and learn whether they share a team.',
+  'mentalist.call': 'Point to two players, and learn whether they are on the same side.',
 
   'minion.call': 'I will point to the wolves you serve.',
   'minion.hint': 'Point to each in turn.',
   'minion.signs': 'Whoever I point to now is your helper.',
   'minion.reminder': '{actor}, {role_the}, serves the pack. Point them out to the wolves.',
 
-  'mortician.call': 'If you will put someone out tonight, point to them.',
+  'mortician.call': 'Will you put someone out tonight? If so, point.',
   'mortician.idle': 'They have buried a wolf, so their work is done.',
   'log.mortician.buried': '{actor}, {role_the}, buried {target}.',
 
@@ -265,9 +265,9 @@ export const roles = {
 
   'mysticSeer.call': 'Point to the player whose role you want to see.',
 
-  'necromancer.call': 'Point to two players who share one fate tonight.',
+  'necromancer.call': 'Point to two players. If one is out by dawn, so is the other.',
   'necromancer.hint': 'Tap both.',
-  'log.necromancer.bound': '{actor}, {role_the}, bound {targets}.',
+  'log.necromancer.bound': '{actor}, {role_the}, bound {targets} together.',
 
   'nosferatu.call': 'Point to the player you will bite.',
 
@@ -279,8 +279,8 @@ export const roles = {
 
   'log.oldMan.died': '{actor}, {role_the}, ran out of days.',
 
-  'oldWoman.call': 'Point to the player who must leave the village tomorrow.',
-  'log.oldWoman.sentAway': '{actor}, {role_the}, sent away {targets}.',
+  'oldWoman.call': 'Point to the player who must spend tomorrow away from the village.',
+  'log.oldWoman.sentAway': '{actor}, {role_the}, sent {targets} away.',
 
   'oneEyedSeer.call': 'Point to the player you will turn your eye on.',
   'oneEyedSeer.idle': 'No answer while {players} {players_count, plural, one {lives} other {live}}.',
@@ -293,25 +293,25 @@ export const roles = {
   'oracleWolf.call': 'If a wolf has just been lost, point to the player whose role you want to see.',
   'oracleWolf.idle': 'No wolf has just died.',
 
-  'log.outcast.gone': '{actor}, {role_the}, is gone. No village power works on the coming night.',
+  'log.outcast.gone': 'Losing {actor}, {role_the}, cost the village all its powers for the next night.',
 
   'outsiderWolf.call': 'Point to a victim of your own.',
 
   'pacifist.reminder': '{actor}, {role_the}, must vote to spare.',
 
   'paranormalInvestigator.call':
-    'Will you investigate tonight? If so, point, and learn whether a wolf is there or next door.',
+    'Will you investigate tonight? If so, point, and learn whether they or a neighbor is a wolf.',
   'paranormalInvestigator.hint':
     'Tap the middle player. Thumbs up means a wolf among the three. They may pass.',
   'paranormalInvestigator.investigation.spent': 'The investigation is spent.',
   'paranormalInvestigator.investigation.used': '{actor} has used {role_the}’s investigation.',
 
-  'petWolf.call': 'Point to your owner. If you go out, so do they.',
-  'log.petWolf.chose': '{actor}, {role_the}, chose an owner: {targets}.',
+  'petWolf.call': 'Point to your owner. If you are ever out of the game, so are they.',
+  'log.petWolf.chose': '{actor}, {role_the}, chose {targets} as an owner.',
 
-  'prairieWolf.call': 'Point to the player you take for the Seer.',
+  'prairieWolf.call': 'Point to the player you think is the Seer.',
 
-  'priest.call': 'Will you bless someone tonight, against the next attack? If so, point.',
+  'priest.call': 'Will you bless someone, to stop the next attack on them? If so, point.',
   'priest.blessing.spent': 'The blessing is spent.',
   'priest.blessing.used': '{actor} has used {role_the}’s blessing.',
   'log.priest.blessed': '{actor}, {role_the}, blessed {targets}.',
@@ -324,7 +324,7 @@ export const roles = {
   'log.prince.survived': 'A Prince survives one vote.',
 
   'log.professorImpatience.gone':
-    '{actor}, {role_the}, is gone. From now on: two eliminations a day, and two victims a night.',
+    'Losing {actor}, {role_the}, doubled the pace for good: two eliminations a day, and two victims a night.',
 
   'reactiveSeer.call': 'If the village lost one of its own yesterday, you may point to a player to check.',
   'reactiveSeer.idle': 'Nobody on the village’s side died yesterday.',
@@ -354,7 +354,7 @@ export const roles = {
   'robber.theft.spent': 'The theft is spent.',
   'robber.theft.used': '{actor} has used {role_the}’s theft.',
 
-  'savant.call': 'You may point to a plain Villager to be rid of.',
+  'savant.call': 'You may point to a plain Villager, to put them out.',
   'savant.idle': 'The Savant kills only when three wolves or more were dealt.',
   'savant.notPlain': '{player} is not a plain Villager.',
   'log.savant.killed': '{actor}, {role_the}, did away with {target}.',
@@ -363,17 +363,17 @@ export const roles = {
 
   'sheepdog.reminder': '{actor}, {role_the}, must vote to eliminate, as the clock ran out.',
 
-  'soothsayer.call': 'Point to two players, and learn whether they are on one side.',
+  'soothsayer.call': 'Point to two players, and learn whether they are on the same side.',
 
-  'sorcererWolf.call': 'If no wolf has been lost, point to the player you take for the Seer.',
+  'sorcererWolf.call': 'If no wolf has been lost, point to the player you think is the Seer.',
   'sorcererWolf.idle': 'A wolf has died, so the search is over.',
 
   'sorceress.call': 'Point to the player you think is the Seer.',
 
   'spellcaster.call': 'Point to the player who will lose their voice tomorrow.',
-  'spellcaster.hint': 'Tap the player they point to. Nobody twice in a game.',
+  'spellcaster.hint': 'Tap the player they point to. Never the same one twice.',
 
-  'log.spoiler.won': '{actor} lived to the end, and steals the win.',
+  'log.spoiler.won': '{actor} lived to the end, and stole the win.',
 
   'spy.call': 'I will point to the player the Seer checked tonight.',
   'spy.hint': 'Give away neither the answer nor the Seer.',
@@ -409,15 +409,15 @@ export const roles = {
   'theThing.hint': 'Give them a moment. There is nothing to record.',
 
   'timeBandit.signs': 'If I ever count down on my fingers, choose before I finish.',
-  'log.timeBandit.hurried': '{actor}, {role_the}, stole time: the pack now has 5 seconds to pick.',
-  'log.timeBandit.shortened': '{actor}, {role_the}, stole time: later days last 60 seconds.',
+  'log.timeBandit.hurried': '{actor}, {role_the}, stole time, leaving the pack 5 seconds to pick.',
+  'log.timeBandit.shortened': '{actor}, {role_the}, stole time, cutting later days to 60 seconds.',
 
   'log.toughGirl.won': '{actor}, {role_the}, faced down the last wolf.',
 
   'troublemaker.call': 'Will you stir up a second vote tomorrow? If so, nod.',
   'troublemaker.hint': 'A nod gives tomorrow two eliminations.',
-  'troublemaker.trouble.spent': 'The trouble is spent.',
-  'troublemaker.trouble.used': '{actor} has used {role_the}’s trouble.',
+  'troublemaker.trouble.spent': 'The second vote is spent.',
+  'troublemaker.trouble.used': '{actor} has used {role_the}’s second vote.',
   'troublemaker.nod': 'They nod',
   'log.troublemaker.stirred': '{actor}, {role_the}, stirred up a second elimination.',
 
@@ -427,14 +427,14 @@ export const roles = {
 
   'vanillacabra.call': 'Point to your prey.',
   'vanillacabra.hint': 'Tap each player they point to. Only plain Villagers and Werewolves die.',
-  'log.vanillacabra.won': '{actor} outlasted every plain card.',
+  'log.vanillacabra.won': '{actor} outlasted every plain Villager and Werewolf.',
 
   'villageIdiot.reminder': '{actor}, {role_the}, must vote to eliminate.',
 
-  'virginiaWoolf.call': 'Point to a player. If you go out early, so do they.',
+  'virginiaWoolf.call': 'Point to a player. If you are out of the game early, so are they.',
   'log.virginiaWoolf.frightened': '{actor}, {role_the}, frightened {targets}.',
 
-  'warlock.call': 'I will point to any victim. To save them, point to them, then to who goes instead.',
+  'warlock.call': 'I will point to any victim. To save them, point to them, then to whoever goes instead.',
   'warlock.hint': 'Tap the victim to save, then who dies instead. They may pass.',
   'warlock.trade.spent': 'The trade is spent.',
   'warlock.trade.used': '{actor} has used {role_the}’s trade.',
@@ -449,7 +449,7 @@ export const roles = {
   'log.wiseOldMan.died': '{actor}, {role_the}, had nothing more to say.',
 
   'witch.call': 'I will point to any victim. Will you save them, or poison another?',
-  'witch.signs': 'Point to choose, or shake your head to wait.',
+  'witch.signs': 'Just once: point, or shake your head to wait.',
   'witch.potion.spent': 'The potion is spent.',
   'witch.potion.used': '{actor} has used {role_the}’s potion.',
   'witch.cure.spent': 'The cure is spent.',
@@ -463,7 +463,7 @@ export const roles = {
 
   'log.wolfCub.gone': '{actor}, {role_the}, is gone. The pack takes two victims on the coming night.',
 
-  'zombie.call': 'Point to the player you will bite. They never vote again.',
-  'log.zombie.ate': '{actor}, {role_the}, took a bite of {targets}.',
+  'zombie.call': 'Point to the player you will bite. They will never vote again.',
+  'log.zombie.ate': '{actor}, {role_the}, took a bite out of {targets}.',
   'log.zombie.won': '{actor} has bitten everyone in the village.',
 } as const;

@@ -22,9 +22,9 @@ export const rulings = {
   'ruling.blind-mary': 'Outside her own call she keeps her eyes closed. If she survives, she does not win.',
   'ruling.bloody-mary': 'If she survives, she wins when the village does.',
   'ruling.bogeyman':
-    'Record “No choice” for a pack that is too slow; the Bogeyman’s pick then counts as the pack’s attack. The win is banked, dead or alive, once no other living player holds a role that is called after night 1.',
+    'Record “No choice” for a pack that is too slow; the Bogeyman’s pick then counts as the pack’s attack. The win is earned, dead or alive, once no other living player holds a role that is called after night 1, and play goes on.',
   'ruling.copycat': 'A death after dawn has been announced counts as a death by day.',
-  'ruling.count-dracula': 'The win is tested at dawn, on brides chosen before the previous day.',
+  'ruling.count-dracula': 'The win is judged at dawn, on brides chosen before the previous day.',
   'ruling.count-lycanthrope+the-count':
     'The circle is cut opposite the player, and someone exactly opposite is on the left.',
   'ruling.cult-leader+the-blob':
@@ -41,7 +41,8 @@ export const rulings = {
   'ruling.drunk':
     'The true card is a Werewolf, or a village card that is still of use on night 3. It is named with the roles in play and called from night 1. Until night 3 only wolf checks see it.',
   'ruling.empath+evil-empath': 'The answer goes by true wolves, and is no once the Seer is dead.',
-  'ruling.father-time': 'Only the discussion clock counts, once a day. The win is banked, dead or alive.',
+  'ruling.father-time':
+    'Only the discussion clock counts, once a day. The win is earned dead or alive, and play goes on.',
   'ruling.flipper': 'A dead Flipper shares the result of the side picked. One who is alive at the end loses.',
   'ruling.frankensteins-monster':
     'Gained abilities add up and are used at the dead role’s call. Teams, ways to win, disguises, duties and any part in the wolves’ hunt do not pass on. The Prince’s pardon passes on without the title. The deck builder counts the card as +2.',
@@ -49,8 +50,9 @@ export const rulings = {
   'ruling.gladys+oracle-wolf+reactive-seer': 'Each death gives one night of the power: the next.',
   'ruling.grave-robber':
     'The substitute dies past any protection, and is announced with their own role. At night the Grave Robber is woken by a tap.',
-  'ruling.hoodlum': 'The win is banked as soon as the last marked player dies with the Hoodlum alive.',
-  'ruling.illuminati+savant': 'The win is banked with three or fewer alive.',
+  'ruling.hoodlum':
+    'The win is earned as soon as the last marked player dies with the Hoodlum alive, and play goes on.',
+  'ruling.illuminati+savant': 'The win is earned with three or fewer alive, and play goes on.',
   'ruling.infected':
     'If the village would win while this player lives, the killers that the deck had win instead: the werewolves and the vampires, or failing both, the wolves who play alone.',
   'ruling.influencer': 'When everyone points, no vote is added.',
@@ -64,7 +66,7 @@ export const rulings = {
   'ruling.mama-wolf+mystery-wolf':
     'A framed player keeps role and team, is not told, and stays framed for the game.',
   'ruling.mason': 'Whoever mentions the Masons dies that night, and still shares their team’s result.',
-  'ruling.master-tanner': 'The win is banked, and play goes on.',
+  'ruling.master-tanner': 'The win stands whatever follows, and play goes on.',
   'ruling.matchmaker': 'A group has room for at least two.',
   'ruling.mentalist+soothsayer': 'Solo players share a team only with holders of the same role.',
   'ruling.minion': 'The wolves are shown the Minion at their first call.',
@@ -78,7 +80,7 @@ export const rulings = {
     'Village roles are called as usual, get no answer and spend nothing. The hex has lapsed by the time that dawn’s deaths set anything off, and it stops no change of side.',
   'ruling.reanimator': 'Is asked before each death is final, at dawn or by day.',
   'ruling.red-wolf':
-    'Red Wolves seem to be wolves, must be dead for the village to win, and win together at parity once no other wolf lives. A living Vampire holds up their win, as it does the pack’s.',
+    'Red Wolves seem to be wolves, must be dead for the village to win, and win together once they equal the rest and no other wolf lives. A living Vampire holds up their win, as it does the pack’s.',
   'ruling.robber':
     'The Robber is called first. The victim gets the Robber card, is told at once, and is a village player with no power.',
   'ruling.sasquatch': 'Any death during the discussion keeps the Sasquatch human that day.',
@@ -94,11 +96,11 @@ export const rulings = {
   'ruling.time-bandit':
     'On dying, joins the team that is not to blame. A pack that is too slow kills nobody.',
   'ruling.tough-girl':
-    'Her last stand is tested at dawn only. If a vote leaves her alone with a wolf, the wolves win.',
+    'Her last stand is judged at dawn only. If a vote leaves her alone with a wolf, the wolves win.',
   'ruling.vampire+nosferatu':
     'A bite that nothing sets off lapses at dusk. A guard does not stop it; a shield does.',
   'ruling.vanillacabra':
-    'Plain Werewolves die as well as plain Villagers. The win is banked when neither is left.',
+    'Plain Werewolves die as well as plain Villagers. The win is earned when neither is left, and play goes on.',
   'ruling.virginia-woolf': 'The link lapses at the end of its last day.',
   'ruling.warlock': 'The other player dies only if nothing else has saved the first.',
   'ruling.wise-old-man':
@@ -106,5 +108,5 @@ export const rulings = {
   'ruling.witch+warlock':
     'Is shown everyone attacked so far that night, guarded or not. A save stops all of that night’s attacks on the player.',
   'ruling.wolverine':
-    'Distance is counted in living seats, the shorter way round. A tie makes the noise. Only the pack’s own pick counts, wherever the attack ends up.',
+    'Distance is counted in living seats, the shorter way around. A tie makes the noise. Only the pack’s own pick counts, wherever the attack ends up.',
 } as const;

@@ -10,7 +10,7 @@ export const seating = {
   'seating.rollCallSteps': 'Shuffle and deal. Type names or paste a list.',
   'seating.noCards': 'No cards',
   'seating.noCardsHint': 'The app deals. Show each player their card on your phone',
-  'seating.noCardsSteps': 'Type names or paste a list, then walk round to show the cards.',
+  'seating.noCardsSteps': 'Type names or paste a list, then walk around to show the cards.',
   'seating.withoutCards': 'Play without cards',
   'seating.withoutCardsHint': 'Deal on your phone, with any role',
   'seating.dealOnPhone': 'Deal on phone',

@@ -6,13 +6,13 @@ export const signals = {
   'signs.guess': 'Thumbs up from me means you are right; thumbs down, wrong.',
   'signs.noAnswer': 'No sign means no answer tonight.',
   'signs.card': 'I will show you their card on my screen.',
-  'signs.nobody': 'If I shake my head, there is nobody.',
+  'signs.nobody': 'If I shake my head, there is nobody to show.',
   'signs.halves': 'I will point to where the halves meet, and count each on my fingers.',
   'signs.pass': 'To pass, shake your head.',
   'signs.once': 'It works once a game. To wait, shake your head.',
-  'signs.agree': 'No talking: find one another, and all point the same way.',
+  'signs.agree': 'Agree without a word, and all point to the same player.',
   'signs.more': 'Whenever I beckon, point to one more.',
-  'signs.notTwiceRunning': 'Never the same player two nights running. If I shake my head, pick again.',
+  'signs.notTwiceRunning': 'Never the same player twice in a row. If I shake my head, pick again.',
   'signs.nobodyTwice': 'Someone new each night. If I shake my head, pick again.',
   'signs.side.village': 'Thumbs up for the village.',
   'signs.side.werewolf': 'Thumbs down for the werewolves.',
@@ -57,12 +57,18 @@ export const signals = {
 
   'pointed.attacked': 'Attacked tonight: {players_count, plural, =0 {nobody} other {{players}}}.',
   'pointed.packVictims': 'The pack’s victim: {players_count, plural, =0 {nobody} other {{players}}}.',
-  'pointed.wolves': 'The wolves: {players_count, plural, =0 {nobody} other {{players}}}.',
-  'pointed.oneWolf': 'Tonight’s wolf: {players_count, plural, =0 {nobody} other {{players}}}.',
-  'pointed.seer': 'The Seer: {players_count, plural, =0 {nobody} other {{players}}}.',
-  'pointed.checked': 'The Seer checked: {players_count, plural, =0 {nobody} other {{players}}}.',
-  'pointed.villagers': 'Plain Villagers: {players_count, plural, =0 {nobody} other {{players}}}.',
-  'pointed.specialVillagers': 'Special villagers: {players_count, plural, =0 {nobody} other {{players}}}.',
+  'pointed.wolves':
+    '{players_count, plural, =0 {There is no wolf to show.} =1 {The wolf is {players}.} other {The wolves are {players}.}}',
+  'pointed.oneWolf':
+    '{players_count, plural, =0 {There is no new wolf to show.} other {{players} is a wolf.}}',
+  'pointed.seer':
+    '{players_count, plural, =0 {There is no Seer to show.} =1 {The Seer is {players}.} other {The Seers are {players}.}}',
+  'pointed.checked':
+    '{players_count, plural, =0 {The Seer checked nobody.} other {The Seer checked {players}.}}',
+  'pointed.villagers':
+    '{players_count, plural, =0 {There is no plain Villager to show.} =1 {{players} is a plain Villager.} other {{players} are plain Villagers.}}',
+  'pointed.specialVillagers':
+    '{players_count, plural, =0 {There is no special villager to show.} =1 {{players} is a special villager.} other {{players} are special villagers.}}',
 
   'signal.misleading.yes': '{players} seems to be a wolf.',
   'signal.misleading.no': '{players} does not seem to be a wolf.',

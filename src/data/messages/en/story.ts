@@ -4,8 +4,8 @@ export const story = {
   // Before “Everyone, close your eyes.”
   'story.nightfall.1': 'The sun slips behind the hills, and the shadows grow long.',
   'story.nightfall.2': 'One by one, the lamps go out.',
-  'story.nightfall.3': 'Mist creeps up from the river and fills the lanes.',
-  'story.nightfall.4': 'Doors are bolted, and then checked again.',
+  'story.nightfall.3': 'Night mist creeps up from the river and fills the lanes.',
+  'story.nightfall.4': 'Doors are bolted for the night, and then checked again.',
   'story.nightfall.5': 'The moon climbs over the rooftops.',
   'story.nightfall.6': 'The last embers fade in the hearth.',
   'story.nightfall.7': 'The crows fly home, and the woods fall silent.',
@@ -26,7 +26,7 @@ export const story = {
   'story.quiet.2': 'One by one, the doors open. Nobody died.',
   'story.quiet.3': 'You brace for bad news, and none comes. Nobody died.',
   'story.quiet.4': 'Nobody died. Breakfast has never tasted so good.',
-  'story.quiet.5': 'The night has left empty-handed. Nobody died.',
+  'story.quiet.5': 'The night has gone away empty-handed. Nobody died.',
   'story.quiet.6': 'Nobody died. The gravedigger has the morning off.',
   'story.quiet.7': 'I see pale faces and tired eyes, but no new graves. Nobody died.',
   'story.quiet.8': 'Nobody died. Enjoy it while it lasts.',
@@ -49,7 +49,7 @@ export const story = {
   'story.further.5': 'I wish that were all.',
   'story.further.6': 'Someone comes running from the mill.',
   'story.further.7': 'Wait. Someone else is missing.',
-  'story.further.8': 'And still you are not all here.',
+  'story.further.8': 'And another bed is empty.',
 
   // Before the name of someone who dies by day, but not by the vote.
   'story.sudden.1': 'A gasp goes through the crowd.',
@@ -74,12 +74,12 @@ export const story = {
   // Before “Bo was the Seer.” or “Bo sided with the village.”
   'story.reveal.1': 'Now it can be told.',
   'story.reveal.2': 'And who was this, really?',
-  'story.reveal.3': 'The mask comes off.',
+  'story.reveal.3': 'Friend or foe?',
   'story.reveal.4': 'Here is the truth.',
-  'story.reveal.5': 'Did you guess?',
+  'story.reveal.5': 'I know what you want to ask.',
   'story.reveal.6': 'One secret is out.',
   'story.reveal.7': 'Lean in, and listen.',
-  'story.reveal.8': 'You may as well know.',
+  'story.reveal.8': 'There is nothing left to hide.',
 
   // Before “Bo, make your defense.”
   'story.accused.1': 'Every head turns.',
@@ -93,13 +93,13 @@ export const story = {
 
   // Voted out.
   'story.verdict.1': 'The vote is cast, and {player} must go.',
-  'story.verdict.2': 'The bell tolls for {player}.',
+  'story.verdict.2': 'The bell tolls, and {player}’s time is up.',
   'story.verdict.3': 'No plea can save {player} now.',
   'story.verdict.4': '{player} takes the long walk, and does not return.',
   'story.verdict.5': 'Right or wrong, you have condemned {player}.',
   'story.verdict.6': 'The gates close behind {player} for good.',
   'story.verdict.7': 'Your minds are made up. Farewell, {player}.',
-  'story.verdict.8': 'Judgment falls, and it falls on {player}.',
+  'story.verdict.8': '{player} is out, and there is no appeal.',
 
   'story.spared.1': '{player} is spared, and breathes again.',
   'story.spared.2': 'The crowd wavers, and {player} walks free.',
@@ -108,7 +108,7 @@ export const story = {
   'story.spared.5': '{player} is spared, but will be watched.',
   'story.spared.6': 'The votes fall short, and {player} stays.',
   'story.spared.7': 'Mercy, for now. {player} is spared.',
-  'story.spared.8': '{player} lives to argue on.',
+  'story.spared.8': '{player} is off the hook.',
 
   // Each ending comes before its result: “The village wins!”
   'story.end.village.1': 'At last, the village can sleep with its doors unlocked.',
@@ -187,7 +187,7 @@ export const story = {
   'story.recap.day.8': 'It was a day of long looks and short answers.',
 
   'story.recap.quiet.1': 'When morning came, nobody was missing.',
-  'story.recap.quiet.2': 'For once, the night took nobody.',
+  'story.recap.quiet.2': 'That night took nobody.',
   'story.recap.quiet.3': 'At sunrise, there was nobody to mourn.',
   'story.recap.quiet.4': 'Everyone lived to see the dawn.',
   'story.recap.quiet.5': 'The morning brought no bad news.',
@@ -199,7 +199,7 @@ export const story = {
   'story.recap.died.1': 'That was the end of {player}.',
   'story.recap.died.2': 'And so {player} was lost.',
   'story.recap.died.3': 'For {player}, it was all over.',
-  'story.recap.died.4': 'There {player}’s story ended.',
+  'story.recap.died.4': 'And there {player}’s story ended.',
   'story.recap.died.5': 'Nothing could save {player}.',
   'story.recap.died.6': '{player} was never seen again.',
   'story.recap.died.7': 'They rang the bell for {player}.',
@@ -232,13 +232,29 @@ export const story = {
     '{players_count, plural, one {Nobody knew that {players} was a vampire.} other {Nobody knew that {players} were vampires.}}',
   'recap.sawWolf': '{actor}, {role_the}, looked at {players}, and saw a wolf.',
   'recap.sawNoWolf': '{actor}, {role_the}, looked at {players}, and saw no wolf.',
-  'recap.deceived': 'But appearances deceived.',
+  'recap.sawSeer': '{actor}, {role_the}, looked at {players}, and found the Seer.',
+  'recap.sawNoSeer': '{actor}, {role_the}, looked at {players}, but did not find the Seer.',
+  'recap.sawRole': '{actor}, {role_the}, learned that {player} was {otherRole_the}.',
+  'recap.sawEveryRole': '{actor}, {role_the}, learned who everyone was.',
+  'recap.counted':
+    '{actor}, {role_the}, counted {left, plural, one {# wolf} other {# wolves}} to the left, and {right} to the right.',
+  'recap.deceived': 'But appearances were deceiving.',
   'recap.became.card': '{player} became {role_the}.',
   'recap.became.wolf': '{player} became a wolf.',
   'recap.became.team':
     '{team, select, village {{player} took the side of the village.} werewolf {{player} took the side of the werewolves.} vampire {{player} took the side of the vampires.} other {{player} was on nobody’s side from then on.}}',
   'recap.became.abilities': '{player} now had the powers of {roles_the}.',
+  // Each of these is the past tense of the log’s line with the same key.
+  'recap.log.hexed': 'No village power worked that night.',
+  'recap.log.tooSick': 'The wolves were too sick to kill that night.',
+  'recap.log.wolfCub.gone': 'Losing {actor}, {role_the}, gave the pack two victims for the next night.',
+  'recap.log.vote.swung': 'Hidden roles changed the result.',
+  'recap.log.vote.copies': '{player} had to vote as {actor}, {role_the}, did.',
+  'recap.log.vote.spares': '{actor}, {role_the}, could not vote to eliminate, as the clock had run out.',
+  'recap.log.vote.doubles': '{actor}, {role_the}, counted twice.',
+  'recap.log.vote.addsFor': '{actor}, {role_the}, added a vote to eliminate.',
+  'recap.log.vote.addsAgainst': '{actor}, {role_the}, added a vote to spare.',
+
   'recap.epilogue': 'The end',
-  'recap.ended':
-    'And so, after {count, plural, one {a single night} other {# nights}}, the tale came to its end.',
+  'recap.ended': 'And so ends our tale, after {count, plural, one {a single night} other {# nights}}.',
 } as const;

@@ -16,12 +16,12 @@ export const voting = {
   'witch.blind.signs': 'Point, then thumbs up to save or down to poison. To wait, shake your head.',
   'witch.blind.cure.call': 'To use your cure, point to the player you would save tonight.',
 
-  'day.talkThenPoint': 'Talk it over; whoever is out stays silent. Then everyone points at once.',
+  'day.talkThenPoint': 'Talk it over, but stay silent if you are out. Then everyone points at once.',
   'day.extraVote': 'Today has an extra vote.',
   'day.stalled': 'Nobody has died for two rounds. If you all agree, we can call it a draw.',
   'day.draw': 'Call a draw',
   'day.recordAccusations': 'Record every accusation.',
-  'day.biteWaits': 'A bite is waiting, so record every accusation: a player’s second one sets it off.',
+  'day.biteWaits': 'A bite is waiting, so record every accusation: it kills once anyone is accused twice.',
 
   'pointing.title': 'Everyone points',
   'pointing.runoff': 'Runoff',
@@ -60,5 +60,5 @@ export const voting = {
   'log.drawn': 'After two rounds with no death, the game is a draw.',
   'log.lastTwo': '{actor} is one of the last two, with nothing left to fear at night.',
   'log.allOut': 'No player is left alive.',
-  'log.noWinnerLeft': 'The side that prevailed has no player who can share its win.',
+  'log.noWinnerLeft': 'Nobody is left who can claim the win.',
 } as const;

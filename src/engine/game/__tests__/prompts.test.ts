@@ -106,14 +106,14 @@ describe('a call', () => {
 
   test('a pick that comes to nothing is explained at dawn', () => {
     expect(gameOf('fruit-brute').upTo('werewolf').pick('Bo').secrets).toEqual([
-      'Werewolves chose Bo in vain. The Fruit Brute does not kill alone.',
+      'The Werewolves chose Bo in vain. The Fruit Brute does not kill alone.',
     ]);
     const hexed = gameOf('werewolf outcast troublemaker')
       .night({ werewolf: 'Bo' })
       .day()
       .upTo('troublemaker');
     hexed.answer('stir');
-    expect(hexed.secrets).toEqual(['Troublemaker acted in vain. No village power works tonight.']);
+    expect(hexed.secrets).toEqual(['The Troublemaker acted in vain. No village power works tonight.']);
   });
 
   test('on a first night without killing, attackers only meet and no trick kills', () => {
@@ -166,7 +166,9 @@ describe('a question', () => {
 describe('the day', () => {
   test('its invitation follows what the village has done', () => {
     const game = gameOf('werewolf troublemaker').night({ troublemaker: true });
-    expect(game.prompt.say).toEqual([expect.stringMatching(/^Talk it over; whoever is out stays silent\./)]);
+    expect(game.prompt.say).toEqual([
+      expect.stringMatching(/^Talk it over, but stay silent if you are out\./),
+    ]);
     game.answer('accuse', 'Cy');
     expect(game.prompt).toMatchObject({
       say: ['Cy, make your defense.'],
@@ -176,7 +178,7 @@ describe('the day', () => {
     expect(game.prompt.say).toEqual(['Cy is spared.', 'The floor is open again.']);
     game.answer('eliminate', 'Di');
     expect(game.prompt.say.at(-1)).toBe('The village may vote out another player today.');
-    expect(game.day().night().prompt.say).toEqual(['Talk it over. Whom do you accuse today?']);
+    expect(game.day().night().prompt.say).toEqual(['Talk it over. Who do you suspect today?']);
   });
 
   test('its main button ends it', () => {

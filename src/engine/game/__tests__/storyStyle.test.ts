@@ -127,12 +127,29 @@ test('the recap is a tale, with a beginning and an end', () => {
   expect(told).toEqual([
     'Once upon a time: There was a village of 8 souls, at the edge of a dark wood. But Ann was secretly a wolf.',
     expect.stringMatching(
-      /^Night 1: .+ Bo, the Seer, looked at Cy, and saw a wolf\. But appearances deceived\..* Di became a wolf\./,
+      /^Night 1: .+ Bo, the Seer, looked at Cy, and saw a wolf\. But appearances were deceiving\..* Di became a wolf\./,
     ),
     expect.stringMatching(/^Day 1: .+Cy.+ The village voted Ann out\. .*Ann/),
     expect.stringMatching(/^Night 2: .+ The werewolves attacked Bo\. .*Bo/),
     expect.stringMatching(/^Day 2: /),
-    'The end: And so, after 2 nights, the tale came to its end. The village wins.',
+    'The end: And so ends our tale, after 2 nights. The village wins.',
   ]);
   expect(told.join()).not.toMatch(/ dies\.| lives\.|was accused/);
+});
+
+test('the recap tells findings, and what the board said of the night ahead, in the past tense', () => {
+  const { game } = gameOf('werewolf wolf-cub sorceress mystic-seer seer the-count illuminati', {
+    players: 12,
+  })
+    .night({ sorceress: 'Ed', 'mystic-seer': 'Ann' })
+    .day({ eliminate: 'Bo' });
+  expect(inWords(recapOf(game, 'story')).flatMap(({ lines }) => lines.map(({ text }) => text))).toEqual(
+    expect.arrayContaining([
+      'Cy, the Sorceress, looked at Ed, and found the Seer.',
+      'Di, the Mystic Seer, learned that Ann was a Werewolf.',
+      'Flo, the Count, counted 0 wolves to the left, and 2 to the right.',
+      'Gus, the Illuminati, learned who everyone was.',
+      'Losing Bo, the Wolf Cub, gave the pack two victims for the next night.',
+    ]),
+  );
 });

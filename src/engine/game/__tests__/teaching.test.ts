@@ -52,6 +52,21 @@ test('after a night without killing, an attacker is taught on the second', () =>
   expect(said(game.night().day().upTo('huntress'))).toMatch('shake your head');
 });
 
+test('a pack that only meets is shown its Minion, and learns of extra victims when it first hunts', () => {
+  const game = gameOf('werewolf wolf-cub minion', { rules: { firstNightKill: false } });
+  const signs = () => said(game.upTo('werewolf')).match(/helper|beckon/g);
+  expect(signs()).toEqual(['helper']);
+  game.night().day();
+  expect(signs()).toEqual(['beckon']);
+});
+
+test('a role that comes in by a correction is taught once', () => {
+  const game = gameOf('werewolf').night();
+  game.send({ type: 'changeRole', player: 1, roleId: 'seer' });
+  expect(said(game.day().upTo('seer'))).toMatch('Thumbs');
+  expect(said(game.night().day().upTo('seer'))).not.toMatch('Thumbs');
+});
+
 test('no role is given a thumb, or may pass, or is beckoned, without having been told the sign', () => {
   const untaught = ROLES.filter(({ id }) => isInPrintouts(id)).flatMap(({ id }) => {
     const game = gameOf(`${id} werewolf werewolf seer werewolf`, { players: 12 });

@@ -1,5 +1,6 @@
 // A fact as the Story style's recap has it: in the past tense, and without the bookkeeping.
-import { privately, type Message } from '../../messages/message';
+import { story } from '../../../data/messages/en/story';
+import { privately, type GameKey, type Message, type NamedBy } from '../../messages/message';
 import type { Fact, FactOf } from '../facts';
 import type { Line } from './lines';
 import type { Teller } from './teller';
@@ -17,21 +18,47 @@ function changeOf({ player, conversion }: FactOf<'converted'>): Message {
   }
 }
 
+/** Null where the log's words will do. */
+function findingOf({ player: actor, signal, misleading }: FactOf<'told'>, role: string): Message[] | null {
+  const finder = { actor, role };
+  if (signal.kind === 'everyRole') return [privately('recap.sawEveryRole', finder)];
+  if (signal.kind === 'role')
+    return [privately('recap.sawRole', { ...finder, player: signal.about, otherRole: signal.roleId })];
+  if (signal.kind === 'numbers')
+    return [privately('recap.counted', { ...finder, left: signal.left, right: signal.right })];
+  if (signal.kind !== 'yesOrNo') return null;
+  const look = { ...finder, players: signal.about };
+  if (signal.topic === 'seer') return [privately(signal.yes ? 'recap.sawSeer' : 'recap.sawNoSeer', look)];
+  if (signal.topic !== 'wolf') return null;
+  const saw = privately(signal.yes ? 'recap.sawWolf' : 'recap.sawNoWolf', look);
+  return misleading ? [saw, privately('recap.deceived')] : [saw];
+}
+
 /** Null where the recap says the same in another line: who was attacked, or who has turned. */
-function findingOf({ player, roleId, signal, misleading }: FactOf<'told'>, line: Line): Line | null {
+function toldLine(fact: FactOf<'told'>, line: Line): Line | null {
+  const { roleId, signal } = fact;
   if ('topic' in signal && ['attacked', 'packVictims', 'turned', 'wolvesToBlame'].includes(signal.topic))
     return null;
-  if (roleId === null || signal.kind !== 'yesOrNo' || signal.topic !== 'wolf') return line;
-  const look = { actor: player, role: roleId, players: signal.about };
-  const saw = privately(signal.yes ? 'recap.sawWolf' : 'recap.sawNoWolf', look);
-  return { ...line, text: misleading ? [saw, privately('recap.deceived')] : [saw] };
+  return roleId === null ? line : { ...line, text: findingOf(fact, roleId) ?? line.text };
+}
+
+function hasPastTense(key: GameKey): key is Extract<GameKey, NamedBy<'recap.', ''>> {
+  return `recap.${key}` in story;
+}
+
+/** A few of the log's lines are in the present, since the board also shows them while they hold. */
+function inPastTense(sentence: Message): Message {
+  const { key } = sentence;
+  return hasPastTense(key) ? { ...sentence, key: `recap.${key}` } : sentence;
 }
 
 /** `line` is the fact as the log has it. */
 export function retold(fact: Fact, line: Line, tell: Teller): Line | null {
   switch (fact.kind) {
     case 'told':
-      return fact.literal ? line : findingOf(fact, line);
+      return fact.literal ? line : toldLine(fact, line);
+    case 'explained':
+      return { ...line, text: line.text.map(inPastTense) };
     case 'converted':
       return { ...line, text: [changeOf(fact)] };
     case 'died':

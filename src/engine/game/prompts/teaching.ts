@@ -1,8 +1,8 @@
 // What a role is taught at its first call. Only the deck and the house rules decide it, and the table knows both.
 import type { Role } from '../../../data/types';
-import { aloud, type PlainKey, type Speech } from '../../messages/message';
+import { aloud, type Speech } from '../../messages/message';
 import type { GameSnapshot } from '../context';
-import { eyesLine, onlyKills, type RoleCall } from '../night';
+import { eyesLine, isStepOf, onlyKills, type RoleCall } from '../night';
 import { paceBonus } from '../pace';
 import type { Call, Choice } from '../powers';
 import { castOf } from '../state';
@@ -17,24 +17,25 @@ export function signsOf({ signs = [] }: Call, choices: readonly Choice[] = []): 
   return [...signs, ...choices.flatMap(({ sign }) => sign ?? [])].map((sign) => aloud(sign));
 }
 
-function isTaughtTonight({ setup, state }: GameSnapshot, { role, call }: RoleCall): boolean {
-  // The state doesn't say when a role came in by a correction, so such a role is taught each night.
-  if (!call.sharedAs && !castOf(setup).includes(role.id)) return true;
-  return state.round === (call.nights?.[0] ?? (onlyKills(call) && !setup.rules.firstNightKill ? 2 : 1));
-}
-
-/** The signs that other cards, or the pace, add to this call. */
-function addedSigns(game: GameSnapshot, { role, call }: RoleCall): PlainKey[] {
-  const taught = announcedCards(game)
-    .flatMap((card) => game.rulebook.powersOf(card.role))
-    .flatMap(({ teaches }) => (teaches?.roleId === role.id ? teaches.sign : []));
-  return [...new Set([...taught, ...(call.sharedAs && paceBonus(game) ? (['signs.more'] as const) : [])])];
+function isTaughtTonight({ setup, state }: GameSnapshot, called: RoleCall): boolean {
+  const { role, call } = called;
+  const first = call.nights?.[0] ?? (onlyKills(call) && !setup.rules.firstNightKill ? 2 : 1);
+  if (state.round <= first) return state.round === first;
+  const cameLate = !call.sharedAs && !castOf(setup).includes(role.id);
+  return cameLate && !state.answeredLastNight.some(({ step }) => isStepOf(called, step));
 }
 
 export function signsTonight(game: GameSnapshot, called: RoleCall): Speech[] {
+  const { role, call } = called;
+  const isTaught = isTaughtTonight(game, called);
+  const added = announcedCards(game)
+    .flatMap((card) => game.rulebook.powersOf(card.role))
+    .flatMap(({ teaches }) => (teaches?.roleId === role.id ? teaches : []))
+    .flatMap(({ sign, onMeeting }) => ((onMeeting ? game.state.round === 1 : isTaught) ? sign : []));
+  if (isTaught && call.sharedAs && paceBonus(game)) added.push('signs.more');
   return [
-    ...(isTaughtTonight(game, called) ? signsOf(called.call, choicesInPlay(game, called.call)) : []),
-    ...(game.state.round === 1 ? addedSigns(game, called).map((sign) => aloud(sign)) : []),
+    ...(isTaught ? signsOf(call, choicesInPlay(game, call)) : []),
+    ...[...new Set(added)].map((sign) => aloud(sign)),
   ];
 }
 

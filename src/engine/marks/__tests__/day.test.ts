@@ -29,7 +29,7 @@ test('a mention of the Masons is spelled out before it is confirmed', () => {
   game.choose('mason');
   expect(game.secrets).toEqual([]);
   game.tap('Di');
-  expect(game.secrets).toEqual(['Di mentioned the Masons, and dies tonight.']);
+  expect(game.secrets).toEqual(['Di mentioned the Masons, and was doomed to die in the night.']);
 });
 
 test('the Furry’s hand is asked about only once the clock has run out', () => {

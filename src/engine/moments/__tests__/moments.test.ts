@@ -64,7 +64,7 @@ const KINDS = [
     /place/,
   ],
   [
-    'Bo was voted out, and stayed | Day 1',
+    'Bo survived being voted out | Day 1',
     (role) => played(`werewolf ${role}`, {}, out('Bo')),
     'prince',
     'mayor',

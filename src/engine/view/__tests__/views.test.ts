@@ -71,7 +71,7 @@ test('a finished game has its ending and its summary', () => {
     say: [
       'Ann is out of the game.',
       'Ann was a Werewolf.',
-      'The village wins! Nothing is left to hunt them at night.',
+      'The village wins! There is nothing left to fear at night.',
     ],
     wins: [{ team: 'village', players: [1, 2, 3, 4, 5, 6, 7] }],
   });
