@@ -1,6 +1,6 @@
 // Walks the game as it was recorded beside the game as it should have been, and notes where the two part.
 import { roleOf } from '../../../data/catalog';
-import type { GameContext, GameSnapshot } from '../context';
+import { contextOf, openContext, type GameContext, type GameSnapshot } from '../context';
 import type { CardCause, Fact } from '../facts';
 import { listeners, runMoment, runPlayerMoment } from '../listeners';
 import { pendingRoleNotice } from '../marking';
@@ -12,6 +12,7 @@ import { causeIn, handedTo, moveOf, signatureOf } from './effects';
 import { afterMoves, type Decision, type Entry } from './ledger';
 import type { Mistake } from './mistakes';
 import {
+  choosyKill,
   extend,
   holdsRole,
   isClaimed,
@@ -161,6 +162,21 @@ function decisionFalls(walk: Walk, old: Entry, entry: Entry, decision: Decision,
   return replacement !== null;
 }
 
+/** Until the table hears of it, a pick that kills only some cards is made afresh against the true one. */
+function pickFalls(walk: Walk, old: Entry, { seq, fact, cardOut }: Entry, cause: CardCause): boolean {
+  if (seq <= walk.heardUpTo || walk.moves.length === 0 || walk.quietly || cardOut) return false;
+  const deed = fact.kind === 'attacked' ? fact.attack.deed : fact.kind === 'explained' ? fact.text[0] : null;
+  const target = deed?.args.target;
+  const choice = choosyKill(walk.mended, cause.roleId);
+  if (!choice || target === undefined) return false;
+  const harms = (line: Timeline, card: CardCause): boolean | undefined =>
+    choice.harms?.(contextOf(openContext(line), card), target);
+  if (harms(walk.recorded, causeIn(old.fact) ?? cause) === harms(walk.mended, cause)) return false;
+  for (const due of rehearse(walk.mended, (game) => choice.act(contextOf(game, cause), [target])))
+    owe(walk, due);
+  return true;
+}
+
 function restsOnMistake(walk: Walk, old: Entry, entry: Entry): boolean {
   const { recorded, mended } = walk;
   const { seq, fact, follows, outcomeOf, decision } = entry;
@@ -175,6 +191,7 @@ function restsOnMistake(walk: Walk, old: Entry, entry: Entry): boolean {
   if (fact.kind === 'asked' && old.fact.kind === 'asked' && wouldAsk(recorded, old.fact.task))
     return !wouldAsk(mended, fact.task);
   if (cause.death !== null && isAlive(mended, cause.death) && !isAlive(recorded, cause.death)) return true;
+  if (pickFalls(walk, old, entry, cause)) return true;
   return decision ? decisionFalls(walk, old, entry, decision, cause) : walk.lapsed.delete(signatureOf(fact));
 }
 

@@ -5,7 +5,7 @@ import { evolve, withChair } from '../evolve';
 import type { CardCause, Fact, Task, Win } from '../facts';
 import { listeners } from '../listeners';
 import { isAlive, playerOf } from '../players';
-import type { Call } from '../powers';
+import type { Call, Choice } from '../powers';
 import { defenderOf } from '../resolver';
 import { cardOf, initialState, newPlayer, type GameState } from '../state';
 import { now } from '../time';
@@ -78,6 +78,14 @@ export function holdsRole(line: Timeline, { by, roleId }: CardCause): boolean {
 
 export function picksAllowed(line: Timeline, { choices }: Call, cause: CardCause): number {
   return choices?.[0]?.targets?.count?.(contextOf(openContext(line), cause)) ?? 1;
+}
+
+/** The role's choice, if any, whose kill depends on its target's card. */
+export function choosyKill({ roles, rulebook }: Timeline, roleId: string): Choice | undefined {
+  return rulebook
+    .powersOf(roleOf(roles, roleId))
+    .flatMap(({ call }) => call?.choices ?? [])
+    .find(({ harms }) => harms);
 }
 
 export function isClaimed(line: Timeline, { cause }: Win): boolean {
