@@ -3,6 +3,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { activateKeepAwakeAsync } from 'expo-keep-awake';
 import * as ScreenCapture from 'expo-screen-capture';
 import { Platform } from 'react-native';
+import { services } from '../../../src/services';
 import { useLiveGame } from '../../../src/stores/liveGame';
 import { useSettings } from '../../../src/stores/settings';
 import { bytesOf, columnOf } from '../../storage/nodeSql';
@@ -46,6 +47,20 @@ test('a screen that crashes offers the way back to the game', async () => {
   await press('Back to the game');
   expect(screen.getByLabelText(/^Cy, seat 3/)).toBeOnTheScreen();
   logged.mockRestore();
+});
+
+test('a long migration is explained, with the phone kept awake', async () => {
+  const { open } = services().repository;
+  jest
+    .spyOn(services().repository, 'open')
+    .mockImplementationOnce(() => new Promise((later) => setTimeout(later, 10_000)).then(open));
+  jest.mocked(activateKeepAwakeAsync).mockClear();
+  await launch();
+  await wait(4000);
+  expect(screen.getByText('Opening your games')).toBeOnTheScreen();
+  await waitFor(() => expect(activateKeepAwakeAsync).toHaveBeenCalled());
+  await wait(7000);
+  expect(await screen.findByText('No decks yet')).toBeOnTheScreen();
 });
 
 test('a database that won’t open gets a screen, and is left as it was', async () => {
