@@ -5,7 +5,7 @@ import type { Rulebook } from '../powers';
 import type { PlayerId } from '../record';
 
 /** The kinds of mark that lie on a card, and not on whoever holds it. */
-const CARD_MARKS = ['spent', 'pending-role-notice', 'pledged', 'stirred'];
+const CARD_MARKS = ['spent', 'pending-role-notice'];
 
 function anyCauseIn(fact: Fact): Cause | null {
   if ('cause' in fact) return fact.cause;
