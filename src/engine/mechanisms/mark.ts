@@ -6,7 +6,7 @@ import type { PlayerId } from '../game/record';
 import { pledged } from '../marks/claims';
 import { privately, type KeyWith, type LogKey } from '../messages/message';
 
-/** "Ann, Cupid, paired Bo and Cy." */
+/** "Ann, Cupid, made Bo and Cy fall in love." */
 type MarkingKey = KeyWith<'actor' | 'role' | 'targets', LogKey>;
 
 interface MarkingRules extends Targets {

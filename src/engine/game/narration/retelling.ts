@@ -1,9 +1,17 @@
 // A fact as the Story style's recap has it: in the past tense, and without the bookkeeping.
 import { story } from '../../../data/messages/en/story';
-import { privately, type GameKey, type Message, type NamedBy } from '../../messages/message';
+import { privately, type GameKey, type KeyWith, type Message, type NamedBy } from '../../messages/message';
 import type { Fact, FactOf } from '../facts';
+import type { AnswerTopic } from '../signals';
 import type { Line } from './lines';
 import type { Teller } from './teller';
+
+type CheckKey = KeyWith<'actor' | 'role' | 'players'>;
+
+const CHECKS: Partial<Record<AnswerTopic, { yes: CheckKey; no: CheckKey }>> = {
+  wolf: { yes: 'recap.sawWolf', no: 'recap.sawNoWolf' },
+  seer: { yes: 'recap.sawSeer', no: 'recap.sawNoSeer' },
+};
 
 function changeOf({ player, conversion }: FactOf<'converted'>): Message {
   switch (conversion.kind) {
@@ -27,10 +35,9 @@ function findingOf({ player: actor, signal, misleading }: FactOf<'told'>, role: 
   if (signal.kind === 'numbers')
     return [privately('recap.counted', { ...finder, left: signal.left, right: signal.right })];
   if (signal.kind !== 'yesOrNo') return null;
-  const look = { ...finder, players: signal.about };
-  if (signal.topic === 'seer') return [privately(signal.yes ? 'recap.sawSeer' : 'recap.sawNoSeer', look)];
-  if (signal.topic !== 'wolf') return null;
-  const saw = privately(signal.yes ? 'recap.sawWolf' : 'recap.sawNoWolf', look);
+  const answers = CHECKS[signal.topic];
+  if (!answers) return null;
+  const saw = privately(signal.yes ? answers.yes : answers.no, { ...finder, players: signal.about });
   return misleading ? [saw, privately('recap.deceived')] : [saw];
 }
 
