@@ -15,22 +15,37 @@ import { useLiveGame } from './liveGame';
 import { faceOf, knownAs, readFigures, usePeople } from './people';
 import { useSeating } from './seating';
 
-/** The ids of the people in the set-up, or else of those who played last. */
-export function expectedTonight(): readonly string[] {
-  const seated = useSeating.getState().seating?.seats.flatMap(({ name }) => knownAs(name)?.id ?? []) ?? [];
-  return seated.length > 0 ? seated : (usePeople.getState().lastTable ?? []);
+/** The set-up's seats, clockwise, by the id of the person in each. */
+function seatsInSetUp(): Map<string, SeatSetup> {
+  return new Map(
+    useSeating.getState().seating?.seats.flatMap((seat) => {
+      const person = knownAs(seat.name);
+      return person ? [[person.id, seat]] : [];
+    }),
+  );
 }
 
-/** With their faces, as they sat when they last played together. Those who weren't there sit at the end. */
+/** The ids of the people in the set-up, or else of those who played last. */
+export function expectedTonight(lastTable: readonly string[]): readonly string[] {
+  const seated = [...seatsInSetUp().keys()];
+  return seated.length > 0 ? seated : lastTable;
+}
+
+/**
+ * With their faces, as they sit in the set-up if most of them do, and else as they sat when they last played together.
+ * Those who weren't there sit at the end.
+ */
 export async function seatedAsLastTime(here: readonly Person[]): Promise<SeatSetup[]> {
-  const lastTable = (await readFigures((figures) => figures.lastTable(here))) ?? [];
-  const returning = peopleOf(usePeople.getState().directory, lastTable).filter((person) =>
+  const inSetUp = seatsInSetUp();
+  const mostAreSeated = 2 * here.filter(({ id }) => inSetUp.has(id)).length > here.length;
+  const table = mostAreSeated ? [...inSetUp.keys()] : await readFigures((figures) => figures.lastTable(here));
+  const returning = peopleOf(usePeople.getState().directory, table ?? []).filter((person) =>
     here.includes(person),
   );
   return [...new Set([...returning, ...here])].map((person) => ({
     ...EMPTY_SEAT,
     name: person.name,
-    photoId: faceOf(person),
+    photoId: inSetUp.get(person.id)?.photoId ?? faceOf(person),
   }));
 }
 

@@ -1,13 +1,15 @@
-// The use cases that rename, merge and forget a person, and all that follows from them elsewhere.
+// The use cases that rename, merge, split and forget a person, and all that follows from them elsewhere.
 import { resumeGame, type Game } from '../engine';
+import type { GameRecord } from '../engine/game/record';
 import { phrase, type Phrase } from '../engine/messages/phrase';
 import { cleanText, nameKey } from '../engine/names';
 import { personNamed, unusableName, type Person } from '../engine/people/directory';
 import { withoutPerson } from '../engine/people/erasure';
+import { playedBy } from '../engine/people/split';
 import { services } from '../services';
 import { dropAllTraces, saveNow, unsavedChanges } from '../services/storage/saveQueue';
 import { useLiveGame } from './liveGame';
-import { knownAs, mergeIds, readFigures, refreshPeople, savePerson, usePeople } from './people';
+import { addPerson, knownAs, mergeIds, readFigures, refreshPeople, savePerson, usePeople } from './people';
 import { useSeating } from './seating';
 
 /** A set-up knows its players by name, so their seats follow a change of names. */
@@ -70,13 +72,17 @@ interface Traces {
   damaged: number;
 }
 
-function readTraces(person: Person): Promise<Traces | null> {
+function readTraces(
+  person: Person,
+  isWanted: (gameId: string) => boolean = () => true,
+): Promise<Traces | null> {
   return readFigures(async (figures) => {
     const { repository } = services();
     const waitingAtFirst = unsavedChanges();
     const photoIds = [...new Set((await figures.seatsOf(person)).flatMap(({ photoId }) => photoId ?? []))];
     const traces: Traces = { photoIds, games: new Map(), damaged: 0 };
     for (const { id, playedAt } of await repository.gamesNaming([...person.ids, ...photoIds])) {
+      if (!isWanted(id)) continue;
       try {
         traces.games.set(id, { game: resumeGame(await repository.readGame(id)), playedAt });
       } catch {
@@ -84,12 +90,30 @@ function readTraces(person: Person): Promise<Traces | null> {
       }
     }
     for (const { place, key, value } of [...waitingAtFirst, ...unsavedChanges()]) {
-      if (place !== 'games') continue;
+      if (place !== 'games' || !isWanted(key)) continue;
       if (value) traces.games.set(key, { game: resumeGame(value.record), playedAt: value.playedAt });
       else traces.games.delete(key);
     }
     return traces;
   });
+}
+
+function rewriteGames(games: Traces['games'], change: (game: Game) => GameRecord): void {
+  const { inPlay, rewrite } = useLiveGame.getState();
+  for (const [id, { game, playedAt }] of games) {
+    // A clock may have moved the game in play while the others were being read.
+    rewrite(resumeGame(change(inPlay?.setup.id === id ? inPlay : game)), playedAt);
+  }
+}
+
+/** Gives these games of a person to a new namesake. Gives how many it moved: a damaged one can't be. */
+export async function splitPerson(person: Person, gameIds: readonly string[]): Promise<number> {
+  const traces = await readTraces(person, (id) => gameIds.includes(id));
+  if (!traces?.games.size) return 0;
+  const namesakeId = addPerson(person.name);
+  rewriteGames(traces.games, (game) => playedBy(game, person, namesakeId));
+  await refreshPeople();
+  return traces.games.size;
 }
 
 /**
@@ -100,12 +124,7 @@ export async function erasePerson(person: Person): Promise<number | null> {
   const traces = await readTraces(person);
   if (!traces) return null;
   const { photoIds, games, damaged } = traces;
-  const { inPlay, rewrite } = useLiveGame.getState();
-  for (const [id, { game, playedAt }] of games) {
-    // A clock may have moved the game in play while the others were being read.
-    const latest = inPlay?.setup.id === id ? inPlay : game;
-    rewrite(resumeGame(withoutPerson(latest, person, photoIds)), playedAt);
-  }
+  rewriteGames(games, (game) => withoutPerson(game, person, photoIds));
   eraseFromSetUp(person, photoIds);
   forgetPerson(person);
   dropAllTraces();

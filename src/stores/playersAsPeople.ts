@@ -44,12 +44,14 @@ function namesByPerson(game: Game | null): Map<string, string> {
 
 /** Those whose other games are being looked for. An Undo can seat them again meanwhile. */
 const leaving = new Set<string>();
+/** Those who were known before a move seated them. Taking the move back doesn't forget them. */
+const knownBefore = new Set<string>();
 
 /** A misspelled name that has been mended, or a latecomer who was taken back, leaves no person behind. */
 async function dropIfInNoGame(id: string): Promise<void> {
   const person = usePeople.getState().directory.byId.get(id);
   const inGroups = [...useGroups.getState().groups.values()].flatMap(({ memberIds }) => memberIds);
-  if (!person || person.ids.some((own) => inGroups.includes(own))) return;
+  if (!person || knownBefore.has(id) || person.ids.some((own) => inGroups.includes(own))) return;
   leaving.add(id);
   const seats = await readFigures((figures) => figures.seatsOf(person));
   if (leaving.delete(id) && seats?.length === 0) savePerson(person.id, null);
@@ -68,8 +70,11 @@ export async function rememberPlayers(game: Game, before: Game | null): Promise<
   if (unread) await loadPeople();
   if (!usePeople.getState().loaded) return;
   for (const [id, name] of arrivals) {
-    leaving.delete(id);
-    if (usePeople.getState().directory.byId.has(id)) continue;
+    const isBack = leaving.delete(id);
+    if (usePeople.getState().directory.byId.has(id)) {
+      if (before && !isBack) knownBefore.add(id);
+      continue;
+    }
     const known = unread ? knownAs(name) : undefined;
     if (known && !known.ids.some((own) => now.has(own))) mergeIds(known, [id]);
     else addPerson(name, id);

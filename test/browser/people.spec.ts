@@ -56,8 +56,10 @@ test('Next week: 12 of the same 14 reach night 1 with a new deck in 7 taps, and 
   expect(seated).toEqual(CLUB.filter((name) => name !== 'Dev' && name !== 'Jack'));
   await expect(page.getByRole('group', { name: 'Players' }).locator('img')).toHaveCount(3);
 
-  await openTab(page, 'Game');
-  await tap(page, 'Standings');
+  await board.menu('End game early');
+  for (const label of [/^End (the )?game$/, 'Change deck', /^Who’s here/]) await tap(page, label);
+  await expect(page.getByText('12 playing')).toBeVisible();
+  for (const label of ['Back', 'Back', 'Standings']) await tap(page, label);
   await expect(page.getByText('2 games', { exact: true })).toBeVisible();
   await shot(page, 'standings');
   await page.setViewportSize({ width: 390, height: 1200 });
@@ -103,7 +105,7 @@ test('a tweaked deck, a namesake, a group and a saved deck; then renaming, mergi
   await shot(page, 'group');
   for (const label of ['Done', 'Saved deck']) await tap(page, label);
   await shot(page, 'saved-deck');
-  for (const label of ['Deck 3, 10 cards, to be fitted to 8', 'Quick Play', 'Replace'])
+  for (const label of ['Deck 3, 10 cards, to be fitted to 8', /^Quick Play,/, 'Replace'])
     await tap(page, label);
   await expect.poll(() => arrange.names()).toEqual([...SEVEN_NAMES, 'Ben 2']);
 

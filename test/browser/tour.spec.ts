@@ -14,7 +14,7 @@ import { setFontScale } from './fontScale';
 import { local, said, saidLike, translated } from './language';
 import { layoutFaults } from './layoutFaults';
 import { FIVE_ROLES, startScanning } from './scanning';
-import { startGameWith, startSetUpWith } from './tables';
+import { seedSamples, sendCommand, startGameWith, startSetUpWith } from './tables';
 
 const PHONE = { name: 'phone', width: 390, height: 844, insets: { top: 47, bottom: 34 } };
 const SMALL = { name: 'small', width: 320, height: 568, insets: { top: 20, bottom: 0 } };
@@ -237,6 +237,35 @@ for (const { locale, scale } of TOURS) {
       await chooseBackup(page, await saved.path());
       await board.button('Restore').waitFor();
       await look('restore');
+    });
+
+    test('people and standings', async ({ page }) => {
+      await startGameWith(page, { roles: ROLES, names: NAMES });
+      await seedSamples(page, { decks: 1, games: 5, people: 12 });
+      await new Board(page).skipOpening();
+      await new Board(page).passUntil('Day 1');
+      for (const player of [1, 0, 2]) await sendCommand(page, { type: 'eliminate', player, quietly: true });
+      for (const label of ['Announce', 'Change deck']) await tap(page, label);
+      await look('next-game', NO_AXE);
+      await tap(page, /^Who’s here/);
+      await look('whos-here');
+      await visit('Saved deck', 'saved-deck', NO_AXE);
+      await page.getByRole('checkbox', { name: 'Club 1' }).click();
+      await visit('Edit group', 'group', NO_AXE);
+      for (const label of ['Back', 'Back', 'Standings']) await tap(page, label);
+      await expect(page.getByRole('radio', { name: 'All time' })).toBeVisible();
+      await page.getByRole('checkbox', { name: 'Club 1' }).click();
+      // axe wants a row's label to repeat all that is drawn in it, even the initial in the face.
+      await look('standings', NO_AXE);
+      for (const label of ['Back', 'People']) await tap(page, label);
+      await look('people', NO_AXE);
+      await tap(page, LONG);
+      await expect(page.getByText('Roles held')).toBeVisible();
+      await look('person');
+      await tap(page, 'Edit');
+      await visit(/^Split/, 'split', NO_AXE);
+      await tap(page, 'Edit');
+      await visit('Forget', 'forget', NO_AXE);
     });
 
     for (const players of [5, 68]) {

@@ -96,11 +96,11 @@ export interface Figures {
   lastTable(circle: Circle): Promise<string[]>;
   /** Newest first. */
   latestResults(circle: Circle, limit: number): Promise<{ winner: Winner; startedAt: string }[]>;
-  /** Over the games that began at the ISO time `since`, or later. */
+  /** The members' of all time, or with the ISO time `since`, those of all who played from then on: guests too. */
   tallies(circle: Circle, since: string): Promise<{ games: number; tallies: PersonTally[] }>;
   rolesOf(person: Person): Promise<RoleTally[]>;
-  /** In unfinished games too. */
-  seatsOf(person: Person): Promise<{ gameId: string; photoId: string | null }[]>;
+  /** Newest first, in unfinished games too. */
+  seatsOf(person: Person): Promise<{ gameId: string; startedAt: string; photoId: string | null }[]>;
 }
 
 export type RecordChange = {

@@ -6,6 +6,7 @@ import { savedGame, setupFor, SEVEN_NAMES, SEVEN_ROLES, type Table } from '../..
 import { liveGame, openOnSql, restartStores, skipNight } from '../../../test/storage/storeHarness';
 import type { Command } from '../../engine';
 import { inEnglish } from '../../engine/messages/render';
+import { momentsOf } from '../../engine/moments';
 import { directoryOf, searchPeople } from '../../engine/people/directory';
 import { careerOf } from '../../engine/people/standings';
 import { newSeating } from '../../engine/seating/deal';
@@ -15,9 +16,17 @@ import { useGroups } from '../groups';
 import { readLastPlayers } from '../lastPlayers';
 import { deleteAllData } from '../lifecycle';
 import { useLiveGame } from '../liveGame';
+import { seatedAsLastTime } from '../nextGame';
 import { usePastGames } from '../pastGames';
 import { addPerson, faceOf, knownAs, loadPeople, readFigures, refreshPeople, usePeople } from '../people';
-import { erasePerson, forgetPerson, mergePeople, mergeProblem, renamePerson } from '../personEdits';
+import {
+  erasePerson,
+  forgetPerson,
+  mergePeople,
+  mergeProblem,
+  renamePerson,
+  splitPerson,
+} from '../personEdits';
 import { keepPhoto } from '../photos';
 import { useSeating } from '../seating';
 
@@ -90,6 +99,15 @@ describe('whoever is named in a game', () => {
     expect(await everyone()).toEqual(['Ada', 'Ben', 'Cy']);
   });
 
+  it('stays, with no game yet, when seating them by mistake is taken back', async () => {
+    await opened();
+    addPerson('Priya');
+    begin(1, { names: ['Ada'] });
+    send(latecomer('Priya'));
+    send({ type: 'undo' });
+    expect(await everyone()).toEqual(['Ada', 'Priya']);
+  });
+
   it('has the face from their latest game that still has one', async () => {
     await opened();
     playOn(1, { photoIds: ['old.jpg'] });
@@ -135,6 +153,41 @@ it('tells namesakes apart, and lets them sit at one table', async () => {
     'people.nameMissing',
     'seating.nameTooLong',
   ]);
+});
+
+it('gives a namesake the games that were taken for another’s, with their face, a running game too', async () => {
+  await opened();
+  playOn(1, { names: ['Sam', 'Ben'], photoIds: ['first.jpg'] });
+  playOn(2, { names: ['Sam', 'Ben'], photoIds: ['second.jpg'] });
+  await saveNow();
+  playOn(3, { names: ['Sam', 'Ben'] });
+  begin(4, { names: ['Ada', 'Ben'] });
+  send({ type: 'rename', player: 2, name: 'Sam' });
+  skipNight();
+  send({ type: 'eliminate', player: 0, quietly: true });
+  begin(5, { names: ['Ada', 'Ben'] });
+  skipNight();
+  send(latecomer('Sam'));
+
+  expect(await splitPerson(knownAs('Sam'), ['day-2', 'day-4', 'day-5'])).toBe(3);
+  expect(['Sam', 'Sam 2'].map((name) => faceOf(knownAs(name)))).toEqual(['first.jpg', 'second.jpg']);
+  send({ type: 'eliminate', player: 0, quietly: true });
+  await restartStores();
+  expect(await everyone()).toEqual(['Ada', 'Ben', 'Sam', 'Sam 2']);
+  expect(await Promise.all(['Sam', 'Sam 2', 'Ben'].map(gamesOf))).toEqual([2, 3, 5]);
+  await useLiveGame.getState().open('day-4');
+  expect(liveGame().state.players[2]).toMatchObject({ name: 'Sam', personId: knownAs('Sam 2').id });
+});
+
+it('keeps tonight’s seating and new faces when one more is ticked, and else seats them as last time', async () => {
+  await opened();
+  playOn(1);
+  const seated = async (names: string[]) =>
+    (await seatedAsLastTime(names.map(knownAs))).map(({ name, photoId }) => photoId ?? name);
+  const { seats } = setupFor({ roles: SEVEN_ROLES, names: ['Cy', 'Ada', 'Ben'], photoIds: ['cy.jpg'] });
+  useSeating.getState().replace(newSeating(liveGame().setup, 'quick', 1, seats.slice(0, 3)));
+  expect(await seated(['Di', 'Ada', 'Ben', 'Cy'])).toEqual(['cy.jpg', 'Ada', 'Ben', 'Di']);
+  expect(await seated(['Gus', 'Ed', 'Di', 'Ben'])).toEqual(['Ben', 'Di', 'Ed', 'Gus']);
 });
 
 it('makes sense of restored records, and finds people whatever their accents', () => {
@@ -228,12 +281,15 @@ it('makes people of format 1’s players, with the rows that a save would write,
   const named = columnOf(file, "SELECT DISTINCT name FROM players WHERE name NOT GLOB 'Seat [0-9]*'");
   expect(new Set(await everyone())).toEqual(new Set(named));
   const ids = columnOf(file, 'SELECT id FROM games');
+  const kindsOfMoment = new Set();
   for (const id of ids) {
     await useLiveGame.getState().open(id);
     const rows = rowsOf(file, 'SELECT * FROM players WHERE gameId = ? ORDER BY seat', [id]);
     expect(rows).toMatchObject(playerRows(savedGame(liveGame())));
     expect(rows.map(({ personId }) => personId)).toEqual(rows.map(({ name }) => knownAs(name)?.id ?? null));
+    if (liveGame().state.wins) for (const { title } of momentsOf(liveGame())) kindsOfMoment.add(title.key);
   }
+  expect(kindsOfMoment.size).toBeGreaterThan(3);
   expect(await erasePerson(knownAs('Seerat'))).toBe(0);
   await restartStores();
   for (const id of ids) expect(await useLiveGame.getState().open(id)).toBe(true);

@@ -93,7 +93,7 @@ it('follows corrections, rewinds, reopened and deleted games, whether or not the
   expect(mostGames).toBeGreaterThan(8);
 }, 60_000);
 
-it('counts for a group only its members in its own games, and for an evening only that evening’s', async () => {
+it('counts for a group only its members in its own games, and for an evening its guests too', async () => {
   await openOnSql();
   await loadPeople();
   const family = ['Mum', 'Ada', 'Dad', 'Gran', 'Pop', 'Sis', 'Bro'];
@@ -116,6 +116,9 @@ it('counts for a group only its members in its own games, and for an evening onl
     '1 Guest 1/1',
     '5 Cy 0/1',
   ]);
+  expect(shown(await standings(SEVEN_NAMES.slice(0, 5), onDay(2)))).toEqual(
+    shown(await standings(null, onDay(3))),
+  );
   expect(unluckiest(club.places).map(({ person, firstDeaths }) => [person.name, firstDeaths])).toEqual([
     ['Ben', 2],
   ]);

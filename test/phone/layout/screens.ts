@@ -55,7 +55,7 @@ export const SCREENS = [
     route: 'Person',
     prepare: club,
     params: { personId: 'first' },
-    steps: ['Edit', /^Merge,/, 'Close', 'Edit', 'Forget'],
+    steps: ['Edit', /^Merge,/, 'Close', 'Edit', /^Split,/, 'Close', 'Edit', 'Forget'],
   },
   { route: 'Board', prepare: opening, steps: ['Game menu', 'Who’s who'] },
   { route: 'Board', prepare: night, steps: ['Game menu', 'Add a note'] },

@@ -3,20 +3,27 @@ import { StyleSheet } from 'react-native';
 import { IconButton, Pill, Row, Screen, TextSheet } from '../../../components/kit';
 import type { Directory } from '../../../engine/people/directory';
 import { newId } from '../../../services/entropy';
+import type { Figures } from '../../../services/storage/types';
 import { t, words } from '../../../services/words';
 import { useGroups } from '../../../stores/groups';
 import { AddPersonSheet } from '../AddPersonSheet';
 import { GroupChips } from '../GroupChips';
 import { PeopleGrid } from '../PeopleGrid';
-import { useDirectory } from '../useFigures';
+import { useDirectory, useFigures } from '../useFigures';
 import { DeckButtons } from './DeckButtons';
 import { GroupSheet } from './GroupSheet';
+import { LeanCard, useLean } from './LeanCard';
 import { useAttendance } from './useAttendance';
 
 type OpenSheet = { kind: 'add'; name: string } | { kind: 'newGroup' | 'group' } | null;
 
-function WhosHere({ directory }: { directory: Directory }): ReactElement {
-  const { groupId, shown, here, ticked, choose, toggle, tick, untickAll } = useAttendance(directory);
+function WhosHere({ directory, lastTable }: { directory: Directory; lastTable: string[] }): ReactElement {
+  const { groupId, circle, shown, here, ticked, choose, toggle, tick, untickAll } = useAttendance(
+    directory,
+    lastTable,
+  );
+  const lean = useLean(circle);
+  const [leaning, setLeaning] = useState(false);
   const [sheet, setSheet] = useState<OpenSheet>(null);
   const close = (): void => setSheet(null);
   const add = (name: string): void => setSheet({ kind: 'add', name });
@@ -35,7 +42,7 @@ function WhosHere({ directory }: { directory: Directory }): ReactElement {
       title={t('people.whosHere')}
       subtitle={t('people.playing', { count: here.length })}
       actions={<IconButton icon="account-plus" label={t('people.add')} onPress={() => add('')} />}
-      footer={<DeckButtons here={here} targetBalance={0} />}
+      footer={<DeckButtons here={here} targetBalance={lean && leaning ? lean.targetBalance : 0} />}
     >
       <GroupChips groupId={groupId} choose={choose}>
         <Pill icon="plus" label={t('people.newGroup')} onPress={() => setSheet({ kind: 'newGroup' })} />
@@ -48,6 +55,7 @@ function WhosHere({ directory }: { directory: Directory }): ReactElement {
         onPress={toggle}
         onAdd={add}
       >
+        {lean && <LeanCard lean={lean} wanted={leaning} onChange={setLeaning} />}
         <Row wrap style={styles.tools}>
           <Pill label={t('people.untickAll')} disabled={here.length === 0} onPress={untickAll} />
           {groupId !== null && (
@@ -70,10 +78,14 @@ function WhosHere({ directory }: { directory: Directory }): ReactElement {
   );
 }
 
+const readLastTable = (figures: Figures): Promise<string[]> => figures.lastTable(null);
+
 export function WhosHereScreen(): ReactElement {
+  // The store's copy can be from before the game that has just ended.
+  const lastTable = useFigures(readLastTable);
   const directory = useDirectory();
-  return directory ? (
-    <WhosHere directory={directory} />
+  return directory && lastTable ? (
+    <WhosHere directory={directory} lastTable={lastTable} />
   ) : (
     <Screen back scroll={false} title={t('people.whosHere')} />
   );

@@ -20,8 +20,8 @@ interface Attendance {
   untickAll: () => void;
 }
 
-export function useAttendance(directory: Directory): Attendance {
-  const [tickedIds, setTickedIds] = useLastingState('ticked', expectedTonight);
+export function useAttendance(directory: Directory, lastTable: readonly string[]): Attendance {
+  const [tickedIds, setTickedIds] = useLastingState('ticked', () => expectedTonight(lastTable));
   const [everTickedIds, setEverTickedIds] = useState(tickedIds);
   const [firstIds, setFirstIds] = useState(tickedIds);
   const { groupId, circle, choose } = useGroupChoice(tickedIds);

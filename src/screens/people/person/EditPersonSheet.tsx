@@ -22,6 +22,7 @@ import {
 } from '../../../stores/personEdits';
 import { colors } from '../../../theme';
 import { PeopleGrid } from '../PeopleGrid';
+import { SplitSheet } from './SplitSheet';
 
 interface Props {
   person: Person;
@@ -113,9 +114,9 @@ function ForgetSheet({ person, onClose }: Props): ReactElement {
   );
 }
 
-const EDITS = { rename: RenameSheet, merge: MergeSheet, forget: ForgetSheet };
+const EDITS = { rename: RenameSheet, merge: MergeSheet, split: SplitSheet, forget: ForgetSheet };
 
-export function EditPersonSheet(props: Props): ReactElement {
+export function EditPersonSheet({ anyGames, ...props }: Props & { anyGames: boolean }): ReactElement {
   const anyoneElse = usePeople((people) => people.directory.everyone.length > 1);
   const [edit, setEdit] = useState<keyof typeof EDITS | null>(null);
   if (edit) {
@@ -132,6 +133,14 @@ export function EditPersonSheet(props: Props): ReactElement {
             label={t('people.merge')}
             hint={t('people.mergeHint')}
             onPress={() => setEdit('merge')}
+          />
+        )}
+        {anyGames && (
+          <LinkRow
+            icon="call-split"
+            label={t('people.split')}
+            hint={t('people.splitHint')}
+            onPress={() => setEdit('split')}
           />
         )}
         <LinkRow

@@ -27,7 +27,13 @@ function Page({ person }: { person: Person }): ReactElement {
         <PersonFace person={person} size={104} />
       </View>
       {career && <CareerFigures career={career} />}
-      {editing && <EditPersonSheet person={person} onClose={() => setEditing(false)} />}
+      {editing && (
+        <EditPersonSheet
+          person={person}
+          anyGames={Boolean(career?.games)}
+          onClose={() => setEditing(false)}
+        />
+      )}
     </Screen>
   );
 }

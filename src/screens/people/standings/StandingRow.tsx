@@ -32,12 +32,14 @@ export function StandingLink({ standing: { person, place, wins, games }, ...look
 
 interface Props {
   standing: Standing;
+  /** It shares its place with the row above. */
+  tied: boolean;
   /** The rows make one card together. */
   first: boolean;
   last: boolean;
 }
 
-export function StandingRow({ standing, first, last }: Props): ReactElement {
+export function StandingRow({ standing, tied, first, last }: Props): ReactElement {
   const { person, place, wins, games } = standing;
   return (
     <StandingLink
@@ -46,7 +48,7 @@ export function StandingRow({ standing, first, last }: Props): ReactElement {
       pressedStyle={styles.pressed}
     >
       <Text variant="caption" center maxFontSizeMultiplier={maxTextScale.title} style={styles.place}>
-        {place}
+        {tied ? '=' : place}
       </Text>
       <PersonFace person={person} size={32} />
       <Text

@@ -42,7 +42,12 @@ function Places({ places }: { places: readonly Standing[] }): ReactElement {
       extraData={places}
       keyExtractor={(_, at) => String(at)}
       renderItem={({ item, index }) => (
-        <StandingRow standing={item} first={index === 0} last={index === rest.length - 1} />
+        <StandingRow
+          standing={item}
+          tied={item.place === rest[index - 1]?.place}
+          first={index === 0}
+          last={index === rest.length - 1}
+        />
       )}
       ListHeaderComponent={
         places.length > 0 ? (

@@ -1,4 +1,5 @@
 import { botAnswer, botMeddling, playBotGame } from '../../../../scripts/playtest/bot';
+import { answerTo } from '../../../../test/quietGame';
 import { nodeRepository, sqliteFile } from '../../../../test/storage/nodeSql';
 import {
   deckChange,
@@ -31,9 +32,13 @@ const ODD_TEXTS = [
 const EMPTY = { decks: [], records: noRecords(), runningGameId: null, damage: [] };
 
 const begun = (table: Partial<Table> = {}) => startGame(setupFor({ roles: SEVEN_ROLES, ...table }));
-const wonByVillage = (table: Partial<Table>) =>
-  play(begun(table), { type: 'eliminate', player: 0, quietly: true }, NOW).game;
 const onDay = (day: number) => `2027-01-0${day}T20:00:00.000Z`;
+
+function wonByVillage(table: Partial<Table>) {
+  let game = begun(table);
+  while (summarize(game).phase !== 'day') game = play(game, answerTo(game), NOW).game;
+  return play(game, { type: 'eliminate', player: 0, quietly: true }, NOW).game;
+}
 
 describe('the repository', () => {
   async function opened(beforeWrite = () => {}) {

@@ -78,7 +78,7 @@ export function sqliteFigures(database: Database, unsaved: readonly Change[]): F
       const tallies = await query<PersonTally>(
         (tables) => `
           SELECT personId, ${TALLY} FROM ${tables.players}
-          WHERE ${circle ? IS_MEMBER : 'personId IS NOT NULL'} AND startedAt >= ?5 AND won IS NOT NULL
+          WHERE ${circle && !since ? IS_MEMBER : 'personId IS NOT NULL'} AND startedAt >= ?5 AND won IS NOT NULL
           AND ${isTheirGame('gameId', circle, tables)} GROUP BY personId`,
         params,
       );
@@ -95,8 +95,9 @@ export function sqliteFigures(database: Database, unsaved: readonly Change[]): F
 
     seatsOf: (person) =>
       query(
-        ({ players }) => `SELECT gameId, photoUri AS photoId FROM ${players} WHERE ${IS_MEMBER}`,
+        ({ players }) => `SELECT gameId, startedAt, photoUri AS photoId FROM ${players} WHERE ${IS_MEMBER}`,
         [circleParam([person])],
+        'ORDER BY startedAt DESC',
       ),
   };
 }
