@@ -15,4 +15,5 @@ export const ENGLISH_LANGUAGE: Language = { ...ENGLISH_GRAMMAR, messages: ENGLIS
 /** The first is for a phone that prefers none of them. */
 export const LANGUAGES: readonly [ListedLanguage, ...ListedLanguage[]] = [
   { id: 'en', name: 'English', load: async () => ({ default: ENGLISH_LANGUAGE }) },
+  { id: 'de', name: 'Deutsch', load: () => import('./de') },
 ];

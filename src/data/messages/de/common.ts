@@ -1,0 +1,11 @@
+export const common = {
+  'common.players': '{count, plural, one {# Person} other {# Personen}}',
+  'common.cancel': 'Abbrechen',
+  'common.close': 'Schließen',
+  'common.back': 'Zurück',
+  'common.done': 'Fertig',
+  'common.save': 'Speichern',
+  'common.delete': 'Löschen',
+  'common.discard': 'Verwerfen',
+  'common.retry': 'Nochmal',
+};
