@@ -16,4 +16,5 @@ export const ENGLISH_LANGUAGE: Language = { ...ENGLISH_GRAMMAR, messages: ENGLIS
 export const LANGUAGES: readonly [ListedLanguage, ...ListedLanguage[]] = [
   { id: 'en', name: 'English', load: async () => ({ default: ENGLISH_LANGUAGE }) },
   { id: 'de', name: 'Deutsch', load: () => import('./de') },
+  { id: 'zh', name: '简体中文', load: () => import('./zh') },
 ];

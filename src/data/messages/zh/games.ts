@@ -1,0 +1,37 @@
+export const games = {
+  'games.title': '对局',
+  'games.help': '怎么当法官',
+  'games.none': '还没有对局',
+  'games.noneDetail': '选个板子发牌，Duskcaller 会带你主持每个黑夜和白天。',
+  'games.inProgress': '进行中',
+  'games.past': '历史对局',
+  'games.resume': '继续对局',
+  'games.continueSetUp': '继续准备',
+  'games.chooseDeck': '选个板子',
+  'games.new': '新对局',
+  'games.playAgain': '再来一局',
+
+  'games.settingUp': '准备中',
+  'games.scanned': '{deal} · 已扫{count}人',
+  'games.named': '{deal} · 已填{count}人',
+
+  'games.tableAndTime': '{table} · {time}',
+  'games.winners': '{names}',
+  'games.moreWinners': '另外{count}人',
+  'games.wins': '各阵营胜场',
+  'games.winsOf': '{team}：{count}胜',
+  'games.winner.lovers': '情侣',
+  'games.winner.nobody': '无人获胜',
+
+  'games.delete': '删除对局',
+  'games.deleteQuestion.finished': '删除这场对局？',
+  'games.deleteQuestion.unfinished': '删除这场未结束的对局？',
+  'games.deleteQuestion.damaged': '删除这场已损坏的对局？',
+  'games.deleteDetail': '记录和照片会一并删除，无法恢复。',
+
+  'games.notInPlay': '这场对局不在进行中。',
+  'games.reopenQuestion': '重开这场对局？',
+  'games.reopenDetail': '结局将被撤回，无法恢复。再次结束前，这一局不计入战绩。',
+  'games.reopenSetsAside': '未结束的那一局会留在“对局”页。',
+  'games.reopen': '重开',
+};

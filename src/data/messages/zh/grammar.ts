@@ -1,0 +1,14 @@
+import type { Grammar } from '../language';
+import { ROLE_NAMES } from './roleNames';
+
+export const GRAMMAR: Grammar = {
+  locale: 'zh',
+  sentenceGap: '',
+  ownArticle: /^$/,
+  roleForms: {
+    aside: '（{printed}）',
+    // A single card is counted aloud only if a deck may hold several.
+    one: '{name}',
+  },
+  roles: ROLE_NAMES,
+};

@@ -1,0 +1,87 @@
+export const rulings = {
+  'ruling.alpha-wolf': '目标立即转化，被守护也一样。吸血鬼不会被转化，但机会照样用掉。',
+  'ruling.apprentice-exposer': '选中狼也算用掉了机会。',
+  'ruling.apprentice-illusionist+illusionist': '对这名玩家的那次查验，结果是真的；幻术从下一次查验开始。',
+  'ruling.illusionist': '再次查验幻术师，不会解除幻术。',
+  'ruling.apprentice-seer':
+    '接班后，对所有寻找预言家的角色来说，见习预言家就是预言家。板子里没有预言家，就不会接班。',
+  'ruling.assassin+cutthroat': '击杀发生在白天，不占用当天的投票。',
+  'ruling.auracabra+matchmaker+nosferatu':
+    '成为最后两人之一即获胜，除非另一人夜里还能杀死这名玩家，咬人也算。只要这名玩家活着，任何阵营都不能获胜。',
+  'ruling.big-bad-wolf': '这位邻座与其他额外目标叠加。即使有两只大灰狼，也只多一人。',
+  'ruling.black-cat': '目标由黑猫来选，选到该阵营以外的人就重选。活到最后不算获胜。',
+  'ruling.black-cat+blind-mary+bloody-mary': '如果死因既不在好人也不在狼人，就不加入新阵营，也不能杀人。',
+  'ruling.blighted+outsider-wolf': '这次袭击与狼群的袭击叠加，双方都可能杀到对方的狼。',
+  'ruling.blind-mary': '没叫到她时，她必须闭眼。活到最后不算获胜。',
+  'ruling.bloody-mary': '如果她活到最后，就随好人获胜。',
+  'ruling.bogeyman':
+    '狼群太慢时记为“未选择”，夜魔选的人就算作狼群的袭击。当其他存活玩家的角色在首夜之后都不再被叫醒时，夜魔无论死活都获胜，对局继续。',
+  'ruling.copycat': '宣布完夜里的结果之后才发生的死亡，算作白天死亡。',
+  'ruling.count-dracula': '胜利在黎明判定，只算前一个白天之前选定的新娘。',
+  'ruling.count-lycanthrope+the-count': '以这名玩家的正对面为界分成两半，恰好坐在正对面的人算左边。',
+  'ruling.cult-leader+the-blob': '继承者沿用同一份名单。即使本人已死，只要存活的人都在名单上，依然获胜。',
+  'ruling.cupid': '情侣是否同一阵营，以对局结束时为准，不看连线时。一方死后仍活着的另一方，回到原来的阵营。',
+  'ruling.cursed+blighted': '无论被狼群袭击几次，都到黎明才变狼，所以被咬当晚查验不出狼。',
+  'ruling.cursed+blighted+diseased+infected+tough-guy+tough-girl':
+    '被守护、解救或护盾挡下的袭击，不会触发这个角色的效果。',
+  'ruling.den-mother': '她得知的是预言家看到的结果，不论真假。',
+  'ruling.devotee': '从存活的狼里随机选一只。',
+  'ruling.diseased+infected': '只有下手的狼会染病，额外的袭击也一并失去。',
+  'ruling.drunk':
+    '真实身份是狼人，或一张到第3夜仍有用的好人牌。这张牌会在本局配置里报出，并从首夜起照常叫醒。第3夜之前，只有验狼的技能能看到它。',
+  'ruling.empath+evil-empath': '以真正的狼为准；预言家死后，答案一律是没有。',
+  'ruling.father-time': '只算讨论计时，每天最多算一次。无论死活都能获胜，对局继续。',
+  'ruling.flipper': '已死的墙头草与所选阵营同胜负。活到最后则判负。',
+  'ruling.frankensteins-monster':
+    '获得的技能可以累积，在叫到原角色时使用。阵营、获胜方式、伪装、义务以及参与狼的袭击，都不继承。王子的豁免可以继承，头衔不继承。配板子时，这张牌按+2计算。',
+  'ruling.furry+sheepdog': '如果当天第一次表决出结果前计时已走完，当天的每次投票都受此约束。',
+  'ruling.gladys+oracle-wolf+reactive-seer': '每次死亡只带来一晚的技能，即紧接着的那一晚。',
+  'ruling.grave-robber': '替死者无视一切保护而死亡，并按其原本的身份公布。夜里用拍肩膀叫醒盗墓贼。',
+  'ruling.hoodlum': '最后一个被盯上的人死亡时，只要混混还活着就立即获胜，对局继续。',
+  'ruling.illuminati+savant': '存活不超过三人时即获胜，对局继续。',
+  'ruling.infected':
+    '如果好人本该获胜而这名玩家还活着，就改由板子里的杀人方获胜：狼人和吸血鬼；两者都没有时，则是单独作战的狼。',
+  'ruling.influencer': '同时指人投票时，不加票。',
+  'ruling.investigator': '三人中可以包括自己，并会得知自己加入了哪个阵营。',
+  'ruling.kamikaze-wolf': '如果首夜不能袭击，首夜的查验不会导致任何人死亡。',
+  'ruling.leprechaun': '先得知袭击目标，每晚可以转移一次袭击。',
+  'ruling.magician': '五个戏法是验狼、守护、救人、击杀和禁言，各限一次，由玩家自选。',
+  'ruling.magistrate':
+    '改判须在翻牌之前，放逐和留下都可以推翻。放逐被推翻后，大家可以再投一次。被禁言的治安官仍可用手势改判。',
+  'ruling.mama-wolf+mystery-wolf': '被栽赃的玩家身份和阵营不变，本人不知情，效果持续整局。',
+  'ruling.mason': '提到共济会的人当晚死亡，但仍与自己的阵营同胜负。',
+  'ruling.master-tanner': '无论之后发生什么，胜利都有效，对局继续。',
+  'ruling.matchmaker': '每组至少可以连两人。',
+  'ruling.mentalist+soothsayer': '第三方玩家只与身份相同的人算同一阵营。',
+  'ruling.minion': '狼人第一次睁眼时，会得知谁是爪牙。',
+  'ruling.minion+devotee': '看不到红狼，因为红狼是狼群的对手。',
+  'ruling.mummer+the-mummy':
+    '控制持续到第二天白天结束，被控制的人会得知要跟谁的票。同一人被两次控制，或两人互相控制时，以后一次为准。控制优先于必须投某一方的义务。',
+  'ruling.old-man': '当夜晚的序数第一次大于存活的狼数时，他在当晚死亡。',
+  'ruling.old-woman': '白天的枪击、咬伤或爆炸，对外出的玩家无效。连带死亡仍然有效。',
+  'ruling.outcast':
+    '好人角色照常叫醒，但得不到结果，也不消耗次数。黎明的死亡触发技能时，封印已经解除。封印不阻止阵营变化。',
+  'ruling.reanimator': '每次死亡敲定之前都会询问，黎明和白天都一样。',
+  'ruling.red-wolf':
+    '红狼被查验时是狼，必须全部死亡，好人才能获胜。没有别的狼存活且人数追平其余玩家时，红狼共同获胜。和狼群一样，只要还有吸血鬼活着，红狼就不能获胜。',
+  'ruling.robber': '强盗最先睁眼。被抢的人拿到强盗牌，并立即得知，此后是没有技能的好人。',
+  'ruling.sasquatch': '讨论期间只要有人死亡，大脚怪当天就不会变狼。',
+  'ruling.seer': '预言家不能查验自己。',
+  'ruling.spawn+doppelganger':
+    '先结算身份继承，所以最后一只狼有继承者时，狼种不会变狼。继承狼种时如果场上已没有狼，继承者立即变狼。',
+  'ruling.starving-wolf+martyr': '殉道者替人而死也算被放逐，所以饿狼不能多袭击一人。',
+  'ruling.teenage-werewolf': '天黑前会询问法官。被禁言或外出的玩家可以不说，尚未得知身份的继承者也一样。',
+  'ruling.the-blob': '从首夜开始吞没，黏液怪死亡后停止。',
+  'ruling.the-cloak': '只有活着时才能掩护邻座。',
+  'ruling.time-bandit': '死亡时，加入与死因无关的那个阵营。狼群超时就杀不了人。',
+  'ruling.tough-girl': '她的最后一搏只在黎明判定。如果是投票后只剩她和一只狼，狼人获胜。',
+  'ruling.vampire+nosferatu': '没有发作的咬伤，天黑时失效。守护挡不住咬伤，护盾可以。',
+  'ruling.vanillacabra': '普通狼人和普通村民一样会死。两者都不剩时即获胜，对局继续。',
+  'ruling.virginia-woolf': '牵连在最后一个有效的白天结束时解除。',
+  'ruling.warlock': '只有原目标没被别的方式救下，替死者才会死亡。',
+  'ruling.wise-old-man': '他只知道是哪些人，不知道具体身份。狼群的袭击照样会杀死他，预言家当晚多验一次。',
+  'ruling.witch+warlock':
+    '会看到当晚到此为止所有遇袭的人，不论是否被守护。救人可以挡下此人当晚受到的全部袭击。',
+  'ruling.wolverine':
+    '距离按存活玩家的座位算，取较近的方向。距离相同也会出声。只看狼群自己选的目标，不管袭击最终落在谁身上。',
+};
