@@ -1,4 +1,4 @@
-// npm run odds:fit: plays the bots' games that the generator's estimate is fitted to, and writes the fit.
+// npm run odds:fit [-- DECKS]: plays the bots' games that the generator's estimate is fitted to, and writes it.
 import { writeFileSync } from 'node:fs';
 import { isMainThread, parentPort, Worker, workerData } from 'node:worker_threads';
 import { once } from 'node:events';
@@ -7,15 +7,16 @@ import { playSamples } from './odds/samples';
 
 const FIT_FILE = 'src/data/oddsFit.json';
 const SEEDS = [1, 2, 3, 4];
-const DECKS_A_SEED = 9000;
+const DECKS_A_SEED = Math.ceil(Number(process.argv[2] ?? 36_000) / SEEDS.length);
 
 async function playInWorker(seed: number): Promise<Sample[]> {
-  const options = { workerData: seed, resourceLimits: { maxYoungGenerationSizeMb: 192 } };
+  const options = { workerData: [DECKS_A_SEED, seed], resourceLimits: { maxYoungGenerationSizeMb: 192 } };
   const [samples] = await once(new Worker(__filename, options), 'message');
   return samples;
 }
 
 async function fit(): Promise<void> {
+  if (!(DECKS_A_SEED > 0)) throw new Error('Give a number of decks, such as 400.');
   const samples = (await Promise.all(SEEDS.map(playInWorker))).flat();
   const rows = Object.entries(fitTable(samples)).map(
     ([row, numbers]) => `  "${row}": [${numbers.join(', ')}]`,
@@ -25,4 +26,4 @@ async function fit(): Promise<void> {
 }
 
 if (isMainThread) void fit();
-else parentPort?.postMessage(playSamples(DECKS_A_SEED, workerData));
+else parentPort?.postMessage(playSamples(workerData[0], workerData[1]));

@@ -1,7 +1,19 @@
 // Fits the table behind src/engine/deck/fairness.ts: a logistic regression, with each number drawn towards 0.
 import { BUNDLED_ROLES } from '../../src/data/catalog';
-import { countCards, isPlain, rolesOf, wolvesIn } from '../../src/engine/deck/cards';
-import { canClaim, claimRows, narrowing, tableRows, tableTerms } from '../../src/engine/deck/fairness';
+import { countCards, isPlain, rolesOf, wolvesIn, type CardCount } from '../../src/engine/deck/cards';
+import {
+  canClaim,
+  claimRows,
+  CLAIMS,
+  CLOSELY_FITTED,
+  narrowing,
+  PAIRED,
+  pairScale,
+  tableName,
+  tableRows,
+  tableTerms,
+  USUAL_NARROWING,
+} from '../../src/engine/deck/fairness';
 
 /** A deck, and how many of its games the village won and lost to its hunters. */
 export interface Sample {
@@ -11,8 +23,27 @@ export interface Sample {
 }
 
 const SWEEPS = 200;
+/** A pairing that fewer decks hold gets no row. */
+const FEWEST_DECKS = 60;
 
-function rowsOf(roleIds: readonly string[]): [row: string, amounts: number[]][] {
+type Row = [row: string, amounts: number[]];
+
+function pairingRows(
+  specials: readonly CardCount[],
+  players: number,
+  wolves: number,
+  narrowed: number,
+): Row[] {
+  return specials.flatMap(({ role: { id }, count }): Row[] => [
+    [id + PAIRED + CLAIMS, [count * (narrowed - USUAL_NARROWING)]],
+    [id + PAIRED + tableName(players, wolves), [count]],
+    ...specials
+      .filter((other) => id < other.role.id)
+      .map((other): Row => [id + PAIRED + other.role.id, [count * other.count * pairScale(players)]]),
+  ]);
+}
+
+function rowsOf(roleIds: readonly string[]): Row[] {
   const cards = rolesOf(roleIds, BUNDLED_ROLES);
   const [players, wolves] = [cards.length, wolvesIn(cards)];
   const narrowed = narrowing(players, wolves, cards.filter(canClaim).length);
@@ -24,16 +55,18 @@ function rowsOf(roleIds: readonly string[]): [row: string, amounts: number[]][] 
       place === 0 ? narrowed ** 2 : narrowed,
     ]),
   ];
-  for (const { role, count } of countCards(roleIds, BUNDLED_ROLES))
-    if (!isPlain(role)) rows.push([role.id, count]);
+  const specials = countCards(roleIds, BUNDLED_ROLES).filter(({ role }) => !isPlain(role));
+  for (const { role, count } of specials) rows.push([role.id, count]);
   return rows
     .filter(([, amount]) => amount !== 0)
-    .map(([row, amount]) => [row, terms.map((term) => term * amount)]);
+    .map(([row, amount]): Row => [row, terms.map((term) => term * amount)])
+    .concat(players <= CLOSELY_FITTED ? pairingRows(specials, players, wolves, narrowed) : []);
 }
 
-/** How hard each of a row's numbers is drawn to 0. One table's row needs a single number. */
+/** How hard each of a row's numbers is drawn to 0. A pairing or one table's row needs a single number. */
 function stiffnessOf(row: string): number[] {
-  if (BUNDLED_ROLES.has(row)) return [2, 4, 60, 30];
+  if (BUNDLED_ROLES.has(row)) return [2, 4, 60, 30, 10];
+  if (row.includes(PAIRED)) return [row.endsWith(CLAIMS) ? 10 : 150];
   return /\d/.test(row) ? [row.includes('claims') ? 15 : 60] : [0.3, 0.3, 0.3, 0.3];
 }
 
@@ -60,6 +93,9 @@ export function fitTable(samples: readonly Sample[]): Record<string, number[]> {
     }
   }
 
+  for (const [row, [first]] of table)
+    if (row.includes(PAIRED) && first!.samples.length < FEWEST_DECKS) table.delete(row);
+
   const leans = new Float64Array(samples.length);
   const unknowns = [...table.values()].flat();
   for (let sweep = 0; sweep < SWEEPS; sweep++) {
@@ -77,9 +113,11 @@ export function fitTable(samples: readonly Sample[]): Record<string, number[]> {
       unknown.samples.forEach((sample, place) => (leans[sample]! += step * unknown.amounts[place]!));
     }
   }
-  const rows = [...table].map(([row, numbers]) => [
+  const rows = [...table].map(([row, numbers]): Row => [
     row,
     numbers.map(({ value }) => Number(value.toFixed(2))),
   ]);
-  return Object.fromEntries(rows.sort());
+  return Object.fromEntries(
+    rows.filter(([, numbers]) => numbers.some((number) => Math.abs(number) > 0.01)).sort(),
+  );
 }

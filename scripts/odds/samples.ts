@@ -24,7 +24,7 @@ function drawDeck(random: Random): string[] {
   const largest = random(25) === 0 ? MAX_PLAYERS : drawOne([12, CLOSELY_FITTED, CLOSELY_FITTED], random)!;
   const request = {
     playerCount: MIN_PLAYERS + random(largest - MIN_PLAYERS + 1),
-    targetBalance: random(2) === 0 ? 0 : random(13) - 6,
+    targetBalance: random(3) > 0 ? 0 : random(13) - 6,
     length: drawOne(GAME_LENGTHS, random)!,
     difficulty: drawOne(DIFFICULTIES, random)!,
     information: drawOne(INFORMATION_LEVELS, random)!,

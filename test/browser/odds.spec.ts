@@ -33,8 +33,8 @@ test('a saved deck shows the command’s odds under the house rules, and can be 
   await expectAccessible(page);
   await shot(page, 'odds-even-out');
   await swap.click();
-  await expect(reading(page)).toHaveText(/^(A close game|Favors the village) · .* · 1,000/);
-  await expect(page.getByText(/^Village [3-6]\d%$/)).toBeVisible();
+  await expect(reading(page)).toHaveText(/^A close game · .* · 1,000/);
+  await expect(page.getByText(/^Village [45]\d%$/)).toBeVisible();
   await tap(page, 'Back');
   await tap(page, 'Back');
   await tap(page, 'Discard');

@@ -92,7 +92,12 @@ for (const { locale, scale } of TOURS) {
       await openTab(page, 'Decks');
       await tap(page, 'Build deck');
       await look('builder', NO_AXE);
-      await visit('Ready-made', 'starters');
+      await tap(page, 'Ready-made');
+      await look('ready-made');
+      await tap(page, /^First Howl,/);
+      await visit(/^Simulated players/, 'about-odds');
+      await visit('Even it out', 'even-it-out', NO_AXE);
+      await tap(page, 'Back');
       await visit(/^Required roles/, 'required');
 
       await tap(page, 'Generate');

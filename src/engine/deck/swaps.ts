@@ -4,7 +4,8 @@ import { DIFFICULTIES, type Role } from '../../data/types';
 import { canJudge } from '../bots/cards';
 import { copiesIn, requiredCards, rolesOf, unmetNeeds, weightOf, without, wolvesIn } from './cards';
 import { BOX_STANDINGS, boxStanding, isWildCard, type Collection } from './collection';
-import { canClaim, estimatedLean, estimateWith, FAIR_LEAN, rowOf } from './fairness';
+import { effectOf, estimatedLean, estimateWith, FAIR_LEAN } from './fairness';
+import { canEndOnFirstNight } from './generator/qualities';
 import { rankedBy } from './ranking';
 import { inNeed, offPackSize, type Refit } from './refit';
 import { missOf } from './request';
@@ -41,17 +42,31 @@ const LEAN_STEP = 0.1;
 interface LeaningDeck {
   cards: Role[];
   lean: number;
+  /** The part of it that the estimate lacks, and that no swap takes away. */
+  offset: number;
+}
+
+/** The estimate is fitted to decks near even. A lopsided one can lean this many times as far as it says. */
+const UNDERSTATED_BY = 1.5;
+/** Beyond this, one side nearly always wins, and the lean says no more. */
+const FULL_LEAN = 3;
+/** Of what the estimate misses, this share is put down to house rules. The rest goes with the cards. */
+const LASTING_SHARE = 0.75;
+
+function asMeasured(cards: Role[], measured: number): LeaningDeck {
+  const estimated = estimatedLean(cards);
+  const explained = [estimated, measured, UNDERSTATED_BY * estimated].sort((a, b) => a - b)[1]!;
+  const offset = Math.abs(measured) > FULL_LEAN ? 0 : LASTING_SHARE * (measured - explained);
+  return { cards, lean: estimated + offset, offset };
 }
 
 /** The best few decks that are one swap away and nearer to even, each by another card. */
 function nearerDecks(
-  { cards, lean }: LeaningDeck,
+  { cards, lean, offset }: LeaningDeck,
   pinned: readonly Role[],
   collection: Collection,
   count: number,
 ): LeaningDeck[] {
-  // Part of what the estimate misses is due to house rules, and stays. The rest goes with the cards.
-  const unexplained = 0.6 * (lean - estimatedLean(cards));
   const balance = weightOf(cards);
   const spare = collection.offered.filter(
     (role) =>
@@ -59,14 +74,15 @@ function nearerDecks(
       (SMALLEST_TABLES.get(role.id) ?? 0) <= cards.length &&
       boxStanding(role, copiesIn(cards, role.id) + 1, collection) === 'available',
   );
+  const effects = spare.map(effectOf);
   const swaps = [...new Set(without(cards, pinned))].flatMap((removed) => {
     const rest = without(cards, [removed]);
     const estimates = [0, 1].map((wolf) => estimateWith(rest, cards.length, wolvesIn(rest) + wolf));
-    return spare.flatMap((added) => {
+    return spare.flatMap((added, place) => {
       const estimate = estimates[Number(added.wolf)]!;
-      estimate.add(rowOf(added), canClaim(added), 1);
-      const after = estimate.lean() + unexplained;
-      estimate.add(rowOf(added), canClaim(added), -1);
+      estimate.add(effects[place]!, 1);
+      const after = estimate.lean() + offset;
+      estimate.add(effects[place]!, -1);
       return Math.abs(after) < Math.abs(lean) - LEAN_STEP ? { removed, added, rest, lean: after } : [];
     });
   });
@@ -83,10 +99,11 @@ function nearerDecks(
     const swapped = [...swap.rest, swap.added];
     const isSound =
       !contestProblem(swapped) &&
+      (!canEndOnFirstNight(swapped) || canEndOnFirstNight(cards)) &&
       offPackSize(swapped) <= offPackSize(cards) &&
       inNeed(swapped).length <= inNeed(cards).length;
     if (isSound && !found.some((other) => other.cards.at(-1) === swap.added))
-      found.push({ cards: swapped, lean: swap.lean });
+      found.push({ cards: swapped, lean: swap.lean, offset });
   }
   return found;
 }
@@ -100,7 +117,7 @@ export function evenOut(
 ): EvenedDeck[] {
   const pinned = requiredCards([SEER_ID, ...pinnedIds], collection.index);
   const firsts = nearerDecks(
-    { cards: rolesOf(roleIds, collection.index), lean },
+    asMeasured(rolesOf(roleIds, collection.index), lean),
     pinned,
     collection,
     WAYS_OFFERED,
@@ -118,7 +135,8 @@ export function evenOut(
     };
   });
   const distinct = ways.filter(
-    (way) => ways.find((other) => without(other.roleIds, way.roleIds).length === 0) === way,
+    (way) =>
+      way.add.length > 0 && ways.find((other) => without(other.roleIds, way.roleIds).length === 0) === way,
   );
   return rankedBy(distinct, ({ add, lean: after }) => [Math.max(NEAR_EVEN, Math.abs(after)), add.length]);
 }

@@ -36,7 +36,12 @@ export const SCREENS = [
   { route: 'DeckList', prepare: deck },
   { route: 'DeckBuilder', steps: ['Ready-made', 'Close', /^Required roles/] },
   { route: 'DeckResult', steps: [draft, 'Seer', 'Swap Seer', 'Close', 'Save'] },
-  { route: 'DeckDetail', prepare: deck, params: { deckId: DECK.id }, steps: ['Start game'] },
+  {
+    route: 'DeckDetail',
+    prepare: deck,
+    params: { deckId: DECK.id },
+    steps: [/^Simulated players/, 'Close', 'Even it out', 'Close', 'Start game'],
+  },
   { route: 'Arrange', prepare: quickPlay, steps: ['Pull list', 'Close', 'Players'] },
   { route: 'Arrange', prepare: quickPlay, steps: ['Swap cards', 'Cancel', 'Time'] },
   { route: 'Arrange', prepare: noCards, steps: ['Show cards'] },

@@ -1,6 +1,10 @@
-// A second opinion on the generator, from the role table and the written rules. It shares no code with it.
+// A second opinion on the generator, from the role table and the written rules. It shares only
+// the list of cards that can kill on night 1.
+import { firstNightDeathsOf } from '../generator/qualities';
 
-const ZERO = 1000;
+const ZERO = 500;
+/** A death on night 1 is counted as this much weight, so that one sum carries both. */
+const DEATH = 2 * ZERO;
 const count = (cards, id) => cards.filter((card) => (id === null ? card.wolf : card.id === id)).length;
 const isFree = (role, wildCards) =>
   wildCards || role.team === 'village' || (role.wolf && role.team === 'werewolf');
@@ -26,24 +30,26 @@ function wolfCounts({ playerCount, requiredRoleIds }, index) {
   return usual.length > 0 || asked >= playerCount - asked ? usual : [asked];
 }
 
-/** For each number of cards, a bit for every sum of weights that so many of these roles can make. */
-function sums(roles, slots, copiesAllowed) {
-  let table = Array.from({ length: slots + 1 }, (_, size) => (size === 0 ? 1n << BigInt(ZERO) : 0n));
+/** A bit for every sum of weights that so many of these roles can make, on top of those in `start`. */
+function sums(start, roles, slots, copiesAllowed, death) {
+  let table = Array.from({ length: slots + 1 }, (_, size) => (size === 0 ? BigInt(start) : 0n));
   for (const role of roles) {
     const next = table.map(() => 0n);
     for (let copies = 0; copies <= Math.min(slots, role.maxCopies); copies++) {
       if (!copiesAllowed(role, copies)) continue;
-      const weight = BigInt(copies * role.weight);
+      const weight = BigInt(copies * role.weight + (copies > 0 ? death * firstNightDeathsOf(role) : 0));
       for (let size = 0; size + copies <= slots; size++) next[size + copies] |= table[size] << weight;
     }
     table = next;
   }
-  return [...table[slots].toString(2)].reverse().flatMap((bit, place) => (bit === '1' ? [place - ZERO] : []));
+  return table[slots];
 }
 
-/** Every balance that some legal deck has. */
-export function reachableBalances(request, collection) {
-  const balances = new Set<number>();
+const deathsToSpare = (players, wolves) => players - 1 - (2 * wolves + 1);
+
+/** Every balance that some legal deck has; with `safeOnly`, one that can't be won on night 1. */
+export function reachableBalances(request, collection, safeOnly = false) {
+  let bits = 0n;
   const ranges = new Map(collection.offered.map((role) => [role, copyRange(role, request, collection)]));
   for (const wolves of wolfCounts(request, collection.index)) {
     for (const present of [[], ['seer'], ['villager'], ['seer', 'villager']]) {
@@ -56,20 +62,18 @@ export function reachableBalances(request, collection) {
           return need.roleId === role.id ? copies >= need.count : present.includes(need.roleId);
         });
       };
-      const packs = sums(
-        collection.offered.filter((role) => role.wolf),
-        wolves,
-        allowed,
-      );
-      const others = sums(
-        collection.offered.filter((role) => !role.wolf),
-        request.playerCount - wolves,
-        allowed,
-      );
-      for (const pack of packs) for (const other of others) balances.add(pack + other);
+      const side = (wolf) => collection.offered.filter((role) => role.wolf === wolf);
+      const death = safeOnly ? DEATH : 0;
+      const packs = sums(1n << BigInt(ZERO), side(true), wolves, allowed, death);
+      const decks = sums(packs, side(false), request.playerCount - wolves, allowed, death);
+      bits |= safeOnly
+        ? BigInt.asUintN(DEATH * (deathsToSpare(request.playerCount, wolves) + 1), decks)
+        : decks;
     }
   }
-  return [...balances];
+  return [...bits.toString(2)]
+    .reverse()
+    .flatMap((bit, place) => (bit === '1' ? [(place % DEATH) - ZERO] : []));
 }
 
 /** All that is wrong with an answer, given the balances that can be reached. */
@@ -77,7 +81,14 @@ export function faultsOf(answer, request, collection, balances) {
   if ('error' in answer) return balances.length === 0 ? [] : [`refused: ${answer.error}`];
   const cards = answer.roleIds.map((id) => collection.index.get(id));
   const off = Math.abs(answer.balance - request.targetBalance);
-  const leastOff = Math.min(...balances.map((balance) => Math.abs(balance - request.targetBalance)));
+  const isNearestOf = (others) =>
+    off <= 2 || others.every((other) => off <= Math.abs(other - request.targetBalance));
+  const safeBalances = () => reachableBalances(request, collection, true);
+  const deaths = [...new Set(cards)].reduce<number>(
+    (sum, card) => sum + firstNightDeathsOf(card as never),
+    0,
+  );
+  const isSafe = deaths <= deathsToSpare(cards.length, count(cards, null));
   const checks = {
     size: cards.length === request.playerCount,
     sum: cards.reduce((sum, card) => sum + card.weight, 0) === answer.balance,
@@ -88,8 +99,9 @@ export function faultsOf(answer, request, collection, balances) {
     }),
     needs: cards.every((card) => card.needs.every((need) => count(cards, need.roleId) >= need.count)),
     wolves: wolfCounts(request, collection.index).includes(count(cards, null)),
-    nearest: off <= Math.max(2, leastOff),
-    warning: (answer.warning !== null) === leastOff > 2,
+    firstNight: isSafe || safeBalances().length === 0,
+    nearest: isNearestOf(balances) || (isSafe && isNearestOf(safeBalances())),
+    warning: (answer.warning !== null) === off > 2,
   };
   return Object.keys(checks).filter((name) => !checks[name]);
 }

@@ -4,7 +4,7 @@ import { LeanEstimate, suitableLeans } from '../fairness';
 import type { DeckRequest } from '../request';
 import { fits, type Outline, type Side } from './outlines';
 import { fingerprintOf, fixedOffer, type Offer } from './pool';
-import { gaugesFor, type Gauge } from './qualities';
+import { deathsToSpare, gaugesFor, type Gauge } from './qualities';
 
 const FLAW_BY_LEVELS_OVER = [0, 8, 40];
 const FLAW_A_MISSING_PLAYER = 9;
@@ -26,7 +26,7 @@ export class Candidate {
   fingerprint: number;
   /** How much less than well it would play. */
   flaws = 0;
-  private spareDeaths: number;
+  spareDeaths: number;
   private readonly gauges: Gauge[];
   private readonly packSlots: Gauge;
   private readonly restSlots: Gauge;
@@ -43,7 +43,7 @@ export class Candidate {
     const others = playerCount - wolves;
     this.balance = wolves * pack.plain.weight + others * rest.plain.weight;
     this.fingerprint = wolves * fingerprintOf([pack.plain]) + others * fingerprintOf([rest.plain]);
-    this.spareDeaths = others - wolves - 2;
+    this.spareDeaths = deathsToSpare(playerCount, wolves);
     this.gauges = gaugesFor(request, wolves);
     this.packSlots = slotGauge(pack);
     this.restSlots = slotGauge(rest);
@@ -111,7 +111,7 @@ export class Candidate {
     this.balance += sign * offer.swing;
     this.fingerprint += sign * offer.fingerprint;
     this.spareDeaths -= sign * offer.firstNightDeaths;
-    this.estimate.add(offer.oddsRow, offer.claims, sign * offer.copies);
+    this.estimate.add(offer.effect, sign * offer.copies);
     for (const { place, amount } of offer.loads) {
       const gauge = this.gauges[place]!;
       this.flaws -= costOf(gauge);

@@ -6,7 +6,7 @@ import { memoized } from '../../memo';
 import { seededRandom } from '../../random';
 import { isPlain } from '../cards';
 import { copiesToSuggest, isWildCard, type Collection } from '../collection';
-import { canClaim, rowOf } from '../fairness';
+import { effectOf, type CardEffect } from '../fairness';
 import { firstNightDeathsOf, loadsOf, type Load } from './qualities';
 
 /** Some copies of one role, which join a deck together. A deck takes one offer of a role at most. */
@@ -22,8 +22,7 @@ export interface Offer {
   level: number;
   smallestTable: number;
   firstNightDeaths: number;
-  oddsRow: readonly number[];
-  claims: boolean;
+  effect: CardEffect;
   loads: Load[];
 }
 
@@ -65,8 +64,7 @@ function offerOf(role: Role, copies: number, supply: number = copies): Offer {
     level: DIFFICULTIES.indexOf(role.difficulty),
     smallestTable: SMALLEST_TABLES.get(role.id) ?? 0,
     firstNightDeaths: firstNightDeathsOf(role),
-    oddsRow: rowOf(role),
-    claims: canClaim(role),
+    effect: effectOf(role),
     loads: loadsOf(role, copies),
   };
 }

@@ -3,7 +3,7 @@ import { BUNDLED_ROLES, roleOf, SEER_ID, WEREWOLF_ID } from '../../../data/catal
 import { FAVORITE_IDS } from '../../../data/decks';
 import type { Difficulty, GameLength, Information, Role } from '../../../data/types';
 import { mechanismsOf } from '../../roleMechanisms';
-import { isPlain } from '../cards';
+import { isPlain, wolvesIn } from '../cards';
 import { isWildCard } from '../collection';
 import type { DeckRequest } from '../request';
 
@@ -113,6 +113,16 @@ export function firstNightDeathsOf(role: Role): number {
   return isDeadly ? Math.max(1, -role.lengthEffect) : 0;
 }
 
+/** How many could die on night 1, besides the pack's victim, with the game still on. */
+export function deathsToSpare(players: number, wolves: number): number {
+  return players - 2 * wolves - 2;
+}
+
+export function canEndOnFirstNight(cards: readonly Role[]): boolean {
+  const deaths = [...new Set(cards)].reduce((sum, role) => sum + firstNightDeathsOf(role), 0);
+  return deaths > deathsToSpare(cards.length, wolvesIn(cards));
+}
+
 export function loadsOf(role: Role, copies: number): Load[] {
   if (isPlain(role)) return [];
   const amounts: Record<Quality, number> = {
@@ -141,7 +151,6 @@ export function gaugesFor(
   wolves: number,
 ): Gauge[] {
   const tableSize = (playerCount + 6) / 18;
-  const spareDeaths = Math.max(0, playerCount - 2 * wolves - 3);
   const gauges: Record<Quality, Gauge> = {
     specials: gauge(SPECIALS_PER_PLAYER[difficulty], Math.max(2, playerCount / 6), playerCount),
     villagersLost: gauge([0, playerCount - wolves - Math.ceil(playerCount / 4)], 35),
@@ -151,7 +160,7 @@ export function gaugesFor(
     calls: gauge(CALLS_AT_TWELVE[difficulty], 2, tableSize),
     information: INFORMATION[information](wolves),
     pace: gauge(PACE_AT_TWELVE[length], 5, tableSize),
-    haste: gauge([0, spareDeaths], 6),
+    haste: gauge([0, Math.max(0, deathsToSpare(playerCount, wolves) - 1)], 6),
   };
   const perJob: Span = [0, playerCount / 14];
   return [

@@ -1,33 +1,43 @@
 // The one optimiser: random trades of cards, kept when they do no harm, and the best deck that they pass.
 import { DIFFICULTIES } from '../../../data/types';
-import { drawOne, type Random } from '../../random';
+import { drawOne, shuffled, type Random } from '../../random';
 import { rolesOf } from '../cards';
 import type { Collection } from '../collection';
 import { missOf, type DeckRequest } from '../request';
 import { Candidate } from './candidate';
+import { nearestOffers } from './nearest';
 import { filledWith, outlinesFor, type Outline } from './outlines';
 import { fingerprintOf, poolOf, type Offer, type Shelf } from './pool';
 
 /** The generator's priorities. Each price outweighs all that those below it can add up to. */
 const PRICES = {
-  pointBeyondTolerance: 1e11,
-  canEndOnFirstNight: 1e10,
-  noSeer: 1e9,
+  canEndOnFirstNight: 1e13,
+  pointBeyondTolerance: 1e10,
+  noSeer: 3e9,
   stepFromFair: 1e7,
   seenLately: 1e5,
   otherWolves: 1e4,
   pointOffTarget: 1e3,
 };
 
-/** A round tries an outline only if that could save this much. Later ones try longer, and with harder roles. */
-const ROUNDS = [
+interface Round {
+  /** It tries an outline only if that could save this much. */
+  ifGaining: number;
+  trades: number;
+  levelsOver: number;
+  /** It starts from the deck that is nearest to the target, in place of drawn cards. */
+  fromNearest?: boolean;
+}
+
+/** Later ones try longer, and with harder roles. The last makes the first three priorities certain. */
+const ROUNDS: Round[] = [
   { ifGaining: 6, trades: 1, levelsOver: 0 },
+  { ifGaining: 20, trades: 2, levelsOver: 0 },
   { ifGaining: 30, trades: 2, levelsOver: 0 },
   { ifGaining: PRICES.pointOffTarget / 2, trades: 2, levelsOver: 1 },
   { ifGaining: PRICES.stepFromFair / 2, trades: 3, levelsOver: 1 },
   { ifGaining: PRICES.stepFromFair / 2, trades: 3, levelsOver: 2 },
-  // Fresh starts get out of the corners that a nearly empty box has.
-  ...Array.from({ length: 6 }, () => ({ ifGaining: PRICES.noSeer / 2, trades: 2, levelsOver: 2 })),
+  { ifGaining: PRICES.noSeer / 2, trades: 2, levelsOver: 2, fromNearest: true },
 ];
 
 const TRADES = 80;
@@ -85,7 +95,7 @@ function walkingCost(deck: Candidate, { request: { targetBalance }, seen }: Sear
     deck.offTarget() +
     1.5 * deck.unfairness() +
     3 * Number(seen.includes(deck.fingerprint)) +
-    pull * (2 * missOf(deck.balance, targetBalance) + Number(deck.canEndOnFirstNight()));
+    pull * (2 * missOf(deck.balance, targetBalance) + 3 * Number(deck.canEndOnFirstNight()));
   return 1e5 * deck.slotFaults() + Math.max(deck.flaws, GOOD_ENOUGH) + pull * strain;
 }
 
@@ -106,11 +116,11 @@ function drawOpening(deck: Candidate, { offers }: Shelf, random: Random): Offer[
   return [...deck.offers];
 }
 
-function walk(search: Search, outline: Outline, shelf: Shelf, effort: number): void {
+function walk(search: Search, outline: Outline, shelf: Shelf, round: Round): void {
   const { request, random } = search;
   const deck = new Candidate(outline, request);
   const trades =
-    effort *
+    round.trades *
     (Math.min(TRADES + request.playerCount / 2, TRADES_AN_OFFER * shelf.offers.length) +
       TRADES_AN_EMPTY_SLOT * Math.min(shelf.offers.length, deck.slotFaults()));
   const ownCost = outlineCost(outline, request);
@@ -126,7 +136,13 @@ function walk(search: Search, outline: Outline, shelf: Shelf, effort: number): v
   }
 
   keepIfBest();
-  let kept = drawOpening(deck, shelf, random);
+  let kept = round.fromNearest ? [] : drawOpening(deck, shelf, random);
+  if (round.fromNearest) {
+    const swing = request.targetBalance - deck.balance;
+    const nearest = nearestOffers(outline, shuffled(shelf.offers, random), swing, deck.spareDeaths);
+    if (!nearest) return;
+    for (const offer of nearest) deck.trade(undefined, offer);
+  }
   keepIfBest();
 
   /** One time in three it is plain cards that give way. */
@@ -162,17 +178,6 @@ function walk(search: Search, outline: Outline, shelf: Shelf, effort: number): v
     if (isLate && kept.length > 0) kept = [];
     tryTrade(walkingCost(deck, search, pull), pull, false);
   }
-
-  // The last point may take one card in a hundred, so a deck that still misses tries every single trade.
-  for (const removed of leastCost < PRICES.pointBeyondTolerance ? [] : [undefined, ...deck.offers]) {
-    const off = deck.offTarget();
-    for (const added of shelf.offers.filter((offer) => deck.mayTake(offer, removed))) {
-      deck.trade(removed, added);
-      keepIfBest();
-      if (deck.slotFaults() === 0 && deck.offTarget() < off) break;
-      deck.trade(added, removed);
-    }
-  }
 }
 
 export interface BestDeck {
@@ -195,11 +200,11 @@ export function bestDeck(
   const search: Search = { request, random, seen: fingerprints, best: null };
   const level = DIFFICULTIES.indexOf(request.difficulty);
 
-  for (const { ifGaining, trades, levelsOver } of ROUNDS) {
-    const shelf = pool.shelves[level + levelsOver] ?? pool.shelves.at(-1)!;
+  for (const round of ROUNDS) {
+    const shelf = pool.shelves[level + round.levelsOver] ?? pool.shelves.at(-1)!;
     for (const outline of outlines) {
       const toGain = (search.best?.cost ?? Infinity) - costOf(outline);
-      if (toGain > ifGaining + 3 * usualFlaws(request)) walk(search, outline, shelf, trades);
+      if (toGain > round.ifGaining + 3 * usualFlaws(request)) walk(search, outline, shelf, round);
     }
   }
   if (!search.best) return null;

@@ -9,6 +9,7 @@ import {
   winShares,
   type SimulatedDeck,
   type SimulatedGame,
+  type WinShares,
 } from '../../../engine/bots';
 import {
   deckBalance,
@@ -68,12 +69,16 @@ export function OddsCard(props: Props): ReactElement {
   );
 }
 
+function isOftenWonAlone({ village, werewolf, vampire = 0, solo = 0 }: WinShares): boolean {
+  return solo > Math.max(village, werewolf, vampire);
+}
+
 function verdictOf(games: readonly SimulatedGame[]): Phrase {
   if (games.length < GAMES_TO_JUDGE) return phrase('odds.tooEarly');
   const shares = winShares(games);
-  const { village, werewolf, vampire = 0, solo = 0 } = shares;
+  const { werewolf, vampire = 0 } = shares;
   const lean = measuredLean(shares);
-  if (solo > Math.max(village, werewolf, vampire)) return phrase('odds.favorsLoners');
+  if (isOftenWonAlone(shares)) return phrase('odds.favorsLoners');
   if (Math.abs(lean) <= FAIR_LEAN) return phrase('odds.close');
   if (lean > 0) return phrase('odds.favorsVillage');
   return phrase(vampire > werewolf ? 'odds.favorsVampires' : 'odds.favorsWolves');
@@ -91,8 +96,11 @@ function Odds({
   const [sheet, setSheet] = useState<'about' | 'even' | null>(null);
   const cards = rolesOf(deck.roleIds, collection.index);
   const unjudged = [...new Set(cards)].filter((role) => !canJudge(role));
-  // The estimate stands in at first, so that a button seldom appears under a thumb.
-  const lean = games.length < GAMES_TO_JUDGE ? estimatedLean(cards) : measuredLean(winShares(games));
+  const shares = winShares(games);
+  // The estimate stands in at first, so that a button seldom appears under a thumb. It also does when a loner
+  // takes the long games, since the short ones that are left say little of the two sides.
+  const isMeasured = games.length >= GAMES_TO_JUDGE && !isOftenWonAlone(shares);
+  const lean = isMeasured ? measuredLean(shares) : estimatedLean(cards);
   const isUneven = Math.abs(lean) > FAIR_LEAN;
   const caveat = unjudged.length > 0 ? t('odds.noFacesNorCards', { cards: unjudged }) : t('odds.noFaces');
   const close = (): void => setSheet(null);
