@@ -15,6 +15,7 @@ export const ENGLISH_LANGUAGE: Language = { ...ENGLISH_GRAMMAR, messages: ENGLIS
 /** The first is for a phone that prefers none of them. */
 export const LANGUAGES: readonly [ListedLanguage, ...ListedLanguage[]] = [
   { id: 'en', name: 'English', load: async () => ({ default: ENGLISH_LANGUAGE }) },
+  { id: 'es', name: 'Español', load: () => import('./es') },
   { id: 'de', name: 'Deutsch', load: () => import('./de') },
   { id: 'zh', name: '简体中文', load: () => import('./zh') },
 ];

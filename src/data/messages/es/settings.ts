@@ -1,0 +1,55 @@
+export const settings = {
+  'settings.title': 'Ajustes',
+
+  'settings.cards': 'Mis cartas',
+  'settings.sets': 'Sets que tengo',
+  'settings.setsOwned': '{sets}',
+  'settings.setsHint': 'Una expansión necesita una caja básica.',
+  'settings.coreBox': 'Caja básica · {count, plural, one {# rol} other {# roles}}',
+  'settings.expansion': 'Expansión · {count, plural, one {# rol} other {# roles}}',
+  'settings.box': 'Mi caja',
+  'settings.customRoles': 'Roles propios',
+  'settings.guide': 'Guía de roles',
+
+  'settings.table': 'En la mesa',
+  'settings.houseRules': 'Reglas de la casa',
+  'settings.houseRulesChanged':
+    '{count, plural, =0 {Las reglas de siempre} one {# regla cambiada} other {# reglas cambiadas}}',
+  'settings.houseRulesHint': 'Cada partida conserva las reglas con las que empezó.',
+  'settings.timers': 'Relojes',
+  'settings.timerLengths': 'Día {day} · Noche {night} · Defensa\u00a0{defense}',
+  'settings.clockRunsInDefense': 'El día corre en la defensa',
+  'settings.clockRunsInDefenseHint': 'Si no, una acusación lo pausa',
+  'settings.hideAtDaybreak': 'Ocultar secretos al amanecer',
+  'settings.hideAtDaybreakHint': 'Mantén pulsado el ojo para ver',
+  'scriptStyle.title': 'Narración',
+  'scriptStyle.hint': 'Relato crea ambiente. Simple es breve y suave',
+  'scriptStyle.story': 'Relato',
+  'scriptStyle.plain': 'Simple',
+
+  'settings.sounds': 'Sonidos',
+  'settings.sound': 'Sonido',
+  'settings.soundHint': 'El aullido, las campanas, el reloj y el escáner',
+  'settings.ambience': 'Ambiente nocturno',
+  'settings.ambienceHint': 'El viento y los grillos tapan los ruidos',
+
+  'settings.scanning': 'Escaneo',
+  'settings.readNames': 'Leer tarjetas de nombre',
+  'settings.readNamesHint': 'Después de la carta de cada persona',
+  'settings.takeFaces': 'Sacar fotos',
+  'settings.takeFacesHint': 'Las caras se ven en el tablero',
+  'settings.teach': 'Registrar cartas',
+  'settings.labels': 'Imprimir etiquetas',
+
+  'settings.app': 'Duskcaller',
+  'settings.help': 'Cómo moderar',
+  'settings.about': 'Acerca de',
+  'settings.deleteAll': 'Borrar todos los datos',
+  'settings.deleteAllQuestion': '¿Borrar todos los datos?',
+  'settings.deleteAllDetail':
+    'Se borrarán todos los mazos, partidas, nombres, fotos, cartas registradas y roles propios, y se restablecerán los ajustes. No se puede deshacer.',
+  'settings.deleteAllConfirm': 'Borrar todo',
+  'settings.allDeleted': 'Se borraron todos los datos',
+  'settings.notDeletedYet':
+    'Aún quedan datos por borrar. No cierres la app, y libera espacio si el teléfono está lleno.',
+};
