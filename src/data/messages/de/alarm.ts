@@ -1,7 +1,7 @@
 export const alarm = {
   'alarm.day': 'Der Tag ist um',
   'alarm.night': 'Die Nacht ist um',
-  'alarm.defense': 'Die Verteidigung ist vorbei',
+  'alarm.defense': 'Das Plädoyer ist vorbei',
   'alarm.channel': 'Timer',
   'alarm.silentChannel': 'Timer, ohne Ton',
   'alarm.whenLocked': 'Auch gesperrt klingeln',

@@ -28,7 +28,7 @@ export const board = {
   'board.voteLeft': 'Das Dorf kann heute noch jemanden verurteilen.',
   'board.rewind': 'Zurückspulen',
   'board.goneHome': 'Ist gegangen',
-  'board.eliminate': 'Verurteilen',
+  'board.eliminate': 'Rauswurf',
   'board.revive': 'Zurückholen',
   'board.swapRoles': 'Rollen tauschen',
   'board.rename': 'Umbenennen',
@@ -59,7 +59,7 @@ export const board = {
   'board.wouldEnd': 'Damit wäre die Partie vorbei. {ending}.',
   'board.endEarlyQuestion': 'Die Partie vorzeitig beenden?',
   'board.endGame': 'Beenden',
-  'board.notAVote': 'Das ist keine Abstimmung. Dafür gibt es „Verurteilen“ auf dem Spielbrett.',
+  'board.notAVote': 'Das ist keine Abstimmung. Dafür gibt es „Rauswurf“ auf dem Spielbrett.',
   'board.endEarlyDetail':
     'Kein Team gewinnt, und alle Rollen werden gezeigt. „Rückgängig“ holt die Partie zurück.',
   'board.whatFollows': 'Die Folgen',
@@ -96,7 +96,7 @@ export const board = {
   'board.discussion.idle': 'Debatte starten',
   'board.discussion.running': 'Debatte anhalten',
   'board.discussion.paused': 'Debatte fortsetzen',
-  'board.hint.accuse': 'Die Verteidigung beginnt, sobald du die Person antippst.',
+  'board.hint.accuse': 'Das Plädoyer beginnt, sobald du die Person antippst.',
   'board.hint.eliminate': 'Tippe an, wen das Dorf verurteilt hat.',
   'board.hint.most': 'Tippe an, wer die meisten Stimmen hat, bei Gleichstand alle davon.',
   'board.hint.pointing':

@@ -4,7 +4,7 @@ export const common = {
   'common.close': 'Schließen',
   'common.back': 'Zurück',
   'common.done': 'Fertig',
-  'common.save': 'Speichern',
+  'common.save': 'Sichern',
   'common.delete': 'Löschen',
   'common.discard': 'Verwerfen',
   'common.retry': 'Nochmal',

@@ -18,5 +18,5 @@ export const kit = {
   'kit.tabDecks': 'Decks',
   'kit.tabGame': 'Spiel',
   'kit.tabTimer': 'Timer',
-  'kit.tabSettings': 'Einstellungen',
+  'kit.tabSettings': 'Optionen',
 };

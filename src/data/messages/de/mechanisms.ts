@@ -21,7 +21,7 @@ export const mechanisms = {
   'choice.attack': 'Angreifen',
   'choice.kill': 'Töten',
   'choice.check': 'Prüfen',
-  'choice.guard': 'Schützen',
+  'choice.guard': 'Schutz',
   'choice.save': 'Retten',
   'choice.silence': 'Stumm',
   'choice.pick': 'Wählen',

@@ -6,17 +6,17 @@ export const prompts = {
   'withheld.show': 'Schritt zeigen',
   'opening.welcome': 'Willkommen',
   'opening.scene.werewolf':
-    'Willkommen in unserem stillen Dörfchen, wo hinter jedem Gesicht ein Werwolf stecken kann.',
+    'Willkommen in unserem stillen Dorf. Hinter jedem Gesicht kann ein Werwolf stecken.',
   'opening.scene.vampire':
-    'Willkommen in unserem stillen Dörfchen, wo hinter jedem Gesicht ein Vampir stecken kann.',
+    'Willkommen in unserem stillen Dorf. Hinter jedem Gesicht kann ein Vampir stecken.',
   'opening.scene.both':
-    'Willkommen in unserem stillen Dörfchen, wo hinter jedem Gesicht ein Werwolf stecken kann, oder ein Vampir.',
+    'Willkommen in unserem stillen Dorf. Hinter jedem Gesicht kann ein Werwolf oder ein Vampir stecken.',
   'opening.goal.werewolf':
-    'Jede Nacht wählen die Wölfe ein Opfer, und jeden Tag dürft ihr jemanden verurteilen. Erwischt ihr alle Wölfe, gewinnt das Dorf. Stellen sie aber die Hälfte der Übrigen, gewinnen die Wölfe.',
+    'Nachts holen die Wölfe ein Opfer, tagsüber dürft ihr jemanden verurteilen. Erwischt ihr alle Wölfe, gewinnt das Dorf. Besteht es aber zur Hälfte aus Wölfen, gewinnen sie.',
   'opening.goal.vampire':
-    'Jede Nacht beißen die Vampire zu, und jeden Tag dürft ihr jemanden verurteilen. Erwischt ihr alle Vampire, gewinnt das Dorf. Stellen sie aber die Hälfte der Übrigen, gewinnen die Vampire.',
+    'Nachts beißen die Vampire zu, tagsüber dürft ihr jemanden verurteilen. Erwischt ihr alle Vampire, gewinnt das Dorf. Besteht es aber zur Hälfte aus Vampiren, gewinnen sie.',
   'opening.goal.both':
-    'Jede Nacht gehen sie auf die Jagd, und jeden Tag dürft ihr jemanden verurteilen. Erwischt ihr alle, gewinnt das Dorf. Wölfe oder Vampire gewinnen, wenn ihre Rivalen weg sind und sie die Hälfte der Übrigen stellen.',
+    'Nachts gehen sie auf die Jagd, tagsüber dürft ihr jemanden verurteilen. Erwischt ihr alle, gewinnt das Dorf. Wölfe oder Vampire gewinnen, wenn ihre Rivalen weg sind und sie das halbe Dorf stellen.',
   'opening.look': 'Schaut euch jetzt eure Karte an und zeigt sie niemandem.',
   'opening.remember': 'Merkt euch eure Karte und verratet sie niemandem.',
   'opening.countOff': 'Zählt im Uhrzeigersinn durch, hier geht es mit eins los. Merkt euch eure Nummer.',
@@ -88,12 +88,12 @@ export const prompts = {
   'day.done': 'Das Dorf hat gesprochen, der Tag ist vorbei.',
   'day.accuse': 'Anklagen',
   'day.accusePlayer': '{player} anklagen',
-  'day.eliminate': 'Verurteilen',
-  'day.eliminatePlayer': '{player} verurteilen',
+  'day.eliminate': 'Rauswurf',
+  'day.eliminatePlayer': '{player} rauswerfen',
   'day.spare': 'Freispruch',
   'day.sparePlayer': 'Freispruch für {player}',
   'day.tally': 'Auszählen',
-  'day.end': 'Tag beenden',
+  'day.end': 'Tagesende',
   'day.endTooSoon': 'Laut Regeln wird weiter abgestimmt, bis jemand von der Seite der Werwölfe ausscheidet.',
   'defense.title': '{player} ist angeklagt',
   'defense.speak': '{player}, verteidige dich.',

@@ -1,7 +1,7 @@
 export const readyMade = {
-  'readyMade.title': 'Fertige Decks',
+  'readyMade.title': 'Deck-Vorlagen',
   'readyMade.short': 'Vorlagen',
-  'readyMade.hint': 'Jedes passt sich deiner Runde und deiner Box an',
+  'readyMade.hint': 'Passend zu deiner Runde und Box',
   'readyMade.tile': '{name}, {pitch} {reason}',
   'readyMade.needsSet': 'Braucht das Set {set}.',
   'readyMade.needsPlayers': 'Braucht mindestens {players} Personen.',

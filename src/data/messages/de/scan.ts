@@ -21,7 +21,7 @@ export const scan = {
   'scan.nameAdvice.typing': 'Tipp den Namen ein.',
   'scan.name': 'Name',
   'scan.begin': 'Los geht’s',
-  'scan.skip': 'Auslassen',
+  'scan.skip': 'Später',
   'scan.useName': 'Übernehmen',
   'scan.takePhoto': 'Foto machen',
   'scan.photoFailed': 'Das Foto hat nicht geklappt',

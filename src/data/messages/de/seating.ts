@@ -77,7 +77,7 @@ export const seating = {
     '{count, plural, =0 {Alle haben ihre Karte gesehen.} one {# Person kennt ihre Karte noch nicht.} other {# Personen kennen ihre Karte noch nicht.}}',
   'seating.walkSeat': 'Platz {seat, number} von {count, number}',
   'seating.walkSeatSeen': 'Platz {seat, number} von {count, number} · gesehen',
-  'seating.walkBack': 'Zurück',
+  'seating.walkBack': 'Vorige',
   'seating.walkNext': 'Nächste Person',
   'seating.walkSkip': 'Später',
   'seating.seatName': 'Platz {seat, number}',

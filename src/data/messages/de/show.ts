@@ -1,7 +1,7 @@
 export const show = {
   'show.title': 'Karte zeigen',
   'show.hold': 'Zum Zeigen halten',
-  'show.letGo': 'Loslassen verdeckt',
+  'show.letGo': 'Zum Verdecken loslassen',
   'show.yourCard': '{name}, das ist deine Karte',
   'show.side':
     '{team, select, village {Für das Dorf} werewolf {Für die Werwölfe} vampire {Für die Vampire} other {Für dich allein}}',

@@ -10,5 +10,5 @@ export const square = {
   'square.goneHome': 'Gegangen',
   'square.stillAmongYou': 'Noch unter euch',
   'square.notYetSeen': 'Noch nicht aufgedeckt',
-  'square.copies': '{role} × {count, number}',
+  'square.copies': '{role}\u00a0×\u00a0{count, number}',
 };

@@ -69,7 +69,7 @@ export const story = {
   'story.accused.4': 'Die Bänke knarren, das Tuscheln verstummt.',
   'story.accused.5': 'So weit ist es also gekommen.',
   'story.accused.6': 'Die Nachbarn rücken ein Stück ab.',
-  'story.accused.7': 'Ruhe! Ruhe auf dem Platz!',
+  'story.accused.7': 'Ruhe! Das Dorfgericht tagt.',
   'story.accused.8': 'Es wird mucksmäuschenstill.',
   'story.verdict.1': 'Das Urteil ist gefallen: {player} muss gehen.',
   'story.verdict.2': 'Für {player} hat die letzte Stunde geschlagen.',
