@@ -222,6 +222,7 @@ for (const { locale, scale } of TOURS) {
       await look('defense');
       await tap(page, beginning('timer.face.defense', { time: '1:00' }));
       await visit('Town square', 'square', NO_AXE);
+      await board.readOn();
       await board.press('Count votes');
       await look('tally');
       await board.press('Cancel');
@@ -252,20 +253,20 @@ for (const { locale, scale } of TOURS) {
       for (const player of [1, 0, 2]) await sendCommand(page, { type: 'eliminate', player, quietly: true });
       for (const label of ['Announce', 'Change deck']) await tap(page, label);
       await look('next-game', NO_AXE);
-      await tap(page, /^Who’s here/);
+      await tap(page, beginning('people.whosHere'));
       await look('whos-here');
       await visit('Saved deck', 'saved-deck', NO_AXE);
       await page.getByRole('checkbox', { name: 'Club 1' }).click();
       await visit('Edit group', 'group', NO_AXE);
       for (const label of ['Back', 'Back', 'Standings']) await tap(page, label);
-      await expect(page.getByRole('radio', { name: 'All time' })).toBeVisible();
+      await expect(page.getByRole('radio', { name: local('All time') })).toBeVisible();
       await page.getByRole('checkbox', { name: 'Club 1' }).click();
       // axe wants a row's label to repeat all that is drawn in it, even the initial in the face.
       await look('standings', NO_AXE);
       for (const label of ['Back', 'People']) await tap(page, label);
       await look('people', NO_AXE);
       await tap(page, LONG);
-      await expect(page.getByText('Roles held')).toBeVisible();
+      await expect(page.getByText(local('Roles held'))).toBeVisible();
       await look('person');
       await tap(page, 'Edit');
       await visit(/^Split/, 'split', NO_AXE);

@@ -7,7 +7,7 @@ import { EMBLEMS } from '../../data/emblems';
 import type { Role } from '../../data/types';
 import { cardName, t } from '../../services/words';
 import { useSeating } from '../../stores/seating';
-import { colors, space, TOUCH } from '../../theme';
+import { colors, fitText, space, TOUCH } from '../../theme';
 import { chooseToSwap, useCardSwap } from './cardSwap';
 
 interface Props {
@@ -18,6 +18,9 @@ interface Props {
 }
 
 const WIDTH = 38;
+/** The least width that a row gives a card and its name. */
+export const DEALT_CARD_ROOM = 146;
+const NAME_ROOM = { width: DEALT_CARD_ROOM - WIDTH - space.sm, lines: 5, largest: 15, smallest: 12 };
 
 /** One card of the deal. A tap reads about it, shows it to its holder, or chooses it for a swap. */
 export function DealtCard({ seat, role, seen }: Props): ReactElement {
@@ -30,6 +33,7 @@ export function DealtCard({ seat, role, seen }: Props): ReactElement {
         t(seen ? 'seating.cardSeen' : 'seating.cardNotSeen', { number }),
       ]
     : [cardName(role), t('seating.dealtCard', { number, role })];
+  const { fontSize } = fitText(name, NAME_ROOM);
 
   function press(): void {
     if (useCardSwap.getState().open) void chooseToSwap(seat);
@@ -44,7 +48,7 @@ export function DealtCard({ seat, role, seen }: Props): ReactElement {
       ) : (
         <RoleCard role={role} width={WIDTH} chosen={chosen} style={chosen && styles.lifted} />
       )}
-      <Text variant="strong" color={chosen ? colors.orange : undefined} style={styles.words}>
+      <Text variant="strong" color={chosen ? colors.orange : undefined} style={[styles.words, { fontSize }]}>
         <Text variant="caption">{t('seating.cardNumber', { number })}</Text>
         {`\n${name}`}
       </Text>
@@ -55,5 +59,5 @@ export function DealtCard({ seat, role, seen }: Props): ReactElement {
 const styles = StyleSheet.create({
   card: { minHeight: TOUCH, flexDirection: 'row', alignItems: 'center', gap: space.sm },
   lifted: { transform: [{ rotate: '-8deg' }, { scale: 1.08 }] },
-  words: { flexShrink: 1, minWidth: 0, fontSize: 15, lineHeight: 19 },
+  words: { flexShrink: 1, minWidth: 0, lineHeight: 19 },
 });

@@ -5,7 +5,7 @@ import { Face } from '../../components/players/Face';
 import type { Role } from '../../data/types';
 import { t } from '../../services/words';
 import { colors, space } from '../../theme';
-import { DealtCard } from './DealtCard';
+import { DEALT_CARD_ROOM, DealtCard } from './DealtCard';
 import { NameInput } from './NameInput';
 
 export interface NameFields {
@@ -79,7 +79,7 @@ export const SeatRow = memo(function SeatRow({
 const styles = StyleSheet.create({
   seat: { gap: space.xs, paddingVertical: space.xs },
   ruled: { borderBottomWidth: 1, borderBottomColor: colors.line },
-  cardBeside: { width: '46%', minWidth: 146 },
+  cardBeside: { width: '46%', minWidth: DEALT_CARD_ROOM },
   cardAbove: { width: '100%' },
   number: { minWidth: 30 },
   field: { flex: 1 },

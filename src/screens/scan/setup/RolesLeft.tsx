@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Pill, Row, textRoom } from '../../../components/kit';
+import { Pill, Row } from '../../../components/kit';
 import { withCard } from '../../../engine/scan/scannedCards';
 import type { Seating } from '../../../engine/seating/types';
 import { t } from '../../../services/words';
@@ -51,7 +51,8 @@ const styles = StyleSheet.create({
   grid: { alignItems: 'stretch' },
   choice: {
     flexGrow: 1,
-    flexBasis: textRoom(130),
+    // A long name takes a row of its own.
+    maxWidth: '100%',
     minWidth: '45%',
     minHeight: 50,
     justifyContent: 'flex-start',
