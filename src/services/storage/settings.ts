@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import { CARD_SETS, MAX_PLAYERS, MIN_PLAYERS } from '../../data/catalog';
+import { LANGUAGES } from '../../data/messages/languages';
 import { SCRIPT_STYLES } from '../../engine/game/narration/teller';
 import { json, wholeBetween } from './schemas/common';
 import { clockLength, HouseRulesSchema } from './schemas/game';
@@ -8,7 +9,10 @@ const HOUR_MS = 3_600_000;
 const off = v.fallback(v.boolean(), (): boolean => false);
 const on = v.fallback(v.boolean(), (): boolean => true);
 
-const languageId = v.fallback(v.nullable(v.string()), (): string | null => null);
+const languageId = v.fallback(
+  v.nullable(v.picklist(LANGUAGES.map(({ id }) => id))),
+  (): string | null => null,
+);
 
 const ownedSets = v.pipe(
   v.array(v.string()),
