@@ -10,6 +10,7 @@ import {
 } from '../../../test/storage/storeHarness';
 import { columnOf, nodeRepository } from '../../../test/storage/nodeSql';
 import { OWL, recordOf, sampleDeck, setupFor, SEVEN_ROLES } from '../../../test/storage/samples';
+import { sized } from '../../../test/sized';
 import { summarize } from '../../engine';
 import { seededRandom } from '../../engine/random';
 import { newSeating } from '../../engine/seating/deal';
@@ -74,7 +75,10 @@ describe('a whole game', () => {
   it('loses nothing when any one statement fails', async () => {
     const statements = await playWhileFailing(() => false);
     expect(statements).toBeGreaterThan(50);
-    for (let bad = 0; bad < statements; bad++) await playWhileFailing((statement) => statement === bad);
+    // After the first saves, each is much like the last.
+    const stride = (bad: number) => (bad < 30 || bad > statements - 30 ? 1 : sized({ quick: 7, full: 1 }));
+    for (let bad = 0; bad < statements; bad += stride(bad))
+      await playWhileFailing((statement) => statement === bad);
   });
 
   it.each([

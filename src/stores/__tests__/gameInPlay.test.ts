@@ -192,7 +192,8 @@ describe('a day clock that has run for a minute', () => {
     choose('eliminate', [3]);
     pass(600);
     expect([face('day'), clockEvents()]).toEqual(['4:00 paused', 0]);
-    expect(feedback.sound.play).not.toHaveBeenCalled();
+    expect(feedback.sound.play).not.toHaveBeenCalledWith('alarm');
+    expect(feedback.sound.play).toHaveBeenLastCalledWith('toll');
     undo();
     expect([face('day'), viewFor(liveGame(), 'moderator').alive]).toEqual(['4:00 running', 7]);
   });

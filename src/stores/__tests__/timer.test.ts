@@ -222,7 +222,7 @@ describe('in a game', () => {
       '5:00 idle',
       '2:00 idle',
     ]);
-    expect(feedback.sound.play).not.toHaveBeenCalled();
+    expect(feedback.sound.play.mock.calls).toEqual([['howl']]);
   });
 
   test('the game hears once that the day clock ran out', async () => {

@@ -1,7 +1,8 @@
 import { currentRoute, disk, launch, press, wait } from '../app';
-import { act } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { SCREENS_BY_TAB } from '../../../src/navigation/routes';
+import { sized } from '../../sized';
 import { setDisplay, USUAL_DISPLAY } from '../layout/display';
 import { layoutFaults } from '../layout/faults';
 import { SCREENS } from '../layout/screens';
@@ -19,7 +20,10 @@ const ALL = [USUAL_DISPLAY, COMPACT, SMALL].flatMap((size) =>
 );
 
 async function take(step) {
-  if (typeof step !== 'function') return press(step);
+  if (typeof step !== 'function') {
+    while (!screen.queryByLabelText(step) && screen.queryByLabelText('Read on')) await press('Read on');
+    return press(step);
+  }
   await act(async () => step());
   return wait(500);
 }
@@ -29,7 +33,7 @@ test('every route is in the list of screens', () => {
   expect(new Set(SCREENS.map(({ route }) => route))).toEqual(new Set(routes));
 });
 
-describe.each(process.env.PROOF === 'full' ? ALL : SAMPLE[Platform.OS])(
+describe.each(sized({ quick: SAMPLE[Platform.OS], full: ALL }))(
   '$width×$height, text ×$fontScale',
   (display) => {
     beforeEach(() => setDisplay(display));

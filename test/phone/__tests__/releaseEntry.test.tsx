@@ -24,8 +24,9 @@ test('plays a game from an empty deck list to a winner', async () => {
   while (!screen.queryByText('Day 1')) await press(/^(Next|No choice|Confirm)$/);
 
   const wolf = useLiveGame.getState().game!.setup.seats.find(({ roleId }) => roleId!.includes('wolf'))!.name;
-  for (const label of ['Accuse', new RegExp(`^${wolf}, seat`), `Accuse ${wolf}`]) await press(label);
+  for (const label of ['Accuse', new RegExp(`^${wolf}, seat`)]) await press(label);
   expect([...notifications.scheduled.values()]).toMatchObject([{ content: { title: 'Defense time is up' } }]);
+  speaker.reset();
   await wait(60_000);
   expect(speaker.mode).toEqual({
     playsInSilentMode: true,

@@ -1,6 +1,7 @@
 import { dealt, randomRules } from '../../../../scripts/playtest/deal';
 import { PLAYED_AT } from '../../../../scripts/tableSetup';
 import { gameOf } from '../../../../test/games';
+import { sized } from '../../../../test/sized';
 import { BUNDLED_ROLES, ROLES } from '../../../data/catalog';
 import { play, startGame, viewFor } from '../..';
 import { startProblem } from '../../deck';
@@ -124,7 +125,7 @@ function firstNight(setup, mode) {
 }
 
 test('every player hears and learns in a roll call what they would in the same deal by Quick Play', () => {
-  for (let seed = 0; seed < 4 * ROLES.length; seed++) {
+  for (let seed = 0; seed < sized({ quick: 2, full: 4 }) * ROLES.length; seed++) {
     const random = seededRandom(seed);
     const specials = new Set([
       ROLES[seed % ROLES.length],

@@ -4,13 +4,14 @@ import { botAnswer } from '../../../../scripts/playtest/bot';
 import { dealt, randomRules } from '../../../../scripts/playtest/deal';
 import { PLAYED_AT } from '../../../../scripts/tableSetup';
 import { gameOf } from '../../../../test/games';
+import { sized } from '../../../../test/sized';
 import { ROLES } from '../../../data/catalog';
 import { play, startGame, viewFor } from '../..';
 import { drawOne, seededRandom, shuffled } from '../../random';
 import { openContext } from '../context';
 import { openPrompt, promptId } from '../flow';
 
-const GAMES_A_ROLE = 2;
+const GAMES_A_ROLE = sized({ quick: 1, full: 2 });
 const SEEDS = Array.from({ length: ROLES.length * GAMES_A_ROLE }, (_, seed) => seed);
 
 function send(game, command) {
