@@ -18,6 +18,7 @@ const workbench = {
   disk,
   saveNow,
   isSaving: (): boolean => unsavedChanges().length > 0 && !useSaving.getState().unsaved,
+  isBehind: (): boolean => useSaving.getState().unsaved,
   keepPhoto,
   countPhotos: countPhotoRows,
   hasGame: (): boolean => useLiveGame.getState().game !== null,

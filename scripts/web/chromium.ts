@@ -41,6 +41,8 @@ export function chromiumOptions(): LaunchOptions {
     args: [
       '--disable-quic',
       '--disable-gpu',
+      // No request leaves the machine. Stopping them in Playwright would turn the browser's cache off.
+      '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost',
       `--disable-features=${[...OFF_IN_PLAYWRIGHT, ...COSTLY_FEATURES].join()}`,
       '--font-render-hinting=none',
       '--use-fake-device-for-media-stream',

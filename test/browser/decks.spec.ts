@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 import { BUNDLED_ROLES, roleOf } from '../../src/data/catalog';
 import { button, expect, expectAccessible, openApp, shot, tap, test } from './fixtures';
 import { chooseReadyMade } from './readyMade';
-import { failWrites, restart, seedSamples } from './tables';
+import { allSaved, failWrites, restart, seedSamples } from './tables';
 
 const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
 const checkbox = (page: Page, name: string) => page.getByRole('checkbox', { name, exact: true });
@@ -176,6 +176,7 @@ test('a saved deck edited from 9 players to 8 can’t start until it holds 8 rol
   await saveAs(page, 'Wednesday at Mariam’s');
   await expect(page.getByText('Could not save')).toBeVisible();
   await failWrites(page, false);
+  await allSaved(page);
   await restart(page);
 
   await deckRow(page, 'Wednesday at Mariam’s').click();

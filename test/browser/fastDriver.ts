@@ -1,6 +1,7 @@
 // Looks and taps in one trip to the page, for tests that make thousands of taps.
 import type { Page } from '@playwright/test';
 import { spaceOutClicks } from './fixtures';
+import { skipPainting } from './painting';
 
 export interface Control {
   index: number;
@@ -17,6 +18,8 @@ export interface ScreenSnapshot {
   /** The title of the top sheet, or else of the screen. */
   heading: string;
   inSheet: boolean;
+  /** The language that the app speaks. */
+  locale: string;
   /** The heading of the board's step card. */
   step: string;
   alerts: string[];
@@ -30,6 +33,7 @@ function installDriver() {
   const CONTROLS =
     'input, textarea, [role=button], [role=checkbox], [role=radio], [role=switch], [role=tab], [role=link]';
   let controls: HTMLElement[] = [];
+  let hasMoved = () => false;
 
   const drawn = () => scheduler.postTask(() => {});
 
@@ -44,6 +48,7 @@ function installDriver() {
     return {
       heading: sheet?.ariaLabel ?? shown('[role=heading]')[0]?.textContent ?? '',
       inSheet: sheet !== undefined,
+      locale: document.documentElement.lang,
       step: shown('[aria-label=Step] [role=heading]')[0]?.textContent ?? '',
       alerts: shown('[role=alert]').map((alert) => alert.textContent),
       controls: controls.map((control, index) => ({
@@ -64,6 +69,10 @@ function installDriver() {
       control.scrollIntoView({ block, inline: 'nearest' });
       const { x, y, width, height } = control.getBoundingClientRect();
       const spot = [x + width / 2, y + height / 2] as const;
+      hasMoved = () => {
+        const now = control.getBoundingClientRect();
+        return now.x !== x || now.y !== y;
+      };
       if (control.contains(document.elementFromPoint(...spot))) return spot;
     }
     return null;
@@ -71,11 +80,13 @@ function installDriver() {
 
   const driver = {
     spotOf: (index: number) => spotOn(controls[index]!),
+    hasMoved: () => hasMoved(),
     /** JSON crosses to the test much faster than objects do. */
     async look() {
       await drawn();
       await drawn();
       await drawn();
+      while (document.querySelector('[aria-busy=true]')) await drawn();
       return JSON.stringify(look());
     },
     async tap(index: number, times: number) {
@@ -94,13 +105,6 @@ function installDriver() {
     },
   };
   return Object.assign(window, { driver }).driver;
-}
-
-/** Painting without a GPU costs more than all the rest. Layout and hit testing go on without it. */
-function skipPainting() {
-  const sheet = new CSSStyleSheet();
-  sheet.replaceSync('#root { opacity: 0 }');
-  document.adoptedStyleSheets.push(sheet);
 }
 
 declare const driver: ReturnType<typeof installDriver>;
@@ -138,6 +142,11 @@ export class FastDriver {
   async spotOf({ index }: Control) {
     const spot = await this.page.evaluate((at) => driver.spotOf(at), index);
     return spot && { x: spot[0], y: spot[1] };
+  }
+
+  /** Whether the control that was last aimed at has left its place since. */
+  hasMoved() {
+    return this.page.evaluate(() => driver.hasMoved());
   }
 
   async tap(control: Control): Promise<ScreenSnapshot> {

@@ -1,20 +1,23 @@
 import path from 'node:path';
 import { test as base, expect, type BrowserContext, type Page } from '@playwright/test';
+import { SEED, seedEntropy } from './entropy';
 import { followLocale, local } from './language';
+import { skipPainting, whilePainted } from './painting';
+import { launchWarmBrowser, wipe } from './warmBrowser';
 
 export { expect };
 
 const isOffMachine = (url: URL) => /^(http|ws)/.test(url.protocol) && url.hostname !== '127.0.0.1';
 
-/** Collects console errors, uncaught errors and requests off the machine, which it also stops. */
-export async function watchForFaults(context: BrowserContext) {
+/** Collects console errors, uncaught errors and requests off the machine. */
+export function watchForFaults(context: BrowserContext) {
   const faults: string[] = [];
   context.on('console', (message) => message.type() === 'error' && faults.push(`Console: ${message.text()}`));
   context.on('weberror', (error) => faults.push(`Uncaught: ${error.error().stack ?? error.error()}`));
-  await context.route(isOffMachine, (route) => {
-    faults.push(`Request off the machine: ${route.request().url()}`);
-    return route.abort();
-  });
+  context.on(
+    'request',
+    (it) => isOffMachine(new URL(it.url())) && faults.push(`Request off the machine: ${it.url()}`),
+  );
   return faults;
 }
 
@@ -51,21 +54,50 @@ interface Fixtures {
   expectedFaults: RegExp | null;
   /** False leaves the page as anyone's script finds it. */
   spacedClicks: boolean;
+  /** True for a test that compares pictures. */
+  painted: boolean;
+  /** False leaves the app's shuffles to real chance. */
+  seeded: boolean;
+  /** True for a test that sets the clock. */
+  ownContext: boolean;
   faultCheck: void;
 }
 
-export const test = base.extend<Fixtures>({
+export const test = base.extend<Fixtures, { warmBrowser: BrowserContext }>({
   spacedClicks: [true, { option: true }],
-  context: async ({ context, locale, spacedClicks }, runTest) => {
+  painted: [Boolean(process.env.SHOTS), { option: true }],
+  seeded: [true, { option: true }],
+  ownContext: [false, { option: true }],
+  warmBrowser: [
+    async ({ playwright }, runTests, worker) => {
+      const context = await launchWarmBrowser(playwright.chromium, worker);
+      await runTests(context);
+      await context.close();
+    },
+    { scope: 'worker' },
+  ],
+  context: async (
+    { context: fresh, warmBrowser, ownContext, baseURL, hasTouch, locale, spacedClicks, painted, seeded },
+    runTest,
+  ) => {
+    const context = ownContext || hasTouch || !locale?.startsWith('en') ? fresh : warmBrowser;
     followLocale(locale);
-    if (spacedClicks) await context.addInitScript(spaceOutClicks);
+    const scripts = [
+      spacedClicks && (await context.addInitScript(spaceOutClicks)),
+      !painted && (await context.addInitScript(skipPainting)),
+      seeded && (await context.addInitScript(seedEntropy, SEED)),
+    ];
     await runTest(context);
+    if (context === fresh) return;
+    await wipe(context, baseURL!);
+    for (const script of scripts) if (script) await script.dispose();
   },
   expectedFaults: [null, { option: true }],
   faultCheck: [
     async ({ context, expectedFaults }, runTest) => {
-      const faults = await watchForFaults(context);
+      const faults = watchForFaults(context);
       await runTest();
+      for (const event of ['console', 'weberror', 'request']) context.removeAllListeners(event);
       expect(faults.filter((fault) => !expectedFaults?.test(fault))).toEqual([]);
     },
     { auto: true },
@@ -117,8 +149,10 @@ export async function shot(page: Page, name: string, sizes: (keyof typeof SIZES)
 export async function expectAccessible(page: Page) {
   if (!(await page.evaluate(() => 'axe' in window)))
     await page.addScriptTag({ path: require.resolve('axe-core/axe.min.js') });
-  const { violations } = await page.evaluate<import('axe-core').AxeResults>(
-    "axe.run({ resultTypes: ['violations'] })",
+  const { violations } = await whilePainted(page, () =>
+    page.evaluate<import('axe-core').AxeResults>(
+      "axe.run({ resultTypes: ['violations'] }).then(({ violations }) => ({ violations }))",
+    ),
   );
   const serious = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
   expect(serious.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`))).toEqual([]);

@@ -13,7 +13,7 @@ function scaleEveryText(scale: number) {
   const sheet = new CSSStyleSheet();
   sheet.replaceSync(`[data-size] { font-size: attr(data-size px) !important }
     [data-leading] { line-height: attr(data-leading px) !important }`);
-  document.adoptedStyleSheets = [sheet];
+  document.adoptedStyleSheets.push(sheet);
 
   // react-native-web drops these props before they reach the page, but React still holds them.
   function propsOf(text: HTMLElement) {
@@ -71,12 +71,14 @@ function scaleEveryText(scale: number) {
 /** Call it before the app opens. */
 export async function setFontScale(page: Page, scale: number) {
   await page.addInitScript(scaleEveryText, scale);
+  if (scale === 1) return;
   // `PixelRatio.getFontScale()` reads a constant in a browser.
   await page.route('**/js/web/index-*.js', async (route) => {
     const response = await route.fetch();
     await route.fulfill({
       response,
-      body: (await response.text()).replaceAll('fontScale:1,', `fontScale:${scale},`),
+      // With a space, as the browser tells a script from the one that it has compiled by its length.
+      body: (await response.text()).replaceAll('fontScale:1,', `fontScale: ${scale},`),
     });
   });
 }

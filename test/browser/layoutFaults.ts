@@ -8,10 +8,17 @@ export async function layoutFaults(insets: Insets): Promise<string[]> {
   const TOUCH = 44;
   const CONTROLS =
     'button, input, textarea, [role=button], [role=checkbox], [role=radio], [role=switch], [role=tab]';
-  const inPlay = () =>
-    [...document.querySelectorAll<HTMLElement>('#root *:not([inert] *, svg *)')].filter((element) =>
+  const root = document.getElementById('root')!;
+
+  function inPlay() {
+    // An unpainted page is transparent as a whole.
+    root.toggleAttribute('data-painted', true);
+    const shown = [...root.querySelectorAll<HTMLElement>('*:not([inert] *, svg *)')].filter((element) =>
       element.checkVisibility({ opacityProperty: true, visibilityProperty: true }),
     );
+    root.toggleAttribute('data-painted', false);
+    return shown;
+  }
 
   for (let last = '', calm = 0; calm < 3;) {
     await new Promise(requestAnimationFrame);
@@ -36,7 +43,7 @@ export async function layoutFaults(insets: Insets): Promise<string[]> {
     return [...range.getClientRects()];
   }
 
-  const faults: string[] = [];
+  const faults = inPlay().length > 0 ? [] : ['Nothing is shown'];
   for (const element of inPlay()) {
     const report = (fault: string) =>
       faults.push(`${fault}: ${(element.ariaLabel ?? element.innerText).slice(0, 50)}`);

@@ -41,6 +41,7 @@ test('a game ends on a full disk, says that it is unsaved, and is all there afte
   await restart(page);
   await openTab(page, 'Game');
   await tap(page, /^The village wins/);
+  await page.getByRole('radio', { name: 'Every role' }).click();
   await expect(board.tile('Di')).toHaveAccessibleName(/, dead/i);
 });
 

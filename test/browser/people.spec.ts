@@ -7,6 +7,8 @@ import { photoCount, restart, seedSamples, sendCommand, startGameWith } from './
 
 const CLUB = 'Noah Alice Maya Ben Luis Chloe Kasia Dev Jack Elena Imani Frank Hiro Grace'.split(' ');
 
+test.use({ ownContext: true });
+
 const box = (page: Page, name: string) => page.getByRole('checkbox', { name, exact: true });
 const labelsOf = (elements: HTMLElement[]) => elements.map(({ ariaLabel }) => ariaLabel!);
 

@@ -24,7 +24,7 @@ const SLOW_DISK = `{
 
 async function launch(profile: string) {
   const context = await chromium.launchPersistentContext(profile, chromiumOptions());
-  const faults = await watchForFaults(context);
+  const faults = watchForFaults(context);
   const page = context.pages()[0]!;
   return { page, faults, kill: await killSwitchOf(context), driver: await FastDriver.on(page) };
 }

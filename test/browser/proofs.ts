@@ -3,11 +3,9 @@ import { ROLES, VILLAGER_ID, WEREWOLF_ID } from '../../src/data/catalog';
 import type { Role } from '../../src/data/types';
 import { drawSpareCard } from '../../src/engine';
 import { seededRandom, shuffled } from '../../src/engine/random';
+import { SEED } from './entropy';
 
-const SEED = Number(process.env.SEED ?? 1);
-
-export const sized = <T>(sizes: { quick: T; full: T }) =>
-  sizes[process.env.PROOF === 'full' ? 'full' : 'quick'];
+export { sized } from '../sized';
 
 /** Each part of a proof has dice of its own, so that it can be run alone. */
 export const diceFor = (part: number) => seededRandom(SEED * 1000 + part);

@@ -11,6 +11,7 @@ test('Codes that are no card get a plain message, and the players scanned stay',
   page,
   context,
 }) => {
+  const tabs = context.pages().length;
   const camera = await startScanning(page, { settings: CARDS_ALONE });
   await camera.show(labeledCard(labelCode('seer')));
   await expect(playerTiles(page)).toHaveCount(1);
@@ -33,7 +34,7 @@ test('Codes that are no card get a plain message, and the players scanned stay',
 
   await camera.show(labeledCard(labelCode('werewolf')));
   await expect(playerTiles(page)).toHaveCount(2);
-  expect(context.pages()).toHaveLength(1);
+  expect(context.pages()).toHaveLength(tabs);
 });
 
 test('A custom role outside the deck warns unnamed, and accepting it leaves the saved deck', async ({

@@ -68,9 +68,9 @@ test('Scan a table', async ({ page }) => {
   await board.pick('Hannah');
   await expect(board.tile('Dora')).toHaveAccessibleName(/Seer.*awake/);
   await board.tile('Ben').click();
-  await expect(board.secrets).toContainText(/wolf/i);
+  await expect(board.step.getByRole('status')).toContainText(/Thumbs up.*wolf/);
   await board.passUntil('Dawn 1');
-  await expect(page.getByText(/“.*Hannah/)).toBeVisible();
+  await expect(board.step).toContainText(/“[^”]*Hannah was a Villager/);
 
   expect(await photoCount(page)).toBe(10);
   await openTab(page, 'Settings');
@@ -197,6 +197,7 @@ test('Play again scans cards alone, and says whose is next', async ({ page }) =>
 
   await scanCards(FIVE_ROLES);
   await tap(page, 'Begin');
+  await new Board(page).passUntil('Day 1');
   expect(await sendCommand(page, { type: 'eliminate', player: 0, quietly: true })).toBeNull();
   await restart(page);
   await openTab(page, 'Game');

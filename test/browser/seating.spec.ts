@@ -31,6 +31,9 @@ test('Tap count: a fresh install reaches night 1 in 4 taps', async ({ page }) =>
   await openApp(page);
   for (const label of ['Build deck', 'Generate', 'Quick Play', 'Begin']) await tap(page, label);
   await expect(new Board(page).banner).toHaveText('Night 1');
+  await expect(new Board(page).tiles.getByText(/Seat/)).toHaveText(
+    Array.from({ length: 12 }, (_, at) => `Seat ${at + 1}`),
+  );
 });
 
 test('Return goes from name to name, and a seat with no visible name is "Seat N"', async ({ page }) => {
@@ -97,18 +100,22 @@ test('a pasted list is previewed, fills the seats, and survives a force-quit', a
   await expect(page.getByText('3 of 5 cards')).toBeVisible();
 });
 
-test('one deck is dealt in a new order after each of five restarts', async ({ page }) => {
-  const orders = new Set<string>();
-  await openApp(page);
-  await seedSamples(page, { decks: 19 });
-  for (let deal = 0; deal < 5; deal++) {
-    if (deal > 0) await restart(page);
-    for (const label of [/^Deck 19,/, 'Start game', /^Quick Play/]) await tap(page, label);
-    orders.add((await new Arrange(page).order(26)).join());
-    await tap(page, 'Begin');
-    await sendCommand(page, { type: 'endEarly' });
-  }
-  expect(orders.size).toBe(5);
+test.describe(() => {
+  test.use({ seeded: false });
+
+  test('one deck is dealt in a new order after each of five restarts', async ({ page }) => {
+    const orders = new Set<string>();
+    await openApp(page);
+    await seedSamples(page, { decks: 19 });
+    for (let deal = 0; deal < 5; deal++) {
+      if (deal > 0) await restart(page);
+      for (const label of [/^Deck 19,/, 'Start game', /^Quick Play/]) await tap(page, label);
+      orders.add((await new Arrange(page).order(26)).join());
+      await tap(page, 'Begin');
+      await sendCommand(page, { type: 'endEarly' });
+    }
+    expect(orders.size).toBe(5);
+  });
 });
 
 test('Tap count: Play again keeps deck, names, faces and seats, and reaches night 1 in 2 taps', async ({

@@ -5,6 +5,7 @@ import { SEVEN_NAMES } from '../storage/samples';
 import { Arrange } from './arrange';
 import { Board } from './board';
 import { button, expect, openApp, openTab, shot, tap, test } from './fixtures';
+import { whilePainted } from './painting';
 import { chooseReadyMade } from './readyMade';
 import { prompt } from './scanning';
 import { restart, setSettings } from './tables';
@@ -33,9 +34,11 @@ test('Second thoughts: a Quick Play deal holds while the table changes, up to th
 
   await test.step('a role’s sheet hides the deal behind it', async () => {
     const dealShows = () =>
-      page
-        .getByText('Card 1:', { exact: true })
-        .evaluate((card) => card.checkVisibility({ opacityProperty: true }));
+      whilePainted(page, () =>
+        page
+          .getByText('Card 1:', { exact: true })
+          .evaluate((card) => card.checkVisibility({ opacityProperty: true })),
+      );
     await arrange.cards.first().click();
     await expect.poll(dealShows).toBe(false);
     await shot(page, 'role-during-deal');

@@ -6,6 +6,8 @@ import { failWrites, savingEnded, sendCommand, startGameWith } from './tables';
 
 const ROLES = ['werewolf', 'seer', 'lycan', 'apprentice-seer', 'villager', 'villager', 'villager'];
 
+test.use({ painted: true });
+
 const picture = (page: Page) => page.screenshot({ animations: 'disabled' });
 
 async function whileHeld<Result>(page: Page, look: () => Promise<Result>) {

@@ -46,6 +46,9 @@ export const savingEnded = (page: Page) =>
     while (workbench.isSaving());
   });
 
+/** Waits for the app to try a failed save again. */
+export const allSaved = (page: Page) => page.waitForFunction(() => !workbench.isBehind());
+
 /** A force-quit a moment after the last tap. The app isn't told that it is being left, or it would save. */
 export async function restart(page: Page) {
   await savingEnded(page);

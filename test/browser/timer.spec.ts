@@ -33,6 +33,8 @@ async function startDefense(page: Page) {
   await tap(page, 'Start');
 }
 
+test.use({ ownContext: true });
+
 test.beforeEach(async ({ page }) => {
   await page.clock.install();
   await openApp(page);
@@ -89,6 +91,7 @@ test('the board, the Timer tab and the town square show one clock', async ({ pag
   await openTab(page, 'Timer');
   await expect(page.getByRole('radio', { name: 'Day, 4:30' })).toBeChecked();
   await openTab(page, 'Game');
+  await tap(page, 'Resume game');
   await expect(button(page, 'Day clock, 4:30')).toBeVisible();
 });
 

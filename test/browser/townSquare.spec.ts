@@ -4,6 +4,8 @@ import { Board } from './board';
 import { button, expect, expectAccessible, openApp, shot, tap, test } from './fixtures';
 import { restart, setSettings, storeGame } from './tables';
 
+test.use({ painted: true });
+
 async function openSquare(page: Page, { game }: ReturnType<typeof gameOf>) {
   await storeGame(page, game);
   await tap(page, / clock, /);
