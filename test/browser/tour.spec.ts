@@ -95,7 +95,7 @@ for (const { locale, scale } of TOURS) {
       await tap(page, 'Ready-made');
       await look('ready-made');
       await tap(page, /^First Howl,/);
-      await visit(/^Simulated players/, 'about-odds');
+      await visit(beginning('odds.noFaces'), 'about-odds');
       await visit('Even it out', 'even-it-out', NO_AXE);
       await tap(page, 'Back');
       await visit(/^Required roles/, 'required');

@@ -1,6 +1,6 @@
 export const common = {
   'common.players': '{count, plural, one {# Person} other {# Personen}}',
-  'common.cancel': 'Abbrechen',
+  'common.cancel': 'Abbruch',
   'common.close': 'Schließen',
   'common.back': 'Zurück',
   'common.done': 'Fertig',

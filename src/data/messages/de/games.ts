@@ -6,7 +6,7 @@ export const games = {
   'games.inProgress': 'Läuft noch',
   'games.past': 'Frühere Partien',
   'games.resume': 'Weiterspielen',
-  'games.continueSetUp': 'Aufbau fortsetzen',
+  'games.continueSetUp': 'Zum Aufbau',
   'games.chooseDeck': 'Deck wählen',
   'games.new': 'Neue Partie',
   'games.playAgain': 'Revanche',
