@@ -17,5 +17,6 @@ export const LANGUAGES: readonly [ListedLanguage, ...ListedLanguage[]] = [
   { id: 'en', name: 'English', load: async () => ({ default: ENGLISH_LANGUAGE }) },
   { id: 'es', name: 'Español', load: () => import('./es') },
   { id: 'de', name: 'Deutsch', load: () => import('./de') },
+  { id: 'fr', name: 'Français', load: () => import('./fr') },
   { id: 'zh', name: '简体中文', load: () => import('./zh') },
 ];

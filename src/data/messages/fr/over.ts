@@ -1,0 +1,73 @@
+export const over = {
+  'over.title': 'Fin de partie',
+  'over.length':
+    '{players, plural, one {# joueur} other {# joueurs}} · {nights, plural, one {# nuit} other {# nuits}}',
+  'over.lengthInMinutes':
+    '{nights, plural, one {# nuit} other {# nuits}} · {minutes, plural, one {# minute} other {# minutes}}',
+  'over.decided': 'Les jeux sont faits',
+  'over.hidden': 'Les secrets sont masqués. Maintiens l’œil pour les voir.',
+  'over.announce': 'Annoncer',
+  'over.playAgain': 'Rejouer',
+  'over.winners': '{names_count, plural, one {Victoire} other {Victoire partagée}}\u00a0: {names}',
+  'over.otherWin': '{title}\u00a0: {names}',
+  'over.pages': 'Après la partie',
+  'over.page.moments': 'Moments',
+  'over.page.roles': 'Les rôles',
+  'over.page.story': 'Le récit',
+  'over.emptyStory': 'La partie s’est terminée avant qu’il se passe quoi que ce soit.',
+
+  'moment.was': '{time} · {name} était {role_the}',
+  'moment.wasTurned': '{time} · {name} était {role_the}, sous sa forme de loup',
+  'moment.wasWolf': '{time} · {name} était un loup',
+  'moment.sorry': '{time} · Pardon, {name}',
+  'moment.saw': '{time} · C’était {name}',
+  'moment.tally': '{time} · {votesFor} contre {votesAgainst}',
+
+  'moment.saved':
+    '{count, plural, =1 {{name} a sauvé la vie à {other}} =2 {{name} a sauvé {other} deux fois} other {{name} a sauvé {other} # fois}}',
+  'moment.diedInstead': '{name} a payé de sa vie pour {other}',
+  'moment.outlivedVote': '{name} a survécu à sa condamnation',
+  'moment.outlivedAttack': '{name} a réchappé d’une attaque',
+  'moment.backfired': '{name} a payé cher son erreur',
+  'moment.tookAlong': '{name} a emporté {other} dans la tombe',
+  'moment.killedAlly': '{name} a tué quelqu’un de son camp',
+  'moment.killedWolf': '{name} a abattu un loup',
+  'moment.heartbreak': '{name} n’a pas pu vivre sans {other}',
+  'moment.bloodiest':
+    '{phase, select, night {La nuit {round}} other {Le jour {round}}} a coûté {count, plural, one {# vie} other {# vies}}',
+  'moment.bloodiestDetail': 'Le pire bilan de la partie',
+  'moment.firstToDie': '{name} a été la première victime',
+
+  'moment.foundWolves': '{name} a démasqué {count, plural, one {# loup} other {# loups}}',
+  'moment.foundTooLate': '{name} a trouvé un loup, sans avoir le temps de le dire',
+  'moment.foundAtOnce': '{name} a trouvé un loup du premier coup',
+  'moment.mistaken': '{other} a pris {name} pour un loup',
+  'moment.fooled': 'Face à {name}, {other} n’y a vu que du feu',
+  'moment.turned': '{name} a rejoint les rangs des loups',
+  'moment.lovedWolf': '{name} a donné son cœur à un loup',
+  'moment.lovers': '{names} s’aimaient',
+  'moment.neverAccused': 'Personne n’a jamais accusé {name}',
+  'moment.neverAccusedDetail':
+    'Un loup depuis le début, pendant qu’on accusait {count, plural, one {# autre joueur} other {# autres joueurs}}',
+  'moment.wholePack': 'La meute n’a pas perdu un seul loup',
+  'moment.wholePackDetail': '{count, plural, =2 {Les deux} other {Les #}} ont tenu jusqu’au bout',
+  'moment.lastWolf': '{name} a gagné en étant le dernier loup',
+  'moment.lastWolfDetail':
+    'Sans meute depuis {phase, select, night {la nuit {round}} other {le jour {round}}}',
+
+  'moment.deathWish': '{name} a gagné grâce à sa condamnation',
+  'moment.wrongVerdict': 'Le village a condamné {role_the}',
+  'moment.onlyWolves': 'Le village n’a condamné que des loups',
+  'moment.onlyWolvesDetail': '{count} sur {count}',
+  'moment.onlyInnocents': 'Le village n’a condamné que les siens',
+  'moment.onlyInnocentsDetail': '{count, plural, one {# innocent} other {# innocents}} d’affilée',
+  'moment.lostByOne': '{name} a quitté la partie à une voix près',
+  'moment.tied': 'Une égalité a sauvé {name}',
+  'moment.wolfSpared': 'Le village a épargné {name}, un loup qui a fini par gagner',
+  'moment.spared':
+    '{count, plural, =2 {Le village a épargné {name} deux fois} other {Le village a épargné {name} # fois}}',
+  'moment.accusedPackmate': '{name} a accusé un loup de sa meute',
+  'moment.votedOutPackmate': '{name} a voté contre un loup de sa meute',
+  'moment.accusedWolves': '{name} a accusé {count, plural, one {# loup} other {# loups}} à juste titre',
+  'moment.loneVoice': 'Personne n’a voté contre {other}, sauf {name}',
+};

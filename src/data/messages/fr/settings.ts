@@ -1,0 +1,55 @@
+export const settings = {
+  'settings.title': 'Réglages',
+
+  'settings.cards': 'Mes cartes',
+  'settings.sets': 'Mes coffrets',
+  'settings.setsOwned': '{sets}',
+  'settings.setsHint': 'Une extension demande un jeu de base.',
+  'settings.coreBox': 'Jeu de base · {count, plural, one {# rôle} other {# rôles}}',
+  'settings.expansion': 'Extension · {count, plural, one {# rôle} other {# rôles}}',
+  'settings.box': 'Ma boîte',
+  'settings.customRoles': 'Rôles maison',
+  'settings.guide': 'Guide des rôles',
+
+  'settings.table': 'À la table',
+  'settings.houseRules': 'Règles maison',
+  'settings.houseRulesChanged':
+    '{count, plural, =0 {Les règles habituelles} one {# règle modifiée} other {# règles modifiées}}',
+  'settings.houseRulesHint': 'Une partie garde les règles avec lesquelles elle a commencé.',
+  'settings.timers': 'Chronos',
+  'settings.timerLengths': 'Jour {day} · Nuit {night} · Défense\u00a0{defense}',
+  'settings.clockRunsInDefense': 'Le jour continue pendant la défense',
+  'settings.clockRunsInDefenseHint': 'Sinon, une accusation le met en pause',
+  'settings.hideAtDaybreak': 'Masquer les secrets à l’aube',
+  'settings.hideAtDaybreakHint': 'Maintiens l’œil pour les voir',
+  'scriptStyle.title': 'Narration',
+  'scriptStyle.hint': 'Conte plante le décor. Sobre est bref et tout public',
+  'scriptStyle.story': 'Conte',
+  'scriptStyle.plain': 'Sobre',
+
+  'settings.sounds': 'Sons',
+  'settings.sound': 'Son',
+  'settings.soundHint': 'Hurlement, cloches, chrono et scans',
+  'settings.ambience': 'Ambiance de nuit',
+  'settings.ambienceHint': 'Le vent et les grillons couvrent les bruits',
+
+  'settings.scanning': 'Scan',
+  'settings.readNames': 'Lire les noms écrits',
+  'settings.readNamesHint': 'Après la carte de chaque joueur',
+  'settings.takeFaces': 'Prendre des portraits',
+  'settings.takeFacesHint': 'Affichés sur le plateau',
+  'settings.teach': 'Mémoriser mes cartes',
+  'settings.labels': 'Imprimer des étiquettes',
+
+  'settings.app': 'Duskcaller',
+  'settings.help': 'Guide du meneur',
+  'settings.about': 'À propos',
+  'settings.deleteAll': 'Effacer toutes les données',
+  'settings.deleteAllQuestion': 'Effacer toutes les données\u00a0?',
+  'settings.deleteAllDetail':
+    'Compos, parties, noms, photos, cartes mémorisées et rôles maison disparaîtront, et les réglages seront réinitialisés. C’est définitif.',
+  'settings.deleteAllConfirm': 'Tout effacer',
+  'settings.allDeleted': 'Toutes les données sont effacées',
+  'settings.notDeletedYet':
+    'Certaines données ne sont pas encore effacées. Laisse l’appli ouverte, et libère de l’espace si le téléphone est plein.',
+};
