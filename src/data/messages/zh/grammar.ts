@@ -6,7 +6,8 @@ export const GRAMMAR: Grammar = {
   sentenceGap: '',
   ownArticle: /^$/,
   roleForms: {
-    aside: '（{printed}）',
+    // Full-width brackets would push most printed names onto a second line.
+    aside: ' {printed}',
     // A single card is counted aloud only if a deck may hold several.
     one: '{name}',
   },

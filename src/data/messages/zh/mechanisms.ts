@@ -36,7 +36,7 @@ export const mechanisms = {
 
   'lastAct.revenge': '请安静。{actor}，你可以带走一名玩家，请指出来。',
   'lastAct.nobody': '{actor}，没有你可以带走的人。',
-  'lastAct.hint': '现在由{actor}（{role}）选人，指谁点谁。',
+  'lastAct.hint': '{actor}（{role}）选人，指谁点谁。',
   'lastAct.guide': '现在由{role}选人，指谁点谁。',
 
   'idle.noVictim': '狼群今晚没有袭击目标。',

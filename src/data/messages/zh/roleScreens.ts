@@ -15,7 +15,7 @@ export const roleScreens = {
   'roleScreens.custom': '自定义',
   'roleScreens.noMatch': '没有符合的角色',
   'roleScreens.showAll': '显示全部角色',
-  'roleScreens.copies': '{role}{role_aside}×{count}',
+  'roleScreens.copies': '{role}{role_aside}\u00a0×{count}',
   'roleScreens.howMany': '要几张？',
   'roleScreens.oneFewer': '少一张{role}',
   'roleScreens.oneMore': '多一张{role}',

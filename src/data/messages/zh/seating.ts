@@ -28,10 +28,10 @@ export const seating = {
   'seating.notSeen': '未看',
   'seating.cardSeen': '第{number}张：已看',
   'seating.cardNotSeen': '第{number}张：未看',
-  'seating.cardCount': '{role}{role_aside}×{count}',
+  'seating.cardCount': '{role}{role_aside}\u00a0×{count}',
   'seating.addCards': '请加入：{cards}。',
   'seating.takeOutCards': '请拿掉：{cards}。',
-  'seating.spareCard': '悄悄留出一张{card}{card_aside}，这是{heldFor}的真实身份。',
+  'seating.spareCard': '悄悄留出一张“{card}{card_aside}”，这是{heldFor}的真实身份。',
   'seating.pullList': '取牌清单',
   'seating.pulled': '已从牌盒取出{found}张，共{count}张',
 

@@ -1,6 +1,6 @@
 export const signals = {
   'signs.yesOrNo': '我拇指向上，表示‘是’；拇指向下，表示‘否’。',
-  'signs.wolf': '请注意：我拇指向上，表示是狼；拇指向下，表示不是狼。',
+  'signs.wolf': '注意：我拇指向上，表示是狼；拇指向下，表示不是狼。',
   'signs.guess': '我拇指向上，表示猜对了；拇指向下，表示猜错了。',
   'signs.noAnswer': '没有手势，就是今晚没有结果。',
   'signs.card': '我会用屏幕给你看此人的身份牌。',

@@ -22,6 +22,6 @@ export const timer = {
   'timer.editSpoken': '编辑时长',
   'timer.lengths': '计时时长',
   'timer.lengthsHint': '输入分和秒。1:30可以输成1.30。',
-  'timer.shrink': '白天逐日缩短',
+  'timer.shrink': '每天缩短',
   'timer.shrinkHint': '最短{time}',
 };
