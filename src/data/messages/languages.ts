@@ -18,5 +18,6 @@ export const LANGUAGES: readonly [ListedLanguage, ...ListedLanguage[]] = [
   { id: 'es', name: 'Español', load: () => import('./es') },
   { id: 'de', name: 'Deutsch', load: () => import('./de') },
   { id: 'fr', name: 'Français', load: () => import('./fr') },
+  { id: 'pt', name: 'Português (Brasil)', load: () => import('./pt') },
   { id: 'zh', name: '简体中文', load: () => import('./zh') },
 ];

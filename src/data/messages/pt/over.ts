@@ -1,0 +1,73 @@
+export const over = {
+  'over.title': 'Fim de jogo',
+  'over.length':
+    '{players, plural, one {# jogador} other {# jogadores}} · {nights, plural, =0 {# noites} one {# noite} other {# noites}}',
+  'over.lengthInMinutes':
+    '{nights, plural, =0 {# noites} one {# noite} other {# noites}} · {minutes, plural, =0 {# minutos} one {# minuto} other {# minutos}}',
+  'over.decided': 'Está decidido',
+  'over.hidden': 'Os segredos estão ocultos. Segure o olho para espiar.',
+  'over.announce': 'Anunciar',
+  'over.playAgain': 'Jogar de novo',
+  'over.winners': '{names_count, plural, one {Venceu: {names}} other {Venceram: {names}}}',
+  'over.otherWin': '{title}: {names}',
+  'over.pages': 'Depois da partida',
+  'over.page.moments': 'Momentos',
+  'over.page.roles': 'Papéis',
+  'over.page.story': 'A história',
+  'over.emptyStory': 'A partida acabou antes de acontecer qualquer coisa.',
+
+  'moment.was': '{time} · {name} era {role_the}',
+  'moment.wasTurned': '{time} · {name} era {role_the}, que virou lobo',
+  'moment.wasWolf': '{time} · {name} era lobo',
+  'moment.sorry': '{time} · Foi mal, {name}',
+  'moment.saw': '{time} · Era {name}',
+  'moment.tally': '{time} · {votesFor} a {votesAgainst}',
+
+  'moment.saved':
+    '{count, plural, =1 {{name} salvou a vida de {other}} =2 {{name} salvou {other} duas vezes} other {{name} salvou {other} # vezes}}',
+  'moment.diedInstead': '{name} morreu no lugar de {other}',
+  'moment.outlivedVote': '{name} sobreviveu à condenação',
+  'moment.outlivedAttack': '{name} escapou de um ataque',
+  'moment.backfired': '{name} pagou caro por um palpite errado',
+  'moment.tookAlong': '{name} levou {other} para o túmulo',
+  'moment.killedAlly': '{name} matou alguém do próprio time',
+  'moment.killedWolf': '{name} derrubou um lobo',
+  'moment.heartbreak': '{name} não aguentou viver sem {other}',
+  'moment.bloodiest':
+    '{phase, select, night {A Noite {round}} other {O Dia {round}}} levou {count, plural, one {# vida} other {# vidas}}',
+  'moment.bloodiestDetail': 'O momento mais mortal da partida',
+  'moment.firstToDie': 'A primeira morte foi a de {name}',
+
+  'moment.foundWolves': '{name} desmascarou {count, plural, one {# lobo} other {# lobos}}',
+  'moment.foundTooLate': '{name} achou um lobo, mas não viveu para contar',
+  'moment.foundAtOnce': '{name} achou um lobo de primeira',
+  'moment.mistaken': '{name} pareceu lobo para {other}',
+  'moment.fooled': '{other} não viu perigo em {name}',
+  'moment.turned': '{name} virou lobo',
+  'moment.lovedWolf': '{name} se apaixonou por um lobo',
+  'moment.lovers': '{names} formavam um casal',
+  'moment.neverAccused': 'Ninguém jamais acusou {name}',
+  'moment.neverAccusedDetail':
+    'Era lobo o tempo todo, enquanto {count, plural, one {outra pessoa levava} other {outras # pessoas levavam}} a culpa',
+  'moment.wholePack': 'A alcateia não perdeu um lobo sequer',
+  'moment.wholePackDetail': '{count, plural, =2 {Os dois} other {Todos os #}} viveram até o fim',
+  'moment.lastWolf': '{name} venceu como último lobo',
+  'moment.lastWolfDetail':
+    'Por conta própria desde {phase, select, night {a Noite {round}} other {o Dia {round}}}',
+
+  'moment.deathWish': '{name} saiu no voto, e venceu por isso',
+  'moment.wrongVerdict': 'A aldeia condenou {role_the}',
+  'moment.onlyWolves': 'A aldeia só condenou lobos',
+  'moment.onlyWolvesDetail': '{count} de {count}',
+  'moment.onlyInnocents': 'A aldeia só condenou sua própria gente',
+  'moment.onlyInnocentsDetail': '{count, plural, one {# inocente} other {# inocentes}} em sequência',
+  'moment.lostByOne': '{name} saiu por um único voto',
+  'moment.tied': 'Um empate salvou a vida de {name}',
+  'moment.wolfSpared': '{name} escapou no voto e venceu como lobo',
+  'moment.spared':
+    '{count, plural, =2 {A aldeia poupou {name} duas vezes} other {A aldeia poupou {name} # vezes}}',
+  'moment.accusedPackmate': '{name} se voltou contra outro lobo',
+  'moment.votedOutPackmate': '{name} votou contra outro lobo',
+  'moment.accusedWolves': '{name} acertou ao acusar {count, plural, one {# lobo} other {# lobos}}',
+  'moment.loneVoice': 'Só {name} votou contra {other}',
+};

@@ -1,0 +1,55 @@
+export const settings = {
+  'settings.title': 'Ajustes',
+
+  'settings.cards': 'Minhas cartas',
+  'settings.sets': 'Coleções que eu tenho',
+  'settings.setsOwned': '{sets}',
+  'settings.setsHint': 'Uma expansão precisa de uma caixa básica.',
+  'settings.coreBox': 'Caixa básica · {count, plural, one {# papel} other {# papéis}}',
+  'settings.expansion': 'Expansão · {count, plural, one {# papel} other {# papéis}}',
+  'settings.box': 'Minha caixa',
+  'settings.customRoles': 'Papéis próprios',
+  'settings.guide': 'Guia de papéis',
+
+  'settings.table': 'Na mesa',
+  'settings.houseRules': 'Regras da casa',
+  'settings.houseRulesChanged':
+    '{count, plural, =0 {As regras de sempre} one {# regra alterada} other {# regras alteradas}}',
+  'settings.houseRulesHint': 'Cada partida mantém as regras com que começou.',
+  'settings.timers': 'Timers',
+  'settings.timerLengths': 'Dia {day} · Noite {night} · Defesa\u00a0{defense}',
+  'settings.clockRunsInDefense': 'O dia corre durante a defesa',
+  'settings.clockRunsInDefenseHint': 'Se desligar, uma acusação pausa o dia',
+  'settings.hideAtDaybreak': 'Ocultar segredos ao amanhecer',
+  'settings.hideAtDaybreakHint': 'Segure o botão do olho para espiar',
+  'scriptStyle.title': 'Roteiro',
+  'scriptStyle.hint': 'História cria o clima. Simples é curto e leve',
+  'scriptStyle.story': 'História',
+  'scriptStyle.plain': 'Simples',
+
+  'settings.sounds': 'Sons',
+  'settings.sound': 'Som',
+  'settings.soundHint': 'O uivo, os sinos, o timer e as leituras',
+  'settings.ambience': 'Sons da noite',
+  'settings.ambienceHint': 'Vento e grilos encobrem os ruídos',
+
+  'settings.scanning': 'Leitura de cartas',
+  'settings.readNames': 'Ler crachás',
+  'settings.readNamesHint': 'Depois da carta de cada pessoa',
+  'settings.takeFaces': 'Tirar fotos de rosto',
+  'settings.takeFacesHint': 'Aparecem no painel',
+  'settings.teach': 'Ensinar cartas',
+  'settings.labels': 'Imprimir etiquetas',
+
+  'settings.app': 'Duskcaller',
+  'settings.help': 'Como narrar',
+  'settings.about': 'Sobre',
+  'settings.deleteAll': 'Excluir todos os dados',
+  'settings.deleteAllQuestion': 'Excluir todos os dados?',
+  'settings.deleteAllDetail':
+    'Todos os baralhos, partidas, nomes, fotos, cartas ensinadas e papéis próprios serão excluídos, e os ajustes voltam ao padrão. Não dá para desfazer.',
+  'settings.deleteAllConfirm': 'Excluir tudo',
+  'settings.allDeleted': 'Todos os dados foram excluídos',
+  'settings.notDeletedYet':
+    'Alguns dados ainda não foram excluídos. Mantenha o app aberto e libere espaço se o celular estiver cheio.',
+};
