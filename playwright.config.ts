@@ -7,6 +7,8 @@ function eveningZone(): string {
   return `Etc/GMT${hoursBehind < 0 ? '' : '+'}${hoursBehind}`;
 }
 
+const chromium = chromiumOptions();
+
 export default defineConfig({
   testDir: 'test/browser',
   testMatch: '*.spec.ts',
@@ -25,7 +27,8 @@ export default defineConfig({
     actionTimeout: 20_000,
     // Playwright waits for whatever moves to come to rest before it taps.
     contextOptions: { reducedMotion: 'reduce' },
-    launchOptions: chromiumOptions(),
+    // A page lives for seconds, which is too short to repay V8's top compiler.
+    launchOptions: { ...chromium, args: [...chromium.args!, '--js-flags=--max-opt=2'] },
     // Without SHOTS nothing is painted.
     screenshot: process.env.SHOTS ? 'only-on-failure' : 'off',
   },

@@ -136,7 +136,10 @@ test('a role corrected at night keeps name, seat and face, and the call follows 
   const board = new Board(page);
   await startGameWith(page, { ...SEVEN, roles: WOLF_AND_SEER.roles.with(1, 'villager'), faces: 2 });
   await board.skipOpening();
-  await board.tile('Ben').click({ delay: 700 });
+  await board.tile('Ben').hover();
+  await page.mouse.down();
+  await board.sheet.waitFor();
+  await page.mouse.up();
   await board.press('Change role');
   await page.getByRole('searchbox').fill('seer');
   await board.press('Seer');

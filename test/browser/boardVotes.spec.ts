@@ -121,7 +121,7 @@ test('with eyes open the tiles are one color and name no living role, until the 
     );
   await openApp(page);
   await storeGame(page, quietGameOnDay(1));
-  expect(await grounds()).toBe(1);
+  await expect.poll(grounds).toBe(1);
   await expect(page.getByText(/wolf|Seer/)).toHaveCount(0);
 
   await board.button('Hide secrets').hover();
@@ -132,5 +132,5 @@ test('with eyes open the tiles are one color and name no living role, until the 
   await expect(board.face('Ada')).not.toContainText('Werewolf');
   await board.next();
   await expect(board.face('Ada')).toContainText('Werewolf');
-  expect(await grounds()).toBe(3);
+  await expect.poll(grounds).toBe(3);
 });

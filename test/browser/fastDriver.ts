@@ -44,9 +44,10 @@ function installDriver() {
 
   function look(): ScreenSnapshot {
     const [sheet] = shown('[role=dialog], [role=alertdialog]');
+    const [title] = shown('[role=heading]');
     controls = shown(CONTROLS).filter((control) => !control.matches('[aria-disabled=true], :disabled'));
     return {
-      heading: sheet?.ariaLabel ?? shown('[role=heading]')[0]?.textContent ?? '',
+      heading: sheet?.ariaLabel ?? (title?.textContent || title?.ariaLabel) ?? '',
       inSheet: sheet !== undefined,
       locale: document.documentElement.lang,
       step: shown('[aria-label=Step] [role=heading]')[0]?.textContent ?? '',

@@ -47,7 +47,7 @@ const WAYS_OUT: Key[] = [
   'common.back',
   'common.done',
 ];
-const HOMES: Key[] = ['decks.title', 'games.title', 'timer.title', 'settings.title'];
+const HOMES: Key[] = ['help.appName', 'decks.title', 'games.title', 'timer.title', 'settings.title'];
 const LONGEST_WAY_HOME = 60;
 const LONG_PRESS_MS = 600;
 const TRAIL_LENGTH = 25;

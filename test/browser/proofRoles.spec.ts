@@ -79,7 +79,7 @@ test('68 players on a small phone: every name differs, and the table scrolls to 
   await page.setViewportSize({ width: 320, height: 568 });
   await startGameWith(page, { roles, names });
   await board.step.waitFor();
-  expect(new Set(await page.getByText(/…/).allTextContents()).size).toBe(68);
+  await expect.poll(async () => new Set(await page.getByText(/…/).allTextContents()).size).toBe(68);
 
   await board.skipOpening();
   await expect(board.tile(names[67]!)).toBeInViewport({ ratio: 1 });

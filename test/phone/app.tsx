@@ -22,11 +22,14 @@ export { camera, disk, notifications, pickers, printer, speaker };
 
 const [[App]] = jest.mocked(registerRootComponent).mock.calls;
 let running = null;
+let evenings = 0;
 
 jest.useFakeTimers();
 
 beforeEach(async () => {
   running = null;
+  // A new evening each time, as the tap guard remembers when it was last tapped.
+  jest.setSystemTime(new Date(2026, 0, ++evenings, 20));
   setAppState('active');
   setDisplay(USUAL_DISPLAY);
   resetStores();

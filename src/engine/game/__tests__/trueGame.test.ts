@@ -11,8 +11,8 @@ import { drawOne, seededRandom, shuffled } from '../../random';
 import { openContext } from '../context';
 import { openPrompt, promptId } from '../flow';
 
-const GAMES_A_ROLE = sized({ quick: 1, full: 2 });
-const SEEDS = Array.from({ length: ROLES.length * GAMES_A_ROLE }, (_, seed) => seed);
+const seedsFor = (gamesARole) => [...Array(ROLES.length * gamesARole).keys()];
+const SEEDS = seedsFor(sized({ quick: 1, full: 2 }));
 
 function send(game, command) {
   const played = play(game, command, PLAYED_AT);
@@ -147,8 +147,9 @@ test('a condemned player who is not the Grave Robber after all is asked no more,
 });
 
 test('a death followed by Revive leaves the game as it was', () => {
+  const seeds = seedsFor(2);
   let byVote = 0;
-  for (const seed of SEEDS) {
+  for (const seed of seeds) {
     const random = seededRandom(seed);
     const { setup, player: featured } = tableOf(seed, random);
     let game = startGame(setup);
@@ -176,5 +177,5 @@ test('a death followed by Revive leaves the game as it was', () => {
     byVote += Number(diedByVote);
     expectSameGame(send(dead, { type: 'revive', player }), game, random);
   }
-  expect(byVote).toBeGreaterThan(SEEDS.length / 20);
+  expect(byVote).toBeGreaterThan(seeds.length / 20);
 });
