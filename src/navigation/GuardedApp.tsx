@@ -5,6 +5,7 @@ import { InLanguage, OverlayHost, QuestionHost } from '../components/kit';
 import { RoleSheetHost } from '../components/roles';
 import { startTimeFormat } from '../screens/games/startTime';
 import { CrashScreen } from '../screens/recovery/CrashScreen';
+import { t } from '../services/words';
 import { onAppStateChange, useErasures } from '../stores/lifecycle';
 import { useLiveGame } from '../stores/liveGame';
 import { useSeating } from '../stores/seating';
@@ -20,19 +21,24 @@ function useAppState(): void {
   }, []);
 }
 
-const AFTER_START_MS = 500;
+/** The first date, count and list each load their language's rules, which no tap should wait for. */
+const FIRST_USES = [
+  startTimeFormat,
+  () => t('common.players', { count: 2 }),
+  () => t('board.youPicked', { names: ['', ''] }),
+];
 
-function useDatesReady(): void {
+function useWordsReady(): void {
   useEffect(() => {
-    const timeout = setTimeout(startTimeFormat, AFTER_START_MS);
-    return () => clearTimeout(timeout);
+    const waiting = FIRST_USES.map((firstUse) => requestIdleCallback(() => firstUse()));
+    return () => waiting.forEach((callback) => cancelIdleCallback(callback));
   }, []);
 }
 
 export function GuardedApp(): ReactElement {
   const erasures = useErasures();
   useAppState();
-  useDatesReady();
+  useWordsReady();
   // Every tab starts over after "Delete all data", so that no screen is left showing what is gone.
   return <Screens key={erasures} erased={erasures > 0} />;
 }

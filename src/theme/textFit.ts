@@ -15,6 +15,7 @@ const EMS = new Map(LETTER_WIDTHS.flatMap(([letters, ems]) => [...letters].map((
 
 /** Greek, Cyrillic, Hebrew and Arabic. Any other letter is taken for a square. */
 const ALPHABETIC = /[\u0370-\u06ff]/;
+const UNACCENTED = /^[ -~’“”…]*$/;
 const ACCENTS = /[\u0300-\u036f]/g;
 const CHINESE = '\\u2e80-\\u9fff\\uff00-\\uff60';
 /** No line begins with a mark that closes, or ends with one that opens. */
@@ -24,13 +25,29 @@ const UNBROKEN = new RegExp(`${CHINESE_CHARACTER} *|[^ ${CHINESE}-]*[。，、�
 
 /** In ems, and rather too much than too little. */
 export function textWidth(text: string): number {
-  return [...text.normalize('NFD').replace(ACCENTS, '').normalize('NFC')].reduce(
-    (sum, letter) => sum + (EMS.get(letter) ?? (ALPHABETIC.test(letter) ? 0.7 : 1)),
-    0,
-  );
+  const bare = UNACCENTED.test(text) ? text : text.normalize('NFD').replace(ACCENTS, '').normalize('NFC');
+  let width = 0;
+  for (const letter of bare) width += EMS.get(letter) ?? (ALPHABETIC.test(letter) ? 0.7 : 1);
+  return width;
 }
 
 const SPACE = textWidth(' ');
+
+/** A paragraph is tried in several sizes and on several pages. */
+const measured = new Map<string, { width: number; spaces: number }[]>();
+const MOST_MEASURED = 300;
+
+function wordsOf(paragraph: string): { width: number; spaces: number }[] {
+  if (measured.size > MOST_MEASURED) measured.clear();
+  const words =
+    measured.get(paragraph) ??
+    (paragraph.match(UNBROKEN) ?? []).map((word) => {
+      const letters = word.trimEnd();
+      return { width: textWidth(letters), spaces: word.length - letters.length };
+    });
+  measured.set(paragraph, words);
+  return words;
+}
 
 /** A word that is wider than the line adds `ifBroken` lines. */
 export function lineCount(text: string, emsPerLine: number, ifBroken = 1): number {
@@ -38,12 +55,10 @@ export function lineCount(text: string, emsPerLine: number, ifBroken = 1): numbe
   for (const paragraph of text.split('\n')) {
     let used = 0;
     lines++;
-    for (const word of paragraph.match(UNBROKEN) ?? []) {
-      const letters = word.trimEnd();
-      const width = textWidth(letters);
+    for (const { width, spaces } of wordsOf(paragraph)) {
       if (width > emsPerLine) lines += ifBroken;
       if (width > 0 && used > 0 && used + width > emsPerLine) [lines, used] = [lines + 1, 0];
-      used += width + (word.length - letters.length) * SPACE;
+      used += width + spaces * SPACE;
     }
   }
   return lines;

@@ -69,10 +69,21 @@ export function livingAround(game: GameSnapshot, from: PlayerId, direction: numb
   return direction === LEFT ? clockwise : clockwise.reverse();
 }
 
+function nearestLiving(game: GameSnapshot, from: PlayerId, direction: number): PlayerId | undefined {
+  const { chairs } = game.state;
+  const seat = chairs.indexOf(from);
+  for (let steps = 1; steps < chairs.length; steps++) {
+    const id = chairs.at((seat + direction * steps) % chairs.length)!;
+    if (isAlive(game, id)) return id;
+  }
+  return undefined;
+}
+
 /** The nearest living player on each side, the right one first. */
 export function neighbors(game: GameSnapshot, id: PlayerId): PlayerId[] {
-  const others = livingAround(game, id, LEFT);
-  return [...new Set([...others.slice(-1), ...others.slice(0, 1)])];
+  const [right, left] = [nearestLiving(game, id, RIGHT), nearestLiving(game, id, LEFT)];
+  if (right === undefined || left === undefined) return [];
+  return right === left ? [right] : [right, left];
 }
 
 function bearersOf({ state, rulebook }: GameSnapshot, trait: keyof MarkRule): PlayerId[] {

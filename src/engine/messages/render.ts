@@ -1,5 +1,5 @@
 // The one place where a phrase becomes words.
-import { IntlMessageFormat } from 'intl-messageformat';
+import { IntlMessageFormat, type Formatters } from 'intl-messageformat';
 import type { Language } from '../../data/messages/language';
 import { ENGLISH_LANGUAGE } from '../../data/messages/languages';
 import type { Role } from '../../data/types';
@@ -10,6 +10,28 @@ export type Render = (phrase: Phrase) => string;
 
 type Value = string | number;
 
+/** Nothing but bare placeholders, as most messages have. Those need no parsing. */
+const BARE_PLACEHOLDERS = /^(?:[^{}']|\{\w+\})*$/;
+const PLACEHOLDER = /\{(\w+)\}/g;
+
+function madeOnce<Options, Made>(
+  make: (options?: Options) => Made,
+): (locales: unknown, options?: Options) => Made {
+  const made: Record<string, Made> = {};
+  return (_, options) => (made[options ? JSON.stringify(options) : ''] ??= make(options));
+}
+
+/** They are slow to make, and each message would otherwise make its own. */
+function formattersFor(language: string | undefined): Formatters {
+  return {
+    getNumberFormat: madeOnce(
+      (options) => new Intl.NumberFormat(language, options as Intl.NumberFormatOptions),
+    ),
+    getDateTimeFormat: madeOnce((options) => new Intl.DateTimeFormat(language, options)),
+    getPluralRules: madeOnce((options) => new Intl.PluralRules(language, options)),
+  };
+}
+
 /** `atTable` words whatever is read aloud, where the table has a language of its own. */
 export function renderer(
   { locale, messages, sentenceGap, ownArticle, roleForms, roles }: Language,
@@ -18,12 +40,15 @@ export function renderer(
   const formats = new Map<string, IntlMessageFormat>();
   // Plural rules go by the bare language: matching a region to them needs Intl.Locale, which Hermes lacks.
   const [language] = locale.split('-');
+  const options = { ignoreTag: true, formatters: formattersFor(language) };
   let lists: Intl.ListFormat | undefined;
 
   /** Works out only the placeholders that the pattern reaches. */
   function fill(pattern: string, valueOf: (placeholder: string) => Value): string {
     if (!pattern.includes('{')) return pattern;
-    const format = formats.get(pattern) ?? new IntlMessageFormat(pattern, language, {}, { ignoreTag: true });
+    if (BARE_PLACEHOLDERS.test(pattern))
+      return pattern.replace(PLACEHOLDER, (_, name) => String(valueOf(name)));
+    const format = formats.get(pattern) ?? new IntlMessageFormat(pattern, language, {}, options);
     formats.set(pattern, format);
     return String(format.format(new Proxy({}, { has: () => true, get: (_, name) => valueOf(String(name)) })));
   }

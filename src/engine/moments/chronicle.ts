@@ -73,7 +73,11 @@ export function when(event: { tick: number }): Phrase {
 
 export function groupedBy<Item>(items: readonly Item[], keyOf: (item: Item) => unknown): [Item, ...Item[]][] {
   const groups = new Map<unknown, [Item, ...Item[]]>();
-  for (const item of items) groups.set(keyOf(item), [...(groups.get(keyOf(item)) ?? []), item]);
+  for (const item of items) {
+    const group = groups.get(keyOf(item));
+    if (group) group.push(item);
+    else groups.set(keyOf(item), [item]);
+  }
   return [...groups.values()];
 }
 
@@ -100,7 +104,7 @@ export function chronicleOf(game: Game): Chronicle {
     return { ...cardOf(role), id, name, role };
   });
 
-  const all: AnyScene[] = [];
+  const byKind: Partial<Record<Fact['kind'], (AnyScene & { seq: number })[]>> = {};
   const deaths: DeathScene[] = [];
   let latest = asDealt;
   for (const { fact, seq, round, phase } of game.events) {
@@ -118,7 +122,7 @@ export function chronicleOf(game: Game): Chronicle {
       deaths.push({ fact, tick: fact.death.tick, who, victim: who(fact.player), killer });
     }
     if (takenBack) continue;
-    all.push({ fact, tick: dayTick(round) - Number(phase !== 'day'), who });
+    (byKind[fact.kind] ??= []).push({ fact, seq, tick: dayTick(round) - Number(phase !== 'day'), who });
     if (fact.kind === 'converted') {
       const { to } = fact.conversion;
       const changed = {
@@ -133,7 +137,9 @@ export function chronicleOf(game: Game): Chronicle {
   return {
     game,
     scenes: <Kind extends Fact['kind']>(...kinds: Kind[]) =>
-      all.filter(({ fact }) => kinds.includes(fact.kind as Kind)) as Scene<Kind>[],
+      kinds
+        .flatMap((kind) => byKind[kind] ?? [])
+        .sort((a, b) => a.seq - b.seq) as AnyScene[] as Scene<Kind>[],
     deaths,
     deathOf: (id) => deaths.find(({ victim }) => victim.id === id),
     asDealt,

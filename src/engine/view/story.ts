@@ -77,10 +77,12 @@ export function finalEvents({ events }: Game, among = standingEvents(events)): G
   return among.filter(({ fact, seq }) => {
     if (fact.kind !== 'accused' && fact.kind !== 'accuserNamed' && fact.kind !== 'pointedAt') return true;
     const opener = fact.kind === 'pointedAt' ? 'pointing' : 'accused';
-    const next = events
-      .slice(seq + 1)
-      .find((later) => later.fact.kind === opener || isRetold(fact, later.fact));
-    return !next || next.fact.kind === opener;
+    for (let at = seq + 1; at < events.length; at++) {
+      const later = events[at]!.fact;
+      if (later.kind === opener) break;
+      if (isRetold(fact, later)) return false;
+    }
+    return true;
   });
 }
 

@@ -21,10 +21,12 @@ function seedFor(topic: Topic, gameSeed: number): number {
 
 export function tellerFor(gameSeed: number, before: TimesTold = {}): Teller {
   const told = { ...before };
+  const orders: Partial<Record<Topic, (typeof WAYS)[number][]>> = {};
   return (topic, player) => {
     const turn = told[topic] ?? 0;
     told[topic] = turn + 1;
-    const way = shuffled(WAYS, seededRandom(seedFor(topic, gameSeed)))[turn % WAYS.length] ?? 1;
+    const order = (orders[topic] ??= shuffled(WAYS, seededRandom(seedFor(topic, gameSeed))));
+    const way = order[turn % WAYS.length] ?? 1;
     return { key: `story.${topic}.${way}`, args: player === undefined ? {} : { player }, audience: 'aloud' };
   };
 }
