@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View, type ViewProps } from 'react-native';
-import Animated, { css, useReducedMotion } from 'react-native-reanimated';
+import { css, useReducedMotion } from 'react-native-reanimated';
+import { MovingView } from './MovingView';
 
 /** iOS sends no touches to a view that is wholly clear. */
 const FAINT = 0.05;
@@ -28,17 +29,15 @@ export function Appear({ motion = 'rise', order = 0, style, ...rest }: Props): R
   const still = useReducedMotion();
   if (still || order > LAST_MOVING_ROW) return <View style={style} {...rest} />;
   return (
-    <Animated.View
-      style={[
-        style,
-        {
-          animationName: MOTIONS[motion],
-          animationDuration: 200,
-          animationDelay: order * STAGGER_MS,
-          animationTimingFunction: 'ease-out',
-          animationFillMode: 'backwards',
-        },
-      ]}
+    <MovingView
+      look={style}
+      style={{
+        animationName: MOTIONS[motion],
+        animationDuration: 200,
+        animationDelay: order * STAGGER_MS,
+        animationTimingFunction: 'ease-out',
+        animationFillMode: 'backwards',
+      }}
       {...rest}
     />
   );

@@ -9,22 +9,15 @@ interface Props extends ButtonLook, Omit<TapProps, 'children'> {
 }
 
 export function Button(props: Props): ReactElement {
-  const { label, detail, tone, icon, iconOnly, small, oneLine, flex, style, ...rest } = props;
-  const look = {
-    label,
-    detail,
-    tone: rest.disabled ? 'quiet' : tone,
-    icon,
-    iconOnly,
-    small,
-    oneLine,
-  } as const;
+  const { label, detail, tone, icon, iconOnly, small, oneLine, flex, style, disabled, ...rest } = props;
+  const look = { label, detail, tone: disabled ? 'quiet' : tone, icon, iconOnly, small, oneLine } as const;
   return (
     <Tap
       aria-label={label}
       accessibilityHint={detail}
       style={[flex !== undefined && { flex }, style]}
       pressedStyle={styles.pressed}
+      disabled={disabled}
       {...rest}
     >
       {({ pressed }) => <ButtonFace {...look} pressed={pressed} />}

@@ -1,6 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
-import Animated, { cubicBezier, useReducedMotion } from 'react-native-reanimated';
+import { cubicBezier, useReducedMotion } from 'react-native-reanimated';
 import { t } from '../../services/words';
 import {
   buttonFaces,
@@ -14,6 +14,7 @@ import {
   type ButtonTone,
 } from '../../theme';
 import { Icon } from './Icon';
+import { MovingView } from './MovingView';
 import { Text } from './Text';
 
 export interface ButtonLook {
@@ -58,33 +59,32 @@ export const ButtonFace = memo(function ButtonFace(props: ButtonLook & { pressed
     maxFontSizeMultiplier: maxTextScale.control,
     ...(oneLine && ONE_LINE),
   };
-  const title = !iconOnly && (
-    <Text variant="button" {...line} style={[styles.words, small && styles.smallLabel]}>
-      {label}
-    </Text>
+  const lines = !iconOnly && (
+    <>
+      <Text variant="button" {...line} style={[styles.words, small && styles.smallLabel]}>
+        {label}
+      </Text>
+      {detail ? (
+        <Text variant="label" {...line} style={styles.detail}>
+          {t('kit.aside', { text: detail })}
+        </Text>
+      ) : null}
+    </>
   );
   return (
-    <Animated.View
-      style={[
+    <MovingView
+      look={[
         styles.face,
         tones[tone],
+        !!icon && styles.row,
         tone === 'waiting' && styles.waiting,
         small && styles.smallFace,
-        !still && (pressed ? DOWN : UP),
       ]}
+      style={still ? undefined : pressed ? DOWN : UP}
     >
       {icon && <Icon name={icon} size={small ? 18 : 22} color={ink} />}
-      {detail ? (
-        <View style={styles.words}>
-          {title}
-          <Text variant="label" {...line} style={styles.detail}>
-            {t('kit.aside', { text: detail })}
-          </Text>
-        </View>
-      ) : (
-        title
-      )}
-    </Animated.View>
+      {icon && detail ? <View style={styles.words}>{lines}</View> : lines}
+    </MovingView>
   );
 });
 
@@ -98,14 +98,12 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     minHeight: HEIGHT,
     minWidth: HEIGHT,
-    flexDirection: 'row',
-    alignItems: 'center',
     justifyContent: 'center',
-    gap: 6,
     paddingHorizontal: space.md,
     paddingVertical: space.xs,
     borderRadius: radius.lg,
   },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   waiting: { borderStyle: 'dashed', borderColor: colors.brass, paddingHorizontal: space.xs },
   smallFace: { minHeight: TOUCH, minWidth: TOUCH, paddingHorizontal: space.sm },
   words: { flexShrink: 1 },

@@ -1,7 +1,15 @@
 import type { ReactElement } from 'react';
-import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  Pressable,
+  StyleSheet,
+  type GestureResponderEvent,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import { services } from '../../services';
 import { admitPress, spendTouch } from './TapGuard';
+import { useLatestHandler } from './useLatestHandler';
 
 export interface TapProps extends Omit<PressableProps, 'style' | 'onPress' | 'onLongPress'> {
   onPress: () => void;
@@ -21,20 +29,22 @@ export function Tap({
   onPress,
   onLongPress,
   style,
-  pressedStyle = styles.pressed,
+  pressedStyle,
+  disabled,
   locked,
   repeats,
   cautious,
   ...rest
 }: TapProps): ReactElement {
+  const press = useLatestHandler((event: GestureResponderEvent) => {
+    if (!admitPress(event, { repeats, cautious })) return;
+    services().haptics.buzz('tap');
+    onPress();
+  });
   return (
     <Pressable
       role="button"
-      onPress={(event) => {
-        if (!admitPress(event, { repeats, cautious })) return;
-        services().haptics.buzz('tap');
-        onPress();
-      }}
+      onPress={press}
       onLongPress={
         onLongPress &&
         (() => {
@@ -42,9 +52,13 @@ export function Tap({
           onLongPress();
         })
       }
-      style={({ pressed }) => [style, pressed && pressedStyle, rest.disabled && styles.disabled]}
+      style={({ pressed }) => [
+        style,
+        pressed && (pressedStyle ?? styles.pressed),
+        disabled && styles.disabled,
+      ]}
       {...rest}
-      disabled={rest.disabled || locked}
+      disabled={disabled || locked}
     />
   );
 }

@@ -1,7 +1,7 @@
 // The one guard against double taps. It goes by the events' own times, which a slow render can't stretch.
 import { createRef, useLayoutEffect, useRef, type ReactElement, type ReactNode, type RefObject } from 'react';
 import { StyleSheet, View, type GestureResponderEvent, type LayoutRectangle } from 'react-native';
-import Animated, { makeMutable, useAnimatedStyle } from 'react-native-reanimated';
+import { create } from 'zustand';
 
 /** From one tap's lift to the next one's touch, as Android counts a double tap. */
 const DOUBLE_TAP_MS = 300;
@@ -24,13 +24,13 @@ let spent = false;
 
 const root = createRef<View>();
 /** Keeps a second tap from native views, such as a text field, and shows a browser's driver that it must wait. */
-const shield = makeMutable(PARKED);
+const useShield = create(() => PARKED);
 let lowering: ReturnType<typeof setTimeout> | undefined;
 
 function lowerShield(): void {
   clearTimeout(lowering);
   lowering = undefined;
-  shield.set(PARKED);
+  useShield.setState(PARKED);
 }
 
 function raiseShield({ x, y, width, height }: LayoutRectangle): void {
@@ -38,7 +38,7 @@ function raiseShield({ x, y, width, height }: LayoutRectangle): void {
   if (!origin) return;
   clearTimeout(lowering);
   lowering = setTimeout(lowerShield, DOUBLE_TAP_MS);
-  shield.set({ x: x - origin.x, y: y - origin.y, width, height });
+  useShield.setState({ x: x - origin.x, y: y - origin.y, width, height });
 }
 
 /** Null for a press by a keyboard or a screen reader: on a phone it has no place, and in a browser no click count. */
@@ -97,16 +97,19 @@ export function useGuardOnChange(shown: unknown): RefObject<View | null> {
   return view;
 }
 
+/** It moves in the same frame as whatever the tap brings. */
+function Shield(): ReactElement {
+  const { x, y, width, height } = useShield();
+  const place = { width, height, transform: [{ translateX: x }, { translateY: y }] };
+  return <View id="tap-shield" collapsable={false} style={[styles.shield, place]} />;
+}
+
 export function TapGuard({ children }: { children: ReactNode }): ReactElement {
-  const place = useAnimatedStyle(() => {
-    const { x, y, width, height } = shield.get();
-    return { width, height, transform: [{ translateX: x }, { translateY: y }] };
-  });
   useLayoutEffect(() => lowerShield, []);
   return (
     <View ref={root} onStartShouldSetResponderCapture={takesTouch} onTouchEnd={endTouch} style={styles.root}>
       {children}
-      <Animated.View id="tap-shield" style={[styles.shield, place]} />
+      <Shield />
     </View>
   );
 }

@@ -1,6 +1,7 @@
 import { Children, isValidElement, use, type ReactElement, type ReactNode } from 'react';
 import { Text as NativeText, Platform, StyleSheet, type TextProps } from 'react-native';
 import { maxTextScale, textStyles, type TextVariant } from '../../theme';
+import { inkStyle } from './inks';
 import { hasRightToLeft, inReadingOrder } from './readingOrder';
 import { Hushed, useAnnouncement } from './useAnnouncement';
 
@@ -39,7 +40,7 @@ export function Text({ variant = 'body', color, center, style, children, ...rest
         variants[variant],
         rightToLeft && styles.left,
         center && styles.center,
-        color !== undefined && { color },
+        color !== undefined && inkStyle(color),
         style,
       ]}
       {...rest}
