@@ -1,10 +1,10 @@
 // How the board is being looked at. `viewpoints.ts` saves the part that outlasts a restart.
 import { create } from 'zustand';
-import type { Command, Correction, Game, PlayerId } from '../engine';
+import { viewFor, type Command, type Correction, type Game, type PlayerId } from '../engine';
 import type { Showing } from '../engine/view/showings';
 import type { BoardView } from '../engine/view/types';
 import type { Viewpoint } from '../services/storage/types';
-import { isLookingBack, useLiveGame } from './liveGame';
+import { isLookingBack, moveBy, useLiveGame } from './liveGame';
 
 /** A correction that changes the game, and so is forecast before it is made. */
 export type GameCorrection = Exclude<Correction, { type: 'rename' | 'note' }>;
@@ -45,6 +45,22 @@ export const useBoard = create<BoardStore>(() => ({
 export function act(command: Command): void {
   if (isLookingBack(useLiveGame.getState())) return openSheet({ kind: 'reopen', command });
   useBoard.setState({ refusal: useLiveGame.getState().send(command) });
+}
+
+/** Works out the move and its board while the thumb is down, which leaves only drawing for when it lifts. */
+export function prepare(command: Command): void {
+  const live = useLiveGame.getState();
+  if (live.game && !isLookingBack(live)) viewFor(moveBy(command, live.game).game, 'moderator');
+}
+
+export interface Handlers {
+  onTouchStart?: () => void;
+  onPress: () => void;
+}
+
+/** For a button that sends this command. */
+export function sending(command: Command): Handlers {
+  return { onTouchStart: () => prepare(command), onPress: () => act(command) };
 }
 
 export function viewerOf({ hidden, peeking }: BoardStore): BoardView['viewer'] {

@@ -46,6 +46,23 @@ function saveGame(game: Game, playedAt: string): void {
   saveChange({ place: 'games', key: setup.id, value });
 }
 
+type Move = ReturnType<typeof play> & { now: string };
+
+const latestMoves = new WeakMap<Game, Move & { asked: string }>();
+/** A move bears the time at which it was worked out, so an older one is worked out again. */
+const FRESH_MS = 1000;
+
+/** What a command makes of a game. It changes nothing, and costs nothing when asked again at once. */
+export function moveBy(command: Command, before: Game): Move {
+  const asked = JSON.stringify(command);
+  const latest = latestMoves.get(before);
+  if (latest?.asked === asked && Math.abs(Date.now() - Date.parse(latest.now)) < FRESH_MS) return latest;
+  const now = new Date().toISOString();
+  const move = { ...play(before, command, now), now, asked };
+  latestMoves.set(before, move);
+  return move;
+}
+
 export const useLiveGame = create<LiveGameStore>((set, get) => {
   function keep(game: Game, before: Game | null, playedAt: string, onBoard: boolean): void {
     // Queued first, since a listener may answer with a command of its own.
@@ -63,8 +80,8 @@ export const useLiveGame = create<LiveGameStore>((set, get) => {
     sendToGameInPlay(command) {
       const before = get().inPlay;
       if (!before) return t('games.notInPlay');
-      const now = new Date().toISOString();
-      const { game, refusal } = play(before, withPerson(command, before), now);
+      const { game, refusal, now } = moveBy(withPerson(command, before), before);
+      latestMoves.delete(before);
       if (game !== before) keep(game, before, now, !isLookingBack(get()));
       return refusal && words(refusal);
     },

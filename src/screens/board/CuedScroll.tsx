@@ -1,4 +1,13 @@
-import { useEffectEvent, useLayoutEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import {
+  createContext,
+  use,
+  useEffectEvent,
+  useLayoutEffect,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { ScrollView, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Icon, Text } from '../../components/kit';
 import { colors, radius, space } from '../../theme';
@@ -16,6 +25,10 @@ interface Props {
 
 /** What may lie below the edge unannounced: padding, never a line of text. */
 const SLACK = 4;
+
+/** The children go around the scroll view, so that new ones don't redraw its several layers. */
+const Contents = createContext<ReactNode>(null);
+const ContentsSlot = (): ReactNode => use(Contents);
 
 /** Scrolls, and says so for as long as there is more below. */
 export function CuedScroll({ more, turn, wanted, style, contentStyle, children }: Props): ReactElement {
@@ -43,7 +56,7 @@ export function CuedScroll({ more, turn, wanted, style, contentStyle, children }
   });
   useLayoutEffect(() => reveal(), [turn]);
 
-  return (
+  const frame = (
     <View style={[styles.frame, style]}>
       <ScrollView
         ref={scroller}
@@ -56,7 +69,7 @@ export function CuedScroll({ more, turn, wanted, style, contentStyle, children }
         onContentSizeChange={(_, content) => measure({ content })}
         onScroll={({ nativeEvent }) => measure({ offset: nativeEvent.contentOffset.y })}
       >
-        {children}
+        <ContentsSlot />
       </ScrollView>
       {cued && (
         <View aria-hidden style={styles.cue}>
@@ -68,6 +81,7 @@ export function CuedScroll({ more, turn, wanted, style, contentStyle, children }
       )}
     </View>
   );
+  return <Contents value={children}>{frame}</Contents>;
 }
 
 const styles = StyleSheet.create({

@@ -1,3 +1,4 @@
+import { useMemo } from 'react';
 import { viewFor } from '../../engine';
 import type { BoardView } from '../../engine/view/types';
 import { useBoard, viewerOf } from '../../stores/board';
@@ -10,5 +11,8 @@ export function useShownBoard(): BoardView {
   const eyesClosed = useBoard(({ eyesClosedIn }) => eyesClosedIn === game);
   if (!game) throw new Error('No game is open');
   const board = viewFor(game, viewer);
-  return eyesClosed && viewer === 'moderator' ? { ...board, eyesClosed } : board;
+  return useMemo(
+    () => (eyesClosed && viewer === 'moderator' ? { ...board, eyesClosed } : board),
+    [board, eyesClosed, viewer],
+  );
 }

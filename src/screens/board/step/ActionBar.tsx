@@ -10,7 +10,6 @@ interface Props {
   main: Action;
   side: Action | null;
   canUndo: boolean;
-  /** Takes Undo's place past a reading's first page. */
   onPageBack: (() => void) | null;
   narrow: boolean;
 }
@@ -32,21 +31,17 @@ export function ActionBar({ main, side, canUndo, onPageBack, narrow }: Props): R
   const sideWidth = Math.max(textRoom(84), narrow ? 0 : 102);
   return (
     <View role="group" aria-label={t('board.nextStep')} style={[styles.bar, { height: actionBarHeight() }]}>
-      {onPageBack ? (
-        <Button iconOnly icon="chevron-left" label={t('board.pageBack')} tone="quiet" onPress={onPageBack} />
-      ) : (
-        <UndoButton enabled={canUndo} />
-      )}
-      {side && (
-        <Button
-          small
-          cautious
-          tone="quiet"
-          label={side.label}
-          onPress={side.onPress ?? wait}
-          style={{ width: sideWidth }}
-        />
-      )}
+      <UndoButton enabled={canUndo} onPageBack={onPageBack} />
+      {/* Hidden rather than made anew, since it comes and goes with every other tap. */}
+      <Button
+        small
+        cautious
+        tone="quiet"
+        label={side?.label ?? ''}
+        onTouchStart={side?.onTouchStart}
+        onPress={side?.onPress ?? wait}
+        style={side ? { width: sideWidth } : styles.absent}
+      />
       <Button
         flex={1}
         small={small}
@@ -55,6 +50,7 @@ export function ActionBar({ main, side, canUndo, onPageBack, narrow }: Props): R
         detail={cramped && textRoom(1) > 1 ? undefined : main.detail}
         tone={waiting ? 'waiting' : main.tone}
         locked={waiting}
+        onTouchStart={main.onTouchStart}
         onPress={main.onPress ?? wait}
         style={!side && !main.wide && { marginLeft: sideWidth + GAP }}
       />
@@ -62,4 +58,7 @@ export function ActionBar({ main, side, canUndo, onPageBack, narrow }: Props): R
   );
 }
 
-const styles = StyleSheet.create({ bar: { flexDirection: 'row', gap: GAP, paddingVertical: space.sm } });
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row', gap: GAP, paddingVertical: space.sm },
+  absent: { display: 'none' },
+});

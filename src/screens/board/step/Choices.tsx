@@ -3,9 +3,9 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { Pill } from '../../../components/kit';
 import type { PromptView } from '../../../engine/view/types';
 import { t, words } from '../../../services/words';
-import { act } from '../../../stores/board';
+import { sending } from '../../../stores/board';
 import { colors } from '../../../theme';
-import { takeOption } from './actions';
+import { taking } from './actions';
 import { extraOptions, handsToAskAbout, isStanding } from './options';
 
 const MOST_WITH_ICONS = 3;
@@ -36,7 +36,7 @@ export function Choices({ prompt }: { prompt: PromptView }): ReactElement {
           icon={tight ? undefined : option.barred ? 'cancel' : (option.icon ?? undefined)}
           iconColor={option.barred ? colors.muted : colors.cream}
           selected={isStanding(prompt, option) ? undefined : option.chosen}
-          onPress={() => takeOption(prompt, option)}
+          {...taking(prompt, option)}
           style={[styles.choice, tight && styles.tight, option.barred !== null && styles.barred]}
         />
       ))}
@@ -46,7 +46,7 @@ export function Choices({ prompt }: { prompt: PromptView }): ReactElement {
           label={words(question)}
           icon={raised ? 'check-bold' : 'lock'}
           selected={raised}
-          onPress={() => act({ type: 'tapPlayer', promptId: prompt.id, player: id })}
+          {...sending({ type: 'tapPlayer', promptId: prompt.id, player: id })}
           style={[styles.choice, !raised && styles.barred]}
         />
       ))}

@@ -9,7 +9,7 @@ import { colors, goldRim, radius, shaded, TOUCH } from '../../../theme';
 import { CuedScroll } from '../CuedScroll';
 import { ShowCardButton } from '../show/ShowCardButton';
 import { SMALL_PRINT, tintOf } from '../StoryLine';
-import { takeOption } from './actions';
+import { taking } from './actions';
 import { CARD_PADDING, showsDefenseClock, showsFromCard, type CardContents } from './cardLayout';
 import { Choices } from './Choices';
 import { Countdown } from './Countdown';
@@ -94,7 +94,7 @@ function DayButtons({ prompt }: { prompt: PromptView }): ReactElement | null {
           style={styles.button}
           tone={option.id === 'eliminate' && !option.needsInput ? 'danger' : 'quiet'}
           label={words(option.label)}
-          onPress={() => takeOption(prompt, option)}
+          {...taking(prompt, option)}
         />
       ))}
     </Row>

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton, Pill, Row, Text, textRoom } from '../../../components/kit';
 import type { TallyView } from '../../../engine/view/types';
 import { t } from '../../../services/words';
-import { act } from '../../../stores/board';
+import { sending, type Handlers } from '../../../stores/board';
 import { colors, radius, space } from '../../../theme';
 import { SMALL_PRINT } from '../StoryLine';
 import { PIPS } from './cardLayout';
@@ -38,8 +38,8 @@ function Pips({ hands, needed, voters }: Record<'hands' | 'needed' | 'voters', n
 
 /** The raised hands so far, and a counter for a moderator who would rather not tap each. */
 export function Tally({ promptId, tally: { hands, maxHands }, needed, narrow }: Props): ReactElement {
-  const count = (by: number): void =>
-    act({ type: 'countHands', promptId, hands: Math.min(maxHands, hands + by) });
+  const counting = (by: number): Handlers =>
+    sending({ type: 'countHands', promptId, hands: Math.min(maxHands, hands + by) });
   return (
     <>
       <Pips hands={hands} needed={needed ?? 0} voters={maxHands} />
@@ -55,7 +55,7 @@ export function Tally({ promptId, tally: { hands, maxHands }, needed, narrow }: 
           icon="minus"
           label={t('board.handFewer')}
           disabled={hands === 0}
-          onPress={() => count(-1)}
+          {...counting(-1)}
         />
         <Text
           variant="title"
@@ -72,7 +72,7 @@ export function Tally({ promptId, tally: { hands, maxHands }, needed, narrow }: 
           icon="plus"
           label={t('board.handMore')}
           disabled={hands === maxHands}
-          onPress={() => count(1)}
+          {...counting(1)}
         />
         {maxHands >= 2 * HANDFUL && (
           <Pill
@@ -80,7 +80,7 @@ export function Tally({ promptId, tally: { hands, maxHands }, needed, narrow }: 
             label={`+${HANDFUL}`}
             aria-label={t('board.moreHands', { count: HANDFUL })}
             disabled={hands === maxHands}
-            onPress={() => count(HANDFUL)}
+            {...counting(HANDFUL)}
             style={styles.handful}
           />
         )}

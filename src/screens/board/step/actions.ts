@@ -3,29 +3,28 @@ import { ask } from '../../../components/kit';
 import type { Clock } from '../../../engine/timer/clock';
 import type { OptionView, PromptView } from '../../../engine/view/types';
 import { t, words } from '../../../services/words';
-import { act, confirmEyesClosed, hideSecrets, openSheet } from '../../../stores/board';
+import { confirmEyesClosed, hideSecrets, openSheet, sending, type Handlers } from '../../../stores/board';
 import { useTimer } from '../../../stores/timer';
 import type { ButtonTone } from '../../../theme';
 import { askToLeavePhase, backLabel } from '../sheets/rewinding';
 import { showsFromCard, type CardContents } from './cardLayout';
 import { isStanding, isUnderWay, isVotingOver, standingOption, type StepProps } from './options';
 
-export interface Action {
+/** It has no `onPress` while the button waits for something else to be tapped. */
+export interface Action extends Partial<Handlers> {
   label: string;
   detail?: string;
   tone?: ButtonTone;
   /** No choice can be passed up right after it, so it may take the small button's place too. */
   wide?: boolean;
-  /** Absent while the button waits for something else to be tapped. */
-  onPress?: () => void;
 }
 
-function answerWith(prompt: PromptView, optionId?: string): void {
-  act({ type: 'answer', promptId: prompt.id, optionId });
+function answering(prompt: PromptView, optionId?: string): Handlers {
+  return sending({ type: 'answer', promptId: prompt.id, optionId });
 }
 
-function choose(prompt: PromptView, optionId: string | null): void {
-  act({ type: 'chooseOption', promptId: prompt.id, optionId });
+function choosing(prompt: PromptView, optionId: string | null): Handlers {
+  return sending({ type: 'chooseOption', promptId: prompt.id, optionId });
 }
 
 async function askToDraw(prompt: PromptView, { id, label }: OptionView): Promise<void> {
@@ -34,14 +33,15 @@ async function askToDraw(prompt: PromptView, { id, label }: OptionView): Promise
     message: t('board.drawDetail'),
     confirmLabel: words(label),
   };
-  if (await ask(question)) answerWith(prompt, id);
+  if (await ask(question)) answering(prompt, id).onPress();
 }
 
-export function takeOption(prompt: PromptView, option: OptionView): void {
-  if (option.needsInput || !isStanding(prompt, option)) choose(prompt, option.chosen ? null : option.id);
-  else if (option.id === 'draw') void askToDraw(prompt, option);
-  else if (option.id === 'end-day') openSheet({ kind: 'endDay' });
-  else answerWith(prompt, option.id);
+export function taking(prompt: PromptView, option: OptionView): Handlers {
+  if (option.needsInput || !isStanding(prompt, option))
+    return choosing(prompt, option.chosen ? null : option.id);
+  if (option.id === 'draw') return { onPress: () => askToDraw(prompt, option) };
+  if (option.id === 'end-day') return { onPress: () => openSheet({ kind: 'endDay' }) };
+  return answering(prompt, option.id);
 }
 
 function discussionAction(clock: Clock['status']): Action {
@@ -63,7 +63,7 @@ export function mainAction({ board, prompt }: StepProps, dayClock: Clock['status
   if (!isUnderWay(prompt)) {
     const vote = standingOption(prompt, 'tally') ?? standingOption(prompt, 'point');
     if (prompt.kind === 'defense' && vote)
-      return { label: words(vote.label), onPress: () => takeOption(prompt, vote), wide: true };
+      return { label: words(vote.label), ...taking(prompt, vote), wide: true };
     if (prompt.kind === 'day' && !isVotingOver(prompt) && !board.day?.pointing)
       return { ...discussionAction(dayClock), wide: true };
   }
@@ -72,7 +72,7 @@ export function mainAction({ board, prompt }: StepProps, dayClock: Clock['status
     label,
     detail: prompt.records ? words(prompt.records) : undefined,
     tone: prompt.confirmLabel.key === 'day.eliminatePlayer' ? 'danger' : 'primary',
-    onPress: () => answerWith(prompt),
+    ...answering(prompt),
   };
 }
 
@@ -82,10 +82,10 @@ export function sideAction(step: CardContents): Action | null {
   if (showings.length > 0 && !showsFromCard(step))
     return { label: t('show.title'), onPress: () => openSheet({ kind: 'showCard', showings }) };
   const [option] = prompt.options;
-  if (isUnderWay(prompt)) return { label: t('common.cancel'), onPress: () => choose(prompt, null) };
-  if (prompt.decision?.pass) return { label: words(prompt.decision.pass), onPress: () => answerWith(prompt) };
+  if (isUnderWay(prompt)) return { label: t('common.cancel'), ...choosing(prompt, null) };
+  if (prompt.decision?.pass) return { label: words(prompt.decision.pass), ...answering(prompt) };
   if (prompt.kind === 'opening' && option)
-    return { label: words(option.label), onPress: () => answerWith(prompt, option.id) };
+    return { label: words(option.label), ...answering(prompt, option.id) };
   return prompt.kind === 'nightfall' && board.round > 1
     ? { label: backLabel(board), onPress: askToLeavePhase }
     : null;

@@ -9,7 +9,7 @@ import { openSheet } from '../../../stores/board';
 import { colors, fonts, litRim, radius, tints } from '../../../theme';
 import { badgesOn, rimOn, type BadgeLook } from './badges';
 import type { Place } from './geometry';
-import { tapTile } from './tapTile';
+import { tapTile, touchTile } from './tapTile';
 import { sizeFor, type TileDesign } from './tileDesign';
 import { TileFace } from './TileFace';
 import { tileLabel } from './tileLabel';
@@ -117,6 +117,7 @@ function SeatTile({
       {/* A whole name is its only word, and so the one for voice control. */}
       <Tap
         aria-label={tileLabel(tile)}
+        onTouchStart={() => touchTile(id)}
         onPress={() => tapTile(id)}
         onLongPress={() => openSheet({ kind: 'player', player: id })}
         // A crowded table can have a dozen awake, and a glow is slow to draw.

@@ -15,7 +15,7 @@ const LEAST_CARD = 140;
 /** How much of the gutters a crowded table may borrow. */
 const BORROWED = 12;
 /** Up to this many, the card's room comes before the tiles'. */
-const USUAL_TABLE = 20;
+export const USUAL_TABLE = 20;
 
 export interface TableLayout extends SeatPlan {
   /** What the table leaves to the step card. If that is more than it can spare, it scrolls. */

@@ -1,6 +1,6 @@
 import { viewFor, type Command, type PlayerId } from '../../../engine';
 import type { BoardView } from '../../../engine/view/types';
-import { act, openSheet, useBoard, viewerOf } from '../../../stores/board';
+import { act, openSheet, prepare, useBoard, viewerOf } from '../../../stores/board';
 import { useLiveGame } from '../../../stores/liveGame';
 import { standingOption } from '../step/options';
 
@@ -15,10 +15,20 @@ function commandFor({ prompt, day, tiles }: BoardView, player: PlayerId): Comman
   return { type: 'nameAccuser', player: day?.accuser === player ? null : player };
 }
 
-/** Does what the step wants of a player, or else opens their sheet. Tiles needn't redraw when that changes. */
-export function tapTile(player: PlayerId): void {
+/** Read at the touch, so that tiles needn't redraw when what the step wants of them changes. */
+function commandNow(player: PlayerId): Command | null {
   const { game } = useLiveGame.getState();
-  const command = game && commandFor(viewFor(game, viewerOf(useBoard.getState())), player);
+  return game && commandFor(viewFor(game, viewerOf(useBoard.getState())), player);
+}
+
+export function touchTile(player: PlayerId): void {
+  const command = commandNow(player);
+  if (command) prepare(command);
+}
+
+/** Does what the step wants of a player, or else opens their sheet. */
+export function tapTile(player: PlayerId): void {
+  const command = commandNow(player);
   if (command) act(command);
   else openSheet({ kind: 'player', player });
 }
