@@ -9,6 +9,10 @@ import { devStorage } from './storage';
 import { devSystem } from './system';
 import { exposeWorkbench } from './workbench';
 
+// Safari has no idle callbacks.
+globalThis.requestIdleCallback ??= (work) => window.setTimeout(work);
+globalThis.cancelIdleCallback ??= (timer) => clearTimeout(timer);
+
 provideServices({ ...devSystem(), ...devStorage(), ...devFeedback(), ...devScanning() });
 exposeWorkbench();
 registerRootComponent(Platform.OS === 'web' ? AppInBrowser : App);

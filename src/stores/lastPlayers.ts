@@ -1,6 +1,8 @@
+import { create } from 'zustand';
 import { resumeGame } from '../engine';
 import type { SeatSetup } from '../engine/game/record';
 import { playersOf } from '../engine/seating/rematch';
+import { isTaken } from '../engine/seating/seats';
 import { services } from '../services';
 import { useLiveGame } from './liveGame';
 import { usePastGames } from './pastGames';
@@ -22,4 +24,12 @@ export async function readLastPlayers(): Promise<SeatSetup[]> {
     // A damaged game is reported when the moderator opens it.
     return [];
   }
+}
+
+/** How many seats those players take, as last counted; none if they were all nameless. */
+export const useLastTableSize = create(() => 0);
+
+export async function countLastPlayers(): Promise<void> {
+  const players = await readLastPlayers();
+  useLastTableSize.setState(players.some(isTaken) ? players.length : 0);
 }

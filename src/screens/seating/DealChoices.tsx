@@ -1,14 +1,17 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { cardStyle, Tap, Text } from '../../components/kit';
 import type { DealMode } from '../../engine/game/record';
 import { t } from '../../services/words';
+import { countLastPlayers } from '../../stores/lastPlayers';
 import { colors, maxTextScale, shaded, space, tints } from '../../theme';
 import { DealPicture } from './DealPicture';
 import { ALL_DEALS } from './deals';
 
 /** The ways to deal, each with its picture. */
 export function DealChoices({ onChoose }: { onChoose: (mode: DealMode) => void }): ReactElement {
+  // While the moderator chooses, so that the set-up opens with its offer to seat them.
+  useEffect(() => void countLastPlayers(), []);
   return (
     <>
       {ALL_DEALS.map(({ mode, label, hint, tint }) => (

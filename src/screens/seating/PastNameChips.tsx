@@ -1,7 +1,7 @@
 import { useEffect, useRef, type ReactElement } from 'react';
 import type { ScrollView, StyleProp, ViewStyle } from 'react-native';
 import { ChipStrip } from '../../components/chips/ChipStrip';
-import { Pill } from '../../components/kit';
+import { Pill, useScreenfulFirst } from '../../components/kit';
 import { suggestNames } from '../../engine/seating/naming';
 import { t } from '../../services/words';
 import { useKnownNames } from '../../stores/people';
@@ -22,7 +22,7 @@ export function PastNameChips({ typed, onPick, style }: Props): ReactElement | n
   const pastNames = useKnownNames();
   const seats = useSeating((store) => store.seating?.seats);
   const strip = useRef<ScrollView>(null);
-  const names = suggestNames(pastNames, seats ?? [], typed).slice(0, MOST_CHIPS);
+  const names = useScreenfulFirst(suggestNames(pastNames, seats ?? [], typed).slice(0, MOST_CHIPS), 8);
 
   useEffect(() => {
     strip.current?.scrollTo({ x: 0, animated: false });

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Card, useScreenfulFirst } from '../../components/kit';
 import { nameProblems } from '../../engine/seating/begin';
@@ -13,23 +13,30 @@ interface Props {
   entry: NameEntry;
 }
 
-const FIRST_SCREENFUL = 9;
+const FIRST_SCREENFUL = 8;
 
 /** Every field stays mounted, so Return can always reach the next. Those below the fold are drawn after the rest. */
-export function SeatList({ seating: { seats, mode }, entry: { lastTyped, fields } }: Props): ReactElement {
+export function SeatList({ seating, entry: { lastTyped, fields } }: Props): ReactElement {
   const { index } = useSetUpCollection();
-  const drawn = useScreenfulFirst(seats, FIRST_SCREENFUL);
+  const { seats, mode } = seating;
+  const before = useDeferredValue(seating);
+  // Another way to deal changes every card, and those under the switch go first.
+  const drawn = useScreenfulFirst(seats, FIRST_SCREENFUL).map((row, seat) => {
+    const dealt = seat >= FIRST_SCREENFUL && before.mode !== mode ? before : seating;
+    const { roleId, seen = false } = dealt.seats[seat] ?? row;
+    return { ...row, roleId, seen: dealt.mode === 'noCards' ? seen : undefined };
+  });
   const problems = nameProblems(seats, lastTyped).map((problem) => problem && words(problem));
   return (
     <Card style={styles.card}>
-      {drawn.map(({ name, photoId, roleId, seen = false }, seat) => (
+      {drawn.map(({ name, photoId, roleId, seen }, seat) => (
         <SeatRow
           key={seat}
           seat={seat}
           name={name}
           photoId={photoId}
           role={roleId === null ? undefined : index.get(roleId)}
-          seen={mode === 'noCards' ? seen : undefined}
+          seen={seen}
           last={seat === seats.length - 1}
           problem={problems[seat] ?? null}
           fields={fields}

@@ -1,5 +1,6 @@
-import { useMemo, useState, type ReactElement } from 'react';
-import { Pill, RowsCard, Screen, Stepper } from '../../../components/kit';
+import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { PixelRatio } from 'react-native';
+import { IconButton, Pill, RowsCard, Screen, Stepper } from '../../../components/kit';
 import { MAX_PLAYERS, MIN_PLAYERS } from '../../../data/catalog';
 import { checkRequest, MAX_TARGET, signed } from '../../../engine/deck';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
@@ -26,11 +27,18 @@ export function DeckBuilderScreen(): ReactElement {
   const savedName = useBuilder((builder) => builder.draft.name);
   const collection = useDeckCollection();
   const request = useDeckRequest(collection);
-  const { error, warning } = useMemo(() => checkRequest(request, collection), [request, collection]);
+  // Checking builds a whole deck, so the form is drawn first.
+  const drawn = useDeferredValue(true, false);
+  const { error, warning } = useMemo(
+    () => (drawn ? checkRequest(request, collection) : { error: null, warning: null }),
+    [drawn, request, collection],
+  );
   const [playersProblem, setPlayersProblem] = useState<string | null>(null);
   const [targetProblem, setTargetProblem] = useState<string | null>(null);
   const [browsing, setBrowsing] = useState(false);
   const [decksChosen, setDecksChosen] = useState(0);
+  // Large text leaves the title no room beside a worded button.
+  const ReadyMadeButton = PixelRatio.getFontScale() > 1 ? IconButton : Pill;
   const hasBadField = !!(playersProblem ?? targetProblem);
 
   const showCards = (): void => navigation.navigate('DeckResult');
@@ -47,7 +55,11 @@ export function DeckBuilderScreen(): ReactElement {
       title={t(savedName ? 'decks.editDeck' : 'decks.newDeck')}
       subtitle={savedName}
       actions={
-        <Pill icon="star-four-points" label={t('readyMade.short')} onPress={() => setBrowsing(true)} />
+        <ReadyMadeButton
+          icon="star-four-points"
+          label={t('readyMade.short')}
+          onPress={() => setBrowsing(true)}
+        />
       }
       footer={
         <BuilderFooter

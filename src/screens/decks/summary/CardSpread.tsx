@@ -28,7 +28,7 @@ export function CardSpread({
   onAdd,
 }: Props): ReactElement {
   const [size, measured] = useSize();
-  const cards = useScreenfulFirst(countCards(roleIds, useRoleIndex()));
+  const cards = useScreenfulFirst(countCards(roleIds, useRoleIndex()), showRoleInfo ? 6 : 16);
   const room = size?.width ?? 0;
   const width = showRoleInfo ? DESCRIBED.card : readableSpread(room).width;
   const describedWidth = showRoleInfo ? spreadIn(room, textRoom(DESCRIBED.room)).width : undefined;

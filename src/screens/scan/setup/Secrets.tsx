@@ -60,7 +60,7 @@ function Reveals({ unscanned }: { unscanned: number }): ReactElement {
 }
 
 /** Under the viewfinder. */
-const MARKS_IN_VIEW = 20;
+const MARKS_IN_VIEW = 30;
 
 function RedMarks({ seating }: { seating: Seating }): ReactElement {
   const cardsLeft = useCardsLeft(seating, MARKS_IN_VIEW);
