@@ -43,7 +43,7 @@ test('a screen that crashes offers the way back to the game', async () => {
   const logged = jest.spyOn(console, 'error').mockImplementation(() => {});
   await launch({ prepare: opening });
   act(() => useSettings.setState({ houseRules: undefined }));
-  await press('Settings');
+  for (const label of ['Back', 'Settings']) await press(label);
   expect(screen.getByText('Something went wrong')).toBeOnTheScreen();
   await press('Back to the game');
   expect(screen.getByLabelText(/^Cy, seat 3/)).toBeOnTheScreen();

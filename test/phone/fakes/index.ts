@@ -15,6 +15,16 @@ jest.mock('zustand', () => jest.requireActual('./stores').zustand);
 jest.mock('../../../src/assets/sounds/alarm.wav', () => 'alarm.wav');
 // On a phone this runs in a WebView of its own.
 jest.mock('../../../src/services/scanning/MicroQrPage', () => () => null);
+// Under fake timers, every deck on a screen would get all its thousand games at once. Here the first are repeated.
+jest.mock('../../../src/engine/bots', () => {
+  const PLAYED = 50;
+  const bots = jest.requireActual('../../../src/engine/bots');
+  function startSimulation(deck) {
+    const { games, step } = bots.startSimulation(deck);
+    return { games, step: () => (games.length < PLAYED ? step() : games.push(games[games.length % PLAYED])) };
+  }
+  return { ...bots, startSimulation };
+});
 
 // Hermes lacks these, so the entry has to bring them.
 delete Intl.PluralRules;
