@@ -4,7 +4,7 @@ export const alarm = {
   'alarm.defense': 'Se acabó el tiempo de defensa',
   'alarm.channel': 'Reloj',
   'alarm.silentChannel': 'Reloj, sin sonido',
-  'alarm.whenLocked': 'Avisar con bloqueo',
+  'alarm.whenLocked': 'Sonar con pantalla bloqueada',
   'alarm.whenLockedHint': 'Una notificación al llegar a cero',
   'alarm.refused': 'Notificaciones desactivadas',
   'alarm.refusedHint': 'Permítelas en los ajustes del teléfono. El reloj sigue sonando dentro de la app.',

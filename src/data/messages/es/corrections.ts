@@ -24,7 +24,7 @@ export const corrections = {
 
   'chairs.title': 'Cambiar asientos',
   'chairs.who': '¿Quién se mueve?',
-  'chairs.withWhom': '¿De quién es el asiento que ocupa {name}?',
+  'chairs.withWhom': '¿Con quién cambia de asiento {name}?',
 
   'latecomer.title': 'Llega alguien más',
   'latecomer.subtitle': 'La mesa solo sabrá que hay una carta desconocida.',

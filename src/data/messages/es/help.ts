@@ -9,7 +9,7 @@ export const help = {
     'Crea un mazo y toca Juego rápido. Sin que te vean, apila las cartas en el orden indicado y repártelas boca abajo por el círculo, desde el asiento 1.',
   'help.nightTitle': '2. Noche',
   'help.night':
-    'Todos cierran los ojos. Lee cada turno en voz alta, toca a quien señale el rol y responde solo con las manos.',
+    'Todos cierran los ojos. Lee cada turno en voz alta, toca en la pantalla a la persona que el rol señale y responde solo con las manos.',
   'help.spokenSample': '«Las frases como esta son para la mesa».',
   'help.secretSample': 'Lo que va en un recuadro discontinuo es solo para ti.',
   'help.dawnTitle': '3. Amanecer',

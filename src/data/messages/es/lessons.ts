@@ -7,7 +7,7 @@ export const lessons = {
     '{role_The} ayuda a los lobos. Si la Vidente lo investiga, mi siguiente respuesta a la Vidente será mentira.',
   'lesson.role.apprentice-seer': '{role_The} espera, y toma el relevo cuando falta la Vidente.',
   'lesson.role.assassin':
-    'Una vez al día, {role_the} puede eliminar a un vecino: cruza con él la mirada y luego asiente hacia mí.',
+    'Una vez al día, {role_the} puede eliminar a un vecino: cruza con él la mirada y luego me hace una seña con la cabeza.',
   'lesson.role.assassin-wolf':
     '{role_The} caza con la manada y, al quedar fuera, puede llevarse a un vecino.',
   'lesson.role.aura-seer':
@@ -44,7 +44,7 @@ export const lessons = {
   'lesson.role.cursed':
     '{role_The} empieza con la aldea, pero si los lobos lo atacan, se convierte en uno de ellos.',
   'lesson.role.cutthroat':
-    'Una vez por partida, de día, {role_the} puede eliminar a un vecino: cruza con él la mirada y luego asiente hacia mí.',
+    'Una vez por partida, de día, {role_the} puede eliminar a un vecino: cruza con él la mirada y luego me hace una seña con la cabeza.',
   'lesson.role.den-mother':
     '{role_The} ayuda a los lobos, y cada noche averigua si la Vidente ha encontrado alguno.',
   'lesson.role.devotee': '{role_The} ayuda a los lobos, y cada noche conoce a uno más.',
@@ -98,7 +98,7 @@ export const lessons = {
   'lesson.role.illusion-artist':
     '{role_The} ayuda a los lobos disfrazando a alguien cada noche. La Vidente recibe una respuesta falsa sobre esa persona.',
   'lesson.role.illusionist':
-    '{role_The} ayuda a los lobos. Si la Vidente lo investiga, todo lo que yo le responda después será mentira.',
+    '{role_The} ayuda a los lobos. Si la Vidente lo investiga, todo lo que yo le responda a ella después será mentira.',
   'lesson.role.infected':
     'La aldea no puede ganar mientras {role_the} siga en juego. Pero si los lobos se lo llevan, se contagian y no cazan la noche siguiente.',
   'lesson.role.influencer':
@@ -165,7 +165,7 @@ export const lessons = {
     '{role_The} duerme durante el turno de la manada, y despierta a solas para llevarse a otra víctima.',
   'lesson.role.pacifist': '{role_The} nunca puede votar por eliminar a nadie.',
   'lesson.role.paranormal-investigator':
-    'Una vez por partida, {role_the} averigua si hay un lobo entre una persona y sus dos vecinos.',
+    'Una vez por partida, {role_the} averigua si una persona o alguno de sus dos vecinos es un lobo.',
   'lesson.role.pet-wolf':
     '{role_The} caza con la manada y la primera noche elige dueño. Si cae la mascota, su dueño también.',
   'lesson.role.prairie-wolf':
@@ -206,7 +206,7 @@ export const lessons = {
     '{role_The} solo tiene que llegar al final para robarle la victoria a todo el mundo.',
   'lesson.role.spy': '{role_The} ayuda a los lobos, y cada noche averigua a quién ha investigado la Vidente.',
   'lesson.role.starving-wolf':
-    '{role_The} caza con la manada y, tras un día en que nadie sale por votación, puede llevarse también a un vecino de la víctima.',
+    '{role_The} caza con la manada y, tras un día en que nadie queda fuera por votación, puede llevarse también a un vecino de la víctima.',
   'lesson.role.tanner': '{role_The} quiere parecer culpable: solo gana si lo eliminan, de día o de noche.',
   'lesson.role.teenage-werewolf':
     '{role_The} caza con la manada y cada día debe decir “lobo” u “hombre lobo” en voz alta; si no, queda fuera al anochecer.',
@@ -219,16 +219,16 @@ export const lessons = {
   'lesson.role.the-mummy':
     '{role_The} hipnotiza cada noche a una persona nueva, que al día siguiente debe copiar sus votos.',
   'lesson.role.the-thing':
-    '{role_The} puede tocar de noche a un vecino, que así sabe que tiene al lado a alguien de confianza.',
+    '{role_The} puede tocarle la mano de noche a un vecino, que así sabe que tiene al lado a alguien de confianza.',
   'lesson.role.time-bandit':
     'Si {role_the} cae de día, los días siguientes duran un minuto. Si cae de noche, los lobos solo tendrán cinco segundos para elegir.',
   'lesson.role.tough-girl':
-    '{role_The} aguanta un día tras el ataque de los lobos, y le da la victoria a la aldea si amanece a solas con uno.',
+    '{role_The} aguanta un día tras el ataque de los lobos, y le da la victoria a la aldea si al amanecer solo quedan ella y un lobo.',
   'lesson.role.tough-guy': '{role_The} aguanta un día más tras el ataque de los lobos.',
   'lesson.role.troublemaker':
     'Una vez por partida, {role_the} arma un revuelo, y al día siguiente hay dos votaciones.',
   'lesson.role.vampire':
-    'Los {role_plural} son un bando aparte, y los lobos no pueden dañarlos. Su víctima cae al día siguiente, en cuanto alguien recibe dos acusaciones.',
+    'Los {role_plural} son un bando aparte, inmune a los lobos. La persona a la que muerden cae al día siguiente, en cuanto alguien recibe dos acusaciones.',
   'lesson.role.vanillacabra':
     '{role_The} caza a solas cada noche, solo daña a Aldeanos y Hombres lobo comunes, y gana si dura más que todos ellos.',
   'lesson.role.village-idiot': '{role_To} le encanta un buen juicio: siempre debe votar por eliminar.',

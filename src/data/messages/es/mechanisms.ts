@@ -33,7 +33,7 @@ export const mechanisms = {
   'choice.right': 'Su derecha',
   'choice.deadlyLook': '{actor}: mirada mortal',
   'deadlyLook.reminder':
-    'Vigila a {actor}, {role_the}: si cruza la mirada con un vecino y luego asiente hacia ti, es una mirada mortal.',
+    'Vigila a {actor}, {role_the}: si cruza la mirada con un vecino y luego te hace una seña con la cabeza, es una mirada mortal.',
 
   'lastAct.revenge': 'Silencio, por favor. {actor}, puedes llevarte a alguien contigo. Señala a quién.',
   'lastAct.nobody': '{actor}, no hay nadie a quien puedas llevarte.',

@@ -17,11 +17,11 @@ export const prompts = {
   'opening.goal.vampire':
     'Cada noche los vampiros muerden a una víctima, y cada día la aldea puede eliminar a alguien por votación. Si caen todos los vampiros, gana la aldea; si llegan a ser la mitad de los que quedan, ganan ellos.',
   'opening.goal.both':
-    'Cada noche, lobos y vampiros salen de caza, y cada día la aldea puede eliminar a alguien por votación. Si los atrapa a todos, gana la aldea; unos u otros ganan si ya no tienen rivales y son la mitad de los que quedan.',
+    'Cada noche, lobos y vampiros salen de caza, y cada día la aldea puede eliminar a alguien por votación. Si caen todos, gana la aldea; pero los lobos o los vampiros ganan cuando han caído sus rivales y ellos son la mitad de los que quedan.',
   'opening.look': 'Ahora mira tu carta y no se la muestres a nadie.',
   'opening.remember': 'Recuerda tu carta y guarda el secreto.',
   'opening.countOff':
-    'Vamos a numerarnos en el sentido del reloj, empezando aquí por el uno. Recuerda tu número.',
+    'Vamos a numerarnos en el sentido de las agujas del reloj, empezando aquí por el uno. Recuerda tu número.',
   'opening.skip': 'Saltar intro',
   'opening.cast': 'Roles en juego',
   'opening.side.village': 'Del lado de la aldea tenemos {parts}.',

@@ -22,7 +22,7 @@ export const readyMade = {
 
   'readyMade.lodge.name': 'La logia',
   'readyMade.lodge.pitch': 'Unos amigos se conocen, y nunca deben decirlo.',
-  'readyMade.lodge.reason': 'Para quienes disfrutan ganando confianza y deduciendo.',
+  'readyMade.lodge.reason': 'Para quienes disfrutan creando alianzas y deduciendo.',
 
   'readyMade.lastLaugh.name': 'La última carcajada',
   'readyMade.lastLaugh.pitch': 'Alguien se esfuerza mucho por parecer culpable.',
@@ -54,7 +54,7 @@ export const readyMade = {
 
   'readyMade.orderInCourt.name': 'Orden en la sala',
   'readyMade.orderInCourt.pitch': 'Ningún veredicto es firme hasta que todos han hablado.',
-  'readyMade.orderInCourt.reason': 'Para habladores: noches cortas y discusiones largas.',
+  'readyMade.orderInCourt.reason': 'Para amantes del debate: noches cortas y discusiones largas.',
 
   'readyMade.powderKeg.name': 'Polvorín',
   'readyMade.powderKeg.pitch': 'Elige bien a tus vecinos.',

@@ -524,7 +524,7 @@ export const ROLE_NAMES: Grammar['roles'] = {
     name: 'Investigador paranormal',
     article: 'el',
     description:
-      'Una vez por partida, de noche, elige a alguien y averigua si hay un lobo entre esa persona y sus vecinos, pero no quién es.',
+      'Una vez por partida, de noche, elige a alguien y averigua si esa persona o alguno de sus vecinos es un lobo, pero no cuál.',
   },
   'pet-wolf': {
     name: 'Lobo mascota',
@@ -711,7 +711,7 @@ export const ROLE_NAMES: Grammar['roles'] = {
     name: 'Chica dura',
     article: 'la',
     description:
-      'Si los lobos la atacan, aguanta hasta la noche siguiente. Si amanece a solas con un lobo, gana la aldea.',
+      'Si los lobos la atacan, aguanta hasta la noche siguiente. Si al amanecer solo quedan ella y un lobo, gana la aldea.',
   },
   'tough-guy': {
     name: 'Tipo duro',

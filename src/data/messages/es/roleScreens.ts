@@ -101,7 +101,7 @@ export const roleScreens = {
   'roleScreens.side.village': 'Juega con la aldea.',
   'roleScreens.side.werewolf': 'Caza con la manada.',
   'roleScreens.side.ally': 'Está con los lobos, pero no es uno de ellos.',
-  'roleScreens.side.vampire': 'Cuenta como Vampiro, pero no muerde con ellos.',
+  'roleScreens.side.vampire': 'Cuenta como Vampiro, pero no participa en la mordedura.',
   'roleScreens.side.neutral': 'Juega por su cuenta y gana si llega con vida al final.',
   'roleScreens.deed.none':
     '{nights, select, first {La primera noche} other {Cada noche}} despierta en su turno.',

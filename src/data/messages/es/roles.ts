@@ -97,7 +97,7 @@ export const roles = {
 
   'dreamwolf.reminder': '{actor}, {role_the}, ya caza. Tócale el hombro si no abre los ojos.',
   'dreamwolf.signs':
-    'Si alguna vez toco a alguien que duerme, es un lobo que despierta y se une a la manada.',
+    'Si alguna vez le toco el hombro a alguien que duerme, es un lobo que despierta y se une a la manada.',
   'log.dreamwolf.woke': 'Eso solo despertó al Lobo dormilón, que se unió a la manada.',
 
   'drunk.call': 'Ya se te despejó la cabeza. Mira quién eres en realidad.',
@@ -186,7 +186,7 @@ export const roles = {
   'leprechaun.call':
     'Si la manada tiene víctima, la señalaré. Para desviar a los lobos, señala a alguien que esté a su lado.',
   'leprechaun.divert': 'Desviar',
-  'log.leprechaun.diverted': '{actor}, {role_the}, desvió a los lobos de {other} hacia {target}.',
+  'log.leprechaun.diverted': '{actor}, {role_the}, desvió hacia {target} a los lobos que iban tras {other}.',
 
   'log.loneWolf.won': '{actor} es el último lobo, y ya no puede perder una votación.',
 
@@ -257,7 +257,8 @@ export const roles = {
   'minion.call': 'Voy a señalar a los lobos a los que sirves.',
   'minion.hint': 'Señálalos uno por uno.',
   'minion.signs': 'La persona que voy a señalar ayuda a la manada.',
-  'minion.reminder': '{actor}, {role_the}, sirve a la manada. Señala a los lobos quién es.',
+  'minion.reminder':
+    '{actor}, {role_the}, sirve a la manada. Señala a esa persona para que los lobos sepan quién es.',
 
   'mortician.call': '¿Vas a eliminar a alguien esta noche? Si es así, señala a quién.',
   'mortician.idle': 'Ya enterró a un lobo: su trabajo terminó.',
@@ -309,7 +310,7 @@ export const roles = {
   'pacifist.reminder': '{actor}, {role_the}, debe votar por perdonar.',
 
   'paranormalInvestigator.call':
-    '¿Vas a investigar esta noche? Si es así, señala a alguien y sabrás si hay un lobo entre esa persona y sus vecinos.',
+    '¿Vas a investigar esta noche? Si es así, señala a alguien y sabrás si esa persona o alguno de sus vecinos es un lobo.',
   'paranormalInvestigator.hint':
     'Toca a la persona del medio. Pulgar arriba: hay un lobo entre las tres. Puede pasar.',
   'paranormalInvestigator.investigation.spent': 'Ya se usó la investigación.',
@@ -391,12 +392,12 @@ export const roles = {
   'spy.hint': 'No reveles ni la respuesta ni quién es la Vidente.',
 
   'starvingWolf.call':
-    'Si ayer nadie salió por votación, puedes señalar a un vecino de la víctima de la manada.',
-  'starvingWolf.idle': 'Hace falta un día en que nadie salga por votación.',
+    'Si ayer nadie quedó fuera por votación, puedes señalar a un vecino de la víctima de la manada.',
+  'starvingWolf.idle': 'Hace falta un día en que nadie quede fuera por votación.',
   'log.starvingWolf.attacked': '{actor}, {role_the}, atacó también a {target}.',
 
   'log.tanner.won': '{actor} quería salir desde el principio.',
-  'tanner.warning': '{actor}, {role_the}, gana si sale por votación. Que no se te note.',
+  'tanner.warning': '{actor}, {role_the}, gana si queda fuera por votación. Que no se te note.',
 
   'teenageWerewolf.reminder': '{actor}, {role_the}, debe decir hoy «lobo» u «hombre lobo». Presta atención.',
   'teenageWerewolf.hint': '{actor}, {role_the}, debía decir hoy «lobo» u «hombre lobo». ¿Lo dijo?',
@@ -473,7 +474,7 @@ export const roles = {
   'witch.poison.used': '{actor} ya usó el veneno {role_of}.',
   'witch.poison': 'Envenenar',
   'witch.cure.call': 'Si hay alguna víctima, la señalaré. Para usar tu cura, señálala.',
-  'witch.poison.call': 'Para usar tu veneno, señala a su víctima.',
+  'witch.poison.call': 'Para usar tu veneno, señala a quien quieras envenenar.',
   'log.witch.poisoned': '{actor}, {role_the}, envenenó a {target}.',
 
   'log.wolfCub.gone': '{actor}, {role_the}, ya no está. La manada se cobra dos víctimas la próxima noche.',

@@ -72,8 +72,8 @@ export const scan = {
   'scan.tile.notScanned': 'sin escanear',
 
   'scan.seat': 'Asiento {seat, number} de {seats, number}',
-  'scan.seat.moveEarlier': 'Mover antes',
-  'scan.seat.moveLater': 'Mover después',
+  'scan.seat.moveEarlier': 'Adelantar',
+  'scan.seat.moveLater': 'Atrasar',
   'scan.seat.scan': 'Escanear carta',
   'scan.seat.rescan': 'Volver a escanear',
   'scan.seat.pick': 'Elegir rol a mano',

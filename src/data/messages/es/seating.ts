@@ -85,7 +85,7 @@ export const seating = {
   'seating.walkNext': 'Siguiente',
   'seating.walkSkip': 'Saltar por ahora',
 
-  'seating.seatName': 'Asiento {seat, number}',
+  'seating.seatName': 'Número {seat, number}',
   'seating.nameForSeat': 'Nombre del asiento {seat, number}',
   'seating.nameTooLong': 'Usa {most, plural, one {# carácter} other {# caracteres}} como máximo.',
   'seating.nameTaken': '{name} ya está en la mesa.',

@@ -5,7 +5,7 @@ export const signals = {
   'signs.noAnswer': 'Si no hago ninguna seña, esta noche no hay respuesta.',
   'signs.card': 'Te mostraré su carta en mi pantalla.',
   'signs.nobody': 'Si niego con la cabeza, no hay a quién señalar.',
-  'signs.halves': 'Señalaré dónde se juntan las mitades y contaré cada una con los dedos.',
+  'signs.halves': 'Señalaré dónde se juntan las mitades y contaré con los dedos los lobos de cada una.',
   'signs.pass': 'Para pasar, niega con la cabeza.',
   'signs.once': 'Sirve una vez por partida. Para esperar, niega con la cabeza.',
   'signs.agree': 'Pónganse de acuerdo sin hablar y señalen a la misma persona.',

@@ -105,7 +105,7 @@ export const story = {
   'story.end.village.5': 'Hoy saldrá la luna, y nadie le tendrá miedo.',
   'story.end.village.6': 'Los abuelos contarán esta historia durante cien años.',
   'story.end.village.7': 'Las sombras vuelven a ser solo sombras.',
-  'story.end.village.8': 'Maltrecha, pero entera, la aldea sigue en pie.',
+  'story.end.village.8': 'Maltrecha, pero viva, la aldea sigue en pie.',
 
   'story.end.werewolf.1': 'Se oye un aullido, y viene de dentro de las murallas.',
   'story.end.werewolf.2': 'Desde hoy, la aldea es de los lobos.',

@@ -28,9 +28,10 @@ export const voting = {
 
   'pointing.title': 'Todos señalan',
   'pointing.runoff': 'Desempate',
-  'pointing.call': 'A la de tres, señala a quien quieras eliminar y no bajes la mano. ¡Una, dos y tres!',
+  'pointing.call':
+    'A la cuenta de tres, señala a quien quieras eliminar y no bajes la mano. ¡Uno, dos y tres!',
   'pointing.again':
-    'Hay empate entre {players}. A la de tres, señala a una de esas personas. ¡Una, dos y tres!',
+    'Hay empate entre {players}. A la cuenta de tres, señala a una de esas personas. ¡Uno, dos y tres!',
   'pointing.hold': 'Que nadie baje la mano mientras cuento.',
   'pointing.countFirst': 'Toca a alguien para contar sus votos.',
   'pointing.who': '¿Quién señala a {player}?',

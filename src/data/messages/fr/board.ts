@@ -52,7 +52,7 @@ export const board = {
   'board.mixedUpWith': 'Avec qui a-t-on confondu {name}\u00a0?',
   'board.tapForMore': 'Touche un joueur pour en savoir plus',
   'board.changeRoleQuestion': '{name} devient {role_the}\u00a0?',
-  'board.swapQuestion': 'Échanger {name} et {other}\u00a0?',
+  'board.swapQuestion': 'Échanger les rôles entre {name} et {other}\u00a0?',
   'board.goneHomeQuestion': '{name} a dû rentrer\u00a0?',
   'board.reviveQuestion': 'Ramener {name}\u00a0?',
   'board.wouldEnd': 'Cela mettrait fin à la partie. {ending}.',

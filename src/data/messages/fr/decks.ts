@@ -55,7 +55,7 @@ export const decks = {
     'Cette compo demande {count, plural, one {# carte} other {# cartes}} {role}, et Ma boîte {owned, plural, =0 {n’en a aucune} other {en a #}}.',
   'decks.needsWolves':
     'Le rôle {role} demande au moins {count, plural, one {# loup} other {# loups}} dans la compo.',
-  'decks.needsAnother': 'Une seule carte {role} n’a personne à rencontrer. Ajoutes-en une.',
+  'decks.needsAnother': 'Une seule carte {role} n’a personne à rencontrer. Ajoutes-en une autre.',
   'decks.needsRole': 'Le rôle {role} demande une carte {needed}, et cette compo n’en a pas.',
   'decks.likesBiggerTable': 'Le rôle {role} se joue mieux à {players} ou plus.',
   'decks.firstKillWins': 'Les loups gagnent dès leur première victime. Remplace un loup.',

@@ -33,7 +33,7 @@ export const lessons = {
   'lesson.role.chupacabra':
     '{role_The} chasse les loups la nuit, puis, quand il n’y en a plus, n’importe qui. Personne d’autre ne peut gagner tant qu’il est là.',
   'lesson.role.copycat':
-    '{role_The} choisit un joueur la première nuit. Si ce joueur part de jour, il prend son rôle. Si c’est de nuit, ils partent tous les deux.',
+    '{role_The} choisit un joueur la première nuit, et prend son rôle si ce joueur part de jour. Si c’est de nuit, ils partent tous les deux.',
   'lesson.role.count-dracula':
     '{role_The} fait une conquête chaque nuit, et gagne en solo s’il en garde trois en jeu pendant un jour et une nuit.',
   'lesson.role.count-lycanthrope':
@@ -54,7 +54,7 @@ export const lessons = {
   'lesson.role.diseased':
     'Si les loups emportent {role_the}, ils sont trop malades pour chasser la nuit suivante.',
   'lesson.role.doppelganger':
-    '{role_The} choisit un joueur la première nuit. Quand ce joueur quitte la partie, il reprend son rôle et son camp.',
+    '{role_The} choisit un joueur la première nuit, et reprend son rôle et son camp quand ce joueur quitte la partie.',
   'lesson.role.dreamwolf':
     '{role_The} dort pendant l’appel de la meute, jusqu’à ce qu’un autre loup tombe et que je lui touche l’épaule.',
   'lesson.role.drunk':
@@ -167,7 +167,7 @@ export const lessons = {
     '{role_The} dort pendant l’appel de la meute, et se réveille seul pour faire une victime de plus.',
   'lesson.role.pacifist': '{role_The} ne peut jamais voter pour éliminer quelqu’un.',
   'lesson.role.paranormal-investigator':
-    'Une fois par partie, {role_the} apprend s’il y a un loup parmi un joueur et ses deux voisins.',
+    'Une fois par partie, {role_the} apprend si un joueur ou l’un de ses deux voisins est un loup.',
   'lesson.role.pet-wolf':
     '{role_The} chasse avec la meute, et choisit un maître la première nuit. Si ce loup quitte la partie, son maître le suit.',
   'lesson.role.prairie-wolf':
@@ -187,7 +187,7 @@ export const lessons = {
   'lesson.role.revealer':
     '{role_The} peut défier un joueur chaque nuit. Si c’est un loup, le loup est éliminé\u00a0; sinon, c’est l’auteur du défi.',
   'lesson.role.reviler':
-    '{role_The} aide les loups, et peut maudire un joueur chaque nuit. Un villageois à rôle spécial est éliminé\u00a0; sur tout autre, le sort se retourne contre lui.',
+    '{role_The} aide les loups, et peut maudire un joueur chaque nuit. Un villageois à rôle spécial est éliminé\u00a0; sur tout autre, le sort se retourne contre son auteur.',
   'lesson.role.robber':
     '{role_The} dérobe la carte de quelqu’un la première nuit, et prend son rôle et son camp. Sa victime continue pour le village, sans pouvoir.',
   'lesson.role.sasquatch':
@@ -231,7 +231,7 @@ export const lessons = {
   'lesson.role.troublemaker':
     'Une fois par partie, {role_the} sème la zizanie, et il y a deux votes le lendemain.',
   'lesson.role.vampire':
-    'Les {role_plural} forment leur propre camp, et les loups ne peuvent rien contre eux. Leur victime part le lendemain, dès que quelqu’un est accusé deux fois.',
+    'Les {role_plural} forment leur propre camp, et résistent aux attaques des loups. Le joueur qu’ils mordent part le lendemain, dès que quelqu’un est accusé deux fois.',
   'lesson.role.vanillacabra':
     '{role_The} chasse seul chaque nuit, n’atteint que les simples Villageois et les simples Loups-garous, et gagne s’il tient plus longtemps qu’eux tous.',
   'lesson.role.village-idiot': '{role_The} adore les procès, et doit toujours voter pour éliminer.',

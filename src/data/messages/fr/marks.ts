@@ -87,7 +87,7 @@ export const marks = {
   'log.passedOn': '{actor}, {role_the}, a fait retomber la mort sur {target}.',
 
   'mark.framed': 'Faux loup',
-  'mark.framed.why': '{player} passe pour un loup auprès de quiconque sonde.',
+  'mark.framed.why': 'Quiconque sonde {player} voit un loup.',
   'mark.veiled': 'Mirage',
   'mark.veiled.why': 'Cette nuit, la Voyante reçoit la réponse inverse pour {player}.',
   'mark.deluding': 'Illusion',

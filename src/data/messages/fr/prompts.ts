@@ -55,7 +55,7 @@ export const prompts = {
   'rollCall.wakeHint':
     'Touche {count, plural, one {le joueur qui se réveille} other {les # joueurs qui se réveillent}} avec la carte {role_bare}{role_aside}.',
   'rollCall.skipHint':
-    'Le joueur dont la carte est passée compte comme Villageois jusqu’à ce que tu changes son rôle.',
+    'Le joueur dont tu passes la carte compte comme Villageois jusqu’à ce que tu changes son rôle.',
   'rollCall.skip': 'Passer',
   'rollCall.skipRest': 'Passer {count, plural, one {# carte} other {# cartes}}',
 

@@ -254,7 +254,7 @@ export const ROLE_NAMES: Grammar['roles'] = {
     article: 'un',
     plural: 'Gémeaux',
     description:
-      'L’un de deux jumeaux, qui se découvrent la première nuit et savent qu’ils peuvent se faire confiance.',
+      'L’un des deux jumeaux, qui se découvrent la première nuit et savent qu’ils peuvent se faire confiance.',
   },
   ghost: {
     name: 'Fantôme',
@@ -478,7 +478,7 @@ export const ROLE_NAMES: Grammar['roles'] = {
     name: 'Nosferatu',
     article: 'none',
     description:
-      'Chaque nuit, mord un joueur de moins qu’il n’y avait de loups au départ, mais au moins un. Ils meurent le lendemain si quelqu’un est accusé deux fois. Gagne en étant l’un des deux derniers.',
+      'Chaque nuit, mord un joueur de moins qu’il n’y avait de loups au départ, mais au moins un. Ses victimes meurent le lendemain si quelqu’un est accusé deux fois. Gagne en étant l’un des deux derniers.',
   },
   nostradamus: {
     name: 'Nostradamus',
@@ -496,7 +496,7 @@ export const ROLE_NAMES: Grammar['roles'] = {
     name: 'Vieille femme',
     article: 'la',
     description:
-      'Chaque nuit, chasse un autre joueur du village pour une journée. Il ne peut ni parler ni voter, et personne ne peut le tuer ce jour-là.',
+      'Chaque nuit, éloigne du village un autre joueur pour une journée. Ce joueur ne peut ni parler ni voter, et personne ne peut le tuer ce jour-là.',
   },
   'one-eyed-seer': {
     name: 'Voyante borgne',
@@ -535,7 +535,7 @@ export const ROLE_NAMES: Grammar['roles'] = {
     name: 'Détective du paranormal',
     article: 'le',
     description:
-      'Une fois par partie, la nuit, choisit un joueur et apprend s’il y a un loup parmi ce joueur et ses voisins, sans savoir lequel.',
+      'Une fois par partie, la nuit, choisit un joueur et apprend si ce joueur ou l’un de ses voisins est un loup, sans savoir lequel.',
   },
   'pet-wolf': {
     name: 'Loup apprivoisé',
@@ -686,7 +686,7 @@ export const ROLE_NAMES: Grammar['roles'] = {
     name: 'Blob',
     article: 'le',
     description:
-      'Se répand le long du cercle et absorbe chaque nuit un joueur de moins qu’il n’y avait de loups au départ, mais au moins un. Ils continuent de jouer. Gagne en solo quand tous les autres survivants sont absorbés.',
+      'Se répand le long du cercle et absorbe chaque nuit un joueur de moins qu’il n’y avait de loups au départ, mais au moins un. Ses victimes continuent de jouer. Gagne en solo quand tous les autres survivants sont absorbés.',
   },
   'the-cloak': {
     name: 'Cape',

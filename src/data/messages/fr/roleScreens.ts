@@ -102,7 +102,7 @@ export const roleScreens = {
   'roleScreens.side.village': 'Joue pour le village.',
   'roleScreens.side.werewolf': 'Chasse avec la meute.',
   'roleScreens.side.ally': 'Joue pour les loups sans en être un.',
-  'roleScreens.side.vampire': 'Compte comme un Vampire, mais ne mord pas avec eux.',
+  'roleScreens.side.vampire': 'Compte comme un Vampire, mais ne prend pas part à la morsure.',
   'roleScreens.side.neutral': 'Joue en solo, et gagne en étant en vie à la fin.',
   'roleScreens.deed.none':
     '{nights, select, first {La première nuit} other {Chaque nuit}}, se réveille à son appel.',

@@ -1,7 +1,7 @@
 export const roles = {
   'alphaWolf.call':
     'Si un loup est tombé hier, tu peux désigner la victime de la meute pour en faire un loup.',
-  'alphaWolf.hint': 'Touche la victime pour la transformer. Passer est permis.',
+  'alphaWolf.hint': 'Touche la victime pour la convertir. Ce rôle peut passer.',
   'alphaWolf.bite.spent': 'La morsure a déjà servi.',
   'alphaWolf.bite.used': '{actor} a utilisé la morsure {role_of}.',
   'alphaWolf.idle': 'Aucun loup n’est mort hier.',
@@ -82,8 +82,8 @@ export const roles = {
     'Pouce baissé\u00a0: pas encore. Pouce levé\u00a0: tu te réveilles désormais avec la meute.',
   'cursed.hint': 'Pouce levé\u00a0: ce joueur se réveille désormais avec la meute.',
 
-  'cutthroat.kill.spent': 'Le coup fatal a déjà servi.',
-  'cutthroat.kill.used': '{actor} a utilisé le coup fatal {role_of}.',
+  'cutthroat.kill.spent': 'Le regard fatal a déjà servi.',
+  'cutthroat.kill.used': '{actor} a utilisé le regard fatal {role_of}.',
 
   'denMother.call': 'Je vais te montrer si la Voyante a trouvé un loup cette nuit.',
   'denMother.signs':
@@ -185,14 +185,14 @@ export const roles = {
   'investigator.signs':
     'Si je lève le pouce, il y a un loup parmi eux et tu rejoins le village. Si je le baisse, tu rejoins les loups.',
   'investigator.hint':
-    'Touche les trois. Pouce levé\u00a0: camp du village. Baissé\u00a0: camp des loups-garous.',
+    'Touche les trois. Pouce levé\u00a0: ce joueur rejoint le village. Baissé\u00a0: les loups-garous.',
   'investigator.inARow': 'Les trois doivent être côte à côte. Choisis-les de proche en proche.',
 
   'log.kamikazeWolf.struck': '{actor}, {role_the}, a senti un regard, et a bondi sur {target}.',
   'log.kamikazeWolf.fell': '{actor}, {role_the}, a péri avec {target}.',
 
   'leprechaun.call':
-    'Si la meute a une victime, je vais te la montrer. Pour envoyer les loups chez un de ses voisins, désigne-le.',
+    'Si la meute a une victime, je vais te l’indiquer. Pour envoyer les loups chez un de ses voisins, désigne ce voisin.',
   'leprechaun.divert': 'Détourner',
   'log.leprechaun.diverted':
     '{actor}, {role_the}, a détourné vers {target} les loups-garous qui visaient {other}.',
@@ -305,7 +305,7 @@ export const roles = {
 
   'oracle.call':
     'Veux-tu utiliser ta vision cette nuit, pour voir le rôle d’un joueur\u00a0? Si oui, désigne-le.',
-  'oracle.hint': 'Touche son choix, puis montre cette carte à l’écran. Passer est permis.',
+  'oracle.hint': 'Touche son choix, puis montre cette carte à l’écran. Ce rôle peut passer.',
   'oracle.vision.spent': 'La vision a déjà servi.',
   'oracle.vision.used': '{actor} a utilisé la vision {role_of}.',
 
@@ -322,7 +322,7 @@ export const roles = {
   'paranormalInvestigator.call':
     'Veux-tu enquêter cette nuit\u00a0? Si oui, désigne un joueur, et tu sauras si lui ou l’un de ses voisins est un loup.',
   'paranormalInvestigator.hint':
-    'Touche le joueur du milieu. Pouce levé\u00a0: un loup parmi les trois. Passer est permis.',
+    'Touche le joueur du milieu. Pouce levé\u00a0: un loup parmi les trois. Ce rôle peut passer.',
   'paranormalInvestigator.investigation.spent': 'L’enquête a déjà eu lieu.',
   'paranormalInvestigator.investigation.used': '{actor} a mené l’enquête {role_of}.',
 
@@ -411,9 +411,9 @@ export const roles = {
   'teenageWerewolf.reminder':
     '{actor}, {role_the}, doit dire «\u00a0loup\u00a0» ou «\u00a0loup-garou\u00a0» aujourd’hui. Tends l’oreille.',
   'teenageWerewolf.hint':
-    '{actor}, {role_the}, devait dire «\u00a0loup\u00a0» ou «\u00a0loup-garou\u00a0» aujourd’hui. Est-ce fait\u00a0?',
+    '{actor}, {role_the}, devait dire «\u00a0loup\u00a0» ou «\u00a0loup-garou\u00a0» aujourd’hui. Le mot a-t-il été dit\u00a0?',
   'teenageWerewolf.guide':
-    '{role_The} devait dire «\u00a0loup\u00a0» ou «\u00a0loup-garou\u00a0» aujourd’hui. Est-ce fait\u00a0?',
+    '{role_The} devait dire «\u00a0loup\u00a0» ou «\u00a0loup-garou\u00a0» aujourd’hui. Le mot a-t-il été dit\u00a0?',
   'teenageWerewolf.forgot': 'Mot oublié',
   'teenageWerewolf.pass': 'Mot dit',
   'teenageWerewolf.excused': 'Personne n’avait à dire le mot aujourd’hui.',
@@ -442,7 +442,7 @@ export const roles = {
 
   'log.toughGirl.won': '{actor}, {role_the}, a tenu tête au dernier loup.',
 
-  'troublemaker.call': 'Veux-tu provoquer un second vote demain\u00a0? Si oui, hoche la tête.',
+  'troublemaker.call': 'Veux-tu provoquer un second vote demain\u00a0? Dans ce cas, fais oui de la tête.',
   'troublemaker.hint': 'Un oui de la tête donne deux éliminations demain.',
   'troublemaker.trouble.spent': 'Le second vote a déjà servi.',
   'troublemaker.trouble.used': '{actor} a utilisé le second vote {role_of}.',
@@ -464,8 +464,8 @@ export const roles = {
   'log.virginiaWoolf.frightened': '{actor}, {role_the}, a fait peur à {targets}.',
 
   'warlock.call':
-    'S’il y a une victime, je te la montre. Pour la sauver, désigne-la, puis désigne qui part à sa place.',
-  'warlock.hint': 'Touche la victime à sauver, puis qui meurt à sa place. Passer est permis.',
+    'S’il y a une victime, je te l’indique. Pour la sauver, désigne-la, puis désigne qui part à sa place.',
+  'warlock.hint': 'Touche la victime à sauver, puis qui meurt à sa place. Ce rôle peut passer.',
   'warlock.trade.spent': 'L’échange a déjà servi.',
   'warlock.trade.used': '{actor} a utilisé l’échange {role_of}.',
   'warlock.trade': 'Échanger',
@@ -479,7 +479,7 @@ export const roles = {
   'log.wiseOldMan.died': '{actor}, {role_the}, n’avait plus rien à dire.',
 
   'witch.call':
-    'S’il y a une victime, je te la montre. Veux-tu la sauver, ou empoisonner quelqu’un d’autre\u00a0?',
+    'S’il y a une victime, je te l’indique. Veux-tu la sauver, ou empoisonner quelqu’un d’autre\u00a0?',
   'witch.signs': 'Une seule fois\u00a0: désigne quelqu’un, ou fais non de la tête pour attendre.',
   'witch.potion.spent': 'La potion a déjà servi.',
   'witch.potion.used': '{actor} a utilisé la potion {role_of}.',
@@ -488,7 +488,7 @@ export const roles = {
   'witch.poison.spent': 'Le poison a déjà servi.',
   'witch.poison.used': '{actor} a utilisé le poison {role_of}.',
   'witch.poison': 'Poison',
-  'witch.cure.call': 'S’il y a une victime, je te la montre. Pour utiliser ta potion de vie, désigne-la.',
+  'witch.cure.call': 'S’il y a une victime, je te l’indique. Pour utiliser ta potion de vie, désigne-la.',
   'witch.poison.call': 'Pour utiliser ton poison, désigne ta victime.',
   'log.witch.poisoned': '{actor}, {role_the}, a empoisonné {target}.',
 

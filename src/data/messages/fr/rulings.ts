@@ -68,7 +68,7 @@ export const rulings = {
   'ruling.magistrate':
     'Le veto inverse un verdict dans un sens ou dans l’autre, avant qu’une carte soit montrée. Après une élimination annulée, le village peut revoter. Réduit au silence, le Juge peut encore trancher d’un geste.',
   'ruling.mama-wolf+mystery-wolf':
-    'Le faux loup garde son rôle et son camp, n’en sait rien, et le reste toute la partie.',
+    'Le faux loup garde son rôle et son camp, n’est pas prévenu, et passe pour un loup toute la partie.',
   'ruling.mason':
     'Quiconque évoque les Francs-maçons meurt la nuit même, et partage tout de même le résultat de son camp.',
   'ruling.master-tanner': 'La victoire reste acquise quoi qu’il arrive, et la partie continue.',

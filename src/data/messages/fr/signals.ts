@@ -5,7 +5,8 @@ export const signals = {
   'signs.noAnswer': 'Sans signe de ma part, pas de réponse cette nuit.',
   'signs.card': 'Je te montrerai sa carte sur mon écran.',
   'signs.nobody': 'Si je fais non de la tête, il n’y a personne à montrer.',
-  'signs.halves': 'Je montre la limite entre les deux moitiés, puis je compte chacune sur mes doigts.',
+  'signs.halves':
+    'Je montre la limite entre les deux moitiés, puis je compte sur mes doigts les loups de chacune.',
   'signs.pass': 'Pour passer, il suffit de faire non de la tête.',
   'signs.once': 'Cela ne marche qu’une fois par partie. Pour attendre, fais non de la tête.',
   'signs.agree': 'Mettez-vous d’accord sans un mot, et montrez tous le même joueur.',
