@@ -1,6 +1,6 @@
 export const lessons = {
   'lesson.role.alpha-wolf':
-    '{role_The} jagt mit dem Rudel. Scheidet am Tag ein Wolf aus, kann er das Opfer der nächsten Nacht zum Wolf machen, aber nur einmal.',
+    '{role_The} jagt mit dem Rudel. Einmal im Spiel kann er das Opfer zum Wolf machen, wenn am Tag davor ein Wolf ausgeschieden ist.',
   'lesson.role.apprentice-exposer':
     'Einmal im Spiel lässt {role_the} mich eine Rolle verraten. Trifft es einen Wolf, sage ich nichts.',
   'lesson.role.apprentice-illusionist':
@@ -54,7 +54,7 @@ export const lessons = {
   'lesson.role.doppelganger':
     '{role_The} wählt in der ersten Nacht eine Person. Scheidet sie aus, übernimmt er ihre Rolle und ihre Seite.',
   'lesson.role.dreamwolf':
-    '{role_The} verschläft den Aufruf des Rudels, bis ein anderer Wolf ausscheidet und ich ihm auf die Schulter tippe.',
+    '{role_The} verschläft den Aufruf des Rudels, bis ich ihm auf die Schulter tippe, weil ein anderer Wolf raus ist.',
   'lesson.role.drunk':
     '{role_The} spielt bis zur dritten Nacht als Dorfbewohner. Dann erfährt er seine wahre Rolle, und die kann gut oder böse sein.',
   'lesson.role.elusive-seer': '{role_The} erfährt in der ersten Nacht, wer die einfachen Dorfbewohner sind.',
@@ -157,7 +157,7 @@ export const lessons = {
     '{role_The} prüft jede Nacht eine Person. Findet sie einen Wolf, sieht sie nichts mehr, bis er ausgeschieden ist.',
   'lesson.role.oracle': 'Einmal im Spiel erfährt {role_the} die genaue Rolle einer Person.',
   'lesson.role.oracle-wolf':
-    '{role_The} jagt mit dem Rudel. Immer wenn gerade ein Wolf ausgeschieden ist, erfährt er die genaue Rolle einer Person.',
+    '{role_The} jagt mit dem Rudel. Er erfährt die genaue Rolle einer Person, immer wenn gerade ein Wolf ausgeschieden ist.',
   'lesson.role.outcast': 'Verliert ihr {role_acc}, versagen eine Nacht lang alle Fähigkeiten des Dorfes.',
   'lesson.role.outsider-wolf':
     '{role_The} verschläft den Aufruf des Rudels. Er erwacht allein und holt sich ein zusätzliches Opfer.',

@@ -25,7 +25,7 @@ export const narration = {
   'news.joined': '{player} steigt ein, mit einer unbekannten Karte.',
   'event.woke': 'Beim Aufruf „{label}“ {players_count, plural, one {erwachte} other {erwachten}} {players}.',
   'event.nobodyWoke': 'Beim Aufruf „{label}“ erwachte niemand.',
-  'event.told': '{actor}, {role_is}, hörte: {parts_quoted}',
+  'event.told': '{actor}, {role_is}, erfuhr: {parts_quoted}',
   'event.getsChoice': '{actor}, {role_is}, darf wählen.',
   'event.lives': '{player} überlebt.',
   'event.dies': '{player} stirbt.',

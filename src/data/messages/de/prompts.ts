@@ -59,7 +59,7 @@ export const prompts = {
   'call.close.one': '{role_bare}, schließ die Augen.',
   'call.close.group': '{label}, schließt die Augen.',
   'call.namesake': 'Der nächste Aufruf gilt der Karte, auf der nur ‚{role_printed}‘ steht.',
-  'call.truce': 'Heute Nacht wird noch niemandem etwas getan.',
+  'call.truce': 'Heute Nacht wird noch nicht angegriffen.',
   'call.truceHint': 'Heute Nacht greift niemand an.',
   'call.wake': '{players} {players_count, plural, one {erwacht} other {erwachen}}.',
   'call.manyWake': '{count, plural, one {# Person erwacht} other {# Personen erwachen}}.',

@@ -5,7 +5,7 @@ export const ROLE_NAMES: Grammar['roles'] = {
     name: 'Alphawolf',
     gender: 'm',
     description:
-      'Jagt mit dem Rudel. Stirbt am Tag ein Wolf, kann er in der Nacht darauf das Opfer des Rudels zum Werwolf machen, statt es zu töten: einmal pro Partie.',
+      'Jagt mit dem Rudel. Kann einmal pro Partie das Opfer des Rudels zum Werwolf machen, statt es zu töten, wenn am Tag davor ein Wolf gestorben ist.',
   },
   'apprentice-exposer': {
     name: 'Enthüller-Lehrling',

@@ -201,7 +201,7 @@ export const roles = {
   'mountainWolf.call': 'Zeig auf deine Verdächtigen, und du erfährst, ob die Seherin dabei ist.',
   'mountainWolf.hint': 'Tippe jede Wahl an und gib dann eine Antwort für alle.',
   'mummer.call':
-    'Zeig auf die Person, die morgen so stimmen muss wie du. Wer von mir angetippt wird, schaut kurz auf und sieht, wem es zu folgen gilt.',
+    'Zeig auf die Person, die morgen so stimmen muss wie du. Wer von mir angetippt wird, schaut kurz auf und sieht, wer die Stimme lenkt.',
   'mysteryWolf.call': 'Zeig auf eine Person, die für die Seherin wie ein Wolf aussehen soll.',
   'mysticSeer.call': 'Zeig auf die Person, deren Rolle du sehen willst.',
   'necromancer.call': 'Zeig auf zwei Personen. Scheidet eine bis zum Morgen aus, geht die andere mit.',
@@ -216,7 +216,7 @@ export const roles = {
   'log.oldMan.died': '{actor}, {role_is}, schlief für immer ein.',
   'oldWoman.call': 'Zeig auf die Person, die das Dorf morgen für einen Tag verlassen muss.',
   'log.oldWoman.sentAway': '{actor}, {role_is}, schickte {targets} fort.',
-  'oneEyedSeer.call': 'Zeig auf die Person, auf die du dein Auge werfen willst.',
+  'oneEyedSeer.call': 'Zeig auf die Person, auf die du dein Auge richtest.',
   'oneEyedSeer.idle': 'Keine Antwort, solange {players} {players_count, plural, one {lebt} other {leben}}.',
   'oracle.call':
     'Willst du heute Nacht deine Vision nutzen und die Rolle einer Person sehen? Dann zeig auf sie.',
@@ -254,7 +254,7 @@ export const roles = {
   'reactiveSeer.call':
     'Hat das Dorf gestern jemanden aus den eigenen Reihen verloren, darfst du eine Person prüfen. Zeig auf sie.',
   'reactiveSeer.idle': 'Gestern ist niemand von der Seite des Dorfes gestorben.',
-  'reanimator.ask': '{player} steht an der Schwelle. Noch keine Karte zeigen.',
+  'reanimator.ask': '{player} ist so gut wie raus. Zeigt noch keine Karte.',
   'reanimator.hint': '{actor}, {role_is}, darf sich jetzt melden und sterben, um das Opfer zurückzuholen.',
   'reanimator.guide': '{role_The} darf sich jetzt melden und sterben, um das Opfer zurückzuholen.',
   'reanimator.revive': 'Holt zurück',
@@ -313,7 +313,7 @@ export const roles = {
     'Ich zeige dir, wie viele Wölfe in jeder Hälfte des Kreises sitzen: links von dir und rechts von dir.',
   'theCount.hint': 'Zeig, wo sich die Hälften treffen, und zähl dann jede Seite an den Fingern ab.',
   'theMummy.call':
-    'Zeig auf die Person, die morgen so stimmt wie du. Wer von mir angetippt wird, schaut kurz auf und sieht, wem es zu folgen gilt.',
+    'Zeig auf die Person, die morgen so stimmt wie du. Wer von mir angetippt wird, schaut kurz auf und sieht, wer die Stimme lenkt.',
   'theThing.call': 'Du darfst einer Person neben dir auf die Hand tippen. Nebenan bleiben die Augen zu.',
   'theThing.hint': 'Warte einen Moment. Es gibt nichts zu notieren.',
   'timeBandit.signs': 'Zähle ich einmal an den Fingern herunter, wählt, bevor ich fertig bin.',
@@ -341,7 +341,7 @@ export const roles = {
   'warlock.trade.spent': 'Der Tausch ist verbraucht.',
   'warlock.trade.used': '{actor} hat als {role_bare} den Tausch schon genutzt.',
   'warlock.trade': 'Tauschen',
-  'log.warlock.traded': '{actor}, {role_is}, rettete {target} und opferte dafür {other}.',
+  'log.warlock.traded': '{actor}, {role_is}, rettete {other} und opferte dafür {target}.',
   'werewolf.call': 'Zeigt auf euer Opfer für heute Nacht.',
   'log.werewolf.attacked': 'Die Werwölfe griffen {target} an.',
   'wiseOldMan.call': 'Ich zeige auf alle, die auf der Seite des Dorfes eine Sonderrolle haben.',

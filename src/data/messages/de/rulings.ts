@@ -6,7 +6,7 @@ export const rulings = {
     'Die Prüfung dieser Rolle wird wahr beantwortet. Die Illusion beginnt mit der nächsten.',
   'ruling.illusionist': 'Eine zweite Prüfung des Illusionisten beendet die Illusion nicht.',
   'ruling.apprentice-seer':
-    'Ist der Lehrling nachgerückt, gilt er für jede Rolle, die sie sucht, als Seherin. Ohne Seherin im Deck rückt er nicht nach.',
+    'Ist der Lehrling nachgerückt, gilt er als Seherin für jede Rolle, die sie sucht. Ohne Seherin im Deck rückt er nicht nach.',
   'ruling.assassin+cutthroat':
     'Getötet wird am Tag. Die Abstimmung des Dorfes wird dadurch nicht verbraucht.',
   'ruling.auracabra+matchmaker+nosferatu':
@@ -42,7 +42,7 @@ export const rulings = {
   'ruling.diseased+infected':
     'Nur die Wölfe, die getötet haben, werden krank. Sie verlieren auch jedes Zusatzopfer.',
   'ruling.drunk':
-    'Die wahre Karte ist ein Werwolf oder eine Dorfkarte, die in Nacht 3 noch nützt. Sie wird bei den Rollen im Spiel genannt und ab Nacht 1 aufgerufen. Bis Nacht 3 sehen nur Wolfsprüfungen sie.',
+    'Die wahre Karte ist ein Werwolf oder eine Dorfkarte, die in Nacht 3 noch nützt. Sie wird bei den Rollen im Spiel genannt und ab Nacht 1 aufgerufen. Bis Nacht 3 zählt sie nur bei Wolfsprüfungen.',
   'ruling.empath+evil-empath':
     'Die Antwort richtet sich nach den echten Wölfen. Ist die Seherin tot, lautet sie nein.',
   'ruling.father-time':

@@ -178,7 +178,7 @@ export const story = {
   'story.recap.spared.1': 'Der Verdacht fiel auf {player}, doch das Dorf zögerte.',
   'story.recap.spared.2': '{player} stand vor Gericht und kam frei.',
   'story.recap.spared.3': 'Sie wollten {player} holen und besannen sich dann.',
-  'story.recap.spared.4': '{player} redete um Leib und Leben, mit Erfolg.',
+  'story.recap.spared.4': '{player} fand die rechten Worte und kam frei.',
   'story.recap.spared.5': 'Die Anklage gegen {player} fiel in sich zusammen.',
   'story.recap.spared.6': 'Im Zweifel entschied man für {player}.',
   'story.recap.spared.7': 'Finger zeigten auf {player}, aber nicht genug.',

@@ -27,7 +27,7 @@ export const board = {
   'board.voteLeft': '今天还可以投票放逐玩家。',
   'board.rewind': '回退',
   'board.goneHome': '中途离场',
-  'board.eliminate': '放逐',
+  'board.eliminate': '淘汰',
   'board.revive': '复活',
   'board.swapRoles': '互换身份',
   'board.rename': '改名',

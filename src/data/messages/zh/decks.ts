@@ -90,7 +90,7 @@ export const decks = {
   'decks.clear': '清空',
   'decks.length': '时长',
   'decks.length.short': '短局',
-  'decks.length.medium': '中局',
+  'decks.length.medium': '标准',
   'decks.length.long': '长局',
   'decks.lengthHint.short': '狼多，出局快，天数少',
   'decks.lengthHint.medium': '狼数和天数都适中',

@@ -30,8 +30,8 @@ export const games = {
   'games.deleteDetail': '记录和照片会一并删除，无法恢复。',
 
   'games.notInPlay': '这场对局不在进行中。',
-  'games.reopenQuestion': '重开这场对局？',
+  'games.reopenQuestion': '继续这场对局？',
   'games.reopenDetail': '结局将被撤回，无法恢复。再次结束前，这一局不计入战绩。',
   'games.reopenSetsAside': '未结束的那一局会留在“对局”页。',
-  'games.reopen': '重开',
+  'games.reopen': '继续',
 };

@@ -88,7 +88,7 @@ export const lessons = {
   'lesson.role.nosferatu': '{role}夜里咬人，撑到最后两人就获胜。第二天只要有人被指控两次，被咬的人立刻出局。',
   'lesson.role.nostradamus': '{role}第一晚预言哪一方会赢，说中了就获胜。',
   'lesson.role.old-man': '等到夜晚的次数超过场上狼的数量，{role}就会在睡梦中离开。',
-  'lesson.role.old-woman': '{role}每晚把一个人支出村子一天：不能发言，不能投票，但也没有危险。',
+  'lesson.role.old-woman': '{role}每晚把一个人打发出村一天：不能发言，不能投票，但也没有危险。',
   'lesson.role.one-eyed-seer': '{role}每晚查验一个人，但验到狼以后，要等那只狼出局才能再验。',
   'lesson.role.oracle': '{role}有一次机会，得知一个人的具体身份。',
   'lesson.role.oracle-wolf': '{role}随狼群行动，每当有狼刚刚出局，就能得知一个人的具体身份。',

@@ -24,7 +24,7 @@ export const narration = {
   'news.spared': '{player}没有被放逐。',
   'news.stays': '{player}留在场上。',
   'news.back': '{player}回到游戏。',
-  'news.wrongCard': '我刚才把{player}的身份弄错了。',
+  'news.wrongCard': '我把{player}的身份弄错了。',
   'news.joined': '{player}加入游戏，带来一张未知的牌。',
 
   'event.woke': '叫到{label}时，{players}睁了眼。',
@@ -37,7 +37,7 @@ export const narration = {
   'event.accused': '{player}被指控了。',
   'event.accusedBy': '{actor}指控了{player}。',
   'event.ballot': '放逐{player}的表决：{votesFor}票赞成，{votesAgainst}票反对。',
-  'event.spared': '{player}被留下了。',
+  'event.spared': '{player}未被放逐。',
   'event.clock': '白天的计时走完了。',
   'event.holds': '{player}是{role}。',
   'event.corrected': '更正：{player}是{role}，不是{otherRole}。',

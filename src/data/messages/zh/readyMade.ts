@@ -54,7 +54,7 @@ export const readyMade = {
 
   'readyMade.orderInCourt.name': '对簿公堂',
   'readyMade.orderInCourt.pitch': '只要还有人没开口，就不算定案。',
-  'readyMade.orderInCourt.reason': '适合能说的人：夜很短，架很长。',
+  'readyMade.orderInCourt.reason': '适合能说的人：夜很短，吵得久。',
 
   'readyMade.powderKeg.name': '一点就炸',
   'readyMade.powderKeg.pitch': '挑邻座可要当心。',

@@ -249,7 +249,7 @@ export const ROLE_NAMES: Grammar['roles'] = {
   'old-man': { name: '老爷爷', description: '来日无多。夜晚的次数一超过存活的狼数，他就在睡梦中死去。' },
   'old-woman': {
     name: '老婆婆',
-    description: '每晚把另一名玩家支出村子一天。此人当天不能发言或投票，也不会被杀。',
+    description: '每晚把另一名玩家打发出村一天。此人当天不能发言或投票，也不会被杀。',
   },
   'one-eyed-seer': {
     name: '独眼预言家',

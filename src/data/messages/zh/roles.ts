@@ -1,9 +1,9 @@
 export const roles = {
-  'alphaWolf.call': '如果刚才白天有狼出局，你可以指向狼群的目标，把那个人变成狼。',
+  'alphaWolf.call': '如果今天白天有狼出局，你可以指向狼群的目标，把那个人变成狼。',
   'alphaWolf.hint': '点选目标即可转化。也可以不用。',
   'alphaWolf.bite.spent': '转化已用掉。',
   'alphaWolf.bite.used': '{actor}已用掉{role}的转化。',
-  'alphaWolf.idle': '刚才白天没有狼死亡。',
+  'alphaWolf.idle': '今天白天没有狼死亡。',
   'alphaWolf.turn': '转化',
   'alphaWolf.notVictim': '{player}不是狼群的目标。',
 
@@ -119,7 +119,7 @@ export const roles = {
   'flipper.call': '你要站哪一边？请用拇指告诉我。',
   'flipper.hint': '点选对方选的阵营。',
 
-  'log.fruitBrute.alone': '素食狼独自一个时不杀人。',
+  'log.fruitBrute.alone': '素食狼落单时不杀人。',
 
   'furry.reminder': '计时已走完，{actor}（{role}）必须投“留下”。',
 
@@ -265,7 +265,7 @@ export const roles = {
   'log.oldMan.died': '{role}{actor}寿终正寝了。',
 
   'oldWoman.call': '请指出明天必须离村一天的玩家。',
-  'log.oldWoman.sentAway': '{role}{actor}把{targets}支出了村子。',
+  'log.oldWoman.sentAway': '{role}{actor}把{targets}打发出了村。',
 
   'oneEyedSeer.call': '你的独眼要看向谁？请指出来。',
   'oneEyedSeer.idle': '只要{players}还活着，就不给结果。',
@@ -307,8 +307,8 @@ export const roles = {
 
   'log.professorImpatience.gone': '失去{role}{actor}后，节奏从此加倍：每天放逐两人，每晚袭击两人。',
 
-  'reactiveSeer.call': '如果刚才白天有好人出局，你可以指一名玩家查验。',
-  'reactiveSeer.idle': '刚才白天没有好人阵营的人死亡。',
+  'reactiveSeer.call': '如果今天白天有好人出局，你可以指一名玩家查验。',
+  'reactiveSeer.idle': '今天白天没有好人阵营的人死亡。',
 
   'reanimator.ask': '{player}即将出局，请先不要翻牌。',
   'reanimator.hint': '{actor}（{role}）现在可以表态，用自己的命把人换回来。',
@@ -358,7 +358,7 @@ export const roles = {
   'spy.call': '我会指出预言家今晚查验的玩家。',
   'spy.hint': '不要透露查验结果，也不要暴露预言家。',
 
-  'starvingWolf.call': '如果刚才白天没人被放逐，你可以指出狼群目标的一位邻座。',
+  'starvingWolf.call': '如果今天白天没人被放逐，你可以指出狼群目标的一位邻座。',
   'starvingWolf.idle': '白天无人被放逐，才能发动。',
   'log.starvingWolf.attacked': '{role}{actor}还袭击了{target}。',
 
@@ -417,7 +417,7 @@ export const roles = {
   'warlock.trade.spent': '换命机会已用掉。',
   'warlock.trade.used': '{actor}已用掉{role}的换命机会。',
   'warlock.trade': '换命',
-  'log.warlock.traded': '{role}{actor}用{other}的命换下了{target}。',
+  'log.warlock.traded': '{role}{actor}牺牲{target}，救下了{other}。',
 
   'werewolf.call': '今晚你们要袭击谁？请指出来。',
   'log.werewolf.attacked': '狼人袭击了{target}。',

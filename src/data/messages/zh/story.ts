@@ -203,7 +203,7 @@ export const story = {
   'story.recap.spared.4': '{player}凭一张巧嘴留了下来。',
   'story.recap.spared.5': '对{player}的指控，没能站住脚。',
   'story.recap.spared.6': '大家姑且信了{player}一回。',
-  'story.recap.spared.7': '有人指向{player}，可惜人数不够。',
+  'story.recap.spared.7': '有人指向{player}，只是人数不够。',
   'story.recap.spared.8': '{player}直面众人，众人先退缩了。',
 
   'recap.prologue': '很久以前',
