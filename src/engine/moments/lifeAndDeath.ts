@@ -1,17 +1,9 @@
 // Who saved whom, and who killed whom.
 import { EMBLEMS } from '../../data/emblems';
 import { isWolfAttack } from '../game/attacks';
+import { distinctBy, groupedBy } from '../lists';
 import { phrase, type Phrase } from '../messages/phrase';
-import {
-  distinctBy,
-  groupedBy,
-  timeOf,
-  when,
-  type Chronicle,
-  type DeathScene,
-  type Finder,
-  type Scene,
-} from './chronicle';
+import { timeOf, when, type Chronicle, type DeathScene, type Finder, type Scene } from './chronicle';
 
 /** The attacks that were stopped, on players who then lived through that night or day. */
 function escapes({ scenes, deathOf }: Chronicle): Scene<'stopped'>[] {

@@ -1,16 +1,9 @@
 // What the village made of it by day.
 import { EMBLEMS } from '../../data/emblems';
 import { roundOf } from '../game/time';
+import { distinctBy, groupedBy } from '../lists';
 import { phrase } from '../messages/phrase';
-import {
-  distinctBy,
-  groupedBy,
-  when,
-  type Character,
-  type Chronicle,
-  type DeathScene,
-  type Finder,
-} from './chronicle';
+import { when, type Character, type Chronicle, type DeathScene, type Finder } from './chronicle';
 import { epitaph } from './lifeAndDeath';
 
 /** One player's vote against another, or their accusation. */

@@ -2,17 +2,10 @@
 import { EMBLEMS } from '../../data/emblems';
 import { isAlive, playerOf } from '../game/players';
 import { roundOf } from '../game/time';
+import { distinctBy, groupedBy } from '../lists';
 import { lover } from '../marks/links';
 import { phrase } from '../messages/phrase';
-import {
-  distinctBy,
-  groupedBy,
-  timeOf,
-  when,
-  type Character,
-  type Chronicle,
-  type Finder,
-} from './chronicle';
+import { timeOf, when, type Character, type Chronicle, type Finder } from './chronicle';
 
 interface Look {
   seer: Character;

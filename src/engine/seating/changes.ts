@@ -9,7 +9,7 @@ import { collectionFor, completeDeck, pinsIn, sameCards, spareCardOf, withoutSpa
 import { inListOrder, placeNames, seatsMovedBy, type Placing } from './placing';
 import { firstDeckFor, grownDeck, shrunkDeck, withCards } from './players';
 import { closeSeat, heldCards, isTaken, patchSeat } from './seats';
-import { EMPTY_SEAT, NO_CARD, type DealtDeck, type Seating } from './types';
+import { EMPTY_SEAT, NO_HELD_CARD, type DealtDeck, type Seating } from './types';
 
 export type SetUpChange =
   | { type: 'add'; names: readonly string[] }
@@ -96,7 +96,7 @@ function switchMode(seating: Seating, mode: DealMode, seed: number): Outcome {
 
 function shuffle(seating: Seating, seed: number): Outcome {
   if (seating.mode !== 'noCards') return { asked: shownDeal(seating), result: redeal(seating, seed) };
-  const asked = { ...seating, seats: seating.seats.map(({ seen, ...seat }) => ({ ...seat, ...NO_CARD })) };
+  const asked = { ...seating, seats: seating.seats.map(({ seen, ...seat }) => ({ ...seat, ...NO_HELD_CARD })) };
   const anySeen = seating.seats.some(({ seen }) => seen);
   return { asked, result: finishDeal(asked, seed), warning: anySeen && phrase('seating.showAgain') };
 }

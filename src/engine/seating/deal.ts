@@ -4,7 +4,7 @@ import { seededRandom, shuffled } from '../random';
 import { NO_SCAN_PROGRESS } from '../scan/progress';
 import { pinsIn } from './ownDeck';
 import { heldCards } from './seats';
-import { EMPTY_SEAT, NO_CARD, type DealtDeck, type Seating, type SetUpSeat } from './types';
+import { EMPTY_SEAT, NO_HELD_CARD, type DealtDeck, type Seating, type SetUpSeat } from './types';
 
 /** Whether the app says who gets which card, and doesn't learn it. */
 export function isDealtByApp(mode: DealMode): boolean {
@@ -12,7 +12,7 @@ export function isDealtByApp(mode: DealMode): boolean {
 }
 
 function withoutCards({ otherDeals, seen, ...player }: SetUpSeat): SeatSetup {
-  return { ...player, ...NO_CARD };
+  return { ...player, ...NO_HELD_CARD };
 }
 
 /** Takes back every card, in every way to deal. Where the app deals, it shuffles afresh. */
@@ -39,7 +39,7 @@ export function finishDeal(seating: Seating, seed: number): Seating {
 /** The table as it stood in another way to deal. The cards of this way are kept for the way back. */
 export function inMode(seating: Seating, mode: DealMode): Seating {
   const seats = seating.seats.map(({ roleId, cardCode, ...seat }) => {
-    const { [mode]: card = NO_CARD, ...otherDeals } = {
+    const { [mode]: card = NO_HELD_CARD, ...otherDeals } = {
       ...seat.otherDeals,
       [seating.mode]: { roleId, cardCode },
     };

@@ -42,6 +42,6 @@ export interface Seating extends Required<DealtDeck> {
   timing: { plan: TimePlan; doubleUntil: number | null; players: number } | null;
 }
 
-export const NO_CARD: HeldCard = { roleId: null, cardCode: null };
+export const NO_HELD_CARD: HeldCard = { roleId: null, cardCode: null };
 
-export const EMPTY_SEAT: SeatSetup = { name: '', photoId: null, ...NO_CARD };
+export const EMPTY_SEAT: SeatSetup = { name: '', photoId: null, ...NO_HELD_CARD };

@@ -25,7 +25,7 @@ export interface PaceSample {
 }
 
 /** How far a game has come. It holds only what the table knows, as a new pace is announced to it. */
-export type Progress = Pick<PhaseLength, 'phase' | 'alive'>;
+export type GameProgress = Pick<PhaseLength, 'phase' | 'alive'>;
 
 export interface MinutesLeft {
   likely: number;
@@ -54,7 +54,7 @@ export function lengthsOf(clocks: PlannedClocks, calls = 0): Omit<TimerSettings,
 }
 
 /** A simulated game from where it stood nearest to this one, and no further on. */
-export function restOf(phases: readonly PhaseLength[], { phase, alive }: Progress): readonly PhaseLength[] {
+export function restOf(phases: readonly PhaseLength[], { phase, alive }: GameProgress): readonly PhaseLength[] {
   const passed = phases.filter((other) => other.phase === phase && other.alive >= alive);
   const nearest = passed.find((other) => other.alive === alive) ?? passed.at(-1);
   return nearest ? phases.slice(phases.indexOf(nearest)) : phases;
@@ -111,7 +111,7 @@ export function proposePlan(
   );
 }
 
-export function standingOf({ likely, most }: MinutesLeft, minutes: number): 'onTime' | 'tight' | 'late' {
+export function punctualityOf({ likely, most }: MinutesLeft, minutes: number): 'onTime' | 'tight' | 'late' {
   if (most <= minutes) return 'onTime';
   return likely <= minutes ? 'tight' : 'late';
 }

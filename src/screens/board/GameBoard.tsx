@@ -9,7 +9,7 @@ import { actionBarHeight } from './step/ActionBar';
 import { Step } from './step/Step';
 import { layOutTable, TABLE_MARGIN } from './table/layout';
 import { Refusal } from './table/Refusal';
-import { Table } from './table/Table';
+import { SeatMap } from './table/SeatMap';
 
 const NARROW = 340;
 /** The village stands between the table and a usual step card, which is a smaller part of a tablet. */
@@ -26,7 +26,7 @@ const Stage = memo(function Stage({ seats, size }: { seats: number; size: Size }
   return (
     <>
       <Banner width={width} narrow={narrow} />
-      <Table plan={layout} height={height - layout.cardHeight} />
+      <SeatMap plan={layout} height={height - layout.cardHeight} />
       <Refusal />
       <Step room={{ width, height: layout.cardHeight, mostHeight: belowFirstRow }} narrow={narrow} />
     </>

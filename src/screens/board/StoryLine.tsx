@@ -19,28 +19,13 @@ interface Props {
   aloud?: boolean;
 }
 
-export function LineText({ line, aloud, small }: Props & { small?: boolean }): ReactElement {
-  const say = aloud ? forTable.words : words;
-  const size = small && styles.small;
-  const limit = small && SMALL_PRINT;
-  return (
-    <Text {...limit} style={[styles.text, size]}>
-      {say(line.text)}
-      {line.outcome ? (
-        <Text {...limit} style={[styles.outcome, size]}>
-          {' '}
-          {say(line.outcome)}
-        </Text>
-      ) : null}
-    </Text>
-  );
-}
 
 export function StoryLine({ line, aloud }: Props): ReactElement {
+const say = aloud ? forTable.words : words;
   return (
     <Row gap={10} style={styles.row}>
       <Icon name={line.icon} color={tintOf(line.team)} />
-      <LineText line={line} aloud={aloud} />
+      <Text style={styles.text}>{say(line.text)}{line.outcome ? <Text style={styles.outcome}> {say(line.outcome)}</Text> : null}</Text>
     </Row>
   );
 }
@@ -48,6 +33,5 @@ export function StoryLine({ line, aloud }: Props): ReactElement {
 const styles = StyleSheet.create({
   row: { alignItems: 'flex-start' },
   text: { flexShrink: 1, minWidth: 0 },
-  small: { fontSize: 14, lineHeight: 18 },
   outcome: { fontFamily: fonts.strong, color: colors.text },
 });

@@ -1,4 +1,5 @@
 import { useEffect } from 'react';
+import { useHiddenFromAppSwitcher, useScreenAwake } from '../../components/display';
 import type { Phase } from '../../engine/game/record';
 import { services } from '../../services';
 import { useSettings } from '../../stores/settings';
@@ -7,8 +8,8 @@ import { useSettings } from '../../stores/settings';
 export function useInGameDeviceEffects(phase: Phase): void {
   const running = phase !== 'over';
   const ambient = useSettings(({ ambience }) => ambience) && phase === 'night';
-  useEffect(() => (running ? services().display.keepAwake() : undefined), [running]);
+  useScreenAwake(running);
   // Also on Game Over, which a wrong tap may have caused.
-  useEffect(() => services().display.hideFromAppSwitcher(), []);
+  useHiddenFromAppSwitcher();
   useEffect(() => (ambient ? services().sound.loopAmbience() : undefined), [ambient]);
 }

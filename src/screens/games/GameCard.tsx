@@ -1,18 +1,17 @@
 import type { ReactElement } from 'react';
 import { phaseTitle } from '../../engine';
-import { phrase } from '../../engine/messages/phrase';
+import { phrase } from '../../engine/messages';
 import { isNameless } from '../../engine/names';
-import type { Directory } from '../../engine/people/directory';
+import type { Directory } from '../../engine/people';
 import type { GameListing } from '../../services/storage/types';
 import { t, words } from '../../services/words';
 import { usePeople } from '../../stores/people';
 import { colors } from '../../theme';
 import { lookOf } from '../board/phases';
 import { tableCaption } from '../seating';
-import { askToDeleteGame } from './askToDeleteGame';
 import { EntryCard } from './EntryCard';
+import { askToDeleteGame, useOpenGame } from './savedGames';
 import { startTimeFormat } from './startTime';
-import { useOpenGame } from './useOpenGame';
 import { WINNERS, type Emblem } from './winners';
 
 function emblemOf({ phase, round, winner, headline }: GameListing): Emblem {

@@ -8,9 +8,9 @@ import { colors, GUTTER, space } from '../../theme';
 import { GameCard } from './GameCard';
 import { entriesOf, type Entry } from './listEntries';
 import { PeopleLinks } from './PeopleLinks';
+import { useGameToResume } from './savedGames';
 import { SetUpCard } from './SetUpCard';
 import { isTonight, startTimeFormat } from './startTime';
-import { useGameToResume } from './useGameToResume';
 import { WinsCard } from './WinsCard';
 
 interface Props {

@@ -6,8 +6,7 @@ import { t } from '../../services/words';
 import { useLiveGame } from '../../stores/liveGame';
 import { useSeating } from '../../stores/seating';
 import { DEALS, useStartDeal } from '../seating';
-import { useGameToResume } from './useGameToResume';
-import { useOpenGame } from './useOpenGame';
+import { useGameToResume, useOpenGame } from './savedGames';
 
 interface Props {
   games: readonly GameListing[];

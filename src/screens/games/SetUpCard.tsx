@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { isTaken } from '../../engine/seating/seats';
-import type { Seating } from '../../engine/seating/types';
+import { scannedCount } from '../../engine/scan';
+import { isTaken, type Seating } from '../../engine/seating';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { t } from '../../services/words';
 import { useSeating } from '../../stores/seating';
@@ -8,10 +8,11 @@ import { colors } from '../../theme';
 import { DEALS, discardSetUp, tableCaption } from '../seating';
 import { EntryCard } from './EntryCard';
 
-function progressOf({ mode, seats }: Seating): string {
+function progressOf(seating: Seating): string {
+const { mode, seats } = seating;
   const deal = t(DEALS[mode].label);
   return mode === 'scan'
-    ? t('games.scanned', { deal, count: seats.filter((seat) => seat.roleId !== null).length })
+    ? t('games.scanned', { deal, count: scannedCount(seating) })
     : t('games.named', { deal, count: seats.filter(isTaken).length });
 }
 

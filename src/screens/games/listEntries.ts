@@ -1,3 +1,4 @@
+import { groupedBy } from '../../engine/lists';
 import type { GameListing } from '../../services/storage/types';
 import { eveningOf } from './startTime';
 
@@ -15,12 +16,7 @@ function partIf(isShown: boolean, kind: 'people' | 'inProgress' | 'past'): Entry
 }
 
 function byEvening(games: readonly GameListing[]): Entry[] {
-  const evenings = new Map<string, Entry[]>();
-  for (const game of games) {
-    const key = eveningOf(game.startedAt);
-    evenings.set(key, [...(evenings.get(key) ?? [{ kind: 'evening', key }]), gameEntry(game)]);
-  }
-  return [...evenings.values()].flat();
+return groupedBy(games, ({ startedAt }) => eveningOf(startedAt)).flatMap((played): Entry[] => [{ kind: 'evening', key: eveningOf(played[0].startedAt) }, ...played.map(gameEntry)]);
 }
 
 export function entriesOf(

@@ -1,6 +1,6 @@
 import type { Winner } from '../../engine/game/record';
 import { WINNER_LOOKS } from '../../engine/view/ending';
-import { colors, teamColors } from '../../theme';
+import { winnerColors } from '../../theme';
 
 export interface Emblem {
   label: string;
@@ -8,11 +8,15 @@ export interface Emblem {
   color: string;
 }
 
+function lookOf(winner: Winner): Omit<Emblem, 'label'> {
+return { icon: WINNER_LOOKS[winner].icon, color: winnerColors[winner] };
+}
+
 export const WINNERS = {
-  village: { name: 'team.village', icon: WINNER_LOOKS.village.icon, color: teamColors.village },
-  werewolf: { name: 'team.werewolf', icon: WINNER_LOOKS.werewolf.icon, color: teamColors.werewolf },
-  vampire: { name: 'team.vampire', icon: WINNER_LOOKS.vampire.icon, color: teamColors.vampire },
-  lovers: { name: 'games.winner.lovers', icon: WINNER_LOOKS.lovers.icon, color: '#ff9ecb' },
-  solo: { name: 'team.neutral', icon: WINNER_LOOKS.solo.icon, color: teamColors.neutral },
-  nobody: { name: 'games.winner.nobody', icon: WINNER_LOOKS.nobody.icon, color: colors.muted },
+  village: { name: 'team.village', ...lookOf('village') },
+  werewolf: { name: 'team.werewolf', ...lookOf('werewolf') },
+  vampire: { name: 'team.vampire', ...lookOf('vampire') },
+  lovers: { name: 'games.winner.lovers', ...lookOf('lovers') },
+  solo: { name: 'team.neutral', ...lookOf('solo') },
+  nobody: { name: 'games.winner.nobody', ...lookOf('nobody') },
 } as const satisfies Record<Winner, unknown>;

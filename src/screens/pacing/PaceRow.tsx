@@ -7,7 +7,7 @@ import { isNight } from '../../engine/game/time';
 import {
   lengthsOf,
   minutesLeft,
-  standingOf,
+  punctualityOf,
   type MinutesLeft,
   type Proposal,
 } from '../../engine/timer/pacing';
@@ -49,7 +49,7 @@ export function PaceRow({ game }: { game: Game }): ReactElement {
   const [open, setOpen] = useState(false);
   const { plan } = game.setup;
   const left = useMinutesLeft(game, plan !== undefined);
-  const standing = plan && left && standingOf(left, plan.minutes - minutesPlayed(game));
+  const standing = plan && left && punctualityOf(left, plan.minutes - minutesPlayed(game));
   return (
     <>
       <LinkRow

@@ -1,6 +1,6 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { Button, RowsCard, Sheet, Stepper } from '../../components/kit';
-import { pacesFor, proposePlan, type Proposal } from '../../engine/timer/pacing';
+import { pacesFor, proposePlan, type Proposal } from '../../engine/timer';
 import { t } from '../../services/words';
 import { useSettings } from '../../stores/settings';
 import { ProposalCard } from './ProposalCard';

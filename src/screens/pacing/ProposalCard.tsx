@@ -2,9 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card, Divider, Icon, Notice, Row, RowLabel, Text } from '../../components/kit';
 import { EMBLEMS } from '../../data/emblems';
-import { formatClock } from '../../engine/timer/clockText';
-import type { Proposal } from '../../engine/timer/pacing';
-import { PRESETS } from '../../engine/timer/timer';
+import { formatClock, PRESETS, type Proposal } from '../../engine/timer';
 import { t } from '../../services/words';
 import { colors, maxTextScale, space } from '../../theme';
 

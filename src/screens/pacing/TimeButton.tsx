@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../components/kit';
-import type { Seating } from '../../engine/seating/types';
+import type { Seating } from '../../engine/seating';
 import { t } from '../../services/words';
 import { useSeating, useSetUpCollection } from '../../stores/seating';
 import { useSettings } from '../../stores/settings';

@@ -1,12 +1,12 @@
 import { useStore } from 'zustand';
 import { useSimulation } from '../../components/odds/useSimulation';
 import type { SimulatedDeck } from '../../engine/bots';
-import { GAMES_A_PACE, restOf, type PaceSample, type Progress } from '../../engine/timer/pacing';
+import { GAMES_A_PACE, restOf, type PaceSample, type GameProgress } from '../../engine/timer';
 
 /** A game that is about to begin or under way, as far as the table knows it. */
 export interface TimedGame {
   deck: SimulatedDeck;
-  progress: Progress;
+  progress: GameProgress;
 }
 
 /** Null until the bots have played enough games at this pace. With no pace, they play none. */

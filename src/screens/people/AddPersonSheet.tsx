@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { ask, TextSheet } from '../../components/kit';
 import { cleanText } from '../../engine/names';
-import { freeName, unusableName } from '../../engine/people/directory';
+import { freeName, unusableName } from '../../engine/people';
 import { t, words } from '../../services/words';
 import { addPerson, knownAs, usePeople } from '../../stores/people';
 

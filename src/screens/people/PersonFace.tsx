@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Face } from '../../components/players/Face';
-import type { Person } from '../../engine/people/directory';
+import type { Person } from '../../engine/people';
 import { faceOf, usePeople } from '../../stores/people';
 
 export function PersonFace({ person, size }: { person: Person; size: number }): ReactElement {

@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Icon, Tap, Text } from '../../components/kit';
-import type { Person } from '../../engine/people/directory';
+import type { Person } from '../../engine/people';
 import { colors, fitText, goldRim, radius, shaded, tints } from '../../theme';
 import { PersonFace } from './PersonFace';
 

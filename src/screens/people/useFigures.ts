@@ -1,6 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
-import type { Directory } from '../../engine/people/directory';
+import type { Directory } from '../../engine/people';
 import type { Figures } from '../../services/storage/types';
 import { readFigures, refreshPeople, usePeople } from '../../stores/people';
 

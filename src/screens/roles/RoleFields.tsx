@@ -21,7 +21,7 @@ import {
   weightWarning,
 } from '../../engine/catalog';
 import { signed } from '../../engine/deck';
-import { paragraph } from '../../engine/messages/phrase';
+import { paragraph } from '../../engine/messages';
 import { t, words } from '../../services/words';
 import { space } from '../../theme';
 import { ChoiceGrid } from './ChoiceGrid';

@@ -7,7 +7,7 @@ import { cleanText, nameProblem, seatName } from '../../engine/names';
 import { t, words } from '../../services/words';
 import { maxTextScale } from '../../theme';
 import { NameInput } from './NameInput';
-import { requestChange } from './requestChange';
+import { requestChange } from './questions';
 
 interface Props {
   seats: readonly SeatSetup[];

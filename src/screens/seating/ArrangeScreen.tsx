@@ -2,11 +2,10 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { useHiddenFromAppSwitcher } from '../../components/display';
 import { EmptyState, Pill, Row, Screen, Section, Text, textRoom } from '../../components/kit';
 import { useShownRole } from '../../components/roles/shownRole';
-import { isDealtByApp } from '../../engine/seating/deal';
-import type { Seating } from '../../engine/seating/types';
-import { services } from '../../services';
+import { isDealtByApp, type Seating } from '../../engine/seating';
 import { t } from '../../services/words';
 import { useSeating } from '../../stores/seating';
 import { colors, GUTTER, space } from '../../theme';
@@ -16,12 +15,12 @@ import { CardTools } from './CardTools';
 import { DEALS, tableCaption } from './deals';
 import { DealSwitch } from './DealSwitch';
 import { DeckNotices } from './DeckNotices';
-import { discardSetUp } from './discardSetUp';
 import { HouseRuleChips } from './HouseRuleChips';
 import { LastPlayersButton } from './LastPlayersButton';
 import { NameSuggestions } from './NameSuggestions';
 import { PlayersSheet } from './PlayersSheet';
 import { PullListSheet } from './PullListSheet';
+import { discardSetUp } from './questions';
 import { SeatList } from './SeatList';
 import { SpareCardNote } from './SpareCardNote';
 import { SwapBar } from './SwapBar';
@@ -47,13 +46,13 @@ function Steps({ mode }: Pick<Seating, 'mode'>): ReactElement {
   );
 }
 
-function Table({ seating }: { seating: Seating }): ReactElement {
+function SetUpForm({ seating }: { seating: Seating }): ReactElement {
   // A role's sheet may be held up to its player, so the deal must not show around it.
   const roleShown = useShownRole(({ role }) => role !== null);
   const entry = useNameEntry();
   const show = useGameTab();
   const { mode } = seating;
-  useEffect(() => (isDealtByApp(mode) ? services().display.hideFromAppSwitcher() : undefined), [mode]);
+  useHiddenFromAppSwitcher(isDealtByApp(mode));
   useEffect(() => endSwap, [mode]);
   useFocusEffect(useCallback(() => endSwap, []));
 
@@ -125,7 +124,7 @@ export function ArrangeScreen(): ReactElement {
       actions={<Pill icon="account-multiple" label={t('seating.players')} onPress={editPlayers} />}
       footer={swapping ? <SwapBar /> : <BeginBar />}
     >
-      <Table seating={seating} />
+      <SetUpForm seating={seating} />
       {editingPlayers && <PlayersSheet onClose={() => setEditingPlayers(false)} />}
       {seating.walkAt !== null && <Walk seating={seating} seat={seating.walkAt} />}
     </Screen>

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { ask, Pill, Row, toast } from '../../components/kit';
 import { t } from '../../services/words';
 import { beginSwap } from './cardSwap';
-import { requestChange } from './requestChange';
+import { requestChange } from './questions';
 
 function mayTurnFaceUp(): Promise<boolean> {
   return ask({

@@ -6,7 +6,7 @@ import { t } from '../../services/words';
 import { useSeating } from '../../stores/seating';
 import { chosenRim, colors, goldRim, maxTextScale, radius, shaded, space, tints } from '../../theme';
 import { ALL_DEALS, DEALS } from './deals';
-import { requestChange } from './requestChange';
+import { requestChange } from './questions';
 import { useGameTab } from './useGameTab';
 
 export const DealSwitch = memo(function DealSwitch(): ReactElement | null {

@@ -1,11 +1,10 @@
 import { memo, type ReactElement } from 'react';
 import { Notice, Pill } from '../../components/kit';
 import { lackingCards } from '../../engine/deck';
-import { canRebalance } from '../../engine/seating/changes';
-import { deckChanges, spareCardOf } from '../../engine/seating/ownDeck';
+import { canRebalance, deckChanges, spareCardOf } from '../../engine/seating';
 import { t, words } from '../../services/words';
 import { useSeating, useSetUpCollection } from '../../stores/seating';
-import { requestChange } from './requestChange';
+import { requestChange } from './questions';
 
 /** The real cards to add or take out, and those that My box can't supply. */
 export const DeckNotices = memo(function DeckNotices(): ReactElement | null {

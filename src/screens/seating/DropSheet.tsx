@@ -2,11 +2,10 @@ import { useState, type ReactElement } from 'react';
 import { Button, Pill, Row, Sheet, Text } from '../../components/kit';
 import { countCards, without } from '../../engine/deck';
 import { seatName } from '../../engine/names';
-import { heldCards } from '../../engine/seating/seats';
-import { EMPTY_SEAT, type Seating } from '../../engine/seating/types';
+import { EMPTY_SEAT, heldCards, type Seating } from '../../engine/seating';
 import { cardName, t } from '../../services/words';
 import { useSetUpCollection } from '../../stores/seating';
-import { requestChange } from './requestChange';
+import { requestChange } from './questions';
 
 interface Props {
   seating: Seating;

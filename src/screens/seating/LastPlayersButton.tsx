@@ -1,6 +1,6 @@
 import { useEffect, type ReactElement } from 'react';
 import { Pill } from '../../components/kit';
-import { isTaken, seatPlayers } from '../../engine/seating/seats';
+import { isTaken, seatPlayers } from '../../engine/seating';
 import { t } from '../../services/words';
 import { countLastPlayers, readLastPlayers, useLastTableSize } from '../../stores/lastPlayers';
 import { useSeating } from '../../stores/seating';

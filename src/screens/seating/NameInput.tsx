@@ -1,7 +1,7 @@
 import { useState, type ComponentProps, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { TextField, toast } from '../../components/kit';
-import { readEntry, type NameList } from '../../engine/seating/nameList';
+import { readEntry, type NameList } from '../../engine/seating';
 import { words } from '../../services/words';
 import { TOUCH } from '../../theme';
 import { NameListSheet } from './NameListSheet';

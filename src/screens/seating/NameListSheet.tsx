@@ -1,13 +1,11 @@
 import { useState, type ReactElement } from 'react';
 import { ChipStrip } from '../../components/chips/ChipStrip';
 import { Button, CheckRow, Notice, Pill, Segmented, Sheet, SwitchRow } from '../../components/kit';
-import type { NameList, Reading } from '../../engine/seating/nameList';
-import { previewList, type Placing } from '../../engine/seating/placing';
-import { isTaken } from '../../engine/seating/seats';
+import { isTaken, previewList, type NameList, type Placing, type Reading } from '../../engine/seating';
 import { t, words } from '../../services/words';
 import { useSeating } from '../../stores/seating';
 import { colors } from '../../theme';
-import { requestChange } from './requestChange';
+import { requestChange } from './questions';
 import { SheetList } from './SheetList';
 
 interface Props {

@@ -7,7 +7,7 @@ import { seatForName } from '../../engine/seating/naming';
 import { t } from '../../services/words';
 import { colors, space } from '../../theme';
 import { PastNameChips } from './PastNameChips';
-import { requestChange } from './requestChange';
+import { requestChange } from './questions';
 import type { NameEntry } from './useNameEntry';
 
 interface Props {

@@ -2,7 +2,7 @@ import { useEffect, useRef, type ReactElement } from 'react';
 import type { ScrollView, StyleProp, ViewStyle } from 'react-native';
 import { ChipStrip } from '../../components/chips/ChipStrip';
 import { Pill, useScreenfulFirst } from '../../components/kit';
-import { suggestNames } from '../../engine/seating/naming';
+import { suggestNames } from '../../engine/seating';
 import { t } from '../../services/words';
 import { useKnownNames } from '../../stores/people';
 import { useSeating } from '../../stores/seating';

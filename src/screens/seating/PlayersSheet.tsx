@@ -11,7 +11,7 @@ import { AddPlayerField } from './AddPlayerField';
 import { DeckNotices } from './DeckNotices';
 import { DropSheet } from './DropSheet';
 import { PlayerRow } from './PlayerRow';
-import { requestChange } from './requestChange';
+import { requestChange } from './questions';
 import { SheetList } from './SheetList';
 import { TableActions } from './TableActions';
 

@@ -1,8 +1,7 @@
 import { useDeferredValue, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Card, useScreenfulFirst } from '../../components/kit';
-import { nameProblems } from '../../engine/seating/begin';
-import type { Seating } from '../../engine/seating/types';
+import { nameProblems, type Seating } from '../../engine/seating';
 import { words } from '../../services/words';
 import { useSetUpCollection } from '../../stores/seating';
 import { SeatRow } from './SeatRow';

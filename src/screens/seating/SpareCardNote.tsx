@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import { SecretCard, Text } from '../../components/kit';
-import { spareCardOf } from '../../engine/seating/ownDeck';
+import { spareCardOf } from '../../engine/seating';
 import { t } from '../../services/words';
 import { useSeating } from '../../stores/seating';
 

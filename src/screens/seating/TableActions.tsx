@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { ask, Pill, Row } from '../../components/kit';
-import { isTaken, seatPlayers } from '../../engine/seating/seats';
+import { isTaken, seatPlayers } from '../../engine/seating';
 import { t } from '../../services/words';
 import { useSeating } from '../../stores/seating';
 import { space } from '../../theme';

@@ -1,11 +1,10 @@
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { HoldToShow, OwnCard } from '../../components/cards';
+import { useScreenAwake } from '../../components/display';
 import { Button, Row } from '../../components/kit';
 import { seatName } from '../../engine/names';
-import { EMPTY_SEAT, type Seating } from '../../engine/seating/types';
-import { nextStop, withCardSeen } from '../../engine/seating/walk';
-import { services } from '../../services';
+import { EMPTY_SEAT, nextStop, withCardSeen, type Seating } from '../../engine/seating';
 import { forTable, t } from '../../services/words';
 import { useSeating, useSetUpCollection } from '../../stores/seating';
 
@@ -13,7 +12,7 @@ import { useSeating, useSetUpCollection } from '../../stores/seating';
 export function Walk({ seating, seat }: { seating: Seating; seat: number }): ReactElement {
   const { index } = useSetUpCollection();
   const { walkTo, change } = useSeating.getState();
-  useEffect(() => services().display.keepAwake(), []);
+  useScreenAwake();
 
   const { seats } = seating;
   const { name: typed, roleId } = seats[seat] ?? EMPTY_SEAT;

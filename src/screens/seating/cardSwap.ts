@@ -1,5 +1,5 @@
 import { create } from 'zustand';
-import { requestChange } from './requestChange';
+import { requestChange } from './questions';
 
 interface CardSwap {
   /** Taps on cards choose two to swap, and every card lies face up. */

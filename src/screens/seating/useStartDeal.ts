@@ -8,7 +8,7 @@ import { useLiveGame } from '../../stores/liveGame';
 import { withTodaysNames } from '../../stores/playersAsPeople';
 import { playAgainChange } from '../../stores/setUpChanges';
 import { DEALS } from './deals';
-import { requestChange } from './requestChange';
+import { requestChange } from './questions';
 import { useGameTab } from './useGameTab';
 
 interface StartDeal {

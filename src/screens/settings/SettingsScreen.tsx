@@ -1,7 +1,7 @@
 import { useDeferredValue, type ReactElement } from 'react';
 import { ask, LinkRow, Notice, RowsCard, Screen, Section, toast } from '../../components/kit';
 import { LanguageRow } from '../../components/language/LanguageRow';
-import { paragraph, phrase } from '../../engine/messages/phrase';
+import { paragraph, phrase } from '../../engine/messages';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useSaving } from '../../services/storage/saveQueue';
 import { t, words } from '../../services/words';

@@ -1,5 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
+import { useScreenAwake } from '../../components/display';
 import { IconButton, Notice, Pill, Screen, Sheet } from '../../components/kit';
 import {
   ClockControls,
@@ -8,7 +9,6 @@ import {
   PresetPicker,
   TableClock,
 } from '../../components/timer';
-import { services } from '../../services';
 import { t } from '../../services/words';
 import { useLiveGame } from '../../stores/liveGame';
 import { useTimer } from '../../stores/timer';
@@ -39,7 +39,7 @@ export function TimerScreen(): ReactElement {
   const watched = useIsFocused() && running;
   const [editing, setEditing] = useState(false);
 
-  useEffect(() => (watched ? services().display.keepAwake() : undefined), [watched]);
+  useScreenAwake(watched);
 
   return (
     <Screen

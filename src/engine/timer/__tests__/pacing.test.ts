@@ -4,7 +4,7 @@ import { offeredRoles } from '../../catalog';
 import { generateDeck } from '../../deck';
 import { DEFAULT_HOUSE_RULES } from '../../game/record';
 import { seededRandom } from '../../random';
-import { GAMES_A_PACE, pacesFor, proposePlan, restOf, standingOf } from '../pacing';
+import { GAMES_A_PACE, pacesFor, proposePlan, restOf, punctualityOf } from '../pacing';
 
 const USUAL = {
   dayMs: 300_000,
@@ -93,7 +93,7 @@ test('a game under way is measured against what simulated games had left with as
   }));
   const left = (phase, alive) => restOf(phases, { phase, alive }).length;
   expect([left('night', 9), left('day', 6), left('day', 7), left('night', 10)]).toEqual([6, 3, 5, 6]);
-  expect([30, 25, 19].map((minutes) => standingOf({ likely: 20, most: 30 }, minutes))).toEqual([
+  expect([30, 25, 19].map((minutes) => punctualityOf({ likely: 20, most: 30 }, minutes))).toEqual([
     'onTime',
     'tight',
     'late',

@@ -11,7 +11,7 @@ import { hideSecrets, openSheet, useBoard } from '../../../stores/board';
 import { chime } from '../../../stores/chime';
 import { isLookingBack, useLiveGame } from '../../../stores/liveGame';
 import { gradient, GUTTER, MAX_CONTENT_WIDTH, skies, space } from '../../../theme';
-import { askToDeleteGame } from '../../games/askToDeleteGame';
+import { askToDeleteGame } from '../../games/savedGames';
 import { ChangeDeckButton } from '../../people/ChangeDeckButton';
 import { useStartDeal } from '../../seating';
 import { SecretsButton } from '../SecretsButton';

@@ -2,15 +2,14 @@ import { memo, type ReactElement } from 'react';
 import { useBoard, type BoardSheet } from '../../../stores/board';
 import { ShowCard } from '../show/ShowCard';
 import { TownSquare } from '../square/TownSquare';
-import { EndDaySheet, RewindSheet } from './ConfirmSheet';
+import { ChangeRoleSheet } from './ChangeRoleSheet';
+import { EndDaySheet, ReopenSheet, RewindSheet } from './ConfirmSheet';
+import { CorrectionSheet } from './CorrectionSheet';
 import { LatecomerSheet } from './LatecomerSheet';
 import { LogSheet } from './LogSheet';
 import { MenuSheet } from './MenuSheet';
 import { PlayerSheet } from './PlayerSheet';
-import { ChangeRoleSheet } from './ChangeRoleSheet';
-import { ReopenSheet } from './ReopenSheet';
 import { ChairsSheet, SwapSheet, WhosWhoSheet } from './RosterSheet';
-import { CorrectionSheet } from './CorrectionSheet';
 import { NoteSheet, RenameSheet } from './TypedCorrections';
 import type { GameProps } from './types';
 

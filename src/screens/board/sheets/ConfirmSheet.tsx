@@ -1,9 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Button, Sheet, Text } from '../../../components/kit';
-import type { Command } from '../../../engine';
+import { summarize, type Command } from '../../../engine';
 import type { PromptView } from '../../../engine/view/types';
 import { t } from '../../../services/words';
 import { act, closeSheet, closeSheets, type BoardSheet } from '../../../stores/board';
+import { useLiveGame } from '../../../stores/liveGame';
 
 interface Props {
   title: string;
@@ -79,6 +80,23 @@ export function RewindSheet({
       command={{ type: 'rewind', actionId }}
     >
       <Text>{message}</Text>
+    </ConfirmSheet>
+  );
+}
+
+/** Asks before any command reaches a past game. */
+export function ReopenSheet({ command }: { command: Command }): ReactElement {
+  const { inPlay, reopen } = useLiveGame();
+  return (
+    <ConfirmSheet
+      danger
+      title={t('games.reopenQuestion')}
+      confirmLabel={t('games.reopen')}
+      command={command}
+      beforeCommand={reopen}
+    >
+      <Text>{t('games.reopenDetail')}</Text>
+      {inPlay && summarize(inPlay).phase !== 'over' && <Text>{t('games.reopenSetsAside')}</Text>}
     </ConfirmSheet>
   );
 }

@@ -10,7 +10,7 @@ import { t } from '../../../services/words';
 import { closeSheet, closeSheets, openSheet, type BoardSheet } from '../../../stores/board';
 import { useSettings } from '../../../stores/settings';
 import { colors } from '../../../theme';
-import { askToDeleteGame } from '../../games/askToDeleteGame';
+import { askToDeleteGame } from '../../games/savedGames';
 import { PaceRow } from '../../pacing/PaceRow';
 import { MOST_IN_RING } from '../table/ring';
 import type { GameProps } from './types';

@@ -2,13 +2,13 @@ import { useEffect, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FittedText } from '../../../components/cards';
+import { useScreenAwake } from '../../../components/display';
 import { IconButton, Overlay, Row, useSize } from '../../../components/kit';
 import { Skyline } from '../../../components/scenery';
 import { GreatClock, QuickClockControls } from '../../../components/timer';
 import type { Size } from '../../../data/types';
 import { phaseTitle, viewFor, type Game } from '../../../engine';
 import type { BoardView } from '../../../engine/view/types';
-import { services } from '../../../services';
 import { forTable, t } from '../../../services/words';
 import { closeSheets, hideSecrets } from '../../../stores/board';
 import { useLiveGame } from '../../../stores/liveGame';
@@ -27,7 +27,7 @@ export function TownSquare({ game, onClose = closeSheets }: Props): ReactElement
   const onBoard = useLiveGame((live) => live.game === game);
   // The table is still looking when this closes, or when the app starts again.
   useEffect(() => void (onBoard && hideSecrets(true)), [onBoard]);
-  useEffect(() => services().display.keepAwake(), []);
+  useScreenAwake();
   return (
     <Overlay onClose={onClose}>
       <Square board={viewFor(game, 'table')} onClose={onClose} />

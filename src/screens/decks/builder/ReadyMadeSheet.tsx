@@ -6,7 +6,7 @@ import { fitReadyMade, rankedBy, readyMadeStanding } from '../../../engine/deck'
 import { t, words } from '../../../services/words';
 import { useBuilder } from '../../../stores/builder';
 import { useDeckCollection } from '../../../stores/collection';
-import { mayUnpin } from '../confirmCards';
+import { mayUnpin } from '../questions';
 import { useDeckRequest } from '../useDeckRequest';
 import { ReadyMadeTile } from './ReadyMadeTile';
 

@@ -8,7 +8,7 @@ import { t, words } from '../../../services/words';
 import { useBuilder } from '../../../stores/builder';
 import { useDecks } from '../../../stores/decks';
 import { colors, space } from '../../../theme';
-import { confirmDelete } from '../confirmDelete';
+import { confirmDelete } from '../questions';
 
 export function DeckActions({ deck }: { deck: Deck }): ReactElement {
   const navigation = useAppNavigation();

@@ -8,7 +8,7 @@ import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { t } from '../../../services/words';
 import { useRoleIndex } from '../../../stores/customRoles';
 import { colors, space } from '../../../theme';
-import { confirmDelete } from '../confirmDelete';
+import { confirmDelete } from '../questions';
 import { BalanceBadge } from '../summary/BalanceBadge';
 import { CardStrip } from '../summary/CardStrip';
 

@@ -5,18 +5,9 @@ import { winShares, type SimulatedGame } from '../../../engine/bots';
 import type { Winner } from '../../../engine/game/record';
 import { t } from '../../../services/words';
 import { GAMES_TO_JUDGE } from '../../../stores/simulations';
-import { colors, maxTextScale, space, teamColors } from '../../../theme';
+import { colors, maxTextScale, space, winnerColors } from '../../../theme';
 
-/** From left to right. */
-const COLORS: Record<Winner, string> = {
-  werewolf: teamColors.werewolf,
-  vampire: teamColors.vampire,
-  solo: teamColors.neutral,
-  lovers: colors.pink,
-  nobody: colors.muted,
-  village: teamColors.village,
-};
-const WINNERS = Object.keys(COLORS) as Winner[];
+const WINNERS = Object.keys(winnerColors) as Winner[];
 const SIDES = ['werewolf', 'village'] as const;
 
 /** Each side's color grows from its own end as games finish, until the two meet. */
@@ -33,7 +24,7 @@ export function OddsBar({ games }: { games: readonly SimulatedGame[] }): ReactEl
       <Row wrap style={styles.bar}>
         <View style={styles.parts}>
           {WINNERS.filter((winner) => widthOf(winner) > 0).map((winner) => (
-            <View key={winner} style={{ flexGrow: 100 * widthOf(winner), backgroundColor: COLORS[winner] }} />
+            <View key={winner} style={{ flexGrow: 100 * widthOf(winner), backgroundColor: winnerColors[winner] }} />
           ))}
         </View>
         {SIDES.map((side) => (
@@ -45,7 +36,7 @@ export function OddsBar({ games }: { games: readonly SimulatedGame[] }): ReactEl
       {others.length > 0 && (
         <Row wrap gap={space.xs} style={styles.others}>
           {others.map((winner) => (
-            <Tag key={winner} label={labelOf(winner)} color={COLORS[winner]} />
+            <Tag key={winner} label={labelOf(winner)} color={winnerColors[winner]} />
           ))}
         </Row>
       )}

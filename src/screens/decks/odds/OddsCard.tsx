@@ -21,7 +21,7 @@ import {
   signed,
   type Collection,
 } from '../../../engine/deck';
-import { phrase, type Phrase } from '../../../engine/messages/phrase';
+import { phrase, type Phrase } from '../../../engine/messages';
 import { t, words } from '../../../services/words';
 import type { DeckDraft } from '../../../stores/builder';
 import { GAMES_TO_JUDGE } from '../../../stores/simulations';

@@ -9,13 +9,13 @@ import {
   type Collection,
   type DeckRequest,
 } from '../../../engine/deck';
-import { phrase, type Phrase } from '../../../engine/messages/phrase';
+import { phrase, type Phrase } from '../../../engine/messages';
 import { t, words } from '../../../services/words';
 import { useBuilder } from '../../../stores/builder';
 import { useSettings } from '../../../stores/settings';
 import { useStartDeal } from '../../seating';
 import { cardList } from '../cardList';
-import { mayRefit } from '../confirmCards';
+import { mayRefit } from '../questions';
 
 interface Props {
   request: DeckRequest;

@@ -13,7 +13,7 @@ import {
 } from '../../../engine/deck';
 import { t } from '../../../services/words';
 import { useBuilder } from '../../../stores/builder';
-import { mayUnpin } from '../confirmCards';
+import { mayUnpin } from '../questions';
 
 interface Props {
   /** The card to replace; null adds one. */

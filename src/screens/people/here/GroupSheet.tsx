@@ -1,6 +1,6 @@
 import { useCallback, useState, type ReactElement } from 'react';
 import { ask, Button, Pill, Row, Sheet, TextSheet } from '../../../components/kit';
-import { peopleOf, toggled, type Person } from '../../../engine/people/directory';
+import { peopleOf, toggled, type Person } from '../../../engine/people';
 import { t, words } from '../../../services/words';
 import { useGroups } from '../../../stores/groups';
 import { usePeople } from '../../../stores/people';

@@ -1,6 +1,6 @@
 import { useCallback, useMemo, useState } from 'react';
 import { useLastingState } from '../../../components/kit';
-import { peopleOf, toggled, type Directory, type Person } from '../../../engine/people/directory';
+import { peopleOf, toggled, type Directory, type Person } from '../../../engine/people';
 import type { Circle } from '../../../services/storage/types';
 import { useGroups } from '../../../stores/groups';
 import { expectedTonight } from '../../../stores/nextGame';

@@ -4,7 +4,7 @@ import { CARD_GAP, RoleCard } from '../../../components/cards';
 import { Card, Icon, Row, Section, Text, useScreenfulFirst, useSize } from '../../../components/kit';
 import { readableSpread, showRole } from '../../../components/roles';
 import { EMBLEMS } from '../../../data/emblems';
-import type { Career } from '../../../engine/people/standings';
+import type { Career } from '../../../engine/people';
 import { t } from '../../../services/words';
 import { useRoleIndex } from '../../../stores/customRoles';
 import { colors, maxTextScale, space, teamColors } from '../../../theme';

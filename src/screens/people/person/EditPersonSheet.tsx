@@ -10,7 +10,7 @@ import {
   TextSheet,
   toast,
 } from '../../../components/kit';
-import type { Person } from '../../../engine/people/directory';
+import type { Person } from '../../../engine/people';
 import { t, words } from '../../../services/words';
 import { usePeople } from '../../../stores/people';
 import {

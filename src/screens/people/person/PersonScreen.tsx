@@ -1,8 +1,7 @@
 import { useCallback, useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Pill, Screen } from '../../../components/kit';
-import type { Person } from '../../../engine/people/directory';
-import { careerOf } from '../../../engine/people/standings';
+import { careerOf, type Person } from '../../../engine/people';
 import type { ScreenProps } from '../../../navigation/useAppNavigation';
 import type { Figures } from '../../../services/storage/types';
 import { t } from '../../../services/words';

@@ -1,6 +1,7 @@
 import { useCallback, useState, type ReactElement } from 'react';
 import { Button, CheckRow, Divider, List, Sheet, toast } from '../../../components/kit';
-import { freeName, type Person } from '../../../engine/people/directory';
+import { groupedBy } from '../../../engine/lists';
+import { freeName, type Person } from '../../../engine/people';
 import type { Figures } from '../../../services/storage/types';
 import { t } from '../../../services/words';
 import { usePeople } from '../../../stores/people';
@@ -12,12 +13,8 @@ import { useFigures } from '../useFigures';
 type Evenings = ReadonlyMap<string, string[]>;
 
 async function eveningsOf(person: Person, figures: Figures): Promise<Evenings> {
-  const evenings = new Map<string, string[]>();
-  for (const { gameId, startedAt } of await figures.seatsOf(person)) {
-    const evening = eveningOf(startedAt);
-    evenings.set(evening, [...(evenings.get(evening) ?? []), gameId]);
-  }
-  return evenings;
+const evenings = groupedBy(await figures.seatsOf(person), ({ startedAt }) => eveningOf(startedAt));
+return new Map(evenings.map((seats) => [eveningOf(seats[0].startedAt), seats.map(({ gameId }) => gameId)]));
 }
 
 /** A typed name is taken for the person who has it. This gives a namesake their own games back. */

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Text } from '../../../components/kit';
 import { EMBLEMS } from '../../../data/emblems';
-import type { Standing } from '../../../engine/people/standings';
+import type { Standing } from '../../../engine/people';
 import { t } from '../../../services/words';
 import { colors, goldRim, maxTextScale, radius, shaded, space, tints } from '../../../theme';
 import { PersonFace } from '../PersonFace';

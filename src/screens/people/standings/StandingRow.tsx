@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { Tap, Text, textRoom } from '../../../components/kit';
-import type { Standing } from '../../../engine/people/standings';
+import type { Standing } from '../../../engine/people';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { t } from '../../../services/words';
 import { colors, goldRim, maxTextScale, radius, space } from '../../../theme';

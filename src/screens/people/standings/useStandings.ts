@@ -1,6 +1,5 @@
 import { useCallback } from 'react';
-import type { Directory } from '../../../engine/people/directory';
-import { standingsOf, type Standing } from '../../../engine/people/standings';
+import { standingsOf, type Directory, type Standing } from '../../../engine/people';
 import type { Circle, Figures } from '../../../services/storage/types';
 import { eveningOf, isTonight } from '../../games/startTime';
 import { useFigures } from '../useFigures';

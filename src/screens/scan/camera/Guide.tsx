@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Size } from '../../../data/types';
-import type { ScanStep } from '../../../engine/scan/progress';
+import type { ScanStep } from '../../../engine/scan';
 import type { Framing } from '../../../services/scanning/stills';
 import { colors, radius } from '../../../theme';
 

@@ -1,10 +1,10 @@
 import { CameraView, type BarcodeScanningResult, type BarcodeSettings } from 'expo-camera';
-import { useEffect, useImperativeHandle, useRef, useState, type ReactElement, type Ref } from 'react';
+import { useImperativeHandle, useRef, useState, type ReactElement, type Ref } from 'react';
 import { Dimensions, Platform, StyleSheet } from 'react-native';
+import { useScreenAwake } from '../../../components/display';
 import { IconButton } from '../../../components/kit';
 import type { Size } from '../../../data/types';
-import type { ScannedCode } from '../../../engine/scan/codeBook';
-import type { ScanStep } from '../../../engine/scan/progress';
+import type { ScannedCode, ScanStep } from '../../../engine/scan';
 import { services } from '../../../services';
 import { withStill, type Still } from '../../../services/scanning/stills';
 import { t } from '../../../services/words';
@@ -49,7 +49,7 @@ export function LiveCamera({
   onDecoderFailure,
   ref,
 }: LiveCameraProps): ReactElement {
-  const { CodeDecoder, scratchPictures, display } = services();
+  const { CodeDecoder, scratchPictures } = services();
   const camera = useRef<CameraView>(null);
   const [torch, setTorch] = useState(false);
   // Asked too early, Android never answers.
@@ -66,7 +66,7 @@ export function LiveCamera({
         )
       : null;
   useImperativeHandle(ref, () => ({ capture, lookAgain }));
-  useEffect(() => display.keepAwake(), [display]);
+  useScreenAwake();
 
   return (
     <>

@@ -5,8 +5,7 @@ import { Appear, Icon, Notice, Row, Text, useSize } from '../../../components/ki
 import { t } from '../../../services/words';
 import { colors, maxTextScale, radius, space } from '../../../theme';
 import { LiveCamera, type LiveCameraProps } from './LiveCamera';
-import type { CameraAccess } from './useCameraAccess';
-import { useForeground } from './useForeground';
+import { useForeground, type CameraAccess } from './useCameraAccess';
 
 interface Props extends Pick<LiveCameraProps, 'subject' | 'onCodes' | 'ref'> {
   access: CameraAccess;

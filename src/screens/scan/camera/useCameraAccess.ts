@@ -1,7 +1,16 @@
 import { useCameraPermissions } from 'expo-camera';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent, useState, useSyncExternalStore } from 'react';
+import { AppState } from 'react-native';
 import { services } from '../../../services';
-import { useForeground } from './useForeground';
+
+function subscribe(onChange: () => void): () => void {
+  const subscription = AppState.addEventListener('change', onChange);
+  return () => subscription.remove();
+}
+
+export function useForeground(): boolean {
+  return useSyncExternalStore(subscribe, () => AppState.currentState === 'active');
+}
 
 export interface CameraAccess {
   /** A browser reports a missing camera as a refusal, so the two are one state. */

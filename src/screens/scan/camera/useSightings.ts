@@ -1,6 +1,11 @@
 import { useLayoutEffect, useState } from 'react';
-import type { ScannedCode } from '../../../engine/scan/codeBook';
-import { isStillInView, keepInView, type InView, type Sighting } from '../../../engine/scan/sightings';
+import {
+  isStillInView,
+  keepInView,
+  type InView,
+  type ScannedCode,
+  type Sighting,
+} from '../../../engine/scan';
 
 /** A decoder reports the codes of one frame one after another, well within this time. */
 const FRAME_MS = 20;

@@ -3,8 +3,7 @@ import { Button, LinkRow, Notice, RowsCard, Screen, Segmented, toast } from '../
 import { MAX_PLAYERS } from '../../../data/catalog';
 import { offeredRoles } from '../../../engine/catalog';
 import { countCards, type CardCount } from '../../../engine/deck';
-import { enoughFor, labelsFor } from '../../../engine/scan/labels';
-import { labelSheetHtml, pageCount, PAPERS, type Paper } from '../../../engine/scan/labelSheet';
+import { enoughFor, labelsFor, labelSheetHtml, pageCount, PAPERS, type Paper } from '../../../engine/scan';
 import type { ScreenProps } from '../../../navigation/useAppNavigation';
 import { services } from '../../../services';
 import { t, words } from '../../../services/words';

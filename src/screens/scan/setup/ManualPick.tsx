@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import type { ScanTurn } from '../../../engine/scan/progress';
-import type { Seating } from '../../../engine/seating/types';
+import type { ScanTurn } from '../../../engine/scan';
+import type { Seating } from '../../../engine/seating';
 import { t } from '../../../services/words';
 import { useScan } from '../../../stores/scan';
 import { ObjectionAlert } from './ObjectionAlert';

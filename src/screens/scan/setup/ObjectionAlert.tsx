@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { Pill, Row } from '../../../components/kit';
 import { roleOf } from '../../../data/catalog';
-import type { Objection } from '../../../engine/scan/verdict';
+import type { Objection } from '../../../engine/scan';
 import { cardName, t } from '../../../services/words';
-import { useSetUpCollection } from '../../../stores/seating';
 import { useScan } from '../../../stores/scan';
+import { useSetUpCollection } from '../../../stores/seating';
 import { Alert, unreadableFrame, type AlertWords } from '../camera/Alert';
 
 /** None of these names a role: the players can see the phone. */

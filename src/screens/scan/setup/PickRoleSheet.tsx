@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { LinkRow, RowsCard, Sheet, toast } from '../../../components/kit';
 import { seatName } from '../../../engine/names';
-import type { ScanTurn } from '../../../engine/scan/progress';
-import type { Seating } from '../../../engine/seating/types';
+import type { ScanTurn } from '../../../engine/scan';
+import type { Seating } from '../../../engine/seating';
 import { playerName, t } from '../../../services/words';
 import { useScan } from '../../../stores/scan';
 import { PlayerList } from './PlayerList';

@@ -2,12 +2,10 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useScreenfulFirst } from '../../../components/kit';
 import { roleOf } from '../../../data/catalog';
-import { nameProblems } from '../../../engine/seating/begin';
-import { isEmptySeat } from '../../../engine/seating/seats';
-import type { Seating } from '../../../engine/seating/types';
+import { isEmptySeat, nameProblems, type Seating } from '../../../engine/seating';
 import { t } from '../../../services/words';
-import { useSetUpCollection } from '../../../stores/seating';
 import { useScan } from '../../../stores/scan';
+import { useSetUpCollection } from '../../../stores/seating';
 import { SeatTile, TILE_MARGIN } from './SeatTile';
 
 interface Props {

@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Pill, Row } from '../../../components/kit';
-import { withCard } from '../../../engine/scan/scannedCards';
-import type { Seating } from '../../../engine/seating/types';
+import { withCard } from '../../../engine/scan';
+import type { Seating } from '../../../engine/seating';
 import { t } from '../../../services/words';
 import { useSetUpCollection } from '../../../stores/seating';
 import { colors, radius, teamColors } from '../../../theme';

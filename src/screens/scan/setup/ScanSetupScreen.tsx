@@ -3,11 +3,14 @@ import { useCallback, useEffect, useRef, useState, type ReactElement } from 'rea
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { IconButton, Screen } from '../../../components/kit';
 import { seatName } from '../../../engine/names';
-import type { ScannedCode } from '../../../engine/scan/codeBook';
-import type { ScanTurn } from '../../../engine/scan/progress';
-import { currentTurn, scannedCount } from '../../../engine/scan/turn';
-import { needsAnswer } from '../../../engine/scan/verdict';
-import type { Seating } from '../../../engine/seating/types';
+import {
+  currentTurn,
+  needsAnswer,
+  scannedCount,
+  type ScannedCode,
+  type ScanTurn,
+} from '../../../engine/scan';
+import type { Seating } from '../../../engine/seating';
 import { t } from '../../../services/words';
 import { useScan } from '../../../stores/scan';
 import { useSeating } from '../../../stores/seating';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { seatNameProblem } from '../../../engine/scan/turn';
+import { seatNameProblem } from '../../../engine/scan';
 import { t, words } from '../../../services/words';
 import { useSeating } from '../../../stores/seating';
 import { space } from '../../../theme';

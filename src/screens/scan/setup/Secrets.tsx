@@ -1,10 +1,9 @@
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { useHiddenFromAppSwitcher } from '../../../components/display';
 import { Notice, Pill, Row, Section, Tag } from '../../../components/kit';
-import { scannedCount } from '../../../engine/scan/turn';
-import { unscannedRoles } from '../../../engine/scan/scannedCards';
-import type { Seating } from '../../../engine/seating/types';
-import { services } from '../../../services';
+import { scannedCount, unscannedRoles } from '../../../engine/scan';
+import type { Seating } from '../../../engine/seating';
 import { t } from '../../../services/words';
 import { useScan } from '../../../stores/scan';
 import { colors } from '../../../theme';
@@ -14,7 +13,7 @@ import { useCardsLeft } from './useCardsLeft';
 /** The roles still to scan: in the open until the first card is in, and from then on only on request. */
 export function Secrets({ seating }: { seating: Seating }): ReactElement {
   const showing = useScan((store) => store.showing);
-  useEffect(() => (showing ? services().display.hideFromAppSwitcher() : undefined), [showing]);
+  useHiddenFromAppSwitcher(showing !== null);
 
   if (scannedCount(seating) === 0) {
     return (

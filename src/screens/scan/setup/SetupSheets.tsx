@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import type { ScanTurn } from '../../../engine/scan/progress';
-import type { Seating } from '../../../engine/seating/types';
+import type { ScanTurn } from '../../../engine/scan';
+import type { Seating } from '../../../engine/seating';
 import { PlayersSheet, PullListSheet } from '../../seating';
 import { OptionsSheet } from './OptionsSheet';
 import { PickRoleSheet } from './PickRoleSheet';

@@ -1,7 +1,7 @@
 import { useState, type ReactElement, type RefObject } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button, Row, toast, useGuardOnChange } from '../../../components/kit';
-import type { ScanTurn } from '../../../engine/scan/progress';
+import type { ScanTurn } from '../../../engine/scan';
 import { t } from '../../../services/words';
 import { useScan } from '../../../stores/scan';
 import { useSeating } from '../../../stores/seating';

@@ -1,13 +1,13 @@
 import { useEffect, useState, type ReactElement, type RefObject } from 'react';
-import type { ScanTurn } from '../../../engine/scan/progress';
+import type { ScanTurn } from '../../../engine/scan';
 import { t } from '../../../services/words';
 import { useScan } from '../../../stores/scan';
 import type { Lens } from '../camera/LiveCamera';
 import { ObjectionAlert } from './ObjectionAlert';
 import { Prompt } from './Prompt';
 import { SeatNameField } from './SeatNameField';
-import { useNameStep } from './useNameStep';
 import { useNameReading } from './useNameReading';
+import { useNameStep } from './useNameStep';
 
 interface Props {
   turn: ScanTurn;

@@ -1,11 +1,9 @@
 import { useScreenfulFirst } from '../../../components/kit';
 import { cardLabel } from '../../../components/roles';
 import type { Role } from '../../../data/types';
-import { countCards } from '../../../engine/deck';
-import { isPlain } from '../../../engine/deck/cards';
-import { rankedBy } from '../../../engine/deck/ranking';
-import { unscannedRoles } from '../../../engine/scan/scannedCards';
-import type { Seating } from '../../../engine/seating/types';
+import { countCards, isPlain, rankedBy } from '../../../engine/deck';
+import { unscannedRoles } from '../../../engine/scan';
+import type { Seating } from '../../../engine/seating';
 import { useSetUpCollection } from '../../../stores/seating';
 
 /** The commonest cards first, then by printed name, as that is what the moderator reads off a card. */

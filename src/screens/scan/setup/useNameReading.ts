@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState, type RefObject } from 'react';
-import { afterRead, NO_READING } from '../../../engine/scan/nameCard';
+import { afterRead, NO_READING } from '../../../engine/scan';
 import { services } from '../../../services';
 import { useScan } from '../../../stores/scan';
 import type { Lens } from '../camera/LiveCamera';

@@ -1,6 +1,5 @@
 import { Keyboard } from 'react-native';
-import type { ScanTurn } from '../../../engine/scan/progress';
-import { seatNameProblem } from '../../../engine/scan/turn';
+import { seatNameProblem, type ScanTurn } from '../../../engine/scan';
 import { useScan } from '../../../stores/scan';
 import { useSeating } from '../../../stores/seating';
 

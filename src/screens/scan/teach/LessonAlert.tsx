@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Button } from '../../../components/kit';
 import { roleOf } from '../../../data/catalog';
 import type { Role } from '../../../data/types';
-import type { Lesson } from '../../../engine/scan/teaching';
+import type { Lesson } from '../../../engine/scan';
 import { t } from '../../../services/words';
 import { useRoleIndex } from '../../../stores/customRoles';
 import { Alert, unreadableFrame } from '../camera/Alert';

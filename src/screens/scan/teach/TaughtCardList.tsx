@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Icon, IconButton, Notice, Row, RowsCard, Text } from '../../../components/kit';
 import type { Role } from '../../../data/types';
-import { codesTaughtAs } from '../../../engine/scan/teaching';
+import { codesTaughtAs } from '../../../engine/scan';
 import { t } from '../../../services/words';
 import { useTaughtCards } from '../../../stores/taughtCards';
 import { colors, space } from '../../../theme';

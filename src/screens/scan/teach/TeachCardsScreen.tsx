@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Button, Screen, Text } from '../../../components/kit';
 import { RolePicker } from '../../../components/roles';
 import type { Role } from '../../../data/types';
-import { codesTaughtAs } from '../../../engine/scan/teaching';
+import { codesTaughtAs } from '../../../engine/scan';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { t } from '../../../services/words';
 import { useTaughtCards } from '../../../stores/taughtCards';

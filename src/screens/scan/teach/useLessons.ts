@@ -1,6 +1,5 @@
 import { useState } from 'react';
-import { codeBook } from '../../../engine/scan/codeBook';
-import { codesTaughtAs, judgeLesson, type Lesson } from '../../../engine/scan/teaching';
+import { codeBook, codesTaughtAs, judgeLesson, type Lesson } from '../../../engine/scan';
 import { services } from '../../../services';
 import { t } from '../../../services/words';
 import { useRoleIndex } from '../../../stores/customRoles';

@@ -1,6 +1,7 @@
 import { ask } from '../../components/kit';
-import type { SetUpChange } from '../../engine/seating/changes';
+import type { SetUpChange } from '../../engine/seating';
 import { t, words } from '../../services/words';
+import { useSeating } from '../../stores/seating';
 import { changeSetUp } from '../../stores/setUpChanges';
 
 const QUESTIONS = {
@@ -26,4 +27,16 @@ export function requestChange(change: SetUpChange): Promise<boolean> {
       danger: question === 'replace',
     }),
   );
+}
+
+/** Asks first, and tells whether the set-up was discarded. */
+export async function discardSetUp(): Promise<boolean> {
+  const sure = await ask({
+    title: t('seating.discardTitle'),
+    message: t('seating.discardMessage'),
+    confirmLabel: t('common.discard'),
+    danger: true,
+  });
+  if (sure) useSeating.getState().discard();
+  return sure;
 }

@@ -1,8 +1,9 @@
-// The questions before a change of cards that reaches further than the moderator asked.
 import { ask } from '../../components/kit';
 import type { RoleIndex } from '../../data/catalog';
+import type { Deck } from '../../data/types';
 import type { Refit } from '../../engine/deck';
 import { t } from '../../services/words';
+import { useDecks } from '../../stores/decks';
 import { cardList } from './cardList';
 
 export async function mayUnpin(unpinned: readonly string[], index: RoleIndex): Promise<boolean> {
@@ -26,4 +27,14 @@ export async function mayRefit({ add, remove, unpinned, barred }: Refit, index: 
     }),
     confirmLabel: t('decks.swap'),
   });
+}
+
+export async function confirmDelete(deck: Deck): Promise<void> {
+  const sure = await ask({
+    title: t('decks.deleteTitle'),
+    message: t('decks.deleteMessage', { name: deck.name }),
+    confirmLabel: t('common.delete'),
+    danger: true,
+  });
+  if (sure) useDecks.getState().remove(deck.id);
 }

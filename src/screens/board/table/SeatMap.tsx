@@ -19,7 +19,7 @@ function sought(tiles: readonly TileView[]): TileView[] {
   return pointedAt.length > 0 ? pointedAt : tiles.filter(({ awake, unannounced }) => awake || unannounced);
 }
 
-export function Table({ plan, height }: { plan: SeatPlan; height: number }): ReactElement {
+export function SeatMap({ plan, height }: { plan: SeatPlan; height: number }): ReactElement {
   const { board, behind } = useTableBoard();
   return (
     <View aria-busy={behind} collapsable={false} style={[styles.table, { height }]}>

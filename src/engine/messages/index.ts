@@ -1,0 +1,1 @@
+export { paragraph, phrase, type Argument, type Phrase } from './phrase';

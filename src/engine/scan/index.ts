@@ -1,0 +1,10 @@
+export { codeBook, type ScannedCode } from './codeBook';
+export { enoughFor, labelsFor } from './labels';
+export { labelSheetHtml, pageCount, PAPERS, qrDrawing, type Paper } from './labelSheet';
+export { afterRead, NO_READING } from './nameCard';
+export type { ScanStep, ScanTurn } from './progress';
+export { unscannedRoles, withCard } from './scannedCards';
+export { isStillInView, keepInView, type InView, type Sighting } from './sightings';
+export { codesTaughtAs, judgeLesson, type Lesson } from './teaching';
+export { CARDS_ONLY, currentTurn, scannedCount, seatNameProblem, turnAt } from './turn';
+export { needsAnswer, type Objection } from './verdict';

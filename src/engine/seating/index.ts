@@ -1,0 +1,10 @@
+export { beginProblem, nameProblems } from './begin';
+export { canRebalance, type SetUpChange } from './changes';
+export { isDealtByApp } from './deal';
+export { readEntry, type NameList, type Reading } from './nameList';
+export { suggestNames } from './naming';
+export { deckChanges, spareCardOf } from './ownDeck';
+export { previewList, type Placing } from './placing';
+export { heldCards, isEmptySeat, isTaken, moveSeat, seatPlayers } from './seats';
+export { EMPTY_SEAT, type Seating } from './types';
+export { nextStop, unseenSeats, withCardSeen } from './walk';
