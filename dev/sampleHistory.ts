@@ -1,3 +1,4 @@
+import { inRowsOf } from '../src/engine/lists';
 import type { Change, SavedGame } from '../src/services/storage/types';
 
 const HOUR_MS = 3_600_000;
@@ -27,7 +28,7 @@ function copyOf({ record, summary }: SavedGame, at: number, group: readonly numb
 /** Copies of these games, an hour apart, played in turn by the groups that so many people make. */
 export function sampleHistory(games: readonly SavedGame[], count: number, people: number): Change[] {
   const numbers = [...Array(people).keys()];
-  const groups = numbers.flatMap((at) => (at % GROUP_SIZE === 0 ? [numbers.slice(at, at + GROUP_SIZE)] : []));
+  const groups = inRowsOf(GROUP_SIZE, numbers);
   return [
     ...numbers.map((at): Change => ({
       place: 'people',

@@ -1,7 +1,6 @@
 // Handles on the running app, for browser tests and for a developer at the console.
-import type { Command } from '../src/engine/game/commands';
-import type { GameSetup } from '../src/engine/game/record';
-import type { Seating } from '../src/engine/seating/types';
+import type { Command, GameSetup } from '../src/engine';
+import type { Seating } from '../src/engine/seating';
 import { services } from '../src/services';
 import { saveNow, unsavedChanges, useSaving } from '../src/services/storage/saveQueue';
 import type { Settings } from '../src/services/storage/settings';

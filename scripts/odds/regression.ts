@@ -1,6 +1,7 @@
 // Fits the table behind src/engine/deck/fairness.ts: a logistic regression, with each number drawn towards 0.
 import { BUNDLED_ROLES } from '../../src/data/catalog';
-import { countCards, isPlain, rolesOf, wolvesIn, type CardCount } from '../../src/engine/deck/cards';
+import type { CardCount } from '../../src/data/types';
+import { countCards, isPlain, rolesOf, wolvesIn } from '../../src/engine/deck/cards';
 import {
   canClaim,
   claimRows,

@@ -6,6 +6,7 @@ import { offeredRoles } from '../../src/engine/catalog';
 import { generateDeck, startProblem } from '../../src/engine/deck';
 import { CLOSELY_FITTED } from '../../src/engine/deck/fairness';
 import { DEFAULT_HOUSE_RULES, type Winner } from '../../src/engine/game/record';
+import { countOf } from '../../src/engine/lists';
 import { drawOne, seededRandom, type Random } from '../../src/engine/random';
 import type { Sample } from './regression';
 
@@ -36,9 +37,7 @@ function drawDeck(random: Random): string[] {
   const { roleIds } = answer;
   // A stray card brings in wild cards, and whatever the last fit made the generator shun.
   if (random(3) === 0) roleIds[random(roleIds.length)] = drawOne(collection.offered, random)!.id;
-  const isLegal = roleIds.every(
-    (id) => roleIds.filter((other) => other === id).length <= BUNDLED_ROLES.get(id)!.maxCopies,
-  );
+  const isLegal = roleIds.every((id) => countOf(roleIds, id) <= BUNDLED_ROLES.get(id)!.maxCopies);
   return isLegal && !startProblem(roleIds, BUNDLED_ROLES) ? roleIds : drawDeck(random);
 }
 

@@ -12,7 +12,6 @@ export const EMBLEMS = {
   werewolves: 'emblem:wolf-head',
   vampires: 'emblem:pretty-fangs',
   lovers: 'emblem:lovers',
-  cult: 'emblem:candle-skull',
   solo: 'emblem:laurel-crown',
   nobody: 'emblem:graveyard',
 
@@ -24,8 +23,6 @@ export const EMBLEMS = {
   hand: 'emblem:hand',
   accused: 'emblem:pointing',
   verdict: 'emblem:scales',
-  yes: 'emblem:thumb-up',
-  no: 'emblem:thumb-down',
   heart: 'emblem:hearts',
   people: 'emblem:three-friends',
   crown: 'emblem:queen-crown',
@@ -36,7 +33,6 @@ export const EMBLEMS = {
   shuffle: 'emblem:card-random',
   scan: 'emblem:photo-camera',
   phone: 'emblem:smartphone',
-  rollCall: 'emblem:card-pick',
 
   // Moments
   attack: 'emblem:claw-slashes',
@@ -52,9 +48,7 @@ export const EMBLEMS = {
   wrongVerdict: 'emblem:injustice',
   luck: 'emblem:horseshoe',
   streak: 'emblem:flame',
-  medal: 'emblem:ribbon-medal',
   survivor: 'emblem:laurels',
-  story: 'emblem:scroll-unfurled',
 } as const satisfies Record<string, Emblem>;
 
 /** On offer for a custom role. None is a bundled role's. */

@@ -91,3 +91,8 @@ export interface Size {
   width: number;
   height: number;
 }
+
+export interface CardCount {
+  role: Role;
+  count: number;
+}

@@ -7,6 +7,8 @@ export type RuleValue = HouseRules[RuleKey];
 
 export const HOUSE_RULES: { [Key in RuleKey]: RuleChoice<HouseRules[Key]> } = HOUSE_RULE_CHOICES;
 
+export const RULE_KEYS = Object.keys(HOUSE_RULES) as RuleKey[];
+
 interface RuleOption {
   value: RuleValue;
   label: Phrase;

@@ -7,15 +7,56 @@ import { cardsFoundAwake } from './game/rollCallPlan';
 import { RULEBOOK } from './rulebook';
 
 export { drawSpareCard, houseRulesFor, nightOrder, roleScript, type RoleScript } from './briefing';
-export type { Command, Correction } from './game/commands';
+export type { Command, Correction, Mending } from './game/commands';
+export { openContext } from './game/context';
+export { isUnannouncedVictim } from './game/corrections';
+export { isClockEvent } from './game/history';
+export { SCRIPT_STYLES, type ScriptStyle } from './game/narration/teller';
+export { tonightsCalls } from './game/night';
 export { play } from './game/play';
+export { playerOf } from './game/players';
 export { DAY_OPTIONS, type DayOption } from './game/prompts/day';
-export type { PlayerId } from './game/record';
+export {
+  DEAL_MODES,
+  DEFAULT_HOUSE_RULES,
+  type DealMode,
+  type GameRecord,
+  type GameSetup,
+  type Phase,
+  type PlayerId,
+  type PlayerResult,
+  type RecordedSetup,
+  type SeatSetup,
+  type TimePlan,
+  type Winner,
+} from './game/record';
+export { whyNoLatecomer } from './game/seatingChanges';
+export { isNight } from './game/time';
+export { cueOf, type Cue } from './view/cue';
+export { WINNER_LOOKS } from './view/ending';
 export { forecast } from './view/forecast';
 export { recapOf } from './view/recap';
+export { ownCardOf, showingsFor, type Showing, type ShownFace, type ShownPlayer } from './view/showings';
+export { accountsForTheLiving } from './view/square';
 export { logFor, phaseTitle, storyFor } from './view/story';
 export { listedHeadline, summarize } from './view/summary';
+export type {
+  Badge,
+  BoardView,
+  EndingView,
+  Forecast,
+  GestureView,
+  Grave,
+  LineView,
+  LogEntry,
+  OptionView,
+  PromptView,
+  RecapChapter,
+  TallyView,
+  TileView,
+} from './view/types';
 export { viewFor } from './view/viewFor';
+export { votingRecord } from './view/votingRecord';
 export type { Game };
 
 /** Throws when the record is damaged. */

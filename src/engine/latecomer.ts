@@ -9,6 +9,7 @@ import { tonightsCalls, wakeOrder, type RoleCall } from './game/night';
 import { living, livingWolves } from './game/players';
 import { nextCall } from './game/prompts/call';
 import { castHas, mayWeighVotes } from './game/publicKnowledge';
+import { countOf } from './lists';
 
 const MOST_SUGGESTED = 3;
 const TOLERATED_DRIFT = 2;
@@ -66,10 +67,7 @@ export function suggestedCards(game: Game, collection: Collection): Role[] {
     isPlain(role) ? 0 : cards.includes(role.id) ? 1 : 2 + Number(role.difficulty !== 'easy');
   const fitting = collection.offered
     .filter((role) => roles.has(role.id) && !isWildCard(role) && !(role.wolf && wolfWouldWin))
-    .filter(
-      (role) =>
-        boxStanding(role, cards.filter((id) => id === role.id).length + 1, collection) === 'available',
-    )
+    .filter((role) => boxStanding(role, countOf(cards, role.id) + 1, collection) === 'available')
     .filter((role) => unmetNeeds(role, [...rolesOf(cards, roles), role]).length === 0 && !flawOf(game, role));
   const least = Math.min(...fitting.map(driftWith));
   return fitting

@@ -5,9 +5,8 @@ import type { ComponentType, ReactElement } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 import { InLanguage, TabSky } from '../components/kit';
 import { colors } from '../theme';
-import { SCREENS_BY_TAB, type TabRoutes } from './routes';
+import { SCREENS_BY_TAB, TAB_NAMES, TABS, type TabName, type TabRoutes } from './routes';
 import { TabBar } from './TabBar';
-import { TAB_NAMES, TABS, type TabName } from './tabs';
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
 const Stack = createNativeStackNavigator();

@@ -3,8 +3,8 @@ import { ErrorBoundary } from 'react-error-boundary';
 import { AppState } from 'react-native';
 import { InLanguage, OverlayHost, QuestionHost } from '../components/kit';
 import { RoleSheetHost } from '../components/roles';
-import { startTimeFormat } from '../screens/games/startTime';
 import { CrashScreen } from '../screens/recovery/CrashScreen';
+import { dateFormats } from '../services/dates';
 import { t } from '../services/words';
 import { onAppStateChange, useErasures } from '../stores/lifecycle';
 import { useLiveGame } from '../stores/liveGame';
@@ -23,7 +23,7 @@ function useAppState(): void {
 
 /** The first date, count and list each load their language's rules, which no tap should wait for. */
 const FIRST_USES = [
-  startTimeFormat,
+  dateFormats,
   () => t('common.players', { count: 2 }),
   () => t('board.youPicked', { names: ['', ''] }),
 ];

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, Tap, Text } from '../components/kit';
 import { t } from '../services/words';
 import { colors, contentColumn, maxTextScale, radius } from '../theme';
-import { TABS, type TabName } from './tabs';
+import { TABS, type TabName } from './routes';
 
 interface TabProps extends Pick<BottomTabBarProps, 'navigation'> {
   name: TabName;

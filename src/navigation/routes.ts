@@ -1,26 +1,68 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
-import { boardScreens, type BoardRoutes } from '../screens/board/routes';
-import { decksScreens, type DecksRoutes } from '../screens/decks/routes';
-import { gamesScreens, type GamesRoutes } from '../screens/games/routes';
-import { helpScreens, type HelpRoutes } from '../screens/help/routes';
-import { peopleScreens, type PeopleRoutes } from '../screens/people/routes';
-import { rolesScreens, type RolesRoutes } from '../screens/roles/routes';
-import { scanScreens, type ScanRoutes } from '../screens/scan/routes';
-import { seatingScreens, type SeatingRoutes } from '../screens/seating/routes';
-import { settingsScreens, type SettingsRoutes } from '../screens/settings/routes';
-import { timerScreens, type TimerRoutes } from '../screens/timer/routes';
-import type { TabName } from './tabs';
+import { BoardScreen } from '../screens/board/BoardScreen';
+import { DeckBuilderScreen } from '../screens/decks/builder/DeckBuilderScreen';
+import { DeckDetailScreen } from '../screens/decks/detail/DeckDetailScreen';
+import { DeckListScreen } from '../screens/decks/list/DeckListScreen';
+import { DeckResultScreen } from '../screens/decks/result/DeckResultScreen';
+import { GameHomeScreen } from '../screens/games/GameHomeScreen';
+import { AboutScreen } from '../screens/help/AboutScreen';
+import { HowToModerateScreen } from '../screens/help/HowToModerateScreen';
+import { LicensesScreen } from '../screens/help/LicensesScreen';
+import { WhosHereScreen } from '../screens/people/here/WhosHereScreen';
+import { PeopleScreen } from '../screens/people/PeopleScreen';
+import { PersonScreen } from '../screens/people/person/PersonScreen';
+import { StandingsScreen } from '../screens/people/standings/StandingsScreen';
+import { CustomRoleScreen } from '../screens/roles/CustomRoleScreen';
+import { CustomRolesScreen } from '../screens/roles/CustomRolesScreen';
+import { MyBoxScreen } from '../screens/roles/MyBoxScreen';
+import { RoleGuideScreen } from '../screens/roles/RoleGuideScreen';
+import { LabelsScreen } from '../screens/scan/labels/LabelsScreen';
+import { ScanSetupScreen } from '../screens/scan/setup/ScanSetupScreen';
+import { TeachCardsScreen } from '../screens/scan/teach/TeachCardsScreen';
+import { TeachRoleScreen } from '../screens/scan/teach/TeachRoleScreen';
+import { ArrangeScreen } from '../screens/seating/ArrangeScreen';
+import { BackupScreen } from '../screens/settings/backup/BackupScreen';
+import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import { TimerScreen } from '../screens/timer/TimerScreen';
 
-export type StackRoutes = BoardRoutes &
-  DecksRoutes &
-  GamesRoutes &
-  HelpRoutes &
-  PeopleRoutes &
-  RolesRoutes &
-  ScanRoutes &
-  SeatingRoutes &
-  SettingsRoutes &
-  TimerRoutes;
+export const TABS = {
+  DecksTab: { label: 'kit.tabDecks', icon: 'cards', sky: 'decks', home: 'DeckList' },
+  GameTab: { label: 'kit.tabGame', icon: 'weather-night', sky: 'games', home: 'GameHome' },
+  TimerTab: { label: 'kit.tabTimer', icon: 'timer-sand', sky: 'timer', home: 'Timer' },
+  SettingsTab: { label: 'kit.tabSettings', icon: 'cog', sky: 'settings', home: 'Settings' },
+} as const;
+
+export type TabName = keyof typeof TABS;
+export const TAB_NAMES = Object.keys(TABS) as TabName[];
+
+export type StackRoutes = {
+  Board: undefined;
+  DeckList: undefined;
+  DeckBuilder: undefined;
+  DeckResult: undefined;
+  DeckDetail: { deckId: string };
+  GameHome: undefined;
+  HowToModerate: undefined;
+  About: undefined;
+  Licenses: undefined;
+  WhosHere: undefined;
+  Standings: undefined;
+  People: undefined;
+  Person: { personId: string };
+  RoleGuide: undefined;
+  MyBox: undefined;
+  CustomRoles: undefined;
+  /** Without an id, a new role. */
+  CustomRole: { roleId: string } | undefined;
+  ScanSetup: undefined;
+  TeachCards: undefined;
+  TeachRole: { roleId: string };
+  Labels: { forSetUp: true } | undefined;
+  Arrange: undefined;
+  Settings: undefined;
+  Backup: undefined;
+  Timer: undefined;
+};
 export type TabRoutes = Record<TabName, NavigatorScreenParams<StackRoutes> | undefined>;
 
 declare global {
@@ -29,11 +71,38 @@ declare global {
   }
 }
 
-const inEveryTab = { ...rolesScreens, ...scanScreens, ...helpScreens };
+const inEveryTab = {
+  RoleGuide: RoleGuideScreen,
+  MyBox: MyBoxScreen,
+  CustomRoles: CustomRolesScreen,
+  CustomRole: CustomRoleScreen,
+  ScanSetup: ScanSetupScreen,
+  TeachCards: TeachCardsScreen,
+  TeachRole: TeachRoleScreen,
+  Labels: LabelsScreen,
+  HowToModerate: HowToModerateScreen,
+  About: AboutScreen,
+  Licenses: LicensesScreen,
+};
 
 export const SCREENS_BY_TAB = {
-  DecksTab: { ...decksScreens, ...inEveryTab },
-  GameTab: { ...gamesScreens, ...peopleScreens, ...seatingScreens, ...boardScreens, ...inEveryTab },
-  TimerTab: timerScreens,
-  SettingsTab: { ...settingsScreens, ...inEveryTab },
+  DecksTab: {
+    DeckList: DeckListScreen,
+    DeckBuilder: DeckBuilderScreen,
+    DeckResult: DeckResultScreen,
+    DeckDetail: DeckDetailScreen,
+    ...inEveryTab,
+  },
+  GameTab: {
+    GameHome: GameHomeScreen,
+    WhosHere: WhosHereScreen,
+    Standings: StandingsScreen,
+    People: PeopleScreen,
+    Person: PersonScreen,
+    Arrange: ArrangeScreen,
+    Board: BoardScreen,
+    ...inEveryTab,
+  },
+  TimerTab: { Timer: TimerScreen },
+  SettingsTab: { Settings: SettingsScreen, Backup: BackupScreen, ...inEveryTab },
 };

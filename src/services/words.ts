@@ -3,10 +3,16 @@ import type { MessageKey } from '../data/messages/en';
 import type { Language } from '../data/messages/language';
 import { ENGLISH_LANGUAGE } from '../data/messages/languages';
 import type { Role } from '../data/types';
-import { describeCustomRole, formOf } from '../engine/catalog/customRole';
+import { describeCustomRole, formOf } from '../engine/catalog';
 import { memoized } from '../engine/memo';
-import { paragraph, phrase, type KeyAndArguments } from '../engine/messages/phrase';
-import { inEnglish, renderer, type Render } from '../engine/messages/render';
+import {
+  inEnglish,
+  paragraph,
+  phrase,
+  renderer,
+  type KeyAndArguments,
+  type Render,
+} from '../engine/messages';
 
 interface Languages {
   app: Language;

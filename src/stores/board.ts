@@ -1,8 +1,14 @@
 // How the board is being looked at. `viewpoints.ts` saves the part that outlasts a restart.
 import { create } from 'zustand';
-import { viewFor, type Command, type Correction, type Game, type PlayerId } from '../engine';
-import type { Showing } from '../engine/view/showings';
-import type { BoardView } from '../engine/view/types';
+import {
+  viewFor,
+  type BoardView,
+  type Command,
+  type Correction,
+  type Game,
+  type PlayerId,
+  type Showing,
+} from '../engine';
 import type { Viewpoint } from '../services/storage/types';
 import { isLookingBack, moveBy, useLiveGame } from './liveGame';
 

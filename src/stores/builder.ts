@@ -1,4 +1,6 @@
+import { useMemo } from 'react';
 import { create } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 import type { ReadyMadeDeck } from '../data/readyMadeDecks';
 import type { Deck } from '../data/types';
 import {
@@ -6,14 +8,15 @@ import {
   deckNameProblem,
   fairnessAdvice,
   generateDeck,
-  without,
+  pinsIn,
   type Collection,
   type DeckAnswer,
   type DeckRequest,
   type DeckStyle,
   type FittedDeck,
 } from '../engine/deck';
-import type { Phrase } from '../engine/messages/phrase';
+import { without } from '../engine/lists';
+import type { Phrase } from '../engine/messages';
 import { cleanText } from '../engine/names';
 import { seededRandom } from '../engine/random';
 import { newSeed } from '../services/entropy';
@@ -85,11 +88,6 @@ function styleOf({ length, difficulty, information }: DeckStyle): DeckStyle {
   return { length, difficulty, information };
 }
 
-/** A required role from a set that isn't owned is hidden, and may not be among the cards. */
-function pinsHeld({ requiredRoleIds, roleIds }: DeckDraft): string[] {
-  return without(requiredRoleIds, without(requiredRoleIds, roleIds));
-}
-
 export const useBuilder = create<BuilderStore>((set, get) => ({
   ...FRESH,
 
@@ -144,9 +142,17 @@ export const useBuilder = create<BuilderStore>((set, get) => ({
     const problem = deckNameProblem(name, takenNames);
     if (problem) return problem;
     const balance = deckBalance(draft.roleIds, deckCollection().index);
-    const fields = { ...draft, name: cleanText(name), requiredRoleIds: pinsHeld(draft), balance };
+    // A required role from a set that isn't owned is hidden, and may not be among the cards.
+    const fields = { ...draft, name: cleanText(name), requiredRoleIds: pinsIn(draft), balance };
     const deck = save(fields, deckId ?? undefined);
     set({ draft: deck, deckId: deck.id, progress: 'saved' });
     return null;
   },
 }));
+
+/** The same object until the form changes. */
+export function useDeckRequest(collection: Collection): DeckRequest {
+  const form = useBuilder(useShallow(({ draft: { roleIds, ...fields } }) => fields));
+  const wildCards = useSettings((settings) => settings.wildCards);
+  return useMemo(() => requestOf(form, wildCards, collection), [form, wildCards, collection]);
+}

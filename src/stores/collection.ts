@@ -1,6 +1,6 @@
 import { shallow } from 'zustand/shallow';
 import { offeredRoles } from '../engine/catalog';
-import { withoutBox, type Collection } from '../engine/deck/collection';
+import { withoutBox, type Collection } from '../engine/deck';
 import { useBox } from './box';
 import { useCustomRoles, type CustomRoles } from './customRoles';
 import { useSettings } from './settings';

@@ -1,11 +1,5 @@
-import { viewFor, type Game } from '../engine';
-import { isClockEvent } from '../engine/game/history';
-import { openContext } from '../engine/game/context';
-import { tonightsCalls } from '../engine/game/night';
-import { MINUTE_MS } from '../engine/timer/gameLength';
-import { lengthsOf, type Proposal } from '../engine/timer/pacing';
-import type { GameMoment, Timer } from '../engine/timer/timer';
-import type { BoardView } from '../engine/view/types';
+import { isClockEvent, openContext, tonightsCalls, viewFor, type BoardView, type Game } from '../engine';
+import { lengthsOf, MINUTE_MS, type GameMoment, type Proposal, type Timer } from '../engine/timer';
 import { useLiveGame } from './liveGame';
 import { useSettings } from './settings';
 import { useTimer } from './timer';

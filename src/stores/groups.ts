@@ -1,7 +1,7 @@
 import { create } from 'zustand';
-import { phrase, type Phrase } from '../engine/messages/phrase';
+import { phrase, type Phrase } from '../engine/messages';
 import { cleanText, nameKey } from '../engine/names';
-import { unusableName, type Group } from '../engine/people/directory';
+import { unusableName, type Group } from '../engine/people';
 import { saveChange } from '../services/storage/saveQueue';
 
 interface GroupsStore {

@@ -1,8 +1,6 @@
 import { create } from 'zustand';
-import { resumeGame } from '../engine';
-import type { SeatSetup } from '../engine/game/record';
-import { playersOf } from '../engine/seating/rematch';
-import { isTaken } from '../engine/seating/seats';
+import { resumeGame, type SeatSetup } from '../engine';
+import { isTaken, playersOf } from '../engine/seating';
 import { services } from '../services';
 import { useLiveGame } from './liveGame';
 import { usePastGames } from './pastGames';

@@ -1,7 +1,15 @@
 import { create } from 'zustand';
-import { play, resumeGame, startGame, summarize, viewFor, type Game } from '../engine';
-import type { Command } from '../engine/game/commands';
-import type { GameSetup, TimePlan } from '../engine/game/record';
+import {
+  play,
+  resumeGame,
+  startGame,
+  summarize,
+  viewFor,
+  type Command,
+  type Game,
+  type GameSetup,
+  type TimePlan,
+} from '../engine';
 import { services } from '../services';
 import { toast } from '../services/feedback/toast';
 import { saveChange, unsavedChanges } from '../services/storage/saveQueue';

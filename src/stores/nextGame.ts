@@ -1,12 +1,19 @@
 // The use cases that start a game from its people, and find them a deck afterwards.
-import type { DealMode, SeatSetup } from '../engine/game/record';
-import type { Phrase } from '../engine/messages/phrase';
-import { peopleOf, type Person } from '../engine/people/directory';
-import { newSeating, redeal } from '../engine/seating/deal';
-import { collectionFor, sameCards } from '../engine/seating/ownDeck';
-import { firstDeckFor } from '../engine/seating/players';
-import { heldCards, isTaken } from '../engine/seating/seats';
-import { EMPTY_SEAT, type DealtDeck, type Seating } from '../engine/seating/types';
+import type { DealMode, SeatSetup } from '../engine';
+import { sameCards } from '../engine/deck';
+import type { Phrase } from '../engine/messages';
+import { peopleOf, type Person } from '../engine/people';
+import {
+  collectionFor,
+  EMPTY_SEAT,
+  firstDeckFor,
+  heldCards,
+  isTaken,
+  newSeating,
+  redeal,
+  type DealtDeck,
+  type Seating,
+} from '../engine/seating';
 import { newSeed } from '../services/entropy';
 import { useBuilder } from './builder';
 import { ownedCollection } from './collection';

@@ -9,7 +9,7 @@ import {
   type Directory,
   type Person,
   type PersonRecord,
-} from '../engine/people/directory';
+} from '../engine/people';
 import { services } from '../services';
 import { newId } from '../services/entropy';
 import { toast } from '../services/feedback/toast';

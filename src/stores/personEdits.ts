@@ -1,11 +1,8 @@
 // The use cases that rename, merge, split and forget a person, and all that follows from them elsewhere.
-import { resumeGame, type Game } from '../engine';
-import type { GameRecord } from '../engine/game/record';
-import { phrase, type Phrase } from '../engine/messages/phrase';
+import { resumeGame, type Game, type GameRecord } from '../engine';
+import { phrase, type Phrase } from '../engine/messages';
 import { cleanText, nameKey } from '../engine/names';
-import { personNamed, unusableName, type Person } from '../engine/people/directory';
-import { withoutPerson } from '../engine/people/erasure';
-import { playedBy } from '../engine/people/split';
+import { personNamed, playedBy, unusableName, withoutPerson, type Person } from '../engine/people';
 import { services } from '../services';
 import { dropAllTraces, saveNow, unsavedChanges } from '../services/storage/saveQueue';
 import { useLiveGame } from './liveGame';

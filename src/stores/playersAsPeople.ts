@@ -1,6 +1,5 @@
 // Whoever is named in a game is a person: the one of that name, or else a new one.
-import type { Command, Game } from '../engine';
-import type { GameSetup } from '../engine/game/record';
+import type { Command, Game, GameSetup } from '../engine';
 import { cleanText, isNameless, nameKey } from '../engine/names';
 import { newId } from '../services/entropy';
 import { useGroups } from './groups';

@@ -1,16 +1,26 @@
 import { create } from 'zustand';
 import type { RoleIndex } from '../data/catalog';
-import { codeBook, type ScannedCode } from '../engine/scan/codeBook';
-import { withCard, withCardsSwapped, type Card } from '../engine/scan/scannedCards';
-import type { ScanTurn } from '../engine/scan/progress';
-import { withoutUnwanted, withStepDone, withTurnFirst, type StepChoice } from '../engine/scan/turn';
-import { judgeCard, judgeFrame, type Objection, type Verdict } from '../engine/scan/verdict';
-import { vacateSeat } from '../engine/seating/seats';
-import type { Seating } from '../engine/seating/types';
+import {
+  codeBook,
+  judgeCard,
+  judgeFrame,
+  withCard,
+  withCardsSwapped,
+  withoutUnwanted,
+  withStepDone,
+  withTurnFirst,
+  type Objection,
+  type ScannedCard,
+  type ScannedCode,
+  type ScanTurn,
+  type StepChoice,
+  type Verdict,
+} from '../engine/scan';
+import { vacateSeat, type Seating } from '../engine/seating';
 import { services } from '../services';
-import { chime } from './chime';
 import { setUpCollection, useSeating } from './seating';
 import { useSettings } from './settings';
+import { chime } from './sounds';
 import { useTaughtCards } from './taughtCards';
 
 /** What lasts only while Scan Setup is open. The rest is kept with the set-up. */
@@ -26,8 +36,8 @@ interface ScanState {
 interface ScanStore extends ScanState {
   scan: (turn: ScanTurn, codes: readonly ScannedCode[]) => void;
   /** A role chosen by hand. A code that came with it is remembered once the card is accepted. */
-  pick: (turn: ScanTurn, card: Card) => void;
-  accept: (turn: ScanTurn, card: Card) => void;
+  pick: (turn: ScanTurn, card: ScannedCard) => void;
+  accept: (turn: ScanTurn, card: ScannedCard) => void;
   /** With `codeToCorrect`, the first seat's card is remembered as the role that it gets. */
   swap: (seat: number, other: number, codeToCorrect: string | null) => void;
   /** Takes an entry off the list, and gives back any card that its own had displaced. */

@@ -1,10 +1,8 @@
 import { useMemo } from 'react';
 import { create } from 'zustand';
+import type { SeatSetup } from '../engine';
 import type { Collection } from '../engine/deck';
-import type { SeatSetup } from '../engine/game/record';
-import { collectionFor, completeDeck } from '../engine/seating/ownDeck';
-import { patchSeat, photoIdsOf } from '../engine/seating/seats';
-import type { Seating } from '../engine/seating/types';
+import { collectionFor, completeDeck, patchSeat, photoIdsOf, type Seating } from '../engine/seating';
 import { dropUnusedPhotos, saveChange } from '../services/storage/saveQueue';
 import { SINGLETON_KEY } from '../services/storage/types';
 import { ownedCollection, useCollection } from './collection';
@@ -23,6 +21,8 @@ interface SeatingStore {
   setFace: (seat: number, jpegBase64: string | null) => void;
   /** Null ends the walk round the table. */
   walkTo: (seat: number | null) => void;
+  /** Ticks a role off the pull list, or back on. */
+  togglePulled: (roleId: string) => void;
   discard: () => void;
 }
 
@@ -56,6 +56,13 @@ export const useSeating = create<SeatingStore>((set, get) => ({
   },
 
   walkTo: (walkAt) => get().change((seating) => ({ ...seating, walkAt })),
+
+  togglePulled(roleId) {
+    get().change(({ pulled, ...seating }) => ({
+      ...seating,
+      pulled: pulled.includes(roleId) ? pulled.filter((id) => id !== roleId) : [...pulled, roleId],
+    }));
+  },
 
   discard: () => get().replace(null),
 }));

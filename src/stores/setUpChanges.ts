@@ -2,12 +2,17 @@
 import type { Deck } from '../data/types';
 import type { Game } from '../engine';
 import { deckBalance } from '../engine/deck';
-import type { Phrase } from '../engine/messages/phrase';
-import { deckFollowing, isReady, setupOf } from '../engine/seating/begin';
-import { proposeChange, type SetUpChange } from '../engine/seating/changes';
-import { newSeating } from '../engine/seating/deal';
-import { rematchOf } from '../engine/seating/rematch';
-import type { Seating } from '../engine/seating/types';
+import type { Phrase } from '../engine/messages';
+import {
+  deckFollowing,
+  isReady,
+  newSeating,
+  proposeChange,
+  rematchOf,
+  setupOf,
+  type Seating,
+  type SetUpChange,
+} from '../engine/seating';
 import { newId, newSeed } from '../services/entropy';
 import { hideSecrets } from './board';
 import { ownedCollection } from './collection';

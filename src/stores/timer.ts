@@ -1,7 +1,7 @@
 import { create } from 'zustand';
-import { followGame } from '../engine/timer/followGame';
 import {
   extendClock,
+  followGame,
   newTimer,
   pauseClock,
   refitClocks,
@@ -13,7 +13,7 @@ import {
   type Preset,
   type Timer,
   type TimerSettings,
-} from '../engine/timer/timer';
+} from '../engine/timer';
 import { useSettings } from './settings';
 import { ringIfDue, syncLockScreenAlarm } from './timerAlarm';
 

@@ -1,10 +1,10 @@
 import { shallow } from 'zustand/vanilla/shallow';
-import { PRESETS, type Timer } from '../engine/timer/timer';
+import { PRESETS, type Timer } from '../engine/timer';
 import { services } from '../services';
 import type { AlarmRequest } from '../services/feedback/types';
 import { t } from '../services/words';
-import { chime } from './chime';
 import { useSettings } from './settings';
+import { chime } from './sounds';
 
 /** A zero that is noticed later than this passed while the app was away. */
 const AWAY_MS = 2000;

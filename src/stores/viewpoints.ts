@@ -1,7 +1,6 @@
 import { create } from 'zustand';
 import { shallow } from 'zustand/vanilla/shallow';
-import { viewFor, type Game } from '../engine';
-import type { BoardView } from '../engine/view/types';
+import { viewFor, type BoardView, type Game } from '../engine';
 import { saveChange } from '../services/storage/saveQueue';
 import type { Viewpoint } from '../services/storage/types';
 import { closeSheets, hideSecrets, useBoard } from './board';

@@ -1,10 +1,10 @@
 import { useLanguages } from '../services/words';
 import { useBoard } from './board';
 import { moveClocksWithGame, moveGameWithClocks } from './gameClock';
-import { soundTurnOfGame } from './gameSounds';
 import { followLanguageChoice } from './language';
 import { useLiveGame } from './liveGame';
 import { useSettings } from './settings';
+import { soundTurnOfGame } from './sounds';
 import { fitClocksToSettings, useTimer } from './timer';
 import { syncLockScreenAlarm } from './timerAlarm';
 import { followGameOnBoard, saveViewpoint } from './viewpoints';

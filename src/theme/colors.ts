@@ -42,7 +42,13 @@ export const teamColors: Record<Team, string> = {
 
 /** In the order of a bar that runs from the wolves to the village. */
 export const winnerColors = {
-werewolf: teamColors.werewolf, vampire: teamColors.vampire, solo: teamColors.neutral, lovers: colors.pink, nobody: colors.muted, village: teamColors.village };
+  werewolf: teamColors.werewolf,
+  vampire: teamColors.vampire,
+  solo: teamColors.neutral,
+  lovers: colors.pink,
+  nobody: colors.muted,
+  village: teamColors.village,
+};
 
 /** The colors of a card or a tile: a ground from `top` to `bottom`, and the ink of its emblem and small words. */
 export interface Tint {

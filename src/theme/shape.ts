@@ -1,7 +1,7 @@
 import type { ViewStyle } from 'react-native';
 import { colors, type Tint } from './colors';
 
-export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24, xxxl: 32, huge: 48 } as const;
+export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24, huge: 48 } as const;
 export const radius = { sm: 8, md: 12, lg: 16, xl: 20, xxl: 24, round: 999 } as const;
 
 /** The least that a thumb can hit. */

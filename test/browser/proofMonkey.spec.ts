@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { LANGUAGES } from '../../src/data/messages/languages';
-import type { Table } from '../storage/samples';
+import type { SampleTable } from '../storage/samples';
 import { FastDriver } from './fastDriver';
 import { expect, openApp, openTab, tap, test } from './fixtures';
 import { AWKWARD_NAMES, Monkey } from './monkey';
@@ -10,7 +10,7 @@ import { seedSamples, setSettings, startGameWith, startSetUpWith } from './table
 const { runs, moves } = sized({ quick: { runs: 3, moves: 120 }, full: { runs: 10, moves: 2000 } });
 const MOVES_BETWEEN_WAYS_HOME = sized({ quick: 60, full: 150 });
 
-async function inAGame(page: Page, table: Table) {
+async function inAGame(page: Page, table: SampleTable) {
   await startGameWith(page, table);
   await seedSamples(page, { decks: 2, games: 3, people: 8 });
 }
@@ -22,7 +22,7 @@ async function atAClub(page: Page, tab: 'Game' | 'Settings', screen: RegExp) {
   await tap(page, screen);
 }
 
-const STARTS: Record<string, (page: Page, table: Table) => Promise<unknown>> = {
+const STARTS: Record<string, (page: Page, table: SampleTable) => Promise<unknown>> = {
   'a game': inAGame,
   'Who’s here?': (page) => atAClub(page, 'Game', /^Who’s here/),
   Backup: (page) => atAClub(page, 'Settings', /^Backup/),

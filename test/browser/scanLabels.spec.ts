@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 import { readFileSync } from 'node:fs';
 import { prepareZXingModule, readBarcodes } from 'zxing-wasm/reader';
 import { CARD_BACK_CODES } from '../../src/data/cardBacks';
-import { PAPERS, type Paper } from '../../src/engine/scan/labelSheet';
+import { PAPERS, type Paper } from '../../src/services/scanning/labelSheet';
 import { expect, expectAccessible, openApp, openTab, shot, tap, test } from './fixtures';
 
 const POINTS_PER_MM = 72 / 25.4;

@@ -14,13 +14,13 @@ import {
   sampleDeck,
   savedGame,
   setupFor,
-  type Table,
+  type SampleTable,
 } from '../storage/samples';
 import { openApp, openTab, tap } from './fixtures';
 
 declare const workbench: Workbench;
 
-interface PreparedTable extends Table {
+interface PreparedTable extends SampleTable {
   /** How many players, from the first seat on, have a photo. */
   faces?: number;
   settings?: Partial<Settings>;

@@ -2,7 +2,7 @@
 import bwip from 'bwip-js';
 import { readFileSync } from 'node:fs';
 import { CARD_BACK_CODES } from '../../src/data/cardBacks';
-import { qrDrawing } from '../../src/engine/scan/labelSheet';
+import { qrDrawing } from '../../src/services/scanning/labelSheet';
 
 const FONT = readFileSync(
   require.resolve('@expo-google-fonts/outfit/500Medium/Outfit_500Medium.ttf'),

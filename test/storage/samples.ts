@@ -27,7 +27,7 @@ export const OWL = buildCustomRole('custom-owl', {
   words: 'Point to one player.',
 });
 
-export interface Table {
+export interface SampleTable {
   /** Role ids, in seat order. */
   roles: string[];
   names?: string[];
@@ -43,7 +43,7 @@ export interface Table {
 
 let gamesMade = 0;
 
-export function setupFor({ roles, names, photoIds = [], rules, ...rest }: Table): GameSetup {
+export function setupFor({ roles, names, photoIds = [], rules, ...rest }: SampleTable): GameSetup {
   const own = { id: `game-${++gamesMade}`, startedAt: new Date().toISOString(), ...rest };
   const setup = tableSetup(roles, { ...own, rules: { ...DEFAULT_HOUSE_RULES, ...rules } }, names);
   return { ...setup, seats: setup.seats.map((seat, at) => ({ ...seat, photoId: photoIds[at] ?? null })) };

@@ -2,7 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, Text, type Role as AriaRole } from 'react-native';
 import { VILLAGER_ID } from '../../data/catalog';
 import type { Role } from '../../data/types';
-import { signed } from '../../engine/deck/cards';
+import { signed } from '../../engine/deck';
 import { roleName, t } from '../../services/words';
 import { chosenRim, colors, fonts, type TintName } from '../../theme';
 import { Icon } from '../kit';

@@ -15,36 +15,24 @@ interface CardProps {
   children?: ReactNode;
 }
 
-interface ReadAloudProps extends CardProps {
+interface ReadAloudProps extends Omit<CardProps, 'title'> {
   /** Without quotation marks. */
   words: string;
-  icon?: string;
-  iconColor?: string;
-  /** Small, at the right of the title: "Step 2 of 4". */
-  aside?: string;
-  /** For a step of the game: a screen reader says the words as they come. */
-  live?: boolean;
 }
 
-export function ReadAloudCard(props: ReadAloudProps): ReactElement {
-  const { title = t('kit.readAloud'), icon = 'bullhorn', iconColor = colors.cream } = props;
+export function ReadAloudCard({ words, compact, style, children }: ReadAloudProps): ReactElement {
   return (
-    <Card style={props.style}>
+    <Card style={style}>
       <Row>
-        <Icon name={icon} size={18} color={iconColor} />
+        <Icon name="bullhorn" size={18} color={colors.cream} />
         <Text variant="eyebrow" maxFontSizeMultiplier={maxTextScale.control} style={styles.fill}>
-          {title}
+          {t('kit.readAloud')}
         </Text>
-        {props.aside ? <Text variant="caption">{props.aside}</Text> : null}
       </Row>
-      <Text
-        variant="speech"
-        aria-live={props.live ? 'polite' : undefined}
-        style={props.compact && styles.compactSpeech}
-      >
-        {quoted(props.words)}
+      <Text variant="speech" style={compact && styles.compactSpeech}>
+        {quoted(words)}
       </Text>
-      {props.children}
+      {children}
     </Card>
   );
 }

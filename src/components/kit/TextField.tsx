@@ -9,7 +9,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { withoutAccentPiles } from '../../engine/names';
-import { LONGEST_PASTE } from '../../engine/seating/nameList';
+import { LONGEST_PASTE } from '../../engine/seating';
 import { t } from '../../services/words';
 import { colors, fonts, maxTextScale, radius, space, TOUCH } from '../../theme';
 import { Icon } from './Icon';

@@ -19,9 +19,11 @@ export { CheckMark, CheckRow, LinkRow, RadioRow, RowLabel, SwitchRow } from './R
 export { Screen } from './Screen';
 export { ReadAloudCard, SecretCard } from './ScriptCards';
 export { Segmented } from './Segmented';
+export { ShareBar } from './ShareBar';
 export { Sheet } from './Sheet';
 export { TabSky } from './Sky';
 export { Stepper } from './Stepper';
+export { SwipeToDelete } from './SwipeToDelete';
 export { Tap } from './Tap';
 export { useGuardOnChange } from './TapGuard';
 export { Text } from './Text';

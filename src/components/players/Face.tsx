@@ -1,9 +1,17 @@
 import { Image } from 'expo-image';
-import { memo, type ReactElement } from 'react';
+import { memo, useEffect, type ReactElement } from 'react';
 import { StyleSheet, Text, View, type StyleProp, type ViewStyle } from 'react-native';
 import { initialOf, isNameless, seatName } from '../../engine/names';
+import { locatePhoto, usePhotoUris } from '../../stores/photos';
 import { colors, fonts, radius } from '../../theme';
-import { usePhotoUri } from './usePhotoUri';
+
+function usePhotoUri(id: string): string | null {
+  const uri = usePhotoUris((uris) => uris[id]);
+  useEffect(() => {
+    if (uri === undefined) void locatePhoto(id);
+  }, [id, uri]);
+  return uri ?? null;
+}
 
 interface Props {
   name: string;

@@ -6,7 +6,7 @@ import { colors, space } from '../../theme';
 import { CheckMark, Icon, IconButton, Row, Text } from '../kit';
 import { RoleList } from './RoleList';
 import { RoleLine } from './RoleRow';
-import { showRole } from './shownRole';
+import { showRole } from './RoleSheet';
 
 interface PickOne {
   onPick: (role: Role) => void;

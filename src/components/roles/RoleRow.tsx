@@ -7,7 +7,7 @@ import { RoleCard } from '../cards';
 import { Row, Tap, Text } from '../kit';
 import type { TapProps } from '../kit/Tap';
 import { cardLabel } from './roleLabels';
-import { showRole } from './shownRole';
+import { showRole } from './RoleSheet';
 
 export const ROLE_ROW_HEIGHT = 56;
 const CARD_WIDTH = 33;

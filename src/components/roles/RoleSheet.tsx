@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { PixelRatio, StyleSheet } from 'react-native';
+import { create } from 'zustand';
 import { rulingsFor } from '../../data/rulings';
 import type { Role } from '../../data/types';
 import { roleScript, type RoleScript } from '../../engine';
@@ -9,7 +10,17 @@ import { cardName, roleDescription, t, words } from '../../services/words';
 import { colors, space, teamColors } from '../../theme';
 import { RoleCard } from '../cards';
 import { Icon, ReadAloudCard, Row, SecretCard, Section, Sheet, Tag, Text } from '../kit';
-import { hideRole, useShownRole } from './shownRole';
+
+export const useShownRole = create<{ role: Role | null }>(() => ({ role: null }));
+
+/** Opens a role's page of the guide over whatever is on screen. */
+export function showRole(role: Role): void {
+  useShownRole.setState({ role });
+}
+
+function hideRole(): void {
+  useShownRole.setState({ role: null });
+}
 
 interface Props {
   role: Role;

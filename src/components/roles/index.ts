@@ -1,11 +1,9 @@
 export { ChipFilter } from './ChipFilter';
 export { readableSpread } from './readableSpread';
 export { RoleCardButton } from './RoleCardButton';
-export { RoleIcon } from './RoleIcon';
-export { boxNote, cardLabel } from './roleLabels';
+export { boxNote, cardLabel, cardList } from './roleLabels';
 export { RoleList } from './RoleList';
 export { RolePicker } from './RolePicker';
 export { RoleLine, RoleRow } from './RoleRow';
 export { RoleSearch } from './RoleSearch';
-export { RoleSheet, RoleSheetHost } from './RoleSheet';
-export { showRole } from './shownRole';
+export { RoleSheet, RoleSheetHost, showRole } from './RoleSheet';

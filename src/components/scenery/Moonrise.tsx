@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import Svg from 'react-native-svg';
 import { MOON } from '../../assets/scenery/wolf';
+import type { Size } from '../../data/types';
 import type { SkyName } from '../../theme';
 import { useSize } from '../kit/useSize';
 import { HALO, Orb } from './Orb';
@@ -33,12 +34,7 @@ export function WolfOverVillage(): ReactElement {
   return <Moonrise sky="dusk" wolf />;
 }
 
-function Drawing({
-  sky,
-  wolf,
-  width,
-  height,
-}: Pick<Props, 'sky' | 'wolf'> & { width: number; height: number }): ReactElement {
+function Drawing({ sky, wolf, width, height }: Pick<Props, 'sky' | 'wolf'> & Size): ReactElement {
   const village = Math.round(Math.min(height * 0.52, width * 0.56));
   // From the ground to the moon's foot: a wolf's crag must clear the roofs.
   const lift = village * (wolf ? 0.82 : 0.36);

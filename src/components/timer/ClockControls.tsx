@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import type { Preset } from '../../engine/timer/timer';
+import type { Preset } from '../../engine/timer';
 import { t } from '../../services/words';
 import { useTimer } from '../../stores/timer';
 import { Button, Row } from '../kit';

@@ -1,15 +1,9 @@
 import type { ReactElement } from 'react';
-import { formatClock, parseClock } from '../../engine/timer/clockText';
-import {
-  MAX_CLOCK_MS,
-  MAX_SHRINK_MS,
-  MIN_CLOCK_MS,
-  PRESETS,
-  SHORTEST_DAY_MS,
-} from '../../engine/timer/timer';
+import { MAX_CLOCK_MS, MAX_SHRINK_MS, MIN_CLOCK_MS, PRESETS, SHORTEST_DAY_MS } from '../../engine/timer';
 import { t } from '../../services/words';
 import { useSettings } from '../../stores/settings';
 import { RowsCard, Stepper } from '../kit';
+import { formatClock, parseClock } from './clockText';
 
 const AS_TIME = { format: formatClock, keyboardType: 'numeric' } as const;
 /** The keypad has no colon, so a bare number must be read as it was meant: above these, as seconds. */

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CountdownCircleTimer } from 'react-native-countdown-circle-timer';
-import { colors, radius, space } from '../../theme';
-import type { Preset } from '../../engine/timer/timer';
+import type { Preset } from '../../engine/timer';
 import { t } from '../../services/words';
+import { colors, radius, space } from '../../theme';
 import { Text, useSize } from '../kit';
 import { useClockFace } from './useClockFace';
 

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { PRESETS, type Preset } from '../../engine/timer/timer';
+import { PRESETS, type Preset } from '../../engine/timer';
 import { t } from '../../services/words';
 import { useTimer } from '../../stores/timer';
 import { chosenRim, colors, space } from '../../theme';

@@ -1,8 +1,7 @@
-import type { Clock } from '../../engine/timer/clock';
-import { formatClock } from '../../engine/timer/clockText';
-import type { Preset } from '../../engine/timer/timer';
+import type { Clock, Preset } from '../../engine/timer';
 import { t } from '../../services/words';
 import { useTimer } from '../../stores/timer';
+import { formatClock } from './clockText';
 
 const LAST_MOMENTS_MS = 10_000;
 

@@ -6,6 +6,7 @@ import { openContext } from '../game/context';
 import { winnerOf } from '../game/narration/endings';
 import type { GameSetup, HouseRules, Winner } from '../game/record';
 import { initialState } from '../game/state';
+import { sumOf } from '../lists';
 import { seededRandom, shuffled, type Random } from '../random';
 import { RULEBOOK } from '../rulebook';
 import { clockedMs, MINUTE_MS, phasesOf, type PhaseLength } from '../timer/gameLength';
@@ -88,7 +89,7 @@ export function winShares(games: readonly SimulatedGame[]): WinShares {
 }
 
 function meanOf(games: readonly SimulatedGame[], measure: (phases: PhaseLength[]) => number): number {
-  return games.reduce((sum, { phases }) => sum + measure(phases), 0) / games.length;
+  return sumOf(games, ({ phases }) => measure(phases)) / games.length;
 }
 
 export function expectedDays(games: readonly SimulatedGame[]): number {

@@ -1,4 +1,4 @@
 export * from './customRole';
 export { decksChangedBy, decksHolding, withoutPin, withRoleReplaced, type DeckEffect } from './edits';
 export { offeredRoles, PRINTED_SETS } from './offered';
-export { searchRoles } from './search';
+export { roleKey, searchRoles } from './search';

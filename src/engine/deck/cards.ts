@@ -1,10 +1,6 @@
 import { roleOf, VILLAGER_ID, WEREWOLF_ID, type RoleIndex } from '../../data/catalog';
-import type { Role, RoleNeed, Team } from '../../data/types';
-
-export interface CardCount {
-  role: Role;
-  count: number;
-}
+import type { CardCount, Deck, Role, RoleNeed, Team } from '../../data/types';
+import { without } from '../lists';
 
 const TEAM_ORDER: readonly Team[] = ['werewolf', 'vampire', 'neutral', 'village'];
 
@@ -65,15 +61,6 @@ export function unmetNeeds(role: Role, cards: readonly Role[]): RoleNeed[] {
   );
 }
 
-/** `items` less one copy for each entry of `taken`. */
-export function without<T>(items: readonly T[], taken: readonly T[]): T[] {
-  const rest = [...items];
-  for (const item of taken) {
-    if (rest.includes(item)) rest.splice(rest.lastIndexOf(item), 1);
-  }
-  return rest;
-}
-
 /** The required cards, and those that they need. */
 export function requiredCards(requiredRoleIds: readonly string[], index: RoleIndex): Role[] {
   const cards = rolesOf(requiredRoleIds, index);
@@ -94,4 +81,13 @@ export interface WolfRange {
 export function wolfRange(playerCount: number): WolfRange {
   const usual = Math.round(playerCount / 5);
   return { fewest: Math.max(1, usual - 1), most: Math.min(usual + 1, Math.floor(playerCount / 2) - 1) };
+}
+
+export function sameCards(some: readonly string[], others: readonly string[]): boolean {
+  return some.length === others.length && without(some, others).length === 0;
+}
+
+/** The pins whose cards are in the deck. */
+export function pinsIn({ requiredRoleIds, roleIds }: Pick<Deck, 'requiredRoleIds' | 'roleIds'>): string[] {
+  return without(requiredRoleIds, without(requiredRoleIds, roleIds));
 }

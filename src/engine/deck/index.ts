@@ -1,19 +1,9 @@
-export {
-  copiesIn,
-  countCards,
-  deckBalance,
-  isPlain,
-  rolesOf,
-  signed,
-  without,
-  type CardCount,
-} from './cards';
-export { boxStanding, lackingCards, type BoxLimit, type Collection } from './collection';
+export { copiesIn, countCards, deckBalance, isPlain, pinsIn, rolesOf, sameCards, signed } from './cards';
+export { boxStanding, lackingCards, withoutBox, type BoxLimit, type Collection } from './collection';
 export { estimatedLean, FAIR_LEAN, measuredLean, suggestedTarget } from './fairness';
 export { checkRequest, fairnessAdvice, generateDeck, type DeckAnswer } from './generator/generate';
 export { copyName, deckNameProblem } from './naming';
 export { deckNotes } from './notes';
-export { rankedBy } from './ranking';
 export { fitReadyMade, readyMadeStanding, type FittedDeck } from './readyMade';
 export { cardsLost, fitToRequest, refitDeck, type Refit } from './refit';
 export {

@@ -1,5 +1,6 @@
 import { roleOf, SEER_ID, VILLAGER_ID, WEREWOLF_ID } from '../../data/catalog';
 import type { Role } from '../../data/types';
+import { rankedBy, without } from '../lists';
 import {
   copiesIn,
   deckBalance,
@@ -9,12 +10,10 @@ import {
   unmetNeeds,
   vampiresIn,
   weightOf,
-  without,
   wolfRange,
   wolvesIn,
 } from './cards';
 import { boxStanding, isWildCard, type Collection } from './collection';
-import { rankedBy } from './ranking';
 import type { DeckRequest } from './request';
 import { contestProblem } from './startProblem';
 

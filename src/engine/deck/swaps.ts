@@ -2,11 +2,11 @@ import { SEER_ID } from '../../data/catalog';
 import { SMALLEST_TABLES } from '../../data/decks';
 import { DIFFICULTIES, type Role } from '../../data/types';
 import { canJudge } from '../bots/cards';
-import { copiesIn, requiredCards, rolesOf, unmetNeeds, weightOf, without, wolvesIn } from './cards';
+import { rankedBy, without } from '../lists';
+import { copiesIn, requiredCards, rolesOf, sameCards, unmetNeeds, weightOf, wolvesIn } from './cards';
 import { BOX_STANDINGS, boxStanding, isWildCard, type Collection } from './collection';
 import { effectOf, estimatedLean, estimateWith, FAIR_LEAN } from './fairness';
 import { canEndOnFirstNight } from './generator/qualities';
-import { rankedBy } from './ranking';
 import { inNeed, offPackSize, type Refit } from './refit';
 import { missOf } from './request';
 import { contestProblem } from './startProblem';
@@ -135,8 +135,7 @@ export function evenOut(
     };
   });
   const distinct = ways.filter(
-    (way) =>
-      way.add.length > 0 && ways.find((other) => without(other.roleIds, way.roleIds).length === 0) === way,
+    (way) => way.add.length > 0 && ways.find((other) => sameCards(other.roleIds, way.roleIds)) === way,
   );
   return rankedBy(distinct, ({ add, lean: after }) => [Math.max(NEAR_EVEN, Math.abs(after)), add.length]);
 }

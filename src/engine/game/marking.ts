@@ -1,4 +1,4 @@
-import { privately, type LogMessage } from '../messages/message';
+import { privately, type KeyWith, type LogMessage, type Message } from '../messages/message';
 import {
   causeOf,
   isOwn,
@@ -96,4 +96,9 @@ export const pendingRoleNotice: MarkRule = {
 /** False, by day, for an heir who has yet to be shown the new card. */
 export function knowsOwnCard({ game, self }: RoleContext): boolean {
   return !bearers(game, pendingRoleNotice).includes(self);
+}
+
+/** An explanation that names who made the mark, in which role, and who bears it. */
+export function makerAndBearer(key: KeyWith<'actor' | 'role' | 'player'>): (maker: MarkContext) => Message {
+  return (maker) => privately(key, { ...named(maker), player: maker.mark.bearer });
 }

@@ -1,13 +1,12 @@
 // Marks that shape a day.
 import { DEFENSE_RANK } from '../game/attacks';
 import type { MarkContext } from '../game/context';
-import { isDue } from '../game/marking';
+import { isDue, makerAndBearer } from '../game/marking';
 import { holderOf, isAlive, playerOf } from '../game/players';
 import type { MarkRule } from '../game/powers';
 import { isNight, now } from '../game/time';
 import { leaderOf } from '../game/weighing';
 import { aloud, privately, publicly, type Speech } from '../messages/message';
-import { makerAndBearer } from './badges';
 
 const SHORT_DAY = { seconds: 60 };
 

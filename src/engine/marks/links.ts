@@ -1,12 +1,11 @@
 import { attack } from '../game/attacks';
 import { causeOf, type MarkContext } from '../game/context';
-import { marksOf } from '../game/marking';
+import { makerAndBearer, marksOf } from '../game/marking';
 import { holderOf, isAlive, living, playerOf, shareTeam } from '../game/players';
 import type { MarkRule } from '../game/powers';
 import type { PlayerId } from '../game/record';
 import { AMEND_ORDER, leftOut, WIN_RANK } from '../game/winning';
 import { privately, type KeyWith, type LogKey } from '../messages/message';
-import { makerAndBearer } from './badges';
 
 type Grief = KeyWith<'target' | 'other', LogKey>;
 

@@ -1,10 +1,9 @@
 import { attack, attacksOn, DEFENSE_RANK } from '../game/attacks';
 import { named, type MarkContext } from '../game/context';
 import type { Attack } from '../game/facts';
-import { dropMark } from '../game/marking';
+import { dropMark, makerAndBearer } from '../game/marking';
 import type { MarkRule } from '../game/powers';
 import { privately } from '../messages/message';
-import { makerAndBearer } from './badges';
 
 /** Night protection has lapsed by the time that dawn's deaths set anything off. */
 function coversTonight({ mark }: MarkContext, { target, night }: Attack): boolean {

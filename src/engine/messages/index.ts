@@ -1,1 +1,2 @@
-export { paragraph, phrase, type Argument, type Phrase } from './phrase';
+export { paragraph, phrase, type Argument, type KeyAndArguments, type Phrase } from './phrase';
+export { inEnglish, renderer, type Render } from './render';

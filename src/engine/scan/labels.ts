@@ -1,5 +1,4 @@
-import type { Role } from '../../data/types';
-import type { CardCount } from '../deck';
+import type { CardCount, Role } from '../../data/types';
 import { labelTable } from './codeBook';
 
 export interface Label {

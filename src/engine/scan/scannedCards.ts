@@ -1,13 +1,12 @@
 // Who holds which card, and how the set-up's deck follows.
 import { roleOf, VILLAGER_ID, type RoleIndex } from '../../data/catalog';
-import { without } from '../deck/cards';
-import { rankedBy } from '../deck/ranking';
+import { countOf, rankedBy, without } from '../lists';
 import { heldCards, patchSeat } from '../seating/seats';
 import type { Seating } from '../seating/types';
 import type { Substitution } from './progress';
 
 /** A dealt card. One that was picked with no card in view has no code. */
-export interface Card {
+export interface ScannedCard {
   roleId: string;
   cardCode: string | null;
   /** The moderator chose the role, so the code is to be remembered once the card is accepted. */
@@ -19,7 +18,7 @@ export function unscannedRoles(seating: Seating): string[] {
 }
 
 export function hasRoomFor(roleId: string, roleIds: readonly string[], index: RoleIndex): boolean {
-  return roleIds.filter((id) => id === roleId).length < (index.get(roleId)?.maxCopies ?? 0);
+  return countOf(roleIds, roleId) < (index.get(roleId)?.maxCopies ?? 0);
 }
 
 function replaced(roleIds: readonly string[], leaving: string, coming: string): string[] {
@@ -43,7 +42,12 @@ function plannedDeck(seating: Seating, index: RoleIndex): string[] {
  * Gives a seat a card, or with null takes it away. Each held card that the planned deck lacks displaces another.
  * Which one wasn't dealt is known only at the end, so the likeliest goes, and the guess is made afresh each time.
  */
-export function withCard(seating: Seating, seat: number, card: Card | null, index: RoleIndex): Seating {
+export function withCard(
+  seating: Seating,
+  seat: number,
+  card: ScannedCard | null,
+  index: RoleIndex,
+): Seating {
   const dealt = patchSeat(seating, seat, { roleId: card?.roleId ?? null, cardCode: card?.cardCode ?? null });
   const held = heldCards(dealt.seats);
   const substitutions: Substitution[] = [];

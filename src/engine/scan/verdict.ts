@@ -2,20 +2,20 @@ import type { RoleIndex } from '../../data/catalog';
 import { heldCards } from '../seating/seats';
 import type { Seating } from '../seating/types';
 import { lookUp, type CodeBook, type Lookup, type ScannedCode } from './codeBook';
-import { hasRoomFor, unscannedRoles, type Card } from './scannedCards';
 import { isLabelCode } from './labelCodes';
+import { hasRoomFor, unscannedRoles, type ScannedCard } from './scannedCards';
 
 export type Objection =
   | Exclude<Lookup, { kind: 'known' }>
-  | { kind: 'duplicate'; card: Card; mayBeCopy: boolean }
-  | { kind: 'outside'; card: Card }
-  | { kind: 'tooMany'; card: Card }
+  | { kind: 'duplicate'; card: ScannedCard; mayBeCopy: boolean }
+  | { kind: 'outside'; card: ScannedCard }
+  | { kind: 'tooMany'; card: ScannedCard }
   | { kind: 'crowded' };
 
-export type Verdict = { kind: 'fits'; card: Card } | Objection;
+export type Verdict = { kind: 'fits'; card: ScannedCard } | Objection;
 
 /** A card that was displaced on a guess is let back in without a warning. */
-export function judgeCard(card: Card, seating: Seating, index: RoleIndex): Verdict {
+export function judgeCard(card: ScannedCard, seating: Seating, index: RoleIndex): Verdict {
   const expected = [
     ...unscannedRoles(seating),
     ...seating.scan.substitutions.map(({ displaced }) => displaced),

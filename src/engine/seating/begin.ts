@@ -1,10 +1,11 @@
 import { indexRoles } from '../../data/catalog';
 import type { Deck } from '../../data/types';
 import { startProblem } from '../deck';
+import { pinsIn, sameCards } from '../deck/cards';
 import type { GameSetup, SeatSetup } from '../game/record';
 import { phrase, type Phrase } from '../messages/phrase';
 import { cleanText, nameKey, nameProblem, seatName } from '../names';
-import { pinsIn, sameCards, spareCardOf } from './ownDeck';
+import { spareCardOf } from './ownDeck';
 import type { Seating } from './types';
 import { unseenSeats } from './walk';
 

@@ -1,11 +1,13 @@
 // The changes that can touch a deal, and the one test of whether a change reaches further than was asked.
 import { MAX_PLAYERS, MIN_PLAYERS } from '../../data/catalog';
-import { rolesOf, without, type Collection } from '../deck';
+import { rolesOf, type Collection } from '../deck';
+import { pinsIn, sameCards } from '../deck/cards';
 import type { DealMode } from '../game/record';
+import { without } from '../lists';
 import { phrase, type Phrase } from '../messages/phrase';
 import { seatName } from '../names';
 import { finishDeal, inMode, isDealtByApp, newSeating, redeal } from './deal';
-import { collectionFor, completeDeck, pinsIn, sameCards, spareCardOf, withoutSpareCard } from './ownDeck';
+import { collectionFor, completeDeck, spareCardOf, withoutSpareCard } from './ownDeck';
 import { inListOrder, placeNames, seatsMovedBy, type Placing } from './placing';
 import { firstDeckFor, grownDeck, shrunkDeck, withCards } from './players';
 import { closeSeat, heldCards, isTaken, patchSeat } from './seats';
@@ -96,7 +98,10 @@ function switchMode(seating: Seating, mode: DealMode, seed: number): Outcome {
 
 function shuffle(seating: Seating, seed: number): Outcome {
   if (seating.mode !== 'noCards') return { asked: shownDeal(seating), result: redeal(seating, seed) };
-  const asked = { ...seating, seats: seating.seats.map(({ seen, ...seat }) => ({ ...seat, ...NO_HELD_CARD })) };
+  const asked = {
+    ...seating,
+    seats: seating.seats.map(({ seen, ...seat }) => ({ ...seat, ...NO_HELD_CARD })),
+  };
   const anySeen = seating.seats.some(({ seen }) => seen);
   return { asked, result: finishDeal(asked, seed), warning: anySeen && phrase('seating.showAgain') };
 }

@@ -1,8 +1,8 @@
-import { without } from '../deck';
+import { pinsIn } from '../deck/cards';
 import type { DealMode, SeatSetup } from '../game/record';
+import { without } from '../lists';
 import { seededRandom, shuffled } from '../random';
 import { NO_SCAN_PROGRESS } from '../scan/progress';
-import { pinsIn } from './ownDeck';
 import { heldCards } from './seats';
 import { EMPTY_SEAT, NO_HELD_CARD, type DealtDeck, type Seating, type SetUpSeat } from './types';
 

@@ -2,8 +2,9 @@
 import { indexRoles, roleOf, ROLES } from '../../data/catalog';
 import type { Role } from '../../data/types';
 import { drawSpareCard } from '../briefing';
-import { copiesIn, countCards, rolesOf, without, type Collection } from '../deck';
+import { copiesIn, countCards, rolesOf, type Collection } from '../deck';
 import { copiesOwned, copiesToSuggest, withoutBox } from '../deck/collection';
+import { without } from '../lists';
 import { phrase, type Phrase } from '../messages/phrase';
 import { seededRandom } from '../random';
 import type { Seating } from './types';
@@ -12,15 +13,6 @@ interface SpareCard {
   card: Role;
   /** The role whose true card it is. */
   heldFor: Role;
-}
-
-export function sameCards(some: readonly string[], others: readonly string[]): boolean {
-  return some.length === others.length && without(some, others).length === 0;
-}
-
-/** The pins whose cards are in the deck. */
-export function pinsIn({ requiredRoleIds, roleIds }: Pick<Seating, 'requiredRoleIds' | 'roleIds'>): string[] {
-  return without(requiredRoleIds, without(requiredRoleIds, roleIds));
 }
 
 /** The cards that a set-up can draw on, with its copies in the place of custom roles that may have changed since. */

@@ -1,6 +1,7 @@
 // How a set-up's deck follows the players who come and go.
-import { refitDeck, startProblem, without, type Collection } from '../deck';
-import { pinsIn } from './ownDeck';
+import { refitDeck, startProblem, type Collection } from '../deck';
+import { pinsIn } from '../deck/cards';
+import { without } from '../lists';
 import { heldCards } from './seats';
 import type { Seating } from './types';
 

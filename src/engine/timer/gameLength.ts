@@ -1,5 +1,6 @@
 // The one reckoning of how long a game takes by its clocks.
 import type { GameEvent, GameSetup } from '../game/record';
+import { sumOf } from '../lists';
 import { dayLengthMs, nightLengthMs, type TimerSettings } from './timer';
 
 export const MINUTE_MS = 60_000;
@@ -42,5 +43,5 @@ function phaseMs({ phase, round, steps }: PhaseLength, clocks: TimerSettings): n
 
 /** How long these take if every clock runs to zero. */
 export function clockedMs(phases: readonly PhaseLength[], clocks: TimerSettings): number {
-  return phases.reduce((total, phase) => total + phaseMs(phase, clocks), 0);
+  return sumOf(phases, (phase) => phaseMs(phase, clocks));
 }

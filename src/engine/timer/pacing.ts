@@ -54,7 +54,10 @@ export function lengthsOf(clocks: PlannedClocks, calls = 0): Omit<TimerSettings,
 }
 
 /** A simulated game from where it stood nearest to this one, and no further on. */
-export function restOf(phases: readonly PhaseLength[], { phase, alive }: GameProgress): readonly PhaseLength[] {
+export function restOf(
+  phases: readonly PhaseLength[],
+  { phase, alive }: GameProgress,
+): readonly PhaseLength[] {
   const passed = phases.filter((other) => other.phase === phase && other.alive >= alive);
   const nearest = passed.find((other) => other.alive === alive) ?? passed.at(-1);
   return nearest ? phases.slice(phases.indexOf(nearest)) : phases;

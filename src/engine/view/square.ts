@@ -1,10 +1,12 @@
 // What a town square shows. All of it is public.
 import { roleOf } from '../../data/catalog';
+import type { CardCount } from '../../data/types';
 import type { Game } from '../game/history';
 import { revealedCard } from '../game/narration/news';
 import { isKnownOut, playerOf } from '../game/players';
-import { announcedCards, type RoleCount } from '../game/prompts/opening';
+import { announcedCards } from '../game/prompts/opening';
 import { isNightStage, roundOf } from '../game/time';
+import { sumOf } from '../lists';
 import { memoized } from '../memo';
 import type { BoardView, Grave } from './types';
 
@@ -21,9 +23,9 @@ export function graveyardOf(game: Game): Grave[] {
     });
 }
 
-const decks = new WeakMap<readonly string[], RoleCount[]>();
+const decks = new WeakMap<readonly string[], CardCount[]>();
 
-export function rolesInPlay(game: Game, graveyard: readonly Grave[]): RoleCount[] {
+export function rolesInPlay(game: Game, graveyard: readonly Grave[]): CardCount[] {
   // A latecomer's card was never among them.
   const dealtIn = graveyard.filter(({ id }) => id < game.setup.seats.length);
   return memoized(decks, game.state.deck, () => announcedCards(game))
@@ -36,5 +38,5 @@ export function rolesInPlay(game: Game, graveyard: readonly Grave[]): RoleCount[
 
 /** Whether the roles in play are the cards of the living. An unshown card, a spare or a latecomer's makes them less sure. */
 export function accountsForTheLiving({ alive, graveyard, rolesInPlay: roles }: BoardView): boolean {
-  return graveyard.every(({ role }) => role) && roles.reduce((sum, { count }) => sum + count, 0) === alive;
+  return graveyard.every(({ role }) => role) && sumOf(roles, ({ count }) => count) === alive;
 }

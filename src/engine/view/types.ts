@@ -1,9 +1,8 @@
 // What the screens draw. A view holds only what its viewer may know, so a screen can't show a secret by mistake.
 // A field marked "Secret" is null, false or empty in the table's view.
-import type { Role, Team } from '../../data/types';
+import type { CardCount, Role, Team } from '../../data/types';
 import type { Identity, PromptKind, Win } from '../game/facts';
 import type { VoteCount } from '../game/powers';
-import type { RoleCount } from '../game/prompts/opening';
 import type { Phase, PlayerId, Winner } from '../game/record';
 import type { Signal } from '../game/signals';
 import type { Player, Pointing } from '../game/state';
@@ -227,7 +226,7 @@ export interface BoardView {
   /** Oldest first, and by seat within a night or a day. The same for every viewer. */
   graveyard: Grave[];
   /** The cards that the opening named, less those revealed since. The same for every viewer. */
-  rolesInPlay: RoleCount[];
+  rolesInPlay: CardCount[];
 }
 
 /** What one player knows, beyond the table's view. */

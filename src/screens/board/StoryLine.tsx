@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Icon, Row, Text } from '../../components/kit';
 import type { Team } from '../../data/types';
-import type { LineView } from '../../engine/view/types';
+import type { LineView } from '../../engine';
 import { forTable, words } from '../../services/words';
 import { colors, fonts, maxTextScale, teamColors } from '../../theme';
 
@@ -19,13 +19,15 @@ interface Props {
   aloud?: boolean;
 }
 
-
 export function StoryLine({ line, aloud }: Props): ReactElement {
-const say = aloud ? forTable.words : words;
+  const say = aloud ? forTable.words : words;
   return (
     <Row gap={10} style={styles.row}>
       <Icon name={line.icon} color={tintOf(line.team)} />
-      <Text style={styles.text}>{say(line.text)}{line.outcome ? <Text style={styles.outcome}> {say(line.outcome)}</Text> : null}</Text>
+      <Text style={styles.text}>
+        {say(line.text)}
+        {line.outcome ? <Text style={styles.outcome}> {say(line.outcome)}</Text> : null}
+      </Text>
     </Row>
   );
 }

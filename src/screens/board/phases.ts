@@ -1,4 +1,4 @@
-import type { Phase } from '../../engine/game/record';
+import type { Phase } from '../../engine';
 import type { SkyName } from '../../theme';
 
 interface PhaseLook {

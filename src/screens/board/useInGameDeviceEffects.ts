@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { useHiddenFromAppSwitcher, useScreenAwake } from '../../components/display';
-import type { Phase } from '../../engine/game/record';
+import type { Phase } from '../../engine';
 import { services } from '../../services';
 import { useSettings } from '../../stores/settings';
 

@@ -1,6 +1,5 @@
 import { useMemo } from 'react';
-import { viewFor } from '../../engine';
-import type { BoardView } from '../../engine/view/types';
+import { viewFor, type BoardView } from '../../engine';
 import { useBoard, viewerOf } from '../../stores/board';
 import { useLiveGame } from '../../stores/liveGame';
 

@@ -1,10 +1,10 @@
 import { ask } from '../../components/kit';
+import { cardList } from '../../components/roles';
 import type { RoleIndex } from '../../data/catalog';
 import type { Deck } from '../../data/types';
 import type { Refit } from '../../engine/deck';
 import { t } from '../../services/words';
 import { useDecks } from '../../stores/decks';
-import { cardList } from './cardList';
 
 export async function mayUnpin(unpinned: readonly string[], index: RoleIndex): Promise<boolean> {
   if (unpinned.length === 0) return true;

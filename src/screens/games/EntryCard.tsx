@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Icon, Medal, Text } from '../../components/kit';
-import { SwipeToDelete } from '../../components/swipe/SwipeToDelete';
+import { Icon, Medal, SwipeToDelete, Text } from '../../components/kit';
 import { colors } from '../../theme';
 import type { Emblem } from './winners';
 

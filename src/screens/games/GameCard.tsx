@@ -3,6 +3,7 @@ import { phaseTitle } from '../../engine';
 import { phrase } from '../../engine/messages';
 import { isNameless } from '../../engine/names';
 import type { Directory } from '../../engine/people';
+import { dateFormats } from '../../services/dates';
 import type { GameListing } from '../../services/storage/types';
 import { t, words } from '../../services/words';
 import { usePeople } from '../../stores/people';
@@ -11,7 +12,6 @@ import { lookOf } from '../board/phases';
 import { tableCaption } from '../seating';
 import { EntryCard } from './EntryCard';
 import { askToDeleteGame, useOpenGame } from './savedGames';
-import { startTimeFormat } from './startTime';
 import { WINNERS, type Emblem } from './winners';
 
 function emblemOf({ phase, round, winner, headline }: GameListing): Emblem {
@@ -43,7 +43,7 @@ export function GameCard({ game, next }: { game: GameListing; next: boolean }): 
   const table = tableCaption(game.deckName, game.playerCount);
   const over = game.phase === 'over';
   // A finished game stands under its evening's date.
-  const time = startTimeFormat()[over ? 'time' : 'dateAndTime'].format(new Date(game.startedAt));
+  const time = dateFormats()[over ? 'time' : 'dateAndTime'].format(new Date(game.startedAt));
   return (
     <EntryCard
       emblem={emblemOf(game)}

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { List, Section, Text } from '../../components/kit';
+import { isTonight, dateFormats } from '../../services/dates';
 import type { GameListing } from '../../services/storage/types';
 import { t } from '../../services/words';
 import { usePastGames } from '../../stores/pastGames';
@@ -10,7 +11,6 @@ import { entriesOf, type Entry } from './listEntries';
 import { PeopleLinks } from './PeopleLinks';
 import { useGameToResume } from './savedGames';
 import { SetUpCard } from './SetUpCard';
-import { isTonight, startTimeFormat } from './startTime';
 import { WinsCard } from './WinsCard';
 
 interface Props {
@@ -34,9 +34,7 @@ export function GameList({ games, ...shown }: Props): ReactElement {
       case 'evening':
         return (
           <Text variant="label" role="heading" aria-level={3} color={colors.soft} style={styles.evening}>
-            {isTonight(entry.key)
-              ? t('people.tonight')
-              : startTimeFormat().evening.format(new Date(entry.key))}
+            {isTonight(entry.key) ? t('people.tonight') : dateFormats().evening.format(new Date(entry.key))}
           </Text>
         );
       default:

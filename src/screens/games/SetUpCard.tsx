@@ -9,7 +9,7 @@ import { DEALS, discardSetUp, tableCaption } from '../seating';
 import { EntryCard } from './EntryCard';
 
 function progressOf(seating: Seating): string {
-const { mode, seats } = seating;
+  const { mode, seats } = seating;
   const deal = t(DEALS[mode].label);
   return mode === 'scan'
     ? t('games.scanned', { deal, count: scannedCount(seating) })

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card, Icon, Row, Text } from '../../components/kit';
-import type { Winner } from '../../engine/game/record';
+import type { Winner } from '../../engine';
 import { t } from '../../services/words';
 import { usePastGames } from '../../stores/pastGames';
 import { radius, space } from '../../theme';

@@ -1,6 +1,6 @@
 import { groupedBy } from '../../engine/lists';
+import { eveningOf } from '../../services/dates';
 import type { GameListing } from '../../services/storage/types';
-import { eveningOf } from './startTime';
 
 /** A row of the Game tab. An evening's key is the ISO time at which it began. */
 export type Entry =
@@ -16,7 +16,10 @@ function partIf(isShown: boolean, kind: 'people' | 'inProgress' | 'past'): Entry
 }
 
 function byEvening(games: readonly GameListing[]): Entry[] {
-return groupedBy(games, ({ startedAt }) => eveningOf(startedAt)).flatMap((played): Entry[] => [{ kind: 'evening', key: eveningOf(played[0].startedAt) }, ...played.map(gameEntry)]);
+  return groupedBy(games, ({ startedAt }) => eveningOf(startedAt)).flatMap((played): Entry[] => [
+    { kind: 'evening', key: eveningOf(played[0].startedAt) },
+    ...played.map(gameEntry),
+  ]);
 }
 
 export function entriesOf(

@@ -1,5 +1,4 @@
-import type { Winner } from '../../engine/game/record';
-import { WINNER_LOOKS } from '../../engine/view/ending';
+import { WINNER_LOOKS, type Winner } from '../../engine';
 import { winnerColors } from '../../theme';
 
 export interface Emblem {
@@ -9,7 +8,7 @@ export interface Emblem {
 }
 
 function lookOf(winner: Winner): Omit<Emblem, 'label'> {
-return { icon: WINNER_LOOKS[winner].icon, color: winnerColors[winner] };
+  return { icon: WINNER_LOOKS[winner].icon, color: winnerColors[winner] };
 }
 
 export const WINNERS = {

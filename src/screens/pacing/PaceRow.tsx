@@ -2,16 +2,15 @@
 import { useState, type ReactElement } from 'react';
 import { LinkRow, Notice } from '../../components/kit';
 import { VILLAGER_ID } from '../../data/catalog';
-import type { Game } from '../../engine';
-import { isNight } from '../../engine/game/time';
+import { isNight, type Game } from '../../engine';
 import {
   lengthsOf,
   minutesLeft,
   punctualityOf,
   type MinutesLeft,
   type Proposal,
-} from '../../engine/timer/pacing';
-import type { TimerSettings } from '../../engine/timer/timer';
+  type TimerSettings,
+} from '../../engine/timer';
 import { t } from '../../services/words';
 import { closeSheets } from '../../stores/board';
 import { dropPlan, minutesPlayed, planRestOfGame } from '../../stores/gameClock';

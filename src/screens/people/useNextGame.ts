@@ -1,7 +1,7 @@
 import { ask, toast } from '../../components/kit';
 import type { Deck } from '../../data/types';
-import type { DealMode, SeatSetup } from '../../engine/game/record';
-import type { Seating } from '../../engine/seating/types';
+import type { DealMode, SeatSetup } from '../../engine';
+import type { Seating } from '../../engine/seating';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { t, words } from '../../services/words';
 import {

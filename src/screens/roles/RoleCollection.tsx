@@ -4,6 +4,7 @@ import { CARD_GAP, cardShape } from '../../components/cards';
 import { List, Row, Text, useSize } from '../../components/kit';
 import { readableSpread, RoleCardButton, showRole } from '../../components/roles';
 import type { Role, Team } from '../../data/types';
+import { inRowsOf } from '../../engine/lists';
 import { t } from '../../services/words';
 import { space, teamColors } from '../../theme';
 
@@ -21,9 +22,7 @@ interface CardRow {
 const TEAM_ORDER: readonly Team[] = ['werewolf', 'village', 'neutral', 'vampire'];
 
 function rowsOf(roles: readonly Role[], columns: number): CardRow[] {
-  return Array.from({ length: Math.ceil(roles.length / columns) }, (_, row) => ({
-    roles: roles.slice(row * columns, (row + 1) * columns),
-  }));
+  return inRowsOf(columns, roles).map((row) => ({ roles: row }));
 }
 
 function teamRowsOf(roles: readonly Role[], columns: number): CardRow[] {

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button, Notice, Row } from '../../components/kit';
 import { MAX_PLAYERS } from '../../data/catalog';
-import type { SeatSetup } from '../../engine/game/record';
+import type { SeatSetup } from '../../engine';
 import { cleanText, nameProblem, seatName } from '../../engine/names';
 import { t, words } from '../../services/words';
 import { maxTextScale } from '../../theme';

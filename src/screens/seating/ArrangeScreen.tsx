@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useHiddenFromAppSwitcher } from '../../components/display';
 import { EmptyState, Pill, Row, Screen, Section, Text, textRoom } from '../../components/kit';
-import { useShownRole } from '../../components/roles/shownRole';
+import { useShownRole } from '../../components/roles/RoleSheet';
 import { isDealtByApp, type Seating } from '../../engine/seating';
 import { t } from '../../services/words';
 import { useSeating } from '../../stores/seating';

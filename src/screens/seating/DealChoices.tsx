@@ -1,7 +1,7 @@
 import { useEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { cardStyle, Tap, Text } from '../../components/kit';
-import type { DealMode } from '../../engine/game/record';
+import type { DealMode } from '../../engine';
 import { t } from '../../services/words';
 import { countLastPlayers } from '../../stores/lastPlayers';
 import { colors, maxTextScale, shaded, space, tints } from '../../theme';

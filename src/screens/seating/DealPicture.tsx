@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { CardBack, RoleCard } from '../../components/cards';
 import { Icon } from '../../components/kit';
 import { BUNDLED_ROLES, roleOf, SEER_ID, VILLAGER_ID, WEREWOLF_ID } from '../../data/catalog';
-import type { DealMode } from '../../engine/game/record';
+import type { DealMode } from '../../engine';
 import { colors, radius, tints } from '../../theme';
 import { DEALS } from './deals';
 

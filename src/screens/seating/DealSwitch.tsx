@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Icon, Row, Tap, Text } from '../../components/kit';
-import type { DealMode } from '../../engine/game/record';
+import type { DealMode } from '../../engine';
 import { t } from '../../services/words';
 import { useSeating } from '../../stores/seating';
 import { chosenRim, colors, goldRim, maxTextScale, radius, shaded, space, tints } from '../../theme';

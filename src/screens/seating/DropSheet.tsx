@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { Button, Pill, Row, Sheet, Text } from '../../components/kit';
-import { countCards, without } from '../../engine/deck';
+import { countCards } from '../../engine/deck';
+import { without } from '../../engine/lists';
 import { seatName } from '../../engine/names';
 import { EMPTY_SEAT, heldCards, type Seating } from '../../engine/seating';
 import { cardName, t } from '../../services/words';

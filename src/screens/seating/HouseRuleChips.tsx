@@ -1,12 +1,12 @@
 import { memo, type ReactElement } from 'react';
-import { cycleHouseRule, summaryOf } from '../../components/houseRules';
 import { Pill } from '../../components/kit';
 import { houseRulesFor } from '../../engine';
 import { rolesOf } from '../../engine/deck';
+import { summaryOf } from '../../engine/houseRules';
 import type { Seating } from '../../engine/seating';
 import { t, words } from '../../services/words';
 import { useSetUpCollection } from '../../stores/seating';
-import { useSettings } from '../../stores/settings';
+import { cycleHouseRule, useSettings } from '../../stores/settings';
 import { colors } from '../../theme';
 
 /** Each chip states a rule that matters to this deck; a tap changes it. */

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Row, Text } from '../../components/kit';
 import { Face } from '../../components/players/Face';
-import type { SeatSetup } from '../../engine/game/record';
+import type { SeatSetup } from '../../engine';
 import { seatName } from '../../engine/names';
 import { playerName } from '../../services/words';
 import { colors, maxTextScale } from '../../theme';

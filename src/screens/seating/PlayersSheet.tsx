@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { ask, Button, IconButton, Sheet, Tag, Tap } from '../../components/kit';
 import { MIN_PLAYERS } from '../../data/catalog';
-import type { SeatSetup } from '../../engine/game/record';
+import type { SeatSetup } from '../../engine';
 import { seatName } from '../../engine/names';
-import { isTaken, moveSeat } from '../../engine/seating/seats';
+import { isTaken, moveSeat } from '../../engine/seating';
 import { t } from '../../services/words';
 import { useSeating } from '../../stores/seating';
 import { colors } from '../../theme';

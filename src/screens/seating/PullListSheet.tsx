@@ -7,13 +7,6 @@ import { useSeating, useSetUpCollection } from '../../stores/seating';
 import { SheetList } from './SheetList';
 import { SpareCardNote } from './SpareCardNote';
 
-function tick(roleId: string): void {
-  useSeating.getState().change(({ pulled, ...seating }) => ({
-    ...seating,
-    pulled: pulled.includes(roleId) ? pulled.filter((id) => id !== roleId) : [...pulled, roleId],
-  }));
-}
-
 /** The cards to take from the box before the deal. */
 export function PullListSheet({ onClose }: { onClose: () => void }): ReactElement | null {
   const seating = useSeating((store) => store.seating);
@@ -44,7 +37,7 @@ export function PullListSheet({ onClose }: { onClose: () => void }): ReactElemen
             role={role}
             count={count}
             checked={pulled.includes(role.id)}
-            onPress={() => tick(role.id)}
+            onPress={() => useSeating.getState().togglePulled(role.id)}
           >
             <CheckMark checked={pulled.includes(role.id)} />
           </RoleLine>

@@ -1,5 +1,5 @@
 import { EMBLEMS } from '../../data/emblems';
-import type { DealMode } from '../../engine/game/record';
+import type { DealMode } from '../../engine';
 import { t } from '../../services/words';
 import type { TintName } from '../../theme';
 

@@ -1,8 +1,6 @@
 import { ask } from '../../components/kit';
-import type { DealMode } from '../../engine/game/record';
-import type { SetUpChange } from '../../engine/seating/changes';
-import { namesGoneHome } from '../../engine/seating/rematch';
-import type { DealtDeck, Seating } from '../../engine/seating/types';
+import type { DealMode } from '../../engine';
+import { namesGoneHome, type DealtDeck, type Seating, type SetUpChange } from '../../engine/seating';
 import { t } from '../../services/words';
 import { useLiveGame } from '../../stores/liveGame';
 import { withTodaysNames } from '../../stores/playersAsPeople';

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { Divider, LinkRow } from '../../components/kit';
+import { SettingSwitch } from '../../components/settings/SettingSwitch';
 import { services } from '../../services';
 import { toast } from '../../services/feedback/toast';
 import { t } from '../../services/words';
 import { useSettings } from '../../stores/settings';
-import { SettingSwitch } from './SettingSwitch';
 
 async function checkNotifications(): Promise<void> {
   if (!(await services().alarm.allow())) toast.warning(t('alarm.refused'), t('alarm.refusedHint'));

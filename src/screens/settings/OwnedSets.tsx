@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { CheckRow, Notice, RowsCard } from '../../components/kit';
-import { useOwnedSets } from '../../components/roles/useOwnedSets';
+import { useOwnedSets } from '../../components/settings/useOwnedSets';
 import { CARD_SETS } from '../../data/catalog';
 import { offeredRoles } from '../../engine/catalog';
 import { t } from '../../services/words';

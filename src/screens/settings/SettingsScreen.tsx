@@ -1,6 +1,7 @@
 import { useDeferredValue, type ReactElement } from 'react';
 import { ask, LinkRow, Notice, RowsCard, Screen, Section, toast } from '../../components/kit';
-import { LanguageRow } from '../../components/language/LanguageRow';
+import { LanguageRow } from '../../components/settings/LanguageRow';
+import { SettingSwitch } from '../../components/settings/SettingSwitch';
 import { paragraph, phrase } from '../../engine/messages';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useSaving } from '../../services/storage/saveQueue';
@@ -9,7 +10,6 @@ import { deleteAllData } from '../../stores/lifecycle';
 import { colors } from '../../theme';
 import { LockScreenAlarm } from './LockScreenAlarm';
 import { OwnedSets } from './OwnedSets';
-import { SettingSwitch } from './SettingSwitch';
 import { TableSettings } from './TableSettings';
 
 export function SettingsScreen(): ReactElement {

@@ -1,20 +1,19 @@
 import type { ReactElement } from 'react';
-import { HouseRuleRows } from '../../components/houseRules';
 import { RowsCard, Section } from '../../components/kit';
-import { ScriptStylePicker } from '../../components/script/ScriptStylePicker';
+import { HouseRuleRows } from '../../components/settings/HouseRuleRows';
+import { ScriptStylePicker } from '../../components/settings/ScriptStylePicker';
+import { SettingSwitch } from '../../components/settings/SettingSwitch';
 import { ClockLengths } from '../../components/timer';
-import { DEFAULT_HOUSE_RULES, type HouseRules } from '../../engine/game/record';
-import { formatClock } from '../../engine/timer/clockText';
+import { formatClock } from '../../components/timer/clockText';
+import { DEFAULT_HOUSE_RULES } from '../../engine';
+import { RULE_KEYS } from '../../engine/houseRules';
 import { t } from '../../services/words';
 import { useSettings } from '../../stores/settings';
-import { SettingSwitch } from './SettingSwitch';
 import { SheetRow } from './SheetRow';
-
-const RULES = Object.keys(DEFAULT_HOUSE_RULES) as (keyof HouseRules)[];
 
 export function TableSettings(): ReactElement {
   const { houseRules, dayMs, nightMs, defenseMs } = useSettings();
-  const changed = RULES.filter((rule) => houseRules[rule] !== DEFAULT_HOUSE_RULES[rule]);
+  const changed = RULE_KEYS.filter((rule) => houseRules[rule] !== DEFAULT_HOUSE_RULES[rule]);
   const lengths = { day: formatClock(dayMs), night: formatClock(nightMs), defense: formatClock(defenseMs) };
   return (
     <Section title={t('settings.table')}>

@@ -1,10 +1,9 @@
 // What a backup adds to a phone. Where both have a record, the phone's stays.
 import type { Deck } from '../../data/types';
-import { withoutPin } from '../../engine/catalog';
-import { roleKey } from '../../engine/catalog/search';
-import { copyName } from '../../engine/deck/naming';
+import { roleKey, withoutPin } from '../../engine/catalog';
+import { copyName } from '../../engine/deck';
 import { nameKey } from '../../engine/names';
-import { directoryOf, freeName, personNamed } from '../../engine/people/directory';
+import { directoryOf, freeName, personNamed } from '../../engine/people';
 import { DEFAULT_SETTINGS, type Settings } from '../storage/settings';
 import { RECORD_KINDS } from '../storage/sqlite/keyValueRecords';
 import type { RecordsByKind } from '../storage/types';

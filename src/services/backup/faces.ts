@@ -1,6 +1,6 @@
 // A restored photo gets an id of the phone's own making, so no name from a file becomes a path.
+import type { GameRecord } from '../../engine';
 import { services } from '..';
-import type { GameRecord } from '../../engine/game/record';
 import { newPhotoId } from '../entropy';
 import type { Backup } from './manifest';
 import { BackupRefused, type Progress } from './types';

@@ -1,6 +1,7 @@
 // A backup as bytes: texts that are packed and checked one by one, so that no more than one is ever in memory.
 import { CryptoDigestAlgorithm, digest } from 'expo-crypto';
 import { deflateSync, Inflate, strFromU8, strToU8 } from 'fflate';
+import { sumOf } from '../../engine/lists';
 import { BackupRefused, type NewFile, type PickedFile, type Progress } from './types';
 
 export const MOST_MEGABYTES = 500;
@@ -19,7 +20,7 @@ const LENGTH_BYTES = 4;
 const DIGEST_BYTES = 32;
 
 function joined(parts: readonly Uint8Array[]): Uint8Array<ArrayBuffer> {
-  const whole = new Uint8Array(parts.reduce((size, part) => size + part.length, 0));
+  const whole = new Uint8Array(sumOf(parts, ({ length }) => length));
   let offset = 0;
   for (const part of parts) {
     whole.set(part, offset);

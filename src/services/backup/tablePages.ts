@@ -7,19 +7,19 @@ import { BackupRefused, type Progress } from './types';
 
 const PAGE_ROWS = 500;
 
-interface Table {
+interface SqlTable {
   name: string;
   columns: string[];
   /** The columns that keep its rows in order. */
   keys: string[];
 }
 
-async function tablesOf(sql: Sql): Promise<Table[]> {
+async function tablesOf(sql: Sql): Promise<SqlTable[]> {
   const listed = await sql.getAllAsync<{ name: string; wr: number }>(
     "SELECT name, wr FROM pragma_table_list WHERE type = 'table' AND name NOT LIKE 'sqlite_%' ORDER BY name",
     [],
   );
-  const tables: Table[] = [];
+  const tables: SqlTable[] = [];
   for (const { name, wr: withoutRowid } of listed) {
     const named = async (clause: string): Promise<string[]> =>
       (
@@ -34,7 +34,7 @@ async function tablesOf(sql: Sql): Promise<Table[]> {
 /** Up to `size` rows from the key `from` on, and the key of the row after them. */
 async function readPage(
   sql: Sql,
-  table: Table,
+  table: SqlTable,
   from: Cell[],
   size: number,
 ): Promise<{ text: string | null; count: number; next: Cell[] | undefined }> {

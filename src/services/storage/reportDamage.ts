@@ -1,4 +1,4 @@
-import { phrase } from '../../engine/messages/phrase';
+import { phrase } from '../../engine/messages';
 import { toast } from '../feedback/toast';
 import { t } from '../words';
 import { saveChange } from './saveQueue';

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { CARD_SETS, MAX_PLAYERS, MIN_PLAYERS } from '../../data/catalog';
 import { LANGUAGES } from '../../data/messages/languages';
-import { SCRIPT_STYLES } from '../../engine/game/narration/teller';
+import { SCRIPT_STYLES } from '../../engine';
 import { json, wholeBetween } from './schemas/common';
 import { clockLength, HouseRulesSchema } from './schemas/game';
 

@@ -4,7 +4,7 @@ import { setupFor, SEVEN_ROLES } from '../../../test/storage/samples';
 import { liveGame, openOnSql, restartStores } from '../../../test/storage/storeHarness';
 import { summarize, viewFor } from '../../engine';
 import { isClockEvent } from '../../engine/game/history';
-import { formatClock } from '../../engine/timer/clockText';
+import { formatClock } from '../../components/timer/clockText';
 import type { Preset } from '../../engine/timer/timer';
 import { act, hideSecrets, useBoard } from '../board';
 import { useLiveGame } from '../liveGame';

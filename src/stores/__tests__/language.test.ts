@@ -5,7 +5,7 @@ import { BUNDLED_ROLES } from '../../data/catalog';
 import { LANGUAGES } from '../../data/messages/languages';
 import { roleScript, viewFor } from '../../engine';
 import { BLANK_ROLE_FORM, buildCustomRole, customRoleProblems, searchRoles } from '../../engine/catalog';
-import { startTimeFormat } from '../../screens/games/startTime';
+import { dateFormats } from '../../services/dates';
 import { cardName, forTable, inNameOrder, playerName, roleDescription, t, words } from '../../services/words';
 import { deleteAllData, onAppStateChange } from '../lifecycle';
 import { useLiveGame } from '../liveGame';
@@ -76,7 +76,7 @@ test('the app follows the phone until it is told otherwise, and again once all d
   await choose({ language: 'es' });
   await restartStores();
   expect(t('common.done')).toBe('Listo');
-  expect(startTimeFormat().evening.format(new Date(2026, 0, 2))).toMatch(/^viernes/);
+  expect(dateFormats().evening.format(new Date(2026, 0, 2))).toMatch(/^viernes/);
   await deleteAllData();
   expect(t('common.done')).toBe('Fertig');
 });

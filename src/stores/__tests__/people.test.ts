@@ -2,7 +2,13 @@ import { readFileSync } from 'node:fs';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { gunzipSync } from 'node:zlib';
 import { bytesOf, columnOf, rowsOf } from '../../../test/storage/nodeSql';
-import { savedGame, setupFor, SEVEN_NAMES, SEVEN_ROLES, type Table } from '../../../test/storage/samples';
+import {
+  savedGame,
+  setupFor,
+  SEVEN_NAMES,
+  SEVEN_ROLES,
+  type SampleTable,
+} from '../../../test/storage/samples';
 import { liveGame, openOnSql, restartStores, skipNight } from '../../../test/storage/storeHarness';
 import type { Command } from '../../engine';
 import { inEnglish } from '../../engine/messages/render';
@@ -41,7 +47,7 @@ const latecomer = (name: string): Command => ({
   seat: { name, roleId: 'villager', photoId: null, cardCode: null },
 });
 
-function begin(day: number, table: Partial<Table> = {}) {
+function begin(day: number, table: Partial<SampleTable> = {}) {
   const setup = setupFor({
     id: `day-${day}`,
     startedAt: onDay(day),
@@ -52,7 +58,7 @@ function begin(day: number, table: Partial<Table> = {}) {
   useLiveGame.getState().begin(setup);
 }
 
-function playOn(day: number, table: Partial<Table> = {}) {
+function playOn(day: number, table: Partial<SampleTable> = {}) {
   begin(day, table);
   skipNight();
   send({ type: 'eliminate', player: 0, quietly: true });

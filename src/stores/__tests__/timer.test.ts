@@ -4,7 +4,7 @@ import { fakeStorage } from '../../../test/storage/fakeStorage';
 import { sqliteFile } from '../../../test/storage/nodeSql';
 import type { Game } from '../../engine';
 import { isClockEvent } from '../../engine/game/history';
-import { formatClock } from '../../engine/timer/clockText';
+import { formatClock } from '../../components/timer/clockText';
 import type { Preset } from '../../engine/timer/timer';
 import { provideServices, type Services } from '../../services';
 import { DEFAULT_SETTINGS } from '../../services/storage/settings';

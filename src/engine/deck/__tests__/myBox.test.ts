@@ -9,8 +9,8 @@ import {
   rankChoices,
   refitDeck,
   startProblem,
-  without,
 } from '..';
+import { without } from '../../lists';
 import { BASE, cards, EXTREME, generate, NEVER, only, owning, times } from './helpers';
 
 const NO_SEER_OR_WITCH = owning(['base'], { seer: only(0), witch: NEVER });

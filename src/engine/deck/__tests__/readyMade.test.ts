@@ -11,8 +11,8 @@ import {
   readyMadeStanding,
   rolesOf,
   startProblem,
-  without,
 } from '..';
+import { without } from '../../lists';
 import { BASE, cards, EVERYTHING, mean, NEVER, only, owning } from './helpers';
 
 const [STARTER, ...THEMED] = READY_MADE_DECKS;

@@ -1,12 +1,12 @@
 // A deck for a request, or what stands in its way and what would help.
 import { ROLES } from '../../../data/catalog';
 import type { Role } from '../../../data/types';
+import { rankedBy, without } from '../../lists';
 import { phrase, type Phrase } from '../../messages/phrase';
 import { seededRandom, type Random } from '../../random';
-import { isPlain, rolesOf, signed, without } from '../cards';
+import { isPlain, rolesOf, signed } from '../cards';
 import { copiesToSuggest, isWildCard, type Collection } from '../collection';
 import { estimatedLean, FAIR_LEAN } from '../fairness';
-import { rankedBy } from '../ranking';
 import {
   MAX_TARGET,
   missOf,

@@ -2,6 +2,7 @@
 import { BUNDLED_ROLES, roleOf, SEER_ID, WEREWOLF_ID } from '../../../data/catalog';
 import { FAVORITE_IDS } from '../../../data/decks';
 import type { Difficulty, GameLength, Information, Role } from '../../../data/types';
+import { sumOf } from '../../lists';
 import { mechanismsOf } from '../../roleMechanisms';
 import { isPlain, wolvesIn } from '../cards';
 import { isWildCard } from '../collection';
@@ -84,7 +85,7 @@ export function informs(role: Role): boolean {
 }
 
 /** A villager whose card harms the village. */
-export function isHandicap(role: Role): boolean {
+function isHandicap(role: Role): boolean {
   return role.team === 'village' && role.weight < 0;
 }
 
@@ -119,7 +120,7 @@ export function deathsToSpare(players: number, wolves: number): number {
 }
 
 export function canEndOnFirstNight(cards: readonly Role[]): boolean {
-  const deaths = [...new Set(cards)].reduce((sum, role) => sum + firstNightDeathsOf(role), 0);
+  const deaths = sumOf([...new Set(cards)], firstNightDeathsOf);
   return deaths > deathsToSpare(cards.length, wolvesIn(cards));
 }
 

@@ -1,4 +1,5 @@
 // What each correction says was wrong with the record.
+import { sumOf } from '../../lists';
 import type { Mending } from '../commands';
 import type { GameSnapshot } from '../context';
 import type { CardMove } from '../facts';
@@ -38,7 +39,7 @@ function otherClaimant(
   const given = events
     .flatMap(({ fact }) => (fact.kind === 'mended' ? fact.moves : []))
     .filter((move) => move.roleId === roleId);
-  const surplus = given.reduce((sum, { from, to }) => sum + Number(from === null) - Number(to === null), 0);
+  const surplus = sumOf(given, ({ from, to }) => Number(from === null) - Number(to === null));
   const to = given.findLast(({ from }) => from === null)?.to ?? loser;
   return surplus > 0 && to !== loser && playerOf(game, to).dealtRoleId === roleId ? to : null;
 }

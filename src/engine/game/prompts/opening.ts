@@ -1,5 +1,6 @@
 import { roleOf, SEER_ID, VILLAGER_ID, WEREWOLF_ID } from '../../../data/catalog';
-import { TEAMS, type Role } from '../../../data/types';
+import { TEAMS, type CardCount } from '../../../data/types';
+import { countOf } from '../../lists';
 import { aloud, publicly, type Speech } from '../../messages/message';
 import { seatName } from '../../names';
 import type { GameContext, GameSnapshot } from '../context';
@@ -12,21 +13,16 @@ import { tableStep, wasAnswered, type Offer, type Prompt } from './prompt';
 export const OPENING_CARDS = ['welcome', 'cast', 'lesson'] as const;
 type OpeningCard = (typeof OPENING_CARDS)[number];
 
-export interface RoleCount {
-  role: Role;
-  count: number;
-}
-
 /** In an order that owes nothing to the seats. */
-export function rolesWithCounts({ roles }: GameSnapshot, roleIds: readonly string[]): RoleCount[] {
+export function rolesWithCounts({ roles }: GameSnapshot, roleIds: readonly string[]): CardCount[] {
   return [...new Set(roleIds)]
     .sort()
-    .map((id) => ({ role: roleOf(roles, id), count: roleIds.filter((other) => other === id).length }))
+    .map((id) => ({ role: roleOf(roles, id), count: countOf(roleIds, id) }))
     .sort((a, b) => TEAMS.indexOf(a.role.team) - TEAMS.indexOf(b.role.team));
 }
 
 /** The cards that the opening tells the table of. */
-export function announcedCards(game: GameSnapshot): RoleCount[] {
+export function announcedCards(game: GameSnapshot): CardCount[] {
   const { spareRoleId } = game.setup;
   const { deck } = game.state;
   return rolesWithCounts(game, spareRoleId ? [...deck, spareRoleId] : deck);
@@ -83,8 +79,8 @@ function welcome(game: GameSnapshot): Speech[] {
 }
 
 /** The cards that the others are explained by come first. */
-function inSpokenOrder(game: GameSnapshot): RoleCount[] {
-  const rank = ({ role }: RoleCount): number => [SEER_ID, WEREWOLF_ID, VILLAGER_ID].indexOf(role.id);
+function inSpokenOrder(game: GameSnapshot): CardCount[] {
+  const rank = ({ role }: CardCount): number => [SEER_ID, WEREWOLF_ID, VILLAGER_ID].indexOf(role.id);
   return announcedCards(game).sort((a, b) => rank(b) - rank(a));
 }
 

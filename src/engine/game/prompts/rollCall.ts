@@ -1,5 +1,5 @@
 import { roleOf, VILLAGER_ID } from '../../../data/catalog';
-import type { Role } from '../../../data/types';
+import type { CardCount, Role } from '../../../data/types';
 import { aloud, privately, publicly, type Message } from '../../messages/message';
 import type { GameContext, GameSnapshot } from '../context';
 import { callTitle, type RoleCall } from '../night';
@@ -7,12 +7,12 @@ import { living, playerOf, undealt } from '../players';
 import type { PlayerId } from '../record';
 import { cardOf } from '../state';
 import { hasTarget, livingPick } from './offers';
-import { rolesWithCounts, type RoleCount } from './opening';
+import { rolesWithCounts } from './opening';
 import type { Prompt, Script } from './prompt';
 import { namesakeWarning, wakingWords } from './teaching';
 
 /** The cards that are still to be asked for. Whoever holds none of them is a Villager. */
-function cardsLeft(game: GameSnapshot): RoleCount[] {
+function cardsLeft(game: GameSnapshot): CardCount[] {
   const { setup, state } = game;
   if (setup.mode !== 'rollCall' || state.round > 1) return [];
   const asked = state.answered.flatMap(({ step }) => (step.kind === 'rollCall' ? step.roleId : []));
@@ -39,7 +39,7 @@ function isLastThreat(game: GameSnapshot, role: Role): boolean {
 
 type Words = Pick<Script, 'title' | 'progress' | 'say' | 'sayAfter'> & { hint: Message };
 
-function findHolders(game: GameContext, { role, count }: RoleCount, words: () => Words): Prompt {
+function findHolders(game: GameContext, { role, count }: CardCount, words: () => Words): Prompt {
   const pick = livingPick(game, count, false, (player) => {
     const held = playerOf(game, player).dealtRoleId ?? VILLAGER_ID;
     return held === VILLAGER_ID || held === role.id

@@ -5,7 +5,7 @@ import { inEnglish } from '../../messages/render';
 import { codeBook, labelTable, lookUp } from '../codeBook';
 import { isLabelCode, labelCodesFor } from '../labelCodes';
 import { enoughFor, labelsFor } from '../labels';
-import { labelSheetHtml, qrDrawing } from '../labelSheet';
+import { labelSheetHtml, qrDrawing } from '../../../services/scanning/labelSheet';
 
 const ownRole = {
   ...roleOf(BUNDLED_ROLES, 'seer'),

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { BUNDLED_ROLES, ROLES } from '../../../data/catalog';
-import { without } from '../../deck/cards';
+import { without } from '../../lists';
 import { codeBook, lookUp } from '../codeBook';
 import { NO_SCAN_PROGRESS } from '../progress';
 import { withCard } from '../scannedCards';

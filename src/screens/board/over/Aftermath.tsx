@@ -1,9 +1,8 @@
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { List, Segmented, Text } from '../../../components/kit';
-import { recapOf, type Game } from '../../../engine';
+import { recapOf, type BoardView, type Game, type TileView } from '../../../engine';
 import { momentsOf, type Moment } from '../../../engine/moments';
-import type { BoardView, TileView } from '../../../engine/view/types';
 import { t } from '../../../services/words';
 import { openSheet } from '../../../stores/board';
 import { useSettings } from '../../../stores/settings';

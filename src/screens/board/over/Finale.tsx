@@ -3,7 +3,7 @@ import { PlayingCard } from '../../../components/cards';
 import { NAMED_FROM } from '../../../components/cards/measures';
 import { Moonrise } from '../../../components/scenery';
 import { EMBLEMS } from '../../../data/emblems';
-import type { BoardView, TileView } from '../../../engine/view/types';
+import type { BoardView, TileView } from '../../../engine';
 import { space, type SkyName } from '../../../theme';
 import { fanOut } from './fan';
 import { FaceDownCards, WinnerCards } from './WinnerCards';

@@ -1,15 +1,15 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button, IconButton, Row, Screen, useSize } from '../../../components/kit';
-import type { Game } from '../../../engine';
-import type { BoardView } from '../../../engine/view/types';
+import type { BoardView, Game } from '../../../engine';
+import { MINUTE_MS } from '../../../engine/timer';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { services } from '../../../services';
 import { useSaving } from '../../../services/storage/saveQueue';
 import { t } from '../../../services/words';
 import { hideSecrets, openSheet, useBoard } from '../../../stores/board';
-import { chime } from '../../../stores/chime';
 import { isLookingBack, useLiveGame } from '../../../stores/liveGame';
+import { chime } from '../../../stores/sounds';
 import { gradient, GUTTER, MAX_CONTENT_WIDTH, skies, space } from '../../../theme';
 import { askToDeleteGame } from '../../games/savedGames';
 import { ChangeDeckButton } from '../../people/ChangeDeckButton';
@@ -28,7 +28,7 @@ const SHORT_SCREEN = 700;
 
 function lengthOf({ setup, events }: Game, { tiles, round: nights }: BoardView): string {
   const end = events.findLast(({ fact }) => fact.kind === 'ended')?.createdAt ?? setup.startedAt;
-  const minutes = Math.round((Date.parse(end) - Date.parse(setup.startedAt)) / 60_000);
+  const minutes = Math.round((Date.parse(end) - Date.parse(setup.startedAt)) / MINUTE_MS);
   return minutes >= 1 && minutes <= LONGEST_SITTING_MINUTES
     ? t('over.lengthInMinutes', { nights, minutes })
     : t('over.length', { players: tiles.length, nights });

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { cardStyle, Icon, Row, Text } from '../../../components/kit';
-import type { LineView, RecapChapter } from '../../../engine/view/types';
+import type { LineView, RecapChapter } from '../../../engine';
 import { forTable } from '../../../services/words';
 import { colors, space } from '../../../theme';
 import { lookOf } from '../phases';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ReadAloudCard, Row, Tag, Text } from '../../../components/kit';
-import { paragraph } from '../../../engine/messages/phrase';
-import type { BoardView, EndingView } from '../../../engine/view/types';
+import type { BoardView, EndingView } from '../../../engine';
+import { paragraph } from '../../../engine/messages';
 import { quoted, t, words } from '../../../services/words';
 import { useSettings } from '../../../stores/settings';
 import { colors, fitText, fonts, maxTextScale, space } from '../../../theme';

@@ -2,7 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { css, useReducedMotion } from 'react-native-reanimated';
 import { CardBack, RoleCard, TurningCard } from '../../../components/cards';
-import type { TileView } from '../../../engine/view/types';
+import type { TileView } from '../../../engine';
 import { playerName, roleName, t } from '../../../services/words';
 import type { Fan } from './fan';
 

@@ -1,7 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Button, Sheet, Text } from '../../../components/kit';
-import { summarize, type Command } from '../../../engine';
-import type { PromptView } from '../../../engine/view/types';
+import { summarize, type Command, type PromptView } from '../../../engine';
 import { t } from '../../../services/words';
 import { act, closeSheet, closeSheets, type BoardSheet } from '../../../stores/board';
 import { useLiveGame } from '../../../stores/liveGame';

@@ -1,7 +1,6 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { Notice, SwitchRow, Text } from '../../../components/kit';
-import { forecast } from '../../../engine';
-import { playerOf } from '../../../engine/game/players';
+import { forecast, playerOf } from '../../../engine';
 import { t, words } from '../../../services/words';
 import type { GameCorrection } from '../../../stores/board';
 import { ConfirmSheet } from './ConfirmSheet';

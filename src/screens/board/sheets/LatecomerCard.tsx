@@ -5,9 +5,9 @@ import { boxNote, RolePicker } from '../../../components/roles';
 import { EMBLEMS } from '../../../data/emblems';
 import type { Role } from '../../../data/types';
 import type { Game } from '../../../engine';
-import { signed, type Collection } from '../../../engine/deck';
-import { withoutBox } from '../../../engine/deck/collection';
+import { signed, withoutBox, type Collection } from '../../../engine/deck';
 import { cardsAtTable, flawOf } from '../../../engine/latecomer';
+import { countOf } from '../../../engine/lists';
 import { inNameOrder, roleDescription, roleName, t } from '../../../services/words';
 import { useCollection } from '../../../stores/collection';
 import { colors, space } from '../../../theme';
@@ -39,7 +39,7 @@ export function LatecomerCard({ game, suggested, role, onChange, children }: Pro
   const flaw = role && flawOf(game, role);
 
   function shortage(card: Role): string | undefined {
-    return boxNote(card, cardsAtTable(game).filter((id) => id === card.id).length + 1, collection);
+    return boxNote(card, countOf(cardsAtTable(game), card.id) + 1, collection);
   }
 
   function noteOn(card: Role): string | undefined {

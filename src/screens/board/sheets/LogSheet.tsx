@@ -1,9 +1,8 @@
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, List, Pill, Row, Sheet, Tap, Text, useScreenfulFirst } from '../../../components/kit';
-import { logFor } from '../../../engine';
-import { paragraph } from '../../../engine/messages/phrase';
-import type { LogEntry } from '../../../engine/view/types';
+import { logFor, type LogEntry } from '../../../engine';
+import { paragraph } from '../../../engine/messages';
 import { t, words } from '../../../services/words';
 import { closeSheet } from '../../../stores/board';
 import { colors, space, TOUCH } from '../../../theme';

@@ -3,10 +3,15 @@ import { StyleSheet } from 'react-native';
 import { RoleCard } from '../../../components/cards';
 import { CheckRow, Notice, Row, SecretCard, Text } from '../../../components/kit';
 import { roleOf } from '../../../data/catalog';
-import { forecast, type Game, type PlayerId } from '../../../engine';
-import type { Mending } from '../../../engine/game/commands';
-import { playerOf } from '../../../engine/game/players';
-import type { Forecast, LineView } from '../../../engine/view/types';
+import {
+  forecast,
+  playerOf,
+  type Forecast,
+  type Game,
+  type LineView,
+  type Mending,
+  type PlayerId,
+} from '../../../engine';
 import { t, words } from '../../../services/words';
 import { space } from '../../../theme';
 import { StoryLine } from '../StoryLine';

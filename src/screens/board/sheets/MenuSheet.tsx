@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { LinkRow, RowsCard, Segmented, Sheet, SwitchRow } from '../../../components/kit';
-import { LanguageRow } from '../../../components/language/LanguageRow';
-import { ScriptStylePicker } from '../../../components/script/ScriptStylePicker';
+import { LinkRow, RowsCard, Segmented, Sheet } from '../../../components/kit';
+import { LanguageRow } from '../../../components/settings/LanguageRow';
+import { ScriptStylePicker } from '../../../components/settings/ScriptStylePicker';
+import { SettingSwitch } from '../../../components/settings/SettingSwitch';
 import { EMBLEMS } from '../../../data/emblems';
 import type { LabelKey } from '../../../data/messages/en';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
@@ -33,7 +34,7 @@ function swapFor(sheet: BoardSheet): void {
 
 export function MenuSheet({ game, board }: GameProps): ReactElement {
   const navigation = useAppNavigation();
-  const { boardLayout, hideAtDaybreak, update } = useSettings();
+  const { boardLayout, update } = useSettings();
   const unsaved = useSaving((saving) => saving.unsaved);
 
   function closeAnd(go: () => void): void {
@@ -74,12 +75,7 @@ export function MenuSheet({ game, board }: GameProps): ReactElement {
           label={t('board.roleGuide')}
           onPress={() => closeAnd(() => navigation.navigate('RoleGuide'))}
         />
-        <SwitchRow
-          icon="eye-lock"
-          label={t('board.hideAtDaybreak')}
-          value={hideAtDaybreak}
-          onChange={(value) => update({ hideAtDaybreak: value })}
-        />
+        <SettingSwitch setting="hideAtDaybreak" icon="eye-lock" label={t('board.hideAtDaybreak')} />
         <LanguageRow setting="tableLanguage" />
         <ScriptStylePicker />
       </RowsCard>

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Pill, Row, Section, textRoom } from '../../../components/kit';
 import { EMBLEMS } from '../../../data/emblems';
 import type { LabelKey } from '../../../data/messages/en';
-import { isUnannouncedVictim } from '../../../engine/game/corrections';
+import { isUnannouncedVictim } from '../../../engine';
 import { t } from '../../../services/words';
 import { closeSheets, hideSecrets, openSheet, useBoard, type GameCorrection } from '../../../stores/board';
 import { useSettings } from '../../../stores/settings';

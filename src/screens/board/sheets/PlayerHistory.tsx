@@ -1,10 +1,8 @@
 import { Fragment, useMemo, type ReactElement } from 'react';
 import { Card, Section, Text } from '../../../components/kit';
 import { EMBLEMS } from '../../../data/emblems';
-import { phaseTitle, storyFor, type PlayerId } from '../../../engine';
-import { playerOf } from '../../../engine/game/players';
-import { phrase } from '../../../engine/messages/phrase';
-import { votingRecord } from '../../../engine/view/votingRecord';
+import { phaseTitle, playerOf, storyFor, votingRecord, type PlayerId } from '../../../engine';
+import { phrase } from '../../../engine/messages';
 import { t, words } from '../../../services/words';
 import { StoryLine } from '../StoryLine';
 import type { PlayerProps } from './types';

@@ -4,7 +4,7 @@ import { RoleCard } from '../../../components/cards';
 import { Card, Icon, Row, RowLabel, RowsCard, Sheet, Text, textRoom } from '../../../components/kit';
 import { Face } from '../../../components/players/Face';
 import { RoleRow, showRole } from '../../../components/roles';
-import type { Badge } from '../../../engine/view/types';
+import type { Badge } from '../../../engine';
 import { playerName, roleDescription, roleName, t, words } from '../../../services/words';
 import { closeSheet } from '../../../stores/board';
 import { space } from '../../../theme';

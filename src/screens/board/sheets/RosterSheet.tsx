@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { Divider, List, Sheet } from '../../../components/kit';
-import type { PlayerId } from '../../../engine';
-import { paragraph } from '../../../engine/messages/phrase';
-import type { TileView } from '../../../engine/view/types';
+import type { PlayerId, TileView } from '../../../engine';
+import { paragraph } from '../../../engine/messages';
 import { t, words } from '../../../services/words';
 import { act, closeSheet, closeSheets, openSheet } from '../../../stores/board';
 import { PLAYER_ROW_HEIGHT, PlayerRow } from '../PlayerRow';

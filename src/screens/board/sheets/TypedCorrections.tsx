@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { TextSheet } from '../../../components/kit';
-import type { Correction } from '../../../engine';
+import type { Correction, TileView } from '../../../engine';
 import { isNameless } from '../../../engine/names';
-import type { TileView } from '../../../engine/view/types';
 import { t } from '../../../services/words';
 import { closeSheet } from '../../../stores/board';
 import { useLiveGame } from '../../../stores/liveGame';

@@ -1,5 +1,4 @@
-import { logFor } from '../../../engine';
-import type { LogEntry } from '../../../engine/view/types';
+import { logFor, type LogEntry } from '../../../engine';
 import { t } from '../../../services/words';
 import { openSheet } from '../../../stores/board';
 import { useLiveGame } from '../../../stores/liveGame';

@@ -1,5 +1,4 @@
-import type { Game } from '../../../engine';
-import type { BoardView, TileView } from '../../../engine/view/types';
+import type { BoardView, Game, TileView } from '../../../engine';
 
 export interface GameProps {
   game: Game;

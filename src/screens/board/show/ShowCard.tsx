@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { HoldToShow } from '../../../components/cards';
 import { Button, IconButton, Row } from '../../../components/kit';
-import type { Showing } from '../../../engine/view/showings';
+import type { Showing } from '../../../engine';
 import { t, words } from '../../../services/words';
 import { closeSheet } from '../../../stores/board';
 import { space } from '../../../theme';

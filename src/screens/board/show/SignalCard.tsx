@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { FittedText, OwnCard, ShownCard } from '../../../components/cards';
 import { Icon, Row, Text } from '../../../components/kit';
 import type { Size } from '../../../data/types';
-import type { ShownFace, ShownPlayer } from '../../../engine/view/showings';
+import type { ShownFace, ShownPlayer } from '../../../engine';
 import { forTable } from '../../../services/words';
 import { colors, radius, space, tints } from '../../../theme';
 

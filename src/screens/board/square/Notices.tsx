@@ -5,7 +5,7 @@ import { FittedText } from '../../../components/cards';
 import { Icon, Row } from '../../../components/kit';
 import { EMBLEMS } from '../../../data/emblems';
 import type { Size } from '../../../data/types';
-import type { BoardView } from '../../../engine/view/types';
+import type { BoardView } from '../../../engine';
 import { forTable } from '../../../services/words';
 import { chosenRim, colors, radius, shaded, space, tints } from '../../../theme';
 

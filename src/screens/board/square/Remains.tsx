@@ -4,10 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { FittedText, roleTint } from '../../../components/cards';
 import { Icon, Row, Section, Text, useScreenfulFirst } from '../../../components/kit';
 import { EMBLEMS } from '../../../data/emblems';
-import { phaseTitle } from '../../../engine';
-import type { RoleCount } from '../../../engine/game/prompts/opening';
-import { accountsForTheLiving } from '../../../engine/view/square';
-import type { BoardView, Grave } from '../../../engine/view/types';
+import type { CardCount } from '../../../data/types';
+import { accountsForTheLiving, phaseTitle, type BoardView, type Grave } from '../../../engine';
 import { forTable } from '../../../services/words';
 import { colors, goldRim, maxTextScale, radius, shaded, space, tints } from '../../../theme';
 
@@ -64,7 +62,7 @@ function Graves({ title, graves, stone }: GravesProps): ReactElement | null {
 }
 
 function RolesInPlay({ board }: { board: BoardView }): ReactElement | null {
-  const isHarmless = ({ role }: RoleCount): number => Number(role.team === 'village');
+  const isHarmless = ({ role }: CardCount): number => Number(role.team === 'village');
   const roles = useScreenfulFirst([...board.rolesInPlay].sort((a, b) => isHarmless(a) - isHarmless(b)));
   if (roles.length === 0) return null;
   const title = t(accountsForTheLiving(board) ? 'square.stillAmongYou' : 'square.notYetSeen');

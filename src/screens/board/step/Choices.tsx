@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Pill } from '../../../components/kit';
-import type { PromptView } from '../../../engine/view/types';
+import type { PromptView } from '../../../engine';
 import { t, words } from '../../../services/words';
 import { sending } from '../../../stores/board';
 import { colors } from '../../../theme';

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { PixelRatio } from 'react-native';
-import { showingsFor } from '../../../engine/view/showings';
+import { showingsFor } from '../../../engine';
 import { t } from '../../../services/words';
 import { useLiveGame } from '../../../stores/liveGame';
 import { useSettings } from '../../../stores/settings';

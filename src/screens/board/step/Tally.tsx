@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton, Pill, Row, Text, textRoom } from '../../../components/kit';
-import type { TallyView } from '../../../engine/view/types';
+import type { TallyView } from '../../../engine';
 import { t } from '../../../services/words';
 import { sending, type Handlers } from '../../../stores/board';
 import { colors, radius, space } from '../../../theme';

@@ -1,7 +1,7 @@
 // What the buttons under a step do. The big one never passes up a decision: it waits, and says what to tap.
 import { ask } from '../../../components/kit';
-import type { Clock } from '../../../engine/timer/clock';
-import type { OptionView, PromptView } from '../../../engine/view/types';
+import type { OptionView, PromptView } from '../../../engine';
+import type { Clock } from '../../../engine/timer';
 import { t, words } from '../../../services/words';
 import { confirmEyesClosed, hideSecrets, openSheet, sending, type Handlers } from '../../../stores/board';
 import { useTimer } from '../../../stores/timer';

@@ -1,4 +1,4 @@
-import type { Showing } from '../../../engine/view/showings';
+import type { Showing } from '../../../engine';
 import { maxTextScale, TOUCH } from '../../../theme';
 import { dayButtons, hasChoices, isUnderWay, type StepProps } from './options';
 import { GAP, type PageRoom } from './pages';

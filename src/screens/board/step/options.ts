@@ -1,6 +1,12 @@
 // Where each of a step's options goes on the board.
-import { DAY_OPTIONS, type DayOption } from '../../../engine';
-import type { BoardView, OptionView, PromptView, TallyView } from '../../../engine/view/types';
+import {
+  DAY_OPTIONS,
+  type BoardView,
+  type DayOption,
+  type OptionView,
+  type PromptView,
+  type TallyView,
+} from '../../../engine';
 
 export interface StepProps {
   board: BoardView;

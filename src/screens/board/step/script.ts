@@ -1,7 +1,6 @@
 // What a step card says, in the order in which the moderator needs it.
-import type { ScriptStyle } from '../../../engine/game/narration/teller';
-import { paragraph, type Phrase } from '../../../engine/messages/phrase';
-import type { GestureView, LineView, PromptView } from '../../../engine/view/types';
+import type { GestureView, LineView, PromptView, ScriptStyle } from '../../../engine';
+import { paragraph, type Phrase } from '../../../engine/messages';
 import { t, useLanguages, words } from '../../../services/words';
 import { textWidth } from '../../../theme';
 import { chosenOption, isDaytime, isUnderWay, type StepProps } from './options';

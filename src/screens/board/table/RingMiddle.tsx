@@ -6,7 +6,7 @@ import type { TapProps } from '../../../components/kit/Tap';
 import { Face } from '../../../components/players/Face';
 import { ClockRing } from '../../../components/timer';
 import type { Size } from '../../../data/types';
-import type { TileView } from '../../../engine/view/types';
+import type { TileView } from '../../../engine';
 import { t } from '../../../services/words';
 import { useBoard } from '../../../stores/board';
 import { useTimer } from '../../../stores/timer';

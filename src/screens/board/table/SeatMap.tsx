@@ -1,6 +1,6 @@
 import { memo, useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { BoardView, TileView } from '../../../engine/view/types';
+import type { BoardView, TileView } from '../../../engine';
 import { playerName, t } from '../../../services/words';
 import { useBoard } from '../../../stores/board';
 import { GUTTER } from '../../../theme';

@@ -3,7 +3,7 @@ import { StyleSheet, Text, View, type ViewStyle } from 'react-native';
 import { shallow } from 'zustand/vanilla/shallow';
 import { roleTint } from '../../../components/cards';
 import { Icon, Tap } from '../../../components/kit';
-import type { TileView } from '../../../engine/view/types';
+import type { TileView } from '../../../engine';
 import { roleName, words } from '../../../services/words';
 import { openSheet } from '../../../stores/board';
 import { colors, fonts, litRim, radius, tints } from '../../../theme';

@@ -1,5 +1,5 @@
 import { EMBLEMS } from '../../../data/emblems';
-import type { Badge, TileView } from '../../../engine/view/types';
+import type { Badge, TileView } from '../../../engine';
 import { colors } from '../../../theme';
 
 /** A drop is a danger, a shield a defense, a square a ban, and a leaf a disguise. */

@@ -1,5 +1,4 @@
-import { viewFor, type Command, type PlayerId } from '../../../engine';
-import type { BoardView } from '../../../engine/view/types';
+import { viewFor, type BoardView, type Command, type PlayerId } from '../../../engine';
 import { act, openSheet, prepare, useBoard, viewerOf } from '../../../stores/board';
 import { useLiveGame } from '../../../stores/liveGame';
 import { standingOption } from '../step/options';

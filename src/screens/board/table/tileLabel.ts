@@ -1,4 +1,4 @@
-import type { TileView } from '../../../engine/view/types';
+import type { TileView } from '../../../engine';
 import { playerName, roleName, t, words } from '../../../services/words';
 
 /** All that a tile shows, in words: "Ann, seat 1, Seer, Protected, picked". */

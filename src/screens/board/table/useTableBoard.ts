@@ -1,5 +1,5 @@
 import { useDeferredValue } from 'react';
-import type { BoardView } from '../../../engine/view/types';
+import type { BoardView } from '../../../engine';
 import { chosenOption } from '../step/options';
 import { useShownBoard } from '../useShownBoard';
 import { USUAL_TABLE } from './layout';

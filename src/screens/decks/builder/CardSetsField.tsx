@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { LinkRow, Notice, Pill, Row, RowLabel, RowsCard, SwitchRow } from '../../../components/kit';
-import { useOwnedSets } from '../../../components/roles/useOwnedSets';
+import { LinkRow, Notice, Pill, Row, RowLabel, RowsCard } from '../../../components/kit';
+import { SettingSwitch } from '../../../components/settings/SettingSwitch';
+import { useOwnedSets } from '../../../components/settings/useOwnedSets';
 import { CARD_SETS } from '../../../data/catalog';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { t } from '../../../services/words';
@@ -16,12 +17,7 @@ export function CardSetsField(): ReactElement {
   const noCards = useSettings((settings) => settings.noCards);
 
   const boxSwitch = (
-    <SwitchRow
-      label={t('seating.withoutCards')}
-      hint={t('seating.withoutCardsHint')}
-      value={noCards}
-      onChange={(on) => useSettings.getState().update({ noCards: on })}
-    />
+    <SettingSwitch setting="noCards" label={t('seating.withoutCards')} hint={t('seating.withoutCardsHint')} />
   );
   if (noCards) return <RowsCard>{boxSwitch}</RowsCard>;
   return (

@@ -2,12 +2,12 @@ import { useState, type ReactElement } from 'react';
 import { Sheet, Stepper, useScreenfulFirst } from '../../../components/kit';
 import { MAX_PLAYERS, MIN_PLAYERS } from '../../../data/catalog';
 import { READY_MADE_DECKS, type ReadyMadeDeck } from '../../../data/readyMadeDecks';
-import { fitReadyMade, rankedBy, readyMadeStanding } from '../../../engine/deck';
+import { fitReadyMade, readyMadeStanding } from '../../../engine/deck';
+import { rankedBy } from '../../../engine/lists';
 import { t, words } from '../../../services/words';
-import { useBuilder } from '../../../stores/builder';
+import { useBuilder, useDeckRequest } from '../../../stores/builder';
 import { useDeckCollection } from '../../../stores/collection';
 import { mayUnpin } from '../questions';
-import { useDeckRequest } from '../useDeckRequest';
 import { ReadyMadeTile } from './ReadyMadeTile';
 
 interface Props {

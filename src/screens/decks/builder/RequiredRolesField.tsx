@@ -1,12 +1,11 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button, LinkRow, Notice, Pill, Sheet } from '../../../components/kit';
-import { boxNote, RolePicker } from '../../../components/roles';
+import { boxNote, cardList, RolePicker } from '../../../components/roles';
 import { countCards, signed, type Collection } from '../../../engine/deck';
 import { inNameOrder, t } from '../../../services/words';
 import { useBuilder } from '../../../stores/builder';
 import { space } from '../../../theme';
-import { cardList } from '../cardList';
 
 interface Props {
   roleIds: readonly string[];

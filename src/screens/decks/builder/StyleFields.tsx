@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { RowsCard, Segmented, SwitchRow } from '../../../components/kit';
+import { SettingSwitch } from '../../../components/settings/SettingSwitch';
 import { DIFFICULTIES, GAME_LENGTHS, INFORMATION_LEVELS } from '../../../data/types';
 import { t } from '../../../services/words';
 import { useBuilder } from '../../../stores/builder';
-import { useSettings } from '../../../stores/settings';
 
 export function StyleFields(): ReactElement {
   const change = useBuilder((builder) => builder.change);
@@ -38,15 +38,7 @@ export function StyleFields(): ReactElement {
 }
 
 export function WildCardsField(): ReactElement {
-  const wildCards = useSettings((settings) => settings.wildCards);
-  return (
-    <SwitchRow
-      label={t('decks.wildCards')}
-      hint={t('decks.wildCardsHint')}
-      value={wildCards}
-      onChange={(on) => useSettings.getState().update({ wildCards: on })}
-    />
-  );
+  return <SettingSwitch setting="wildCards" label={t('decks.wildCards')} hint={t('decks.wildCardsHint')} />;
 }
 
 export function RoleInfoField(): ReactElement {

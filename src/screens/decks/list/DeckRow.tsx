@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Appear, Icon, Row, Text } from '../../../components/kit';
-import { SwipeToDelete } from '../../../components/swipe/SwipeToDelete';
+import { Appear, Icon, Row, SwipeToDelete, Text } from '../../../components/kit';
 import type { Deck } from '../../../data/types';
 import { deckBalance, signed } from '../../../engine/deck';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Row, Tag, Text } from '../../../components/kit';
+import type { Winner } from '../../../engine';
 import { winShares, type SimulatedGame } from '../../../engine/bots';
-import type { Winner } from '../../../engine/game/record';
 import { t } from '../../../services/words';
 import { GAMES_TO_JUDGE } from '../../../stores/simulations';
 import { colors, maxTextScale, space, winnerColors } from '../../../theme';
@@ -24,7 +24,10 @@ export function OddsBar({ games }: { games: readonly SimulatedGame[] }): ReactEl
       <Row wrap style={styles.bar}>
         <View style={styles.parts}>
           {WINNERS.filter((winner) => widthOf(winner) > 0).map((winner) => (
-            <View key={winner} style={{ flexGrow: 100 * widthOf(winner), backgroundColor: winnerColors[winner] }} />
+            <View
+              key={winner}
+              style={{ flexGrow: 100 * widthOf(winner), backgroundColor: winnerColors[winner] }}
+            />
           ))}
         </View>
         {SIDES.map((side) => (

@@ -3,6 +3,7 @@ import { Button, Row, Text } from '../../../components/kit';
 import { RoleSheet } from '../../../components/roles';
 import type { Role } from '../../../data/types';
 import type { Collection } from '../../../engine/deck';
+import { countOf } from '../../../engine/lists';
 import { t } from '../../../services/words';
 import { useBuilder } from '../../../stores/builder';
 import { maxTextScale } from '../../../theme';
@@ -21,7 +22,7 @@ export function CardSheet({ role, collection, onSwap, onClose }: Props): ReactEl
   const canPin = collection.offered.includes(role);
 
   function togglePin(): void {
-    pin(role.id, pinned ? 0 : draft.roleIds.filter((id) => id === role.id).length);
+    pin(role.id, pinned ? 0 : countOf(draft.roleIds, role.id));
     onClose();
   }
 

@@ -1,16 +1,15 @@
 import { useState, type ReactElement } from 'react';
 import { Pill, Screen, toast } from '../../../components/kit';
 import type { Role } from '../../../data/types';
-import { without } from '../../../engine/deck';
+import { sameCards } from '../../../engine/deck';
 import { t, words } from '../../../services/words';
-import { useBuilder } from '../../../stores/builder';
+import { useBuilder, useDeckRequest } from '../../../stores/builder';
 import { useDeckCollection } from '../../../stores/collection';
 import { OddsCard } from '../odds/OddsCard';
 import { useDeckSubtitle } from '../odds/useSimulatedDeck';
 import { CardSpread } from '../summary/CardSpread';
 import { NightOrder } from '../summary/NightOrder';
 import { useBackToList } from '../useBackToList';
-import { useDeckRequest } from '../useDeckRequest';
 import { CardSheet } from './CardSheet';
 import { ResultFooter } from './ResultFooter';
 import { SwapSheet } from './SwapSheet';
@@ -19,10 +18,7 @@ function generateAgain(): void {
   const { draft, generate } = useBuilder.getState();
   const answer = generate();
   if ('error' in answer) toast.error(t('decks.noDeckFits'), words(answer.error));
-  else if (
-    answer.roleIds.length === draft.roleIds.length &&
-    without(answer.roleIds, draft.roleIds).length === 0
-  )
+  else if (sameCards(answer.roleIds, draft.roleIds))
     toast.info(t('decks.noOtherDeck'), t('decks.noOtherDeckHint'));
 }
 

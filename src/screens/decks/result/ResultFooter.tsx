@@ -1,20 +1,20 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { Button, Notice, Row, TextSheet } from '../../../components/kit';
+import { cardList } from '../../../components/roles';
 import {
   fitToRequest,
   playerCountProblem,
   startProblem,
   styleProblem,
-  without,
   type Collection,
   type DeckRequest,
 } from '../../../engine/deck';
+import { without } from '../../../engine/lists';
 import { phrase, type Phrase } from '../../../engine/messages';
 import { t, words } from '../../../services/words';
 import { useBuilder } from '../../../stores/builder';
 import { useSettings } from '../../../stores/settings';
 import { useStartDeal } from '../../seating';
-import { cardList } from '../cardList';
 import { mayRefit } from '../questions';
 
 interface Props {

@@ -7,10 +7,10 @@ import {
   deckBalance,
   rankChoices,
   signed,
-  without,
   type Collection,
   type DeckRequest,
 } from '../../../engine/deck';
+import { countOf, without } from '../../../engine/lists';
 import { t } from '../../../services/words';
 import { useBuilder } from '../../../stores/builder';
 import { mayUnpin } from '../questions';
@@ -61,7 +61,7 @@ export function SwapSheet({ leaving, request, collection, onClose }: Props): Rea
       <RolePicker
         roles={choices}
         detailOf={(role) => t('decks.balanceAfter', { balance: signed(keptBalance + role.weight) })}
-        noteOf={(role) => boxNote(role, kept.filter((id) => id === role.id).length + 1, collection)}
+        noteOf={(role) => boxNote(role, countOf(kept, role.id) + 1, collection)}
         onPick={(role) => finish([...kept, role.id])}
       />
     </Sheet>

@@ -1,14 +1,22 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CARD_GAP, RoleCard } from '../../../components/cards';
-import { Card, Icon, Row, Section, Text, useScreenfulFirst, useSize } from '../../../components/kit';
+import {
+  Card,
+  Icon,
+  Row,
+  Section,
+  ShareBar,
+  Text,
+  useScreenfulFirst,
+  useSize,
+} from '../../../components/kit';
 import { readableSpread, showRole } from '../../../components/roles';
 import { EMBLEMS } from '../../../data/emblems';
 import type { Career } from '../../../engine/people';
 import { t } from '../../../services/words';
 import { useRoleIndex } from '../../../stores/customRoles';
 import { colors, maxTextScale, space, teamColors } from '../../../theme';
-import { ShareBar } from '../ShareBar';
 
 function Figure({ icon, label, count }: { icon: string; label: string; count: number }): ReactElement {
   return (

@@ -2,19 +2,19 @@ import { useCallback, useState, type ReactElement } from 'react';
 import { Button, CheckRow, Divider, List, Sheet, toast } from '../../../components/kit';
 import { groupedBy } from '../../../engine/lists';
 import { freeName, type Person } from '../../../engine/people';
+import { eveningOf, dateFormats } from '../../../services/dates';
 import type { Figures } from '../../../services/storage/types';
 import { t } from '../../../services/words';
 import { usePeople } from '../../../stores/people';
 import { splitPerson } from '../../../stores/personEdits';
-import { eveningOf, startTimeFormat } from '../../games/startTime';
 import { useFigures } from '../useFigures';
 
 /** The ids of a person's games, by the ISO time at which their evening began. Newest first. */
 type Evenings = ReadonlyMap<string, string[]>;
 
 async function eveningsOf(person: Person, figures: Figures): Promise<Evenings> {
-const evenings = groupedBy(await figures.seatsOf(person), ({ startedAt }) => eveningOf(startedAt));
-return new Map(evenings.map((seats) => [eveningOf(seats[0].startedAt), seats.map(({ gameId }) => gameId)]));
+  const evenings = groupedBy(await figures.seatsOf(person), ({ startedAt }) => eveningOf(startedAt));
+  return new Map(evenings.map((seats) => [eveningOf(seats[0].startedAt), seats.map(({ gameId }) => gameId)]));
 }
 
 /** A typed name is taken for the person who has it. This gives a namesake their own games back. */
@@ -56,7 +56,7 @@ export function SplitSheet({ person, onClose }: { person: Person; onClose: () =>
         ItemSeparatorComponent={Divider}
         renderItem={({ item: [evening, gameIds] }) => (
           <CheckRow
-            label={startTimeFormat().evening.format(new Date(evening))}
+            label={dateFormats().evening.format(new Date(evening))}
             hint={t('people.gameCount', { count: gameIds.length })}
             value={ticked.includes(evening)}
             onChange={(on) =>

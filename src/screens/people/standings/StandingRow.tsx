@@ -1,12 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
-import { Tap, Text, textRoom } from '../../../components/kit';
+import { ShareBar, Tap, Text, textRoom } from '../../../components/kit';
 import type { Standing } from '../../../engine/people';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { t } from '../../../services/words';
 import { colors, goldRim, maxTextScale, radius, space } from '../../../theme';
 import { PersonFace } from '../PersonFace';
-import { ShareBar } from '../ShareBar';
 
 export const STANDING_ROW_HEIGHT = 48;
 const NAME_WIDTH = 72;

@@ -1,7 +1,7 @@
 import { useCallback } from 'react';
 import { standingsOf, type Directory, type Standing } from '../../../engine/people';
+import { eveningOf, isTonight } from '../../../services/dates';
 import type { Circle, Figures } from '../../../services/storage/types';
-import { eveningOf, isTonight } from '../../games/startTime';
 import { useFigures } from '../useFigures';
 
 export type Period = 'evening' | 'allTime';

@@ -1,8 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { Button, LinkRow, Notice, RowsCard, Screen, Segmented, toast } from '../../../components/kit';
 import { MAX_PLAYERS } from '../../../data/catalog';
+import type { CardCount } from '../../../data/types';
 import { offeredRoles } from '../../../engine/catalog';
-import { countCards, type CardCount } from '../../../engine/deck';
+import { countCards } from '../../../engine/deck';
 import { enoughFor, labelsFor, labelSheetHtml, pageCount, PAPERS, type Paper } from '../../../engine/scan';
 import type { ScreenProps } from '../../../navigation/useAppNavigation';
 import { services } from '../../../services';

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, Tap, Text } from '../../../components/kit';
 import { Face } from '../../../components/players/Face';
 import type { Role } from '../../../data/types';
-import type { SeatSetup } from '../../../engine/game/record';
+import type { SeatSetup } from '../../../engine';
 import { seatName } from '../../../engine/names';
 import { playerName, roleName, t } from '../../../services/words';
 import { chosenRim, colors, goldRim, radius, space, teamColors } from '../../../theme';

@@ -1,7 +1,8 @@
 import { useScreenfulFirst } from '../../../components/kit';
 import { cardLabel } from '../../../components/roles';
 import type { Role } from '../../../data/types';
-import { countCards, isPlain, rankedBy } from '../../../engine/deck';
+import { countCards, isPlain } from '../../../engine/deck';
+import { rankedBy } from '../../../engine/lists';
 import { unscannedRoles } from '../../../engine/scan';
 import type { Seating } from '../../../engine/seating';
 import { useSetUpCollection } from '../../../stores/seating';

@@ -1,11 +1,11 @@
 import { useState, type ReactElement } from 'react';
-import { Button, Screen } from '../../../components/kit';
-import { RoleIcon } from '../../../components/roles';
+import { Button, Icon, Screen } from '../../../components/kit';
 import { roleOf } from '../../../data/catalog';
 import type { ScreenProps } from '../../../navigation/useAppNavigation';
 import { cardName, t } from '../../../services/words';
 import { useRoleIndex } from '../../../stores/customRoles';
 import { useTaughtCards } from '../../../stores/taughtCards';
+import { teamColors } from '../../../theme';
 import { AnyRoleSheet } from '../AnyRoleSheet';
 import { NoCamera } from '../camera/NoCamera';
 import { useCameraAccess } from '../camera/useCameraAccess';
@@ -34,7 +34,7 @@ export function TeachRoleScreen({ route, navigation }: ScreenProps<'TeachRole'>)
     <Screen
       title={cardName(role)}
       subtitle={next ? t('scan.teach.next', { role: next }) : t('scan.teach.last')}
-      icon={<RoleIcon role={role} size={30} />}
+      icon={<Icon name={role.icon} color={teamColors[role.team]} size={30} />}
       back
       footer={<Button label={next ? t('scan.teach.nextRole') : t('common.done')} onPress={goOn} />}
     >

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button, CheckRow, Notice, RowsCard, Sheet, Text, useGuardOnChange } from '../../../components/kit';
 import { MOST_MEGABYTES } from '../../../services/backup/pieces';
+import { dateFormats } from '../../../services/dates';
 import { t, words } from '../../../services/words';
 import {
   chooseSettings,
@@ -10,7 +11,6 @@ import {
   useBackup,
   type BackupStep,
 } from '../../../stores/backup';
-import { startTimeFormat } from '../../games/startTime';
 import { ContentsGrid } from './ContentsGrid';
 import { ProgressBar } from './ProgressBar';
 
@@ -67,7 +67,7 @@ function saved({ name, contents }: Step<'saved'>): Page {
 function preview({ backup, withSettings }: Step<'preview'>): Page {
   return {
     title: t('backup.preview'),
-    subtitle: t('backup.savedAt', { time: startTimeFormat().dateAndTime.format(backup.savedAt) }),
+    subtitle: t('backup.savedAt', { time: dateFormats().dateAndTime.format(backup.savedAt) }),
     children: (
       <>
         <ContentsGrid contents={backup.contents} ifEmpty={t('backup.onlySettings')} />

@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Text } from '../../../components/kit';
+import { ShareBar, Text } from '../../../components/kit';
 import { t } from '../../../services/words';
 import { colors, space } from '../../../theme';
-import { ShareBar } from '../../people/ShareBar';
 
 export function ProgressBar({ label, percent }: { label: string; percent: number }): ReactElement {
   return (

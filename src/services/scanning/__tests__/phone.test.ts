@@ -1,6 +1,6 @@
 import { requireNativeModule } from 'expo';
 import { printAsync } from 'expo-print';
-import { PAPERS } from '../../../engine/scan/labelSheet';
+import { PAPERS } from '../labelSheet';
 import { phoneScanning } from '../phone';
 
 jest.mock('expo', () => ({ requireNativeModule: jest.fn() }));

@@ -9,7 +9,7 @@ import {
   sampleDeck,
   setupFor,
   SEVEN_ROLES,
-  type Table,
+  type SampleTable,
 } from '../../../../test/storage/samples';
 import { play, startGame, summarize } from '../../../engine';
 import { seededRandom } from '../../../engine/random';
@@ -31,10 +31,10 @@ const ODD_TEXTS = [
 ];
 const EMPTY = { decks: [], records: noRecords(), runningGameId: null, damage: [] };
 
-const begun = (table: Partial<Table> = {}) => startGame(setupFor({ roles: SEVEN_ROLES, ...table }));
+const begun = (table: Partial<SampleTable> = {}) => startGame(setupFor({ roles: SEVEN_ROLES, ...table }));
 const onDay = (day: number) => `2027-01-0${day}T20:00:00.000Z`;
 
-function wonByVillage(table: Partial<Table>) {
+function wonByVillage(table: Partial<SampleTable>) {
   let game = begun(table);
   while (summarize(game).phase !== 'day') game = play(game, answerTo(game), NOW).game;
   return play(game, { type: 'eliminate', player: 0, quietly: true }, NOW).game;

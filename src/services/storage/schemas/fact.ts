@@ -2,24 +2,28 @@ import * as v from 'valibot';
 import type { RoleIndex } from '../../../data/catalog';
 import { TEAMS } from '../../../data/types';
 import {
+  ASKED_ALOUD,
   ATTACK_KINDS,
+  callNamed,
+  OPENING_CARDS,
   PROMPT_KINDS,
+  questionOf,
+  RULEBOOK,
   STAGES,
+  type AnswerTopic,
   type Card,
   type CardCause,
   type Fact,
   type FactOf,
+  type LogKey,
+  type LogMessage,
   type Mark,
+  type PointingTopic,
+  type Signal,
+  type Speech,
   type StepId,
-} from '../../../engine/game/facts';
-import { callNamed } from '../../../engine/game/night';
-import type { Use } from '../../../engine/game/powers';
-import { OPENING_CARDS } from '../../../engine/game/prompts/opening';
-import { questionOf } from '../../../engine/game/prompts/trigger';
-import type { AnswerTopic, PointingTopic, Signal } from '../../../engine/game/signals';
-import { ASKED_ALOUD } from '../../../engine/game/time';
-import type { LogKey, LogMessage, Speech } from '../../../engine/messages/message';
-import { RULEBOOK } from '../../../engine/rulebook';
+  type Use,
+} from '../../../engine/savedFormat';
 import { optionalText, whole, type Schema } from './common';
 import { declaredName, messageSchema, type References } from './message';
 

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { GAME_MESSAGES } from '../../../data/messages/en';
 import { TEAMS } from '../../../data/types';
-import { ARGUMENT_KINDS, type LogKey, type LogMessage } from '../../../engine/messages/message';
+import { ARGUMENT_KINDS, type LogKey, type LogMessage } from '../../../engine/savedFormat';
 import { whole, type Schema } from './common';
 
 /** The players and roles that one game may name. */

@@ -1,13 +1,21 @@
 import * as v from 'valibot';
 import { MAX_PLAYERS, MIN_PLAYERS } from '../../../data/catalog';
-import { without } from '../../../engine/deck';
-import { DEAL_MODES } from '../../../engine/game/record';
-import { heldCards } from '../../../engine/seating/seats';
-import type { Seating } from '../../../engine/seating/types';
-import { scanProgressSchema } from '../scanProgressSchema';
+import { DEAL_MODES } from '../../../engine';
+import { without } from '../../../engine/lists';
+import { SCAN_STEPS, type ScanProgress } from '../../../engine/scan';
+import { heldCards, type Seating } from '../../../engine/seating';
 import { optionalText, strings, whole, wholeBetween, type Schema } from './common';
 import { TimePlanSchema } from './game';
 import { RoleSchema } from './role';
+
+const step = v.picklist(SCAN_STEPS);
+const seatIndex = v.pipe(v.number(), v.integer(), v.minValue(0));
+
+const ScanProgressSchema: v.GenericSchema<ScanProgress> = v.object({
+  turns: v.array(v.object({ seat: seatIndex, step, steps: v.array(step), formerName: v.string() })),
+  substitutions: v.array(v.object({ stray: v.string(), displaced: v.string() })),
+  returning: v.array(seatIndex),
+});
 
 const ModeSchema = v.picklist(DEAL_MODES);
 const heldCard = { roleId: optionalText, cardCode: optionalText };
@@ -40,7 +48,7 @@ export const SeatingSchema: Schema<Seating> = v.pipe(
     seed: whole,
     rematch: v.boolean(),
     pulled: strings,
-    scan: scanProgressSchema,
+    scan: ScanProgressSchema,
     walkAt: v.nullable(whole),
     timing: v.nullable(
       v.object({

@@ -1,7 +1,15 @@
 // A game's facts as format 1 stored them: with finished English, in which a player's number stood between two fences.
 import type { Team } from '../../../../../data/types';
-import type { AttackKind, Death, FactOf, Identity, Mark, Task, Win } from '../../../../../engine/game/facts';
-import type { LogMessage } from '../../../../../engine/messages/message';
+import type {
+  AttackKind,
+  Death,
+  FactOf,
+  Identity,
+  LogMessage,
+  Mark,
+  Task,
+  Win,
+} from '../../../../../engine/savedFormat';
 
 export interface OldHarm {
   kind: AttackKind;

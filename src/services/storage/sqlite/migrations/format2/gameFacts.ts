@@ -1,4 +1,5 @@
 // Turns each fact of format 1 into one of format 2. Its English is kept as it was; what served as state becomes ids.
+import type { RecordedSetup } from '../../../../../engine';
 import {
   NO_CARD,
   type CardCause,
@@ -9,8 +10,7 @@ import {
   type Mark,
   type StepId,
   type Win,
-} from '../../../../../engine/game/facts';
-import type { RecordedSetup } from '../../../../../engine/game/record';
+} from '../../../../../engine/savedFormat';
 import {
   literal,
   required,

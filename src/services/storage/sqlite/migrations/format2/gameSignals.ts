@@ -1,5 +1,4 @@
-import type { FactOf, Identity } from '../../../../../engine/game/facts';
-import type { AnswerTopic, PointingTopic, Signal } from '../../../../../engine/game/signals';
+import type { AnswerTopic, FactOf, Identity, PointingTopic, Signal } from '../../../../../engine/savedFormat';
 import { playersIn, required, type OldFactOf } from './format1Facts';
 
 /** The first that fits. Anything else was a check for a wolf. */

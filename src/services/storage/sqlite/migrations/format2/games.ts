@@ -1,5 +1,5 @@
-import type { Card } from '../../../../../engine/game/facts';
-import type { GameSetup } from '../../../../../engine/game/record';
+import type { GameSetup } from '../../../../../engine';
+import type { Card } from '../../../../../engine/savedFormat';
 import { checksumOf, EVENT_COLUMNS, withEventChecksum } from '../../checksum';
 import { putRows, type Row, type Sql } from '../../database';
 import { unlessDamaged } from '../convert';

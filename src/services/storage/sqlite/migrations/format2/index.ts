@@ -2,9 +2,14 @@ import type { Sql } from '../../database';
 import { trimAccentPiles } from './accents';
 import { giveCustomRolesEmblems } from './emblems';
 import { giveGamesIdsForWords } from './games';
-import { renameKeyValueTable } from './keyValueRecords';
 import { turnNamesIntoPeople } from './people';
 import { giveSetUpItsOwnDeck } from './seating';
+
+function renameKeyValueTable(sql: Sql): Promise<void> {
+  return sql.execAsync(`
+    ALTER TABLE shelves RENAME TO keyValueRecords;
+    ALTER TABLE keyValueRecords RENAME COLUMN shelf TO kind;`);
+}
 
 export async function toFormat2(sql: Sql): Promise<void> {
   await renameKeyValueTable(sql);

@@ -1,11 +1,7 @@
 import * as v from 'valibot';
-import { rolesAsDealt } from '../../../../../engine/game/deal';
-import { evolve } from '../../../../../engine/game/evolve';
-import type { Fact } from '../../../../../engine/game/facts';
-import type { PlayerResult, RecordedSetup } from '../../../../../engine/game/record';
-import { resultsOf } from '../../../../../engine/game/results';
-import { initialState } from '../../../../../engine/game/state';
+import type { PlayerResult, RecordedSetup } from '../../../../../engine';
 import { isNameless, nameKey } from '../../../../../engine/names';
+import { evolve, initialState, resultsOf, rolesAsDealt, type Fact } from '../../../../../engine/savedFormat';
 import { json, typedName } from '../../../schemas/common';
 import { checksumOf, EVENT_COLUMNS, withEventChecksum } from '../../checksum';
 import { putRows, type Row, type Sql } from '../../database';

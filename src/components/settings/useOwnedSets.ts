@@ -1,7 +1,6 @@
 import { useState } from 'react';
-import { setsProblem } from '../../engine/deck';
 import { words } from '../../services/words';
-import { useSettings } from '../../stores/settings';
+import { setCardSetOwned, useSettings } from '../../stores/settings';
 
 interface OwnedSets {
   ownedSetIds: readonly string[];
@@ -15,10 +14,8 @@ export function useOwnedSets(): OwnedSets {
   const [refusal, setRefusal] = useState<string | null>(null);
 
   function setOwned(setId: string, owned: boolean): void {
-    const chosen = owned ? [...ownedSetIds, setId] : ownedSetIds.filter((id) => id !== setId);
-    const problem = setsProblem(chosen);
+    const problem = setCardSetOwned(setId, owned);
     setRefusal(problem && words(problem));
-    if (!problem) useSettings.getState().update({ ownedSetIds: chosen });
   }
 
   return { ownedSetIds, refusal, setOwned };

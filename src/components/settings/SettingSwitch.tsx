@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
-import { SwitchRow } from '../../components/kit';
 import type { Settings } from '../../services/storage/settings';
 import { useSettings } from '../../stores/settings';
+import { SwitchRow } from '../kit';
 
 interface Props {
   setting: { [Key in keyof Settings]: Settings[Key] extends boolean ? Key : never }[keyof Settings];
   icon?: string;
   label: string;
-  hint: string;
+  hint?: string;
   onSwitchedOn?: () => void;
 }
 

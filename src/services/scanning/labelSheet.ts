@@ -1,7 +1,6 @@
 import { encode } from 'uqr';
-import { phrase, type Phrase } from '../messages/phrase';
-import type { Render } from '../messages/render';
-import type { Label } from './labels';
+import { phrase, type Phrase, type Render } from '../../engine/messages';
+import type { Label } from '../../engine/scan';
 
 export const PAPERS = {
   A4: { widthMm: 210, heightMm: 297 },

@@ -1,7 +1,12 @@
-import type { Game } from '../engine';
-import { cueOf, type Cue } from '../engine/view/cue';
+import { cueOf, type Cue, type Game } from '../engine';
+import { services } from '../services';
 import type { SoundName } from '../services/feedback/types';
-import { chime } from './chime';
+import { useSettings } from './settings';
+
+/** Plays a sound, unless sound is switched off in Settings. */
+export function chime(name: SoundName): void {
+  if (useSettings.getState().sound) services().sound.play(name);
+}
 
 const SOUNDS: Record<Cue['kind'], SoundName> = { nightfall: 'howl', sunrise: 'morning', verdict: 'toll' };
 

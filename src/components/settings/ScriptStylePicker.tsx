@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { SCRIPT_STYLES } from '../../engine/game/narration/teller';
+import { SCRIPT_STYLES } from '../../engine';
 import { t } from '../../services/words';
 import { useSettings } from '../../stores/settings';
 import { Segmented } from '../kit';

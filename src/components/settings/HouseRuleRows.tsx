@@ -1,11 +1,8 @@
 import type { ReactElement } from 'react';
-import { HOUSE_RULES, optionsOf, type RuleKey } from '../../engine/houseRules';
+import { HOUSE_RULES, optionsOf, RULE_KEYS, type RuleKey } from '../../engine/houseRules';
 import { t, words } from '../../services/words';
-import { setHouseRule } from '../../stores/houseRules';
-import { useSettings } from '../../stores/settings';
+import { setHouseRule, useSettings } from '../../stores/settings';
 import { RowsCard, Segmented, SwitchRow } from '../kit';
-
-const ALL_RULES = Object.keys(HOUSE_RULES) as RuleKey[];
 
 function RuleRow({ rule }: { rule: RuleKey }): ReactElement {
   const value = useSettings((settings) => settings.houseRules[rule]);
@@ -22,10 +19,10 @@ function RuleRow({ rule }: { rule: RuleKey }): ReactElement {
   );
 }
 
-export function HouseRuleRows({ only = ALL_RULES }: { only?: readonly RuleKey[] }): ReactElement {
+export function HouseRuleRows(): ReactElement {
   return (
     <RowsCard>
-      {only.map((rule) => (
+      {RULE_KEYS.map((rule) => (
         <RuleRow key={rule} rule={rule} />
       ))}
     </RowsCard>

@@ -5,7 +5,9 @@ import Animated, { clamp, useAnimatedStyle, useSharedValue, withTiming } from 'r
 import { scheduleOnRN } from 'react-native-worklets';
 import { t } from '../../services/words';
 import { chosenRim, colors, radius, space } from '../../theme';
-import { cardStyle, Icon, Tap } from '../kit';
+import { cardStyle } from './Card';
+import { Icon } from './Icon';
+import { Tap } from './Tap';
 
 interface Props {
   /** All that a screen reader says of the row. */

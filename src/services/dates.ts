@@ -1,5 +1,5 @@
-import { memoized } from '../../engine/memo';
-import { useLanguages } from '../../services/words';
+import { memoized } from '../engine/memo';
+import { useLanguages } from './words';
 
 type Formats = Record<'time' | 'dateAndTime' | 'evening', Intl.DateTimeFormat>;
 
@@ -9,7 +9,7 @@ const TIME = { hour: 'numeric', minute: '2-digit' } as const;
 const formats = new WeakMap<object, Formats>();
 
 /** The first call loads the locale's data, which is too slow to do as the app starts or a screen opens. */
-export function startTimeFormat(): Formats {
+export function dateFormats(): Formats {
   const languages = useLanguages.getState();
   const { dateLocale } = languages;
   return memoized(formats, languages, () => ({

@@ -1,7 +1,0 @@
-import { BoardScreen } from './BoardScreen';
-
-export type BoardRoutes = {
-  Board: undefined;
-};
-
-export const boardScreens = { Board: BoardScreen };

@@ -1,7 +1,0 @@
-import { GameHomeScreen } from './GameHomeScreen';
-
-export type GamesRoutes = {
-  GameHome: undefined;
-};
-
-export const gamesScreens = { GameHome: GameHomeScreen };

@@ -1,5 +1,0 @@
-import { TimerScreen } from './TimerScreen';
-
-export type TimerRoutes = { Timer: undefined };
-
-export const timerScreens = { Timer: TimerScreen };
