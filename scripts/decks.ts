@@ -1,4 +1,4 @@
+import { answerEachLine } from './commandLine';
 import { answerLine } from './decks/answer';
-import { answerEachLine } from './jsonLines';
 
 answerEachLine(answerLine);

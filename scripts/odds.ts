@@ -1,4 +1,4 @@
-import { answerEachLine } from './jsonLines';
+import { answerEachLine } from './commandLine';
 import { answerLine } from './odds/answer';
 
 answerEachLine(answerLine);

@@ -2,9 +2,8 @@ import { parseArgs } from 'node:util';
 import { BUNDLED_ROLES, MAX_PLAYERS, roleOf } from '../src/data/catalog';
 import { startProblem } from '../src/engine/deck';
 import { inEnglish } from '../src/engine/messages/render';
+import { messageOf, wholeNumber } from './commandLine';
 import { playOnAllCores } from './playtest/parallel';
-import { messageOf } from './scenario/run';
-import { wholeNumber } from './wholeNumber';
 
 /** Reads `werewolf*2,seer,villager*7`. */
 function readDeck(text: string): string[] {

@@ -3,7 +3,7 @@ import { BUNDLED_ROLES, roleOf, ROLES, SEER_ID, VILLAGER_ID, WEREWOLF_ID } from 
 import { canJudge, simulateGames, winShares } from '../src/engine/bots';
 import { isPlain, signed } from '../src/engine/deck';
 import { DEFAULT_HOUSE_RULES } from '../src/engine/game/record';
-import { wholeNumber } from './wholeNumber';
+import { wholeNumber } from './commandLine';
 
 const games = wholeNumber(process.argv[2] ?? '1000', 'games', 100_000);
 const PLAIN_DECK = [SEER_ID, WEREWOLF_ID, WEREWOLF_ID, ...Array<string>(8).fill(VILLAGER_ID)];

@@ -1,5 +1,6 @@
 import { resolve } from 'node:path';
-import { loadScenarios, messageOf, runScenario } from './scenario/run';
+import { messageOf } from './commandLine';
+import { loadScenarios, runScenario } from './scenario/run';
 
 /** A failure, or null, for each game in the file. */
 function resultsOf(file: string): (string | null)[] {

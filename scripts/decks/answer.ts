@@ -6,7 +6,7 @@ import { offeredRoles } from '../../src/engine/catalog';
 import { fairnessAdvice, generateDeck, setsProblem, type Collection } from '../../src/engine/deck';
 import { inEnglish } from '../../src/engine/messages/render';
 import { seededRandom } from '../../src/engine/random';
-import { lineReader } from '../jsonLines';
+import { lineReader } from '../commandLine';
 
 const Request = v.object({
   playerCount: v.number(),

@@ -6,7 +6,7 @@ import { startProblem } from '../../src/engine/deck';
 import { DEFAULT_HOUSE_RULES } from '../../src/engine/game/record';
 import { phrase } from '../../src/engine/messages/phrase';
 import { inEnglish } from '../../src/engine/messages/render';
-import { lineReader } from '../jsonLines';
+import { lineReader } from '../commandLine';
 import { houseRules } from '../scenario/format';
 
 const MOST_GAMES = 100_000;

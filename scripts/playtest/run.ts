@@ -1,7 +1,7 @@
 import { startGame, summarize, viewFor, type Game } from '../../src/engine';
 import type { Rulebook } from '../../src/engine/game/powers';
 import { seededRandom } from '../../src/engine/random';
-import { messageOf } from '../scenario/run';
+import { messageOf } from '../commandLine';
 import { botAnswer, botMeddling } from './bot';
 import { CheckedGame } from './checkedGame';
 import { dealt, randomSetup } from './deal';

@@ -3,6 +3,7 @@ import { parse } from 'yaml';
 import { startGame } from '../../src/engine';
 import type { Rulebook } from '../../src/engine/game/powers';
 import { DEFAULT_HOUSE_RULES } from '../../src/engine/game/record';
+import { messageOf } from '../commandLine';
 import { tableSetup } from '../tableSetup';
 import { unmet } from './expectations';
 import { readScenario, type Scenario } from './format';
@@ -23,10 +24,6 @@ export function seatScenario(
   const changes = { rules: { ...DEFAULT_HOUSE_RULES, ...rules }, spareRoleId: spare ?? null };
   const setup = tableSetup(Object.values(seats), changes, Object.keys(seats));
   return new Moderator(startGame(setup, rulebook));
-}
-
-export function messageOf(error: unknown): string {
-  return (error instanceof Error ? error.message : String(error)).replace(/\s+/g, ' ');
 }
 
 /** Plays one game, and gives its first failure, or null. */

@@ -31,7 +31,7 @@ export {
   type Winner,
 } from './game/record';
 export { whyNoLatecomer } from './game/seatingChanges';
-export { isNight } from './game/time';
+export { isNight, isOver } from './game/time';
 export { cueOf, type Cue } from './view/cue';
 export { WINNER_LOOKS } from './view/ending';
 export { forecast } from './view/forecast';

@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 import { shallow } from 'zustand/vanilla/shallow';
-import { viewFor, type BoardView, type Game } from '../engine';
+import { isOver, viewFor, type BoardView, type Game } from '../engine';
 import { saveChange } from '../services/storage/saveQueue';
 import type { Viewpoint } from '../services/storage/types';
 import { closeSheets, hideSecrets, useBoard } from './board';
@@ -25,7 +25,7 @@ export function saveViewpoint(): void {
   const { game } = useLiveGame.getState();
   if (!game) return;
   const key = game.setup.id;
-  if (viewFor(game, 'moderator').phase === 'over') return forgetViewpoint(key);
+  if (isOver(game)) return forgetViewpoint(key);
   const { saved } = useViewpoints.getState();
   const value = viewpointOf(useBoard.getState());
   if (shallow(value, saved.get(key) ?? viewpointOf(useBoard.getInitialState()))) return;

@@ -1,5 +1,5 @@
 export { copiesIn, countCards, deckBalance, isPlain, pinsIn, rolesOf, sameCards, signed } from './cards';
-export { boxStanding, lackingCards, withoutBox, type BoxLimit, type Collection } from './collection';
+export { boxStanding, lackingCards, withoutBox, type Collection } from './collection';
 export { estimatedLean, FAIR_LEAN, measuredLean, suggestedTarget } from './fairness';
 export { checkRequest, fairnessAdvice, generateDeck, type DeckAnswer } from './generator/generate';
 export { copyName, deckNameProblem } from './naming';

@@ -10,6 +10,10 @@ export function isNight({ state }: GameSnapshot): boolean {
   return isNightStage(state.stage);
 }
 
+export function isOver({ state }: GameSnapshot): boolean {
+  return state.stage === 'over';
+}
+
 /** The name of a question's step when it was asked aloud. */
 export const ASKED_ALOUD = 'aloud';
 

@@ -1,5 +1,3 @@
-export { pendingRoleNotice, spent } from '../game/marking';
-export { bequest } from '../game/succession';
 export * from './claims';
 export * from './day';
 export * from './fates';

@@ -1,4 +1,3 @@
-export { labelSheetHtml, pageCount, PAPERS, qrDrawing, type Paper } from '../../services/scanning/labelSheet';
 export { codeBook, type ScannedCode } from './codeBook';
 export { enoughFor, labelsFor, type Label } from './labels';
 export { afterRead, NO_READING } from './nameCard';

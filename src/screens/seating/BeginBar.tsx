@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { ChipStrip } from '../../components/chips/ChipStrip';
 import { Button, Row, Text } from '../../components/kit';
-import { summarize } from '../../engine';
+import { isOver } from '../../engine';
 import { beginProblem, nextStop, spareCardOf, unseenSeats } from '../../engine/seating';
 import { t, words } from '../../services/words';
 import { useLiveGame } from '../../stores/liveGame';
@@ -17,7 +17,7 @@ import { useGameTab } from './useGameTab';
 /** Time and Begin for the set-up in progress. Scanning has no other room for the house rules. */
 export function BeginBar(): ReactElement | null {
   const seating = useSeating((store) => store.seating);
-  const setsGameAside = useLiveGame(({ inPlay }) => inPlay !== null && summarize(inPlay).phase !== 'over');
+  const setsGameAside = useLiveGame(({ inPlay }) => inPlay !== null && !isOver(inPlay));
   const [checking, setChecking] = useState(false);
   const show = useGameTab();
   if (!seating) return null;

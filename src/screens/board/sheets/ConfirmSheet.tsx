@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Button, Sheet, Text } from '../../../components/kit';
-import { summarize, type Command, type PromptView } from '../../../engine';
+import { isOver, type Command, type PromptView } from '../../../engine';
 import { t } from '../../../services/words';
 import { act, closeSheet, closeSheets, type BoardSheet } from '../../../stores/board';
 import { useLiveGame } from '../../../stores/liveGame';
@@ -95,7 +95,7 @@ export function ReopenSheet({ command }: { command: Command }): ReactElement {
       beforeCommand={reopen}
     >
       <Text>{t('games.reopenDetail')}</Text>
-      {inPlay && summarize(inPlay).phase !== 'over' && <Text>{t('games.reopenSetsAside')}</Text>}
+      {inPlay && !isOver(inPlay) && <Text>{t('games.reopenSetsAside')}</Text>}
     </ConfirmSheet>
   );
 }

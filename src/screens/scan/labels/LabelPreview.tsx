@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Path, Svg } from 'react-native-svg';
 import { Card, Row, RowLabel, Text, textRoom } from '../../../components/kit';
-import { qrDrawing } from '../../../engine/scan';
+import { qrDrawing } from '../../../services/scanning/labelSheet';
 import { t } from '../../../services/words';
 import { colors, radius, space } from '../../../theme';
 

@@ -26,3 +26,14 @@ export function answerEachLine(answerLine: (line: string) => unknown): void {
     if (request) process.stdout.write(`${JSON.stringify(answerLine(request))}\n`);
   });
 }
+
+/** Reads a command-line argument. */
+export function wholeNumber(text: string, what: string, most: number): number {
+  if (!/^\d+$/.test(text) || Number(text) > most)
+    throw new Error(`${what} takes a whole number up to ${most}, not “${text}”.`);
+  return Number(text);
+}
+
+export function messageOf(error: unknown): string {
+  return (error instanceof Error ? error.message : String(error)).replace(/\s+/g, ' ');
+}
