@@ -2,15 +2,16 @@
 import * as v from 'valibot';
 import { services } from '..';
 import { resumeGame, summarize, viewFor, type Game } from '../../engine';
+import type { GameRecord } from '../../engine/game/record';
 import { timestamp } from '../storage/schemas/common';
 import type { Sql } from '../storage/sqlite/database';
 import { writeDeck } from '../storage/sqlite/decks';
 import { RECORD_KINDS, writeRecord } from '../storage/sqlite/keyValueRecords';
 import { migrate, MIGRATIONS } from '../storage/sqlite/migrations';
 import { unlessDamaged } from '../storage/sqlite/migrations/convert';
-import { fetchGame, runningGameId } from '../storage/sqlite/readGames';
-import { writeGame } from '../storage/sqlite/writeGames';
-import type { RecordChange } from '../storage/types';
+import { fetchGames, runningGameId } from '../storage/sqlite/readGames';
+import { writeWholeGames } from '../storage/sqlite/writeGames';
+import type { RecordChange, SavedGame } from '../storage/types';
 import { additions, type GamesOutcome } from './additions';
 import { facesOf, withFacesAdopted, type Faces } from './faces';
 import { contentsOf, readHoldings, type Contents, type Holdings } from './holdings';
@@ -43,11 +44,10 @@ async function unpack({ format, pages }: Backup, progress: Progress): Promise<Si
   return { sql, ...(await readHoldings(sql)) };
 }
 
-/** Null for a game that would not open. A failing disk is no damage, and rejects. */
-async function soundGame(sql: Sql, id: string): Promise<Game | null> {
-  const parse = await fetchGame(sql, id);
+/** Null for a game that would not open. */
+function soundGame(id: string, parse: (id: string) => GameRecord): Game | null {
   return unlessDamaged(() => {
-    const game = resumeGame(parse());
+    const game = resumeGame(parse(id));
     viewFor(game, 'moderator');
     return game.setup.id === id ? game : null;
   });
@@ -58,7 +58,9 @@ async function gamesToKeep(phone: Side, backup: Side, onEach: () => void): Promi
   const onPhone = new Set(phone.games.map(({ id }) => id));
   const kept = new Set<string>();
   for (const { id } of backup.games) {
-    if (!onPhone.has(id) || !(await soundGame(phone.sql, id).catch(() => true))) continue;
+    if (!onPhone.has(id)) continue;
+    const parse = await fetchGames(phone.sql, [id]).catch(() => null);
+    if (parse && !soundGame(id, parse)) continue;
     kept.add(id);
     onEach();
   }
@@ -74,24 +76,35 @@ async function peopleSeated(sql: Sql, exceptGameIds: string[] = []): Promise<Set
   return new Set(rows.map(({ personId }) => personId));
 }
 
+/** Each statement is several trips to another thread. */
+const GAMES_A_BATCH = 20;
+
 async function addGames(phone: Side, backup: Side, faces: Faces, onEach: () => void): Promise<GamesOutcome> {
   const before = await peopleSeated(phone.sql);
   const addedIds = new Set<string>();
   const damagedIds: string[] = [];
-  for (const { id, playedAt } of backup.games) {
-    const game = await soundGame(backup.sql, id);
-    if (game) {
-      const record = withFacesAdopted(game, faces);
-      const summary = summarize(resumeGame(record));
-      const saved = {
-        record,
-        summary,
-        playedAt: v.is(timestamp, playedAt) ? playedAt : game.setup.startedAt,
-      };
-      await writeGame(phone.sql, saved, null);
-      addedIds.add(id);
-    } else damagedIds.push(id);
-    onEach();
+  for (let from = 0; from < backup.games.length; from += GAMES_A_BATCH) {
+    const batch = backup.games.slice(from, from + GAMES_A_BATCH);
+    const parse = await fetchGames(
+      backup.sql,
+      batch.map(({ id }) => id),
+    );
+    const sound: SavedGame[] = [];
+    for (const { id, playedAt } of batch) {
+      const game = soundGame(id, parse);
+      if (game) {
+        const record = withFacesAdopted(game, faces);
+        const summary = summarize(resumeGame(record));
+        sound.push({
+          record,
+          summary,
+          playedAt: v.is(timestamp, playedAt) ? playedAt : game.setup.startedAt,
+        });
+        addedIds.add(id);
+      } else damagedIds.push(id);
+      onEach();
+    }
+    await writeWholeGames(phone.sql, sound);
   }
   const inBackup = await peopleSeated(backup.sql, damagedIds);
   return { addedIds, seated: { before, inBackup, now: await peopleSeated(phone.sql) } };

@@ -10,11 +10,11 @@ import {
   type HouseRules,
   type RecordedSetup,
 } from '../../../engine/game/record';
+import { memoized } from '../../../engine/memo';
 import { castOf } from '../../../engine/game/state';
 import { MAX_CLOCK_MS } from '../../../engine/timer/timer';
 import { optionalText, strings, whole, wholeBetween, type Schema } from './common';
 import { cardSchema, factSchema } from './fact';
-import type { References } from './message';
 import { RoleSchema } from './role';
 
 export const PhaseSchema = v.picklist(['setup', 'night', 'dawn', 'day', 'over']);
@@ -78,8 +78,9 @@ const SetupSchema: Schema<RecordedSetup> = v.object({
   foundAwake: v.exactOptional(strings),
 });
 
-function eventsSchema(references: References, roles: RoleIndex): Schema<GameEvent[]> {
-  const { player } = references;
+function newEventsSchema(players: number, roles: RoleIndex): Schema<GameEvent[]> {
+  const player = wholeBetween(0, players - 1);
+  const roleId = v.custom<string>((id) => roles.has(id as string));
   const event = v.object({
     seq: whole,
     actionId: whole,
@@ -88,7 +89,7 @@ function eventsSchema(references: References, roles: RoleIndex): Schema<GameEven
     type: v.picklist(['wake', 'target', 'protect', 'inspect', 'eliminate', 'revive', 'ability', 'note']),
     actor: v.nullable(player),
     target: v.nullable(player),
-    fact: factSchema(references, roles),
+    fact: factSchema({ player, roleId }, roles),
     createdAt: v.string(),
   });
   const isInOrder = (events: GameEvent[]): boolean =>
@@ -96,6 +97,14 @@ function eventsSchema(references: References, roles: RoleIndex): Schema<GameEven
       ({ seq, actionId }, at) => seq === at && (actionId === at || actionId === events[at - 1]?.actionId),
     );
   return v.pipe(v.array(event), v.check(isInOrder));
+}
+
+const eventSchemas = new WeakMap<RoleIndex, Schema<GameEvent[]>[]>();
+
+/** Making one costs more than checking a game with it. */
+function eventsSchema(players: number, roles: RoleIndex): Schema<GameEvent[]> {
+  const byPlayers = memoized(eventSchemas, roles, () => []);
+  return (byPlayers[players] ??= newEventsSchema(players, roles));
 }
 
 const Outline = v.object({ setup: SetupSchema, events: v.array(v.any()), draft: v.unknown() });
@@ -111,16 +120,15 @@ export function parseGame(stored: unknown): GameRecord {
     throw new Error('The deal does not match the deck');
   }
   const latecomers = events.filter((event) => event?.fact?.kind === 'joined').length;
-  const player = wholeBetween(0, setup.seats.length + latecomers - 1);
-  const roleId = v.custom<string>((id) => roles.has(id as string));
+  const players = setup.seats.length + latecomers;
   const taps = v.object({
     optionId: optionalText,
-    players: v.array(player),
+    players: v.array(wholeBetween(0, players - 1)),
     hands: wholeBetween(0, MAX_PLAYERS),
   });
   return {
     setup,
-    events: v.parse(eventsSchema({ player, roleId }, roles), events, { abortEarly: true }),
+    events: v.parse(eventsSchema(players, roles), events, { abortEarly: true }),
     // Taps that were never confirmed are not worth a whole game.
     draft: v.parse(v.fallback(taps, EMPTY_DRAFT), draft),
   };

@@ -10,17 +10,20 @@ const GameRow = v.pipe(
     setup: v.string(),
     setupChecksum: whole,
     eventCount: whole,
+    log: v.string(),
     draft: v.fallback(json(v.unknown()), null),
   }),
   v.check(({ setup, setupChecksum }) => checksumOf(setup) === setupChecksum),
 );
 
-// As one JSON text: fetching thousands of rows one by one takes several times as long.
-const EVENTS = `SELECT json_group_array(json_object(${[...EVENT_COLUMNS, 'checksum'].map((column) => `'${column}', ${column}`).join()}))
-  AS events FROM (SELECT * FROM events WHERE gameId = ? ORDER BY seq)`;
+// A game's events come as one JSON text: fetching thousands of rows one by one takes several times as long.
+const EVENT = [...EVENT_COLUMNS, 'checksum'].map((column) => `'${column}', ${column}`).join();
+const GAMES = `SELECT id, setup, setupChecksum, eventCount, draft,
+  (SELECT json_group_array(json_object(${EVENT})) FROM (SELECT * FROM events WHERE gameId = games.id ORDER BY seq)) AS log
+  FROM games WHERE id IN (SELECT value FROM json_each(?))`;
 
-function parseRows(game: unknown, log: string): GameRecord {
-  const { setup, eventCount, draft } = v.parse(GameRow, game);
+function parseRows(game: unknown): GameRecord {
+  const { setup, eventCount, log, draft } = v.parse(GameRow, game);
   const rows: Row[] = JSON.parse(log);
   const intact = rows.filter((row) => eventChecksum(row) === row.checksum).length;
   if (intact !== eventCount || intact !== rows.length)
@@ -29,18 +32,14 @@ function parseRows(game: unknown, log: string): GameRecord {
   return parseGame({ setup: JSON.parse(setup), events, draft });
 }
 
-/** Rejects when the disk fails. The function that it gives throws when the game is missing or damaged. */
-export async function fetchGame(sql: Sql, id: string): Promise<() => GameRecord> {
-  const [game] = await sql.getAllAsync(
-    'SELECT setup, setupChecksum, eventCount, draft FROM games WHERE id = ?',
-    [id],
-  );
-  const [log] = await sql.getAllAsync<{ events: string }>(EVENTS, [id]);
-  return () => parseRows(game, log?.events ?? '[]');
+/** Rejects when the disk fails. The function that it gives throws for a game that is missing or damaged. */
+export async function fetchGames(sql: Sql, ids: readonly string[]): Promise<(id: string) => GameRecord> {
+  const games = await sql.getAllAsync<Row>(GAMES, [JSON.stringify(ids)]);
+  return (id) => parseRows(games.find((game) => game.id === id));
 }
 
 export async function readGame(sql: Sql, id: string): Promise<GameRecord> {
-  return (await fetchGame(sql, id))();
+  return (await fetchGames(sql, [id]))(id);
 }
 
 export async function runningGameId(sql: Sql): Promise<string | null> {

@@ -39,54 +39,75 @@ function differs(row: Row, stored: Row | undefined): boolean {
   return Object.keys(row).some((column) => row[column] !== stored?.[column]);
 }
 
+async function deleteInsides(sql: Sql, gameIds: readonly string[]): Promise<void> {
+  for (const table of ['events', 'players'])
+    await sql.runAsync(`DELETE FROM ${table} WHERE gameId IN (SELECT value FROM json_each(?))`, [
+      JSON.stringify(gameIds),
+    ]);
+}
+
 export async function deleteGame(sql: Sql, id: string): Promise<void> {
-  await sql.runAsync('DELETE FROM events WHERE gameId = ?', [id]);
-  await sql.runAsync('DELETE FROM players WHERE gameId = ?', [id]);
+  await deleteInsides(sql, [id]);
   await sql.runAsync('DELETE FROM games WHERE id = ?', [id]);
 }
 
-async function writeGameRow(sql: Sql, game: SavedGame, exists: boolean): Promise<void> {
-  const { setup } = game.record;
-  const progress = progressCells(game);
-  if (exists) {
-    const assignments = Object.keys(progress).map((column) => `${column} = ?`);
-    await sql.runAsync(`UPDATE games SET ${assignments.join()} WHERE id = ?`, [
-      ...Object.values(progress),
-      setup.id,
-    ]);
-  } else {
-    const setupJson = JSON.stringify(setup);
-    await putRows(sql, 'games', [
-      {
-        ...listingCells(game),
-        ...progress,
-        deckId: setup.deckId,
-        mode: setup.mode,
-        setup: setupJson,
-        setupChecksum: checksumOf(setupJson),
-      },
-    ]);
-  }
+function gameRow(game: SavedGame): Row {
+  const { deckId, mode } = game.record.setup;
+  const setup = JSON.stringify(game.record.setup);
+  return {
+    ...listingCells(game),
+    ...progressCells(game),
+    deckId,
+    mode,
+    setup,
+    setupChecksum: checksumOf(setup),
+  };
+}
+
+/** Replaces all the rows of these games, in as many statements for many as for one. */
+export async function writeWholeGames(sql: Sql, games: readonly SavedGame[]): Promise<void> {
+  const records = games.map(({ record }) => record);
+  await putRows(sql, 'games', games.map(gameRow));
+  await deleteInsides(
+    sql,
+    records.map(({ setup }) => setup.id),
+  );
+  await putRows(
+    sql,
+    'events',
+    records.flatMap(({ setup, events }) => events.map((event) => eventRow(setup.id, event))),
+  );
+  await putRows(sql, 'players', games.flatMap(playerRows));
 }
 
 /** Makes the game's rows match `game`. With nothing known of them, it writes them all. */
-export async function writeGame(sql: Sql, game: SavedGame, known: StoredGame | null): Promise<StoredGame> {
+export async function writeGame(sql: Sql, game: SavedGame, stored: StoredGame | null): Promise<StoredGame> {
   const { setup, events } = game.record;
-  const stored = known?.record.setup === setup ? known : null;
-  await writeGameRow(sql, game, stored !== null);
+  const players = playerRows(game);
+  const written = { record: game.record, players };
+  if (stored?.record.setup !== setup) {
+    await writeWholeGames(sql, [game]);
+    return written;
+  }
 
-  const shared = sharedEventCount(stored?.record.events ?? [], events);
-  if (shared !== stored?.record.events.length) {
+  const progress = progressCells(game);
+  const assignments = Object.keys(progress).map((column) => `${column} = ?`);
+  await sql.runAsync(`UPDATE games SET ${assignments.join()} WHERE id = ?`, [
+    ...Object.values(progress),
+    setup.id,
+  ]);
+
+  const shared = sharedEventCount(stored.record.events, events);
+  if (shared !== stored.record.events.length) {
     await sql.runAsync('DELETE FROM events WHERE gameId = ? AND seq >= ?', [setup.id, shared]);
   }
   const newEvents = events.slice(shared).map((event) => eventRow(setup.id, event));
   await putRows(sql, 'events', newEvents);
 
-  const players = playerRows(game);
   // An undo or a rewind can take a latecomer back.
-  if (players.length !== stored?.players.length)
+  if (players.length !== stored.players.length)
     await sql.runAsync('DELETE FROM players WHERE gameId = ? AND number >= ?', [setup.id, players.length]);
-  const changedPlayers = players.filter((row, seat) => differs(row, stored?.players[seat]));
+  const changedPlayers = players.filter((row, seat) => differs(row, stored.players[seat]));
   await putRows(sql, 'players', changedPlayers);
-  return { record: game.record, players };
+  return written;
 }
