@@ -5,6 +5,7 @@ import { isPlain } from '../deck/cards';
 import type { PlayerId } from '../game/record';
 import type { Signal } from '../game/signals';
 import type { PlayerView } from '../view/types';
+import { memoized } from '../memo';
 import { isBurden, isFoe } from './cards';
 
 export type Clue =
@@ -127,6 +128,7 @@ function standingOf(role: Role): number {
   return role.team === 'village' ? TRUSTED : 0;
 }
 
+const standings = new WeakMap<Role, number>();
 const UNKNOWN = 9;
 
 /** What follows for certain, a later clue overruling an earlier one. It gives back the clues that leave doubt. */
@@ -134,8 +136,9 @@ function settle(clues: readonly Clue[], { suspicion, cards }: Beliefs): Clue[] {
   const doubtful: Clue[] = [];
   for (const clue of clues) {
     if (clue.kind === 'card') {
+      const standing = memoized(standings, clue.role, () => standingOf(clue.role));
       for (const player of clue.players) {
-        suspicion[player] = standingOf(clue.role);
+        suspicion[player] = standing;
         cards[player] = clue.role;
       }
     } else if (clue.kind === 'group' && (clue.wolves === 0 || clue.wolves === clue.players.length)) {
@@ -145,6 +148,7 @@ function settle(clues: readonly Clue[], { suspicion, cards }: Beliefs): Clue[] {
       doubtful.push(clue);
     }
   }
+  if (doubtful.length === 0) return doubtful;
   // Forwards and back, so that a chain of comparisons can be read from either end.
   for (const clue of [...doubtful, ...[...doubtful].reverse()]) {
     const known = clue.players.find((player) => suspicion[player] !== UNKNOWN);
@@ -166,7 +170,7 @@ function chanceBy(clue: Clue, found: number, strangers: number, prior: number): 
 export function beliefsOf(table: CommonKnowledge, own: readonly Clue[] = []): Beliefs {
   const settled = table.deck.map(() => UNKNOWN);
   const cards: Beliefs['cards'] = table.deck.map(() => undefined);
-  const doubtful = settle(table.said.concat(own, table.graves), { suspicion: settled, cards });
+  const doubtful = settle([...table.said, ...own, ...table.graves], { suspicion: settled, cards });
 
   let hidden = table.hunters;
   let strangers = 0;

@@ -40,9 +40,10 @@ const isWolf = (player: Player): boolean => player.wolf;
 const isVampire = (player: Player): boolean => player.team === 'vampire';
 
 function leadingTeam(game: GameSnapshot): Claim | null {
-  if (living(game).length === 0) return null;
-  const wolves = living(game, isWolf).length > 0;
-  if (living(game, isVampire).length > 0) {
+  const alive = game.state.players.filter(({ life }) => life === 'alive');
+  if (alive.length === 0) return null;
+  const wolves = alive.some(isWolf);
+  if (alive.some(isVampire)) {
     return !wolves && atParity(game, isVampire)
       ? teamClaim(game, 'vampire', privately('log.vampiresWon'))
       : null;

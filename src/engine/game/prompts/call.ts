@@ -30,8 +30,8 @@ function standingOf(game: GameContext, { call, role }: RoleCall, self: PlayerId)
 }
 
 /** The holders still to choose at this call. Heirs to one role wake together and choose in turn. */
-function standingsLeft(game: GameContext, called: RoleCall): Standing[] {
-  return wakersOf(game, called)
+function standingsLeft(game: GameContext, called: RoleCall, wakers = wakersOf(game, called)): Standing[] {
+  return wakers
     .slice(0, called.call.together ? 1 : undefined)
     .filter(
       (self) => !game.state.answered.some(({ step }) => step.chooser === self && isStepOf(called, step)),
@@ -101,11 +101,12 @@ export function callPrompt(game: GameContext): Prompt | null {
   const waking = wakingPrompt(game, called, calls);
   if (waking) return waking;
   const { call, role } = called;
-  const standings = standingsLeft(game, called);
+  const wakers = wakersOf(game, called);
+  const standings = standingsLeft(game, called, wakers);
   const able = standings.filter(({ idle }) => !idle);
   const standing = able[0] ?? standings[0] ?? pretendStanding(game, called);
   const chooser = standing.actor.self;
-  const awake = call.wakers?.(standing.actor) ?? wakersOf(game, called);
+  const awake = call.wakers?.(standing.actor) ?? wakers;
   const { advice, offers, decoy, open, pass } = playOf(standing, call);
   return {
     step: { kind: 'call', roleId: role.id, name: call.name ?? null, chooser },
