@@ -100,6 +100,8 @@ export class LeanEstimate {
   private readonly table: string;
   private readonly copiesHeld = new Map<string, number>();
   private readonly byNarrowingSquared: number;
+  /** By the number of claims. */
+  private readonly narrowings: number[] = [];
   private byNarrowing: number;
   private sum = 0;
   private claims = 0;
@@ -136,7 +138,7 @@ export class LeanEstimate {
   }
 
   lean(): number {
-    const narrowed = narrowing(this.players, this.wolves, this.claims);
+    const narrowed = (this.narrowings[this.claims] ??= narrowing(this.players, this.wolves, this.claims));
     return this.sum + narrowed * (this.byNarrowing + narrowed * this.byNarrowingSquared);
   }
 
@@ -167,13 +169,15 @@ export function measuredLean({ village, werewolf, vampire = 0 }: WinShares): num
 
 /** Two thirds of `FAIR_LEAN` are left for the estimate's error. */
 const AIM = 0.14;
+/** Any other target promises no odds, so its own number should give way less often. */
+const AIM_OFF_EVEN = 0.21;
 
 /** The estimated leans that suit a target: near even at 0, and further out for each point. */
 export function suitableLeans(
   players: number,
   targetBalance: number,
 ): { low: number; high: number; slack: number } {
-  const slack = AIM * Math.max(1, players / CLOSELY_FITTED) ** 2;
+  const slack = (targetBalance === 0 ? AIM : AIM_OFF_EVEN) * Math.max(1, players / CLOSELY_FITTED) ** 2;
   const [least, most] = [0.06 * targetBalance, 0.4 * targetBalance];
   return { low: Math.min(least, most) - slack, high: Math.max(least, most) + slack, slack };
 }
