@@ -8,6 +8,8 @@ export type DeckFields = Omit<Deck, 'id' | 'createdAt' | 'updatedAt'>;
 interface DecksStore {
   /** Last changed first. */
   decks: Deck[];
+  /** How many older ones are still being read, in the moment after a start. */
+  unread: number;
   /** Without an id, saves a new deck. */
   save: (fields: DeckFields, id?: string) => Deck;
   /** For a change that follows from another, and leaves the list's order as it is. */
@@ -17,6 +19,7 @@ interface DecksStore {
 
 export const useDecks = create<DecksStore>((set, get) => ({
   decks: [],
+  unread: 0,
 
   save(fields, id = newId()) {
     const { decks } = get();

@@ -1,5 +1,6 @@
 import { create } from 'zustand';
 import { services } from '../services';
+import { toast } from '../services/feedback/toast';
 import { reportDamage } from '../services/storage/reportDamage';
 import {
   dropUnusedPhotos,
@@ -13,6 +14,7 @@ import { DEFAULT_SETTINGS, parseSettings } from '../services/storage/settings';
 import { noRecords } from '../services/storage/schemas/keyValueRecords';
 import { withSoundReferences } from '../services/storage/schemas/references';
 import { NewerFormatError, SINGLETON_KEY, type Library } from '../services/storage/types';
+import { t } from '../services/words';
 import { useBoard } from './board';
 import { useBox } from './box';
 import { useBuilder } from './builder';
@@ -46,7 +48,7 @@ export function showLibrary({ decks, records }: Pick<Library, 'decks' | 'records
     custom.flatMap(({ role, retired }) => (retired ? role : [])),
   );
   useViewpoints.setState({ saved: records.viewpoints });
-  useDecks.setState({ decks });
+  useDecks.setState({ decks, unread: 0 });
   useBox.setState({ box: Object.fromEntries(records.box) });
   useTaughtCards.setState({ cards: records.taughtCards });
   useGroups.setState({ groups: records.groups });
@@ -73,6 +75,28 @@ export function clearAfterRestore(): void {
   dropUnusedPhotos();
 }
 
+const DECKS_A_READ = 100;
+
+/** They follow the first screen, a few at a time, so that neither the start nor a tap waits for them. */
+async function readOlderDecks(library: Library, rows: readonly number[]): Promise<void> {
+  useDecks.setState({ unread: rows.length });
+  const older: Library = { ...library, decks: [], damage: [] };
+  try {
+    for (let from = 0; from < rows.length; from += DECKS_A_READ) {
+      const read = await services().repository.readDecks(rows.slice(from, from + DECKS_A_READ));
+      // All data was deleted, or read afresh.
+      if (useDecks.getState().unread === 0) return;
+      const { decks, damage } = withSoundReferences({ ...library, ...read });
+      older.decks.push(...decks);
+      older.damage.push(...damage);
+    }
+  } catch {
+    toast.error(t('storage.damaged'));
+  }
+  useDecks.setState(({ decks }) => ({ decks: [...decks, ...older.decks], unread: 0 }));
+  reportDamage(older);
+}
+
 export async function openStores(): Promise<OpenOutcome> {
   const { repository, settingsStorage, scratchDatabase } = services();
   const languages = loadSavedLanguages();
@@ -86,9 +110,11 @@ export async function openStores(): Promise<OpenOutcome> {
     wireStores();
     useErasures.setState(0);
     useSettings.setState(parseSettings(settings));
-    fillStores(withSoundReferences(library));
+    const sound = withSoundReferences(library);
+    fillStores(sound);
     if (wasRestoring) clearAfterRestore();
     if (library.runningGameId !== null) await useLiveGame.getState().open(library.runningGameId);
+    if (library.unreadDeckRows.length > 0) void readOlderDecks(sound, library.unreadDeckRows);
     return 'ready';
   } catch (error) {
     await languages;

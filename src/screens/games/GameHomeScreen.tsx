@@ -6,7 +6,7 @@ import { useAppNavigation } from '../../navigation/useAppNavigation';
 import type { GameListing } from '../../services/storage/types';
 import { t } from '../../services/words';
 import { usePastGames } from '../../stores/pastGames';
-import { refreshPeople, usePeople } from '../../stores/people';
+import { loadPeople, refreshPeople, usePeople } from '../../stores/people';
 import { useSeating } from '../../stores/seating';
 import { GameList } from './GameList';
 import { NextStep } from './NextStep';
@@ -16,7 +16,9 @@ function useGamesInView(): GameListing[] | null {
   const [seen, setSeen] = useState(false);
   useFocusEffect(
     useCallback(() => {
-      void Promise.all([usePastGames.getState().refresh(), refreshPeople()]).then(() => setSeen(true));
+      void Promise.all([usePastGames.getState().refresh(), loadPeople()]).then(() => setSeen(true));
+      // For the screens that open from here.
+      void refreshPeople();
     }, []),
   );
   return usePastGames((store) => (seen ? store.games : null));

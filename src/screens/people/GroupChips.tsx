@@ -1,6 +1,6 @@
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { ChipStrip } from '../../components/chips/ChipStrip';
-import { Pill } from '../../components/kit';
+import { Pill, useScreenfulFirst } from '../../components/kit';
 import { groupOfTable, peopleOf } from '../../engine/people/directory';
 import type { Circle } from '../../services/storage/types';
 import { alphabetically, t } from '../../services/words';
@@ -28,17 +28,21 @@ interface Props extends Omit<GroupChoice, 'circle'> {
   children?: ReactNode;
 }
 
+/** Of the shortest names. */
+const CHIPS_ACROSS = 9;
+
 export function GroupChips({ groupId, choose, children }: Props): ReactElement {
   const groups = [...useGroups((store) => store.groups)].sort(([, a], [, b]) =>
     alphabetically(a.name, b.name),
   );
+  const choices = [...groups, [null, { name: t('people.everyone') }] as const];
+  const shown = useScreenfulFirst(choices, CHIPS_ACROSS);
   return (
     <ChipStrip label={t('people.groups')}>
-      {groups.map(([id, { name }]) => (
-        <Pill key={id} label={name} selected={id === groupId} onPress={() => choose(id)} />
+      {shown.map(([id, { name }]) => (
+        <Pill key={id ?? ''} label={name} selected={id === groupId} onPress={() => choose(id)} />
       ))}
-      <Pill label={t('people.everyone')} selected={groupId === null} onPress={() => choose(null)} />
-      {children}
+      {shown.length === choices.length && children}
     </ChipStrip>
   );
 }

@@ -35,6 +35,7 @@ export function PeopleGrid({
   const [size, measured] = useSize();
   const [query, setQuery] = useState('');
   const { columns, width } = readableSpread(size?.width ?? 0);
+  const rowHeight = tileHeight(width) + CARD_GAP;
   const rows = useMemo(() => {
     const shown = query === '' ? people : searchPeople(searched, query);
     return shown.flatMap((_, at) => (at % columns === 0 ? [shown.slice(at, at + columns)] : []));
@@ -79,7 +80,8 @@ export function PeopleGrid({
             )}
             ListHeaderComponent={people.length > SCREENFUL ? extras : null}
             ListFooterComponent={people.length > SCREENFUL ? null : extras}
-            estimatedItemSize={tileHeight(width) + CARD_GAP}
+            estimatedItemSize={rowHeight}
+            getFixedItemSize={() => rowHeight}
             // A browser's scroll bar would take its room from the last column.
             showsVerticalScrollIndicator={false}
           />

@@ -117,8 +117,8 @@ export type Change =
 export class NewerFormatError extends Error {}
 
 export interface Repository {
-  /** Rejects with a `NewerFormatError` when a later version of the app wrote the data. */
-  open(): Promise<Library>;
+  /** Reads only the latest decks. Rejects with a `NewerFormatError` when a later version of the app wrote the data. */
+  open(): Promise<Library & { unreadDeckRows: number[] }>;
   /** Applies all the changes in order, or none. */
   write(changes: readonly Change[]): Promise<void>;
   /** Rejects when the game is missing or damaged. */
@@ -126,6 +126,7 @@ export interface Repository {
   /** Unfinished games, then finished ones, each newest first; as if `unsaved` had been written. */
   listGames(limit: number, unsaved: readonly Change[]): Promise<GameListing[]>;
   countWins(unsaved: readonly Change[]): Promise<WinCounts>;
+  readDecks(rows: readonly number[]): Promise<Pick<Library, 'decks' | 'damage'>>;
   readPeople(): Promise<StoredRecords<'people' | 'reported'>>;
   /** As if `unsaved` had been written. */
   figures(unsaved: readonly Change[]): Figures;

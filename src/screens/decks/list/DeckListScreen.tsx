@@ -10,6 +10,7 @@ import { Greeting } from './Greeting';
 export function DeckListScreen(): ReactElement {
   const navigation = useAppNavigation();
   const decks = useDecks((store) => store.decks);
+  const count = decks.length + useDecks((store) => store.unread);
   const openBuilder = useBuilder((builder) => builder.open);
 
   function build(): void {
@@ -18,7 +19,7 @@ export function DeckListScreen(): ReactElement {
   }
 
   const buildButton = <Button label={t('decks.build')} onPress={build} />;
-  if (decks.length === 0) {
+  if (count === 0) {
     return (
       <Screen sky="dusk" footer={buildButton}>
         <Greeting />
@@ -28,7 +29,7 @@ export function DeckListScreen(): ReactElement {
   return (
     <Screen
       title={t('decks.title')}
-      subtitle={t('decks.savedCount', { count: decks.length })}
+      subtitle={t('decks.savedCount', { count })}
       scroll={false}
       actions={
         <Pill

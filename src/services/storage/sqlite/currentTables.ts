@@ -1,6 +1,6 @@
 // Queries on games and players as they will stand once the changes that are waiting have been written.
 import type { Change } from '../types';
-import type { Cell, Sql } from './database';
+import type { Cell, Reader } from './database';
 import { listingCells, playerRows } from './gameRows';
 
 export interface Tables {
@@ -36,7 +36,7 @@ export type CurrentQuery = <T>(
   order?: string,
 ) => Promise<T[]>;
 
-export function currentTables(sql: Sql, unsaved: readonly Change[]): CurrentQuery {
+export function currentTables(sql: Reader, unsaved: readonly Change[]): CurrentQuery {
   const changed = unsaved.filter((change) => change.place === 'games');
   const games = changed.flatMap(({ value }) => value ?? []);
   const waitingParams = [

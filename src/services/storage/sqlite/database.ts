@@ -11,8 +11,10 @@ export interface Sql {
   withTransactionAsync(task: () => Promise<void>): Promise<void>;
 }
 
+export type Reader = Pick<Sql, 'getAllAsync'>;
+
 /** Runs `work` when all earlier work has ended. Calling it from inside `work` would wait forever. */
-export type Database = <T>(work: (sql: Sql) => Promise<T>) => Promise<T>;
+export type Database<Access = Sql> = <T>(work: (sql: Access) => Promise<T>) => Promise<T>;
 
 /** One queue for one connection, because expo-sqlite's transactions break when they overlap. */
 export function queuedDatabase(connect: () => Promise<Sql>): Database {
@@ -23,6 +25,17 @@ export function queuedDatabase(connect: () => Promise<Sql>): Database {
       connection ??= await connect();
       return work(connection);
     });
+}
+
+/** Asks each question once, for as long as `answers` is not cleared. Callers share the rows, and must not change them. */
+export function remembering(sql: Reader, answers: Map<string, unknown[]>): Reader {
+  return {
+    async getAllAsync<T>(source: string, params: Cell[]) {
+      const question = source + JSON.stringify(params);
+      if (!answers.has(question)) answers.set(question, await sql.getAllAsync(source, params));
+      return answers.get(question) as T[];
+    },
+  };
 }
 
 /** Writes any number of rows in one statement, since each statement is a trip to another thread. */

@@ -14,10 +14,21 @@ const DeckRow = v.pipe(
   DeckSchema,
 );
 
-export async function readDecks(sql: Sql): Promise<Pick<Library, 'decks' | 'damage'>> {
+/** Where each deck is, last changed first. */
+export async function deckRows(sql: Sql): Promise<number[]> {
+  const query = 'SELECT json_group_array(rowid ORDER BY updatedAt DESC, rowid DESC) AS rows FROM decks';
+  const [all] = await sql.getAllAsync<{ rows: string }>(query, []);
+  return JSON.parse(all?.rows ?? '[]');
+}
+
+export async function readDecks(
+  sql: Sql,
+  rows: readonly number[],
+): Promise<Pick<Library, 'decks' | 'damage'>> {
   const found: Pick<Library, 'decks' | 'damage'> = { decks: [], damage: [] };
-  const query = 'SELECT * FROM decks ORDER BY updatedAt DESC, rowid DESC';
-  for (const row of await sql.getAllAsync<{ id: string }>(query, [])) {
+  if (rows.length === 0) return found;
+  const query = 'SELECT decks.* FROM json_each(?) CROSS JOIN decks ON decks.rowid = value ORDER BY key';
+  for (const row of await sql.getAllAsync<{ id: string }>(query, [JSON.stringify(rows)])) {
     const deck = v.safeParse(DeckRow, row);
     if (deck.success) found.decks.push(deck.output);
     else found.damage.push({ place: 'decks', key: row.id });

@@ -5,7 +5,7 @@ import { timestamp } from '../schemas/common';
 import { WinnerSchema } from '../schemas/game';
 import type { Change, Circle, Figures } from '../types';
 import { currentTables, type CurrentQuery, type Tables } from './currentTables';
-import type { Cell, Database } from './database';
+import type { Cell, Database, Reader } from './database';
 
 const TALLY = 'count(*) AS games, total(won) AS wins, total(diedFirst) AS firstDeaths';
 
@@ -26,7 +26,7 @@ function isTheirGame(id: string, circle: Circle, { games, players }: Tables): st
 
 const ResultRow = v.object({ winner: WinnerSchema, startedAt: timestamp });
 
-export function sqliteFigures(database: Database, unsaved: readonly Change[]): Figures {
+export function sqliteFigures(database: Database<Reader>, unsaved: readonly Change[]): Figures {
   const query: CurrentQuery = (...parts) => database((sql) => currentTables(sql, unsaved)(...parts));
 
   return {

@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { json } from '../schemas/common';
+import { json, type Schema } from '../schemas/common';
 import { noRecords, RECORD_SCHEMAS } from '../schemas/keyValueRecords';
 import type {
   Damage,
@@ -18,13 +18,14 @@ interface RecordRow<Kind extends RecordKind> {
   value: string;
 }
 
-const KeySchema = json(v.string());
+const RowSchema = v.object({ key: json(v.string()), value: json(v.unknown()) });
 
 function addIfSound<Kind extends RecordKind>(records: RecordsByKind, row: RecordRow<Kind>): boolean {
-  const key = v.safeParse(KeySchema, row.key);
-  const value = v.safeParse(json<KeyValueRecords[Kind]>(RECORD_SCHEMAS[row.kind]), row.value);
-  if (!key.success || !value.success) return false;
-  records[row.kind].set(key.output, value.output);
+  const cells = v.safeParse(RowSchema, row);
+  if (!cells.success) return false;
+  const value = v.safeParse<Schema<KeyValueRecords[Kind]>>(RECORD_SCHEMAS[row.kind], cells.output.value);
+  if (!value.success) return false;
+  records[row.kind].set(cells.output.key, value.output);
   return true;
 }
 

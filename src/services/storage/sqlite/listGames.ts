@@ -6,7 +6,7 @@ import { PhaseSchema, WinnerSchema } from '../schemas/game';
 import { RoleSchema } from '../schemas/role';
 import type { Change, GameListing, WinCounts } from '../types';
 import { currentTables, GAME_COLUMNS } from './currentTables';
-import type { Sql } from './database';
+import type { Reader } from './database';
 
 /** A damaged game stays in the list, so that it can be deleted. */
 const ListingRow = v.object({
@@ -25,7 +25,11 @@ function listingOf({ winnerRole, ...row }: v.InferOutput<typeof ListingRow>): Om
   return { ...row, headline: row.phase === 'over' ? listedHeadline(row.winner, role) : null };
 }
 
-export async function listGames(sql: Sql, limit: number, unsaved: readonly Change[]): Promise<GameListing[]> {
+export async function listGames(
+  sql: Reader,
+  limit: number,
+  unsaved: readonly Change[],
+): Promise<GameListing[]> {
   const query = currentTables(sql, unsaved);
   const rows = await query(
     ({ games }) => `SELECT ${GAME_COLUMNS}, phase = 'over' AS finished FROM ${games}`,
@@ -45,7 +49,7 @@ export async function listGames(sql: Sql, limit: number, unsaved: readonly Chang
   return [...listed.values()];
 }
 
-export async function countWins(sql: Sql, unsaved: readonly Change[]): Promise<WinCounts> {
+export async function countWins(sql: Reader, unsaved: readonly Change[]): Promise<WinCounts> {
   const query = currentTables(sql, unsaved);
   const rows = await query<{ winner: unknown; wins: number }>(
     ({ games }) => `SELECT winner, count(*) AS wins FROM ${games} GROUP BY winner`,

@@ -1,7 +1,7 @@
 import { photoIdsOf } from '../../../engine/seating/seats';
-import { SINGLETON_KEY, type Change, type Library, type Repository } from '../types';
-import type { Database, Sql } from './database';
-import { readDecks, writeDeck } from './decks';
+import { SINGLETON_KEY, type Change, type Repository } from '../types';
+import { remembering, type Database, type Reader, type Sql } from './database';
+import { deckRows, readDecks, writeDeck } from './decks';
 import { sqliteFigures } from './figures';
 import { readRecords, RECORD_KINDS, writeRecord } from './keyValueRecords';
 import { countWins, listGames } from './listGames';
@@ -10,6 +10,7 @@ import { gamesNaming, playersPhotos, readGame, runningGameId } from './readGames
 import { deleteGame, writeGame, type StoredGame } from './writeGames';
 
 const KINDS_AT_START = RECORD_KINDS.filter((kind) => kind !== 'people');
+const DECKS_AT_START = 50;
 
 /** Applies one change, and gives what is then known of the game in hand. */
 async function apply(sql: Sql, change: Change, known: StoredGame | null): Promise<StoredGame | null> {
@@ -30,11 +31,13 @@ async function apply(sql: Sql, change: Change, known: StoredGame | null): Promis
   }
 }
 
-export async function readLibrary(sql: Sql): Promise<Library> {
-  const { decks, damage: damagedDecks } = await readDecks(sql);
+export async function readLibrary(sql: Sql, mostDecks = Infinity): ReturnType<Repository['open']> {
+  const rows = await deckRows(sql);
+  const { decks, damage: damagedDecks } = await readDecks(sql, rows.slice(0, mostDecks));
   const { records, damage } = await readRecords(sql, KINDS_AT_START);
   return {
     decks,
+    unreadDeckRows: rows.slice(mostDecks),
     records,
     runningGameId: await runningGameId(sql),
     damage: [...damagedDecks, ...damage],
@@ -48,12 +51,16 @@ export async function photosInUse(sql: Sql): Promise<string[]> {
 
 export function sqliteRepository(database: Database): Repository {
   let gameInHand: StoredGame | null = null;
+  /** What has been read of the games since the last write. Screens ask again whenever they come into view. */
+  const answers = new Map<string, unknown[]>();
+  const history: Database<Reader> = (work) => database((sql) => work(remembering(sql, answers)));
 
   return {
     open: () =>
       database(async (sql) => {
+        answers.clear();
         await migrate(sql, MIGRATIONS);
-        return readLibrary(sql);
+        return readLibrary(sql, DECKS_AT_START);
       }),
 
     write: (changes) =>
@@ -61,6 +68,7 @@ export function sqliteRepository(database: Database): Repository {
         let known = gameInHand;
         // After a failure nothing is taken for granted, and the next save writes the game whole.
         gameInHand = null;
+        answers.clear();
         await sql.withTransactionAsync(async () => {
           for (const change of changes) known = await apply(sql, change, known);
         });
@@ -73,13 +81,15 @@ export function sqliteRepository(database: Database): Repository {
         return gameInHand.record;
       }),
 
-    listGames: (limit, unsaved) => database((sql) => listGames(sql, limit, unsaved)),
+    listGames: (limit, unsaved) => history((sql) => listGames(sql, limit, unsaved)),
 
-    countWins: (unsaved) => database((sql) => countWins(sql, unsaved)),
+    countWins: (unsaved) => history((sql) => countWins(sql, unsaved)),
+
+    readDecks: (rows) => database((sql) => readDecks(sql, rows)),
 
     readPeople: () => database((sql) => readRecords(sql, ['people', 'reported'])),
 
-    figures: (unsaved) => sqliteFigures(database, unsaved),
+    figures: (unsaved) => sqliteFigures(history, unsaved),
 
     gamesNaming: (ids) => database((sql) => gamesNaming(sql, ids)),
 
@@ -90,6 +100,7 @@ export function sqliteRepository(database: Database): Repository {
     withTables: (work) =>
       database((sql) => {
         gameInHand = null;
+        answers.clear();
         return work(sql);
       }),
   };
