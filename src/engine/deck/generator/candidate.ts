@@ -22,15 +22,17 @@ function slotGauge({ slots, plainSupply }: Side): Gauge {
 /** A deck in the making, with running totals, so that trying a card takes a few additions. */
 export class Candidate {
   readonly offers: Offer[] = [];
-  balance: number;
-  fingerprint: number;
+  balance = 0;
+  fingerprint = 0;
   /** How much less than well it would play. */
   flaws = 0;
-  spareDeaths: number;
+  spareDeaths = 0;
   private readonly gauges: Gauge[];
   private readonly packSlots: Gauge;
   private readonly restSlots: Gauge;
   private readonly estimate: LeanEstimate;
+  /** Changes that the estimate has yet to hear of. Most are taken back before anyone asks for it. */
+  private readonly unestimated: { offer: Offer; sign: number }[] = [];
   private readonly leans: ReturnType<typeof suitableLeans>;
   private readonly level: number;
 
@@ -91,6 +93,8 @@ export class Candidate {
   /** How far its odds lie from those that suit the target, where 1 is the leeway that a target has. */
   unfairness(): number {
     const { low, high, slack } = this.leans;
+    for (let change; (change = this.unestimated.shift());)
+      this.estimate.add(change.offer.effect, change.sign * change.offer.copies);
     const lean = this.estimate.lean();
     return Math.max(0, low - lean, lean - high) / slack;
   }
@@ -111,12 +115,13 @@ export class Candidate {
     this.balance += sign * offer.swing;
     this.fingerprint += sign * offer.fingerprint;
     this.spareDeaths -= sign * offer.firstNightDeaths;
-    this.estimate.add(offer.effect, sign * offer.copies);
+    if (this.unestimated.at(-1)?.offer === offer) this.unestimated.pop();
+    else this.unestimated.push({ offer, sign });
     for (const { place, amount } of offer.loads) {
       const gauge = this.gauges[place]!;
-      this.flaws -= costOf(gauge);
+      const before = costOf(gauge);
       gauge.level += sign * amount;
-      this.flaws += costOf(gauge);
+      this.flaws += costOf(gauge) - before;
     }
   }
 }

@@ -90,13 +90,19 @@ function priorityCost(deck: Candidate, { request: { targetBalance }, seen }: Sea
 }
 
 /** The priorities as a slope that trades can walk down, where their prices would be cliffs. */
-function walkingCost(deck: Candidate, { request: { targetBalance }, seen }: Search, pull: number): number {
+function walkingCost(
+  deck: Candidate,
+  { request: { targetBalance }, seen }: Search,
+  pull: number,
+  limit = Infinity,
+): number {
   const strain =
     deck.offTarget() +
-    1.5 * deck.unfairness() +
     3 * Number(seen.includes(deck.fingerprint)) +
     pull * (2 * missOf(deck.balance, targetBalance) + 3 * Number(deck.canEndOnFirstNight()));
-  return 1e5 * deck.slotFaults() + Math.max(deck.flaws, GOOD_ENOUGH) + pull * strain;
+  const cost = 1e5 * deck.slotFaults() + Math.max(deck.flaws, GOOD_ENOUGH) + pull * strain;
+  // The odds take longest to work out, and can only add to it.
+  return cost > limit ? cost : cost + pull * 1.5 * deck.unfairness();
 }
 
 /** A large deck always has some, which more trades would not mend. */
@@ -127,8 +133,9 @@ function walk(search: Search, outline: Outline, shelf: Shelf, round: Round): voi
   let leastCost = Infinity;
 
   function keepIfBest(): void {
-    if (deck.slotFaults() > 0 || PRICES.pointOffTarget * deck.offTarget() > leastCost) return;
-    const cost = priorityCost(deck, search) + Math.min(deck.flaws, PRICES.pointOffTarget / 2);
+    const flaws = Math.min(deck.flaws, PRICES.pointOffTarget / 2);
+    if (PRICES.pointOffTarget * deck.offTarget() + flaws >= leastCost || deck.slotFaults() > 0) return;
+    const cost = priorityCost(deck, search) + flaws;
     leastCost = Math.min(leastCost, cost);
     if (search.best && search.best.cost <= cost + ownCost) return;
     const { offers, balance } = deck;
@@ -163,7 +170,7 @@ function walk(search: Search, outline: Outline, shelf: Shelf, round: Round): voi
     if (!deck.mayTake(added, removed)) return false;
     deck.trade(removed, added);
     keepIfBest();
-    if (walkingCost(deck, search, pull) <= limit) return true;
+    if (walkingCost(deck, search, pull, limit) <= limit) return true;
     const isWorthMending = deck.flaws < limit + GOOD_ENOUGH;
     if (!isSecond && isWorthMending && tryTrade(limit, pull, true)) return true;
     deck.trade(added, removed);
@@ -194,17 +201,19 @@ export function bestDeck(
 ): BestDeck | null {
   const { index } = collection;
   const pool = poolOf(collection, request.wildCards);
-  const costOf = (outline: Outline): number => outlineCost(outline, request);
-  const outlines = outlinesFor(request, collection, pool).sort((a, b) => costOf(a) - costOf(b));
+  const outlines = outlinesFor(request, collection, pool)
+    .map((outline) => ({ outline, cost: outlineCost(outline, request) }))
+    .sort((a, b) => a.cost - b.cost);
   const fingerprints = seen.map((roleIds) => fingerprintOf(rolesOf(roleIds, index)));
   const search: Search = { request, random, seen: fingerprints, best: null };
   const level = DIFFICULTIES.indexOf(request.difficulty);
 
   for (const round of ROUNDS) {
     const shelf = pool.shelves[level + round.levelsOver] ?? pool.shelves.at(-1)!;
-    for (const outline of outlines) {
-      const toGain = (search.best?.cost ?? Infinity) - costOf(outline);
-      if (toGain > round.ifGaining + 3 * usualFlaws(request)) walk(search, outline, shelf, round);
+    for (const { outline, cost } of outlines) {
+      const toGain = (search.best?.cost ?? Infinity) - cost;
+      if (toGain <= round.ifGaining + 3 * usualFlaws(request)) break;
+      walk(search, outline, shelf, round);
     }
   }
   if (!search.best) return null;
