@@ -29,7 +29,7 @@ const ODD_TEXTS = [
   'null',
   '[1]\\',
 ];
-const EMPTY = { decks: [], records: noRecords(), runningGameId: null, damage: [] };
+const EMPTY = { decks: [], records: noRecords(), runningGameId: null, unreadDeckRows: [], damage: [] };
 
 const begun = (table: Partial<SampleTable> = {}) => startGame(setupFor({ roles: SEVEN_ROLES, ...table }));
 const onDay = (day: number) => `2027-01-0${day}T20:00:00.000Z`;
