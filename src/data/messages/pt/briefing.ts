@@ -57,7 +57,7 @@ export const briefing = {
   'houseRule.guardSelf.hint': 'Quem protege pode se escolher',
   'houseRule.guardSelf.on': 'Com autoproteção',
   'houseRule.guardSelf.off': 'Sem autoproteção',
-  'houseRule.tannerEndsGame': 'Vitória do Curtidor encerra',
+  'houseRule.tannerEndsGame': 'Vitória do Curtidor encerra o jogo',
   'houseRule.tannerEndsGame.hint': 'Se desligar, os outros continuam jogando',
   'houseRule.tannerEndsGame.on': 'Curtidor encerra a partida',
   'houseRule.tannerEndsGame.off': 'O jogo segue após o Curtidor',

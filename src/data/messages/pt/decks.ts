@@ -75,7 +75,7 @@ export const decks = {
     '{count, plural, =0 {# baralhos salvos} one {# baralho salvo} other {# baralhos salvos}}',
   'decks.roles': 'Papéis',
   'decks.build': 'Montar baralho',
-  'decks.tagline': 'Você conta a história. Ele cuida das regras.',
+  'decks.tagline': 'Você conta a história. O app cuida das regras.',
   'decks.none': 'Nenhum baralho ainda',
   'decks.noneHint': 'Diga quantos vão jogar e receba um baralho equilibrado.',
   'decks.howToModerate': 'Como narrar',
@@ -172,7 +172,7 @@ export const decks = {
   'decks.deckName': 'Nome do baralho',
 
   'decks.fitTo': 'Ajustar para {players}',
-  'decks.requiredMissing': 'Dos obrigatórios, estas cartas não incluem: {cards}.',
+  'decks.requiredMissing': 'Papéis obrigatórios que faltam nestas cartas: {cards}.',
   'decks.otherLength': 'Estas cartas foram escolhidas com Duração em {picked}, e não {asked}.',
   'decks.otherDifficulty': 'Estas cartas foram escolhidas com Dificuldade em {picked}, e não {asked}.',
   'decks.otherInformation': 'Estas cartas foram escolhidas com Informação em {picked}, e não {asked}.',

@@ -9,7 +9,7 @@ export const help = {
     'Monte um baralho e toque em Jogo rápido. Sem ninguém ver, empilhe as cartas na ordem mostrada e distribua pela roda, viradas para baixo, a partir do lugar 1.',
   'help.nightTitle': '2. Noite',
   'help.night':
-    'Todos fecham os olhos. Leia cada chamado em voz alta, toque na tela em quem o papel apontar e responda só com as mãos.',
+    'Todos fecham os olhos. Leia cada chamado em voz alta, marque na tela a pessoa apontada e responda só com as mãos.',
   'help.spokenSample': '“Falas como esta são para a mesa.”',
   'help.secretSample': 'O texto em caixa tracejada é só para você.',
   'help.dawnTitle': '3. Manhã',

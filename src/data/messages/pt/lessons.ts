@@ -50,7 +50,7 @@ export const lessons = {
   'lesson.role.doppelganger':
     '{role_The} escolhe uma pessoa na primeira noite e, quando ela sai, herda o papel e o lado dela.',
   'lesson.role.dreamwolf':
-    '{role_The} dorme durante o chamado da alcateia, até outro lobo sair e eu tocar no ombro dele.',
+    '{role_The} dorme durante o chamado da alcateia. Só acorda quando outro lobo sai, com um toque meu no ombro.',
   'lesson.role.drunk':
     '{role_The} joga como Aldeão até a terceira noite, quando descobre seu verdadeiro papel, que pode ser de qualquer lado.',
   'lesson.role.elusive-seer': '{role_The} descobre na primeira noite quem são todos os Aldeões comuns.',
@@ -209,7 +209,7 @@ export const lessons = {
     '{role_The} ajuda os lobos. Um lobo sentado ao lado dele parece inofensivo para a Vidente.',
   'lesson.role.the-count': '{role_The} descobre na primeira noite quantos lobos há em cada metade da roda.',
   'lesson.role.the-mummy':
-    '{role_The} hipnotiza uma nova pessoa por noite, que terá de copiar os votos dela no dia seguinte.',
+    '{role_The} hipnotiza uma nova pessoa por noite, que terá de votar como {role_the} no dia seguinte.',
   'lesson.role.the-thing':
     '{role_The} pode cutucar um vizinho à noite, que assim sabe que tem gente amiga ao lado.',
   'lesson.role.time-bandit':
@@ -229,7 +229,7 @@ export const lessons = {
   'lesson.role.virginia-woolf':
     '{role_The} escolhe uma pessoa na primeira noite. Se sair no começo da partida, leva essa pessoa junto.',
   'lesson.role.warlock':
-    '{role_The} vê quem sofreu ataque e, uma vez por partida, pode salvar essa pessoa indicando outra para sair no lugar.',
+    '{role_The} vê quem sofreu ataque e, uma vez por partida, pode salvar essa pessoa indicando outra para sair no lugar dela.',
   'lesson.role.werewolf':
     'Os {role_plural} são a alcateia. Acordam toda noite para escolher uma vítima, e passam o dia agindo como todo mundo.',
   'lesson.role.wise-old-man':

@@ -33,7 +33,7 @@ export const mechanisms = {
   'choice.right': 'Direita da pessoa',
   'choice.deadlyLook': '{actor}: olhar fatal',
   'deadlyLook.reminder':
-    'Observe {actor}, {role_the}: cruzar o olhar com um vizinho e fazer que sim para você é um olhar fatal.',
+    'Observe {actor}, {role_the}: cruzar o olhar com um vizinho e depois fazer que sim com a cabeça para você é um olhar fatal.',
 
   'lastAct.revenge': 'Silêncio, por favor. {actor}, você pode levar uma pessoa junto. Aponte para ela agora.',
   'lastAct.nobody': '{actor}, não há ninguém para você levar junto.',

@@ -17,7 +17,7 @@ export const prompts = {
     'Toda noite eles saem à caça, e todo dia vocês podem votar para eliminar um suspeito. Peguem todos, e a aldeia vence; mas lobos ou vampiros vencem quando os rivais tiverem saído e eles forem metade de quem sobrar.',
   'opening.look': 'Agora olhem sua carta e não mostrem a ninguém.',
   'opening.remember': 'Lembrem-se da sua carta e guardem segredo.',
-  'opening.countOff': 'Contem em sentido horário, começando aqui com o um, e guardem seu número.',
+  'opening.countOff': 'Contem em sentido horário, começando por aqui com o número um, e guardem seu número.',
   'opening.skip': 'Pular abertura',
   'opening.cast': 'Papéis em jogo',
   'opening.side.village': 'Do lado da aldeia, temos {parts}.',
@@ -67,7 +67,7 @@ export const prompts = {
   'call.pretend': 'Finja: ninguém vai acordar.',
   'call.wait': 'Espere uns {seconds} segundos.',
   'call.waitAndTap': 'Espere uns {seconds} segundos e toque como se tivesse havido uma escolha.',
-  'call.playAlong': 'Entre no jogo, mas não faça sinal nenhum.',
+  'call.playAlong': 'Mantenha a encenação, mas não faça sinal nenhum.',
   'call.countdown': 'Contar {seconds} segundos',
   'call.secondsLeft':
     '{seconds, plural, =0 {Acabou o tempo} one {Falta # segundo} other {Faltam # segundos}}',

@@ -271,7 +271,7 @@ export const ROLE_NAMES: Grammar['roles'] = {
     name: 'Ladrão de Túmulos',
     article: 'o',
     description:
-      'Engana a morte uma vez. Escolhe outra pessoa para morrer no lugar e segue vivo com o papel e o lado dela.',
+      'Engana a morte uma vez. Escolhe outra pessoa para morrer no lugar dele e segue vivo com o papel e o lado dela.',
   },
   hoodlum: {
     name: 'Malandro',
@@ -477,7 +477,7 @@ export const ROLE_NAMES: Grammar['roles'] = {
     name: 'Nosferatu',
     article: 'o',
     description:
-      'Toda noite, morde uma pessoa a menos que o número inicial de lobos, mas pelo menos uma. Elas morrem no dia seguinte se qualquer pessoa for acusada duas vezes. Vence se ficar entre os dois últimos.',
+      'Toda noite, morde uma pessoa a menos que o número inicial de lobos, mas pelo menos uma. Quem leva a mordida morre no dia seguinte se qualquer pessoa for acusada duas vezes. Vence se ficar entre os dois últimos.',
   },
   nostradamus: {
     name: 'Nostradamus',
@@ -572,7 +572,7 @@ export const ROLE_NAMES: Grammar['roles'] = {
     name: 'Reanimador',
     article: 'o',
     description:
-      'Está do lado dos lobos, mas não é um deles. Uma vez por partida, pode trazer de volta quem acabou de morrer: morre no lugar e passa para o lado da aldeia.',
+      'Está do lado dos lobos, mas não é um deles. Uma vez por partida, pode trazer de volta quem acabou de morrer: morre no lugar dessa pessoa e passa para o lado da aldeia.',
   },
   'red-wolf': {
     name: 'Lobo Vermelho',
@@ -683,7 +683,7 @@ export const ROLE_NAMES: Grammar['roles'] = {
     name: 'A Bolha',
     article: 'a',
     description:
-      'Espalha-se pela roda e, toda noite, absorve uma pessoa a menos que o número inicial de lobos, mas pelo menos uma. Elas continuam jogando. Vence sozinha quando todos os outros vivos foram absorvidos.',
+      'Espalha-se pela roda e, toda noite, absorve uma pessoa a menos que o número inicial de lobos, mas pelo menos uma. As pessoas absorvidas continuam jogando. Vence sozinha quando todos os outros vivos foram absorvidos.',
   },
   'the-cloak': {
     name: 'O Manto',
@@ -764,7 +764,7 @@ export const ROLE_NAMES: Grammar['roles'] = {
     name: 'Mago',
     article: 'o',
     description:
-      'Vê quem está para morrer à noite. Uma vez por partida, pode poupar uma dessas pessoas e indicar outra para morrer no lugar.',
+      'Vê quem está para morrer à noite. Uma vez por partida, pode poupar uma dessas pessoas e indicar outra para morrer no lugar dela.',
   },
   werewolf: {
     name: 'Lobisomem',

@@ -200,7 +200,8 @@ export const roles = {
 
   'magician.call':
     'Um dedo para investigar, dois para proteger, três para salvar, quatro para eliminar, cinco para silenciar. Depois, aponte.',
-  'magician.signs': 'Cada truque vale uma vez. Para esperar, faça que não. Polegar para cima é lobo.',
+  'magician.signs':
+    'Cada truque vale uma vez. Para esperar, faça que não com a cabeça. Polegar para cima é lobo.',
   'magician.hint':
     'Toque no truque e depois na pessoa. Cada um vale uma vez. Se for salvar, aponte quem sofreu ataque.',
   'magician.check.spent': 'O truque de investigar já foi usado.',
@@ -226,9 +227,9 @@ export const roles = {
   'mamaWolf.call': 'Aponte para quem a Vidente vai confundir com um lobo.',
 
   'martyr.hint':
-    '{actor}, {role_the}, pode se oferecer para morrer no lugar. Espere um instante antes de mostrarem qualquer carta.',
+    '{actor}, {role_the}, pode se oferecer para morrer no lugar da pessoa condenada. Espere um instante antes de mostrarem qualquer carta.',
   'martyr.guide':
-    '{role_The} pode se oferecer para morrer no lugar. Espere um instante antes de mostrarem qualquer carta.',
+    '{role_The} pode se oferecer para morrer no lugar da pessoa condenada. Espere um instante antes de mostrarem qualquer carta.',
   'martyr.volunteer': 'Se ofereceu',
   'martyr.pass': 'Sem oferta',
   'martyr.sacrifice.spent': 'O sacrifício já foi usado.',
@@ -427,7 +428,7 @@ export const roles = {
   'log.toughGirl.won': '{actor}, {role_the}, encarou o último lobo e levou a melhor.',
 
   'troublemaker.call': 'Vai provocar uma segunda votação amanhã? Se vai, faça que sim com a cabeça.',
-  'troublemaker.hint': 'Se fizer que sim, amanhã há duas eliminações.',
+  'troublemaker.hint': 'Se fizer que sim com a cabeça, amanhã há duas eliminações.',
   'troublemaker.trouble.spent': 'A segunda votação já foi usada.',
   'troublemaker.trouble.used': '{actor} já usou a segunda votação {role_of}.',
   'troublemaker.nod': 'Fez que sim',
@@ -447,8 +448,8 @@ export const roles = {
   'log.virginiaWoolf.frightened': '{actor}, {role_the}, meteu medo em {targets}.',
 
   'warlock.call':
-    'Se houver vítima, vou apontar. Para salvá-la, aponte para ela e depois para quem sai no lugar.',
-  'warlock.hint': 'Toque na vítima a salvar e depois em quem morre no lugar. Pode passar a vez.',
+    'Se houver vítima, vou apontar. Para salvá-la, aponte para ela e depois para quem sai no lugar dela.',
+  'warlock.hint': 'Toque na vítima a salvar e depois em quem morre no lugar dela. Pode passar a vez.',
   'warlock.trade.spent': 'A troca já foi usada.',
   'warlock.trade.used': '{actor} já usou a troca {role_of}.',
   'warlock.trade': 'Trocar',
@@ -462,7 +463,7 @@ export const roles = {
   'log.wiseOldMan.died': '{actor}, {role_the}, não tinha mais nada a dizer.',
 
   'witch.call': 'Se houver vítima, vou apontar. Você quer salvá-la, ou envenenar outra pessoa?',
-  'witch.signs': 'É uma vez só: aponte, ou faça que não para esperar.',
+  'witch.signs': 'É uma vez só. Aponte ou, para esperar, faça que não com a cabeça.',
   'witch.potion.spent': 'A poção já foi usada.',
   'witch.potion.used': '{actor} já usou a poção {role_of}.',
   'witch.cure.spent': 'A cura já foi usada.',

@@ -27,7 +27,7 @@ export const rulings = {
   'ruling.count-lycanthrope+the-count':
     'A roda é dividida no ponto oposto à pessoa, e quem está bem em frente conta na esquerda.',
   'ruling.cult-leader+the-blob':
-    'Quem herda o papel continua a mesma lista. Quem morreu com ele ainda vence se todos os vivos estiverem nela.',
+    'Quem herda o papel continua a mesma lista. Quem tinha o papel e morreu ainda vence se todos os vivos estiverem nela.',
   'ruling.cupid':
     'Os times do casal são comparados no fim da partida, não quando ele se forma. Quem sobrevive ao seu par volta para o próprio time.',
   'ruling.cursed+blighted':
@@ -51,7 +51,7 @@ export const rulings = {
     'A obrigação vale para todas as votações de um dia cujo tempo acabou antes do primeiro veredito.',
   'ruling.gladys+oracle-wolf+reactive-seer': 'Cada morte dá uma noite de poder: a seguinte.',
   'ruling.grave-robber':
-    'Quem fica no lugar morre apesar de qualquer proteção, e o anúncio cita o papel que já tinha. À noite, o Ladrão de Túmulos é acordado com um toque.',
+    'A pessoa indicada morre apesar de qualquer proteção, e o anúncio cita o papel que ela já tinha. À noite, o Ladrão de Túmulos é acordado com um toque.',
   'ruling.hoodlum':
     'A vitória vem assim que a última pessoa marcada morre com o Malandro vivo, e o jogo continua.',
   'ruling.illuminati+savant': 'A vitória vem com três vivos ou menos, e o jogo continua.',
@@ -100,7 +100,7 @@ export const rulings = {
   'ruling.tough-girl':
     'O duelo final dela só é apurado ao amanhecer. Se uma votação a deixar sozinha com um lobo, os lobos vencem.',
   'ruling.vampire+nosferatu':
-    'A mordida que nada desencadeia perde o efeito ao anoitecer. Proteção não a impede; escudo, sim.',
+    'Se nada a ativar, a mordida perde o efeito ao anoitecer. Proteção não a impede; escudo, sim.',
   'ruling.vanillacabra':
     'Morrem tanto Lobisomens comuns quanto Aldeões comuns. A vitória vem quando não resta nenhum deles, e o jogo continua.',
   'ruling.virginia-woolf': 'O vínculo se desfaz no fim do seu último dia.',

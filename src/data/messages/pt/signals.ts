@@ -10,8 +10,9 @@ export const signals = {
   'signs.once': 'Vale uma vez por partida. Para esperar, faça que não com a cabeça.',
   'signs.agree': 'Combinem sem falar e apontem todos para a mesma pessoa.',
   'signs.more': 'Sempre que eu pedir com a mão, é para apontar mais uma pessoa.',
-  'signs.notTwiceRunning': 'Nunca a mesma pessoa duas vezes seguidas. Se eu fizer que não, escolha de novo.',
-  'signs.nobodyTwice': 'Uma pessoa nova a cada noite. Se eu fizer que não, escolha de novo.',
+  'signs.notTwiceRunning':
+    'Nunca a mesma pessoa duas vezes seguidas. Se eu fizer que não com a cabeça, escolha de novo.',
+  'signs.nobodyTwice': 'Uma pessoa nova a cada noite. Se eu fizer que não com a cabeça, escolha de novo.',
   'signs.side.village': 'Polegar para cima: a aldeia.',
   'signs.side.werewolf': 'Polegar para baixo: os lobisomens.',
   'signs.side.vampire': 'Polegar de lado: os vampiros.',
@@ -21,7 +22,7 @@ export const signals = {
   'gesture.role': 'Mostre: {role}',
   'gesture.everyRole': 'Mostre os papéis',
   'gesture.players':
-    '{players_count, plural, =0 {Faça que não} =1 {Aponte para {players}} =2 {Aponte para {players}} other {Aponte cada pessoa}}',
+    '{players_count, plural, =0 {Negue com a cabeça} =1 {Aponte para {players}} =2 {Aponte para {players}} other {Aponte cada pessoa}}',
   'gesture.numbers': 'Dedos: {left} à esquerda, {right} à direita',
   'gesture.side.left': 'Acene à esquerda da pessoa',
   'gesture.side.right': 'Acene à direita da pessoa',

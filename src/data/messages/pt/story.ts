@@ -80,7 +80,7 @@ export const story = {
   'story.accused.7': 'Ordem! Ordem na praça!',
   'story.accused.8': 'Dá para ouvir uma mosca voar.',
 
-  'story.verdict.1': 'Os votos estão dados, e {player} tem de partir.',
+  'story.verdict.1': 'Os votos foram contados, e {player} tem de partir.',
   'story.verdict.2': 'O sino dobra: chegou a hora de {player}.',
   'story.verdict.3': 'Não há súplica que salve {player} agora.',
   'story.verdict.4': '{player} pega a estrada sem volta.',
@@ -204,7 +204,7 @@ export const story = {
   'story.recap.spared.5': 'A acusação contra {player} não parou em pé.',
   'story.recap.spared.6': '{player} ganhou o benefício da dúvida.',
   'story.recap.spared.7': 'Apontaram o dedo para {player}, mas faltaram dedos.',
-  'story.recap.spared.8': '{player} encarou o povo, e o povo piscou primeiro.',
+  'story.recap.spared.8': '{player} encarou o povo, e o povo recuou.',
 
   'recap.prologue': 'Era uma vez',
   'recap.village':

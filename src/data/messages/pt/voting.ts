@@ -13,7 +13,7 @@ export const voting = {
 
   'witch.blind.call': 'Vai usar a sua poção esta noite, para salvar ou para envenenar alguém?',
   'witch.blind.signs':
-    'Aponte e faça polegar para cima para salvar, ou para baixo para envenenar. Para esperar, faça que não.',
+    'Aponte e mostre o polegar: para cima, salva; para baixo, envenena. Para esperar, faça que não com a cabeça.',
   'witch.blind.cure.call': 'Para usar a sua cura, aponte para quem você quer salvar esta noite.',
 
   'day.talkThenPoint': 'Conversem, mas quem saiu fica em silêncio. Depois, todos apontam ao mesmo tempo.',
