@@ -1,10 +1,11 @@
 import { languageIn } from '../../scripts/words/folders';
 import { BUNDLED_ROLES } from '../../src/data/catalog';
 import { LANGUAGES } from '../../src/data/messages/languages';
+import { renderer } from '../../src/engine/messages/render';
 import { Board } from './board';
-import { expect, shot, test } from './fixtures';
+import { expect, expectAccessible, openTab, shot, tap, test } from './fixtures';
 import { said } from './language';
-import { startGameWith } from './tables';
+import { savingEnded, startGameWith } from './tables';
 
 const TABLE = {
   roles: ['werewolf', 'seer', 'villager', 'villager', 'villager'],
@@ -46,3 +47,48 @@ for (const { id, name } of LANGUAGES) {
     });
   });
 }
+
+test('Language: an English app turns to a Spanish table in mid-game, and then to Spanish itself', async ({
+  page,
+}) => {
+  const render = renderer(languageIn('es'));
+  const spanish: typeof said = (key, args) => render({ key, args });
+  const board = new Board(page);
+  const chooseSpanish = () => page.getByRole('radio', { name: 'Español' }).click();
+  await startGameWith(page, TABLE);
+  await board.skipOpening();
+  await board.pick('Seat 3');
+  await board.menu('Table language');
+  await expectAccessible(page);
+  await shot(page, 'table-language');
+  await chooseSpanish();
+
+  const [openingMark] = spanish('kit.quoted', { words: '' });
+  await expect(board.step).toContainText(openingMark + spanish('call.open.one', { role: seer }));
+  await expect(board.secrets).toContainText('Bo wakes.');
+  await board.tile('Ann').click();
+  await tap(page, 'Show a card');
+  await board.button('Hold to show').press('Enter');
+  await expect(board.sheet).toContainText(spanish('show.ask.wolf', { names: ['Ann'] }));
+  await page.keyboard.press('Enter');
+  await tap(page, 'Done');
+  await board.passUntil('Day 1');
+  await board.menu('Town square');
+  const graveyard = page.getByRole('group', { name: spanish('square.graveyard') });
+  await expect(graveyard).toContainText(spanish('seating.seatName', { seat: 3 }));
+  await tap(page, 'Close');
+
+  await openTab(page, 'Decks');
+  await tap(page, 'Build deck');
+  await openTab(page, 'Settings');
+  await shot(page, 'languages');
+  await tap(page, /^App language/);
+  await chooseSpanish();
+  await page.getByRole('tab', { name: spanish('kit.tabDecks') }).click();
+  await expect(page.getByRole('heading', { name: spanish('decks.newDeck') })).toBeVisible();
+  await savingEnded(page);
+  await page.reload();
+  await tap(page, spanish('board.menu'));
+  await tap(page, spanish('board.log'));
+  await expect(board.sheet).toContainText(spanish('dawn.deaths', { players: ['Seat 3'] }));
+});
