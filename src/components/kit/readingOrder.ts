@@ -5,7 +5,9 @@ const LETTER = '[\\u0590-\\u08ff\\ufb1d-\\ufdff\\ufe70-\\ufefc\\u{10800}-\\u{10f
 const NAME = `${LETTER}(?:[ \\d'’"\\u200c\\u200d-]*${LETTER})*`;
 /** Those of the app's languages. */
 const OUR_LETTERS = 'A-Za-z\\u3000-\\u9fff';
-const NOTE = `(?<=: |：)${LETTER}[^${OUR_LETTERS}]*$`;
+/** Inside brackets or quotation marks, a note would take the closing one to its far side. */
+const STILL_OPEN = '[(（“„«][^)）”“»]*';
+const NOTE = `(?<=: |：)(?<!${STILL_OPEN})${LETTER}[^${OUR_LETTERS}]*$`;
 
 const RIGHT_TO_LEFT = new RegExp(LETTER, 'u');
 const PASSAGES = new RegExp(`${NOTE}|${NAME}`, 'gu');
