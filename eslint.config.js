@@ -37,6 +37,11 @@ const zones = [
   },
 ];
 
+const ENGINE_INSIDES = {
+  regex: '/engine/[^/]+/',
+  message: 'Import it from engine or engine/NAME, and export it there if need be.',
+};
+
 const message = 'Hermes, the engine on phones, lacks this.';
 const HERMES_GLOBALS = ['structuredClone', 'Iterator', 'FinalizationRegistry', 'WebAssembly'].map((name) => ({
   name,
@@ -113,6 +118,7 @@ module.exports = defineConfig([
     ignores: TESTS,
     rules: {
       'import/no-restricted-paths': ['error', { basePath: __dirname, zones }],
+      'no-restricted-imports': ['error', { patterns: [ENGINE_INSIDES] }],
       'no-restricted-globals': ['error', ...HERMES_GLOBALS],
       'no-restricted-properties': ['error', ...HERMES_PROPERTIES],
       'no-restricted-syntax': ['error', ITERATOR_HELPERS],

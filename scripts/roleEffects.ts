@@ -1,7 +1,8 @@
 // npm run -s odds:roles -- [games]: what each role does to the village's share, beside its printed weight.
-import { BUNDLED_ROLES, roleOf, ROLES, SEER_ID, VILLAGER_ID, WEREWOLF_ID } from '../src/data/catalog';
+import { BUNDLED_ROLES, ROLES, SEER_ID, VILLAGER_ID, WEREWOLF_ID } from '../src/data/catalog';
 import { canJudge, simulateGames, winShares } from '../src/engine/bots';
 import { isPlain, signed } from '../src/engine/deck';
+import { plainCardFor } from '../src/engine/deck/cards';
 import { DEFAULT_HOUSE_RULES } from '../src/engine/game/record';
 import { wholeNumber } from './commandLine';
 
@@ -27,7 +28,7 @@ function dot(a: readonly number[], b: readonly number[]): number {
 
 const plainShare = villageShare(PLAIN_DECK, 8 * games);
 const effects = ROLES.filter((role) => !isPlain(role) && canJudge(role)).map((role) => {
-  const plain = roleOf(BUNDLED_ROLES, role.wolf ? WEREWOLF_ID : VILLAGER_ID);
+  const plain = plainCardFor(role);
   const points =
     role.id === SEER_ID
       ? plainShare - villageShare(PLAIN_DECK.with(0, plain.id), games)

@@ -8,20 +8,23 @@ import { RULEBOOK } from './rulebook';
 
 export { drawSpareCard, houseRulesFor, nightOrder, roleScript, type RoleScript } from './briefing';
 export type { Command, Correction, Mending } from './game/commands';
-export { openContext } from './game/context';
 export { isUnannouncedVictim } from './game/corrections';
 export { isClockEvent } from './game/history';
 export { SCRIPT_STYLES, type ScriptStyle } from './game/narration/teller';
-export { tonightsCalls } from './game/night';
+export { countTonightsCalls } from './game/night';
 export { play } from './game/play';
 export { playerOf } from './game/players';
 export { DAY_OPTIONS, type DayOption } from './game/prompts/day';
 export {
   DEAL_MODES,
   DEFAULT_HOUSE_RULES,
+  EMPTY_DRAFT,
   type DealMode,
+  type GameEvent,
   type GameRecord,
   type GameSetup,
+  type GameSummary,
+  type HouseRules,
   type Phase,
   type PlayerId,
   type PlayerResult,

@@ -25,7 +25,7 @@ export { OPENING_CARDS } from './game/prompts/opening';
 export { questionOf } from './game/prompts/trigger';
 export { resultsOf } from './game/results';
 export type { AnswerTopic, PointingTopic, Signal } from './game/signals';
-export { initialState } from './game/state';
+export { castOf, initialState } from './game/state';
 export { ASKED_ALOUD } from './game/time';
 export { ARGUMENT_KINDS, type LogKey, type LogMessage, type Speech } from './messages/message';
 export { RULEBOOK } from './rulebook';

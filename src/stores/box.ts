@@ -1,13 +1,13 @@
 import { create } from 'zustand';
+import type { BoxLimit } from '../engine/deck';
 import { saveChange } from '../services/storage/saveQueue';
-import type { BoxEntry } from '../services/storage/types';
 
-export const UNLIMITED: BoxEntry = { suggest: true, owned: null };
+export const UNLIMITED: BoxLimit = { suggest: true, owned: null };
 
 interface BoxStore {
   /** By role id. A role that is not here is `UNLIMITED`. */
-  box: Record<string, BoxEntry>;
-  update: (roleId: string, patch: Partial<BoxEntry>) => void;
+  box: Record<string, BoxLimit>;
+  update: (roleId: string, patch: Partial<BoxLimit>) => void;
   reset: () => void;
 }
 

@@ -1,7 +1,9 @@
 import { create } from 'zustand';
 import type { Deck } from '../data/types';
+import { copyName } from '../engine/deck';
 import { newId } from '../services/entropy';
 import { saveChange } from '../services/storage/saveQueue';
+import { words } from '../services/words';
 
 export type DeckFields = Omit<Deck, 'id' | 'createdAt' | 'updatedAt'>;
 
@@ -14,6 +16,7 @@ interface DecksStore {
   save: (fields: DeckFields, id?: string) => Deck;
   /** For a change that follows from another, and leaves the list's order as it is. */
   amend: (changed: readonly Deck[]) => void;
+  duplicate: (deck: Deck) => void;
   remove: (id: string) => void;
 }
 
@@ -35,6 +38,11 @@ export const useDecks = create<DecksStore>((set, get) => ({
     const byId = new Map(changed.map((deck) => [deck.id, deck]));
     set({ decks: get().decks.map((deck) => byId.get(deck.id) ?? deck) });
     for (const deck of changed) saveChange({ place: 'decks', key: deck.id, value: deck });
+  },
+
+  duplicate(deck) {
+    const takenNames = get().decks.map(({ name }) => name);
+    get().save({ ...deck, name: copyName(deck.name, takenNames, words) });
   },
 
   remove(id) {

@@ -1,7 +1,6 @@
-import { isClockEvent, openContext, tonightsCalls, viewFor, type BoardView, type Game } from '../engine';
-import { lengthsOf, MINUTE_MS, type GameMoment, type Proposal, type Timer } from '../engine/timer';
+import { countTonightsCalls, isClockEvent, viewFor, type BoardView, type Game } from '../engine';
+import { lengthsOf, type GameMoment, type Timer } from '../engine/timer';
 import { useLiveGame } from './liveGame';
-import { useSettings } from './settings';
 import { useTimer } from './timer';
 
 /** The table sees the clock, and learns whether a vote is left only from the day's card. */
@@ -24,7 +23,7 @@ function momentOf(game: Game | null): GameMoment | null {
     floor: floorOf(board),
     eliminations: day?.eliminations ?? 0,
     dayLimitMs: day?.clockLimitMs ?? null,
-    lengths: plan && lengthsOf(plan, tonightsCalls(openContext(game)).length),
+    lengths: plan && lengthsOf(plan, countTonightsCalls(game)),
   };
 }
 
@@ -43,26 +42,4 @@ export function moveClocksWithGame(game: Game | null, before: Game | null): void
 
 export function moveGameWithClocks({ moment }: Timer, before: Timer): void {
   if (before.clocks.day.status === 'running' && moment?.gameId === before.moment?.gameId) tellIfDayIsUp();
-}
-
-export function minutesPlayed({ setup }: Game): number {
-  return Math.max(0, Math.floor((Date.now() - Date.parse(setup.startedAt)) / MINUTE_MS));
-}
-
-/** The clocks change at once, unless they are running, and the pace with the next night or day. */
-export function planRestOfGame(
-  game: Game,
-  { clocks, doubleUntil }: Pick<Proposal, 'clocks' | 'doubleUntil'>,
-  minutesLeft: number,
-): void {
-  const { sendToGameInPlay, replan } = useLiveGame.getState();
-  sendToGameInPlay({ type: 'setPace', doubleUntil });
-  replan({ ...clocks, minutes: minutesPlayed(game) + minutesLeft });
-}
-
-/** Back to the settings' clocks and pace. */
-export function dropPlan(): void {
-  const { sendToGameInPlay, replan } = useLiveGame.getState();
-  sendToGameInPlay({ type: 'setPace', doubleUntil: useSettings.getState().houseRules.doubleUntil });
-  replan(null);
 }

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
-import { ChipStrip } from '../chips/ChipStrip';
-import { Pill } from '../kit';
+import { ChipStrip, Pill } from '../kit';
 
 interface Props<Value> {
   label: string;

@@ -1,9 +1,10 @@
 // What a bot reads off a card: its team, its weight and its mechanisms, and never its name.
 import type { Role } from '../../data/types';
 import type { Choice } from '../game/powers';
+import { isThreat } from '../game/winning';
 import { memoized } from '../memo';
-import { RULEBOOK } from '../rulebook';
 import { mechanismsOf } from '../roleMechanisms';
+import { RULEBOOK } from '../rulebook';
 
 /** Bots all vote alike, never slip up, and lose nothing by keeping quiet. */
 const IDLE = ['vote', 'table-rule', 'silence'];
@@ -20,13 +21,8 @@ export function choicesOf(role: Role): Choice[] {
   );
 }
 
-/** The village can't win while one of these lives. */
-export function isHunter({ wolf, team }: Role): boolean {
-  return wolf || team === 'vampire';
-}
-
 export function isFoe(role: Role): boolean {
-  return isHunter(role) || (role.team === 'neutral' && role.ability === 'kill');
+  return isThreat(role) || (role.team === 'neutral' && role.ability === 'kill');
 }
 
 /** A village card that spoils the village's win by living to see it. */

@@ -4,8 +4,8 @@ import type { Role } from '../../data/types';
 import { isPlain } from '../deck/cards';
 import type { PlayerId } from '../game/record';
 import type { Signal } from '../game/signals';
-import type { PlayerView } from '../view/types';
 import { memoized } from '../memo';
+import type { PlayerView } from '../view/types';
 import { isBurden, isFoe } from './cards';
 
 export type Clue =
@@ -132,7 +132,7 @@ const standings = new WeakMap<Role, number>();
 const UNKNOWN = 9;
 
 /** What follows for certain, a later clue overruling an earlier one. It gives back the clues that leave doubt. */
-function settle(clues: readonly Clue[], { suspicion, cards }: Beliefs): Clue[] {
+function applyCertainties(clues: readonly Clue[], { suspicion, cards }: Beliefs): Clue[] {
   const doubtful: Clue[] = [];
   for (const clue of clues) {
     if (clue.kind === 'card') {
@@ -170,7 +170,7 @@ function chanceBy(clue: Clue, found: number, strangers: number, prior: number): 
 export function beliefsOf(table: CommonKnowledge, own: readonly Clue[] = []): Beliefs {
   const settled = table.deck.map(() => UNKNOWN);
   const cards: Beliefs['cards'] = table.deck.map(() => undefined);
-  const doubtful = settle([...table.said, ...own, ...table.graves], { suspicion: settled, cards });
+  const doubtful = applyCertainties([...table.said, ...own, ...table.graves], { suspicion: settled, cards });
 
   let hidden = table.hunters;
   let strangers = 0;

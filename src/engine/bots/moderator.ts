@@ -13,6 +13,7 @@ import type { Choice } from '../game/powers';
 import type { DayOption } from '../game/prompts/day';
 import type { Offer, PlayerPick, Prompt } from '../game/prompts/prompt';
 import { EMPTY_DRAFT, type Draft, type PlayerId } from '../game/record';
+import { isThreat } from '../game/winning';
 import { drawOne, type Random } from '../random';
 import { viewAtDeal, witness, witnessesOf } from '../view/player';
 import {
@@ -26,7 +27,7 @@ import {
   type Bot,
   type Rating,
 } from './bot';
-import { choicesOf, feedsOnAccusations, isHunter } from './cards';
+import { choicesOf, feedsOnAccusations } from './cards';
 import { beliefsOf, group, TRUSTED, type Clue, type CommonKnowledge } from './clues';
 
 export interface BotGame {
@@ -44,7 +45,7 @@ export function seatBots(game: GameContext): BotGame {
   return {
     game,
     bots: state.players.map(({ id }) => newBot(viewAtDeal(game, id))),
-    table: { roles, deck, hunters: deck.filter(isHunter).length, living: state.chairs, said: [], graves: [] },
+    table: { roles, deck, hunters: deck.filter(isThreat).length, living: state.chairs, said: [], graves: [] },
     factsShown: 0,
   };
 }

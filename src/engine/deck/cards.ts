@@ -1,4 +1,4 @@
-import { roleOf, VILLAGER_ID, WEREWOLF_ID, type RoleIndex } from '../../data/catalog';
+import { BUNDLED_ROLES, roleOf, VILLAGER_ID, WEREWOLF_ID, type RoleIndex } from '../../data/catalog';
 import type { CardCount, Deck, Role, RoleNeed, Team } from '../../data/types';
 import { without } from '../lists';
 
@@ -41,6 +41,11 @@ export function signed(weight: number): string {
 
 export function isPlain(role: Role): boolean {
   return role.id === VILLAGER_ID || role.id === WEREWOLF_ID;
+}
+
+/** The card whose place this one takes in a deck. */
+export function plainCardFor(role: Role): Role {
+  return roleOf(BUNDLED_ROLES, role.wolf ? WEREWOLF_ID : VILLAGER_ID);
 }
 
 export function wolvesIn(cards: readonly Role[]): number {

@@ -10,6 +10,8 @@ export interface BoxLimit {
   owned: number | null;
 }
 
+export const MOST_OWNED = 99;
+
 /** By role id. A role that is left out has no limit. */
 export type Box = Readonly<Record<string, BoxLimit | undefined>>;
 

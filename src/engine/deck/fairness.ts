@@ -1,13 +1,9 @@
 // An instant estimate of how a deck's simulated games would go, from a table that `npm run odds:fit` makes.
 // A deck's `lean` is the log of the village's odds against its hunters: 0 is even, and ±0.4 is 60 to 40.
-import { BUNDLED_ROLES, roleOf, VILLAGER_ID, WEREWOLF_ID } from '../../data/catalog';
 import { ODDS_FIT } from '../../data/decks';
 import type { Role } from '../../data/types';
-import type { WinShares } from '../bots';
 import { canJudge, hasPower } from '../bots/cards';
-import type { Winner } from '../game/record';
-import { phrase, type Phrase } from '../messages/phrase';
-import { isPlain, wolvesIn } from './cards';
+import { isPlain, plainCardFor, wolvesIn } from './cards';
 
 export const FAIR_LEAN = Math.log(60 / 40);
 /** Tables up to this size are fitted one by one, and the estimate is at its best there. */
@@ -83,7 +79,7 @@ export interface CardEffect {
 }
 
 export function effectOf(role: Role): CardEffect {
-  const plain = roleOf(BUNDLED_ROLES, role.wolf ? WEREWOLF_ID : VILLAGER_ID);
+  const plain = plainCardFor(role);
   // Bots hand such a loner most long games, which says nothing of how the two sides stand.
   const fitted = role.team === 'neutral' && !canJudge(role) ? undefined : ODDS_FIT.get(role.id);
   return {
@@ -160,13 +156,6 @@ export function estimatedLean(cards: readonly Role[]): number {
   return estimateWith(cards, cards.length, wolvesIn(cards)).lean();
 }
 
-/** Keeps a side that never won from an endless lean. */
-const LEAST_SHARE = 0.005;
-
-export function measuredLean({ village, werewolf, vampire = 0 }: WinShares): number {
-  return Math.log(Math.max(LEAST_SHARE, village) / Math.max(LEAST_SHARE, werewolf + vampire));
-}
-
 /** Two thirds of `FAIR_LEAN` are left for the estimate's error. */
 const AIM = 0.14;
 /** Any other target promises no odds, so its own number should give way less often. */
@@ -180,23 +169,4 @@ export function suitableLeans(
   const slack = (targetBalance === 0 ? AIM : AIM_OFF_EVEN) * Math.max(1, players / CLOSELY_FITTED) ** 2;
   const [least, most] = [0.06 * targetBalance, 0.4 * targetBalance];
   return { low: Math.min(least, most) - slack, high: Math.max(least, most) + slack, slack };
-}
-
-const GAMES_CONSIDERED = 6;
-/** The lead, in games, at which a run is more than luck is likely to give. */
-const TELLING_LEAD = 3;
-
-/** A target that helps the side that keeps losing, or null. `winners` are a group's latest, newest first. */
-export function suggestedTarget(
-  winners: readonly (Winner | null)[],
-): { targetBalance: number; why: Phrase } | null {
-  const latest = winners.filter((winner) => winner !== null).slice(0, GAMES_CONSIDERED);
-  const winsOf = (side: Winner): number => latest.filter((winner) => winner === side).length;
-  const lead = winsOf('werewolf') - winsOf('village');
-  if (Math.abs(lead) < TELLING_LEAD) return null;
-  const args = { wins: winsOf(lead > 0 ? 'werewolf' : 'village'), games: latest.length };
-  return {
-    targetBalance: lead,
-    why: phrase(lead > 0 ? 'decks.wolvesKeepWinning' : 'decks.villageKeepsWinning', args),
-  };
 }

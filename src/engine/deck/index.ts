@@ -1,6 +1,13 @@
 export { copiesIn, countCards, deckBalance, isPlain, pinsIn, rolesOf, sameCards, signed } from './cards';
-export { boxStanding, lackingCards, withoutBox, type Collection } from './collection';
-export { estimatedLean, FAIR_LEAN, measuredLean, suggestedTarget } from './fairness';
+export {
+  boxStanding,
+  lackingCards,
+  MOST_OWNED,
+  withoutBox,
+  type BoxLimit,
+  type Collection,
+} from './collection';
+export { estimatedLean, FAIR_LEAN } from './fairness';
 export { checkRequest, fairnessAdvice, generateDeck, type DeckAnswer } from './generator/generate';
 export { copyName, deckNameProblem } from './naming';
 export { deckNotes } from './notes';
@@ -14,5 +21,6 @@ export {
   type DeckRequest,
   type DeckStyle,
 } from './request';
+export { isOftenWonAlone, measuredLean, suggestedTarget, verdictOn } from './results';
 export { startProblem } from './startProblem';
 export { evenOut, rankChoices, type EvenedDeck } from './swaps';

@@ -14,7 +14,7 @@ import { bestDeck } from './generator/search';
 import { fitToRequest } from './refit';
 import { MAX_TARGET, missOf, type DeckRequest } from './request';
 
-type Table = Pick<DeckRequest, 'playerCount' | 'requiredRoleIds'>;
+type TableRequest = Pick<DeckRequest, 'playerCount' | 'requiredRoleIds'>;
 
 export interface FittedDeck {
   roleIds: string[];
@@ -60,7 +60,7 @@ export function readyMadeStanding(
 /** With the deck's own extras if they make it fair, and otherwise with any card that suits the table. */
 function builtAround(
   deck: ReadyMadeDeck,
-  { playerCount, requiredRoleIds }: Table,
+  { playerCount, requiredRoleIds }: TableRequest,
   collection: Collection,
 ): string[] | null {
   const { index, offered } = collection;
@@ -92,7 +92,7 @@ function builtAround(
 }
 
 /** The same table and box give the same cards. */
-export function fitReadyMade(deck: ReadyMadeDeck, table: Table, collection: Collection): FittedDeck {
+export function fitReadyMade(deck: ReadyMadeDeck, table: TableRequest, collection: Collection): FittedDeck {
   const built = deck.extras && builtAround(deck, table, collection);
   const starter = STARTER_DECKS.find(({ length }) => length >= table.playerCount) ?? STARTER_DECKS.at(-1)!;
   const { roleIds, unpinned } = built

@@ -2,7 +2,7 @@ import { roleOf, type RoleIndex } from '../../data/catalog';
 import type { Role } from '../../data/types';
 import { memoized } from '../memo';
 import { aloud, publicly, type Message, type Speech } from '../messages/message';
-import { roleContext, type GameContext, type GameSnapshot } from './context';
+import { openContext, roleContext, type GameContext, type GameSnapshot } from './context';
 import type { StepId } from './facts';
 import { holdings, type Holding } from './listeners';
 import { playerOf } from './players';
@@ -121,6 +121,10 @@ export function tonightsCalls(game: GameContext): RoleCall[] {
       : called.call.nights?.includes(state.round) !== false &&
         (setup.rules.callDeadRoles || !isKnownDead(game, called)),
   );
+}
+
+export function countTonightsCalls(game: GameSnapshot): number {
+  return tonightsCalls(openContext(game)).length;
 }
 
 export function wasCalled({ state }: GameSnapshot, called: RoleCall): boolean {

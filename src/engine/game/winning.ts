@@ -36,6 +36,11 @@ export function atParity(game: GameSnapshot, member: (player: Player) => boolean
   return living(game, member).length * 2 >= living(game).length;
 }
 
+/** The village can't win while one of these lives. */
+export function isThreat({ wolf, team }: Pick<Player, 'wolf' | 'team'>): boolean {
+  return wolf || team === 'vampire';
+}
+
 const isWolf = (player: Player): boolean => player.wolf;
 const isVampire = (player: Player): boolean => player.team === 'vampire';
 

@@ -128,9 +128,9 @@ const packFortunes: Finder = ({ game, atTheEnd, asDealt, deathOf, won }) => {
     const detail = phrase('moment.wholePackDetail', { count: pack.length });
     return [{ about: [], icon: EMBLEMS.werewolves, title: phrase('moment.wholePack'), detail, appeal: 57 }];
   }
-  const fallen = pack.flatMap(({ id }) => deathOf(id) ?? []);
-  const tick = Math.max(...fallen.map((death) => death.tick));
-  const alone = fallen.length === pack.length - 1 && asDealt[last.id]?.wolf && won(last.id);
+  const packDeaths = pack.flatMap(({ id }) => deathOf(id) ?? []);
+  const tick = Math.max(...packDeaths.map((death) => death.tick));
+  const alone = packDeaths.length === pack.length - 1 && asDealt[last.id]?.wolf && won(last.id);
   if (!alone || game.state.round - roundOf(tick) < 2) return [];
   const title = phrase('moment.lastWolf', { name: last.name });
   const detail = phrase('moment.lastWolfDetail', timeOf({ tick }));

@@ -1,8 +1,10 @@
 export {
   directoryOf,
   freeName,
+  groupOfTable,
   peopleOf,
   personNamed,
+  searchPeople,
   toggled,
   unusableName,
   type Directory,
@@ -12,4 +14,12 @@ export {
 } from './directory';
 export { withoutPerson } from './erasure';
 export { playedBy } from './split';
-export { careerOf, standingsOf, unluckiest, type Career, type Standing } from './standings';
+export {
+  careerOf,
+  standingsOf,
+  unluckiest,
+  type Career,
+  type PersonTally,
+  type RoleTally,
+  type Standing,
+} from './standings';

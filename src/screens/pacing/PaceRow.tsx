@@ -13,8 +13,8 @@ import {
 } from '../../engine/timer';
 import { t } from '../../services/words';
 import { closeSheets } from '../../stores/board';
-import { dropPlan, minutesPlayed, planRestOfGame } from '../../stores/gameClock';
 import { useSettings } from '../../stores/settings';
+import { dropPlan, minutesPlayed, planRestOfGame } from '../../stores/timePlan';
 import { PlanSheet } from './PlanSheet';
 import { usePaceSample, type TimedGame } from './usePaceSample';
 

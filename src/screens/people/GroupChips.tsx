@@ -1,7 +1,6 @@
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
-import { ChipStrip } from '../../components/chips/ChipStrip';
-import { Pill, useScreenfulFirst } from '../../components/kit';
-import { groupOfTable, peopleOf } from '../../engine/people/directory';
+import { ChipStrip, Pill, useScreenfulFirst } from '../../components/kit';
+import { groupOfTable, peopleOf } from '../../engine/people';
 import type { Circle } from '../../services/storage/types';
 import { alphabetically, t } from '../../services/words';
 import { useGroups } from '../../stores/groups';

@@ -3,7 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { CARD_GAP } from '../../components/cards';
 import { List, Pill, Row, SearchBox, Text, useSize } from '../../components/kit';
 import { readableSpread } from '../../components/roles';
-import { searchPeople, type Person } from '../../engine/people/directory';
+import { inRowsOf } from '../../engine/lists';
+import { searchPeople, type Person } from '../../engine/people';
 import { t } from '../../services/words';
 import { space } from '../../theme';
 import { PersonTile, tileHeight } from './PersonTile';
@@ -38,7 +39,7 @@ export function PeopleGrid({
   const rowHeight = tileHeight(width) + CARD_GAP;
   const rows = useMemo(() => {
     const shown = query === '' ? people : searchPeople(searched, query);
-    return shown.flatMap((_, at) => (at % columns === 0 ? [shown.slice(at, at + columns)] : []));
+    return inRowsOf(columns, shown);
   }, [people, searched, query, columns]);
 
   function add(): void {

@@ -2,10 +2,10 @@ import { useState, type ReactElement } from 'react';
 import { RoleCard } from '../../components/cards';
 import { Button, Row, Sheet, Stepper } from '../../components/kit';
 import type { Role } from '../../data/types';
+import { MOST_OWNED } from '../../engine/deck';
 import { cardName, t } from '../../services/words';
 import { useBox } from '../../stores/box';
 
-const MOST_OWNED = 99;
 /** Where counting starts for a card that a deck can hold many of. */
 const A_HANDFUL = 6;
 

@@ -1,7 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { ChipStrip } from '../../components/chips/ChipStrip';
-import { Button, Row, Text } from '../../components/kit';
+import { Button, ChipStrip, Row, Text } from '../../components/kit';
 import { isOver } from '../../engine';
 import { beginProblem, nextStop, spareCardOf, unseenSeats } from '../../engine/seating';
 import { t, words } from '../../services/words';

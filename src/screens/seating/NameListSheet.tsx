@@ -1,6 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { ChipStrip } from '../../components/chips/ChipStrip';
-import { Button, CheckRow, Notice, Pill, Segmented, Sheet, SwitchRow } from '../../components/kit';
+import { Button, CheckRow, ChipStrip, Notice, Pill, Segmented, Sheet, SwitchRow } from '../../components/kit';
 import { isTaken, previewList, type NameList, type Placing, type Reading } from '../../engine/seating';
 import { t, words } from '../../services/words';
 import { useSeating } from '../../stores/seating';

@@ -1,7 +1,6 @@
 import { useEffect, useRef, type ReactElement } from 'react';
 import type { ScrollView, StyleProp, ViewStyle } from 'react-native';
-import { ChipStrip } from '../../components/chips/ChipStrip';
-import { Pill, useScreenfulFirst } from '../../components/kit';
+import { ChipStrip, Pill, useScreenfulFirst } from '../../components/kit';
 import { suggestNames } from '../../engine/seating';
 import { t } from '../../services/words';
 import { useKnownNames } from '../../stores/people';

@@ -1,8 +1,7 @@
 // A backup is loaded into a scratch database and migrated there. The app's own readers and writers carry it over.
 import * as v from 'valibot';
+import { resumeGame, summarize, viewFor, type Game, type GameRecord } from '../../engine';
 import { services } from '..';
-import { resumeGame, summarize, viewFor, type Game } from '../../engine';
-import type { GameRecord } from '../../engine/game/record';
 import { timestamp } from '../storage/schemas/common';
 import type { Sql } from '../storage/sqlite/database';
 import { writeDeck } from '../storage/sqlite/decks';

@@ -1,17 +1,11 @@
 import type { Deck, Role } from '../../data/types';
-import type { GameRecord, GameSummary, Phase, Winner } from '../../engine/game/record';
-import type { Phrase } from '../../engine/messages/phrase';
-import type { Group, Person, PersonRecord } from '../../engine/people/directory';
-import type { PersonTally, RoleTally } from '../../engine/people/standings';
-import type { Seating } from '../../engine/seating/types';
+import type { GameRecord, GameSummary, Phase, Winner } from '../../engine';
+import type { BoxLimit } from '../../engine/deck';
+import type { Phrase } from '../../engine/messages';
+import type { Group, Person, PersonRecord, PersonTally, RoleTally } from '../../engine/people';
+import type { Seating } from '../../engine/seating';
 import type { BackupFiles } from '../backup/types';
 import type { Database, Sql } from './sqlite/database';
-
-export interface BoxEntry {
-  suggest: boolean;
-  /** How many cards of the role the moderator has; null for no limit. */
-  owned: number | null;
-}
 
 /** How a game's board is being looked at. */
 export interface Viewpoint {
@@ -23,7 +17,7 @@ export interface Viewpoint {
 
 /** Small records that are always read whole, by kind. Each is kept under a key. */
 export interface KeyValueRecords {
-  box: BoxEntry;
+  box: BoxLimit;
   customRoles: { role: Role; retired: boolean };
   /** A role id, under the card's code. */
   taughtCards: string;

@@ -2,7 +2,7 @@ import { plainRoles } from '../../../test/storage/samples';
 import { liveGame, openOnSql, restartStores, takeToasts } from '../../../test/storage/storeHarness';
 import { newSeating } from '../../engine/seating/deal';
 import { DEFAULT_SETTINGS } from '../../services/storage/settings';
-import { dropPlan, planRestOfGame } from '../gameClock';
+import { dropPlan, planRestOfGame } from '../timePlan';
 import { useLiveGame } from '../liveGame';
 import { useSeating } from '../seating';
 import { useSettings } from '../settings';

@@ -1,10 +1,10 @@
 // What may fill a deck's free slots, prepared once for each collection.
-import { BUNDLED_ROLES, roleOf, SEER_ID, VILLAGER_ID, WEREWOLF_ID } from '../../../data/catalog';
+import { SEER_ID } from '../../../data/catalog';
 import { FAVORITE_IDS, SMALLEST_TABLES } from '../../../data/decks';
 import { DIFFICULTIES, type Role } from '../../../data/types';
 import { memoized } from '../../memo';
 import { seededRandom } from '../../random';
-import { isPlain } from '../cards';
+import { isPlain, plainCardFor } from '../cards';
 import { copiesToSuggest, isWildCard, type Collection } from '../collection';
 import { effectOf, type CardEffect } from '../fairness';
 import { firstNightDeathsOf, loadsOf, type Load } from './qualities';
@@ -27,7 +27,7 @@ export interface Offer {
 }
 
 /** The offers up to one level of difficulty. */
-export interface Shelf {
+export interface Tier {
   /** A favorite is here several times. */
   offers: Offer[];
   /** The offers whose swing is nearest to this one. */
@@ -36,13 +36,13 @@ export interface Shelf {
 
 export interface Pool {
   /** By level. */
-  shelves: Shelf[];
+  tiers: Tier[];
   /** The roles that other roles need. */
   neededIds: string[];
 }
 
 const COPIES_OFFERED = [1, 2, 3];
-/** A favorite gets one more place on a shelf for this many offers. */
+/** A favorite gets one more place in a tier for this many offers. */
 const OFFERS_A_FAVORITE = 10;
 
 const fingerprints = new WeakMap<Role, number>();
@@ -54,7 +54,7 @@ export function fingerprintOf(cards: readonly Role[]): number {
 }
 
 function offerOf(role: Role, copies: number, supply: number = copies): Offer {
-  const plain = roleOf(BUNDLED_ROLES, role.wolf ? WEREWOLF_ID : VILLAGER_ID);
+  const plain = plainCardFor(role);
   return {
     role,
     copies,
@@ -76,7 +76,7 @@ export function fixedOffer(role: Role, copies: number): Offer {
   return copies === 1 ? memoized(singles, role, () => offerOf(role, 1)) : offerOf(role, copies);
 }
 
-function shelfOf(distinct: readonly Offer[]): Shelf {
+function tierOf(distinct: readonly Offer[]): Tier {
   const places = 1 + Math.floor(distinct.length / OFFERS_A_FAVORITE);
   const offers = distinct.flatMap((offer) =>
     Array<Offer>(FAVORITE_IDS.includes(offer.role.id) ? places : 1).fill(offer),
@@ -105,7 +105,7 @@ function buildPool({ offered, box }: Collection, wildCards: boolean): Pool {
     return COPIES_OFFERED.slice(0, supply).map((copies) => offerOf(role, copies, supply));
   });
   return {
-    shelves: DIFFICULTIES.map((_, level) => shelfOf(offers.filter((offer) => offer.level <= level))),
+    tiers: DIFFICULTIES.map((_, level) => tierOf(offers.filter((offer) => offer.level <= level))),
     neededIds: [...new Set([SEER_ID, ...neededIds])],
   };
 }

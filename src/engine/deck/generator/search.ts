@@ -7,7 +7,7 @@ import { missOf, type DeckRequest } from '../request';
 import { Candidate } from './candidate';
 import { nearestOffers } from './nearest';
 import { filledWith, outlinesFor, type Outline } from './outlines';
-import { fingerprintOf, poolOf, type Offer, type Shelf } from './pool';
+import { fingerprintOf, poolOf, type Offer, type Tier } from './pool';
 
 /** The generator's priorities. Each price outweighs all that those below it can add up to. */
 const PRICES = {
@@ -111,7 +111,7 @@ function usualFlaws({ playerCount }: DeckRequest): number {
 }
 
 /** A few cards drawn with no thought for the target. Building around them makes each deck different. */
-function drawOpening(deck: Candidate, { offers }: Shelf, random: Random): Offer[] {
+function drawOpening(deck: Candidate, { offers }: Tier, random: Random): Offer[] {
   for (let draw = 0; draw < OPENING_DRAWS && deck.offers.length < OPENING_OFFERS; draw++) {
     const offer = drawOne(offers, random);
     if (!deck.mayTake(offer)) continue;
@@ -122,13 +122,13 @@ function drawOpening(deck: Candidate, { offers }: Shelf, random: Random): Offer[
   return [...deck.offers];
 }
 
-function walk(search: Search, outline: Outline, shelf: Shelf, round: Round): void {
+function walk(search: Search, outline: Outline, tier: Tier, round: Round): void {
   const { request, random } = search;
   const deck = new Candidate(outline, request);
   const trades =
     round.trades *
-    (Math.min(TRADES + request.playerCount / 2, TRADES_AN_OFFER * shelf.offers.length) +
-      TRADES_AN_EMPTY_SLOT * Math.min(shelf.offers.length, deck.slotFaults()));
+    (Math.min(TRADES + request.playerCount / 2, TRADES_AN_OFFER * tier.offers.length) +
+      TRADES_AN_EMPTY_SLOT * Math.min(tier.offers.length, deck.slotFaults()));
   const ownCost = outlineCost(outline, request);
   let leastCost = Infinity;
 
@@ -143,10 +143,10 @@ function walk(search: Search, outline: Outline, shelf: Shelf, round: Round): voi
   }
 
   keepIfBest();
-  let kept = round.fromNearest ? [] : drawOpening(deck, shelf, random);
+  let kept = round.fromNearest ? [] : drawOpening(deck, tier, random);
   if (round.fromNearest) {
     const swing = request.targetBalance - deck.balance;
-    const nearest = nearestOffers(outline, shuffled(shelf.offers, random), swing, deck.spareDeaths);
+    const nearest = nearestOffers(outline, shuffled(tier.offers, random), swing, deck.spareDeaths);
     if (!nearest) return;
     for (const offer of nearest) deck.trade(undefined, offer);
   }
@@ -166,7 +166,7 @@ function walk(search: Search, outline: Outline, shelf: Shelf, round: Round): voi
     const staysPlain = removed && ((isSecond && wanted === 0) || random(6) === 0);
     const added = staysPlain
       ? undefined
-      : drawOne(isSecond && deck.slotFaults() === 0 ? shelf.near(wanted) : shelf.offers, random);
+      : drawOne(isSecond && deck.slotFaults() === 0 ? tier.near(wanted) : tier.offers, random);
     if (!deck.mayTake(added, removed)) return false;
     deck.trade(removed, added);
     keepIfBest();
@@ -209,11 +209,11 @@ export function bestDeck(
   const level = DIFFICULTIES.indexOf(request.difficulty);
 
   for (const round of ROUNDS) {
-    const shelf = pool.shelves[level + round.levelsOver] ?? pool.shelves.at(-1)!;
+    const tier = pool.tiers[level + round.levelsOver] ?? pool.tiers.at(-1)!;
     for (const { outline, cost } of outlines) {
       const toGain = (search.best?.cost ?? Infinity) - cost;
       if (toGain <= round.ifGaining + 3 * usualFlaws(request)) break;
-      walk(search, outline, shelf, round);
+      walk(search, outline, tier, round);
     }
   }
   if (!search.best) return null;

@@ -6,6 +6,7 @@ import { callTitle, type RoleCall } from '../night';
 import { living, playerOf, undealt } from '../players';
 import type { PlayerId } from '../record';
 import { cardOf } from '../state';
+import { isThreat } from '../winning';
 import { hasTarget, livingPick } from './offers';
 import { rolesWithCounts } from './opening';
 import type { Prompt, Script } from './prompt';
@@ -25,8 +26,6 @@ function cardsLeft(game: GameSnapshot): CardCount[] {
 function isFoundAwake({ setup }: GameSnapshot, roleId: string | null): boolean {
   return setup.foundAwake?.some((id) => id === roleId) === true;
 }
-
-const isThreat = ({ wolf, team }: Pick<Role, 'wolf' | 'team'>): boolean => wolf || team === 'vampire';
 
 /** Whether skipping this card would leave the village nobody to find, and so hand it the game. */
 function isLastThreat(game: GameSnapshot, role: Role): boolean {

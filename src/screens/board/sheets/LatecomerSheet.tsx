@@ -1,6 +1,15 @@
 import { useMemo, useState, type ReactElement } from 'react';
-import { ChipStrip } from '../../../components/chips/ChipStrip';
-import { Button, LinkRow, Notice, Pill, RowsCard, Sheet, Text, TextField } from '../../../components/kit';
+import {
+  Button,
+  ChipStrip,
+  LinkRow,
+  Notice,
+  Pill,
+  RowsCard,
+  Sheet,
+  Text,
+  TextField,
+} from '../../../components/kit';
 import { askToDiscard } from '../../../components/kit/TextSheet';
 import type { Role } from '../../../data/types';
 import { forecast, whyNoLatecomer, type Command, type PlayerId } from '../../../engine';

@@ -2,9 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Pill, Row } from '../../../components/kit';
 import type { Deck } from '../../../data/types';
-import { copyName } from '../../../engine/deck';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
-import { t, words } from '../../../services/words';
+import { t } from '../../../services/words';
 import { useBuilder } from '../../../stores/builder';
 import { useDecks } from '../../../stores/decks';
 import { colors, space } from '../../../theme';
@@ -12,7 +11,6 @@ import { confirmDelete } from '../questions';
 
 export function DeckActions({ deck }: { deck: Deck }): ReactElement {
   const navigation = useAppNavigation();
-  const { decks, save } = useDecks();
   const openBuilder = useBuilder((builder) => builder.open);
 
   function edit(): void {
@@ -21,8 +19,7 @@ export function DeckActions({ deck }: { deck: Deck }): ReactElement {
   }
 
   function duplicate(): void {
-    const takenNames = decks.map(({ name }) => name);
-    save({ ...deck, name: copyName(deck.name, takenNames, words) });
+    useDecks.getState().duplicate(deck);
     navigation.popToTop();
   }
 

@@ -9,16 +9,17 @@ import {
   winShares,
   type SimulatedDeck,
   type SimulatedGame,
-  type WinShares,
 } from '../../../engine/bots';
 import {
   deckBalance,
   deckNotes,
   estimatedLean,
   FAIR_LEAN,
+  isOftenWonAlone,
   measuredLean,
   rolesOf,
   signed,
+  verdictOn,
   type Collection,
 } from '../../../engine/deck';
 import { phrase, type Phrase } from '../../../engine/messages';
@@ -69,19 +70,8 @@ export function OddsCard(props: Props): ReactElement {
   );
 }
 
-function isOftenWonAlone({ village, werewolf, vampire = 0, solo = 0 }: WinShares): boolean {
-  return solo > Math.max(village, werewolf, vampire);
-}
-
 function verdictOf(games: readonly SimulatedGame[]): Phrase {
-  if (games.length < GAMES_TO_JUDGE) return phrase('odds.tooEarly');
-  const shares = winShares(games);
-  const { werewolf, vampire = 0 } = shares;
-  const lean = measuredLean(shares);
-  if (isOftenWonAlone(shares)) return phrase('odds.favorsLoners');
-  if (Math.abs(lean) <= FAIR_LEAN) return phrase('odds.close');
-  if (lean > 0) return phrase('odds.favorsVillage');
-  return phrase(vampire > werewolf ? 'odds.favorsVampires' : 'odds.favorsWolves');
+  return games.length < GAMES_TO_JUDGE ? phrase('odds.tooEarly') : verdictOn(winShares(games));
 }
 
 /** The only part that is drawn again as games finish. */

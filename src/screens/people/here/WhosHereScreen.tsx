@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { IconButton, Pill, Row, Screen, TextSheet } from '../../../components/kit';
-import type { Directory } from '../../../engine/people/directory';
+import type { Directory } from '../../../engine/people';
 import { newId } from '../../../services/entropy';
 import type { Figures } from '../../../services/storage/types';
 import { t, words } from '../../../services/words';

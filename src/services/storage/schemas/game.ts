@@ -1,6 +1,5 @@
 import * as v from 'valibot';
 import { MAX_PLAYERS, type RoleIndex } from '../../../data/catalog';
-import { rolesAsDealt } from '../../../engine/game/deal';
 import {
   DEAL_MODES,
   DEFAULT_HOUSE_RULES,
@@ -9,10 +8,10 @@ import {
   type GameRecord,
   type HouseRules,
   type RecordedSetup,
-} from '../../../engine/game/record';
+} from '../../../engine';
 import { memoized } from '../../../engine/memo';
-import { castOf } from '../../../engine/game/state';
-import { MAX_CLOCK_MS } from '../../../engine/timer/timer';
+import { castOf, rolesAsDealt } from '../../../engine/savedFormat';
+import { MAX_CLOCK_MS } from '../../../engine/timer';
 import { optionalText, strings, whole, wholeBetween, type Schema } from './common';
 import { cardSchema, factSchema } from './fact';
 import { RoleSchema } from './role';

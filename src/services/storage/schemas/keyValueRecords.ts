@@ -1,11 +1,10 @@
 import * as v from 'valibot';
 import { MAX_PLAYERS } from '../../../data/catalog';
+import { MOST_OWNED } from '../../../engine/deck';
 import type { KeyValueRecords, RecordKind, RecordsByKind } from '../types';
 import { strings, typedName, wholeBetween, type Schema } from './common';
 import { CustomRoleSchema } from './role';
 import { SeatingSchema } from './seating';
-
-const MOST_OWNED = 99;
 
 export const RECORD_SCHEMAS: { [Kind in RecordKind]: Schema<KeyValueRecords[Kind]> } = {
   box: v.object({ suggest: v.boolean(), owned: v.nullable(wholeBetween(0, MOST_OWNED)) }),

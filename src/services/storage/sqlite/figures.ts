@@ -1,6 +1,7 @@
 // What the games say of people. All of it is counted over the players' rows, and no game is replayed.
 import * as v from 'valibot';
-import type { PersonTally } from '../../../engine/people/standings';
+import { sumOf } from '../../../engine/lists';
+import type { PersonTally } from '../../../engine/people';
 import { timestamp } from '../schemas/common';
 import { WinnerSchema } from '../schemas/game';
 import type { Change, Circle, Figures } from '../types';
@@ -82,7 +83,7 @@ export function sqliteFigures(database: Database<Reader>, unsaved: readonly Chan
           AND ${isTheirGame('gameId', circle, tables)} GROUP BY personId`,
         params,
       );
-      return { games: counts.reduce((all, { games }) => all + games, 0), tallies };
+      return { games: sumOf(counts, ({ games }) => games), tallies };
     },
 
     rolesOf: (person) =>

@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import type { GameRecord } from '../../../engine/game/record';
+import type { GameRecord } from '../../../engine';
 import { json, whole } from '../schemas/common';
 import { parseGame } from '../schemas/game';
 import { checksumOf, EVENT_COLUMNS, eventChecksum } from './checksum';

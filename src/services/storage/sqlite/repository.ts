@@ -1,4 +1,4 @@
-import { photoIdsOf } from '../../../engine/seating/seats';
+import { photoIdsOf } from '../../../engine/seating';
 import { SINGLETON_KEY, type Change, type Repository } from '../types';
 import { remembering, type Database, type Reader, type Sql } from './database';
 import { deckRows, readDecks, writeDeck } from './decks';

@@ -1,4 +1,4 @@
-import type { GameEvent, GameRecord } from '../../../engine/game/record';
+import type { GameEvent, GameRecord } from '../../../engine';
 import type { SavedGame } from '../types';
 import { checksumOf, withEventChecksum } from './checksum';
 import { putRows, type Row, type Sql } from './database';
