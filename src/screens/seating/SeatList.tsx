@@ -12,7 +12,7 @@ interface Props {
   entry: NameEntry;
 }
 
-const FIRST_SCREENFUL = 8;
+const FIRST_SCREENFUL = 9;
 
 /** Every field stays mounted, so Return can always reach the next. Those below the fold are drawn after the rest. */
 export function SeatList({ seating, entry: { lastTyped, fields } }: Props): ReactElement {
