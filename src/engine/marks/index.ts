@@ -1,3 +1,6 @@
+// The rulebook takes every export of this file for a kind of mark.
+export { pendingRoleNotice, spent } from '../game/marking';
+export { bequest } from '../game/succession';
 export * from './claims';
 export * from './day';
 export * from './fates';
