@@ -9,8 +9,10 @@ import {
   type PlayerId,
   type Showing,
 } from '../engine';
+import { services } from '../services';
 import type { Viewpoint } from '../services/storage/types';
 import { isLookingBack, moveBy, useLiveGame } from './liveGame';
+import { chime } from './sounds';
 
 /** A correction that changes the game, and so is forecast before it is made. */
 export type GameCorrection = Exclude<Correction, { type: 'rename' | 'note' }>;
@@ -84,6 +86,13 @@ export function hideSecrets(hidden: boolean): void {
 export function confirmEyesClosed(): void {
   useBoard.setState({ eyesClosedIn: useLiveGame.getState().game });
   hideSecrets(false);
+}
+
+export function announceResult(): void {
+  useBoard.setState({ announced: true });
+  hideSecrets(false);
+  chime('fanfare');
+  services().haptics.buzz('success');
 }
 
 export function openSheet(sheet: BoardSheet): void {

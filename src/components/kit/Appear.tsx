@@ -10,7 +10,6 @@ const MOTIONS = {
   rise: css.keyframes({ from: { opacity: FAINT, transform: [{ translateY: 14 }] } }),
   slide: css.keyframes({ from: { opacity: 0.4, transform: [{ translateY: 56 }] } }),
   pop: css.keyframes({ from: { opacity: FAINT, transform: [{ scale: 0.8 }] } }),
-  turn: css.keyframes({ from: { opacity: FAINT, transform: [{ rotate: '-90deg' }] } }),
   fade: css.keyframes({ from: { opacity: FAINT } }),
 };
 

@@ -1,4 +1,3 @@
-export { formatClock } from '../../components/timer/clockText';
 export type { Clock } from './clock';
 export { followGame } from './followGame';
 export { MINUTE_MS } from './gameLength';

@@ -23,7 +23,6 @@ function dayView(game: GameContext, viewer: Viewer): DayView {
     pointing: pointing && { ...pointing, counts: standingCounts(game) },
     eliminations,
     eliminationsLeft: viewer === 'moderator' ? eliminationsLeft(game) : null,
-    voteLeft: eliminationsLeft(game) > 0,
     voteOwed: isVoteOwed(game),
     accusations,
     notices: phrasesFor(game, viewer, notices(game)),

@@ -160,9 +160,7 @@ export interface DayView {
   eliminations: number;
   /** Secret. */
   eliminationsLeft: number | null;
-  /** The village may still vote, as the day card tells the table. */
-  voteLeft: boolean;
-  /** It must, as the table has been told. */
+  /** The village must go on voting, as the table has been told. */
   voteOwed: boolean;
   /** Today's accusations, in order. */
   accusations: readonly PlayerId[];

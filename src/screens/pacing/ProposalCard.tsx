@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card, Divider, Icon, Notice, Row, RowLabel, Text } from '../../components/kit';
+import { formatClock } from '../../components/timer/clockText';
 import { EMBLEMS } from '../../data/emblems';
-import { formatClock, PRESETS, type Proposal } from '../../engine/timer';
+import { PRESETS, type Proposal } from '../../engine/timer';
 import { t } from '../../services/words';
 import { colors, maxTextScale, space } from '../../theme';
 

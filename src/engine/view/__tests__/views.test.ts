@@ -115,7 +115,6 @@ test('a silence is public, and takes a vote away', () => {
   expect(game.board.day).toMatchObject({
     votesNeeded: 4,
     accuser: null,
-    voteLeft: true,
     pointing: null,
     notices: ['Cy may not speak, accuse or vote today.'],
   });

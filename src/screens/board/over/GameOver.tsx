@@ -4,12 +4,10 @@ import { Button, IconButton, Row, Screen, useSize } from '../../../components/ki
 import type { BoardView, Game } from '../../../engine';
 import { MINUTE_MS } from '../../../engine/timer';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
-import { services } from '../../../services';
 import { useSaving } from '../../../services/storage/saveQueue';
 import { t } from '../../../services/words';
-import { hideSecrets, openSheet, useBoard } from '../../../stores/board';
+import { announceResult, openSheet, useBoard } from '../../../stores/board';
 import { isLookingBack, useLiveGame } from '../../../stores/liveGame';
-import { chime } from '../../../stores/sounds';
 import { gradient, GUTTER, MAX_CONTENT_WIDTH, skies, space } from '../../../theme';
 import { askToDeleteGame } from '../../games/savedGames';
 import { ChangeDeckButton } from '../../people/ChangeDeckButton';
@@ -68,11 +66,8 @@ export function GameOver({ game, board }: GameProps): ReactElement {
   const sky = (told && ending.winner) || 'dusk';
 
   function announce(): void {
-    useBoard.setState({ announced: true });
-    hideSecrets(false);
+    announceResult();
     setFresh(true);
-    chime('fanfare');
-    services().haptics.buzz('success');
   }
 
   const width = screen ? Math.min(screen.width, MAX_CONTENT_WIDTH) - 2 * GUTTER : 0;
