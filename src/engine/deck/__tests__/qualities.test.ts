@@ -82,7 +82,9 @@ test.each([
   ['Extreme', EXTREME],
 ])('a %s village learns more with each level of information', (_, collection) => {
   const [low, normal, high] = ['low', 'normal', 'high'].map((information) =>
-    mean(decks({ playerCount: 14, information }, collection).map((deck) => weightOf(deck.filter(informs)))),
+    mean(
+      decks({ playerCount: 14, information }, collection, 200).map((deck) => weightOf(deck.filter(informs))),
+    ),
   );
   expect(low).toBeLessThan(normal);
   expect(normal + 2).toBeLessThan(high);
