@@ -61,7 +61,7 @@ export const ButtonFace = memo(function ButtonFace(props: ButtonLook & { pressed
   };
   const lines = !iconOnly && (
     <>
-      <Text variant="button" {...line} style={[styles.words, small && styles.smallLabel]}>
+      <Text variant="button" {...line} style={[!!icon && styles.words, small && styles.smallLabel]}>
         {label}
       </Text>
       {detail ? (
