@@ -57,6 +57,12 @@ export function seatName(raw: string, seat: number): string {
   return cleanText(raw) || `Seat ${seat + 1}`;
 }
 
+/** This seat's "Seat N", or the next that none of the others has. */
+export function freeSeatName(seat: number, otherNames: readonly string[]): string {
+  const name = seatName('', seat);
+  return nameProblem(name, otherNames) ? freeSeatName(seat + 1, otherNames) : name;
+}
+
 const SEAT_NAME = /^seat (\d+)$/i;
 
 /** "Seat 4" is no name. It is stored in English whatever the language, so that it can always be recognized. */

@@ -1,5 +1,5 @@
 import { phrase, type Phrase } from '../messages/phrase';
-import { characterCount, cleanText, nameProblem, seatName } from '../names';
+import { characterCount, cleanText, freeSeatName, isNameless, nameProblem } from '../names';
 import { attacksOn } from './attacks';
 import type { Correction, Mending } from './commands';
 import type { GameContext, GameSnapshot } from './context';
@@ -21,12 +21,12 @@ function rename(
   { player, name: raw, personId = null }: CorrectionOf<'rename'>,
 ): Phrase | null {
   const { players, chairs } = game.state;
-  const name = seatName(raw, chairs.indexOf(player));
-  const problem = nameProblem(
-    name,
-    players.filter(({ id }) => id !== player).map((other) => other.name),
-  );
+  const otherNames = players.filter(({ id }) => id !== player).map((other) => other.name);
   const oldName = playerOf(game, player).name;
+  // The table knows a nameless player by their number, wherever they now sit.
+  const name =
+    cleanText(raw) || (isNameless(oldName) ? oldName : freeSeatName(chairs.indexOf(player), otherNames));
+  const problem = nameProblem(name, otherNames);
   if (!problem && name !== oldName) game.record({ kind: 'renamed', player, name, oldName, personId });
   return problem;
 }

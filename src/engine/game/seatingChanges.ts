@@ -1,6 +1,6 @@
 import { MAX_PLAYERS } from '../../data/catalog';
 import { phrase, type Phrase } from '../messages/phrase';
-import { nameProblem, seatName } from '../names';
+import { cleanText, freeSeatName, nameProblem } from '../names';
 import type { SeatingChange } from './commands';
 import type { GameContext, GameSnapshot } from './context';
 import { undealt } from './players';
@@ -16,13 +16,9 @@ function join(game: GameContext, { seat, after }: Extract<SeatingChange, { type:
   const { roleId, photoId, cardCode, personId = null } = seat;
   const role = game.roles.get(roleId);
   if (!role) return phrase('refusal.unknownRole');
-  const name = seatName(seat.name, players.length);
-  const problem =
-    whyNoLatecomer(game) ??
-    nameProblem(
-      name,
-      players.map((player) => player.name),
-    );
+  const otherNames = players.map((player) => player.name);
+  const name = cleanText(seat.name) || freeSeatName(players.length, otherNames);
+  const problem = whyNoLatecomer(game) ?? nameProblem(name, otherNames);
   if (problem) return problem;
   const newcomer = { name, photoId, cardCode, personId };
   game.record({ kind: 'joined', player: players.length, newcomer, card: cardOf(role), after });

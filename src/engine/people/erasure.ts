@@ -2,7 +2,7 @@
 import type { Fact } from '../game/facts';
 import type { Game } from '../game/history';
 import type { GameRecord, PlayerId } from '../game/record';
-import { isNameless, nameKey, seatName } from '../names';
+import { freeSeatName, isNameless, nameKey } from '../names';
 import type { Person } from './directory';
 
 interface Naming {
@@ -10,11 +10,9 @@ interface Naming {
   personId?: string | null;
 }
 
-/** Their chair's "Seat N", or the next that nobody has. */
-function freeSeatName({ state }: Game, player: PlayerId): string {
-  let seat = state.chairs.indexOf(player);
-  while (state.players.some(({ id, name }) => id !== player && name === seatName('', seat))) seat += 1;
-  return seatName('', seat);
+function namelessName({ state }: Game, player: PlayerId): string {
+  const otherNames = state.players.filter(({ id }) => id !== player).map(({ name }) => name);
+  return freeSeatName(state.chairs.indexOf(player), otherNames);
 }
 
 /** The longest name wins, so that "Sam K" is not taken for "Sam". A script with no capitals may have no spaces to go by. */
@@ -38,7 +36,7 @@ export function withoutPerson(game: Game, person: Person, photoIds: readonly str
   /** A seat that ended up theirs loses its earlier names too, since those may be misspellings of theirs. */
   function unnamed<Named extends Naming>(naming: Named, player: PlayerId): Named {
     const theirs = !isNameless(naming.name) && (pointsToThem(naming) || pointsToThem(state.players[player]));
-    const name = theirs ? freeSeatName(game, player) : naming.name;
+    const name = theirs ? namelessName(game, player) : naming.name;
     namesNow[player] = name;
     if (!theirs) return naming;
     inNotes.set(naming.name, name).set(person.name, name);

@@ -169,3 +169,25 @@ test('a game ended early has no winner, and can be taken up again', () => {
   game.send({ type: 'undo' });
   expect(summarize(game.game)).toMatchObject({ phase: 'day', winner: null, endedAt: null });
 });
+
+test('a cleared name takes a number that nobody has, and a nameless player keeps theirs', () => {
+  const game = gameOf('werewolf seer', { players: 5 }).night();
+  const clear = (player) => game.send({ type: 'rename', player, name: ' ' });
+  clear(4);
+  game.send({ type: 'changeChairs', player: 4, other: 1 });
+  clear(1);
+  clear(4);
+  game.send({
+    type: 'join',
+    seat: { name: '', roleId: 'villager', photoId: null, cardCode: null },
+    after: 0,
+  });
+  expect(game.game.state.players.map(({ name }) => name)).toEqual([
+    'Ann',
+    'Seat 6',
+    'Cy',
+    'Di',
+    'Seat 5',
+    'Seat 7',
+  ]);
+});
