@@ -601,7 +601,7 @@
   seats: {Ann: werewolf, Bo: warlock, Cy: huntress, Di: priest, Ed: villager, Flo: villager, Gus: villager, Hal: villager}
   play:
     - night: {priest: Flo, werewolf: Ed, huntress: Ed, warlock: [Ed, Flo]}
-      expect: {deaths: [], hinted: "Bo, the Warlock, traded Flo’s life for Ed’s."}
+      expect: {deaths: [], hinted: "Bo, the Warlock, sacrificed Flo to save Ed."}
 
 - name: A guard stops the death that the Warlock passes on, and the trade saves nobody else
   seats: {Ann: werewolf, Bo: warlock, Cy: bodyguard, Di: huntress, Ed: villager, Flo: villager, Gus: villager, Hal: villager}

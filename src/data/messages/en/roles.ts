@@ -439,7 +439,7 @@ export const roles = {
   'warlock.trade.spent': 'The trade is spent.',
   'warlock.trade.used': '{actor} has used {role_the}’s trade.',
   'warlock.trade': 'Trade',
-  'log.warlock.traded': '{actor}, {role_the}, traded {target}’s life for {other}’s.',
+  'log.warlock.traded': '{actor}, {role_the}, sacrificed {target} to save {other}.',
 
   'werewolf.call': 'Point to tonight’s victim.',
   'log.werewolf.attacked': 'The werewolves attacked {target}.',
