@@ -94,6 +94,23 @@ describe.each(LANGUAGE_IDS)('in %s,', (id) => {
     expect(faulty.map((phrase) => `${phrase.key}: ${render(phrase)}`)).toEqual([]);
   });
 
+  test.each(['quick', 'noCards'])(
+    'the cast of a %s deal has the printed names only if cards are held',
+    (mode) => {
+      const deck = ['seer', 'werewolf', 'villager', 'villager', 'villager'];
+      const welcome = startGame(dealt(deck, 1, seededRandom(1), { mode }));
+      const { game } = play(
+        welcome,
+        { type: 'answer', promptId: viewFor(welcome, 'moderator').prompt.id },
+        PLAYED_AT,
+      );
+      const cast = viewFor(game, 'moderator')
+        .prompt.say.map(renderer(languageIn(id)))
+        .join(' ');
+      expect(cast.includes('Seer')).toBe(id === 'en' || mode === 'quick');
+    },
+  );
+
   // The secrecy test compares phrases, and so holds in any language whose words add nothing to them.
   test('what is said of a player, or told as a story, names no role that the English keeps hidden', () => {
     const render = renderer(languageIn(id));

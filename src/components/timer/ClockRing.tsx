@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CountdownCircleTimer } from 'react-native-countdown-circle-timer';
 import type { Preset } from '../../engine/timer';
-import { t } from '../../services/words';
+import { forTable, t } from '../../services/words';
 import { colors, radius, space } from '../../theme';
 import { Text, useSize } from '../kit';
 import { useClockFace } from './useClockFace';
@@ -29,7 +29,13 @@ export function Digits({ digits, fontSize }: { digits: string; fontSize: number 
   );
 }
 
-export function ClockRing({ preset, size }: { preset: Preset; size: number }): ReactElement {
+interface Props {
+  preset: Preset;
+  /** It is turned to the players, and so speaks their language. */
+  atTable?: boolean;
+}
+
+export function ClockRing({ preset, atTable, size }: Props & { size: number }): ReactElement {
   const { clock, digits, label, urgent } = useClockFace(preset);
   return (
     <View accessible role="timer" aria-label={label} style={[styles.dial, { width: size, height: size }]}>
@@ -49,7 +55,7 @@ export function ClockRing({ preset, size }: { preset: Preset; size: number }): R
       <Digits digits={digits} fontSize={size * (digits.length > 4 ? 0.26 : 0.32)} />
       {size >= ROOMY && (clock.status === 'paused' || clock.status === 'done') && (
         <Text variant="eyebrow" allowFontScaling={false} style={styles.status}>
-          {t(`timer.status.${clock.status}`)}
+          {(atTable ? forTable.t : t)(`timer.status.${clock.status}`)}
         </Text>
       )}
     </View>
@@ -57,12 +63,12 @@ export function ClockRing({ preset, size }: { preset: Preset; size: number }): R
 }
 
 /** The ring, as large as the room that is left for it. */
-export function FittedClockRing({ preset, maxSize }: { preset: Preset; maxSize: number }): ReactElement {
+export function FittedClockRing({ maxSize, ...ring }: Props & { maxSize: number }): ReactElement {
   const [room, measured] = useSize();
   return (
     <View {...measured} style={styles.room}>
       <View style={styles.centered}>
-        {room && <ClockRing preset={preset} size={Math.floor(Math.min(room.width, room.height, maxSize))} />}
+        {room && <ClockRing {...ring} size={Math.floor(Math.min(room.width, room.height, maxSize))} />}
       </View>
     </View>
   );

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { t } from '../../services/words';
+import { forTable, t } from '../../services/words';
 import { useTimer } from '../../stores/timer';
 import { MAX_CONTENT_WIDTH } from '../../theme';
 import { IconButton, Overlay, Screen } from '../kit';
@@ -16,12 +16,12 @@ export function TableClock({ onClose }: { onClose: () => void }): ReactElement {
         <Screen
           aboveHomeBar
           sky="timer"
-          title={t(`timer.preset.${preset}`)}
+          title={forTable.t(`timer.preset.${preset}`)}
           scroll={false}
           actions={<IconButton icon="close" label={t('common.close')} onPress={onClose} />}
           footer={<ClockControls preset={preset} />}
         >
-          <FittedClockRing preset={preset} maxSize={MAX_CONTENT_WIDTH} />
+          <FittedClockRing atTable preset={preset} maxSize={MAX_CONTENT_WIDTH} />
         </Screen>
       </View>
     </Overlay>

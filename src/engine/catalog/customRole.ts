@@ -117,12 +117,14 @@ export function formOf({ name, icon, team, wolf, weight, custom }: Role): Custom
   return { ...BLANK_ROLE_FORM, name, icon, team, hunts: wolf || team !== 'werewolf', weight, ...custom };
 }
 
-function nameProblem(name: string, ownRoles: readonly Role[], render: Render): Phrase | null {
+function nameProblem(name: string, ownRoles: readonly Role[], languages: readonly Render[]): Phrase | null {
   const key = roleKey(name);
   if (key === '') return phrase('roleScreens.nameMissing');
   if (characterCount(name) > MAX_ROLE_NAME_LENGTH)
     return phrase('roleScreens.nameTooLong', { most: MAX_ROLE_NAME_LENGTH });
-  const namesake = [...ROLES, ...ownRoles].find((role) => roleKeys(role, render).includes(key));
+  const namesake = [...ROLES, ...ownRoles].find((role) =>
+    languages.some((render) => roleKeys(role, render).includes(key)),
+  );
   return namesake ? phrase('roleScreens.nameTaken', { role: namesake }) : null;
 }
 
@@ -130,11 +132,11 @@ function nameProblem(name: string, ownRoles: readonly Role[], render: Render): P
 export function customRoleProblems(
   form: CustomRoleForm,
   ownRoles: readonly Role[],
-  render: Render = inEnglish,
+  languages: readonly Render[] = [inEnglish],
 ): CustomRoleProblems {
   const tooManyWords = wakingOf(form) !== 'never' && characterCount(cleanText(form.words)) > MAX_WORDS_LENGTH;
   return {
-    name: nameProblem(cleanText(form.name), ownRoles, render),
+    name: nameProblem(cleanText(form.name), ownRoles, languages),
     words: tooManyWords ? phrase('roleScreens.wordsTooLong', { most: MAX_WORDS_LENGTH }) : null,
   };
 }

@@ -12,7 +12,7 @@ import {
 } from '../../engine/catalog';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { newId } from '../../services/entropy';
-import { words } from '../../services/words';
+import { forTable, words } from '../../services/words';
 import { deleteCustomRole, saveCustomRole } from '../../stores/customRoleEdits';
 import { useCustomRoles } from '../../stores/customRoles';
 import { mayDeleteRole, maySaveRole } from './confirmRoleChange';
@@ -50,7 +50,7 @@ export function useRoleEditor(roleId: string | undefined): RoleEditor {
   const found = customRoleProblems(
     form,
     store.roles.filter((role) => role.id !== id),
-    words,
+    [words, forTable.words],
   );
   const problems = form.name === '' && stage === 'editing' ? { ...found, name: null } : found;
 

@@ -116,7 +116,13 @@ test('a role is shown, found and kept from namesakes under both its names, and s
   ]);
   for (const typed of ['vid', 'seer', 'Vidente (Seer)'])
     expect(searchRoles(roles, typed, words)).toEqual([seer]);
-  expect(customRoleProblems({ ...BLANK_ROLE_FORM, name: 'bruja' }, [], words).name.args.role).toBe(witch);
+  expect(customRoleProblems({ ...BLANK_ROLE_FORM, name: 'bruja' }, [], [words]).name.args.role).toBe(witch);
+});
+
+test('a custom role can’t take a name that only the table hears', async () => {
+  await choose({ tableLanguage: 'es' });
+  const form = { ...BLANK_ROLE_FORM, name: 'bruja' };
+  expect(customRoleProblems(form, [], [words, forTable.words]).name.args.role).toBe(witch);
 });
 
 test('a custom role that was made in English is described and called in the new language', async () => {

@@ -28,6 +28,7 @@ export const prompts = {
   'opening.side.neutral': 'Und mit ganz anderen Plänen haben wir noch {parts}.',
   'opening.card':
     '{count, plural, =1 {{role_acc}} other {{role_gender, select, several {{count} {role_plural}} other {{count}-mal {role_acc}}}}}',
+  'opening.printedCard': '{label}{role_aside}',
   'opening.spare': 'Eine dieser Karten liegt vorerst beiseite.',
   'opening.explain': 'Rollen erklären',
   'opening.lesson': 'Wer was kann',

@@ -27,6 +27,7 @@ export const prompts = {
   'opening.side.vampire': 'On a side of their own, we have {parts}.',
   'opening.side.neutral': 'And with other plans entirely, we have {parts}.',
   'opening.card': '{count, plural, =1 {{role_the}} other {# {role_plural}}}',
+  'opening.printedCard': '{label}{role_aside}',
   'opening.spare': 'One of these cards is set aside for now.',
   'opening.explain': 'Explain roles',
   'opening.lesson': 'What each does',

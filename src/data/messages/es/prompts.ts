@@ -29,6 +29,7 @@ export const prompts = {
   'opening.side.vampire': 'En un bando aparte tenemos {parts}.',
   'opening.side.neutral': 'Y con planes muy distintos, tenemos {parts}.',
   'opening.card': '{count, plural, =1 {{role_to}} other {a # {role_plural}}}',
+  'opening.printedCard': '{label}{role_aside}',
   'opening.spare': 'Una de estas cartas queda apartada por ahora.',
   'opening.explain': 'Explicar roles',
   'opening.lesson': 'Qué hace cada rol',

@@ -28,6 +28,7 @@ export const prompts = {
   'opening.side.vampire': 'Dans un camp à part, nous avons {parts}.',
   'opening.side.neutral': 'Et avec de tout autres projets, nous avons {parts}.',
   'opening.card': '{count, plural, =1 {{role_the}} other {# {role_plural}}}',
+  'opening.printedCard': '{label}{role_aside}',
   'opening.spare': 'L’une de ces cartes est mise de côté pour l’instant.',
   'opening.explain': 'Expliquer les rôles',
   'opening.lesson': 'Qui fait quoi',

@@ -25,6 +25,7 @@ export const prompts = {
   'opening.side.vampire': 'Num lado à parte, temos {parts}.',
   'opening.side.neutral': 'E, com planos bem diferentes, temos {parts}.',
   'opening.card': '{count, plural, =1 {{role_the}} other {# {role_plural}}}',
+  'opening.printedCard': '{label}{role_aside}',
   'opening.spare': 'Uma dessas cartas fica de fora por enquanto.',
   'opening.explain': 'Explicar papéis',
   'opening.lesson': 'O que cada um faz',

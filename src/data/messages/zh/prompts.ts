@@ -25,6 +25,7 @@ export const prompts = {
   'opening.side.vampire': '自成一派的，有{parts}。',
   'opening.side.neutral': '另有打算的第三方，有{parts}。',
   'opening.card': '{count, plural, =1 {{role_one}} =2 {两名{role}} other {#名{role}}}',
+  'opening.printedCard': '{label}{role_aside}',
   'opening.spare': '其中有一张牌暂时留在一旁。',
   'opening.explain': '讲解角色',
   'opening.lesson': '角色技能',

@@ -84,13 +84,19 @@ function inSpokenOrder(game: GameSnapshot): CardCount[] {
   return announcedCards(game).sort((a, b) => rank(b) - rank(a));
 }
 
+/** Those who hold cards also hear the name that is printed on them. */
+function cardWords({ setup }: GameSnapshot, { role, count }: CardCount): Speech {
+  const label = aloud('opening.card', { role: role.id, count });
+  return setup.mode === 'noCards' ? label : aloud('opening.printedCard', { label, role: role.id });
+}
+
 function castWords(game: GameSnapshot): Speech[] {
   const cards = inSpokenOrder(game);
   return [
     ...TEAMS.flatMap((team) => {
       const parts = cards
         .filter(({ role }) => role.team === team)
-        .map(({ role, count }) => aloud('opening.card', { role: role.id, count }));
+        .map((cardCount) => cardWords(game, cardCount));
       return parts.length > 0 ? aloud(`opening.side.${team}`, { parts }) : [];
     }),
     ...(game.setup.spareRoleId ? [aloud('opening.spare')] : []),
