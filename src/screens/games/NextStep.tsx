@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { PixelRatio } from 'react-native';
 import { Button, Row } from '../../components/kit';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import type { GameListing } from '../../services/storage/types';
@@ -44,10 +45,11 @@ export function NextStep({ games, anyPeople }: Props): ReactElement {
     : { label: t(next ? 'games.new' : 'games.chooseDeck'), onPress: () => navigation.navigate('DecksTab') };
   const underWay = resumeId !== undefined || mode !== undefined;
   if (!next || (underWay && !anyPeople)) return <Button {...(next ?? another)} />;
+  const room = { minWidth: 120 * Math.min(PixelRatio.getFontScale(), 2) };
   return (
-    <Row>
-      <Button {...another} tone="quiet" flex={1} />
-      <Button {...next} flex={1} />
+    <Row wrap>
+      <Button {...another} tone="quiet" flex={1} style={room} />
+      <Button {...next} flex={1} style={room} />
     </Row>
   );
 }

@@ -29,6 +29,7 @@ export function Walk({ seating, seat }: { seating: Seating; seat: number }): Rea
         <Row style={styles.steps}>
           <Button
             small
+            oneLine
             flex={2}
             tone="quiet"
             label={t('seating.walkBack')}
