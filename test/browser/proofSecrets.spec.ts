@@ -19,7 +19,10 @@ function giveawayIn(page: Page) {
   return page.evaluate((pattern) => {
     const markup = document
       .getElementById('root')!
-      .innerHTML.replace(/“[^”]*”|is exposed as [^.]*|werewolves’ side is out/g, '');
+      .innerHTML.replace(
+        /“[^”]*”|is exposed as [^.]*|werewolves’ side is out|barred: Seat \d+ has no vote today/g,
+        '',
+      );
     const at = markup.search(new RegExp(pattern));
     return at < 0 ? null : markup.slice(Math.max(0, at - 200), at + 100);
   }, GIVEAWAYS);
