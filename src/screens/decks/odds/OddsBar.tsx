@@ -6,6 +6,7 @@ import { winShares, type SimulatedGame } from '../../../engine/bots';
 import { t } from '../../../services/words';
 import { GAMES_TO_JUDGE } from '../../../stores/simulations';
 import { colors, maxTextScale, space, winnerColors } from '../../../theme';
+import { wholePercents } from './percents';
 
 const WINNERS = Object.keys(winnerColors) as Winner[];
 const SIDES = ['werewolf', 'village'] as const;
@@ -14,7 +15,8 @@ const SIDES = ['werewolf', 'village'] as const;
 export function OddsBar({ games }: { games: readonly SimulatedGame[] }): ReactElement {
   const shares = winShares(games);
   const filled = Math.min(1, games.length / GAMES_TO_JUDGE);
-  const percentOf = (winner: Winner): number => Math.round(100 * (shares[winner] ?? 0));
+  const percents = wholePercents(shares);
+  const percentOf = (winner: Winner): number => percents[winner] ?? 0;
   const labelOf = (winner: Winner): string => t(`odds.share.${winner}`, { percent: percentOf(winner) });
   const widthOf = (winner: Winner): number =>
     (shares[winner] ?? 0) * filled + (winner === 'nobody' ? 1 - filled : 0);
