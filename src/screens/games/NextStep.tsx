@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
-import { PixelRatio } from 'react-native';
+import { PixelRatio, View } from 'react-native';
 import { Button, Row } from '../../components/kit';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import type { GameListing } from '../../services/storage/types';
 import { t } from '../../services/words';
 import { useLiveGame } from '../../stores/liveGame';
 import { useSeating } from '../../stores/seating';
+import { space } from '../../theme';
 import { DEALS, useStartDeal } from '../seating';
 import { useGameToResume, useOpenGame } from './savedGames';
 
@@ -45,11 +46,17 @@ export function NextStep({ games, anyPeople }: Props): ReactElement {
     : { label: t(next ? 'games.new' : 'games.chooseDeck'), onPress: () => navigation.navigate('DecksTab') };
   const underWay = resumeId !== undefined || mode !== undefined;
   if (!next || (underWay && !anyPeople)) return <Button {...(next ?? another)} />;
-  const room = { minWidth: 120 * Math.min(PixelRatio.getFontScale(), 2) };
+  if (PixelRatio.getFontScale() > 1)
+    return (
+      <View style={{ gap: space.sm }}>
+        <Button {...another} tone="quiet" small />
+        <Button {...next} />
+      </View>
+    );
   return (
-    <Row wrap>
-      <Button {...another} tone="quiet" flex={1} style={room} />
-      <Button {...next} flex={1} style={room} />
+    <Row>
+      <Button {...another} tone="quiet" flex={1} />
+      <Button {...next} flex={1} />
     </Row>
   );
 }
