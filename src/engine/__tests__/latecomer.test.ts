@@ -95,3 +95,30 @@ test('Play again keeps the final seating, and the latecomer’s card', () => {
   expect(seats.map(({ name }) => name)).toEqual(['Ed', 'Bo', 'Zed', 'Cy', 'Di', 'Ann']);
   expect(roleIds).toContain('lycan');
 });
+
+test.each([
+  ['cupid', 'cupid', 'opening', null],
+  ['cupid', 'cupid', 'werewolf', 'missesCall'],
+  ['cupid', 'seer', 'opening', 'showsItself'],
+  ['drunk', 'drunk', 'day', null],
+  ['martyr', 'martyr', 'day', null],
+  ['mayor', 'seer', 'day', 'showsItself'],
+  ['mayor', 'influencer', 'day', null],
+  ['sasquatch', 'seer', 'day', 'showsItself'],
+  ['sasquatch', 'cursed', 'day', null],
+])('a late %s, beside a %s at the %s step, has the flaw %s', (roleId, dealt, step, flaw) => {
+  expect(flawOf(gameOf(`werewolf ${dealt}`).upTo(step).game, BUNDLED_ROLES.get(roleId))).toBe(flaw);
+});
+
+test('of cards that keep the balance, easy ones come first, then the nearest, and no wolf who would win', () => {
+  const offered = ['tanner', 'werewolf', 'hunter', 'mayor', 'outcast', 'lycan', 'pacifist'].map((id) =>
+    BUNDLED_ROLES.get(id),
+  );
+  const game = gameOf('werewolf seer').night();
+  for (const name of ['Y', 'Z']) game.send(join(name, 'villager'));
+  const ids = (played, cards) =>
+    suggestedCards(played.game, { ...owning(), offered: cards }).map(({ id }) => id);
+  expect(ids(game, offered)).toEqual(['pacifist', 'lycan', 'outcast']);
+  const tables = [5, 6].map((players) => gameOf('werewolf werewolf', { players }).night());
+  expect(tables.map((table) => ids(table, offered.slice(0, 2)))).toEqual([[], ['werewolf']]);
+});

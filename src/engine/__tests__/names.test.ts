@@ -1,5 +1,15 @@
 import { inEnglish } from '../messages/render';
-import { characterCount, cleanText, initialOf, nameKey, nameProblem, seatName } from '../names';
+import {
+  characterCount,
+  cleanText,
+  initialOf,
+  isNameless,
+  nameKey,
+  nameProblem,
+  seatName,
+  seatNumberIn,
+  withoutAccentPiles,
+} from '../names';
 
 function problemOf(name: string, others: string[]) {
   const problem = nameProblem(name, others);
@@ -57,4 +67,20 @@ it('reads only the start of a huge text, and never takes a tower of accents for 
     3999, 3999, 32,
   ]);
   expect([characterCount(cleanText(tower)), characterCount(tower)]).toEqual([3999, tower.length]);
+});
+
+test.each([
+  ['Seat 4', true, 4],
+  ['Seat 68', true, 68],
+  ['seat 100', true, null],
+  ['', true, null],
+  ['Hot Seat 4', false, null],
+  ['Seat 4b', false, null],
+])('%j is no name: %s, and is said as seat %s', (name, nameless, seat) => {
+  expect([isNameless(name), seatNumberIn(name)]).toEqual([nameless, seat]);
+});
+
+test('a pile of accents is cut to 30', () => {
+  const piled = (count) => `e${'\u0301'.repeat(count)}x`;
+  expect(withoutAccentPiles(piled(99) + piled(2))).toBe(piled(30) + piled(2));
 });

@@ -196,3 +196,46 @@ describe('seating a list', () => {
     expect(seat(crowd, [])).toMatchObject({ seatsToAdd: 63, unseated: 2, seated: { length: 68 } });
   });
 });
+
+describe('the marks around a name', () => {
+  it.each([
+    '=Bo=',
+    ':Bo',
+    'Bo -',
+    'Bo ```',
+    '*Bo* Li',
+    '“Bo” Li',
+    'Li “Bo”',
+    'Bo #2',
+    '100 Bo',
+    'Namesake',
+    'No name',
+    'Guest 2',
+    'My guest',
+  ])('are part of it in %j', (name) =>
+    expect(namesIn(`Ann\n${name}\nCy`)).toEqual(['Ann', name.replace(/^\*/, ''), 'Cy']),
+  );
+
+  it.each([
+    '-Bo',
+    '- - Bo',
+    '✔️ Bo',
+    '[] Bo',
+    '[X] Bo',
+    '12 Bo',
+    '12.) Bo',
+    '1️⃣2️⃣Bo',
+    '🔟 Bo',
+    '„ Bo “',
+    `${' '.repeat(500)}Bo`,
+  ])('are dropped from line %#', (line) =>
+    expect(namesIn(`Ann\n${line}\n===\n  \`\`\`\nCy`)).toEqual(['Ann', 'Bo', 'Cy']),
+  );
+
+  it.each(['Names', 'First name', 'FULL NAME', 'Players', 'Guest', 'Attendees'])(
+    'the heading %j picks its column',
+    (heading) => {
+      expect(namesIn(`Town,${heading}\nYork,Ann\nBath,Ann`)).toEqual(['Ann', 'Ann']);
+    },
+  );
+});
