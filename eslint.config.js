@@ -84,16 +84,7 @@ const ITERATOR_HELPERS = {
 const handedIn = 'The engine is handed its time and its randomness.';
 
 module.exports = defineConfig([
-  globalIgnores([
-    '**/dist',
-    '**/.expo',
-    'dev/public',
-    'android',
-    'ios',
-    'reports',
-    'test-results',
-    '.stryker-tmp',
-  ]),
+  globalIgnores(['**/dist', '**/.expo', 'dev/public', 'android', 'ios', 'test-results']),
   expo,
   {
     // Following imports into libraries finds nothing that TypeScript doesn't, and takes minutes.
