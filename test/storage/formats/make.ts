@@ -16,7 +16,7 @@ const OWL_DECK = [...SEVEN_ROLES, 'werewolf', 'hunter', 'witch', 'villager', OWL
 
 /** A roll-call game with two corrections, left on night 2 with a tile tapped at the pack's call. */
 function midNightGame(): Game {
-  const random = seededRandom(1);
+  const random = seededRandom(2);
   const table = { roles: OWL_DECK, names: SEVEN_NAMES, photoIds: ['ada.jpg'], customRoles: [OWL] };
   const setup = setupFor({ ...table, id: 'mid-night', mode: 'rollCall', startedAt: PLAYED_AT });
   SEVEN_NAMES.forEach((name, seat) => (setup.seats[seat].personId = name));
