@@ -5,7 +5,7 @@ import { InLanguage, OverlayHost, QuestionHost } from '../components/kit';
 import { RoleSheetHost } from '../components/roles';
 import { CrashScreen } from '../screens/recovery/CrashScreen';
 import { dateFormats } from '../services/dates';
-import { t } from '../services/words';
+import { alphabetically, t } from '../services/words';
 import { onAppStateChange, useErasures } from '../stores/lifecycle';
 import { useLiveGame } from '../stores/liveGame';
 import { useSeating } from '../stores/seating';
@@ -21,11 +21,12 @@ function useAppState(): void {
   }, []);
 }
 
-/** The first date, count and list each load their language's rules, which no tap should wait for. */
+/** The first date, count, list and sorting each load their language's rules, which no tap should wait for. */
 const FIRST_USES = [
   dateFormats,
   () => t('common.players', { count: 2 }),
   () => t('board.youPicked', { names: ['', ''] }),
+  () => alphabetically('a', 'b'),
 ];
 
 function useWordsReady(): void {

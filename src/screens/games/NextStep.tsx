@@ -7,6 +7,7 @@ import { t } from '../../services/words';
 import { useLiveGame } from '../../stores/liveGame';
 import { useSeating } from '../../stores/seating';
 import { space } from '../../theme';
+import { prepareLean } from '../people/here/LeanCard';
 import { DEALS, useStartDeal } from '../seating';
 import { useGameToResume, useOpenGame } from './savedGames';
 
@@ -17,6 +18,7 @@ interface Props {
 
 interface Step {
   label: string;
+  onTouchStart?: () => void;
   onPress: () => void;
 }
 
@@ -42,7 +44,11 @@ export function NextStep({ games, anyPeople }: Props): ReactElement {
 
   const next = goOn();
   const another: Step = anyPeople
-    ? { label: t('people.whosHere'), onPress: () => navigation.navigate('WhosHere') }
+    ? {
+        label: t('people.whosHere'),
+        onTouchStart: prepareLean,
+        onPress: () => navigation.navigate('WhosHere'),
+      }
     : { label: t(next ? 'games.new' : 'games.chooseDeck'), onPress: () => navigation.navigate('DecksTab') };
   const underWay = resumeId !== undefined || mode !== undefined;
   if (!next || (underWay && !anyPeople)) return <Button {...(next ?? another)} />;

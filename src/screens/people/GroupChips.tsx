@@ -23,6 +23,14 @@ export function useGroupChoice(personIds: readonly string[]): GroupChoice {
   return { groupId: group ? groupId : null, circle, choose };
 }
 
+/** The circle that `useGroupChoice` would start on. */
+export function firstCircle(personIds: readonly string[]): Circle {
+  const { groups } = useGroups.getState();
+  const { directory } = usePeople.getState();
+  const group = groups.get(groupOfTable(groups, personIds, directory) ?? '');
+  return group ? peopleOf(directory, group.memberIds) : null;
+}
+
 interface Props extends Omit<GroupChoice, 'circle'> {
   children?: ReactNode;
 }

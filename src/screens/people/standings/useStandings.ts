@@ -1,7 +1,9 @@
 import { useCallback } from 'react';
-import { standingsOf, type Directory, type Standing } from '../../../engine/people';
+import { standingsOf, type Directory, type PersonTally, type Standing } from '../../../engine/people';
 import { eveningOf, isTonight } from '../../../services/dates';
 import type { Circle, Figures } from '../../../services/storage/types';
+import { readFigures, usePeople } from '../../../stores/people';
+import { firstCircle } from '../GroupChips';
 import { useFigures } from '../useFigures';
 
 export type Period = 'evening' | 'allTime';
@@ -14,16 +16,28 @@ interface Standings {
   places: Standing[];
 }
 
+type Counts = Omit<Standings, 'places'> & { tallies: readonly PersonTally[] };
+
+async function readCounts(figures: Figures, circle: Circle, asked: Period | null): Promise<Counts> {
+  const [latest] = await figures.latestResults(circle, 1);
+  const tonight = !latest || isTonight(latest.startedAt);
+  const period = asked ?? (tonight ? 'evening' : 'allTime');
+  const since = latest && period === 'evening' ? eveningOf(latest.startedAt) : '';
+  return { period, tonight, ...(await figures.tallies(circle, since)) };
+}
+
+/** Asks what the screen will ask as it opens, since the database remembers its answers. */
+export function prepareStandings(): void {
+  const { lastTable } = usePeople.getState();
+  if (lastTable) void readFigures((figures) => readCounts(figures, firstCircle(lastTable), null));
+}
+
 /** With no period asked for, it gives tonight's when there are any. */
 export function useStandings(directory: Directory, circle: Circle, asked: Period | null): Standings | null {
   const read = useCallback(
     async (figures: Figures) => {
-      const [latest] = await figures.latestResults(circle, 1);
-      const tonight = !latest || isTonight(latest.startedAt);
-      const period = asked ?? (tonight ? 'evening' : 'allTime');
-      const since = latest && period === 'evening' ? eveningOf(latest.startedAt) : '';
-      const { games, tallies } = await figures.tallies(circle, since);
-      return { period, tonight, games, places: standingsOf(tallies, directory) };
+      const { tallies, ...counts } = await readCounts(figures, circle, asked);
+      return { ...counts, places: standingsOf(tallies, directory) };
     },
     [directory, circle, asked],
   );
