@@ -35,3 +35,4 @@ export { useWithoutToasts } from './ToastHost';
 export { useLeaveGuard } from './useLeaveGuard';
 export { useScreenfulFirst } from './useScreenfulFirst';
 export { useSize } from './useSize';
+export { useWhenIdle } from './useWhenIdle';

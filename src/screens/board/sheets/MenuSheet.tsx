@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { LinkRow, RowsCard, Segmented, Sheet } from '../../../components/kit';
+import { LinkRow, RowsCard, Segmented, Sheet, useWhenIdle } from '../../../components/kit';
 import { LanguageRow } from '../../../components/settings/LanguageRow';
 import { ScriptStylePicker } from '../../../components/settings/ScriptStylePicker';
 import { SettingSwitch } from '../../../components/settings/SettingSwitch';
@@ -14,6 +14,7 @@ import { colors } from '../../../theme';
 import { askToDeleteGame } from '../../games/savedGames';
 import { PaceRow } from '../../pacing/PaceRow';
 import { MOST_IN_RING } from '../table/ring';
+import { listedLog } from './LogSheet';
 import type { GameProps } from './types';
 
 const LAYOUTS = ['grid', 'ring'] as const;
@@ -36,6 +37,7 @@ export function MenuSheet({ game, board }: GameProps): ReactElement {
   const navigation = useAppNavigation();
   const { boardLayout, update } = useSettings();
   const unsaved = useSaving((saving) => saving.unsaved);
+  useWhenIdle(() => listedLog(game, board.viewer));
 
   function closeAnd(go: () => void): void {
     closeSheet();
