@@ -1,6 +1,7 @@
 // How the board is being looked at. `viewpoints.ts` saves the part that outlasts a restart.
 import { create } from 'zustand';
 import {
+  isOver,
   viewFor,
   type BoardView,
   type Command,
@@ -9,6 +10,7 @@ import {
   type PlayerId,
   type Showing,
 } from '../engine';
+import { momentsOf } from '../engine/moments';
 import { services } from '../services';
 import type { Viewpoint } from '../services/storage/types';
 import { isLookingBack, moveBy, useLiveGame } from './liveGame';
@@ -58,7 +60,10 @@ export function act(command: Command): void {
 /** Works out the move and its board while the thumb is down, which leaves only drawing for when it lifts. */
 export function prepare(command: Command): void {
   const live = useLiveGame.getState();
-  if (live.game && !isLookingBack(live)) viewFor(moveBy(command, live.game).game, 'moderator');
+  if (!live.game || isLookingBack(live)) return;
+  const { game } = moveBy(command, live.game);
+  viewFor(game, 'moderator');
+  if (isOver(game)) momentsOf(game);
 }
 
 export interface Handlers {

@@ -1,5 +1,6 @@
 // A few true things worth telling about a finished game. They are found in its facts, and name no role.
 import type { Game } from '../game/history';
+import { memoized } from '../memo';
 import { chronicleOf, type Moment } from './chronicle';
 import { OF_LIFE_AND_DEATH } from './lifeAndDeath';
 import { OF_VERDICTS } from './verdicts';
@@ -26,7 +27,7 @@ function repeats(moment: Moment, told: Moment): boolean {
 }
 
 /** The best few: no two of a kind, and about as many players as can be. */
-export function momentsOf(game: Game): Moment[] {
+function bestMomentsOf(game: Game): Moment[] {
   const told: Moment[] = [];
   const worth = ({ appeal, about }: Moment): number =>
     appeal - REPEAT_COST * about.filter((id) => told.some((moment) => moment.about.includes(id))).length;
@@ -37,4 +38,10 @@ export function momentsOf(game: Game): Moment[] {
     left = left.filter((moment) => !repeats(moment, best));
   }
   return told;
+}
+
+const bestMoments = new WeakMap<Game, Moment[]>();
+
+export function momentsOf(game: Game): Moment[] {
+  return memoized(bestMoments, game, () => bestMomentsOf(game));
 }
