@@ -8,6 +8,7 @@ import { useSaving } from '../../services/storage/saveQueue';
 import { t, words } from '../../services/words';
 import { openSheet, useBoard } from '../../stores/board';
 import { colors, fitText, fonts, GUTTER, tints, TOUCH } from '../../theme';
+import { readGameTab } from '../games/savedGames';
 import { SecretsButton } from './SecretsButton';
 import { useShownBoard } from './useShownBoard';
 
@@ -92,6 +93,7 @@ export function Banner({ width, narrow }: { width: number; narrow: boolean }): R
         color={colors.text}
         icon="chevron-left"
         label={t('common.back')}
+        onTouchStart={readGameTab}
         onPress={() => navigation.popTo('GameHome')}
       />
       <Standing width={width + (narrow ? 2 * GUTTER : 0) - BUTTONS - 4 * gap} />

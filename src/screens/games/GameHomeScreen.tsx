@@ -1,6 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState, type ReactElement } from 'react';
-import { EmptyState, IconButton, Pill, Screen } from '../../components/kit';
+import { EmptyState, IconButton, Pill, Screen, useWhenIdle } from '../../components/kit';
 import { EMBLEMS } from '../../data/emblems';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import type { GameListing } from '../../services/storage/types';
@@ -10,13 +10,15 @@ import { loadPeople, refreshPeople, usePeople } from '../../stores/people';
 import { useSeating } from '../../stores/seating';
 import { GameList } from './GameList';
 import { NextStep } from './NextStep';
+import { readGameTab } from './savedGames';
 
-/** Read whenever the screen comes into view, and null until it first does: a board opened over it pays nothing. */
+/** Read whenever the screen comes into view, and null until it first does: nothing is drawn under a board. */
 function useGamesInView(): GameListing[] | null {
   const [seen, setSeen] = useState(false);
+  useWhenIdle(loadPeople);
   useFocusEffect(
     useCallback(() => {
-      void Promise.all([usePastGames.getState().refresh(), loadPeople()]).then(() => setSeen(true));
+      void readGameTab().then(() => setSeen(true));
       // For the screens that open from here.
       void refreshPeople();
     }, []),

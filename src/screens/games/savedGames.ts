@@ -4,7 +4,13 @@ import type { GameListing } from '../../services/storage/types';
 import { t } from '../../services/words';
 import { useLiveGame } from '../../stores/liveGame';
 import { usePastGames } from '../../stores/pastGames';
+import { loadPeople } from '../../stores/people';
 import { useSeating } from '../../stores/seating';
+
+/** All that the Game tab shows. Reading it again costs little until something is saved. */
+export async function readGameTab(): Promise<void> {
+  await Promise.all([usePastGames.getState().refresh(), loadPeople()]);
+}
 
 export async function askToDeleteGame(
   id: string,
