@@ -23,6 +23,12 @@ export function without<T>(items: readonly T[], taken: readonly T[]): T[] {
   return rest;
 }
 
+/** Removes one copy of an item that is there, in place. The last item fills the gap. */
+export function takeOut<T>(items: T[], item: T): void {
+  items[items.indexOf(item)] = items[items.length - 1]!;
+  items.pop();
+}
+
 /** Faults in order of weight: the first that differs decides, and less is better. */
 export type Rank = readonly (number | boolean)[];
 

@@ -3,6 +3,7 @@
 import { ODDS_FIT } from '../../data/decks';
 import type { Role } from '../../data/types';
 import { canJudge, hasPower } from '../bots/cards';
+import { takeOut } from '../lists';
 import { isPlain, plainCardFor, wolvesIn } from './cards';
 
 export const FAIR_LEAN = Math.log(60 / 40);
@@ -62,20 +63,21 @@ export const CLAIMS = '(claims)';
 /** The `narrowing` of a usual deck, from which a card's pairing with claims is measured. */
 export const USUAL_NARROWING = 0.45;
 
-const pairings = new Map<string, Map<string, number>>();
-for (const [row, [worth = 0]] of ODDS_FIT) {
-  const [one = '', other] = row.split(PAIRED);
-  if (other === undefined) continue;
-  pairings.set(one, (pairings.get(one) ?? new Map()).set(other, worth));
-  pairings.set(other, (pairings.get(other) ?? new Map()).set(one, worth));
+const pairs = [...ODDS_FIT.keys()].filter((row) => row.includes(PAIRED)).map((row) => row.split(PAIRED));
+const PLACES = new Map([...new Set([CLAIMS, ...pairs.flat()])].map((name, place) => [name, place]));
+/** For each name in a pair, its worth beside the name at each place. Claims come first. */
+const pairings = new Map([...PLACES.keys()].map((name) => [name, new Float64Array(PLACES.size)]));
+for (const [one = '', other = ''] of pairs) {
+  const [worth = 0] = ODDS_FIT.get(one + PAIRED + other)!;
+  pairings.get(one)![PLACES.get(other)!] = pairings.get(other)![PLACES.get(one)!] = worth;
 }
 
 /** What a card does that the plain card in its place would not. */
 export interface CardEffect {
-  roleId: string;
+  place: number;
   claims: boolean;
   row: readonly number[];
-  pairings?: ReadonlyMap<string, number>;
+  pairings?: Float64Array;
 }
 
 export function effectOf(role: Role): CardEffect {
@@ -83,7 +85,7 @@ export function effectOf(role: Role): CardEffect {
   // Bots hand such a loner most long games, which says nothing of how the two sides stand.
   const fitted = role.team === 'neutral' && !canJudge(role) ? undefined : ODDS_FIT.get(role.id);
   return {
-    roleId: role.id,
+    place: PLACES.get(role.id) ?? 0,
     claims: canClaim(role),
     row: fitted ?? [LEAN_A_POINT * (role.weight - plain.weight)],
     pairings: fitted && pairings.get(role.id),
@@ -93,12 +95,13 @@ export function effectOf(role: Role): CardEffect {
 /** The lean of a deck as cards come and go. It begins with plain cards. */
 export class LeanEstimate {
   private readonly terms: number[];
-  private readonly table: string;
-  private readonly copiesHeld = new Map<string, number>();
+  private readonly tablePlace: number | undefined;
+  /** The place of each card that has pairings. */
+  private readonly held: number[] = [];
   private readonly byNarrowingSquared: number;
   /** By the number of claims. */
   private readonly narrowings: number[] = [];
-  private byNarrowing: number;
+  private byNarrowing = 0;
   private sum = 0;
   private claims = 0;
 
@@ -107,7 +110,7 @@ export class LeanEstimate {
     private readonly wolves: number,
   ) {
     this.terms = tableTerms(players, wolves);
-    this.table = tableName(players, wolves);
+    this.tablePlace = PLACES.get(tableName(players, wolves));
     const [squared = 0, shared = 0, own = 0] = claimRows(players, wolves).map((row) =>
       this.worthOf(ODDS_FIT.get(row)),
     );
@@ -117,25 +120,27 @@ export class LeanEstimate {
       this.sum += amount * this.worthOf(ODDS_FIT.get(row));
   }
 
-  add({ roleId, claims, row, pairings: paired }: CardEffect, copies: number): void {
+  add({ place, claims, row, pairings: paired }: CardEffect, copies: number): void {
+    const { tablePlace, held, players } = this;
     this.sum += copies * this.worthOf(row);
     if (claims) this.claims += copies;
-    if (!paired || this.players > CLOSELY_FITTED) return;
+    if (!paired || players > CLOSELY_FITTED) return;
 
-    const amongClaims = paired.get(CLAIMS) ?? 0;
+    const amongClaims = paired[0]!;
+    let worth = (tablePlace ? paired[tablePlace]! : 0) - USUAL_NARROWING * amongClaims;
+    for (const other of held) worth += pairScale(players) * paired[other]!;
+    this.sum += copies * worth;
     this.byNarrowing += copies * amongClaims;
-    this.sum += copies * ((paired.get(this.table) ?? 0) - USUAL_NARROWING * amongClaims);
-    this.copiesHeld.forEach((held, otherId) => {
-      this.sum += copies * held * pairScale(this.players) * (paired.get(otherId) ?? 0);
-    });
-    const held = (this.copiesHeld.get(roleId) ?? 0) + copies;
-    if (held > 0) this.copiesHeld.set(roleId, held);
-    else this.copiesHeld.delete(roleId);
+    for (let copy = 0; copy < copies; copy++) held.push(place);
+    for (let copy = 0; copy > copies; copy--) takeOut(held, place);
   }
 
-  lean(): number {
-    const narrowed = (this.narrowings[this.claims] ??= narrowing(this.players, this.wolves, this.claims));
-    return this.sum + narrowed * (this.byNarrowing + narrowed * this.byNarrowingSquared);
+  /** With copies of a card that is `joining`, it is rough: their pairings are left out. */
+  lean(joining?: CardEffect, copies: number = 1): number {
+    const claims = this.claims + (joining?.claims ? copies : 0);
+    const narrowed = (this.narrowings[claims] ??= narrowing(this.players, this.wolves, claims));
+    const sum = joining ? this.sum + copies * this.worthOf(joining.row) : this.sum;
+    return sum + narrowed * (this.byNarrowing + narrowed * this.byNarrowingSquared);
   }
 
   private worthOf(row: readonly number[] = []): number {

@@ -45,10 +45,11 @@ test('cards of one team and strength are listed by name', () => {
 describe('the search', () => {
   function flawsOf(roleIds, request) {
     const gauges = gaugesFor(asking(request), wolvesIn(rolesIn(roleIds)));
+    const levels = gauges.map(() => 0);
     for (const { role, count } of countCards(roleIds, BUNDLED_ROLES))
-      for (const { place, amount } of loadsOf(role, count)) gauges[place].level += amount;
+      for (const { place, amount } of loadsOf(role, count)) levels[place] += amount;
     return gauges.reduce(
-      (sum, { low, high, level, price }) => sum + price * Math.max(0, low - level, level - high),
+      (sum, { low, high, price }, at) => sum + price * Math.max(0, low - levels[at], levels[at] - high),
       0,
     );
   }

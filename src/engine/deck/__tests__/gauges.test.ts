@@ -154,21 +154,22 @@ describe('a deck in the making', () => {
       ['mason', 2],
     ].map(([id, copies]) => fixedOffer(role(id), copies));
     const { flaws } = candidate;
-    for (const offer of [witch, hunter]) candidate.trade(undefined, offer);
-    expect([
-      candidate.canEndOnFirstNight(),
-      candidate.mayTake(witch),
-      candidate.mayTake(witch, witch),
-    ]).toEqual([true, false, true]);
+    const foreseen = flaws + candidate.flawsFrom(witch);
+    candidate.take(witch);
+    expect(candidate.flaws).toBeCloseTo(foreseen);
+    candidate.take(hunter);
+    expect([candidate.canEndOnFirstNight(), candidate.mayTake(witch)]).toEqual([true, false]);
+    candidate.drop(witch);
+    expect(candidate.mayTake(witch)).toBe(true);
 
-    candidate.trade(witch, masons);
+    candidate.take(masons);
     const held = deck('werewolf*2 seer hunter mason*2 villager');
     const [{ low, high, slack }, lean] = [suitableLeans(7, 3), estimatedLean(held)];
     expect(candidate).toMatchObject({ balance: 3, spareDeaths: 0, fingerprint: fingerprintOf(held) });
-    expect([candidate.offTarget(), candidate.slotFaults()]).toEqual([0, 0]);
+    expect([candidate.offTarget(), candidate.emptySlots()]).toEqual([0, 0]);
     expect(candidate.unfairness()).toBeCloseTo(Math.max(0, low - lean, lean - high) / slack);
 
-    for (const offer of [hunter, masons]) candidate.trade(offer, undefined);
+    for (const offer of [hunter, masons]) candidate.drop(offer);
     expect([candidate.flaws, candidate.offTarget()]).toEqual(near([flaws, 4]));
   });
 

@@ -1,4 +1,6 @@
 import { DIFFICULTIES } from '../../../data/types';
+import { takeOut } from '../../lists';
+import type { Random } from '../../random';
 import { copiesIn, isPlain } from '../cards';
 import { LeanEstimate, suitableLeans } from '../fairness';
 import type { DeckRequest } from '../request';
@@ -8,15 +10,15 @@ import { deathsToSpare, gaugesFor, type Gauge } from './qualities';
 
 const FLAW_BY_LEVELS_OVER = [0, 8, 40];
 const FLAW_A_MISSING_PLAYER = 9;
+const MOST_WEIGHED = 4;
 
-function costOf({ low, high, price, level }: Gauge): number {
+function costOf({ low, high, price }: Gauge, level: number): number {
   if (level < low) return (low - level) * price;
   return level > high ? (level - high) * price : 0;
 }
 
-/** Special cards take the slots that the box has no plain card for, and may take the rest. */
-function slotGauge({ slots, plainSupply }: Side): Gauge {
-  return { low: slots - plainSupply, high: slots, price: 1, level: 0 };
+function emptySlotsOf({ slots, plainSupply }: Side, specials: number): number {
+  return Math.max(0, slots - plainSupply - specials);
 }
 
 /** A deck in the making, with running totals, so that trying a card takes a few additions. */
@@ -28,11 +30,10 @@ export class Candidate {
   flaws = 0;
   spareDeaths = 0;
   private readonly gauges: Gauge[];
-  private readonly packSlots: Gauge;
-  private readonly restSlots: Gauge;
+  private readonly levels: number[];
+  private inPack = 0;
+  private inRest = 0;
   private readonly estimate: LeanEstimate;
-  /** Changes that the estimate has yet to hear of. Most are taken back before anyone asks for it. */
-  private readonly unestimated: { offer: Offer; sign: number }[] = [];
   private readonly leans: ReturnType<typeof suitableLeans>;
   private readonly level: number;
 
@@ -47,39 +48,64 @@ export class Candidate {
     this.fingerprint = wolves * fingerprintOf([pack.plain]) + others * fingerprintOf([rest.plain]);
     this.spareDeaths = deathsToSpare(playerCount, wolves);
     this.gauges = gaugesFor(request, wolves);
-    this.packSlots = slotGauge(pack);
-    this.restSlots = slotGauge(rest);
+    this.levels = this.gauges.map(() => 0);
     this.estimate = new LeanEstimate(playerCount, wolves);
     this.leans = suitableLeans(playerCount, targetBalance);
     this.level = DIFFICULTIES.indexOf(difficulty);
-    for (const gauge of this.gauges) this.flaws += costOf(gauge);
+    for (const gauge of this.gauges) this.flaws += costOf(gauge, 0);
     for (const role of new Set(fixed))
       if (!isPlain(role)) this.count(fixedOffer(role, copiesIn(fixed, role.id)), 1);
   }
 
-  mayTake(added: Offer | undefined, removed?: Offer): boolean {
-    if (!added) return true;
-    for (const held of this.offers) if (held.role === added.role && held !== removed) return false;
-    return fits(added, this.outline);
+  /** Whether it has the slots for an offer, and all that the offer needs. */
+  mayTake(offer: Offer): boolean {
+    const { role, copies } = offer;
+    const { pack, rest } = this.outline;
+    if (copies > (role.wolf ? pack.slots - this.inPack : rest.slots - this.inRest)) return false;
+    for (const held of this.offers) if (held.role === role) return false;
+    return fits(offer, this.outline);
   }
 
-  /** Puts `added` in the place of `removed`; either may be plain cards. */
-  trade(removed: Offer | undefined, added: Offer | undefined): void {
-    const { offers } = this;
-    if (removed) {
-      offers[offers.indexOf(removed)] = offers[offers.length - 1]!;
-      offers.pop();
-      this.seat(removed, -1);
-    }
-    if (added) {
-      offers.push(added);
-      this.seat(added, 1);
-    }
+  /** What taking an offer would add to `flaws`. */
+  flawsFrom(offer: Offer): number {
+    return this.misfitOf(offer) + this.strainOf(offer, 1);
   }
 
-  /** Cards without a slot, and slots without a card. A legal deck has none. */
-  slotFaults(): number {
-    return costOf(this.packSlots) + costOf(this.restSlots);
+  /** Of a few drawn offers, the one that would do most good. Weighing one is far less work than trying it. */
+  bestOfFew(offers: readonly Offer[], oddsPull: number, random: Random, except?: Offer): Offer | undefined {
+    if (offers.length === 0) return undefined;
+    // Small decks would come out alike if each card were the best of many.
+    const few = Math.min(MOST_WEIGHED, offers.length, this.request.playerCount / 6);
+    const wanted = this.request.targetBalance - this.balance;
+    const first = random(offers.length);
+    const stride = random(offers.length);
+    let best: Offer | undefined;
+    let leastHarm = Infinity;
+    for (let draw = 0; draw < few; draw++) {
+      const offer = offers[(first + draw * stride) % offers.length]!;
+      const unfairness = oddsPull && oddsPull * this.unfairness(offer);
+      const harm = this.flawsFrom(offer) + Math.abs(wanted - offer.swing) + unfairness;
+      if (harm >= leastHarm || offer === except || !this.mayTake(offer)) continue;
+      best = offer;
+      leastHarm = harm;
+    }
+    return best;
+  }
+
+  /** An offer takes the place of plain cards. */
+  take(offer: Offer): void {
+    this.offers.push(offer);
+    this.seat(offer, 1);
+  }
+
+  drop(offer: Offer): void {
+    takeOut(this.offers, offer);
+    this.seat(offer, -1);
+  }
+
+  /** Those that the box has no plain card for. A legal deck has none. */
+  emptySlots(): number {
+    return emptySlotsOf(this.outline.pack, this.inPack) + emptySlotsOf(this.outline.rest, this.inRest);
   }
 
   offTarget(): number {
@@ -91,11 +117,9 @@ export class Candidate {
   }
 
   /** How far its odds lie from those that suit the target, where 1 is the leeway that a target has. */
-  unfairness(): number {
+  unfairness(joining?: Offer): number {
     const { low, high, slack } = this.leans;
-    for (let change; (change = this.unestimated.shift());)
-      this.estimate.add(change.offer.effect, change.sign * change.offer.copies);
-    const lean = this.estimate.lean();
+    const lean = this.estimate.lean(joining?.effect, joining?.copies);
     return Math.max(0, low - lean, lean - high) / slack;
   }
 
@@ -105,8 +129,19 @@ export class Candidate {
     return FLAW_BY_LEVELS_OVER[Math.max(0, level - this.level)]! + FLAW_A_MISSING_PLAYER * missingPlayers;
   }
 
+  private strainOf({ loads }: Offer, sign: number): number {
+    let strain = 0;
+    for (const { place, amount } of loads) {
+      const gauge = this.gauges[place]!;
+      const level = this.levels[place]!;
+      strain += costOf(gauge, level + sign * amount) - costOf(gauge, level);
+    }
+    return strain;
+  }
+
   private seat(offer: Offer, sign: number): void {
-    (offer.role.wolf ? this.packSlots : this.restSlots).level += sign * offer.copies;
+    if (offer.role.wolf) this.inPack += sign * offer.copies;
+    else this.inRest += sign * offer.copies;
     this.flaws += sign * this.misfitOf(offer);
     this.count(offer, sign);
   }
@@ -115,13 +150,8 @@ export class Candidate {
     this.balance += sign * offer.swing;
     this.fingerprint += sign * offer.fingerprint;
     this.spareDeaths -= sign * offer.firstNightDeaths;
-    if (this.unestimated.at(-1)?.offer === offer) this.unestimated.pop();
-    else this.unestimated.push({ offer, sign });
-    for (const { place, amount } of offer.loads) {
-      const gauge = this.gauges[place]!;
-      const before = costOf(gauge);
-      gauge.level += sign * amount;
-      this.flaws += costOf(gauge) - before;
-    }
+    this.flaws += this.strainOf(offer, sign);
+    for (const { place, amount } of offer.loads) this.levels[place]! += sign * amount;
+    this.estimate.add(offer.effect, sign * offer.copies);
   }
 }

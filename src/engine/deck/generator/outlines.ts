@@ -1,7 +1,7 @@
 // The part of a deck that is settled before any card is drawn: its required cards and its number of wolves.
 import { roleOf, SEER_ID, VILLAGER_ID, WEREWOLF_ID } from '../../../data/catalog';
 import type { Difficulty, GameLength, Role } from '../../../data/types';
-import { copiesIn, requiredCards, rolesOf, wolfRange, wolvesIn, type WolfRange } from '../cards';
+import { copiesIn, requiredCards, rolesOf, weightOf, wolfRange, wolvesIn, type WolfRange } from '../cards';
 import { copiesToSuggest, type Collection } from '../collection';
 import type { DeckRequest } from '../request';
 import type { Offer, Pool } from './pool';
@@ -19,6 +19,8 @@ export interface Outline {
   wolves: number;
   pack: Side;
   rest: Side;
+  /** With plain cards in every free slot. */
+  balance: number;
   hasSeer: boolean;
   /** How many of the roles that others need it leaves out. */
   neededLeftOut: number;
@@ -84,6 +86,7 @@ export function outlinesFor(request: DeckRequest, { index, box }: Collection, po
           wolves,
           pack,
           rest,
+          balance: weightOf(fixed) + pack.slots * pack.plain.weight + rest.slots * rest.plain.weight,
           hasSeer,
           neededLeftOut,
           wolvesOff: Math.abs(wolves - preferred),

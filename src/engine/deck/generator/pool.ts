@@ -2,6 +2,7 @@
 import { SEER_ID } from '../../../data/catalog';
 import { FAVORITE_IDS, SMALLEST_TABLES } from '../../../data/decks';
 import { DIFFICULTIES, type Role } from '../../../data/types';
+import { distinctBy, sumOf } from '../../lists';
 import { memoized } from '../../memo';
 import { seededRandom } from '../../random';
 import { isPlain, plainCardFor } from '../cards';
@@ -30,6 +31,9 @@ export interface Offer {
 export interface Tier {
   /** A favorite is here several times. */
   offers: Offer[];
+  /** No deck of them swings further down, or up. */
+  leastSwing: number;
+  mostSwing: number;
   /** The offers whose swing is nearest to this one. */
   near(swing: number): readonly Offer[];
 }
@@ -81,9 +85,12 @@ function tierOf(distinct: readonly Offer[]): Tier {
   const offers = distinct.flatMap((offer) =>
     Array<Offer>(FAVORITE_IDS.includes(offer.role.id) ? places : 1).fill(offer),
   );
+  const fullest = distinctBy([...distinct].reverse(), (offer) => offer.role);
   const nearest = new Map<number, Offer[]>();
   return {
     offers,
+    leastSwing: sumOf(fullest, ({ swing }) => Math.min(0, swing)),
+    mostSwing: sumOf(fullest, ({ swing }) => Math.max(0, swing)),
     near(swing) {
       let found = nearest.get(swing);
       if (!found) {

@@ -52,7 +52,6 @@ export interface Gauge {
   low: number;
   high: number;
   price: number;
-  level: number;
 }
 
 /** What some cards add to the gauge at one place of `gaugesFor`. */
@@ -144,7 +143,7 @@ export function loadsOf(role: Role, copies: number): Load[] {
 }
 
 function gauge([low, high]: Span, price: number, scale = 1): Gauge {
-  return { low: Math.floor(low * scale * 2) / 2, high: Math.ceil(high * scale), price, level: 0 };
+  return { low: Math.floor(low * scale * 2) / 2, high: Math.ceil(high * scale), price };
 }
 
 export function gaugesFor(
@@ -163,9 +162,9 @@ export function gaugesFor(
     pace: gauge(PACE_AT_TWELVE[length], 5, tableSize),
     haste: gauge([0, Math.max(0, deathsToSpare(playerCount, wolves) - 1)], 6),
   };
-  const perJob: Span = [0, playerCount / 14];
-  return [
-    ...QUALITIES.map((quality) => gauges[quality]),
-    ...JOBS.map((job) => gauge(perJob, information === 'high' && INFORMING.includes(job) ? 0 : 3)),
-  ];
+  const perJob = gauge([0, playerCount / 14], 3);
+  const perInformingJob = information === 'high' ? gauge([0, perJob.high], 0) : perJob;
+  const all = QUALITIES.map((quality) => gauges[quality]);
+  for (const job of JOBS) all.push(INFORMING.includes(job) ? perInformingJob : perJob);
+  return all;
 }

@@ -1,4 +1,4 @@
-// The one optimiser: random trades of cards, kept when they do no harm, and the best deck that they pass.
+// The one optimiser: a quick first deck, then trades of cards that do no harm, and the best deck that they pass.
 import { DIFFICULTIES } from '../../../data/types';
 import { drawOne, shuffled, type Random } from '../../random';
 import { rolesOf } from '../cards';
@@ -40,16 +40,22 @@ const ROUNDS: Round[] = [
   { ifGaining: PRICES.noSeer / 2, trades: 2, levelsOver: 2, fromNearest: true },
 ];
 
-const TRADES = 80;
-const TRADES_AN_OFFER = 7;
-const TRADES_AN_EMPTY_SLOT = 30;
+const TRADES = 45;
+const TRADES_AN_OFFER = 4;
+const TRADES_AN_EMPTY_SLOT = 10;
+/** Over the square of the players, the trades in which playing well leads. One card matters less at a large table. */
+const PATIENCE = 4000;
 const OPENING_DRAWS = 5;
 const OPENING_OFFERS = 3;
+/** The share of the trades that leave the opening alone. */
+const OPENING_KEPT = 0.75;
 /** Decks with no more flaws than this are all as good, which leaves room for variety. */
 const GOOD_ENOUGH = 3;
 /** How hard the priorities pull at the first trade and at the last: playing well leads, and they take over. */
 const FIRST_PULL = 0.4;
 const LAST_PULL = 12;
+/** A step from fair, in points off the target. */
+const UNFAIRNESS_STRAIN = 1.5;
 
 interface Found {
   outline: Outline;
@@ -75,34 +81,37 @@ function outlineCost(
   return priorities + 100 * neededLeftOut + 12 * wolvesOff + 30 * Math.max(0, wolves - 0.3 * playerCount);
 }
 
-function priorityCost(deck: Candidate, { request: { targetBalance }, seen }: Search): number {
+function balanceCost(offTarget: number): number {
+  return PRICES.pointBeyondTolerance * missOf(offTarget, 0) + PRICES.pointOffTarget * offTarget;
+}
+
+/** What every deck of this outline and these offers must pay, when the target is beyond them. */
+function leastBalanceCost({ balance }: Outline, tier: Tier, { targetBalance }: DeckRequest): number {
+  const wanted = targetBalance - balance;
+  return balanceCost(Math.max(0, tier.leastSwing - wanted, wanted - tier.mostSwing));
+}
+
+function priorityCost(deck: Candidate, { seen }: Search): number {
   const lateness = seen.lastIndexOf(deck.fingerprint) + 1;
   const steps = Math.ceil(deck.unfairness());
   // A new deck is worth a step from fair, and more where no deck is fair anyway.
   const countedSteps = lateness > 0 ? 3 * steps + 1 : steps;
   return (
-    PRICES.pointBeyondTolerance * missOf(deck.balance, targetBalance) +
     PRICES.canEndOnFirstNight * Number(deck.canEndOnFirstNight()) +
     PRICES.stepFromFair * Math.min(99, countedSteps) +
     PRICES.seenLately * lateness +
-    PRICES.pointOffTarget * deck.offTarget()
+    balanceCost(deck.offTarget())
   );
 }
 
 /** The priorities as a slope that trades can walk down, where their prices would be cliffs. */
-function walkingCost(
-  deck: Candidate,
-  { request: { targetBalance }, seen }: Search,
-  pull: number,
-  limit = Infinity,
-): number {
+function walkingCost(deck: Candidate, { request: { targetBalance }, seen }: Search, pull: number): number {
   const strain =
     deck.offTarget() +
+    deck.unfairness() * UNFAIRNESS_STRAIN +
     3 * Number(seen.includes(deck.fingerprint)) +
     pull * (2 * missOf(deck.balance, targetBalance) + 3 * Number(deck.canEndOnFirstNight()));
-  const cost = 1e5 * deck.slotFaults() + Math.max(deck.flaws, GOOD_ENOUGH) + pull * strain;
-  // The odds take longest to work out, and can only add to it.
-  return cost > limit ? cost : cost + pull * 1.5 * deck.unfairness();
+  return 1e5 * deck.emptySlots() + Math.max(deck.flaws, GOOD_ENOUGH) + pull * strain;
 }
 
 /** A large deck always has some, which more trades would not mend. */
@@ -114,12 +123,15 @@ function usualFlaws({ playerCount }: DeckRequest): number {
 function drawOpening(deck: Candidate, { offers }: Tier, random: Random): Offer[] {
   for (let draw = 0; draw < OPENING_DRAWS && deck.offers.length < OPENING_OFFERS; draw++) {
     const offer = drawOne(offers, random);
-    if (!deck.mayTake(offer)) continue;
-    const [flaws, faults] = [deck.flaws, deck.slotFaults()];
-    deck.trade(undefined, offer);
-    if (deck.flaws >= flaws + GOOD_ENOUGH || deck.slotFaults() > faults) deck.trade(offer, undefined);
+    if (offer && deck.mayTake(offer) && deck.flawsFrom(offer) < GOOD_ENOUGH) deck.take(offer);
   }
   return [...deck.offers];
+}
+
+/** Adds offers for as long as they help, so that few trades are needed. */
+function fillUp(deck: Candidate, { offers }: Tier, random: Random): void {
+  for (let offer; (offer = deck.bestOfFew(offers, 0, random)); deck.take(offer))
+    if (deck.flawsFrom(offer) >= 0 && deck.emptySlots() === 0) return;
 }
 
 function walk(search: Search, outline: Outline, tier: Tier, round: Round): void {
@@ -128,13 +140,14 @@ function walk(search: Search, outline: Outline, tier: Tier, round: Round): void 
   const trades =
     round.trades *
     (Math.min(TRADES + request.playerCount / 2, TRADES_AN_OFFER * tier.offers.length) +
-      TRADES_AN_EMPTY_SLOT * Math.min(tier.offers.length, deck.slotFaults()));
+      TRADES_AN_EMPTY_SLOT * Math.min(tier.offers.length, deck.emptySlots()));
   const ownCost = outlineCost(outline, request);
+  const floor = leastBalanceCost(outline, tier, request);
   let leastCost = Infinity;
 
   function keepIfBest(): void {
     const flaws = Math.min(deck.flaws, PRICES.pointOffTarget / 2);
-    if (PRICES.pointOffTarget * deck.offTarget() + flaws >= leastCost || deck.slotFaults() > 0) return;
+    if (PRICES.pointOffTarget * deck.offTarget() + flaws >= leastCost || deck.emptySlots() > 0) return;
     const cost = priorityCost(deck, search) + flaws;
     leastCost = Math.min(leastCost, cost);
     if (search.best && search.best.cost <= cost + ownCost) return;
@@ -148,8 +161,8 @@ function walk(search: Search, outline: Outline, tier: Tier, round: Round): void 
     const swing = request.targetBalance - deck.balance;
     const nearest = nearestOffers(outline, shuffled(tier.offers, random), swing, deck.spareDeaths);
     if (!nearest) return;
-    for (const offer of nearest) deck.trade(undefined, offer);
-  }
+    for (const offer of nearest) deck.take(offer);
+  } else fillUp(deck, tier, random);
   keepIfBest();
 
   /** One time in three it is plain cards that give way. */
@@ -160,30 +173,32 @@ function walk(search: Search, outline: Outline, tier: Tier, round: Round): void 
   }
 
   /** A trade that does harm gets one more, aimed at the target, to make up for it. */
-  function tryTrade(limit: number, pull: number, isSecond: boolean): boolean {
+  function tryTrade(limit: number, pull: number, isAimed: boolean): boolean {
     const removed = drawLeaving();
-    const wanted = request.targetBalance - deck.balance + (removed?.swing ?? 0);
-    const staysPlain = removed && ((isSecond && wanted === 0) || random(6) === 0);
-    const added = staysPlain
-      ? undefined
-      : drawOne(isSecond && deck.slotFaults() === 0 ? tier.near(wanted) : tier.offers, random);
-    if (!deck.mayTake(added, removed)) return false;
-    deck.trade(removed, added);
+    if (removed) deck.drop(removed);
+    const wanted = request.targetBalance - deck.balance;
+    const staysPlain = removed && ((isAimed && wanted === 0) || random(6) === 0);
+    const offers = isAimed && deck.emptySlots() === 0 ? tier.near(wanted) : tier.offers;
+    const added = !staysPlain && deck.bestOfFew(offers, pull * UNFAIRNESS_STRAIN, random, removed);
+    if (!added && !removed) return false;
+    if (added) deck.take(added);
     keepIfBest();
-    if (walkingCost(deck, search, pull, limit) <= limit) return true;
-    const isWorthMending = deck.flaws < limit + GOOD_ENOUGH;
-    if (!isSecond && isWorthMending && tryTrade(limit, pull, true)) return true;
-    deck.trade(added, removed);
+    if (walkingCost(deck, search, pull) <= limit) return true;
+    if (!isAimed && tryTrade(limit, pull, true)) return true;
+    if (added) deck.drop(added);
+    if (removed) deck.take(removed);
     return false;
   }
 
-  const growth = (LAST_PULL / FIRST_PULL) ** (1 / trades);
-  for (let trade = 0, pull = FIRST_PULL; trade < trades; trade++, pull *= growth) {
-    // Halfway, it lets the opening go, and settles for any deck that meets the priorities.
-    const isLate = trade > trades / 2;
-    if (leastCost <= (isLate ? PRICES.pointOffTarget / 2 : GOOD_ENOUGH + usualFlaws(request))) return;
-    if (isLate && kept.length > 0) kept = [];
-    tryTrade(walkingCost(deck, search, pull), pull, false);
+  const goodEnough = GOOD_ENOUGH + usualFlaws(request);
+  const patience = Math.min(trades / 2, (round.trades * PATIENCE) / request.playerCount ** 2);
+  const growth = (LAST_PULL / FIRST_PULL) ** (0.5 / patience);
+  for (let trade = 0, pull = FIRST_PULL; trade < trades; trade++, pull = Math.min(LAST_PULL, pull * growth)) {
+    // Out of patience, it settles for any deck that meets the priorities.
+    const isLate = trade > patience;
+    if (leastCost - floor <= (isLate ? PRICES.pointOffTarget / 2 : goodEnough)) return;
+    if (trade > OPENING_KEPT * trades && kept.length > 0) kept = [];
+    tryTrade(walkingCost(deck, search, pull), pull, trade % 2 === 0 && (isLate || deck.flaws <= goodEnough));
   }
 }
 
@@ -211,9 +226,8 @@ export function bestDeck(
   for (const round of ROUNDS) {
     const tier = pool.tiers[level + round.levelsOver] ?? pool.tiers.at(-1)!;
     for (const { outline, cost } of outlines) {
-      const toGain = (search.best?.cost ?? Infinity) - cost;
-      if (toGain <= round.ifGaining + 3 * usualFlaws(request)) break;
-      walk(search, outline, tier, round);
+      const toGain = (search.best?.cost ?? Infinity) - cost - leastBalanceCost(outline, tier, request);
+      if (toGain > round.ifGaining + 3 * usualFlaws(request)) walk(search, outline, tier, round);
     }
   }
   if (!search.best) return null;
