@@ -12,6 +12,14 @@ test('a seeded slice of bot games holds every role and breaks no rule', () => {
   expect(rolesSeen).toHaveLength(ROLES.length);
 });
 
+test.each([
+  ['a Flipper goes home', 3984],
+  ['a victim goes home while a question is open', 15016],
+  ['a Reanimator is revived while being asked', 15333],
+])('no rule is broken when %s', (_, seed) => {
+  expect(playBatch({ games: 1, seed }).violations).toEqual([]);
+});
+
 test('one wolf among five loses a quarter of its games to a random vote', () => {
   const { winners } = playBatch({ games: 800, seed: 1, deck: ['werewolf', ...Array(4).fill('villager')] });
   expect(winners.filter((winner) => winner === 'village').length / 800).toBeCloseTo(0.25, 1);

@@ -93,7 +93,9 @@ export function checkDeaths({ before, after, entries, history }: Step): void {
         history,
         ({ state, command }) => isAtRest(state) && history[state.count - 1]?.command !== command,
       );
-  const standing = chain.slice(chain.findLastIndex(rewritesRecord) + 1);
+  // Going home at dawn takes that night's death back too.
+  const mends = (entry: Entry): boolean => rewritesRecord(entry) || entry.fact.kind === 'revived';
+  const standing = chain.slice(chain.findLastIndex(mends) + 1);
   for (const death of ofKind(standing, 'died')) if (!death.fact.quietly) checkDeath(death, chain, after);
 }
 

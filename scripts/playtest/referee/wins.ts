@@ -25,7 +25,7 @@ function lovesAcrossTeams(state: GameState, player: Player): boolean {
 function membersOf(state: GameState, team: string): PlayerId[] {
   return state.players
     .filter((player) => player.team === team && !lovesAcrossTeams(state, player))
-    .filter(({ roleId, life }) => roleId !== 'flipper' || life !== 'alive')
+    .filter(({ roleId, life }) => roleId !== 'flipper' || life === 'dead')
     .map(({ id }) => id);
 }
 

@@ -65,7 +65,9 @@ export function causeOf({ self, role, setOffBy }: RoleContext): CardCause {
 
 /** Takes up the work of whoever made an effect, so that what it leads to has the same cause. */
 export function contextOf(game: GameContext, { by, roleId, death }: CardCause): RoleContext {
-  return { game, self: by, role: roleOf(game.roles, roleId), setOffBy: death };
+  // An open question outlasts a Revive, but the death that was taken back is no longer its cause.
+  const setOffBy = death !== null && playerIn(game.state, death).life === 'alive' ? null : death;
+  return { game, self: by, role: roleOf(game.roles, roleId), setOffBy };
 }
 
 export function markContext(game: GameContext, mark: Mark): MarkContext {
