@@ -1,6 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { OWL, setupFor } from '../../../test/storage/samples';
-import { liveGame, openOnSql, restartStores } from '../../../test/storage/storeHarness';
+import { liveGame, openOnSql, restartStores, takeToasts } from '../../../test/storage/storeHarness';
 import { BUNDLED_ROLES } from '../../data/catalog';
 import { LANGUAGES } from '../../data/messages/languages';
 import { roleScript, viewFor } from '../../engine';
@@ -88,6 +88,50 @@ test('the last choice stands, though an earlier one is slower to load', async ()
   await choose({ language: 'es' });
   await sleep(10);
   expect(t('common.done')).toBe('Listo');
+});
+
+describe('a language that won’t load', () => {
+  const [, spanish, german] = LANGUAGES;
+  const failOnce = ({ load }) => load.mockRejectedValueOnce(new Error('Failed to fetch'));
+  const TOLD = [expect.stringContaining('Could not load that language')];
+
+  test.each(['language', 'tableLanguage'])(
+    'as the %s leaves the old one chosen, and says so',
+    async (key) => {
+      await choose({ [key]: 'es' });
+      failOnce(german);
+      await choose({ [key]: 'de' });
+      expect([forTable.t('common.done'), takeToasts()]).toEqual(['Listo', TOLD]);
+      await restartStores();
+      expect(useSettings.getState()[key]).toBe('es');
+      await choose({ [key]: 'de' });
+      expect(forTable.t('common.done')).toBe('Fertig');
+    },
+  );
+
+  test('is not told of once another has been chosen', async () => {
+    failOnce(german);
+    void choose({ language: 'de' });
+    await choose({ language: 'es' });
+    expect([t('common.done'), takeToasts()]).toEqual(['Listo', []]);
+  });
+
+  test('goes back past another that failed too', async () => {
+    [german, spanish].forEach(failOnce);
+    void choose({ language: 'de' });
+    await choose({ language: 'es' });
+    expect([useSettings.getState().language, takeToasts()]).toEqual([null, TOLD]);
+  });
+
+  test('at the start stays chosen, and is tried again on each return to the app', async () => {
+    await choose({ language: 'de' });
+    failOnce(german);
+    expect([await restartStores(), takeToasts()]).toEqual(['ready', TOLD]);
+    failOnce(german);
+    onAppStateChange();
+    await sleep(1);
+    expect([useSettings.getState().language, takeToasts()]).toEqual(['de', TOLD]);
+  });
 });
 
 test('the table hears and sees its own language, in its own quotation marks', async () => {

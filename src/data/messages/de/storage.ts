@@ -4,6 +4,7 @@ export const storage = {
   'storage.notDeletedYet':
     'Es ist noch nicht gelöscht und kommt zurück, wenn die App schließt. Sie versucht es weiter.',
   'storage.gamesUnread': 'Frühere Partien nicht lesbar',
+  'storage.languageUnread': 'Sprache konnte nicht geladen werden',
   'storage.gameDamaged': 'Eine gespeicherte Partie ist beschädigt',
   'storage.gameDamagedDetail': 'Sie ließ sich nicht öffnen. Alles andere ist in Ordnung.',
   'storage.photoMissing': 'Ein Foto fehlt',

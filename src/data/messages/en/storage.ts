@@ -3,6 +3,7 @@ export const storage = {
   'storage.notSavedYet': 'Nothing is lost while the app stays open. It keeps trying.',
   'storage.notDeletedYet': 'It is not deleted yet, and comes back if the app closes. The app keeps trying.',
   'storage.gamesUnread': 'Could not read past games',
+  'storage.languageUnread': 'Could not load that language',
   'storage.gameDamaged': 'A saved game is damaged',
   'storage.gameDamagedDetail': 'It could not be opened. Everything else is fine.',
   'storage.photoMissing': 'A photo is missing',

@@ -3,6 +3,7 @@ export const storage = {
   'storage.notSavedYet': 'No se pierde nada mientras la app siga abierta. Lo sigue intentando.',
   'storage.notDeletedYet': 'Aún no se ha borrado, y volverá si se cierra la app. Lo sigue intentando.',
   'storage.gamesUnread': 'No se pudieron leer las partidas anteriores',
+  'storage.languageUnread': 'No se pudo cargar ese idioma',
   'storage.gameDamaged': 'Hay una partida guardada dañada',
   'storage.gameDamagedDetail': 'No se pudo abrir. Todo lo demás está bien.',
   'storage.photoMissing': 'Falta una foto',

@@ -4,6 +4,7 @@ export const storage = {
   'storage.notDeletedYet':
     'Ce n’est pas encore supprimé, et cela reviendra si l’appli se ferme. Elle continue d’essayer.',
   'storage.gamesUnread': 'Impossible de lire les parties passées',
+  'storage.languageUnread': 'Impossible de charger cette langue',
   'storage.gameDamaged': 'Une partie enregistrée est endommagée',
   'storage.gameDamagedDetail': 'Elle n’a pas pu être ouverte. Tout le reste est intact.',
   'storage.photoMissing': 'Il manque une photo',

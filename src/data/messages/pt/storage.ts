@@ -3,6 +3,7 @@ export const storage = {
   'storage.notSavedYet': 'Nada se perde enquanto o app estiver aberto. Ele continua tentando.',
   'storage.notDeletedYet': 'Ainda não foi excluído, e volta se o app fechar. O app continua tentando.',
   'storage.gamesUnread': 'Não deu para ler as partidas anteriores',
+  'storage.languageUnread': 'Não deu para carregar esse idioma',
   'storage.gameDamaged': 'Uma partida salva está danificada',
   'storage.gameDamagedDetail': 'Não foi possível abri-la. Todo o resto está em ordem.',
   'storage.photoMissing': 'Falta uma foto',

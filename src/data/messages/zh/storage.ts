@@ -3,6 +3,7 @@ export const storage = {
   'storage.notSavedYet': '只要不关闭应用，内容就不会丢。应用会继续尝试保存。',
   'storage.notDeletedYet': '还没有删掉，关闭应用后它会重新出现。应用会继续尝试。',
   'storage.gamesUnread': '无法读取历史对局',
+  'storage.languageUnread': '无法加载该语言',
   'storage.gameDamaged': '有一场对局已损坏',
   'storage.gameDamagedDetail': '它打不开了。其他内容都完好。',
   'storage.photoMissing': '有一张照片不见了',
