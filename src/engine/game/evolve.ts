@@ -97,8 +97,18 @@ function asMended(state: GameState, fact: FactOf<'mended'>): Partial<GameState> 
 
 const ELIMINATIONS_USED = { eliminated: 1, spared: 0, annulled: -1 };
 
-function phaseStartOf({ players, doubleUntil }: GameState): GameState['phaseStart'] {
-  return { alive: players.filter(({ life }) => life === 'alive').length, doubleUntil };
+function phaseStartOf({ count, players, doubleUntil }: GameState): GameState['phaseStart'] {
+  return { seq: count, alive: players.filter(({ life }) => life === 'alive').length, doubleUntil };
+}
+
+function withoutDeath(state: GameState, player: PlayerId): Partial<GameState> {
+  const { phaseStart, pendingDeaths } = state;
+  const wasOutAtStart = (playerIn(state, player).death?.id ?? Infinity) < phaseStart.seq;
+  return {
+    ...withPlayer(state, player, { life: 'alive', death: null }),
+    pendingDeaths: pendingDeaths.filter((id) => id !== player),
+    phaseStart: { ...phaseStart, alive: phaseStart.alive + Number(wasOutAtStart) },
+  };
 }
 
 function changesOf(state: GameState, fact: Fact): Partial<GameState> | null {
@@ -200,7 +210,7 @@ function changesOf(state: GameState, fact: Fact): Partial<GameState> | null {
     case 'corrected':
       return withPlayer(state, fact.player, { ...fact.card, dealtRoleId: fact.card.roleId, gained: [] });
     case 'revived':
-      return withPlayer(state, fact.player, { life: 'alive', death: null });
+      return withoutDeath(state, fact.player);
     case 'mended':
       return asMended(state, fact);
     case 'reopened':

@@ -77,6 +77,12 @@ function resolve(game: GameContext, { attack, defender }: Clash): void {
   takeOut(game, target, attack, { life: 'dead', deed, quietly: false });
 }
 
+/** Runs what a death sets off. */
+export function resolveDeath(game: GameContext, player: PlayerId): void {
+  runPlayerMoment(game, 'death', player);
+  game.record({ kind: 'deathResolved', player });
+}
+
 function awaitsDefender(game: GameContext): boolean {
   return game.state.tasks.some(({ attackId, subject }) => attackId !== null && isAlive(game, subject));
 }
@@ -92,9 +98,7 @@ export function settleAttacks(game: GameContext): boolean {
     if (clash) {
       resolve(game, clash);
     } else if (player !== undefined) {
-      // A death that waited behind a question may have been taken back meanwhile.
-      if (!isAlive(game, player)) runPlayerMoment(game, 'death', player);
-      game.record({ kind: 'deathResolved', player });
+      resolveDeath(game, player);
     } else {
       settleSuccessions(game);
       return true;

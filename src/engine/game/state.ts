@@ -76,8 +76,8 @@ export interface GameState {
   today: Today;
   /** The house rule, or what the moderator has since made of it. */
   doubleUntil: number | null;
-  /** How things stood as this night or day began. */
-  phaseStart: { alive: number; doubleUntil: number | null };
+  /** How things stood as this night or day began, at the event `seq`. A death that was taken back doesn't count. */
+  phaseStart: { seq: number; alive: number; doubleUntil: number | null };
   clocksRunOut: number;
   banked: readonly Win[];
   /** Null while the game runs, and when it was ended early. */
@@ -159,7 +159,7 @@ export function initialState(setup: GameSetup, roles: RoleIndex): GameState {
     heldCall: null,
     today: NEW_DAY,
     doubleUntil,
-    phaseStart: { alive: setup.seats.length, doubleUntil },
+    phaseStart: { seq: 0, alive: setup.seats.length, doubleUntil },
     clocksRunOut: 0,
     banked: [],
     wins: null,

@@ -6,6 +6,7 @@ import { standingEvents, type Game } from '../game/history';
 import { phraseOf } from '../game/naming';
 import { titleOf } from '../game/narration/endings';
 import { lineOf, type Line } from '../game/narration/lines';
+import { paceBonus } from '../game/pace';
 import { play } from '../game/play';
 import { undealt } from '../game/players';
 import type { GameEvent } from '../game/record';
@@ -35,8 +36,9 @@ function withdrawnBy(before: Game, after: Game): GameEvent[] {
   return standingEvents(before.events).filter((event) => !standing.has(event));
 }
 
-function isVoteGivenBack({ state: before }: Game, { state: after }: Game): boolean {
-  return after.stage === 'talk' && after.today.eliminations < before.today.eliminations;
+function isVoteGivenBack(before: Game, after: Game): boolean {
+  const spareVotes = (game: Game): number => paceBonus(game) - game.state.today.eliminations;
+  return after.state.stage === 'talk' && spareVotes(after) > spareVotes(before);
 }
 
 /** A win at night waits for the morning, so it is judged as if that had come. */
