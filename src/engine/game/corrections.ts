@@ -2,12 +2,14 @@ import { phrase, type Phrase } from '../messages/phrase';
 import { characterCount, cleanText, freeSeatName, isNameless, nameProblem } from '../names';
 import { attacksOn } from './attacks';
 import type { Correction, Mending } from './commands';
-import type { GameContext, GameSnapshot } from './context';
+import { openContext, type GameContext, type GameSnapshot } from './context';
 import { NO_CARD, type Harm } from './facts';
+import { advance } from './flow';
 import { mend } from './mending/mend';
+import { spareRevived } from './mending/spareRevived';
 import { diedTonight, playerOf, undealt } from './players';
 import type { GameEvent, PlayerId } from './record';
-import { takeOut } from './resolver';
+import { settleAttacks, takeOut } from './resolver';
 import { endInDraw } from './winning';
 
 type CorrectionOf<Type> = Extract<Correction, { type: Type }>;
@@ -75,16 +77,29 @@ function whyNeedless(game: GameSnapshot, correction: Mending): Phrase | null {
   }
 }
 
-/** A game that the rules ended is judged again. One that the moderator ended stays so. */
+/** Who is in, on which side, and what today's rules make of that. */
+function judgementOf(game: GameSnapshot): string {
+  const scratch = openContext(game);
+  advance(scratch);
+  const { players, tasks, banked, wins } = scratch.state;
+  return JSON.stringify([players.map(({ life, team, wolf }) => [life, team, wolf]), tasks, banked, wins]);
+}
+
+/**
+ * A game that the moderator ended stays so. One that the rules ended is judged again, but only if the mistake bears
+ * on its ending, since the rules may have changed.
+ */
 function mendPast(game: GameContext, events: readonly GameEvent[], correction: Mending): void {
   const ending = events.at(-1)?.fact;
   if (ending?.kind !== 'ended') return mend(game, events, correction);
   const stage = events.flatMap(({ fact }) => (fact.kind === 'stage' ? fact.stage : [])).at(-1) ?? 'calls';
   const drawn = ending.reason?.key === 'log.drawn';
   game.record({ kind: 'reopened', stage });
+  const asRecorded = judgementOf(game);
   mend(game, events, drawn || !ending.wins ? { ...correction, quietly: true } : correction);
   if (drawn) endInDraw(game);
   else if (!ending.wins) game.record({ kind: 'ended', wins: null });
+  else if (judgementOf(game) === asRecorded && settleAttacks(game)) game.record(ending);
 }
 
 /** Makes the correction to the game that these events led to, or says why not. */
@@ -109,8 +124,11 @@ export function correct(
       return remove(game, correction);
     default: {
       const refusal = whyNeedless(game, correction);
-      if (!refusal) mendPast(game, events, correction);
-      return refusal;
+      if (refusal) return refusal;
+      const before: GameSnapshot = { ...game };
+      mendPast(game, events, correction);
+      if (correction.type === 'revive') spareRevived(game, before);
+      return null;
     }
   }
 }

@@ -28,6 +28,15 @@ function standingOf(player: Player): MendedState['players'][number] {
   return { id, dealtRoleId, death, ...identityOf(player) };
 }
 
+/** A replay can differ from a game that older rules made, so a player changes only if the two replays differ. */
+function truePlayers(game: GameSnapshot, recorded: GameSnapshot, mended: GameSnapshot): Player[] {
+  return mended.state.players.map((player) =>
+    differ(standingOf(player), standingOf(playerOf(recorded, player.id)))
+      ? player
+      : playerOf(game, player.id),
+  );
+}
+
 /** A wrong role leaves the cast, unless the table would miss its call. */
 function trueCast(
   game: GameSnapshot,
@@ -126,10 +135,11 @@ export function mend(game: GameContext, events: readonly GameEvent[], correction
   const mistake = mistakeOf(game, events, ledger, correction);
   const before: GameSnapshot = { ...game };
   const { moves, heardUpTo } = mistake;
-  const { withdrawn, overdue } = retrace(game, ledger, mistake);
+  const { recorded, withdrawn, overdue } = retrace(game, ledger, mistake);
   const kept = ledger.filter(({ seq }) => !withdrawn.has(seq)).map((entry) => afterMoves(entry, moves));
   const mended = startTimeline(game, mistake.trueDeal);
   for (const entry of kept) if (!isSetAside(game, entry)) extend(mended, entry.fact);
+  mended.state = { ...mended.state, players: truePlayers(before, recorded, mended) };
 
   const misnamed: PlayerId[] = [];
   for (const { id: player, dealtRoleId, roleId, death } of before.state.players) {

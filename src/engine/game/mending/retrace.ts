@@ -26,6 +26,8 @@ import {
 } from './timeline';
 
 export interface Differences {
+  /** The replay of the game as it was recorded. */
+  recorded: Timeline;
   withdrawn: Set<number>;
   /** What should have happened and did not, oldest first. */
   overdue: Fact[];
@@ -33,7 +35,6 @@ export interface Differences {
 
 interface Walk extends Mistake, Differences {
   today: number;
-  recorded: Timeline;
   mended: Timeline;
   /** The signatures of effects that only the mistake set off. */
   lapsed: Set<string>;
