@@ -1,8 +1,9 @@
-import { MIN_PLAYERS } from '../../data/catalog';
+import { MIN_PLAYERS, VILLAGER_ID } from '../../data/catalog';
 import type { Collection } from '../deck';
 import type { Game } from '../game/history';
 import type { SeatSetup } from '../game/record';
 import { playerIn, type Player } from '../game/state';
+import { countOf, without } from '../lists';
 import { seatName } from '../names';
 import { newSeating, redeal } from './deal';
 import { collectionFor } from './ownDeck';
@@ -33,10 +34,24 @@ export function namesGoneHome(game: Game): string[] {
   return seated(game).flatMap(({ name, life }) => (life === 'left' ? name : []));
 }
 
+/** The cards that a roll call skipped, and that nobody has been given since. Their holders count as Villagers. */
+function skippedCards({ setup, events, state }: Game): string[] {
+  if (setup.mode !== 'rollCall') return [];
+  const found = new Map(
+    events.flatMap(({ fact }) => (fact.kind === 'dealt' ? [[fact.player, fact.card.roleId]] : [])),
+  );
+  const held = state.players.slice(0, setup.seats.length).flatMap(({ dealtRoleId }) => dealtRoleId ?? []);
+  const missing = without(setup.roleIds, held);
+  const correctedAway = without([...found.values()], held);
+  return without(missing, correctedAway).slice(0, countOf(without(held, setup.roleIds), VILLAGER_ID));
+}
+
 /** The cards that were really on the table, as corrected. An unfinished roll call has corrected none. */
 function trueCards(game: Game): string[] {
   const dealt = seated(game).flatMap(({ dealtRoleId }) => dealtRoleId ?? []);
-  return dealt.length === game.state.players.length ? dealt : game.setup.roleIds;
+  if (dealt.length < game.state.players.length) return game.setup.roleIds;
+  const skipped = skippedCards(game);
+  return dealt.map((id) => (id === VILLAGER_ID ? (skipped.pop() ?? id) : id));
 }
 
 export function rematchOf(
