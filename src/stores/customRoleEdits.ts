@@ -6,14 +6,14 @@ import { newId } from '../services/entropy';
 import { UNLIMITED, useBox } from './box';
 import { useBuilder } from './builder';
 import { useCustomRoles } from './customRoles';
-import { useDecks } from './decks';
+import { onceDecksAreRead, useDecks } from './decks';
 
 /** What `saveCustomRole` would do to the saved decks, for the moderator to hear first. */
 export function effectsOfSaving(role: Role): DeckEffect[] {
   return decksChangedBy(role, useDecks.getState().decks, useCustomRoles.getState().index);
 }
 
-export function saveCustomRole(role: Role): void {
+function saveEverywhere(role: Role): void {
   const { index, retire, save } = useCustomRoles.getState();
   const effects = effectsOfSaving(role);
   const oldId = newId();
@@ -28,8 +28,11 @@ export function saveCustomRole(role: Role): void {
     );
 }
 
-/** The decks that hold its card keep it, but nothing pins or limits it any longer. */
-export function deleteCustomRole(roleId: string): void {
+export function saveCustomRole(role: Role): void {
+  onceDecksAreRead(() => saveEverywhere(role));
+}
+
+function deleteEverywhere(roleId: string): void {
   const { decks, amend } = useDecks.getState();
   const { draft, pin } = useBuilder.getState();
   amend(
@@ -38,4 +41,9 @@ export function deleteCustomRole(roleId: string): void {
   if (draft.requiredRoleIds.includes(roleId)) pin(roleId, 0);
   useBox.getState().update(roleId, UNLIMITED);
   useCustomRoles.getState().remove(roleId);
+}
+
+/** The decks that hold its card keep it, but nothing pins or limits it any longer. */
+export function deleteCustomRole(roleId: string): void {
+  onceDecksAreRead(() => deleteEverywhere(roleId));
 }

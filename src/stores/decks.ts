@@ -41,8 +41,10 @@ export const useDecks = create<DecksStore>((set, get) => ({
   },
 
   duplicate(deck) {
-    const takenNames = get().decks.map(({ name }) => name);
-    get().save({ ...deck, name: copyName(deck.name, takenNames, words) });
+    onceDecksAreRead(() => {
+      const takenNames = get().decks.map(({ name }) => name);
+      get().save({ ...deck, name: copyName(deck.name, takenNames, words) });
+    });
   },
 
   remove(id) {
@@ -50,3 +52,13 @@ export const useDecks = create<DecksStore>((set, get) => ({
     saveChange({ place: 'decks', key: id, value: null });
   },
 }));
+
+/** For what must see every deck. It acts at once, unless older ones are still being read. */
+export function onceDecksAreRead(act: () => void): void {
+  if (useDecks.getState().unread === 0) return act();
+  const stop = useDecks.subscribe(({ unread }) => {
+    if (unread > 0) return;
+    stop();
+    act();
+  });
+}

@@ -1,6 +1,10 @@
-import { deckChange, sampleDeck } from '../../../test/storage/samples';
+import { deckChange, sampleDeck, SEVEN_ROLES } from '../../../test/storage/samples';
 import { openOnSql, restartStores, takeToasts } from '../../../test/storage/storeHarness';
+import { BLANK_ROLE_FORM, buildCustomRole } from '../../engine/catalog';
+import { startProblem } from '../../engine/deck';
 import { services } from '../../services';
+import { deleteCustomRole, saveCustomRole } from '../customRoleEdits';
+import { useCustomRoles } from '../customRoles';
 import { useDecks } from '../decks';
 import { deleteAllData } from '../lifecycle';
 
@@ -25,6 +29,13 @@ test('older decks follow the start, and what was changed meanwhile stands', asyn
   expect(useDecks.getState()).toMatchObject({ decks: [added, ...DECKS.slice(1)], unread: 0 });
 });
 
+test('a copy doesn’t take the name of a deck that is still to be read', async () => {
+  await restartWithManyDecks("UPDATE decks SET name = 'Deck 260 copy' WHERE name = 'Deck 1'");
+  useDecks.getState().duplicate(DECKS[0]);
+  await allIsRead();
+  expect(useDecks.getState().decks[0].name).toBe('Deck 260 copy 2');
+});
+
 test('damaged older decks are left out, and told of together', async () => {
   await restartWithManyDecks(`
     UPDATE decks SET roleIds = '[' WHERE name = 'Deck 1';
@@ -39,4 +50,37 @@ test('none comes back after all data is deleted', async () => {
   await deleteAllData();
   await allIsRead();
   expect(useDecks.getState()).toMatchObject({ decks: [], unread: 0 });
+});
+
+describe('a custom role that is changed before its deck has been read', () => {
+  const warg = (team) => buildCustomRole('warg', { ...BLANK_ROLE_FORM, name: 'Warg', team });
+
+  async function oldestDeckAfter(change) {
+    await openOnSql();
+    saveCustomRole(warg('werewolf'));
+    const oldest = sampleDeck(0, {
+      roleIds: SEVEN_ROLES.with(0, 'warg'),
+      requiredRoleIds: ['warg'],
+      balance: 0,
+    });
+    await services().repository.write([...DECKS.slice(0, 50), oldest].map(deckChange));
+    await restartStores();
+    expect(useDecks.getState().unread).toBe(1);
+    change();
+    await allIsRead();
+    await restartStores();
+    await allIsRead();
+    return useDecks.getState().decks.at(-1);
+  }
+
+  test('leaves that deck its only wolf', async () => {
+    const deck = await oldestDeckAfter(() => saveCustomRole(warg('village')));
+    const { index, roles } = useCustomRoles.getState();
+    expect([startProblem(deck.roleIds, index), roles[0].team]).toEqual([null, 'village']);
+  });
+
+  test('is no longer pinned there once deleted', async () => {
+    const deck = await oldestDeckAfter(() => deleteCustomRole('warg'));
+    expect([deck.requiredRoleIds, useCustomRoles.getState().roles]).toEqual([[], []]);
+  });
 });
