@@ -10,6 +10,7 @@ import {
   type GameSetup,
   type TimePlan,
 } from '../engine';
+import { playedBy } from '../engine/people';
 import { services } from '../services';
 import { toast } from '../services/feedback/toast';
 import { saveChange, unsavedChanges } from '../services/storage/saveQueue';
@@ -72,10 +73,16 @@ export function moveBy(command: Command, before: Game): Move {
 }
 
 export const useLiveGame = create<LiveGameStore>((set, get) => {
+  /** Otherwise an Undo would seat them again, and so make them people again. */
+  function unlinkForgotten(ids: string[], playedAt: string): void {
+    const { inPlay, rewrite } = get();
+    if (inPlay && ids.length > 0) rewrite(resumeGame(playedBy(inPlay, { ids }, null)), playedAt);
+  }
+
   function keep(game: Game, before: Game | null, playedAt: string, onBoard: boolean): void {
     // Queued first, since a listener may answer with a command of its own.
     saveGame(game, playedAt);
-    void rememberPlayers(game, before);
+    void rememberPlayers(game, before).then((forgotten) => unlinkForgotten(forgotten, playedAt));
     set(onBoard ? { game, inPlay: game } : { inPlay: game });
   }
 

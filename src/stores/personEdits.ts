@@ -43,7 +43,7 @@ export function mergePeople(kept: Person, merged: Person): void {
   withSeatsFollowing(() => mergeIds(kept, merged.ids));
 }
 
-export function forgetPerson(person: Person): void {
+function deletePerson(person: Person): void {
   withSeatsFollowing(() => person.ids.forEach((id) => savePerson(id, null)));
 }
 
@@ -113,6 +113,14 @@ export async function splitPerson(person: Person, gameIds: readonly string[]): P
   return traces.games.size;
 }
 
+/** A game in which their seat went to someone else stops pointing to them, so that no Undo brings them back. */
+export async function forgetPerson(person: Person): Promise<void> {
+  deletePerson(person);
+  const seats = await readFigures((figures) => figures.seatsOf(person));
+  const traces = seats && (await readTraces(person, (id) => seats.every(({ gameId }) => gameId !== id)));
+  if (traces) rewriteGames(traces.games, (game) => playedBy(game, person, null));
+}
+
 /**
  * Forgets a person, and takes their name and face out of every game and the set-up, in one write. Gives the number
  * of damaged games, which can't be changed, or null when the games could not be read and nothing was done.
@@ -123,7 +131,7 @@ export async function erasePerson(person: Person): Promise<number | null> {
   const { photoIds, games, damaged } = traces;
   rewriteGames(games, (game) => withoutPerson(game, person, photoIds));
   eraseFromSetUp(person, photoIds);
-  forgetPerson(person);
+  deletePerson(person);
   dropAllTraces();
   await saveNow();
   await refreshPeople();

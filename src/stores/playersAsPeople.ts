@@ -56,18 +56,21 @@ async function dropIfInNoGame(id: string): Promise<void> {
   if (leaving.delete(id) && seats?.length === 0) savePerson(person.id, null);
 }
 
-/** Remembers whoever a move has named; with no game `before`, all who were named at the start. */
-export async function rememberPlayers(game: Game, before: Game | null): Promise<void> {
-  if (game.state.players === before?.state.players) return;
+/**
+ * Remembers whoever a move has named; with no game `before`, all who were named at the start.
+ * Gives the ids of the forgotten people whom the move has unseated.
+ */
+export async function rememberPlayers(game: Game, before: Game | null): Promise<string[]> {
+  if (game.state.players === before?.state.players) return [];
   const [now, earlier] = [namesByPerson(game), namesByPerson(before)];
   const arrivals = [...now].filter(([id]) => !earlier.has(id));
   const departures = [...earlier.keys()].filter((id) => !now.has(id));
-  if (arrivals.length + departures.length === 0) return;
+  if (arrivals.length + departures.length === 0) return [];
 
   // Until people have been read, a name that is known gets a new id like any other.
   const unread = !usePeople.getState().loaded;
   if (unread) await loadPeople();
-  if (!usePeople.getState().loaded) return;
+  if (!usePeople.getState().loaded) return [];
   for (const [id, name] of arrivals) {
     const isBack = leaving.delete(id);
     if (usePeople.getState().directory.byId.has(id)) {
@@ -78,5 +81,7 @@ export async function rememberPlayers(game: Game, before: Game | null): Promise<
     if (known && !known.ids.some((own) => now.has(own))) mergeIds(known, [id]);
     else addPerson(name, id);
   }
-  await Promise.all(departures.map(dropIfInNoGame));
+  const forgotten = departures.filter((id) => !usePeople.getState().directory.byId.has(id));
+  for (const id of departures) void dropIfInNoGame(id);
+  return forgotten;
 }

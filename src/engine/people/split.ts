@@ -2,8 +2,12 @@ import type { Fact } from '../game/facts';
 import type { GameRecord } from '../game/record';
 import type { Person } from './directory';
 
-/** The game with this person's seat counted for someone else. It keeps the name that it was played under. */
-export function playedBy({ setup, events, draft }: GameRecord, person: Person, personId: string): GameRecord {
+/** The game with this person's seat counted for someone else, or for nobody. It keeps the name that it was played under. */
+export function playedBy(
+  { setup, events, draft }: GameRecord,
+  person: Pick<Person, 'ids'>,
+  personId: string | null,
+): GameRecord {
   function moved<Naming extends { personId?: string | null }>(naming: Naming): Naming {
     return person.ids.includes(naming.personId ?? '') ? { ...naming, personId } : naming;
   }

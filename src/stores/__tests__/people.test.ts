@@ -105,6 +105,16 @@ describe('whoever is named in a game', () => {
     expect(await everyone()).toEqual(['Ada', 'Ben', 'Cy']);
   });
 
+  it('comes back when a rename that left them no game is undone after a restart', async () => {
+    await opened();
+    begin(1, { names: ['Ada'] });
+    send({ type: 'rename', player: 0, name: 'Cy' });
+    expect(await everyone()).toEqual(['Cy']);
+    await restartStores();
+    send({ type: 'undo' });
+    expect(await everyone()).toEqual(['Ada']);
+  });
+
   it('stays, with no game yet, when seating them by mistake is taken back', async () => {
     await opened();
     addPerson('Priya');
@@ -232,6 +242,26 @@ describe('forgetting a person', () => {
     await useLiveGame.getState().open('day-1');
     expect([seatNames(), await everyone()]).toEqual([SEVEN_NAMES, SEVEN_NAMES.slice(1)]);
   });
+
+  it.each(['rename forget', 'forget rename', 'rename forget restart', 'forget restart rename restart'])(
+    'outlasts the undoing of a rename, after: %s',
+    async (order) => {
+      await opened();
+      begin(1, { names: ['Ada'] });
+      begin(2, { names: ['Ada', 'Ben'] });
+      const steps = {
+        rename: () => send({ type: 'rename', player: 0, name: 'Cy' }),
+        forget: () => forgetPerson(knownAs('Ada')),
+        restart: restartStores,
+      };
+      for (const step of order.split(' ')) {
+        await steps[step]();
+        await sleep(1);
+      }
+      send({ type: 'undo' });
+      expect([seatNames()[0], await everyone()]).toEqual(['Ada', ['Ben']]);
+    },
+  );
 
   it.each(['saved', 'waiting'])('can leave no trace in %s games, which still open', async (state) => {
     const { file, faults, photoFolder } = await opened();
