@@ -5,7 +5,7 @@ import { PLAYED_AT } from '../../../scripts/tableSetup';
 import { logFor, play, recapOf, viewFor } from '../../../src/engine';
 import { seededRandom } from '../../../src/engine/random';
 
-export const lineText = ({ text, outcome }) => (outcome ? `${text} ${outcome}` : text);
+const lineText = ({ text, outcome }) => (outcome ? `${text} ${outcome}` : text);
 
 /** The board without its words, which may be improved. */
 export function boardOf(game) {

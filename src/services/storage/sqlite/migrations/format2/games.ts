@@ -5,6 +5,7 @@ import { putRows, type Row, type Sql } from '../../database';
 import { unlessDamaged } from '../convert';
 import FORMAT_1_CARDS from './format1Cards.json';
 import { convertFacts } from './gameFacts';
+import { holdOpenCall } from './openCall';
 
 const RESHAPE_TABLES = `
   ALTER TABLE games DROP COLUMN headline;
@@ -69,10 +70,21 @@ function convertGame(
   const facts = convertFacts({ ...setup, deal }, oldEvents);
   const win = facts.findLast((fact) => fact.kind === 'ended')?.wins?.[0];
   const soloId = win?.winner === 'solo' ? win.cause.roleId : null;
+  const events: Row[] = rows.map((row, at) => ({ ...row, fact: JSON.stringify(facts[at]) }));
+  const held = unlessDamaged(() => holdOpenCall({ ...setup, deal }, facts));
+  if (held)
+    events.push({
+      ...rows.at(-1),
+      seq: rows.length,
+      type: 'note',
+      actor: null,
+      target: null,
+      fact: JSON.stringify(held),
+    });
   return {
     setup: JSON.stringify({ ...setup, deal }),
     winnerRole: soloId && JSON.stringify(setup.customRoles.find(({ id }) => id === soloId) ?? soloId),
-    events: rows.map((row, at) => withEventChecksum({ ...row, fact: JSON.stringify(facts[at]) })),
+    events: events.map(withEventChecksum),
   };
 }
 
@@ -97,12 +109,14 @@ export async function giveGamesIdsForWords(sql: Sql): Promise<void> {
     if (!game) continue;
     await putRows(sql, 'events', game.events);
     await sql.runAsync(
-      'UPDATE games SET setup = ?, setupChecksum = ?, winnerRole = ?, draft = ? WHERE id = ?',
+      `UPDATE games SET setup = ?, setupChecksum = ?, winnerRole = ?, draft = ?, eventCount = eventCount + ?
+      WHERE id = ?`,
       [
         game.setup,
         checksumOf(game.setup),
         game.winnerRole,
         unlessDamaged(() => convertDraft(old.draft)) ?? old.draft,
+        game.events.length - rows.length,
         id,
       ],
     );
