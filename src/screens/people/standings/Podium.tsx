@@ -12,23 +12,39 @@ import { StandingLink } from './StandingRow';
 const STEP_WIDTH = 92;
 const TOP_STEP_HEIGHT = 92;
 const STEP_DROP = 24;
+const FACE = 56;
+const CAPTION = 23;
 
 function Step({ standing }: { standing: Standing }): ReactElement {
   const { person, place, wins } = standing;
+  const step = TOP_STEP_HEIGHT - (place - 1) * STEP_DROP;
+  // It reaches under the face and the step.
+  const reach = {
+    marginTop: -FACE,
+    paddingTop: FACE,
+    marginBottom: -step - CAPTION,
+    paddingBottom: step + CAPTION,
+  };
   return (
-    <StandingLink standing={standing} style={styles.column}>
-      {place === 1 && <Icon name={EMBLEMS.crown} size={26} color={colors.cream} />}
-      <PersonFace person={person} size={56} />
-      <FittedName name={person.name} width={STEP_WIDTH - 8} />
-      <Text variant="caption" center color={colors.soft} maxFontSizeMultiplier={maxTextScale.control}>
-        {t('people.winCount', { count: wins })}
-      </Text>
-      <View style={[styles.step, { height: TOP_STEP_HEIGHT - (place - 1) * STEP_DROP }]}>
-        <Text variant="title" center color={colors.cream} allowFontScaling={false}>
-          {place}
-        </Text>
+    <View style={styles.column}>
+      <View aria-hidden style={styles.over}>
+        {place === 1 && <Icon name={EMBLEMS.crown} size={26} color={colors.cream} />}
+        <PersonFace person={person} size={FACE} />
       </View>
-    </StandingLink>
+      <StandingLink standing={standing} style={[styles.link, reach]}>
+        <FittedName name={person.name} width={STEP_WIDTH - 8} />
+      </StandingLink>
+      <View aria-hidden style={styles.over}>
+        <Text variant="caption" center color={colors.soft} maxFontSizeMultiplier={maxTextScale.control}>
+          {t('people.winCount', { count: wins })}
+        </Text>
+        <View style={[styles.step, { height: step }]}>
+          <Text variant="title" center color={colors.cream} allowFontScaling={false}>
+            {place}
+          </Text>
+        </View>
+      </View>
+    </View>
   );
 }
 
@@ -50,7 +66,9 @@ const styles = StyleSheet.create({
     paddingTop: space.xs,
     paddingBottom: 10,
   },
-  column: { flex: 1, maxWidth: STEP_WIDTH + space.md, alignItems: 'center', gap: 3 },
+  column: { flex: 1, maxWidth: STEP_WIDTH + space.md, gap: 3 },
+  link: { alignItems: 'center', borderRadius: radius.lg },
+  over: { zIndex: 1, alignItems: 'center', gap: 3, pointerEvents: 'none' },
   step: {
     ...goldRim,
     ...shaded(tints.plain),
