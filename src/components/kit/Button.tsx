@@ -9,7 +9,7 @@ interface Props extends ButtonLook, Omit<TapProps, 'children'> {
 }
 
 export function Button(props: Props): ReactElement {
-  const { label, detail, tone, icon, iconOnly, small, oneLine, flex, style, disabled, ...rest } = props;
+  const { label, detail, tone, icon, iconOnly, small, oneLine, snug, flex, style, disabled, ...rest } = props;
   const look = { label, detail, tone: disabled ? 'quiet' : tone, icon, iconOnly, small, oneLine } as const;
   return (
     <Tap
@@ -20,7 +20,7 @@ export function Button(props: Props): ReactElement {
       disabled={disabled}
       {...rest}
     >
-      {({ pressed }) => <ButtonFace {...look} pressed={pressed} />}
+      {({ pressed }) => <ButtonFace {...look} snug={snug ?? flex !== undefined} pressed={pressed} />}
     </Tap>
   );
 }

@@ -28,6 +28,8 @@ export interface ButtonLook {
   small?: boolean;
   /** Shrinks long words to fit, so that the button never grows. */
   oneLine?: boolean;
+  /** Its width is set for it, so a long word may come near the rim. */
+  snug?: boolean;
 }
 
 const HEIGHT = 52;
@@ -50,7 +52,7 @@ function paint({ stops, glow }: (typeof buttonFaces)[ButtonTone]): ViewStyle {
 
 /** Apart from the button, so that a new handler doesn't redraw it. */
 export const ButtonFace = memo(function ButtonFace(props: ButtonLook & { pressed: boolean }): ReactElement {
-  const { label, detail, tone = 'primary', icon, iconOnly, small, oneLine, pressed } = props;
+  const { label, detail, tone = 'primary', icon, iconOnly, small, oneLine, snug, pressed } = props;
   const still = useReducedMotion();
   const { ink } = buttonFaces[tone];
   const line = {
@@ -61,7 +63,11 @@ export const ButtonFace = memo(function ButtonFace(props: ButtonLook & { pressed
   };
   const lines = !iconOnly && (
     <>
-      <Text variant="button" {...line} style={[!!icon && styles.words, small && styles.smallLabel]}>
+      <Text
+        variant="button"
+        {...line}
+        style={[!!icon && styles.words, small && (snug ? styles.snugLabel : styles.smallLabel)]}
+      >
         {label}
       </Text>
       {detail ? (
@@ -79,6 +85,7 @@ export const ButtonFace = memo(function ButtonFace(props: ButtonLook & { pressed
         !!icon && styles.row,
         tone === 'waiting' && styles.waiting,
         small && styles.smallFace,
+        snug && styles.snug,
       ]}
       style={still ? undefined : pressed ? DOWN : UP}
     >
@@ -104,9 +111,11 @@ const styles = StyleSheet.create({
     borderRadius: radius.lg,
   },
   row: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-  waiting: { borderStyle: 'dashed', borderColor: colors.brass, paddingHorizontal: space.xs },
+  waiting: { borderStyle: 'dashed', borderColor: colors.brass },
   smallFace: { minHeight: TOUCH, minWidth: TOUCH, paddingHorizontal: space.sm },
+  snug: { paddingHorizontal: space.xs },
   words: { flexShrink: 1 },
   smallLabel: { fontSize: 13, lineHeight: 16, letterSpacing: 0.6 },
+  snugLabel: { fontSize: 13, lineHeight: 16, letterSpacing: 0 },
   detail: { fontSize: 13, lineHeight: 16 },
 });

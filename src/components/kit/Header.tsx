@@ -26,7 +26,7 @@ export function Header({ title, subtitle, icon, onBack, actions }: HeaderProps):
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="caption" numberOfLines={2} maxFontSizeMultiplier={maxTextScale.control}>
+          <Text variant="caption" numberOfLines={3} maxFontSizeMultiplier={maxTextScale.control}>
             {subtitle}
           </Text>
         ) : null}

@@ -33,6 +33,7 @@ export function ChangeDeckButton(): ReactElement {
     <>
       <Button
         small
+        snug
         tone="quiet"
         label={t('people.changeDeck')}
         onPress={() => setOpen(true)}

@@ -35,6 +35,7 @@ export function ActionBar({ main, side, canUndo, onPageBack, narrow }: Props): R
       {/* Hidden rather than made anew, since it comes and goes with every other tap. */}
       <Button
         small
+        snug
         cautious
         tone="quiet"
         label={side?.label ?? ''}

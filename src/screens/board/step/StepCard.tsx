@@ -90,6 +90,7 @@ function DayButtons({ prompt }: { prompt: PromptView }): ReactElement | null {
           key={index}
           oneLine
           small
+          snug
           style={styles.button}
           tone={option.id === 'eliminate' && !option.needsInput ? 'danger' : 'quiet'}
           label={words(option.label)}
