@@ -155,6 +155,7 @@ export const decks = {
   'decks.balanceAfter': 'Deck {balance}',
   'decks.removeCard': 'Karte entfernen',
   'decks.quickPlay': 'Blitzstart',
+  'decks.save': 'Sichern',
   'decks.saveDeck': 'Deck sichern',
   'decks.deckName': 'Name des Decks',
   'decks.fitTo': 'Auf {players} anpassen',

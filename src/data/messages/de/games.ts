@@ -5,7 +5,7 @@ export const games = {
   'games.noneDetail': 'Teile ein Deck aus, und Duskcaller führt dich durch jede Nacht und jeden Tag.',
   'games.inProgress': 'Läuft noch',
   'games.past': 'Frühere Partien',
-  'games.resume': 'Weiterspielen',
+  'games.resume': 'Fortsetzen',
   'games.continueSetUp': 'Zum Aufbau',
   'games.chooseDeck': 'Deck wählen',
   'games.new': 'Neue Partie',

@@ -166,6 +166,7 @@ export const decks = {
   'decks.balanceAfter': 'deck {balance}',
   'decks.removeCard': 'Remove this card',
   'decks.quickPlay': 'Quick Play',
+  'decks.save': 'Save',
   'decks.saveDeck': 'Save deck',
   'decks.deckName': 'Deck name',
 

@@ -7,5 +7,5 @@ export const common = {
   'common.save': 'Guardar',
   'common.delete': 'Borrar',
   'common.discard': 'Descartar',
-  'common.retry': 'Reintentar',
+  'common.retry': 'Otra vez',
 };

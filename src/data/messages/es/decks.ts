@@ -166,6 +166,7 @@ export const decks = {
   'decks.balanceAfter': 'mazo {balance}',
   'decks.removeCard': 'Quitar esta carta',
   'decks.quickPlay': 'Juego rápido',
+  'decks.save': 'Guardar',
   'decks.saveDeck': 'Guardar mazo',
   'decks.deckName': 'Nombre del mazo',
 

@@ -3,7 +3,7 @@ export const prompts = {
   'button.noChoice': 'No elige',
   'button.confirm': 'Confirmar',
   'withheld.title': 'Secretos ocultos',
-  'withheld.show': 'Mostrar este paso',
+  'withheld.show': 'Ver este paso',
 
   'opening.welcome': 'Bienvenida',
   'opening.scene.werewolf':

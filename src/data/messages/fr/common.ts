@@ -7,5 +7,5 @@ export const common = {
   'common.save': 'Enregistrer',
   'common.delete': 'Supprimer',
   'common.discard': 'Abandonner',
-  'common.retry': 'Réessayer',
+  'common.retry': 'Refaire',
 };

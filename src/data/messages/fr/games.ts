@@ -6,7 +6,7 @@ export const games = {
   'games.inProgress': 'En cours',
   'games.past': 'Parties passées',
   'games.resume': 'Reprendre la partie',
-  'games.continueSetUp': 'Finir la préparation',
+  'games.continueSetUp': 'Continuer',
   'games.chooseDeck': 'Choisir une compo',
   'games.new': 'Nouvelle partie',
   'games.playAgain': 'Rejouer',

@@ -30,7 +30,7 @@ export const prompts = {
   'opening.card': '{count, plural, =1 {{role_the}} other {# {role_plural}}}',
   'opening.printedCard': '{label}{role_aside}',
   'opening.spare': 'L’une de ces cartes est mise de côté pour l’instant.',
-  'opening.explain': 'Expliquer les rôles',
+  'opening.explain': 'Décrire les rôles',
   'opening.lesson': 'Qui fait quoi',
 
   'nightfall.title': 'La nuit tombe',

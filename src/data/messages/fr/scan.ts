@@ -25,7 +25,7 @@ export const scan = {
   'scan.begin': 'Commencer',
   'scan.skip': 'Passer',
   'scan.useName': 'Valider',
-  'scan.takePhoto': 'Photographier',
+  'scan.takePhoto': 'Prendre la photo',
   'scan.photoFailed': 'Impossible de prendre la photo',
   'scan.photoFailed.detail': 'Réessaie. Si le téléphone est plein, passe.',
   'scan.keepCard': 'Garder',

@@ -39,7 +39,7 @@ export const voting = {
   'pointing.hold': 'Gardez le bras tendu pendant que je compte.',
   'pointing.countFirst': 'Touche un joueur pour compter ses voix.',
   'pointing.who': 'Qui désigne {player}\u00a0?',
-  'pointing.count': '{count} voix contre {player}',
+  'pointing.count': '{count} contre {player}',
   'pointing.most': 'En tête',
   'pointing.close': 'Clore le vote',
   'pointing.holdRunoff': 'Second tour',

@@ -168,6 +168,7 @@ export const decks = {
   'decks.balanceAfter': 'baralho {balance}',
   'decks.removeCard': 'Tirar esta carta',
   'decks.quickPlay': 'Jogo rápido',
+  'decks.save': 'Salvar',
   'decks.saveDeck': 'Salvar baralho',
   'decks.deckName': 'Nome do baralho',
 

@@ -6,7 +6,7 @@ export const games = {
   'games.inProgress': 'Em andamento',
   'games.past': 'Partidas anteriores',
   'games.resume': 'Retomar partida',
-  'games.continueSetUp': 'Retomar preparação',
+  'games.continueSetUp': 'Continuar',
   'games.chooseDeck': 'Escolher baralho',
   'games.new': 'Nova partida',
   'games.playAgain': 'Jogar de novo',

@@ -3,7 +3,7 @@ export const prompts = {
   'button.noChoice': 'Sem ação',
   'button.confirm': 'Confirmar',
   'withheld.title': 'Segredos ocultos',
-  'withheld.show': 'Mostrar este passo',
+  'withheld.show': 'Ver este passo',
 
   'opening.welcome': 'Boas-vindas',
   'opening.scene.werewolf': 'Boas-vindas à nossa pacata aldeia, onde qualquer um pode ser lobisomem.',

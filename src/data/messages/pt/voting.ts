@@ -31,7 +31,7 @@ export const voting = {
   'pointing.hold': 'Fiquem apontando enquanto eu conto.',
   'pointing.countFirst': 'Toque em alguém para contar os votos que recebeu.',
   'pointing.who': 'Quem aponta para {player}?',
-  'pointing.count': 'Contar {count} para {player}',
+  'pointing.count': '{count} contra {player}',
   'pointing.most': 'Mais votos',
   'pointing.close': 'Fechar votação',
   'pointing.holdRunoff': 'Desempatar',

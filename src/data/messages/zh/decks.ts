@@ -151,6 +151,7 @@ export const decks = {
   'decks.balanceAfter': '换后{balance}',
   'decks.removeCard': '移除这张牌',
   'decks.quickPlay': '快速开局',
+  'decks.save': '保存',
   'decks.saveDeck': '保存板子',
   'decks.deckName': '板子名称',
 

@@ -102,7 +102,7 @@ function SaveOrPlay({ problem }: { problem: Phrase | null }): ReactElement {
 
   return (
     <Choices problem={problem}>
-      <Button flex={2} tone="quiet" label={t('common.save')} onPress={() => setNaming(true)} />
+      <Button flex={2} tone="quiet" label={t('decks.save')} onPress={() => setNaming(true)} />
       <Button
         flex={3}
         label={t(noCards ? 'seating.dealOnPhone' : 'decks.quickPlay')}
