@@ -82,11 +82,16 @@ function canHappenLate(walk: Walk, fact: Fact): boolean {
 }
 
 /** An heir whom the same death attacks is owed only a place in line; any other, the change itself. */
-function suitsHeir(fact: Fact, due: readonly Fact[]): boolean {
+function asOwed(fact: Fact, due: readonly Fact[]): Fact[] {
   const isAttacked = (heir: number): boolean =>
     due.some((other) => other.kind === 'attacked' && other.attack.target === heir);
-  if (fact.kind === 'marked' && fact.mark.kind === bequest.kind) return isAttacked(fact.mark.cause.by);
-  return fact.kind !== 'converted' || !isAttacked(fact.player);
+  const heirIn = (other: Fact): number | null =>
+    other.kind === 'marked' && other.mark.kind === bequest.kind ? other.mark.cause.by : null;
+  const heir = heirIn(fact);
+  if (heir !== null) return isAttacked(heir) ? [fact] : [];
+  return fact.kind === 'converted' && isAttacked(fact.player)
+    ? due.filter((other) => heirIn(other) === fact.player)
+    : [fact];
 }
 
 function compare(walk: Walk, hooks: Hooks | null): void {
@@ -99,7 +104,8 @@ function compare(walk: Walk, hooks: Hooks | null): void {
   for (const fact of due) {
     const signature = signatureOf(fact);
     if (made.includes(signature)) walk.lapsed.delete(signature);
-    else if (!walk.quietly && canHappenLate(walk, fact) && suitsHeir(fact, due)) owe(walk, fact);
+    else if (!walk.quietly && canHappenLate(walk, fact))
+      for (const owed of asOwed(fact, due)) owe(walk, owed);
   }
 }
 
