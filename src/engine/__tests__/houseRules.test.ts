@@ -1,5 +1,6 @@
+import { inWords } from '../../../scripts/inWords';
 import { DEFAULT_HOUSE_RULES } from '../game/record';
-import { HOUSE_RULES, nextValueOf, summaryOf } from '../houseRules';
+import { HOUSE_RULES, nextValueOf, optionsOf, summaryOf } from '../houseRules';
 
 test.each([
   ['reveal', 'role', 'team'],
@@ -18,4 +19,10 @@ test('a house rule is summed up by the option in force', () => {
   for (const [key, { options }] of Object.entries(HOUSE_RULES))
     for (const { value, summary } of options)
       expect(summaryOf({ ...DEFAULT_HOUSE_RULES, [key]: value }, key)).toEqual({ key: summary });
+});
+
+test('the pace is offered by number, with the one in force in its place', () => {
+  const options = inWords(optionsOf('doubleUntil', 10));
+  expect(options.map(({ label }) => label)).toEqual(['Off', '8', '10', '12', '16', '24']);
+  expect(options[2].summary).toBe('Quick pace until 10 are left');
 });

@@ -122,3 +122,24 @@ test('of cards that keep the balance, easy ones come first, then the nearest, an
   const tables = [5, 6].map((players) => gameOf('werewolf werewolf', { players }).night());
   expect(tables.map((table) => ids(table, offered.slice(0, 2)))).toEqual([[], ['werewolf']]);
 });
+
+test.each([
+  ['before its call tonight', 'cupid minion', (game) => game.upTo('cupid'), 'minion', null],
+  ['at its call', 'cupid', (game) => game.upTo('cupid'), 'cupid', 'missesCall'],
+  ['at nightfall, though its call is the first', 'cupid', (game) => game.upTo('nightfall'), 'cupid', null],
+  [
+    'with one of its nights to come',
+    'mystery-wolf',
+    (game) => game.night().day().night(),
+    'mystery-wolf',
+    null,
+  ],
+  ['beside another role with the same call', 'empath', (game) => game.night(), 'evil-empath', 'showsItself'],
+])('a card that comes %s', (_, dealt, play, roleId, flaw) => {
+  expect(flawOf(play(gameOf(`werewolf ${dealt}`)).game, BUNDLED_ROLES.get(roleId))).toBe(flaw);
+});
+
+test('no card is suggested that has a flaw, or needs a card that the table lacks', () => {
+  const offered = ['lycan', 'spellcaster', 'pacifist'].map((id) => BUNDLED_ROLES.get(id));
+  expect(suggestedCards(gameOf('werewolf').night().game, { ...owning(), offered })).toEqual(offered.slice(2));
+});

@@ -80,3 +80,33 @@ test('no two files of the catalog share a key', () => {
     .flatMap((file) => Object.values(jest.requireActual(join(folder, file))).flatMap(Object.keys));
   expect(keys.filter((key, at) => keys.indexOf(key) !== at)).toEqual([]);
 });
+
+describe('a language', () => {
+  const messages = { 'seating.seatName': 'Platz {seat}', 'news.out': '{player} ist raus.' };
+  const german = { ...ENGLISH_GRAMMAR, messages, roles: { seer: { name: 'Seherin' } } };
+  const isOut = phrase('news.out', { player: 'Seat 3' });
+
+  test('names a nameless seat in its own words, and falls back on English for a message that it lacks', () => {
+    expect([isOut, phrase('dawn.title')].map(renderer(german))).toEqual(['Platz 3 ist raus.', 'Dawn']);
+  });
+
+  test('of the table is used for what is read aloud, and for nothing else', () => {
+    const render = renderer({ ...ENGLISH_GRAMMAR, messages: ENGLISH }, renderer(german));
+    expect([isOut, { ...isOut, aloud: true }].map(render)).toEqual([
+      'Seat 3 is out of the game.',
+      'Platz 3 ist raus.',
+    ]);
+  });
+
+  test('adds the printed name of a card that it calls otherwise, and keeps a description that it lacks', () => {
+    expect(['seer', 'witch'].map((id) => say('{role}{role_aside}', { role: role(id) }, german))).toEqual([
+      'Seherin (Seer)',
+      'Witch',
+    ]);
+    expect(say('{role_description}', { role: owl }, german)).toBe(owl.description);
+  });
+});
+
+test('angle brackets in a message are text, and a date is a date', () => {
+  expect(say('<b>{at, date, ::y}', { at: Date.UTC(2027, 5) })).toBe('<b>2027');
+});

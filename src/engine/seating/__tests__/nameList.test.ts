@@ -239,3 +239,39 @@ describe('the marks around a name', () => {
     },
   );
 });
+
+describe('a guess at a list', () => {
+  it.each([
+    ['a title over bare names', 'Tonight: \nAnn\nBo'],
+    ['blank lines before that title', ' \n\nTonight:\nAnn\nBo'],
+    ['numbers of two digits on one line', '9. Ann 10. Bo'],
+    ['numbers from a spreadsheet', '1.00\tAnn\n2.00\tBo'],
+    ['a column of one word before the names', 'yes\tAnn\nyes\tBo'],
+    ['a column of signs before them', '!\tAnn\n?\tBo'],
+  ])('sees through %s', (_, text) => expect(namesIn(text)).toEqual(['Ann', 'Bo']));
+
+  it('parts cells by a tab before a comma', () => {
+    expect(namesIn('Lee, Ann\tx\nKim, Bo\tx')).toEqual(['Lee, Ann', 'Kim, Bo']);
+  });
+
+  it('offers a choice only among columns that hold something', () => {
+    const offered = (text) => readEntry('', text).list.readings.map(({ from }) => from);
+    expect(['Ann, Bo', 'Ann\nBo', '\tAnn\t\tx\n\tBo\t\ty'].map(offered)).toEqual([
+      ['cells'],
+      [1],
+      [1, 2, 'lines', 'cells'],
+    ]);
+  });
+
+  it('finds no name in a lone bullet, and cuts one that is endless', () => {
+    expect(inEnglish(readEntry('', '•\n').refusal)).toBe('There are no names in that text.');
+    expect(namesIn(`Ann\n${'o'.repeat(500)}`)[1]).toHaveLength(400);
+  });
+
+  it('leaves out the name that the list was pasted up against', () => {
+    expect([namesIn('ann\nboZed', 'Zed'), namesIn('ZedAnn\nBO', 'Zed')]).toEqual([
+      ['ann', 'bo'],
+      ['Ann', 'BO'],
+    ]);
+  });
+});

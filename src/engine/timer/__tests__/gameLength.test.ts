@@ -55,3 +55,20 @@ test.each([
   ];
   expect(proposePlan(samples, minutes, USUAL)).toMatchObject(plan);
 });
+
+describe('a plan', () => {
+  const sample = (doubleUntil, phases) => ({ doubleUntil, games: [phases] });
+
+  test('with time to spare keeps the moderator’s own clocks to the second', () => {
+    expect(proposePlan([sample(null, rounds(2))], 60, { ...USUAL, dayMs: 200_000 }).clocks.dayMs).toBe(
+      200_000,
+    );
+  });
+
+  test('leaves a night long enough for the calls of a later night, and not for all of the first’s', () => {
+    const phases = rounds(2).map((phase, at) => ({ ...phase, steps: [9, 1, 4, 1][at] }));
+    expect(proposePlan([sample(null, phases)], 1, USUAL).clocks.nightMs).toBe(60_000);
+    expect(proposePlan([sample(null, rounds(3).slice(3))], 1, USUAL).clocks.nightMs).toBe(30_000);
+    expect(proposePlan([sample(null, rounds(1))], 1, USUAL).clocks.nightMs).toBe(15_000);
+  });
+});

@@ -119,3 +119,25 @@ test('the day counts as interrupted from the accusation to the verdict', () => {
   const timers = [dayAt(20), accused, followGame(accused, day, at(20))];
   expect(timers.map(({ dayInterrupted }) => dayInterrupted)).toEqual([false, true, false]);
 });
+
+test.each([
+  ['runs on while a role is asked', { floor: null }, 'day running 280'],
+  ['stops when the table is told that no vote is left', { floor: 'closed' }, 'day paused 280'],
+])('the day %s', (_, change, clock) => {
+  expect(shown(followGame(dayAt(20), { ...day, ...change }, at(20)))).toBe(clock);
+});
+
+test('an elimination stops the day while a role is still being asked', () => {
+  const asking = followGame(dayAt(20), { ...day, floor: null }, at(20));
+  expect(shown(followGame(asking, { ...day, floor: null, eliminations: 1 }, at(20)))).toBe('day paused 280');
+});
+
+test('a plan that changes one length reaches that clock, and leaves a running one alone', () => {
+  const timer = followGame(dayAt(20), { ...day, lengths: { defenseMs: 20_000 } }, at(20));
+  expect([shown(timer), shown(timer, 'defense')]).toEqual(['day running 280', 'defense idle 20']);
+});
+
+test('a defense clock that was started by hand is not reset by a question', () => {
+  const timer = startClock(dayAt(20), 'defense', at(20));
+  expect(shown(followGame(timer, { ...day, floor: null }, at(20)))).toBe('defense running 60');
+});
