@@ -6,6 +6,9 @@ import { cards, times } from '../../deck/__tests__/helpers';
 import { openContext } from '../../game/context';
 import { seededRandom } from '../../random';
 import { simulateGames } from '..';
+import { ratingFor, speakUp } from '../bot';
+import { choicesOf } from '../cards';
+import { group } from '../clues';
 import { playStep, seatBots } from '../moderator';
 
 /** Plays until `done`, and sends each answer through the board's own commands too. */
@@ -78,4 +81,55 @@ test('the same cards give the same games in any order, and as many as were asked
     simulateGames({ roleIds: cards(deck), index: BUNDLED_ROLES, rules: DEFAULT_HOUSE_RULES }, 6);
   expect(games('werewolf seer villager*5')).toEqual(games('villager*5 werewolf seer'));
   expect(games('werewolf villager*4')).toHaveLength(6);
+});
+
+describe('a bot', () => {
+  const seated = (deck) => seatBots(openContext(startGame(tableSetup(cards(deck)))));
+  const choiceOf = (id) => choicesOf(BUNDLED_ROLES.get(id))[0];
+
+  test.each([
+    ['seer', false, false],
+    ['seer', true, true],
+    ['soothsayer', false, true],
+  ])(
+    'with the %s’s card, who has claimed it (%s), tells whom it has cleared: %s',
+    (id, talksFreely, tells) => {
+      const { bots, table } = seated(`werewolf ${id} villager*6`);
+      speakUp(Object.assign(bots[1], { talksFreely, secrets: [group([2], 0)] }), table);
+      expect(table.said.length > 0).toBe(tells);
+    },
+  );
+
+  test('guards itself only if it is on the village’s side, and never bites itself', () => {
+    const { bots, table } = seated('vampire bodyguard villager*5');
+    const wanted = (bot, id) => [0, 1].map((player) => ratingFor(bot, table, choiceOf(id), 0)(player) > 0);
+    expect([wanted(bots[0], 'bodyguard'), wanted(bots[1], 'bodyguard'), wanted(bots[0], 'vampire')]).toEqual([
+      [false, true],
+      [true, true],
+      [false, true],
+    ]);
+  });
+});
+
+test('the pack spares a player whom one of its wolves would never harm', () => {
+  times(8, (seed) => {
+    const [bond, hunt] = playUntil(
+      'werewolf dire-wolf villager*4',
+      seed,
+      ({ optionId }) => optionId === 'kill',
+    ).answers.slice(-2);
+    expect(hunt.players).not.toEqual(bond.players);
+  });
+});
+
+test('a suspect who is away is passed over, and a table that trusts everyone still votes', () => {
+  const played = playUntil('werewolf old-woman villager*6', 2, (_, { stage }) => stage === 'talk');
+  const [away] = played.answers.find(({ roleId }) => roleId === 'old-woman').players;
+  const others = played.table.living.filter((player) => player !== away);
+  played.table.said.push(
+    { kind: 'card', players: others, role: BUNDLED_ROLES.get('mason') },
+    group([away], 1),
+  );
+  const { optionId, players } = playStep(played, seededRandom(1));
+  expect([optionId, others.includes(players[0])]).toEqual(['eliminate', true]);
 });

@@ -7,7 +7,6 @@ import {
   countCards,
   deckBalance,
   deckNameProblem,
-  deckNotes,
   estimatedLean,
   evenOut,
   FAIR_LEAN,
@@ -23,7 +22,7 @@ import {
 import { knight } from '../../__tests__/helpers';
 import { canJudge } from '../../bots';
 import { inEnglish } from '../../messages';
-import { asking, BASE, cards, EVERYTHING, EXTREME, generate, NEVER, owning } from './helpers';
+import { asking, BASE, cards, EVERYTHING, EXTREME, generate, NEVER, only, owning } from './helpers';
 
 const leanOf = (roleIds) => estimatedLean(rolesOf(roleIds, BUNDLED_ROLES));
 const offering = (ids) => ({ ...BASE, offered: rolesOf(cards(ids), BUNDLED_ROLES) });
@@ -154,4 +153,32 @@ test('a custom role is at hand with no cards, and after it has been deleted', ()
 test('a deck’s name is its own, and only a copy’s last number counts', () => {
   expect(inEnglish(deckNameProblem('friday', ['Friday']))).toBe('You already have a deck called “Friday”.');
   expect(copyName('For 12 copy 2', ['For 12 copy', 'For 12 copy 2'], inEnglish)).toBe('For 12 copy 3');
+});
+
+describe('of many limits, or many required cards, the one to blame is found', () => {
+  test('where it is the Villagers', () => {
+    const limits = Object.fromEntries(
+      cards('hunter witch bodyguard insomniac spellcaster mason').map((id) => [id, NEVER]),
+    );
+    expect(generate({ playerCount: 30 }, owning(['base'], { ...limits, villager: only(2) })).error).toMatch(
+      /My box has 2 Villager cards: \d+ would do\.$/,
+    );
+  });
+
+  test('where it is the strongest card of the side that is short', () => {
+    const barred = cards('pacifist lycan old-man mayor sheepdog mystic-seer');
+    const box = Object.fromEntries(barred.map((id) => [id, NEVER]));
+    const collection = { ...offering(`werewolf seer villager ${barred.join(' ')}`), box };
+    expect(generate({ playerCount: 5, targetBalance: 10 }, collection).warning).toMatch(
+      /never suggests Mystic Seer/,
+    );
+  });
+
+  test('where it is the required card that weighs most against the target', () => {
+    const requiredRoleIds = cards('old-man spellcaster old-woman robber ghost innocent');
+    const request = { playerCount: 8, targetBalance: 7, requiredRoleIds };
+    expect(
+      generate(request, offering(`werewolf seer villager ${requiredRoleIds.join(' ')}`)).warning,
+    ).toMatch(/Dropping the required Innocent/);
+  });
 });

@@ -1,6 +1,9 @@
 // The details of each step's card: its progress, its labels, its advice, and what it keeps from the table.
 import { tableSetup } from '../../../../scripts/tableSetup';
 import { gameOf } from '../../../../test/games';
+import { ENGLISH } from '../../../data/messages/en';
+import { ENGLISH_GRAMMAR } from '../../../data/messages/en/grammar';
+import { EMPTY_DRAFT, viewFor } from '../..';
 import {
   BO,
   callsTonight,
@@ -18,6 +21,7 @@ import {
   swap,
   texts,
 } from '../../__tests__/helpers';
+import { renderer } from '../../messages';
 
 const pointing = (roles, night = {}) => playedUnder({ voting: 'plurality' }, roles, night, ['point']);
 
@@ -281,4 +285,94 @@ test.each([
   const { covered, notes } = game.tableBoard.prompt;
   expect([covered, texts(notes)]).toEqual(reminder ? [true, [expect.stringMatching(reminder)]] : [false, []]);
   expect(game.prompt.covered).toBe(false);
+});
+
+test('the name that is printed on a card is read only to a table that holds cards', () => {
+  const render = renderer({ ...ENGLISH_GRAMMAR, messages: ENGLISH, roles: { seer: { name: 'Seherin' } } });
+  const cast = (mode) =>
+    render(viewFor(gameOf('werewolf seer', { mode }).pick().game, 'table').prompt.say[0]);
+  expect(['quick', 'noCards'].map(cast)).toEqual([
+    'On the village’s side, we have 6 Villagers and the Seherin (Seer).',
+    'On the village’s side, we have 6 Villagers and the Seherin.',
+  ]);
+});
+
+test('the lovers are told of the tap first, and one who has gone home does not wake', () => {
+  const game = playOn(gameOf('werewolf cupid').upTo('cupid').pick('Cy', 'Di'), {
+    ...sendHome(CY),
+    quietly: true,
+  });
+  expect([...game.prompt.say.slice(0, 2), game.secrets[0]]).toEqual([
+    'If I tap your shoulder now, you are one of the two lovers.',
+    'Lovers, open your eyes.',
+    expect.stringMatching(/^Di wakes\./),
+  ]);
+});
+
+test('a role that came late is taught its signs once', () => {
+  const game = played('werewolf', {}, changeRole(BO, 'seer'), {});
+  const isTaught = () => game.upTo('seer').prompt.say.join().includes('Thumbs up');
+  expect(isTaught()).toBe(true);
+  game.night().day();
+  expect(isTaught()).toBe(false);
+});
+
+test.each([
+  ['thumb-up', 'Thumbs up', 'seer', [], ['Ann']],
+  ['thumb-down', 'Thumbs down', 'seer', [], ['Ed']],
+  ['hand-pointing-right', 'Point to Bo', 'beholder', [], []],
+  ['cancel', 'Shake your head', 'beholder', [sendHome(BO)], []],
+  ['close-thick', 'Cross your arms', 'den-mother', [sendHome(BO)], []],
+])('the picture %s goes with “%s”', (icon, gesture, id, steps, names) => {
+  const game = played('werewolf seer beholder den-mother', ...steps).upTo(id);
+  for (const name of names) game.tap(name);
+  expect(game.prompt.gestures).toMatchObject([{ icon, gesture }]);
+});
+
+describe('at dawn', () => {
+  test('the dying are named by seat, whoever attacked first', () => {
+    const game = gameOf('werewolf huntress reanimator').upTo('werewolf').pick('Flo').pick('Di');
+    expect([game.prompt.say, game.pick().prompt.say]).toEqual([
+      ['The sun rises. Everyone, open your eyes.', 'Di is at death’s door. Show no card yet.'],
+      ['Flo is at death’s door. Show no card yet.'],
+    ]);
+  });
+
+  test('a question in silence comes before the words that wake the table', () => {
+    const game = gameOf('werewolf huntress reanimator grave-robber').upTo('werewolf').pick('Bo').pick('Di');
+    expect(game.prompt).toMatchObject({ title: 'Grave Robber', say: [] });
+  });
+
+  test('a pause for a player who has gone home lights no tile', () => {
+    const game = playedUnder({ reveal: 'none' }, 'werewolf reanimator', sendHome(BO))
+      .upTo('werewolf')
+      .pick('Di');
+    expect([game.prompt.title, game.tile('Bo').awake]).toEqual(['Reanimator', false]);
+  });
+});
+
+test('taps outlast a note, and go with a call or a choice that a correction has closed', () => {
+  const game = gameOf('werewolf seer').upTo('werewolf');
+  game.tap('Di');
+  expect(playOn(game, { type: 'note', player: null, text: 'Hm' }).tile('Di').picked).toBe(true);
+  const asked = played('werewolf hunter hunter', {}, remove(BO), remove(CY));
+  asked.tap('Ed');
+  expect(playOn(asked, changeRole(CY, 'hunter-wolf'), changeRole(BO, 'mayor')).prompt).toMatchObject({
+    title: 'Hunter Wolf',
+    lastPicked: null,
+  });
+  const day = played('werewolf assassin', {});
+  day.choose('assassin@1');
+  expect(playOn(day, sendHome(BO)).game.draft).toEqual(EMPTY_DRAFT);
+});
+
+test('a pick is asked for until it is full, and one player is enough for the most votes', () => {
+  const game = gameOf('werewolf').upTo('werewolf');
+  game.tap('Di');
+  expect(game.prompt.decision).toBeNull();
+  const vote = pointing('werewolf');
+  vote.choose('most');
+  expect(vote.prompt.decision.ask).toBe('Tap a player');
+  vote.choose('end-day');
+  expect(vote.prompt.decision).toBeNull();
 });

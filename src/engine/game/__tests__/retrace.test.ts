@@ -1,7 +1,7 @@
 // What a correction hands on, takes back and makes up for, by the kind of effect.
 import { inWords } from '../../../../scripts/inWords';
 import { gameOf } from '../../../../test/games';
-import { recapOf } from '../..';
+import { recapOf, resumeGame } from '../..';
 import {
   ANN,
   badgesOn,
@@ -351,5 +351,93 @@ describe('giving a player their own card again', () => {
     const game = played('werewolf seer apprentice-seer', kill('Bo'), changeRole(CY, 'seer'));
     expect(texts(game.log()).at(-1)).toBe('Corrected: Cy is the Seer, not the Apprentice Seer.');
     expect(game.refusalOf(changeRole(CY, 'seer'))).toBe('Cy is already the Seer.');
+  });
+});
+
+test('an heir who is found late stands in line behind an explosion that was found late too', () => {
+  const found = [changeRole(DI, 'mad-bomber', { quietly: true }), changeRole(ED, 'frankensteins-monster')];
+  const game = played('werewolf priest', { priest: 'Ed', werewolf: 'Di' }, ...found);
+  expect(game.tile('Ed').gainedRoles).toMatchObject([{ id: 'mad-bomber' }]);
+});
+
+test('each attack is judged by its own target’s card, whichever came first', () => {
+  const game = hunted('werewolf outsider-wolf', 'Di').pick('Ed');
+  expect(playOn(game, changeRole(ED, 'tough-guy')).out).toEqual(['Di']);
+});
+
+test('a guard from an earlier night does not stand in for a Tough Guy’s strength', () => {
+  const game = played('werewolf bodyguard', { bodyguard: 'Di' }, {}).upTo('werewolf').pick('Di');
+  expect(playOn(game, changeRole(DI, 'tough-guy')).out).toEqual([]);
+});
+
+test('a third victim goes with a wrong Big Bad Wolf, and the second stays with the pace', () => {
+  const game = gameOf('werewolf big-bad-wolf', { players: 12, rules: { doubleUntil: 4 } });
+  game.upTo('werewolf').pick('Di', 'Hal', 'Ed');
+  expect(playOn(game, changeRole(BO, 'werewolf')).out).toEqual(['Di', 'Hal']);
+});
+
+test('a revival alone leaves out a lover whose death is still unread', () => {
+  const game = gameOf('werewolf cupid').upTo('cupid').pick('Di', 'Ed').upTo('werewolf').pick('Di');
+  expect(playOn(game, revive(DI, { othersToo: false })).out).toEqual(['Ed']);
+});
+
+test('a revived Reanimator does not hand back the victim of the night', () => {
+  const game = played('werewolf reanimator', { werewolf: 'Di', reanimator: true }, revive(BO));
+  expect([game.out, badgesOn(game, 'Bo')]).toEqual([[], ['Spent']]);
+});
+
+test('the dead are tapped for no change, and of two changes the first is shown if the second is taken back', () => {
+  const night = { doppelganger: 'Cy', werewolf: 'Cy' };
+  const game = played(
+    'werewolf doppelganger apprentice-seer seer',
+    night,
+    ['eliminate', 'Di'],
+    revive(DI),
+    {},
+  );
+  expect(taps(game)).toEqual([tap('Bo', 'the Apprentice Seer')]);
+  expect(taps(playOn(game, remove(BO), revive(CY)))).toEqual([]);
+});
+
+describe('a banked win is laid to', () => {
+  const laidTo = ({ game }) => game.state.banked.map(({ cause }) => cause.death);
+
+  test('the last death of its night, or else to the winner’s own', () => {
+    expect(
+      laidTo(played('werewolf hoodlum huntress', { hoodlum: 'Ed', werewolf: 'Di', huntress: 'Ed' })),
+    ).toEqual([ED]);
+    expect(
+      laidTo(playedUnder(BANKS, 'werewolf tanner huntress', { werewolf: 'Bo', huntress: 'Ed' })),
+    ).toEqual([BO]);
+  });
+
+  test('no death at all, when the clock gave it', () => {
+    const clock = { clock: true };
+    expect(laidTo(played('werewolf father-time', {}, clock, {}, clock, kill('Di'), clock))).toEqual([null]);
+  });
+});
+
+test('a card that format 1 corrected can be corrected again', () => {
+  const game = played('werewolf', {}, changeRole(BO, 'mayor'));
+  game.game = resumeGame({ ...game.game, events: game.game.events.slice(0, -1) });
+  expect(game.game.events.at(-1).fact.kind).toBe('corrected');
+  playOn(game, swap(BO, CY));
+  expect(['Bo', 'Cy'].map((name) => game.tile(name).role.id)).toEqual(['villager', 'mayor']);
+});
+
+describe('the preview of a correction at night', () => {
+  test('foresees no ending while a shot is owed, or cards are still to be found', () => {
+    expect(hunted('werewolf hunter', 'Bo').forecast(remove(ANN)).ending).toBeNull();
+    expect(hunted('werewolf mayor', 'Bo').forecast(remove(ANN)).ending).toBe('The village wins');
+    const calling = gameOf('werewolf hunter', { mode: 'rollCall' }).upTo('rollCall').pick('Bo');
+    expect(calling.forecast(swap(BO, CY)).ending).toBeNull();
+  });
+
+  test('tells an attack that lands at once by its result alone, though another still waits', () => {
+    const game = gameOf('werewolf cupid seer').upTo('cupid').pick('Di', 'Ed').upTo('werewolf').pick('Flo');
+    expect(texts(game.forecast(sendHome(DI)).lines)).toEqual([
+      'Di went home.',
+      'Ed could not live without Di.',
+    ]);
   });
 });
