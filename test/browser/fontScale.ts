@@ -31,6 +31,12 @@ function scaleEveryText(scale: number) {
     ),
   );
 
+  function overflows(text: HTMLElement) {
+    const words = new Range();
+    words.selectNodeContents(text);
+    return words.getBoundingClientRect().width > text.getBoundingClientRect().width;
+  }
+
   function rescale(texts: HTMLElement[]) {
     for (const text of texts) for (const key of ['size', 'leading']) delete text.dataset[key];
     const measured = texts.map((text) => {
@@ -45,7 +51,7 @@ function scaleEveryText(scale: number) {
     for (const { text, props } of measured.filter((each) => each.props.adjustsFontSizeToFit)) {
       rooms.observe(text.parentElement!);
       const least = Number(text.dataset.size) * (props.minimumFontScale ?? 0.5);
-      while (text.scrollWidth > text.clientWidth && Number(text.dataset.size) > least)
+      while (overflows(text) && Number(text.dataset.size) > least)
         text.dataset.size = String(Math.max(least, Number(text.dataset.size) - 1));
     }
   }
@@ -68,10 +74,10 @@ function scaleEveryText(scale: number) {
   });
 }
 
-/** Call it before the app opens. */
+/** Call it before the app opens. At 100% nothing shrinks to fit, so a label must be whole as a browser draws it. */
 export async function setFontScale(page: Page, scale: number) {
-  await page.addInitScript(scaleEveryText, scale);
   if (scale === 1) return;
+  await page.addInitScript(scaleEveryText, scale);
   // `PixelRatio.getFontScale()` reads a constant in a browser.
   await page.route('**/js/web/index-*.js', async (route) => {
     const response = await route.fetch();

@@ -43,6 +43,18 @@ export async function layoutFaults(insets: Insets): Promise<string[]> {
     return [...range.getClientRects()];
   }
 
+  /** An ellipsis comes of less than a pixel, which `scrollWidth` rounds away, or of a line too many. */
+  function isCut(element: HTMLElement) {
+    const { textOverflow, webkitLineClamp, fontSize } = getComputedStyle(element);
+    if (element.scrollWidth > element.clientWidth + 1) return true;
+    if (webkitLineClamp !== 'none')
+      return element.scrollHeight > element.clientHeight + parseFloat(fontSize) / 2;
+    if (textOverflow !== 'ellipsis') return false;
+    const words = new Range();
+    words.selectNodeContents(element);
+    return words.getBoundingClientRect().width > element.getBoundingClientRect().width + 0.02;
+  }
+
   const faults = inPlay().length > 0 ? [] : ['Nothing is shown'];
   for (const element of inPlay()) {
     const report = (fault: string) =>
@@ -74,7 +86,9 @@ export async function layoutFaults(insets: Insets): Promise<string[]> {
       report('Outside the safe area');
     if (control) continue;
 
-    if (element.scrollWidth > element.clientWidth + 1) report('Cut short');
+    if (isCut(element)) report('Cut short');
+    const around = element.closest(CONTROLS)?.getBoundingClientRect();
+    if (around && (box.top < around.top - 1 || box.bottom > around.bottom + 1)) report('Spills out');
     for (const text of texts)
       for (const { 0: word, index } of text.data.matchAll(/(?:(?!\p{sc=Han})\p{L}){2,}/gu))
         if (new Set(boxesOf(text, index, index + word.length).map(({ top }) => top)).size > 1)

@@ -1,5 +1,5 @@
 // Every screen and sheet, on three devices and at two text sizes. With SHOTS set to a folder, it saves a picture of each.
-// With TOUR set to a language's code, it is in that language, on the small phone.
+// With TOUR set to languages' codes, such as de,zh, it is in those languages, on the small phone.
 import path from 'node:path';
 import type { Page } from '@playwright/test';
 import { BUNDLED_ROLES } from '../../src/data/catalog';
@@ -22,18 +22,25 @@ const TABLET = { name: 'tablet', width: 820, height: 1180, insets: { top: 24, bo
 
 const LONG = 'Bartholomew Woolsley';
 const UNBROKEN = 'Wolfeschlegelsteinha';
+const DECK = 'Friday night at the old mill, with pizza';
 const NAMES = [LONG, UNBROKEN, 'Cy', 'Di', 'Ed', 'Fay', 'Gus', 'Hana', 'Ivo', 'Jo', 'Kemal', 'Lea'];
 const ROLES = ['werewolf', 'seer', 'werewolf', 'bodyguard', 'witch', 'hunter', ...Array(6).fill('villager')];
 
 /** A name that is wider than its place can only be cut or broken. */
-const FORGIVEN = new RegExp(`^(Cut short|Broken word): .*(${[...LONG.split(' '), UNBROKEN].join('|')})`, 'i');
+const FORGIVEN = new RegExp(
+  `^(Cut short|Broken word): .*(${[...LONG.split(' '), UNBROKEN, DECK.split(',')[0]].join('|')})`,
+  'i',
+);
 
 const TOURS = process.env.TOUR
-  ? [{ locale: process.env.TOUR, scale: 1 }]
+  ? process.env.TOUR.split(',').map((locale) => ({ locale, scale: 1 }))
   : [
       { locale: 'en', scale: 1 },
       { locale: 'en', scale: 2 },
     ];
+
+/** A new translation has too many faults to wait long for each to pass. */
+const eventually = expect.configure({ soft: true, ...(process.env.TOUR && { timeout: 3000 }) });
 
 const beginning = (...message: Parameters<typeof saidLike>) => new RegExp(`^${saidLike(...message)}`);
 
@@ -41,7 +48,8 @@ async function startTour(page: Page, locale: string, scale: number) {
   // Pictures take every pairing; a plain run gives large text and translations to the phone with the least room.
   const usual = locale === 'en' && scale === 1;
   const sample = usual ? [TABLET, PHONE] : [SMALL];
-  const devices = process.env.SHOTS && locale === 'en' ? [TABLET, SMALL, PHONE] : sample;
+  const pictured = locale === 'en' ? [TABLET, SMALL, PHONE] : [SMALL, PHONE];
+  const devices = process.env.SHOTS ? pictured : sample;
   const browser = await page.context().newCDPSession(page);
   await setFontScale(page, scale);
 
@@ -53,16 +61,14 @@ async function startTour(page: Page, locale: string, scale: number) {
       await page.setViewportSize(size);
       const faults = async () =>
         (await page.evaluate(layoutFaults, insets)).filter((fault) => !FORGIVEN.test(fault));
-      // A new translation has too many faults to wait for each to pass.
-      if (process.env.TOUR) expect.soft(await faults(), screen).toEqual([]);
       // New insets reach the app a moment after the new size.
-      else await expect.configure({ soft: true }).poll(faults, `${screen}, ${name}`).toEqual([]);
+      await eventually.poll(faults, `${screen}, ${name}`).toEqual([]);
       if (process.env.SHOTS)
         await page.screenshot({
           path: path.join(process.env.SHOTS, `${name}-${locale === 'en' ? scale : locale}-${screen}.jpg`),
         });
     }
-    if (axe && usual) await expectAccessible(page);
+    if (axe && scale === 1) await expectAccessible(page);
   };
 }
 
@@ -94,7 +100,7 @@ for (const { locale, scale } of TOURS) {
       await look('builder', NO_AXE);
       await tap(page, 'Ready-made');
       await look('ready-made');
-      await tap(page, /^First Howl,/);
+      await tap(page, /^First Howl[,，]/);
       await visit(beginning('odds.noFaces'), 'about-odds');
       await visit('Even it out', 'even-it-out', NO_AXE);
       await tap(page, 'Back');
@@ -106,9 +112,7 @@ for (const { locale, scale } of TOURS) {
       await look('card');
       await visit(said('decks.swapRole', { role: BUNDLED_ROLES.get('seer') }), 'swap');
       await tap(page, 'Save');
-      await page
-        .getByRole('textbox', { name: local('Deck name') })
-        .fill('Friday night at the old mill, with pizza');
+      await page.getByRole('textbox', { name: local('Deck name') }).fill(DECK);
       await look('save');
       await tap(page, 'Save');
       await look('decks', NO_AXE);
@@ -261,8 +265,7 @@ for (const { locale, scale } of TOURS) {
       for (const label of ['Back', 'Back', 'Standings']) await tap(page, label);
       await expect(page.getByRole('radio', { name: local('All time') })).toBeVisible();
       await page.getByRole('checkbox', { name: 'Club 1' }).click();
-      // axe wants a row's label to repeat all that is drawn in it, even the initial in the face.
-      await look('standings', NO_AXE);
+      await look('standings');
       for (const label of ['Back', 'People']) await tap(page, label);
       await look('people', NO_AXE);
       await tap(page, LONG);
