@@ -1,5 +1,5 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Icon, Tap, Text } from '../../components/kit';
 import type { Person } from '../../engine/people';
 import { colors, fitText, goldRim, radius, shaded, tints } from '../../theme';
@@ -44,23 +44,28 @@ export function tileHeight(width: number): number {
 
 export const PersonTile = memo(function PersonTile({ person, width, ticked, onPress }: Props): ReactElement {
   const absent = ticked === false;
+  const [height, face] = [tileHeight(width), Math.round(width * 0.56)];
+  const top = Math.round(width * 0.1);
+  // The face is drawn over it, so that the name is its only word, and so the one for voice control.
   return (
-    <Tap
-      role={ticked === undefined ? 'button' : 'checkbox'}
-      aria-label={person.name}
-      aria-checked={ticked}
-      onPress={() => onPress(person)}
-      style={[
-        styles.tile,
-        absent && styles.absent,
-        ticked && styles.ticked,
-        { width, height: tileHeight(width) },
-      ]}
-    >
-      <PersonFace person={person} size={Math.round(width * 0.56)} />
-      <FittedName name={person.name} width={width - 8} color={absent ? colors.muted : colors.text} />
-      {ticked && <Icon name="check-bold" size={13} color={colors.ink} style={styles.tick} />}
-    </Tap>
+    <View>
+      <Tap
+        role={ticked === undefined ? 'button' : 'checkbox'}
+        aria-label={person.name}
+        aria-checked={ticked}
+        onPress={() => onPress(person)}
+        style={[
+          styles.tile,
+          absent && styles.absent,
+          ticked && styles.ticked,
+          { width, height, paddingTop: top + face },
+        ]}
+      >
+        <FittedName name={person.name} width={width - 8} color={absent ? colors.muted : colors.text} />
+        {ticked && <Icon name="check-bold" size={13} color={colors.ink} style={styles.tick} />}
+      </Tap>
+      <PersonFace person={person} size={face} style={[styles.face, { top }]} />
+    </View>
   );
 });
 
@@ -70,9 +75,9 @@ const styles = StyleSheet.create({
     ...shaded(tints.plain),
     alignItems: 'center',
     justifyContent: 'center',
-    gap: 4,
     borderRadius: radius.lg,
   },
+  face: { position: 'absolute', alignSelf: 'center', pointerEvents: 'none' },
   ticked: { borderColor: colors.cream },
   absent: { ...shaded(tints.dead), borderColor: colors.line },
   tick: {
