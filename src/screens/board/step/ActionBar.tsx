@@ -46,6 +46,7 @@ export function ActionBar({ main, side, canUndo, onPageBack, narrow }: Props): R
       <Button
         flex={1}
         small={small}
+        snug={narrow || waiting}
         oneLine={!cramped || main.tone !== undefined}
         label={main.label}
         detail={cramped && textRoom(1) > 1 ? undefined : main.detail}
