@@ -1,5 +1,5 @@
 export const odds = {
-  'odds.title': 'Wer meist gewinnt',
+  'odds.title': 'Siegchancen',
   'odds.none': 'Chancen gibt es erst für ein spielbares Deck',
   'odds.share.village': 'Dorf {percent}\u00a0%',
   'odds.share.werewolf': 'Werwölfe {percent}\u00a0%',

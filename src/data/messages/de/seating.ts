@@ -96,7 +96,7 @@ export const seating = {
   'seating.newPlayer': 'Neue Person',
   'seating.newPlayerName': 'Name der neuen Person',
   'seating.add': 'Dazu',
-  'seating.addPlayer': 'Person dazusetzen',
+  'seating.addPlayer': 'Eine Person dazu',
   'seating.addTitle': '{name} dazusetzen?',
   'seating.deckGrows':
     'Alle Plätze sind besetzt, also wächst das Deck auf {count, plural, one {# Karte} other {# Karten}}.',

@@ -1,5 +1,5 @@
 export const show = {
-  'show.title': 'Karte zeigen',
+  'show.title': 'Zeigen',
   'show.hold': 'Zum Zeigen halten',
   'show.letGo': 'Zum Verdecken loslassen',
   'show.yourCard': '{name}, das ist deine Karte',

@@ -79,7 +79,7 @@ export const decks = {
   'decks.noneHint': 'Di cuántos juegan y tendrás un mazo equilibrado.',
   'decks.howToModerate': 'Cómo moderar',
   'decks.row':
-    '{name}, {players, plural, one {# jugador} other {# jugadores}} · {length} · {difficulty}, equilibrio {balance}',
+    '{name}, {players, plural, one {# jugador} other {# jugadores}} · {length} · {difficulty}, {balance} de equilibrio',
   'decks.deleteTitle': '¿Borrar este mazo?',
   'decks.deleteMessage': '«{name}» desaparecerá. Sus partidas se conservan.',
   'decks.edit': 'Editar',

@@ -472,7 +472,7 @@ export const roles = {
   'witch.cure.used': '{actor} ya usó la cura {role_of}.',
   'witch.poison.spent': 'Ya se usó el veneno.',
   'witch.poison.used': '{actor} ya usó el veneno {role_of}.',
-  'witch.poison': 'Envenenar',
+  'witch.poison': 'Veneno',
   'witch.cure.call': 'Si hay alguna víctima, la señalaré. Para usar tu cura, señálala.',
   'witch.poison.call': 'Para usar tu veneno, señala a quien quieras envenenar.',
   'log.witch.poisoned': '{actor}, {role_the}, envenenó a {target}.',

@@ -1,5 +1,5 @@
 export const show = {
-  'show.title': 'Mostrar carta',
+  'show.title': 'Mostrar',
   'show.hold': 'Mantén para mostrar',
   'show.letGo': 'Suelta para ocultar',
   'show.yourCard': '{name}, esta es tu carta',

@@ -37,7 +37,7 @@ export const voting = {
   'pointing.who': '¿Quién señala a {player}?',
   'pointing.count': 'Anotar {count} a {player}',
   'pointing.most': 'Más votos',
-  'pointing.close': 'Cerrar votación',
+  'pointing.close': 'Fin del conteo',
   'pointing.holdRunoff': 'Desempatar',
   'pointing.spareTied': 'Perdonar',
 

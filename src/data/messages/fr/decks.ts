@@ -80,7 +80,7 @@ export const decks = {
   'decks.noneHint': 'Indique le nombre de joueurs, et obtiens une composition équilibrée.',
   'decks.howToModerate': 'Guide du meneur',
   'decks.row':
-    '{name}, {players, plural, one {# joueur} other {# joueurs}} · {length} · {difficulty}, équilibre {balance}',
+    '{name}, {players, plural, one {# joueur} other {# joueurs}} · {length} · {difficulty}, {balance} d’équilibre',
   'decks.deleteTitle': 'Supprimer cette compo\u00a0?',
   'decks.deleteMessage': '«\u00a0{name}\u00a0» disparaîtra. Les parties jouées avec elle sont conservées.',
   'decks.edit': 'Modifier',
@@ -137,9 +137,9 @@ export const decks = {
 
   'decks.yourDeck': 'Ta compo',
   'decks.playersAndMinutes':
-    '{players, plural, one {# joueur} other {# joueurs}} · environ {minutes, plural, one {#\u00a0minute} other {#\u00a0minutes}}',
+    '{players, plural, one {# joueur} other {# joueurs}} · env.\u00a0{minutes, number}\u00a0min',
   'decks.again': 'Relancer',
-  'decks.generateAgain': 'Générer à nouveau',
+  'decks.generateAgain': 'Relancer le tirage',
   'decks.noDeckFits': 'Aucune compo ne convient',
   'decks.noOtherDeck': 'Aucune autre compo ne convient aussi bien',
   'decks.noOtherDeckHint': 'Change l’équilibre visé, les coffrets ou les rôles épinglés.',

@@ -9,7 +9,7 @@ export const odds = {
   'odds.share.nobody': 'Personne {percent}\u00a0%',
   'odds.playing': 'Simulation de parties…',
   'odds.reading':
-    '{verdict} · {days, plural, one {# jour} other {# jours}} · {games, plural, one {# partie simulée} other {# parties simulées}}',
+    '{verdict} · {days, plural, one {# jour} other {# jours}} · {games, plural, one {# simulation} other {# simulations}}',
   'odds.close': 'Partie serrée',
   'odds.favorsVillage': 'Avantage au village',
   'odds.favorsWolves': 'Avantage aux loups',

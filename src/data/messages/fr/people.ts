@@ -50,7 +50,7 @@ export const people = {
   'people.newDeckHint': 'Les mêmes joueurs, de nouveaux rôles',
   'people.whosHereHint': 'D’autres joueurs, ou une compo enregistrée',
 
-  'people.standings': 'Classement',
+  'people.standings': 'Palmarès',
   'people.period': 'Période',
   'people.tonight': 'Ce soir',
   'people.lastTime': 'L’autre soir',
@@ -92,7 +92,7 @@ export const people = {
     '{count, plural, one {# partie compte} other {# parties comptent}} désormais pour {name}',
   'people.forget': 'Oublier',
   'people.forgetTitle': 'Oublier {name}\u00a0?',
-  'people.forgetDetail': '{name} disparaît de tes joueurs, groupes et classements. C’est définitif.',
+  'people.forgetDetail': '{name} disparaît de tes joueurs, groupes et palmarès. C’est définitif.',
   'people.erase': 'Retirer son nom et sa photo des parties passées',
   'people.whatStays': 'Les parties passées gardent ce nom, cette photo et tout ce qui est arrivé.',
   'people.whatGoes':

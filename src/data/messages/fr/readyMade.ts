@@ -1,6 +1,6 @@
 export const readyMade = {
-  'readyMade.title': 'Compos prêtes',
-  'readyMade.short': 'Déjà prêtes',
+  'readyMade.title': 'Modèles de compo',
+  'readyMade.short': 'Modèles',
   'readyMade.hint': 'Chacune s’adapte à ta table et à Ma boîte',
   'readyMade.tile': '{name}, {pitch} {reason}',
   'readyMade.needsSet': 'Demande le coffret {set}.',

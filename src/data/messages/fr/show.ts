@@ -1,5 +1,5 @@
 export const show = {
-  'show.title': 'Montrer la carte',
+  'show.title': 'Montrer',
   'show.hold': 'Maintenir pour voir',
   'show.letGo': 'Lâcher pour cacher',
   'show.yourCard': '{name}, voici ta carte',

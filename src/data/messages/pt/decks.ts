@@ -80,7 +80,7 @@ export const decks = {
   'decks.noneHint': 'Diga quantos vão jogar e receba um baralho equilibrado.',
   'decks.howToModerate': 'Como narrar',
   'decks.row':
-    '{name}, {players, plural, one {# jogador} other {# jogadores}} · {length} · {difficulty}, equilíbrio {balance}',
+    '{name}, {players, plural, one {# jogador} other {# jogadores}} · {length} · {difficulty}, {balance} de equilíbrio',
   'decks.deleteTitle': 'Excluir este baralho?',
   'decks.deleteMessage': '“{name}” deixará de existir. As partidas jogadas com ele ficam.',
   'decks.edit': 'Editar',
@@ -139,7 +139,7 @@ export const decks = {
   'decks.playersAndMinutes':
     '{players, plural, one {# jogador} other {# jogadores}} · cerca de {minutes, plural, one {#\u00a0minuto} other {#\u00a0minutos}}',
   'decks.again': 'Outro',
-  'decks.generateAgain': 'Gerar de novo',
+  'decks.generateAgain': 'Gerar outro',
   'decks.noDeckFits': 'Nenhum baralho serve',
   'decks.noOtherDeck': 'Nenhum outro serve tão bem',
   'decks.noOtherDeckHint': 'Mude a meta, as coleções ou os papéis fixados.',

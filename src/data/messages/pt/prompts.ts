@@ -100,7 +100,7 @@ export const prompts = {
   'day.end': 'Fim do dia',
   'day.endTooSoon': 'Pelas regras, a votação tem de continuar até sair alguém do lado dos lobisomens.',
 
-  'defense.title': 'Acusação contra {player}',
+  'defense.title': 'Defesa de {player}',
   'defense.speak': '{player}, faça a sua defesa.',
   'defense.vote':
     'Quem quer eliminar, levante a mão. {count, plural, one {Basta # voto} other {São necessários # votos}}.',

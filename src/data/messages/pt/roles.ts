@@ -470,7 +470,7 @@ export const roles = {
   'witch.cure.used': '{actor} já usou a cura {role_of}.',
   'witch.poison.spent': 'O veneno já foi usado.',
   'witch.poison.used': '{actor} já usou o veneno {role_of}.',
-  'witch.poison': 'Envenenar',
+  'witch.poison': 'Veneno',
   'witch.cure.call': 'Se houver vítima, vou apontar. Para usar a sua cura, aponte para ela.',
   'witch.poison.call': 'Para usar o seu veneno, aponte para quem vai tomá-lo.',
   'log.witch.poisoned': '{actor}, {role_the}, envenenou {target}.',

@@ -1,5 +1,5 @@
 export const show = {
-  'show.title': 'Mostrar carta',
+  'show.title': 'Mostrar',
   'show.hold': 'Segure para mostrar',
   'show.letGo': 'Solte para ocultar',
   'show.yourCard': '{name}, esta é a sua carta',
