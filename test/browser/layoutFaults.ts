@@ -71,6 +71,14 @@ export async function layoutFaults(insets: Insets): Promise<string[]> {
       scrolls(element, 'overflowY')
     )
       report('No room to scroll');
+    // A longer row may scroll, but a pair is to be seen at once.
+    if (
+      element.role === 'group' &&
+      element.scrollWidth > element.clientWidth + 1 &&
+      element.querySelectorAll(CONTROLS).length === 2 &&
+      scrolls(element, 'overflowX')
+    )
+      report('Partly hidden');
     if (!control && texts.length === 0) continue;
 
     const above = ancestors(element);
@@ -87,8 +95,9 @@ export async function layoutFaults(insets: Insets): Promise<string[]> {
     if (control) continue;
 
     if (isCut(element)) report('Cut short');
-    const around = element.closest(CONTROLS)?.getBoundingClientRect();
-    if (around && (box.top < around.top - 1 || box.bottom > around.bottom + 1)) report('Spills out');
+    const rim = element.closest(CONTROLS)?.getBoundingClientRect() ?? box;
+    if (Math.max(rim.top - box.top, rim.left - box.left, box.bottom - rim.bottom, box.right - rim.right) > 1)
+      report('Spills out');
     for (const text of texts)
       for (const { 0: word, index } of text.data.matchAll(/(?:(?!\p{sc=Han})\p{L}){2,}/gu))
         if (new Set(boxesOf(text, index, index + word.length).map(({ top }) => top)).size > 1)

@@ -1,5 +1,5 @@
 // Every screen and sheet, on three devices and at two text sizes. With SHOTS set to a folder, it saves a picture of each.
-// With TOUR set to languages' codes, such as de,zh, it is in those languages, on the small phone.
+// With TOUR set to languages' codes, such as de,zh, it is in those languages, on the two phones.
 import path from 'node:path';
 import type { Page } from '@playwright/test';
 import { BUNDLED_ROLES } from '../../src/data/catalog';
@@ -44,16 +44,20 @@ const eventually = expect.configure({ soft: true, ...(process.env.TOUR && { time
 
 const beginning = (...message: Parameters<typeof saidLike>) => new RegExp(`^${saidLike(...message)}`);
 
+function devicesFor(scale: number) {
+  // The larger phone sets its buttons in larger type, so a label that fits one may not fit the other.
+  if (process.env.TOUR) return [SMALL, PHONE];
+  // Pictures take every pairing; a plain run gives large text to the phone with the least room.
+  if (process.env.SHOTS) return [TABLET, SMALL, PHONE];
+  return scale === 1 ? [TABLET, PHONE] : [SMALL];
+}
+
 async function startTour(page: Page, locale: string, scale: number) {
-  // Pictures take every pairing; a plain run gives large text and translations to the phone with the least room.
-  const usual = locale === 'en' && scale === 1;
-  const sample = usual ? [TABLET, PHONE] : [SMALL];
-  const pictured = locale === 'en' ? [TABLET, SMALL, PHONE] : [SMALL, PHONE];
-  const devices = process.env.SHOTS ? pictured : sample;
+  const devices = devicesFor(scale);
   const browser = await page.context().newCDPSession(page);
   await setFontScale(page, scale);
 
-  /** `axe` is off where another test runs it. */
+  /** `axe` is off where another test runs it, which is only in English. */
   return async function look(screen: string, { axe = true } = {}) {
     // Each look starts on the device where the last one ended.
     for (const { name, insets, ...size } of devices.reverse()) {
@@ -68,7 +72,8 @@ async function startTour(page: Page, locale: string, scale: number) {
           path: path.join(process.env.SHOTS, `${name}-${locale === 'en' ? scale : locale}-${screen}.jpg`),
         });
     }
-    if (axe && scale === 1) await expectAccessible(page);
+    if (scale === 1 && (axe || locale !== 'en'))
+      await expect.soft(expectAccessible(page), `${screen}, axe`).resolves.toBeUndefined();
   };
 }
 
@@ -267,7 +272,7 @@ for (const { locale, scale } of TOURS) {
       await page.getByRole('checkbox', { name: 'Club 1' }).click();
       await look('standings');
       for (const label of ['Back', 'People']) await tap(page, label);
-      await look('people', NO_AXE);
+      await look('people');
       await tap(page, LONG);
       await expect(page.getByText(local('Roles held'))).toBeVisible();
       await look('person');
