@@ -5,7 +5,7 @@ import { decksHolding, type DeckEffect } from '../../engine/catalog';
 import { signed } from '../../engine/deck';
 import { t } from '../../services/words';
 import { effectsOfSaving } from '../../stores/customRoleEdits';
-import { useDecks } from '../../stores/decks';
+import { onceDecksAreRead, useDecks } from '../../stores/decks';
 
 const DECKS_NAMED = 6;
 
@@ -26,6 +26,7 @@ function effectLine(
 }
 
 export async function maySaveRole(role: Role): Promise<boolean> {
+  await new Promise<void>(onceDecksAreRead);
   const effects = effectsOfSaving(role);
   if (effects.length === 0) return true;
   return ask({
@@ -35,7 +36,8 @@ export async function maySaveRole(role: Role): Promise<boolean> {
   });
 }
 
-export function mayDeleteRole(role: Role): Promise<boolean> {
+export async function mayDeleteRole(role: Role): Promise<boolean> {
+  await new Promise<void>(onceDecksAreRead);
   const holders = decksHolding(role.id, useDecks.getState().decks);
   const lines = linesOf(holders, ({ name }) => t('roleScreens.deckKeepsCard', { deck: name }));
   return ask({
