@@ -1,3 +1,4 @@
+import { isInPrintouts } from '../../../../test/printouts/printout';
 import { BUNDLED_ROLES } from '../../../data/catalog';
 import { nightOrder } from '../..';
 import { expectedDays, expectedMinutes, simulateGames } from '../../bots';
@@ -5,7 +6,12 @@ import { DEFAULT_HOUSE_RULES } from '../../game/record';
 import { rolesOf, weightOf } from '../cards';
 import { isWildCard } from '../collection';
 import { informs } from '../generator/qualities';
-import { BASE, cards, EVERYTHING, EXTREME, generate, mean, times } from './helpers';
+import { cards, generate, mean, owning, times } from './helpers';
+
+// These qualities are preferences, which a rare draw misses, so a new role is kept from changing the draws.
+const [BASE, EXTREME, EVERYTHING] = ['base', 'extreme', 'crowdfunded']
+  .map((setId) => owning([setId]))
+  .map((owned) => ({ ...owned, offered: owned.offered.filter(({ id }) => isInPrintouts(id)) }));
 
 const decks = (changes, collection, count = 40) =>
   times(count, (seed) => rolesOf(generate(changes, collection, seed).roleIds, BUNDLED_ROLES));
