@@ -3,6 +3,7 @@ import { Platform } from 'react-native';
 import { App } from '../App';
 import { provideServices } from '../src/services';
 import { AppInBrowser } from './browser/AppInBrowser';
+import { pressOnLift } from './browser/pressOnLift';
 import { devFeedback } from './feedback';
 import { devScanning } from './scanning';
 import { devStorage } from './storage';
@@ -15,4 +16,5 @@ globalThis.cancelIdleCallback ??= (timer) => clearTimeout(timer);
 
 provideServices({ ...devSystem(), ...devStorage(), ...devFeedback(), ...devScanning() });
 exposeWorkbench();
+if (Platform.OS === 'web') pressOnLift();
 registerRootComponent(Platform.OS === 'web' ? AppInBrowser : App);

@@ -5,11 +5,9 @@ import { App } from '../../App';
 import { useLanguages } from '../../src/services/words';
 import { colors } from '../../src/theme';
 import { OneTabOnly } from './OneTabOnly';
-import { pressOnLift } from './pressOnLift';
 
 // As on a phone, a tab that is out of sight is not laid out or painted.
 enableScreens();
-pressOnLift();
 
 const DESKTOP_WIDTH = 900;
 

@@ -57,6 +57,9 @@ export function act(command: Command): void {
   useBoard.setState({ refusal: useLiveGame.getState().send(command) });
 }
 
+/** The game as it will be, if the thumb that is down goes through with its tap. */
+export const useComingGame = create<Game | null>(() => null);
+
 /** Works out the move and its board while the thumb is down, which leaves only drawing for when it lifts. */
 export function prepare(command: Command): void {
   const live = useLiveGame.getState();
@@ -64,6 +67,7 @@ export function prepare(command: Command): void {
   const { game } = moveBy(command, live.game);
   viewFor(game, 'moderator');
   if (isOver(game)) momentsOf(game);
+  useComingGame.setState(game, true);
 }
 
 export interface Handlers {

@@ -29,8 +29,8 @@ export function Appear({ motion = 'rise', order = 0, style, ...rest }: Props): R
   if (still || order > LAST_MOVING_ROW) return <View style={style} {...rest} />;
   return (
     <MovingView
-      look={style}
-      style={{
+      style={style}
+      motion={{
         animationName: MOTIONS[motion],
         animationDuration: 200,
         animationDelay: order * STAGGER_MS,

@@ -79,7 +79,7 @@ export const ButtonFace = memo(function ButtonFace(props: ButtonLook & { pressed
   );
   return (
     <MovingView
-      look={[
+      style={[
         styles.face,
         tones[tone],
         !!icon && styles.row,
@@ -87,7 +87,7 @@ export const ButtonFace = memo(function ButtonFace(props: ButtonLook & { pressed
         small && styles.smallFace,
         snug && styles.snug,
       ]}
-      style={still ? undefined : pressed ? DOWN : UP}
+      motion={still ? undefined : pressed ? DOWN : UP}
     >
       {icon && <Icon name={icon} size={small ? 18 : 22} color={ink} />}
       {icon && detail ? <View style={styles.words}>{lines}</View> : lines}

@@ -1,13 +1,26 @@
-import type { ReactElement } from 'react';
+import { createContext, memo, use, type ComponentProps, type ReactElement } from 'react';
 import { View, type ViewProps } from 'react-native';
 import { createCSSAnimatedComponent } from 'react-native-reanimated';
 
-function StillView({ look, style, ...rest }: ViewProps & { look: ViewProps['style'] }): ReactElement {
-  return <View {...rest} style={[look, style]} />;
+/** The view's own props go around Reanimated, which sets its motion up again at every render. */
+const OwnProps = createContext<ViewProps>({});
+
+function MovedView({ style, ...moved }: ViewProps): ReactElement {
+  const own = use(OwnProps);
+  return <View {...own} {...moved} style={[own.style, style]} />;
 }
 
-/**
- * For keyframes and transitions, and much lighter than `Animated.View`. Reanimated copies all of `style`
- * at every render, so what doesn't move goes in `look`.
- */
-export const MovingView = createCSSAnimatedComponent(StillView);
+const Mover = memo(createCSSAnimatedComponent(MovedView));
+
+interface Props extends ViewProps {
+  motion: ComponentProps<typeof Mover>['style'];
+}
+
+/** For keyframes and transitions, and much lighter than `Animated.View`. */
+export function MovingView({ motion, ...own }: Props): ReactElement {
+  return (
+    <OwnProps value={own}>
+      <Mover style={motion} />
+    </OwnProps>
+  );
+}

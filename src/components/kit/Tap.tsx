@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import {
+  Platform,
   Pressable,
   StyleSheet,
   type GestureResponderEvent,
@@ -24,6 +25,9 @@ export interface TapProps extends Omit<PressableProps, 'style' | 'onPress' | 'on
   cautious?: boolean;
 }
 
+/** A browser's Pressable, timed like a phone's: it looks pressed at once, and until its result is drawn. */
+const PRESS_DELAYS = Platform.select({ web: { delayPressIn: 0, delayPressOut: 50 } });
+
 /** Anything tappable. It dims while pressed, gives the same light buzz everywhere, and acts once for a double tap. */
 export function Tap({
   onPress,
@@ -44,6 +48,7 @@ export function Tap({
   return (
     <Pressable
       role="button"
+      {...PRESS_DELAYS}
       onPress={press}
       onLongPress={
         onLongPress &&

@@ -1,5 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useEffect, type ReactElement } from 'react';
+import { useCallback, useDeferredValue, useEffect, type ReactElement } from 'react';
 import { Screen } from '../../components/kit';
 import type { Game } from '../../engine';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
@@ -19,12 +19,13 @@ export function BoardScreen(): ReactElement {
 
 function OpenGame({ game }: { game: Game }): ReactElement {
   const board = useShownBoard();
+  const sky = useDeferredValue(lookOf(board.phase).sky);
   useInGameDeviceEffects(board.phase);
   useEffect(() => closeSheets, []);
   return (
     <>
       {board.prompt ? (
-        <GameBoard sky={lookOf(board.phase).sky} seats={board.tiles.length} />
+        <GameBoard sky={sky} seats={board.tiles.length} />
       ) : (
         <GameOver game={game} board={board} />
       )}

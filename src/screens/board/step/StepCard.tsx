@@ -1,4 +1,4 @@
-import { memo, type ReactElement, type ReactNode } from 'react';
+import { memo, useDeferredValue, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button, Icon, Row, Text, textRoom } from '../../../components/kit';
 import { ClockRing } from '../../../components/timer';
@@ -55,10 +55,16 @@ function headingOf({ board, prompt }: StepProps): Heading {
   };
 }
 
+/** Its place is kept, and it is drawn a frame after the words. */
+function DefenseClock(): ReactElement {
+  const due = useDeferredValue(true, false);
+  return due ? <ClockRing preset="defense" size={TOUCH} /> : <View style={styles.clock} />;
+}
+
 const Title = memo(function Title({ title, aside, icon, color, clock }: Heading): ReactElement {
   return (
     <Row>
-      {clock ? <ClockRing preset="defense" size={TOUCH} /> : <Icon name={icon} size={18} color={color} />}
+      {clock ? <DefenseClock /> : <Icon name={icon} size={18} color={color} />}
       <View style={clock ? styles.stacked : styles.inLine}>
         <Text
           variant="eyebrow"
@@ -152,6 +158,7 @@ const styles = StyleSheet.create({
     gap: GAP,
     borderRadius: radius.xl,
   },
+  clock: { width: TOUCH, height: TOUCH },
   button: { flexGrow: 1, flexShrink: 1 },
   page: { gap: GAP },
   inLine: { flex: 1, flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: GAP },
