@@ -108,7 +108,9 @@ export function CheckMark({ checked }: { checked: boolean }): ReactElement {
   );
 }
 
-export function LinkRow(row: RowProps & { value?: string; onPress: () => void }): ReactElement {
+export function LinkRow(
+  row: RowProps & Pick<TapRowProps, 'value' | 'onPress' | 'onTouchStart'>,
+): ReactElement {
   return (
     <TapRow {...row}>
       <Icon name="chevron-right" color={colors.muted} />

@@ -32,6 +32,7 @@ export { SearchBox, TextField } from './TextField';
 export { textRoom } from './textRoom';
 export { TextSheet } from './TextSheet';
 export { useWithoutToasts } from './ToastHost';
+export { useLatestHandler } from './useLatestHandler';
 export { useLeaveGuard } from './useLeaveGuard';
 export { useScreenfulFirst } from './useScreenfulFirst';
 export { useSize } from './useSize';

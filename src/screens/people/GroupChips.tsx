@@ -1,5 +1,5 @@
-import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
-import { ChipStrip, Pill, useScreenfulFirst } from '../../components/kit';
+import { memo, useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { ChipStrip, Pill, useLatestHandler, useScreenfulFirst } from '../../components/kit';
 import { groupOfTable, peopleOf } from '../../engine/people';
 import type { Circle } from '../../services/storage/types';
 import { alphabetically, t } from '../../services/words';
@@ -23,22 +23,40 @@ export function useGroupChoice(personIds: readonly string[]): GroupChoice {
   return { groupId: group ? groupId : null, circle, choose };
 }
 
-/** The circle that `useGroupChoice` would start on. */
-export function firstCircle(personIds: readonly string[]): Circle {
-  const { groups } = useGroups.getState();
-  const { directory } = usePeople.getState();
-  const group = groups.get(groupOfTable(groups, personIds, directory) ?? '');
-  return group ? peopleOf(directory, group.memberIds) : null;
+function circleOf(groupId: string | null): Circle {
+  const group = useGroups.getState().groups.get(groupId ?? '');
+  return group ? peopleOf(usePeople.getState().directory, group.memberIds) : null;
 }
 
+/** The circle that `useGroupChoice` would start on. */
+export function firstCircle(personIds: readonly string[]): Circle {
+  return circleOf(groupOfTable(useGroups.getState().groups, personIds, usePeople.getState().directory));
+}
+
+interface ChipProps extends Record<'onTouch' | 'onChoose', GroupChoice['choose']> {
+  id: string | null;
+  name: string;
+  chosen: boolean;
+}
+
+const Chip = memo(function Chip({ id, name, chosen, onTouch, onChoose }: ChipProps): ReactElement {
+  return (
+    <Pill label={name} selected={chosen} onTouchStart={() => onTouch(id)} onPress={() => onChoose(id)} />
+  );
+});
+
 interface Props extends Omit<GroupChoice, 'circle'> {
+  /** Starts the circle's queries, while the thumb is down. */
+  prepare: (circle: Circle) => void;
   children?: ReactNode;
 }
 
 /** Of the shortest names. */
 const CHIPS_ACROSS = 9;
 
-export function GroupChips({ groupId, choose, children }: Props): ReactElement {
+export function GroupChips({ groupId, choose, prepare, children }: Props): ReactElement {
+  const onTouch = useLatestHandler((id: string | null) => prepare(circleOf(id)));
+  const onChoose = useLatestHandler(choose);
   const groups = [...useGroups((store) => store.groups)].sort(([, a], [, b]) =>
     alphabetically(a.name, b.name),
   );
@@ -47,7 +65,7 @@ export function GroupChips({ groupId, choose, children }: Props): ReactElement {
   return (
     <ChipStrip label={t('people.groups')}>
       {shown.map(([id, { name }]) => (
-        <Pill key={id ?? ''} label={name} selected={id === groupId} onPress={() => choose(id)} />
+        <Chip key={id ?? ''} chosen={id === groupId} {...{ id, name, onTouch, onChoose }} />
       ))}
       {shown.length === choices.length && children}
     </ChipStrip>

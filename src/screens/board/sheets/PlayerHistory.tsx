@@ -1,5 +1,5 @@
 import { Fragment, useMemo, type ReactElement } from 'react';
-import { Card, Section, Text } from '../../../components/kit';
+import { Card, Section, Text, useScreenfulFirst } from '../../../components/kit';
 import { EMBLEMS } from '../../../data/emblems';
 import { phaseTitle, playerOf, storyFor, votingRecord, type PlayerId } from '../../../engine';
 import { phrase } from '../../../engine/messages';
@@ -8,6 +8,8 @@ import { StoryLine } from '../StoryLine';
 import type { PlayerProps } from './types';
 
 const LONGEST_STORY = 20;
+/** Under the card and the buttons. */
+const LINES_IN_VIEW = 8;
 
 const VOTE_ICONS = { votedAgainst: EMBLEMS.hand, votesFrom: EMBLEMS.accused };
 
@@ -40,10 +42,11 @@ export function Votes({ game, board: { viewer }, tile: { id } }: PlayerProps): R
 
 export function Story({ game, board: { viewer }, tile: { id } }: PlayerProps): ReactElement | null {
   const story = useMemo(() => storyFor(game, viewer, id), [game, viewer, id]);
+  const latest = useScreenfulFirst(story.slice(-LONGEST_STORY), LINES_IN_VIEW).map((line) => ({
+    line,
+    when: words(phaseTitle(line.phase, line.round)),
+  }));
   if (story.length === 0) return null;
-  const latest = story
-    .slice(-LONGEST_STORY)
-    .map((line) => ({ line, when: words(phaseTitle(line.phase, line.round)) }));
   return (
     <Section
       title={t('board.story')}

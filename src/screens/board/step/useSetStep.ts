@@ -47,8 +47,7 @@ export function useSetStep(room: CardRoom, style: ScriptStyle): SetStep | null {
   const scale = useWindowDimensions().fontScale;
   const set = useMemo(() => settingEachOnce({ room, scale, style, briefed }), [room, scale, style, briefed]);
   useEffect(
-    () =>
-      useComingGame.subscribe((next) => next && set(next, viewFor(next, viewerOf(useBoard.getState())))),
+    () => useComingGame.subscribe((next) => next && set(next, viewFor(next, viewerOf(useBoard.getState())))),
     [set],
   );
   return game && set(game, board);

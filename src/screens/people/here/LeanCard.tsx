@@ -15,11 +15,14 @@ type Lean = NonNullable<ReturnType<typeof suggestedTarget>>;
 /** At least as many as the suggestion goes by. */
 const LATEST_GAMES = 12;
 
-/** Asks what `useLean` will first ask, so that its card doesn't push the tiles down a frame late. */
+/** Asks what `useLean` is about to, so that its card doesn't push the tiles down a frame late. */
+export function prepareLeanOf(circle: Circle): void {
+  void readFigures((figures) => figures.latestResults(circle, LATEST_GAMES));
+}
+
 export function prepareLean(): void {
   const { lastTable } = usePeople.getState();
-  if (!lastTable) return;
-  void readFigures((figures) => figures.latestResults(firstCircle(expectedTonight(lastTable)), LATEST_GAMES));
+  if (lastTable) prepareLeanOf(firstCircle(expectedTonight(lastTable)));
 }
 
 /** Null unless one side keeps winning the circle's games. */

@@ -12,7 +12,7 @@ import { PeopleGrid } from '../PeopleGrid';
 import { useDirectory, useFigures } from '../useFigures';
 import { DeckButtons } from './DeckButtons';
 import { GroupSheet } from './GroupSheet';
-import { LeanCard, useLean } from './LeanCard';
+import { LeanCard, prepareLeanOf, useLean } from './LeanCard';
 import { useAttendance } from './useAttendance';
 
 type OpenSheet = { kind: 'add'; name: string } | { kind: 'newGroup' | 'group' } | null;
@@ -44,7 +44,7 @@ function WhosHere({ directory, lastTable }: { directory: Directory; lastTable: s
       actions={<IconButton icon="account-plus" label={t('people.add')} onPress={() => add('')} />}
       footer={<DeckButtons here={here} targetBalance={lean && leaning ? lean.targetBalance : 0} />}
     >
-      <GroupChips groupId={groupId} choose={choose}>
+      <GroupChips groupId={groupId} choose={choose} prepare={prepareLeanOf}>
         <Pill icon="plus" label={t('people.newGroup')} onPress={() => setSheet({ kind: 'newGroup' })} />
       </GroupChips>
       <PeopleGrid

@@ -22,7 +22,7 @@ import {
 } from '../../../stores/personEdits';
 import { colors } from '../../../theme';
 import { PeopleGrid } from '../PeopleGrid';
-import { SplitSheet } from './SplitSheet';
+import { prepareSplit, SplitSheet } from './SplitSheet';
 
 interface Props {
   person: Person;
@@ -140,6 +140,7 @@ export function EditPersonSheet({ anyGames, ...props }: Props & { anyGames: bool
             icon="call-split"
             label={t('people.split')}
             hint={t('people.splitHint')}
+            onTouchStart={() => prepareSplit(props.person)}
             onPress={() => setEdit('split')}
           />
         )}

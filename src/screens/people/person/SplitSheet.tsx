@@ -5,7 +5,7 @@ import { freeName, type Person } from '../../../engine/people';
 import { eveningOf, dateFormats } from '../../../services/dates';
 import type { Figures } from '../../../services/storage/types';
 import { t } from '../../../services/words';
-import { usePeople } from '../../../stores/people';
+import { readFigures, usePeople } from '../../../stores/people';
 import { splitPerson } from '../../../stores/personEdits';
 import { useFigures } from '../useFigures';
 
@@ -15,6 +15,10 @@ type Evenings = ReadonlyMap<string, string[]>;
 async function eveningsOf(person: Person, figures: Figures): Promise<Evenings> {
   const evenings = groupedBy(await figures.seatsOf(person), ({ startedAt }) => eveningOf(startedAt));
   return new Map(evenings.map((seats) => [eveningOf(seats[0].startedAt), seats.map(({ gameId }) => gameId)]));
+}
+
+export function prepareSplit(person: Person): void {
+  void readFigures((figures) => figures.seatsOf(person));
 }
 
 /** A typed name is taken for the person who has it. This gives a namesake their own games back. */

@@ -4,6 +4,7 @@ import { ShareBar, Tap, Text, textRoom } from '../../../components/kit';
 import type { Standing } from '../../../engine/people';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { t } from '../../../services/words';
+import { readFigures } from '../../../stores/people';
 import { colors, goldRim, maxTextScale, radius, space } from '../../../theme';
 import { PersonFace } from '../PersonFace';
 
@@ -25,6 +26,7 @@ export function StandingLink({ standing: { person, place, wins, games }, ...look
   return (
     <Tap
       aria-label={t('people.standing', { name: person.name, place, wins, games })}
+      onTouchStart={() => readFigures((figures) => figures.rolesOf(person))}
       onPress={() => navigation.navigate('Person', { personId: person.id })}
       pressedStyle={styles.pressed}
       {...look}

@@ -11,7 +11,7 @@ import { GroupChips, useGroupChoice } from '../GroupChips';
 import { useDirectory } from '../useFigures';
 import { Podium } from './Podium';
 import { STANDING_ROW_HEIGHT, StandingRow } from './StandingRow';
-import { useStandings, type Period } from './useStandings';
+import { prepareStandingsOf, useStandings, type Period } from './useStandings';
 
 function Unluckiest({ places }: { places: readonly Standing[] }): ReactElement {
   const unlucky = unluckiest(places);
@@ -78,7 +78,9 @@ function Standings({ directory }: { directory: Directory }): ReactElement {
       title={t('people.standings')}
       subtitle={standings ? t('people.gameCount', { count: standings.games }) : undefined}
     >
-      {anyGroups && <GroupChips groupId={groupId} choose={choose} />}
+      {anyGroups && (
+        <GroupChips groupId={groupId} choose={choose} prepare={(next) => prepareStandingsOf(next, period)} />
+      )}
       {standings && (
         <>
           <Segmented

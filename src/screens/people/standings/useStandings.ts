@@ -26,10 +26,14 @@ async function readCounts(figures: Figures, circle: Circle, asked: Period | null
   return { period, tonight, ...(await figures.tallies(circle, since)) };
 }
 
-/** Asks what the screen will ask as it opens, since the database remembers its answers. */
+/** Asks what `useStandings` is about to, since the database remembers its answers. */
+export function prepareStandingsOf(circle: Circle, asked: Period | null): void {
+  void readFigures((figures) => readCounts(figures, circle, asked));
+}
+
 export function prepareStandings(): void {
   const { lastTable } = usePeople.getState();
-  if (lastTable) void readFigures((figures) => readCounts(figures, firstCircle(lastTable), null));
+  if (lastTable) prepareStandingsOf(firstCircle(lastTable), null);
 }
 
 /** With no period asked for, it gives tonight's when there are any. */
