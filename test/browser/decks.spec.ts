@@ -3,6 +3,7 @@ import { BUNDLED_ROLES, roleOf } from '../../src/data/catalog';
 import { button, expect, expectAccessible, openApp, shot, tap, test } from './fixtures';
 import { chooseReadyMade } from './readyMade';
 import { allSaved, failWrites, restart, seedSamples } from './tables';
+import { drag } from './touch';
 
 const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
 const checkbox = (page: Page, name: string) => page.getByRole('checkbox', { name, exact: true });
@@ -148,21 +149,11 @@ test.describe('by touch,', () => {
     await openApp(page);
     await seedSamples(page, { decks: 30 });
     await deckRow(page, 'Deck 30').waitFor();
-    const devtools = await page.context().newCDPSession(page);
+    const from = { x: 250, y: 500 };
 
-    async function drag(right: number, down: number) {
-      for (let step = 0; step <= 10; step++) {
-        await devtools.send('Input.dispatchTouchEvent', {
-          type: step === 0 ? 'touchStart' : 'touchMove',
-          touchPoints: [{ x: 250 + (right * step) / 10, y: 500 + (down * step) / 10 }],
-        });
-      }
-      await devtools.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
-    }
-
-    await drag(-140, 0);
+    await drag(page, from, -140, 0);
     await tap(page, 'Cancel');
-    await drag(0, -300);
+    await drag(page, from, 0, -300);
     await expect(deckRow(page, 'Deck 30')).not.toBeInViewport();
     await expect(page.getByRole('dialog')).toHaveCount(0);
   });

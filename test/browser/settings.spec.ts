@@ -1,6 +1,7 @@
 import { deckChange, OWL, sampleDeck, SEVEN_ROLES } from '../storage/samples';
 import { button, expect, expectAccessible, openApp, openTab, shot, tap, test } from './fixtures';
 import { restart, storeChanges } from './tables';
+import { drag, middleOf } from './touch';
 
 test.beforeEach(async ({ page }) => {
   await openApp(page);
@@ -91,4 +92,15 @@ test('a second tab says so, and takes over when the first closes', async ({ page
   await shot(second, 'other-tab');
   await page.close();
   await expect(second.getByRole('tab', { name: 'Decks' })).toBeVisible();
+});
+
+test('a finger presses as it lifts, with no mouse acted out, unless it has slid away', async ({ page }) => {
+  const sound = page.getByRole('switch', { name: /^Sound/ });
+  const spot = await middleOf(sound);
+  await page.evaluate('window.mice = 0; addEventListener("mousedown", () => mice++)');
+  await drag(page, spot, 60, 0);
+  await expect(sound).toBeChecked();
+  await drag(page, spot, 5, 0);
+  await expect(sound).not.toBeChecked();
+  expect(await page.evaluate('mice')).toBe(0);
 });

@@ -11,10 +11,32 @@ const WOBBLE = { x: 6, y: -4 };
 
 const sessions = new WeakMap<Page, CDPSession>();
 
-/** Two taps that begin `apartMs` apart. The second lands on whatever is there once `meanwhile` is done. */
-export async function doubleTapAt(page: Page, spot: Spot, apartMs = 120, meanwhile?: () => Promise<unknown>) {
+async function devtoolsOf(page: Page) {
   const devtools = sessions.get(page) ?? (await page.context().newCDPSession(page));
   sessions.set(page, devtools);
+  return devtools;
+}
+
+export async function middleOf(target: Locator): Promise<Spot> {
+  await target.hover();
+  const { x, y, width, height } = (await target.boundingBox())!;
+  return { x: x + width / 2, y: y + height / 2 };
+}
+
+export async function drag(page: Page, { x, y }: Spot, right: number, down: number) {
+  const devtools = await devtoolsOf(page);
+  for (let step = 0; step <= 10; step++) {
+    await devtools.send('Input.dispatchTouchEvent', {
+      type: step === 0 ? 'touchStart' : 'touchMove',
+      touchPoints: [{ x: x + (right * step) / 10, y: y + (down * step) / 10 }],
+    });
+  }
+  await devtools.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+}
+
+/** Two taps that begin `apartMs` apart. The second lands on whatever is there once `meanwhile` is done. */
+export async function doubleTapAt(page: Page, spot: Spot, apartMs = 120, meanwhile?: () => Promise<unknown>) {
+  const devtools = await devtoolsOf(page);
   const send = (type: 'touchStart' | 'touchEnd', touchPoints: Spot[], at: number) =>
     devtools.send('Input.dispatchTouchEvent', { type, touchPoints, timestamp: at / 1000 });
   const tap = (where: Spot, at: number) =>
@@ -28,7 +50,5 @@ export async function doubleTapAt(page: Page, spot: Spot, apartMs = 120, meanwhi
 }
 
 export async function doubleTap(target: Locator, apartMs?: number, meanwhile?: () => Promise<unknown>) {
-  await target.hover();
-  const { x, y, width, height } = (await target.boundingBox())!;
-  await doubleTapAt(target.page(), { x: x + width / 2, y: y + height / 2 }, apartMs, meanwhile);
+  await doubleTapAt(target.page(), await middleOf(target), apartMs, meanwhile);
 }
