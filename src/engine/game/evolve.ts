@@ -1,4 +1,4 @@
-import type { Fact, FactOf } from './facts';
+import type { Fact, FactOf, Harm } from './facts';
 import { handedTo, moveOf } from './mending/effects';
 import { isPublicStep } from './publicKnowledge';
 import type { PlayerId } from './record';
@@ -98,16 +98,33 @@ function asMended(state: GameState, fact: FactOf<'mended'>): Partial<GameState> 
 const ELIMINATIONS_USED = { eliminated: 1, spared: 0, annulled: -1 };
 
 function phaseStartOf({ count, players, doubleUntil }: GameState): GameState['phaseStart'] {
-  return { seq: count, alive: players.filter(({ life }) => life === 'alive').length, doubleUntil };
+  return {
+    seq: count,
+    alive: players.filter(({ life }) => life === 'alive').length,
+    doubleUntil,
+    putBack: 0,
+  };
+}
+
+function isByModerator({ kind, cause }: Harm): boolean {
+  return kind === 'fate' && cause.roleId === null;
+}
+
+/** One player put back and another taken out are a mix-up of the two, which leaves the count as it was. */
+function recounted({ phaseStart }: GameState, change: number): GameState['phaseStart'] {
+  const putBack = phaseStart.putBack + change;
+  const asRecorded = phaseStart.alive - Math.max(0, phaseStart.putBack);
+  return { ...phaseStart, alive: asRecorded + Math.max(0, putBack), putBack };
 }
 
 function withoutDeath(state: GameState, player: PlayerId): Partial<GameState> {
   const { phaseStart, pendingDeaths } = state;
-  const wasOutAtStart = (playerIn(state, player).death?.id ?? Infinity) < phaseStart.seq;
+  const { death } = playerIn(state, player);
+  const counts = death && (death.id < phaseStart.seq || isByModerator(death));
   return {
     ...withPlayer(state, player, { life: 'alive', death: null }),
     pendingDeaths: pendingDeaths.filter((id) => id !== player),
-    phaseStart: { ...phaseStart, alive: phaseStart.alive + Number(wasOutAtStart) },
+    phaseStart: counts ? recounted(state, 1) : phaseStart,
   };
 }
 
@@ -167,6 +184,7 @@ function changesOf(state: GameState, fact: Fact): Partial<GameState> | null {
         players: withPlayer(state, fact.player, { life: fact.life, death: fact.death }).players,
         pendingDeaths: fact.quietly ? state.pendingDeaths : [...state.pendingDeaths, fact.player],
         today: today.accused === fact.player ? { ...today, accused: null } : today,
+        phaseStart: isByModerator(fact.death) ? recounted(state, -1) : state.phaseStart,
       };
     case 'deathResolved':
       return { pendingDeaths: state.pendingDeaths.filter((id) => id !== fact.player) };

@@ -77,7 +77,13 @@ export interface GameState {
   /** The house rule, or what the moderator has since made of it. */
   doubleUntil: number | null;
   /** How things stood as this night or day began, at the event `seq`. A death that was taken back doesn't count. */
-  phaseStart: { seq: number; alive: number; doubleUntil: number | null };
+  phaseStart: {
+    seq: number;
+    alive: number;
+    doubleUntil: number | null;
+    /** How many the moderator has since put back, less how many they have taken out. */
+    putBack: number;
+  };
   clocksRunOut: number;
   banked: readonly Win[];
   /** Null while the game runs, and when it was ended early. */
@@ -159,7 +165,7 @@ export function initialState(setup: GameSetup, roles: RoleIndex): GameState {
     heldCall: null,
     today: NEW_DAY,
     doubleUntil,
-    phaseStart: { seq: 0, alive: setup.seats.length, doubleUntil },
+    phaseStart: { seq: 0, alive: setup.seats.length, doubleUntil, putBack: 0 },
     clocksRunOut: 0,
     banked: [],
     wins: null,

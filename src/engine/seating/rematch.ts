@@ -43,7 +43,11 @@ function skippedCards({ setup, events, state }: Game): string[] {
   const held = state.players.slice(0, setup.seats.length).flatMap(({ dealtRoleId }) => dealtRoleId ?? []);
   const missing = without(setup.roleIds, held);
   const correctedAway = without([...found.values()], held);
-  return without(missing, correctedAway).slice(0, countOf(without(held, setup.roleIds), VILLAGER_ID));
+  const standIns = (cards: string[]): number => countOf(without(cards, setup.roleIds), VILLAGER_ID);
+  // A card that was corrected away comes last: it is still out there only if a skipped one took its place.
+  const neverFound = without(missing, correctedAway);
+  const count = Math.min(standIns(held), standIns([...found.values()]));
+  return [...neverFound, ...without(missing, neverFound)].slice(0, count);
 }
 
 /** The cards that were really on the table, as corrected. An unfinished roll call has corrected none. */

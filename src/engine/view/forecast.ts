@@ -3,6 +3,7 @@ import type { Command } from '../game/commands';
 import { openContext } from '../game/context';
 import type { Fact, Task } from '../game/facts';
 import { standingEvents, type Game } from '../game/history';
+import { causeIn } from '../game/mending/effects';
 import { phraseOf } from '../game/naming';
 import { titleOf } from '../game/narration/endings';
 import { lineOf, type Line } from '../game/narration/lines';
@@ -10,7 +11,9 @@ import { paceBonus } from '../game/pace';
 import { play } from '../game/play';
 import { undealt } from '../game/players';
 import type { GameEvent } from '../game/record';
+import { resolveDeath } from '../game/resolver';
 import { beginDay } from '../game/stages';
+import { settleSuccessions } from '../game/succession';
 import { isNight } from '../game/time';
 import { checkWins } from '../game/winning';
 import { privately } from '../messages/message';
@@ -29,6 +32,17 @@ function lineIn(game: Game, fact: Fact): Line | null {
     return tasks.some(({ id }) => id === fact.task.id) ? questionLine(fact.task) : null;
   if (fact.kind === 'attacked' && !attacks.some(({ id }) => id === fact.attack.id)) return null;
   return fact.kind === 'ended' ? null : lineOf(game, fact);
+}
+
+/** What a departure will set off once the open question has been answered. */
+function linesAhead(game: Game, fact: Fact): (Line | null)[] {
+  if (fact.kind !== 'died' || !game.state.pendingDeaths.includes(fact.player)) return [];
+  const scratch = openContext(game);
+  resolveDeath(scratch, fact.player);
+  settleSuccessions(scratch);
+  return scratch.recorded
+    .filter((due) => causeIn(due.fact)?.death === fact.player)
+    .map((due) => lineIn({ ...game, state: scratch.state }, due.fact));
 }
 
 function withdrawnBy(before: Game, after: Game): GameEvent[] {
@@ -66,7 +80,7 @@ export function forecast(game: Game, command: Command): Forecast {
     lines: linesFor(
       after,
       'moderator',
-      follow.map((fact) => lineIn(after, fact)),
+      follow.flatMap((fact) => [lineIn(after, fact), ...linesAhead(after, fact)]),
     ),
     revived: facts.flatMap((fact) => (fact.kind === 'revived' ? fact.player : [])),
     voteGivenBack: isVoteGivenBack(game, after),

@@ -6,7 +6,7 @@ import { rehearse } from './timeline';
 
 /** A revival is the moderator's last word: no attack or death that waited behind a question undoes it. */
 export function spareRevived(game: GameContext, before: GameSnapshot): void {
-  if (game.state.stage === 'calls') return;
+  if (game.state.stage === 'calls' || game.state.stage === 'over') return;
   const isOnRevived = ({ target }: Attack): boolean => isAlive(game, target) && !isAlive(before, target);
   const waiting = before.state.attacks.filter(isOnRevived);
   for (const dead of game.state.pendingDeaths) {

@@ -94,9 +94,19 @@ export function news(game: GameSnapshot): Speech[] {
   return game.state.unheard.flatMap((fact) => newsOf(game, fact));
 }
 
+/** Whether the player has gone out again since. */
+function isOutdatedRevival(game: GameSnapshot, fact: Fact): boolean {
+  if (fact.kind !== 'revived') return false;
+  const last = game.state.unheard.findLast(
+    (other) => other.kind === 'revived' && other.player === fact.player,
+  );
+  return fact !== last || !isAlive(game, fact.player);
+}
+
 /** Why things turned out as they did, where the table is not to know. */
 export function privateNotes(game: GameSnapshot): Line[] {
   return game.state.unheard
-    .flatMap((fact) => (fact.kind === 'announced' ? [] : (lineOf(game, fact) ?? [])))
+    .filter((fact) => fact.kind !== 'announced' && !isOutdatedRevival(game, fact))
+    .flatMap((fact) => lineOf(game, fact) ?? [])
     .filter(({ text }) => text.some(({ audience }) => audience === 'moderator'));
 }
