@@ -1,15 +1,26 @@
 // Whoever is named in a game is a person: the one of that name, or else a new one.
-import type { Command, Game, GameSetup } from '../engine';
+import type { Command, Game, GameSetup, SeatSetup } from '../engine';
 import { cleanText, isNameless, nameKey } from '../engine/names';
 import { newId } from '../services/entropy';
 import { useGroups } from './groups';
 import { addPerson, knownAs, loadPeople, mergeIds, readFigures, savePerson, usePeople } from './people';
 
+/** The id that this name last had in the game. A name that comes back is the same person, as it is after an Undo. */
+function formerId(name: string, { setup, events }: Game): string | undefined {
+  const later = events.flatMap(({ fact }): Pick<SeatSetup, 'name' | 'personId'>[] => {
+    if (fact.kind === 'joined') return [fact.newcomer];
+    return fact.kind === 'renamed' ? [fact] : [];
+  });
+  const last = [...setup.seats, ...later].findLast((naming) => nameKey(naming.name) === nameKey(name));
+  return last?.personId ?? undefined;
+}
+
 /** Nobody sits twice at one table, so a person who is `seated` already has a namesake. */
-function personIdFor(name: string, seated: readonly (string | null)[] = []): string | null {
+function personIdFor(name: string, seated: readonly (string | null)[] = [], former?: string): string | null {
   if (isNameless(cleanText(name))) return null;
-  const known = knownAs(name);
-  return known && !known.ids.some((id) => seated.includes(id)) ? known.id : newId();
+  const id = knownAs(name)?.id ?? former ?? newId();
+  const ids = usePeople.getState().directory.byId.get(id)?.ids ?? [id];
+  return ids.some((own) => seated.includes(own)) ? newId() : id;
 }
 
 export function withPeople(setup: GameSetup): GameSetup {
@@ -17,13 +28,14 @@ export function withPeople(setup: GameSetup): GameSetup {
 }
 
 /** A command that names a player also says which person that is. */
-export function withPerson(command: Command, { state }: Game): Command {
+export function withPerson(command: Command, game: Game): Command {
   const seatedBut = (player?: number): (string | null)[] =>
-    state.players.map(({ id, personId }) => (id === player ? null : personId));
-  if (command.type === 'rename')
-    return { ...command, personId: personIdFor(command.name, seatedBut(command.player)) };
+    game.state.players.map(({ id, personId }) => (id === player ? null : personId));
+  const idFor = (name: string, player?: number): string | null =>
+    personIdFor(name, seatedBut(player), formerId(name, game));
+  if (command.type === 'rename') return { ...command, personId: idFor(command.name, command.player) };
   if (command.type !== 'join') return command;
-  return { ...command, seat: { ...command.seat, personId: personIdFor(command.seat.name, seatedBut()) } };
+  return { ...command, seat: { ...command.seat, personId: idFor(command.seat.name) } };
 }
 
 /** For seating a game's players again: under the name that they played by, one who has been renamed would be a stranger. */
