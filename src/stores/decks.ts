@@ -12,6 +12,8 @@ interface DecksStore {
   decks: Deck[];
   /** How many older ones are still being read, in the moment after a start. */
   unread: number;
+  /** Tries again for the older ones, after a read that failed. */
+  readAgain: (() => Promise<void>) | null;
   /** Without an id, saves a new deck. */
   save: (fields: DeckFields, id?: string) => Deck;
   /** For a change that follows from another, and leaves the list's order as it is. */
@@ -23,6 +25,7 @@ interface DecksStore {
 export const useDecks = create<DecksStore>((set, get) => ({
   decks: [],
   unread: 0,
+  readAgain: null,
 
   save(fields, id = newId()) {
     const { decks } = get();
@@ -53,12 +56,23 @@ export const useDecks = create<DecksStore>((set, get) => ({
   },
 }));
 
+const waits = new Set<() => void>();
+
+/** Whatever was waiting for older decks is left undone. */
+export function stopWaitingForDecks(): void {
+  for (const stop of waits) stop();
+  waits.clear();
+}
+
 /** For what must see every deck. It acts at once, unless older ones are still being read. */
 export function onceDecksAreRead(act: () => void): void {
+  void useDecks.getState().readAgain?.();
   if (useDecks.getState().unread === 0) return act();
   const stop = useDecks.subscribe(({ unread }) => {
     if (unread > 0) return;
     stop();
+    waits.delete(stop);
     act();
   });
+  waits.add(stop);
 }

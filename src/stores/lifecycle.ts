@@ -19,7 +19,7 @@ import { useBoard } from './board';
 import { useBox } from './box';
 import { useBuilder } from './builder';
 import { customRolesOf, useCustomRoles } from './customRoles';
-import { useDecks } from './decks';
+import { stopWaitingForDecks, useDecks } from './decks';
 import { useGroups } from './groups';
 import { loadSavedLanguages, switchLanguages } from './language';
 import { useLiveGame } from './liveGame';
@@ -48,11 +48,11 @@ export function showLibrary({ decks, records }: Pick<Library, 'decks' | 'records
     custom.flatMap(({ role, retired }) => (retired ? role : [])),
   );
   useViewpoints.setState({ saved: records.viewpoints });
-  useDecks.setState({ decks, unread: 0 });
   useBox.setState({ box: Object.fromEntries(records.box) });
   useTaughtCards.setState({ cards: records.taughtCards });
   useGroups.setState({ groups: records.groups });
   useCustomRoles.setState(customRoles);
+  useDecks.setState({ decks, unread: 0, readAgain: null });
   useSeating.getState().open(records.seating.get(SINGLETON_KEY) ?? null);
 }
 
@@ -64,6 +64,7 @@ function fillStores(library: Library): void {
   useTimer.getState().clear();
   usePastGames.getState().unload();
   unloadPeople();
+  stopWaitingForDecks();
   usePhotoUris.setState({}, true);
   showLibrary(library);
   reportDamage(library);
@@ -79,8 +80,9 @@ const DECKS_A_READ = 100;
 
 /** They follow the first screen, a few at a time, so that neither the start nor a tap waits for them. */
 async function readOlderDecks(library: Library, rows: readonly number[]): Promise<void> {
-  useDecks.setState({ unread: rows.length });
+  useDecks.setState({ unread: rows.length, readAgain: null });
   const older: Library = { ...library, decks: [], damage: [] };
+  let failed = false;
   try {
     for (let from = 0; from < rows.length; from += DECKS_A_READ) {
       const read = await services().repository.readDecks(rows.slice(from, from + DECKS_A_READ));
@@ -91,9 +93,17 @@ async function readOlderDecks(library: Library, rows: readonly number[]): Promis
       older.damage.push(...damage);
     }
   } catch {
+    if (useDecks.getState().unread === 0) return;
+    failed = true;
     toast.error(t('storage.damaged'));
   }
-  useDecks.setState(({ decks }) => ({ decks: [...decks, ...older.decks], unread: 0 }));
+  const { decks } = useDecks.getState();
+  const listed = new Set(decks.map(({ id }) => id));
+  useDecks.setState({
+    decks: [...decks, ...older.decks.filter(({ id }) => !listed.has(id))],
+    unread: 0,
+    readAgain: failed ? () => readOlderDecks(library, rows) : null,
+  });
   reportDamage(older);
 }
 
