@@ -182,3 +182,20 @@ test('players come, go and change seats between games, and the way to deal can c
   await tap(page, 'Begin');
   await expect(board.tile('Hal')).toHaveAccessibleName('Hal, seat 1');
 });
+
+test.describe('by touch, which leaves the cursor in a field,', () => {
+  test.use({ hasTouch: true });
+
+  test('a past name completes a seat that another has just filled', async ({ page }) => {
+    const arrange = new Arrange(page);
+    await openApp(page);
+    await seedSamples(page, { games: 1, people: 8 });
+    await startSetUpWith(page, { roles: plainRoles(5) });
+    for (const name of ['Guest 1', 'Guest 3']) {
+      await arrange.field(1).tap();
+      await arrange.field(1).fill('Gu');
+      await button(page, name).tap();
+      await expect.poll(() => arrange.names()).toEqual([name, '', '', '', '']);
+    }
+  });
+});

@@ -40,8 +40,10 @@ export function useNameEntry(): NameEntry {
 
   function fill(seat: number, name: string): void {
     useSeating.getState().updateSeat(seat, { name });
-    if (Keyboard.isVisible()) fields.moveOn(seat);
-    else setCurrent(null);
+    if (Keyboard.isVisible()) return fields.moveOn(seat);
+    setCurrent(null);
+    // A field can keep the cursor with no keyboard, and would then not report the next touch.
+    Keyboard.dismiss();
   }
 
   return { current, lastTyped, fields, fill };
