@@ -228,3 +228,23 @@ test('An edit never takes away a saved deck’s only wolf', async ({ page }) => 
   await button(page, 'Warg').first().click();
   await expect(page.getByRole('dialog')).toContainText('Hunts with the pack.');
 });
+
+test.describe('by touch, which leaves the cursor in a field,', () => {
+  test.use({ hasTouch: true });
+
+  test('Save brings a missing name back into view', async ({ page }) => {
+    await openFromSettings(page, 'Custom roles');
+    await tap(page, 'New role');
+    await field(page, 'Name').tap();
+    await choice(page, 'Inspect').tap();
+    await page
+      .getByRole('textbox')
+      .last()
+      .evaluate((last) => last.scrollIntoView());
+    await expect(field(page, 'Name')).toBeFocused();
+    await expect(field(page, 'Name')).not.toBeInViewport();
+
+    await button(page, 'Save role').tap();
+    await expect(field(page, 'Name')).toBeInViewport();
+  });
+});
