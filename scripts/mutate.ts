@@ -38,8 +38,8 @@ async function baselineOf(files: string[], runner: Runner): Promise<Baseline> {
 async function main(): Promise<void> {
   const { values } = parseArgs({
     options: {
-      seed: { type: 'string', default: '1' },
-      size: { type: 'string', default: '150' },
+      seed: { type: 'string', default: '3' },
+      size: { type: 'string', default: '600' },
       patience: { type: 'string', default: '15' },
       under: { type: 'string', default: 'src/engine' },
     },

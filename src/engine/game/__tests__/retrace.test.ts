@@ -441,3 +441,13 @@ describe('the preview of a correction at night', () => {
     ]);
   });
 });
+
+test('a revival behind an open question leaves another death to set off what it does', () => {
+  const game = playOn(
+    hunted('werewolf reanimator villager mad-bomber', 'Hal'),
+    remove(DI),
+    remove(FLO),
+    revive(FLO),
+  );
+  expect(game.upTo('dawn').out).toEqual(['Cy', 'Di', 'Ed', 'Hal']);
+});
