@@ -121,9 +121,9 @@ export const roles = {
   'log.illusionArtist.veiled': '{actor}, {role_is}, verschleierte {targets}.',
   'log.infected.won': '{actor}, {role_is}, überlebte, und die Seuche griff um sich.',
   'influencer.eliminates':
-    '{actor}, {role_is}, bringt eine Zusatzstimme für die Verurteilung. Zählst du im Kopf, rechne sie dazu.',
+    '{actor}, {role_is}, bringt eine Zusatzstimme für die Verurteilung. Zählst du im Kopf, rechne sie dazu. Bei Gleichstand stirbt niemand.',
   'influencer.spares':
-    '{actor}, {role_is}, bringt eine Zusatzstimme für den Freispruch. Zählst du im Kopf, rechne sie dazu.',
+    '{actor}, {role_is}, bringt eine Zusatzstimme für den Freispruch. Zählst du im Kopf, rechne sie dazu. Bei Gleichstand stirbt niemand.',
   'log.innocent.gone':
     'Weil {actor}, {role_is}, ausschied, musste einen Tag lang abgestimmt werden, bis es jemanden von der Seite der Werwölfe traf.',
   'insomniac.call': 'Ich zeige dir, ob heute Nacht jemand neben dir wach war.',
@@ -189,7 +189,8 @@ export const roles = {
   'matchmaker.call': 'Zeig auf alle, deren Schicksal du verbinden willst.',
   'matchmaker.hint': 'Tippe alle an, auf die gezeigt wird. Das Band hält bis zum Ende der nächsten Nacht.',
   'log.matchmaker.tied': '{actor}, {role_is}, verband {targets}.',
-  'mayor.reminder': '{actor}, {role_is}, zählt heimlich doppelt. Zählst du im Kopf, rechne die Stimme dazu.',
+  'mayor.reminder':
+    '{actor}, {role_is}, zählt heimlich doppelt. Zählst du im Kopf, rechne die Stimme dieser Seite zu. Bei Gleichstand stirbt niemand.',
   'mentalist.call': 'Zeig auf zwei Personen, und du erfährst, ob sie auf derselben Seite stehen.',
   'minion.call': 'Ich zeige auf die Wölfe, denen du dienst.',
   'minion.hint': 'Zeig der Reihe nach auf alle.',

@@ -163,8 +163,9 @@ export const roles = {
   'log.infected.won': '{actor}, {role_the}, lived, and the sickness spread.',
 
   'influencer.eliminates':
-    '{actor}, {role_the}, adds one vote to eliminate. If you count in your head, add it.',
-  'influencer.spares': '{actor}, {role_the}, adds one vote to spare. If you count in your head, add it.',
+    '{actor}, {role_the}, adds one vote to eliminate. If you count in your head, add it. A tie spares.',
+  'influencer.spares':
+    '{actor}, {role_the}, adds one vote to spare. If you count in your head, add it. A tie spares.',
 
   'log.innocent.gone':
     'Losing {actor}, {role_the}, forced a day of voting, to last until someone on the werewolves’ side was out.',
@@ -242,7 +243,8 @@ export const roles = {
   'matchmaker.hint': 'Tap each player they point to. The tie holds through tomorrow night.',
   'log.matchmaker.tied': '{actor}, {role_the}, tied {targets} together.',
 
-  'mayor.reminder': '{actor}, {role_the}, counts twice, in secret. If you count in your head, add that vote.',
+  'mayor.reminder':
+    '{actor}, {role_the}, counts twice, in secret. If you count in your head, add that vote to their side. A tie spares.',
 
   'mentalist.call': 'Point to two players, and learn whether they are on the same side.',
 

@@ -165,8 +165,10 @@ export const roles = {
 
   'log.infected.won': '{actor}, {role_the}, sobrevivió, y la enfermedad se extendió.',
 
-  'influencer.eliminates': '{actor}, {role_the}, suma un voto por eliminar. Si cuentas mentalmente, añádelo.',
-  'influencer.spares': '{actor}, {role_the}, suma un voto por perdonar. Si cuentas mentalmente, añádelo.',
+  'influencer.eliminates':
+    '{actor}, {role_the}, suma un voto por eliminar. Si cuentas mentalmente, añádelo. Con empate no muere nadie.',
+  'influencer.spares':
+    '{actor}, {role_the}, suma un voto por perdonar. Si cuentas mentalmente, añádelo. Con empate no muere nadie.',
 
   'log.innocent.gone':
     'Perder a {actor}, {role_the}, obligó a pasar un día votando hasta que cayera alguien del bando de los lobos.',
@@ -250,7 +252,7 @@ export const roles = {
   'log.matchmaker.tied': '{actor}, {role_the}, unió a {targets}.',
 
   'mayor.reminder':
-    'El voto de {actor}, {role_the}, vale doble en secreto. Si cuentas mentalmente, añade ese voto.',
+    'El voto de {actor}, {role_the}, vale doble en secreto. Si cuentas mentalmente, suma ese voto a su lado. Con empate no muere nadie.',
 
   'mentalist.call': 'Señala a dos personas y sabrás si son del mismo bando.',
 

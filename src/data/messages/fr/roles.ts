@@ -171,9 +171,9 @@ export const roles = {
   'log.infected.won': '{actor}, {role_the}, a survécu, et le mal s’est répandu.',
 
   'influencer.eliminates':
-    '{actor}, {role_the}, ajoute une voix pour éliminer. Si tu comptes de tête, ajoute-la.',
+    '{actor}, {role_the}, ajoute une voix pour éliminer. Si tu comptes de tête, ajoute-la. À égalité, personne ne meurt.',
   'influencer.spares':
-    '{actor}, {role_the}, ajoute une voix pour épargner. Si tu comptes de tête, ajoute-la.',
+    '{actor}, {role_the}, ajoute une voix pour épargner. Si tu comptes de tête, ajoute-la. À égalité, personne ne meurt.',
 
   'log.innocent.gone':
     'Pour avoir perdu {actor}, {role_the}, le village a dû voter toute une journée, jusqu’à éliminer quelqu’un du camp des loups-garous.',
@@ -259,7 +259,7 @@ export const roles = {
   'log.matchmaker.tied': '{actor}, {role_the}, a uni {targets}.',
 
   'mayor.reminder':
-    '{actor}, {role_the}, compte double, en secret. Si tu comptes de tête, ajoute cette voix.',
+    '{actor}, {role_the}, compte double, en secret. Si tu comptes de tête, ajoute cette voix de son côté. À égalité, personne ne meurt.',
 
   'mentalist.call': 'Désigne deux joueurs, et tu sauras s’ils sont du même camp.',
 

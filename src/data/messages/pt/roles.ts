@@ -164,9 +164,9 @@ export const roles = {
   'log.infected.won': '{actor}, {role_the}, sobreviveu, e a doença se espalhou.',
 
   'influencer.eliminates':
-    '{actor}, {role_the}, soma um voto para eliminar. Se contar de cabeça, inclua esse voto.',
+    '{actor}, {role_the}, soma um voto para eliminar. Se contar de cabeça, inclua esse voto. No empate, ninguém morre.',
   'influencer.spares':
-    '{actor}, {role_the}, soma um voto para poupar. Se contar de cabeça, inclua esse voto.',
+    '{actor}, {role_the}, soma um voto para poupar. Se contar de cabeça, inclua esse voto. No empate, ninguém morre.',
 
   'log.innocent.gone':
     'A perda de {actor}, {role_the}, forçou um dia de votações até sair alguém do lado dos lobisomens.',
@@ -250,7 +250,7 @@ export const roles = {
   'log.matchmaker.tied': '{actor}, {role_the}, uniu {targets}.',
 
   'mayor.reminder':
-    'O voto de {actor}, {role_the}, vale dois, em segredo. Se contar de cabeça, inclua esse voto.',
+    'O voto de {actor}, {role_the}, vale dois, em segredo. Se contar de cabeça, some o voto a esse lado. No empate, ninguém morre.',
 
   'mentalist.call': 'Aponte para duas pessoas e descubra se estão do mesmo lado.',
 

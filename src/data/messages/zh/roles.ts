@@ -155,8 +155,8 @@ export const roles = {
 
   'log.infected.won': '{role}{actor}活了下来，瘟疫蔓延开了。',
 
-  'influencer.eliminates': '{actor}（{role}）给“放逐”加一票。如果你是心算，记得加上。',
-  'influencer.spares': '{actor}（{role}）给“留下”加一票。如果你是心算，记得加上。',
+  'influencer.eliminates': '{actor}（{role}）给“放逐”加一票。如果你是心算，记得加上。平票则无人出局。',
+  'influencer.spares': '{actor}（{role}）给“留下”加一票。如果你是心算，记得加上。平票则无人出局。',
 
   'log.innocent.gone': '失去{role}{actor}后，大家得连续投票一天，直到狼人阵营有人出局。',
 
@@ -228,7 +228,7 @@ export const roles = {
   'matchmaker.hint': '指到的人都点上。红线持续到明晚结束。',
   'log.matchmaker.tied': '{role}{actor}用红线把{targets}系在了一起。',
 
-  'mayor.reminder': '{actor}（{role}）的一票暗中算两票。如果你是心算，记得加上。',
+  'mayor.reminder': '{actor}（{role}）的一票暗中算两票。如果你是心算，记得给那一方加上。平票则无人出局。',
 
   'mentalist.call': '请指出两名玩家，我会告诉你两人是不是同一阵营。',
 
