@@ -78,7 +78,7 @@ const FRESH: Building = {
 };
 
 /** What the form asks for. Required roles from sets that aren't owned are left out. */
-export function requestOf(form: DeckForm, wildCards: boolean, { offered }: Collection): DeckRequest {
+function requestOf(form: DeckForm, wildCards: boolean, { offered }: Collection): DeckRequest {
   const { playerCount, targetBalance } = form;
   const requiredRoleIds = form.requiredRoleIds.filter((id) => offered.some((role) => role.id === id));
   return { playerCount, targetBalance, ...styleOf(form), requiredRoleIds, wildCards };
