@@ -14,7 +14,14 @@ import {
 import { Candidate } from '../generator/candidate';
 import { outlinesFor } from '../generator/outlines';
 import { fingerprintOf, fixedOffer, poolOf } from '../generator/pool';
-import { canEndOnFirstNight, firstNightDeathsOf, gaugesFor, informs, loadsOf } from '../generator/qualities';
+import {
+  canEndOnFirstNight,
+  firstNightDeathsOf,
+  gaugesFor,
+  informs,
+  loadsOf,
+  OPEN_END,
+} from '../generator/qualities';
 import { measuredLean } from '../results';
 import { asking, BASE, cards, EVERYTHING } from './helpers';
 
@@ -85,7 +92,7 @@ test.each([
       villagersLost: [0, 7, 35],
       specialWolves: [0, 1, 2],
       wildCards: [0, 2, 60],
-      favorites: [2, Infinity, 7],
+      favorites: [2, OPEN_END, 7],
       calls: [2, 4, 2],
       information: [4.5, 10, 0.75],
       pace: [-1, -1, 5],
@@ -100,10 +107,10 @@ test.each([
       specials: [9.5, 15, 5],
       specialWolves: [0, 3, 2],
       wildCards: [2, 4, 60],
-      favorites: [0, Infinity, 7],
+      favorites: [0, OPEN_END, 7],
       calls: [7, 10, 2],
-      information: [22, Infinity, 5],
-      pace: [3, Infinity, 5],
+      information: [22, OPEN_END, 5],
+      pace: [3, OPEN_END, 5],
       inspect: [0, 3, 0],
       attack: [0, 3, 3],
     },
@@ -111,12 +118,12 @@ test.each([
   [
     { playerCount: 30, difficulty: 'easy', length: 'short', information: 'low' },
     6,
-    { specials: [6, 11, 5], calls: [0, 4, 2], information: [0, 9, 3], pace: [-Infinity, -6, 5] },
+    { specials: [6, 11, 5], calls: [0, 4, 2], information: [0, 9, 3], pace: [-OPEN_END, -6, 5] },
   ],
   [
     { playerCount: 6, information: 'low' },
     2,
-    { favorites: [1, Infinity, 7], information: [0, 7, 3], haste: [0, 0, 6] },
+    { favorites: [1, OPEN_END, 7], information: [0, 7, 3], haste: [0, 0, 6] },
   ],
 ])('the spans and prices for %j with %i wolves', (request, wolves, spans) => {
   const gauges = gaugesFor(asking(request), wolves).map(({ low, high, price }, at) => [

@@ -12,9 +12,9 @@ const FLAW_BY_LEVELS_OVER = [0, 8, 40];
 const FLAW_A_MISSING_PLAYER = 9;
 const MOST_WEIGHED = 4;
 
+/** Its price for each unit outside the span. A branch here would be mispredicted too often. */
 function costOf({ low, high, price }: Gauge, level: number): number {
-  if (level < low) return (low - level) * price;
-  return level > high ? (level - high) * price : 0;
+  return ((Math.abs(level - low) + Math.abs(level - high) - (high - low)) / 2) * price;
 }
 
 function emptySlotsOf({ slots, plainSupply }: Side, specials: number): number {
@@ -30,7 +30,9 @@ export class Candidate {
   flaws = 0;
   spareDeaths = 0;
   private readonly gauges: Gauge[];
+  /** Of each gauge: where it stands, and what that adds to `flaws`. */
   private readonly levels: number[];
+  private readonly costs: number[];
   private inPack = 0;
   private inRest = 0;
   private readonly estimate: LeanEstimate;
@@ -49,10 +51,11 @@ export class Candidate {
     this.spareDeaths = deathsToSpare(playerCount, wolves);
     this.gauges = gaugesFor(request, wolves);
     this.levels = this.gauges.map(() => 0);
+    this.costs = this.gauges.map((gauge) => costOf(gauge, 0));
     this.estimate = new LeanEstimate(playerCount, wolves);
     this.leans = suitableLeans(playerCount, targetBalance);
     this.level = DIFFICULTIES.indexOf(difficulty);
-    for (const gauge of this.gauges) this.flaws += costOf(gauge, 0);
+    for (const cost of this.costs) this.flaws += cost;
     for (const role of new Set(fixed))
       if (!isPlain(role)) this.count(fixedOffer(role, copiesIn(fixed, role.id)), 1);
   }
@@ -68,7 +71,7 @@ export class Candidate {
 
   /** What taking an offer would add to `flaws`. */
   flawsFrom(offer: Offer): number {
-    return this.misfitOf(offer) + this.strainOf(offer, 1);
+    return this.misfitOf(offer) + this.strainOf(offer);
   }
 
   /** Of a few drawn offers, the one that would do most good. Weighing one is far less work than trying it. */
@@ -83,9 +86,10 @@ export class Candidate {
     let leastHarm = Infinity;
     for (let draw = 0; draw < few; draw++) {
       const offer = offers[(first + draw * stride) % offers.length]!;
-      const unfairness = oddsPull && oddsPull * this.unfairness(offer);
-      const harm = this.flawsFrom(offer) + Math.abs(wanted - offer.swing) + unfairness;
-      if (harm >= leastHarm || offer === except || !this.mayTake(offer)) continue;
+      if (offer === best || offer === except) continue;
+      let harm = this.flawsFrom(offer) + Math.abs(wanted - offer.swing);
+      if (oddsPull > 0 && harm < leastHarm) harm += oddsPull * this.unfairness(offer);
+      if (harm >= leastHarm || !this.mayTake(offer)) continue;
       best = offer;
       leastHarm = harm;
     }
@@ -129,12 +133,10 @@ export class Candidate {
     return FLAW_BY_LEVELS_OVER[Math.max(0, level - this.level)]! + FLAW_A_MISSING_PLAYER * missingPlayers;
   }
 
-  private strainOf({ loads }: Offer, sign: number): number {
+  private strainOf({ loads }: Offer): number {
     let strain = 0;
     for (const { place, amount } of loads) {
-      const gauge = this.gauges[place]!;
-      const level = this.levels[place]!;
-      strain += costOf(gauge, level + sign * amount) - costOf(gauge, level);
+      strain += costOf(this.gauges[place]!, this.levels[place]! + amount) - this.costs[place]!;
     }
     return strain;
   }
@@ -150,8 +152,11 @@ export class Candidate {
     this.balance += sign * offer.swing;
     this.fingerprint += sign * offer.fingerprint;
     this.spareDeaths -= sign * offer.firstNightDeaths;
-    this.flaws += this.strainOf(offer, sign);
-    for (const { place, amount } of offer.loads) this.levels[place]! += sign * amount;
+    for (const { place, amount } of offer.loads) {
+      const cost = costOf(this.gauges[place]!, (this.levels[place]! += sign * amount));
+      this.flaws += cost - this.costs[place]!;
+      this.costs[place] = cost;
+    }
     this.estimate.add(offer.effect, sign * offer.copies);
   }
 }

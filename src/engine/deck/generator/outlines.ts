@@ -70,23 +70,26 @@ export function outlinesFor(request: DeckRequest, { index, box }: Collection, po
 
   const outlines: Outline[] = [];
   for (const fixed of starts) {
-    const sideOf = (slots: number, plain: Role): Side => ({
-      slots,
-      plain,
-      plainSupply: Math.max(0, copiesToSuggest(plain, box) - copiesIn(fixed, plain.id)),
-    });
+    const sidesOf = (plain: Role): ((slots: number) => Side) => {
+      const plainSupply = Math.max(0, copiesToSuggest(plain, box) - copiesIn(fixed, plain.id));
+      return (slots) => ({ slots, plain, plainSupply });
+    };
+    const packOf = sidesOf(roleOf(index, WEREWOLF_ID));
+    const restOf = sidesOf(roleOf(index, VILLAGER_ID));
+    const fixedWolves = wolvesIn(fixed);
+    const fixedWeight = weightOf(fixed);
     const hasSeer = copiesIn(fixed, SEER_ID) > 0;
     const neededLeftOut = starts[0]!.length - fixed.length;
     for (let wolves = range.fewest; wolves <= range.most; wolves++) {
-      const pack = sideOf(wolves - wolvesIn(fixed), roleOf(index, WEREWOLF_ID));
-      const rest = sideOf(request.playerCount - fixed.length - pack.slots, roleOf(index, VILLAGER_ID));
+      const pack = packOf(wolves - fixedWolves);
+      const rest = restOf(request.playerCount - fixed.length - pack.slots);
       if (rest.slots >= 0)
         outlines.push({
           fixed,
           wolves,
           pack,
           rest,
-          balance: weightOf(fixed) + pack.slots * pack.plain.weight + rest.slots * rest.plain.weight,
+          balance: fixedWeight + pack.slots * pack.plain.weight + rest.slots * rest.plain.weight,
           hasSeer,
           neededLeftOut,
           wolvesOff: Math.abs(wolves - preferred),

@@ -142,8 +142,15 @@ export function loadsOf(role: Role, copies: number): Load[] {
     .filter(({ amount }) => amount !== 0);
 }
 
+/** Where an open span ends, since a cost is worked out from the distances to both ends. */
+export const OPEN_END = 1000;
+
 function gauge([low, high]: Span, price: number, scale = 1): Gauge {
-  return { low: Math.floor(low * scale * 2) / 2, high: Math.ceil(high * scale), price };
+  return {
+    low: Math.max(-OPEN_END, Math.floor(low * scale * 2) / 2),
+    high: Math.min(OPEN_END, Math.ceil(high * scale)),
+    price,
+  };
 }
 
 export function gaugesFor(

@@ -226,8 +226,9 @@ export function bestDeck(
   for (const round of ROUNDS) {
     const tier = pool.tiers[level + round.levelsOver] ?? pool.tiers.at(-1)!;
     for (const { outline, cost } of outlines) {
-      const toGain = (search.best?.cost ?? Infinity) - cost - leastBalanceCost(outline, tier, request);
-      if (toGain > round.ifGaining + 3 * usualFlaws(request)) walk(search, outline, tier, round);
+      const toGain = (search.best?.cost ?? Infinity) - cost - round.ifGaining - 3 * usualFlaws(request);
+      if (toGain <= 0) break;
+      if (toGain > leastBalanceCost(outline, tier, request)) walk(search, outline, tier, round);
     }
   }
   if (!search.best) return null;
