@@ -27,6 +27,7 @@ export const ARGUMENT_KINDS = {
   votesFor: 'number',
   votesAgainst: 'number',
   text: 'text',
+  otherText: 'text',
   label: 'message',
   parts: 'messages',
   literal: 'literal',

@@ -128,8 +128,11 @@ export function logFor(game: Game, viewer: Viewer): LogEntry[] {
 /** The results that name this player. */
 export function storyFor(game: Game, viewer: Viewer, player: PlayerId): LogEntry[] {
   const entries = finalEvents(game).flatMap((event) => {
-    const line = heardDeaths(game, viewer, event) ?? resultLine(game, event.fact);
-    return line?.text.some((sentence) => mentions(sentence, player)) ? entry(game, viewer, event, line) : [];
+    const { fact } = event;
+    const line = heardDeaths(game, viewer, event) ?? resultLine(game, fact);
+    const isTheirs =
+      fact.kind === 'renamed' ? fact.player === player : line?.text.some((said) => mentions(said, player));
+    return isTheirs ? entry(game, viewer, event, line) : [];
   });
   return numbered(viewer, entries);
 }

@@ -39,7 +39,7 @@ export const narration = {
   'event.corrected': 'Korrigiert: {player} ist {role_is}, nicht {otherRole_is}.',
   'event.removed': 'Die Spielleitung nahm {player} aus dem Spiel.',
   'event.wentHome': '{player} ging nach Hause.',
-  'event.renamed': '{text} heißt jetzt {player}.',
+  'event.renamed': '{text} heißt jetzt {otherText}.',
   'event.joined': '{player} stieg ins Spiel ein.',
   'event.changedChairs': '{player} und {other} tauschten die Plätze.',
   'event.note': '{player}: {text}',

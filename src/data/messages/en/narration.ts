@@ -44,7 +44,7 @@ export const narration = {
   'event.corrected': 'Corrected: {player} is {role_the}, not {otherRole_the}.',
   'event.removed': 'The moderator eliminated {player}.',
   'event.wentHome': '{player} went home.',
-  'event.renamed': '{text} is now called {player}.',
+  'event.renamed': '{text} is now called {otherText}.',
   'event.joined': '{player} joined the game.',
   'event.changedChairs': '{player} and {other} changed chairs.',
   'event.note': '{player}: {text}',

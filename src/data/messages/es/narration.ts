@@ -43,7 +43,7 @@ export const narration = {
   'event.corrected': 'Corrección: {player} es {role_the}, no {otherRole_the}.',
   'event.removed': 'Quien modera eliminó a {player}.',
   'event.wentHome': '{player} se fue a casa.',
-  'event.renamed': '{text} ahora se llama {player}.',
+  'event.renamed': '{text} ahora se llama {otherText}.',
   'event.joined': '{player} se unió a la partida.',
   'event.changedChairs': '{player} cambió de asiento con {other}.',
   'event.note': '{player}: {text}',

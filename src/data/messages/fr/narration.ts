@@ -43,7 +43,7 @@ export const narration = {
   'event.corrected': 'Correction\u00a0: {player} est {role_the}, et non {otherRole_the}.',
   'event.removed': 'Le meneur a éliminé {player}.',
   'event.wentHome': '{player} a dû rentrer.',
-  'event.renamed': '{text} s’appelle désormais {player}.',
+  'event.renamed': '{text} s’appelle désormais {otherText}.',
   'event.joined': '{player} a rejoint la partie.',
   'event.changedChairs': '{player} et {other} ont échangé leurs places.',
   'event.note': '{player}\u00a0: {text}',

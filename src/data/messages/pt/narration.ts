@@ -43,7 +43,7 @@ export const narration = {
   'event.corrected': 'Correção: {player} é {role_the}, e não {otherRole_the}.',
   'event.removed': 'O narrador eliminou {player}.',
   'event.wentHome': '{player} foi para casa.',
-  'event.renamed': '{text} agora se chama {player}.',
+  'event.renamed': '{text} agora se chama {otherText}.',
   'event.joined': '{player} entrou no jogo.',
   'event.changedChairs': '{player} e {other} trocaram de lugar.',
   'event.note': '{player}: {text}',

@@ -43,7 +43,7 @@ export const narration = {
   'event.corrected': '更正：{player}是{role}，不是{otherRole}。',
   'event.removed': '法官判{player}出局。',
   'event.wentHome': '{player}中途离场了。',
-  'event.renamed': '{text}改名为{player}。',
+  'event.renamed': '{text}改名为{otherText}。',
   'event.joined': '{player}加入了游戏。',
   'event.changedChairs': '{player}和{other}换了座位。',
   'event.note': '{player}：{text}',

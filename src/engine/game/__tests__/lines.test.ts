@@ -76,6 +76,10 @@ describe('the log', () => {
     [[remove(CY)], ['The moderator eliminated Cy.']],
     [[join('villager')], ['Zed joined the game.']],
     [[{ type: 'rename', player: CY, name: 'Cyrus' }], ['Cy is now called Cyrus.']],
+    [
+      ['Cyrus', 'Cy'].map((name) => ({ type: 'rename', player: CY, name })),
+      ['Cy is now called Cyrus.', 'Cyrus is now called Cy.'],
+    ],
     [[{ type: 'changeChairs', player: CY, other: ED }], ['Cy and Ed changed chairs.']],
     [[{ type: 'dayClockRanOut' }], ['The day clock ran out.']],
     [

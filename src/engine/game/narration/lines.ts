@@ -168,7 +168,7 @@ function narrate(game: GameSnapshot, fact: Fact): Line | null {
     }
     case 'renamed':
       return {
-        text: [publicly('event.renamed', { text: fact.oldName, player: fact.player })],
+        text: [publicly('event.renamed', { text: fact.oldName, otherText: fact.name })],
         icon: 'pencil',
       };
     case 'joined':
