@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { LANGUAGES } from '../../data/messages/languages';
 import { t } from '../../services/words';
+import { switchLanguages } from '../../stores/language';
 import { useSettings } from '../../stores/settings';
 import { LinkRow, RadioRow, RowsCard, Sheet } from '../kit';
 
@@ -30,7 +31,9 @@ export function LanguageRow({ setting }: { setting: keyof typeof ROWS }): ReactE
 
   function choose(id: string | null): void {
     setOpen(false);
-    useSettings.getState().update({ [setting]: id });
+    // The saved one may have failed to load at the start.
+    if (id === saved) void switchLanguages(useSettings.getState());
+    else useSettings.getState().update({ [setting]: id });
   }
 
   return (
