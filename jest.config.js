@@ -1,6 +1,7 @@
 const shared = {
   roots: ['<rootDir>/src', '<rootDir>/scripts', '<rootDir>/test', '<rootDir>/dev'],
   modulePathIgnorePatterns: ['<rootDir>/dev/(dist|public)/'],
+  setupFiles: ['<rootDir>/test/jest/crypto.js', '<rootDir>/test/jest/idleCallbacks.js'],
 };
 
 /** Published only as ES modules, which Jest has to transform. */
@@ -23,7 +24,7 @@ const node = {
     'Set',
     'String',
   ],
-  setupFiles: ['<rootDir>/test/jest/crypto.js', '<rootDir>/test/jest/node.js'],
+  setupFiles: [...shared.setupFiles, '<rootDir>/test/jest/node.js'],
   transformIgnorePatterns: [`/node_modules/(?!${MESSAGE_LIBRARIES})`],
   transform: {
     '\\.[jt]sx?$': [
@@ -45,7 +46,7 @@ const phone = (platform) => ({
   resolver: 'react-native-worklets/jest/resolver',
   setupFiles: [
     'react-native-gesture-handler/jestSetup',
-    '<rootDir>/test/jest/crypto.js',
+    ...shared.setupFiles,
     '<rootDir>/test/jest/phone.js',
   ],
   transform: { '\\.[jt]sx?$': ['<rootDir>/test/jest/phoneTransformer.js', { platform }] },

@@ -32,7 +32,7 @@ export async function bundleOf(files: string[], sources: ReadonlyMap<string, str
   const loaders = files.map((file) => JSON.stringify(file)).map((name) => `${name}: () => require(${name})`);
   const { outputFiles } = await build({
     stdin: {
-      contents: `require('./test/jest/crypto'); require('./test/jest/node'); module.exports = { ${loaders} };`,
+      contents: `require('./test/jest/crypto'); require('./test/jest/idleCallbacks'); require('./test/jest/node'); module.exports = { ${loaders} };`,
       resolveDir: ROOT,
     },
     bundle: true,

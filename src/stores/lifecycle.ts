@@ -77,12 +77,14 @@ export function clearAfterRestore(): void {
 }
 
 const DECKS_A_READ = 100;
+const LONGEST_WAIT_MS = 1000;
 
 /** They follow the first screen, a few at a time, so that neither the start nor a tap waits for them. */
 async function readOlderDecks(library: Library, rows: readonly number[]): Promise<void> {
   useDecks.setState({ unread: rows.length, readAgain: null });
   const older: Library = { ...library, decks: [], damage: [] };
   let failed = false;
+  await new Promise((drawn) => requestIdleCallback(drawn, { timeout: LONGEST_WAIT_MS }));
   try {
     for (let from = 0; from < rows.length; from += DECKS_A_READ) {
       const read = await services().repository.readDecks(rows.slice(from, from + DECKS_A_READ));

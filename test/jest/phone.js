@@ -11,10 +11,6 @@ jest.mock(
 // A view on a phone has this, and React Native's mock of one doesn't. Jest lays nothing out.
 require('react-native').View.prototype.getBoundingClientRect = () => ({ width: 0, height: 0 });
 
-// A phone has these too.
-global.requestIdleCallback = (work) => setTimeout(work);
-global.cancelIdleCallback = (timer) => clearTimeout(timer);
-
 // Intl is as on Hermes once the entry has run.
 delete Intl.Locale;
 jest.isolateModules(() => require('../../src/services/system/intl').loadLocaleData('en-GB'));

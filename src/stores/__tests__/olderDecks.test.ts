@@ -10,7 +10,7 @@ import { deleteAllData } from '../lifecycle';
 
 const DECKS = Array.from({ length: 260 }, (_, at) => sampleDeck(260 - at));
 
-const allIsRead = () => new Promise(jest.requireActual('node:timers').setImmediate);
+const allIsRead = () => new Promise(requestIdleCallback);
 
 async function restartWithManyDecks(damage = '') {
   const { file } = await openOnSql();
@@ -22,7 +22,7 @@ async function restartWithManyDecks(damage = '') {
 test('older decks follow the start, and what was changed meanwhile stands', async () => {
   await restartWithManyDecks();
   const { decks, unread, remove, save } = useDecks.getState();
-  expect([decks.length, unread]).toEqual([50, 210]);
+  expect([decks.length, unread]).toEqual([20, 240]);
   remove(DECKS[0].id);
   const added = save(sampleDeck(300));
   await allIsRead();
@@ -63,7 +63,7 @@ describe('a custom role that is changed before its deck has been read', () => {
       requiredRoleIds: ['warg'],
       balance: 0,
     });
-    await services().repository.write([...DECKS.slice(0, 50), oldest].map(deckChange));
+    await services().repository.write([...DECKS.slice(0, 20), oldest].map(deckChange));
     await restartStores();
     expect(useDecks.getState().unread).toBe(1);
     change();

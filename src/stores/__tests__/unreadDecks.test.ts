@@ -17,7 +17,7 @@ const hangs = () => new Promise(() => {});
 async function startWithReads(...reads) {
   await openOnSql();
   saveCustomRole(warg('werewolf'));
-  const decks = Array.from({ length: 50 }, (_, at) => sampleDeck(at + 1));
+  const decks = Array.from({ length: 20 }, (_, at) => sampleDeck(at + 1));
   const oldest = sampleDeck(0, { roleIds: SEVEN_ROLES.with(0, 'warg'), balance: 0 });
   await services().repository.write([oldest, ...decks].map(deckChange));
   const readDecks = jest.spyOn(services().repository, 'readDecks');
@@ -33,7 +33,7 @@ test('decks that could not be read are tried again before a custom role is chang
   await restartStores();
   await sleep(1);
   const { index, roles } = useCustomRoles.getState();
-  const { roleIds } = useDecks.getState().decks[50];
+  const { roleIds } = useDecks.getState().decks[20];
   expect([startProblem(roleIds, index), roles[0].team]).toEqual([null, 'village']);
 });
 

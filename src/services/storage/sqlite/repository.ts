@@ -10,7 +10,7 @@ import { gamesNaming, playersPhotos, readGame, runningGameId } from './readGames
 import { deleteGame, writeGame, type StoredGame } from './writeGames';
 
 const KINDS_AT_START = RECORD_KINDS.filter((kind) => kind !== 'people');
-const DECKS_AT_START = 50;
+const DECKS_AT_START = 20;
 
 /** Applies one change, and gives what is then known of the game in hand. */
 async function apply(sql: Sql, change: Change, known: StoredGame | null): Promise<StoredGame | null> {
