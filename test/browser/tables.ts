@@ -17,6 +17,7 @@ import {
   type SampleTable,
 } from '../storage/samples';
 import { openApp, openTab, tap } from './fixtures';
+import { literal, said } from './language';
 
 declare const workbench: Workbench;
 
@@ -98,13 +99,13 @@ export async function startGameWith(page: Page, table: PreparedTable) {
   await tap(page, 'Resume game');
 }
 
-/** Starts an app that has no running game, and lands on the set-up of this deck, shuffled. */
+/** Starts the app, and lands on the set-up of this deck, shuffled. */
 export async function startSetUpWith(page: Page, table: PreparedTable) {
   const setup = await prepare(page, table);
   const players = setup.seats.map((seat, at) => ({ ...seat, name: table.names?.[at] ?? '' }));
   await page.evaluate((it) => workbench.seat(it), newSeating(setup, setup.mode, setup.seed, players));
   await openTab(page, 'Game');
-  await tap(page, 'Continue setup');
+  await tap(page, new RegExp(`^${literal(said('games.settingUp'))},`));
 }
 
 /** Writes straight to the open app's database, and restarts. */
