@@ -20,6 +20,8 @@ const COUNT_ACTS = `
   window.takeActs = () => [acts.size, acts.clear()][0];
 `;
 
+const SHIELD_IS_DOWN = `document.getElementById('tap-shield').getBoundingClientRect().right < 0`;
+
 type Start = (page: Page) => Promise<unknown>;
 
 const TABLE = { roles: plainRoles(7) };
@@ -53,11 +55,13 @@ for (const [name, leastPlaces, starts] of WALKS) {
       if (!spot || control.label === 'Begin') return;
       // It acts while it is held, and not on a tap.
       if (control.label === 'Hold to show') return;
+      // The last button's shield comes down by the real clock, and a counter raises none in its place.
+      if (COUNTERS.test(control.label)) await page.waitForFunction(SHIELD_IS_DOWN);
       await page.evaluate('takeActs()');
       let counts = false;
-      await doubleTapAt(page, spot, turn++ % 2 ? 200 : 120, async () => {
+      await doubleTapAt(page, spot, turn++ % 2 ? 200 : 120, async (second) => {
         // A counter may reach its end, or give way to something else.
-        counts = COUNTERS.test(control.label) && (await enabledAt(page, spot)) === control.label;
+        counts = COUNTERS.test(control.label) && (await enabledAt(page, second)) === control.label;
       });
       const after = await driver.look();
       const acts = await page.evaluate('takeActs()');

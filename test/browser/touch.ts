@@ -35,7 +35,12 @@ export async function drag(page: Page, { x, y }: Spot, right: number, down: numb
 }
 
 /** Two taps that begin `apartMs` apart. The second lands on whatever is there once `meanwhile` is done. */
-export async function doubleTapAt(page: Page, spot: Spot, apartMs = 120, meanwhile?: () => Promise<unknown>) {
+export async function doubleTapAt(
+  page: Page,
+  spot: Spot,
+  apartMs = 120,
+  meanwhile?: (second: Spot) => Promise<unknown>,
+) {
   const devtools = await devtoolsOf(page);
   const send = (type: 'touchStart' | 'touchEnd', touchPoints: Spot[], at: number) =>
     devtools.send('Input.dispatchTouchEvent', { type, touchPoints, timestamp: at / 1000 });
@@ -45,8 +50,9 @@ export async function doubleTapAt(page: Page, spot: Spot, apartMs = 120, meanwhi
   await page.evaluate('skipASecond()');
   const began = Date.now();
   await tap(spot, began);
-  await meanwhile?.();
-  await tap({ x: spot.x + WOBBLE.x, y: spot.y + WOBBLE.y }, began + apartMs);
+  const second = { x: spot.x + WOBBLE.x, y: spot.y + WOBBLE.y };
+  await meanwhile?.(second);
+  await tap(second, began + apartMs);
 }
 
 export async function doubleTap(target: Locator, apartMs?: number, meanwhile?: () => Promise<unknown>) {
