@@ -45,6 +45,13 @@ export async function switchLanguages({ language, tableLanguage }: Choices): Pro
   return true;
 }
 
+/** Choosing the saved language again loads it again, since it may have failed at the start. */
+export function chooseLanguage(setting: keyof Choices, id: string | null): void {
+  const settings = useSettings.getState();
+  if (id === settings[setting]) void switchLanguages(settings);
+  else settings.update({ [setting]: id });
+}
+
 export async function followLanguageChoice(now: Choices, before: Choices): Promise<void> {
   const changed = now.language !== before.language || now.tableLanguage !== before.tableLanguage;
   if (changed && !(await switchLanguages(now))) useSettings.getState().update(lastGood);

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { LANGUAGES } from '../../data/messages/languages';
 import { t } from '../../services/words';
-import { switchLanguages } from '../../stores/language';
+import { chooseLanguage } from '../../stores/language';
 import { useSettings } from '../../stores/settings';
 import { LinkRow, RadioRow, RowsCard, Sheet } from '../kit';
 
@@ -31,9 +31,7 @@ export function LanguageRow({ setting }: { setting: keyof typeof ROWS }): ReactE
 
   function choose(id: string | null): void {
     setOpen(false);
-    // The saved one may have failed to load at the start.
-    if (id === saved) void switchLanguages(useSettings.getState());
-    else useSettings.getState().update({ [setting]: id });
+    chooseLanguage(setting, id);
   }
 
   return (

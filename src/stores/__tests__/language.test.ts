@@ -6,7 +6,18 @@ import { LANGUAGES } from '../../data/messages/languages';
 import { roleScript, viewFor } from '../../engine';
 import { BLANK_ROLE_FORM, buildCustomRole, customRoleProblems, searchRoles } from '../../engine/catalog';
 import { dateFormats } from '../../services/dates';
-import { cardName, forTable, inNameOrder, playerName, roleDescription, t, words } from '../../services/words';
+import {
+  cardName,
+  forTable,
+  inNameOrder,
+  playerName,
+  roleDescription,
+  setLanguages,
+  t,
+  useLanguages,
+  words,
+} from '../../services/words';
+import { chooseLanguage } from '../language';
 import { deleteAllData, onAppStateChange } from '../lifecycle';
 import { useLiveGame } from '../liveGame';
 import { useSettings } from '../settings';
@@ -47,7 +58,7 @@ const [seer, tanner, witch] = ['seer', 'tanner', 'witch'].map((id) => BUNDLED_RO
 let feedback;
 
 function choose(settings) {
-  useSettings.getState().update(settings);
+  for (const [setting, id] of Object.entries(settings)) chooseLanguage(setting, id);
   return sleep(1);
 }
 
@@ -132,6 +143,19 @@ describe('a language that won’t load', () => {
     await sleep(1);
     expect([useSettings.getState().language, takeToasts()]).toEqual(['de', TOLD]);
   });
+
+  test.each(['language', 'tableLanguage'])(
+    'at the start loads once it is chosen again as the %s',
+    async (key) => {
+      await choose({ [key]: 'de' });
+      setLanguages(useLanguages.getInitialState());
+      failOnce(german);
+      await restartStores();
+      expect([forTable.t('common.done'), takeToasts()]).toEqual(['Done', TOLD]);
+      await choose({ [key]: 'de' });
+      expect(forTable.t('common.done')).toBe('Fertig');
+    },
+  );
 });
 
 test('the table hears and sees its own language, in its own quotation marks', async () => {
