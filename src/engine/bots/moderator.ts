@@ -13,6 +13,7 @@ import type { Choice } from '../game/powers';
 import type { DayOption } from '../game/prompts/day';
 import type { Offer, PlayerPick, Prompt } from '../game/prompts/prompt';
 import { EMPTY_DRAFT, type Draft, type PlayerId } from '../game/record';
+import { accusationsIn } from '../game/state';
 import { isThreat } from '../game/winning';
 import { drawOne, type Random } from '../random';
 import { viewAtDeal, witness, witnessesOf } from '../view/player';
@@ -185,8 +186,7 @@ function findSuspect({ bots, table }: BotGame, pick: PlayerPick, random: Random)
 
 /** Whoever has bitten a player sees to it that a suspect is accused twice. */
 function needsSecondAccusation({ game, table }: BotGame): boolean {
-  const { accusations } = game.state.today;
-  return accusations.length === 1 && table.deck.some(feedsOnAccusations);
+  return accusationsIn(game.state).length === 1 && table.deck.some(feedsOnAccusations);
 }
 
 function discuss(played: BotGame, { offers }: Prompt, random: Random): Draft {
@@ -200,7 +200,7 @@ function discuss(played: BotGame, { offers }: Prompt, random: Random): Draft {
   }
   const vote = offers.find(({ id, barred }) => id === 'eliminate' && !barred)?.pick;
   if (!vote) return dayAnswer('end-day');
-  const { accusations } = game.state.today;
+  const accusations = accusationsIn(game.state);
   if (needsSecondAccusation(played) && !vote.barred(accusations[0]!, []))
     return dayAnswer('accuse', accusations[0]!);
   const suspect = findSuspect(played, vote, random);

@@ -1,8 +1,10 @@
+import { chainOf, chainWith } from '../chain';
 import type { Fact, FactOf, Harm } from './facts';
 import { handedTo, moveOf } from './mending/effects';
 import { isPublicStep } from './publicKnowledge';
 import type { PlayerId } from './record';
 import { NEW_DAY, newPlayer, playerIn, type GameState, type Player } from './state';
+import { isNightStage } from './time';
 
 /** The facts that can become news for the table, or a note on the moderator's card. */
 const NEWSWORTHY = new Set<Fact['kind']>([
@@ -57,6 +59,13 @@ export function evolve(state: GameState, fact: Fact): GameState {
   return next;
 }
 
+/** Spelled out like `copyOf`, since spreading took half of the time that a long day needs to replay. */
+function withToday({ today }: GameState, change: Partial<GameState['today']>): Pick<GameState, 'today'> {
+  const { accused, accuser, pointing, accusations, verdicts, eliminations, verdictsAtZero } = today;
+  const copy = { accused, accuser, pointing, accusations, verdicts, eliminations, verdictsAtZero };
+  return { today: Object.assign(copy, change) };
+}
+
 function withPlayer(
   state: GameState,
   id: PlayerId,
@@ -88,7 +97,7 @@ function asMended(state: GameState, fact: FactOf<'mended'>): Partial<GameState> 
   return {
     ...rest,
     players: state.players.map((player) => ({ ...player, ...players.find(({ id }) => id === player.id) })),
-    today: { ...state.today, ...today },
+    today: { ...state.today, ...today, accusations: chainOf(today.accusations) },
     unheard: state.unheard
       .filter(({ seq }) => !fact.withdrawn.includes(seq) && !fact.setAside.includes(seq))
       .map((unread) => ({ ...handedTo(unread, moveOf(unread, fact.moves)?.to), seq: unread.seq })),
@@ -145,7 +154,7 @@ function changesOf(state: GameState, fact: Fact): Partial<GameState> | null {
       return {
         answers: state.answers + 1,
         publicAnswers: state.publicAnswers + Number(isPublicStep(fact.step)),
-        answered: [...state.answered, fact],
+        answered: isNightStage(state.stage) ? [...state.answered, fact] : state.answered,
         unheard: fact.heard ? [] : state.unheard,
       };
     case 'announced':
@@ -189,30 +198,27 @@ function changesOf(state: GameState, fact: Fact): Partial<GameState> | null {
     case 'deathResolved':
       return { pendingDeaths: state.pendingDeaths.filter((id) => id !== fact.player) };
     case 'accused': {
-      const accusations = [...today.accusations, fact.player];
-      return { today: { ...today, accused: fact.player, accuser: null, accusations } };
+      const accusations = chainWith(today.accusations, fact.player);
+      return withToday(state, { accused: fact.player, accuser: null, accusations });
     }
     case 'accuserNamed':
-      return { today: { ...today, accuser: fact.accuser } };
+      return withToday(state, { accuser: fact.accuser });
     case 'pointing':
-      return { today: { ...today, pointing: { runoff: fact.runoff, counts: [] } } };
+      return withToday(state, { pointing: { runoff: fact.runoff, counts: [] } });
     case 'pointedAt': {
       if (!today.pointing) throw new Error('Nobody is pointing');
       const others = today.pointing.counts.filter(({ accused }) => accused !== fact.count.accused);
-      return { today: { ...today, pointing: { ...today.pointing, counts: [...others, fact.count] } } };
+      return withToday(state, { pointing: { ...today.pointing, counts: [...others, fact.count] } });
     }
     case 'verdict': {
       const unaccused = fact.verdict === 'eliminated' && today.accused !== fact.player;
-      return {
-        today: {
-          ...today,
-          accused: null,
-          pointing: null,
-          accusations: unaccused ? [...today.accusations, fact.player] : today.accusations,
-          verdicts: today.verdicts + 1,
-          eliminations: today.eliminations + ELIMINATIONS_USED[fact.verdict],
-        },
-      };
+      return withToday(state, {
+        accused: null,
+        pointing: null,
+        accusations: unaccused ? chainWith(today.accusations, fact.player) : today.accusations,
+        verdicts: today.verdicts + 1,
+        eliminations: today.eliminations + ELIMINATIONS_USED[fact.verdict],
+      });
     }
     case 'paced':
       return { doubleUntil: fact.doubleUntil, unheard: state.unheard.filter(({ kind }) => kind !== 'paced') };

@@ -1,5 +1,6 @@
 import { roleOf, VILLAGER_ID, type RoleIndex } from '../../data/catalog';
 import type { Role } from '../../data/types';
+import { itemsOf, type Chain } from '../chain';
 import type {
   Attack,
   Card,
@@ -36,8 +37,7 @@ interface Today {
   accused: PlayerId | null;
   accuser: PlayerId | null;
   pointing: Pointing | null;
-  /** Each accusation's player, in order. A vote with no accusation before it counts as one. */
-  accusations: readonly PlayerId[];
+  accusations: Chain<PlayerId>;
   verdicts: number;
   eliminations: number;
   /** How many verdicts had been given when the clock ran out. */
@@ -65,7 +65,7 @@ export interface GameState {
   /** Deaths that have yet to set off what follows from them. */
   pendingDeaths: readonly PlayerId[];
   tasks: readonly Task[];
-  /** The prompts answered in this stage. */
+  /** The prompts answered in this stage of the night. A day's are not kept, as they have no limit. */
   answered: readonly FactOf<'answered'>[];
   /** Those answered in the last night whose calls are over. */
   answeredLastNight: readonly FactOf<'answered'>[];
@@ -94,7 +94,7 @@ export const NEW_DAY: Today = {
   accused: null,
   accuser: null,
   pointing: null,
-  accusations: [],
+  accusations: null,
   verdicts: 0,
   eliminations: 0,
   verdictsAtZero: null,
@@ -176,4 +176,9 @@ export function playerIn(state: Pick<GameState, 'players'>, id: PlayerId): Playe
   const found = state.players[id];
   if (!found) throw new Error(`There is no player ${id}`);
   return found;
+}
+
+/** The player of each of today's accusations, in order. A vote with no accusation before it counts as one. */
+export function accusationsIn({ today }: GameState): PlayerId[] {
+  return itemsOf(today.accusations);
 }

@@ -5,6 +5,8 @@ import type { MarkContext } from '../game/context';
 import { dropMark, isDue, marksOf } from '../game/marking';
 import { isAlive, living } from '../game/players';
 import type { MarkRule } from '../game/powers';
+import { accusationsIn } from '../game/state';
+import { countOf } from '../lists';
 import { privately, type KeyWith, type LogKey } from '../messages/message';
 
 function diesWhenDue(deed: KeyWith<'target', LogKey>, blame: Team | null): (maker: MarkContext) => void {
@@ -49,7 +51,7 @@ export const bitten: MarkRule = {
   },
   accusation(maker, accused) {
     const { game, mark, role } = maker;
-    if (game.state.today.accusations.filter((id) => id === accused).length === 1) return;
+    if (countOf(accusationsIn(game.state), accused) === 1) return;
     dropMark(maker);
     attack(maker, mark.bearer, privately('log.diedOfBite', { target: mark.bearer, role: role.id }));
   },

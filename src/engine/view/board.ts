@@ -4,7 +4,7 @@ import { openPrompt } from '../game/flow';
 import { hasPublicAction, hasTaps, undoableAction, type Game } from '../game/history';
 import { amountOf, notices } from '../game/listeners';
 import { isPublicStep } from '../game/publicKnowledge';
-import { PHASE_OF } from '../game/state';
+import { accusationsIn, PHASE_OF } from '../game/state';
 import { areEyesClosed, ASKED_ALOUD } from '../game/time';
 import { eliminationsLeft, isVoteOwed, standingCounts, votesNeeded } from '../game/votes';
 import { phrasesFor, type Viewer } from './audience';
@@ -15,7 +15,7 @@ import { tileViews } from './tiles';
 import type { BoardView, DayView } from './types';
 
 function dayView(game: GameContext, viewer: Viewer): DayView {
-  const { eliminations, accusations, accused, accuser, pointing } = game.state.today;
+  const { eliminations, accused, accuser, pointing } = game.state.today;
   const limit = amountOf(game, 'clockLimitMs', Infinity);
   return {
     votesNeeded: game.setup.rules.voting === 'majority' ? votesNeeded(game) : null,
@@ -24,7 +24,7 @@ function dayView(game: GameContext, viewer: Viewer): DayView {
     eliminations,
     eliminationsLeft: viewer === 'moderator' ? eliminationsLeft(game) : null,
     voteOwed: isVoteOwed(game),
-    accusations,
+    accusations: accusationsIn(game.state),
     notices: phrasesFor(game, viewer, notices(game)),
     clockLimitMs: Number.isFinite(limit) ? limit : null,
   };

@@ -4,7 +4,7 @@ import { chosenOffer, isRefusal, pickingOffers, tapPlayer } from '../game/drafti
 import { phraseOf } from '../game/naming';
 import { diedTonight, playerOf } from '../game/players';
 import type { GameSetup, PlayerId } from '../game/record';
-import type { Player } from '../game/state';
+import { accusationsIn, type Player } from '../game/state';
 import { now } from '../game/time';
 import { standingCounts } from '../game/votes';
 import type { Message, PlainKey } from '../messages/message';
@@ -119,6 +119,7 @@ export function tileViews(
   const picking =
     step && (state.today.pointing || pickingOffers(step.prompt, step.draft).length > 0) ? step : null;
   const tallying = step !== null && chosenOffer(step.prompt, step.draft)?.countsHands !== undefined;
+  const accusations = accusationsIn(state);
   const counts = standingCounts(game);
   const pointedAt = signals.flatMap(pointedAtBy);
   const previous = lastTiles[viewer].get(setup);
@@ -139,7 +140,7 @@ export function tileViews(
       unannounced: unannounced && seesAll,
       badges: badgesOf(game, seesAll ? own : asAnnounced(own, life)),
       accused: state.today.accused === id,
-      accusedToday: state.today.accusations.includes(id),
+      accusedToday: accusations.includes(id),
       handUp: inDraft && tallying,
       votes: counts.find(({ accused }) => accused === id)?.hands ?? null,
       awake: step?.prompt.awake?.includes(id) === true,

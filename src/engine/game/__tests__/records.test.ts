@@ -179,6 +179,21 @@ test('a vote counts as an accusation unless it closes one', () => {
   expect(accused(['accuse', 'Cy'], ['eliminate'])).toEqual([CY]);
 });
 
+test('a correction keeps the day’s accusations in order, and stores them as a plain list', () => {
+  const steps = [['accuse', 'Di'], ['spare'], ['accuse', 'Cy'], ['spare'], ['eliminate', 'Bo']];
+  const { game, board } = played('werewolf', {}, ...steps, { type: 'revive', player: BO });
+  expect(board.day.accusations).toEqual([DI, CY]);
+  expect(game.events.at(-1).fact.state.today.accusations).toEqual([DI, CY]);
+});
+
+test('an accusation copies no list that grows with the day', () => {
+  const day = played('werewolf', {}, ['accuse', 'Cy'], ['spare']);
+  const before = day.game.state;
+  day.answer('accuse', 'Di');
+  expect(day.game.state.today.accusations.earlier).toBe(before.today.accusations);
+  expect(day.game.state.answered).toBe(before.answered);
+});
+
 test('a new pace leaves the other news to be read', () => {
   const game = played('werewolf', {}, sendHome(CY), { type: 'setPace', doubleUntil: 4 });
   expect(game.prompt.say[0]).toBe('Cy has gone home.');

@@ -10,7 +10,7 @@ import { revealedCard } from '../narration/news';
 import { isStepOf, tonightsCalls, wakeOrder, wasCalled } from '../night';
 import { isAlive, isKnownOut, playerOf, undealt } from '../players';
 import type { GameEvent, PlayerId } from '../record';
-import { cardOf, identityOf, type Player } from '../state';
+import { accusationsIn, cardOf, identityOf, type Player } from '../state';
 import { isNight, nextNight, now } from '../time';
 import { afterMoves, ledgerOf } from './ledger';
 import { mistakeOf } from './mistakes';
@@ -83,7 +83,8 @@ function trueDeck(game: GameSnapshot, mended: GameSnapshot): string[] {
 /** A defense goes on if only the accused's death had closed it. A withdrawn verdict leaves the floor open. */
 function trueDay(game: GameSnapshot, mended: GameSnapshot): MendedState['today'] {
   const { today } = game.state;
-  const { accused, accusations, verdicts, eliminations } = mended.state.today;
+  const { accused, verdicts, eliminations } = mended.state.today;
+  const accusations = accusationsIn(mended.state);
   const resumes = accused !== null && !isAlive(game, accused) && verdicts === today.verdicts;
   return { accused: resumes ? accused : today.accused, accusations, verdicts, eliminations };
 }
