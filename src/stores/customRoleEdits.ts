@@ -1,21 +1,33 @@
 // A change to a custom role reaches the decks, My box and the builder.
 import { roleOf } from '../data/catalog';
-import type { Role } from '../data/types';
-import { decksChangedBy, withoutPin, withRoleReplaced, type DeckEffect } from '../engine/catalog';
+import type { Deck, Role } from '../data/types';
+import {
+  decksChangedBy,
+  decksHolding,
+  withoutPin,
+  withRoleReplaced,
+  type DeckEffect,
+} from '../engine/catalog';
 import { newId } from '../services/entropy';
 import { UNLIMITED, useBox } from './box';
 import { useBuilder } from './builder';
 import { useCustomRoles } from './customRoles';
 import { onceDecksAreRead, useDecks } from './decks';
 
-/** What `saveCustomRole` would do to the saved decks, for the moderator to hear first. */
-export function effectsOfSaving(role: Role): DeckEffect[] {
+function effectsOf(role: Role): DeckEffect[] {
   return decksChangedBy(role, useDecks.getState().decks, useCustomRoles.getState().index);
 }
 
-function saveEverywhere(role: Role): void {
+/** What `saveCustomRole` would do to the saved decks, once all are read, for the moderator to hear first. */
+export async function effectsOfSaving(role: Role): Promise<DeckEffect[]> {
+  await new Promise<void>(onceDecksAreRead);
+  return effectsOf(role);
+}
+
+/** Follows `effectsOfSaving`, and changes the decks that it told of. */
+export function saveCustomRole(role: Role): void {
   const { index, retire, save } = useCustomRoles.getState();
-  const effects = effectsOfSaving(role);
+  const effects = effectsOf(role);
   const oldId = newId();
   if (effects.some((effect) => effect.keepsOldRole)) retire({ ...roleOf(index, role.id), id: oldId });
   save(role);
@@ -28,11 +40,14 @@ function saveEverywhere(role: Role): void {
     );
 }
 
-export function saveCustomRole(role: Role): void {
-  onceDecksAreRead(() => saveEverywhere(role));
+/** The saved decks that hold a role's card, once all are read. */
+export async function decksWithRole(roleId: string): Promise<Deck[]> {
+  await new Promise<void>(onceDecksAreRead);
+  return decksHolding(roleId, useDecks.getState().decks);
 }
 
-function deleteEverywhere(roleId: string): void {
+/** Follows `decksWithRole`. Those decks keep the card, but nothing pins or limits it any longer. */
+export function deleteCustomRole(roleId: string): void {
   const { decks, amend } = useDecks.getState();
   const { draft, pin } = useBuilder.getState();
   amend(
@@ -41,9 +56,4 @@ function deleteEverywhere(roleId: string): void {
   if (draft.requiredRoleIds.includes(roleId)) pin(roleId, 0);
   useBox.getState().update(roleId, UNLIMITED);
   useCustomRoles.getState().remove(roleId);
-}
-
-/** The decks that hold its card keep it, but nothing pins or limits it any longer. */
-export function deleteCustomRole(roleId: string): void {
-  onceDecksAreRead(() => deleteEverywhere(roleId));
 }

@@ -1,11 +1,10 @@
 // The questions before a change to a custom role reaches the saved decks.
 import { ask } from '../../components/kit';
 import type { Role } from '../../data/types';
-import { decksHolding, type DeckEffect } from '../../engine/catalog';
+import type { DeckEffect } from '../../engine/catalog';
 import { signed } from '../../engine/deck';
 import { t } from '../../services/words';
-import { effectsOfSaving } from '../../stores/customRoleEdits';
-import { onceDecksAreRead, useDecks } from '../../stores/decks';
+import { decksWithRole, effectsOfSaving } from '../../stores/customRoleEdits';
 
 const DECKS_NAMED = 6;
 
@@ -26,8 +25,7 @@ function effectLine(
 }
 
 export async function maySaveRole(role: Role): Promise<boolean> {
-  await new Promise<void>(onceDecksAreRead);
-  const effects = effectsOfSaving(role);
+  const effects = await effectsOfSaving(role);
   if (effects.length === 0) return true;
   return ask({
     title: t('roleScreens.inDecksTitle', { role, count: effects.length }),
@@ -37,8 +35,7 @@ export async function maySaveRole(role: Role): Promise<boolean> {
 }
 
 export async function mayDeleteRole(role: Role): Promise<boolean> {
-  await new Promise<void>(onceDecksAreRead);
-  const holders = decksHolding(role.id, useDecks.getState().decks);
+  const holders = await decksWithRole(role.id);
   const lines = linesOf(holders, ({ name }) => t('roleScreens.deckKeepsCard', { deck: name }));
   return ask({
     title: t('roleScreens.deleteTitle', { role }),

@@ -28,15 +28,15 @@ beforeEach(async () => {
   saveDeck('Pack', 'warg', 'werewolf');
 });
 
-it('tells beforehand which decks an edit changes, and how', () => {
-  const told = (fields) =>
-    effectsOfSaving(warg(fields)).map(({ deck, balanceBefore, balanceAfter, keepsOldRole }) =>
+it('tells beforehand which decks an edit changes, and how', async () => {
+  const told = async (fields) =>
+    (await effectsOfSaving(warg(fields))).map(({ deck, balanceBefore, balanceAfter, keepsOldRole }) =>
       keepsOldRole ? `${deck.name} keeps it` : `${deck.name} ${balanceBefore} ${balanceAfter}`,
     );
-  expect(told({ weight: -9 })).toEqual(['Pack 0 -3', 'Alone 6 3']);
-  expect(told({ team: 'village', weight: 1 })).toEqual(['Pack 0 7', 'Alone keeps it']);
-  expect(told({ power: 'inspect' })).toEqual(['Pack 0 0', 'Alone 6 6']);
-  expect(told({ name: 'Worg' })).toEqual([]);
+  expect(await told({ weight: -9 })).toEqual(['Pack 0 -3', 'Alone 6 3']);
+  expect(await told({ team: 'village', weight: 1 })).toEqual(['Pack 0 7', 'Alone keeps it']);
+  expect(await told({ power: 'inspect' })).toEqual(['Pack 0 0', 'Alone 6 6']);
+  expect(await told({ name: 'Worg' })).toEqual([]);
 });
 
 it('saves the new balances, and leaves a deck its only wolf', async () => {

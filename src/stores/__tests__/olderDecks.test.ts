@@ -3,7 +3,7 @@ import { openOnSql, restartStores, takeToasts } from '../../../test/storage/stor
 import { BLANK_ROLE_FORM, buildCustomRole } from '../../engine/catalog';
 import { startProblem } from '../../engine/deck';
 import { services } from '../../services';
-import { deleteCustomRole, saveCustomRole } from '../customRoleEdits';
+import { decksWithRole, deleteCustomRole, effectsOfSaving, saveCustomRole } from '../customRoleEdits';
 import { useCustomRoles } from '../customRoles';
 import { useDecks } from '../decks';
 import { deleteAllData } from '../lifecycle';
@@ -66,21 +66,26 @@ describe('a custom role that is changed before its deck has been read', () => {
     await services().repository.write([...DECKS.slice(0, 20), oldest].map(deckChange));
     await restartStores();
     expect(useDecks.getState().unread).toBe(1);
-    change();
-    await allIsRead();
+    await change();
     await restartStores();
     await allIsRead();
     return useDecks.getState().decks.at(-1);
   }
 
   test('leaves that deck its only wolf', async () => {
-    const deck = await oldestDeckAfter(() => saveCustomRole(warg('village')));
+    const deck = await oldestDeckAfter(async () => {
+      expect(await effectsOfSaving(warg('village'))).toHaveLength(1);
+      saveCustomRole(warg('village'));
+    });
     const { index, roles } = useCustomRoles.getState();
     expect([startProblem(deck.roleIds, index), roles[0].team]).toEqual([null, 'village']);
   });
 
   test('is no longer pinned there once deleted', async () => {
-    const deck = await oldestDeckAfter(() => deleteCustomRole('warg'));
+    const deck = await oldestDeckAfter(async () => {
+      expect(await decksWithRole('warg')).toHaveLength(1);
+      deleteCustomRole('warg');
+    });
     expect([deck.requiredRoleIds, useCustomRoles.getState().roles]).toEqual([[], []]);
   });
 });

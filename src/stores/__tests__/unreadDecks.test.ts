@@ -1,10 +1,10 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { deckChange, sampleDeck, SEVEN_ROLES } from '../../../test/storage/samples';
-import { openOnSql, restartStores } from '../../../test/storage/storeHarness';
+import { openOnSql, restartStores, takeToasts } from '../../../test/storage/storeHarness';
 import { BLANK_ROLE_FORM, buildCustomRole } from '../../engine/catalog';
 import { startProblem } from '../../engine/deck';
 import { services } from '../../services';
-import { saveCustomRole } from '../customRoleEdits';
+import { effectsOfSaving, saveCustomRole } from '../customRoleEdits';
 import { useCustomRoles } from '../customRoles';
 import { useDecks } from '../decks';
 import { deleteAllData } from '../lifecycle';
@@ -12,6 +12,11 @@ import { deleteAllData } from '../lifecycle';
 const warg = (team) => buildCustomRole('warg', { ...BLANK_ROLE_FORM, name: 'Warg', team });
 const fails = () => Promise.reject(new Error('disk I/O error'));
 const hangs = () => new Promise(() => {});
+
+async function moveWargToVillage() {
+  await effectsOfSaving(warg('village'));
+  saveCustomRole(warg('village'));
+}
 
 /** The Warg is the only wolf of the one deck that the start leaves unread. */
 async function startWithReads(...reads) {
@@ -28,8 +33,7 @@ async function startWithReads(...reads) {
 
 test('decks that could not be read are tried again before a custom role is changed', async () => {
   await startWithReads(fails);
-  saveCustomRole(warg('village'));
-  await sleep(1);
+  await moveWargToVillage();
   await restartStores();
   await sleep(1);
   const { index, roles } = useCustomRoles.getState();
@@ -37,17 +41,19 @@ test('decks that could not be read are tried again before a custom role is chang
   expect([startProblem(roleIds, index), roles[0].team]).toEqual([null, 'village']);
 });
 
-test('decks that can never be read don’t hold the change up', async () => {
-  await startWithReads(fails, fails);
-  saveCustomRole(warg('village'));
+test('decks that can never be read are tried once more, and don’t hold the change up', async () => {
+  await startWithReads(fails, fails, fails);
+  takeToasts();
+  await moveWargToVillage();
   await sleep(1);
+  expect(takeToasts()).toHaveLength(1);
   expect(useCustomRoles.getState().roles[0].team).toBe('village');
 });
 
 test('nothing that was waiting for them outlasts Delete all data', async () => {
   await startWithReads(hangs);
   useDecks.getState().duplicate(sampleDeck(1));
-  saveCustomRole(warg('village'));
+  void moveWargToVillage();
   await deleteAllData();
   expect([useDecks.getState().decks, useCustomRoles.getState().roles]).toEqual([[], []]);
 });
