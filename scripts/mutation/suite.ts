@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { build, type Plugin } from 'esbuild';
+import jestConfig from '../../jest.config';
 import { filesUnder, ROOT } from '../project';
 
 const FOLDERS = ['src/engine', 'src/screens', 'src/stores', 'test/__tests__'];
@@ -9,6 +10,10 @@ const COMPARES_GENERATED_TEXT = /expectPrintout|readPrintout|RULES_DOC/;
 const NEEDS_JEST = /jest\.(mock|useFakeTimers)\(|import \* as/;
 /** Slow, and about storage or the project's files. */
 const OFF_THE_SUBJECT = /(backup|badBackups|damage|damageSweep|releaseConfig|roleNames)\.test/;
+
+const SETUP_FILES = jestConfig.projects
+  .filter(({ displayName }) => displayName === 'node')
+  .flatMap(({ setupFiles }) => setupFiles.map((file) => file.replace('<rootDir>', '.')));
 
 export function testFiles(): string[] {
   return FOLDERS.flatMap((folder) => filesUnder(path.join(ROOT, folder)))
@@ -29,10 +34,11 @@ export async function bundleOf(files: string[], sources: ReadonlyMap<string, str
         return { loader: 'ts', contents: code.replaceAll('__dirname', JSON.stringify(path.dirname(file))) };
       }),
   };
+  const setup = SETUP_FILES.map((file) => `require(${JSON.stringify(file)});`).join(' ');
   const loaders = files.map((file) => JSON.stringify(file)).map((name) => `${name}: () => require(${name})`);
   const { outputFiles } = await build({
     stdin: {
-      contents: `require('./test/jest/crypto'); require('./test/jest/idleCallbacks'); require('./test/jest/node'); module.exports = { ${loaders} };`,
+      contents: `${setup} module.exports = { ${loaders} };`,
       resolveDir: ROOT,
     },
     bundle: true,
