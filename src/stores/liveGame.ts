@@ -7,6 +7,7 @@ import {
   viewFor,
   type Command,
   type Game,
+  type GameRecord,
   type GameSetup,
   type TimePlan,
 } from '../engine';
@@ -16,6 +17,11 @@ import { toast } from '../services/feedback/toast';
 import { saveChange, unsavedChanges } from '../services/storage/saveQueue';
 import { t, words } from '../services/words';
 import { rememberPlayers, withPeople, withPerson } from './playersAsPeople';
+
+export interface DatedGame {
+  game: Game;
+  playedAt: string;
+}
 
 interface LiveGameStore {
   /** The game on the board: the one in play, or a past one that is being looked at. */
@@ -35,8 +41,10 @@ interface LiveGameStore {
   /** Puts the past game on the board back in play. */
   reopen: () => void;
   close: (id: string) => void;
-  /** Saves a game whose record was changed outside of play, and shows the change wherever the game is open. */
-  rewrite: (game: Game, playedAt: string) => void;
+  /** Changes games' records outside of play, saves them, and shows the change wherever one is open. */
+  rewrite: (games: Iterable<DatedGame>, change: (game: Game) => GameRecord) => void;
+  /** For games in which forgotten people lost their seats. An Undo would otherwise make them people again. */
+  unlinkForgotten: (games: Iterable<DatedGame>, ids: string[]) => void;
 }
 
 export function isLookingBack({ game, inPlay }: LiveGameStore): boolean {
@@ -73,16 +81,13 @@ export function moveBy(command: Command, before: Game): Move {
 }
 
 export const useLiveGame = create<LiveGameStore>((set, get) => {
-  /** Otherwise an Undo would seat them again, and so make them people again. */
-  function unlinkForgotten(ids: string[], playedAt: string): void {
-    const { inPlay, rewrite } = get();
-    if (inPlay && ids.length > 0) rewrite(resumeGame(playedBy(inPlay, { ids }, null)), playedAt);
-  }
-
   function keep(game: Game, before: Game | null, playedAt: string, onBoard: boolean): void {
     // Queued first, since a listener may answer with a command of its own.
     saveGame(game, playedAt);
-    void rememberPlayers(game, before).then((forgotten) => unlinkForgotten(forgotten, playedAt));
+    void rememberPlayers(game, before).then((forgotten) => {
+      const { inPlay, unlinkForgotten } = get();
+      if (inPlay && forgotten.length > 0) unlinkForgotten([{ game: inPlay, playedAt }], forgotten);
+    });
     set(onBoard ? { game, inPlay: game } : { inPlay: game });
   }
 
@@ -131,11 +136,19 @@ export const useLiveGame = create<LiveGameStore>((set, get) => {
 
     reopen: () => set({ inPlay: get().game }),
 
-    rewrite(game, playedAt) {
-      saveGame(game, playedAt);
-      const latest = (held: Game | null): Game | null => (held?.setup.id === game.setup.id ? game : held);
-      set({ game: latest(get().game), inPlay: latest(get().inPlay) });
+    rewrite(games, change) {
+      for (const { game, playedAt } of games) {
+        const { id } = game.setup;
+        const { inPlay } = get();
+        // A clock may have moved the game in play while the others were being read.
+        const changed = resumeGame(change(inPlay?.setup.id === id ? inPlay : game));
+        saveGame(changed, playedAt);
+        const latest = (held: Game | null): Game | null => (held?.setup.id === id ? changed : held);
+        set({ game: latest(get().game), inPlay: latest(inPlay) });
+      }
     },
+
+    unlinkForgotten: (games, ids) => get().rewrite(games, (game) => playedBy(game, { ids }, null)),
 
     close(id) {
       const unlessClosed = (game: Game | null): Game | null => (game?.setup.id === id ? null : game);

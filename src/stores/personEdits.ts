@@ -1,11 +1,11 @@
 // The use cases that rename, merge, split and forget a person, and all that follows from them elsewhere.
-import { resumeGame, type Game, type GameRecord } from '../engine';
+import { resumeGame } from '../engine';
 import { phrase, type Phrase } from '../engine/messages';
 import { cleanText, nameKey } from '../engine/names';
 import { personNamed, playedBy, unusableName, withoutPerson, type Person } from '../engine/people';
 import { services } from '../services';
 import { dropAllTraces, saveNow, unsavedChanges } from '../services/storage/saveQueue';
-import { useLiveGame } from './liveGame';
+import { useLiveGame, type DatedGame } from './liveGame';
 import { addPerson, knownAs, mergeIds, readFigures, refreshPeople, savePerson, usePeople } from './people';
 import { useSeating } from './seating';
 
@@ -65,7 +65,7 @@ function eraseFromSetUp(person: Person, photoIds: readonly string[]): void {
 interface Traces {
   photoIds: string[];
   /** By id. */
-  games: Map<string, { game: Game; playedAt: string }>;
+  games: Map<string, DatedGame>;
   damaged: number;
 }
 
@@ -95,20 +95,12 @@ function readTraces(
   });
 }
 
-function rewriteGames(games: Traces['games'], change: (game: Game) => GameRecord): void {
-  const { inPlay, rewrite } = useLiveGame.getState();
-  for (const [id, { game, playedAt }] of games) {
-    // A clock may have moved the game in play while the others were being read.
-    rewrite(resumeGame(change(inPlay?.setup.id === id ? inPlay : game)), playedAt);
-  }
-}
-
 /** Gives these games of a person to a new namesake. Gives how many it moved: a damaged one can't be. */
 export async function splitPerson(person: Person, gameIds: readonly string[]): Promise<number> {
   const traces = await readTraces(person, (id) => gameIds.includes(id));
   if (!traces?.games.size) return 0;
   const namesakeId = addPerson(person.name);
-  rewriteGames(traces.games, (game) => playedBy(game, person, namesakeId));
+  useLiveGame.getState().rewrite(traces.games.values(), (game) => playedBy(game, person, namesakeId));
   await refreshPeople();
   return traces.games.size;
 }
@@ -118,7 +110,7 @@ export async function forgetPerson(person: Person): Promise<void> {
   deletePerson(person);
   const seats = await readFigures((figures) => figures.seatsOf(person));
   const traces = seats && (await readTraces(person, (id) => seats.every(({ gameId }) => gameId !== id)));
-  if (traces) rewriteGames(traces.games, (game) => playedBy(game, person, null));
+  if (traces) useLiveGame.getState().unlinkForgotten(traces.games.values(), person.ids);
 }
 
 /**
@@ -129,7 +121,7 @@ export async function erasePerson(person: Person): Promise<number | null> {
   const traces = await readTraces(person);
   if (!traces) return null;
   const { photoIds, games, damaged } = traces;
-  rewriteGames(games, (game) => withoutPerson(game, person, photoIds));
+  useLiveGame.getState().rewrite(games.values(), (game) => withoutPerson(game, person, photoIds));
   eraseFromSetUp(person, photoIds);
   deletePerson(person);
   dropAllTraces();
