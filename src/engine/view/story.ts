@@ -72,9 +72,22 @@ function isRetold(fact: Fact, later: Fact): boolean {
   return later.kind === 'pointedAt' && later.count.accused === fact.count.accused;
 }
 
-/** The events, less each accusation and count that was amended afterwards. */
+/** Whether a player came back, unknown to the table, only to go out again in the same action. */
+function isPassingRevival(events: readonly GameEvent[], { fact, seq, actionId }: GameEvent): boolean {
+  if (fact.kind !== 'revived' || fact.announced) return false;
+  return events
+    .slice(seq)
+    .some(
+      (later) =>
+        later.actionId === actionId && later.fact.kind === 'died' && later.fact.player === fact.player,
+    );
+}
+
+/** The events, less each accusation and count that was amended afterwards, and each passing revival. */
 export function finalEvents({ events }: Game, among = standingEvents(events)): GameEvent[] {
-  return among.filter(({ fact, seq }) => {
+  return among.filter((event) => {
+    const { fact, seq } = event;
+    if (isPassingRevival(events, event)) return false;
     if (fact.kind !== 'accused' && fact.kind !== 'accuserNamed' && fact.kind !== 'pointedAt') return true;
     const opener = fact.kind === 'pointedAt' ? 'pointing' : 'accused';
     for (let at = seq + 1; at < events.length; at++) {

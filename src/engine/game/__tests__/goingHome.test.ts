@@ -57,3 +57,23 @@ test('when the last wolf goes home at dawn, the dawn is still read before the ga
   const game = afterBoLeaves(gameOf('villager werewolf').upTo('dawn'));
   expect([game.board.phase, game.pick().board.phase]).toEqual(['dawn', 'over']);
 });
+
+describe('when a dawn’s victim turns out to have gone home, the log says who is back', () => {
+  const withLover = () =>
+    gameOf('werewolf villager cupid').upTo('cupid').pick('Bo', 'Di').upTo('werewolf').pick('Bo').upTo('dawn');
+  const comingsAndGoings = (game) =>
+    game
+      .log()
+      .map(({ text }) => text)
+      .filter((text) => /is back|went home/.test(text));
+
+  test('only if they stay in', () => {
+    expect(comingsAndGoings(afterBoLeaves(withLover()))).toEqual(['Bo went home.']);
+  });
+
+  test('though they go out again later', () => {
+    const game = withLover();
+    for (const player of [1, 3]) game.send({ type: 'sendHome', player, quietly: true });
+    expect(comingsAndGoings(game)).toEqual(['Di is back in the game.', 'Bo went home.', 'Di went home.']);
+  });
+});
