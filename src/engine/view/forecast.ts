@@ -7,7 +7,6 @@ import { causeIn } from '../game/mending/effects';
 import { phraseOf } from '../game/naming';
 import { titleOf } from '../game/narration/endings';
 import { lineOf, type Line } from '../game/narration/lines';
-import { paceBonus } from '../game/pace';
 import { play } from '../game/play';
 import { undealt } from '../game/players';
 import type { GameEvent } from '../game/record';
@@ -15,6 +14,7 @@ import { resolveDeath } from '../game/resolver';
 import { beginDay } from '../game/stages';
 import { settleSuccessions } from '../game/succession';
 import { isNight } from '../game/time';
+import { eliminationsLeft } from '../game/votes';
 import { checkWins } from '../game/winning';
 import { privately } from '../messages/message';
 import type { Phrase } from '../messages/phrase';
@@ -51,8 +51,10 @@ function withdrawnBy(before: Game, after: Game): GameEvent[] {
 }
 
 function isVoteGivenBack(before: Game, after: Game): boolean {
-  const spareVotes = (game: Game): number => paceBonus(game) - game.state.today.eliminations;
-  return after.state.stage === 'talk' && spareVotes(after) > spareVotes(before);
+  return (
+    after.state.stage === 'talk' &&
+    eliminationsLeft(openContext(after)) > eliminationsLeft(openContext(before))
+  );
 }
 
 /** A win at night waits for the morning, so it is judged as if that had come. */

@@ -267,6 +267,7 @@ export interface Forecast {
   /** What would happen now. */
   lines: LineView[];
   revived: PlayerId[];
+  /** The day would have more votes left: one that was spent, or an extra one that the mistake had cost it. */
   voteGivenBack: boolean;
   /** The headline, when it would end the game. */
   ending: Phrase | null;

@@ -11,7 +11,7 @@ export const corrections = {
   'corrections.happensNow': 'Passiert jetzt',
   'corrections.letItHappen': 'Geschehen lassen',
   'corrections.back': '{names} {names_count, plural, one {kommt} other {kommen}} zurück ins Spiel.',
-  'corrections.voteBack': 'Der Tag bekommt seine Abstimmung zurück.',
+  'corrections.voteBack': 'Das Dorf darf heute einmal mehr abstimmen.',
   'corrections.othersToo': 'Auch {names} zurückholen',
   'corrections.takenAlong': 'Von diesem Tod mitgerissen.',
   'corrections.heardOut': 'Die Runde hat von diesem Tod schon gehört.',

@@ -11,7 +11,7 @@ export const corrections = {
   'corrections.happensNow': 'Happens now',
   'corrections.letItHappen': 'Let this happen',
   'corrections.back': '{names} {names_count, plural, one {comes} other {come}} back into the game.',
-  'corrections.voteBack': 'The day gets its vote back.',
+  'corrections.voteBack': 'The day gets one more vote.',
   'corrections.othersToo': 'Bring back {names} too',
   'corrections.takenAlong': 'This death took them along.',
   'corrections.heardOut': 'The table has already heard that they are out.',

@@ -11,7 +11,7 @@ export const corrections = {
   'corrections.happensNow': 'Ocurre ahora',
   'corrections.letItHappen': 'Dejar que ocurra',
   'corrections.back': '{names} {names_count, plural, one {vuelve} other {vuelven}} al juego.',
-  'corrections.voteBack': 'El día recupera su votación.',
+  'corrections.voteBack': 'La aldea tiene hoy una votación más.',
   'corrections.othersToo': 'Revivir también a {names}',
   'corrections.takenAlong': 'Esta muerte causó la suya.',
   'corrections.heardOut': 'La mesa ya oyó que está fuera.',

@@ -11,7 +11,7 @@ export const corrections = {
   'corrections.happensNow': 'Effets immédiats',
   'corrections.letItHappen': 'Appliquer',
   'corrections.back': '{names} {names_count, plural, one {revient} other {reviennent}} dans la partie.',
-  'corrections.voteBack': 'Le village récupère son vote du jour.',
+  'corrections.voteBack': 'Le village a un vote de plus aujourd’hui.',
   'corrections.othersToo': 'Ramener aussi {names}',
   'corrections.takenAlong': 'Cette mort a fait d’autres victimes.',
   'corrections.heardOut': 'La table a déjà appris cette élimination.',

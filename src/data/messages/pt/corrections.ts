@@ -11,7 +11,7 @@ export const corrections = {
   'corrections.happensNow': 'Acontece agora',
   'corrections.letItHappen': 'Deixar acontecer',
   'corrections.back': '{names} {names_count, plural, one {volta} other {voltam}} ao jogo.',
-  'corrections.voteBack': 'O dia recupera sua votação.',
+  'corrections.voteBack': 'A aldeia ganha mais uma votação hoje.',
   'corrections.othersToo': 'Trazer {names} de volta também',
   'corrections.takenAlong': 'Foi esta morte que causou a saída.',
   'corrections.heardOut': 'A mesa já ouviu o anúncio dessa saída.',

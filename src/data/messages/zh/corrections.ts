@@ -11,7 +11,7 @@ export const corrections = {
   'corrections.happensNow': '随即发生',
   'corrections.letItHappen': '让它生效',
   'corrections.back': '{names}回到游戏。',
-  'corrections.voteBack': '今天可以重新投票。',
+  'corrections.voteBack': '今天可以多投一轮票。',
   'corrections.othersToo': '同时复活{names}',
   'corrections.takenAlong': '当时是被连带出局的。',
   'corrections.heardOut': '出局的消息已经向全场宣布过了。',

@@ -2,6 +2,7 @@ import { gameOf } from '../../../../test/games';
 
 const [BO, CY, DI] = [1, 2, 3];
 const QUICK = { rules: { doubleUntil: 0 } };
+const votesLeft = (game) => game.board.day.eliminationsLeft;
 
 function revive(game, player, more = {}) {
   game.send({ type: 'revive', player, ...more });
@@ -55,9 +56,15 @@ describe('while a death waits at dawn behind the Grave Robber’s question', () 
   });
 });
 
+test('a revival promises no vote while the village may go on voting anyway', () => {
+  const game = gameOf('werewolf innocent').night({ werewolf: 'Bo' });
+  game.answer('eliminate', 'Cy');
+  const { voteGivenBack } = game.forecast({ type: 'revive', player: CY });
+  expect([votesLeft(game), voteGivenBack, votesLeft(revive(game, CY))]).toEqual([1, false, 1]);
+});
+
 describe('the quick pace', () => {
   const eightDownToSeven = () => gameOf('werewolf', { rules: { doubleUntil: 7 } }).night({ werewolf: 'Bo' });
-  const votesLeft = (game) => game.board.day.eliminationsLeft;
 
   test('comes back with a player whose wrong death had ended it', () => {
     const game = eightDownToSeven();
