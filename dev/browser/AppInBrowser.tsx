@@ -4,6 +4,7 @@ import { enableScreens } from 'react-native-screens';
 import { App } from '../../App';
 import { useLanguages } from '../../src/services/words';
 import { colors } from '../../src/theme';
+import './coveredScreens.css';
 import { OneTabOnly } from './OneTabOnly';
 
 // As on a phone, a tab that is out of sight is not laid out or painted.

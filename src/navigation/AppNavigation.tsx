@@ -3,10 +3,12 @@ import { DarkTheme, NavigationContainer, type InitialState } from '@react-naviga
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ComponentType, ReactElement } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { InLanguage, TabSky } from '../components/kit';
 import { colors } from '../theme';
 import { SCREENS_BY_TAB, TAB_NAMES, TABS, type TabName, type TabRoutes } from './routes';
-import { TabBar } from './TabBar';
+import { Scene, TabScenes } from './Scene';
+import { hasTabBar, TabBar, tabBarHeight } from './TabBar';
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
 const Stack = createNativeStackNavigator();
@@ -19,24 +21,29 @@ const THEME = {
 /** From iOS 26 on, a rightward drag anywhere would go back, and so leave the board. */
 const STACKED = { headerShown: false, fullScreenGestureEnabled: false };
 
-const inLanguage = ({ children }: { children: ReactElement }): ReactElement => (
-  <InLanguage>{children}</InLanguage>
-);
+const asScene = ({ children }: { children: ReactElement }): ReactElement => <Scene>{children}</Scene>;
 
 function TabStack({ route }: { route: { name: TabName } }): ReactElement {
   const { sky, home } = TABS[route.name];
   const animation = useReducedMotion() ? 'none' : 'default';
+  const overTabBar = { paddingBottom: tabBarHeight() + useSafeAreaInsets().bottom };
   return (
     <TabSky value={sky}>
-      <Stack.Navigator
-        initialRouteName={home}
-        screenOptions={{ ...STACKED, animation }}
-        screenLayout={inLanguage}
-      >
-        {Object.entries(SCREENS_BY_TAB[route.name]).map(([name, screen]) => (
-          <Stack.Screen key={name} name={name} component={screen as ComponentType} />
-        ))}
-      </Stack.Navigator>
+      <TabScenes>
+        <Stack.Navigator
+          initialRouteName={home}
+          screenOptions={({ route: { name } }) => ({
+            ...STACKED,
+            animation,
+            contentStyle: hasTabBar(name) && overTabBar,
+          })}
+          screenLayout={asScene}
+        >
+          {Object.entries(SCREENS_BY_TAB[route.name]).map(([name, screen]) => (
+            <Stack.Screen key={name} name={name} component={screen as ComponentType} />
+          ))}
+        </Stack.Navigator>
+      </TabScenes>
     </TabSky>
   );
 }
@@ -59,7 +66,11 @@ export function AppNavigation({ first }: { first: FirstScreen }): ReactElement {
     <NavigationContainer theme={THEME} initialState={FIRST_STATES[first]} documentTitle={{ enabled: false }}>
       <Tabs.Navigator
         backBehavior="history"
-        tabBar={(props) => inLanguage({ children: <TabBar {...props} /> })}
+        tabBar={(props) => (
+          <InLanguage>
+            <TabBar {...props} />
+          </InLanguage>
+        )}
         screenOptions={{ headerShown: false }}
       >
         {TAB_NAMES.map((name) => (

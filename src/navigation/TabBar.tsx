@@ -2,7 +2,7 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { getFocusedRouteNameFromRoute } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Icon, Tap, Text } from '../components/kit';
+import { Icon, Tap, Text, textRoom } from '../components/kit';
 import { t } from '../services/words';
 import { colors, contentColumn, maxTextScale, radius } from '../theme';
 import { TABS, type TabName } from './routes';
@@ -35,12 +35,21 @@ const Tab = memo(function Tab({ name, routeKey, active, navigation }: TabProps):
   );
 });
 
+const RIM = 1.5;
+
+export function tabBarHeight(): number {
+  return RIM + 44 + Math.ceil(textRoom(14));
+}
+
+/** The board needs the room, and a thumb that misses its big button must not leave the game. */
+export const hasTabBar = (screen: string | undefined): boolean => screen !== 'Board';
+
+/** It lies over the screens, which leave it room, so that none changes its size when the bar comes or goes. */
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement | null {
   const tab = state.routes[state.index];
-  // The board needs the room, and a thumb that misses its big button must not leave the game.
-  if (tab && getFocusedRouteNameFromRoute(tab) === 'Board') return null;
+  if (tab && !hasTabBar(getFocusedRouteNameFromRoute(tab))) return null;
   return (
-    <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
+    <View style={[styles.bar, { height: tabBarHeight() + insets.bottom, paddingBottom: insets.bottom }]}>
       <View role="tablist" style={styles.tabs}>
         {state.routes.map(({ key, name }, index) => (
           <Tab
@@ -57,7 +66,15 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
 }
 
 const styles = StyleSheet.create({
-  bar: { backgroundColor: colors.night, borderTopWidth: 1.5, borderTopColor: colors.rim },
+  bar: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    backgroundColor: colors.night,
+    borderTopWidth: RIM,
+    borderTopColor: colors.rim,
+  },
   tabs: { ...contentColumn, flexDirection: 'row' },
   tab: { flex: 1, alignItems: 'center', paddingVertical: 6 },
   icon: { width: 32, height: 32, alignItems: 'center', justifyContent: 'center', borderRadius: radius.round },

@@ -106,3 +106,21 @@ export const SCREENS_BY_TAB = {
   TimerTab: { Timer: TimerScreen },
   SettingsTab: { Settings: SettingsScreen, Backup: BackupScreen, ...inEveryTab },
 };
+
+export type RouteName = keyof ReactNavigation.RootParamList;
+
+export const isHome = (name: string): boolean => TAB_NAMES.some((tab) => TABS[tab].home === name);
+
+/** What is preloaded while a screen is in view, the likeliest first. */
+export const LIKELY_NEXT: Partial<Record<RouteName, readonly RouteName[]>> = {
+  DeckList: ['DeckDetail', 'DeckBuilder', ...TAB_NAMES, 'RoleGuide'],
+  GameHome: ['Board', 'WhosHere', 'Standings', 'People', ...TAB_NAMES],
+  Settings: ['RoleGuide', 'MyBox', 'TeachCards', 'Labels'],
+  Standings: ['Person'],
+  People: ['Person'],
+  CustomRoles: ['CustomRole'],
+  About: ['Licenses'],
+};
+
+/** These are updated in place when they open. Any other that is opened with params is mounted afresh. */
+export const FOLLOWS_ITS_PARAMS: ReadonlySet<RouteName> = new Set(['DeckDetail', 'Person']);

@@ -20,7 +20,7 @@ import { chime } from './sounds';
 export type GameCorrection = Exclude<Correction, { type: 'rename' | 'note' }>;
 
 export type BoardSheet =
-  | { kind: 'menu' | 'latecomer' | 'log' | 'whosWho' | 'clock' | 'endDay' }
+  | { kind: 'menu' | 'latecomer' | 'log' | 'whosWho' | 'clock' | 'townSquare' | 'endDay' }
   | { kind: 'player' | 'rename' | 'changeRole' | 'swapRoles'; player: PlayerId }
   | { kind: 'note' | 'chairs'; player: PlayerId | null }
   | { kind: 'correction'; correction: GameCorrection }
@@ -108,6 +108,11 @@ export function openSheet(sheet: BoardSheet): void {
   useBoard.setState(({ sheets }) => ({
     sheets: [...sheets.filter(({ kind }) => kind !== sheet.kind), sheet],
   }));
+}
+
+/** Opens a sheet in place of all others. */
+export function openOnly(sheet: BoardSheet): void {
+  useBoard.setState({ sheets: [sheet] });
 }
 
 export function closeSheet(): void {

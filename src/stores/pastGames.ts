@@ -1,4 +1,5 @@
 import { create } from 'zustand';
+import { shallow } from 'zustand/shallow';
 import { services } from '../services';
 import { toast } from '../services/feedback/toast';
 import { dropUnusedPhotos, saveChange, unsavedChanges } from '../services/storage/saveQueue';
@@ -36,6 +37,20 @@ async function readHistory(count: number): Promise<History> {
   return { games: games.slice(0, count), hasMore: games.length > count, wins };
 }
 
+const orOld = <T>(fresh: T, old: T | undefined): T =>
+  old !== undefined && JSON.stringify(fresh) === JSON.stringify(old) ? old : fresh;
+
+/** What reads the same as before stays the same object, so that it isn't drawn again. */
+function keepingUnchanged({ games, hasMore, wins }: History, before: History): History {
+  const listed = new Map(before.games?.map((game) => [game.id, game]));
+  const kept = games && games.map((game) => orOld(game, listed.get(game.id)));
+  return {
+    games: shallow(kept, before.games) ? before.games : kept,
+    hasMore,
+    wins: orOld(wins, before.wins),
+  };
+}
+
 export const usePastGames = create<PastGamesStore>((set, get) => {
   let latestRead = 0;
 
@@ -43,7 +58,7 @@ export const usePastGames = create<PastGamesStore>((set, get) => {
     const thisRead = ++latestRead;
     try {
       const history = await readHistory(Math.max(PAGE, (get().games?.length ?? 0) + more));
-      if (thisRead === latestRead) set(history);
+      if (thisRead === latestRead) set(keepingUnchanged(history, get()));
     } catch {
       set({ games: get().games ?? [], hasMore: false });
       toast.error(t('storage.gamesUnread'));

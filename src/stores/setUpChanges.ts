@@ -35,6 +35,8 @@ function firstSeating(change: SetUpChange): Seating | null {
 export async function changeSetUp(
   change: SetUpChange,
   confirm: (consequences: Phrase[]) => Promise<boolean>,
+  /** Runs with the change, so that both are drawn at once. */
+  alongside?: () => void,
 ): Promise<boolean> {
   const { seating: before, replace } = useSeating.getState();
   const { seating, consequences } = before
@@ -42,8 +44,9 @@ export async function changeSetUp(
     : { seating: firstSeating(change), consequences: [] };
   if (consequences.length > 0 && !(await confirm(consequences))) return false;
   // The answer was about a table that has changed since, as when a photo came in meanwhile.
-  if (useSeating.getState().seating !== before) return changeSetUp(change, confirm);
+  if (useSeating.getState().seating !== before) return changeSetUp(change, confirm, alongside);
   replace(seating);
+  if (seating) alongside?.();
   return seating !== null;
 }
 

@@ -147,7 +147,8 @@ for (const { locale, scale } of TOURS) {
     });
 
     test('the timer, settings and roles', async ({ page }) => {
-      const search = (role: string) => page.getByLabel(local('Search roles')).fill(role);
+      const search = (role: string) =>
+        page.getByRole('searchbox', { name: local('Search roles') }).fill(role);
       await openApp(page);
       await openTab(page, 'Timer');
       await look('timer', NO_AXE);

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { t } from '../../services/words';
 import { colors, contentColumn, GUTTER, maxTextScale, space } from '../../theme';
-import { HoldButton, IconButton, Overlay, Text, useSize, useWithoutToasts } from '../kit';
+import { HoldButton, IconButton, Overlay, Text, useDialogProps, useSize, useWithoutToasts } from '../kit';
 import { BlankBack } from './CardBack';
 import { CardStage, ShowingRoom } from './CardStage';
 
@@ -33,6 +33,7 @@ export function HoldToShow(props: Props): ReactElement {
 
 function Cover({ title, hint, actions, onShown, onClose, children }: Props): ReactElement {
   const { top, bottom } = useSafeAreaInsets();
+  const dialog = useDialogProps(t('show.title'));
   const [room, measured] = useSize();
   const [held, setHeld] = useState(false);
   useWithoutToasts(held);
@@ -59,9 +60,7 @@ function Cover({ title, hint, actions, onShown, onClose, children }: Props): Rea
   );
   return (
     <View
-      role="dialog"
-      aria-modal
-      aria-label={t('show.title')}
+      {...dialog}
       style={[styles.backdrop, { paddingTop: top + space.sm, paddingBottom: bottom + space.md }]}
     >
       <View {...measured} style={styles.room}>

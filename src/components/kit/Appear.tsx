@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
+import { use } from 'react';
 import { View, type ViewProps } from 'react-native';
 import { css, useReducedMotion } from 'react-native-reanimated';
 import { MovingView } from './MovingView';
+import { Preloaded } from './Preload';
 
 /** iOS sends no touches to a view that is wholly clear. */
 const FAINT = 0.05;
@@ -23,9 +25,10 @@ const STAGGER_MS = 30;
 /** Later rows start below the fold, where motion would only cost time. */
 const LAST_MOVING_ROW = 9;
 
-/** Plays once on mount, off the JavaScript thread. Change its `key` to play it again. */
+/** Plays once as it comes into view, off the JavaScript thread. Change its `key` to play it again. */
 export function Appear({ motion = 'rise', order = 0, style, ...rest }: Props): ReactElement {
   const still = useReducedMotion();
+  const preloaded = use(Preloaded);
   if (still || order > LAST_MOVING_ROW) return <View style={style} {...rest} />;
   return (
     <MovingView
@@ -36,6 +39,7 @@ export function Appear({ motion = 'rise', order = 0, style, ...rest }: Props): R
         animationDelay: order * STAGGER_MS,
         animationTimingFunction: 'ease-out',
         animationFillMode: 'backwards',
+        animationPlayState: preloaded ? 'paused' : 'running',
       }}
       {...rest}
     />

@@ -2,6 +2,7 @@
 // they would cover the toasts.
 import { NavigationContext, NavigationRouteContext } from '@react-navigation/native';
 import {
+  memo,
   use,
   useDeferredValue,
   useEffect,
@@ -11,20 +12,20 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, Platform, StyleSheet, View, type ViewProps } from 'react-native';
 import { create } from 'zustand';
 import { services } from '../../services';
-import { Hushed } from './useAnnouncement';
+import { LayerId, openLayer, useOpenLayers } from './layers';
+import { PreloadBoundary, Preloaded } from './Preload';
 
-/** In the order they opened. */
-const useLayers = create<ReadonlyMap<string, ReactNode>>(() => new Map());
+const useContents = create<ReadonlyMap<string, ReactNode>>(() => new Map());
 
 function putLayer(id: string, content: ReactNode): void {
-  useLayers.setState((layers) => new Map(layers).set(id, content), true);
+  useContents.setState((contents) => new Map(contents).set(id, content), true);
 }
 
 function removeLayer(id: string): void {
-  useLayers.setState((layers) => new Map([...layers].filter(([key]) => key !== id)), true);
+  useContents.setState((contents) => new Map([...contents].filter(([key]) => key !== id)), true);
 }
 
 interface Props {
@@ -36,15 +37,18 @@ interface Props {
 /** Draws its children over the whole app for as long as it is mounted. */
 export function Overlay({ onClose, children }: Props): null {
   const id = useId();
+  const preloaded = use(Preloaded);
   const navigation = use(NavigationContext);
   const route = use(NavigationRouteContext);
   const close = useEffectEvent(onClose);
 
-  useEffect(() => services().backButton.listen(() => close()), []);
+  useEffect(() => (preloaded ? undefined : services().backButton.listen(() => close())), [preloaded]);
   useLayoutEffect(() => {
+    if (preloaded) return undefined;
     Keyboard.dismiss();
-    return () => removeLayer(id);
-  }, [id]);
+    return openLayer(id);
+  }, [id, preloaded]);
+  useLayoutEffect(() => () => removeLayer(id), [id]);
   useLayoutEffect(() => {
     putLayer(
       id,
@@ -56,23 +60,41 @@ export function Overlay({ onClose, children }: Props): null {
   return null;
 }
 
-function Layer({ covered, children }: { covered: boolean; children: ReactNode }): ReactElement {
-  // `inert` keeps a browser's Tab key out of what is covered. It restyles all of that, so the sheet is drawn first.
-  const inert = useDeferredValue(covered) && covered;
-  return (
-    <View collapsable={false} aria-hidden={covered} {...{ inert }} style={StyleSheet.absoluteFill}>
-      <Hushed value={covered}>{children}</Hushed>
-    </View>
-  );
+/** For the view that holds an overlay's contents. A preloaded one must not take a screen reader's whole attention. */
+export function useDialogProps(label: string): ViewProps {
+  return use(Preloaded) ? {} : { role: 'dialog', 'aria-modal': true, 'aria-label': label };
 }
 
+/** The screens' own has no id. */
+const Layer = memo(function Layer({ id, children }: { id?: string; children: ReactNode }): ReactElement {
+  const level = useOpenLayers((ids) => ids.indexOf(id ?? '') + 1);
+  const covered = useOpenLayers((ids) => ids.at(-1) !== id);
+  const preloaded = id !== undefined && level === 0;
+  // `inert` keeps a browser's Tab key out of what is covered. It restyles all of that, so the sheet is drawn first.
+  const inert = useDeferredValue(covered) && covered && !preloaded;
+  // A store's update can't be interrupted, so the contents follow in one that can.
+  const filled = useDeferredValue(true, !preloaded) || !preloaded;
+  return (
+    <View
+      collapsable={false}
+      aria-hidden={covered}
+      {...{ inert }}
+      style={[StyleSheet.absoluteFill, preloaded ? styles.unseen : { zIndex: level }]}
+    >
+      <LayerId value={id}>
+        <PreloadBoundary preloaded={preloaded}>{filled && children}</PreloadBoundary>
+      </LayerId>
+    </View>
+  );
+});
+
 export function OverlayHost({ children }: { children: ReactNode }): ReactElement {
-  const layers = [...useLayers()];
+  const contents = [...useContents()];
   return (
     <View style={styles.host}>
-      <Layer covered={layers.length > 0}>{children}</Layer>
-      {layers.map(([id, content], index) => (
-        <Layer key={id} covered={index < layers.length - 1}>
+      <Layer>{children}</Layer>
+      {contents.map(([id, content]) => (
+        <Layer key={id} id={id}>
           {content}
         </Layer>
       ))}
@@ -80,4 +102,11 @@ export function OverlayHost({ children }: { children: ReactNode }): ReactElement
   );
 }
 
-const styles = StyleSheet.create({ host: { flex: 1, overflow: 'hidden' } });
+const styles = StyleSheet.create({
+  host: { flex: 1, overflow: 'hidden' },
+  // A browser would still find, focus and copy what is only clear.
+  unseen: {
+    opacity: 0,
+    ...Platform.select({ web: { visibility: 'hidden' }, default: { pointerEvents: 'none' } }),
+  },
+});

@@ -6,7 +6,7 @@ import { Card } from './Card';
 import { Icon } from './Icon';
 import { Row } from './Layout';
 import { Text } from './Text';
-import { Hushed } from './useAnnouncement';
+import { InSecret } from './useAnnouncement';
 
 interface CardProps {
   title?: string;
@@ -49,7 +49,7 @@ export function SecretCard({
       <Row role="group" aria-label={title} style={[styles.secret, styles.compactSecret, style]}>
         <Icon name="lock" size={16} color={colors.soft} />
         <View style={styles.fill}>
-          <Hushed value>{children}</Hushed>
+          <InSecret value>{children}</InSecret>
         </View>
       </Row>
     );
@@ -62,7 +62,7 @@ export function SecretCard({
           {title}
         </Text>
       </Row>
-      <Hushed value>{children}</Hushed>
+      <InSecret value>{children}</InSecret>
     </View>
   );
 }

@@ -7,7 +7,7 @@ import { colors, contentColumn, GUTTER, maxTextScale, radius, space } from '../.
 import { Appear } from './Appear';
 import { IconButton } from './IconButton';
 import { Row } from './Layout';
-import { Overlay } from './Overlay';
+import { Overlay, useDialogProps } from './Overlay';
 import { admitPress } from './TapGuard';
 import { Text } from './Text';
 
@@ -25,8 +25,7 @@ interface PanelProps {
   children?: ReactNode;
 }
 
-export function Sheet({ open = true, ...panel }: PanelProps & { open?: boolean }): ReactElement | null {
-  if (!open) return null;
+export function Sheet(panel: PanelProps): ReactElement {
   return (
     <Overlay onClose={panel.onClose}>
       <Panel {...panel} />
@@ -44,6 +43,7 @@ function Panel({
   footer,
   children,
 }: PanelProps): ReactElement {
+  const dialog = useDialogProps(title);
   const { top, bottom } = useSafeAreaInsets();
   return (
     <KeyboardAvoidingView
@@ -61,9 +61,7 @@ function Panel({
       </Appear>
       <Appear
         motion="slide"
-        role="dialog"
-        aria-modal
-        aria-label={title}
+        {...dialog}
         onAccessibilityEscape={onClose}
         style={[styles.panel, fill && styles.fill, { paddingBottom: bottom }]}
       >

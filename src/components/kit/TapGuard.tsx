@@ -2,6 +2,7 @@
 import { createRef, useLayoutEffect, useRef, type ReactElement, type ReactNode, type RefObject } from 'react';
 import { StyleSheet, View, type GestureResponderEvent, type LayoutRectangle } from 'react-native';
 import { create } from 'zustand';
+import { noteThumb } from './idleWork';
 
 /** From one tap's lift to the next one's touch, as Android counts a double tap. */
 const DOUBLE_TAP_MS = 300;
@@ -81,6 +82,7 @@ function takesTouch(event: GestureResponderEvent): boolean {
 
 /** A browser follows a touch with a click, and focus, on whatever lies there by then. */
 function endTouch(event: GestureResponderEvent): void {
+  noteThumb(false);
   if (spent && event.cancelable) event.preventDefault();
 }
 
@@ -107,7 +109,14 @@ function Shield(): ReactElement {
 export function TapGuard({ children }: { children: ReactNode }): ReactElement {
   useLayoutEffect(() => lowerShield, []);
   return (
-    <View ref={root} onStartShouldSetResponderCapture={takesTouch} onTouchEnd={endTouch} style={styles.root}>
+    <View
+      ref={root}
+      onStartShouldSetResponderCapture={takesTouch}
+      onTouchStart={() => noteThumb(true)}
+      onTouchEnd={endTouch}
+      onTouchCancel={() => noteThumb(false)}
+      style={styles.root}
+    >
       {children}
       <Shield />
     </View>

@@ -1,9 +1,9 @@
-import { Children, isValidElement, use, type ReactElement, type ReactNode } from 'react';
+import { Children, isValidElement, type ReactElement, type ReactNode } from 'react';
 import { Text as NativeText, Platform, StyleSheet, type TextProps } from 'react-native';
 import { maxTextScale, textStyles, type TextVariant } from '../../theme';
 import { inkStyle } from './inks';
 import { hasRightToLeft, inReadingOrder } from './readingOrder';
-import { Hushed, useAnnouncement } from './useAnnouncement';
+import { useAnnouncement, useIsHushed } from './useAnnouncement';
 
 interface Props extends TextProps {
   variant?: TextVariant;
@@ -22,7 +22,7 @@ function wordsIn(children: ReactNode): string {
 
 /** React Native maps `aria-live` only on a View, and only for Android. */
 function LiveText({ 'aria-live': asked, ...props }: TextProps): ReactElement {
-  const live = use(Hushed) ? 'off' : asked;
+  const live = useIsHushed() ? 'off' : asked;
   const words = props['aria-label'] ?? wordsIn(props.children);
   // A bare count is news only when it changes.
   useAnnouncement(asked === 'off' ? null : words, typeof props.children === 'number' ? words : undefined);

@@ -1,7 +1,8 @@
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { use, useEffect, useRef, useState, type ReactElement } from 'react';
 import type { TextInput } from 'react-native';
 import { t } from '../../services/words';
 import { Button } from './Button';
+import { Preloaded } from './Preload';
 import { ask } from './Question';
 import { Sheet } from './Sheet';
 import { TextField } from './TextField';
@@ -43,8 +44,9 @@ function Form(props: FormProps & { onType: (text: string) => void }): ReactEleme
   const [text, setText] = useState(props.initial);
   const [error, setError] = useState<string | null>(null);
   const field = useRef<TextInput>(null);
+  const preloaded = use(Preloaded);
   // iOS selects the text for a call of `focus`, and not for `autoFocus`.
-  useEffect(() => field.current?.focus(), []);
+  useEffect(() => (preloaded ? undefined : field.current?.focus()), [preloaded]);
 
   function type(typed: string): void {
     setText(typed);

@@ -1,13 +1,21 @@
 import { NavigationContext } from '@react-navigation/native';
 import { createContext, use, useEffect, useRef } from 'react';
 import { AccessibilityInfo, Platform } from 'react-native';
+import { useIsCovered } from './layers';
+import { Preloaded } from './Preload';
 
-/** True where a screen reader must say nothing unasked: in a secret, which the table would hear, or under a sheet. */
-export const Hushed = createContext(false);
+export const InSecret = createContext(false);
+
+/** True where a screen reader must say nothing unasked: in a secret, which the table would hear, or out of sight. */
+export function useIsHushed(): boolean {
+  const secret = use(InSecret);
+  const preloaded = use(Preloaded);
+  return useIsCovered() || secret || preloaded;
+}
 
 /** Goes with a live region, which VoiceOver lacks. `known` is text that is no news. */
 export function useAnnouncement(text: string | null | undefined, known?: string): void {
-  const hushed = use(Hushed);
+  const hushed = useIsHushed();
   const navigation = use(NavigationContext);
   const last = useRef<typeof text>(known);
   useEffect(() => {

@@ -1,15 +1,15 @@
 import { useIsFocused } from '@react-navigation/native';
-import { use, useEffect } from 'react';
+import { useEffect } from 'react';
 import type { SimulatedDeck } from '../../engine/bots';
 import { GAMES_A_DECK, NO_SIMULATION, simulationOf, type SimulationStore } from '../../stores/simulations';
-import { Hushed } from '../kit/useAnnouncement';
+import { useIsCovered } from '../kit';
 
 const LONGEST_WAIT = { timeout: 500 };
 
 /** Has the bots play a deck for as long as the caller is in view. Read the games with zustand's `useStore`. */
 export function useSimulation(deck: SimulatedDeck | null, count: number = GAMES_A_DECK): SimulationStore {
   const store = deck ? simulationOf(deck) : NO_SIMULATION;
-  const underSheet = use(Hushed);
+  const underSheet = useIsCovered();
   const inView = useIsFocused() && !underSheet;
   useEffect(() => {
     if (!inView) return undefined;

@@ -40,23 +40,36 @@ function Photo({ id }: { id: string }): ReactElement | null {
 /** A player's photo, or else their initial; the number that they go by, wherever they sit, if they have no name. It never hints at a role. */
 export const Face = memo(function Face({ name, seat, photoId, size, style }: Props): ReactElement {
   const shown = seatName(name, seat);
+  const disc = [styles.disc, { width: size, height: size }];
+  const initial = (
+    <Text
+      aria-hidden
+      allowFontScaling={false}
+      style={[
+        disc,
+        styles.initial,
+        { fontSize: Math.max(11, size * 0.46), lineHeight: size },
+        photoId === null && style,
+      ]}
+    >
+      {isNameless(shown) ? shown.replace(/\D/g, '') : initialOf(shown)}
+    </Text>
+  );
+  if (photoId === null) return initial;
   return (
-    <View aria-hidden style={[styles.disc, { width: size, height: size }, style]}>
-      <Text allowFontScaling={false} style={[styles.initial, { fontSize: Math.max(11, size * 0.46) }]}>
-        {isNameless(shown) ? shown.replace(/\D/g, '') : initialOf(shown)}
-      </Text>
-      {photoId !== null && <Photo id={photoId} />}
+    <View aria-hidden style={[disc, style]}>
+      {initial}
+      <Photo id={photoId} />
     </View>
   );
 });
 
 const styles = StyleSheet.create({
-  disc: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.round,
-    overflow: 'hidden',
+  disc: { borderRadius: radius.round, overflow: 'hidden' },
+  initial: {
+    fontFamily: fonts.display,
+    textAlign: 'center',
+    color: colors.text,
     backgroundColor: colors.disc,
   },
-  initial: { fontFamily: fonts.display, color: colors.text },
 });

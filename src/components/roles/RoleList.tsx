@@ -22,7 +22,6 @@ export function RoleList({ roles, renderRow, heading }: Props): ReactElement {
           {heading}
           <List
             data={found}
-            extraData={renderRow}
             keyExtractor={(role) => role.id}
             renderItem={({ item }) => renderRow(item)}
             ItemSeparatorComponent={Divider}

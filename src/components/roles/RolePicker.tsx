@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
-import type { Role } from '../../data/types';
+import type { CardCount, Role } from '../../data/types';
 import { t } from '../../services/words';
 import { colors, space } from '../../theme';
-import { CheckMark, Icon, IconButton, Row, Text } from '../kit';
+import { CheckMark, Icon, IconButton, Row, Text, useLatestHandler } from '../kit';
 import { RoleList } from './RoleList';
 import { RoleLine } from './RoleRow';
 import { showRole } from './RoleSheet';
@@ -16,8 +17,6 @@ interface PickOne {
 interface PickMany {
   counts: Readonly<Record<string, number | undefined>>;
   onCount: (role: Role, count: number) => void;
-  /** The most copies that may be picked; by default, what one deck may hold. */
-  maxOf?: (role: Role) => number;
 }
 
 type Props = (PickOne | PickMany) & {
@@ -31,47 +30,63 @@ interface RowProps {
   role: Role;
   detail: string | undefined;
   note: string | undefined;
+  onChange: (picked: CardCount) => void;
 }
 
 export function RolePicker({ roles, detailOf, noteOf, ...pick }: Props): ReactElement {
+  const onChange = useLatestHandler(({ role, count }: CardCount) =>
+    'onPick' in pick ? pick.onPick(role) : pick.onCount(role, count),
+  );
+
   function renderRow(role: Role): ReactElement {
-    const row = { role, detail: detailOf?.(role), note: noteOf?.(role) };
-    return 'onPick' in pick ? <ChoiceRow {...row} {...pick} /> : <CountedRow {...row} {...pick} />;
+    const row = { role, detail: detailOf?.(role), note: noteOf?.(role), onChange };
+    return 'onPick' in pick ? (
+      <ChoiceRow {...row} selected={role.id === pick.selectedId} />
+    ) : (
+      <CountedRow {...row} count={pick.counts[role.id] ?? 0} />
+    );
   }
+
   return <RoleList roles={roles} renderRow={renderRow} />;
 }
 
-function ChoiceRow({ role, detail, note, selectedId, onPick }: RowProps & PickOne): ReactElement {
+const ChoiceRow = memo(function ChoiceRow({
+  selected,
+  onChange,
+  ...line
+}: RowProps & { selected: boolean }): ReactElement {
+  const { role } = line;
   return (
     <Row gap={space.xs}>
-      <RoleLine role={role} detail={detail} note={note} onPress={() => onPick(role)}>
-        {role.id === selectedId && <Icon name="check-bold" color={colors.orange} />}
+      <RoleLine {...line} onPress={() => onChange({ role, count: 1 })}>
+        {selected && <Icon name="check-bold" color={colors.orange} />}
       </RoleLine>
       <AboutButton role={role} />
     </Row>
   );
-}
+});
 
-function CountedRow({ role, detail, note, counts, onCount, maxOf }: RowProps & PickMany): ReactElement {
-  const count = counts[role.id] ?? 0;
-  const most = maxOf?.(role) ?? role.maxCopies;
+const CountedRow = memo(function CountedRow({
+  count,
+  onChange,
+  ...line
+}: RowProps & { count: number }): ReactElement {
+  const { role } = line;
   const picked = count > 0;
   return (
     <>
       <Row gap={space.xs}>
         <RoleLine
-          role={role}
-          detail={detail}
-          note={note}
+          {...line}
           checked={picked}
-          disabled={!picked && most < 1}
-          onPress={() => onCount(role, picked ? 0 : 1)}
+          disabled={!picked && role.maxCopies < 1}
+          onPress={() => onChange({ role, count: picked ? 0 : 1 })}
         >
           <CheckMark checked={picked} />
         </RoleLine>
         <AboutButton role={role} />
       </Row>
-      {picked && Math.max(most, count) > 1 && (
+      {picked && Math.max(role.maxCopies, count) > 1 && (
         <Row style={styles.copies}>
           <Text variant="caption" style={styles.fill}>
             {t('roleScreens.howMany')}
@@ -80,7 +95,7 @@ function CountedRow({ role, detail, note, counts, onCount, maxOf }: RowProps & P
             repeats
             icon="minus"
             label={t('roleScreens.oneFewer', { role })}
-            onPress={() => onCount(role, count - 1)}
+            onPress={() => onChange({ role, count: count - 1 })}
           />
           <Text variant="heading" center aria-live="polite" style={styles.count}>
             {count}
@@ -89,14 +104,14 @@ function CountedRow({ role, detail, note, counts, onCount, maxOf }: RowProps & P
             repeats
             icon="plus"
             label={t('roleScreens.oneMore', { role })}
-            disabled={count >= most}
-            onPress={() => onCount(role, count + 1)}
+            disabled={count >= role.maxCopies}
+            onPress={() => onChange({ role, count: count + 1 })}
           />
         </Row>
       )}
     </>
   );
-}
+});
 
 function AboutButton({ role }: { role: Role }): ReactElement {
   return (

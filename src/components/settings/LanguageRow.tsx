@@ -4,7 +4,7 @@ import { LANGUAGES } from '../../data/messages/languages';
 import { t } from '../../services/words';
 import { chooseLanguage } from '../../stores/language';
 import { useSettings } from '../../stores/settings';
-import { LinkRow, RadioRow, RowsCard, Sheet } from '../kit';
+import { LinkRow, Preload, RadioRow, RowsCard, Sheet } from '../kit';
 
 const ROWS = {
   language: {
@@ -37,15 +37,17 @@ export function LanguageRow({ setting }: { setting: keyof typeof ROWS }): ReactE
   return (
     <>
       <LinkRow icon={icon} label={t(label)} hint={chosen.name} onPress={() => setOpen(true)} />
-      <Sheet open={open} title={t(label)} subtitle={t(hint)} onClose={() => setOpen(false)}>
-        <View role="radiogroup" aria-label={t(label)}>
-          <RowsCard>
-            {[usual, ...LANGUAGES].map(({ id, name }) => (
-              <RadioRow key={name} label={name} chosen={id === chosen.id} onPress={() => choose(id)} />
-            ))}
-          </RowsCard>
-        </View>
-      </Sheet>
+      <Preload open={open}>
+        <Sheet title={t(label)} subtitle={t(hint)} onClose={() => setOpen(false)}>
+          <View role="radiogroup" aria-label={t(label)}>
+            <RowsCard>
+              {[usual, ...LANGUAGES].map(({ id, name }) => (
+                <RadioRow key={name} label={name} chosen={id === chosen.id} onPress={() => choose(id)} />
+              ))}
+            </RowsCard>
+          </View>
+        </Sheet>
+      </Preload>
     </>
   );
 }

@@ -1,12 +1,11 @@
-import { memo, useState, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useTimer } from '../../stores/timer';
 import { colors, fonts, goldRim, radius, space, TOUCH } from '../../theme';
 import { Tap, Text } from '../kit';
-import { ClockSheet } from './ClockSheet';
 import { useClockFace } from './useClockFace';
 
-function Digits({ onPress }: { onPress: () => void }): ReactElement {
+export function ClockPill({ onPress }: { onPress: () => void }): ReactElement {
   const { clock, digits, label, urgent } = useClockFace(useTimer((timer) => timer.preset));
   return (
     <Tap
@@ -25,16 +24,6 @@ function Digits({ onPress }: { onPress: () => void }): ReactElement {
     </Tap>
   );
 }
-
-export const ClockPill = memo(function ClockPill(): ReactElement {
-  const [open, setOpen] = useState(false);
-  return (
-    <>
-      <Digits onPress={() => setOpen(true)} />
-      {open && <ClockSheet onClose={() => setOpen(false)} />}
-    </>
-  );
-});
 
 const styles = StyleSheet.create({
   pill: {

@@ -97,7 +97,7 @@ export function Banner({ width, narrow }: { width: number; narrow: boolean }): R
         onPress={() => navigation.popTo('GameHome')}
       />
       <Standing width={width + (narrow ? 2 * GUTTER : 0) - BUTTONS - 4 * gap} />
-      <ClockPill />
+      <ClockPill onPress={() => openSheet({ kind: 'clock' })} />
       <SecretsButton />
       <IconButton
         bare={narrow}

@@ -1,7 +1,8 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useDeferredValue, useEffect, type ReactElement } from 'react';
-import { Screen } from '../../components/kit';
+import { use, useCallback, useDeferredValue, useEffect, type ReactElement } from 'react';
+import { Preloaded, Screen } from '../../components/kit';
 import type { Game } from '../../engine';
+import { isOver } from '../../engine';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { closeSheets } from '../../stores/board';
 import { useLiveGame } from '../../stores/liveGame';
@@ -9,12 +10,14 @@ import { GameBoard } from './GameBoard';
 import { GameOver } from './over/GameOver';
 import { lookOf } from './phases';
 import { BoardSheets } from './sheets/BoardSheets';
-import { useShownBoard } from './useShownBoard';
 import { useInGameDeviceEffects } from './useInGameDeviceEffects';
+import { useShownBoard } from './useShownBoard';
 
 export function BoardScreen(): ReactElement {
   const game = useLiveGame((live) => live.game);
-  return game ? <OpenGame key={game.setup.id} game={game} /> : <NoGame />;
+  // Only a game that can be resumed is worth preloading.
+  const unlikely = use(Preloaded) && game !== null && isOver(game);
+  return game && !unlikely ? <OpenGame key={game.setup.id} game={game} /> : <NoGame />;
 }
 
 function OpenGame({ game }: { game: Game }): ReactElement {

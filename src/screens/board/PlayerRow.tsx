@@ -28,11 +28,36 @@ export function PlayerRow({ tile, note, won, onPress }: Props): ReactElement {
     team && team !== role?.team && t('board.side', { team: t(`team.${team}`) }),
     life !== 'alive' && t(`board.life.${life}`),
   ].filter(Boolean);
+  const lines = (
+    <View style={won ? styles.words : styles.middle}>
+      <Text variant="strong" color={life === 'alive' ? undefined : colors.muted}>
+        {playerName(name)}
+      </Text>
+      <Text variant="caption">
+        {!nameless && t('board.seat', { seat })}
+        {standing.length > 0 && (
+          <Text variant="label" color={team ? tintOf(team) : colors.muted}>
+            {!nameless && '  '}
+            {standing.join(' · ')}
+          </Text>
+        )}
+      </Text>
+      {note ? (
+        <Text variant="caption" color={colors.soft}>
+          {note}
+        </Text>
+      ) : null}
+    </View>
+  );
   return (
     <View style={styles.row}>
-      <View style={[styles.face, life !== 'alive' && styles.faded]}>
-        <Face name={name} seat={seat - 1} photoId={tile.photoId} size={FACE} />
-      </View>
+      <Face
+        name={name}
+        seat={seat - 1}
+        photoId={tile.photoId}
+        size={FACE}
+        style={[styles.face, life !== 'alive' && styles.faded]}
+      />
       <Tap
         aria-label={[
           playerName(name),
@@ -46,28 +71,14 @@ export function PlayerRow({ tile, note, won, onPress }: Props): ReactElement {
         onPress={onPress}
         style={styles.target}
       >
-        <Row wrap style={styles.middle}>
-          <View style={styles.words}>
-            <Text variant="strong" color={life === 'alive' ? undefined : colors.muted}>
-              {playerName(name)}
-            </Text>
-            <Text variant="caption">
-              {!nameless && t('board.seat', { seat })}
-              {standing.length > 0 && (
-                <Text variant="label" color={team ? tintOf(team) : colors.muted}>
-                  {!nameless && '  '}
-                  {standing.join(' · ')}
-                </Text>
-              )}
-            </Text>
-            {note ? (
-              <Text variant="caption" color={colors.soft}>
-                {note}
-              </Text>
-            ) : null}
-          </View>
-          {won && <Tag icon="trophy" label={t('board.won')} color={colors.cream} />}
-        </Row>
+        {won ? (
+          <Row wrap style={styles.middle}>
+            {lines}
+            <Tag icon="trophy" label={t('board.won')} color={colors.cream} />
+          </Row>
+        ) : (
+          lines
+        )}
 
         {role && <Icon name={role.icon} size={24} color={tintOf(team)} />}
       </Tap>

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { memo } from 'react';
 import { phaseTitle } from '../../engine';
 import { phrase } from '../../engine/messages';
 import { isNameless } from '../../engine/names';
@@ -37,7 +38,13 @@ function winnersLine({ winners }: GameListing, { byId }: Directory): string[] {
   ];
 }
 
-export function GameCard({ game, next }: { game: GameListing; next: boolean }): ReactElement {
+export const GameCard = memo(function GameCard({
+  game,
+  next,
+}: {
+  game: GameListing;
+  next: boolean;
+}): ReactElement {
   const openGame = useOpenGame();
   const directory = usePeople((people) => people.directory);
   const table = tableCaption(game.deckName, game.playerCount);
@@ -55,4 +62,4 @@ export function GameCard({ game, next }: { game: GameListing; next: boolean }): 
       onDelete={() => askToDeleteGame(game.id, over ? 'finished' : 'unfinished')}
     />
   );
-}
+});

@@ -1,35 +1,35 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useState, type ReactElement } from 'react';
-import { EmptyState, IconButton, Pill, Screen, useWhenIdle } from '../../components/kit';
+import { use, useCallback, useDeferredValue, useState, type ReactElement } from 'react';
+import { EmptyState, IconButton, Pill, Preloaded, Screen, useWhenIdle } from '../../components/kit';
 import { EMBLEMS } from '../../data/emblems';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import type { GameListing } from '../../services/storage/types';
 import { t } from '../../services/words';
 import { usePastGames } from '../../stores/pastGames';
-import { loadPeople, refreshPeople, usePeople } from '../../stores/people';
+import { refreshPeople, usePeople } from '../../stores/people';
 import { useSeating } from '../../stores/seating';
 import { GameList } from './GameList';
 import { NextStep } from './NextStep';
 import { readGameTab } from './savedGames';
 
-/** Read whenever the screen comes into view, and null until it first does: nothing is drawn under a board. */
+/** Read as the screen is preloaded and whenever it comes into view. Null until then. */
 function useGamesInView(): GameListing[] | null {
-  const [seen, setSeen] = useState(false);
-  useWhenIdle(loadPeople);
-  useFocusEffect(
-    useCallback(() => {
-      void readGameTab().then(() => setSeen(true));
-      // For the screens that open from here.
-      void refreshPeople();
-    }, []),
-  );
-  return usePastGames((store) => (seen ? store.games : null));
+  const [isRead, setRead] = useState(false);
+  const read = useCallback(() => {
+    void readGameTab().then(() => setRead(true));
+    // For the screens that open from here.
+    void refreshPeople();
+  }, []);
+  useWhenIdle(read, use(Preloaded));
+  useFocusEffect(read);
+  return usePastGames((store) => (isRead ? store.games : null));
 }
 
 export function GameHomeScreen(): ReactElement {
   const navigation = useAppNavigation();
   const games = useGamesInView();
-  const settingUp = useSeating((store) => store.seating !== null);
+  // A new set-up opens its own screen, which is drawn first.
+  const settingUp = useDeferredValue(useSeating((store) => store.seating !== null));
   const anyPeople = usePeople((people) => people.directory.everyone.length > 0);
 
   if (!games) return <Screen title={t('games.title')} />;

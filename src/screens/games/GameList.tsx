@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { List, Section, Text } from '../../components/kit';
-import { isTonight, dateFormats } from '../../services/dates';
+import { dateFormats, isTonight } from '../../services/dates';
 import type { GameListing } from '../../services/storage/types';
 import { t } from '../../services/words';
 import { usePastGames } from '../../stores/pastGames';
@@ -22,7 +22,7 @@ interface Props {
 const CARD_HEIGHT = 90;
 
 export function GameList({ games, ...shown }: Props): ReactElement {
-  const resumeId = useGameToResume(games);
+  const resumeId = useGameToResume(games, shown.settingUp);
   const showMore = usePastGames((store) => store.showMore);
 
   function contentOf(entry: Entry): ReactElement {
@@ -49,7 +49,6 @@ export function GameList({ games, ...shown }: Props): ReactElement {
   return (
     <List
       data={entriesOf(games, shown)}
-      extraData={resumeId}
       keyExtractor={({ key }) => key}
       getItemType={({ kind }) => kind}
       renderItem={({ item }) => <View style={styles.entry}>{contentOf(item)}</View>}

@@ -7,7 +7,6 @@ import { t } from '../../services/words';
 import { useLiveGame } from '../../stores/liveGame';
 import { useSeating } from '../../stores/seating';
 import { space } from '../../theme';
-import { prepareLean } from '../people/here/LeanCard';
 import { DEALS, useStartDeal } from '../seating';
 import { useGameToResume, useOpenGame } from './savedGames';
 
@@ -18,7 +17,6 @@ interface Props {
 
 interface Step {
   label: string;
-  onTouchStart?: () => void;
   onPress: () => void;
 }
 
@@ -27,8 +25,8 @@ export function NextStep({ games, anyPeople }: Props): ReactElement {
   const navigation = useAppNavigation();
   const openGame = useOpenGame();
   const { playAgain } = useStartDeal();
-  const resumeId = useGameToResume(games);
   const mode = useSeating((store) => store.seating?.mode);
+  const resumeId = useGameToResume(games, mode !== undefined);
   const lastFinished = games.find((game) => game.phase === 'over');
 
   async function replay(id: string): Promise<void> {
@@ -44,11 +42,7 @@ export function NextStep({ games, anyPeople }: Props): ReactElement {
 
   const next = goOn();
   const another: Step = anyPeople
-    ? {
-        label: t('people.whosHere'),
-        onTouchStart: prepareLean,
-        onPress: () => navigation.navigate('WhosHere'),
-      }
+    ? { label: t('people.whosHere'), onPress: () => navigation.navigate('WhosHere') }
     : { label: t(next ? 'games.new' : 'games.chooseDeck'), onPress: () => navigation.navigate('DecksTab') };
   const underWay = resumeId !== undefined || mode !== undefined;
   if (!next || (underWay && !anyPeople)) return <Button {...(next ?? another)} />;

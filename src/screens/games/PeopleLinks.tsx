@@ -5,7 +5,6 @@ import { EMBLEMS } from '../../data/emblems';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { t } from '../../services/words';
 import { maxTextScale, shaded, space, tints } from '../../theme';
-import { prepareStandings } from '../people/standings/useStandings';
 
 const LINKS = [
   { screen: 'Standings', label: 'people.standings', icon: EMBLEMS.trophy, tint: tints.neutral },
@@ -20,7 +19,6 @@ export function PeopleLinks(): ReactElement {
         <Tap
           key={screen}
           aria-label={t(label)}
-          onTouchStart={screen === 'Standings' ? prepareStandings : undefined}
           onPress={() => navigation.navigate(screen)}
           style={[cardStyle, shaded(tint), styles.link]}
         >

@@ -5,7 +5,6 @@ import { t } from '../../services/words';
 import { useLiveGame } from '../../stores/liveGame';
 import { usePastGames } from '../../stores/pastGames';
 import { loadPeople } from '../../stores/people';
-import { useSeating } from '../../stores/seating';
 
 /** All that the Game tab shows. Reading it again costs little until something is saved. */
 export async function readGameTab(): Promise<void> {
@@ -34,9 +33,8 @@ export function useOpenGame(): (id: string) => Promise<void> {
 }
 
 /** The game in play if it is unfinished; with nothing else under way, the newest game if that is. */
-export function useGameToResume(games: readonly GameListing[]): string | undefined {
+export function useGameToResume(games: readonly GameListing[], settingUp: boolean): string | undefined {
   const inPlay = useLiveGame((store) => store.inPlay?.setup.id);
-  const settingUp = useSeating((store) => store.seating !== null);
   const unfinished = games.filter((game) => game.phase !== 'over');
   if (unfinished.some((game) => game.id === inPlay)) return inPlay;
   const lastFinished = games[unfinished.length]?.startedAt ?? '';

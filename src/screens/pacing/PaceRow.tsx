@@ -1,6 +1,6 @@
 // How a running game stands against its time: a row of the board's menu, and the sheet that it opens.
 import { useState, type ReactElement } from 'react';
-import { LinkRow, Notice } from '../../components/kit';
+import { LinkRow, Notice, Preload } from '../../components/kit';
 import { VILLAGER_ID } from '../../data/catalog';
 import { isNight, type Game } from '../../engine';
 import {
@@ -38,27 +38,34 @@ function useMinutesLeft(game: Game, wanted: boolean): MinutesLeft | null {
   return sample && minutesLeft(sample, clocks);
 }
 
-function timePlayed(game: Game): string {
-  const played = minutesPlayed(game);
-  const { plan } = game.setup;
+function timePlayed({ setup: { plan } }: Game, played: number): string {
   return plan ? t('pacing.playedOf', { played, minutes: plan.minutes }) : t('pacing.played', { played });
 }
 
 export function PaceRow({ game }: { game: Game }): ReactElement {
   const [open, setOpen] = useState(false);
+  const [played, setPlayed] = useState(minutesPlayed(game));
   const { plan } = game.setup;
   const left = useMinutesLeft(game, plan !== undefined);
-  const standing = plan && left && punctualityOf(left, plan.minutes - minutesPlayed(game));
+  const standing = plan && left && punctualityOf(left, plan.minutes - played);
+
+  function openNow(): void {
+    setPlayed(minutesPlayed(game));
+    setOpen(true);
+  }
+
   return (
     <>
       <LinkRow
         icon="run-fast"
         label={t('pacing.title')}
-        hint={timePlayed(game)}
+        hint={timePlayed(game, played)}
         value={standing ? t(`pacing.${standing}`) : undefined}
-        onPress={() => setOpen(true)}
+        onPress={openNow}
       />
-      {open && <PaceSheet game={game} />}
+      <Preload open={open}>
+        <PaceSheet game={game} played={played} />
+      </Preload>
     </>
   );
 }
@@ -68,7 +75,7 @@ function Forecast({ game }: { game: Game }): ReactElement {
   return <Notice tone="info" text={left && t('pacing.asItGoes', left)} />;
 }
 
-function PaceSheet({ game }: { game: Game }): ReactElement {
+function PaceSheet({ game, played }: { game: Game; played: number }): ReactElement {
   const { plan } = game.setup;
   const { dayMs } = useClocksOf(game);
 
@@ -90,10 +97,10 @@ function PaceSheet({ game }: { game: Game }): ReactElement {
   return (
     <PlanSheet
       title={t('pacing.title')}
-      subtitle={timePlayed(game)}
+      subtitle={timePlayed(game, played)}
       game={timedGame(game)}
       minutesLabel={t('pacing.minutesLeft')}
-      firstMinutes={plan && plan.minutes - minutesPlayed(game)}
+      firstMinutes={plan && plan.minutes - played}
       labelFor={labelFor}
       onUse={adopt}
       onDrop={plan && drop}

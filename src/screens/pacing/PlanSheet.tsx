@@ -40,7 +40,8 @@ function useProposal(game: TimedGame, minutes: number): Proposal | undefined {
 }
 
 function Planner({ game, minutesLabel, firstMinutes, labelFor, onUse, onDrop }: PlannerProps): ReactElement {
-  const [minutes, setMinutes] = useState(Math.max(MINUTES.min, firstMinutes ?? USUAL_MINUTES));
+  const [chosenMinutes, setMinutes] = useState<number>();
+  const minutes = chosenMinutes ?? Math.max(MINUTES.min, firstMinutes ?? USUAL_MINUTES);
   const [problem, setProblem] = useState<string | null>(null);
   const proposal = useProposal(game, minutes);
   const label = proposal && (proposal.fits ? labelFor?.(proposal) : t('pacing.useQuickest'));

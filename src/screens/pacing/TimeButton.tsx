@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Button } from '../../components/kit';
+import { Button, Preload } from '../../components/kit';
 import type { Seating } from '../../engine/seating';
 import { t } from '../../services/words';
 import { useSeating, useSetUpCollection } from '../../stores/seating';
@@ -35,7 +35,7 @@ export function TimeButton({ roleIds, timing, disabled }: Props): ReactElement {
         style={styles.button}
         onPress={() => setOpen(true)}
       />
-      {open && (
+      <Preload open={open}>
         <PlanSheet
           title={t('pacing.setUpTitle')}
           subtitle={t('pacing.thisGameOnly')}
@@ -48,7 +48,7 @@ export function TimeButton({ roleIds, timing, disabled }: Props): ReactElement {
           onDrop={timing ? () => keep(null) : undefined}
           onClose={() => setOpen(false)}
         />
-      )}
+      </Preload>
     </>
   );
 }

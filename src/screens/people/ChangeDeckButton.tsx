@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { Button, LinkRow, RowsCard, Sheet, textRoom } from '../../components/kit';
+import { Button, LinkRow, Preload, RowsCard, Sheet, textRoom } from '../../components/kit';
 import { EMBLEMS } from '../../data/emblems';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { t } from '../../services/words';
@@ -39,30 +39,32 @@ export function ChangeDeckButton(): ReactElement {
         onPress={() => setOpen(true)}
         style={{ width: textRoom(WIDTH), alignSelf: 'stretch' }}
       />
-      <Sheet open={open} title={t('people.nextGame')} onClose={() => setOpen(false)}>
-        <RowsCard>
-          <LinkRow
-            icon={EMBLEMS.cards}
-            label={t('people.tweakDeck')}
-            hint={t('people.tweakDeckHint')}
-            onPress={() => build('tweaked')}
-          />
-          <LinkRow
-            icon={EMBLEMS.shuffle}
-            label={t('people.newDeck')}
-            hint={t('people.newDeckHint')}
-            onPress={() => build('new')}
-          />
-          {anyoneNamed && (
+      <Preload open={open}>
+        <Sheet title={t('people.nextGame')} onClose={() => setOpen(false)}>
+          <RowsCard>
             <LinkRow
-              icon={EMBLEMS.people}
-              label={t('people.whosHere')}
-              hint={t('people.whosHereHint')}
-              onPress={tickPlayers}
+              icon={EMBLEMS.cards}
+              label={t('people.tweakDeck')}
+              hint={t('people.tweakDeckHint')}
+              onPress={() => build('tweaked')}
             />
-          )}
-        </RowsCard>
-      </Sheet>
+            <LinkRow
+              icon={EMBLEMS.shuffle}
+              label={t('people.newDeck')}
+              hint={t('people.newDeckHint')}
+              onPress={() => build('new')}
+            />
+            {anyoneNamed && (
+              <LinkRow
+                icon={EMBLEMS.people}
+                label={t('people.whosHere')}
+                hint={t('people.whosHereHint')}
+                onPress={tickPlayers}
+              />
+            )}
+          </RowsCard>
+        </Sheet>
+      </Preload>
     </>
   );
 }

@@ -13,49 +13,38 @@ interface GroupChoice {
   choose: (groupId: string | null) => void;
 }
 
+export function useCircle(groupId: string | null): Circle {
+  const group = useGroups((store) => store.groups.get(groupId ?? ''));
+  const directory = usePeople((people) => people.directory);
+  return useMemo(() => (group ? peopleOf(directory, group.memberIds) : null), [group, directory]);
+}
+
 /** It starts on the group that most of these people are in. */
 export function useGroupChoice(personIds: readonly string[]): GroupChoice {
   const groups = useGroups((store) => store.groups);
   const directory = usePeople((people) => people.directory);
   const [groupId, choose] = useState(() => groupOfTable(groups, personIds, directory));
-  const group = groups.get(groupId ?? '');
-  const circle = useMemo(() => (group ? peopleOf(directory, group.memberIds) : null), [group, directory]);
-  return { groupId: group ? groupId : null, circle, choose };
+  const circle = useCircle(groupId);
+  return { groupId: circle && groupId, circle, choose };
 }
 
-function circleOf(groupId: string | null): Circle {
-  const group = useGroups.getState().groups.get(groupId ?? '');
-  return group ? peopleOf(usePeople.getState().directory, group.memberIds) : null;
-}
-
-/** The circle that `useGroupChoice` would start on. */
-export function firstCircle(personIds: readonly string[]): Circle {
-  return circleOf(groupOfTable(useGroups.getState().groups, personIds, usePeople.getState().directory));
-}
-
-interface ChipProps extends Record<'onTouch' | 'onChoose', GroupChoice['choose']> {
-  id: string | null;
+interface ChipProps extends Pick<GroupChoice, 'groupId' | 'choose'> {
   name: string;
   chosen: boolean;
 }
 
-const Chip = memo(function Chip({ id, name, chosen, onTouch, onChoose }: ChipProps): ReactElement {
-  return (
-    <Pill label={name} selected={chosen} onTouchStart={() => onTouch(id)} onPress={() => onChoose(id)} />
-  );
+const Chip = memo(function Chip({ groupId, choose, name, chosen }: ChipProps): ReactElement {
+  return <Pill label={name} selected={chosen} onPress={() => choose(groupId)} />;
 });
 
 interface Props extends Omit<GroupChoice, 'circle'> {
-  /** Starts the circle's queries, while the thumb is down. */
-  prepare: (circle: Circle) => void;
   children?: ReactNode;
 }
 
 /** Of the shortest names. */
 const CHIPS_ACROSS = 9;
 
-export function GroupChips({ groupId, choose, prepare, children }: Props): ReactElement {
-  const onTouch = useLatestHandler((id: string | null) => prepare(circleOf(id)));
+export function GroupChips({ groupId, choose, children }: Props): ReactElement {
   const onChoose = useLatestHandler(choose);
   const groups = [...useGroups((store) => store.groups)].sort(([, a], [, b]) =>
     alphabetically(a.name, b.name),
@@ -65,7 +54,7 @@ export function GroupChips({ groupId, choose, prepare, children }: Props): React
   return (
     <ChipStrip label={t('people.groups')}>
       {shown.map(([id, { name }]) => (
-        <Chip key={id ?? ''} chosen={id === groupId} {...{ id, name, onTouch, onChoose }} />
+        <Chip key={id ?? ''} groupId={id} choose={onChoose} name={name} chosen={id === groupId} />
       ))}
       {shown.length === choices.length && children}
     </ChipStrip>

@@ -1,7 +1,8 @@
-import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import type { LegendListRef } from '@legendapp/list/react-native';
+import { useLayoutEffect, useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CARD_GAP } from '../../components/cards';
-import { List, Pill, Row, SearchBox, Text, useSize } from '../../components/kit';
+import { List, Pill, Row, SearchBox, Text, useLatestHandler, useSize } from '../../components/kit';
 import { readableSpread } from '../../components/roles';
 import { inRowsOf } from '../../engine/lists';
 import { searchPeople, type Person } from '../../engine/people';
@@ -11,6 +12,8 @@ import { PersonTile, tileHeight } from './PersonTile';
 
 interface Props {
   people: readonly Person[];
+  /** Another one begins at the top, with no search. */
+  listing?: string | null;
   /** Those whom a search can find, if they are more than `people`. */
   searched?: readonly Person[];
   /** The ids of those who are ticked, where tiles are boxes to tick. */
@@ -27,6 +30,7 @@ const SCREENFUL = 20;
 /** People as tiles, with a search when they are many. It fills its parent, and draws only the rows in view. */
 export function PeopleGrid({
   people,
+  listing,
   searched = people,
   ticked,
   onPress,
@@ -34,7 +38,13 @@ export function PeopleGrid({
   children,
 }: Props): ReactElement {
   const [size, measured] = useSize();
-  const [query, setQuery] = useState('');
+  const [search, setSearch] = useState({ listing, query: '' });
+  const setQuery = (query: string): void => setSearch({ listing, query });
+  if (search.listing !== listing) setQuery('');
+  const { query } = search;
+  const list = useRef<LegendListRef>(null);
+  useLayoutEffect(() => void list.current?.scrollToOffset({ offset: 0, animated: false }), [listing]);
+  const press = useLatestHandler(onPress);
   const { columns, width } = readableSpread(size?.width ?? 0);
   const rowHeight = tileHeight(width) + CARD_GAP;
   const rows = useMemo(() => {
@@ -63,8 +73,8 @@ export function PeopleGrid({
         {size && (
           <List
             key={width}
+            ref={list}
             data={rows}
-            extraData={ticked}
             keyExtractor={(_, row) => String(row)}
             renderItem={({ item }) => (
               <Row gap={CARD_GAP} style={styles.row}>
@@ -74,7 +84,7 @@ export function PeopleGrid({
                     person={person}
                     width={width}
                     ticked={ticked?.has(person.id)}
-                    onPress={onPress}
+                    onPress={press}
                   />
                 ))}
               </Row>

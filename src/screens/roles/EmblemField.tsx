@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CARD_GAP, PlayingCard, spreadIn } from '../../components/cards';
-import { Icon, Sheet, useSize } from '../../components/kit';
+import { Icon, Preload, Sheet, useSize } from '../../components/kit';
 import { CUSTOM_EMBLEMS } from '../../data/emblems';
 import type { Role } from '../../data/types';
 import { t } from '../../services/words';
@@ -38,9 +38,11 @@ export function EmblemField({ role, onChange }: Props): ReactElement {
           <Icon name="pencil" size={13} color={colors.ink} />
         </View>
       </PlayingCard>
-      <Sheet open={open} title={t('roleScreens.pickEmblem')} onClose={() => setOpen(false)}>
-        <EmblemChoices role={role} onChange={choose} />
-      </Sheet>
+      <Preload open={open}>
+        <Sheet title={t('roleScreens.pickEmblem')} onClose={() => setOpen(false)}>
+          <EmblemChoices role={role} onChange={choose} />
+        </Sheet>
+      </Preload>
     </>
   );
 }

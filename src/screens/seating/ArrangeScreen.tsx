@@ -1,9 +1,9 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useEffect, useState, type ReactElement } from 'react';
+import { useCallback, useDeferredValue, useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useHiddenFromAppSwitcher } from '../../components/display';
-import { EmptyState, Pill, Row, Screen, Section, Text, textRoom } from '../../components/kit';
+import { EmptyState, Pill, Preload, Row, Screen, Section, Text, textRoom } from '../../components/kit';
 import { useShownRole } from '../../components/roles/RoleSheet';
 import { isDealtByApp, type Seating } from '../../engine/seating';
 import { t } from '../../services/words';
@@ -41,8 +41,34 @@ function Steps({ mode }: Pick<Seating, 'mode'>): ReactElement {
       {mode !== 'noCards' && (
         <Pill icon="format-list-checks" label={t('seating.pullList')} onPress={() => setPulling(true)} />
       )}
-      {pulling && <PullListSheet onClose={() => setPulling(false)} />}
+      <Preload open={pulling}>
+        <PullListSheet onClose={() => setPulling(false)} />
+      </Preload>
     </Row>
+  );
+}
+
+function UnderSeats({ mode, roleIds, timing }: Pick<Seating, 'mode' | 'roleIds' | 'timing'>): ReactElement {
+  const show = useGameTab();
+
+  async function discard(): Promise<void> {
+    if (await discardSetUp()) show();
+  }
+
+  return (
+    <>
+      <SpareCardNote />
+      {isDealtByApp(mode) && <CardTools faceDown={mode === 'noCards'} />}
+      <Section title={t('seating.houseRules')}>
+        <HouseRuleChips roleIds={roleIds} timing={timing} />
+      </Section>
+      <Pill
+        icon="trash-can-outline"
+        label={t('seating.discardSetUp')}
+        onPress={discard}
+        style={styles.discard}
+      />
+    </>
   );
 }
 
@@ -50,16 +76,12 @@ function SetUpForm({ seating }: { seating: Seating }): ReactElement {
   // A role's sheet may be held up to its player, so the deal must not show around it.
   const roleShown = useShownRole(({ role }) => role !== null);
   const entry = useNameEntry();
-  const show = useGameTab();
+  // It is mostly below the fold, so the seats are drawn first.
+  const later = useDeferredValue<Seating | null>(seating, null);
   const { mode } = seating;
   useHiddenFromAppSwitcher(isDealtByApp(mode));
   useEffect(() => endSwap, [mode]);
   useFocusEffect(useCallback(() => endSwap, []));
-
-  async function discard(): Promise<void> {
-    if (await discardSetUp()) show();
-  }
-
   return (
     <KeyboardAwareScrollView
       bottomOffset={KEYBOARD_CLEARANCE}
@@ -80,17 +102,7 @@ function SetUpForm({ seating }: { seating: Seating }): ReactElement {
       </View>
       <View style={styles.block}>
         <SeatList seating={seating} entry={entry} />
-        <SpareCardNote />
-        {isDealtByApp(mode) && <CardTools faceDown={mode === 'noCards'} />}
-        <Section title={t('seating.houseRules')}>
-          <HouseRuleChips roleIds={seating.roleIds} timing={seating.timing} />
-        </Section>
-        <Pill
-          icon="trash-can-outline"
-          label={t('seating.discardSetUp')}
-          onPress={discard}
-          style={styles.discard}
-        />
+        {later && <UnderSeats mode={later.mode} roleIds={later.roleIds} timing={later.timing} />}
       </View>
     </KeyboardAwareScrollView>
   );
@@ -125,7 +137,9 @@ export function ArrangeScreen(): ReactElement {
       footer={swapping ? <SwapBar /> : <BeginBar />}
     >
       <SetUpForm seating={seating} />
-      {editingPlayers && <PlayersSheet onClose={() => setEditingPlayers(false)} />}
+      <Preload open={editingPlayers}>
+        <PlayersSheet onClose={() => setEditingPlayers(false)} />
+      </Preload>
       {seating.walkAt !== null && <Walk seating={seating} seat={seating.walkAt} />}
     </Screen>
   );

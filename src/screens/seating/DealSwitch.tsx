@@ -16,8 +16,8 @@ export const DealSwitch = memo(function DealSwitch(): ReactElement | null {
   const { screen } = DEALS[current];
 
   async function switchTo(mode: DealMode): Promise<void> {
-    const switched = await requestChange({ type: 'switch', mode });
-    if (switched && DEALS[mode].screen !== screen) show(DEALS[mode].screen);
+    const next = DEALS[mode].screen;
+    await requestChange({ type: 'switch', mode }, () => next !== screen && show(next));
   }
 
   return (

@@ -1,8 +1,9 @@
-import { useState, type ReactElement } from 'react';
-import { ask, Button, IconButton, Sheet, Tag, Tap } from '../../components/kit';
+import { use, useState, type ReactElement } from 'react';
+import { ask, Button, IconButton, Preloaded, Sheet, Tag, Tap } from '../../components/kit';
 import { MIN_PLAYERS } from '../../data/catalog';
 import type { SeatSetup } from '../../engine';
 import { seatName } from '../../engine/names';
+import type { Seating } from '../../engine/seating';
 import { isTaken, moveSeat } from '../../engine/seating';
 import { t } from '../../services/words';
 import { useSeating } from '../../stores/seating';
@@ -23,9 +24,17 @@ function mayLeave(): Promise<boolean> {
   });
 }
 
+/** A preloaded list stays as it was, or it would be drawn again for every letter of every name. */
+function useSeatingOnceOpen(): Seating | null {
+  const preloaded = use(Preloaded);
+  const [first] = useState(() => useSeating.getState().seating);
+  return useSeating((store) => (preloaded ? first : store.seating));
+}
+
 /** Adds, drops and reseats players. A move takes two taps, however far it goes. */
 export function PlayersSheet({ onClose }: { onClose: () => void }): ReactElement | null {
-  const { seating, change } = useSeating();
+  const seating = useSeatingOnceOpen();
+  const change = useSeating((store) => store.change);
   const [leaver, setLeaver] = useState<number | null>(null);
   const [mover, setMover] = useState<{ seat: number; name: string } | null>(null);
   const [namePending, setNamePending] = useState(false);

@@ -9,11 +9,11 @@ import { SpareCardNote } from './SpareCardNote';
 
 /** The cards to take from the box before the deal. */
 export function PullListSheet({ onClose }: { onClose: () => void }): ReactElement | null {
-  const seating = useSeating((store) => store.seating);
+  const roleIds = useSeating((store) => store.seating?.roleIds);
+  const pulled = useSeating((store) => store.seating?.pulled);
   const { index } = useSetUpCollection();
-  if (!seating) return null;
+  if (!roleIds || !pulled) return null;
 
-  const { roleIds, pulled } = seating;
   const found = roleIds.filter((id) => pulled.includes(id)).length;
   return (
     <Sheet

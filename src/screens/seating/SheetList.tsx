@@ -27,7 +27,6 @@ export function SheetList<Item>({ items, keyOf, renderRow, footer }: Props<Item>
     <List
       ref={list}
       data={items}
-      extraData={renderRow}
       keyExtractor={keyOf}
       renderItem={({ item, index }) => renderRow(item, index)}
       ItemSeparatorComponent={Divider}

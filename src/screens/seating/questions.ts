@@ -17,15 +17,18 @@ const QUESTIONS = {
 } as const;
 
 /** Makes a change to the set-up, after a question if it reaches further than was asked. */
-export function requestChange(change: SetUpChange): Promise<boolean> {
+export function requestChange(change: SetUpChange, alongside?: () => void): Promise<boolean> {
   const question = QUESTIONS[change.type];
-  return changeSetUp(change, (consequences) =>
-    ask({
-      title: t(`seating.${question}Title`),
-      message: consequences.map(words).join('\n\n'),
-      confirmLabel: t(`seating.${question}`),
-      danger: question === 'replace',
-    }),
+  return changeSetUp(
+    change,
+    (consequences) =>
+      ask({
+        title: t(`seating.${question}Title`),
+        message: consequences.map(words).join('\n\n'),
+        confirmLabel: t(`seating.${question}`),
+        danger: question === 'replace',
+      }),
+    alongside,
   );
 }
 

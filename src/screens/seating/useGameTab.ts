@@ -8,7 +8,13 @@ export function useGameTab(): (screen?: GameScreen) => void {
   const navigation = useAppNavigation();
   return useCallback(
     (screen) => {
-      const routes = [{ name: 'GameHome' as const }, ...(screen ? [{ name: screen }] : [])];
+      const tab = navigation
+        .getParent()
+        ?.getState()
+        .routes.find(({ name }) => name === 'GameTab');
+      // Under its old key, the home stays as it is drawn.
+      const home = { name: 'GameHome' as const, key: tab?.state?.routes[0]?.key };
+      const routes = [home, ...(screen ? [{ name: screen }] : [])];
       navigation.navigate('GameTab', { state: { routes } });
     },
     [navigation],

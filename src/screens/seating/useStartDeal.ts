@@ -40,7 +40,7 @@ export function useStartDeal(): StartDeal {
   const show = useGameTab();
 
   async function open(change: SetUpChange, mode: DealMode): Promise<void> {
-    if (await requestChange(change)) show(DEALS[mode].screen);
+    await requestChange(change, () => show(DEALS[mode].screen));
   }
 
   return {

@@ -1,5 +1,5 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { LinkRow, Sheet } from '../../components/kit';
+import { LinkRow, Preload, Sheet } from '../../components/kit';
 
 interface Props {
   icon: string;
@@ -16,11 +16,11 @@ export function SheetRow({ icon, label, summary, subtitle, children }: Props): R
   return (
     <>
       <LinkRow icon={icon} label={label} hint={summary} onPress={() => setOpen(true)} />
-      {open && (
+      <Preload open={open}>
         <Sheet title={label} subtitle={subtitle} onClose={() => setOpen(false)}>
           {children}
         </Sheet>
-      )}
+      </Preload>
     </>
   );
 }

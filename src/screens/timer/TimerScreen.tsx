@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useScreenAwake } from '../../components/display';
-import { IconButton, Notice, Pill, Screen, Sheet } from '../../components/kit';
+import { IconButton, Notice, Pill, Preload, Screen, Sheet } from '../../components/kit';
 import {
   ClockControls,
   ClockLengths,
@@ -27,7 +27,9 @@ function FullScreenButton(): ReactElement {
         label={t(game ? 'square.title' : 'timer.fullScreen')}
         onPress={() => setOpen(true)}
       />
-      {open && (game ? <TownSquare game={game} onClose={close} /> : <TableClock onClose={close} />)}
+      <Preload open={open}>
+        {game ? <TownSquare game={game} onClose={close} /> : <TableClock onClose={close} />}
+      </Preload>
     </>
   );
 }
@@ -59,15 +61,12 @@ export function TimerScreen(): ReactElement {
     >
       <PresetPicker />
       <FittedClockRing preset={preset} maxSize={480} />
-      <Sheet
-        open={editing}
-        title={t('timer.lengths')}
-        subtitle={t('timer.lengthsHint')}
-        onClose={() => setEditing(false)}
-      >
-        {planned && <Notice tone="info" text={t('pacing.ownClocks')} />}
-        <ClockLengths />
-      </Sheet>
+      <Preload open={editing}>
+        <Sheet title={t('timer.lengths')} subtitle={t('timer.lengthsHint')} onClose={() => setEditing(false)}>
+          {planned && <Notice tone="info" text={t('pacing.ownClocks')} />}
+          <ClockLengths />
+        </Sheet>
+      </Preload>
     </Screen>
   );
 }

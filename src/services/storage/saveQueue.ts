@@ -17,6 +17,11 @@ interface Saving {
 
 export const useSaving = create<Saving>(() => ({ unsaved: false, undeleted: false }));
 
+/** Grows with every change to what the database holds. */
+export const useChangeCount = create<number>(() => 0);
+
+const countChange = (): void => useChangeCount.setState((count) => count + 1);
+
 const FIRST_RETRY_MS = 1000;
 const SLOWEST_RETRY_MS = 8000;
 
@@ -112,13 +117,14 @@ export function saveQuietly(): Promise<boolean> {
 
 /** Writes all that is waiting, and then holds back every save and sweep until `work` has ended. */
 export function whileSavesWait<T>(work: (allSaved: boolean) => Promise<T>): Promise<T> {
-  return inTurn(async () => work(await catchUp(false)));
+  return inTurn(async () => work(await catchUp(false))).finally(countChange);
 }
 
 /** `isDelete`: the moderator asked for something to be gone, and must be told if it isn't. */
 export function saveChange(change: Change, { isDelete = change.value === null } = {}): void {
   changes.set(`${change.place}/${change.key}`, change);
   if (isDelete) deletes.add(change);
+  countChange();
   saveSoon(!isDelete && (change.place === 'games' || change.place === 'viewpoints'));
 }
 

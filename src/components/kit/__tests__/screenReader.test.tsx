@@ -16,9 +16,11 @@ function Opener({ depth }: { depth: number }) {
   return (
     <>
       <Button label={`Open ${depth}`} onPress={() => setOpen(true)} />
-      <Sheet open={open} title={`Sheet ${depth}`} onClose={() => setOpen(false)}>
-        <Opener depth={depth + 1} />
-      </Sheet>
+      {open && (
+        <Sheet title={`Sheet ${depth}`} onClose={() => setOpen(false)}>
+          <Opener depth={depth + 1} />
+        </Sheet>
+      )}
     </>
   );
 }

@@ -1,6 +1,6 @@
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { List, Segmented, Text } from '../../../components/kit';
+import { List, Segmented, Text, useIdleTurn } from '../../../components/kit';
 import { recapOf, type BoardView, type Game, type TileView } from '../../../engine';
 import { momentsOf, type Moment } from '../../../engine/moments';
 import { t } from '../../../services/words';
@@ -45,12 +45,14 @@ export function Aftermath({ game, board: { tiles, ending }, told, children }: Pr
   const pages = PAGES.slice(moments.length > 0 ? 0 : 1);
   const [chosen, choose] = useState<(typeof PAGES)[number]>('moments');
   const page = pages.includes(chosen) ? chosen : 'roles';
+  const storyDue = useIdleTurn(told) || page === 'story';
+  const story = useMemo(() => (storyDue ? recapLines(recapOf(game, style)) : []), [game, style, storyDue]);
   const items = useMemo((): Item[] => {
     if (!told || !ending) return [];
     if (page === 'moments') return [{ moments }];
-    if (page === 'story') return recapLines(recapOf(game, style));
+    if (page === 'story') return story;
     return tiles.map((tile) => ({ tile, won: ending.wins.some(({ players }) => players.includes(tile.id)) }));
-  }, [game, tiles, ending, told, page, moments, style]);
+  }, [tiles, ending, told, page, moments, story]);
   if (!told) {
     return (
       <ScrollView indicatorStyle="white" tabIndex={0} contentContainerStyle={[styles.column, styles.header]}>
@@ -62,6 +64,7 @@ export function Aftermath({ game, board: { tiles, ending }, told, children }: Pr
     <List
       data={items}
       keyExtractor={keyOf}
+      getItemType={() => page}
       renderItem={({ item }) => (
         <View style={styles.column}>
           <Entry item={item} />

@@ -1,17 +1,20 @@
-import { memo, type ReactElement } from 'react';
-import { useBoard, type BoardSheet } from '../../../stores/board';
+import { memo, useDeferredValue, type ReactElement } from 'react';
+import { Preload } from '../../../components/kit';
+import { useBoard } from '../../../stores/board';
 import { ShowCard } from '../show/ShowCard';
 import { TownSquare } from '../square/TownSquare';
 import { ChangeRoleSheet } from './ChangeRoleSheet';
+import { ClockSheet } from './ClockSheet';
 import { EndDaySheet, ReopenSheet, RewindSheet } from './ConfirmSheet';
 import { CorrectionSheet } from './CorrectionSheet';
 import { LatecomerSheet } from './LatecomerSheet';
+import { likelyNext } from './likelyNext';
 import { LogSheet } from './LogSheet';
 import { MenuSheet } from './MenuSheet';
 import { PlayerSheet } from './PlayerSheet';
 import { ChairsSheet, SwapSheet, WhosWhoSheet } from './RosterSheet';
 import { NoteSheet, RenameSheet } from './TypedCorrections';
-import type { GameProps } from './types';
+import type { GameProps, SheetProps } from './types';
 
 const ABOUT_A_PLAYER = {
   player: PlayerSheet,
@@ -20,11 +23,9 @@ const ABOUT_A_PLAYER = {
   swapRoles: SwapSheet,
 };
 
-const OpenSheet = memo(function OpenSheet({
-  sheet,
-  ...shown
-}: GameProps & { sheet: BoardSheet }): ReactElement | null {
-  const { tiles, prompt, day } = shown.board;
+const OpenSheet = memo(function OpenSheet({ game, board, ...sheet }: SheetProps): ReactElement | null {
+  const shown = { game, board };
+  const { tiles, prompt, day } = board;
   switch (sheet.kind) {
     case 'menu':
       return <MenuSheet {...shown} />;
@@ -33,7 +34,9 @@ const OpenSheet = memo(function OpenSheet({
     case 'whosWho':
       return <WhosWhoSheet tiles={tiles} />;
     case 'clock':
-      return <TownSquare game={shown.game} />;
+      return <ClockSheet />;
+    case 'townSquare':
+      return <TownSquare game={game} />;
     case 'showCard':
       return <ShowCard showings={sheet.showings} />;
     case 'endDay':
@@ -59,7 +62,13 @@ const OpenSheet = memo(function OpenSheet({
 });
 
 export function BoardSheets(shown: GameProps): ReactElement[] {
-  return useBoard(({ sheets }) => sheets).map((sheet) => (
-    <OpenSheet key={sheet.kind} sheet={sheet} {...shown} />
+  const open = useBoard(({ sheets }) => sheets).map((sheet) => ({ ...sheet, ...shown }));
+  // A move that closes the sheets doesn't wait for these.
+  const next = useDeferredValue(open).flatMap(likelyNext);
+  const preloaded = next.filter(({ kind }) => !open.some((sheet) => sheet.kind === kind));
+  return [...open, ...preloaded].map((sheet) => (
+    <Preload key={sheet.kind} open={open.includes(sheet)}>
+      <OpenSheet key={'player' in sheet ? sheet.player : null} {...sheet} />
+    </Preload>
   ));
 }

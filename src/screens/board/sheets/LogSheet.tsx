@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
+import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, List, Pill, Row, Sheet, Tap, Text, useScreenfulFirst } from '../../../components/kit';
-import { logFor, type BoardView, type Game, type LogEntry } from '../../../engine';
-import { memoized } from '../../../engine/memo';
+import { logFor, type LogEntry } from '../../../engine';
 import { paragraph } from '../../../engine/messages';
 import { t, words } from '../../../services/words';
 import { closeSheet } from '../../../stores/board';
@@ -24,14 +24,8 @@ function latestFirst(log: readonly LogEntry[]): LogEntry[] {
   return phases.reverse().flat();
 }
 
-const logs = { moderator: new WeakMap<Game, LogEntry[]>(), table: new WeakMap<Game, LogEntry[]>() };
-
-export function listedLog(game: Game, viewer: BoardView['viewer']): readonly LogEntry[] {
-  return memoized(logs[viewer], game, () => latestFirst(logFor(game, viewer)));
-}
-
 export function LogSheet({ game, board: { viewer } }: GameProps): ReactElement {
-  const entries = listedLog(game, viewer);
+  const entries = useMemo(() => latestFirst(logFor(game, viewer)), [game, viewer]);
   // The list works out a place for every row that it is given, in view or not.
   const listed = useScreenfulFirst(entries, SCREENFUL);
   return (

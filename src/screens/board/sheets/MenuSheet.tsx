@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { LinkRow, RowsCard, Segmented, Sheet, useWhenIdle } from '../../../components/kit';
+import { LinkRow, RowsCard, Segmented, Sheet } from '../../../components/kit';
 import { LanguageRow } from '../../../components/settings/LanguageRow';
 import { ScriptStylePicker } from '../../../components/settings/ScriptStylePicker';
 import { SettingSwitch } from '../../../components/settings/SettingSwitch';
@@ -8,13 +8,12 @@ import type { LabelKey } from '../../../data/messages/en';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { saveNow, useSaving } from '../../../services/storage/saveQueue';
 import { t } from '../../../services/words';
-import { closeSheet, closeSheets, openSheet, type BoardSheet } from '../../../stores/board';
+import { closeSheet, openOnly, type BoardSheet } from '../../../stores/board';
 import { useSettings } from '../../../stores/settings';
 import { colors } from '../../../theme';
 import { askToDeleteGame } from '../../games/savedGames';
 import { PaceRow } from '../../pacing/PaceRow';
 import { MOST_IN_RING } from '../table/ring';
-import { listedLog } from './LogSheet';
 import type { GameProps } from './types';
 
 const LAYOUTS = ['grid', 'ring'] as const;
@@ -25,19 +24,13 @@ const SHEETS: { icon: string; label: LabelKey; sheet: BoardSheet }[] = [
   { icon: 'note-plus', label: 'board.addNote', sheet: { kind: 'note', player: null } },
   { icon: 'account-plus', label: 'latecomer.title', sheet: { kind: 'latecomer' } },
   { icon: 'seat', label: 'chairs.title', sheet: { kind: 'chairs', player: null } },
-  { icon: EMBLEMS.village, label: 'square.title', sheet: { kind: 'clock' } },
+  { icon: EMBLEMS.village, label: 'square.title', sheet: { kind: 'townSquare' } },
 ];
-
-function swapFor(sheet: BoardSheet): void {
-  closeSheets();
-  openSheet(sheet);
-}
 
 export function MenuSheet({ game, board }: GameProps): ReactElement {
   const navigation = useAppNavigation();
   const { boardLayout, update } = useSettings();
   const unsaved = useSaving((saving) => saving.unsaved);
-  useWhenIdle(() => listedLog(game, board.viewer));
 
   function closeAnd(go: () => void): void {
     closeSheet();
@@ -69,7 +62,7 @@ export function MenuSheet({ game, board }: GameProps): ReactElement {
           />
         )}
         {SHEETS.map(({ icon, label, sheet }) => (
-          <LinkRow key={label} icon={icon} label={t(label)} onPress={() => swapFor(sheet)} />
+          <LinkRow key={label} icon={icon} label={t(label)} onPress={() => openOnly(sheet)} />
         ))}
         <PaceRow game={game} />
         <LinkRow
@@ -86,7 +79,7 @@ export function MenuSheet({ game, board }: GameProps): ReactElement {
           icon="flag-checkered"
           label={t('board.endEarly')}
           color={colors.red}
-          onPress={() => swapFor({ kind: 'correction', correction: { type: 'endEarly' } })}
+          onPress={() => openOnly({ kind: 'correction', correction: { type: 'endEarly' } })}
         />
         <LinkRow
           icon="trash-can"

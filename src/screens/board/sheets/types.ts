@@ -1,4 +1,5 @@
 import type { BoardView, Game, TileView } from '../../../engine';
+import type { BoardSheet } from '../../../stores/board';
 
 export interface GameProps {
   game: Game;
@@ -8,3 +9,5 @@ export interface GameProps {
 export interface PlayerProps extends GameProps {
   tile: TileView;
 }
+
+export type SheetProps = GameProps & BoardSheet;

@@ -1,9 +1,9 @@
-import { useEffect, type ReactElement } from 'react';
+import { use, useEffect, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FittedText } from '../../../components/cards';
 import { useScreenAwake } from '../../../components/display';
-import { IconButton, Overlay, Row, useSize } from '../../../components/kit';
+import { IconButton, Overlay, Preloaded, Row, useDialogProps, useSize } from '../../../components/kit';
 import { Skyline } from '../../../components/scenery';
 import { GreatClock, QuickClockControls } from '../../../components/timer';
 import type { Size } from '../../../data/types';
@@ -23,7 +23,8 @@ interface Props {
 
 /** The screen to turn to the table. It is drawn from the table's view alone. */
 export function TownSquare({ game, onClose = closeSheets }: Props): ReactElement {
-  const onBoard = useLiveGame((live) => live.game === game);
+  const preloaded = use(Preloaded);
+  const onBoard = useLiveGame((live) => live.game === game) && !preloaded;
   // The table is still looking when this closes, or when the app starts again.
   useEffect(() => void (onBoard && hideSecrets(true)), [onBoard]);
   useScreenAwake();
@@ -44,13 +45,12 @@ const USUAL_HEIGHT = 844;
 const CONTROLS_WIDTH = 172;
 
 function Square({ board, onClose }: SquareProps): ReactElement {
+  const dialog = useDialogProps(t('square.title'));
   const [size, measured] = useSize();
   return (
     <View
       {...measured}
-      role="dialog"
-      aria-modal
-      aria-label={t('square.title')}
+      {...dialog}
       style={[styles.fill, { backgroundColor: skies[lookOf(board.phase).sky].ground }]}
     >
       {size && <Scene board={board} onClose={onClose} {...size} />}

@@ -14,7 +14,7 @@ const stepOf = ({ prompt }: BoardView): string | null => prompt && `${prompt.id}
 export function useTableBoard(): { board: BoardView; behind: boolean } {
   const board = useShownBoard();
   const drawn = useDeferredValue(board);
-  const covered = useBoard(({ sheets }) => sheets.some(({ kind }) => kind === 'clock'));
+  const covered = useBoard(({ sheets }) => sheets.some(({ kind }) => kind === 'townSquare'));
   const mayWait = board.tiles.length > USUAL_TABLE && board.tiles.length === drawn.tiles.length;
   const behind = mayWait && (board.viewer === drawn.viewer ? stepOf(board) !== stepOf(drawn) : covered);
   return { board: behind ? drawn : board, behind };

@@ -1,6 +1,6 @@
-import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { use, useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { PixelRatio } from 'react-native';
-import { IconButton, Pill, RowsCard, Screen, Stepper } from '../../../components/kit';
+import { IconButton, Pill, Preload, Preloaded, RowsCard, Screen, Stepper } from '../../../components/kit';
 import { MAX_PLAYERS, MIN_PLAYERS } from '../../../data/catalog';
 import { checkRequest, MAX_TARGET, signed } from '../../../engine/deck';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
@@ -27,7 +27,7 @@ export function DeckBuilderScreen(): ReactElement {
   const collection = useDeckCollection();
   const request = useDeckRequest(collection);
   // Checking builds a whole deck, so the form is drawn first.
-  const drawn = useDeferredValue(true, false);
+  const drawn = useDeferredValue(!use(Preloaded), false);
   const { error, warning } = useMemo(
     () => (drawn ? checkRequest(request, collection) : { error: null, warning: null }),
     [drawn, request, collection],
@@ -105,7 +105,9 @@ export function DeckBuilderScreen(): ReactElement {
       <StyleFields />
       <CardSetsField />
       <RoleInfoField />
-      {browsing && <ReadyMadeSheet onClose={() => setBrowsing(false)} onChosen={showReadyMade} />}
+      <Preload open={browsing}>
+        <ReadyMadeSheet onClose={() => setBrowsing(false)} onChosen={showReadyMade} />
+      </Preload>
     </Screen>
   );
 }

@@ -28,7 +28,8 @@ export function ReadyMadeSheet(props: Props): ReactElement {
 function ReadyMadeDecks({ onChosen, onClose }: Props): ReactElement {
   const collection = useDeckCollection();
   const request = useDeckRequest(collection);
-  const [playerCount, setPlayerCount] = useState(request.playerCount);
+  const [chosenCount, setPlayerCount] = useState<number>();
+  const playerCount = chosenCount ?? request.playerCount;
   const [problem, setProblem] = useState<string | null>(null);
   const decks = READY_MADE_DECKS.map((deck) => ({
     deck,

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button, LinkRow, Notice, Pill, Sheet } from '../../../components/kit';
+import { Button, LinkRow, Notice, Pill, Preload, Sheet } from '../../../components/kit';
 import { boxNote, cardList, RolePicker } from '../../../components/roles';
 import { countCards, signed, type Collection } from '../../../engine/deck';
 import { inNameOrder, t } from '../../../services/words';
@@ -30,32 +30,34 @@ export function RequiredRolesField({ roleIds, collection, error, warning }: Prop
         onPress={() => setPicking(true)}
       />
       {!picking && <Notice text={error ?? warning} tone={error ? 'error' : 'warning'} />}
-      <Sheet
-        fill
-        open={picking}
-        title={t('decks.required')}
-        subtitle={t('decks.requiredCount', { count: roleIds.length, players: playerCount })}
-        onClose={close}
-        actions={
-          cards.length > 0 && (
-            <Pill label={t('decks.clear')} onPress={() => change({ requiredRoleIds: [] })} />
-          )
-        }
-        footer={
-          <>
-            <Notice text={error} />
-            <Button label={t('common.done')} onPress={close} />
-          </>
-        }
-      >
-        <RolePicker
-          roles={inNameOrder(collection.offered)}
-          counts={Object.fromEntries(cards.map(({ role, count }) => [role.id, count]))}
-          onCount={(role, count) => pin(role.id, count)}
-          noteOf={(role) => boxNote(role, 1, collection)}
-          detailOf={(role) => signed(role.weight)}
-        />
-      </Sheet>
+      <Preload open={picking}>
+        <Sheet
+          fill
+
+          title={t('decks.required')}
+          subtitle={t('decks.requiredCount', { count: roleIds.length, players: playerCount })}
+          onClose={close}
+          actions={
+            cards.length > 0 && (
+              <Pill label={t('decks.clear')} onPress={() => change({ requiredRoleIds: [] })} />
+            )
+          }
+          footer={
+            <>
+              <Notice text={error} />
+              <Button label={t('common.done')} onPress={close} />
+            </>
+          }
+        >
+          <RolePicker
+            roles={inNameOrder(collection.offered)}
+            counts={Object.fromEntries(cards.map(({ role, count }) => [role.id, count]))}
+            onCount={(role, count) => pin(role.id, count)}
+            noteOf={(role) => boxNote(role, 1, collection)}
+            detailOf={(role) => signed(role.weight)}
+          />
+        </Sheet>
+      </Preload>
     </View>
   );
 }

@@ -1,5 +1,5 @@
-import { useState, type ReactElement } from 'react';
-import { Button, Notice, Screen } from '../../../components/kit';
+import { use, useState, type ReactElement } from 'react';
+import { Button, Notice, Preload, Preloaded, Screen } from '../../../components/kit';
 import { showRole } from '../../../components/roles';
 import type { Deck } from '../../../data/types';
 import { startProblem } from '../../../engine/deck';
@@ -17,7 +17,9 @@ import { DealSheet } from './DealSheet';
 import { DeckActions } from './DeckActions';
 
 export function DeckDetailScreen({ route }: ScreenProps<'DeckDetail'>): ReactElement {
-  const deck = useDecks((store) => store.decks.find(({ id }) => id === route.params.deckId));
+  // It is preloaded with the newest deck, and another is drawn in its place.
+  const preloaded = use(Preloaded);
+  const deck = useDecks((store) => store.decks.find(({ id }) => preloaded || id === route.params.deckId));
   useBackToList(!deck);
   return deck ? <DeckDetail deck={deck} /> : <Screen />;
 }
@@ -53,7 +55,9 @@ function DeckDetail({ deck }: { deck: Deck }): ReactElement {
       <DeckActions deck={deck} />
       <CardSpread deck={deck} pinnedIds={deck.requiredRoleIds} onOpen={showRole} />
       <NightOrder roleIds={deck.roleIds} />
-      {dealing && <DealSheet deck={deck} onClose={() => setDealing(false)} />}
+      <Preload open={dealing}>
+        <DealSheet deck={deck} onClose={() => setDealing(false)} />
+      </Preload>
     </Screen>
   );
 }

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Pill, Row, Text } from '../../../components/kit';
+import { Pill, Preload, Row, Text } from '../../../components/kit';
 import { WolfOverVillage, Wordmark } from '../../../components/scenery';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { t } from '../../../services/words';
@@ -48,7 +48,9 @@ export function Greeting(): ReactElement {
           style={styles.way}
         />
       </Row>
-      {choosing && <ReadyMadeSheet onChosen={showCards} onClose={() => setChoosing(false)} />}
+      <Preload open={choosing}>
+        <ReadyMadeSheet onChosen={showCards} onClose={() => setChoosing(false)} />
+      </Preload>
     </>
   );
 }

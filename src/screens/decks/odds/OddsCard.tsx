@@ -1,7 +1,18 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
-import { Card, Divider, Icon, Notice, Pill, Row, Tap, Text, textRoom } from '../../../components/kit';
+import {
+  Card,
+  Divider,
+  Icon,
+  Notice,
+  Pill,
+  Preload,
+  Row,
+  Tap,
+  Text,
+  textRoom,
+} from '../../../components/kit';
 import { useSimulation } from '../../../components/odds/useSimulation';
 import {
   canJudge,
@@ -117,7 +128,9 @@ function Odds({
         </Tap>
         {isUneven && <Pill icon="scale-balance" label={t('odds.even')} onPress={() => setSheet('even')} />}
       </Row>
-      {sheet === 'about' && <AboutOddsSheet unjudged={unjudged} onClose={close} />}
+      <Preload open={sheet === 'about'}>
+        <AboutOddsSheet unjudged={unjudged} onClose={close} />
+      </Preload>
       {sheet === 'even' && (
         <EvenOutSheet
           deck={deck}

@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { Pill, Screen, toast } from '../../../components/kit';
+import { Pill, Preload, Screen, toast } from '../../../components/kit';
 import type { Role } from '../../../data/types';
 import { sameCards } from '../../../engine/deck';
 import { t, words } from '../../../services/words';
@@ -67,13 +67,15 @@ export function DeckResultScreen(): ReactElement {
           onClose={() => setOpened(null)}
         />
       )}
-      {swap && (
-        <SwapSheet
-          leaving={swap.leaving}
-          request={request}
-          collection={collection}
-          onClose={() => setSwap(null)}
-        />
+      {(swap ?? opened) && (
+        <Preload open={swap !== null}>
+          <SwapSheet
+            leaving={swap ? swap.leaving : opened}
+            request={request}
+            collection={collection}
+            onClose={() => setSwap(null)}
+          />
+        </Preload>
       )}
     </Screen>
   );

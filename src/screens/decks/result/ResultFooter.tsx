@@ -1,5 +1,5 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { Button, Notice, Row, TextSheet } from '../../../components/kit';
+import { Button, Notice, Preload, Row, TextSheet } from '../../../components/kit';
 import { cardList } from '../../../components/roles';
 import {
   fitToRequest,
@@ -109,15 +109,16 @@ function SaveOrPlay({ problem }: { problem: Phrase | null }): ReactElement {
         disabled={problem !== null}
         onPress={() => start(deck, noCards ? 'noCards' : 'quick')}
       />
-      {naming && (
+      <Preload open={naming}>
         <TextSheet
+          key={name}
           title={t('decks.saveDeck')}
           label={t('decks.deckName')}
           initial={name}
           onSave={saveAs}
           onClose={() => setNaming(false)}
         />
-      )}
+      </Preload>
     </Choices>
   );
 }

@@ -1,5 +1,5 @@
-import { useState, type ReactElement } from 'react';
-import { Button, Divider, LinkRow, List, Row, Sheet } from '../../../components/kit';
+import { useDeferredValue, useState, type ReactElement } from 'react';
+import { Button, Divider, LinkRow, List, Preload, Row, Sheet } from '../../../components/kit';
 import { MAX_PLAYERS, MIN_PLAYERS } from '../../../data/catalog';
 import type { Deck } from '../../../data/types';
 import type { DealMode } from '../../../engine';
@@ -61,6 +61,8 @@ export function DeckButtons({
   const anySaved = useDecks((store) => store.decks.length > 0);
   const [choosing, setChoosing] = useState(false);
   const count = here.length;
+  // The tick is drawn before the preloaded decks are sorted anew.
+  const players = useDeferredValue(count);
 
   async function deal(deck: Deck, mode: DealMode): Promise<void> {
     setChoosing(false);
@@ -81,7 +83,9 @@ export function DeckButtons({
         disabled={problem !== false}
         onPress={async () => buildDeck(await seatedAsLastTime(here), { targetBalance })}
       />
-      {choosing && <SavedDecksSheet players={count} onChoose={deal} onClose={() => setChoosing(false)} />}
+      <Preload open={choosing}>
+        <SavedDecksSheet players={players} onChoose={deal} onClose={() => setChoosing(false)} />
+      </Preload>
     </Row>
   );
 }

@@ -4,26 +4,13 @@ import { Card, CheckRow, Text } from '../../../components/kit';
 import { suggestedTarget } from '../../../engine/deck';
 import type { Circle, Figures } from '../../../services/storage/types';
 import { t, words } from '../../../services/words';
-import { expectedTonight } from '../../../stores/nextGame';
-import { readFigures, usePeople } from '../../../stores/people';
 import { space } from '../../../theme';
-import { firstCircle } from '../GroupChips';
 import { useFigures } from '../useFigures';
 
 type Lean = NonNullable<ReturnType<typeof suggestedTarget>>;
 
 /** At least as many as the suggestion goes by. */
 const LATEST_GAMES = 12;
-
-/** Asks what `useLean` is about to, so that its card doesn't push the tiles down a frame late. */
-export function prepareLeanOf(circle: Circle): void {
-  void readFigures((figures) => figures.latestResults(circle, LATEST_GAMES));
-}
-
-export function prepareLean(): void {
-  const { lastTable } = usePeople.getState();
-  if (lastTable) prepareLeanOf(firstCircle(expectedTonight(lastTable)));
-}
 
 /** Null unless one side keeps winning the circle's games. */
 export function useLean(circle: Circle): Lean | null {

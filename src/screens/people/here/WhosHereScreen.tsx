@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { IconButton, Pill, Row, Screen, TextSheet } from '../../../components/kit';
+import { IconButton, Pill, Preload, Row, Screen, TextSheet } from '../../../components/kit';
 import type { Directory } from '../../../engine/people';
 import { newId } from '../../../services/entropy';
 import type { Figures } from '../../../services/storage/types';
@@ -12,19 +12,20 @@ import { PeopleGrid } from '../PeopleGrid';
 import { useDirectory, useFigures } from '../useFigures';
 import { DeckButtons } from './DeckButtons';
 import { GroupSheet } from './GroupSheet';
-import { LeanCard, prepareLeanOf, useLean } from './LeanCard';
+import { LeanCard, useLean } from './LeanCard';
 import { useAttendance } from './useAttendance';
 
 type OpenSheet = { kind: 'add'; name: string } | { kind: 'newGroup' | 'group' } | null;
 
 function WhosHere({ directory, lastTable }: { directory: Directory; lastTable: string[] }): ReactElement {
-  const { groupId, circle, shown, here, ticked, choose, toggle, tick, untickAll } = useAttendance(
+  const { groupId, playing, shown, here, ticked, choose, toggle, tick, untickAll } = useAttendance(
     directory,
     lastTable,
   );
-  const lean = useLean(circle);
+  const lean = useLean(playing.circle);
   const [leaning, setLeaning] = useState(false);
   const [sheet, setSheet] = useState<OpenSheet>(null);
+  const newName = sheet?.kind === 'add' ? sheet.name : '';
   const close = (): void => setSheet(null);
   const add = (name: string): void => setSheet({ kind: 'add', name });
 
@@ -44,11 +45,11 @@ function WhosHere({ directory, lastTable }: { directory: Directory; lastTable: s
       actions={<IconButton icon="account-plus" label={t('people.add')} onPress={() => add('')} />}
       footer={<DeckButtons here={here} targetBalance={lean && leaning ? lean.targetBalance : 0} />}
     >
-      <GroupChips groupId={groupId} choose={choose} prepare={prepareLeanOf}>
+      <GroupChips groupId={groupId} choose={choose}>
         <Pill icon="plus" label={t('people.newGroup')} onPress={() => setSheet({ kind: 'newGroup' })} />
       </GroupChips>
       <PeopleGrid
-        key={groupId}
+        listing={groupId}
         people={shown}
         searched={directory.everyone}
         ticked={ticked}
@@ -63,7 +64,9 @@ function WhosHere({ directory, lastTable }: { directory: Directory; lastTable: s
           )}
         </Row>
       </PeopleGrid>
-      {sheet?.kind === 'add' && <AddPersonSheet initial={sheet.name} onAdded={tick} onClose={close} />}
+      <Preload open={sheet?.kind === 'add'}>
+        <AddPersonSheet key={newName} initial={newName} onAdded={tick} onClose={close} />
+      </Preload>
       {sheet?.kind === 'newGroup' && (
         <TextSheet
           title={t('people.newGroup')}
@@ -73,7 +76,11 @@ function WhosHere({ directory, lastTable }: { directory: Directory; lastTable: s
           onClose={close}
         />
       )}
-      {sheet?.kind === 'group' && groupId !== null && <GroupSheet groupId={groupId} onClose={close} />}
+      {playing.groupId !== null && (
+        <Preload key={playing.groupId} open={sheet?.kind === 'group'}>
+          <GroupSheet key={directory.everyone.length} groupId={playing.groupId} onClose={close} />
+        </Preload>
+      )}
     </Screen>
   );
 }

@@ -4,12 +4,13 @@ import { peopleOf, toggled, type Directory, type Person } from '../../../engine/
 import type { Circle } from '../../../services/storage/types';
 import { useGroups } from '../../../stores/groups';
 import { expectedTonight } from '../../../stores/nextGame';
-import { useGroupChoice } from '../GroupChips';
+import { useCircle, useGroupChoice } from '../GroupChips';
 
 interface Attendance {
   groupId: string | null;
-  circle: Circle;
-  /** The group with its guests, or everyone. Ticking a tile never moves it. */
+  /** The group that is playing, also during a look at everyone. */
+  playing: { groupId: string | null; circle: Circle };
+  /** The group with its guests, and then everyone else if all are asked for. Ticking a tile never moves it. */
   shown: Person[];
   here: Person[];
   ticked: ReadonlySet<string>;
@@ -27,15 +28,16 @@ export function useAttendance(directory: Directory, lastTable: readonly string[]
   const { groupId, circle, choose } = useGroupChoice(tickedIds);
   const [tickedFrom, setTickedFrom] = useState(groupId);
 
+  const playing = { groupId: tickedFrom, circle: useCircle(tickedFrom) };
   const here = useMemo(() => peopleOf(directory, tickedIds), [directory, tickedIds]);
   const ticked = useMemo(() => new Set(here.map(({ id }) => id)), [here]);
   const leadingIds = circle ? everTickedIds : firstIds;
   const shown = useMemo(() => {
-    const leading = new Set([...(circle ?? []), ...peopleOf(directory, leadingIds)]);
+    const leading = new Set([...(playing.circle ?? []), ...peopleOf(directory, leadingIds)]);
     const { everyone } = directory;
     const rest = circle ? [] : everyone.filter((person) => !leading.has(person));
     return [...everyone.filter((person) => leading.has(person)), ...rest];
-  }, [directory, circle, leadingIds]);
+  }, [directory, circle, playing.circle, leadingIds]);
 
   const toggle = useCallback(
     (person: Person) => {
@@ -47,7 +49,7 @@ export function useAttendance(directory: Directory, lastTable: readonly string[]
 
   return {
     groupId,
-    circle,
+    playing,
     shown,
     here,
     ticked,

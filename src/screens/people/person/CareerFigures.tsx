@@ -56,13 +56,13 @@ function RolesHeld({ roles }: Pick<Career, 'roles'>): ReactElement {
   const shown = useScreenfulFirst(roles, 12);
   return (
     <View {...measured} style={styles.spread}>
-      {shown.map(({ roleId, count }) => {
+      {shown.map(({ roleId, count }, place) => {
         const role = index.get(roleId);
         return (
           size &&
           role && (
             <RoleCard
-              key={roleId}
+              key={place}
               role={role}
               count={count}
               width={readableSpread(size.width).width}

@@ -1,6 +1,6 @@
-import { useCallback, useEffect, useState, type ReactElement } from 'react';
+import { use, useCallback, useEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Pill, Screen } from '../../../components/kit';
+import { Preloaded, Screen } from '../../../components/kit';
 import { careerOf, type Person } from '../../../engine/people';
 import type { ScreenProps } from '../../../navigation/useAppNavigation';
 import type { Figures } from '../../../services/storage/types';
@@ -9,29 +9,28 @@ import { colors, radius, space } from '../../../theme';
 import { PersonFace } from '../PersonFace';
 import { useDirectory, useFigures } from '../useFigures';
 import { CareerFigures } from './CareerFigures';
-import { EditPersonSheet } from './EditPersonSheet';
+import { EditPersonButton } from './EditPersonButton';
 
 function Page({ person }: { person: Person }): ReactElement {
-  const career = useFigures(
-    useCallback((figures: Figures) => figures.rolesOf(person).then(careerOf), [person]),
+  const read = useCallback(
+    async (figures: Figures) => ({ id: person.id, career: careerOf(await figures.rolesOf(person)) }),
+    [person],
   );
-  const [editing, setEditing] = useState(false);
+  const latest = useFigures(read);
+  const isTheirs = latest?.id === person.id;
   return (
     <Screen
       back
       title={person.name}
-      actions={<Pill label={t('people.edit')} onPress={() => setEditing(true)} />}
+      actions={<EditPersonButton person={person} anyGames={isTheirs && latest.career.games > 0} />}
     >
       <View style={styles.portrait}>
         <PersonFace person={person} size={104} />
       </View>
-      {career && <CareerFigures career={career} />}
-      {editing && (
-        <EditPersonSheet
-          person={person}
-          anyGames={Boolean(career?.games)}
-          onClose={() => setEditing(false)}
-        />
+      {latest && (
+        <View aria-hidden={!isTheirs} style={[styles.figures, !isTheirs && styles.unseen]}>
+          <CareerFigures career={latest.career} />
+        </View>
       )}
     </Screen>
   );
@@ -39,8 +38,10 @@ function Page({ person }: { person: Person }): ReactElement {
 
 export function PersonScreen({ route, navigation }: ScreenProps<'Person'>): ReactElement {
   const directory = useDirectory();
-  const person = directory?.byId.get(route.params.personId);
-  const forgotten = directory !== null && !person;
+  // It is preloaded with anyone, and the one who was chosen is drawn in their place.
+  const preloaded = use(Preloaded);
+  const person = preloaded ? directory?.everyone[0] : directory?.byId.get(route.params.personId);
+  const forgotten = directory !== null && !person && !preloaded;
   useEffect(() => {
     if (forgotten) navigation.goBack();
   }, [forgotten, navigation]);
@@ -48,6 +49,8 @@ export function PersonScreen({ route, navigation }: ScreenProps<'Person'>): Reac
 }
 
 const styles = StyleSheet.create({
+  figures: { gap: space.md },
+  unseen: { opacity: 0, pointerEvents: 'none' },
   portrait: {
     alignSelf: 'center',
     marginVertical: space.sm,

@@ -2,10 +2,10 @@ import { useCallback, useState, type ReactElement } from 'react';
 import { Button, CheckRow, Divider, List, Sheet, toast } from '../../../components/kit';
 import { groupedBy } from '../../../engine/lists';
 import { freeName, type Person } from '../../../engine/people';
-import { eveningOf, dateFormats } from '../../../services/dates';
+import { dateFormats, eveningOf } from '../../../services/dates';
 import type { Figures } from '../../../services/storage/types';
 import { t } from '../../../services/words';
-import { readFigures, usePeople } from '../../../stores/people';
+import { usePeople } from '../../../stores/people';
 import { splitPerson } from '../../../stores/personEdits';
 import { useFigures } from '../useFigures';
 
@@ -17,19 +17,17 @@ async function eveningsOf(person: Person, figures: Figures): Promise<Evenings> {
   return new Map(evenings.map((seats) => [eveningOf(seats[0].startedAt), seats.map(({ gameId }) => gameId)]));
 }
 
-export function prepareSplit(person: Person): void {
-  void readFigures((figures) => figures.seatsOf(person));
-}
-
 /** A typed name is taken for the person who has it. This gives a namesake their own games back. */
 export function SplitSheet({ person, onClose }: { person: Person; onClose: () => void }): ReactElement {
   const evenings = useFigures(useCallback((figures: Figures) => eveningsOf(person, figures), [person]));
-  const [name] = useState(() => freeName(person.name, usePeople.getState().directory.byNameKey));
+  const nameNow = usePeople(({ directory }) => freeName(person.name, directory.byNameKey));
   const [ticked, setTicked] = useState<string[]>([]);
-  const [splitting, setSplitting] = useState(false);
+  const [nameGiven, giveName] = useState<string | null>(null);
+  const splitting = nameGiven !== null;
+  const name = nameGiven ?? nameNow;
 
   async function split(): Promise<void> {
-    setSplitting(true);
+    giveName(name);
     const gameIds = ticked.flatMap((evening) => evenings?.get(evening) ?? []);
     const count = await splitPerson(person, gameIds);
     onClose();
@@ -54,7 +52,6 @@ export function SplitSheet({ person, onClose }: { person: Person; onClose: () =>
     >
       <List
         data={[...(evenings ?? [])]}
-        extraData={ticked}
         estimatedItemSize={55}
         keyExtractor={([evening]) => evening}
         ItemSeparatorComponent={Divider}

@@ -11,7 +11,7 @@ import { GroupChips, useGroupChoice } from '../GroupChips';
 import { useDirectory } from '../useFigures';
 import { Podium } from './Podium';
 import { STANDING_ROW_HEIGHT, StandingRow } from './StandingRow';
-import { prepareStandingsOf, useStandings, type Period } from './useStandings';
+import { useStandings, type Period } from './useStandings';
 
 function Unluckiest({ places }: { places: readonly Standing[] }): ReactElement {
   const unlucky = unluckiest(places);
@@ -38,7 +38,6 @@ function Places({ places }: { places: readonly Standing[] }): ReactElement {
   return (
     <List
       data={rest}
-      extraData={places}
       keyExtractor={(_, at) => String(at)}
       renderItem={({ item, index }) => (
         <StandingRow
@@ -78,9 +77,7 @@ function Standings({ directory }: { directory: Directory }): ReactElement {
       title={t('people.standings')}
       subtitle={standings ? t('people.gameCount', { count: standings.games }) : undefined}
     >
-      {anyGroups && (
-        <GroupChips groupId={groupId} choose={choose} prepare={(next) => prepareStandingsOf(next, period)} />
-      )}
+      {anyGroups && <GroupChips groupId={groupId} choose={choose} />}
       {standings && (
         <>
           <Segmented

@@ -1,9 +1,10 @@
-import { useCallback } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useCallback, useMemo } from 'react';
+import { useWhenIdle } from '../../../components/kit';
 import { standingsOf, type Directory, type PersonTally, type Standing } from '../../../engine/people';
 import { eveningOf, isTonight } from '../../../services/dates';
 import type { Circle, Figures } from '../../../services/storage/types';
-import { readFigures, usePeople } from '../../../stores/people';
-import { firstCircle } from '../GroupChips';
+import { readFigures } from '../../../stores/people';
 import { useFigures } from '../useFigures';
 
 export type Period = 'evening' | 'allTime';
@@ -26,24 +27,14 @@ async function readCounts(figures: Figures, circle: Circle, asked: Period | null
   return { period, tonight, ...(await figures.tallies(circle, since)) };
 }
 
-/** Asks what `useStandings` is about to, since the database remembers its answers. */
-export function prepareStandingsOf(circle: Circle, asked: Period | null): void {
-  void readFigures((figures) => readCounts(figures, circle, asked));
-}
-
-export function prepareStandings(): void {
-  const { lastTable } = usePeople.getState();
-  if (lastTable) prepareStandingsOf(firstCircle(lastTable), null);
-}
-
 /** With no period asked for, it gives tonight's when there are any. */
 export function useStandings(directory: Directory, circle: Circle, asked: Period | null): Standings | null {
-  const read = useCallback(
-    async (figures: Figures) => {
-      const { tallies, ...counts } = await readCounts(figures, circle, asked);
-      return { ...counts, places: standingsOf(tallies, directory) };
-    },
-    [directory, circle, asked],
+  const counts = useFigures(
+    useCallback((figures: Figures) => readCounts(figures, circle, asked), [circle, asked]),
   );
-  return useFigures(read);
+  const tallies = counts?.tallies;
+  const places = useMemo(() => standingsOf(tallies ?? [], directory), [tallies, directory]);
+  // The slowest count, which the database then remembers.
+  useWhenIdle(() => readFigures((figures) => readCounts(figures, null, 'allTime')), useIsFocused());
+  return counts && { ...counts, places };
 }

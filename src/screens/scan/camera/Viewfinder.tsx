@@ -1,11 +1,12 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useForeground } from '../../../components/display';
 import { Appear, Icon, Notice, Row, Text, useSize } from '../../../components/kit';
 import { t } from '../../../services/words';
 import { colors, maxTextScale, radius, space } from '../../../theme';
 import { LiveCamera, type LiveCameraProps } from './LiveCamera';
-import { useForeground, type CameraAccess } from './useCameraAccess';
+import type { CameraAccess } from './useCameraAccess';
 
 interface Props extends Pick<LiveCameraProps, 'subject' | 'onCodes' | 'ref'> {
   access: CameraAccess;

@@ -1,16 +1,7 @@
 import { useCameraPermissions } from 'expo-camera';
-import { useEffect, useEffectEvent, useState, useSyncExternalStore } from 'react';
-import { AppState } from 'react-native';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useForeground } from '../../../components/display';
 import { services } from '../../../services';
-
-function subscribe(onChange: () => void): () => void {
-  const subscription = AppState.addEventListener('change', onChange);
-  return () => subscription.remove();
-}
-
-export function useForeground(): boolean {
-  return useSyncExternalStore(subscribe, () => AppState.currentState === 'active');
-}
 
 export interface CameraAccess {
   /** A browser reports a missing camera as a refusal, so the two are one state. */

@@ -1,5 +1,14 @@
 import { useState, type ReactElement } from 'react';
-import { Button, LinkRow, Notice, RowsCard, Screen, Segmented, toast } from '../../../components/kit';
+import {
+  Button,
+  LinkRow,
+  Notice,
+  Preload,
+  RowsCard,
+  Screen,
+  Segmented,
+  toast,
+} from '../../../components/kit';
 import { MAX_PLAYERS } from '../../../data/catalog';
 import type { CardCount } from '../../../data/types';
 import { offeredRoles } from '../../../engine/catalog';
@@ -30,12 +39,13 @@ export function LabelsScreen({ route }: ScreenProps<'Labels'>): ReactElement {
   const setUpIndex = useSetUpCollection().index;
   const [deckId, setDeckId] = useState<string | null>(null);
   const [source, setSource] = useState<Source>(route.params?.forSetUp ? 'setUp' : 'sets');
-  const [sets, setSets] = useState<SetChoice>({ setIds: ownedSetIds, custom: true });
+  const [chosenSets, setSets] = useState<SetChoice>();
   const [players, setPlayers] = useState(MAX_PLAYERS);
   const [paper, setPaper] = useState<Paper>('A4');
   const [choosingDeck, setChoosingDeck] = useState(false);
   const [printing, setPrinting] = useState(false);
 
+  const sets = chosenSets ?? { setIds: ownedSetIds, custom: true };
   const deck = source === 'deck' ? (decks.find(({ id }) => id === deckId) ?? decks[0]) : undefined;
   const sources: Source[] = ['sets'];
   if (setUpRoleIds) sources.unshift('setUp');
@@ -108,9 +118,9 @@ export function LabelsScreen({ route }: ScreenProps<'Labels'>): ReactElement {
       {source === 'sets' && (
         <SetChoices value={sets} hasCustomRoles={customRoles.length > 0} onChange={setSets} />
       )}
-      {choosingDeck && (
+      <Preload open={choosingDeck}>
         <DeckChoiceSheet decks={decks} onPick={setDeckId} onClose={() => setChoosingDeck(false)} />
-      )}
+      </Preload>
     </Screen>
   );
 }

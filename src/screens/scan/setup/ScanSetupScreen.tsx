@@ -104,7 +104,7 @@ function ScanSetup({ seating }: { seating: Seating }): ReactElement {
       {scanned === 0 && <BeforeScanning explainCodes={hasCamera && !seating.rematch} />}
       <PlayerList seating={seating} currentSeat={turn?.seat ?? null} onOpen={openSeat} />
       {!hasCamera && scanned > 0 && turn && <NoCamera />}
-      {sheet && <SetupSheets sheet={sheet} seating={seating} hasCamera={hasCamera} onChange={setSheet} />}
+      <SetupSheets sheet={sheet} seating={seating} hasCamera={hasCamera} onChange={setSheet} />
     </Screen>
   );
 }

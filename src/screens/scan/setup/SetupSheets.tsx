@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { Preload } from '../../../components/kit';
 import type { ScanTurn } from '../../../engine/scan';
 import type { Seating } from '../../../engine/seating';
 import { PlayersSheet, PullListSheet } from '../../seating';
@@ -18,7 +19,7 @@ interface Props {
   onChange: (sheet: OpenSheet | null) => void;
 }
 
-export function SetupSheets({ sheet, seating, hasCamera, onChange }: Props): ReactElement {
+function SetupSheet({ sheet, seating, hasCamera, onChange }: Props): ReactElement {
   const close = (): void => onChange(null);
   switch (sheet.kind) {
     case 'options':
@@ -41,4 +42,18 @@ export function SetupSheets({ sheet, seating, hasCamera, onChange }: Props): Rea
     case 'pick':
       return <PickRoleSheet turn={sheet.turn} cardCode={sheet.cardCode} seating={seating} onClose={close} />;
   }
+}
+
+export function SetupSheets({
+  sheet,
+  ...rest
+}: Omit<Props, 'sheet'> & { sheet: OpenSheet | null }): ReactElement {
+  return (
+    <>
+      {sheet && sheet.kind !== 'options' && <SetupSheet sheet={sheet} {...rest} />}
+      <Preload open={sheet?.kind === 'options'}>
+        <SetupSheet sheet={{ kind: 'options' }} {...rest} />
+      </Preload>
+    </>
+  );
 }

@@ -4,6 +4,8 @@ import {
   Button,
   CheckRow,
   LinkRow,
+  Pill,
+  Preload,
   RowsCard,
   Sheet,
   Text,
@@ -22,7 +24,7 @@ import {
 } from '../../../stores/personEdits';
 import { colors } from '../../../theme';
 import { PeopleGrid } from '../PeopleGrid';
-import { prepareSplit, SplitSheet } from './SplitSheet';
+import { SplitSheet } from './SplitSheet';
 
 interface Props {
   person: Person;
@@ -116,23 +118,29 @@ function ForgetSheet({ person, onClose }: Props): ReactElement {
 
 const EDITS = { rename: RenameSheet, merge: MergeSheet, split: SplitSheet, forget: ForgetSheet };
 
-export function EditPersonSheet({ anyGames, ...props }: Props & { anyGames: boolean }): ReactElement {
+type Edit = keyof typeof EDITS;
+
+interface EditProps extends Props {
+  anyGames: boolean;
+}
+
+function ChoicesSheet({
+  person,
+  anyGames,
+  onChoose,
+  onClose,
+}: EditProps & { onChoose: (edit: Edit) => void }): ReactElement {
   const anyoneElse = usePeople((people) => people.directory.everyone.length > 1);
-  const [edit, setEdit] = useState<keyof typeof EDITS | null>(null);
-  if (edit) {
-    const Chosen = EDITS[edit];
-    return <Chosen {...props} />;
-  }
   return (
-    <Sheet title={props.person.name} onClose={props.onClose}>
+    <Sheet title={person.name} onClose={onClose}>
       <RowsCard>
-        <LinkRow icon="pencil" label={t('people.rename')} onPress={() => setEdit('rename')} />
+        <LinkRow icon="pencil" label={t('people.rename')} onPress={() => onChoose('rename')} />
         {anyoneElse && (
           <LinkRow
             icon="merge"
             label={t('people.merge')}
             hint={t('people.mergeHint')}
-            onPress={() => setEdit('merge')}
+            onPress={() => onChoose('merge')}
           />
         )}
         {anyGames && (
@@ -140,17 +148,36 @@ export function EditPersonSheet({ anyGames, ...props }: Props & { anyGames: bool
             icon="call-split"
             label={t('people.split')}
             hint={t('people.splitHint')}
-            onTouchStart={() => prepareSplit(props.person)}
-            onPress={() => setEdit('split')}
+            onPress={() => onChoose('split')}
           />
         )}
         <LinkRow
           icon="account-remove"
           color={colors.red}
           label={t('people.forget')}
-          onPress={() => setEdit('forget')}
+          onPress={() => onChoose('forget')}
         />
       </RowsCard>
     </Sheet>
+  );
+}
+
+export function EditPersonButton({ anyGames, person }: Omit<EditProps, 'onClose'>): ReactElement {
+  // Undefined until the first tap, since most who look at a person edit nothing.
+  const [sheet, setSheet] = useState<Edit | 'choices' | null>();
+  const onClose = (): void => setSheet(null);
+  return (
+    <>
+      <Pill label={t('people.edit')} onPress={() => setSheet('choices')} />
+      <Preload open={sheet === 'choices'}>
+        <ChoicesSheet {...{ person, anyGames, onClose }} onChoose={setSheet} />
+      </Preload>
+      {sheet !== undefined &&
+        Object.entries(EDITS).map(([edit, Chosen]) => (
+          <Preload key={edit} open={sheet === edit}>
+            <Chosen key={person.name} person={person} onClose={onClose} />
+          </Preload>
+        ))}
+    </>
   );
 }

@@ -1,0 +1,47 @@
+import { useIsFocused } from '@react-navigation/native';
+import { createContext, use, useState, type ReactElement, type ReactNode } from 'react';
+import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
+import { useIdleTurn } from './idleWork';
+
+/** True in a screen or a sheet that is mounted out of sight and has not been opened yet. */
+export const Preloaded = createContext(false);
+
+/** Tells its children whether they are preloaded. A crash out of sight leaves them to be mounted when they open. */
+export function PreloadBoundary({
+  preloaded,
+  children,
+}: {
+  preloaded: boolean;
+  children: ReactNode;
+}): ReactElement | null {
+  const [crashed, setCrashed] = useState(false);
+  if (crashed && preloaded) return null;
+
+  function contain({ error }: FallbackProps): null {
+    if (!preloaded) throw error;
+    return null;
+  }
+
+  return (
+    <ErrorBoundary onError={() => setCrashed(true)} fallbackRender={contain}>
+      <Preloaded value={preloaded}>{children}</Preloaded>
+    </ErrorBoundary>
+  );
+}
+
+/**
+ * Mounts a sheet out of sight while its opener is being read, so that opening it has only to show it.
+ * Its state begins then, so give the sheet a `key` of whatever that state begins from. Closing it starts it afresh.
+ */
+export function Preload({ open, children }: { open: boolean; children: ReactNode }): ReactElement | null {
+  const [last, setLast] = useState({ open, closings: 0 });
+  if (open !== last.open) setLast({ open, closings: last.closings + Number(!open) });
+  const openerPreloaded = use(Preloaded);
+  const due = useIdleTurn(useIsFocused() && !openerPreloaded, last.closings);
+  if (!open && !due) return null;
+  return (
+    <PreloadBoundary key={last.closings} preloaded={!open || openerPreloaded}>
+      {children}
+    </PreloadBoundary>
+  );
+}

@@ -1,0 +1,53 @@
+// What a later tap will need is done in the pauses, one piece at a time, and never begun under a thumb.
+import { startTransition, useEffect, useEffectEvent, useState } from 'react';
+
+const queue = new Set<() => unknown>();
+let thumbDown = false;
+let asked: number | undefined;
+
+function doNext(): void {
+  const [work] = queue;
+  if (work) queue.delete(work);
+  askForTime();
+  work?.();
+}
+
+/** It lets one idle moment pass, so that whatever else waits for one goes first. */
+function askForTime(): void {
+  if (asked !== undefined) cancelIdleCallback(asked);
+  if (queue.size > 0 && !thumbDown) asked = requestIdleCallback(() => (asked = requestIdleCallback(doNext)));
+}
+
+export function noteThumb(down: boolean): void {
+  thumbDown = down;
+  askForTime();
+}
+
+/** Does `work` in its turn, `afterMs` from each time that it comes to be `wanted`. */
+export function useWhenIdle(work: () => unknown, wanted = true, afterMs = 0): void {
+  const doWork = useEffectEvent(work);
+  useEffect(() => {
+    if (!wanted) return undefined;
+    const piece = (): unknown => doWork();
+    const timer = setTimeout(() => {
+      queue.add(piece);
+      askForTime();
+    }, afterMs);
+    return () => {
+      clearTimeout(timer);
+      queue.delete(piece);
+    };
+  }, [wanted, afterMs]);
+}
+
+/** What has just been closed is not what the next tap opens. */
+const AGAIN_AFTER_MS = 1500;
+
+/** True from its turn until just after it is last `wanted`, in renders that a tap can interrupt. Each use starts it over. */
+export function useIdleTurn(wanted: boolean, uses = 0): boolean {
+  const [reached, setReached] = useState<number | null>(null);
+  const reach = (): void => startTransition(() => setReached(uses));
+  useWhenIdle(reach, wanted && reached !== uses, uses > 0 ? AGAIN_AFTER_MS : 0);
+  useEffect(() => (wanted ? () => startTransition(() => setReached(null)) : undefined), [wanted]);
+  return reached === uses;
+}
