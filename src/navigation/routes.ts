@@ -115,7 +115,7 @@ export const isHome = (name: string): boolean => TAB_NAMES.some((tab) => TABS[ta
 export const LIKELY_NEXT: Partial<Record<RouteName, readonly RouteName[]>> = {
   DeckList: ['DeckDetail', 'DeckBuilder', ...TAB_NAMES, 'RoleGuide'],
   GameHome: ['Board', 'WhosHere', 'Standings', 'People', ...TAB_NAMES],
-  Settings: ['RoleGuide', 'MyBox', 'TeachCards', 'Labels'],
+  Settings: ['RoleGuide', 'MyBox', 'TeachCards', 'Labels', 'CustomRoles', 'HowToModerate', 'Backup', 'About'],
   Standings: ['Person'],
   People: ['Person'],
   CustomRoles: ['CustomRole'],

@@ -29,15 +29,23 @@ export function PreloadBoundary({
   );
 }
 
+interface Props {
+  open: boolean;
+  /** Preloads it along with its screen, for one that is too busy once it is open. */
+  early?: boolean;
+  children: ReactNode;
+}
+
 /**
  * Mounts a sheet out of sight while its opener is being read, so that opening it has only to show it.
  * Its state begins then, so give the sheet a `key` of whatever that state begins from. Closing it starts it afresh.
  */
-export function Preload({ open, children }: { open: boolean; children: ReactNode }): ReactElement | null {
+export function Preload({ open, early = false, children }: Props): ReactElement | null {
   const [last, setLast] = useState({ open, closings: 0 });
   if (open !== last.open) setLast({ open, closings: last.closings + Number(!open) });
   const openerPreloaded = use(Preloaded);
-  const due = useIdleTurn(useIsFocused() && !openerPreloaded, last.closings);
+  const focused = useIsFocused();
+  const due = useIdleTurn(openerPreloaded ? early : focused, last.closings);
   if (!open && !due) return null;
   return (
     <PreloadBoundary key={last.closings} preloaded={!open || openerPreloaded}>

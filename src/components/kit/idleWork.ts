@@ -3,24 +3,26 @@ import { startTransition, useEffect, useEffectEvent, useState } from 'react';
 
 const queue = new Set<() => unknown>();
 let thumbDown = false;
-let asked: number | undefined;
+let working = false;
 
-function doNext(): void {
-  const [work] = queue;
-  if (work) queue.delete(work);
-  askForTime();
-  work?.();
-}
+/** It ends just after an idle moment, so that whatever else waits for one goes first. */
+const pause = (): Promise<void> => new Promise((end) => requestIdleCallback(() => setTimeout(end)));
 
-/** It lets one idle moment pass, so that whatever else waits for one goes first. */
-function askForTime(): void {
-  if (asked !== undefined) cancelIdleCallback(asked);
-  if (queue.size > 0 && !thumbDown) asked = requestIdleCallback(() => (asked = requestIdleCallback(doNext)));
+async function workThrough(): Promise<void> {
+  if (working) return;
+  working = true;
+  await pause();
+  working = false;
+  const [piece] = queue;
+  if (!piece || thumbDown) return;
+  queue.delete(piece);
+  void workThrough();
+  piece();
 }
 
 export function noteThumb(down: boolean): void {
   thumbDown = down;
-  askForTime();
+  if (!down) void workThrough();
 }
 
 /** Does `work` in its turn, `afterMs` from each time that it comes to be `wanted`. */
@@ -31,7 +33,7 @@ export function useWhenIdle(work: () => unknown, wanted = true, afterMs = 0): vo
     const piece = (): unknown => doWork();
     const timer = setTimeout(() => {
       queue.add(piece);
-      askForTime();
+      void workThrough();
     }, afterMs);
     return () => {
       clearTimeout(timer);

@@ -140,7 +140,11 @@ export function ArrangeScreen(): ReactElement {
       <Preload open={editingPlayers}>
         <PlayersSheet onClose={() => setEditingPlayers(false)} />
       </Preload>
-      {seating.walkAt !== null && <Walk seating={seating} seat={seating.walkAt} />}
+      {seating.mode === 'noCards' && (
+        <Preload open={seating.walkAt !== null}>
+          <Walk seating={seating} seat={seating.walkAt ?? 0} />
+        </Preload>
+      )}
     </Screen>
   );
 }

@@ -1,6 +1,6 @@
-import { useEffect, useRef, type ReactElement } from 'react';
+import { memo, useEffect, useRef, type ReactElement } from 'react';
 import type { ScrollView, StyleProp, ViewStyle } from 'react-native';
-import { ChipStrip, Pill, useScreenfulFirst } from '../../components/kit';
+import { ChipStrip, Pill, useLatestHandler, useScreenfulFirst } from '../../components/kit';
 import { suggestNames } from '../../engine/seating';
 import { t } from '../../services/words';
 import { useKnownNames } from '../../stores/people';
@@ -16,10 +16,18 @@ interface Props {
 /** Typing a letter or two brings up any of the rest. */
 const MOST_CHIPS = 20;
 
+const NameChip = memo(function NameChip({
+  name,
+  onPick,
+}: Pick<Props, 'onPick'> & { name: string }): ReactElement {
+  return <Pill label={name} onPress={() => onPick(name)} />;
+});
+
 /** Names from earlier games that nobody in this set-up has. */
 export function PastNameChips({ typed, onPick, style }: Props): ReactElement | null {
   const pastNames = useKnownNames();
   const seats = useSeating((store) => store.seating?.seats);
+  const pick = useLatestHandler(onPick);
   const strip = useRef<ScrollView>(null);
   const names = useScreenfulFirst(suggestNames(pastNames, seats ?? [], typed).slice(0, MOST_CHIPS), 8);
 
@@ -31,7 +39,7 @@ export function PastNameChips({ typed, onPick, style }: Props): ReactElement | n
   return (
     <ChipStrip label={t('seating.pastNames')} ref={strip} style={style}>
       {names.map((name) => (
-        <Pill key={name} label={name} onPress={() => onPick(name)} />
+        <NameChip key={name} name={name} onPick={pick} />
       ))}
     </ChipStrip>
   );

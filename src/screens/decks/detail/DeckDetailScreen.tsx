@@ -55,7 +55,7 @@ function DeckDetail({ deck }: { deck: Deck }): ReactElement {
       <DeckActions deck={deck} />
       <CardSpread deck={deck} pinnedIds={deck.requiredRoleIds} onOpen={showRole} />
       <NightOrder roleIds={deck.roleIds} />
-      <Preload open={dealing}>
+      <Preload early open={dealing}>
         <DealSheet deck={deck} onClose={() => setDealing(false)} />
       </Preload>
     </Screen>

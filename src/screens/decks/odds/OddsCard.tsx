@@ -128,7 +128,7 @@ function Odds({
         </Tap>
         {isUneven && <Pill icon="scale-balance" label={t('odds.even')} onPress={() => setSheet('even')} />}
       </Row>
-      <Preload open={sheet === 'about'}>
+      <Preload early open={sheet === 'about'}>
         <AboutOddsSheet unjudged={unjudged} onClose={close} />
       </Preload>
       {sheet === 'even' && (

@@ -10,10 +10,18 @@ export interface CameraAccess {
 }
 
 export function useCameraAccess(): CameraAccess {
-  const [permission, , refresh] = useCameraPermissions({ request: true });
+  const [permission, request, refresh] = useCameraPermissions({ get: false });
+  const [asked, setAsked] = useState(false);
   const [failed, setFailed] = useState(false);
   const foreground = useForeground();
-  const unavailable = failed || permission?.granted === false;
+  const unavailable = failed || (asked && !permission?.granted);
+
+  // Asking takes time even when the answer is known.
+  useEffect(() => {
+    void refresh()
+      .then((known) => (known.granted ? known : request()))
+      .finally(() => setAsked(true));
+  }, [refresh, request]);
 
   useEffect(() => services().scratchPictures.discardAll(), []);
 
@@ -25,6 +33,6 @@ export function useCameraAccess(): CameraAccess {
     if (foreground) askAgain();
   }, [foreground]);
 
-  const answered = permission ? 'granted' : 'asking';
+  const answered = permission?.granted ? 'granted' : 'asking';
   return { state: unavailable ? 'unavailable' : answered, reportFailure: () => setFailed(true) };
 }
