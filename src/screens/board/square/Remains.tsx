@@ -16,6 +16,7 @@ const MOST_IN_A_ROW = 4;
 const FEW = 10;
 /** More kinds of card than this leave room above them for only one row of graves. */
 const MANY_ROLES = 12;
+const ROLES_IN_VIEW = 24;
 
 function epitaphOf({ role, team, life, phase, round }: Grave): string {
   if (role) return roleName(role);
@@ -63,7 +64,10 @@ function Graves({ title, graves, stone }: GravesProps): ReactElement | null {
 
 function RolesInPlay({ board }: { board: BoardView }): ReactElement | null {
   const isHarmless = ({ role }: CardCount): number => Number(role.team === 'village');
-  const roles = useScreenfulFirst([...board.rolesInPlay].sort((a, b) => isHarmless(a) - isHarmless(b)));
+  const roles = useScreenfulFirst(
+    [...board.rolesInPlay].sort((a, b) => isHarmless(a) - isHarmless(b)),
+    ROLES_IN_VIEW,
+  );
   if (roles.length === 0) return null;
   const title = t(accountsForTheLiving(board) ? 'square.stillAmongYou' : 'square.notYetSeen');
   const few = board.rolesInPlay.length + board.graveyard.length <= FEW;

@@ -59,7 +59,7 @@ function Reveals({ unscanned }: { unscanned: number }): ReactElement {
 }
 
 /** Under the viewfinder. */
-const MARKS_IN_VIEW = 30;
+const MARKS_IN_VIEW = 40;
 
 function RedMarks({ seating }: { seating: Seating }): ReactElement {
   const cardsLeft = useCardsLeft(seating, MARKS_IN_VIEW);
