@@ -6,9 +6,10 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { InLanguage, TabSky } from '../components/kit';
 import { colors } from '../theme';
-import { SCREENS_BY_TAB, TAB_NAMES, TABS, type TabName, type TabRoutes } from './routes';
+import { LIKELY_NEXT, SCREENS_BY_TAB, TAB_NAMES, TABS, type TabName, type TabRoutes } from './routes';
 import { Scene, TabScenes } from './Scene';
 import { hasTabBar, TabBar, tabBarHeight } from './TabBar';
+import { unmovingRouter } from './unmovingRouter';
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
 const Stack = createNativeStackNavigator();
@@ -38,6 +39,7 @@ function TabStack({ route }: { route: { name: TabName } }): ReactElement {
             contentStyle: hasTabBar(name) && overTabBar,
           })}
           screenLayout={asScene}
+          UNSTABLE_router={(router) => unmovingRouter(router, LIKELY_NEXT)}
         >
           {Object.entries(SCREENS_BY_TAB[route.name]).map(([name, screen]) => (
             <Stack.Screen key={name} name={name} component={screen as ComponentType} />

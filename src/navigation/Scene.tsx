@@ -1,5 +1,5 @@
 // While a screen is being read, those that it leads to are mounted out of sight. Their state begins then,
-// so they are dropped when the data changes or the app is left.
+// so they are dropped when the database changes or their tab is left. They must follow the settings by themselves.
 import { CommonActions, useIsFocused, useRoute } from '@react-navigation/native';
 import { createContext, use, useDeferredValue, useState, type ReactElement } from 'react';
 import { useForeground } from '../components/display';
@@ -22,13 +22,18 @@ function useIsFreshPreload(): boolean {
 function NextScreen({ name }: { name: RouteName }): null {
   const navigation = useAppNavigation();
   const focused = useIsFocused();
-  const [last, setLast] = useState<number>();
+  // Null once this screen has been left, which may have used the next one up.
+  const [last, setLast] = useState<number | null>();
+  if (!focused && typeof last === 'number') setLast(null);
   const wanted = useChangeCount((count) => focused && count !== last);
-  useWhenIdle(() => {
+
+  function preload(): void {
     const preloadedAt = useChangeCount.getState();
     setLast(preloadedAt);
     navigation.dispatch(CommonActions.preload(name, { preloadedAt }));
-  }, wanted);
+  }
+
+  useWhenIdle(preload, wanted, last === null);
   return null;
 }
 
@@ -42,23 +47,36 @@ export function TabScenes({ children }: { children: ReactElement }): ReactElemen
   return <TabState value={foreground ? state : 'away'}>{children}</TabState>;
 }
 
-/** Around every screen. */
-export function Scene({ children }: { children: ReactElement }): ReactElement {
-  const { name, params } = useRoute() as { name: RouteName; params?: object };
-  const tab = use(TabState);
+function useHasBeenSeen(): boolean {
   const focused = useIsFocused();
   const [seen, setSeen] = useState(focused);
   if (focused && !seen) setSeen(true);
+  return seen;
+}
 
-  const inStack = usePreloadedAt() === undefined;
-  const preloaded = !seen && (isHome(name) || !inStack);
-  const fresh = useIsFreshPreload() && tab === 'inView';
-  const drawn = useDeferredValue(isHome(name) ? tab !== 'away' : fresh, false);
-  const startsFromParams = inStack && params !== undefined && !FOLLOWS_ITS_PARAMS.has(name);
+/** Whether an unseen screen is worth drawing. A tab's home is preloaded with its tab. */
+function useIsWorthDrawing(name: RouteName): boolean {
+  const tab = use(TabState);
+  const fresh = useIsFreshPreload();
+  return useDeferredValue(isHome(name) ? tab !== 'away' : fresh && tab === 'inView', false);
+}
+
+/** Around every screen. */
+export function Scene({ children }: { children: ReactElement }): ReactElement {
+  const { name, params } = useRoute() as { name: RouteName; params?: object };
+  const seen = useHasBeenSeen();
+  const opened = usePreloadedAt() === undefined;
+  const preloaded = isHome(name) ? !seen : !opened;
+  const drawn = useIsWorthDrawing(name) || !preloaded;
+  const next = use(TabState) === 'inView' && seen ? LIKELY_NEXT[name] : undefined;
+  // It was preloaded without its params, and its state may begin from them.
+  const key = opened && params && !FOLLOWS_ITS_PARAMS.has(name) ? 'with params' : 'plain';
   return (
     <PreloadBoundary preloaded={preloaded}>
-      {(!preloaded || drawn) && <InLanguage key={String(startsFromParams)}>{children}</InLanguage>}
-      {seen && tab === 'inView' && LIKELY_NEXT[name]?.map((next) => <NextScreen key={next} name={next} />)}
+      {drawn && <InLanguage key={key}>{children}</InLanguage>}
+      {next?.map((likely) => (
+        <NextScreen key={likely} name={likely} />
+      ))}
     </PreloadBoundary>
   );
 }

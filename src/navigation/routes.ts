@@ -111,11 +111,11 @@ export type RouteName = keyof ReactNavigation.RootParamList;
 
 export const isHome = (name: string): boolean => TAB_NAMES.some((tab) => TABS[tab].home === name);
 
-/** What is preloaded while a screen is in view, the likeliest first. */
+/** What is preloaded while a screen is in view. Opening one drops those before it. */
 export const LIKELY_NEXT: Partial<Record<RouteName, readonly RouteName[]>> = {
   DeckList: ['DeckDetail', 'DeckBuilder', ...TAB_NAMES, 'RoleGuide'],
-  GameHome: ['Board', 'WhosHere', 'Standings', 'People', ...TAB_NAMES],
-  Settings: ['RoleGuide', 'MyBox', 'TeachCards', 'Labels', 'CustomRoles', 'HowToModerate', 'Backup', 'About'],
+  GameHome: ['Standings', 'People', 'WhosHere', 'Board', ...TAB_NAMES],
+  Settings: ['RoleGuide', 'MyBox', 'CustomRoles', 'TeachCards', 'Labels', 'HowToModerate', 'Backup', 'About'],
   Standings: ['Person'],
   People: ['Person'],
   CustomRoles: ['CustomRole'],

@@ -1,5 +1,4 @@
-import type { ReactElement } from 'react';
-import { use } from 'react';
+import { use, type ReactElement } from 'react';
 import { View, type ViewProps } from 'react-native';
 import { css, useReducedMotion } from 'react-native-reanimated';
 import { MovingView } from './MovingView';

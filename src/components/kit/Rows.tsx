@@ -108,9 +108,7 @@ export function CheckMark({ checked }: { checked: boolean }): ReactElement {
   );
 }
 
-export function LinkRow(
-  row: RowProps & Pick<TapRowProps, 'value' | 'onPress' | 'onTouchStart'>,
-): ReactElement {
+export function LinkRow(row: RowProps & Pick<TapRowProps, 'value' | 'onPress'>): ReactElement {
   return (
     <TapRow {...row}>
       <Icon name="chevron-right" color={colors.muted} />

@@ -8,6 +8,8 @@ import { noteThumb } from './idleWork';
 const DOUBLE_TAP_MS = 300;
 /** Less than it takes to read a button that has just appeared. */
 const UNREAD_MS = 900;
+/** A scroll cancels its touch as it begins, and then goes on for about this long. */
+const SCROLL_MS = 1000;
 /** Covers a control of the least size, and stops short of the middle of its neighbor. */
 const WOBBLE = 24;
 const PARKED: LayoutRectangle = { x: -1000, y: -1000, width: 2 * WOBBLE, height: 2 * WOBBLE };
@@ -114,7 +116,7 @@ export function TapGuard({ children }: { children: ReactNode }): ReactElement {
       onStartShouldSetResponderCapture={takesTouch}
       onTouchStart={() => noteThumb(true)}
       onTouchEnd={endTouch}
-      onTouchCancel={() => noteThumb(false)}
+      onTouchCancel={() => setTimeout(() => noteThumb(false), SCROLL_MS)}
       style={styles.root}
     >
       {children}

@@ -1,5 +1,11 @@
 // What a later tap will need is done in the pauses, one piece at a time, and never begun under a thumb.
 import { startTransition, useEffect, useEffectEvent, useState } from 'react';
+import { Platform } from 'react-native';
+
+/** A phone's screens slide in, and new views would make that stutter. */
+const FIRST_AFTER_MS = Platform.OS === 'web' ? 0 : 350;
+/** What has just been closed is not what the next tap opens. */
+const AGAIN_AFTER_MS = 1500;
 
 const queue = new Set<() => unknown>();
 let thumbDown = false;
@@ -25,8 +31,9 @@ export function noteThumb(down: boolean): void {
   if (!down) void workThrough();
 }
 
-/** Does `work` in its turn, `afterMs` from each time that it comes to be `wanted`. */
-export function useWhenIdle(work: () => unknown, wanted = true, afterMs = 0): void {
+/** Does `work` in its turn, each time that it comes to be `wanted`. */
+export function useWhenIdle(work: () => unknown, wanted = true, again = false): void {
+  const afterMs = again ? AGAIN_AFTER_MS : FIRST_AFTER_MS;
   const doWork = useEffectEvent(work);
   useEffect(() => {
     if (!wanted) return undefined;
@@ -42,14 +49,11 @@ export function useWhenIdle(work: () => unknown, wanted = true, afterMs = 0): vo
   }, [wanted, afterMs]);
 }
 
-/** What has just been closed is not what the next tap opens. */
-const AGAIN_AFTER_MS = 1500;
-
 /** True from its turn until just after it is last `wanted`, in renders that a tap can interrupt. Each use starts it over. */
 export function useIdleTurn(wanted: boolean, uses = 0): boolean {
   const [reached, setReached] = useState<number | null>(null);
   const reach = (): void => startTransition(() => setReached(uses));
-  useWhenIdle(reach, wanted && reached !== uses, uses > 0 ? AGAIN_AFTER_MS : 0);
+  useWhenIdle(reach, wanted && reached !== uses, uses > 0);
   useEffect(() => (wanted ? () => startTransition(() => setReached(null)) : undefined), [wanted]);
   return reached === uses;
 }

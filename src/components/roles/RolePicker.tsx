@@ -1,5 +1,4 @@
-import type { ReactElement } from 'react';
-import { memo } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { CardCount, Role } from '../../data/types';
 import { t } from '../../services/words';

@@ -1,5 +1,4 @@
-import type { ReactElement } from 'react';
-import { memo } from 'react';
+import { memo, type ReactElement } from 'react';
 import { phaseTitle } from '../../engine';
 import { phrase } from '../../engine/messages';
 import { isNameless } from '../../engine/names';

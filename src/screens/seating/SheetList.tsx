@@ -1,7 +1,7 @@
 import { type LegendListRef } from '@legendapp/list/react-native';
-import { useEffect, useRef, type ReactElement } from 'react';
+import { use, useEffect, useRef, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Divider, List } from '../../components/kit';
+import { Divider, List, Preloaded } from '../../components/kit';
 import { space } from '../../theme';
 
 export const SHEET_ROW_HEIGHT = 52;
@@ -16,12 +16,14 @@ interface Props<Item> {
 /** The rows of a full-height sheet. Only those in view are drawn, and a new last row scrolls into view. */
 export function SheetList<Item>({ items, keyOf, renderRow, footer }: Props<Item>): ReactElement {
   const list = useRef<LegendListRef>(null);
-  const lastCount = useRef(items.length);
+  const preloaded = use(Preloaded);
+  const countSeen = useRef(Infinity);
 
   useEffect(() => {
-    if (items.length > lastCount.current) void list.current?.scrollToEnd({ animated: false });
-    lastCount.current = items.length;
-  }, [items.length]);
+    if (preloaded) return;
+    if (items.length > countSeen.current) void list.current?.scrollToEnd({ animated: false });
+    countSeen.current = items.length;
+  }, [items.length, preloaded]);
 
   return (
     <List

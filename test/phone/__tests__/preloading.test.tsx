@@ -5,7 +5,7 @@ import { useBoard } from '../../../src/stores/board';
 import { useLiveGame } from '../../../src/stores/liveGame';
 import { usePastGames } from '../../../src/stores/pastGames';
 import { useSettings } from '../../../src/stores/settings';
-import { OWL } from '../../storage/samples';
+import { OWL, plainRoles, setupFor } from '../../storage/samples';
 import { club, customRole, night } from '../states';
 
 async function untilPreloaded(label: string | RegExp) {
@@ -49,4 +49,18 @@ test('Who’s here? ticks nobody from a game that was deleted while it was prelo
   expect(useLiveGame.getState().game).toBeNull();
   await press('Who’s here?');
   expect(screen.getByText('0 playing')).toBeVisible();
+});
+
+test('Standings opens on the people of the latest game, though the store had read an earlier table', async () => {
+  await launch({ prepare: club, route: 'GameHome' });
+  const names = ['Pia', 'Quin', 'Rex', 'Sue', 'Tom'];
+  const setup = {
+    ...setupFor({ roles: plainRoles(5), names }),
+    id: 'later',
+    startedAt: '2027-01-01T20:00:00.000Z',
+  };
+  act(() => useLiveGame.getState().begin(setup));
+  await untilPreloaded('Everyone');
+  await press('Standings');
+  expect(screen.getByLabelText('Everyone')).toBeChecked();
 });

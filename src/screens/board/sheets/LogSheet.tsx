@@ -1,5 +1,4 @@
-import type { ReactElement } from 'react';
-import { useMemo } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, List, Pill, Row, Sheet, Tap, Text, useScreenfulFirst } from '../../../components/kit';
 import { logFor, type LogEntry } from '../../../engine';

@@ -33,7 +33,6 @@ export function RequiredRolesField({ roleIds, collection, error, warning }: Prop
       <Preload open={picking}>
         <Sheet
           fill
-
           title={t('decks.required')}
           subtitle={t('decks.requiredCount', { count: roleIds.length, players: playerCount })}
           onClose={close}

@@ -3,13 +3,12 @@ import { StyleSheet } from 'react-native';
 import { IconButton, Pill, Preload, Row, Screen, TextSheet } from '../../../components/kit';
 import type { Directory } from '../../../engine/people';
 import { newId } from '../../../services/entropy';
-import type { Figures } from '../../../services/storage/types';
 import { t, words } from '../../../services/words';
 import { useGroups } from '../../../stores/groups';
 import { AddPersonSheet } from '../AddPersonSheet';
 import { GroupChips } from '../GroupChips';
 import { PeopleGrid } from '../PeopleGrid';
-import { useDirectory, useFigures } from '../useFigures';
+import { useDirectory, useLastTable } from '../useFigures';
 import { DeckButtons } from './DeckButtons';
 import { GroupSheet } from './GroupSheet';
 import { LeanCard, useLean } from './LeanCard';
@@ -85,11 +84,8 @@ function WhosHere({ directory, lastTable }: { directory: Directory; lastTable: s
   );
 }
 
-const readLastTable = (figures: Figures): Promise<string[]> => figures.lastTable(null);
-
 export function WhosHereScreen(): ReactElement {
-  // The store's copy can be from before the game that has just ended.
-  const lastTable = useFigures(readLastTable);
+  const lastTable = useLastTable();
   const directory = useDirectory();
   return directory && lastTable ? (
     <WhosHere directory={directory} lastTable={lastTable} />

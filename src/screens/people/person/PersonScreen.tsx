@@ -28,7 +28,11 @@ function Page({ person }: { person: Person }): ReactElement {
         <PersonFace person={person} size={104} />
       </View>
       {latest && (
-        <View aria-hidden={!isTheirs} style={[styles.figures, !isTheirs && styles.unseen]}>
+        <View
+          collapsable={false}
+          aria-hidden={!isTheirs}
+          style={[styles.figures, !isTheirs && styles.unseen]}
+        >
           <CareerFigures career={latest.career} />
         </View>
       )}

@@ -5,10 +5,9 @@ import { EMBLEMS } from '../../../data/emblems';
 import { unluckiest, type Directory, type Standing } from '../../../engine/people';
 import { t } from '../../../services/words';
 import { useGroups } from '../../../stores/groups';
-import { usePeople } from '../../../stores/people';
 import { colors, space } from '../../../theme';
 import { GroupChips, useGroupChoice } from '../GroupChips';
-import { useDirectory } from '../useFigures';
+import { useDirectory, useLastTable } from '../useFigures';
 import { Podium } from './Podium';
 import { STANDING_ROW_HEIGHT, StandingRow } from './StandingRow';
 import { useStandings, type Period } from './useStandings';
@@ -65,9 +64,9 @@ function Places({ places }: { places: readonly Standing[] }): ReactElement {
   );
 }
 
-function Standings({ directory }: { directory: Directory }): ReactElement {
+function Standings({ directory, lastTable }: { directory: Directory; lastTable: string[] }): ReactElement {
   const anyGroups = useGroups((store) => store.groups.size > 0);
-  const { groupId, circle, choose } = useGroupChoice(usePeople.getState().lastTable ?? []);
+  const { groupId, circle, choose } = useGroupChoice(lastTable);
   const [period, setPeriod] = useState<Period | null>(null);
   const standings = useStandings(directory, circle, period);
   return (
@@ -99,8 +98,9 @@ function Standings({ directory }: { directory: Directory }): ReactElement {
 
 export function StandingsScreen(): ReactElement {
   const directory = useDirectory();
-  return directory ? (
-    <Standings directory={directory} />
+  const lastTable = useLastTable();
+  return directory && lastTable ? (
+    <Standings directory={directory} lastTable={lastTable} />
   ) : (
     <Screen back scroll={false} title={t('people.standings')} />
   );
