@@ -15,7 +15,7 @@ let working = false;
 const pause = (): Promise<void> => new Promise((end) => requestIdleCallback(() => setTimeout(end)));
 
 async function workThrough(): Promise<void> {
-  if (working) return;
+  if (working || queue.size === 0) return;
   working = true;
   await pause();
   working = false;
