@@ -31,7 +31,7 @@ export function noteThumb(down: boolean): void {
   if (!down) void workThrough();
 }
 
-/** Does `work` in its turn, each time that it comes to be `wanted`. */
+/** Does `work` in its turn, each time that it comes to be `wanted`. Work that is done `again` waits longer. */
 export function useWhenIdle(work: () => unknown, wanted = true, again = false): void {
   const afterMs = again ? AGAIN_AFTER_MS : FIRST_AFTER_MS;
   const doWork = useEffectEvent(work);
