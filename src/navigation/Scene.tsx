@@ -54,11 +54,11 @@ function useHasBeenSeen(): boolean {
   return seen;
 }
 
-/** Whether an unseen screen is worth drawing. A tab's home is preloaded with its tab, and never under a board. */
+/** Whether an unseen screen is worth drawing. A tab's home is preloaded with its tab. */
 function useIsWorthDrawing(name: RouteName): boolean {
   const tab = use(TabState);
   const fresh = useIsFreshPreload();
-  return useDeferredValue(isHome(name) ? tab === 'preloaded' : fresh && tab === 'inView', false);
+  return useDeferredValue(isHome(name) ? tab !== 'away' : fresh && tab === 'inView', false);
 }
 
 /** Around every screen. */

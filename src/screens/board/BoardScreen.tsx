@@ -1,12 +1,11 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { use, useCallback, useDeferredValue, useEffect, type ReactElement } from 'react';
-import { Preloaded, Screen, useWhenIdle } from '../../components/kit';
+import { Preloaded, Screen } from '../../components/kit';
 import type { Game } from '../../engine';
 import { isOver } from '../../engine';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { closeSheets } from '../../stores/board';
 import { useLiveGame } from '../../stores/liveGame';
-import { loadPeople } from '../../stores/people';
 import { GameBoard } from './GameBoard';
 import { GameOver } from './over/GameOver';
 import { lookOf } from './phases';
@@ -26,7 +25,6 @@ function OpenGame({ game }: { game: Game }): ReactElement {
   const sky = useDeferredValue(lookOf(board.phase).sky);
   useInGameDeviceEffects(board.phase);
   useEffect(() => closeSheets, []);
-  useWhenIdle(loadPeople);
   return (
     <>
       {board.prompt ? (
