@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useMemo } from 'react';
 import { useWhenIdle } from '../../../components/kit';
 import { standingsOf, type Directory, type PersonTally, type Standing } from '../../../engine/people';
@@ -34,7 +33,9 @@ export function useStandings(directory: Directory, circle: Circle, asked: Period
   );
   const tallies = counts?.tallies;
   const places = useMemo(() => standingsOf(tallies ?? [], directory), [tallies, directory]);
-  // The slowest count, which the database then remembers.
-  useWhenIdle(() => readFigures((figures) => readCounts(figures, null, 'allTime')), useIsFocused());
+  // The slowest counts, which the database then remembers.
+  useWhenIdle(() => {
+    for (const whose of [circle, null]) void readFigures((figures) => readCounts(figures, whose, 'allTime'));
+  });
   return counts && { ...counts, places };
 }
