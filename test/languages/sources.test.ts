@@ -61,6 +61,7 @@ const KEY_OR_COLOR = /^(\S+\.\S+|#\w+)$/;
 
 function isVisible({ file, node, text }) {
   if (!text || UNSHOWN.test(file) || !/\p{L}{2}/u.test(text) || KEY_OR_COLOR.test(text)) return false;
+  if (node.parent.name === node) return false;
   if (ts.isJsxText(node)) return true;
   if (ts.findAncestor(node, (it) => ts.isNewExpression(it) && it.expression.getText().endsWith('Error')))
     return false;
