@@ -90,7 +90,10 @@ for (const apartMs of [120, 200]) {
       for (const label of ['Build deck', 'Generate', 'Add a card', 'Close']) await twice(page, label);
       await expect(button(page, 'Quick Play')).toBeEnabled();
       await twice(page, 'Save');
-      await page.keyboard.type('Friday');
+      const name = page.getByRole('textbox', { name: 'Deck name' });
+      await expect(name).toBeFocused();
+      await page.waitForFunction(SHIELD_IS_DOWN);
+      await name.fill('Friday');
       await twice(page, 'Save');
       await expect(page.getByRole('tab', { selected: true })).toHaveAccessibleName('Decks');
       for (const label of [/^Friday/, 'Delete', 'Delete']) await twice(page, label);
