@@ -7,7 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { InLanguage, TabSky } from '../components/kit';
 import { colors } from '../theme';
 import { LIKELY_NEXT, SCREENS_BY_TAB, TAB_NAMES, TABS, type TabName, type TabRoutes } from './routes';
-import { Scene, TabScenes } from './Scene';
+import { asScene, TabScenes } from './Scene';
 import { hasTabBar, TabBar, tabBarHeight } from './TabBar';
 import { unmovingRouter } from './unmovingRouter';
 
@@ -21,8 +21,6 @@ const THEME = {
 
 /** From iOS 26 on, a rightward drag anywhere would go back, and so leave the board. */
 const STACKED = { headerShown: false, fullScreenGestureEnabled: false };
-
-const asScene = ({ children }: { children: ReactElement }): ReactElement => <Scene>{children}</Scene>;
 
 function TabStack({ route }: { route: { name: TabName } }): ReactElement {
   const { sky, home } = TABS[route.name];
@@ -38,11 +36,10 @@ function TabStack({ route }: { route: { name: TabName } }): ReactElement {
             animation,
             contentStyle: hasTabBar(name) && overTabBar,
           })}
-          screenLayout={asScene}
           UNSTABLE_router={(router) => unmovingRouter(router, LIKELY_NEXT)}
         >
           {Object.entries(SCREENS_BY_TAB[route.name]).map(([name, screen]) => (
-            <Stack.Screen key={name} name={name} component={screen as ComponentType} />
+            <Stack.Screen key={name} name={name} component={asScene(screen as ComponentType)} />
           ))}
         </Stack.Navigator>
       </TabScenes>

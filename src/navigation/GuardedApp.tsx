@@ -1,9 +1,10 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { AppState } from 'react-native';
-import { InLanguage, OverlayHost, QuestionHost } from '../components/kit';
+import { InLanguage, OverlayHost, QuestionHost, useWhenIdle } from '../components/kit';
 import { RoleSheetHost } from '../components/roles';
 import { CrashScreen } from '../screens/recovery/CrashScreen';
+import { useKnownCameraAccess } from '../screens/scan/camera/useCameraAccess';
 import { dateFormats } from '../services/dates';
 import { alphabetically, t } from '../services/words';
 import { onAppStateChange, useErasures } from '../stores/lifecycle';
@@ -22,24 +23,18 @@ function useAppState(): void {
 }
 
 /** The first date, count, list and sorting each load their language's rules, which no tap should wait for. */
-const FIRST_USES = [
-  dateFormats,
-  () => t('common.players', { count: 2 }),
-  () => t('board.youPicked', { names: ['', ''] }),
-  () => alphabetically('a', 'b'),
-];
-
 function useWordsReady(): void {
-  useEffect(() => {
-    const waiting = FIRST_USES.map((firstUse) => requestIdleCallback(() => firstUse()));
-    return () => waiting.forEach((callback) => cancelIdleCallback(callback));
-  }, []);
+  useWhenIdle(dateFormats);
+  useWhenIdle(() => t('common.players', { count: 2 }));
+  useWhenIdle(() => t('board.youPicked', { names: ['', ''] }));
+  useWhenIdle(() => alphabetically('a', 'b'));
 }
 
 export function GuardedApp(): ReactElement {
   const erasures = useErasures();
   useAppState();
   useWordsReady();
+  useKnownCameraAccess();
   // Every tab starts over after "Delete all data", so that no screen is left showing what is gone.
   return <Screens key={erasures} erased={erasures > 0} />;
 }

@@ -1,9 +1,11 @@
 // While a screen is being read, those that it leads to are mounted out of sight. Their state begins then,
 // so they are dropped when the database changes or their tab is left. They must follow the settings by themselves.
 import { CommonActions, useIsFocused, useRoute } from '@react-navigation/native';
-import { createContext, use, useDeferredValue, useState, type ReactElement } from 'react';
+import { createContext, use, useDeferredValue, useState, type ComponentType, type ReactElement } from 'react';
+import { shallow } from 'zustand/shallow';
 import { useForeground } from '../components/display';
 import { InLanguage, PreloadBoundary, useWhenIdle } from '../components/kit';
+import { memoized } from '../engine/memo';
 import { useChangeCount } from '../services/storage/saveQueue';
 import { FOLLOWS_ITS_PARAMS, isHome, LIKELY_NEXT, type RouteName } from './routes';
 import { useAppNavigation } from './useAppNavigation';
@@ -19,6 +21,19 @@ function useIsFreshPreload(): boolean {
   return useChangeCount((count) => count === preloadedAt);
 }
 
+/** Preloading it again would only redraw the navigators. */
+function isReady(
+  navigation: ReturnType<typeof useAppNavigation>,
+  name: RouteName,
+  preloadedAt: number,
+): boolean {
+  const tabs = navigation.getParent()?.getState();
+  return [...navigation.getState().preloadedRoutes, ...(tabs?.routes ?? [])].some(
+    (route) =>
+      route.name === name && (route === tabs?.routes[tabs.index] || shallow(route.params, { preloadedAt })),
+  );
+}
+
 function NextScreen({ name }: { name: RouteName }): null {
   const navigation = useAppNavigation();
   const focused = useIsFocused();
@@ -30,7 +45,8 @@ function NextScreen({ name }: { name: RouteName }): null {
   function preload(): void {
     const preloadedAt = useChangeCount.getState();
     setLast(preloadedAt);
-    navigation.dispatch(CommonActions.preload(name, { preloadedAt }));
+    if (!isReady(navigation, name, preloadedAt))
+      navigation.dispatch(CommonActions.preload(name, { preloadedAt }));
   }
 
   useWhenIdle(preload, wanted, last === null);
@@ -61,8 +77,7 @@ function useIsWorthDrawing(name: RouteName): boolean {
   return useDeferredValue(isHome(name) ? tab !== 'away' : fresh && tab === 'inView', false);
 }
 
-/** Around every screen. */
-export function Scene({ children }: { children: ReactElement }): ReactElement {
+function Scene({ children }: { children: ReactElement }): ReactElement {
   const { name, params } = useRoute() as { name: RouteName; params?: object };
   const seen = useHasBeenSeen();
   const opened = usePreloadedAt() === undefined;
@@ -78,5 +93,23 @@ export function Scene({ children }: { children: ReactElement }): ReactElement {
         <NextScreen key={likely} name={likely} />
       ))}
     </PreloadBoundary>
+  );
+}
+
+const scenes = new WeakMap<ComponentType, ComponentType>();
+
+/** As part of the screen, which a navigator redraws far less often than a screen's layout. */
+export function asScene(Screen: ComponentType): ComponentType {
+  return memoized(
+    scenes,
+    Screen,
+    () =>
+      function InScene(props: object): ReactElement {
+        return (
+          <Scene>
+            <Screen {...props} />
+          </Scene>
+        );
+      },
   );
 }

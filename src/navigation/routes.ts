@@ -116,6 +116,7 @@ export const LIKELY_NEXT: Partial<Record<RouteName, readonly RouteName[]>> = {
   DeckList: ['DeckDetail', 'DeckBuilder', ...TAB_NAMES, 'RoleGuide'],
   GameHome: ['Standings', 'People', 'WhosHere', 'Board', ...TAB_NAMES],
   Settings: ['RoleGuide', 'MyBox', 'CustomRoles', 'TeachCards', 'Labels', 'HowToModerate', 'Backup', 'About'],
+  Timer: ['SettingsTab', 'GameTab', 'DecksTab'],
   Standings: ['Person'],
   People: ['Person'],
   CustomRoles: ['CustomRole'],

@@ -60,24 +60,25 @@ export function act(command: Command): void {
 /** The game as it will be, if the thumb that is down goes through with its tap. */
 export const useComingGame = create<Game | null>(() => null);
 
-/** Works out the move and its board while the thumb is down, which leaves only drawing for when it lifts. */
-export function prepare(command: Command): void {
+/** Works out the move and its board while the thumb is down. Gives the function that takes that back. */
+export function prepareMove(command: Command): () => void {
   const live = useLiveGame.getState();
-  if (!live.game || isLookingBack(live)) return;
-  const { game } = moveBy(command, live.game);
-  viewFor(game, 'moderator');
-  if (isOver(game)) momentsOf(game);
-  useComingGame.setState(game, true);
+  if (live.game && !isLookingBack(live)) {
+    const { game } = moveBy(command, live.game);
+    viewFor(game, 'moderator');
+    if (isOver(game)) momentsOf(game);
+    useComingGame.setState(game, true);
+  }
+  return () => useComingGame.setState(null, true);
 }
 
-export interface Handlers {
-  onTouchStart?: () => void;
-  onPress: () => void;
-}
+/** The sheet that will open, if the thumb that is down goes through with its tap. */
+export const useComingSheet = create<BoardSheet | null>(() => null);
 
-/** For a button that sends this command. */
-export function sending(command: Command): Handlers {
-  return { onTouchStart: () => prepare(command), onPress: () => act(command) };
+/** Gives the function that takes it back. */
+export function prepareSheet(sheet: BoardSheet): () => void {
+  useComingSheet.setState(sheet, true);
+  return () => useComingSheet.setState(null, true);
 }
 
 export function viewerOf({ hidden, peeking }: BoardStore): BoardView['viewer'] {

@@ -8,11 +8,11 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { colors, fonts, shaded, tints, type TintName } from '../../theme';
-import { Icon, Tap } from '../kit';
+import { Icon, Tap, type Handlers } from '../kit';
 import { cardShape, isOrnate, layOutFace } from './measures';
 import { Ornament } from './Ornament';
 
-export interface PlayingCardProps extends AccessibilityProps {
+export interface PlayingCardProps extends AccessibilityProps, Partial<Handlers> {
   /** All else is sized by it, the words too: for larger text, make the card wider. */
   width: number;
   tint: TintName;
@@ -20,7 +20,6 @@ export interface PlayingCardProps extends AccessibilityProps {
   title?: string;
   /** A small line under the title. */
   caption?: string;
-  onPress?: () => void;
   disabled?: boolean;
   testID?: string;
   style?: StyleProp<ViewStyle>;

@@ -40,7 +40,8 @@ const SPRING = {
   transitionTimingFunction: cubicBezier(0.3, 1.8, 0.5, 1),
 } as const;
 const UP = { ...SPRING, transform: [{ scale: 1 }] };
-const DOWN = { ...SPRING, transform: [{ scale: 0.96 }] };
+/** It sinks at once, and springs as it comes back. */
+const DOWN = { ...SPRING, transitionDuration: 0, transform: [{ scale: 0.96 }] };
 
 function paint({ stops, glow }: (typeof buttonFaces)[ButtonTone]): ViewStyle {
   return {

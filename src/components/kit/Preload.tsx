@@ -31,6 +31,8 @@ export function PreloadBoundary({
 
 interface Props {
   open: boolean;
+  /** A thumb is down on its opener, so it can't wait for its turn. */
+  coming?: boolean;
   /** Preloads it along with its screen, for one that is too busy once it is open. */
   early?: boolean;
   children: ReactNode;
@@ -40,13 +42,13 @@ interface Props {
  * Mounts a sheet out of sight while its opener is being read, so that opening it has only to show it.
  * Its state begins then, so give the sheet a `key` of whatever that state begins from. Closing it starts it afresh.
  */
-export function Preload({ open, early = false, children }: Props): ReactElement | null {
+export function Preload({ open, coming, early = false, children }: Props): ReactElement | null {
   const [last, setLast] = useState({ open, closings: 0 });
   if (open !== last.open) setLast({ open, closings: last.closings + Number(!open) });
   const openerPreloaded = use(Preloaded);
   const focused = useIsFocused();
   const due = useIdleTurn(openerPreloaded ? early : focused, last.closings);
-  if (!open && !due) return null;
+  if (!open && !coming && !due) return null;
   return (
     <PreloadBoundary key={last.closings} preloaded={!open || openerPreloaded}>
       {children}

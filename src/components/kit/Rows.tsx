@@ -108,7 +108,7 @@ export function CheckMark({ checked }: { checked: boolean }): ReactElement {
   );
 }
 
-export function LinkRow(row: RowProps & Pick<TapRowProps, 'value' | 'onPress'>): ReactElement {
+export function LinkRow(row: RowProps & Pick<TapRowProps, 'value' | 'onPress' | 'prepare'>): ReactElement {
   return (
     <TapRow {...row}>
       <Icon name="chevron-right" color={colors.muted} />

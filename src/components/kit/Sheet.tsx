@@ -28,22 +28,14 @@ interface PanelProps {
 export function Sheet(panel: PanelProps): ReactElement {
   return (
     <Overlay onClose={panel.onClose}>
-      <Panel {...panel} />
+      <Stage onClose={panel.onClose}>
+        <Panel {...panel} />
+      </Stage>
     </Overlay>
   );
 }
 
-function Panel({
-  title,
-  subtitle,
-  onClose,
-  leading,
-  actions,
-  fill,
-  footer,
-  children,
-}: PanelProps): ReactElement {
-  const dialog = useDialogProps(title);
+function Stage({ onClose, children }: Pick<PanelProps, 'onClose' | 'children'>): ReactElement {
   const { top, bottom } = useSafeAreaInsets();
   return (
     <KeyboardAvoidingView
@@ -59,47 +51,59 @@ function Panel({
           style={styles.scrim}
         />
       </Appear>
-      <Appear
-        motion="slide"
-        {...dialog}
-        onAccessibilityEscape={onClose}
-        style={[styles.panel, fill && styles.fill, { paddingBottom: bottom }]}
-      >
-        <Row style={styles.header}>
-          {leading}
-          <View style={styles.fill}>
-            <Text
-              variant="heading"
-              role="heading"
-              aria-level={2}
-              maxFontSizeMultiplier={maxTextScale.control}
-            >
-              {title}
-            </Text>
-            {subtitle ? (
-              <Text variant="caption" maxFontSizeMultiplier={maxTextScale.control}>
-                {subtitle}
-              </Text>
-            ) : null}
-          </View>
-          {actions}
-          <IconButton icon="close" label={t('common.close')} onPress={onClose} />
-        </Row>
-        {fill ? (
-          <View style={styles.filledBody}>{children}</View>
-        ) : (
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            indicatorStyle="white"
-            tabIndex={0}
-            contentContainerStyle={styles.body}
-          >
-            {children}
-          </ScrollView>
-        )}
-        {footer ? <View style={styles.footer}>{footer}</View> : null}
-      </Appear>
+      {children}
     </KeyboardAvoidingView>
+  );
+}
+
+function Panel({
+  title,
+  subtitle,
+  onClose,
+  leading,
+  actions,
+  fill,
+  footer,
+  children,
+}: PanelProps): ReactElement {
+  const dialog = useDialogProps(title);
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <Appear
+      motion="slide"
+      {...dialog}
+      onAccessibilityEscape={onClose}
+      style={[styles.panel, fill && styles.fill, { paddingBottom: bottom }]}
+    >
+      <Row style={styles.header}>
+        {leading}
+        <View style={styles.fill}>
+          <Text variant="heading" role="heading" aria-level={2} maxFontSizeMultiplier={maxTextScale.control}>
+            {title}
+          </Text>
+          {subtitle ? (
+            <Text variant="caption" maxFontSizeMultiplier={maxTextScale.control}>
+              {subtitle}
+            </Text>
+          ) : null}
+        </View>
+        {actions}
+        <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+      </Row>
+      {fill ? (
+        <View style={styles.filledBody}>{children}</View>
+      ) : (
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          indicatorStyle="white"
+          tabIndex={0}
+          contentContainerStyle={styles.body}
+        >
+          {children}
+        </ScrollView>
+      )}
+      {footer ? <View style={styles.footer}>{footer}</View> : null}
+    </Appear>
   );
 }
 

@@ -10,10 +10,10 @@ import {
 } from 'react-native';
 import { services } from '../../services';
 import { admitPress, spendTouch } from './TapGuard';
+import { startPreparing, stopPreparing, stopPreparingSoon, type Handlers } from './underThumb';
 import { useLatestHandler } from './useLatestHandler';
 
-export interface TapProps extends Omit<PressableProps, 'style' | 'onPress' | 'onLongPress'> {
-  onPress: () => void;
+export interface TapProps extends Handlers, Omit<PressableProps, 'style' | 'onPress' | 'onLongPress'> {
   onLongPress?: () => void;
   style?: StyleProp<ViewStyle>;
   pressedStyle?: StyleProp<ViewStyle>;
@@ -31,6 +31,7 @@ const PRESS_DELAYS = Platform.select({ web: { delayPressIn: 0, delayPressOut: 50
 /** Anything tappable. It dims while pressed, gives the same light buzz everywhere, and acts once for a double tap. */
 export function Tap({
   onPress,
+  prepare,
   onLongPress,
   style,
   pressedStyle,
@@ -44,11 +45,15 @@ export function Tap({
     if (!admitPress(event, { repeats, cautious })) return;
     services().haptics.buzz('tap');
     onPress();
+    stopPreparing();
   });
+  const land = useLatestHandler(() => startPreparing(prepare));
   return (
     <Pressable
       role="button"
       {...PRESS_DELAYS}
+      onPressIn={land}
+      onPressOut={prepare && stopPreparingSoon}
       onPress={press}
       onLongPress={
         onLongPress &&

@@ -4,8 +4,8 @@ import { Platform } from 'react-native';
 
 /** A phone's screens slide in, and new views would make that stutter. */
 const FIRST_AFTER_MS = Platform.OS === 'web' ? 0 : 350;
-/** What has just been closed is not what the next tap opens. */
-const AGAIN_AFTER_MS = 1500;
+/** For what the next tap is unlikely to open, such as what has just been closed. */
+const LATE_AFTER_MS = 1500;
 
 const queue = new Set<() => unknown>();
 let thumbDown = false;
@@ -31,9 +31,9 @@ export function noteThumb(down: boolean): void {
   if (!down) void workThrough();
 }
 
-/** Does `work` in its turn, each time that it comes to be `wanted`. Work that is done `again` waits longer. */
-export function useWhenIdle(work: () => unknown, wanted = true, again = false): void {
-  const afterMs = again ? AGAIN_AFTER_MS : FIRST_AFTER_MS;
+/** Does `work` in its turn, each time that it comes to be `wanted`. Work that can be `late` waits longer. */
+export function useWhenIdle(work: () => unknown, wanted = true, late = false): void {
+  const afterMs = late ? LATE_AFTER_MS : FIRST_AFTER_MS;
   const doWork = useEffectEvent(work);
   useEffect(() => {
     if (!wanted) return undefined;

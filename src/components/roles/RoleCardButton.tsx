@@ -5,7 +5,7 @@ import { signed } from '../../engine/deck';
 import { t } from '../../services/words';
 import { colors } from '../../theme';
 import { cardShape, RoleCard } from '../cards';
-import { Tap } from '../kit';
+import { Tap, type Handlers } from '../kit';
 import { cardLabel } from './roleLabels';
 
 interface Props {
@@ -13,11 +13,11 @@ interface Props {
   width: number;
   count?: number;
   pinned?: boolean;
-  onPress: (role: Role) => void;
+  opening: (role: Role) => Handlers;
 }
 
 /** A card with its weight. The target lies over it, so that voice control knows it by the role's name alone. */
-export function RoleCardButton({ onPress, ...face }: Props): ReactElement {
+export function RoleCardButton({ opening, ...face }: Props): ReactElement {
   const { role, width, count = 1, pinned } = face;
   const card = cardLabel(role, count);
   return (
@@ -26,7 +26,7 @@ export function RoleCardButton({ onPress, ...face }: Props): ReactElement {
       <Tap
         aria-label={pinned ? t('decks.pinnedCard', { card }) : card}
         accessibilityHint={t('roleScreens.weightIs', { weight: signed(role.weight) })}
-        onPress={() => onPress(role)}
+        {...opening(role)}
         style={[StyleSheet.absoluteFill, { borderRadius: cardShape(width).borderRadius }]}
         pressedStyle={styles.pressed}
       />

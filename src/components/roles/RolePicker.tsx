@@ -6,7 +6,7 @@ import { colors, space } from '../../theme';
 import { CheckMark, Icon, IconButton, Row, Text, useLatestHandler } from '../kit';
 import { RoleList } from './RoleList';
 import { RoleLine } from './RoleRow';
-import { showRole } from './RoleSheet';
+import { rolePage } from './RoleSheet';
 
 interface PickOne {
   onPick: (role: Role) => void;
@@ -118,7 +118,7 @@ function AboutButton({ role }: { role: Role }): ReactElement {
       bare
       icon="information-outline"
       label={t('roleScreens.about', { role })}
-      onPress={() => showRole(role)}
+      {...rolePage.opening(role)}
       style={styles.about}
     />
   );

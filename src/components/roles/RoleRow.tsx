@@ -7,7 +7,7 @@ import { RoleCard } from '../cards';
 import { Row, Tap, Text } from '../kit';
 import type { TapProps } from '../kit/Tap';
 import { cardLabel } from './roleLabels';
-import { showRole } from './RoleSheet';
+import { rolePage } from './RoleSheet';
 
 export const ROLE_ROW_HEIGHT = 56;
 const CARD_WIDTH = 33;
@@ -76,7 +76,7 @@ export function RoleRow({
       <RoleLine
         note={showDescription ? roleDescription(line.role) : undefined}
         {...line}
-        onPress={() => showRole(line.role)}
+        {...rolePage.opening(line.role)}
       />
       {children}
     </Row>

@@ -1,6 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
 import { PixelRatio, StyleSheet } from 'react-native';
-import { create } from 'zustand';
 import { rulingsFor } from '../../data/rulings';
 import type { Role } from '../../data/types';
 import { roleScript, type RoleScript } from '../../engine';
@@ -9,18 +8,21 @@ import { signed } from '../../engine/deck';
 import { cardName, roleDescription, t, words } from '../../services/words';
 import { colors, space, teamColors } from '../../theme';
 import { RoleCard } from '../cards';
-import { Icon, ReadAloudCard, Row, SecretCard, Section, Sheet, Tag, Text } from '../kit';
+import {
+  Icon,
+  newSheetSwitch,
+  ReadAloudCard,
+  Row,
+  SecretCard,
+  Section,
+  Sheet,
+  SheetSlot,
+  Tag,
+  Text,
+} from '../kit';
 
-export const useShownRole = create<{ role: Role | null }>(() => ({ role: null }));
-
-/** Opens a role's page of the guide over whatever is on screen. */
-export function showRole(role: Role): void {
-  useShownRole.setState({ role });
-}
-
-function hideRole(): void {
-  useShownRole.setState({ role: null });
-}
+/** A role's page of the guide, over whatever is on screen. */
+export const rolePage = newSheetSwitch<Role>();
 
 interface Props {
   role: Role;
@@ -31,9 +33,8 @@ interface Props {
 const CARD_WIDTH = 124;
 
 /** Mounted once, at the root. */
-export function RoleSheetHost(): ReactElement | null {
-  const { role } = useShownRole();
-  return role && <RoleSheet role={role} onClose={hideRole} />;
+export function RoleSheetHost(): ReactElement {
+  return <SheetSlot of={rolePage}>{(role) => <RoleSheet role={role} onClose={rolePage.close} />}</SheetSlot>;
 }
 
 function setsOf(role: Role): string {

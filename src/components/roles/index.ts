@@ -6,4 +6,4 @@ export { RoleList } from './RoleList';
 export { RolePicker } from './RolePicker';
 export { RoleLine, RoleRow } from './RoleRow';
 export { RoleSearch } from './RoleSearch';
-export { RoleSheet, RoleSheetHost, showRole } from './RoleSheet';
+export { rolePage, RoleSheet, RoleSheetHost } from './RoleSheet';

@@ -1,10 +1,10 @@
-import { useState, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { View } from 'react-native';
 import { LANGUAGES } from '../../data/messages/languages';
 import { t } from '../../services/words';
 import { chooseLanguage } from '../../stores/language';
 import { useSettings } from '../../stores/settings';
-import { LinkRow, Preload, RadioRow, RowsCard, Sheet } from '../kit';
+import { LikelySheet, LinkRow, RadioRow, RowsCard, Sheet, useSheetSwitch } from '../kit';
 
 const ROWS = {
   language: {
@@ -23,22 +23,22 @@ const ROWS = {
 
 /** Opens a sheet that lists each language under its own name. */
 export function LanguageRow({ setting }: { setting: keyof typeof ROWS }): ReactElement {
-  const [open, setOpen] = useState(false);
+  const sheet = useSheetSwitch();
   const saved = useSettings((settings) => settings[setting]);
   const { icon, label, hint, unset } = ROWS[setting];
   const usual = { id: null, name: t(unset) };
   const chosen = LANGUAGES.find(({ id }) => id === saved) ?? usual;
 
   function choose(id: string | null): void {
-    setOpen(false);
+    sheet.close();
     chooseLanguage(setting, id);
   }
 
   return (
     <>
-      <LinkRow icon={icon} label={t(label)} hint={chosen.name} onPress={() => setOpen(true)} />
-      <Preload open={open}>
-        <Sheet title={t(label)} subtitle={t(hint)} onClose={() => setOpen(false)}>
+      <LinkRow icon={icon} label={t(label)} hint={chosen.name} {...sheet.opening()} />
+      <LikelySheet of={sheet}>
+        <Sheet title={t(label)} subtitle={t(hint)} onClose={sheet.close}>
           <View role="radiogroup" aria-label={t(label)}>
             <RowsCard>
               {[usual, ...LANGUAGES].map(({ id, name }) => (
@@ -47,7 +47,7 @@ export function LanguageRow({ setting }: { setting: keyof typeof ROWS }): ReactE
             </RowsCard>
           </View>
         </Sheet>
-      </Preload>
+      </LikelySheet>
     </>
   );
 }

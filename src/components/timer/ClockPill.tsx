@@ -2,17 +2,13 @@ import { type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useTimer } from '../../stores/timer';
 import { colors, fonts, goldRim, radius, space, TOUCH } from '../../theme';
-import { Tap, Text } from '../kit';
+import { Tap, Text, type Handlers } from '../kit';
 import { useClockFace } from './useClockFace';
 
-export function ClockPill({ onPress }: { onPress: () => void }): ReactElement {
+export function ClockPill(handlers: Handlers): ReactElement {
   const { clock, digits, label, urgent } = useClockFace(useTimer((timer) => timer.preset));
   return (
-    <Tap
-      aria-label={label}
-      onPress={onPress}
-      style={[styles.pill, clock.status === 'running' && styles.running]}
-    >
+    <Tap aria-label={label} {...handlers} style={[styles.pill, clock.status === 'running' && styles.running]}>
       <Text
         variant="strong"
         color={urgent ? colors.red : colors.text}

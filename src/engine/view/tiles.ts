@@ -7,6 +7,7 @@ import type { GameSetup, PlayerId } from '../game/record';
 import { accusationsIn, type Player } from '../game/state';
 import { now } from '../game/time';
 import { standingCounts } from '../game/votes';
+import { isAlike } from '../memo';
 import type { Message, PlainKey } from '../messages/message';
 import { paragraph } from '../messages/phrase';
 import { mayKnow, type Viewer } from './audience';
@@ -70,13 +71,6 @@ function badgesOf(game: GameSnapshot, sources: readonly BadgeSource[]): Badge[] 
 /** The dead were never announced with their marks, and the order of marks would tell who made them. */
 function asAnnounced(sources: BadgeSource[], life: Player['life']): BadgeSource[] {
   return life === 'alive' ? sources.sort((a, b) => (a.kind < b.kind ? -1 : 1)) : [];
-}
-
-function isAlike(a: unknown, b: unknown): boolean {
-  if (a === b) return true;
-  if (typeof a !== 'object' || typeof b !== 'object' || !a || !b) return false;
-  const keys = Object.keys(a) as (keyof typeof a)[];
-  return keys.length === Object.keys(b).length && keys.every((key) => isAlike(a[key], b[key]));
 }
 
 type HeldCard = Pick<TileView, 'role' | 'team' | 'wolf' | 'dealtRole' | 'gainedRoles'>;

@@ -6,9 +6,10 @@ import { phaseTitle, type BoardView } from '../../engine';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useSaving } from '../../services/storage/saveQueue';
 import { t, words } from '../../services/words';
-import { openSheet, useBoard } from '../../stores/board';
+import { useBoard } from '../../stores/board';
 import { colors, fitText, fonts, GUTTER, tints, TOUCH } from '../../theme';
 import { readGameTab } from '../games/savedGames';
+import { opening } from './handlers';
 import { SecretsButton } from './SecretsButton';
 import { useShownBoard } from './useShownBoard';
 
@@ -93,18 +94,18 @@ export function Banner({ width, narrow }: { width: number; narrow: boolean }): R
         color={colors.text}
         icon="chevron-left"
         label={t('common.back')}
-        onTouchStart={readGameTab}
+        prepare={() => void readGameTab()}
         onPress={() => navigation.popTo('GameHome')}
       />
       <Standing width={width + (narrow ? 2 * GUTTER : 0) - BUTTONS - 4 * gap} />
-      <ClockPill onPress={() => openSheet({ kind: 'clock' })} />
+      <ClockPill {...opening({ kind: 'clock' })} />
       <SecretsButton />
       <IconButton
         bare={narrow}
         color={colors.text}
         icon="dots-vertical"
         label={t('board.menu')}
-        onPress={() => openSheet({ kind: 'menu' })}
+        {...opening({ kind: 'menu' })}
       />
     </Row>
   );

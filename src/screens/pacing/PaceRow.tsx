@@ -1,6 +1,6 @@
 // How a running game stands against its time: a row of the board's menu, and the sheet that it opens.
 import { useState, type ReactElement } from 'react';
-import { LinkRow, Notice, Preload } from '../../components/kit';
+import { LikelySheet, LinkRow, Notice, useSheetSwitch } from '../../components/kit';
 import { VILLAGER_ID } from '../../data/catalog';
 import { isNight, type Game } from '../../engine';
 import {
@@ -43,7 +43,7 @@ function timePlayed({ setup: { plan } }: Game, played: number): string {
 }
 
 export function PaceRow({ game }: { game: Game }): ReactElement {
-  const [open, setOpen] = useState(false);
+  const sheet = useSheetSwitch();
   const [played, setPlayed] = useState(minutesPlayed(game));
   const { plan } = game.setup;
   const left = useMinutesLeft(game, plan !== undefined);
@@ -51,7 +51,7 @@ export function PaceRow({ game }: { game: Game }): ReactElement {
 
   function openNow(): void {
     setPlayed(minutesPlayed(game));
-    setOpen(true);
+    sheet.open();
   }
 
   return (
@@ -61,11 +61,12 @@ export function PaceRow({ game }: { game: Game }): ReactElement {
         label={t('pacing.title')}
         hint={timePlayed(game, played)}
         value={standing ? t(`pacing.${standing}`) : undefined}
+        {...sheet.opening()}
         onPress={openNow}
       />
-      <Preload open={open}>
+      <LikelySheet of={sheet}>
         <PaceSheet game={game} played={played} />
-      </Preload>
+      </LikelySheet>
     </>
   );
 }

@@ -1,6 +1,6 @@
-import { useState, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Button, Preload } from '../../components/kit';
+import { Button, LikelySheet, useSheetSwitch } from '../../components/kit';
 import type { Seating } from '../../engine/seating';
 import { t } from '../../services/words';
 import { useSeating, useSetUpCollection } from '../../stores/seating';
@@ -15,13 +15,13 @@ interface Props extends Pick<Seating, 'roleIds' | 'timing'> {
 export function TimeButton({ roleIds, timing, disabled }: Props): ReactElement {
   const { index } = useSetUpCollection();
   const rules = useSettings((settings) => settings.houseRules);
-  const [open, setOpen] = useState(false);
+  const sheet = useSheetSwitch();
   const players = roleIds.length;
   const planned = timing && { minutes: timing.plan.minutes };
 
   function keep(next: Seating['timing']): void {
     useSeating.getState().change((seating) => ({ ...seating, timing: next }));
-    setOpen(false);
+    sheet.close();
   }
 
   return (
@@ -33,9 +33,9 @@ export function TimeButton({ roleIds, timing, disabled }: Props): ReactElement {
         label={planned ? t('pacing.shortMinutes', planned) : t('pacing.time')}
         disabled={disabled}
         style={styles.button}
-        onPress={() => setOpen(true)}
+        {...sheet.opening()}
       />
-      <Preload open={open}>
+      <LikelySheet of={sheet}>
         <PlanSheet
           title={t('pacing.setUpTitle')}
           subtitle={t('pacing.thisGameOnly')}
@@ -46,9 +46,9 @@ export function TimeButton({ roleIds, timing, disabled }: Props): ReactElement {
             keep({ plan: { ...clocks, minutes }, doubleUntil, players })
           }
           onDrop={timing ? () => keep(null) : undefined}
-          onClose={() => setOpen(false)}
+          onClose={sheet.close}
         />
-      </Preload>
+      </LikelySheet>
     </>
   );
 }

@@ -1,5 +1,13 @@
-import { useState, type ReactElement } from 'react';
-import { Button, LinkRow, Preload, RowsCard, Sheet, textRoom } from '../../components/kit';
+import { type ReactElement } from 'react';
+import {
+  Button,
+  LikelySheet,
+  LinkRow,
+  RowsCard,
+  Sheet,
+  textRoom,
+  useSheetSwitch,
+} from '../../components/kit';
 import { EMBLEMS } from '../../data/emblems';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { t } from '../../services/words';
@@ -16,16 +24,16 @@ export function ChangeDeckButton(): ReactElement {
   const anyoneNamed = useLiveGame(({ game }) =>
     game?.state.players.some(({ personId }) => personId !== null),
   );
-  const [open, setOpen] = useState(false);
+  const sheet = useSheetSwitch();
 
   async function build(deck: 'tweaked' | 'new'): Promise<void> {
-    setOpen(false);
+    sheet.close();
     const rematch = await askForRematch();
     if (rematch) await buildDeck(rematch.seats, deck === 'new' ? { targetBalance: 0 } : { from: rematch });
   }
 
   function tickPlayers(): void {
-    setOpen(false);
+    sheet.close();
     navigation.navigate('WhosHere');
   }
 
@@ -36,11 +44,11 @@ export function ChangeDeckButton(): ReactElement {
         snug
         tone="quiet"
         label={t('people.changeDeck')}
-        onPress={() => setOpen(true)}
+        {...sheet.opening()}
         style={{ width: textRoom(WIDTH), alignSelf: 'stretch' }}
       />
-      <Preload open={open}>
-        <Sheet title={t('people.nextGame')} onClose={() => setOpen(false)}>
+      <LikelySheet of={sheet}>
+        <Sheet title={t('people.nextGame')} onClose={sheet.close}>
           <RowsCard>
             <LinkRow
               icon={EMBLEMS.cards}
@@ -64,7 +72,7 @@ export function ChangeDeckButton(): ReactElement {
             )}
           </RowsCard>
         </Sheet>
-      </Preload>
+      </LikelySheet>
     </>
   );
 }

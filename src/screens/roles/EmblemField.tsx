@@ -1,7 +1,7 @@
-import { useState, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CARD_GAP, PlayingCard, spreadIn } from '../../components/cards';
-import { Icon, Preload, Sheet, useSize } from '../../components/kit';
+import { Icon, LikelySheet, Sheet, useSheetSwitch, useSize } from '../../components/kit';
 import { CUSTOM_EMBLEMS } from '../../data/emblems';
 import type { Role } from '../../data/types';
 import { t } from '../../services/words';
@@ -17,11 +17,11 @@ const LEAST_CHOICE_WIDTH = 48;
 
 /** The role's card as it will look. A tap offers the other emblems. */
 export function EmblemField({ role, onChange }: Props): ReactElement {
-  const [open, setOpen] = useState(false);
+  const sheet = useSheetSwitch();
 
   function choose(icon: string): void {
     onChange(icon);
-    setOpen(false);
+    sheet.close();
   }
 
   return (
@@ -32,17 +32,17 @@ export function EmblemField({ role, onChange }: Props): ReactElement {
         icon={role.icon}
         title={t('roleScreens.emblem')}
         aria-label={t('roleScreens.changeEmblem')}
-        onPress={() => setOpen(true)}
+        {...sheet.opening()}
       >
         <View style={styles.pencil}>
           <Icon name="pencil" size={13} color={colors.ink} />
         </View>
       </PlayingCard>
-      <Preload open={open}>
-        <Sheet title={t('roleScreens.pickEmblem')} onClose={() => setOpen(false)}>
+      <LikelySheet of={sheet}>
+        <Sheet title={t('roleScreens.pickEmblem')} onClose={sheet.close}>
           <EmblemChoices role={role} onChange={choose} />
         </Sheet>
-      </Preload>
+      </LikelySheet>
     </>
   );
 }

@@ -1,5 +1,5 @@
-import { useCallback, useState, type ReactElement } from 'react';
-import { ask, Pill, Screen } from '../../components/kit';
+import { useCallback, type ReactElement } from 'react';
+import { ask, Pill, Screen, SheetSlot, useSheetSwitch } from '../../components/kit';
 import { RoleList } from '../../components/roles';
 import type { Role } from '../../data/types';
 import { inNameOrder, t } from '../../services/words';
@@ -21,10 +21,10 @@ async function resetBox(): Promise<void> {
 export function MyBoxScreen(): ReactElement {
   const collection = useCollection();
   const limited = Object.keys(collection.box).length > 0;
-  const [counting, setCounting] = useState<Role | null>(null);
+  const counter = useSheetSwitch<Role>();
   const renderRow = useCallback(
-    (role: Role) => <BoxRow role={role} collection={collection} onCount={setCounting} />,
-    [collection],
+    (role: Role) => <BoxRow role={role} collection={collection} counting={counter.opening} />,
+    [collection, counter],
   );
   return (
     <Screen
@@ -35,7 +35,7 @@ export function MyBoxScreen(): ReactElement {
       actions={limited && <Pill label={t('roleScreens.reset')} onPress={resetBox} />}
     >
       <RoleList roles={inNameOrder(collection.offered)} renderRow={renderRow} heading={<BoxHeading />} />
-      {counting && <OwnedCardsSheet role={counting} onClose={() => setCounting(null)} />}
+      <SheetSlot of={counter}>{(role) => <OwnedCardsSheet role={role} onClose={counter.close} />}</SheetSlot>
     </Screen>
   );
 }

@@ -2,7 +2,7 @@ import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CARD_GAP, cardShape } from '../../components/cards';
 import { List, Row, Text, useSize } from '../../components/kit';
-import { readableSpread, RoleCardButton, showRole } from '../../components/roles';
+import { readableSpread, RoleCardButton, rolePage } from '../../components/roles';
 import type { Role, Team } from '../../data/types';
 import { inRowsOf } from '../../engine/lists';
 import { t } from '../../services/words';
@@ -73,7 +73,7 @@ function Cards({ roles, heading, width }: CardRow & { width: number }): ReactEle
         </Text>
       )}
       {roles.map((role, column) => (
-        <RoleCardButton key={column} role={role} width={width} onPress={showRole} />
+        <RoleCardButton key={column} role={role} width={width} opening={rolePage.opening} />
       ))}
     </Row>
   );

@@ -1,10 +1,22 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useDeferredValue, useEffect, useState, type ReactElement } from 'react';
+import { useCallback, useDeferredValue, useEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useHiddenFromAppSwitcher } from '../../components/display';
-import { EmptyState, Pill, Preload, Row, Screen, Section, Text, textRoom } from '../../components/kit';
-import { useShownRole } from '../../components/roles/RoleSheet';
+import {
+  EmptyState,
+  LikelySheet,
+  Pill,
+  Preload,
+  Row,
+  Screen,
+  Section,
+  Text,
+  textRoom,
+  useIsOpen,
+  useSheetSwitch,
+} from '../../components/kit';
+import { rolePage } from '../../components/roles/RoleSheet';
 import { isDealtByApp, type Seating } from '../../engine/seating';
 import { t } from '../../services/words';
 import { useSeating } from '../../stores/seating';
@@ -32,18 +44,18 @@ import { Walk } from './Walk';
 const KEYBOARD_CLEARANCE = 76;
 
 function Steps({ mode }: Pick<Seating, 'mode'>): ReactElement {
-  const [pulling, setPulling] = useState(false);
+  const pullList = useSheetSwitch();
   return (
     <Row wrap>
       <Text variant="caption" color={colors.soft} style={[styles.steps, { flexBasis: textRoom(150) }]}>
         {t(mode === 'scan' ? 'seating.scanHint' : `seating.${mode}Steps`)}
       </Text>
       {mode !== 'noCards' && (
-        <Pill icon="format-list-checks" label={t('seating.pullList')} onPress={() => setPulling(true)} />
+        <Pill icon="format-list-checks" label={t('seating.pullList')} {...pullList.opening()} />
       )}
-      <Preload open={pulling}>
-        <PullListSheet onClose={() => setPulling(false)} />
-      </Preload>
+      <LikelySheet of={pullList}>
+        <PullListSheet onClose={pullList.close} />
+      </LikelySheet>
     </Row>
   );
 }
@@ -74,7 +86,7 @@ function UnderSeats({ mode, roleIds, timing }: Pick<Seating, 'mode' | 'roleIds' 
 
 function SetUpForm({ seating }: { seating: Seating }): ReactElement {
   // A role's sheet may be held up to its player, so the deal must not show around it.
-  const roleShown = useShownRole(({ role }) => role !== null);
+  const roleShown = useIsOpen(rolePage);
   const entry = useNameEntry();
   // It is mostly below the fold, so the seats are drawn first.
   const later = useDeferredValue<Seating | null>(seating, null);
@@ -112,12 +124,12 @@ function SetUpForm({ seating }: { seating: Seating }): ReactElement {
 export function ArrangeScreen(): ReactElement {
   const seating = useSeating((store) => store.seating);
   const swapping = useCardSwap((swap) => swap.open);
-  const [editingPlayers, setEditingPlayers] = useState(false);
+  const players = useSheetSwitch();
 
   function editPlayers(): void {
     // Seats may move, so nothing may point at one.
     endSwap();
-    setEditingPlayers(true);
+    players.open();
   }
 
   if (!seating) {
@@ -137,9 +149,9 @@ export function ArrangeScreen(): ReactElement {
       footer={swapping ? <SwapBar /> : <BeginBar />}
     >
       <SetUpForm seating={seating} />
-      <Preload open={editingPlayers}>
-        <PlayersSheet onClose={() => setEditingPlayers(false)} />
-      </Preload>
+      <LikelySheet of={players}>
+        <PlayersSheet onClose={players.close} />
+      </LikelySheet>
       {seating.mode === 'noCards' && (
         <Preload open={seating.walkAt !== null}>
           <Walk seating={seating} seat={seating.walkAt ?? 0} />

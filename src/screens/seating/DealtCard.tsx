@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { PlayingCard, RoleCard } from '../../components/cards';
 import { Tap, Text } from '../../components/kit';
-import { showRole } from '../../components/roles';
+import { rolePage } from '../../components/roles';
 import { EMBLEMS } from '../../data/emblems';
 import type { Role } from '../../data/types';
 import { cardName, t } from '../../services/words';
@@ -38,7 +38,7 @@ export function DealtCard({ seat, role, seen }: Props): ReactElement {
   function press(): void {
     if (useCardSwap.getState().open) void chooseToSwap(seat);
     else if (faceDown) useSeating.getState().walkTo(seat);
-    else showRole(role);
+    else rolePage.open(role);
   }
 
   return (

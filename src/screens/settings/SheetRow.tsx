@@ -1,5 +1,5 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
-import { LinkRow, Preload, Sheet } from '../../components/kit';
+import { type ReactElement, type ReactNode } from 'react';
+import { LikelySheet, LinkRow, Sheet, useSheetSwitch } from '../../components/kit';
 
 interface Props {
   icon: string;
@@ -12,15 +12,15 @@ interface Props {
 
 /** One row for several settings, which open in a sheet. */
 export function SheetRow({ icon, label, summary, subtitle, children }: Props): ReactElement {
-  const [open, setOpen] = useState(false);
+  const sheet = useSheetSwitch();
   return (
     <>
-      <LinkRow icon={icon} label={label} hint={summary} onPress={() => setOpen(true)} />
-      <Preload open={open}>
-        <Sheet title={label} subtitle={subtitle} onClose={() => setOpen(false)}>
+      <LinkRow icon={icon} label={label} hint={summary} {...sheet.opening()} />
+      <LikelySheet of={sheet}>
+        <Sheet title={label} subtitle={subtitle} onClose={sheet.close}>
           {children}
         </Sheet>
-      </Preload>
+      </LikelySheet>
     </>
   );
 }

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { useScreenAwake } from '../../components/display';
-import { IconButton, Notice, Pill, Preload, Screen, Sheet } from '../../components/kit';
+import { IconButton, LikelySheet, Notice, Pill, Screen, Sheet, useSheetSwitch } from '../../components/kit';
 import {
   ClockControls,
   ClockLengths,
@@ -18,18 +18,21 @@ import { TownSquare } from '../board/square/TownSquare';
 function FullScreenButton(): ReactElement {
   const running = useTimer((timer) => timer.moment !== null);
   const game = useLiveGame((live) => (running ? live.inPlay : null));
-  const [open, setOpen] = useState(false);
-  const close = (): void => setOpen(false);
+  const fullScreen = useSheetSwitch();
   return (
     <>
       <IconButton
         icon="fullscreen"
         label={t(game ? 'square.title' : 'timer.fullScreen')}
-        onPress={() => setOpen(true)}
+        {...fullScreen.opening()}
       />
-      <Preload open={open}>
-        {game ? <TownSquare game={game} onClose={close} /> : <TableClock onClose={close} />}
-      </Preload>
+      <LikelySheet of={fullScreen}>
+        {game ? (
+          <TownSquare game={game} onClose={fullScreen.close} />
+        ) : (
+          <TableClock onClose={fullScreen.close} />
+        )}
+      </LikelySheet>
     </>
   );
 }
@@ -39,7 +42,7 @@ export function TimerScreen(): ReactElement {
   const running = useTimer((timer) => timer.clocks[preset].status === 'running');
   const planned = useTimer((timer) => timer.moment?.lengths !== undefined);
   const watched = useIsFocused() && running;
-  const [editing, setEditing] = useState(false);
+  const lengths = useSheetSwitch();
 
   useScreenAwake(watched);
 
@@ -52,7 +55,7 @@ export function TimerScreen(): ReactElement {
             icon="pencil"
             label={t('timer.edit')}
             aria-label={t('timer.editSpoken')}
-            onPress={() => setEditing(true)}
+            {...lengths.opening()}
           />
           <FullScreenButton />
         </>
@@ -61,12 +64,12 @@ export function TimerScreen(): ReactElement {
     >
       <PresetPicker />
       <FittedClockRing preset={preset} maxSize={480} />
-      <Preload open={editing}>
-        <Sheet title={t('timer.lengths')} subtitle={t('timer.lengthsHint')} onClose={() => setEditing(false)}>
+      <LikelySheet of={lengths}>
+        <Sheet title={t('timer.lengths')} subtitle={t('timer.lengthsHint')} onClose={lengths.close}>
           {planned && <Notice tone="info" text={t('pacing.ownClocks')} />}
           <ClockLengths />
         </Sheet>
-      </Preload>
+      </LikelySheet>
     </Screen>
   );
 }

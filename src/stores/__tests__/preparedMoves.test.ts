@@ -2,7 +2,7 @@ import { answerTo } from '../../../test/quietGame';
 import { setupFor, SEVEN_ROLES } from '../../../test/storage/samples';
 import { liveGame, openOnSql } from '../../../test/storage/storeHarness';
 import { saveNow, unsavedChanges } from '../../services/storage/saveQueue';
-import { act, prepare } from '../board';
+import { act, prepareMove } from '../board';
 import { moveBy, useLiveGame } from '../liveGame';
 
 beforeEach(async () => {
@@ -14,7 +14,7 @@ afterEach(() => jest.restoreAllMocks());
 
 test('a touch changes and saves nothing, and its lift takes the move that it worked out', () => {
   const before = liveGame();
-  prepare(answerTo(before));
+  prepareMove(answerTo(before));
   const prepared = moveBy(answerTo(before), before).game;
   expect([liveGame() === before, unsavedChanges()]).toEqual([true, []]);
   act(answerTo(before));
@@ -22,7 +22,7 @@ test('a touch changes and saves nothing, and its lift takes the move that it wor
 });
 
 test('a touch that slides off leaves no trace in the next move', () => {
-  prepare(answerTo(liveGame()));
+  prepareMove(answerTo(liveGame()));
   act({ type: 'note', text: 'Pizza', player: null });
   expect(liveGame().events.map(({ fact }) => fact.kind)).toEqual(['note']);
 });

@@ -6,12 +6,13 @@ import { MINUTE_MS } from '../../../engine/timer';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { useSaving } from '../../../services/storage/saveQueue';
 import { t } from '../../../services/words';
-import { announceResult, openSheet, useBoard } from '../../../stores/board';
+import { announceResult, useBoard } from '../../../stores/board';
 import { isLookingBack, useLiveGame } from '../../../stores/liveGame';
 import { gradient, GUTTER, MAX_CONTENT_WIDTH, skies, space } from '../../../theme';
 import { askToDeleteGame } from '../../games/savedGames';
 import { ChangeDeckButton } from '../../people/ChangeDeckButton';
 import { useStartDeal } from '../../seating';
+import { opening } from '../handlers';
 import { SecretsButton } from '../SecretsButton';
 import type { GameProps } from '../sheets/types';
 import { UndoButton } from '../UndoButton';
@@ -46,7 +47,7 @@ function HeaderActions({ gameId }: { gameId: string }): ReactElement {
       ) : (
         <SecretsButton />
       )}
-      <IconButton icon="script-text" label={t('board.log')} onPress={() => openSheet({ kind: 'log' })} />
+      <IconButton icon="script-text" label={t('board.log')} {...opening({ kind: 'log' })} />
     </>
   );
 }

@@ -1,6 +1,6 @@
 import { memo, useDeferredValue, type ReactElement } from 'react';
 import { Preload } from '../../../components/kit';
-import { useBoard } from '../../../stores/board';
+import { useBoard, useComingSheet } from '../../../stores/board';
 import { ShowCard } from '../show/ShowCard';
 import { TownSquare } from '../square/TownSquare';
 import { ChangeRoleSheet } from './ChangeRoleSheet';
@@ -63,12 +63,15 @@ const OpenSheet = memo(function OpenSheet({ game, board, ...sheet }: SheetProps)
 
 export function BoardSheets(shown: GameProps): ReactElement[] {
   const open = useBoard(({ sheets }) => sheets).map((sheet) => ({ ...sheet, ...shown }));
+  const coming = useComingSheet();
   // A move that closes the sheets doesn't wait for these.
-  const next = useDeferredValue(open).flatMap(likelyNext);
-  const preloaded = next.filter(({ kind }) => !open.some((sheet) => sheet.kind === kind));
-  return [...open, ...preloaded].map((sheet) => (
-    <Preload key={sheet.kind} open={open.includes(sheet)}>
-      <OpenSheet key={'player' in sheet ? sheet.player : null} {...sheet} />
-    </Preload>
-  ));
+  const likely = useDeferredValue(open).flatMap(likelyNext);
+  const sheets = [...open, ...(coming ? [{ ...coming, ...shown }] : []), ...likely];
+  return sheets
+    .filter((sheet) => sheet === sheets.find(({ kind }) => kind === sheet.kind))
+    .map((sheet) => (
+      <Preload key={sheet.kind} open={open.includes(sheet)} coming={sheet.kind === coming?.kind}>
+        <OpenSheet key={'player' in sheet ? sheet.player : null} {...sheet} />
+      </Preload>
+    ));
 }

@@ -5,6 +5,7 @@ import { ClockControls, ClockRing, PresetPicker } from '../../../components/time
 import { t } from '../../../services/words';
 import { closeSheet, openOnly } from '../../../stores/board';
 import { useTimer } from '../../../stores/timer';
+import { opening } from '../handlers';
 
 export function ClockSheet(): ReactElement {
   const preset = useTimer((timer) => timer.preset);
@@ -16,7 +17,7 @@ export function ClockSheet(): ReactElement {
         <IconButton
           icon="fullscreen"
           label={t('square.title')}
-          onPress={() => openOnly({ kind: 'townSquare' })}
+          {...opening({ kind: 'townSquare' }, openOnly)}
         />
       }
       footer={<ClockControls preset={preset} />}

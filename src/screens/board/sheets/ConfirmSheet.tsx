@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { Button, Sheet, Text } from '../../../components/kit';
 import { isOver, type Command, type PromptView } from '../../../engine';
 import { t } from '../../../services/words';
-import { act, closeSheet, closeSheets, prepare, type BoardSheet } from '../../../stores/board';
+import { act, closeSheet, closeSheets, prepareMove, type BoardSheet } from '../../../stores/board';
 import { useLiveGame } from '../../../stores/liveGame';
 
 interface Props {
@@ -42,7 +42,7 @@ export function ConfirmSheet({
             label={confirmLabel}
             tone={danger ? 'danger' : 'primary'}
             disabled={disabled}
-            onTouchStart={disabled ? undefined : () => prepare(command)}
+            prepare={() => prepareMove(command)}
             onPress={confirm}
           />
           <Button label={t('common.cancel')} tone="quiet" onPress={closeSheet} />

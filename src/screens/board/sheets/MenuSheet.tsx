@@ -13,6 +13,7 @@ import { useSettings } from '../../../stores/settings';
 import { colors } from '../../../theme';
 import { askToDeleteGame } from '../../games/savedGames';
 import { PaceRow } from '../../pacing/PaceRow';
+import { opening } from '../handlers';
 import { MOST_IN_RING } from '../table/ring';
 import type { GameProps } from './types';
 
@@ -62,7 +63,7 @@ export function MenuSheet({ game, board }: GameProps): ReactElement {
           />
         )}
         {SHEETS.map(({ icon, label, sheet }) => (
-          <LinkRow key={label} icon={icon} label={t(label)} onPress={() => openOnly(sheet)} />
+          <LinkRow key={label} icon={icon} label={t(label)} {...opening(sheet, openOnly)} />
         ))}
         <PaceRow game={game} />
         <LinkRow
@@ -79,7 +80,7 @@ export function MenuSheet({ game, board }: GameProps): ReactElement {
           icon="flag-checkered"
           label={t('board.endEarly')}
           color={colors.red}
-          onPress={() => openOnly({ kind: 'correction', correction: { type: 'endEarly' } })}
+          {...opening({ kind: 'correction', correction: { type: 'endEarly' } }, openOnly)}
         />
         <LinkRow
           icon="trash-can"

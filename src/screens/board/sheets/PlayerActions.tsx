@@ -1,30 +1,30 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Pill, Row, Section, textRoom } from '../../../components/kit';
+import { Pill, Row, Section, textRoom, type Handlers } from '../../../components/kit';
 import { EMBLEMS } from '../../../data/emblems';
 import type { LabelKey } from '../../../data/messages/en';
 import { isUnannouncedVictim } from '../../../engine';
 import { t } from '../../../services/words';
-import { closeSheets, hideSecrets, openSheet, useBoard, type GameCorrection } from '../../../stores/board';
+import { closeSheets, hideSecrets, useBoard, type GameCorrection } from '../../../stores/board';
 import { useSettings } from '../../../stores/settings';
 import { colors } from '../../../theme';
+import { opening } from '../handlers';
 import { OwnCardButton } from '../show/ShowCardButton';
 import { isRing } from '../table/layout';
 import type { PlayerProps } from './types';
 
-interface ActionProps {
+interface ActionProps extends Handlers {
   label: LabelKey;
   icon: string;
   color?: string;
-  onPress: () => void;
 }
 
-function Action({ label, icon, color = colors.cream, onPress }: ActionProps): ReactElement {
-  return <Pill label={t(label)} icon={icon} iconColor={color} onPress={onPress} style={styles.half} />;
+function Action({ label, icon, color = colors.cream, ...handlers }: ActionProps): ReactElement {
+  return <Pill label={t(label)} icon={icon} iconColor={color} {...handlers} style={styles.half} />;
 }
 
-function preview(correction: GameCorrection): void {
-  openSheet({ kind: 'correction', correction });
+function previewing(correction: GameCorrection): Handlers {
+  return opening({ kind: 'correction', correction });
 }
 
 /** What can be done for a player in a running game, with secrets hidden too. */
@@ -39,9 +39,9 @@ export function TableActions({ game, board, tile: { id: player, seat } }: Player
   return (
     <Row wrap>
       <OwnCardButton game={game} player={player} style={styles.half} />
-      <Action label="board.rename" icon="pencil" onPress={() => openSheet({ kind: 'rename', player })} />
-      <Action label="board.addNote" icon="note-plus" onPress={() => openSheet({ kind: 'note', player })} />
-      <Action label="chairs.title" icon="seat" onPress={() => openSheet({ kind: 'chairs', player })} />
+      <Action label="board.rename" icon="pencil" {...opening({ kind: 'rename', player })} />
+      <Action label="board.addNote" icon="note-plus" {...opening({ kind: 'note', player })} />
+      <Action label="chairs.title" icon="seat" {...opening({ kind: 'chairs', player })} />
       {inRing && <Action label="board.standHere" icon="map-marker" onPress={standHere} />}
       {board.viewer === 'table' && (
         <Action label="board.showSecretsForMore" icon="eye-lock" onPress={() => hideSecrets(false)} />
@@ -57,29 +57,21 @@ export function Corrections({ game, board, tile: { id: player, life } }: PlayerP
   return (
     <Section title={t('corrections.title')} hint={over ? t('corrections.afterTheEnd') : undefined}>
       <Row wrap>
-        <Action
-          label="board.changeRole"
-          icon={EMBLEMS.cards}
-          onPress={() => openSheet({ kind: 'changeRole', player })}
-        />
-        <Action
-          label="board.swapRoles"
-          icon="swap-horizontal"
-          onPress={() => openSheet({ kind: 'swapRoles', player })}
-        />
+        <Action label="board.changeRole" icon={EMBLEMS.cards} {...opening({ kind: 'changeRole', player })} />
+        <Action label="board.swapRoles" icon="swap-horizontal" {...opening({ kind: 'swapRoles', player })} />
         {life !== 'alive' && (
           <Action
             label="board.revive"
             icon="heart-pulse"
             color={colors.green}
-            onPress={() => preview({ type: 'revive', player })}
+            {...previewing({ type: 'revive', player })}
           />
         )}
         {(playing || isUnannouncedVictim(game, player)) && (
           <Action
             label="board.goneHome"
             icon="exit-run"
-            onPress={() => preview({ type: 'sendHome', player, quietly: false })}
+            {...previewing({ type: 'sendHome', player, quietly: false })}
           />
         )}
         {playing && (
@@ -87,7 +79,7 @@ export function Corrections({ game, board, tile: { id: player, life } }: PlayerP
             label="corrections.markDead"
             icon={EMBLEMS.grave}
             color={colors.red}
-            onPress={() => preview({ type: 'eliminate', player, quietly: false })}
+            {...previewing({ type: 'eliminate', player, quietly: false })}
           />
         )}
       </Row>

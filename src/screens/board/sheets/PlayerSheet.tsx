@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { RoleCard } from '../../../components/cards';
 import { Card, Icon, Row, RowLabel, RowsCard, Sheet, Text, textRoom } from '../../../components/kit';
 import { Face } from '../../../components/players/Face';
-import { RoleRow, showRole } from '../../../components/roles';
+import { rolePage, RoleRow } from '../../../components/roles';
 import type { Badge } from '../../../engine';
 import { playerName, roleDescription, roleName, t, words } from '../../../services/words';
 import { closeSheet } from '../../../stores/board';
@@ -45,7 +45,7 @@ function HeldCard({ tile: { role, team } }: PlayerProps): ReactElement | null {
         width={CARD_WIDTH}
         tint={team === role.team ? undefined : team}
         aria-label={roleName(role)}
-        onPress={() => showRole(role)}
+        {...rolePage.opening(role)}
       />
       <View style={styles.about}>
         <Text variant="strong" color={tintOf(team)}>

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
-import { Divider, List, Sheet } from '../../../components/kit';
+import { Divider, List, Sheet, type Handlers } from '../../../components/kit';
 import type { PlayerId, TileView } from '../../../engine';
 import { paragraph } from '../../../engine/messages';
 import { t, words } from '../../../services/words';
 import { act, closeSheet, closeSheets, openSheet } from '../../../stores/board';
+import { opening } from '../handlers';
 import { PLAYER_ROW_HEIGHT, PlayerRow } from '../PlayerRow';
 import type { PlayerProps } from './types';
 
@@ -11,11 +12,11 @@ interface Props {
   title: string;
   subtitle: string;
   tiles: readonly TileView[];
-  onPick: (player: PlayerId) => void;
+  picking: (player: PlayerId) => Handlers;
   onClose?: () => void;
 }
 
-export function RosterSheet({ tiles, onPick, onClose = closeSheet, ...titles }: Props): ReactElement {
+export function RosterSheet({ tiles, picking, onClose = closeSheet, ...titles }: Props): ReactElement {
   return (
     <Sheet fill onClose={onClose} {...titles}>
       <List
@@ -25,7 +26,7 @@ export function RosterSheet({ tiles, onPick, onClose = closeSheet, ...titles }: 
           <PlayerRow
             tile={item}
             note={words(paragraph(item.badges.map(({ explanation }) => explanation)))}
-            onPress={() => onPick(item.id)}
+            {...picking(item.id)}
           />
         )}
         ItemSeparatorComponent={Divider}
@@ -41,7 +42,7 @@ export function WhosWhoSheet({ tiles }: Pick<Props, 'tiles'>): ReactElement {
       title={t('board.whosWho')}
       subtitle={t('board.tapForMore')}
       tiles={tiles}
-      onPick={(player) => openSheet({ kind: 'player', player })}
+      picking={(player) => opening({ kind: 'player', player })}
     />
   );
 }
@@ -52,8 +53,8 @@ export function SwapSheet({ board, tile: { id, name } }: PlayerProps): ReactElem
       title={t('board.swapRoles')}
       subtitle={t('board.mixedUpWith', { name })}
       tiles={board.tiles.filter((tile) => tile.id !== id)}
-      onPick={(other) =>
-        openSheet({ kind: 'correction', correction: { type: 'swapRoles', player: id, other } })
+      picking={(other) =>
+        opening({ kind: 'correction', correction: { type: 'swapRoles', player: id, other } })
       }
     />
   );
@@ -78,7 +79,7 @@ export function ChairsSheet({
       title={t('chairs.title')}
       subtitle={mover ? t('chairs.withWhom', { name: mover.name }) : t('chairs.who')}
       tiles={tiles.filter((tile) => tile !== mover)}
-      onPick={pick}
+      picking={(other) => ({ onPress: () => pick(other) })}
     />
   );
 }

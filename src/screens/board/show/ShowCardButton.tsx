@@ -4,8 +4,8 @@ import { Button, Pill } from '../../../components/kit';
 import { EMBLEMS } from '../../../data/emblems';
 import { ownCardOf, type Game, type PlayerId, type Showing } from '../../../engine';
 import { t } from '../../../services/words';
-import { openSheet } from '../../../stores/board';
 import { colors } from '../../../theme';
+import { opening } from '../handlers';
 
 interface Props {
   style?: StyleProp<ViewStyle>;
@@ -26,7 +26,7 @@ export function ShowCardButton({
       icon={EMBLEMS.cards}
       iconOnly={iconOnly}
       label={t('show.title')}
-      onPress={() => openSheet({ kind: 'showCard', showings })}
+      {...opening({ kind: 'showCard', showings })}
     />
   );
 }
@@ -44,7 +44,7 @@ export function OwnCardButton({
       icon={EMBLEMS.cards}
       iconColor={colors.cream}
       label={t('show.theirCard')}
-      onPress={() => openSheet({ kind: 'showCard', showings: [own] })}
+      {...opening({ kind: 'showCard', showings: [own] })}
       style={style}
     />
   );

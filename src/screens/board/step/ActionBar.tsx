@@ -39,7 +39,7 @@ export function ActionBar({ main, side, canUndo, onPageBack, narrow }: Props): R
         cautious
         tone="quiet"
         label={side?.label ?? ''}
-        onTouchStart={side?.onTouchStart}
+        prepare={side?.prepare}
         onPress={side?.onPress ?? wait}
         style={side ? { width: sideWidth } : styles.absent}
       />
@@ -52,7 +52,7 @@ export function ActionBar({ main, side, canUndo, onPageBack, narrow }: Props): R
         detail={cramped && textRoom(1) > 1 ? undefined : main.detail}
         tone={waiting ? 'waiting' : main.tone}
         locked={waiting}
-        onTouchStart={main.onTouchStart}
+        prepare={main.prepare}
         onPress={main.onPress ?? wait}
         style={!side && !main.wide && { marginLeft: sideWidth + GAP }}
       />

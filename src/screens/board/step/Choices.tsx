@@ -3,8 +3,8 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { Pill } from '../../../components/kit';
 import type { PromptView } from '../../../engine';
 import { t, words } from '../../../services/words';
-import { sending } from '../../../stores/board';
 import { colors } from '../../../theme';
+import { sending } from '../handlers';
 import { taking } from './actions';
 import { extraOptions, handsToAskAbout, isStanding } from './options';
 

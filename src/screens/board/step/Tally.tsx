@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { IconButton, Pill, Row, Text, textRoom } from '../../../components/kit';
+import { IconButton, Pill, Row, Text, textRoom, type Handlers } from '../../../components/kit';
 import type { TallyView } from '../../../engine';
 import { t } from '../../../services/words';
-import { sending, type Handlers } from '../../../stores/board';
 import { colors, radius, space } from '../../../theme';
+import { sending } from '../handlers';
 import { SMALL_PRINT } from '../StoryLine';
 import { PIPS } from './cardLayout';
 

@@ -1,11 +1,12 @@
 // What the buttons under a step do. The big one never passes up a decision: it waits, and says what to tap.
-import { ask } from '../../../components/kit';
+import { ask, type Handlers } from '../../../components/kit';
 import type { OptionView, PromptView } from '../../../engine';
 import type { Clock } from '../../../engine/timer';
 import { t, words } from '../../../services/words';
-import { confirmEyesClosed, hideSecrets, openSheet, sending, type Handlers } from '../../../stores/board';
+import { confirmEyesClosed, hideSecrets } from '../../../stores/board';
 import { useTimer } from '../../../stores/timer';
 import type { ButtonTone } from '../../../theme';
+import { opening, sending } from '../handlers';
 import { askToLeavePhase, backLabel } from '../sheets/rewinding';
 import { showsFromCard, type CardContents } from './cardLayout';
 import { isStanding, isUnderWay, isVotingOver, standingOption, type StepProps } from './options';
@@ -40,7 +41,7 @@ export function taking(prompt: PromptView, option: OptionView): Handlers {
   if (option.needsInput || !isStanding(prompt, option))
     return choosing(prompt, option.chosen ? null : option.id);
   if (option.id === 'draw') return { onPress: () => askToDraw(prompt, option) };
-  if (option.id === 'end-day') return { onPress: () => openSheet({ kind: 'endDay' }) };
+  if (option.id === 'end-day') return opening({ kind: 'endDay' });
   return answering(prompt, option.id);
 }
 
@@ -80,7 +81,7 @@ export function mainAction({ board, prompt }: StepProps, dayClock: Clock['status
 export function sideAction(step: CardContents): Action | null {
   const { board, prompt, showings } = step;
   if (showings.length > 0 && !showsFromCard(step))
-    return { label: t('show.title'), onPress: () => openSheet({ kind: 'showCard', showings }) };
+    return { label: t('show.title'), ...opening({ kind: 'showCard', showings }) };
   const [option] = prompt.options;
   if (isUnderWay(prompt)) return { label: t('common.cancel'), ...choosing(prompt, null) };
   if (prompt.decision?.pass) return { label: words(prompt.decision.pass), ...answering(prompt) };

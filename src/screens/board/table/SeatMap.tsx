@@ -1,6 +1,6 @@
-import { memo, useMemo, type ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { BoardView, TileView } from '../../../engine';
+import type { TileView } from '../../../engine';
 import { playerName, t } from '../../../services/words';
 import { useBoard } from '../../../stores/board';
 import { GUTTER } from '../../../theme';
@@ -13,6 +13,17 @@ import { Tile } from './Tile';
 import { designTile, emsIn } from './tileDesign';
 import { useTableBoard } from './useTableBoard';
 
+/** The seats as the moderator sees them, from behind the one at the foot. */
+interface Table {
+  plan: SeatPlan;
+  foot: number;
+  direction: 1 | -1;
+}
+
+function placeOf({ seat }: TileView, { plan: { places }, foot, direction }: Table): Place | undefined {
+  return places[(direction * (seat - 1 - foot) + places.length) % places.length];
+}
+
 /** Whom the moderator must find in the circle at this step. */
 function sought(tiles: readonly TileView[]): TileView[] {
   const pointedAt = tiles.filter((tile) => tile.pointedAt);
@@ -21,20 +32,33 @@ function sought(tiles: readonly TileView[]): TileView[] {
 
 export function SeatMap({ plan, height }: { plan: SeatPlan; height: number }): ReactElement {
   const { board, behind } = useTableBoard();
+  const seats = board.tiles.length;
+  const ring = plan.shape === 'ring';
+  const foot = useBoard(({ standingAt }) => (ring ? standingAt % seats : 0));
+  const direction = useBoard(({ clockwise }) => (clockwise || !ring ? 1 : -1));
+  const table: Table = { plan, foot, direction };
+  const tops = sought(board.tiles).map((tile) => placeOf(tile, table)?.top ?? 0);
+  const bottom = Math.max(...tops) + plan.tile.height + 2 * TABLE_MARGIN;
   return (
     <View aria-busy={behind} collapsable={false} style={[styles.table, { height }]}>
-      <Seats board={board} plan={plan} />
+      <CuedScroll
+        more={t('board.morePlayers')}
+        turn={board.prompt?.id ?? ''}
+        wanted={tops.length > 0 ? { top: Math.min(...tops), bottom } : null}
+        style={styles.fill}
+        contentStyle={styles.content}
+      >
+        <Seats plan={plan} foot={foot} direction={direction} />
+      </CuedScroll>
     </View>
   );
 }
 
-const Seats = memo(function Seats({ board, plan }: { board: BoardView; plan: SeatPlan }): ReactElement {
-  const { tiles, prompt, graveyard, eyesClosed } = board;
-  const ring = plan.shape === 'ring';
-  const seats = tiles.length;
+/** It reads the board itself: handed down through the scroll view, a new one would have React search every tile. */
+function Seats(table: Table): ReactElement {
+  const { plan } = table;
+  const { tiles, prompt, graveyard, eyesClosed } = useTableBoard().board;
   const peeking = useBoard((board) => board.peeking);
-  const foot = useBoard(({ standingAt }) => (ring ? standingAt % seats : 0));
-  const direction = useBoard(({ clockwise }) => (clockwise || !ring ? 1 : -1));
   const design = useMemo(() => designTile(plan.tile), [plan]);
   const roll = tiles.map(({ name }) => name).join('\n');
   const names = useMemo(
@@ -42,38 +66,26 @@ const Seats = memo(function Seats({ board, plan }: { board: BoardView; plan: Sea
     [roll, design],
   );
 
-  const placeOf = ({ seat }: TileView): Place | undefined =>
-    plan.places[(direction * (seat - 1 - foot) + seats) % seats];
   const revealed = new Set(graveyard.filter(({ role }) => role !== null).map(({ id }) => id));
-  const tops = sought(tiles).map((tile) => placeOf(tile)?.top ?? 0);
-  const bottom = Math.max(...tops) + plan.tile.height + 2 * TABLE_MARGIN;
   return (
-    <CuedScroll
-      more={t('board.morePlayers')}
-      turn={prompt?.id ?? ''}
-      wanted={tops.length > 0 ? { top: Math.min(...tops), bottom } : null}
-      style={styles.fill}
-      contentStyle={styles.content}
-    >
-      <View role="group" aria-label={t('board.players')} style={{ width: plan.width, height: plan.height }}>
-        {ring && <RingMiddle foot={foot} direction={direction} plan={plan} />}
-        {tiles.map((tile, chair) => (
-          <Tile
-            key={tile.id}
-            tile={tile}
-            design={design}
-            place={placeOf(tile)}
-            shortName={names[chair] ?? tile.name}
-            eyesClosed={eyesClosed}
-            peeking={peeking}
-            counted={tile.id === prompt?.tally?.target}
-            revealed={tile.life !== 'alive' && revealed.has(tile.id)}
-          />
-        ))}
-      </View>
-    </CuedScroll>
+    <View role="group" aria-label={t('board.players')} style={{ width: plan.width, height: plan.height }}>
+      {plan.shape === 'ring' && <RingMiddle {...table} />}
+      {tiles.map((tile, chair) => (
+        <Tile
+          key={tile.id}
+          tile={tile}
+          design={design}
+          place={placeOf(tile, table)}
+          shortName={names[chair] ?? tile.name}
+          eyesClosed={eyesClosed}
+          peeking={peeking}
+          counted={tile.id === prompt?.tally?.target}
+          revealed={tile.life !== 'alive' && revealed.has(tile.id)}
+        />
+      ))}
+    </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },

@@ -1,15 +1,15 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, Text, View, type ViewStyle } from 'react-native';
-import { shallow } from 'zustand/vanilla/shallow';
 import { roleTint } from '../../../components/cards';
 import { Icon, Tap } from '../../../components/kit';
 import type { TileView } from '../../../engine';
+import { isAlike } from '../../../engine/memo';
 import { roleName, words } from '../../../services/words';
 import { openSheet } from '../../../stores/board';
 import { colors, fonts, litRim, radius, tints } from '../../../theme';
 import { badgesOn, rimOn, type BadgeLook } from './badges';
 import type { Place } from './geometry';
-import { tapTile, touchTile } from './tapTile';
+import { tapping } from './tapTile';
 import { sizeFor, type TileDesign } from './tileDesign';
 import { TileFace } from './TileFace';
 import { tileLabel } from './tileLabel';
@@ -117,8 +117,8 @@ function SeatTile({
       {/* A whole name is its only word, and so the one for voice control. */}
       <Tap
         aria-label={tileLabel(tile)}
-        onTouchStart={() => touchTile(id)}
-        onPress={() => tapTile(id)}
+        prepare={() => tapping(id).prepare?.()}
+        onPress={() => tapping(id).onPress()}
         onLongPress={() => openSheet({ kind: 'player', player: id })}
         // A crowded table can have a dozen awake, and a glow is slow to draw.
         style={[design.styles.frame, rims[rim === 'lit' && design.full ? 'glowing' : rim], place]}
@@ -137,12 +137,15 @@ function SeatTile({
 }
 
 /** The dead are barred afresh at every pick, which changes nothing that can be seen. */
-function looksSame({ tile: a, ...before }: Props, { tile: b, ...after }: Props): boolean {
-  if (!shallow(before, after)) return false;
-  return a === b || (a.life !== 'alive' && a.team === b.team && tileLabel(a) === tileLabel(b));
+function looksSame(one: TileView, other: TileView): boolean {
+  return one.life !== 'alive' && isAlike({ ...one, barred: other.barred }, other);
 }
 
-export const Tile = memo(SeatTile, looksSame);
+export const Tile = memo(SeatTile, (before, after) =>
+  (Object.keys(after) as (keyof Props)[]).every(
+    (prop) => before[prop] === after[prop] || (prop === 'tile' && looksSame(before.tile, after.tile)),
+  ),
+);
 
 const thick = (color: string): ViewStyle => ({ borderColor: color, boxShadow: `0 0 0 1.5px ${color}` });
 

@@ -1,6 +1,8 @@
+import { type Handlers } from '../../../components/kit';
 import { viewFor, type BoardView, type Command, type PlayerId } from '../../../engine';
-import { act, openSheet, prepare, useBoard, viewerOf } from '../../../stores/board';
+import { useBoard, viewerOf } from '../../../stores/board';
 import { useLiveGame } from '../../../stores/liveGame';
+import { opening, sending } from '../handlers';
 import { standingOption } from '../step/options';
 
 function commandFor({ prompt, day, tiles }: BoardView, player: PlayerId): Command | null {
@@ -14,20 +16,12 @@ function commandFor({ prompt, day, tiles }: BoardView, player: PlayerId): Comman
   return { type: 'nameAccuser', player: day?.accuser === player ? null : player };
 }
 
-/** Read at the touch, so that tiles needn't redraw when what the step wants of them changes. */
-function commandNow(player: PlayerId): Command | null {
+/**
+ * What the step wants of a player, or else their sheet.
+ * Read at the touch, so that tiles needn't redraw when that changes.
+ */
+export function tapping(player: PlayerId): Handlers {
   const { game } = useLiveGame.getState();
-  return game && commandFor(viewFor(game, viewerOf(useBoard.getState())), player);
-}
-
-export function touchTile(player: PlayerId): void {
-  const command = commandNow(player);
-  if (command) prepare(command);
-}
-
-/** Does what the step wants of a player, or else opens their sheet. */
-export function tapTile(player: PlayerId): void {
-  const command = commandNow(player);
-  if (command) act(command);
-  else openSheet({ kind: 'player', player });
+  const command = game && commandFor(viewFor(game, viewerOf(useBoard.getState())), player);
+  return command ? sending(command) : opening({ kind: 'player', player });
 }

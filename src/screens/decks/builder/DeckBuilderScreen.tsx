@@ -1,6 +1,15 @@
 import { use, useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { PixelRatio } from 'react-native';
-import { IconButton, Pill, Preload, Preloaded, RowsCard, Screen, Stepper } from '../../../components/kit';
+import {
+  IconButton,
+  LikelySheet,
+  Pill,
+  Preloaded,
+  RowsCard,
+  Screen,
+  Stepper,
+  useSheetSwitch,
+} from '../../../components/kit';
 import { MAX_PLAYERS, MIN_PLAYERS } from '../../../data/catalog';
 import { checkRequest, MAX_TARGET, signed } from '../../../engine/deck';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
@@ -34,7 +43,7 @@ export function DeckBuilderScreen(): ReactElement {
   );
   const [playersProblem, setPlayersProblem] = useState<string | null>(null);
   const [targetProblem, setTargetProblem] = useState<string | null>(null);
-  const [browsing, setBrowsing] = useState(false);
+  const readyMade = useSheetSwitch();
   const [decksChosen, setDecksChosen] = useState(0);
   // Large text leaves the title no room beside a worded button.
   const ReadyMadeButton = PixelRatio.getFontScale() > 1 ? IconButton : Pill;
@@ -54,11 +63,7 @@ export function DeckBuilderScreen(): ReactElement {
       title={t(savedName ? 'decks.editDeck' : 'decks.newDeck')}
       subtitle={savedName}
       actions={
-        <ReadyMadeButton
-          icon="star-four-points"
-          label={t('readyMade.short')}
-          onPress={() => setBrowsing(true)}
-        />
+        <ReadyMadeButton icon="star-four-points" label={t('readyMade.short')} {...readyMade.opening()} />
       }
       footer={
         <BuilderFooter
@@ -105,9 +110,9 @@ export function DeckBuilderScreen(): ReactElement {
       <StyleFields />
       <CardSetsField />
       <RoleInfoField />
-      <Preload open={browsing}>
-        <ReadyMadeSheet onClose={() => setBrowsing(false)} onChosen={showReadyMade} />
-      </Preload>
+      <LikelySheet of={readyMade}>
+        <ReadyMadeSheet onClose={readyMade.close} onChosen={showReadyMade} />
+      </LikelySheet>
     </Screen>
   );
 }

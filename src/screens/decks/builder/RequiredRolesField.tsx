@@ -1,6 +1,15 @@
-import { useState, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button, LinkRow, Notice, Pill, Preload, Sheet } from '../../../components/kit';
+import {
+  Button,
+  LikelySheet,
+  LinkRow,
+  Notice,
+  Pill,
+  Sheet,
+  useIsOpen,
+  useSheetSwitch,
+} from '../../../components/kit';
 import { boxNote, cardList, RolePicker } from '../../../components/roles';
 import { countCards, signed, type Collection } from '../../../engine/deck';
 import { inNameOrder, t } from '../../../services/words';
@@ -18,24 +27,24 @@ export function RequiredRolesField({ roleIds, collection, error, warning }: Prop
   const change = useBuilder((builder) => builder.change);
   const pin = useBuilder((builder) => builder.pin);
   const playerCount = useBuilder((builder) => builder.draft.playerCount);
-  const [picking, setPicking] = useState(false);
+  const picker = useSheetSwitch();
+  const picking = useIsOpen(picker);
   const cards = countCards(roleIds, collection.index);
-  const close = (): void => setPicking(false);
   return (
     <View style={(error ?? warning) !== null && styles.withNotice}>
       <LinkRow
         label={t('decks.required')}
         hint={t('decks.cardList', { cards: cardList(roleIds, collection.index) })}
         value={cards.length === 0 ? t('decks.requiredNone') : undefined}
-        onPress={() => setPicking(true)}
+        {...picker.opening()}
       />
       {!picking && <Notice text={error ?? warning} tone={error ? 'error' : 'warning'} />}
-      <Preload open={picking}>
+      <LikelySheet of={picker}>
         <Sheet
           fill
           title={t('decks.required')}
           subtitle={t('decks.requiredCount', { count: roleIds.length, players: playerCount })}
-          onClose={close}
+          onClose={picker.close}
           actions={
             cards.length > 0 && (
               <Pill label={t('decks.clear')} onPress={() => change({ requiredRoleIds: [] })} />
@@ -44,7 +53,7 @@ export function RequiredRolesField({ roleIds, collection, error, warning }: Prop
           footer={
             <>
               <Notice text={error} />
-              <Button label={t('common.done')} onPress={close} />
+              <Button label={t('common.done')} onPress={picker.close} />
             </>
           }
         >
@@ -56,7 +65,7 @@ export function RequiredRolesField({ roleIds, collection, error, warning }: Prop
             detailOf={(role) => signed(role.weight)}
           />
         </Sheet>
-      </Preload>
+      </LikelySheet>
     </View>
   );
 }

@@ -1,6 +1,6 @@
-import { use, useState, type ReactElement } from 'react';
-import { Button, Notice, Preload, Preloaded, Screen } from '../../../components/kit';
-import { showRole } from '../../../components/roles';
+import { use, type ReactElement } from 'react';
+import { Button, LikelySheet, Notice, Preloaded, Screen, useSheetSwitch } from '../../../components/kit';
+import { rolePage } from '../../../components/roles';
 import type { Deck } from '../../../data/types';
 import { startProblem } from '../../../engine/deck';
 import { useAppNavigation, type ScreenProps } from '../../../navigation/useAppNavigation';
@@ -28,7 +28,7 @@ function DeckDetail({ deck }: { deck: Deck }): ReactElement {
   const navigation = useAppNavigation();
   const collection = useDeckCollection();
   const subtitle = useDeckSubtitle(deck);
-  const [dealing, setDealing] = useState(false);
+  const ways = useSheetSwitch();
   const problem = startProblem(deck.roleIds, collection.index, deck.playerCount);
 
   /** The saved deck stays as it is until the edit is saved. */
@@ -47,17 +47,17 @@ function DeckDetail({ deck }: { deck: Deck }): ReactElement {
       footer={
         <>
           <Notice text={problem && words(problem)} />
-          <Button label={t('decks.startGame')} disabled={problem !== null} onPress={() => setDealing(true)} />
+          <Button label={t('decks.startGame')} disabled={problem !== null} {...ways.opening()} />
         </>
       }
     >
       <OddsCard deck={deck} collection={collection} onEven={editWith} />
       <DeckActions deck={deck} />
-      <CardSpread deck={deck} pinnedIds={deck.requiredRoleIds} onOpen={showRole} />
+      <CardSpread deck={deck} pinnedIds={deck.requiredRoleIds} opening={rolePage.opening} />
       <NightOrder roleIds={deck.roleIds} />
-      <Preload early open={dealing}>
-        <DealSheet deck={deck} onClose={() => setDealing(false)} />
-      </Preload>
+      <LikelySheet early of={ways}>
+        <DealSheet deck={deck} onClose={ways.close} />
+      </LikelySheet>
     </Screen>
   );
 }

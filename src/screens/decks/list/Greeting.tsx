@@ -1,6 +1,6 @@
-import { useState, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Pill, Preload, Row, Text } from '../../../components/kit';
+import { LikelySheet, Pill, Row, Text, useSheetSwitch } from '../../../components/kit';
 import { WolfOverVillage, Wordmark } from '../../../components/scenery';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { t } from '../../../services/words';
@@ -12,11 +12,11 @@ import { ReadyMadeSheet } from '../builder/ReadyMadeSheet';
 export function Greeting(): ReactElement {
   const navigation = useAppNavigation();
   const openBuilder = useBuilder((builder) => builder.open);
-  const [choosing, setChoosing] = useState(false);
+  const readyMade = useSheetSwitch();
 
   function browse(): void {
     openBuilder();
-    setChoosing(true);
+    readyMade.open();
   }
 
   /** The form lies under the cards, so that Back leads to it. */
@@ -48,9 +48,9 @@ export function Greeting(): ReactElement {
           style={styles.way}
         />
       </Row>
-      <Preload open={choosing}>
-        <ReadyMadeSheet onChosen={showCards} onClose={() => setChoosing(false)} />
-      </Preload>
+      <LikelySheet of={readyMade}>
+        <ReadyMadeSheet onChosen={showCards} onClose={readyMade.close} />
+      </LikelySheet>
     </>
   );
 }

@@ -1,17 +1,19 @@
-import { useState, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import {
   Card,
   Divider,
   Icon,
+  LikelySheet,
   Notice,
   Pill,
-  Preload,
   Row,
+  SheetSlot,
   Tap,
   Text,
   textRoom,
+  useSheetSwitch,
 } from '../../../components/kit';
 import { useSimulation } from '../../../components/odds/useSimulation';
 import {
@@ -94,7 +96,8 @@ function Odds({
   simulated,
 }: Props & { simulated: SimulatedDeck }): ReactElement {
   const games = useStore(useSimulation(simulated), (simulation) => simulation.games);
-  const [sheet, setSheet] = useState<'about' | 'even' | null>(null);
+  const about = useSheetSwitch();
+  const evenOut = useSheetSwitch();
   const cards = rolesOf(deck.roleIds, collection.index);
   const unjudged = [...new Set(cards)].filter((role) => !canJudge(role));
   const shares = winShares(games);
@@ -104,7 +107,6 @@ function Odds({
   const lean = isMeasured ? measuredLean(shares) : estimatedLean(cards);
   const isUneven = Math.abs(lean) > FAIR_LEAN;
   const caveat = unjudged.length > 0 ? t('odds.noFacesNorCards', { cards: unjudged }) : t('odds.noFaces');
-  const close = (): void => setSheet(null);
   return (
     <>
       <OddsBar games={games} />
@@ -118,7 +120,7 @@ function Odds({
         <Tap
           accessibilityHint={t('odds.about')}
           aria-label={caveat}
-          onPress={() => setSheet('about')}
+          {...about.opening()}
           style={[styles.caveat, { flexBasis: textRoom(150) }]}
         >
           <Icon name="information-outline" size={18} color={colors.cream} />
@@ -126,23 +128,25 @@ function Odds({
             {caveat}
           </Text>
         </Tap>
-        {isUneven && <Pill icon="scale-balance" label={t('odds.even')} onPress={() => setSheet('even')} />}
+        {isUneven && <Pill icon="scale-balance" label={t('odds.even')} onPress={evenOut.open} />}
       </Row>
-      <Preload early open={sheet === 'about'}>
-        <AboutOddsSheet unjudged={unjudged} onClose={close} />
-      </Preload>
-      {sheet === 'even' && (
-        <EvenOutSheet
-          deck={deck}
-          lean={lean}
-          collection={collection}
-          onChoose={(roleIds) => {
-            close();
-            onEven({ roleIds, targetBalance: 0 });
-          }}
-          onClose={close}
-        />
-      )}
+      <LikelySheet early of={about}>
+        <AboutOddsSheet unjudged={unjudged} onClose={about.close} />
+      </LikelySheet>
+      <SheetSlot of={evenOut}>
+        {() => (
+          <EvenOutSheet
+            deck={deck}
+            lean={lean}
+            collection={collection}
+            onChoose={(roleIds) => {
+              evenOut.close();
+              onEven({ roleIds, targetBalance: 0 });
+            }}
+            onClose={evenOut.close}
+          />
+        )}
+      </SheetSlot>
     </>
   );
 }

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
-import { Pill, Preload, Screen, toast } from '../../../components/kit';
+import { Pill, Preload, Screen, SheetSlot, toast, useSheetSwitch } from '../../../components/kit';
 import type { Role } from '../../../data/types';
-import { sameCards } from '../../../engine/deck';
+import { sameCards, type Collection, type DeckRequest } from '../../../engine/deck';
 import { t, words } from '../../../services/words';
 import { useBuilder, useDeckRequest } from '../../../stores/builder';
 import { useDeckCollection } from '../../../stores/collection';
@@ -22,19 +22,34 @@ function generateAgain(): void {
     toast.info(t('decks.noOtherDeck'), t('decks.noOtherDeckHint'));
 }
 
+interface CardProps {
+  /** Null for a card that is being added. */
+  role: Role | null;
+  request: DeckRequest;
+  collection: Collection;
+  onClose: () => void;
+}
+
+/** A card's page, and then the choice of what takes its place. */
+function CardSheets({ role, request, ...both }: CardProps): ReactElement {
+  const [swapping, setSwapping] = useState(role === null);
+  return (
+    <>
+      {role && !swapping && <CardSheet role={role} onSwap={() => setSwapping(true)} {...both} />}
+      <Preload open={swapping}>
+        <SwapSheet leaving={role} request={request} {...both} />
+      </Preload>
+    </>
+  );
+}
+
 export function DeckResultScreen(): ReactElement {
   const { draft, warning, advice, progress, change } = useBuilder();
   const collection = useDeckCollection();
   const request = useDeckRequest(collection);
   const subtitle = useDeckSubtitle(draft);
-  const [opened, setOpened] = useState<Role | null>(null);
-  const [swap, setSwap] = useState<{ leaving: Role | null } | null>(null);
+  const card = useSheetSwitch<Role | null>();
   useBackToList(progress === 'saved' || draft.roleIds.length === 0);
-
-  function startSwap(leaving: Role | null): void {
-    setOpened(null);
-    setSwap({ leaving });
-  }
 
   return (
     <Screen
@@ -55,28 +70,13 @@ export function DeckResultScreen(): ReactElement {
       <CardSpread
         deck={draft}
         pinnedIds={request.requiredRoleIds}
-        onOpen={setOpened}
-        onAdd={() => startSwap(null)}
+        opening={card.opening}
+        onAdd={() => card.open(null)}
       />
       <NightOrder roleIds={draft.roleIds} />
-      {opened && (
-        <CardSheet
-          role={opened}
-          collection={collection}
-          onSwap={() => startSwap(opened)}
-          onClose={() => setOpened(null)}
-        />
-      )}
-      {(swap ?? opened) && (
-        <Preload open={swap !== null}>
-          <SwapSheet
-            leaving={swap ? swap.leaving : opened}
-            request={request}
-            collection={collection}
-            onClose={() => setSwap(null)}
-          />
-        </Preload>
-      )}
+      <SheetSlot of={card}>
+        {(role) => <CardSheets role={role} request={request} collection={collection} onClose={card.close} />}
+      </SheetSlot>
     </Screen>
   );
 }

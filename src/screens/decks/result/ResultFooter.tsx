@@ -1,5 +1,5 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
-import { Button, Notice, Preload, Row, TextSheet } from '../../../components/kit';
+import { type ReactElement, type ReactNode } from 'react';
+import { Button, LikelySheet, Notice, Row, TextSheet, useSheetSwitch } from '../../../components/kit';
 import { cardList } from '../../../components/roles';
 import {
   fitToRequest,
@@ -91,7 +91,7 @@ function SaveOrPlay({ problem }: { problem: Phrase | null }): ReactElement {
   const { draft, deckId, save } = useBuilder();
   const { start } = useStartDeal();
   const noCards = useSettings((settings) => settings.noCards);
-  const [naming, setNaming] = useState(false);
+  const naming = useSheetSwitch();
   const { name, roleIds, requiredRoleIds } = draft;
   const deck = { deckId, deckName: name || null, roleIds, requiredRoleIds };
 
@@ -102,23 +102,23 @@ function SaveOrPlay({ problem }: { problem: Phrase | null }): ReactElement {
 
   return (
     <Choices problem={problem}>
-      <Button flex={2} tone="quiet" label={t('decks.save')} onPress={() => setNaming(true)} />
+      <Button flex={2} tone="quiet" label={t('decks.save')} {...naming.opening()} />
       <Button
         flex={3}
         label={t(noCards ? 'seating.dealOnPhone' : 'decks.quickPlay')}
         disabled={problem !== null}
         onPress={() => start(deck, noCards ? 'noCards' : 'quick')}
       />
-      <Preload open={naming}>
+      <LikelySheet of={naming}>
         <TextSheet
           key={name}
           title={t('decks.saveDeck')}
           label={t('decks.deckName')}
           initial={name}
           onSave={saveAs}
-          onClose={() => setNaming(false)}
+          onClose={naming.close}
         />
-      </Preload>
+      </LikelySheet>
     </Choices>
   );
 }

@@ -1,7 +1,16 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CARD_GAP, cardShape, spreadIn } from '../../../components/cards';
-import { Icon, Row, Tap, Text, textRoom, useScreenfulFirst, useSize } from '../../../components/kit';
+import {
+  Icon,
+  Row,
+  Tap,
+  Text,
+  textRoom,
+  useScreenfulFirst,
+  useSize,
+  type Handlers,
+} from '../../../components/kit';
 import { readableSpread, RoleCardButton } from '../../../components/roles';
 import type { CardCount, Role } from '../../../data/types';
 import { countCards } from '../../../engine/deck';
@@ -13,7 +22,7 @@ import { colors, maxTextScale, space } from '../../../theme';
 interface Props {
   deck: DeckDraft;
   pinnedIds: readonly string[];
-  onOpen: (role: Role) => void;
+  opening: (role: Role) => Handlers;
   /** Ends the spread with an empty place. */
   onAdd?: () => void;
 }
@@ -24,7 +33,7 @@ const DESCRIBED = { room: 280, card: 83 };
 export function CardSpread({
   deck: { roleIds, showRoleInfo },
   pinnedIds,
-  onOpen,
+  opening,
   onAdd,
 }: Props): ReactElement {
   const [size, measured] = useSize();
@@ -42,7 +51,7 @@ export function CardSpread({
             pinned={pinnedIds.includes(card.role.id)}
             width={width}
             describedWidth={describedWidth}
-            onOpen={onOpen}
+            opening={opening}
           />
         ))}
       {size && onAdd && (
@@ -62,11 +71,11 @@ interface CardProps extends CardCount {
   width: number;
   /** With it, the description stands beside the card. */
   describedWidth: number | undefined;
-  onOpen: (role: Role) => void;
+  opening: (role: Role) => Handlers;
 }
 
-const SpreadCard = memo(function SpreadCard({ describedWidth, onOpen, ...face }: CardProps): ReactElement {
-  const card = <RoleCardButton {...face} onPress={onOpen} />;
+const SpreadCard = memo(function SpreadCard({ describedWidth, opening, ...face }: CardProps): ReactElement {
+  const card = <RoleCardButton {...face} opening={opening} />;
   if (describedWidth === undefined) return card;
   return (
     <Row gap={space.lg} style={{ width: describedWidth }}>

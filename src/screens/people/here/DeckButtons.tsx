@@ -1,5 +1,14 @@
 import { useDeferredValue, useState, type ReactElement } from 'react';
-import { Button, Divider, LinkRow, List, Preload, Row, Sheet } from '../../../components/kit';
+import {
+  Button,
+  Divider,
+  LikelySheet,
+  LinkRow,
+  List,
+  Row,
+  Sheet,
+  useSheetSwitch,
+} from '../../../components/kit';
 import { MAX_PLAYERS, MIN_PLAYERS } from '../../../data/catalog';
 import type { Deck } from '../../../data/types';
 import type { DealMode } from '../../../engine';
@@ -59,13 +68,13 @@ export function DeckButtons({
 }): ReactElement {
   const { buildDeck, dealSavedDeck } = useNextGame();
   const anySaved = useDecks((store) => store.decks.length > 0);
-  const [choosing, setChoosing] = useState(false);
+  const savedDecks = useSheetSwitch();
   const count = here.length;
   // The tick is drawn before the preloaded decks are sorted anew.
   const players = useDeferredValue(count);
 
   async function deal(deck: Deck, mode: DealMode): Promise<void> {
-    setChoosing(false);
+    savedDecks.close();
     await dealSavedDeck(await seatedAsLastTime(here), deck, mode);
   }
 
@@ -75,7 +84,7 @@ export function DeckButtons({
   return (
     <Row>
       {anySaved && !problem && (
-        <Button flex={1} tone="quiet" label={t('people.savedDeck')} onPress={() => setChoosing(true)} />
+        <Button flex={1} tone="quiet" label={t('people.savedDeck')} {...savedDecks.opening()} />
       )}
       <Button
         flex={1}
@@ -83,9 +92,9 @@ export function DeckButtons({
         disabled={problem !== false}
         onPress={async () => buildDeck(await seatedAsLastTime(here), { targetBalance })}
       />
-      <Preload open={choosing}>
-        <SavedDecksSheet players={players} onChoose={deal} onClose={() => setChoosing(false)} />
-      </Preload>
+      <LikelySheet of={savedDecks}>
+        <SavedDecksSheet players={players} onChoose={deal} onClose={savedDecks.close} />
+      </LikelySheet>
     </Row>
   );
 }

@@ -11,7 +11,7 @@ import {
   useScreenfulFirst,
   useSize,
 } from '../../../components/kit';
-import { readableSpread, showRole } from '../../../components/roles';
+import { readableSpread, rolePage } from '../../../components/roles';
 import { EMBLEMS } from '../../../data/emblems';
 import type { Career } from '../../../engine/people';
 import { t } from '../../../services/words';
@@ -67,7 +67,7 @@ function RolesHeld({ roles }: Pick<Career, 'roles'>): ReactElement {
               count={count}
               width={readableSpread(size.width).width}
               aria-label={t('people.roleHeld', { role, count })}
-              onPress={() => showRole(role)}
+              {...rolePage.opening(role)}
             />
           )
         );

@@ -26,7 +26,7 @@ export function StandingLink({ standing: { person, place, wins, games }, ...look
   return (
     <Tap
       aria-label={t('people.standing', { name: person.name, place, wins, games })}
-      onTouchStart={() => readFigures((figures) => figures.rolesOf(person))}
+      prepare={() => void readFigures((figures) => figures.rolesOf(person))}
       onPress={() => navigation.navigate('Person', { personId: person.id })}
       pressedStyle={styles.pressed}
       {...look}

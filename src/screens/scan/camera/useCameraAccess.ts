@@ -1,6 +1,8 @@
 import { useCameraPermissions } from 'expo-camera';
 import { useEffect, useEffectEvent, useState } from 'react';
+import { create } from 'zustand';
 import { useForeground } from '../../../components/display';
+import { useWhenIdle } from '../../../components/kit';
 import { services } from '../../../services';
 
 export interface CameraAccess {
@@ -9,10 +11,24 @@ export interface CameraAccess {
   reportFailure: () => void;
 }
 
+const useWasGranted = create(() => false);
+
+function remember<Answer extends { granted: boolean }>(answer: Answer): Answer {
+  useWasGranted.setState(answer.granted);
+  return answer;
+}
+
+/** Looks up the standing answer, which asks nobody, so that a camera can start in its screen's first frame. */
+export function useKnownCameraAccess(): void {
+  const [, , refresh] = useCameraPermissions({ get: false });
+  useWhenIdle(() => refresh().then(remember, () => undefined));
+}
+
 export function useCameraAccess(): CameraAccess {
   const [permission, request, refresh] = useCameraPermissions({ get: false });
   const [asked, setAsked] = useState(false);
   const [failed, setFailed] = useState(false);
+  const wasGranted = useWasGranted();
   const foreground = useForeground();
   const unavailable = failed || (asked && !permission?.granted);
 
@@ -20,6 +36,7 @@ export function useCameraAccess(): CameraAccess {
   useEffect(() => {
     void refresh()
       .then((known) => (known.granted ? known : request()))
+      .then(remember)
       .finally(() => setAsked(true));
   }, [refresh, request]);
 
@@ -33,6 +50,6 @@ export function useCameraAccess(): CameraAccess {
     if (foreground) askAgain();
   }, [foreground]);
 
-  const answered = permission?.granted ? 'granted' : 'asking';
+  const answered = (permission?.granted ?? wasGranted) ? 'granted' : 'asking';
   return { state: unavailable ? 'unavailable' : answered, reportFailure: () => setFailed(true) };
 }

@@ -1,13 +1,14 @@
 import { useState, type ReactElement } from 'react';
 import {
   Button,
+  LikelySheet,
   LinkRow,
   Notice,
-  Preload,
   RowsCard,
   Screen,
   Segmented,
   toast,
+  useSheetSwitch,
 } from '../../../components/kit';
 import { MAX_PLAYERS } from '../../../data/catalog';
 import type { CardCount } from '../../../data/types';
@@ -42,7 +43,7 @@ export function LabelsScreen({ route }: ScreenProps<'Labels'>): ReactElement {
   const [chosenSets, setSets] = useState<SetChoice>();
   const [players, setPlayers] = useState(MAX_PLAYERS);
   const [paper, setPaper] = useState<Paper>('A4');
-  const [choosingDeck, setChoosingDeck] = useState(false);
+  const deckChoice = useSheetSwitch();
   const [printing, setPrinting] = useState(false);
 
   const sets = chosenSets ?? { setIds: ownedSetIds, custom: true };
@@ -111,16 +112,16 @@ export function LabelsScreen({ route }: ScreenProps<'Labels'>): ReactElement {
             icon="cards"
             label={deck.name}
             hint={t('scan.cards', { count: deck.roleIds.length })}
-            onPress={() => setChoosingDeck(true)}
+            {...deckChoice.opening()}
           />
         </RowsCard>
       )}
       {source === 'sets' && (
         <SetChoices value={sets} hasCustomRoles={customRoles.length > 0} onChange={setSets} />
       )}
-      <Preload open={choosingDeck}>
-        <DeckChoiceSheet decks={decks} onPick={setDeckId} onClose={() => setChoosingDeck(false)} />
-      </Preload>
+      <LikelySheet of={deckChoice}>
+        <DeckChoiceSheet decks={decks} onPick={setDeckId} onClose={deckChoice.close} />
+      </LikelySheet>
     </Screen>
   );
 }

@@ -20,7 +20,7 @@ export function OptionsSheet({ onOpen, onClose }: Props): ReactElement {
   function openPlayers(): void {
     // Seats may move, so nothing may point at one.
     clear();
-    onOpen('players');
+    leaveFor(() => onOpen('players'));
   }
 
   async function discard(): Promise<void> {
@@ -54,7 +54,7 @@ export function OptionsSheet({ onOpen, onClose }: Props): ReactElement {
         <LinkRow
           icon="format-list-checks"
           label={t('scan.options.pullList')}
-          onPress={() => onOpen('pullList')}
+          onPress={() => leaveFor(() => onOpen('pullList'))}
         />
         <LinkRow
           icon="qrcode-scan"

@@ -41,7 +41,12 @@ export function PickRoleSheet({ turn, cardCode, seating, onClose }: Props): Reac
       subtitle={t('scan.swap.question', { player: nameAt(turn.seat) })}
       onClose={onClose}
     >
-      <PlayerList seating={seating} only={others} currentSeat={null} onOpen={swapWith} />
+      <PlayerList
+        seating={seating}
+        only={others}
+        currentSeat={null}
+        tapping={(seat) => ({ onPress: () => swapWith(seat) })}
+      />
     </Sheet>
   ) : (
     <Sheet title={t('scan.pickRole')} subtitle={t('scan.outOfSight')} onClose={onClose}>

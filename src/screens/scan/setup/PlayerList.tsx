@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useScreenfulFirst } from '../../../components/kit';
+import { useScreenfulFirst, type Handlers } from '../../../components/kit';
 import { roleOf } from '../../../data/catalog';
 import { isEmptySeat, nameProblems, type Seating } from '../../../engine/seating';
 import { t } from '../../../services/words';
@@ -13,10 +13,10 @@ interface Props {
   /** The seats to list, when not all. */
   only?: readonly number[];
   currentSeat: number | null;
-  onOpen: (seat: number) => void;
+  tapping: (seat: number) => Handlers;
 }
 
-export function PlayerList({ seating: { seats }, only, currentSeat, onOpen }: Props): ReactElement | null {
+export function PlayerList({ seating: { seats }, only, currentSeat, tapping }: Props): ReactElement | null {
   const { index } = useSetUpCollection();
   const rolesShown = useScan((store) => store.showing === 'roles');
   const problems = nameProblems(seats);
@@ -37,7 +37,7 @@ export function PlayerList({ seating: { seats }, only, currentSeat, onOpen }: Pr
           role={rolesShown && player.roleId !== null ? roleOf(index, player.roleId) : null}
           badName={problems[seat] !== null}
           current={seat === currentSeat}
-          onOpen={onOpen}
+          tapping={tapping}
         />
       ))}
     </View>

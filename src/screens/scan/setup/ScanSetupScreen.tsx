@@ -1,7 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
+import { useCallback, useEffect, useRef, type ReactElement } from 'react';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
-import { IconButton, Screen } from '../../../components/kit';
+import { IconButton, LikelySheet, Screen, useIsCovered, useSheetSwitch } from '../../../components/kit';
 import { seatName } from '../../../engine/names';
 import {
   currentTurn,
@@ -22,6 +22,7 @@ import { useCameraAccess } from '../camera/useCameraAccess';
 import { Viewfinder } from '../camera/Viewfinder';
 import { BeforeScanning } from './BeforeScanning';
 import { ManualPick } from './ManualPick';
+import { OptionsSheet } from './OptionsSheet';
 import { PlayerList } from './PlayerList';
 import { Secrets } from './Secrets';
 import { SetupSheets, type OpenSheet } from './SetupSheets';
@@ -45,10 +46,12 @@ function ScanSetup({ seating }: { seating: Seating }): ReactElement {
   const hasCamera = access.state !== 'unavailable';
   const turn = currentTurn(seating, useSettings(), hasCamera);
   const { objection, lastSeat, show, clear } = useScan();
-  const [sheet, setSheet] = useState<OpenSheet | null>(null);
+  const sheets = useSheetSwitch<OpenSheet>();
+  const options = useSheetSwitch();
+  const inSheet = useIsCovered();
   const lens = useRef<Lens>(null);
   const scroller = useRef<KeyboardAwareScrollViewRef>(null);
-  const openSeat = useCallback((seat: number) => setSheet({ kind: 'seat', seat }), []);
+  const openingSeat = useCallback((seat: number) => sheets.opening({ kind: 'seat', seat }), [sheets]);
 
   useEffect(() => clear, [clear]);
   // At a large table, the list may have scrolled the viewfinder out of sight.
@@ -58,26 +61,20 @@ function ScanSetup({ seating }: { seating: Seating }): ReactElement {
   useFocusEffect(useCallback(() => () => show(null), [show]));
 
   const scanned = scannedCount(seating);
-  const wantsCard = turn?.step === 'card' && sheet === null && !needsAnswer(objection);
+  const wantsCard = turn?.step === 'card' && !inSheet && !needsAnswer(objection);
   return (
     <Screen
       title={t('scan.title')}
       subtitle={t('scan.progress', { scanned, count: seating.seats.length })}
       back
       scrollRef={scroller}
-      actions={
-        <IconButton
-          icon="tune-variant"
-          label={t('scan.options')}
-          onPress={() => setSheet({ kind: 'options' })}
-        />
-      }
+      actions={<IconButton icon="tune-variant" label={t('scan.options')} {...options.opening()} />}
       footer={
         <TurnButtons
           turn={turn}
           lens={lens}
           hasCamera={hasCamera}
-          onPickRole={(picking, cardCode) => setSheet({ kind: 'pick', turn: picking, cardCode })}
+          pickingRole={(picking, cardCode) => sheets.opening({ kind: 'pick', turn: picking, cardCode })}
         />
       }
     >
@@ -102,9 +99,12 @@ function ScanSetup({ seating }: { seating: Seating }): ReactElement {
       {turn && !hasCamera && <ManualPick turn={turn} seating={seating} />}
       {(hasCamera || scanned > 0) && <Secrets seating={seating} />}
       {scanned === 0 && <BeforeScanning explainCodes={hasCamera && !seating.rematch} />}
-      <PlayerList seating={seating} currentSeat={turn?.seat ?? null} onOpen={openSeat} />
+      <PlayerList seating={seating} currentSeat={turn?.seat ?? null} tapping={openingSeat} />
       {!hasCamera && scanned > 0 && turn && <NoCamera />}
-      <SetupSheets sheet={sheet} seating={seating} hasCamera={hasCamera} onChange={setSheet} />
+      <LikelySheet of={options}>
+        <OptionsSheet onOpen={(kind) => sheets.open({ kind })} onClose={options.close} />
+      </LikelySheet>
+      <SetupSheets of={sheets} seating={seating} hasCamera={hasCamera} />
     </Screen>
   );
 }

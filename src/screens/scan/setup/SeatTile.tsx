@@ -1,6 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Icon, Tap, Text } from '../../../components/kit';
+import { Icon, Tap, Text, type Handlers } from '../../../components/kit';
 import { Face } from '../../../components/players/Face';
 import type { Role } from '../../../data/types';
 import type { SeatSetup } from '../../../engine';
@@ -20,7 +20,7 @@ interface Props {
   role: Role | null;
   badName: boolean;
   current: boolean;
-  onOpen: (seat: number) => void;
+  tapping: (seat: number) => Handlers;
 }
 
 export const SeatTile = memo(function SeatTile({
@@ -29,7 +29,7 @@ export const SeatTile = memo(function SeatTile({
   role,
   badName,
   current,
-  onOpen,
+  tapping,
 }: Props): ReactElement {
   const name = playerName(seatName(player.name, seat));
   const scanned = player.roleId !== null;
@@ -69,7 +69,7 @@ export const SeatTile = memo(function SeatTile({
       </View>
       <Tap
         aria-label={t(badName ? 'scan.tile.badName' : 'scan.tile', { seat: seat + 1, player: name, card })}
-        onPress={() => onOpen(seat)}
+        {...tapping(seat)}
         style={styles.target}
         pressedStyle={styles.pressed}
       />

@@ -1,14 +1,13 @@
 import type { ReactElement } from 'react';
-import { Preload } from '../../../components/kit';
+import { SheetSlot, type SheetSwitch } from '../../../components/kit';
 import type { ScanTurn } from '../../../engine/scan';
 import type { Seating } from '../../../engine/seating';
 import { PlayersSheet, PullListSheet } from '../../seating';
-import { OptionsSheet } from './OptionsSheet';
 import { PickRoleSheet } from './PickRoleSheet';
 import { SeatSheet } from './SeatSheet';
 
 export type OpenSheet =
-  | { kind: 'options' | 'players' | 'pullList' }
+  | { kind: 'players' | 'pullList' }
   | { kind: 'seat'; seat: number }
   | { kind: 'pick'; turn: ScanTurn; cardCode: string | null };
 
@@ -22,8 +21,6 @@ interface Props {
 function SetupSheet({ sheet, seating, hasCamera, onChange }: Props): ReactElement {
   const close = (): void => onChange(null);
   switch (sheet.kind) {
-    case 'options':
-      return <OptionsSheet onOpen={(kind) => onChange({ kind })} onClose={close} />;
     case 'players':
       return <PlayersSheet onClose={close} />;
     case 'pullList':
@@ -45,15 +42,9 @@ function SetupSheet({ sheet, seating, hasCamera, onChange }: Props): ReactElemen
 }
 
 export function SetupSheets({
-  sheet,
-  ...rest
-}: Omit<Props, 'sheet'> & { sheet: OpenSheet | null }): ReactElement {
-  return (
-    <>
-      {sheet && sheet.kind !== 'options' && <SetupSheet sheet={sheet} {...rest} />}
-      <Preload open={sheet?.kind === 'options'}>
-        <SetupSheet sheet={{ kind: 'options' }} {...rest} />
-      </Preload>
-    </>
-  );
+  of,
+  ...table
+}: Pick<Props, 'seating' | 'hasCamera'> & { of: SheetSwitch<OpenSheet> }): ReactElement {
+  const onChange = (sheet: OpenSheet | null): void => (sheet ? of.open(sheet) : of.close());
+  return <SheetSlot of={of}>{(sheet) => <SetupSheet {...{ sheet, onChange }} {...table} />}</SheetSlot>;
 }

@@ -1,6 +1,6 @@
 import { useState, type ReactElement, type RefObject } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button, Row, toast, useGuardOnChange } from '../../../components/kit';
+import { Button, Row, toast, useGuardOnChange, type Handlers } from '../../../components/kit';
 import type { ScanTurn } from '../../../engine/scan';
 import { t } from '../../../services/words';
 import { useScan } from '../../../stores/scan';
@@ -14,7 +14,7 @@ interface Props {
   lens: RefObject<Lens | null>;
   hasCamera: boolean;
   /** With the code to remember the role by, if there is one. */
-  onPickRole: (turn: ScanTurn, cardCode: string | null) => void;
+  pickingRole: (turn: ScanTurn, cardCode: string | null) => Handlers;
 }
 
 /** The buttons for the step under way, or Begin when none is left. */
@@ -35,9 +35,8 @@ export function TurnButtons({
   );
 }
 
-interface Action {
+interface Action extends Handlers {
   label: string;
-  onPress: () => void;
   disabled?: boolean;
 }
 
@@ -50,7 +49,7 @@ function Pair({ aside, main }: { aside: Action; main: Action }): ReactElement {
   );
 }
 
-function CardButtons({ turn, lens, hasCamera, onPickRole }: Props): ReactElement {
+function CardButtons({ turn, lens, hasCamera, pickingRole }: Props): ReactElement {
   const { objection, accept, finishStep, clear } = useScan();
   const rescanning = useSeating(({ seating }) => Boolean(seating?.seats[turn.seat]?.roleId));
   const retry: Action = {
@@ -62,7 +61,7 @@ function CardButtons({ turn, lens, hasCamera, onPickRole }: Props): ReactElement
   };
   const pickRole = (code: string | null): Action => ({
     label: t('scan.pickRole'),
-    onPress: () => onPickRole(turn, code),
+    ...pickingRole(turn, code),
   });
 
   if (objection?.kind === 'unknown') return <Pair aside={retry} main={pickRole(objection.code)} />;
