@@ -2,6 +2,7 @@
 import { create } from 'zustand';
 import {
   isOver,
+  summarize,
   viewFor,
   type BoardView,
   type Command,
@@ -66,6 +67,7 @@ export function prepareMove(command: Command): () => void {
   if (live.game && !isLookingBack(live)) {
     const { game } = moveBy(command, live.game);
     viewFor(game, 'moderator');
+    summarize(game);
     if (isOver(game)) momentsOf(game);
     useComingGame.setState(game, true);
   }

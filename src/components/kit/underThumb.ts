@@ -17,13 +17,10 @@ export function stopPreparing(): void {
   takeBack = undefined;
 }
 
-/** It waits for the frame that draws the control pressed. */
+/** After the control is drawn pressed. A browser would hold a timer back until the touch was over. */
 export function startPreparing(prepare: Handlers['prepare']): void {
   stopPreparing();
-  if (!prepare) return;
-  frame = requestAnimationFrame(() => {
-    frame = requestAnimationFrame(() => (takeBack = prepare()));
-  });
+  if (prepare) frame = requestAnimationFrame(() => (takeBack = prepare()));
 }
 
 /** A phone reports that the thumb has left just before it reports the press. */

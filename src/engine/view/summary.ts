@@ -6,9 +6,16 @@ import type { GameSummary, Winner } from '../game/record';
 import { resultsOf } from '../game/results';
 import { PHASE_OF } from '../game/state';
 import { soloRoleOf } from '../game/winning';
+import { memoized } from '../memo';
 import type { Phrase } from '../messages/phrase';
 
+const summaries = new WeakMap<Game, GameSummary>();
+
 export function summarize(game: Game): GameSummary {
+  return memoized(summaries, game, () => summaryOf(game));
+}
+
+function summaryOf(game: Game): GameSummary {
   const { state, events, rulebook } = game;
   const statuses = Object.entries({
     targeted: state.attacks.map((attack) => attack.target),

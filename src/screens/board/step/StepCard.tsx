@@ -2,10 +2,11 @@ import { memo, useDeferredValue, type ReactElement, type ReactNode } from 'react
 import { StyleSheet, View } from 'react-native';
 import { Button, Icon, Row, Text, textRoom } from '../../../components/kit';
 import { ClockRing } from '../../../components/timer';
-import type { PlayerId, PromptView } from '../../../engine';
+import type { PlayerId } from '../../../engine';
 import { t, words } from '../../../services/words';
 import { colors, goldRim, radius, shaded, TOUCH } from '../../../theme';
 import { CuedScroll } from '../CuedScroll';
+import { isCrowded } from '../drawingOrder';
 import { ShowCardButton } from '../show/ShowCardButton';
 import { SMALL_PRINT, tintOf } from '../StoryLine';
 import { taking } from './actions';
@@ -86,11 +87,11 @@ const Title = memo(function Title({ title, aside, icon, color, clock }: Heading)
   );
 });
 
-function DayButtons({ prompt }: { prompt: PromptView }): ReactElement | null {
-  const options = dayButtons(prompt);
-  if (options.length === 0) return null;
+function DayButtons({ board, prompt }: StepProps): ReactElement {
+  const due = useDeferredValue(true, !isCrowded(board));
+  const options = due ? dayButtons(prompt) : [];
   return (
-    <Row gap={GAP}>
+    <Row gap={GAP} style={styles.buttons}>
       {options.map((option, index) => (
         <Button
           key={index}
@@ -145,7 +146,7 @@ export function StepCard({
           narrow={narrow}
         />
       )}
-      <DayButtons prompt={prompt} />
+      {dayButtons(prompt).length > 0 && <DayButtons board={board} prompt={prompt} />}
     </View>
   );
 }
@@ -159,6 +160,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.xl,
   },
   clock: { width: TOUCH, height: TOUCH },
+  buttons: { minHeight: TOUCH },
   button: { flexGrow: 1, flexShrink: 1 },
   page: { gap: GAP },
   inLine: { flex: 1, flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: GAP },
