@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { cubicBezier, useReducedMotion } from 'react-native-reanimated';
 import { t } from '../../services/words';
@@ -55,6 +55,9 @@ function paint({ stops, glow }: (typeof buttonFaces)[ButtonTone]): ViewStyle {
 export const ButtonFace = memo(function ButtonFace(props: ButtonLook & { pressed: boolean }): ReactElement {
   const { label, detail, tone = 'primary', icon, iconOnly, small, oneLine, snug, pressed } = props;
   const still = useReducedMotion();
+  // Most buttons are never pressed, and setting a transition up takes time.
+  const [touched, setTouched] = useState(false);
+  if (pressed && !touched) setTouched(true);
   const { ink } = buttonFaces[tone];
   const line = {
     color: ink,
@@ -88,7 +91,7 @@ export const ButtonFace = memo(function ButtonFace(props: ButtonLook & { pressed
         small && styles.smallFace,
         snug && styles.snug,
       ]}
-      motion={still ? undefined : pressed ? DOWN : UP}
+      motion={still || !touched ? undefined : pressed ? DOWN : UP}
     >
       {icon && <Icon name={icon} size={small ? 18 : 22} color={ink} />}
       {icon && detail ? <View style={styles.words}>{lines}</View> : lines}

@@ -15,8 +15,8 @@ import {
 import { Keyboard, Platform, StyleSheet, View, type ViewProps } from 'react-native';
 import { create } from 'zustand';
 import { services } from '../../services';
-import { LayerId, openLayer, useOpenLayers } from './layers';
-import { PreloadBoundary, Preloaded } from './Preload';
+import { LayerId, openLayer, useIsLayerCovered, useOpenLayers } from './layers';
+import { PreloadBoundary, Preloaded, Unhurried } from './Preload';
 
 const useContents = create<ReadonlyMap<string, ReactNode>>(() => new Map());
 
@@ -26,6 +26,11 @@ function putLayer(id: string, content: ReactNode): void {
 
 function removeLayer(id: string): void {
   useContents.setState((contents) => new Map([...contents].filter(([key]) => key !== id)), true);
+}
+
+/** A store's update can't be interrupted, so unhurried contents follow in one that can. */
+function Filling({ unhurried, children }: { unhurried: boolean; children: ReactNode }): ReactNode {
+  return (useDeferredValue(true, !unhurried) || !unhurried) && children;
 }
 
 interface Props {
@@ -38,6 +43,7 @@ interface Props {
 export function Overlay({ onClose, children }: Props): null {
   const id = useId();
   const preloaded = use(Preloaded);
+  const unhurried = use(Unhurried);
   const navigation = use(NavigationContext);
   const route = use(NavigationRouteContext);
   const close = useEffectEvent(onClose);
@@ -53,10 +59,12 @@ export function Overlay({ onClose, children }: Props): null {
     putLayer(
       id,
       <NavigationContext value={navigation}>
-        <NavigationRouteContext value={route}>{children}</NavigationRouteContext>
+        <NavigationRouteContext value={route}>
+          <Filling unhurried={unhurried}>{children}</Filling>
+        </NavigationRouteContext>
       </NavigationContext>,
     );
-  }, [id, navigation, route, children]);
+  }, [id, navigation, route, unhurried, children]);
   return null;
 }
 
@@ -68,12 +76,10 @@ export function useDialogProps(label: string): ViewProps {
 /** The screens' own has no id. */
 const Layer = memo(function Layer({ id, children }: { id?: string; children: ReactNode }): ReactElement {
   const level = useOpenLayers((ids) => ids.indexOf(id ?? '') + 1);
-  const covered = useOpenLayers((ids) => ids.at(-1) !== id);
+  const covered = useIsLayerCovered(id);
   const preloaded = id !== undefined && level === 0;
   // `inert` keeps a browser's Tab key out of what is covered. It restyles all of that, so the sheet is drawn first.
   const inert = useDeferredValue(covered) && covered && !preloaded;
-  // A store's update can't be interrupted, so the contents follow in one that can.
-  const filled = useDeferredValue(true, !preloaded) || !preloaded;
   return (
     <View
       collapsable={false}
@@ -82,7 +88,7 @@ const Layer = memo(function Layer({ id, children }: { id?: string; children: Rea
       style={[StyleSheet.absoluteFill, preloaded ? styles.unseen : { zIndex: level }]}
     >
       <LayerId value={id}>
-        <PreloadBoundary preloaded={preloaded}>{filled && children}</PreloadBoundary>
+        <PreloadBoundary preloaded={preloaded}>{children}</PreloadBoundary>
       </LayerId>
     </View>
   );

@@ -6,6 +6,9 @@ import { useIdleTurn } from './idleWork';
 /** True in a screen or a sheet that is mounted out of sight and has not been opened yet. */
 export const Preloaded = createContext(false);
 
+/** True in a sheet that is only likely, and can be drawn at leisure. */
+export const Unhurried = createContext(false);
+
 /** Tells its children whether they are preloaded. A crash out of sight leaves them to be mounted when they open. */
 export function PreloadBoundary({
   preloaded,
@@ -51,7 +54,7 @@ export function Preload({ open, coming, early = false, children }: Props): React
   if (!open && !coming && !due) return null;
   return (
     <PreloadBoundary key={last.closings} preloaded={!open || openerPreloaded}>
-      {children}
+      <Unhurried value={!open && !coming}>{children}</Unhurried>
     </PreloadBoundary>
   );
 }

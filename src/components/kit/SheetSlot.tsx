@@ -1,6 +1,7 @@
-import { use, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
+import { useMemo } from 'react';
 import { useStore } from 'zustand';
-import { Preload, PreloadBoundary, Preloaded } from './Preload';
+import { Preload, PreloadBoundary } from './Preload';
 import type { SheetSwitch } from './sheetSwitch';
 
 interface Props<Subject> {
@@ -8,26 +9,26 @@ interface Props<Subject> {
   children: (subject: Subject) => ReactNode;
 }
 
-/** Holds a sheet from when a thumb comes down on its opener. */
-export function SheetSlot<Subject>({ of, children }: Props<Subject>): ReactElement | null {
-  const shown = useStore(of.store);
-  return shown && <Filled {...shown} draw={children} />;
-}
-
-function Filled<Subject>({
+/** Apart from the slot, so that opening a sheet that was coming doesn't draw it again. */
+function Contents<Subject>({
   subject,
-  open,
-  draw,
-}: {
-  subject: Subject;
-  open: boolean;
-  draw: Props<Subject>['children'];
-}): ReactElement {
-  const openerPreloaded = use(Preloaded);
-  return <PreloadBoundary preloaded={!open || openerPreloaded}>{draw(subject)}</PreloadBoundary>;
+  children,
+}: { subject: Subject } & Omit<Props<Subject>, 'of'>): ReactNode {
+  return useMemo(() => children(subject), [children, subject]);
 }
 
-/** For a sheet that is worth preloading before then. */
+/** Mounts a sheet when a thumb comes down on its opener, and shows it when the thumb lifts. */
+export function SheetSlot<Subject>({ of, children }: Props<Subject>): ReactElement | null {
+  const sheet = useStore(of.store);
+  if (!sheet) return null;
+  return (
+    <PreloadBoundary preloaded={!sheet.open}>
+      <Contents subject={sheet.subject}>{children}</Contents>
+    </PreloadBoundary>
+  );
+}
+
+/** The slot for a sheet that has no subject, and so can be preloaded while its opener is being read. */
 export function LikelySheet({
   of,
   ...rest
@@ -36,6 +37,6 @@ export function LikelySheet({
   early?: boolean;
   children: ReactNode;
 }): ReactElement {
-  const shown = useStore(of.store);
-  return <Preload open={shown?.open ?? false} coming={shown !== null} {...rest} />;
+  const sheet = useStore(of.store);
+  return <Preload open={sheet?.open ?? false} coming={sheet !== null} {...rest} />;
 }

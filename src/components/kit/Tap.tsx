@@ -53,7 +53,7 @@ export function Tap({
       role="button"
       {...PRESS_DELAYS}
       onPressIn={land}
-      onPressOut={prepare && stopPreparingSoon}
+      onPressOut={stopPreparingSoon}
       onPress={press}
       onLongPress={
         onLongPress &&

@@ -2,7 +2,7 @@ export { toast } from '../../services/feedback/toast';
 export { Appear } from './Appear';
 export { Button } from './Button';
 export { Card, cardStyle, Divider, RowsCard } from './Card';
-export { ChipStrip } from './ChipStrip';
+export { Chip, ChipStrip } from './ChipStrip';
 export { EmptyState } from './EmptyState';
 export { HoldButton } from './HoldButton';
 export { Icon } from './Icon';

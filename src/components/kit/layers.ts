@@ -14,8 +14,11 @@ export function openLayer(id: string): () => void {
   return () => useOpenLayers.setState((ids) => ids.filter((other) => other !== id), true);
 }
 
+export function useIsLayerCovered(id: string | undefined): boolean {
+  return useOpenLayers((ids) => ids.at(-1) !== id);
+}
+
 /** True under a sheet, and in one that is preloaded. */
 export function useIsCovered(): boolean {
-  const id = use(LayerId);
-  return useOpenLayers((ids) => ids.at(-1) !== id);
+  return useIsLayerCovered(use(LayerId));
 }

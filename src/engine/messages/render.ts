@@ -9,10 +9,12 @@ import { phrase, type Argument, type Phrase } from './phrase';
 export type Render = (phrase: Phrase) => string;
 
 type Value = string | number;
+/** Works out only the placeholders that its pattern reaches. */
+type Filler = (valueOf: (placeholder: string) => Value) => string;
 
 /** Nothing but bare placeholders, as most messages have. Those need no parsing. */
 const BARE_PLACEHOLDERS = /^(?:[^{}']|\{\w+\})*$/;
-const PLACEHOLDER = /\{(\w+)\}/g;
+const PLACEHOLDER = /\{(\w+)\}/;
 
 function madeOnce<Options, Made>(
   make: (options?: Options) => Made,
@@ -37,20 +39,26 @@ export function renderer(
   { locale, messages, sentenceGap, ownArticle, roleForms, roles }: Language,
   atTable?: Render,
 ): Render {
-  const formats = new Map<string, IntlMessageFormat>();
+  const fillers = new Map<string, Filler>();
   // Plural rules go by the bare language: matching a region to them needs Intl.Locale, which Hermes lacks.
   const [language] = locale.split('-');
   const options = { ignoreTag: true, formatters: formattersFor(language) };
   let lists: Intl.ListFormat | undefined;
 
-  /** Works out only the placeholders that the pattern reaches. */
-  function fill(pattern: string, valueOf: (placeholder: string) => Value): string {
-    if (!pattern.includes('{')) return pattern;
-    if (BARE_PLACEHOLDERS.test(pattern))
-      return pattern.replace(PLACEHOLDER, (_, name) => String(valueOf(name)));
-    const format = formats.get(pattern) ?? new IntlMessageFormat(pattern, language, {}, options);
-    formats.set(pattern, format);
-    return String(format.format(new Proxy({}, { has: () => true, get: (_, name) => valueOf(String(name)) })));
+  function fillerOf(pattern: string): Filler {
+    if (BARE_PLACEHOLDERS.test(pattern)) {
+      const parts = pattern.split(PLACEHOLDER);
+      return (valueOf) => parts.reduce((text, part, at) => text + (at % 2 ? valueOf(part) : part));
+    }
+    const format = new IntlMessageFormat(pattern, language, {}, options);
+    return (valueOf) =>
+      String(format.format(new Proxy({}, { has: () => true, get: (_, name) => valueOf(String(name)) })));
+  }
+
+  function fill(pattern: string, valueOf: Parameters<Filler>[0]): string {
+    let filler = fillers.get(pattern);
+    if (!filler) fillers.set(pattern, (filler = fillerOf(pattern)));
+    return filler(valueOf);
   }
 
   function roleForm(role: Role, form: string): string {

@@ -20,7 +20,8 @@ function useGamesInView(): GameListing[] | null {
     // For the screens that open from here.
     void refreshPeople();
   }, []);
-  const covered = (useAppNavigation().getState().index ?? 0) > 0;
+  // The first taps after a start belong to the game that lies over this screen.
+  const covered = useAppNavigation().getState().index > 0;
   useWhenIdle(read, use(Preloaded), covered);
   useFocusEffect(read);
   return usePastGames((store) => (isRead ? store.games : null));

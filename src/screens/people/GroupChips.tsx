@@ -1,5 +1,5 @@
-import { memo, useMemo, useState, type ReactElement, type ReactNode } from 'react';
-import { ChipStrip, Pill, useLatestHandler, useScreenfulFirst } from '../../components/kit';
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { Chip, ChipStrip, useLatestHandler, useScreenfulFirst } from '../../components/kit';
 import { groupOfTable, peopleOf } from '../../engine/people';
 import type { Circle } from '../../services/storage/types';
 import { alphabetically, t } from '../../services/words';
@@ -28,15 +28,6 @@ export function useGroupChoice(personIds: readonly string[]): GroupChoice {
   return { groupId: circle && groupId, circle, choose };
 }
 
-interface ChipProps extends Pick<GroupChoice, 'groupId' | 'choose'> {
-  name: string;
-  chosen: boolean;
-}
-
-const Chip = memo(function Chip({ groupId, choose, name, chosen }: ChipProps): ReactElement {
-  return <Pill label={name} selected={chosen} onPress={() => choose(groupId)} />;
-});
-
 interface Props extends Omit<GroupChoice, 'circle'> {
   children?: ReactNode;
 }
@@ -54,7 +45,7 @@ export function GroupChips({ groupId, choose, children }: Props): ReactElement {
   return (
     <ChipStrip label={t('people.groups')}>
       {shown.map(([id, { name }]) => (
-        <Chip key={id ?? ''} groupId={id} choose={onChoose} name={name} chosen={id === groupId} />
+        <Chip key={id ?? ''} label={name} value={id} onPick={onChoose} selected={id === groupId} />
       ))}
       {shown.length === choices.length && children}
     </ChipStrip>

@@ -1,6 +1,6 @@
-import { memo, useEffect, useRef, type ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import type { ScrollView, StyleProp, ViewStyle } from 'react-native';
-import { ChipStrip, Pill, useLatestHandler, useScreenfulFirst } from '../../components/kit';
+import { Chip, ChipStrip, useLatestHandler, useScreenfulFirst } from '../../components/kit';
 import { suggestNames } from '../../engine/seating';
 import { t } from '../../services/words';
 import { useKnownNames } from '../../stores/people';
@@ -15,13 +15,6 @@ interface Props {
 
 /** Typing a letter or two brings up any of the rest. */
 const MOST_CHIPS = 20;
-
-const NameChip = memo(function NameChip({
-  name,
-  onPick,
-}: Pick<Props, 'onPick'> & { name: string }): ReactElement {
-  return <Pill label={name} onPress={() => onPick(name)} />;
-});
 
 /** Names from earlier games that nobody in this set-up has. */
 export function PastNameChips({ typed, onPick, style }: Props): ReactElement | null {
@@ -39,7 +32,7 @@ export function PastNameChips({ typed, onPick, style }: Props): ReactElement | n
   return (
     <ChipStrip label={t('seating.pastNames')} ref={strip} style={style}>
       {names.map((name) => (
-        <NameChip key={name} name={name} onPick={pick} />
+        <Chip key={name} label={name} value={name} onPick={pick} />
       ))}
     </ChipStrip>
   );

@@ -64,3 +64,11 @@ test('Standings opens on the people of the latest game, though the store had rea
   await press('Standings');
   expect(screen.getByLabelText('Everyone')).toBeChecked();
 });
+
+test('a screen is preloaded again once it has been opened and left', async () => {
+  await launch({ prepare: customRole, route: 'CustomRoles' });
+  await untilPreloaded('Save role');
+  await press('New role');
+  await press('Back');
+  await untilPreloaded('Save role');
+});

@@ -9,7 +9,7 @@ import { openSheet } from '../../../stores/board';
 import { colors, fonts, litRim, radius, tints } from '../../../theme';
 import { badgesOn, rimOn, type BadgeLook } from './badges';
 import type { Place } from './geometry';
-import { tapping } from './tapTile';
+import { tapping } from './tapping';
 import { sizeFor, type TileDesign } from './tileDesign';
 import { TileFace } from './TileFace';
 import { tileLabel } from './tileLabel';
