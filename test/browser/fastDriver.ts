@@ -90,12 +90,19 @@ function installDriver() {
       while (document.querySelector('[aria-busy=true]')) await drawn();
       return JSON.stringify(look());
     },
-    async tap(index: number, times: number) {
+    async tap(index: number, times: number, rests: boolean) {
       const control = controls[index]!;
       const spot = spotOn(control);
       if (!spot) return null;
       if (control.matches('input, textarea')) control.focus();
       const [clientX, clientY] = spot;
+      if (rests) {
+        const thumb = { bubbles: true, clientX, clientY };
+        control.dispatchEvent(new MouseEvent('mousedown', { ...thumb, buttons: 1 }));
+        await new Promise(requestAnimationFrame);
+        await drawn();
+        control.dispatchEvent(new MouseEvent('mouseup', thumb));
+      }
       for (let count = 1; count <= times; count++) {
         // A click with no count is a screen reader's, which the double-tap guard lets through.
         const click = { bubbles: true, clientX, clientY, detail: times === 1 ? 0 : count };
@@ -133,9 +140,9 @@ export class FastDriver {
     return this.look();
   }
 
-  /** Takes a control of the latest snapshot. Null when it is covered or gone. */
-  async tryTap({ index }: Control, times = 1): Promise<ScreenSnapshot | null> {
-    const snapshot = await this.page.evaluate((args) => driver.tap(...args), [index, times] as const);
+  /** Takes a control of the latest snapshot. Null when it is covered or gone. A thumb that `rests` gives it time to prepare. */
+  async tryTap({ index }: Control, times = 1, rests = false): Promise<ScreenSnapshot | null> {
+    const snapshot = await this.page.evaluate((args) => driver.tap(...args), [index, times, rests] as const);
     return snapshot === null ? null : JSON.parse(snapshot);
   }
 

@@ -87,7 +87,8 @@ export class Monkey {
     if (roll < 20 && (await this.pressBack())) return;
 
     for (const control of this.byCuriosity()) {
-      if (await (roll >= 397 ? this.hold(control) : this.tap(control, roll < 60 ? 2 : 1))) return;
+      if (await (roll >= 397 ? this.hold(control) : this.tap(control, roll < 60 ? 2 : roll < 70 ? 0 : 1)))
+        return;
     }
     // All that it saw may have been redrawn since.
     await this.goHome();
@@ -149,9 +150,9 @@ export class Monkey {
 
   private async tap(control: Control, times: number) {
     const kind = this.kindOf(control);
-    const snapshot = await this.driver.tryTap(control, times);
+    const snapshot = await this.driver.tryTap(control, times, times === 0 || this.dice(5) === 0);
     if (!snapshot) return false;
-    this.note(`${times === 1 ? 'tap' : 'double tap'} "${control.label}"`);
+    this.note(`${['slide off', 'tap', 'double tap'][times]} "${control.label}"`);
     this.tried.set(kind, 1 + (this.tried.get(kind) ?? 0));
     this.see(snapshot);
     if (control.role === 'textbox' || control.role === 'searchbox') await this.type();

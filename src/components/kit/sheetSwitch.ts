@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { createStore, useStore, type StoreApi } from 'zustand';
+import { create, useStore, type StoreApi } from 'zustand';
 import type { Handlers } from './underThumb';
 
 /** Opens and closes one sheet, and redraws only its `SheetSlot` when it does. */
@@ -13,7 +13,7 @@ export interface SheetSwitch<Subject = void> {
 }
 
 export function newSheetSwitch<Subject = void>(): SheetSwitch<Subject> {
-  const store: SheetSwitch<Subject>['store'] = createStore(() => null);
+  const store: SheetSwitch<Subject>['store'] = create(() => null);
   const open = (subject: Subject): void => store.setState({ subject, open: true });
   const close = (): void => store.setState(null);
 
