@@ -22,7 +22,7 @@ function useIsFreshPreload(): boolean {
 }
 
 /** Preloading it again would only redraw the navigators. */
-function isReady(
+function isPreloadedOrInView(
   navigation: ReturnType<typeof useAppNavigation>,
   name: RouteName,
   preloadedAt: number,
@@ -45,7 +45,7 @@ function NextScreen({ name }: { name: RouteName }): null {
   function preload(): void {
     const preloadedAt = useChangeCount.getState();
     setLast(preloadedAt);
-    if (!isReady(navigation, name, preloadedAt))
+    if (!isPreloadedOrInView(navigation, name, preloadedAt))
       navigation.dispatch(CommonActions.preload(name, { preloadedAt }));
   }
 

@@ -23,6 +23,20 @@ export async function middleOf(target: Locator): Promise<Spot> {
   return { x: x + width / 2, y: y + height / 2 };
 }
 
+/** Puts a thumb on the target, and leaves it there for a few frames. */
+export async function thumbOn(target: Locator) {
+  const page = target.page();
+  const [devtools, spot] = [await devtoolsOf(page), await middleOf(target)];
+  const end = (type: 'touchEnd' | 'touchCancel') => () =>
+    devtools.send('Input.dispatchTouchEvent', { type, touchPoints: [] });
+  await page.evaluate('skipASecond()');
+  await devtools.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [spot] });
+  await page.evaluate(
+    () => new Promise((drawn) => requestAnimationFrame(() => requestAnimationFrame(drawn))),
+  );
+  return { lift: end('touchEnd'), slideOff: end('touchCancel') };
+}
+
 export async function drag(page: Page, { x, y }: Spot, right: number, down: number) {
   const devtools = await devtoolsOf(page);
   for (let step = 0; step <= 10; step++) {

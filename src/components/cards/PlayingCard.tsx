@@ -8,11 +8,11 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { colors, fonts, shaded, tints, type TintName } from '../../theme';
-import { Icon, Tap, type Handlers } from '../kit';
+import { Icon, Tap, type PressHandlers } from '../kit';
 import { cardShape, isOrnate, layOutFace } from './measures';
 import { Ornament } from './Ornament';
 
-export interface PlayingCardProps extends AccessibilityProps, Partial<Handlers> {
+export interface PlayingCardProps extends AccessibilityProps, Partial<PressHandlers> {
   /** All else is sized by it, the words too: for larger text, make the card wider. */
   width: number;
   tint: TintName;

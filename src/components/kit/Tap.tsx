@@ -10,10 +10,11 @@ import {
 } from 'react-native';
 import { services } from '../../services';
 import { admitPress, spendTouch } from './TapGuard';
-import { startPreparing, stopPreparing, stopPreparingSoon, type Handlers } from './underThumb';
+import { startPreparing, stopPreparing, stopPreparingSoon, type PressHandlers } from './underThumb';
 import { useLatestHandler } from './useLatestHandler';
 
-export interface TapProps extends Handlers, Omit<PressableProps, 'style' | 'onPress' | 'onLongPress'> {
+export interface TapProps
+  extends PressHandlers, Omit<PressableProps, 'style' | 'onPress' | 'onPressIn' | 'onLongPress'> {
   onLongPress?: () => void;
   style?: StyleProp<ViewStyle>;
   pressedStyle?: StyleProp<ViewStyle>;
@@ -32,6 +33,7 @@ const PRESS_DELAYS = Platform.select({ web: { delayPressIn: 0, delayPressOut: 50
 export function Tap({
   onPress,
   prepare,
+  onPressOut,
   onLongPress,
   style,
   pressedStyle,
@@ -53,7 +55,10 @@ export function Tap({
       role="button"
       {...PRESS_DELAYS}
       onPressIn={land}
-      onPressOut={stopPreparingSoon}
+      onPressOut={(event) => {
+        stopPreparingSoon();
+        onPressOut?.(event);
+      }}
       onPress={press}
       onLongPress={
         onLongPress &&

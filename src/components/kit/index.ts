@@ -37,7 +37,7 @@ export { SearchBox, TextField } from './TextField';
 export { textRoom } from './textRoom';
 export { TextSheet } from './TextSheet';
 export { useWithoutToasts } from './ToastHost';
-export type { Handlers } from './underThumb';
+export type { PressHandlers } from './underThumb';
 export { useLatestHandler } from './useLatestHandler';
 export { useLeaveGuard } from './useLeaveGuard';
 export { useScreenfulFirst } from './useScreenfulFirst';

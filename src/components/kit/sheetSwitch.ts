@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { create, useStore, type StoreApi } from 'zustand';
-import type { Handlers } from './underThumb';
+import type { PressHandlers } from './underThumb';
 
 /** Opens and closes one sheet, and redraws only its `SheetSlot` when it does. */
 export interface SheetSwitch<Subject = void> {
@@ -8,8 +8,10 @@ export interface SheetSwitch<Subject = void> {
   store: StoreApi<{ subject: Subject; open: boolean } | null>;
   open: (subject: Subject) => void;
   close: () => void;
+  /** Gives the function that takes it back. */
+  prepare: (subject: Subject) => () => void;
   /** For the control that opens it. */
-  opening: (subject: Subject) => Handlers;
+  opening: (subject: Subject) => PressHandlers;
 }
 
 export function newSheetSwitch<Subject = void>(): SheetSwitch<Subject> {
@@ -26,6 +28,7 @@ export function newSheetSwitch<Subject = void>(): SheetSwitch<Subject> {
     store,
     open,
     close,
+    prepare,
     opening: (subject) => ({ onPress: () => open(subject), prepare: () => prepare(subject) }),
   };
 }

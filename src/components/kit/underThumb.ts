@@ -2,9 +2,12 @@
 
 type TakeBack = () => void;
 
-export interface Handlers {
+export interface PressHandlers {
   onPress: () => void;
-  /** Gets the press's result ready. The thumb may yet slide off, so it must do nothing that could be noticed. */
+  /**
+   * Gets the press's result ready. The thumb may yet slide off, so it must do nothing that could be noticed.
+   * A row of a `List` mounts nothing here, as a scroll that began on it would have to wait for its new rows.
+   */
   prepare?: () => TakeBack | void;
 }
 
@@ -17,13 +20,13 @@ export function stopPreparing(): void {
   takeBack = undefined;
 }
 
-/** After the control is drawn pressed. A browser would hold a timer back until the touch was over. */
-export function startPreparing(prepare: Handlers['prepare']): void {
+/** In a task of its own, so that the press is handled first. A browser would hold a timer back until the touch was over. */
+export function startPreparing(prepare: PressHandlers['prepare']): void {
   stopPreparing();
   if (prepare) frame = requestAnimationFrame(() => (takeBack = prepare()));
 }
 
-/** A phone reports that the thumb has left just before it reports the press. */
+/** A phone can report that the thumb has left before it reports the press. */
 export function stopPreparingSoon(): void {
   const leaving = frame;
   setTimeout(() => frame === leaving && stopPreparing());

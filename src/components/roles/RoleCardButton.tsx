@@ -5,19 +5,18 @@ import { signed } from '../../engine/deck';
 import { t } from '../../services/words';
 import { colors } from '../../theme';
 import { cardShape, RoleCard } from '../cards';
-import { Tap, type Handlers } from '../kit';
+import { Tap, type PressHandlers } from '../kit';
 import { cardLabel } from './roleLabels';
 
-interface Props {
+interface Props extends PressHandlers {
   role: Role;
   width: number;
   count?: number;
   pinned?: boolean;
-  opening: (role: Role) => Handlers;
 }
 
 /** A card with its weight. The target lies over it, so that voice control knows it by the role's name alone. */
-export function RoleCardButton({ opening, ...face }: Props): ReactElement {
+export function RoleCardButton({ onPress, prepare, ...face }: Props): ReactElement {
   const { role, width, count = 1, pinned } = face;
   const card = cardLabel(role, count);
   return (
@@ -26,7 +25,8 @@ export function RoleCardButton({ opening, ...face }: Props): ReactElement {
       <Tap
         aria-label={pinned ? t('decks.pinnedCard', { card }) : card}
         accessibilityHint={t('roleScreens.weightIs', { weight: signed(role.weight) })}
-        {...opening(role)}
+        prepare={prepare}
+        onPress={onPress}
         style={[StyleSheet.absoluteFill, { borderRadius: cardShape(width).borderRadius }]}
         pressedStyle={styles.pressed}
       />

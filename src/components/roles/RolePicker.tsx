@@ -118,7 +118,7 @@ function AboutButton({ role }: { role: Role }): ReactElement {
       bare
       icon="information-outline"
       label={t('roleScreens.about', { role })}
-      {...rolePage.opening(role)}
+      onPress={() => rolePage.open(role)}
       style={styles.about}
     />
   );

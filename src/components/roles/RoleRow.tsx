@@ -76,7 +76,7 @@ export function RoleRow({
       <RoleLine
         note={showDescription ? roleDescription(line.role) : undefined}
         {...line}
-        {...rolePage.opening(line.role)}
+        onPress={() => rolePage.open(line.role)}
       />
       {children}
     </Row>

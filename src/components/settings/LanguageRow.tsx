@@ -1,4 +1,4 @@
-import { type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { LANGUAGES } from '../../data/messages/languages';
 import { t } from '../../services/words';

@@ -1,11 +1,11 @@
-import { type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useTimer } from '../../stores/timer';
 import { colors, fonts, goldRim, radius, space, TOUCH } from '../../theme';
-import { Tap, Text, type Handlers } from '../kit';
+import { Tap, Text, type PressHandlers } from '../kit';
 import { useClockFace } from './useClockFace';
 
-export function ClockPill(handlers: Handlers): ReactElement {
+export function ClockPill(handlers: PressHandlers): ReactElement {
   const { clock, digits, label, urgent } = useClockFace(useTimer((timer) => timer.preset));
   return (
     <Tap aria-label={label} {...handlers} style={[styles.pill, clock.status === 'running' && styles.running]}>

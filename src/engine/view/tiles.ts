@@ -1,4 +1,5 @@
 import { roleOf } from '../../data/catalog';
+import { isAlike } from '../alike';
 import { markContext, type GameContext, type GameSnapshot } from '../game/context';
 import { chosenOffer, isRefusal, pickingOffers, tapPlayer } from '../game/drafting';
 import { phraseOf } from '../game/naming';
@@ -7,7 +8,6 @@ import type { GameSetup, PlayerId } from '../game/record';
 import { accusationsIn, type Player } from '../game/state';
 import { now } from '../game/time';
 import { standingCounts } from '../game/votes';
-import { isAlike } from '../memo';
 import type { Message, PlainKey } from '../messages/message';
 import { paragraph } from '../messages/phrase';
 import { mayKnow, type Viewer } from './audience';

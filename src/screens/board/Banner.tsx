@@ -9,9 +9,9 @@ import { t, words } from '../../services/words';
 import { useBoard } from '../../stores/board';
 import { colors, fitText, fonts, GUTTER, tints, TOUCH } from '../../theme';
 import { readGameTab } from '../games/savedGames';
-import { useBoardInOrder } from './drawingOrder';
 import { opening } from './handlers';
 import { SecretsButton } from './SecretsButton';
+import { useShownBoard } from './useShownBoard';
 
 /** It never changes, or the seats would move. */
 export const BANNER_HEIGHT = 52;
@@ -75,7 +75,7 @@ const Titles = memo(function Titles({ title, warning, count, width }: TitleProps
 });
 
 function Standing({ width }: { width: number }): ReactElement {
-  const board = useBoardInOrder('banner').drawn;
+  const board = useShownBoard();
   const peeking = useBoard((state) => state.peeking);
   const unsaved = useSaving((saving) => saving.unsaved);
   const sides = !unsaved && (board.eyesClosed || peeking) ? sidesOf(board) : null;

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Icon, Row, Tag, Tap, Text, textRoom, type Handlers } from '../../components/kit';
+import { Icon, Row, Tag, Tap, Text, textRoom } from '../../components/kit';
 import { Face } from '../../components/players/Face';
 import type { TileView } from '../../engine';
 import { isNameless } from '../../engine/names';
@@ -11,14 +11,15 @@ import { tintOf } from './StoryLine';
 export const PLAYER_ROW_HEIGHT = 60;
 const FACE = 40;
 
-interface Props extends Handlers {
+interface Props {
   tile: TileView;
   /** Under the role: links and spent powers. */
   note?: string;
   won?: boolean;
+  onPress: () => void;
 }
 
-export function PlayerRow({ tile, note, won, ...handlers }: Props): ReactElement {
+export function PlayerRow({ tile, note, won, onPress }: Props): ReactElement {
   const { seat, name, role, team, life } = tile;
   // They go by a number already, which their chair may no longer match.
   const nameless = isNameless(name);
@@ -67,7 +68,7 @@ export function PlayerRow({ tile, note, won, ...handlers }: Props): ReactElement
         ]
           .filter(Boolean)
           .join(', ')}
-        {...handlers}
+        onPress={onPress}
         style={styles.target}
       >
         {won ? (

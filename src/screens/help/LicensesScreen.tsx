@@ -1,4 +1,4 @@
-import { type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import licenses from '../../assets/licenses/licenses.json';
 import { Divider, LinkRow, List, Screen, Sheet, SheetSlot, Text, useSheetSwitch } from '../../components/kit';
 import { t } from '../../services/words';
@@ -15,7 +15,11 @@ export function LicensesScreen(): ReactElement {
         estimatedItemSize={55}
         ItemSeparatorComponent={Divider}
         renderItem={({ item }) => (
-          <LinkRow label={item.name.replace('/', ' / ')} hint={item.license} {...sheet.opening(item)} />
+          <LinkRow
+            label={item.name.replace('/', ' / ')}
+            hint={item.license}
+            onPress={() => sheet.open(item)}
+          />
         )}
       />
       <SheetSlot of={sheet}>

@@ -61,7 +61,7 @@ export function PaceRow({ game }: { game: Game }): ReactElement {
         label={t('pacing.title')}
         hint={timePlayed(game, played)}
         value={standing ? t(`pacing.${standing}`) : undefined}
-        {...sheet.opening()}
+        prepare={sheet.prepare}
         onPress={openNow}
       />
       <LikelySheet of={sheet}>

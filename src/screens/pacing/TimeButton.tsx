@@ -1,4 +1,4 @@
-import { type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button, LikelySheet, useSheetSwitch } from '../../components/kit';
 import type { Seating } from '../../engine/seating';

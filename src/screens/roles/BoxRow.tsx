@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { CheckMark, Pill, Row, Tap, Text, type Handlers } from '../../components/kit';
+import { CheckMark, Pill, Row, Tap, Text } from '../../components/kit';
 import { boxNote, RoleRow } from '../../components/roles';
 import type { Role } from '../../data/types';
 import type { Collection } from '../../engine/deck';
@@ -11,10 +11,10 @@ import { colors, GUTTER, maxTextScale, space, TOUCH } from '../../theme';
 interface Props {
   role: Role;
   collection: Collection;
-  counting: (role: Role) => Handlers;
+  onCount: (role: Role) => void;
 }
 
-export function BoxRow({ role, collection, counting }: Props): ReactElement {
+export function BoxRow({ role, collection, onCount }: Props): ReactElement {
   const limit = useBox((store) => store.box[role.id] ?? UNLIMITED);
   const update = useBox((store) => store.update);
   const owned = String(limit.owned ?? (role.maxCopies === 1 ? 1 : t('roleScreens.anyNumber')));
@@ -23,7 +23,7 @@ export function BoxRow({ role, collection, counting }: Props): ReactElement {
       <Pill
         label={owned}
         aria-label={t('roleScreens.cardsOwnedOf', { role, owned })}
-        {...counting(role)}
+        onPress={() => onCount(role)}
         style={styles.count}
       />
       <Tap

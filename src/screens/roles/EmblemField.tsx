@@ -1,4 +1,4 @@
-import { type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CARD_GAP, PlayingCard, spreadIn } from '../../components/cards';
 import { Icon, LikelySheet, Sheet, useSheetSwitch, useSize } from '../../components/kit';

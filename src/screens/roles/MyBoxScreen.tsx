@@ -23,7 +23,7 @@ export function MyBoxScreen(): ReactElement {
   const limited = Object.keys(collection.box).length > 0;
   const counter = useSheetSwitch<Role>();
   const renderRow = useCallback(
-    (role: Role) => <BoxRow role={role} collection={collection} counting={counter.opening} />,
+    (role: Role) => <BoxRow role={role} collection={collection} onCount={counter.open} />,
     [collection, counter],
   );
   return (

@@ -73,7 +73,7 @@ function Cards({ roles, heading, width }: CardRow & { width: number }): ReactEle
         </Text>
       )}
       {roles.map((role, column) => (
-        <RoleCardButton key={column} role={role} width={width} opening={rolePage.opening} />
+        <RoleCardButton key={column} role={role} width={width} onPress={() => rolePage.open(role)} />
       ))}
     </Row>
   );

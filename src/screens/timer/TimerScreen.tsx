@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useScreenAwake } from '../../components/display';
 import { IconButton, LikelySheet, Notice, Pill, Screen, Sheet, useSheetSwitch } from '../../components/kit';
 import {

@@ -4,9 +4,9 @@ import { List, Segmented, Text, useIdleTurn } from '../../../components/kit';
 import { recapOf, type BoardView, type Game, type TileView } from '../../../engine';
 import { momentsOf, type Moment } from '../../../engine/moments';
 import { t } from '../../../services/words';
+import { openSheet } from '../../../stores/board';
 import { useSettings } from '../../../stores/settings';
 import { colors, contentColumn, goldRim, GUTTER, radius, space } from '../../../theme';
-import { opening } from '../handlers';
 import { PLAYER_ROW_HEIGHT, PlayerRow } from '../PlayerRow';
 import { Moments } from './Moments';
 import { recapLines, RecapRow, type RecapLine } from './RecapRow';
@@ -33,7 +33,7 @@ function Entry({ item }: { item: Item }): ReactElement {
   if (!('tile' in item)) return <RecapRow {...item} />;
   return (
     <View style={styles.player}>
-      <PlayerRow {...item} {...opening({ kind: 'player', player: item.tile.id })} />
+      <PlayerRow {...item} onPress={() => openSheet({ kind: 'player', player: item.tile.id })} />
     </View>
   );
 }

@@ -142,7 +142,7 @@ function Chair({ board: { tiles }, after, onChange }: ChairProps): ReactElement 
           title={t('latecomer.chair')}
           subtitle={t('latecomer.afterWhom')}
           tiles={tiles}
-          picking={(player) => ({ onPress: () => pick(player) })}
+          onPick={pick}
           onClose={() => setPicking(false)}
         />
       )}

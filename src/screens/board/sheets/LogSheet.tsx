@@ -7,7 +7,7 @@ import { t, words } from '../../../services/words';
 import { closeSheet } from '../../../stores/board';
 import { colors, space, TOUCH } from '../../../theme';
 import { StoryLine } from '../StoryLine';
-import { backLabel, rewindingTo } from './rewinding';
+import { askToRewind, backLabel } from './rewinding';
 import type { GameProps } from './types';
 
 const ROW_HEIGHT = 56;
@@ -53,7 +53,7 @@ function PhaseRow({ entry }: { entry: LogEntry }): ReactElement {
       <Text variant="heading" role="heading" aria-level={3} style={styles.title}>
         {words(entry.text)}
       </Text>
-      {entry.actionId !== null && <Pill label={backLabel(entry)} {...rewindingTo(entry, entry.actionId)} />}
+      {entry.actionId !== null && <Pill label={backLabel(entry)} onPress={() => askToRewind(entry)} />}
     </Row>
   );
 }
@@ -73,7 +73,7 @@ function EventRow({ entry }: { entry: LogEntry }): ReactElement {
     <Tap
       aria-label={entry.withdrawn ? t('corrections.withdrawnLine', { line }) : line}
       accessibilityHint={t('board.rewindHint')}
-      {...rewindingTo(entry, entry.actionId)}
+      onPress={() => askToRewind(entry)}
       style={styles.event}
     >
       <View style={styles.fill}>

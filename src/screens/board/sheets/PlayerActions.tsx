@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Pill, Row, Section, textRoom, type Handlers } from '../../../components/kit';
+import { Pill, Row, Section, textRoom, type PressHandlers } from '../../../components/kit';
 import { EMBLEMS } from '../../../data/emblems';
 import type { LabelKey } from '../../../data/messages/en';
 import { isUnannouncedVictim } from '../../../engine';
@@ -13,7 +13,7 @@ import { OwnCardButton } from '../show/ShowCardButton';
 import { isRing } from '../table/layout';
 import type { PlayerProps } from './types';
 
-interface ActionProps extends Handlers {
+interface ActionProps extends PressHandlers {
   label: LabelKey;
   icon: string;
   color?: string;
@@ -23,7 +23,7 @@ function Action({ label, icon, color = colors.cream, ...handlers }: ActionProps)
   return <Pill label={t(label)} icon={icon} iconColor={color} {...handlers} style={styles.half} />;
 }
 
-function previewing(correction: GameCorrection): Handlers {
+function previewing(correction: GameCorrection): PressHandlers {
   return opening({ kind: 'correction', correction });
 }
 

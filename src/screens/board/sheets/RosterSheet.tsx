@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
-import { Divider, List, Sheet, type Handlers } from '../../../components/kit';
+import { Divider, List, Sheet } from '../../../components/kit';
 import type { PlayerId, TileView } from '../../../engine';
 import { paragraph } from '../../../engine/messages';
 import { t, words } from '../../../services/words';
 import { act, closeSheet, closeSheets, openSheet } from '../../../stores/board';
-import { opening } from '../handlers';
 import { PLAYER_ROW_HEIGHT, PlayerRow } from '../PlayerRow';
 import type { PlayerProps } from './types';
 
@@ -12,11 +11,11 @@ interface Props {
   title: string;
   subtitle: string;
   tiles: readonly TileView[];
-  picking: (player: PlayerId) => Handlers;
+  onPick: (player: PlayerId) => void;
   onClose?: () => void;
 }
 
-export function RosterSheet({ tiles, picking, onClose = closeSheet, ...titles }: Props): ReactElement {
+export function RosterSheet({ tiles, onPick, onClose = closeSheet, ...titles }: Props): ReactElement {
   return (
     <Sheet fill onClose={onClose} {...titles}>
       <List
@@ -26,7 +25,7 @@ export function RosterSheet({ tiles, picking, onClose = closeSheet, ...titles }:
           <PlayerRow
             tile={item}
             note={words(paragraph(item.badges.map(({ explanation }) => explanation)))}
-            {...picking(item.id)}
+            onPress={() => onPick(item.id)}
           />
         )}
         ItemSeparatorComponent={Divider}
@@ -42,7 +41,7 @@ export function WhosWhoSheet({ tiles }: Pick<Props, 'tiles'>): ReactElement {
       title={t('board.whosWho')}
       subtitle={t('board.tapForMore')}
       tiles={tiles}
-      picking={(player) => opening({ kind: 'player', player })}
+      onPick={(player) => openSheet({ kind: 'player', player })}
     />
   );
 }
@@ -53,8 +52,8 @@ export function SwapSheet({ board, tile: { id, name } }: PlayerProps): ReactElem
       title={t('board.swapRoles')}
       subtitle={t('board.mixedUpWith', { name })}
       tiles={board.tiles.filter((tile) => tile.id !== id)}
-      picking={(other) =>
-        opening({ kind: 'correction', correction: { type: 'swapRoles', player: id, other } })
+      onPick={(other) =>
+        openSheet({ kind: 'correction', correction: { type: 'swapRoles', player: id, other } })
       }
     />
   );
@@ -79,7 +78,7 @@ export function ChairsSheet({
       title={t('chairs.title')}
       subtitle={mover ? t('chairs.withWhom', { name: mover.name }) : t('chairs.who')}
       tiles={tiles.filter((tile) => tile !== mover)}
-      picking={(other) => ({ onPress: () => pick(other) })}
+      onPick={pick}
     />
   );
 }

@@ -1,8 +1,7 @@
-import { type Handlers } from '../../../components/kit';
 import { logFor, type LogEntry } from '../../../engine';
 import { t } from '../../../services/words';
+import { openSheet } from '../../../stores/board';
 import { useLiveGame } from '../../../stores/liveGame';
-import { opening } from '../handlers';
 
 /** Where a rewind to this phase's heading lands. */
 function phaseBefore({ phase, round }: Pick<LogEntry, 'phase' | 'round'>): { phase: string; round: number } {
@@ -14,9 +13,10 @@ export function backLabel(heading: Pick<LogEntry, 'phase' | 'round'>): string {
   return t('board.backTo', phaseBefore(heading));
 }
 
-export function rewindingTo(entry: LogEntry, actionId: number): Handlers {
-  const { heading, text } = entry;
-  return opening({
+export function askToRewind(entry: LogEntry): void {
+  const { actionId, heading, text } = entry;
+  if (actionId === null) return;
+  openSheet({
     kind: 'rewind',
     actionId,
     title: heading ? t('board.backToQuestion', phaseBefore(entry)) : t('board.rewindQuestion'),
@@ -27,5 +27,5 @@ export function rewindingTo(entry: LogEntry, actionId: number): Handlers {
 export function askToLeavePhase(): void {
   const { game } = useLiveGame.getState();
   const start = game && logFor(game, 'moderator').findLast(({ heading }) => heading);
-  if (start && start.actionId !== null) rewindingTo(start, start.actionId).onPress();
+  if (start) askToRewind(start);
 }

@@ -6,9 +6,9 @@ import type { PlayerId } from '../../../engine';
 import { t, words } from '../../../services/words';
 import { colors, goldRim, radius, shaded, TOUCH } from '../../../theme';
 import { CuedScroll } from '../CuedScroll';
-import { isCrowded } from '../drawingOrder';
 import { ShowCardButton } from '../show/ShowCardButton';
 import { SMALL_PRINT, tintOf } from '../StoryLine';
+import { USUAL_TABLE } from '../table/layout';
 import { taking } from './actions';
 import { CARD_PADDING, showsDefenseClock, showsFromCard, type CardContents } from './cardLayout';
 import { Choices } from './Choices';
@@ -87,8 +87,9 @@ const Title = memo(function Title({ title, aside, icon, color, clock }: Heading)
   );
 });
 
+/** On a crowded board their place is kept, and they are first drawn just after the words. */
 function DayButtons({ board, prompt }: StepProps): ReactElement {
-  const due = useDeferredValue(true, !isCrowded(board));
+  const due = useDeferredValue(true, board.tiles.length <= USUAL_TABLE);
   const options = due ? dayButtons(prompt) : [];
   return (
     <Row gap={GAP} style={styles.buttons}>

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { IconButton, Pill, Row, Text, textRoom, type Handlers } from '../../../components/kit';
+import { IconButton, Pill, Row, Text, textRoom, type PressHandlers } from '../../../components/kit';
 import type { TallyView } from '../../../engine';
 import { t } from '../../../services/words';
 import { colors, radius, space } from '../../../theme';
@@ -38,7 +38,7 @@ function Pips({ hands, needed, voters }: Record<'hands' | 'needed' | 'voters', n
 
 /** The raised hands so far, and a counter for a moderator who would rather not tap each. */
 export function Tally({ promptId, tally: { hands, maxHands }, needed, narrow }: Props): ReactElement {
-  const counting = (by: number): Handlers =>
+  const counting = (by: number): PressHandlers =>
     sending({ type: 'countHands', promptId, hands: Math.min(maxHands, hands + by) });
   return (
     <>

@@ -1,5 +1,5 @@
 // What the buttons under a step do. The big one never passes up a decision: it waits, and says what to tap.
-import { ask, type Handlers } from '../../../components/kit';
+import { ask, type PressHandlers } from '../../../components/kit';
 import type { OptionView, PromptView } from '../../../engine';
 import type { Clock } from '../../../engine/timer';
 import { t, words } from '../../../services/words';
@@ -12,7 +12,7 @@ import { showsFromCard, type CardContents } from './cardLayout';
 import { isStanding, isUnderWay, isVotingOver, standingOption, type StepProps } from './options';
 
 /** It has no `onPress` while the button waits for something else to be tapped. */
-export interface Action extends Partial<Handlers> {
+export interface Action extends Partial<PressHandlers> {
   label: string;
   detail?: string;
   tone?: ButtonTone;
@@ -20,11 +20,11 @@ export interface Action extends Partial<Handlers> {
   wide?: boolean;
 }
 
-function answering(prompt: PromptView, optionId?: string): Handlers {
+function answering(prompt: PromptView, optionId?: string): PressHandlers {
   return sending({ type: 'answer', promptId: prompt.id, optionId });
 }
 
-function choosing(prompt: PromptView, optionId: string | null): Handlers {
+function choosing(prompt: PromptView, optionId: string | null): PressHandlers {
   return sending({ type: 'chooseOption', promptId: prompt.id, optionId });
 }
 
@@ -37,7 +37,7 @@ async function askToDraw(prompt: PromptView, { id, label }: OptionView): Promise
   if (await ask(question)) answering(prompt, id).onPress();
 }
 
-export function taking(prompt: PromptView, option: OptionView): Handlers {
+export function taking(prompt: PromptView, option: OptionView): PressHandlers {
   if (option.needsInput || !isStanding(prompt, option))
     return choosing(prompt, option.chosen ? null : option.id);
   if (option.id === 'draw') return { onPress: () => askToDraw(prompt, option) };

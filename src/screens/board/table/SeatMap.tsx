@@ -5,13 +5,13 @@ import { playerName, t } from '../../../services/words';
 import { useBoard } from '../../../stores/board';
 import { GUTTER } from '../../../theme';
 import { CuedScroll } from '../CuedScroll';
-import { useBoardInOrder } from '../drawingOrder';
 import type { Place, SeatPlan } from './geometry';
 import { TABLE_MARGIN } from './layout';
 import { RingMiddle } from './RingMiddle';
 import { shortNames } from './shortNames';
 import { Tile } from './Tile';
 import { designTile, emsIn } from './tileDesign';
+import { useTableBoard } from './useTableBoard';
 
 /** The seats as the moderator sees them, from behind the one at the foot. */
 interface Table {
@@ -31,7 +31,7 @@ function sought(tiles: readonly TileView[]): TileView[] {
 }
 
 export function SeatMap({ plan, height }: { plan: SeatPlan; height: number }): ReactElement {
-  const { drawn: board, settled } = useBoardInOrder('table');
+  const { board, behind } = useTableBoard();
   const seats = board.tiles.length;
   const ring = plan.shape === 'ring';
   const foot = useBoard(({ standingAt }) => (ring ? standingAt % seats : 0));
@@ -40,7 +40,7 @@ export function SeatMap({ plan, height }: { plan: SeatPlan; height: number }): R
   const tops = sought(board.tiles).map((tile) => placeOf(tile, table)?.top ?? 0);
   const bottom = Math.max(...tops) + plan.tile.height + 2 * TABLE_MARGIN;
   return (
-    <View aria-busy={!settled} collapsable={false} style={[styles.table, { height }]}>
+    <View aria-busy={behind} collapsable={false} style={[styles.table, { height }]}>
       <CuedScroll
         more={t('board.morePlayers')}
         turn={board.prompt?.id ?? ''}
@@ -57,7 +57,7 @@ export function SeatMap({ plan, height }: { plan: SeatPlan; height: number }): R
 /** It reads the board itself: handed down through the scroll view, a new one would have React search every tile. */
 function Seats(table: Table): ReactElement {
   const { plan } = table;
-  const { tiles, prompt, graveyard, eyesClosed } = useBoardInOrder('table').drawn;
+  const { tiles, prompt, graveyard, eyesClosed } = useTableBoard().board;
   const peeking = useBoard((board) => board.peeking);
   const design = useMemo(() => designTile(plan.tile), [plan]);
   const roll = tiles.map(({ name }) => name).join('\n');

@@ -3,7 +3,7 @@ import { StyleSheet, Text, View, type ViewStyle } from 'react-native';
 import { roleTint } from '../../../components/cards';
 import { Icon, Tap } from '../../../components/kit';
 import type { TileView } from '../../../engine';
-import { isAlike } from '../../../engine/memo';
+import { isAlike } from '../../../engine/alike';
 import { roleName, words } from '../../../services/words';
 import { openSheet } from '../../../stores/board';
 import { colors, fonts, litRim, radius, tints } from '../../../theme';

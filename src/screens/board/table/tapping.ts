@@ -1,4 +1,4 @@
-import { type Handlers } from '../../../components/kit';
+import { type PressHandlers } from '../../../components/kit';
 import { viewFor, type BoardView, type Command, type PlayerId } from '../../../engine';
 import { useBoard, viewerOf } from '../../../stores/board';
 import { useLiveGame } from '../../../stores/liveGame';
@@ -20,7 +20,7 @@ function commandFor({ prompt, day, tiles }: BoardView, player: PlayerId): Comman
  * What the step wants of a player, or else their sheet.
  * Read at the touch, so that tiles needn't redraw when that changes.
  */
-export function tapping(player: PlayerId): Handlers {
+export function tapping(player: PlayerId): PressHandlers {
   const { game } = useLiveGame.getState();
   const command = game && commandFor(viewFor(game, viewerOf(useBoard.getState())), player);
   return command ? sending(command) : opening({ kind: 'player', player });

@@ -1,4 +1,4 @@
-import { type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { LikelySheet, Pill, Row, Text, useSheetSwitch } from '../../../components/kit';
 import { WolfOverVillage, Wordmark } from '../../../components/scenery';

@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { Button, LikelySheet, Notice, Row, TextSheet, useSheetSwitch } from '../../../components/kit';
 import { cardList } from '../../../components/roles';
 import {

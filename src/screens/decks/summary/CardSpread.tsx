@@ -9,7 +9,7 @@ import {
   textRoom,
   useScreenfulFirst,
   useSize,
-  type Handlers,
+  type PressHandlers,
 } from '../../../components/kit';
 import { readableSpread, RoleCardButton } from '../../../components/roles';
 import type { CardCount, Role } from '../../../data/types';
@@ -22,7 +22,7 @@ import { colors, maxTextScale, space } from '../../../theme';
 interface Props {
   deck: DeckDraft;
   pinnedIds: readonly string[];
-  opening: (role: Role) => Handlers;
+  opening: (role: Role) => PressHandlers;
   /** Ends the spread with an empty place. */
   onAdd?: () => void;
 }
@@ -71,11 +71,11 @@ interface CardProps extends CardCount {
   width: number;
   /** With it, the description stands beside the card. */
   describedWidth: number | undefined;
-  opening: (role: Role) => Handlers;
+  opening: (role: Role) => PressHandlers;
 }
 
 const SpreadCard = memo(function SpreadCard({ describedWidth, opening, ...face }: CardProps): ReactElement {
-  const card = <RoleCardButton {...face} opening={opening} />;
+  const card = <RoleCardButton {...face} {...opening(face.role)} />;
   if (describedWidth === undefined) return card;
   return (
     <Row gap={space.lg} style={{ width: describedWidth }}>

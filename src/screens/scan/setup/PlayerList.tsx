@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useScreenfulFirst, type Handlers } from '../../../components/kit';
+import { useScreenfulFirst, type PressHandlers } from '../../../components/kit';
 import { roleOf } from '../../../data/catalog';
 import { isEmptySeat, nameProblems, type Seating } from '../../../engine/seating';
 import { t } from '../../../services/words';
@@ -13,7 +13,7 @@ interface Props {
   /** The seats to list, when not all. */
   only?: readonly number[];
   currentSeat: number | null;
-  tapping: (seat: number) => Handlers;
+  tapping: (seat: number) => PressHandlers;
 }
 
 export function PlayerList({ seating: { seats }, only, currentSeat, tapping }: Props): ReactElement | null {

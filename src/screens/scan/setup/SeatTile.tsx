@@ -1,6 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Icon, Tap, Text, type Handlers } from '../../../components/kit';
+import { Icon, Tap, Text, type PressHandlers } from '../../../components/kit';
 import { Face } from '../../../components/players/Face';
 import type { Role } from '../../../data/types';
 import type { SeatSetup } from '../../../engine';
@@ -20,7 +20,7 @@ interface Props {
   role: Role | null;
   badName: boolean;
   current: boolean;
-  tapping: (seat: number) => Handlers;
+  tapping: (seat: number) => PressHandlers;
 }
 
 export const SeatTile = memo(function SeatTile({

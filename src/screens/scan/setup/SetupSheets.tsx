@@ -15,11 +15,10 @@ interface Props {
   sheet: OpenSheet;
   seating: Seating;
   hasCamera: boolean;
-  onChange: (sheet: OpenSheet | null) => void;
+  of: SheetSwitch<OpenSheet>;
 }
 
-function SetupSheet({ sheet, seating, hasCamera, onChange }: Props): ReactElement {
-  const close = (): void => onChange(null);
+function SetupSheet({ sheet, seating, hasCamera, of: { open, close } }: Props): ReactElement {
   switch (sheet.kind) {
     case 'players':
       return <PlayersSheet onClose={close} />;
@@ -31,8 +30,8 @@ function SetupSheet({ sheet, seating, hasCamera, onChange }: Props): ReactElemen
           seat={sheet.seat}
           seating={seating}
           hasCamera={hasCamera}
-          onMoved={(seat) => onChange({ kind: 'seat', seat })}
-          onPickRole={(turn, cardCode) => onChange({ kind: 'pick', turn, cardCode })}
+          onMoved={(seat) => open({ kind: 'seat', seat })}
+          onPickRole={(turn, cardCode) => open({ kind: 'pick', turn, cardCode })}
           onClose={close}
         />
       );
@@ -41,10 +40,6 @@ function SetupSheet({ sheet, seating, hasCamera, onChange }: Props): ReactElemen
   }
 }
 
-export function SetupSheets({
-  of,
-  ...table
-}: Pick<Props, 'seating' | 'hasCamera'> & { of: SheetSwitch<OpenSheet> }): ReactElement {
-  const onChange = (sheet: OpenSheet | null): void => (sheet ? of.open(sheet) : of.close());
-  return <SheetSlot of={of}>{(sheet) => <SetupSheet {...{ sheet, onChange }} {...table} />}</SheetSlot>;
+export function SetupSheets(props: Omit<Props, 'sheet'>): ReactElement {
+  return <SheetSlot of={props.of}>{(sheet) => <SetupSheet sheet={sheet} {...props} />}</SheetSlot>;
 }

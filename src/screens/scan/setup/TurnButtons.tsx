@@ -1,6 +1,6 @@
 import { useState, type ReactElement, type RefObject } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button, Row, toast, useGuardOnChange, type Handlers } from '../../../components/kit';
+import { Button, Row, toast, useGuardOnChange, type PressHandlers } from '../../../components/kit';
 import type { ScanTurn } from '../../../engine/scan';
 import { t } from '../../../services/words';
 import { useScan } from '../../../stores/scan';
@@ -14,7 +14,7 @@ interface Props {
   lens: RefObject<Lens | null>;
   hasCamera: boolean;
   /** With the code to remember the role by, if there is one. */
-  pickingRole: (turn: ScanTurn, cardCode: string | null) => Handlers;
+  pickingRole: (turn: ScanTurn, cardCode: string | null) => PressHandlers;
 }
 
 /** The buttons for the step under way, or Begin when none is left. */
@@ -35,7 +35,7 @@ export function TurnButtons({
   );
 }
 
-interface Action extends Handlers {
+interface Action extends PressHandlers {
   label: string;
   disabled?: boolean;
 }
