@@ -38,6 +38,14 @@ async function frame(...codes) {
   await wait(500);
 }
 
+test('the camera is asked for when scanning begins, and not at the start', async () => {
+  await launch();
+  await wait(5000);
+  expect(camera.status).toBe('undetermined');
+  await openScanSetup();
+  expect(camera.status).toBe('granted');
+});
+
 test('Retry reads a card that is held still, and the pick is remembered', async () => {
   await openScanSetup();
   await frame({ data: '7731' });
