@@ -10,7 +10,7 @@ import {
 } from 'react-native';
 import { services } from '../../services';
 import { admitPress, spendTouch } from './TapGuard';
-import { startPreparing, stopPreparing, stopPreparingSoon, type PressHandlers } from './underThumb';
+import { startPreparing, stopPreparing, type PressHandlers } from './underThumb';
 import { useLatestHandler } from './useLatestHandler';
 
 export interface TapProps
@@ -56,7 +56,7 @@ export function Tap({
       {...PRESS_DELAYS}
       onPressIn={land}
       onPressOut={(event) => {
-        stopPreparingSoon();
+        stopPreparing();
         onPressOut?.(event);
       }}
       onPress={press}

@@ -25,9 +25,3 @@ export function startPreparing(prepare: PressHandlers['prepare']): void {
   stopPreparing();
   if (prepare) frame = requestAnimationFrame(() => (takeBack = prepare()));
 }
-
-/** A phone can report that the thumb has left before it reports the press. */
-export function stopPreparingSoon(): void {
-  const leaving = frame;
-  setTimeout(() => frame === leaving && stopPreparing());
-}

@@ -11,7 +11,7 @@ jest.useFakeTimers();
 const mounted = jest.fn();
 const rest = (ms: number) => act(() => jest.advanceTimersByTimeAsync(ms));
 const button = (name: string) => screen.getByRole('button', { name });
-const drawn = () => screen.queryAllByText(/^About/, { includeHiddenElements: true });
+const drawn = () => screen.queryAllByText(/^About/, { includeHiddenElements: true }).length;
 let clock = 0;
 const land = (name: string) => touch(button(name), { at: (clock += 5000) });
 
@@ -47,9 +47,9 @@ test.each([50, 400])(
   'a touch of %i ms mounts the sheet out of sight, and its lift only shows it',
   async (ms) => {
     const thumb = land('Ann');
-    expect(drawn()).toEqual([]);
+    expect(drawn()).toBe(0);
     await rest(ms);
-    expect([drawn().length, screen.queryByText('About Ann')]).toEqual([1, null]);
+    expect([drawn(), screen.queryByText('About Ann')]).toEqual([1, null]);
     thumb.lift();
     await rest(500);
     expect(screen.getByText('About Ann')).toBeVisible();
@@ -62,7 +62,7 @@ test('a touch that becomes a scroll leaves no sheet', async () => {
   await rest(50);
   thumb.cancel();
   await rest(500);
-  expect(drawn()).toEqual([]);
+  expect(drawn()).toBe(0);
 });
 
 test('a sheet keeps nothing of the one that a thumb has just slid off', async () => {
