@@ -46,7 +46,7 @@ export function renderer(
   let lists: Intl.ListFormat | undefined;
 
   function fillerOf(pattern: string): Filler {
-    if (BARE_PLACEHOLDERS.test(pattern)) {
+    if (!pattern.includes('{') || BARE_PLACEHOLDERS.test(pattern)) {
       const parts = pattern.split(PLACEHOLDER);
       return (valueOf) => parts.reduce((text, part, at) => text + (at % 2 ? valueOf(part) : part));
     }
