@@ -2,7 +2,7 @@ import { memo, useDeferredValue, type ReactElement, type ReactNode } from 'react
 import { StyleSheet, View } from 'react-native';
 import { Button, Icon, Row, Text, textRoom } from '../../../components/kit';
 import { ClockRing } from '../../../components/timer';
-import type { PlayerId } from '../../../engine';
+import type { OptionView, PlayerId } from '../../../engine';
 import { t, words } from '../../../services/words';
 import { colors, goldRim, radius, shaded, TOUCH } from '../../../theme';
 import { CuedScroll } from '../CuedScroll';
@@ -88,23 +88,27 @@ const Title = memo(function Title({ title, aside, icon, color, clock }: Heading)
 });
 
 /** On a crowded board their place is kept, and they are first drawn just after the words. */
-function DayButtons({ board, prompt }: StepProps): ReactElement {
+function DayButtons({
+  board,
+  prompt,
+  options,
+}: StepProps & { options: readonly OptionView[] }): ReactElement {
   const due = useDeferredValue(true, board.tiles.length <= USUAL_TABLE);
-  const options = due ? dayButtons(prompt) : [];
   return (
     <Row gap={GAP} style={styles.buttons}>
-      {options.map((option, index) => (
-        <Button
-          key={index}
-          oneLine
-          small
-          snug
-          style={styles.button}
-          tone={option.id === 'eliminate' && !option.needsInput ? 'danger' : 'quiet'}
-          label={words(option.label)}
-          {...taking(prompt, option)}
-        />
-      ))}
+      {due &&
+        options.map((option, index) => (
+          <Button
+            key={index}
+            oneLine
+            small
+            snug
+            style={styles.button}
+            tone={option.id === 'eliminate' && !option.needsInput ? 'danger' : 'quiet'}
+            label={words(option.label)}
+            {...taking(prompt, option)}
+          />
+        ))}
     </Row>
   );
 }
@@ -119,6 +123,7 @@ export function StepCard({
   children,
 }: Props): ReactElement {
   const choosing = hasChoices(prompt);
+  const dayOptions = dayButtons(prompt);
   const showing = showsFromCard({ board, prompt, showings });
   return (
     <View role="region" aria-label={t('board.step')} style={[styles.card, { maxHeight }]}>
@@ -147,7 +152,7 @@ export function StepCard({
           narrow={narrow}
         />
       )}
-      {dayButtons(prompt).length > 0 && <DayButtons board={board} prompt={prompt} />}
+      {dayOptions.length > 0 && <DayButtons board={board} prompt={prompt} options={dayOptions} />}
     </View>
   );
 }
